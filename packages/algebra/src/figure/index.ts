@@ -1,0 +1,1 @@
+export type { Axis, Curve, Figure, Graph, NumberLine, Point, Tick } from './types';
