@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+/** The same in the App Store, Google Play and the stand-in store. */
+export const PRODUCT_IDS = { monthly: 'premium_monthly', yearly: 'premium_yearly' } as const;
+export const productIdSchema = z.enum(PRODUCT_IDS);
+export type ProductId = z.infer<typeof productIdSchema>;
+
+/** The body of `POST /subscription/verify`. */
+export const receiptSchema = z.discriminatedUnion('store', [
+  /** StoreKit's `jwsRepresentation`. */
+  z.object({ store: z.literal('apple'), signedTransaction: z.string().min(1).max(20_000) }),
+  z.object({ store: z.literal('google'), purchaseToken: z.string().min(1).max(2000) }),
+  /** The stand-in store makes up `purchaseId` at each purchase. */
+  z.object({ store: z.literal('test'), productId: productIdSchema, purchaseId: z.string().min(1).max(100) }),
+]);
+export type Receipt = z.infer<typeof receiptSchema>;
