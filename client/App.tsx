@@ -1,0 +1,41 @@
+import type { InitialState } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ConfirmDialog } from './components/ConfirmDialog';
+import { Toast } from './components/Toast';
+import { Navigation } from './navigation/Navigation';
+import { OnboardingPage } from './pages/OnboardingPage';
+import { keepInStepWithServer, loadStores } from './stores/launch';
+import { useSettings } from './stores/settings';
+import { colors, sizes } from './theme';
+
+/** `initialState` opens the app on a page other than Solve. */
+export function App({ initialState }: { initialState?: InitialState }): ReactElement {
+  const [loaded, setLoaded] = useState(false);
+  const onboarded = useSettings((settings) => settings.onboarded);
+
+  useEffect(() => {
+    void loadStores().then(() => setLoaded(true));
+  }, []);
+
+  // Nothing reaches the server before the student has seen the notice and continued.
+  useEffect(() => (loaded && onboarded ? keepInStepWithServer() : undefined), [loaded, onboarded]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+      <StatusBar style="dark" />
+      <View role="main" style={styles.column}>
+        {loaded && (onboarded ? <Navigation initialState={initialState} /> : <OnboardingPage />)}
+        <Toast />
+        <ConfirmDialog />
+      </View>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { alignItems: 'center', backgroundColor: colors.azure },
+  column: { flex: 1, width: '100%', maxWidth: sizes.column, overflow: 'hidden' },
+});

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { create } from 'zustand';
+import { colors, radii, space, type } from '../theme';
+import { PillButton } from './PillButton';
+
+interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Red unless this is false. */
+  destructive?: boolean;
+}
+
+const useOpenQuestion = create<{ open: (Question & { resolve: (yes: boolean) => void }) | null }>(() => ({
+  open: null,
+}));
+
+/** Asks before something that cannot be undone. `Alert.alert` does nothing on the web. */
+export function confirm(question: Question): Promise<boolean> {
+  return new Promise((resolve) => useOpenQuestion.setState({ open: { ...question, resolve } }));
+}
+
+function answer(yes: boolean): void {
+  useOpenQuestion.getState().open?.resolve(yes);
+  useOpenQuestion.setState({ open: null });
+}
+
+/** Mounted once, by the app. */
+export function ConfirmDialog(): ReactElement | null {
+  const open = useOpenQuestion((state) => state.open);
+  if (!open) return null;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={open.title} onRequestClose={() => answer(false)}>
+      <View style={styles.scrim}>
+        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} style={type.heading}>
+            {open.title}
+          </Text>
+          <Text style={type.body}>{open.message}</Text>
+          <View style={styles.buttons}>
+            <PillButton label="Cancel" tone="outline" style={styles.button} onPress={() => answer(false)} />
+            <PillButton
+              label={open.confirmLabel}
+              tone={open.destructive === false ? 'primary' : 'danger'}
+              style={styles.button}
+              onPress={() => answer(true)}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    padding: space.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 360,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.white,
+  },
+  content: { padding: 20, gap: space.md },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,62 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space, type } from '../theme';
+import { IconButton } from './IconButton';
+
+interface Props {
+  title: string;
+  /** Controls at the right end. */
+  actions?: ReactNode;
+  color?: string;
+}
+
+export function useIsInTab(): boolean {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** A tab's header ends in the gear; any other page's starts with Back. */
+export function PageHeader({ title, actions, color = colors.ink }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const inTab = useIsInTab();
+  return (
+    <View style={[styles.header, { paddingTop: top + space.xs }, inTab && styles.inTab]}>
+      {!inTab && (
+        <IconButton icon="arrow-left" label="Back" color={color} onPress={() => navigation.goBack()} />
+      )}
+      <Text
+        role="heading"
+        aria-level={1}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.title, !inTab && styles.stackTitle, { color }]}
+      >
+        {title}
+      </Text>
+      {actions}
+      {inTab && (
+        <IconButton
+          icon="cog-outline"
+          label="Settings"
+          color={color}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    paddingBottom: space.xs,
+  },
+  inTab: { paddingLeft: space.lg },
+  title: { ...type.title, flex: 1 },
+  stackTitle: { fontSize: 20 },
+});

@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { colors, pressedLook, radii, sizes, space, type } from '../theme';
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+const SHOWN_MS = 3500;
+const SHOWN_WITH_ACTION_MS = 7000;
+const TAB_BAR_CLEARANCE = 72;
+
+const useToast = create<{ toast: { message: string; action?: ToastAction } | null }>(() => ({ toast: null }));
+
+/** A passing word at the foot of the screen: showToast('Deleted', { label: 'Undo', onPress }). */
+export function showToast(message: string, action?: ToastAction): void {
+  useToast.setState({ toast: { message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function hideToast(): void {
+  useToast.setState({ toast: null });
+}
+
+/** Mounted once, by the app. */
+export function Toast(): ReactElement {
+  const toast = useToast((state) => state.toast);
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View role="status" style={[styles.place, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+      {toast && (
+        <View style={[styles.toast, !toast.action && styles.untouchable]}>
+          <Text style={styles.message}>{toast.message}</Text>
+          {toast.action && (
+            <Pressable
+              role="button"
+              style={({ pressed }) => [styles.action, pressed && pressedLook]}
+              onPress={() => {
+                hideToast();
+                toast.action?.onPress();
+              }}
+            >
+              <Text style={styles.actionLabel}>{toast.action.label}</Text>
+            </Pressable>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'box-none' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.step,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    backgroundColor: colors.ink,
+  },
+  untouchable: { pointerEvents: 'none' },
+  message: {
+    ...type.body,
+    flex: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    color: colors.white,
+  },
+  action: { minHeight: sizes.target, paddingHorizontal: space.lg, justifyContent: 'center' },
+  actionLabel: { ...type.label, color: colors.pale },
+});

@@ -1,0 +1,78 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Icon, type IconName } from '../components/Icon';
+import { colors, pressedLook, radii, space } from '../theme';
+import type { TabRoutes } from './routes';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Solve: 'camera-outline',
+  Calculator: 'calculator-variant-outline',
+  Study: 'school-outline',
+  History: 'history',
+};
+
+const LIGHT = {
+  bar: colors.white,
+  line: colors.divider,
+  idle: colors.muted,
+  on: colors.deep,
+  pill: colors.pale,
+};
+const DARK = {
+  bar: colors.black,
+  line: colors.black,
+  idle: colors.silver,
+  on: colors.white,
+  pill: colors.charcoal,
+};
+
+/** Black under the camera, white elsewhere. Unlike the stock bar, it grows with the system's text size. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const look = state.routes[state.index]?.name === 'Solve' ? DARK : LIGHT;
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, backgroundColor: look.bar, borderColor: look.line },
+      ]}
+    >
+      {state.routes.map(({ key, name }, index) => {
+        const selected = index === state.index;
+        const color = selected ? look.on : look.idle;
+        return (
+          <Pressable
+            key={key}
+            role="tab"
+            aria-label={name}
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name)}
+            style={({ pressed }) => [styles.tab, pressed && pressedLook]}
+          >
+            <View style={[styles.pill, selected && { backgroundColor: look.pill }]}>
+              <Icon name={ICONS[name as keyof TabRoutes]} size={22} color={color} />
+            </View>
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={[styles.label, { color }]}>
+              {name}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '18%',
+    alignItems: 'center',
+    paddingTop: 6,
+    paddingBottom: space.xs,
+  },
+  pill: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radii.pill },
+  label: { marginTop: 2, fontSize: 12, fontWeight: '600' },
+});

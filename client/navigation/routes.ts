@@ -1,0 +1,39 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = {
+  Solve: undefined;
+  Calculator: { expression?: string } | undefined;
+  Study: undefined;
+  History: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Crop: undefined;
+  TypedProblem: undefined;
+  Solving: undefined;
+  Solution: { id: string };
+  Paywall: undefined;
+  Settings: undefined;
+  Quiz: { id: string };
+  Deck: { id: string };
+  CheatSheet: { id: string };
+};
+
+export type StackPageProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+export type TabPageProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  StackScreenProps<StackRoutes>
+>;
+
+// Types `useNavigation()` everywhere.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

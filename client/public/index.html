@@ -1,0 +1,44 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#4393e9" />
+    <meta name="color-scheme" content="light" />
+    <meta name="description" content="Photograph an algebra problem and get checked steps that teach." />
+    <title>Algebra Photo Solver</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        overscroll-behavior: none;
+        background: #4393e9;
+      }
+      #root {
+        display: flex;
+      }
+      /* expo-camera mirrors any camera that does not say which way it faces, and mirrored maths cannot be read. */
+      video {
+        transform: none !important;
+      }
+      /* Two tones, so that the ring shows on black, blue and white alike. */
+      :focus-visible {
+        outline: 2px solid #171717;
+        outline-offset: -2px;
+        box-shadow: 0 0 0 2px #fff;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Algebra Photo Solver needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

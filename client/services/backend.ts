@@ -1,0 +1,99 @@
+import {
+  APP_TIMEOUT_MS,
+  apiErrorSchema,
+  FAILED_MESSAGE,
+  identitySchema,
+  premiumSchema,
+  quotaSchema,
+  ROUTES,
+  serverConfigSchema,
+  solveReplySchema,
+  type Identity,
+  type Premium,
+  type Quota,
+  type Receipt,
+  type Report,
+  type ServerConfig,
+  type SolveReply,
+  type SolveRequest,
+} from '@algebra-photo-solver/api';
+import axios from 'axios';
+import { z, type ZodType } from 'zod';
+
+/** Empty on the web, where the server that sent the app also answers it. */
+const BASE_URL = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+/**
+ * Why a call failed. `code` is `network`, `timeout`, `cancelled`, `malformed`, or the server's own, such as
+ * `quota_used`. It stands in for axios's error, which holds the photo and the token.
+ */
+export class BackendError extends Error {
+  constructor(
+    readonly code: string,
+    message: string = FAILED_MESSAGE,
+  ) {
+    super(message);
+    this.name = 'BackendError';
+  }
+}
+
+export function failedWith(error: unknown, code: string): boolean {
+  return error instanceof BackendError && error.code === code;
+}
+
+interface Call {
+  method: 'GET' | 'POST' | 'DELETE';
+  url: string;
+  token?: string;
+  data?: unknown;
+  signal?: AbortSignal;
+}
+
+async function send({ method, url, token, data, signal }: Call): Promise<{ status: number; data: unknown }> {
+  // Not axios's own timeout: Android reports that as a network error, which would be retried.
+  const timeLimit = new AbortController();
+  const abort = (): void => timeLimit.abort();
+  const timer = setTimeout(abort, APP_TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
+  if (signal?.aborted) abort();
+  try {
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const request = { baseURL: BASE_URL, method, url, data, headers, signal: timeLimit.signal };
+    return await axios.request({ ...request, validateStatus: null });
+  } catch {
+    if (signal?.aborted) throw new BackendError('cancelled');
+    throw new BackendError(timeLimit.signal.aborted ? 'timeout' : 'network');
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
+async function call<Reply>(schema: ZodType<Reply>, request: Call): Promise<Reply> {
+  const { status, data } = await send(request);
+  const refusal = apiErrorSchema.safeParse(data);
+  if (status >= 400 && refusal.success) throw new BackendError(refusal.data.code, refusal.data.message);
+  const reply = schema.safeParse(data);
+  if (!reply.success) throw new BackendError('malformed');
+  return reply.data;
+}
+
+// A proxy's error page or a captive portal must not pass for a confirmation.
+const emptySchema = z.literal('').nullish();
+
+export const backend = {
+  config: (): Promise<ServerConfig> => call(serverConfigSchema, { method: 'GET', url: ROUTES.config }),
+  createIdentity: (): Promise<Identity> =>
+    call(identitySchema, { method: 'POST', url: ROUTES.identity, data: {} }),
+  quota: (token: string): Promise<Quota> => call(quotaSchema, { method: 'GET', url: ROUTES.quota, token }),
+  solve: (token: string, data: SolveRequest, signal: AbortSignal): Promise<SolveReply> =>
+    call(solveReplySchema, { method: 'POST', url: ROUTES.solve, token, data, signal }),
+  verifyReceipt: (token: string, data: Receipt): Promise<Premium> =>
+    call(premiumSchema, { method: 'POST', url: ROUTES.verifySubscription, token, data }),
+  async report(token: string, data: Report): Promise<void> {
+    await call(emptySchema, { method: 'POST', url: ROUTES.report, token, data });
+  },
+  async deleteIdentity(token: string): Promise<void> {
+    await call(emptySchema, { method: 'DELETE', url: ROUTES.me, token });
+  },
+};

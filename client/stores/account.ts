@@ -1,0 +1,140 @@
+import { quotaSchema, type Premium, type Quota, type Receipt } from '@algebra-photo-solver/api';
+import { useEffect, useState } from 'react';
+import { z } from 'zod';
+import { create } from 'zustand';
+import { backend, failedWith } from '../services/backend';
+import { secretStorage } from '../services/storage';
+import { planAt, quotaAt, type Plan } from '../utils/plan';
+import { storedValue } from './persistence';
+
+const identitySchema = z.object({ userId: z.string(), token: z.string(), createdAt: z.iso.datetime() });
+type Identity = z.infer<typeof identitySchema>;
+
+const storedIdentity = storedValue({ key: 'identity', version: 1, schema: identitySchema }, secretStorage);
+const storedQuota = storedValue({ key: 'quota', version: 1, schema: quotaSchema });
+/** The tokens of forgotten identities whose deletion the server has not yet confirmed. */
+const storedDeletions = storedValue(
+  { key: 'deletions', version: 1, schema: z.array(z.string()) },
+  secretStorage,
+);
+
+interface AccountStore {
+  identity: Identity | null;
+  /** The server's last word. Read it through `usePlan` or `currentPlan`, which know the time. */
+  quota: Quota | null;
+  load(): Promise<void>;
+  /** Makes a backend call with the token. A missing identity is made first, and one unknown to the server is replaced, once. */
+  withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
+  /** Never rejects: without an answer, the last word stands. */
+  refreshQuota(): Promise<void>;
+  /** Counts a charged solve at once, ahead of the server's next word. */
+  countSolve(): void;
+  /** Has the server verify a store receipt, and applies the result. Rejects with a `BackendError`. */
+  verifyReceipt(receipt: Receipt): Promise<Premium>;
+  /** Forgets the identity on this device. Follow it with `finishDeletions`. */
+  forget(): Promise<void>;
+  /** Asks the server to delete forgotten identities, and says whether none is left. Also runs at each launch. */
+  finishDeletions(): Promise<boolean>;
+}
+
+let creatingIdentity: Promise<Identity> | null = null;
+/** Counts changes to the quota, so that a slow reply cannot undo a newer one. */
+let quotaChanges = 0;
+
+export const useAccount = create<AccountStore>((set, get) => {
+  function setQuota(quota: Quota): void {
+    quotaChanges += 1;
+    set({ quota });
+    // Only a cache: the server is asked again at the next launch.
+    storedQuota.write(quota).catch(() => undefined);
+  }
+
+  async function createIdentity(): Promise<Identity> {
+    const identity = { ...(await backend.createIdentity()), createdAt: new Date().toISOString() };
+    set({ identity });
+    // On a full disk the identity still serves this launch.
+    await storedIdentity.write(identity).catch(() => undefined);
+    return identity;
+  }
+
+  async function token(): Promise<string> {
+    const { identity } = get();
+    if (identity) return identity.token;
+    creatingIdentity ??= createIdentity().finally(() => (creatingIdentity = null));
+    return (await creatingIdentity).token;
+  }
+
+  return {
+    identity: null,
+    quota: null,
+    async load() {
+      const [identity, quota] = await Promise.all([storedIdentity.read(), storedQuota.read()]);
+      set({ identity, quota });
+    },
+    async withToken(call) {
+      const first = await token();
+      try {
+        return await call(first);
+      } catch (error) {
+        if (!failedWith(error, 'unknown_token')) throw error;
+        if (get().identity?.token === first) set({ identity: null });
+        return call(await token());
+      }
+    },
+    async refreshQuota() {
+      const asked = (quotaChanges += 1);
+      const quota = await get()
+        .withToken(backend.quota)
+        .catch(() => null);
+      if (quota && asked === quotaChanges) setQuota(quota);
+    },
+    countSolve() {
+      const quota = quotaAt(get().quota, Date.now());
+      if (!quota.isPremium) setQuota({ ...quota, used: quota.used + 1 });
+    },
+    async verifyReceipt(receipt) {
+      const premium = await get().withToken((bearer) => backend.verifyReceipt(bearer, receipt));
+      setQuota({ ...quotaAt(get().quota, Date.now()), ...premium });
+      return premium;
+    },
+    async forget() {
+      const { identity } = get();
+      quotaChanges += 1;
+      set({ identity: null, quota: null });
+      if (identity) await storedDeletions.write([...((await storedDeletions.read()) ?? []), identity.token]);
+      await Promise.all([storedIdentity.remove(), storedQuota.remove()]);
+    },
+    async finishDeletions() {
+      const tokens = (await storedDeletions.read()) ?? [];
+      const confirmed = await Promise.all(tokens.map(deleteOnServer));
+      const done = tokens.filter((_, index) => confirmed[index]);
+      const left = ((await storedDeletions.read()) ?? []).filter((waiting) => !done.includes(waiting));
+      if (done.length > 0) await (left.length > 0 ? storedDeletions.write(left) : storedDeletions.remove());
+      return left.length === 0;
+    },
+  };
+});
+
+function deleteOnServer(token: string): Promise<boolean> {
+  return backend.deleteIdentity(token).then(
+    () => true,
+    (error: unknown) => failedWith(error, 'unknown_token'),
+  );
+}
+
+export function currentPlan(): Plan {
+  return planAt(useAccount.getState().quota, Date.now());
+}
+
+const CLOCK_TICK_MS = 20_000;
+
+/** The plan as it stands, which changes by itself when premium expires or a new day begins. */
+export function usePlan(): Plan {
+  const quota = useAccount((state) => state.quota);
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return planAt(quota, now);
+}

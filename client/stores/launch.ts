@@ -1,0 +1,28 @@
+import { AppState } from 'react-native';
+import { onReconnect } from '../services/connection';
+import { useAccount } from './account';
+import { useHistory } from './history';
+import { reportQueue } from './reports';
+import { useSettings } from './settings';
+
+/** Resolves when the first page can be drawn. History, which may be long, follows in its own time. */
+export async function loadStores(): Promise<void> {
+  await Promise.all([useSettings.getState().load(), useAccount.getState().load()]);
+  void useHistory.getState().load();
+}
+
+function catchUp(): void {
+  const { finishDeletions, refreshQuota } = useAccount.getState();
+  void Promise.allSettled([finishDeletions(), refreshQuota(), reportQueue.send()]);
+}
+
+/** Catches up with the server now, on each return to the app and on each reconnection. Returns the way to stop. */
+export function keepInStepWithServer(): () => void {
+  catchUp();
+  const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+  const stopWatchingConnection = onReconnect(catchUp);
+  return () => {
+    appState.remove();
+    stopWatchingConnection();
+  };
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { showToast } from '../components/Toast';
+import { storedValue } from './persistence';
+
+const settingsSchema = z.object({
+  defaultAngleMode: z.enum(['deg', 'rad']),
+  onboarded: z.boolean(),
+  resultFormat: z.enum(['fraction', 'decimal']),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+const DEFAULTS: Settings = { defaultAngleMode: 'deg', onboarded: false, resultFormat: 'decimal' };
+
+const stored = storedValue({ key: 'settings', version: 1, schema: settingsSchema });
+
+interface SettingsStore extends Settings {
+  load(): Promise<void>;
+  /** Applies at once, and tells the student if it could not be saved. */
+  update(changes: Partial<Settings>): Promise<void>;
+  /** Back to the defaults, without a second onboarding. */
+  reset(): Promise<void>;
+}
+
+export const useSettings = create<SettingsStore>((set, get) => ({
+  ...DEFAULTS,
+  load: async () => set((await stored.read()) ?? DEFAULTS),
+  async update(changes) {
+    set(changes);
+    await stored
+      .write(settingsSchema.parse(get()))
+      .catch(() => showToast("Couldn't save this setting. Free up some space on this device."));
+  },
+  reset: () => get().update({ ...DEFAULTS, onboarded: true }),
+}));
