@@ -1,0 +1,123 @@
+import {
+  bracketsAfterSign,
+  bracketsAsBase,
+  bracketsAsDividend,
+  bracketsAsDivisor,
+  bracketsAsFactor,
+  bracketsAsTerm,
+  bringsOwnSign,
+} from './grouping';
+import type { ConstantName, Expression, ExpressionOf, Joiner, Statement } from './tree';
+import { nodesOf } from './walk';
+import { spellsSomething } from './words';
+
+export const CONSTANT_SIGNS: Readonly<Record<ConstantName, string>> = {
+  pi: 'π',
+  e: 'e',
+  i: 'i',
+  infinity: '∞',
+};
+const JOINERS: Readonly<Record<Joiner, string>> = {
+  lines: '; ',
+  comma: ', ',
+  or: ' or ',
+  and: ' and ',
+  union: ' ∪ ',
+};
+
+function bracketed(node: Expression, needed: boolean): string {
+  return needed ? `(${print(node)})` : print(node);
+}
+
+function isSingle(node: Expression): boolean {
+  return node.kind === 'number' || node.kind === 'variable' || node.kind === 'constant';
+}
+
+function isTight(node: Expression): boolean {
+  return (
+    isSingle(node) ||
+    node.kind === 'power' ||
+    node.kind === 'root' ||
+    node.kind === 'log' ||
+    node.kind === 'call'
+  );
+}
+
+function printTerm(term: Expression, position: number): string {
+  if (position > 0 && bringsOwnSign(term)) {
+    return ` ${term.kind === 'negate' ? '-' : '±'} ${bracketed(term.operand, bracketsAfterSign(term.operand))}`;
+  }
+  return (position > 0 ? ' + ' : '') + bracketed(term, bracketsAsTerm(term, position));
+}
+
+function printProduct(product: ExpressionOf<'product'>): string {
+  const factors = product.factors.map((factor, at) =>
+    bracketed(factor, bracketsAsFactor(product, at, 'text')),
+  );
+  if (product.explicit) return factors.join(' × ');
+  return factors.reduce((text, factor) => {
+    // √2x and 2^xy would each leave the reader unsure how far the root or exponent reaches.
+    const closed = factor.startsWith('√') ? text : text.replace(/(√|\^(?=\D))([\w.π]+)$/, '$1($2)');
+    const letters = (/[A-Za-z]*$/.exec(closed)?.[0] ?? '') + (/^[A-Za-z]*/.exec(factor)?.[0] ?? '');
+    const runsOn = /[A-Za-z]$/.test(closed) && /^[A-Za-z]/.test(factor) && spellsSomething(letters);
+    return closed + (runsOn ? ' ' : '') + factor;
+  });
+}
+
+function printFraction({ numerator, denominator }: ExpressionOf<'fraction'>): string {
+  const sideBySide =
+    numerator.kind === 'product' &&
+    !numerator.explicit &&
+    numerator.factors.every(({ kind }) => kind !== 'fraction' && kind !== 'divide' && kind !== 'mixed');
+  // x^2/3 is too easily read as a power of two thirds, and √3/2 is not.
+  const top = bracketed(numerator, !isTight(numerator) && !sideBySide);
+  return `${/\^[\w.π]+$/.test(top) ? `(${top})` : top}/${bracketed(denominator, !isTight(denominator))}`;
+}
+
+function printCall({ name, argument }: ExpressionOf<'call'>): string {
+  const bars =
+    name === 'abs' && !nodesOf(argument).some((node) => node.kind === 'call' && node.name === 'abs');
+  return bars ? `|${print(argument)}|` : `${name}(${print(argument)})`;
+}
+
+/** Plain text that `parse` reads back as the same tree, with brackets wherever a person could read it two ways. */
+export function print(tree: Statement): string {
+  switch (tree.kind) {
+    case 'number':
+      return tree.digits;
+    case 'mixed':
+      return `${tree.whole} ${tree.numerator}/${tree.denominator}`;
+    case 'variable':
+      return tree.name;
+    case 'constant':
+      return CONSTANT_SIGNS[tree.name];
+    case 'sum':
+      return tree.terms.map(printTerm).join('');
+    case 'negate':
+    case 'plusMinus':
+      return (tree.kind === 'negate' ? '-' : '±') + bracketed(tree.operand, bracketsAfterSign(tree.operand));
+    case 'product':
+      return printProduct(tree);
+    case 'fraction':
+      return printFraction(tree);
+    case 'divide':
+      return `${bracketed(tree.dividend, bracketsAsDividend(tree.dividend))} ÷ ${bracketed(tree.divisor, bracketsAsDivisor(tree.divisor))}`;
+    case 'power':
+      return `${bracketed(tree.base, bracketsAsBase(tree.base))}^${bracketed(tree.exponent, !isSingle(tree.exponent))}`;
+    case 'root':
+      if (tree.index) return `root(${print(tree.index)}, ${print(tree.radicand)})`;
+      return `√${bracketed(tree.radicand, !isSingle(tree.radicand))}`;
+    case 'log':
+      return `log(${tree.base ? `${print(tree.base)}, ` : ''}${print(tree.argument)})`;
+    case 'call':
+      return printCall(tree);
+    case 'percent':
+      return `${bracketed(tree.operand, tree.operand.kind !== 'mixed' && bracketsAsBase(tree.operand))}%`;
+    case 'relation':
+      return tree.sides.map((side, at) => (at > 0 ? ` ${tree.signs[at - 1]} ` : '') + print(side)).join('');
+    case 'enclosure':
+      return tree.open + tree.items.map(print).join(', ') + tree.close;
+    case 'compound':
+      return tree.parts.map(print).join(JOINERS[tree.joiner]);
+  }
+}

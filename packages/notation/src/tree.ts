@@ -1,0 +1,70 @@
+/** Offsets into the parsed text, end excluded. A bracketed node's span includes its brackets. */
+export interface Span {
+  readonly start: number;
+  readonly end: number;
+}
+
+export type ConstantName = 'pi' | 'e' | 'i' | 'infinity';
+export type FunctionName = 'sin' | 'cos' | 'tan' | 'ln' | 'abs';
+
+/**
+ * Maths as it was written. Brackets have no node: nesting records them, and the printer puts back those that matter.
+ * Numbers are unsigned, so -2x is negate(product(2, x)) and a - b is sum(a, negate(b)).
+ */
+export type Expression = { readonly span?: Span } & (
+  | { readonly kind: 'number'; readonly digits: string }
+  | {
+      readonly kind: 'mixed';
+      readonly whole: string;
+      readonly numerator: string;
+      readonly denominator: string;
+    }
+  | { readonly kind: 'variable'; readonly name: string }
+  | { readonly kind: 'constant'; readonly name: ConstantName }
+  | { readonly kind: 'sum'; readonly terms: readonly Expression[] }
+  /** `added` tells the last term of a + (-b) from that of a - b. */
+  | { readonly kind: 'negate'; readonly operand: Expression; readonly added?: true }
+  | { readonly kind: 'plusMinus'; readonly operand: Expression }
+  /** `explicit` factors have a times sign between them; the others stand side by side, as in 2x or 2(3). */
+  | { readonly kind: 'product'; readonly factors: readonly Expression[]; readonly explicit: boolean }
+  | { readonly kind: 'fraction'; readonly numerator: Expression; readonly denominator: Expression }
+  /** Written with ÷. */
+  | { readonly kind: 'divide'; readonly dividend: Expression; readonly divisor: Expression }
+  | { readonly kind: 'power'; readonly base: Expression; readonly exponent: Expression }
+  /** A null index is a square root. */
+  | { readonly kind: 'root'; readonly index: Expression | null; readonly radicand: Expression }
+  /** A null base is 10. */
+  | { readonly kind: 'log'; readonly base: Expression | null; readonly argument: Expression }
+  | { readonly kind: 'call'; readonly name: FunctionName; readonly argument: Expression }
+  | { readonly kind: 'percent'; readonly operand: Expression }
+);
+
+export type ExpressionOf<Kind extends Expression['kind']> = Extract<Expression, { kind: Kind }>;
+
+export type RelationSign = '=' | '≠' | '<' | '≤' | '>' | '≥' | '≈';
+
+/** A chain such as 1 < x ≤ 3: one more side than signs. */
+export interface Relation {
+  readonly kind: 'relation';
+  readonly sides: readonly Expression[];
+  readonly signs: readonly RelationSign[];
+}
+
+/** An interval or a point, which (1, 2) could be either of, or a set in braces. */
+export interface Enclosure {
+  readonly kind: 'enclosure';
+  readonly open: '(' | '[' | '{';
+  readonly items: readonly Expression[];
+  readonly close: ')' | ']' | '}';
+}
+
+/** From loosest to tightest: `lines` (a semicolon or new line), `comma`, `or`, `and`, `union`. */
+export type Joiner = 'lines' | 'comma' | 'or' | 'and' | 'union';
+
+export interface Compound {
+  readonly kind: 'compound';
+  readonly joiner: Joiner;
+  readonly parts: readonly Statement[];
+}
+
+export type Statement = Expression | Relation | Enclosure | Compound;

@@ -1,0 +1,35 @@
+/** Longest first, so that a regular expression made of them takes the longest. */
+export const NAMES = 'infinity|sqrt|cbrt|root|sin|cos|tan|log|abs|exp|inf|ln|pi';
+
+const NAME = new RegExp(NAMES, 'gi');
+const SHORT_WORDS = new Set(
+  (
+    'add all an any are as at be but by can cm did do for ft get had has he her his how if in is it its kg km lb ' +
+    'let mph no not now of off old on one out per set she six so sum ten the to try two up use was we why yes you'
+  ).split(' '),
+);
+/** Functions that we do not read; as letters, "cot(x)" would pass for c·o·t·x. */
+const UNKNOWN_FUNCTION =
+  /^(a(rc)?(sin|cos|tan)|(sin|cos|tan)h|sec|csc|cot|lim|lg|mod|gcd|gcf|lcm|lcd|max|min)/i;
+
+function isAlphabetical(letters: string): boolean {
+  return [...letters].sort().join('') === letters;
+}
+
+/** Whether a run of letters is English wherever it stands. "solve" is; "xyz", "abcd" and "xsqrt" are not. */
+export function isWord(letters: string): boolean {
+  if (letters.length < 3) return false;
+  if (UNKNOWN_FUNCTION.test(letters)) return true;
+  const rest = letters.replace(NAME, '').toLowerCase();
+  return rest.length >= 4 && /[aeiou]/.test(rest) && !isAlphabetical(rest);
+}
+
+/** Words that are also products, as in ax + by and u + at. Only their place tells which. */
+export function mayBeWord(letters: string): boolean {
+  return SHORT_WORDS.has(letters.toLowerCase());
+}
+
+/** Whether variables written together would be read as something else, as p·i would. */
+export function spellsSomething(letters: string): boolean {
+  return isWord(letters) || letters.search(NAME) >= 0 || /^(and|or|oo)$/i.test(letters);
+}
