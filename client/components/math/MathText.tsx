@@ -1,0 +1,43 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type Expression, layout, parse, speak, type Statement } from '@algebra-photo-solver/notation';
+import { colors } from '../../theme';
+import { Prose, type TextLook } from './Prose';
+import { Term } from './Term';
+import { termsOf, typeset } from './typeset';
+
+interface Props extends TextLook {
+  readonly text: string;
+  /** Picks the nodes of the parsed text to highlight. */
+  readonly highlight?: (tree: Statement) => ReadonlySet<Expression>;
+}
+
+/** Typeset maths. Text that is not maths throughout is shown as a sentence. */
+export const MathText = memo(function MathText({ text, highlight, size = 18, ...look }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const parsed = parse(text);
+  if (!parsed.ok) return <Prose text={text} size={size} {...look} />;
+
+  const pen = { size: size * fontScale, color: look.color ?? colors.ink, bold: look.bold ?? false };
+  return (
+    <View accessible role="img" aria-label={speak(parsed.tree)} testID={look.testID} style={styles.lines}>
+      {layout(parsed.tree, highlight?.(parsed.tree)).map((line, lineAt) => {
+        const terms = termsOf(line).map((term) => typeset(term, pen));
+        const above = Math.max(...terms.map((term) => term.above));
+        return (
+          <View key={lineAt} style={[styles.line, look.centered && styles.centered]}>
+            {terms.map((term, at) => (
+              <Term key={at} piece={term} above={above} />
+            ))}
+          </View>
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  lines: { gap: 4, maxWidth: '100%', flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 4 },
+  centered: { justifyContent: 'center' },
+});

@@ -1,0 +1,2 @@
+export { MathText } from './MathText';
+export { Prose } from './Prose';

@@ -1,0 +1,74 @@
+import type { Box } from '@algebra-photo-solver/notation';
+import {
+  bracketPiece,
+  fractionPiece,
+  highlightPiece,
+  type Pen,
+  type Piece,
+  radicalPiece,
+  rowPiece,
+  shiftedPiece,
+  textPiece,
+} from './pieces';
+
+const SMALLEST_SIZE = 10;
+
+function smaller(pen: Pen, factor: number): Pen {
+  return { ...pen, size: Math.min(pen.size, Math.max(SMALLEST_SIZE, pen.size * factor)) };
+}
+
+function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
+  switch (box.kind) {
+    case 'text':
+      return textPiece(box.text, box.role, pen);
+    case 'fraction': {
+      const inner = smaller(pen, 0.9);
+      return fractionPiece(typeset(box.numerator, inner), typeset(box.denominator, inner), pen);
+    }
+    case 'raised': {
+      const exponent = typeset(box.content, smaller(pen, 0.7));
+      const overBase = (previous?.above ?? 0) - pen.size * 0.36;
+      return shiftedPiece(exponent, Math.max(overBase, exponent.below - pen.size * 0.08));
+    }
+    case 'lowered':
+      return shiftedPiece(typeset(box.content, smaller(pen, 0.7)), -pen.size * 0.3);
+    case 'radical': {
+      const index = box.index.length > 0 ? typeset(box.index, smaller(pen, 0.55)) : null;
+      return radicalPiece(index, typeset(box.radicand, pen), pen);
+    }
+    case 'brackets': {
+      const content = typeset(box.content, pen);
+      return rowPiece([bracketPiece(box.open, content, pen), content, bracketPiece(box.close, content, pen)]);
+    }
+    case 'highlight':
+      return highlightPiece(typeset(box.content, pen));
+  }
+}
+
+export function typeset(boxes: readonly Box[], pen: Pen): Piece {
+  const pieces: Piece[] = [];
+  for (const box of boxes) pieces.push(typesetBox(box, pieces[pieces.length - 1], pen));
+  return rowPiece(pieces);
+}
+
+function startsTerm(box: Box | undefined, before: Box | undefined): boolean {
+  if (box?.kind === 'highlight') return startsTerm(box.content[0], before);
+  if (before?.kind === 'text' && before.role === 'comma') return true;
+  if (box?.kind === 'brackets') return before?.kind === 'brackets';
+  return box?.kind === 'text' && (box.role === 'operator' || box.role === 'joiner');
+}
+
+/** Cuts a line where it may wrap: before a sign, after a comma and between brackets. */
+export function termsOf(line: readonly Box[]): Box[][] {
+  const boxes = line.flatMap((box): Box[] =>
+    box.kind === 'highlight'
+      ? termsOf(box.content).map((content) => ({ kind: 'highlight', content }))
+      : [box],
+  );
+  const terms: Box[][] = [];
+  boxes.forEach((box, at) => {
+    if (at === 0 || startsTerm(box, boxes[at - 1])) terms.push([]);
+    terms[terms.length - 1]?.push(box);
+  });
+  return terms;
+}
