@@ -69,9 +69,12 @@ export function floorRoot(value: bigint, index: number): bigint {
   if (value < 2n || index === 1) return value;
   const rootBits = log2(value) / index;
   if (rootBits < 0.999) return 1n;
-  // Newton's method falls steadily to the root from any start above it.
-  const shift = Math.max(0, Math.floor(rootBits) - 48);
-  let root = BigInt(Math.ceil(2 ** (rootBits - shift) * (1 + 1e-10))) << BigInt(shift);
+  // Newton's method falls steadily from any start above the root; the leading half gives a close one.
+  const half = Math.floor(rootBits / 2);
+  let root =
+    rootBits < 48
+      ? BigInt(Math.ceil(2 ** rootBits * (1 + 1e-10)))
+      : (floorRoot(value >> BigInt(half * index), index) + 1n) << BigInt(half);
   const degree = BigInt(index);
   for (;;) {
     const next = ((degree - 1n) * root + value / root ** (degree - 1n)) / degree;
@@ -84,4 +87,9 @@ export function floorRoot(value: bigint, index: number): bigint {
 export function exactRoot(value: bigint, index: number): bigint | null {
   const root = floorRoot(value, index);
   return (root < 2n ? root : root ** BigInt(index)) === value ? root : null;
+}
+
+/** Multiplies by 2^places, rounding down when `places` is negative. */
+export function shift(value: bigint, places: number): bigint {
+  return places >= 0 ? value << BigInt(places) : value >> BigInt(-places);
 }

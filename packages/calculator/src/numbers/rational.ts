@@ -162,7 +162,8 @@ export class Rational {
   toNumber(): number {
     const topShift = Math.max(0, bitLength(this.numerator) - 62);
     const bottomShift = Math.max(0, bitLength(this.denominator) - 62);
-    const ratio = Number(this.numerator >> BigInt(topShift)) / Number(this.denominator >> BigInt(bottomShift));
+    const ratio =
+      Number(this.numerator >> BigInt(topShift)) / Number(this.denominator >> BigInt(bottomShift));
     const halfShift = (topShift - bottomShift) >> 1;
     return ratio * 2 ** halfShift * 2 ** (topShift - bottomShift - halfShift);
   }
