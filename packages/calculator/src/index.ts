@@ -1,6 +1,8 @@
 export { approximate, calculate, type Approximation, type Calculation } from './calculate';
 export type { Display, ResultFormat } from './display';
 export type { AngleMode } from './evaluation/pass';
-export type { ErrorText, Fault } from './faults';
+export { isMalformed, type ErrorText, type Fault } from './faults';
+export * from './numbers/ball';
+export * from './numbers/ballFunctions';
 export { abs, bitLength, exactRoot, floorRoot, gcd, lcm } from './numbers/integers';
 export { Rational, RationalError } from './numbers/rational';
