@@ -2,5 +2,6 @@ export * from './account';
 export * from './errors';
 export * from './limits';
 export * from './receipt';
+export * from './requests';
 export * from './routes';
 export * from './solve';

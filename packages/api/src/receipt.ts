@@ -14,3 +14,10 @@ export const receiptSchema = z.discriminatedUnion('store', [
   z.object({ store: z.literal('test'), productId: productIdSchema, purchaseId: z.string().min(1).max(100) }),
 ]);
 export type Receipt = z.infer<typeof receiptSchema>;
+
+const TEST_PLAN_DAYS = { premium_monthly: 30, premium_yearly: 365 } as const;
+
+/** A stand-in receipt always verifies, for a whole period from `now`. */
+export function testPurchaseExpiry(productId: ProductId, now: number): Date {
+  return new Date(now + TEST_PLAN_DAYS[productId] * 86_400_000);
+}

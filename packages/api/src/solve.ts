@@ -36,7 +36,15 @@ export type TypedSolveRequest = z.infer<typeof typedSolveRequestSchema>;
 
 export type SolveRequest = PhotoSolveRequest | TypedSolveRequest;
 
-export const problemTypeSchema = z.enum(['equation', 'expression', 'fraction', 'power', 'root', 'word', 'other']);
+export const problemTypeSchema = z.enum([
+  'equation',
+  'expression',
+  'fraction',
+  'power',
+  'root',
+  'word',
+  'other',
+]);
 export type ProblemType = z.infer<typeof problemTypeSchema>;
 
 /** `index` counts from 1. */
@@ -80,7 +88,11 @@ export const failedSchema = z.object({
 });
 export type Failed = z.infer<typeof failedSchema>;
 
-export const solveReplySchema = z.discriminatedUnion('status', [solvedSchema, unreadableSchema, failedSchema]);
+export const solveReplySchema = z.discriminatedUnion('status', [
+  solvedSchema,
+  unreadableSchema,
+  failedSchema,
+]);
 export type SolveReply = z.infer<typeof solveReplySchema>;
 
 const FAILURE_STATUS = { unsupported: 422, provider: 502, timeout: 504 } as const;

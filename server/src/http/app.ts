@@ -1,0 +1,72 @@
+import { APP_TIMEOUT_MS, ROUTES } from '@algebra-photo-solver/api';
+import cors from '@fastify/cors';
+import rateLimits from '@fastify/rate-limit';
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { sql } from 'kysely';
+import { accountRoutes } from './accountRoutes';
+import { drainOnClose } from './drain';
+import { sendError } from './errors';
+import { securityHeaders } from './securityHeaders';
+import type { Services } from './services';
+import { solveRoute } from './solveRoute';
+import { webApp } from './webApp';
+
+const BODY_LIMIT = 32 * 1024;
+
+function api(app: FastifyInstance, services: Services): void {
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  // The route's own name is logged, never the URL, a header or the address.
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    const line = { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) };
+    if (line.route !== ROUTES.health) log.info(line, 'request');
+    done();
+  });
+  // Some clients label an empty body as JSON.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : void parseJson(request, text, done),
+  );
+
+  app.get(ROUTES.health, async (request, reply) => {
+    try {
+      await sql`select 1`.execute(services.database);
+      return { status: 'ok' };
+    } catch (err) {
+      request.log.error({ err }, 'the database does not answer');
+      return reply.code(503).send({ status: 'no database' });
+    }
+  });
+  accountRoutes(app, services);
+  solveRoute(app, services);
+}
+
+export async function createApp(services: Services): Promise<FastifyInstance> {
+  const { trustedProxies, corsOrigins, connectOrigins, webDir } = services.settings;
+  const app = fastify({
+    loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    trustProxy: trustedProxies.length > 0 && [...trustedProxies],
+    bodyLimit: BODY_LIMIT,
+    requestTimeout: APP_TIMEOUT_MS,
+    forceCloseConnections: true,
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  drainOnClose(app);
+  app.setErrorHandler(sendError);
+  app.decorateRequest('student');
+  await securityHeaders(app, connectOrigins);
+  await app.register(rateLimits, { global: false });
+  if (corsOrigins.length > 0) {
+    await app.register(cors, { origin: [...corsOrigins], methods: ['GET', 'POST', 'DELETE'], maxAge: 3600 });
+  }
+  await app.register((scope, _options, done) => {
+    api(scope, services);
+    done();
+  });
+  await webApp(app, webDir);
+  return app;
+}

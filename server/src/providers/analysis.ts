@@ -1,0 +1,69 @@
+import { MAX_ANSWER_LENGTH, MAX_PROBLEM_LENGTH, problemTypeSchema } from '@algebra-photo-solver/api';
+import { z } from 'zod';
+
+const MAX_STEPS = 60;
+const MAX_LINES = 30;
+
+/** One shape for every provider: an object at the root, every field required, and no bounds. */
+const shape = z.object({
+  status: z.enum(['solved', 'working', 'several', 'unclear', 'not_math']),
+  instruction: z.string().describe('The instruction printed with the problem, such as "Factor", or empty.'),
+  problemText: z.string().describe('The problem alone, as written, without its number or instruction.'),
+  problemType: problemTypeSchema,
+  lines: z
+    .array(z.string())
+    .describe('For working, several or unclear: the transcribed lines. Otherwise empty.'),
+  equations: z
+    .array(z.string())
+    .describe('For a word problem: the equations that model it. Otherwise empty.'),
+  steps: z
+    .array(z.object({ math: z.string(), explanation: z.string() }))
+    .describe('A worked solution for a student, as a textbook would print it.'),
+  finalAnswer: z.string(),
+});
+
+/** What a provider makes of a problem, before the engine has checked it. */
+export type Analysis = z.infer<typeof shape>;
+
+export const ANALYSIS_JSON_SCHEMA: Record<string, unknown> = { ...z.toJSONSchema(shape), $schema: undefined };
+
+// LaTeX arrives as a backslash, or as the control character that JSON makes of \frac, \times or \beta.
+const LATEX = /\\[a-zA-Z([]|(?!\n)\p{Cc}|\neq\b/u;
+
+function plainText(maxLength: number): z.ZodType<string> {
+  return z
+    .string()
+    .max(maxLength)
+    .refine((text) => !LATEX.test(text))
+    .trim();
+}
+
+// A model may change an enum value's capitals.
+const folded = z.string().toLowerCase();
+const line = plainText(MAX_PROBLEM_LENGTH);
+
+const bounded = z
+  .object({
+    status: folded.pipe(shape.shape.status),
+    instruction: line,
+    problemText: line,
+    problemType: folded.pipe(problemTypeSchema),
+    lines: z.array(line).max(MAX_LINES),
+    equations: z.array(line).max(MAX_LINES),
+    steps: z.array(z.object({ math: line, explanation: line })).max(MAX_STEPS),
+    finalAnswer: plainText(MAX_ANSWER_LENGTH),
+  })
+  .refine(({ status, lines }) => status !== 'working' || lines.length > 0)
+  .refine(
+    ({ status, problemText, steps, finalAnswer }) =>
+      status !== 'solved' || (problemText !== '' && steps.length > 0 && finalAnswer !== ''),
+  );
+
+/** Null where the text is not an analysis that can be used. */
+export function parseAnalysis(text: string): Analysis | null {
+  try {
+    return bounded.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,34 @@
+import Anthropic from '@anthropic-ai/sdk';
+import { ANALYSIS_JSON_SCHEMA } from './analysis';
+import { dataFor, instructionsFor } from './prompt';
+import { CLIENT_OPTIONS, MAX_OUTPUT_TOKENS, type Provider, type ProviderSettings } from './provider';
+
+export function anthropic({ apiKey, baseUrl, model, effort }: ProviderSettings): Provider {
+  const client = new Anthropic({ ...CLIENT_OPTIONS, apiKey, authToken: null, baseURL: baseUrl });
+  return {
+    name: `Anthropic (${model})`,
+    async ask(question, signal) {
+      const { problem } = question;
+      const content: Anthropic.ContentBlockParam[] = [{ type: 'text', text: dataFor(question) }];
+      if ('photo' in problem) {
+        const data = problem.photo.toString('base64');
+        content.unshift({ type: 'image', source: { type: 'base64', media_type: 'image/jpeg', data } });
+      }
+      const message = await client.messages.create(
+        {
+          model,
+          max_tokens: MAX_OUTPUT_TOKENS,
+          system: instructionsFor(question),
+          messages: [{ role: 'user', content }],
+          output_config: {
+            effort: effort ?? undefined,
+            format: { type: 'json_schema', schema: ANALYSIS_JSON_SCHEMA },
+          },
+        },
+        { signal },
+      );
+      const text = message.content.flatMap((block) => (block.type === 'text' ? [block.text] : [])).join('');
+      return message.stop_reason === 'end_turn' ? text : null;
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import OpenAI from 'openai';
+import { ANALYSIS_JSON_SCHEMA } from './analysis';
+import { dataFor, instructionsFor } from './prompt';
+import {
+  CLIENT_OPTIONS,
+  MAX_OUTPUT_TOKENS,
+  dataUrlOf,
+  type Provider,
+  type ProviderSettings,
+} from './provider';
+
+export function openAi({ apiKey, baseUrl, model, effort }: ProviderSettings): Provider {
+  const client = new OpenAI({ ...CLIENT_OPTIONS, apiKey, baseURL: baseUrl });
+  return {
+    name: `OpenAI (${model})`,
+    async ask(question, signal) {
+      const { problem } = question;
+      const content: OpenAI.Responses.ResponseInputContent[] = [
+        { type: 'input_text', text: dataFor(question) },
+      ];
+      if ('photo' in problem) {
+        content.unshift({ type: 'input_image', image_url: dataUrlOf(problem.photo), detail: 'high' });
+      }
+      const response = await client.responses.create(
+        {
+          model,
+          store: false,
+          instructions: instructionsFor(question),
+          input: [{ role: 'user', content }],
+          max_output_tokens: MAX_OUTPUT_TOKENS,
+          reasoning: effort === null ? undefined : { effort },
+          text: {
+            format: { type: 'json_schema', strict: true, name: 'analysis', schema: ANALYSIS_JSON_SCHEMA },
+          },
+        },
+        { signal },
+      );
+      if (response.status === 'incomplete') return null;
+      if (response.status !== 'completed') throw new OpenAI.OpenAIError('The response did not complete.');
+      // A refusal is a completed response with no text.
+      return response.output_text || null;
+    },
+  };
+}

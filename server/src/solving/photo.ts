@@ -1,0 +1,73 @@
+import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE, Refusal } from '@algebra-photo-solver/api';
+import sharp, { type Metadata } from 'sharp';
+
+/** An upload can be no bigger than a phone's usual photo; a file on the operator's own disk can. */
+const MAX_UPLOAD_PIXELS = 17_000_000;
+const MAX_FILE_PIXELS = 250_000_000;
+const FORMATS = ['jpeg', 'png', 'webp'];
+const QUALITIES = [90, 75, 55, 35];
+const END_OF_JPEG = Buffer.from([0xff, 0xd9]);
+
+// The cache would keep students' photos in memory after their replies.
+sharp.cache(false);
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`) });
+
+function notAPicture(): Refusal {
+  return new Refusal('bad_image', 'The image is not a JPEG, PNG or WebP picture.');
+}
+
+function isFitToSend(bytes: Buffer, { format, width, height, exif, xmp, iptc, space }: Metadata): boolean {
+  const hasTags = exif !== undefined || xmp !== undefined || iptc !== undefined;
+  const isSmall = Math.max(width, height) <= MAX_IMAGE_SIDE && bytes.length <= MAX_IMAGE_BYTES;
+  return (
+    format === 'jpeg' && space !== 'cmyk' && isSmall && !hasTags && bytes.subarray(-2).equals(END_OF_JPEG)
+  );
+}
+
+async function reencoded(bytes: Buffer): Promise<Buffer> {
+  const upright = sharp(bytes, { failOn: 'error', autoOrient: true })
+    .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' });
+  for (const quality of QUALITIES) {
+    const jpeg = await upright
+      .jpeg({ quality })
+      .toBuffer()
+      .catch(() => {
+        throw new Refusal('bad_image', 'The picture is damaged or cut short.');
+      });
+    if (jpeg.length <= MAX_IMAGE_BYTES) return jpeg;
+  }
+  throw new Refusal('too_large', 'The picture is over 1 MB even when compressed.');
+}
+
+/** An upright JPEG within the app's limits, with no location or other tags to pass on to a provider. */
+async function prepared(bytes: Buffer, maxPixels: number): Promise<Buffer> {
+  if (bytes.length === 0) throw notAPicture();
+  const metadata = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(() => null);
+  if (metadata === null || !FORMATS.includes(metadata.format)) throw notAPicture();
+  const { width, height } = metadata;
+  if (width * height > maxPixels) {
+    throw new Refusal(
+      'too_large',
+      `The picture has ${width}×${height} pixels; the limit is ${maxPixels / 1e6} million.`,
+    );
+  }
+  return isFitToSend(bytes, metadata) ? bytes : reencoded(bytes);
+}
+
+export async function photoFromUpload(base64: string): Promise<Buffer> {
+  // Buffer.from skips whatever is not base64.
+  if (/[^A-Za-z0-9+/=\r\n]/.test(base64)) {
+    throw new Refusal('bad_image', 'imageBase64 is not base64. Send it with no "data:" prefix.');
+  }
+  const bytes = Buffer.from(base64, 'base64');
+  if (bytes.length > MAX_IMAGE_BYTES) throw new Refusal('too_large', 'The image is over 1 MB.');
+  return prepared(bytes, MAX_UPLOAD_PIXELS);
+}
+
+export function photoFromFile(bytes: Buffer): Promise<Buffer> {
+  return prepared(bytes, MAX_FILE_PIXELS);
+}

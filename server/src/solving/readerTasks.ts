@@ -1,0 +1,7 @@
+import { loadReader, type Reading } from '@algebra-photo-solver/reader';
+
+const reader = await loadReader();
+
+export function read(photo: Uint8Array): Promise<Reading> {
+  return reader.read(photo);
+}
