@@ -7,3 +7,4 @@ export { type ProsePart, splitProse } from './prose';
 export { speak } from './speak';
 export type * from './tree';
 export * from './walk';
+export { type Token, tokenize } from './tokens';

@@ -2,6 +2,9 @@
 export const NAMES = 'infinity|sqrt|cbrt|root|sin|cos|tan|log|abs|exp|inf|ln|pi';
 
 const NAME = new RegExp(NAMES, 'gi');
+/** A name as maths uses it: before a bracket or one letter, as in 2xsqrt(3) and sinx. */
+const NAME_IN_USE = new RegExp(`(${NAMES})$|(sqrt|sin|cos|tan|log|ln)(?=.$|sin|cos)|pi`, 'gi');
+const WORDS_WITH_NAMES = /^(cost|sine|tank|logs|using|pies?|pints?)$/i;
 const SHORT_WORDS = new Set(
   (
     'add all an any are as at be but by can cm did do for ft get had has he her his how if in is it its kg km lb ' +
@@ -19,8 +22,8 @@ function isAlphabetical(letters: string): boolean {
 /** Whether a run of letters is English wherever it stands. "solve" is; "xyz", "abcd" and "xsqrt" are not. */
 export function isWord(letters: string): boolean {
   if (letters.length < 3) return false;
-  if (UNKNOWN_FUNCTION.test(letters)) return true;
-  const rest = letters.replace(NAME, '').toLowerCase();
+  if (UNKNOWN_FUNCTION.test(letters) || WORDS_WITH_NAMES.test(letters)) return true;
+  const rest = letters.replace(NAME_IN_USE, '').toLowerCase();
   return rest.length >= 4 && /[aeiou]/.test(rest) && !isAlphabetical(rest);
 }
 
