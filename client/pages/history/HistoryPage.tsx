@@ -1,0 +1,98 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import { confirm } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Page } from '../../components/Page';
+import { PillButton } from '../../components/PillButton';
+import { showToast } from '../../components/Toast';
+import type { TabPageProps } from '../../navigation/routes';
+import { useHistory } from '../../stores/history';
+import { colors, space, type } from '../../theme';
+import { countOfSolves, groupByDay, nameOfDay, type HistoryRow } from './days';
+import { SolveRow } from './SolveRow';
+
+async function clearAll(): Promise<void> {
+  const sure = await confirm({
+    title: 'Clear all solves?',
+    message: 'This deletes every solve and its photo from this device. It cannot be undone.',
+    confirmLabel: 'Clear all',
+  });
+  if (sure) await useHistory.getState().clear();
+}
+
+export function HistoryPage({ navigation }: TabPageProps<'History'>): ReactElement {
+  const solves = useHistory((history) => history.solves);
+  const loaded = useHistory((history) => history.loaded);
+  const rows = useMemo(() => groupByDay(solves), [solves]);
+  // Drawn again on each visit, so that "Today" moves on.
+  const focused = useIsFocused();
+
+  if (rows.length === 0) {
+    return (
+      <Page title="History" scroll={false}>
+        {loaded ? (
+          <EmptyState icon="history" message="No solves yet — snap a problem on the Solve tab.">
+            <PillButton
+              label="Snap a problem"
+              icon="camera-outline"
+              onPress={() => navigation.navigate('Solve')}
+            />
+          </EmptyState>
+        ) : (
+          <ActivityIndicator aria-label="Loading" color={colors.deep} style={styles.loading} />
+        )}
+      </Page>
+    );
+  }
+
+  const clearButton = (
+    <PillButton
+      label="Clear all"
+      tone="link"
+      small
+      onPress={() => void clearAll().catch(() => showToast("Couldn't delete every solve from this device."))}
+    />
+  );
+  return (
+    <Page title="History" scroll={false} actions={clearButton}>
+      <FlashList
+        testID="solves"
+        data={rows}
+        extraData={focused}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.kind}
+        renderItem={renderRow}
+        // A new solve should appear at the top, not above the fold.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </Page>
+  );
+}
+
+function renderRow({ item }: { item: HistoryRow }): ReactElement {
+  if (item.kind === 'solve') return <SolveRow solve={item.solve} />;
+  return (
+    <View style={styles.day}>
+      <Text role="heading" aria-level={2} style={type.heading}>
+        {nameOfDay(item.date, new Date())}
+      </Text>
+      <Text style={type.caption}>{countOfSolves(item.count)}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { flex: 1 },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  day: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,100 @@
+import { parse } from '@algebra-photo-solver/notation';
+import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { MathText } from '../../components/math';
+import { SwipeRow } from '../../components/SwipeRow';
+import { showToast } from '../../components/Toast';
+import { useSolveImage } from '../../components/useSolveImage';
+import { useHistory, type Solve } from '../../stores/history';
+import { card, colors, sizes, space, type } from '../../theme';
+import { spoken } from '../../utils/spoken';
+import { dateAndTime } from './days';
+
+/** A longer problem, or one in words, shows only its start. Solution shows it whole. */
+const LONGEST_TYPESET = 80;
+const THUMBNAIL_TEXT = 11;
+
+function remove({ id }: Solve): void {
+  useHistory
+    .getState()
+    .remove(id)
+    .catch(() => showToast("Couldn't delete this solve from the device."));
+}
+
+export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): ReactElement {
+  const navigation = useNavigation();
+  const problem = spoken(solve.problemText);
+  const date = dateAndTime(solve);
+  const typeset = solve.problemText.length <= LONGEST_TYPESET && parse(solve.problemText).ok;
+  return (
+    <View style={styles.place}>
+      <SwipeRow
+        id={solve.id}
+        label={`${problem}, solved ${date}`}
+        deleteLabel={`Delete ${problem}`}
+        onPress={() => navigation.navigate('Solution', { id: solve.id })}
+        onDelete={() => remove(solve)}
+        style={card}
+      >
+        <View style={styles.row}>
+          <Thumbnail solve={solve} typeset={typeset} />
+          <View style={styles.words}>
+            {typeset ? (
+              <MathText text={solve.problemText} size={16} />
+            ) : (
+              <Text numberOfLines={3} style={type.body}>
+                {solve.problemText}
+              </Text>
+            )}
+            <Text style={type.caption}>{date}</Text>
+          </View>
+        </View>
+      </SwipeRow>
+    </View>
+  );
+});
+
+function Thumbnail({ solve, typeset }: { solve: Solve; typeset: boolean }): ReactElement {
+  const uri = useSolveImage(solve.imageName);
+  // The square is a picture, and does not grow with the system's text size.
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      {uri && (
+        <Image
+          source={{ uri }}
+          alt=""
+          contentFit="contain"
+          cachePolicy="memory"
+          recyclingKey={solve.id}
+          style={styles.photo}
+        />
+      )}
+      {solve.imageName === null &&
+        (typeset ? (
+          <MathText text={solve.problemText} size={THUMBNAIL_TEXT / fontScale} color={colors.deep} centered />
+        ) : (
+          <Icon name="text-long" size={36} color={colors.deep} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { paddingBottom: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm, paddingRight: 0 },
+  words: { flex: 1, gap: space.xs },
+  thumbnail: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 6,
+    backgroundColor: colors.mist,
+    overflow: 'hidden',
+  },
+  photo: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Card, Topic } from '../../assets/study/schema';
+import { Page } from '../../components/Page';
+import { PillButton } from '../../components/PillButton';
+import type { StackPageProps } from '../../navigation/routes';
+import { useStudyProgress } from '../../stores/studyProgress';
+import { space } from '../../theme';
+import { Finish } from './Finish';
+import { Flashcard } from './Flashcard';
+import { Progress } from './Progress';
+import { TopicGate } from './TopicGate';
+
+export function DeckPage({ route }: StackPageProps<'Deck'>): ReactElement {
+  return <TopicGate id={route.params.id}>{(topic) => <Deck key={topic.id} topic={topic} />}</TopicGate>;
+}
+
+interface Sitting {
+  /** The cards not yet known, the one on show first. */
+  left: readonly Card[];
+  side: 'front' | 'back';
+  /** Whether its back has been seen, which a card needs before it is marked. */
+  turned: boolean;
+}
+
+const deal = (left: readonly Card[]): Sitting => ({ left, side: 'front', turned: false });
+
+function Deck({ topic }: { topic: Topic }): ReactElement {
+  const navigation = useNavigation();
+  const [{ left, side, turned }, setSitting] = useState(deal(topic.cards));
+  const [shown, ...rest] = left;
+  const total = topic.cards.length;
+
+  if (!shown) {
+    return (
+      <Page title={topic.title}>
+        <Finish count={`${total}/${total}`} message="You knew every card." />
+        <PillButton label="Start over" tone="outline" onPress={() => setSitting(deal(topic.cards))} />
+        <PillButton label="Done" onPress={() => navigation.goBack()} />
+      </Page>
+    );
+  }
+
+  const mark = (known: boolean): void => {
+    void useStudyProgress.getState().markCard(topic.id, shown.id, known);
+    setSitting(deal(known ? rest : [...rest, shown]));
+  };
+  const footer = (
+    <View style={styles.marks}>
+      <PillButton
+        label="Again"
+        tone="outline"
+        disabled={!turned}
+        style={styles.mark}
+        onPress={() => mark(false)}
+      />
+      <PillButton label="Knew it" disabled={!turned} style={styles.mark} onPress={() => mark(true)} />
+    </View>
+  );
+  const known = total - left.length;
+  return (
+    <Page title={topic.title} footer={footer}>
+      <Progress label={`${known} of ${total} known`} done={known} total={total} />
+      <Flashcard
+        key={shown.id}
+        card={shown}
+        side={side}
+        onFlip={() => setSitting({ left, side: side === 'front' ? 'back' : 'front', turned: true })}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  mark: { flexGrow: 1 },
+});

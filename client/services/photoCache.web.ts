@@ -1,0 +1,4 @@
+/** A browser holds such photos in memory only. */
+export function clearPhotoCache(): Promise<void> {
+  return Promise.resolve();
+}

@@ -1,0 +1,33 @@
+import { clearPhotoCache } from '../services/photoCache';
+import { useAccount } from './account';
+import { useAttempt } from './attempt';
+import { useHistory } from './history';
+import { reportQueue } from './reports';
+import { useSettings } from './settings';
+import { useStudyProgress } from './studyProgress';
+import { syncSubscription } from './subscription';
+
+/** Says whether all of it went. A part that fails does not stop the others. */
+export async function deleteDeviceData(): Promise<boolean> {
+  useAttempt.getState().discard();
+  const parts = await Promise.allSettled([
+    useHistory.getState().clear(),
+    clearPhotoCache(),
+    useStudyProgress.getState().clear(),
+    reportQueue.clear(),
+    useSettings.getState().reset(),
+    useAccount.getState().forget(),
+  ]);
+  return parts.every(({ status }) => status === 'fulfilled');
+}
+
+/** Says whether the server confirmed. If not, it is asked again at each launch. */
+export async function deleteServerData(): Promise<boolean> {
+  const confirmed = await useAccount
+    .getState()
+    .finishDeletions()
+    .catch(() => false);
+  // A subscription lives in the store, and passes to a new identity.
+  void syncSubscription();
+  return confirmed;
+}
