@@ -1,0 +1,73 @@
+import { isExpression, parse, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import type { Task } from '../types';
+import { unknownsOf } from './lines';
+
+function asWritten(name: string, letters: readonly string[]): string | undefined {
+  return letters.includes(name)
+    ? name
+    : letters.find((letter) => letter.toLowerCase() === name.toLowerCase());
+}
+
+function isNumberText(text: string): boolean {
+  const parsed = parse(text);
+  return parsed.ok && isExpression(parsed.tree) && [...variablesOf(parsed.tree)].length === 0;
+}
+
+function fitToExpression(task: Task): Task | string {
+  if (task.unknown !== null)
+    return `There is no equals sign, so there is nothing to solve for ${task.unknown}.`;
+  const hasValues = Object.keys(task.values).length > 0;
+  // Students say "solve" of any exercise.
+  const goal = task.goal === 'solve' ? null : task.goal;
+  if (hasValues && (goal === null || goal === 'simplify')) return { ...task, goal: 'evaluate', method: null };
+  if (task.method === 'factoring') return { ...task, goal: goal ?? 'factor', method: null };
+  if (task.method !== null && !hasValues)
+    return 'That method needs an equation, and there is no equals sign.';
+  return { ...task, goal, method: null };
+}
+
+function fitToRelations(task: Task, letters: readonly string[]): Task | string {
+  if (letters.length > 0 && letters.every((letter) => letter in task.values)) {
+    return 'The note gives a value to every letter, which leaves nothing to solve for.';
+  }
+  switch (task.goal) {
+    case 'factor':
+      return { ...task, goal: 'solve', method: task.method ?? 'factoring' };
+    case 'simplify':
+    case 'evaluate':
+      return { ...task, goal: 'solve' };
+    case null:
+    case 'solve':
+    case 'check-work':
+      return task;
+    default:
+      return 'That instruction is for an expression, but this is an equation or inequality.';
+  }
+}
+
+/** The task in the problem's own letters and terms, or a message where it does not apply to the problem. */
+export function fitTask(task: Task, tree: Statement): Task | string {
+  const letters = unknownsOf([tree]);
+  const missing = [task.unknown, ...Object.keys(task.values)].find(
+    (name) => name !== null && asWritten(name, letters) === undefined,
+  );
+  // One list of values often serves several exercises, so spare ones are fine beside one that is used.
+  const values = Object.entries(task.values).flatMap(([name, value]) => {
+    const letter = asWritten(name, letters);
+    return letter === undefined || (letter !== name && letter in task.values)
+      ? []
+      : [[letter, value] as const];
+  });
+  if (typeof missing === 'string' && (missing === task.unknown || values.length === 0)) {
+    return `The instruction mentions ${missing}, but the problem has no ${missing}.`;
+  }
+  const unreadable = values.find(([, value]) => !isNumberText(value));
+  if (unreadable !== undefined) return `The value given for ${unreadable[0]} is not a number.`;
+
+  const fitted: Task = {
+    ...task,
+    unknown: task.unknown === null ? null : (asWritten(task.unknown, letters) ?? null),
+    values: Object.fromEntries(values),
+  };
+  return isExpression(tree) ? fitToExpression(fitted) : fitToRelations(fitted, letters);
+}

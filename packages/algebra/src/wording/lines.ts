@@ -1,0 +1,36 @@
+import { isExpression, variablesOf, type Relation, type Statement } from '@algebra-photo-solver/notation';
+
+export function isEquation(statement: Statement): statement is Relation {
+  return statement.kind === 'relation' && statement.signs.length === 1 && statement.signs[0] === '=';
+}
+
+/** "x = 4" or "x < 3", alone or in a list: nobody sets that as a problem. */
+export function isSolvedForm(statement: Statement): boolean {
+  if (statement.kind === 'compound') return statement.parts.every(isSolvedForm);
+  if (statement.kind !== 'relation') return false;
+  const lettered = statement.sides.filter((side) => [...variablesOf(side)].length > 0);
+  return lettered.length === 1 && lettered[0]?.kind === 'variable';
+}
+
+export function unknownsOf(statements: readonly Statement[]): string[] {
+  return [...new Set(statements.flatMap((statement) => [...variablesOf(statement)]))];
+}
+
+/** Equations that share their unknowns, and are no more in number than them. */
+export function isSystem(lines: readonly Statement[]): boolean {
+  if (lines.length < 2 || !lines.every(isEquation) || unknownsOf(lines).length < lines.length) return false;
+  return lines.every((line, index) => {
+    const elsewhere = unknownsOf(lines.filter((_, other) => other !== index));
+    return unknownsOf([line]).some((name) => elsewhere.includes(name));
+  });
+}
+
+/** Lines in one unknown that end in an answer can only be someone's working. */
+export function endsInAnswer(lines: readonly Statement[]): boolean {
+  const [first] = lines;
+  const last = lines[lines.length - 1];
+  if (first === undefined || last === undefined || unknownsOf(lines).length !== 1) return false;
+  // "2x + 1 > 3" over "x < 5" could as well be two conditions to meet together.
+  if (lines.length === 2 && !isEquation(first)) return false;
+  return !lines.some(isExpression) && !isSolvedForm(first) && isSolvedForm(last);
+}

@@ -1,0 +1,105 @@
+import type { Goal, Method } from '../types';
+import { HARMLESS_PHRASES } from './chatter';
+
+/** What one phrase of an instruction asks for. */
+export interface Request {
+  readonly goal?: Goal;
+  readonly method?: Method;
+  readonly unknown?: string;
+  readonly values?: Readonly<Record<string, string>>;
+  readonly complex?: true;
+  readonly positiveVariables?: true;
+  readonly radians?: true;
+  /** "Find the zeros of": a bare expression is set equal to 0. */
+  readonly zeros?: true;
+}
+
+export interface Phrase {
+  readonly pattern: RegExp;
+  readonly request: (match: RegExpExecArray) => Request;
+}
+
+function phrase(source: string, request: Request | Phrase['request']): Phrase {
+  return {
+    pattern: new RegExp(`^(?:${source})(?![a-z])`, 'i'),
+    request: typeof request === 'function' ? request : (): Request => request,
+  };
+}
+
+/** What may follow a letter or a value that is not the start of more maths. */
+const ENDS = String.raw`(?=[ \t]*(?:$|[:,;?!\n]|\.(?!\d))|\s+[a-z]{2,}\b)`;
+const VALUE = String.raw`[-−–+]? ?(?:\d+ \d+/\d+|(?:[\d/()^√π½⅓⅔¼¾%−–-]|\.(?=\d)|,(?=\d{3}\b)|sqrt|pi)+)`;
+const FORM = String.raw`(?:as|to|into|in) (?:an? |its )?`;
+
+/** "x = 3". In a problem's own text it needs a word such as "when" before it, or it would be an equation. */
+export const ASSIGNMENT = phrase(String.raw`([a-z])\s*(?:=|is|equals)\s*(${VALUE})${ENDS}`, (match) => ({
+  values: { [match[1] ?? '']: (match[2] ?? '').trim() },
+}));
+
+/** Earlier phrases win, so the longer wording of a request comes first. */
+export const PHRASES: readonly Phrase[] = [
+  ...HARMLESS_PHRASES.map((source) => phrase(source, {})),
+  phrase(
+    String.raw`(?:check|mark|grade|verify) (?:my |this |the )?(?:work(?:ing)?s?|steps|solution)|(?:find|spot|where(?: is|['’]s)) (?:my|the) (?:mistake|error)|(?:where|what) did i (?:go|do) wrong|did i do (?:this|it) (?:right|correctly)|is (?:this|my work) (?:right|correct)`,
+    { goal: 'check-work' },
+  ),
+  phrase(String.raw`check|verify`, {}),
+  phrase(
+    String.raw`(?:solve for|find) [a-z](?:, ?[a-z])*,? and [a-z]${ENDS}|solve for [a-z](?:, ?[a-z])+${ENDS}`,
+    {
+      goal: 'solve',
+    },
+  ),
+  phrase(
+    String.raw`solve for ([a-z])(?!\s*=)|make ([a-z]) the subject|(?:for|find|isolate|calculate|determine|what is|what['’]?s|values? of) ([a-z])${ENDS}(?! (?:sol|ans|val|way|root))|([a-z])\s*=\s*(?:\?|_+)|([a-z])(?= in terms of)`,
+    (match) => ({ unknown: match.slice(1).find(Boolean) }),
+  ),
+  phrase(String.raw`in terms of [a-z](?:, ?[a-z])*(?:,? and [a-z])?${ENDS}`, {}),
+  phrase(String.raw`(?:real )?(?:zeros|zeroes|roots)(?! method| property)`, { goal: 'solve', zeros: true }),
+  phrase(String.raw`solve|solving|rearrange`, { goal: 'solve' }),
+  phrase(String.raw`complet(?:e|ing) the square`, { method: 'completing-the-square' }),
+  phrase(String.raw`quadratic formula`, { method: 'quadratic-formula' }),
+  phrase(
+    String.raw`square[- ]roots? (?:property|method)|(?:by|using|use|with) (?:taking |extracting )?(?:the )?square roots`,
+    { method: 'square-roots' },
+  ),
+  phrase(String.raw`(?:by|using|use|with) factor(?:ing|i[sz]ing|i[sz]ation)|zero[- ]product property`, {
+    method: 'factoring',
+  }),
+  phrase(String.raw`substitution`, { method: 'substitution' }),
+  phrase(String.raw`elimination|addition method`, { method: 'elimination' }),
+  phrase(
+    String.raw`factor(?:ing|ed|i[sz]e|i[sz]ation)?(?: out)?(?: the (?:gcf|greatest common factor))?(?: by grouping)?`,
+    { goal: 'factor' },
+  ),
+  phrase(String.raw`rationali[sz]e(?: the denominators?)?`, { goal: 'rationalize' }),
+  phrase(
+    String.raw`expand(?: the brackets)?|multiply|distribute|foil|distributive (?:property|law)|remove (?:the )?(?:brackets|parentheses)|product(?! of)`,
+    { goal: 'expand' },
+  ),
+  phrase(String.raw`divide|long division|quotient(?: and (?:the )?remainder)?(?! of)`, { goal: 'divide' }),
+  phrase(String.raw`(?:${FORM})?mixed (?:number|fraction)`, { goal: 'to-mixed-number' }),
+  phrase(String.raw`${FORM}decimals?|decimal form`, { goal: 'to-decimal' }),
+  phrase(String.raw`${FORM}percent(?:age)?s?|percent form`, { goal: 'to-percent' }),
+  phrase(String.raw`${FORM}single fraction`, { goal: 'simplify' }),
+  phrase(String.raw`${FORM}(?:improper |simplified |reduced )?fractions?|fraction form`, {
+    goal: 'to-fraction',
+  }),
+  phrase(String.raw`convert|change|express|rewrite|leave`, {}),
+  phrase(String.raw`evaluate|calculate|compute|work out|substitute|plug in`, { goal: 'evaluate' }),
+  phrase(
+    String.raw`simplif(?:y|ied|ying)|reduce|(?:lowest|simplest) (?:terms|(?:radical )?form)|(?:combine|combining|collect) (?:the )?like terms|combine|add|subtract|(?:sum|difference)(?! of| between)`,
+    { goal: 'simplify' },
+  ),
+  phrase(
+    String.raw`(?:allow|include|including) (?:complex|imaginary)(?: numbers?| solutions?| roots)?|(?:complex|imaginary)(?: numbers?| solutions?| roots| zeros)?(?! fraction| rational)|in terms of i|a ?\+ ?bi form`,
+    { complex: true },
+  ),
+  phrase(String.raw`complex (?:fraction|rational)`, {}),
+  phrase(
+    String.raw`(?:variables?|letters|[a-z](?:, ?[a-z])*(?:,? and [a-z])?) (?:are|is|represents?) (?:all )?(?:positive|non-?negative|greater than (?:or equal to )?zero)(?: real)?(?: numbers?| values)?|positive variables|assum(?:e|ing) (?:that )?[a-z] ?(?:>=?|≥) ?0${ENDS}`,
+    { positiveVariables: true },
+  ),
+  phrase(String.raw`assuming`, {}),
+  phrase(String.raw`radians?`, { radians: true }),
+];
