@@ -1,4 +1,4 @@
-import type { Box } from '@algebra-photo-solver/notation';
+import { type Box, layout, parse } from '@algebra-photo-solver/notation';
 import {
   bracketPiece,
   fractionPiece,
@@ -17,31 +17,49 @@ function smaller(pen: Pen, factor: number): Pen {
   return { ...pen, size: Math.min(pen.size, Math.max(SMALLEST_SIZE, pen.size * factor)) };
 }
 
-function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
+/** The boxes that arrange rows, whatever those rows hold: the calculator's also hold a cursor. */
+export type Arrangement<Row extends readonly unknown[]> =
+  | { readonly kind: 'fraction'; readonly numerator: Row; readonly denominator: Row }
+  | { readonly kind: 'raised' | 'lowered'; readonly content: Row }
+  | { readonly kind: 'radical'; readonly index: Row; readonly radicand: Row };
+
+export function arrange<Row extends readonly unknown[]>(
+  box: Arrangement<Row>,
+  previous: Piece | undefined,
+  pen: Pen,
+  draw: (row: Row, pen: Pen) => Piece,
+): Piece {
   switch (box.kind) {
-    case 'text':
-      return textPiece(box.text, box.role, pen);
     case 'fraction': {
       const inner = smaller(pen, 0.9);
-      return fractionPiece(typeset(box.numerator, inner), typeset(box.denominator, inner), pen);
+      return fractionPiece(draw(box.numerator, inner), draw(box.denominator, inner), pen);
     }
     case 'raised': {
-      const exponent = typeset(box.content, smaller(pen, 0.7));
+      const exponent = draw(box.content, smaller(pen, 0.7));
       const overBase = (previous?.above ?? 0) - pen.size * 0.36;
       return shiftedPiece(exponent, Math.max(overBase, exponent.below - pen.size * 0.08));
     }
     case 'lowered':
-      return shiftedPiece(typeset(box.content, smaller(pen, 0.7)), -pen.size * 0.3);
+      return shiftedPiece(draw(box.content, smaller(pen, 0.7)), -pen.size * 0.3);
     case 'radical': {
-      const index = box.index.length > 0 ? typeset(box.index, smaller(pen, 0.55)) : null;
-      return radicalPiece(index, typeset(box.radicand, pen), pen);
+      const index = box.index.length > 0 ? draw(box.index, smaller(pen, 0.55)) : null;
+      return radicalPiece(index, draw(box.radicand, pen), pen);
     }
+  }
+}
+
+function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
+  switch (box.kind) {
+    case 'text':
+      return textPiece(box.text, box.role, pen);
     case 'brackets': {
       const content = typeset(box.content, pen);
       return rowPiece([bracketPiece(box.open, content, pen), content, bracketPiece(box.close, content, pen)]);
     }
     case 'highlight':
       return highlightPiece(typeset(box.content, pen));
+    default:
+      return arrange(box, previous, pen, typeset);
   }
 }
 
@@ -49,6 +67,12 @@ export function typeset(boxes: readonly Box[], pen: Pen): Piece {
   const pieces: Piece[] = [];
   for (const box of boxes) pieces.push(typesetBox(box, pieces[pieces.length - 1], pen));
   return rowPiece(pieces);
+}
+
+/** Maths in one piece, for a place where it must not wrap. */
+export function typesetText(text: string, pen: Pen): Piece {
+  const parsed = parse(text);
+  return parsed.ok ? typeset(layout(parsed.tree).flat(), pen) : textPiece(text, 'upright', pen);
 }
 
 function startsTerm(box: Box | undefined, before: Box | undefined): boolean {

@@ -6,3 +6,9 @@ export * from './numbers/ball';
 export * from './numbers/ballFunctions';
 export { abs, bitLength, exactRoot, floorRoot, gcd, lcm } from './numbers/integers';
 export { Rational, RationalError } from './numbers/rational';
+
+export { usesAngles, type Answer } from './editing/answer';
+export { layoutEntry, type EntryBox, type EntryRow, type Mark } from './editing/entryLayout';
+export { preview } from './editing/preview';
+export * from './editing/session';
+export { speakEntry, speakText } from './editing/speech';

@@ -1,0 +1,46 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Page } from '../../components/Page';
+import type { TabPageProps } from '../../navigation/routes';
+import { copyResult, openExpression, pasteFromClipboard } from './actions';
+import { Display } from './Display';
+import { HardwareKeyboard } from './HardwareKeyboard';
+import { Keypad } from './Keypad';
+import { Tape } from './Tape';
+
+const ACTIONS = (
+  <>
+    <IconButton icon="content-copy" size={22} label="Copy result" onPress={copyResult} />
+    <IconButton icon="content-paste" size={22} label="Paste" onPress={pasteFromClipboard} />
+  </>
+);
+
+export function CalculatorPage({ route, navigation }: TabPageProps<'Calculator'>): ReactElement {
+  const isFocused = useIsFocused();
+  const expression = route.params?.expression;
+
+  useEffect(() => {
+    if (expression === undefined) return;
+    openExpression(expression);
+    // Taken once, so that the same answer can be opened again.
+    navigation.setParams({ expression: undefined });
+  }, [expression, navigation]);
+
+  return (
+    <Page title="Calculator" actions={ACTIONS} scroll={false}>
+      {/* It scrolls only in a window too short for the keypad, such as a zoomed or sideways browser. */}
+      <ScrollView bounces={false} keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
+        <Display />
+        <Keypad />
+        <Tape />
+      </ScrollView>
+      {isFocused && <HardwareKeyboard />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, minHeight: 436 },
+});

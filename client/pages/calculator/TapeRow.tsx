@@ -1,0 +1,79 @@
+import { speakText, usesAngles, type ResultFormat } from '@algebra-photo-solver/calculator';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { MathText } from '../../components/math';
+import { SwipeRow } from '../../components/SwipeRow';
+import { showToast } from '../../components/Toast';
+import { useTape, type CalcEntry } from '../../stores/tape';
+import { card, colors, sizes, space } from '../../theme';
+import { openExpression } from './actions';
+
+interface Props {
+  row: CalcEntry;
+  format: ResultFormat;
+}
+
+const MODE_NAMES = { deg: 'degrees', rad: 'radians' } as const;
+
+function deleteWithUndo(row: CalcEntry): void {
+  const { remove, restore } = useTape.getState();
+  void remove(row);
+  showToast('Calculation deleted', { label: 'Undo', onPress: () => void restore(row) });
+}
+
+export const TapeRow = memo(function TapeRow({ row, format }: Props): ReactElement {
+  const { id, expression, angleMode } = row;
+  const result = format === 'fraction' ? row.fractionResult : row.result;
+  const hasValue = /\d/.test(result);
+  const hasAngles = usesAngles(expression);
+  const spoken = speakText(expression) + (hasAngles ? `, in ${MODE_NAMES[angleMode]},` : '');
+  return (
+    <View testID="tape-row" style={styles.place}>
+      <SwipeRow
+        id={id}
+        label={`${spoken} ${hasValue ? 'equals' : 'is'} ${speakText(result)}`}
+        deleteLabel={`Delete ${speakText(expression)}`}
+        onPress={() => openExpression(expression, angleMode)}
+        onDelete={() => deleteWithUndo(row)}
+        style={card}
+      >
+        <View aria-hidden style={styles.content}>
+          <View style={[styles.side, styles.expression]}>
+            <MathText text={expression} size={15} color={colors.muted} />
+            {hasAngles && <Text style={styles.mode}>{angleMode.toUpperCase()}</Text>}
+          </View>
+          <View style={[styles.side, styles.result]}>
+            {hasValue && <Text style={styles.equals}>=</Text>}
+            <MathText text={result} size={16} bold color={hasValue ? colors.ink : colors.redText} />
+          </View>
+        </View>
+      </SwipeRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  place: { paddingHorizontal: space.xs, paddingTop: space.xs },
+  content: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+    paddingLeft: space.md,
+    paddingVertical: 2,
+  },
+  side: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  expression: { flexShrink: 1 },
+  result: { marginLeft: 'auto' },
+  equals: { fontSize: 16, color: colors.muted },
+  mode: {
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+    backgroundColor: colors.pale,
+    color: colors.ink,
+    fontSize: 11,
+    fontWeight: '800',
+  },
+});

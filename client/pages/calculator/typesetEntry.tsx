@@ -1,0 +1,120 @@
+import type { EntryBox, EntryRow, Mark, ResultFormat } from '@algebra-photo-solver/calculator';
+import type { Ref } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { bracketPiece, rowPiece, textPiece, type Pen, type Piece } from '../../components/math/pieces';
+import { arrange, typesetText } from '../../components/math/typeset';
+import { colors } from '../../theme';
+import { moveCursor } from './actions';
+
+export interface EntryContext {
+  readonly format: ResultFormat;
+  readonly cursorRef: Ref<View>;
+}
+
+const FAINT = '#8b929b';
+
+function claimsTouch(): boolean {
+  return true;
+}
+
+function penFor({ look }: Mark, pen: Pen): Pen {
+  return look === 'plain' ? pen : { ...pen, color: look === 'fault' ? colors.redText : FAINT };
+}
+
+function tappable(piece: Piece, { before, after, look }: Mark): Piece {
+  const onRelease = ({ nativeEvent }: GestureResponderEvent): void =>
+    moveCursor(nativeEvent.locationX < piece.width / 2 ? before : after);
+  return {
+    ...piece,
+    element: (
+      <View
+        testID={look === 'fault' ? 'at-fault' : undefined}
+        onStartShouldSetResponder={claimsTouch}
+        onResponderRelease={onRelease}
+        style={look === 'fault' && styles.fault}
+      >
+        {piece.element}
+      </View>
+    ),
+  };
+}
+
+/** As tall as a digit, and of no width, so that nothing shifts as it passes. */
+function cursorPiece(pen: Pen, { cursorRef }: EntryContext): Piece {
+  const { above, below } = textPiece('', 'upright', pen);
+  const element = <View ref={cursorRef} testID="cursor" style={[styles.cursor, { height: above + below }]} />;
+  return { element, above, below, width: 0 };
+}
+
+function holePiece(hasCursor: boolean, pen: Pen, { cursorRef }: EntryContext): Piece {
+  const { above, below } = textPiece('', 'upright', pen);
+  const margin = pen.size * 0.14;
+  const box = { width: pen.size * 0.6, height: above + below - 2 * margin, marginVertical: margin };
+  const element = (
+    <View
+      ref={hasCursor ? cursorRef : null}
+      testID={hasCursor ? 'cursor' : undefined}
+      style={[styles.hole, box, hasCursor && styles.currentHole]}
+    />
+  );
+  return { element, above, below, width: box.width };
+}
+
+function answerPiece(text: string, pen: Pen): Piece {
+  const piece = typesetText(text, { ...pen, color: colors.deep });
+  return { ...piece, width: piece.width + 10, element: <View style={styles.answer}>{piece.element}</View> };
+}
+
+function typesetBox(box: EntryBox, previous: Piece | undefined, pen: Pen, context: EntryContext): Piece {
+  switch (box.kind) {
+    case 'cursor':
+      return cursorPiece(pen, context);
+    case 'symbol':
+      return tappable(textPiece(box.text, box.role, penFor(box, pen)), box);
+    case 'hole':
+      return tappable(holePiece(box.hasCursor, pen, context), box);
+    case 'answer':
+      return tappable(answerPiece(box.answer[context.format], pen), box);
+    case 'brackets': {
+      const content = typesetEntry(box.content, pen, context);
+      const reach = rowPiece([content, textPiece('', 'upright', pen)]);
+      const [open, close] = [box.open, box.close].map((bracket) =>
+        tappable(bracketPiece(bracket.sign, reach, penFor(bracket, pen)), bracket),
+      ) as [Piece, Piece];
+      return rowPiece([open, content, close]);
+    }
+    default:
+      return arrange(box, previous, pen, (row, inner) => typesetEntry(row, inner, context));
+  }
+}
+
+/** The expression line, in the same pieces as all other maths, with a cursor and tokens that take taps. */
+export function typesetEntry(row: EntryRow, pen: Pen, context: EntryContext): Piece {
+  let base: Piece | undefined;
+  return rowPiece(
+    row.map((box) => {
+      const piece = typesetBox(box, base, pen, context);
+      if (box.kind !== 'cursor') base = piece;
+      return piece;
+    }),
+  );
+}
+
+const styles = StyleSheet.create({
+  cursor: { width: 2, marginHorizontal: -1, borderRadius: 1, backgroundColor: colors.deep },
+  hole: {
+    marginHorizontal: 1,
+    borderWidth: 1,
+    borderRadius: 3,
+    borderColor: colors.muted,
+    borderStyle: 'dashed',
+  },
+  currentHole: {
+    borderWidth: 2,
+    borderStyle: 'solid',
+    borderColor: colors.deep,
+    backgroundColor: colors.pale,
+  },
+  answer: { marginHorizontal: 1, paddingHorizontal: 4, borderRadius: 6, backgroundColor: colors.pale },
+  fault: { backgroundColor: colors.redFill, boxShadow: `0 2px 0 ${colors.red}` },
+});
