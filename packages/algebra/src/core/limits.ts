@@ -1,0 +1,31 @@
+import { Decline } from './decline';
+
+/** The highest degree of a polynomial, in all its variables together. */
+export const MAX_DEGREE = 200;
+export const MAX_TERMS = 300;
+/** More steps than a student would read, and the guard against rules that undo each other. */
+export const MAX_STEPS = 120;
+/** A unit is about one multiplication of two terms. Counted, not timed, so every device agrees. */
+const WORK_BUDGET = 400_000;
+
+let workLeft = Infinity;
+
+export function tooLarge(what: string): Decline {
+  return new Decline('limit', `${what} too large to work through step by step.`);
+}
+
+export function spend(units: number): void {
+  workLeft -= units;
+  if (workLeft < 0) throw tooLarge('This problem is');
+}
+
+/** Runs `work` on a fresh budget, or on the caller's if one is already running. */
+export function withinBudget<Result>(work: () => Result): Result {
+  if (workLeft !== Infinity) return work();
+  workLeft = WORK_BUDGET;
+  try {
+    return work();
+  } finally {
+    workLeft = Infinity;
+  }
+}

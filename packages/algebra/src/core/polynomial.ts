@@ -1,0 +1,155 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { MAX_DEGREE, MAX_TERMS, spend, tooLarge } from './limits';
+import { comparePowers, joinPowers, type Monomial, multiplyMonomials, totalDegree } from './monomial';
+
+/** An immutable polynomial over the rationals, in any number of variables. */
+export class Polynomial {
+  static readonly ZERO = new Polynomial([]);
+  static readonly ONE = new Polynomial([{ coefficient: Rational.ONE, powers: {} }]);
+
+  /** In standard form, with no zero or like terms. */
+  readonly terms: readonly Monomial[];
+
+  private constructor(terms: readonly Monomial[]) {
+    this.terms = terms;
+  }
+
+  static of(terms: readonly Monomial[]): Polynomial {
+    spend(terms.length);
+    const combined: Monomial[] = [];
+    for (const term of [...terms].sort((a, b) => comparePowers(a.powers, b.powers))) {
+      const last = combined[combined.length - 1];
+      if (last && comparePowers(last.powers, term.powers) === 0) {
+        combined[combined.length - 1] = { ...term, coefficient: last.coefficient.add(term.coefficient) };
+      } else combined.push(term);
+    }
+    const kept = combined.filter((term) => !term.coefficient.isZero());
+    if (kept.length > MAX_TERMS) throw tooLarge('The polynomial is');
+    if (kept[0] && totalDegree(kept[0].powers) > MAX_DEGREE) throw tooLarge('The degree is');
+    return new Polynomial(kept);
+  }
+
+  static constant(value: Rational): Polynomial {
+    return value.isZero() ? Polynomial.ZERO : new Polynomial([{ coefficient: value, powers: {} }]);
+  }
+
+  static variable(name: string): Polynomial {
+    return new Polynomial([{ coefficient: Rational.ONE, powers: { [name]: 1 } }]);
+  }
+
+  /** In one variable; a coefficient's place in the list is its power. */
+  static fromCoefficients(name: string, coefficients: readonly Rational[]): Polynomial {
+    return Polynomial.of(
+      coefficients.map((coefficient, power) => ({ coefficient, powers: power ? { [name]: power } : {} })),
+    );
+  }
+
+  isZero(): boolean {
+    return this.terms.length === 0;
+  }
+
+  /** Null if it has a variable. */
+  constantValue(): Rational | null {
+    return this.degree() > 0 ? null : this.leadingCoefficient();
+  }
+
+  leadingCoefficient(): Rational {
+    return this.terms[0]?.coefficient ?? Rational.ZERO;
+  }
+
+  variables(): string[] {
+    return [...new Set(this.terms.flatMap((term) => Object.keys(term.powers)))].sort();
+  }
+
+  /** In one variable, or in all together. A constant, zero too, has degree 0. */
+  degree(name?: string): number {
+    if (name === undefined) return this.terms[0] ? totalDegree(this.terms[0].powers) : 0;
+    return this.terms.reduce((highest, term) => Math.max(highest, term.powers[name] ?? 0), 0);
+  }
+
+  /** The coefficient of each power of `name`, from the power 0 up. */
+  coefficientsIn(name: string): Polynomial[] {
+    const byPower = Array.from({ length: this.degree(name) + 1 }, (): Monomial[] => []);
+    for (const { coefficient, powers } of this.terms) {
+      const { [name]: power = 0, ...others } = powers;
+      byPower[power]?.push({ coefficient, powers: others });
+    }
+    return byPower.map((terms) => new Polynomial(terms));
+  }
+
+  equals(other: Polynomial): boolean {
+    return (
+      this.terms.length === other.terms.length &&
+      this.terms.every(({ coefficient, powers }, place) => {
+        const twin = other.terms[place];
+        return twin?.coefficient.equals(coefficient) && comparePowers(powers, twin.powers) === 0;
+      })
+    );
+  }
+
+  add(other: Polynomial): Polynomial {
+    return Polynomial.of([...this.terms, ...other.terms]);
+  }
+
+  sub(other: Polynomial): Polynomial {
+    return this.add(other.neg());
+  }
+
+  neg(): Polynomial {
+    return this.scale(Rational.MINUS_ONE);
+  }
+
+  scale(factor: Rational): Polynomial {
+    if (factor.isZero()) return Polynomial.ZERO;
+    if (factor.isOne()) return this;
+    return new Polynomial(
+      this.terms.map((term) => ({ ...term, coefficient: term.coefficient.multiply(factor) })),
+    );
+  }
+
+  mul(other: Polynomial): Polynomial {
+    if (this === Polynomial.ONE) return other;
+    if (other === Polynomial.ONE) return this;
+    spend(this.terms.length * other.terms.length);
+    return Polynomial.of(this.terms.flatMap((a) => other.terms.map((b) => multiplyMonomials(a, b))));
+  }
+
+  /** The exponent is a whole number, zero or more. */
+  pow(exponent: number): Polynomial {
+    if (this.degree() * exponent > MAX_DEGREE) throw tooLarge('The degree is');
+    if (this.terms.length <= 1 && exponent > 0) {
+      return new Polynomial(
+        this.terms.map(({ coefficient, powers }) => ({
+          coefficient: coefficient.power(exponent),
+          powers: joinPowers(powers, {}, (power) => power * exponent),
+        })),
+      );
+    }
+    let result = Polynomial.ONE;
+    for (let done = 0; done < exponent; done++) result = result.mul(this);
+    return result;
+  }
+
+  /** The number that leaves whole coefficients with no common factor, the first of them positive. */
+  content(): Rational {
+    const common = this.terms.reduce((found, term) => found.gcd(term.coefficient), Rational.ZERO);
+    return this.leadingCoefficient().isNegative() ? common.negate() : common;
+  }
+
+  primitive(): Polynomial {
+    return this.isZero() ? this : this.scale(this.content().reciprocal());
+  }
+
+  substitute(name: string, value: Polynomial): Polynomial {
+    return this.coefficientsIn(name).reduceRight((total, coefficient) => total.mul(value).add(coefficient));
+  }
+
+  derivative(name: string): Polynomial {
+    return Polynomial.of(
+      this.terms.map(({ coefficient, powers }) => ({
+        coefficient: coefficient.multiply(Rational.of(powers[name] ?? 0)),
+        powers: joinPowers(powers, { [name]: 1 }, (power, drop) => power - drop),
+      })),
+    );
+  }
+}
