@@ -4,6 +4,7 @@ import { Quotas } from './accounts/quota';
 import { openDatabase } from './database/open';
 import { prune, PRUNE_EVERY_MS } from './database/prune';
 import { createApp } from './http/app';
+import { drainer } from './http/drain';
 import type { Services } from './http/services';
 import type { ServerSettings } from './settings/server';
 import { Solver } from './solving/solver';
@@ -41,6 +42,7 @@ export async function startServer(
   const subscriptions = new Subscriptions(settings.stores, database, now, log);
   const services = { settings, database, quotas, subscriptions, solver, log, now };
   const app = await createApp(services);
+  const drain = drainer(app);
   try {
     await listen(app, settings);
   } catch (error) {
@@ -63,6 +65,7 @@ export async function startServer(
     async close() {
       isClosing = true;
       clearInterval(pruning);
+      await drain();
       await app.close();
       await Promise.all([solver.close(), tidied]);
       await database.destroy();

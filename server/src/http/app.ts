@@ -1,10 +1,9 @@
 import { APP_TIMEOUT_MS, ROUTES } from '@algebra-photo-solver/api';
 import cors from '@fastify/cors';
 import rateLimits from '@fastify/rate-limit';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { accountRoutes } from './accountRoutes';
-import { drainOnClose } from './drain';
 import { sendError } from './errors';
 import { securityHeaders } from './securityHeaders';
 import type { Services } from './services';
@@ -47,7 +46,7 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
   const { trustedProxies, corsOrigins, connectOrigins, webDir } = services.settings;
   const app = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies.length > 0 && [...trustedProxies],
     bodyLimit: BODY_LIMIT,
     requestTimeout: APP_TIMEOUT_MS,
@@ -55,7 +54,6 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
-  drainOnClose(app);
   app.setErrorHandler(sendError);
   app.decorateRequest('student');
   await securityHeaders(app, connectOrigins);

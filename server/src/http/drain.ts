@@ -4,10 +4,10 @@ import { APP_TIMEOUT_MS, Refusal } from '@algebra-photo-solver/api';
 import type { FastifyInstance } from 'fastify';
 
 /**
- * On closing, turns new requests away and waits for those under way. Every connection can then be cut:
+ * Gives a function that turns new requests away and waits for those under way. Every connection can then be cut:
  * Node would wait for ever on the spare ones that a browser opens and never uses.
  */
-export function drainOnClose(app: FastifyInstance): void {
+export function drainer(app: FastifyInstance): () => Promise<void> {
   let isClosing = false;
   let underWay = 0;
   app.server.on('request', (_request, response: ServerResponse) => {
@@ -17,9 +17,9 @@ export function drainOnClose(app: FastifyInstance): void {
   app.addHook('onRequest', (_request, _reply, done) => {
     done(isClosing ? new Refusal('busy', 'The server is restarting. Try again in a moment.') : undefined);
   });
-  app.addHook('preClose', async () => {
+  return async () => {
     isClosing = true;
     const until = performance.now() + APP_TIMEOUT_MS;
     while (underWay > 0 && performance.now() < until) await sleep(20);
-  });
+  };
 }

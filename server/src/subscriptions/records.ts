@@ -27,12 +27,13 @@ export async function saveStanding(database: Database, store: StoreName, standin
   await database
     .insertInto('subscriptions')
     .values({ store, reference, sandbox, replaced: false, ...said })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['store', 'reference'])
-        .doUpdateSet(said)
-        .where('subscriptions.as_of', '<=', said.as_of),
-    )
+    .onConflict((conflict) => {
+      const known = conflict.columns(['store', 'reference']);
+      // The stand-in store has no record of its own, so its first word stands.
+      return store === 'test'
+        ? known.doNothing()
+        : known.doUpdateSet(said).where('subscriptions.as_of', '<=', said.as_of);
+    })
     .execute();
   if (replaces === undefined) return;
   // Recorded even where the old one was never seen, so that it cannot be presented later.

@@ -14,8 +14,11 @@ export interface Call {
   readonly args: readonly unknown[];
 }
 
-const tasks: object = await ROLES[workerData as Role]();
+const loading: Promise<object> = ROLES[workerData as Role]();
+// A fault in loading is each task's to report: once a thread has failed to start, Piscina leaves tasks waiting.
+await loading.catch(() => null);
 
-export default function perform({ name, args }: Call): unknown {
+export default async function perform({ name, args }: Call): Promise<unknown> {
+  const tasks = await loading;
   return name === null ? null : Reflect.apply(Reflect.get(tasks, name), undefined, args);
 }

@@ -1,0 +1,27 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { DeadlinePassed } from '../src/support/deadline';
+import { WorkerPool } from '../src/workers/pool';
+
+const PROBLEM: [string, string] = ['2x + 3 = 11', ''];
+
+describe('a worker pool', () => {
+  it('refuses work past its queue, and skips work whose caller has left', async () => {
+    const pool = new WorkerPool('algebra', { threads: 1, queue: 1, taskMs: 30_000 });
+    onTestFinished(() => pool.close());
+    const signals = [null, AbortSignal.abort('left'), null];
+    expect(
+      await Promise.allSettled(signals.map((signal) => pool.run('solve', PROBLEM, signal))),
+    ).toMatchObject([{ value: { finalAnswer: 'x = 4' } }, { reason: 'left' }, { reason: { code: 'busy' } }]);
+  });
+
+  it('kills a thread that runs past the time limit, and goes on with another', async () => {
+    const limits = { threads: 1, queue: 1, taskMs: 1 };
+    const pool = new WorkerPool('algebra', limits);
+    onTestFinished(() => pool.close());
+    const before = (await pool.ready()).threads;
+    await expect(pool.run('solve', ['(x + y + z + 1)^9', 'expand'], null)).rejects.toThrow(DeadlinePassed);
+    limits.taskMs = 30_000;
+    expect(await pool.run('solve', PROBLEM, null)).toMatchObject({ finalAnswer: 'x = 4' });
+    expect((await pool.ready()).threads).not.toContain(before[0]);
+  });
+});
