@@ -1,0 +1,45 @@
+import { approximate, type Approximation } from '@algebra-photo-solver/calculator';
+import {
+  constant,
+  type Expression,
+  fraction,
+  mapChildren,
+  number,
+  print,
+  product,
+} from '@algebra-photo-solver/notation';
+import { numberValue } from './numbers';
+import { contains, hasVariable } from './shape';
+
+export function isTrigonometric(node: Expression): boolean {
+  return node.kind === 'call' && node.name !== 'ln' && node.name !== 'abs';
+}
+
+export function hasPi(tree: Expression): boolean {
+  return contains(tree, (node) => node.kind === 'constant' && node.name === 'pi');
+}
+
+/** An angle is in degrees unless it holds π. */
+function inRadians(tree: Expression): Expression {
+  const node = mapChildren(tree, inRadians);
+  if (node.kind !== 'call' || !isTrigonometric(node) || hasPi(node.argument)) return node;
+  return { ...node, argument: fraction(product([node.argument, constant('pi')]), number(180)) };
+}
+
+/** Null unless the tree is a real number. */
+export function approximationOf(tree: Expression, radians = false): Approximation | null {
+  if (hasVariable(tree)) return null;
+  const result = approximate(radians ? tree : inRadians(tree), 'rad');
+  return 'error' in result ? null : result;
+}
+
+/** Exact. Null unless the tree is a real number. */
+export function signOf(tree: Expression, radians = false): -1 | 0 | 1 | null {
+  return numberValue(tree)?.sign() ?? approximationOf(tree, radians)?.sign ?? null;
+}
+
+/** "√2 ≈ 1.414213562" for an irrational number, and anything else as it is. */
+export function withApproximation(tree: Expression, radians = false): string {
+  const approximation = numberValue(tree) ? null : approximationOf(tree, radians);
+  return approximation && !approximation.rational ? `${print(tree)} ≈ ${approximation.decimal}` : print(tree);
+}

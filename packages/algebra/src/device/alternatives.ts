@@ -1,0 +1,91 @@
+import { type Expression, isExpression, print, type Statement } from '@algebra-photo-solver/notation';
+import { hasVariable } from '../core/shape';
+import { hasComplexRoots, methodsFor, unknownsFor } from '../equations';
+import { polynomialDivisionOf } from '../expressions/longDivision';
+import { solve } from '../solve';
+import type { Method, Outcome, Task } from '../types';
+import { readProblem } from '../wording';
+
+/** Another task or method for the same problem: `solve(problemText, note)` works it. */
+export interface Alternative {
+  readonly label: string;
+  readonly note: string;
+}
+
+const METHODS: Readonly<Record<Method, Alternative>> = {
+  factoring: { label: 'By factoring', note: 'solve by factoring' },
+  'quadratic-formula': { label: 'Quadratic formula', note: 'use the quadratic formula' },
+  'completing-the-square': { label: 'Complete the square', note: 'solve by completing the square' },
+  'square-roots': { label: 'By square roots', note: 'solve by taking square roots' },
+  substitution: { label: 'By substitution', note: 'use substitution' },
+  elimination: { label: 'By elimination', note: 'use elimination' },
+};
+const COMPLEX: Alternative = { label: 'Complex numbers', note: 'use complex numbers' };
+const POSITIVE: Alternative = { label: 'Positive variables', note: 'assume variables are positive' };
+const FOR_NUMBERS: readonly Alternative[] = [
+  { label: 'As a fraction', note: 'write as a fraction' },
+  { label: 'As a decimal', note: 'write as a decimal' },
+  { label: 'As a mixed number', note: 'write as a mixed number' },
+];
+
+function forExpression(tree: Expression, answer: string): Alternative[] {
+  if (answer === 'Not a real number') return [COMPLEX];
+  if (!hasVariable(tree)) {
+    const isLoneNumber = tree.kind === 'number' || tree.kind === 'fraction';
+    return [...FOR_NUMBERS, ...(isLoneNumber ? [{ label: 'As a percent', note: 'write as a percent' }] : [])];
+  }
+  return [
+    { label: 'Simplify', note: 'simplify' },
+    polynomialDivisionOf(tree) ? { label: 'Divide', note: 'divide' } : { label: 'Factor', note: 'factor' },
+    ...(answer.includes('|') ? [POSITIVE] : []),
+  ];
+}
+
+function forStatement(tree: Statement, task: Task): Alternative[] {
+  return [
+    ...methodsFor(tree, task).map((method) => METHODS[method]),
+    ...unknownsFor(tree).map((name) => ({ label: `Solve for ${name}`, note: `solve for ${name}` })),
+    ...(!task.complex && hasComplexRoots(tree, task) ? [COMPLEX] : []),
+  ];
+}
+
+/** What the student said about the letters holds for every alternative too. */
+function keeping(
+  { values, complex, positiveVariables, radians }: Task,
+  { label, note }: Alternative,
+): Alternative {
+  const given = Object.entries(values).map(([name, value]) => `${name} = ${value}`);
+  const conditions = [
+    ...(given.length > 0 ? [`when ${given.join(' and ')}`] : []),
+    ...(complex ? [COMPLEX.note] : []),
+    ...(positiveVariables ? [POSITIVE.note] : []),
+    ...(radians ? ['in radians'] : []),
+  ];
+  return { label, note: [note, ...conditions].join(', ') };
+}
+
+/** The other tasks and methods that work on a problem and show something new. */
+export function alternativesFor(problemText: string, note: string): Alternative[] {
+  const problem = readProblem(problemText, note);
+  const first = solve(problemText, note);
+  if (problem.kind !== 'maths' || first.status !== 'solved') return [];
+  const { tree, task } = problem;
+  const shown = (outcome: Extract<Outcome, { status: 'solved' }>): string =>
+    isExpression(tree) ? outcome.finalAnswer : outcome.steps.map(({ math }) => math).join('\n');
+  const seen = new Set([shown(first), print(tree), 'Prime']);
+  const candidates = isExpression(tree) ? forExpression(tree, first.finalAnswer) : forStatement(tree, task);
+  return candidates
+    .map((candidate) => keeping(task, candidate))
+    .filter((candidate) => {
+      const outcome = solve(problemText, candidate.note);
+      if (outcome.status !== 'solved' || seen.has(shown(outcome))) return false;
+      seen.add(shown(outcome));
+      return true;
+    });
+}
+
+/** A short name for the kind of problem, or null for one that the built-in solver declines. */
+export function topicOf(problemText: string, note: string): string | null {
+  const outcome = solve(problemText, note);
+  return outcome.status === 'solved' ? outcome.topic : null;
+}

@@ -1,0 +1,104 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, fraction, number, print } from '@algebra-photo-solver/notation';
+import { numberTree, numberValue } from '../core/numbers';
+import { type Line, simplifySteps } from './simplify';
+import { signed, unsigned } from './term';
+
+const HUNDRED = Rational.of(100);
+const PLACE_NAMES = [
+  'tenths',
+  'hundredths',
+  'thousandths',
+  'ten-thousandths',
+  'hundred-thousandths',
+  'millionths',
+];
+
+function mixedTree(value: Rational): Expression {
+  const { numerator, denominator } = value.abs();
+  if (denominator === 1n || numerator < denominator) return numberTree(value);
+  const [whole, left] = [numerator / denominator, numerator % denominator];
+  return signed(value.isNegative(), {
+    kind: 'mixed',
+    whole: `${whole}`,
+    numerator: `${left}`,
+    denominator: `${denominator}`,
+  });
+}
+
+/** 7/3 → 2 1/3 */
+export function toMixedNumber(tree: Expression): Line[] {
+  const value = unsigned(tree).kind === 'fraction' && numberValue(tree);
+  const expression = value && mixedTree(value);
+  const mixed = expression && unsigned(expression);
+  if (!value || !expression || !mixed || mixed.kind !== 'mixed') return [];
+  const explanation = `Write it as a mixed number: ${mixed.denominator} goes into ${value.abs().numerator} ${mixed.whole === '1' ? 'once' : `a total of ${mixed.whole} times`}, with ${mixed.numerator} left over.`;
+  return [{ expression, explanation }];
+}
+
+/** 3/8 → 0.375; nothing where the decimal would never end. */
+export function toDecimal(tree: Expression): Line[] {
+  const value = unsigned(tree).kind === 'fraction' && numberValue(tree);
+  if (!value || value.toDecimalText() === null) return [];
+  const explanation = `A fraction bar means division: divide ${value.abs().numerator} by ${value.denominator} to get the decimal.`;
+  return [{ expression: numberTree(value, true), explanation }];
+}
+
+/** 0.35 → 35/100 → 7/20 */
+export function toFraction(tree: Expression): Line[] {
+  const body = unsigned(tree);
+  const [whole = '', decimals] = body.kind === 'number' ? body.digits.split('.') : [];
+  if (decimals === undefined) return [];
+  const place = 10n ** BigInt(decimals.length);
+  const expression = signed(body !== tree, fraction(number(BigInt(whole + decimals)), number(place)));
+  const name = PLACE_NAMES[decimals.length - 1];
+  const reason = name
+    ? `The last digit is in the ${name} place`
+    : `There are ${decimals.length} decimal places`;
+  return [
+    { expression, explanation: `${reason}, so write the digits over ${place}.` },
+    ...simplifySteps(expression),
+  ];
+}
+
+/** 42.5% → 42.5/100, for a fraction to be reduced from. */
+export function percentAsFraction(tree: Expression): Line[] {
+  const body = unsigned(tree);
+  if (body.kind !== 'percent' || body.operand.kind !== 'number') return [];
+  const over = (top: Expression, bottom: bigint): Expression =>
+    signed(body !== tree, fraction(top, number(bottom)));
+  const [whole = '', decimals = ''] = body.operand.digits.split('.');
+  const scale = 10n ** BigInt(decimals.length);
+  const cleared = over(number(BigInt(whole + decimals)), 100n * scale);
+  return [
+    {
+      expression: over(body.operand, 100n),
+      explanation: 'Percent means per hundred, so write the number over 100.',
+    },
+    ...(scale > 1n
+      ? [
+          {
+            expression: cleared,
+            explanation: `Multiply the top and the bottom by ${scale} to clear the decimal.`,
+          },
+        ]
+      : []),
+    ...simplifySteps(cleared),
+  ];
+}
+
+/** 0.18 → 18%, and 1/3 → 33 1/3% */
+export function toPercent(tree: Expression): Line[] {
+  const value = numberValue(tree);
+  if (!value) return [];
+  const size = value.multiply(HUNDRED).abs();
+  const ends = size.toDecimalText() !== null;
+  const operand = ends ? numberTree(size, true) : mixedTree(size);
+  const how = ends
+    ? 'Multiply by 100, which moves the decimal point two places to the right, and add the percent sign.'
+    : `Multiply by 100 and add the percent sign. The decimal would never end, so keep ${print(numberTree(size))} exact.`;
+  return [
+    ...toDecimal(tree),
+    { expression: signed(value.isNegative(), { kind: 'percent', operand }), explanation: how },
+  ];
+}

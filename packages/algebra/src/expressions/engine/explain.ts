@@ -1,0 +1,57 @@
+import { EXPLANATIONS } from './explanations';
+import { type Context, type Mention, type Move, phrasesOf } from './rule';
+import type { Site } from './site';
+
+export interface Match {
+  readonly site: Site;
+  readonly moves: readonly Move[];
+}
+
+const LONGEST_DETAIL = 130;
+
+/** "a", "a and b", "a, b and c" */
+export function listed(phrases: readonly string[], word = 'and'): string {
+  const different = [...new Set(phrases)];
+  const last = different.pop() ?? '';
+  return different.length > 0 ? `${different.join(', ')} ${word} ${last}` : last;
+}
+
+/** Where the order of operations is the reason for doing this part now, says so. */
+function leadIn({ site, moves }: Match): string {
+  const isArithmetic = ['add', 'subtract', 'addInTurn', 'multiply', 'multiplySigned', 'divide'].includes(
+    moves[0]?.rule ?? '',
+  );
+  if (!isArithmetic) return '';
+  let group = site;
+  while (group.parent && group.node.kind !== 'sum') group = group.parent;
+  const holder = group.parent?.node;
+  if (!holder) return group === site ? '' : 'Multiplying and dividing come before adding and subtracting. ';
+  if (holder.kind === 'fraction') return 'Simplify above and below the fraction bar first. ';
+  if (holder.kind === 'root') return 'Work under the root first. ';
+  if (holder.kind === 'power' && holder.exponent === group.node) return 'Work in the exponent first. ';
+  return holder.kind === 'call' && holder.name === 'abs'
+    ? 'Work inside the bars first. '
+    : 'Work inside the parentheses first. ';
+}
+
+/** The explanation of one line of a rule's working, naming the numbers of every place where it was applied. */
+export function explain(matches: readonly Match[], line: number, { brief }: Context): string {
+  const [first] = matches;
+  const rule = first?.moves[line]?.rule;
+  if (!first || !rule) return '';
+  const mention = ({ site, moves }: Match, name: string): Mention | undefined => {
+    const after = moves[brief ? moves.length - 1 : line]?.result ?? site.node;
+    return name === 'changes'
+      ? [moves[line - 1]?.result ?? site.node, after]
+      : moves[line]?.about[Number(name)];
+  };
+  const filled = (text: string): string =>
+    text.replace(/\{(\w+)\}/g, (_, name: string) =>
+      listed(matches.flatMap((match) => phrasesOf(mention(match, name) ?? { all: [] }))),
+    );
+  const sentence = EXPLANATIONS[rule].replace(/\[(.*?)\]/g, (_, detail: string) => {
+    const text = filled(detail);
+    return text.length > LONGEST_DETAIL ? '' : text;
+  });
+  return (brief ? '' : leadIn(first)) + filled(sentence);
+}

@@ -1,0 +1,128 @@
+import { mergeAbsoluteValues, simplifyAbsoluteValue } from '../rules/absoluteValues';
+import {
+  addNumbers,
+  divideNumbers,
+  matchNumberStyles,
+  multiplyNumbers,
+  readMixedNumber,
+  readPercent,
+} from '../rules/arithmetic';
+import { distribute, expandNumerator, expandPower } from '../rules/expanding';
+import {
+  combineNumberPowers,
+  moveNegativeExponents,
+  moveNegativeNumberExponents,
+  powerOfPower,
+  powerOfProduct,
+} from '../rules/exponents';
+import { addLikeFractions, addUnlikeFractions } from '../rules/fractionSums';
+import { factorToCancel, invertDivisor, joinFractions, reduceFraction } from '../rules/fractions';
+import { combineNumberLogs, evaluateLog, undoLog } from '../rules/logarithms';
+import { findNoValue, findNoValueInConstant } from '../rules/noValue';
+import {
+  addLikeNumberFractions,
+  addUnlikeNumberFractions,
+  reduceNumberFraction,
+} from '../rules/numberFractions';
+import { evaluatePower, flipFraction, powerOfI, trivialPower } from '../rules/powers';
+import { multiplyTerms, zeroTerm } from '../rules/products';
+import {
+  divideRadicals,
+  multiplyRadicals,
+  powerOfRoot,
+  powerToRoot,
+  rootToPower,
+} from '../rules/radicalProducts';
+import {
+  factorRadicand,
+  imaginaryRoot,
+  nestedRoot,
+  perfectRoot,
+  rootOfFraction,
+  simplifyRoot,
+} from '../rules/radicals';
+import { multiplyByConjugate, rationalizeMonomial } from '../rules/rationalizing';
+import { combineScientific, toStandardNotation } from '../rules/scientific';
+import { addNegative, combineLikeTerms, doubleNegative, removeBrackets, standardForm } from '../rules/sums';
+import { evaluateTrigonometry } from '../rules/trigonometry';
+import type { Stage } from './run';
+
+/** Before the order of operations starts: ways of writing a number, and shortcuts that spare large numbers. */
+const PREPARING: Stage = {
+  innermostFirst: false,
+  rules: [
+    findNoValue,
+    readMixedNumber,
+    readPercent,
+    undoLog,
+    combineScientific,
+    combineNumberPowers,
+    toStandardNotation,
+    moveNegativeNumberExponents,
+  ],
+};
+
+/** The order of operations: functions and powers, then products and quotients, then sums. */
+const WORKING: Stage = {
+  innermostFirst: true,
+  rules: [
+    simplifyAbsoluteValue,
+    evaluateLog,
+    evaluateTrigonometry,
+    imaginaryRoot,
+    perfectRoot,
+    trivialPower,
+    powerOfI,
+    flipFraction,
+    evaluatePower,
+    powerOfRoot,
+    powerOfPower,
+    powerOfProduct,
+    powerToRoot,
+    divideNumbers,
+    matchNumberStyles,
+    multiplyNumbers,
+    zeroTerm,
+    invertDivisor,
+    joinFractions,
+    doubleNegative,
+    addLikeNumberFractions,
+    reduceNumberFraction,
+    nestedRoot,
+    rootToPower,
+    multiplyRadicals,
+    divideRadicals,
+    rootOfFraction,
+    simplifyRoot,
+    factorRadicand,
+    mergeAbsoluteValues,
+    multiplyTerms,
+    addLikeFractions,
+    reduceFraction,
+    factorToCancel,
+    expandPower,
+    distribute,
+    addNumbers,
+    addUnlikeNumberFractions,
+    removeBrackets,
+    combineLikeTerms,
+    combineNumberLogs,
+    addUnlikeFractions,
+    addNegative,
+  ],
+};
+
+/** What books ask of a final answer, left until last so that it does not get in the way. */
+const FINISHING: Stage = {
+  innermostFirst: false,
+  rules: [
+    findNoValueInConstant,
+    moveNegativeExponents,
+    expandNumerator,
+    rationalizeMonomial,
+    multiplyByConjugate,
+    standardForm,
+  ],
+};
+
+export const SIMPLIFYING: readonly Stage[] = [PREPARING, WORKING, FINISHING];

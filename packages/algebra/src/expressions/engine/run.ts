@@ -1,0 +1,101 @@
+import type { Expression } from '@algebra-photo-solver/notation';
+import { MAX_STEPS, spend, tooLarge } from '../../core/limits';
+import { opposite } from '../../core/shape';
+import { explain, type Match } from './explain';
+import type { RuleId } from './explanations';
+import type { Context, Move, Rule } from './rule';
+import { isWithin, rebuilt, type Site, siteOf } from './site';
+
+export interface Stage {
+  /** In teaching order. */
+  readonly rules: readonly Rule[];
+  /** Whether brackets come before the order of the rules. */
+  readonly innermostFirst: boolean;
+}
+
+/** One rule, applied everywhere that it fits. */
+export interface Pass {
+  readonly sides: readonly Expression[];
+  readonly explanation: string;
+  readonly rule: RuleId;
+}
+
+/** The minus of -5(-3) belongs to the product, so it becomes 15 and not -(-15). */
+function withOwnSign({ site, moves }: Match): Match {
+  const { node, parent } = site;
+  const isTerm = node.kind === 'product' || node.kind === 'fraction' || node.kind === 'divide';
+  if (!isTerm || parent?.node.kind !== 'negate' || moves[moves.length - 1]?.result.kind !== 'negate') {
+    return { site, moves };
+  }
+  return { site: parent, moves: moves.map((line) => ({ ...line, result: opposite(line.result) })) };
+}
+
+function isSameWork(a: readonly Move[], b: readonly Move[]): boolean {
+  return a.length === b.length && a.every((line, place) => line.rule === b[place]?.rule);
+}
+
+/** Every place where the first rule that fits does the same work. */
+function firstMatches(rules: readonly Rule[], sites: readonly Site[], context: Context): Match[] {
+  const matches: Match[] = [];
+  for (const rule of rules) {
+    for (const site of sites) {
+      const [first] = matches;
+      if (first && isWithin(site, (ancestor) => matches.some((match) => match.site === ancestor))) continue;
+      const moves = rule(site, context);
+      if (moves && (!first || isSameWork(first.moves, moves))) matches.push(withOwnSign({ site, moves }));
+    }
+    if (matches.length > 0) break;
+  }
+  return matches;
+}
+
+function nextMatches(stages: readonly Stage[], sites: readonly Site[], context: Context): Match[] {
+  const levels: Site[][] = [];
+  for (const site of sites) (levels[site.depth] ??= []).push(site);
+  const innermostFirst = levels.filter(Boolean).reverse();
+  for (const stage of stages) {
+    for (const level of stage.innermostFirst ? innermostFirst : [sites]) {
+      const matches = firstMatches(stage.rules, level, context);
+      if (matches.length > 0) return matches;
+    }
+  }
+  return [];
+}
+
+function sidesAfter(roots: readonly Site[], matches: readonly Match[], line: number): Expression[] {
+  const replacements = new Map(matches.map(({ site, moves }) => [site, moves[line]?.result ?? site.node]));
+  return roots.map((root) => rebuilt(root, replacements));
+}
+
+/**
+ * Applies rules until none fits. Each line of working is added to `passes`, which therefore holds the working so
+ * far if a rule finds that there is no value.
+ */
+export function applyRules(
+  stages: readonly Stage[],
+  start: readonly Expression[],
+  context: Context,
+  passes?: Pass[],
+): readonly Expression[] {
+  let sides = start;
+  for (let round = 0; round < MAX_STEPS; round++) {
+    const sites: Site[] = [];
+    const roots = sides.map((side) => siteOf(side, sites));
+    spend(sites.length * 4);
+    for (const { node } of sites) context.signs.learnFrom(node);
+    const matches = nextMatches(stages, sites, context);
+    const moves = matches[0]?.moves;
+    if (!moves) return sides;
+    sides = sidesAfter(roots, matches, moves.length - 1);
+    if (!passes) continue;
+    for (const [line, { rule }] of (context.brief ? moves.slice(0, 1) : moves).entries()) {
+      const isLast = context.brief === true || line === moves.length - 1;
+      const shown = isLast ? sides : sidesAfter(roots, matches, line);
+      // Writing x × 3 as 3x is no step of its own: the line before is simply written that way.
+      const amended =
+        rule === 'rearrange' ? passes.pop() : { rule, explanation: explain(matches, line, context) };
+      if (amended) passes.push({ ...amended, sides: shown });
+    }
+  }
+  throw tooLarge('This problem is');
+}

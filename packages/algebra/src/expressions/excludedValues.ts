@@ -1,0 +1,60 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, fraction, negate, nodesOf, print, root, sum } from '@algebra-photo-solver/notation';
+import { fromPolynomial, toRatio } from '../core/convert';
+import { factorize } from '../core/factorize';
+import { numberTree } from '../core/numbers';
+import { Polynomial } from '../core/polynomial';
+import { hasVariable } from '../core/shape';
+import { simplified } from './simplify';
+import { exponentValue } from './term';
+
+function divisorOf(node: Expression): Expression | null {
+  if (node.kind === 'fraction') return node.denominator;
+  if (node.kind === 'divide') return node.divisor;
+  return node.kind === 'power' && (exponentValue(node)?.sign() ?? 1) <= 0 ? node.base : null;
+}
+
+/** The different irreducible polynomials that must not be zero. */
+export function nonZeroFactorsOf(expression: Expression): Polynomial[] {
+  const found: Polynomial[] = [];
+  for (const divisor of nodesOf(expression).map(divisorOf)) {
+    const polynomial = divisor && hasVariable(divisor) && toRatio(divisor)?.numerator;
+    for (const { base } of polynomial ? factorize(polynomial).factors : []) {
+      if (!found.some((known) => known.equals(base))) found.push(base);
+    }
+  }
+  return found;
+}
+
+function quadraticZeros([c, b, a]: readonly Rational[]): Expression[] {
+  if (!a || !b || !c) return [];
+  const discriminant = b.multiply(b).subtract(a.multiply(c).multiply(Rational.of(4)));
+  if (discriminant.isNegative()) return [];
+  const surd = root(numberTree(discriminant));
+  return [negate(surd), surd].map((part) =>
+    simplified(fraction(sum([numberTree(b.negate()), part]), numberTree(a.add(a)))),
+  );
+}
+
+/** Such as "x ≠ 3" and "m ≠ -n". Null where the zeros have no such form. */
+export function exclusionsFor(factor: Polynomial): string[] | null {
+  const names = factor.variables();
+  for (const name of names) {
+    const coefficients = factor.coefficientsIn(name);
+    const [rest = Polynomial.ZERO, lead] = coefficients;
+    const slope = coefficients.length === 2 && lead?.constantValue();
+    if (slope) return [`${name} ≠ ${print(fromPolynomial(rest.scale(slope.reciprocal().negate())))}`];
+    if (names.length === 1 && coefficients.length === 3) {
+      return quadraticZeros(coefficients.map((part) => part.leadingCoefficient())).map(
+        (zero) => `${name} ≠ ${print(zero)}`,
+      );
+    }
+  }
+  const isAlwaysPositive =
+    factor.terms.some(({ powers }) => Object.keys(powers).length === 0) &&
+    factor.terms.every(
+      ({ coefficient, powers }) =>
+        !coefficient.isNegative() && Object.values(powers).every((power) => power % 2 === 0),
+    );
+  return isAlwaysPositive ? [] : null;
+}

@@ -1,0 +1,174 @@
+import { type Expression, negate, number, product, sum } from '@algebra-photo-solver/notation';
+import { raised } from '../../core/convert';
+import { MAX_TERMS, tooLarge } from '../../core/limits';
+import { numberValue } from '../../core/numbers';
+import { hasVariable, keyOf, opposite, termsOf } from '../../core/shape';
+import { type Context, type Move, move, type Rule } from '../engine/rule';
+import type { Site } from '../engine/site';
+import {
+  baseOf,
+  exponentValue,
+  fromParts,
+  hasSurd,
+  isNumeral,
+  isOne,
+  partsOf,
+  signed,
+  unsigned,
+} from '../term';
+
+const HIGHEST_BINOMIAL_POWER = 20n;
+const HIGHEST_OTHER_POWER = 5n;
+
+function hasSurdInBracket(node: Expression): boolean {
+  return partsOf(node).above.some((factor) => baseOf(factor).kind === 'sum' && hasSurd(factor));
+}
+
+/** The outermost product, sign or whole power that a site is a factor of. */
+function wholeTerm(site: Site): Site {
+  const { parent } = site;
+  const kind = parent?.node.kind;
+  const isBase =
+    parent?.node.kind === 'power' && parent.children[0] === site && exponentValue(parent.node)?.isInteger();
+  return parent && (kind === 'product' || kind === 'negate' || isBase) ? wholeTerm(parent) : site;
+}
+
+/** Brackets are kept where their factors may yet cancel or come out of a root. */
+export function mayExpand(site: Site): boolean {
+  const term = wholeTerm(site);
+  const { above, below } = partsOf(term.node);
+  if (
+    !below.every(isNumeral) ||
+    above.some((factor) => factor.kind === 'divide' || exponentValue(factor)?.isNegative())
+  )
+    return false;
+  const holder = term.parent?.node;
+  if (holder?.kind === 'fraction') return term.parent?.children[1] === term && hasSurdInBracket(term.node);
+  if (holder?.kind === 'root' || (holder?.kind === 'power' && holder.base === term.node))
+    return !hasVariable(term.node);
+  return holder?.kind !== 'divide';
+}
+
+/** One product of a distribution, before it is worked out. */
+function timesLine(left: Expression, right: Expression): Expression {
+  if (left.kind === 'negate') return product([left, right], true);
+  return signed(right.kind === 'negate', product([left, unsigned(right)], true));
+}
+
+function workedOut(terms: readonly Expression[], { simplify }: Context): Expression {
+  if (terms.length > MAX_TERMS) throw tooLarge('The polynomial is');
+  return sum(terms.flatMap((term) => termsOf(simplify(term))));
+}
+
+function linesFor(first: Move, context: Context): Move[] {
+  return [first, move('multiplyOut', workedOut(termsOf(first.result), context))];
+}
+
+/** The a and b of (a + b)(a - b), in whatever order it is written. */
+function conjugateTerms(
+  left: readonly Expression[],
+  right: readonly Expression[],
+): [Expression, Expression] | null {
+  const shared = left.find((term) => right.some((other) => keyOf(other) === keyOf(term)));
+  const flipped = left.find((term) => right.some((other) => keyOf(other) === keyOf(opposite(term))));
+  return left.length === 2 && right.length === 2 && shared && flipped && shared !== flipped
+    ? [unsigned(shared), unsigned(flipped)]
+    : null;
+}
+
+function multiplySums(left: Expression, right: Expression, context: Context): Move[] {
+  const [firsts, seconds] = [termsOf(left), termsOf(right)];
+  const pair = conjugateTerms(firsts, seconds);
+  if (pair)
+    return linesFor(
+      move('conjugates', sum([raised(pair[0], 2), negate(raised(pair[1], 2))]), ...pair),
+      context,
+    );
+  const products = firsts.flatMap((first) => seconds.map((second) => timesLine(first, second)));
+  return linesFor(
+    move(products.length === 4 ? 'foil' : 'multiplyPolynomials', sum(products), left, right),
+    context,
+  );
+}
+
+function expandProduct(node: Expression, context: Context): Move[] | null {
+  if (unsigned(node).kind !== 'product') return null;
+  const { negative, above, below } = partsOf(node);
+  const first = above.findIndex(({ kind }) => kind === 'sum');
+  const second = above.findIndex(({ kind }, place) => kind === 'sum' && place > first);
+  const [bracket, other] = [above[first], above[second]];
+  if (!bracket) return null;
+  const rest = above.filter((_, place) => place !== first && place !== second);
+  const multiplier = context.simplify(
+    fromParts({ negative: false, above: rest.filter(({ kind }) => kind !== 'sum'), below }),
+  );
+  if (!other) {
+    const factor = negative ? opposite(multiplier) : multiplier;
+    return linesFor(
+      move('distribute', sum(termsOf(bracket).map((term) => timesLine(factor, term))), factor),
+      context,
+    );
+  }
+  const outside = (result: Expression): Expression => {
+    const brackets = [result, ...rest.filter(({ kind }) => kind === 'sum')];
+    return signed(negative, product(isOne(multiplier) ? brackets : [multiplier, ...brackets]));
+  };
+  return multiplySums(bracket, other, context).map((line) => ({ ...line, result: outside(line.result) }));
+}
+
+function binomialTerms(a: Expression, b: Expression, exponent: number): Expression[] {
+  const terms: Expression[] = [];
+  for (let k = 0, choose = 1; k <= exponent; choose = (choose * (exponent - k)) / ++k) {
+    const powers = [
+      k < exponent ? [raised(a, exponent - k)] : [],
+      k > 0 ? [raised(unsigned(b), k)] : [],
+    ].flat();
+    const term = product(choose === 1 ? powers : [number(choose), ...powers], true);
+    terms.push(signed(b.kind === 'negate' && k % 2 === 1, term));
+  }
+  return terms;
+}
+
+function expandPowerOfSum(node: Expression, context: Context): Move[] | null {
+  if (node.kind !== 'power' || node.base.kind !== 'sum') return null;
+  const exponent = numberValue(node.exponent);
+  if (!exponent?.isInteger() || exponent.numerator < 2n) return null;
+  const [a, b, third] = node.base.terms;
+  if (exponent.numerator > (third ? HIGHEST_OTHER_POWER : HIGHEST_BINOMIAL_POWER))
+    throw tooLarge('The exponent is');
+  const times = Number(exponent.numerator);
+  if (!a || !b || third)
+    return [move('powerAsProduct', product(new Array<Expression>(times).fill(node.base)))];
+  const isDifference = b.kind === 'negate';
+  const square = isDifference ? 'squareOfDifference' : 'squareOfSum';
+  const cube = isDifference ? 'cubeOfDifference' : 'cubeOfSum';
+  const rule = times === 2 ? square : times === 3 ? cube : 'binomialTheorem';
+  return linesFor(move(rule, sum(binomialTerms(a, b, times)), a, unsigned(b), node.exponent), context);
+}
+
+/** 3(x + 4) → 3 × x + 3 × 4 → 3x + 12, and one bracket times another. */
+export const distribute: Rule = (site, context) => {
+  const body = unsigned(site.node);
+  const hasBracket =
+    body.kind === 'product' && body.factors.some((factor) => unsigned(factor).kind === 'sum');
+  return hasBracket && mayExpand(site) ? expandProduct(site.node, context) : null;
+};
+
+/** (x + 3)^2 → x^2 + 2 × x × 3 + 3^2 → x^2 + 6x + 9 */
+export const expandPower: Rule = (site, context) =>
+  site.node.kind === 'power' && site.node.base.kind === 'sum' && mayExpand(site)
+    ? expandPowerOfSum(site.node, context)
+    : null;
+
+/** 3(5 - √5)/20 → (15 - 3√5)/20, once nothing is left to cancel. Algebraic fractions stay factored. */
+export const expandNumerator: Rule = (site, context) => {
+  const { node } = site;
+  if (node.kind !== 'product' && node.kind !== 'power') return null;
+  const term = wholeTerm(site);
+  const holder = term.parent?.node;
+  if (holder?.kind !== 'fraction' || term.parent?.children[0] !== term) return null;
+  if (hasVariable(holder.denominator) && !hasSurdInBracket(term.node)) return null;
+  const isWaiting =
+    node.kind === 'product' && node.factors.some((factor) => expandPowerOfSum(factor, context));
+  return isWaiting ? null : (expandPowerOfSum(node, context) ?? expandProduct(node, context));
+};

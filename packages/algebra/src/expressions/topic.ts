@@ -1,0 +1,82 @@
+import { type Expression, nodesOf } from '@algebra-photo-solver/notation';
+import { isTrigonometric } from '../core/constants';
+import { hasDecimal } from '../core/numbers';
+import { contains, hasVariable } from '../core/shape';
+import type { ProblemType } from '../types';
+import { logarithmOf } from './rules/logarithms';
+import { baseOf, exponentValue, isImaginaryUnit, partsOf } from './term';
+
+interface Kind {
+  readonly topic: string;
+  readonly type: ProblemType;
+  readonly fits: (expression: Expression) => boolean;
+}
+
+function anywhere(test: (node: Expression) => boolean): Kind['fits'] {
+  return (expression) => contains(expression, test);
+}
+
+const hasSum = anywhere(({ kind }) => kind === 'sum');
+const dividesByVariable = anywhere(
+  (node) =>
+    (node.kind === 'fraction' && hasVariable(node.denominator)) ||
+    (node.kind === 'divide' && hasVariable(node.divisor)),
+);
+
+function multipliesPolynomials(node: Expression): boolean {
+  const { above } = partsOf(node);
+  const brackets = above.filter((factor) => baseOf(factor).kind === 'sum' && hasVariable(factor));
+  return (
+    brackets.length > 0 &&
+    (above.filter(hasVariable).length > 1 || brackets.some(({ kind }) => kind === 'power'))
+  );
+}
+
+function isAboutExponents(expression: Expression): boolean {
+  const isOneTerm =
+    expression.kind !== 'sum' && !partsOf(expression).above.some((factor) => baseOf(factor).kind === 'sum');
+  return isOneTerm && (contains(expression, ({ kind }) => kind === 'power') || dividesByVariable(expression));
+}
+
+const GENERAL: Kind = { topic: 'Order of operations', type: 'expression', fits: () => true };
+
+/** The first that fits names the problem. */
+const KINDS: readonly Kind[] = [
+  { topic: 'Complex numbers', type: 'expression', fits: anywhere(isImaginaryUnit) },
+  { topic: 'Trigonometry', type: 'other', fits: anywhere(isTrigonometric) },
+  { topic: 'Logarithms', type: 'other', fits: anywhere((node) => logarithmOf(node) !== null) },
+  {
+    topic: 'Rational exponents',
+    type: 'power',
+    fits: anywhere((node) => exponentValue(node)?.isInteger() === false),
+  },
+  { topic: 'Radicals', type: 'root', fits: anywhere(({ kind }) => kind === 'root') },
+  {
+    topic: 'Rational expressions',
+    type: 'fraction',
+    fits: (tree) => dividesByVariable(tree) && hasSum(tree),
+  },
+  {
+    topic: 'Exponent rules',
+    type: 'power',
+    fits: (tree) => isAboutExponents(tree) && (hasVariable(tree) || !hasSum(tree)),
+  },
+  { topic: 'Multiplying polynomials', type: 'expression', fits: anywhere(multipliesPolynomials) },
+  { topic: 'Simplifying expressions', type: 'expression', fits: hasVariable },
+  { topic: 'Percent', type: 'expression', fits: anywhere(({ kind }) => kind === 'percent') },
+  { topic: 'Decimals', type: 'expression', fits: hasDecimal },
+  {
+    topic: 'Fractions',
+    type: 'fraction',
+    fits: anywhere(({ kind }) => kind === 'fraction' || kind === 'mixed'),
+  },
+  {
+    topic: 'Arithmetic',
+    type: 'expression',
+    fits: (tree) => nodesOf(tree).filter(({ kind }) => kind !== 'number' && kind !== 'negate').length < 2,
+  },
+];
+
+export function kindOf(expression: Expression): Omit<Kind, 'fits'> {
+  return KINDS.find(({ fits }) => fits(expression)) ?? GENERAL;
+}
