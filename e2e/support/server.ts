@@ -25,6 +25,8 @@ export async function startServer(settings: Record<string, string> = {}) {
       PORT: String(port),
       DATA_DIR: dataDir,
       TEST_STORE: '1',
+      RATE_LIMIT_SCALE: '100',
+      LOG_LEVEL: 'warn',
       ...settings,
     },
     stdio: ['ignore', 'ignore', 'inherit'],
