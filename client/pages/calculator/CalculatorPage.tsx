@@ -42,5 +42,5 @@ export function CalculatorPage({ route, navigation }: TabPageProps<'Calculator'>
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, minHeight: 436 },
+  content: { flex: 1, minHeight: 440 },
 });

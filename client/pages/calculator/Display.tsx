@@ -6,8 +6,8 @@ import { ExpressionLine } from './ExpressionLine';
 import { ResultLine } from './ResultLine';
 
 const ROOMY_SCREEN = 700;
-const COMPACT = { entry: 26, result: 28, resultHeight: 52 };
-const ROOMY = { entry: 32, result: 38, resultHeight: 74 };
+const COMPACT = { entry: 26, result: 28, resultHeight: 48 };
+const ROOMY = { entry: 32, result: 38, resultHeight: 72 };
 
 /** Browsers announce a status region; phones are told by the store. */
 function Announcement(): ReactElement {
@@ -36,7 +36,8 @@ export function Display(): ReactElement {
 const styles = StyleSheet.create({
   display: {
     flexGrow: 3,
-    flexBasis: 108,
+    flexBasis: 112,
+    paddingVertical: 2,
     marginHorizontal: space.xs,
     marginBottom: space.xs,
     borderRadius: radii.step,

@@ -36,6 +36,7 @@ export function HardwareKeyboard(): null {
       if (event.key === 'Tab') isTabbing = true;
       if (isTabbing && (event.key === 'Enter' || event.key === ' ')) return;
       if (!handleKey(event)) return;
+      if (!isTabbing && document.activeElement instanceof HTMLElement) document.activeElement.blur();
       isTabbing = false;
       event.preventDefault();
       event.stopPropagation();

@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
   content: {
     minHeight: sizes.target,
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // A long row has its result on top, where a small screen still shows it.
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     alignContent: 'center',
     columnGap: space.sm,

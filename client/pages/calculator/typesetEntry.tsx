@@ -11,14 +11,12 @@ export interface EntryContext {
   readonly cursorRef: Ref<View>;
 }
 
-const FAINT = '#8b929b';
-
 function claimsTouch(): boolean {
   return true;
 }
 
 function penFor({ look }: Mark, pen: Pen): Pen {
-  return look === 'plain' ? pen : { ...pen, color: look === 'fault' ? colors.redText : FAINT };
+  return look === 'fault' ? { ...pen, color: colors.redText } : pen;
 }
 
 function tappable(piece: Piece, { before, after, look }: Mark): Piece {
@@ -31,9 +29,10 @@ function tappable(piece: Piece, { before, after, look }: Mark): Piece {
         testID={look === 'fault' ? 'at-fault' : undefined}
         onStartShouldSetResponder={claimsTouch}
         onResponderRelease={onRelease}
-        style={look === 'fault' && styles.fault}
+        style={look !== 'plain' && styles[look]}
       >
         {piece.element}
+        {look === 'fault' && <View style={styles.underline} />}
       </View>
     ),
   };
@@ -116,5 +115,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.pale,
   },
   answer: { marginHorizontal: 1, paddingHorizontal: 4, borderRadius: 6, backgroundColor: colors.pale },
-  fault: { backgroundColor: colors.redFill, boxShadow: `0 2px 0 ${colors.red}` },
+  faint: { opacity: 0.35 },
+  fault: { backgroundColor: colors.redFill },
+  underline: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2, backgroundColor: colors.red },
 });

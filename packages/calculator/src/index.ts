@@ -1,6 +1,7 @@
 export { approximate, calculate, type Approximation, type Calculation } from './calculate';
 export type { Display, ResultFormat } from './display';
 export type { AngleMode } from './evaluation/pass';
+export { smallFractionIn } from './evaluation/smallFraction';
 export { isMalformed, type ErrorText, type Fault } from './faults';
 export * from './numbers/ball';
 export * from './numbers/ballFunctions';

@@ -12,10 +12,6 @@ import {
 
 const NAMED: Readonly<Partial<Record<string, string>>> = { pi: 'π', e: 'e', sqrt: '√' };
 
-function isNumber(scanned: Scanned | undefined): boolean {
-  return scanned?.type === 'number' || scanned?.type === 'vulgar';
-}
-
 function isWhole(scanned: Scanned | undefined): scanned is Scanned {
   return scanned !== undefined && /^\d+$/.test(scanned.text);
 }
@@ -36,24 +32,25 @@ function convertName([name, next, index, comma]: readonly [Scanned, ...Scanned[]
   return [[`${name.text}(`], 2];
 }
 
-function convert(ahead: readonly [Scanned, ...Scanned[]], previous: Scanned | undefined): [string[], number] {
+function convertIndex({ text, start, end }: Scanned, previous: Scanned | undefined): string[] {
+  if (!/^\d+$/.test(text)) return [INDEXED_ROOT];
+  const touchesValue =
+    previous?.end === start && end > start && endsValue(NAMED[previous.text] ?? previous.text);
+  // There the raised digits could also be a power, so they stay as they came, for "=" to report.
+  return touchesValue ? [`${[...text].map(raiseDigit).join('')}√`] : indexedRoot(text);
+}
+
+function convert(
+  ahead: readonly [Scanned, ...Scanned[]],
+  previous: Scanned | undefined,
+  source: string,
+): [string[], number] {
   const [scanned] = ahead;
   const { type, text } = scanned;
   if (type === 'name') return convertName(ahead);
-  if (type === 'index' && /^\d+$/.test(text)) {
-    // Touching a value, the raised digits could be a power: they stay as they came, for "=" to report.
-    const isAmbiguous =
-      previous?.end === scanned.start &&
-      scanned.end > scanned.start &&
-      endsValue(NAMED[previous.text] ?? previous.text);
-    return [isAmbiguous ? [`${[...text].map(raiseDigit).join('')}√`] : indexedRoot(text), 2];
-  }
-  if (type === 'index') return [[INDEXED_ROOT], 2];
-  if (type === 'vulgar') {
-    const fraction = [...text.replace('⁄', '/')];
-    return [isNumber(previous) ? [GAP, ...fraction] : ['(', ...fraction, ')'], 1];
-  }
-  if (type === 'number') return [isNumber(previous) ? [GAP, ...text] : [...text], 1];
+  if (type === 'index') return [convertIndex(scanned, previous), 2];
+  if (type === 'number') return [previous?.type === 'number' ? [GAP, ...text] : [...text], 1];
+  if (type === 'vulgar') return [[source.slice(scanned.start, scanned.end)], 1];
   // Spaces keep unknown text from joining its neighbours into a name or a grouped number.
   return [[text === ',' ? ', ' : type === 'stray' ? ` ${text} ` : text], 1];
 }
@@ -63,7 +60,7 @@ export function tokensOf(text: string): Token[] {
   const scanned = tokenize(text.replace(/\n/g, ' '), false);
   const tokens: Token[] = [];
   for (let at = 0; at < scanned.length;) {
-    const [converted, used] = convert(scanned.slice(at, at + 4) as [Scanned], scanned[at - 1]);
+    const [converted, used] = convert(scanned.slice(at, at + 4) as [Scanned], scanned[at - 1], text);
     tokens.push(...converted);
     at += used;
   }

@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+
+const NAMES: Record<string, string> = {
+  '.': 'point',
+  '+': 'plus',
+  '-': 'minus',
+  '×': 'times',
+  '÷': 'divided by',
+  '^': 'power',
+  '/': 'fraction',
+  '(': 'open bracket',
+  ')': 'close bracket',
+  '√': 'square root',
+  'ⁿ√': 'nth root',
+  sin: 'sine',
+  tan: 'tangent',
+  ln: 'natural logarithm',
+  π: 'pi',
+  '←': 'move left',
+  '⌫': 'backspace',
+  C: 'clear',
+  '=': 'equals',
+};
+
+/** The keys for "sin 30)=", found by their spoken names. */
+export function keyButtons(page: Page, sequence: string) {
+  const keys = sequence.match(/sin|tan|ln|ⁿ√|\S/g) ?? [];
+  return keys.map((key) => page.getByRole('button', { name: NAMES[key] ?? key, exact: true }));
+}
+
+/** A fresh install, taken through onboarding to the Calculator tab. */
+export async function openCalculator(page: Page) {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('tab', { name: 'Calculator' }).click();
+  await page.getByText('Your tape is empty').waitFor();
+}
