@@ -1,0 +1,80 @@
+import { type Expression, print, type Relation, type Statement } from '@algebra-photo-solver/notation';
+import type { Step } from '../types';
+
+export const NO_SOLUTION = 'No solution';
+export const NO_REAL_SOLUTION = 'No real solution';
+export const ALL_REALS = 'All real numbers';
+export const INFINITELY_MANY = 'Infinitely many solutions';
+
+export type Conclusion =
+  typeof NO_SOLUTION | typeof NO_REAL_SOLUTION | typeof ALL_REALS | typeof INFINITELY_MANY;
+
+/**
+ * How a line relates to the one before: it has the `same` solutions, it `widens` them and says so,
+ * or it is an `aside`, such as a check or a line in another letter.
+ */
+export type Effect = 'same' | 'widens' | 'aside';
+
+/** A step, before it is put into text. */
+export interface Move {
+  readonly line: Statement | Conclusion;
+  /** What was done, as a sentence without its full stop. */
+  readonly action: string;
+  /** Why, with its leading space or punctuation. Left out where several cases move at once. */
+  readonly purpose: string;
+  readonly effect: Effect;
+}
+
+/** What a rule makes of a line: cases still to solve (none if it has no solution), or `always` true. */
+export interface Rewrite {
+  readonly moves: readonly Move[];
+  readonly next: readonly Relation[] | 'always';
+}
+
+export function move(line: Move['line'], action: string, purpose = '', effect: Effect = 'same'): Move {
+  return { line, action, purpose, effect };
+}
+
+export function aside(line: Move['line'], action: string): Move {
+  return move(line, action, '', 'aside');
+}
+
+export function widening(line: Statement, action: string): Move {
+  return move(line, action, '. This may add false solutions, so check at the end', 'widens');
+}
+
+/** Moves whose last line is the equation to go on with, or an `or` of several. */
+export function rewrite(...moves: Move[]): Rewrite {
+  const line = moves[moves.length - 1]?.line ?? NO_SOLUTION;
+  if (typeof line === 'string') return { moves, next: line === ALL_REALS ? 'always' : [] };
+  const cases = line.kind === 'compound' ? line.parts : [line];
+  return { moves, next: cases.filter((part) => part.kind === 'relation') };
+}
+
+export function lineText(line: Move['line']): string {
+  return typeof line === 'string' ? line : print(line);
+}
+
+export function toSteps(moves: readonly Move[]): Step[] {
+  return moves.map(({ line, action, purpose }) => ({
+    math: lineText(line),
+    explanation: `${action}${purpose}.`,
+  }));
+}
+
+/** A step of the simplifier as a move. */
+export function borrowed(line: Statement, explanation: string): Move {
+  return move(line, explanation.replace(/\.$/, ''));
+}
+
+export function lowerFirst(sentence: string): string {
+  return sentence.charAt(0).toLowerCase() + sentence.slice(1);
+}
+
+/** "a", "a and b", "a, b and c". */
+export function listed(items: readonly (string | Expression | Relation)[], last = 'and'): string {
+  const texts = items.map((item) => (typeof item === 'string' ? item : print(item)));
+  return texts.length < 2
+    ? texts.join('')
+    : `${texts.slice(0, -1).join(', ')} ${last} ${texts.slice(-1).join('')}`;
+}

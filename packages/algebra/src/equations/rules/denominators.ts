@@ -1,0 +1,128 @@
+import { lcm as lcmOfIntegers, Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, number, print, product } from '@algebra-photo-solver/notation';
+import { fromFactors, type Ratio, scaled, toPolynomial, toRatio } from '../../core/convert';
+import { divide, lcm } from '../../core/division';
+import { factorize } from '../../core/factorize';
+import { Polynomial } from '../../core/polynomial';
+import { contains, keyOf, termsOf } from '../../core/shape';
+import type { Line } from '../line';
+import { listed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
+import { joinTerms, splitTerm, type Term, writeTerm } from '../terms';
+
+function isWrittenAsFraction(term: Expression): boolean {
+  return contains(term, ({ kind }) => kind === 'fraction' || kind === 'divide' || kind === 'mixed');
+}
+
+/** x/2 + x/3 = 5 becomes 3x + 2x = 30. Lines that are as easily solved with their fractions are left alone. */
+export function clearNumberFractions(line: Line, always = false): Rewrite | null {
+  const all = line.sides.flatMap(termsOf);
+  const fractional = all.filter(
+    (term) => isWrittenAsFraction(term) && !splitTerm(term).coefficient.isInteger(),
+  );
+  const holdsSum = fractional.some((term) => splitTerm(term).above.some((factor) => factor.kind === 'sum'));
+  const isTangled =
+    fractional.some(line.has) &&
+    all.length > line.sides.length &&
+    (fractional.length > 1 || all.filter(line.has).length > 1);
+  if (fractional.length === 0 || !(always || holdsSum || isTangled)) return null;
+  const denominators = [...new Set(fractional.map((term) => splitTerm(term).coefficient.denominator))];
+  const multiplier = Rational.of(denominators.reduce(lcmOfIntegers));
+  const cleared = line.sides.map((side) =>
+    joinTerms(
+      termsOf(side).map((written) => {
+        const term = splitTerm(written);
+        return writeTerm(
+          { ...term, coefficient: term.coefficient.multiply(multiplier) },
+          line.context.decimals,
+        );
+      }),
+    ),
+  );
+  const which = denominators.length > 1 ? `, the least common denominator,` : '';
+  const target = all.length > line.sides.length ? `every term on ${line.bothSides}` : line.bothSides;
+  const action = `Multiply ${target} by ${multiplier.toString()}${which} to clear the fraction${fractional.length > 1 ? 's' : ''}`;
+  return rewrite(move(line.withSides(...cleared), action));
+}
+
+/** A term as a number times some factors, over a primitive polynomial. */
+interface Part extends Pick<Term, 'coefficient' | 'above'> {
+  readonly denominator: Polynomial;
+}
+
+function partOf(line: Line, written: Expression): Part | null {
+  const { atoms } = line.context;
+  const { coefficient, above, below } = splitTerm(written);
+  const denominator = toPolynomial(product(below), atoms);
+  if (denominator && above.every((factor) => toPolynomial(factor, atoms))) {
+    return {
+      coefficient: coefficient.divide(denominator.content()),
+      above,
+      denominator: denominator.primitive(),
+    };
+  }
+  const ratio: Ratio | null = toRatio(written, atoms);
+  if (!ratio) return null;
+  const top = splitTerm(line.write(ratio.numerator));
+  return { ...top, denominator: ratio.denominator };
+}
+
+export function factoredForm(line: Line, polynomial: Polynomial): Expression {
+  return fromFactors(factorize(polynomial), line.context);
+}
+
+function factorDenominators(line: Line): Move[] {
+  const facts: string[] = [];
+  const factorBelow = (written: Expression): Expression => {
+    const term = splitTerm(written);
+    const below = term.below.map((factor) => {
+      const polynomial = factor.kind === 'sum' ? toPolynomial(factor) : null;
+      const factored = polynomial ? factoredForm(line, polynomial) : factor;
+      if (factored.kind === 'sum' || keyOf(factored) === keyOf(factor)) return factor;
+      facts.push(`${print(factor)} = ${print(factored)}`);
+      return factored;
+    });
+    return below.every((factor, at) => factor === term.below[at]) ? written : writeTerm({ ...term, below });
+  };
+  const sides = line.sides.map((side) => joinTerms(termsOf(side).map(factorBelow)));
+  const unique = [...new Set(facts)];
+  const action = `Factor the denominator${unique.length > 1 ? 's' : ''}: ${listed(unique)}`;
+  return unique.length > 0 ? [move(line.withSides(...sides), action)] : [];
+}
+
+/** 2/x + 1/3 = 1/(x + 1) becomes 6(x + 1) + x(x + 1) = 3x. */
+export function clearDenominators(line: Line): Rewrite | null {
+  if (line.sides.every((side) => line.polynomialOf(side))) return null;
+  const sides = line.sides.map((side) => termsOf(side).flatMap((term) => partOf(line, term) ?? []));
+  const parts = sides.flat();
+  if (parts.length < line.sides.flatMap(termsOf).length) return null;
+  const common = parts.reduce((found, part) => lcm(found, part.denominator), Polynomial.ONE);
+  const whole = Rational.of(
+    line.context.decimals ? 1n : parts.map((part) => part.coefficient.denominator).reduce(lcmOfIntegers),
+  );
+  const cleared = sides.map((side) =>
+    joinTerms(
+      side.map(({ coefficient, above, denominator }) => {
+        const missing = splitTerm(factoredForm(line, divide(common, denominator).quotient));
+        const factors = [...above, ...missing.above].sort(
+          (a, b) => Number(a.kind === 'sum') - Number(b.kind === 'sum'),
+        );
+        return scaled(
+          coefficient.multiply(whole).multiply(missing.coefficient),
+          factors,
+          line.context.decimals,
+        );
+      }),
+    ),
+  );
+  const multiplier = factoredForm(line, common.scale(whole));
+  const several =
+    parts.filter((part) => part.denominator.degree() > 0 || !part.coefficient.isInteger()).length > 1;
+  const target = parts.length > 2 ? 'every term on both sides' : 'both sides';
+  const action =
+    keyOf(multiplier) === keyOf(number(1))
+      ? 'Simplify the fraction'
+      : `Multiply ${target} by ${print(multiplier)}${several ? ', the least common denominator,' : ''} and cancel`;
+  const result = line.withSides(...cleared);
+  const mayBeZero = line.blocks.some((block) => line.polynomialOf(block) === null);
+  return rewrite(...factorDenominators(line), mayBeZero ? widening(result, action) : move(result, action));
+}

@@ -1,0 +1,173 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import {
+  compound,
+  type Expression,
+  fraction,
+  nodesOf,
+  number,
+  power,
+  print,
+  relation,
+  type Relation,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import { raised, scaled, toPolynomial } from '../../core/convert';
+import { MAX_DEGREE, tooLarge } from '../../core/limits';
+import { numberTree } from '../../core/numbers';
+import { keyOf, termsOf } from '../../core/shape';
+import { type Context, distinct, involves, Line, replaceParts } from '../line';
+import { aside, listed, move, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../moves';
+import type { Solved } from '../solver';
+import { joinTerms, multiplied, splitTerm, writeTerm } from '../terms';
+import { rationalOf, simplest } from '../values';
+import { powerFormOf, shareBase, writePowerForm } from './commonBase';
+import { exponentialOf } from './exponential';
+
+/** A part to call by a new letter, and what each piece of the equation becomes. */
+interface Substitution {
+  readonly part: Expression;
+  readonly replace: (node: Expression, letter: Expression) => Expression | null;
+}
+
+function powerOfLetter(letter: Expression, times: Rational): Expression {
+  const size = times.abs().toNumber();
+  if (size > MAX_DEGREE) throw tooLarge('The degree is');
+  return times.isNegative() ? fraction(number(1), raised(letter, size)) : raised(letter, size);
+}
+
+/** A node as a rational power of something: √x is x to the 1/2. */
+function asPower(node: Expression): { base: Expression; exponent: Rational } | null {
+  if (node.kind === 'power') {
+    const exponent = rationalOf(node.exponent);
+    return exponent && !exponent.isZero() ? { base: node.base, exponent } : null;
+  }
+  const index = node.kind === 'root' ? rationalOf(node.index ?? number(2)) : null;
+  return node.kind === 'root' && index ? { base: node.radicand, exponent: index.reciprocal() } : null;
+}
+
+/** The largest step that goes into every exponent; negative where they all are. */
+function commonStep(exponents: readonly Rational[]): Rational {
+  const step = exponents.reduce((found, exponent) => found.gcd(exponent), Rational.ZERO);
+  return exponents.every((exponent) => exponent.isNegative()) ? step.negate() : step;
+}
+
+/** x^4 and x^2, (x - 1)^2 and (x - 1), x and √x, (ln x)^2 and ln x. */
+function powersOfOneBase(line: Line, base: Expression): Substitution | null {
+  const exponentOf = (node: Expression): Rational | null => {
+    if (keyOf(node) === keyOf(base)) return Rational.ONE;
+    const parts = asPower(node);
+    return parts && keyOf(parts.base) === keyOf(base) ? parts.exponent : null;
+  };
+  const found: { node: Expression; exponent: Rational }[] = [];
+  const rest = replaceParts(line.relation, (node) => {
+    const exponent = exponentOf(node);
+    if (exponent) found.push({ node, exponent });
+    return exponent && number(1);
+  });
+  const step = commonStep(found.map(({ exponent }) => exponent));
+  const isVaried =
+    found.some(({ exponent }) => !exponent.equals(step)) &&
+    distinct(found.map(({ node }) => node)).length > 1;
+  if (involves(rest, line.unknown) || !isVaried || (base.kind === 'variable' && step.isOne())) return null;
+  return {
+    part:
+      found.find(({ exponent }) => exponent.equals(step))?.node ??
+      (step.isOne() ? base : power(base, numberTree(step))),
+    replace: (node, letter) => {
+      const exponent = exponentOf(node);
+      return exponent && powerOfLetter(letter, exponent.divide(step));
+    },
+  };
+}
+
+/** 4^x, 2^(x + 1) and 2^(-x) are all made of 2^x. */
+function exponentialsOfOneBase(line: Line): Substitution | null {
+  const read = (node: Expression) => {
+    const parts = exponentialOf(line, node);
+    const form = parts && powerFormOf(parts.base);
+    const exponent = parts && toPolynomial(parts.exponent);
+    const [shift, rate, higher] =
+      exponent?.coefficientsIn(line.unknown).map((each) => each.constantValue()) ?? [];
+    if (!parts || !form?.base || !shift || !rate || higher !== undefined) return null;
+    return {
+      node,
+      form,
+      rate: rate.multiply(form.exponent),
+      scale: power(parts.base, numberTree(shift)),
+      isPure: shift.isZero(),
+    };
+  };
+  const found = nodesOf(line.relation).flatMap((node) => read(node) ?? []);
+  const rest = replaceParts(line.relation, (node) => read(node) && number(1));
+  const [first] = found;
+  if (!first || involves(rest, line.unknown) || !shareBase(found.map(({ form }) => form))) return null;
+  if (distinct(found.map(({ node }) => node)).length < 2) return null;
+  const step = commonStep(found.map(({ rate }) => rate));
+  const base = writePowerForm({ base: first.form.base, exponent: Rational.ONE });
+  return {
+    part:
+      found.find(({ rate, isPure }) => isPure && rate.equals(step))?.node ??
+      power(base, scaled(step, [variable(line.unknown)])),
+    replace: (node, letter) => {
+      const parts = read(node);
+      return (
+        parts &&
+        multiplied(simplest(parts.scale, line.context), powerOfLetter(letter, parts.rate.divide(step)))
+      );
+    },
+  };
+}
+
+function findSubstitution(line: Line): Substitution | null {
+  const bases = distinct(line.blocks.map((block) => asPower(block)?.base ?? block));
+  for (const base of bases) {
+    const found = powersOfOneBase(line, base);
+    if (found) return found;
+  }
+  return exponentialsOfOneBase(line);
+}
+
+/** x^4 - 5x^2 + 4 = 0 is solved as u^2 - 5u + 4 = 0, and becomes x^2 = 1 or x^2 = 4. */
+export function substituteLetter(
+  line: Line,
+  solve: (equation: Relation, context: Context) => Solved,
+): Rewrite | null {
+  const substitution = findSubstitution(line);
+  const taken = variablesOf(line.relation);
+  const name = ['u', 'w', 'v', 't'].find((letter) => !taken.includes(letter));
+  if (!substitution || !name) return null;
+  const { part, replace } = substitution;
+  const letter = variable(name);
+  const facts = new Set<string>();
+  const replaced = replaceParts(line.relation, (node) => {
+    const result = replace(node, letter);
+    if (result && keyOf(node) !== keyOf(part)) facts.add(`${print(node)} = ${print(result)}`);
+    return result;
+  });
+  const tidy = (side: Expression): Expression =>
+    joinTerms(termsOf(side).map((term) => writeTerm(splitTerm(term), line.context.decimals)));
+  const equation = line.withSides(...replaced.sides.map(tidy));
+  const context = { ...line.context, unknown: name };
+  const inner = new Line(equation, context).polynomial();
+  const isCommonFactor =
+    line.polynomial() !== null &&
+    part.kind === 'power' &&
+    part.base.kind === 'variable' &&
+    inner?.coefficientsIn(name)[0]?.isZero();
+  if (isCommonFactor || (line.polynomial() && inner?.degree(name) !== 2 && line.blocks.length > 2))
+    return null;
+  const solved = solve(equation, context);
+  if (solved.isIdentity) return null;
+  const cases = solved.roots.map((value) => relation(part, '=', value));
+  return rewrite(
+    aside(
+      equation,
+      `Let ${name} = ${print(part)}. Then ${listed([...facts])}, so the equation becomes simpler`,
+    ),
+    ...solved.moves.map((step) => ({ ...step, effect: 'aside' as const })),
+    cases.length > 0
+      ? move(compound('or', cases), `Put ${print(part)} back in place of ${name}`)
+      : move(NO_REAL_SOLUTION, `No real value of ${name} works, so no value of ${line.unknown} does`),
+  );
+}

@@ -1,0 +1,77 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, fraction, negate, product, sum } from '@algebra-photo-solver/notation';
+import { scaled } from '../core/convert';
+import { opposite, termsOf } from '../core/shape';
+import { rationalOf } from './values';
+
+/** A term as written, apart from its numbers: -3x/(2(x + 1)) is -3/2, [x] and [x + 1]. */
+export interface Term {
+  readonly coefficient: Rational;
+  readonly above: readonly Expression[];
+  readonly below: readonly Expression[];
+}
+
+function times(a: Term, b: Term): Term {
+  return {
+    coefficient: a.coefficient.multiply(b.coefficient),
+    above: [...a.above, ...b.above],
+    below: [...a.below, ...b.below],
+  };
+}
+
+function over(a: Term, b: Term): Term {
+  return times(a, { coefficient: b.coefficient.reciprocal(), above: b.below, below: b.above });
+}
+
+export function splitTerm(tree: Expression): Term {
+  switch (tree.kind) {
+    case 'negate': {
+      const term = splitTerm(tree.operand);
+      return { ...term, coefficient: term.coefficient.negate() };
+    }
+    case 'product':
+      return tree.factors.map(splitTerm).reduce(times);
+    case 'fraction':
+      return over(splitTerm(tree.numerator), splitTerm(tree.denominator));
+    case 'divide':
+      return over(splitTerm(tree.dividend), splitTerm(tree.divisor));
+    default: {
+      const value = rationalOf(tree);
+      return { coefficient: value ?? Rational.ONE, above: value ? [] : [tree], below: [] };
+    }
+  }
+}
+
+export function writeTerm({ coefficient, above, below }: Term, decimals = false): Expression {
+  if (below.length === 0) return scaled(coefficient, above, decimals);
+  if (coefficient.isNegative()) return negate(writeTerm({ coefficient: coefficient.negate(), above, below }));
+  return fraction(
+    scaled(Rational.of(coefficient.numerator), above),
+    scaled(Rational.of(coefficient.denominator), below),
+  );
+}
+
+/** A sum with no needless brackets and no term that is plainly 0. */
+export function joinTerms(terms: readonly Expression[]): Expression {
+  return sum(
+    terms
+      .flatMap(termsOf)
+      .filter((term) => term.kind !== 'number' || term.digits !== '0')
+      .map((term) => (term.kind === 'negate' && term.added ? negate(term.operand) : term)),
+  );
+}
+
+/** 4 - x reads better than -x + 4. */
+export function positiveFirst(terms: readonly Expression[]): Expression {
+  const first = terms.find((term) => term.kind !== 'negate');
+  return joinTerms(first ? [first, ...terms.filter((term) => term !== first)] : terms);
+}
+
+export function negateTerms(tree: Expression): Expression {
+  return joinTerms(termsOf(tree).map(opposite));
+}
+
+/** Two parts side by side, with a number first and a minus sign in front: (x + 1)(-2) is -2(x + 1). */
+export function multiplied(a: Expression, b: Expression): Expression {
+  return writeTerm(splitTerm(product([a, b])));
+}

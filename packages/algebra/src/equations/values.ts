@@ -1,0 +1,99 @@
+import type { Rational } from '@algebra-photo-solver/calculator';
+import {
+  type Expression,
+  negate,
+  print,
+  type RelationSign,
+  type Statement,
+  sum,
+} from '@algebra-photo-solver/notation';
+import { approximationOf, signOf } from '../core/constants';
+import { toPolynomial } from '../core/convert';
+import { Decline } from '../core/decline';
+import { numberTree, numberValue } from '../core/numbers';
+import { contains, hasVariable } from '../core/shape';
+import { simplified } from '../expressions/simplify';
+
+export type Sign = -1 | 0 | 1;
+
+const HOLDS: Readonly<Record<RelationSign, readonly Sign[]>> = {
+  '=': [0],
+  '≈': [0],
+  '≠': [-1, 1],
+  '<': [-1],
+  '≤': [-1, 0],
+  '>': [1],
+  '≥': [0, 1],
+};
+const REVERSED: Partial<Record<RelationSign, RelationSign>> = { '<': '>', '≤': '≥', '>': '<', '≥': '≤' };
+
+export function reversed(sign: RelationSign): RelationSign {
+  return REVERSED[sign] ?? sign;
+}
+
+export function isOrdering(sign: RelationSign): boolean {
+  return sign in REVERSED;
+}
+
+/** Whether `left sign right` is true, given the sign of left - right. */
+export function holds(difference: Sign, sign: RelationSign): boolean {
+  return HOLDS[sign].includes(difference);
+}
+
+export function isImaginary(tree: Statement): boolean {
+  return contains(tree, (node) => node.kind === 'constant' && node.name === 'i');
+}
+
+export function isZero(tree: Expression): boolean {
+  return numberValue(tree)?.isZero() ?? false;
+}
+
+/** The value of arithmetic on fractions and whole powers. */
+export function rationalOf(tree: Expression): Rational | null {
+  return numberValue(tree) ?? (hasVariable(tree) ? null : (toPolynomial(tree)?.constantValue() ?? null));
+}
+
+/** Null where there is a letter or no real value. */
+export function realSign(tree: Expression): Sign | null {
+  return numberValue(tree)?.sign() ?? (hasVariable(tree) || isImaginary(tree) ? null : signOf(tree));
+}
+
+export function difference(left: Expression, right: Expression): Expression {
+  return isZero(right) ? left : sum([left, negate(right)]);
+}
+
+/** Orders two real constants exactly. */
+export function compare(a: Expression, b: Expression): Sign {
+  const [first, second] = [numberValue(a), numberValue(b)];
+  const order = first && second ? first.compare(second) : realSign(difference(a, b));
+  if (order === null) throw new Decline('unsupported', `I cannot compare ${print(a)} with ${print(b)}.`);
+  return order;
+}
+
+/** NaN where there is no real value. */
+export function toNumber(tree: Expression): number {
+  return numberValue(tree)?.toNumber() ?? approximationOf(tree)?.value ?? NaN;
+}
+
+export interface Style {
+  readonly decimals: boolean;
+  readonly complex: boolean;
+  readonly radians: boolean;
+  readonly positiveVariables: boolean;
+}
+
+/** The simplest form, with a rational value written as a decimal where the problem has decimals. */
+export function simplest(tree: Expression, style: Style): Expression {
+  const exact = rationalOf(tree);
+  if (exact) return numberTree(exact, style.decimals);
+  const result = simplified(tree, style);
+  const value = numberValue(result) ?? hiddenRational(result);
+  return value ? numberTree(value, style.decimals) : result;
+}
+
+/** ln(9)/(ln(6) - ln(2)) is 2, which no rule of the simplifier shows. */
+function hiddenRational(tree: Expression): Rational | null {
+  const isLog = (node: Expression): boolean =>
+    node.kind === 'log' || (node.kind === 'call' && node.name === 'ln');
+  return contains(tree, isLog) ? (approximationOf(tree)?.rational ?? null) : null;
+}

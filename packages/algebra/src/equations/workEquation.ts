@@ -1,0 +1,69 @@
+import { type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
+import { withApproximation } from '../core/constants';
+import { Decline } from '../core/decline';
+import { hasVariable } from '../core/shape';
+import { describe } from '../inequalities/region';
+import { type Checked, solveAndCheck } from './conclusion';
+import { type Context, Line } from './line';
+import { ALL_REALS, lineText, type Move, NO_REAL_SOLUTION, NO_SOLUTION } from './moves';
+import { solveEquation } from './solver';
+import { familyOf } from './topic';
+import { isImaginary } from './values';
+
+/** Worked, but with its lines still as trees. */
+export interface Solution {
+  readonly topic: string;
+  readonly moves: readonly Move[];
+  readonly answer: string;
+}
+
+/** "√2 ≈ 1.414213562" for an irrational number, and the value alone otherwise. */
+export function valueText(value: Expression): string {
+  return hasVariable(value) || isImaginary(value) ? print(value) : withApproximation(value);
+}
+
+function rootsText(roots: readonly Expression[], moves: readonly Move[], unknown: string): string {
+  if (roots.length > 0) return roots.map((root) => `${unknown} = ${valueText(root)}`).join(' or ');
+  return moves[moves.length - 1]?.line === NO_REAL_SOLUTION ? NO_REAL_SOLUTION : NO_SOLUTION;
+}
+
+export function answerOf({ roots, moves, region }: Checked, unknown: string): string {
+  if (roots) return rootsText(roots, moves, unknown);
+  const text = lineText(describe(region, unknown));
+  return region.points.length > 0 && !region.between.includes(false) ? `${ALL_REALS}, ${text}` : text;
+}
+
+function workFormula(equation: Relation, context: Context): Solution {
+  const { moves, roots, isIdentity } = solveEquation(equation, context);
+  if (isIdentity)
+    throw new Decline(
+      'unsupported',
+      `This is true for all values, so it cannot be solved for ${context.unknown}.`,
+    );
+  // With other letters in them, the roots cannot be tried, so the warning has nothing to point to.
+  const unwarned = moves.map((step) =>
+    step.effect === 'widens' && step.purpose !== ''
+      ? { ...step, purpose: '. This assumes values for which the formula makes sense' }
+      : step,
+  );
+  return { topic: 'Formula', moves: unwarned, answer: rootsText(roots, moves, context.unknown) };
+}
+
+/** Complex roots are sought only where both sides are polynomials or fractions of them. */
+export function overItsNumbers(equation: Relation, context: Context): Context {
+  const isAlgebraic =
+    !context.complex ||
+    ['Linear', 'Quadratic', 'Polynomial', 'Rational'].includes(familyOf(new Line(equation, context)));
+  return isAlgebraic ? context : { ...context, complex: false };
+}
+
+export function workEquation(equation: Relation, given: Context): Solution {
+  if (variablesOf(equation).length > 1) return workFormula(equation, given);
+  const context = overItsNumbers(equation, { ...given, positiveVariables: false });
+  const checked = solveAndCheck(equation, context, { showsChecks: true });
+  return {
+    topic: `${familyOf(new Line(equation, context))} equation`,
+    moves: checked.moves,
+    answer: answerOf(checked, context.unknown),
+  };
+}

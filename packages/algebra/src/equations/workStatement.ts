@@ -1,0 +1,144 @@
+import {
+  compound,
+  type Expression,
+  isExpression,
+  nodesOf,
+  parse,
+  print,
+  type Relation,
+  relation,
+  type Statement,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import { Decline } from '../core/decline';
+import { withinBudget } from '../core/limits';
+import { hasDecimal } from '../core/numbers';
+import { contains, hasVariable } from '../core/shape';
+import { substitute } from '../core/substitute';
+import { simplifySides } from '../expressions/simplify';
+import { workInequality } from '../inequalities/workInequality';
+import { workSystem } from '../systems/workSystem';
+import type { Task, Worked } from '../types';
+import { domainFault } from './domain';
+import { contextFor, involves, Line, replaceParts } from './line';
+import { aside, borrowed, listed, type Move, move, toSteps } from './moves';
+import { truthOf } from './truth';
+import { type Solution, workEquation } from './workEquation';
+
+export function isEquation(statement: Statement): statement is Relation {
+  return statement.kind === 'relation' && statement.signs.length === 1 && statement.signs[0] === '=';
+}
+
+/** The equations of a system, or null if the statement is not one. */
+export function equationsOf(statement: Statement): readonly Relation[] | null {
+  if (statement.kind !== 'compound' || statement.joiner === 'or' || variablesOf(statement).length < 2)
+    return null;
+  return statement.parts.every(isEquation) ? statement.parts : null;
+}
+
+/** The letters that a statement could be solved for, the one that a textbook would choose first. */
+export function unknownsFor(statement: Statement): string[] {
+  const letters = variablesOf(statement);
+  if (statement.kind !== 'relation' || letters.length < 2) return letters;
+  const isAlone = (name: string): boolean =>
+    statement.sides.some((side) => side.kind === 'variable' && side.name === name) &&
+    statement.sides.filter((side) => involves(side, name)).length === 1;
+  const isPlain = (name: string): boolean =>
+    !contains(statement, (node) => node.kind === 'power' && involves(node, name));
+  const rank = (name: string): number =>
+    isAlone(name) ? 4 : name === 'y' && isPlain(name) ? 0 : name === 'x' ? 1 : 2;
+  return [...letters].sort((a, b) => rank(a) - rank(b));
+}
+
+/** x = 1 ± 2 is x = 1 + 2 or x = 1 - 2. */
+export function withoutPlusMinus(statement: Statement): Statement {
+  if (statement.kind === 'compound') return { ...statement, parts: statement.parts.map(withoutPlusMinus) };
+  if (statement.kind !== 'relation' || !contains(statement, (node) => node.kind === 'plusMinus'))
+    return statement;
+  const withSign = (isPlus: boolean): Relation =>
+    replaceParts(statement, (node): Expression | null =>
+      node.kind !== 'plusMinus' ? null : isPlus ? node.operand : { kind: 'negate', operand: node.operand },
+    );
+  return compound('or', [withSign(true), withSign(false)]);
+}
+
+function refuseWhatCannotBeSolved(statement: Statement): void {
+  const isTrigonometric = (node: Expression): boolean =>
+    node.kind === 'call' && node.name !== 'ln' && node.name !== 'abs' && hasVariable(node);
+  const nodes = nodesOf(statement);
+  if (nodes.some(isTrigonometric))
+    throw new Decline('unsupported', 'Trigonometric equations are not supported.');
+  if (nodes.some((node) => node.kind === 'constant' && node.name === 'infinity')) {
+    throw new Decline('unsupported', 'Infinity is not a number that an equation can hold.');
+  }
+  const fault = domainFault(statement, {});
+  if (fault !== null) throw new Decline('unsupported', `This has no value as it is written: it ${fault}.`);
+}
+
+function workTruth(statement: Statement, task: Task): Solution {
+  if (statement.kind !== 'relation') throw new Decline('unsupported', 'There is no unknown to solve for.');
+  const moves = simplifySides([...statement.sides], task).map(({ sides, explanation }) =>
+    borrowed({ ...statement, sides }, explanation),
+  );
+  const last = moves[moves.length - 1]?.line ?? statement;
+  const isTrue = truthOf(statement, { ...task, decimals: hasDecimal(statement) });
+  const action = `There is no unknown, so just compare the sides: the statement is ${isTrue ? 'true' : 'false'}`;
+  return {
+    topic: 'True or false',
+    moves: [...moves, aside(last, action)],
+    answer: isTrue ? 'True' : 'False',
+  };
+}
+
+function valuesOf(task: Task): [string, Expression][] {
+  return Object.entries(task.values).map(([name, text]) => {
+    const parsed = parse(text);
+    if (!parsed.ok || !isExpression(parsed.tree))
+      throw new Decline('syntax', `The value given for ${name} is not a number.`);
+    return [name, parsed.tree];
+  });
+}
+
+/** Any statement's solution, with its lines as trees. */
+export function solveStatement(given: Statement, task: Task): Solution {
+  const values = valuesOf(task);
+  const filled = substitute(given, Object.fromEntries(values));
+  const statement = withoutPlusMinus(filled);
+  const stated = listed(values.map(([name, value]) => relation(variable(name), '=', value)));
+  const opening: Move[] = values.length > 0 ? [aside(filled, `Put in ${stated}`)] : [];
+  if (print(statement) !== print(filled))
+    opening.push(move(statement, 'The sign ± stands for two cases, so write both'));
+  refuseWhatCannotBeSolved(statement);
+
+  const equations = equationsOf(statement);
+  const [usual] = unknownsFor(statement);
+  const unknown = task.unknown ?? usual;
+  const context = contextFor(statement, unknown ?? '', task);
+  const solution = equations
+    ? workSystem(equations, context)
+    : unknown === undefined
+      ? workTruth(statement, task)
+      : isEquation(statement)
+        ? workEquation(statement, context)
+        : workInequality(statement, context);
+  const moves = [...opening, ...solution.moves];
+  const isChoice = !equations && task.unknown === null && variablesOf(statement).length > 1;
+  if (
+    moves.length === 0 ||
+    (isChoice && statement.kind === 'relation' && !new Line(statement, context).isolated)
+  ) {
+    const action =
+      moves.length === 0
+        ? `This is already solved for ${unknown}`
+        : `There is more than one letter, so solve for ${unknown} in terms of the rest`;
+    moves.unshift(aside(given, action));
+  }
+  return { ...solution, moves };
+}
+
+/** Solves an equation, an inequality or a system. Throws `Decline` where it has no exact method. */
+export function workStatement(statement: Statement, task: Task): Worked {
+  const { topic, moves, answer } = withinBudget(() => solveStatement(statement, task));
+  return { topic, steps: toSteps(moves), finalAnswer: answer };
+}

@@ -1,0 +1,188 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import {
+  compound,
+  type Expression,
+  nodesOf,
+  number,
+  print,
+  type Relation,
+  relation,
+  variable,
+} from '@algebra-photo-solver/notation';
+import { Decline } from '../core/decline';
+import { numberTree } from '../core/numbers';
+import { substitute } from '../core/substitute';
+import { domainFault, edgesOf, restrictionsOf } from '../equations/domain';
+import { type Context, distinct, involves } from '../equations/line';
+import { aside, listed, type Move, move } from '../equations/moves';
+import { insideBars } from '../equations/rules/absolute';
+import { solveEquation } from '../equations/solver';
+import { isTrueAt } from '../equations/truth';
+import { compare, isZero, rationalOf, realSign, simplest, toNumber } from '../equations/values';
+import { describe, intervalAsRelation, ordered, type Region, trimmed } from './region';
+
+/** Moves that end in a set of real numbers. */
+export interface Charted {
+  readonly moves: readonly Move[];
+  readonly region: Region;
+}
+
+const MAX_TEST_DIGITS = 12;
+
+function zerosOf(parts: readonly Expression[], context: Context): Expression[] {
+  const real = { ...context, complex: false, method: null };
+  return ordered(
+    distinct(parts)
+      .filter((part) => involves(part, context.unknown))
+      .flatMap((part) => solveEquation(relation(part, '=', number(0)), real).roots),
+  );
+}
+
+/** The values that make a denominator zero. */
+export function excludedValues(statement: Relation, context: Context): Expression[] {
+  const denominators = restrictionsOf(statement).filter(({ kind }) => kind === 'denominator');
+  return zerosOf(
+    denominators.map(({ part }) => part),
+    context,
+  );
+}
+
+/** The values where a side may stop being defined. */
+export function domainEdges(statement: Relation, context: Context): Expression[] {
+  return zerosOf(restrictionsOf(statement).flatMap(edgesOf), context);
+}
+
+/** The values where an absolute value changes its formula. */
+export function corners(statement: Relation, context: Context): Expression[] {
+  return zerosOf(
+    nodesOf(statement).flatMap((node) => insideBars(node) ?? []),
+    context,
+  );
+}
+
+/** An easy number strictly between two ends: 0 if it fits, then a whole number, then a short decimal. */
+export function testValue(low: Expression | undefined, high: Expression | undefined): Expression {
+  const fits = (value: Expression): boolean =>
+    (!low || compare(low, value) < 0) && (!high || compare(value, high) < 0);
+  if (fits(number(0))) return number(0);
+  const isAbove = low !== undefined && realSign(low) !== -1;
+  const edge = toNumber((isAbove ? low : high) ?? number(0));
+  for (let digits = 0; digits <= MAX_TEST_DIGITS && Number.isFinite(edge); digits++) {
+    const scale = 10 ** digits;
+    const middle =
+      low && high && digits > 0 ? Math.round(((toNumber(low) + toNumber(high)) / 2) * scale) : null;
+    const nearest = middle ?? (isAbove ? Math.floor(edge * scale) + 1 : Math.ceil(edge * scale) - 1);
+    const value = numberTree(Rational.of(nearest, scale), true);
+    if (fits(value)) return value;
+  }
+  throw new Decline('limit', 'The boundary points are too large or too close together to test between.');
+}
+
+function testMove(statement: Relation, value: Expression, stretch: Relation | null, context: Context): Move {
+  const point = { [context.unknown]: value };
+  const tried = `${context.unknown} = ${print(value)}`;
+  const opening = stretch
+    ? `Test ${tried} for the interval ${print(stretch)}`
+    : `Test any number, such as ${tried}`;
+  const fault = domainFault(statement, point);
+  const shown = substitute(statement, point);
+  if (fault !== null) return aside(shown, `${opening}. It ${fault}, so this interval is left out`);
+  const worked = { ...shown, sides: shown.sides.map((side) => simplest(side, context)) };
+  const isTrue = isTrueAt(statement, point, context);
+  const outcome = stretch
+    ? isTrue
+      ? 'this interval is part of the solution'
+      : 'this interval is left out'
+    : `${isTrue ? 'every' : 'no'} number works`;
+  return aside(
+    shown,
+    `${opening}. That gives ${print(worked)}, which is ${isTrue ? 'true' : 'false'}, so ${outcome}`,
+  );
+}
+
+/** Tests one value in each interval between the boundary points, and the points themselves. */
+export function testIntervals(
+  statement: Relation,
+  boundaries: readonly Expression[],
+  context: Context,
+): Charted {
+  const { unknown } = context;
+  const points = ordered(boundaries);
+  const isTrue = (value: Expression): boolean => isTrueAt(statement, { [unknown]: value }, context);
+  const tests = [undefined, ...points].map((low, place) => {
+    const high = points[place];
+    const value = testValue(low, high);
+    const [from = null, to = null] = [low, high].map((end) => (end ? { value: end, included: false } : null));
+    return { value, step: testMove(statement, value, intervalAsRelation({ from, to }, unknown), context) };
+  });
+  const region = { points, at: points.map(isTrue), between: tests.map(({ value }) => isTrue(value)) };
+  const ends = (included: boolean): Relation[] =>
+    points
+      .filter((_, place) => region.at[place] === included)
+      .map((point) => relation(variable(unknown), '=', point));
+  const notes = [
+    ...(ends(true).length > 0 ? [`It is also true at ${listed(ends(true))}`] : []),
+    ...(ends(false).length > 0 ? [`It is not true at ${listed(ends(false), 'or')}`] : []),
+  ];
+  const opening = region.between.includes(true)
+    ? 'Keep the intervals where the statement is true'
+    : 'No interval makes the statement true';
+  const result = move(
+    describe(region, unknown),
+    [opening, ...notes]
+      .join('. ')
+      .replace('true. It is also', region.between.includes(true) ? 'true. It is also' : 'true. It is only'),
+  );
+  return { moves: [...tests.map(({ step }) => step), result], region: trimmed(region) };
+}
+
+/** Solves any inequality in one unknown from the points where its sides meet or stop being defined. */
+export function signChart(statement: Relation, context: Context): Charted {
+  const { unknown } = context;
+  const [left = number(0), right = number(0)] = statement.sides;
+  const bare = left.kind === 'negate' ? left.operand : left;
+  const isQuotient = isZero(right) && bare.kind === 'fraction';
+  const related = relation(isQuotient ? bare.numerator : left, '=', right);
+  const solved = involves(related, unknown)
+    ? solveEquation(related, context)
+    : { moves: [], roots: [], isIdentity: false };
+  const zeros = ordered(solved.roots);
+  const edges = [
+    ...domainEdges(statement, context),
+    ...(solved.isIdentity ? corners(statement, context) : []),
+  ];
+  const list = (values: readonly Expression[]): Move['line'] =>
+    compound(
+      'or',
+      values.map((value) => relation(variable(unknown), '=', value)),
+    );
+  const where = isQuotient
+    ? 'the numerator is 0'
+    : isZero(right)
+      ? 'the left side is 0'
+      : 'the two sides are equal';
+  const moves: Move[] = [];
+  const isEvident =
+    zeros.length > 0 && isZero(right) && related.sides[0]?.kind !== 'sum' && zeros.every(rationalOf);
+  if (isEvident || (isQuotient && zeros.length === 1 && solved.moves.length < 3)) {
+    moves.push(aside(list(zeros), `Find the boundary points, where ${where}`));
+  } else if (involves(related, unknown)) {
+    moves.push(aside(related, `To find the boundary points, solve for where ${where}`));
+    moves.push(
+      ...solved.moves.map((step) =>
+        aside(step.line, step.action + (step.effect === 'widens' ? '' : step.purpose)),
+      ),
+    );
+  }
+  if (edges.length > 0) {
+    const cause = isQuotient ? 'the denominator is 0' : 'an expression stops being defined';
+    moves.push(
+      aside(
+        list(ordered(edges)),
+        `${moves.length > 0 ? 'There is also a boundary' : 'There is a boundary'} wherever ${cause}`,
+      ),
+    );
+  }
+  const tested = testIntervals(statement, [...zeros, ...edges], context);
+  return { moves: [...moves, ...tested.moves], region: tested.region };
+}

@@ -1,0 +1,77 @@
+import { type Expression, isExpression, print, type Statement } from '@algebra-photo-solver/notation';
+import { sameSolutions, sameValue } from '../check';
+import { Decline } from '../core/decline';
+import { keyOf } from '../core/shape';
+import { workStatement } from '../equations/workStatement';
+import { workExpression } from '../expressions/workExpression';
+import type { Task, Verdict, Worked } from '../types';
+import type { Judge } from './judge';
+import { slipsFrom } from './slips';
+
+interface Kind {
+  readonly agree: (a: Statement, b: Statement) => Verdict;
+  readonly work: (line: Statement) => Worked;
+  readonly isFinished: (line: Statement) => boolean;
+  readonly mismatch: string;
+}
+
+function judgeBy({ agree, work, isFinished, mismatch }: Kind, lines: readonly Statement[]): Judge {
+  const lineAt = (place: number): Statement => lines[place] as Statement;
+  return {
+    faultIn(place) {
+      const [before, line] = [lineAt(place - 1), lineAt(place)];
+      const verdict = agree(before, line);
+      if (verdict === 'unknown')
+        throw new Decline(
+          'unsupported',
+          `I cannot tell whether ${print(line)} follows from the line before.`,
+        );
+      if (verdict === 'right') return null;
+      return slipsFrom(before).find(({ result }) => agree(result, line) === 'right')?.message ?? mismatch;
+    },
+    isFinished: () => isFinished(lineAt(lines.length - 1)),
+    continueFrom: (place) => work(lineAt(place)).steps,
+    finalAnswer: work(lineAt(0)).finalAnswer,
+  };
+}
+
+/** Marks an expression that is rewritten line by line. */
+export function expressionJudge(lines: readonly Expression[], task: Task): Judge {
+  const work = (line: Statement): Worked => workExpression(line as Expression, task);
+  const { finalAnswer } = work(lines[0] as Expression);
+  return judgeBy(
+    {
+      agree: (a, b) => (isExpression(a) && isExpression(b) ? sameValue(a, b, task) : 'unknown'),
+      work,
+      isFinished: (line) =>
+        finalAnswer.startsWith(print(line)) && !/^ [-+]|^\S/.test(finalAnswer.slice(print(line).length)),
+      mismatch: 'It does not have the same value as the line before',
+    },
+    lines,
+  );
+}
+
+/** Marks a formula that is rearranged for the letter that stands alone in its last line. */
+export function formulaJudge(lines: readonly Statement[], given: Task): Judge {
+  const last = lines[lines.length - 1];
+  const [alone, value] = last?.kind === 'relation' ? last.sides : [];
+  const isSolved =
+    alone?.kind === 'variable' && value !== undefined && !keyOf(value).split(/[(),]/).includes(alone.name);
+  const unknown = given.unknown ?? (isSolved && /[A-Za-z]/.test(print(value)) ? alone.name : null);
+  if (unknown === null) {
+    throw new Decline(
+      'unsupported',
+      'I can check working in one unknown, or a formula that is being solved for one letter.',
+    );
+  }
+  const task = { ...given, unknown };
+  return judgeBy(
+    {
+      agree: (a, b) => sameSolutions(a, b, task),
+      work: (line) => workStatement(line, task),
+      isFinished: () => isSolved && alone.name === unknown,
+      mismatch: `It does not give the same ${unknown} as the line before`,
+    },
+    lines,
+  );
+}
