@@ -7,6 +7,7 @@ import { ConfirmDialog } from './components/ConfirmDialog';
 import { Toast } from './components/Toast';
 import { Navigation } from './navigation/Navigation';
 import { OnboardingPage } from './pages/OnboardingPage';
+import { loadRuleText } from './pages/study/loadRuleText';
 import { keepInStepWithServer, loadStores } from './stores/launch';
 import { useSettings } from './stores/settings';
 import { colors, sizes } from './theme';
@@ -22,6 +23,7 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
 
   // Nothing reaches the server before the student has seen the notice and continued.
   useEffect(() => (loaded && onboarded ? keepInStepWithServer() : undefined), [loaded, onboarded]);
+  useEffect(() => void (loaded && onboarded && loadRuleText().catch(() => undefined)), [loaded, onboarded]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>

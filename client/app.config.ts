@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
   android: {
     package: APP_ID,
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -37,7 +38,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
-  extra: { sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN },
+  extra: { sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN ?? '' },
   plugins: [
     [
       'expo-camera',

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Modal, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { create } from 'zustand';
 import { colors, radii, space, type } from '../theme';
+import { ButtonRow } from './ButtonRow';
 import { PillButton } from './PillButton';
 
 interface Question {
@@ -38,15 +39,15 @@ export function ConfirmDialog(): ReactElement | null {
             {open.title}
           </Text>
           <Text style={type.body}>{open.message}</Text>
-          <View style={styles.buttons}>
-            <PillButton label="Cancel" tone="outline" style={styles.button} onPress={() => answer(false)} />
+          <ButtonRow>
+            <PillButton label="Cancel" tone="outline" grow onPress={() => answer(false)} />
             <PillButton
               label={open.confirmLabel}
               tone={open.destructive === false ? 'primary' : 'danger'}
-              style={styles.button}
+              grow
               onPress={() => answer(true)}
             />
-          </View>
+          </ButtonRow>
         </ScrollView>
       </View>
     </Modal>
@@ -69,6 +70,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   content: { padding: 20, gap: space.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
-  button: { flexGrow: 1 },
 });

@@ -11,6 +11,8 @@ interface Props {
   /** Controls at the right end. */
   actions?: ReactNode;
   color?: string;
+  /** False on a page that has its own Back button. */
+  back?: boolean;
 }
 
 export function useIsInTab(): boolean {
@@ -18,13 +20,14 @@ export function useIsInTab(): boolean {
 }
 
 /** A tab's header ends in the gear; any other page's starts with Back. */
-export function PageHeader({ title, actions, color = colors.ink }: Props): ReactElement {
+export function PageHeader({ title, actions, color = colors.ink, back = true }: Props): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const inTab = useIsInTab();
+  const hasBack = back && !inTab;
   return (
-    <View style={[styles.header, { paddingTop: top + space.xs }, inTab && styles.inTab]}>
-      {!inTab && (
+    <View style={[styles.header, { marginTop: top }, !hasBack && styles.indented]}>
+      {hasBack && (
         <IconButton icon="arrow-left" label="Back" color={color} onPress={() => navigation.goBack()} />
       )}
       <Text
@@ -53,10 +56,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingHorizontal: space.xs,
-    paddingBottom: space.xs,
+    minHeight: 52,
+    padding: space.xs,
   },
-  inTab: { paddingLeft: space.lg },
+  indented: { paddingLeft: space.lg },
   title: { ...type.title, flex: 1 },
   stackTitle: { fontSize: 20 },
 });

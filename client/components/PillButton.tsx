@@ -20,6 +20,8 @@ interface Props {
   icon?: IconName;
   /** For a row of lesser actions. */
   small?: boolean;
+  /** Takes up the spare width of its row. */
+  grow?: boolean;
   disabled?: boolean;
   /** Shows a spinner and takes no presses. */
   busy?: boolean;
@@ -27,7 +29,7 @@ interface Props {
 }
 
 export function PillButton(props: Props): ReactElement {
-  const { label, onPress, tone = 'primary', icon, small, disabled, busy, style } = props;
+  const { label, onPress, tone = 'primary', icon, small, grow, disabled, busy, style } = props;
   const { fill, border, text } = TONES[tone];
   return (
     <Pressable
@@ -39,6 +41,7 @@ export function PillButton(props: Props): ReactElement {
       style={({ pressed }) => [
         styles.pill,
         small && styles.small,
+        grow && styles.grow,
         { backgroundColor: fill, borderColor: border },
         style,
         pressed && pressedLook,
@@ -66,6 +69,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   small: { minHeight: sizes.target, paddingHorizontal: space.md, gap: 6 },
+  grow: { flexGrow: 1 },
   label: { ...type.label, flexShrink: 1, textAlign: 'center' },
   smallLabel: { fontSize: 14 },
 });

@@ -11,6 +11,7 @@ interface ToastAction {
 
 const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 7000;
+const READING_MS_PER_LETTER = 90;
 const TAB_BAR_CLEARANCE = 72;
 
 const useToast = create<{ toast: { message: string; action?: ToastAction } | null }>(() => ({ toast: null }));
@@ -32,7 +33,10 @@ export function Toast(): ReactElement {
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const timer = setTimeout(
+      hideToast,
+      Math.max(toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS, toast.message.length * READING_MS_PER_LETTER),
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,15 +1,20 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { CropPage } from '../pages/crop/CropPage';
 import { PaywallPage } from '../pages/PaywallPage';
 import { SettingsPage } from '../pages/SettingsPage';
+import { SolutionPage } from '../pages/solution/SolutionPage';
+import { SolvingPage } from '../pages/solving/SolvingPage';
 import { CheatSheetPage } from '../pages/study/CheatSheetPage';
 import { DeckPage } from '../pages/study/DeckPage';
 import { QuizPage } from '../pages/study/QuizPage';
+import { TypedProblemPage } from '../pages/typed/TypedProblemPage';
 import { colors } from '../theme';
 import { links } from './links';
 import { PageFrame } from './PageFrame';
 import type { StackRoutes } from './routes';
+import { followAttempts, navigationRef } from './solveFlow';
 import { Tabs } from './Tabs';
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -17,8 +22,10 @@ const Stack = createStackNavigator<StackRoutes>();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.white } };
 
 export function Navigation({ initialState }: { initialState?: InitialState }): ReactElement {
+  useEffect(() => followAttempts(), []);
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={THEME}
       linking={links}
       initialState={initialState}
@@ -31,6 +38,20 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        {/* A swipe from the edge would take the frame's corner away from the student. */}
+        <Stack.Screen name="Crop" getComponent={() => CropPage} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="TypedProblem"
+          getComponent={() => TypedProblemPage}
+          options={{ title: 'Type a problem' }}
+        />
+        <Stack.Screen
+          name="EditReading"
+          getComponent={() => TypedProblemPage}
+          options={{ title: 'Edit the problem' }}
+        />
+        <Stack.Screen name="Solving" getComponent={() => SolvingPage} />
+        <Stack.Screen name="Solution" getComponent={() => SolutionPage} />
         <Stack.Screen name="Paywall" getComponent={() => PaywallPage} options={{ title: 'Premium' }} />
         <Stack.Screen name="Settings" getComponent={() => SettingsPage} />
         <Stack.Screen name="Quiz" getComponent={() => QuizPage} />

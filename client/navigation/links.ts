@@ -10,6 +10,7 @@ export const links: LinkingOptions<StackRoutes> = {
       Tabs: { screens: { Solve: '', Calculator: 'calculator', Study: 'study', History: 'history' } },
       Crop: 'crop',
       TypedProblem: 'type',
+      EditReading: 'edit',
       Solving: 'solving',
       Solution: 'solution/:id',
       Paywall: 'premium',

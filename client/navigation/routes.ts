@@ -13,6 +13,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Crop: undefined;
   TypedProblem: undefined;
+  EditReading: undefined;
   Solving: undefined;
   Solution: { id: string };
   Paywall: undefined;

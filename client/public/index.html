@@ -25,10 +25,6 @@
       #root {
         display: flex;
       }
-      /* expo-camera mirrors any camera that does not say which way it faces, and mirrored maths cannot be read. */
-      video {
-        transform: none !important;
-      }
       /* Two tones, so that the ring shows on black, blue and white alike. */
       :focus-visible {
         outline: 2px solid #171717;

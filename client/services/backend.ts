@@ -73,13 +73,15 @@ async function call<Reply>(schema: ZodType<Reply>, request: Call): Promise<Reply
   const { status, data } = await send(request);
   const refusal = apiErrorSchema.safeParse(data);
   if (status >= 400 && refusal.success) throw new BackendError(refusal.data.code, refusal.data.message);
-  const reply = schema.safeParse(data);
-  if (!reply.success) throw new BackendError('malformed');
+  const reply = schema.safeParse(data ?? '');
+  // A failed solve has a body of its own, whatever its status.
+  const isAnswer = status < 300 || request.url === ROUTES.solve;
+  if (!isAnswer || !reply.success) throw new BackendError('malformed');
   return reply.data;
 }
 
 // A proxy's error page or a captive portal must not pass for a confirmation.
-const emptySchema = z.literal('').nullish();
+const emptySchema = z.literal('');
 
 export const backend = {
   config: (): Promise<ServerConfig> => call(serverConfigSchema, { method: 'GET', url: ROUTES.config }),

@@ -1,7 +1,7 @@
 import { quotaSchema, type Premium, type Quota, type Receipt } from '@algebra-photo-solver/api';
-import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
+import { useNow } from '../components/useNow';
 import { backend, failedWith } from '../services/backend';
 import { secretStorage } from '../services/storage';
 import { planAt, quotaAt, type Plan } from '../utils/plan';
@@ -126,15 +126,8 @@ export function currentPlan(): Plan {
   return planAt(useAccount.getState().quota, Date.now());
 }
 
-const CLOCK_TICK_MS = 20_000;
-
 /** The plan as it stands, which changes by itself when premium expires or a new day begins. */
 export function usePlan(): Plan {
   const quota = useAccount((state) => state.quota);
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), CLOCK_TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  return planAt(quota, now);
+  return planAt(quota, useNow());
 }

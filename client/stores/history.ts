@@ -9,6 +9,8 @@ const solveSchema = z.object({
   /** The request that was charged, which a corrected reading names. */
   requestId: z.string(),
   problemText: z.string(),
+  /** What the student typed, before the server tidied it. */
+  typedText: z.string().optional(),
   /** The student's note, and any instruction that came with the problem, such as "Factor". */
   note: z.string(),
   instruction: z.string(),

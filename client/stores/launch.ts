@@ -1,19 +1,26 @@
 import { AppState } from 'react-native';
+import { billingPlatform } from '../services/billing';
 import { onReconnect } from '../services/connection';
 import { useAccount } from './account';
+import { useDrafts } from './draft';
 import { useHistory } from './history';
 import { reportQueue } from './reports';
 import { useSettings } from './settings';
+import { syncSubscription } from './subscription';
 
 /** Resolves when the first page can be drawn. History, which may be long, follows in its own time. */
 export async function loadStores(): Promise<void> {
-  await Promise.all([useSettings.getState().load(), useAccount.getState().load()]);
+  await Promise.all([
+    useSettings.getState().load(),
+    useAccount.getState().load(),
+    useDrafts.getState().load(),
+  ]);
   void useHistory.getState().load();
 }
 
 function catchUp(): void {
   const { finishDeletions, refreshQuota } = useAccount.getState();
-  void Promise.allSettled([finishDeletions(), refreshQuota(), reportQueue.send()]);
+  void Promise.allSettled([finishDeletions(), refreshQuota().then(syncSubscription), reportQueue.send()]);
 }
 
 /** Catches up with the server now, on each return to the app and on each reconnection. Returns the way to stop. */
@@ -21,7 +28,9 @@ export function keepInStepWithServer(): () => void {
   catchUp();
   const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stopWatchingConnection = onReconnect(catchUp);
+  const stopWatchingStore = billingPlatform.onPurchasesChanged(() => void syncSubscription());
   return () => {
+    stopWatchingStore();
     appState.remove();
     stopWatchingConnection();
   };

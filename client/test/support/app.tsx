@@ -3,6 +3,8 @@ import { act, render } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../../App';
 import { useAccount } from '../../stores/account';
+import { useAttempt } from '../../stores/attempt';
+import { useDrafts } from '../../stores/draft';
 import { useHistory } from '../../stores/history';
 import { useSettings } from '../../stores/settings';
 
@@ -39,7 +41,8 @@ export async function openApp({
   onboarded = true,
   backend = connectFakeBackend(),
 } = {}) {
-  for (const store of [useSettings, useAccount, useHistory]) store.setState(store.getInitialState());
+  for (const store of [useSettings, useAccount, useHistory, useAttempt, useDrafts])
+    store.setState(store.getInitialState());
   await useSettings.getState().load();
   if (onboarded) await useSettings.getState().update({ onboarded });
   const route = { name: page, params };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 
 /** The phone's side of the native modules, emptied before each test. */
 export const device = {
@@ -62,7 +62,8 @@ export const cameraModule = {
   },
   CameraView({ ref, onCameraReady }) {
     useImperativeHandle(ref, () => ({ takePictureAsync: async () => device.photo }));
-    useEffect(() => onCameraReady?.(), [onCameraReady]);
+    const becomeReady = useEffectEvent(() => onCameraReady?.());
+    useEffect(() => becomeReady(), []);
     return null;
   },
 };

@@ -21,6 +21,12 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:cry
 jest.mock('expo-secure-store', () => jest.requireActual('./device').secureStore);
 jest.mock('expo-file-system', () => jest.requireActual('./device').fileSystem);
 jest.mock('expo-camera', () => jest.requireActual('./device').cameraModule);
+jest.mock('expo-image-manipulator', () =>
+  jest.requireActual('./photos').manipulatorModule(jest.requireActual('./device').device.files),
+);
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///cache/picked.jpg' }] }),
+}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
@@ -29,3 +35,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => jest.requireActual('./device').resetDevice());
+beforeEach(() => jest.requireActual('./photos').resetManipulator());
+
+// React Navigation's stack warns of React Native's own deprecation at each import.
+const warn = console.warn;
+console.warn = (...words) => String(words[0]).startsWith('InteractionManager') || warn(...words);

@@ -1,0 +1,124 @@
+import { useRef, type KeyboardEvent, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { colors, radii } from '../../theme';
+import { positioned, type Rect } from '../../utils/geometry';
+import { gripAt, moveFrame, NUDGES, type Grip, type Limits } from './moveFrame';
+
+interface Props extends Limits {
+  frame: Rect;
+  onChange: (frame: Rect) => void;
+  /** A drag or a key press has ended. */
+  onRelease?: () => void;
+}
+
+const BRACKET = 26;
+const BRACKET_WIDTH = 4;
+
+/** Four white corners, with everything outside them dimmed. It fills its parent, to catch touches near the frame. */
+export function CornerFrame({ frame, bounds, symmetric, onChange, onRelease }: Props): ReactElement {
+  const drag = useRef<{ grip: Grip; from: Rect; pageX: number; pageY: number } | null>(null);
+  const limits = { bounds, symmetric };
+  const nudges = NUDGES.filter(({ resizes }) => resizes || !symmetric);
+
+  function start({ nativeEvent: { locationX, locationY, pageX, pageY } }: GestureResponderEvent): void {
+    const grip = gripAt(frame, locationX, locationY);
+    drag.current = grip && { grip, from: frame, pageX, pageY };
+  }
+
+  function move({ nativeEvent }: GestureResponderEvent): void {
+    if (!drag.current) return;
+    const { grip, from, pageX, pageY } = drag.current;
+    onChange(moveFrame(from, grip, nativeEvent.pageX - pageX, nativeEvent.pageY - pageY, limits));
+  }
+
+  function nudge(chosen: (typeof NUDGES)[number] | undefined): void {
+    if (chosen) onChange(moveFrame(frame, chosen.grip, chosen.dx, chosen.dy, limits));
+  }
+
+  // React Native's types lack the web's key events.
+  const keyboard: object = {
+    onKeyDown(event: KeyboardEvent) {
+      const chosen = nudges.find(
+        ({ key, resizes }) => key === event.key && resizes === (symmetric || event.shiftKey),
+      );
+      if (chosen) event.preventDefault();
+      nudge(chosen);
+    },
+    onKeyUp: onRelease,
+  };
+
+  const side = Math.min(BRACKET, frame.width / 2, frame.height / 2);
+  return (
+    <View style={styles.surface}>
+      <View style={[positioned(frame), styles.dimming]} />
+      <View
+        accessible
+        role="group"
+        tabIndex={0}
+        aria-label={
+          symmetric ? 'Frame. Arrow keys resize it.' : 'Frame. Arrow keys move it, or resize it with Shift.'
+        }
+        accessibilityActions={nudges.map(({ name }) => ({ name, label: name }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nudge(nudges.find(({ name }) => name === nativeEvent.actionName))
+        }
+        style={[positioned(frame), styles.frame]}
+        {...keyboard}
+      >
+        {[styles.topLeft, styles.topRight, styles.bottomLeft, styles.bottomRight].map((corner, index) => (
+          <View key={index} style={[styles.corner, corner, { width: side, height: side }]} />
+        ))}
+      </View>
+      <View
+        testID="frame-touch-area"
+        style={styles.touchArea}
+        onStartShouldSetResponder={() => true}
+        onResponderTerminationRequest={() => false}
+        onResponderGrant={start}
+        onResponderMove={move}
+        onResponderRelease={onRelease}
+        onResponderTerminate={onRelease}
+      />
+    </View>
+  );
+}
+
+const OUTSET = -BRACKET_WIDTH;
+const RADIUS = radii.card + BRACKET_WIDTH;
+
+const styles = StyleSheet.create({
+  surface: { ...StyleSheet.absoluteFill },
+  // Only a browser knows these two: without them a drag would scroll the page or select text.
+  touchArea: { ...StyleSheet.absoluteFill, ...({ touchAction: 'none', userSelect: 'none' } as object) },
+  dimming: { borderRadius: radii.card, boxShadow: `0 0 0 1200px ${colors.scrim}`, pointerEvents: 'none' },
+  frame: { borderRadius: radii.card },
+  corner: { position: 'absolute', borderColor: colors.white },
+  topLeft: {
+    top: OUTSET,
+    left: OUTSET,
+    borderTopWidth: BRACKET_WIDTH,
+    borderLeftWidth: BRACKET_WIDTH,
+    borderTopLeftRadius: RADIUS,
+  },
+  topRight: {
+    top: OUTSET,
+    right: OUTSET,
+    borderTopWidth: BRACKET_WIDTH,
+    borderRightWidth: BRACKET_WIDTH,
+    borderTopRightRadius: RADIUS,
+  },
+  bottomLeft: {
+    bottom: OUTSET,
+    left: OUTSET,
+    borderBottomWidth: BRACKET_WIDTH,
+    borderLeftWidth: BRACKET_WIDTH,
+    borderBottomLeftRadius: RADIUS,
+  },
+  bottomRight: {
+    bottom: OUTSET,
+    right: OUTSET,
+    borderBottomWidth: BRACKET_WIDTH,
+    borderRightWidth: BRACKET_WIDTH,
+    borderBottomRightRadius: RADIUS,
+  },
+});

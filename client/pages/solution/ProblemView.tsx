@@ -1,0 +1,69 @@
+import { topicOf } from '@algebra-photo-solver/algebra';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { CroppedPhoto } from '../../components/CroppedPhoto';
+import { MathText, Prose } from '../../components/math';
+import { PillButton } from '../../components/PillButton';
+import { useSolveImage } from '../../components/useSolveImage';
+import { editReading } from '../../navigation/solveFlow';
+import type { Solve } from '../../stores/history';
+import { colors, radii, space, type } from '../../theme';
+import { fullNote } from '../../utils/solves';
+
+/** For a problem that only the AI understood. */
+const TYPE_NAMES: Record<Solve['problemType'], string> = {
+  equation: 'Equation',
+  expression: 'Expression',
+  fraction: 'Fractions',
+  power: 'Powers',
+  root: 'Roots',
+  word: 'Word problem',
+  other: 'Algebra',
+};
+
+/** The photo beside what was read from it, so that a misreading is seen and put right. */
+export function ProblemView({ solve }: { solve: Solve }): ReactElement {
+  const { id, problemText, problemType, imageName } = solve;
+  const photo = useSolveImage(imageName);
+  const note = fullNote(solve);
+  const topic = useMemo(() => topicOf(problemText, note), [problemText, note]);
+  return (
+    <>
+      {imageName && <CroppedPhoto uri={photo} maxHeight={84} />}
+      <View>
+        <View style={styles.row}>
+          <Text style={styles.chip}>{topic || TYPE_NAMES[problemType]}</Text>
+          <PillButton
+            label={imageName ? 'Misread? Edit' : 'Edit'}
+            tone="link"
+            small
+            icon="pencil-outline"
+            style={styles.edit}
+            onPress={() => editReading({ text: problemText, note, corrects: id })}
+          />
+        </View>
+        {problemType === 'word' ? (
+          <Prose testID="problem" text={problemText} />
+        ) : (
+          <MathText testID="problem" text={problemText} size={22} />
+        )}
+        {note !== '' && <Prose text={note} size={14} color={colors.muted} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  chip: {
+    ...type.label,
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radii.step,
+    fontSize: 13,
+    color: colors.deep,
+    backgroundColor: colors.pale,
+  },
+  edit: { marginRight: -space.md },
+});

@@ -1,0 +1,120 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../components/useLayout';
+import { colors, gradient, pressedLook, radii, sizes, space, type } from '../../theme';
+
+interface Props {
+  title: string;
+  /** Stays in place while the sheet slides over it. */
+  behind: ReactNode;
+  /** The top of the sheet, which is in view from the start. */
+  lead: ReactNode;
+  children: ReactNode;
+}
+
+const DRAG_SLOP = 6;
+
+/**
+ * The blue sheet. It is the lower part of one scroll view, so a drag anywhere on it, a wheel or the arrow keys
+ * raise it and then read on, and no text size can trap its content.
+ */
+export function Sheet({ title, behind, lead, children }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
+  const offset = useRef(0);
+  const drag = useRef({ pageY: 0, from: 0, moved: false });
+  const [viewport, measureViewport] = useLayout();
+  const [back, measureBack] = useLayout();
+  const [top, measureTop] = useLayout();
+
+  const raised = back?.height ?? 0;
+  const room = viewport?.height ?? 0;
+  const scrollTo = (y: number, animated: boolean): void => scroller.current?.scrollTo({ y, animated });
+
+  // Just high enough to show the answer.
+  const start =
+    viewport && back && top ? Math.min(raised, raised + top.height + space.md + bottom - room) : 0;
+  useEffect(() => {
+    if (start > offset.current) scroller.current?.scrollTo({ y: start, animated: false });
+  }, [start]);
+
+  // A finger drags the sheet by scrolling; these let a mouse drag its bar too.
+  const dragging = {
+    onStartShouldSetResponderCapture({ nativeEvent }: GestureResponderEvent) {
+      drag.current = { pageY: nativeEvent.pageY, from: offset.current, moved: false };
+      return false;
+    },
+    onMoveShouldSetResponderCapture: ({ nativeEvent }: GestureResponderEvent) =>
+      Math.abs(nativeEvent.pageY - drag.current.pageY) > DRAG_SLOP,
+    onResponderMove({ nativeEvent }: GestureResponderEvent) {
+      drag.current.moved = true;
+      scrollTo(drag.current.from + drag.current.pageY - nativeEvent.pageY, false);
+    },
+    // The default would end the drag at the first scroll that it causes.
+    onResponderTerminationRequest: () => false,
+  };
+
+  function toggle(): void {
+    if (!drag.current.moved) scrollTo(offset.current < raised - 1 ? raised : 0, true);
+    drag.current.moved = false;
+  }
+
+  return (
+    <ScrollView
+      ref={scroller}
+      // Held in place, the foot of something taller than the screen could never be seen.
+      stickyHeaderIndices={raised < room ? [0] : undefined}
+      bounces={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      onLayout={measureViewport}
+    >
+      <View style={styles.behind} onLayout={measureBack}>
+        {behind}
+      </View>
+      <LinearGradient
+        colors={gradient}
+        style={[styles.sheet, { minHeight: room, paddingBottom: bottom + space.lg }]}
+      >
+        <View onLayout={measureTop}>
+          <View {...dragging} style={styles.grip}>
+            <Pressable
+              role="button"
+              aria-label="Raise or lower the steps"
+              onPress={toggle}
+              style={({ pressed }) => [styles.handle, pressed && pressedLook]}
+            >
+              <View style={styles.bar} />
+              <Text style={styles.title}>{title}</Text>
+            </Pressable>
+          </View>
+          {lead}
+        </View>
+        {children}
+      </LinearGradient>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: {
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    gap: space.sm,
+    backgroundColor: colors.white,
+  },
+  sheet: {
+    // A sticky child is given 10.
+    zIndex: 11,
+    paddingHorizontal: space.md,
+    gap: space.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  grip: { ...({ touchAction: 'none' } as object) },
+  handle: { minHeight: sizes.target, alignItems: 'center', paddingVertical: space.sm, gap: 6 },
+  bar: { width: 96, height: 5, borderRadius: radii.pill, backgroundColor: colors.white },
+  title: { ...type.overline, fontSize: 17, letterSpacing: 1.2 },
+});

@@ -1,0 +1,81 @@
+import { figureFor } from '@algebra-photo-solver/algebra';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Page } from '../../components/Page';
+import { PageHeader } from '../../components/PageHeader';
+import { PillButton } from '../../components/PillButton';
+import type { StackPageProps } from '../../navigation/routes';
+import { retake } from '../../navigation/solveFlow';
+import { useHistory, type Solve } from '../../stores/history';
+import { colors, type } from '../../theme';
+import { AnswerCard } from './AnswerCard';
+import { FigureView } from './figure/FigureView';
+import { MethodChips } from './MethodChips';
+import { ProblemView } from './ProblemView';
+import { ReportWrong } from './ReportWrong';
+import { Sheet } from './Sheet';
+import { StepCard } from './StepCard';
+import { useMethods } from './useMethods';
+
+export function SolutionPage({ route }: StackPageProps<'Solution'>): ReactElement {
+  const solve = useHistory(({ solves }) => solves.find(({ id }) => id === route.params.id));
+  const loaded = useHistory((history) => history.loaded);
+  if (solve) return <Solution key={solve.id} solve={solve} />;
+  return (
+    <Page title="Solution">
+      {loaded && (
+        <EmptyState icon="history" message="This solve isn't in History on this device.">
+          <PillButton label="Snap a problem" onPress={retake} />
+        </EmptyState>
+      )}
+    </Page>
+  );
+}
+
+function Solution({ solve }: { solve: Solve }): ReactElement {
+  const { problemText } = solve;
+  const { labels, chosen, choose, shown } = useMethods(solve);
+  const figure = useMemo(() => figureFor(problemText, shown.note, shown.finalAnswer), [problemText, shown]);
+  return (
+    <View style={styles.page}>
+      <PageHeader
+        title="Problem"
+        actions={
+          <PillButton label="Retake" tone="link" small icon="camera-retake-outline" onPress={retake} />
+        }
+      />
+      <Sheet
+        title="Solution"
+        behind={
+          <>
+            <ProblemView solve={solve} />
+            {figure && <FigureView figure={figure} />}
+          </>
+        }
+        lead={<AnswerCard worked={shown} />}
+      >
+        {labels.length > 1 && <MethodChips labels={labels} chosen={chosen} onChoose={choose} />}
+        <Text role="heading" aria-level={3} style={type.overline}>
+          Steps
+        </Text>
+        <View role="list" style={styles.steps}>
+          {shown.steps.map((step, index) => (
+            <StepCard
+              key={`${chosen}-${index}`}
+              number={index + 1}
+              step={step}
+              previous={shown.steps[index - 1]?.math ?? problemText}
+            />
+          ))}
+        </View>
+        <ReportWrong solve={solve} worked={shown} />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.white },
+  steps: { gap: 10 },
+});

@@ -1,0 +1,50 @@
+import type { NumberLine } from '@algebra-photo-solver/algebra';
+import type { ReactElement } from 'react';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { colors } from '../../../theme';
+import { Label, scaleOf } from './drawing';
+
+export const NUMBER_LINE_HEIGHT = 68;
+
+const LINE = 38;
+const EDGE = 4;
+const ARROW = 8;
+
+export function NumberLineView({ line, width }: { line: NumberLine; width: number }): ReactElement {
+  const { axis, stretches, ends } = line;
+  const right = width - EDGE;
+  const toX = scaleOf(axis, EDGE + 2 * ARROW, right - 2 * ARROW);
+  const arrow = (tip: number, back: number): string =>
+    `M${tip + back} ${LINE - ARROW}L${tip} ${LINE}l${back} ${ARROW}`;
+  const stretch = ({ from, to }: NumberLine['stretches'][number]): string =>
+    `M${from === null ? EDGE : toX(from)} ${LINE}H${to === null ? right : toX(to)}` +
+    (from === null ? arrow(EDGE, ARROW) : '') +
+    (to === null ? arrow(right, -ARROW) : '');
+  const ticks = axis.ticks.map(({ at }) => `M${toX(at)} ${LINE - 5}v10`);
+
+  return (
+    <>
+      <Svg width={width} height={NUMBER_LINE_HEIGHT} fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Path d={`M${EDGE} ${LINE}H${right}${ticks.join('')}`} stroke={colors.muted} />
+        <Path d={stretches.map(stretch).join('')} stroke={colors.deep} strokeWidth={4.5} />
+        {ends.map(({ at, included }) => (
+          <Circle
+            key={at}
+            cx={toX(at)}
+            cy={LINE}
+            r={6.5}
+            fill={included ? colors.deep : colors.white}
+            stroke={colors.deep}
+            strokeWidth={2.5}
+          />
+        ))}
+      </Svg>
+      {axis.ticks.map(({ at, label }) => (
+        <Label key={at} text={label} x={toX(at)} y={LINE + 11} room={width} />
+      ))}
+      {ends.map(({ at, label }) => (
+        <Label key={at} strong text={label} x={toX(at)} y={LINE - 29} room={width} />
+      ))}
+    </>
+  );
+}

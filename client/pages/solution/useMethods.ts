@@ -1,0 +1,43 @@
+import { alternativesFor, solve as solveOnDevice, type Step } from '@algebra-photo-solver/algebra';
+import { useMemo, useState } from 'react';
+import { showToast } from '../../components/Toast';
+import type { Solve } from '../../stores/history';
+import { fullNote } from '../../utils/solves';
+
+/** One way of working the problem. */
+export interface Worked extends Pick<Solve, 'finalAnswer' | 'numericValue' | 'checked' | 'source' | 'note'> {
+  readonly steps: readonly Step[];
+}
+
+interface Methods {
+  /** The first is the solve as it came from the server. */
+  labels: readonly string[];
+  chosen: number;
+  choose(index: number): void;
+  shown: Worked;
+}
+
+/** Other tasks and methods for a problem, worked on the device: they need no connection and use no solve. */
+export function useMethods(solve: Solve): Methods {
+  const first = useMemo(() => ({ ...solve, note: fullNote(solve) }), [solve]);
+  const others = useMemo(
+    () => alternativesFor(solve.problemText, first.note),
+    [solve.problemText, first.note],
+  );
+  const [other, setOther] = useState<{ index: number; worked: Worked } | null>(null);
+
+  function choose(index: number): void {
+    const note = others[index - 1]?.note;
+    if (note === undefined) return setOther(null);
+    const outcome = solveOnDevice(solve.problemText, note);
+    if (outcome.status === 'solved') setOther({ index, worked: { ...outcome, note, source: 'built-in' } });
+    else showToast("That way doesn't work for this problem.");
+  }
+
+  return {
+    labels: ['First way', ...others.map(({ label }) => label)],
+    chosen: other?.index ?? 0,
+    choose,
+    shown: other?.worked ?? first,
+  };
+}

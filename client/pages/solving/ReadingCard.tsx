@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { MathText } from '../../components/math';
+import { PillButton } from '../../components/PillButton';
+import { colors, radii, space } from '../../theme';
+
+interface Props {
+  text: string;
+  onEdit: () => void;
+  /** Left out for a reading that cannot be solved as it is. */
+  onSolve?: () => void;
+}
+
+export function ReadingCard({ text, onEdit, onSolve }: Props): ReactElement {
+  return (
+    <View role="group" aria-label={text} style={styles.card}>
+      <View style={styles.reading}>
+        <MathText text={text} size={20} />
+      </View>
+      <View style={styles.buttons}>
+        <IconButton icon="pencil-outline" label="Edit" color={colors.deep} onPress={onEdit} />
+        {onSolve && <PillButton label="Solve" small onPress={onSolve} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: space.sm,
+    borderRadius: radii.step,
+    backgroundColor: colors.white,
+  },
+  reading: { flexGrow: 1, maxWidth: '100%', padding: space.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { colors, radii, sizes } from '../../theme';
+import { MATH_KEYS, type MathKey } from './insertKey';
+
+/** Out of the tab order: with a hardware keyboard each of these is typed as it is. */
+export function MathKeys({ onKey }: { onKey: (key: MathKey) => void }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      style={styles.strip}
+      contentContainerStyle={styles.keys}
+    >
+      {MATH_KEYS.map((row, index) => (
+        <View key={index} style={styles.row}>
+          {row.map((key) => (
+            <Pressable
+              key={key.label}
+              role="button"
+              aria-label={key.label}
+              tabIndex={-1}
+              onPress={() => onKey(key)}
+              style={styles.target}
+            >
+              {({ pressed }) => (
+                <View style={[styles.key, pressed && styles.pressed]}>
+                  <Text
+                    maxFontSizeMultiplier={1.3}
+                    style={[styles.face, key.face.includes('x') && styles.italic]}
+                  >
+                    {key.face}
+                  </Text>
+                </View>
+              )}
+            </Pressable>
+          ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  keys: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: 4, paddingTop: 4 },
+  row: { flexDirection: 'row' },
+  target: { flex: 1, minWidth: sizes.target, minHeight: sizes.target, padding: 2 },
+  key: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.white,
+  },
+  pressed: { backgroundColor: colors.cell },
+  face: { fontSize: 19, color: colors.ink },
+  italic: { fontStyle: 'italic' },
+});

@@ -1,0 +1,7 @@
+/** "Resets in 5 h 20 min, at 7:00 PM", in the device's time zone. */
+export function describeReset(resetsAt: number, now: number): string {
+  const minutes = Math.max(1, Math.ceil((resetsAt - now) / 60_000));
+  const wait = [minutes >= 60 && `${Math.floor(minutes / 60)} h`, minutes % 60 > 0 && `${minutes % 60} min`];
+  const clock = new Date(resetsAt).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return `Resets in ${wait.filter(Boolean).join(' ')}, at ${clock}`;
+}
