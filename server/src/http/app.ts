@@ -12,7 +12,11 @@ import { webApp } from './webApp';
 
 const BODY_LIMIT = 32 * 1024;
 
-function api(app: FastifyInstance, services: Services): void {
+async function api(app: FastifyInstance, services: Services): Promise<void> {
+  const { corsOrigins } = services.settings;
+  if (corsOrigins.length > 0) {
+    await app.register(cors, { origin: [...corsOrigins], methods: ['GET', 'POST', 'DELETE'], maxAge: 3600 });
+  }
   app.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
@@ -23,11 +27,6 @@ function api(app: FastifyInstance, services: Services): void {
     if (line.route !== ROUTES.health) log.info(line, 'request');
     done();
   });
-  // Some clients label an empty body as JSON.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
-    text === '' ? done(null) : void parseJson(request, text, done),
-  );
 
   app.get(ROUTES.health, async (request, reply) => {
     try {
@@ -43,7 +42,7 @@ function api(app: FastifyInstance, services: Services): void {
 }
 
 export async function createApp(services: Services): Promise<FastifyInstance> {
-  const { trustedProxies, corsOrigins, connectOrigins, webDir } = services.settings;
+  const { trustedProxies, connectOrigins, webDir } = services.settings;
   const app = fastify({
     loggerInstance: services.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -56,15 +55,14 @@ export async function createApp(services: Services): Promise<FastifyInstance> {
   });
   app.setErrorHandler(sendError);
   app.decorateRequest('student');
+  // Some clients label an empty body as JSON.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null) : void parseJson(request, text, done),
+  );
   await securityHeaders(app, connectOrigins);
   await app.register(rateLimits, { global: false });
-  if (corsOrigins.length > 0) {
-    await app.register(cors, { origin: [...corsOrigins], methods: ['GET', 'POST', 'DELETE'], maxAge: 3600 });
-  }
-  await app.register((scope, _options, done) => {
-    api(scope, services);
-    done();
-  });
+  await app.register((scope) => api(scope, services));
   await webApp(app, webDir);
   return app;
 }

@@ -50,7 +50,7 @@ export class Solver {
   /** Loads ahead what solving will need. Behind a provider, the reader is loaded only when a photo falls to it. */
   async warmUp({ photos }: { photos: boolean }): Promise<void> {
     const needsReader = photos && this.ai.providers.length === 0;
-    await Promise.all([this.algebra.ready(), needsReader && this.reader.ready()]);
+    await Promise.all([this.algebra.warmUp(), needsReader && this.reader.warmUp()]);
   }
 
   async solve(problem: Problem, occasion: Occasion = {}): Promise<SolveReply> {

@@ -1,8 +1,10 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { afterAll } from 'vitest';
+import manifest from '../../package.json';
+import { createEmbedded } from '../../src/database/embedded';
 
 export const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 export const EQUATION_FILE = join(ROOT, 'packages/reader/samples/linear-equation.jpg');
@@ -15,4 +17,14 @@ afterAll(() => rmSync(scratch, { recursive: true, force: true }));
 /** Deleted when the test file ends. */
 export function newFolder() {
   return mkdtempSync(join(scratch, 'folder-'));
+}
+
+/** With a database that has no tables yet. Making one takes seconds, so it is made once and copied. */
+export async function newDataDir() {
+  const template = join(ROOT, '.cache', `pglite-${manifest.dependencies['@electric-sql/pglite']}`);
+  mkdirSync(join(ROOT, '.cache'), { recursive: true });
+  if (!existsSync(template)) await createEmbedded(template);
+  const folder = newFolder();
+  cpSync(template, join(folder, 'database'), { recursive: true });
+  return folder;
 }
