@@ -6,7 +6,7 @@ import { useSettings } from '../../stores/settings';
 import { colors, space } from '../../theme';
 import { moveCursor } from './actions';
 import { fitted, type Room } from './fitted';
-import { typesetEntry } from './typesetEntry';
+import { CursorRef, typesetEntry } from './typesetEntry';
 
 /** How much is kept in view on each side of the cursor. */
 const LOOK_AHEAD = 40;
@@ -38,7 +38,7 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
   const row = layoutEntry(session);
   const color = isFinished(session) ? colors.muted : colors.ink;
   const { element } = fitted(size, { ...room, width: room.width - 2 * space.md }, (fittedSize) =>
-    typesetEntry(row, { size: fittedSize, color, bold: false }, { format, cursorRef }),
+    typesetEntry(row, { size: fittedSize, color, bold: false }, format),
   );
   return (
     <View
@@ -77,7 +77,7 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
               onResponderRelease={() => moveCursor(0)}
               style={styles.lead}
             />
-            {element}
+            <CursorRef value={cursorRef}>{element}</CursorRef>
           </View>
         </ScrollView>
       </ScrollView>

@@ -1,14 +1,16 @@
 import type { EntryBox, EntryRow, Mark, ResultFormat } from '@algebra-photo-solver/calculator';
-import type { Ref } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { createContext, useContext, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { bracketPiece, rowPiece, textPiece, type Pen, type Piece } from '../../components/math/pieces';
 import { arrange, typesetText } from '../../components/math/typeset';
 import { colors } from '../../theme';
 import { moveCursor } from './actions';
 
-export interface EntryContext {
-  readonly format: ResultFormat;
-  readonly cursorRef: Ref<View>;
+/** Lets the line find its cursor, to keep it in view. */
+export const CursorRef = createContext<Ref<View>>(null);
+
+function Cursor({ style }: Pick<ViewProps, 'style'>): ReactElement {
+  return <View ref={useContext(CursorRef)} testID="cursor" style={style} />;
 }
 
 function claimsTouch(): boolean {
@@ -39,22 +41,20 @@ function tappable(piece: Piece, { before, after, look }: Mark): Piece {
 }
 
 /** As tall as a digit, and of no width, so that nothing shifts as it passes. */
-function cursorPiece(pen: Pen, { cursorRef }: EntryContext): Piece {
+function cursorPiece(pen: Pen): Piece {
   const { above, below } = textPiece('', 'upright', pen);
-  const element = <View ref={cursorRef} testID="cursor" style={[styles.cursor, { height: above + below }]} />;
+  const element = <Cursor style={[styles.cursor, { height: above + below }]} />;
   return { element, above, below, width: 0 };
 }
 
-function holePiece(hasCursor: boolean, pen: Pen, { cursorRef }: EntryContext): Piece {
+function holePiece(hasCursor: boolean, pen: Pen): Piece {
   const { above, below } = textPiece('', 'upright', pen);
   const margin = pen.size * 0.14;
   const box = { width: pen.size * 0.6, height: above + below - 2 * margin, marginVertical: margin };
-  const element = (
-    <View
-      ref={hasCursor ? cursorRef : null}
-      testID={hasCursor ? 'cursor' : undefined}
-      style={[styles.hole, box, hasCursor && styles.currentHole]}
-    />
+  const element = hasCursor ? (
+    <Cursor style={[styles.hole, box, styles.currentHole]} />
+  ) : (
+    <View style={[styles.hole, box]} />
   );
   return { element, above, below, width: box.width };
 }
@@ -64,18 +64,18 @@ function answerPiece(text: string, pen: Pen): Piece {
   return { ...piece, width: piece.width + 10, element: <View style={styles.answer}>{piece.element}</View> };
 }
 
-function typesetBox(box: EntryBox, previous: Piece | undefined, pen: Pen, context: EntryContext): Piece {
+function typesetBox(box: EntryBox, previous: Piece | undefined, pen: Pen, format: ResultFormat): Piece {
   switch (box.kind) {
     case 'cursor':
-      return cursorPiece(pen, context);
+      return cursorPiece(pen);
     case 'symbol':
       return tappable(textPiece(box.text, box.role, penFor(box, pen)), box);
     case 'hole':
-      return tappable(holePiece(box.hasCursor, pen, context), box);
+      return tappable(holePiece(box.hasCursor, pen), box);
     case 'answer':
-      return tappable(answerPiece(box.answer[context.format], pen), box);
+      return tappable(answerPiece(box.answer[format], pen), box);
     case 'brackets': {
-      const content = typesetEntry(box.content, pen, context);
+      const content = typesetEntry(box.content, pen, format);
       const reach = rowPiece([content, textPiece('', 'upright', pen)]);
       const [open, close] = [box.open, box.close].map((bracket) =>
         tappable(bracketPiece(bracket.sign, reach, penFor(bracket, pen)), bracket),
@@ -83,16 +83,16 @@ function typesetBox(box: EntryBox, previous: Piece | undefined, pen: Pen, contex
       return rowPiece([open, content, close]);
     }
     default:
-      return arrange(box, previous, pen, (row, inner) => typesetEntry(row, inner, context));
+      return arrange(box, previous, pen, (row, inner) => typesetEntry(row, inner, format));
   }
 }
 
 /** The expression line, in the same pieces as all other maths, with a cursor and tokens that take taps. */
-export function typesetEntry(row: EntryRow, pen: Pen, context: EntryContext): Piece {
+export function typesetEntry(row: EntryRow, pen: Pen, format: ResultFormat): Piece {
   let base: Piece | undefined;
   return rowPiece(
     row.map((box) => {
-      const piece = typesetBox(box, base, pen, context);
+      const piece = typesetBox(box, base, pen, format);
       if (box.kind !== 'cursor') base = piece;
       return piece;
     }),

@@ -25,7 +25,8 @@ export interface Part {
 
 /** `2³√8` reads two ways, and a digit that touches an answer would look like one of its own. */
 function needsTimes(previous: Token | undefined, token: Token): boolean {
-  if (!endsValue(previous)) return false;
+  const isBareFunction = typeof previous === 'string' && /^[a-z]{2}/.test(previous);
+  if (!endsValue(previous) || isBareFunction) return false;
   if (isIndexDigit(token) || token === INDEXED_ROOT || typeof token !== 'string') return true;
   return typeof previous !== 'string' && isNumberPart(token);
 }

@@ -108,9 +108,10 @@ export function evaluate<Reading>(
   work: number,
   read: (value: Value, pass: Pass) => Reading,
 ): Evaluated<Reading> {
-  const pass: Pass = { angle, bits: 0, workLeft: work, place: null };
+  const pass: Pass = { angle, bits: 0, workLeft: work, place: null, angles: [] };
   for (const bits of PRECISIONS) {
     pass.bits = bits;
+    pass.angles = [];
     try {
       return { reading: read(valueOf(tree, pass), pass) };
     } catch (error) {

@@ -1,10 +1,12 @@
 import type { Span } from '@algebra-photo-solver/notation';
 import { NoValue } from '../faults';
+import type { Ball } from '../numbers/ball';
+import type { SineAndCosine } from '../numbers/ballFunctions';
 
 export type AngleMode = 'deg' | 'rad';
 
 /** Each pass over the tree uses the next precision, until one of them settles every question. */
-export const PRECISIONS = [80, 256, 1024, 3600, 7200, 14_400] as const;
+export const PRECISIONS = [80, 512, 3600, 7200, 14_400] as const;
 
 /**
  * Equality of reals cannot always be decided. A ball narrower than 2 to this power that still holds zero, a tie or a
@@ -22,6 +24,8 @@ export interface Pass {
   workLeft: number;
   /** The part of the text being worked on, to blame for a fault. */
   place: Span | null;
+  /** The angles met so far at this precision. */
+  angles: [Ball, SineAndCosine][];
 }
 
 /** Charges for that many multiplications of numbers of that size. */

@@ -1,5 +1,6 @@
 import { NoValue } from '../faults';
-import { sinCosOfBall } from '../numbers/ballFunctions';
+import type { Ball } from '../numbers/ball';
+import { sinCosOfBall, type SineAndCosine } from '../numbers/ballFunctions';
 import { exactOf, exactSquareRoot, ONE, PI, ZERO, type Exact } from '../numbers/exact';
 import { powerOfTen } from '../numbers/integers';
 import { Rational } from '../numbers/rational';
@@ -32,9 +33,21 @@ interface Ratios {
   readonly cos: Value;
 }
 
-function computedRatios(radians: Value, irrational: boolean, pass: Pass): Ratios {
+/** An identity asks for the same angle several times, at thousands of bits. */
+function sinCosOnce(angle: Ball, pass: Pass): SineAndCosine {
+  const known = pass.angles.find(
+    ([{ middle, radius, exponent }]) =>
+      middle === angle.middle && radius === angle.radius && exponent === angle.exponent,
+  );
+  if (known) return known[1];
   spendOnSeries(pass);
-  const { sin, cos } = sinCosOfBall(toBall(radians, pass), pass.bits);
+  const ratios = sinCosOfBall(angle, pass.bits);
+  pass.angles.push([angle, ratios]);
+  return ratios;
+}
+
+function computedRatios(radians: Value, irrational: boolean, pass: Pass): Ratios {
+  const { sin, cos } = sinCosOnce(toBall(radians, pass), pass);
   return { sin: { ball: sin, irrational }, cos: { ball: cos, irrational } };
 }
 

@@ -19,28 +19,48 @@ const SINE: Series = { below: (k) => 2 * k * (2 * k + 1) };
 /** atanh(t) / t, in powers of t². */
 const ATANH: Series = { above: (k) => 2 * k - 1, below: (k) => 2 * k + 1 };
 
-/** Horner's rule over one common denominator, for |x| ≤ 1/2: division is by far Hermes's slowest operation. */
-function sumSeries({ above, below }: Series, x: bigint, bits: number): bigint {
+function termsNeeded({ above, below }: Series, x: bigint, bits: number): number {
   const gainPerTerm = bits - bitLength(x);
   let terms = 0;
   for (let gained = 0; gained < bits;) {
     terms += 1;
     gained += gainPerTerm + Math.log2(below(terms) / (above?.(terms) ?? 1));
   }
+  return terms;
+}
+
+/**
+ * For |x| ≤ 1/2. Horner's rule over blocks of terms (rectangular splitting): a block takes one long multiplication
+ * and one short division, and its terms only multiply a stored power of x by a small number.
+ */
+function sumSeries(series: Series, x: bigint, bits: number): bigint {
+  const { above, below } = series;
+  const terms = termsNeeded(series, x, bits);
+  const blockLength = Math.ceil(Math.sqrt(terms));
   const places = BigInt(bits);
-  let denominator = 1n;
-  let sum = 1n << places;
-  for (let k = terms; k >= 1; k -= 1) {
-    denominator *= BigInt(below(k));
-    const tail = (sum * x) >> places;
-    sum = (denominator << places) + (above ? tail * BigInt(above(k)) : tail);
+  const powersDown = [1n << places];
+  let blockPower = x;
+  while (powersDown.length < blockLength) {
+    powersDown.unshift(blockPower);
+    blockPower = (blockPower * x) >> places;
   }
-  return sum / denominator;
+  let sum = 0n;
+  for (let k = blockLength * Math.ceil((terms + 1) / blockLength); k > 0;) {
+    let denominator = 1n;
+    sum = (sum * blockPower) >> places;
+    for (const power of powersDown) {
+      denominator *= BigInt(below(k));
+      sum = denominator * power + (above ? sum * BigInt(above(k)) : sum);
+      k -= 1;
+    }
+    sum /= denominator;
+  }
+  return sum;
 }
 
 /** For |x| ≤ 1: the series at x / 2^n, squared n times. */
 export function fixedExp(x: bigint, bits: number): bigint {
-  const halvings = Math.ceil(Math.sqrt(bits) * 0.8);
+  const halvings = Math.ceil(Math.sqrt(bits) * 0.35);
   const extra = halvings + GUARD_BITS;
   const places = BigInt(bits + extra);
   let power = sumSeries(EXP, shift(x, GUARD_BITS), bits + extra);
@@ -63,7 +83,7 @@ export function fixedLn(x: bigint, bits: number): bigint {
 
 /** For |x| ≤ 0.8: the sine series at x / 3^n, then n times sin 3t = 3 sin t - 4 sin³ t. */
 export function fixedSinCos(x: bigint, bits: number): { sin: bigint; cos: bigint } {
-  const triplings = Math.ceil(Math.sqrt(bits) * 0.3);
+  const triplings = Math.ceil(Math.sqrt(bits) * 0.12);
   const extra = 2 * triplings + GUARD_BITS;
   const places = BigInt(bits + extra);
   const t = shift(x, extra) / 3n ** BigInt(triplings);
