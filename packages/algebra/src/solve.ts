@@ -9,6 +9,7 @@ import { kindOf } from './expressions/topic';
 import { workExpression } from './expressions/workExpression';
 import type { Outcome, ProblemType, Worked } from './types';
 import { type Problem, readProblem } from './wording';
+import { workWordProblem } from './words';
 
 type Solvable = Extract<Problem, { kind: 'maths' | 'working' | 'words' }>;
 
@@ -20,7 +21,7 @@ function problemTypeOf(tree: Statement): ProblemType {
 }
 
 function stepsFor(problem: Solvable): Worked {
-  if (problem.kind === 'words') throw new Decline('unsupported', 'Word problems cannot be solved yet.');
+  if (problem.kind === 'words') return workWordProblem(problem.text);
   if (problem.kind === 'working') throw new Decline('unsupported', 'Working cannot be checked yet.');
   return isExpression(problem.tree)
     ? workExpression(problem.tree, problem.task)

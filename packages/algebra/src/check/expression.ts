@@ -108,7 +108,7 @@ function judgeForm(problem: Expression, result: Expression, task: Task, isRation
     ? isPlainNumber(result) || (hasPowers && isShorter && isNumberPower(result) && !hasLooseEnds(result))
     : !hasLooseEnds(result);
   if (isDone) return 'right';
-  return keyOf(result) === keyOf(problem) || (isRational && !hasPowers) ? 'wrong' : 'unknown';
+  return keyOf(result) === keyOf(problem) || (isRational && !isNumberPower(result)) ? 'wrong' : 'unknown';
 }
 
 export function checkExpression(problem: Expression, task: Task, answer: Answer): Verdict {

@@ -40,8 +40,10 @@ export function isPlainNumber(node: Expression): boolean {
 /** Books leave 2^14 and 1/7^4 as they are. */
 export function isNumberPower(node: Expression): boolean {
   const bare = unsigned(node);
-  if (bare.kind === 'fraction')
-    return [bare.numerator, bare.denominator].every((part) => part.kind === 'number' || isNumberPower(part));
+  if (bare.kind === 'fraction') {
+    const parts = childrenOf(bare).filter((part) => part.kind !== 'number');
+    return parts.length > 0 && parts.every(isNumberPower);
+  }
   return bare.kind === 'power' && numberValue(bare.base) !== null && bare.exponent.kind === 'number';
 }
 

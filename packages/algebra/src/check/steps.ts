@@ -40,10 +40,10 @@ function judgeOfExpression(problem: Expression, task: Task): Judge {
     const [first = problem, ...rest] = line.sides;
     const chain = allOf(rest.map((side) => sameValue(first, side, task)));
     if (chain !== 'wrong') return chain;
-    // "x - 2 = 0" may be finding an excluded value, and "x² - 4 = 0" the zeros to factor by.
+    // "x - 2 = 0" and "x² = x" may be finding excluded values, or the zeros to factor by.
     const couldBeEquation =
-      variablesOf(line).length > 0 && line.sides.some((side) => variablesOf(side).length === 0);
-    return couldBeEquation ? 'unknown' : 'wrong';
+      hasVariable(line) && !isLinear(problem) && sameValue(problem, first, task) !== 'right';
+    return couldBeEquation || (hasVariable(line) && !line.sides.every(hasVariable)) ? 'unknown' : 'wrong';
   };
 }
 

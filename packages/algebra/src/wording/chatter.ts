@@ -4,20 +4,20 @@
  */
 const HARMLESS = `
 a about again algebra all also am an and answer answers any anyone appreciate appreciated are as asap assignment
-assume at be because been before below better bit book but by calculator can carefully class clear clearly
+assume at be because been before below bit book but by calculator can carefully class clear clearly
 completely confused confusing correct could cheers detail detailed details determine did difficult directions do does
 doing done down due each easy equation equations exact exactly exam example exercise exercises explain explained
 explaining explanation expression expressions fast figure final find following for form formula fraction fractions
 from fully get give given go going got guide hard has have having hello help here hey hi homework how hw i i'd i'm
 i've if im image in indicated inequalities inequality instructions into is it it's its just kindly know last learn
 let like linear little look lost lot love math mathematics maths me method more morning much must my necessary need
-needed next now of ok okay on one only operation operations or out over paper perform photo picture please pls plz
+needed next now of ok okay on operation operations or out over paper perform photo picture please pls plz
 polynomial polynomials possible practice problem problems quadratic question questions quick quickly quiz radical
 radicals rational really result review revision right said school see should show showing simple simply slowly so
 solution solutions some someone sorry start step steps struggling stuck study studying sure teach teacher tell test
 textbook thank thanks that the them then these this through thx to today tomorrow tonight too tricky trinomial
 trouble try trying ty understand urgent us use using value values variable variables very walk want was way we what
-what's whats when where which why will with work working workings worksheet would write you your
+what's whats when where why will with work working workings worksheet would write you your
 absolute binomial binomials compound exponential logarithmic monomial monomials system systems simultaneous
 simultaneously algebraically`;
 
@@ -32,7 +32,7 @@ export const HARMLESS_PHRASES: readonly string[] = [
   String.raw`(?:question|problem|exercise|example|number|no\.?|page|pg\.?|chapter|ch\.?|section|lesson|unit|grade|part|step|q|#)\s*#?\s*\d+(?:\.\d+)?[a-h]?(?=\s*$|[.:,)]|\s+[a-z]{2})`,
   String.raw`part [a-h]|algebra (?:[12]|ii?)(?=\s*$|[.:,]|\s+[a-z]{2})|\d+(?:st|nd|rd|th) grade`,
   String.raw`(?:do ?n['’]?t|do not|can['’]?t|cannot|not) (?:really )?(?:understand|get|know|sure|figure)`,
-  String.raw`no (?:idea|clue)|without (?:using )?a calculator|by hand|step[- ]by[- ]step|keep getting|wrong answer`,
+  String.raw`no (?:idea|clue)|without (?:using )?a calculator|by hand|step[- ]by[- ]step|keep getting|wrong answer|(?:this|that|last|next|hard) one`,
   String.raw`(?:in|using|with) interval notation|on (?:a|the) number line|graph the solution(?: set)?|solution set`,
   String.raw`(?:with|using) (?:only )?positive (?:exponents|indices)(?: only)?`,
   String.raw`(?:the )?order of operations|pemdas|bodmas|bidmas|(?:laws?|rules?|properties) of (?:exponents|indices)`,

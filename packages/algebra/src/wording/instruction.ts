@@ -26,13 +26,13 @@ const OPENS_VALUES = /^(?:when|at|for|if|where|with|given|let|substitute|plug in
 /** Short words that are also products of letters, as in ax + by. */
 const ALSO_MATHS = /^(?:a|i|am|an|as|at|be|by|my|hw|ty|us)$/i;
 
-function chatterAt(text: string, isFirst: boolean): string | null {
+function chatterAt(text: string): string | null {
   const word = WORD.exec(text)?.[0];
   if (word === undefined || !isChatter(word)) return null;
   const after = text.slice(word.length);
   if (word.length > 2) return word;
-  if (ALSO_MATHS.test(word) || isFirst) return /^(?:\s+[a-z]|[,:!.])/i.test(after) ? word : null;
-  return /^(?:$|[\s,:;.!?])/.test(after) ? word : null;
+  if (ALSO_MATHS.test(word)) return /^(?:\s+[a-z]|[,:!.])/i.test(after) ? word : null;
+  return /^(?:$|[,:;.!?]|\s(?![-+=×÷*/] ))/.test(after) ? word : null;
 }
 
 /** Reads phrases and harmless words from the start of the text for as long as it can. */
@@ -40,7 +40,7 @@ export function scanInstruction(text: string, isNote = false): Scan {
   const requests: Request[] = [];
   let rest = text.replace(GAP, '');
   let takesValues = isNote;
-  for (let isFirst = true; rest !== ''; isFirst = false) {
+  while (rest !== '') {
     let said: string | null = null;
     for (const { pattern, request } of takesValues ? [ASSIGNMENT, ...PHRASES] : PHRASES) {
       const match = pattern.exec(rest);
@@ -49,7 +49,7 @@ export function scanInstruction(text: string, isNote = false): Scan {
       said = match[0];
       break;
     }
-    said ??= chatterAt(rest, isFirst && !isNote);
+    said ??= chatterAt(rest);
     if (said === null) break;
     takesValues ||= OPENS_VALUES.test(said);
     rest = rest.slice(said.length).replace(GAP, '');

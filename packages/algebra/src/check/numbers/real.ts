@@ -17,7 +17,7 @@ import {
   smallFractionIn,
   widthLog2,
   type Ball,
-} from './balls';
+} from '@algebra-photo-solver/calculator';
 import { spend } from '../../core/limits';
 import { Undecided } from '../undecided';
 

@@ -1,6 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { childrenOf, type Expression } from '@algebra-photo-solver/notation';
-import { realValue, type Setting } from '../numbers/evaluate';
+import { evaluate, type Setting } from '../numbers/evaluate';
 import { Real } from '../numbers/real';
 import { Undecided } from '../undecided';
 import { plus, raised, Terms, times, whole, type Quotient } from './terms';
@@ -83,9 +83,12 @@ export class Symbols {
   }
 
   private constant(node: Expression): Real {
-    const value = this.varies(node) ? null : realValue(node, this.setting);
-    if (value === null) throw new Undecided();
-    return value;
+    if (this.varies(node)) throw new Undecided();
+    const value = evaluate(node, this.setting);
+    // A relation with an undefined part is false everywhere, so it does not matter which points are found for it.
+    if (typeof value === 'string') return Real.ONE;
+    if (!value.isReal()) throw new Undecided();
+    return value.re;
   }
 
   private edge(quotient: Quotient): Quotient {

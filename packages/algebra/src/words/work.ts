@@ -1,0 +1,152 @@
+import { compound, print, relation, type Expression } from '@algebra-photo-solver/notation';
+import { checkAnswer } from '../check';
+import { signOf } from '../core/constants';
+import { Decline } from '../core/decline';
+import { numberTree, numberValue } from '../core/numbers';
+import { hasVariable } from '../core/shape';
+import { substitute } from '../core/substitute';
+import { solveEquation, solveSystem } from '../equations';
+import { simplified } from '../expressions/simplify';
+import type { Step, Worked } from '../types';
+import { NO_TASK } from '../wording';
+import { minus, type Model, type Quantity, type Range } from './model';
+import { misread, need } from './reading/story';
+import { sentenceFor, valueText, type Solution } from './sentence';
+import { setUp, type SetUp } from './setUp';
+
+const MUST_BE: Readonly<Record<Range, string>> = {
+  any: 'a number',
+  integer: 'an integer',
+  even: 'an even integer',
+  odd: 'an odd integer',
+  positive: 'positive',
+  count: 'a positive whole number',
+};
+
+function isInRange(tree: Expression, range: Range): boolean {
+  if (range === 'any' || range === 'positive') return range === 'any' || signOf(tree) === 1;
+  const value = numberValue(tree);
+  if (!value?.isInteger()) return false;
+  return range === 'count'
+    ? value.sign() > 0
+    : range === 'integer' || (value.numerator % 2n === 0n) === (range === 'even');
+}
+
+/** Why these values cannot be the story's, or null if they can. */
+function objectionTo(model: Model, solution: Solution): string | null {
+  const misfit = model.quantities.find(
+    ({ letter, range, tree }) => !isInRange(solution[letter] ?? tree, range),
+  );
+  if (misfit !== undefined) return `${misfit.label} must be ${MUST_BE[misfit.range]}`;
+  const isOrdered = model.orderings.every(
+    ([larger, smaller]) => signOf(substitute(minus(larger, smaller), solution)) === 1,
+  );
+  return isOrdered ? null : 'it does not fit what the problem says about the sizes of the numbers';
+}
+
+function workedOut(tree: Expression): Expression {
+  const value = simplified(tree);
+  const exact = numberValue(value);
+  return exact === null ? value : numberTree(exact, true);
+}
+
+/** Every solution of the equations, which the checker has confirmed to be all of them. */
+function solveAll({ unknowns, equations }: SetUp): { steps: readonly Step[]; solutions: Solution[] } {
+  const [{ letter } = misread(), another] = unknowns;
+  const [equation = misread()] = equations;
+  const [left, right = misread()] = equation.sides;
+  if (another === undefined && left?.kind === 'variable' && !hasVariable(right)) {
+    const value = workedOut(right);
+    const steps =
+      numberValue(right) === null
+        ? [{ math: `${letter} = ${print(value)}`, explanation: 'Work out the right side.' }]
+        : [];
+    return { steps, solutions: [{ [letter]: value }] };
+  }
+  if (another === undefined) {
+    const { steps, roots } = solveEquation(equation, letter);
+    return { steps, solutions: roots.map((root) => ({ [letter]: workedOut(root) })) };
+  }
+  const { steps, point } = solveSystem(equations);
+  return { steps, solutions: [point ?? misread()] };
+}
+
+function pointText(unknowns: readonly Quantity[], solution: Solution): string {
+  return unknowns.map(({ letter, tree }) => `${letter} = ${print(solution[letter] ?? tree)}`).join(', ');
+}
+
+/** Names the unknowns, sets up and solves the equations, drops roots that make no sense, and answers in a sentence. */
+export function workModel(model: Model): Worked {
+  const plan = setUp(model);
+  const { unknowns, definitions, equations } = plan;
+  const { steps: solving, solutions: roots } = solveAll(plan);
+  const system = compound('lines', equations);
+  need(
+    roots.length > 0 &&
+      checkAnswer(system, NO_TASK, roots.map((root) => pointText(unknowns, root)).join(' or ')) === 'right',
+  );
+
+  const steps = [...plan.steps, ...solving];
+  const solutions = roots.map((root) => ({
+    ...root,
+    ...Object.fromEntries(
+      definitions.map(({ quantity, value }) => [quantity.letter, workedOut(substitute(value, root))]),
+    ),
+  }));
+  const kept = solutions.filter((solution) => objectionTo(model, solution) === null);
+  const [first] = kept;
+  if (first === undefined) {
+    throw new Decline(
+      'unsupported',
+      'The numbers in this problem lead to no answer that makes sense. Check that they were read correctly.',
+    );
+  }
+  for (const rejected of solutions.filter((solution) => !kept.includes(solution))) {
+    steps.push({
+      math: kept.map((solution) => pointText(unknowns, solution)).join(' or '),
+      explanation: `Reject ${pointText(unknowns, rejected)}, because ${objectionTo(model, rejected)}.`,
+    });
+  }
+  for (const solution of kept) {
+    for (const { quantity, value, reason, isAfterthought } of definitions.filter((each) =>
+      hasVariable(each.value),
+    )) {
+      const [written, result] = [
+        print(substitute(value, solution)),
+        print(solution[quantity.letter] ?? value),
+      ];
+      const putIn = `Put in ${pointText(unknowns, solution)} to find ${quantity.label}.`;
+      steps.push({
+        math: written === result ? result : `${written} = ${result}`,
+        explanation: isAfterthought ? `${reason}. ${putIn}` : putIn,
+      });
+    }
+  }
+  for (const { letter, tree } of model.asked.filter(({ unit }) => unit === '%')) {
+    const decimal = first[letter] ?? tree;
+    steps.push({
+      math: `${print(decimal)} = ${valueText(decimal, '%').replace(/ \(.*/, '')}`,
+      explanation: 'Multiply by 100 to write it as a percent.',
+    });
+  }
+  need(
+    kept.every((solution) =>
+      model.facts.every(
+        ({ left, right }) =>
+          checkAnswer(substitute(relation(left, '=', right), solution), NO_TASK, 'True') === 'right',
+      ),
+    ),
+  );
+
+  const finalAnswer = sentenceFor(model, kept);
+  const wasCalculation = equations.every(
+    ({ sides: [left, right] }) => left?.kind === 'variable' && right !== undefined && !hasVariable(right),
+  );
+  if (!wasCalculation) {
+    steps.push({
+      math: print(substitute(system, first)),
+      explanation: `Check by putting ${pointText(unknowns, first)} back in: both sides are equal. ${finalAnswer}`,
+    });
+  }
+  return { topic: model.topic, steps, finalAnswer };
+}
