@@ -55,13 +55,15 @@ function printProduct(product: ExpressionOf<'product'>): string {
     bracketed(factor, bracketsAsFactor(product, at, 'text')),
   );
   if (product.explicit) return factors.join(' × ');
-  return factors.reduce((text, factor) => {
-    // √2x and 2^xy would each leave the reader unsure how far the root or exponent reaches.
-    const closed = factor.startsWith('√') ? text : text.replace(/(√|\^(?=\D))([\w.π]+)$/, '$1($2)');
-    const letters = (/[A-Za-z]*$/.exec(closed)?.[0] ?? '') + (/^[A-Za-z]*/.exec(factor)?.[0] ?? '');
-    const runsOn = /[A-Za-z]$/.test(closed) && /^[A-Za-z]/.test(factor) && spellsSomething(letters);
-    return closed + (runsOn ? ' ' : '') + factor;
-  });
+  // √2x and 2^xy would each leave the reader unsure how far the root or exponent reaches.
+  const closed = factors.map((factor, at) =>
+    (factors[at + 1] ?? '√').startsWith('√') ? factor : factor.replace(/(√|\^(?=\D))([\w.π]+)$/, '$1($2)'),
+  );
+  const spaced = closed.reduce(
+    (text, factor) => text + (/[A-Za-z]$/.test(text) && /^[A-Za-z]/.test(factor) ? ' ' : '') + factor,
+  );
+  const runsOfLetters = spaced.match(/[A-Za-z]+( [A-Za-z]+)+/g) ?? [];
+  return runsOfLetters.some((run) => spellsSomething(run.replace(/ /g, ''))) ? spaced : closed.join('');
 }
 
 function printFraction({ numerator, denominator }: ExpressionOf<'fraction'>): string {
@@ -72,6 +74,12 @@ function printFraction({ numerator, denominator }: ExpressionOf<'fraction'>): st
   // x^2/3 is too easily read as a power of two thirds, and √3/2 is not.
   const top = bracketed(numerator, !isTight(numerator) && !sideBySide);
   return `${/\^[\w.π]+$/.test(top) ? `(${top})` : top}/${bracketed(denominator, !isTight(denominator))}`;
+}
+
+function printDivide({ dividend, divisor }: ExpressionOf<'divide'>): string {
+  // In 6 ÷ 2π/3, the ÷ would take the 2 alone.
+  const spills = divisor.kind === 'fraction' && divisor.numerator.kind === 'product';
+  return `${bracketed(dividend, bracketsAsDividend(dividend))} ÷ ${bracketed(divisor, spills || bracketsAsDivisor(divisor))}`;
 }
 
 function printCall({ name, argument }: ExpressionOf<'call'>): string {
@@ -101,7 +109,7 @@ export function print(tree: Statement): string {
     case 'fraction':
       return printFraction(tree);
     case 'divide':
-      return `${bracketed(tree.dividend, bracketsAsDividend(tree.dividend))} ÷ ${bracketed(tree.divisor, bracketsAsDivisor(tree.divisor))}`;
+      return printDivide(tree);
     case 'power':
       return `${bracketed(tree.base, bracketsAsBase(tree.base))}^${bracketed(tree.exponent, !isSingle(tree.exponent))}`;
     case 'root':

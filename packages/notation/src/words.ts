@@ -34,5 +34,5 @@ export function mayBeWord(letters: string): boolean {
 
 /** Whether variables written together would be read as something else, as p·i would. */
 export function spellsSomething(letters: string): boolean {
-  return isWord(letters) || letters.search(NAME) >= 0 || /^(and|or|oo)$/i.test(letters);
+  return isWord(letters) || letters.search(NAME) >= 0 || /^(and|or)$/i.test(letters);
 }
