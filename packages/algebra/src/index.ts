@@ -6,3 +6,4 @@ export * from './figure';
 export { solve } from './solve';
 export type * from './types';
 export { type Problem, readProblem } from './wording';
+export { markOf } from './working/marks';

@@ -10,6 +10,7 @@ import { workExpression } from './expressions/workExpression';
 import type { Outcome, ProblemType, Worked } from './types';
 import { type Problem, readProblem } from './wording';
 import { workWordProblem } from './words';
+import { judgeWorking } from './working/judgeWorking';
 
 type Solvable = Extract<Problem, { kind: 'maths' | 'working' | 'words' }>;
 
@@ -22,7 +23,7 @@ function problemTypeOf(tree: Statement): ProblemType {
 
 function stepsFor(problem: Solvable): Worked {
   if (problem.kind === 'words') return workWordProblem(problem.text);
-  if (problem.kind === 'working') throw new Decline('unsupported', 'Working cannot be checked yet.');
+  if (problem.kind === 'working') return judgeWorking(problem.lines, problem.task);
   return isExpression(problem.tree)
     ? workExpression(problem.tree, problem.task)
     : workStatement(problem.tree, problem.task);
@@ -33,7 +34,8 @@ function solveChecked(problem: Solvable): Outcome {
   // A word problem has no tree to check against: its equations are checked as they are solved.
   const tree =
     problem.kind === 'maths' ? problem.tree : problem.kind === 'working' ? problem.lines[0] : undefined;
-  if (tree && checkAnswer(tree, problem.task, worked.finalAnswer) !== 'right') {
+  const task = problem.kind === 'working' ? { ...problem.task, goal: null } : problem.task;
+  if (tree && checkAnswer(tree, task, worked.finalAnswer) !== 'right') {
     throw new Decline('unsupported', 'No answer to this problem could be confirmed, so none is shown.');
   }
   return {

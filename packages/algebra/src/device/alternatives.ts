@@ -1,4 +1,7 @@
+import { RationalError } from '@algebra-photo-solver/calculator';
 import { type Expression, isExpression, print, type Statement } from '@algebra-photo-solver/notation';
+import { Decline } from '../core/decline';
+import { withinBudget } from '../core/limits';
 import { hasVariable } from '../core/shape';
 import { hasComplexRoots, methodsFor, unknownsFor } from '../equations';
 import { polynomialDivisionOf } from '../expressions/longDivision';
@@ -42,11 +45,16 @@ function forExpression(tree: Expression, answer: string): Alternative[] {
 }
 
 function forStatement(tree: Statement, task: Task): Alternative[] {
-  return [
-    ...methodsFor(tree, task).map((method) => METHODS[method]),
-    ...unknownsFor(tree).map((name) => ({ label: `Solve for ${name}`, note: `solve for ${name}` })),
-    ...(!task.complex && hasComplexRoots(tree, task) ? [COMPLEX] : []),
-  ];
+  try {
+    return withinBudget(() => [
+      ...methodsFor(tree, task).map((method) => METHODS[method]),
+      ...unknownsFor(tree).map((name) => ({ label: `Solve for ${name}`, note: `solve for ${name}` })),
+      ...(!task.complex && hasComplexRoots(tree, task) ? [COMPLEX] : []),
+    ]);
+  } catch (error) {
+    if (error instanceof Decline || error instanceof RationalError) return [];
+    throw error;
+  }
 }
 
 /** What the student said about the letters holds for every alternative too. */

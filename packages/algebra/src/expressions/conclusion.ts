@@ -1,7 +1,7 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
 import { approximationOf, hasPi, isTrigonometric, withApproximation } from '../core/constants';
 import { fromPolynomial, toPolynomial } from '../core/convert';
-import { numberValue } from '../core/numbers';
+import { hasDecimal, numberValue } from '../core/numbers';
 import { contains, hasVariable } from '../core/shape';
 import type { Task } from '../types';
 import { listed } from './engine/explain';
@@ -48,17 +48,20 @@ function withExclusions(working: Working, problem: Expression, task: Task): stri
   const visible = nonZeroFactorsOf(working.current);
   if (factors.every((factor) => factor.terms.length === 1 && visible.some((other) => other.equals(factor))))
     return answer;
-  const found = factors.map((factor) => ({ factor, exclusions: exclusionsFor(factor) }));
-  const stated = [answer, ...found.flatMap(({ exclusions }) => exclusions ?? [])].join(', ');
-  const zeros = found
-    .filter(({ exclusions }) => exclusions?.length !== 0)
-    .map(({ factor }) => print(fromPolynomial(factor)));
-  if (zeros.length === 0) return answer;
-  working.remark(
-    stated,
-    `The original expression is undefined where ${listed(zeros, 'or')} is zero, so those values are excluded.`,
+  const found = factors
+    .map((factor) => ({ zero: print(fromPolynomial(factor)), exclusions: exclusionsFor(factor) }))
+    .filter(({ exclusions }) => exclusions?.length !== 0);
+  if (found.length === 0) return answer;
+  const conditions = found.flatMap(({ zero, exclusions }) => exclusions ?? `${zero} ≠ 0`);
+  const zeros = listed(
+    found.map(({ zero }) => zero),
+    'or',
   );
-  return stated;
+  working.remark(
+    [answer, ...conditions].join(', '),
+    `Note the excluded ${conditions.length > 1 ? 'values' : 'value'}: the original expression is undefined where ${zeros} is zero.`,
+  );
+  return [answer, ...found.flatMap(({ exclusions }) => exclusions ?? [])].join(', ');
 }
 
 function angleNote(expression: Expression, { radians }: Task): string {
@@ -81,9 +84,9 @@ export function conclude(working: Working, problem: Expression, task: Task): str
     }
     return approximate;
   }
-  const neverEnds =
-    task.goal === 'to-decimal' && unsigned(current).kind === 'fraction' && approximationOf(current);
-  if (neverEnds) {
+  const wantsDecimal = task.goal === 'to-decimal' || (hasDecimal(problem) && !task.goal?.startsWith('to-'));
+  const neverEnds = wantsDecimal && unsigned(current).kind === 'fraction' && approximationOf(current);
+  if (neverEnds && numberValue(current)?.toDecimalText() === null) {
     const rounded = `${exact} ≈ ${neverEnds.decimal}`;
     working.remark(
       rounded,

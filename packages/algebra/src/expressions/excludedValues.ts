@@ -1,5 +1,14 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, negate, nodesOf, print, root, sum } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  fraction,
+  negate,
+  nodesOf,
+  number,
+  print,
+  root,
+  sum,
+} from '@algebra-photo-solver/notation';
 import { fromPolynomial, toRatio } from '../core/convert';
 import { factorize } from '../core/factorize';
 import { numberTree } from '../core/numbers';
@@ -49,6 +58,13 @@ export function exclusionsFor(factor: Polynomial): string[] | null {
         (zero) => `${name} ≠ ${print(zero)}`,
       );
     }
+  }
+  const [lead, constant, third] = factor.terms;
+  if (names.length === 1 && lead && constant && !third) {
+    const value = constant.coefficient.divide(lead.coefficient).negate();
+    const [index, zero] = [factor.degree(), root(numberTree(value), number(factor.degree()))];
+    const zeros = index % 2 === 1 ? [zero] : value.isNegative() ? [] : [negate(zero), zero];
+    return zeros.map((tree) => `${names.join()} ≠ ${print(simplified(tree))}`);
   }
   const isAlwaysPositive =
     factor.terms.some(({ powers }) => Object.keys(powers).length === 0) &&

@@ -3,7 +3,7 @@ import { fromMonomial, fromPolynomial, toPolynomial } from '../core/convert';
 import { divideMonomials } from '../core/monomial';
 import { hasDecimal } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-import { opposite, termsOf } from '../core/shape';
+import { factorsOf, opposite, termsOf } from '../core/shape';
 import { type Line, simplified } from './simplify';
 import { signed, unsigned } from './term';
 
@@ -16,6 +16,16 @@ export interface PolynomialDivision {
 
 /** A sum of plain terms over a polynomial that is not zero. */
 export function polynomialDivisionOf(expression: Expression): PolynomialDivision | null {
+  if (expression.kind === 'negate') {
+    const division = polynomialDivisionOf(expression.operand);
+    return (
+      division && {
+        ...division,
+        top: fromPolynomial(division.dividend.neg()),
+        dividend: division.dividend.neg(),
+      }
+    );
+  }
   if (expression.kind !== 'fraction' && expression.kind !== 'divide') return null;
   const [top, bottom] =
     expression.kind === 'fraction'
@@ -67,7 +77,7 @@ function longDivision({ top, bottom, dividend, divisor }: PolynomialDivision): L
       expression: sum([...quotient, ...rest]),
       explanation:
         `${lines.length === 0 ? 'Use long division. ' : ''}Divide the first terms: ${print(fromMonomial(next, writing))} divided by ${print(fromMonomial(lead, writing))} is ${print(written)}. ` +
-        `Multiply back: ${print(product([written, tree(divisor)]))} = ${print(tree(taken))}. Subtract that from ${print(tree(before))}, and ${outcome}.` +
+        `Multiply back: ${print(signed(written.kind === 'negate', product([...factorsOf(unsigned(written)), tree(divisor)])))} = ${print(tree(taken))}. Subtract that from ${print(tree(before))}, and ${outcome}.` +
         (isLast ? ' That is too small to divide again, so it is the remainder.' : ''),
     });
   }

@@ -12,10 +12,12 @@ import {
   baseOf,
   exponentOf,
   exponentValue,
+  fromTerm,
   isImaginaryUnit,
   isOne,
   partsOf,
   signed,
+  termOf,
   toThe,
   unsigned,
 } from './term';
@@ -82,25 +84,18 @@ export function asRadical(tree: Expression): Line[] {
   ];
 }
 
-/** (3 + 4i)/5 → 3/5 + (4/5)i */
+/** (3 + 4i)/5 → 3/5 + (4/5)i, and 2i + 1 → 1 + 2i */
 export function asRealPlusImaginary(tree: Expression): Line[] {
-  const body = unsigned(tree);
-  if (
-    body.kind !== 'fraction' ||
-    body.numerator.kind !== 'sum' ||
-    hasVariable(tree) ||
-    !contains(tree, isImaginaryUnit)
-  )
-    return [];
-  const parts = body.numerator.terms.map((term) =>
-    simplified(signed(body !== tree, fraction(term, body.denominator)), { complex: true }),
-  );
-  return [
-    {
-      expression: sum(parts),
-      explanation: 'Divide each term, to separate the real part from the imaginary part.',
-    },
-  ];
+  if (hasVariable(tree) || !contains(tree, isImaginaryUnit)) return [];
+  const isOverOneBar = tree.kind === 'fraction' && tree.numerator.kind === 'sum';
+  const written = isOverOneBar
+    ? termsOf(tree.numerator).map((term) => fraction(term, tree.denominator))
+    : termsOf(tree);
+  const terms = written.map((term) => fromTerm(termOf(term), hasDecimal(tree)));
+  const isImaginary = (term: Expression): boolean => contains(term, isImaginaryUnit);
+  const expression = sum([...terms.filter((term) => !isImaginary(term)), ...terms.filter(isImaginary)]);
+  const explanation = 'Write it in the standard form a + bi, with the real part first.';
+  return print(expression) === print(tree) ? [] : [{ expression, explanation }];
 }
 
 /** 2log(x) - log(y) → log(x^2/y) */

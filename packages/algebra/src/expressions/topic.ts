@@ -1,10 +1,10 @@
-import { type Expression, nodesOf } from '@algebra-photo-solver/notation';
+import { childrenOf, type Expression } from '@algebra-photo-solver/notation';
 import { isTrigonometric } from '../core/constants';
-import { hasDecimal } from '../core/numbers';
+import { hasDecimal, numberValue, numeralValue } from '../core/numbers';
 import { contains, hasVariable } from '../core/shape';
 import type { ProblemType } from '../types';
 import { logarithmOf } from './rules/logarithms';
-import { baseOf, exponentValue, isImaginaryUnit, partsOf } from './term';
+import { baseOf, exponentValue, isImaginaryUnit, partsOf, unsigned } from './term';
 
 interface Kind {
   readonly topic: string;
@@ -38,6 +38,11 @@ function isAboutExponents(expression: Expression): boolean {
   return isOneTerm && (contains(expression, ({ kind }) => kind === 'power') || dividesByVariable(expression));
 }
 
+/** Not 20/4 or (8 + 4)/3, where the bar only means dividing. */
+function isTrueFraction(node: Expression): boolean {
+  return node.kind === 'mixed' || (node.kind === 'fraction' && numberValue(node)?.isInteger() === false);
+}
+
 const GENERAL: Kind = { topic: 'Order of operations', type: 'expression', fits: () => true };
 
 /** The first that fits names the problem. */
@@ -68,12 +73,12 @@ const KINDS: readonly Kind[] = [
   {
     topic: 'Fractions',
     type: 'fraction',
-    fits: anywhere(({ kind }) => kind === 'fraction' || kind === 'mixed'),
+    fits: anywhere(isTrueFraction),
   },
   {
     topic: 'Arithmetic',
     type: 'expression',
-    fits: (tree) => nodesOf(tree).filter(({ kind }) => kind !== 'number' && kind !== 'negate').length < 2,
+    fits: (tree) => childrenOf(unsigned(tree)).every((part) => numeralValue(part)),
   },
 ];
 

@@ -1,5 +1,5 @@
-import { EXPLANATIONS } from './explanations';
-import { type Context, type Mention, type Move, phrasesOf } from './rule';
+import { EXPLANATIONS, type RuleId } from './explanations';
+import { type Mention, type Move, phrasesOf } from './rule';
 import type { Site } from './site';
 
 export interface Match {
@@ -11,31 +11,38 @@ const LONGEST_DETAIL = 130;
 
 /** "a", "a and b", "a, b and c" */
 export function listed(phrases: readonly string[], word = 'and'): string {
-  const different = [...new Set(phrases)];
+  const different = [...new Set(phrases)].filter((phrase) => phrase !== '');
   const last = different.pop() ?? '';
   return different.length > 0 ? `${different.join(', ')} ${word} ${last}` : last;
 }
 
-/** Where the order of operations is the reason for doing this part now, says so. */
-function leadIn({ site, moves }: Match): string {
-  const isArithmetic = ['add', 'subtract', 'addInTurn', 'multiply', 'multiplySigned', 'divide'].includes(
-    moves[0]?.rule ?? '',
-  );
-  if (!isArithmetic) return '';
+const ARITHMETIC: readonly string[] = [
+  'add',
+  'subtract',
+  'addInTurn',
+  'multiply',
+  'divide',
+] satisfies RuleId[];
+
+/** Where the order of operations is the reason for doing this part now, the sentence that says so. */
+export function reasonForOrder({ site, moves }: Match): string {
+  if (!ARITHMETIC.includes(moves[0]?.rule ?? '')) return '';
   let group = site;
-  while (group.parent && group.node.kind !== 'sum') group = group.parent;
+  while (group.parent?.depth === site.depth) group = group.parent;
   const holder = group.parent?.node;
-  if (!holder) return group === site ? '' : 'Multiplying and dividing come before adding and subtracting. ';
-  if (holder.kind === 'fraction') return 'Simplify above and below the fraction bar first. ';
+  if (!holder)
+    return group !== site && group.node.kind === 'sum'
+      ? 'Multiplying and dividing come before adding and subtracting. '
+      : '';
+  if (holder.kind === 'fraction')
+    return 'The fraction bar groups like parentheses, so work above and below it first. ';
   if (holder.kind === 'root') return 'Work under the root first. ';
   if (holder.kind === 'power' && holder.exponent === group.node) return 'Work in the exponent first. ';
-  return holder.kind === 'call' && holder.name === 'abs'
-    ? 'Work inside the bars first. '
-    : 'Work inside the parentheses first. ';
+  return `Work inside the ${holder.kind === 'call' && holder.name === 'abs' ? 'bars' : 'parentheses'} first. `;
 }
 
 /** The explanation of one line of a rule's working, naming the numbers of every place where it was applied. */
-export function explain(matches: readonly Match[], line: number, { brief }: Context): string {
+export function explain(matches: readonly Match[], line: number, brief: boolean): string {
   const [first] = matches;
   const rule = first?.moves[line]?.rule;
   if (!first || !rule) return '';
@@ -53,5 +60,5 @@ export function explain(matches: readonly Match[], line: number, { brief }: Cont
     const text = filled(detail);
     return text.length > LONGEST_DETAIL ? '' : text;
   });
-  return (brief ? '' : leadIn(first)) + filled(sentence);
+  return filled(sentence);
 }

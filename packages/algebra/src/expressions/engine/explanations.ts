@@ -11,9 +11,9 @@ export const EXPLANATIONS = {
   add: 'Add[: {changes}].',
   subtract: 'Subtract[: {changes}].',
   addInTurn: 'Work from left to right[: {0}].',
-  multiply: 'Multiply[: {changes}].',
-  multiplySigned: 'Multiply[: {changes}]. Like signs give a positive and unlike signs a negative.',
-  divide: 'Divide[: {changes}].',
+  multiply: 'Multiply[: {changes}].{0}',
+
+  divide: 'Divide[: {changes}].{0}',
   divisionAsFraction: 'Write the division as a fraction.',
   shiftDecimals: 'Multiply the top and the bottom by {0}, so that you divide by a whole number.',
   fractionsToDecimals: 'Write the fractions as decimals, so that the numbers are all of one kind[: {0}].',
@@ -25,6 +25,7 @@ export const EXPLANATIONS = {
 
   reduce: 'Reduce the fraction: divide the top and the bottom by their common factor, {0}.',
   signInFront: 'Unlike signs make a fraction negative, so write the minus sign in front.',
+  signIntoNumerator: 'Move the minus sign to the numerator, where it changes the sign of every term.',
   signsCancel: 'A negative divided by a negative is positive.',
   multiplyFractions: 'Multiply the numerators together and the denominators together.',
   multiplyAcross: 'Work out the top and the bottom.',
@@ -36,13 +37,14 @@ export const EXPLANATIONS = {
   commonDenominator:
     'The least common denominator is {0}. Multiply the top and bottom of each term by the factors that its denominator lacks.',
   factorFraction: 'Factor the numerator and the denominator, to show what they have in common.',
-  cancel: 'Cancel what the top and the bottom have in common: {0}.',
+  cancel: 'Cancel what the top and the bottom have in common[: {0}].',
   divideCoefficients: 'Divide the numbers.',
   overOne: 'Dividing by 1 changes nothing.',
   zeroOver: 'Zero divided by anything but zero is 0.',
 
   evaluatePower: 'Work out the exponent[: {0}].',
   zeroExponent: 'Anything but zero to the power 0 is 1[, so {changes}].',
+  asFirstPower: 'A number is its own first power[: {0}].',
   firstPower: 'An exponent of 1 changes nothing[: {changes}].',
   powerOfOne: 'Every power of 1 is 1.',
   flipFraction:
@@ -54,12 +56,12 @@ export const EXPLANATIONS = {
     'Multiply the exponents. The even power was never negative, so absolute value bars keep it that way.',
   powerOfProduct: 'Raise each factor in the parentheses to the power {0}.',
   powerOfQuotient: 'Raise each factor of the top and the bottom to the power {0}.',
-  productRule: 'To multiply powers of the same base, {0}, add the exponents.',
+  productRule: 'Add the exponents of {0}, because powers of the same base are multiplied.',
   multiplyMonomials: 'Multiply the numbers[, {0},] and add the exponents of {1}.',
-  quotientRule: 'To divide powers of the same base, {0}, subtract the exponents.',
+  quotientRule: 'Subtract the exponents of {0}, because powers of the same base are divided.{2}',
   quotientRuleWithNumbers:
-    'Divide both numbers by {1}. To divide powers of the same base, {0}, subtract the exponents.',
-  workOutExponents: 'Work out the exponents.',
+    'Divide the numbers above and below by {1}. Subtract the exponents of {0}, because powers of the same base are divided.{2}',
+  workOutExponents: 'Work out the exponents[: {0}].',
   repeatedFactor: 'Write the repeated factor as a power.',
   multiplyCoefficients: 'Multiply the numbers[: {0}].',
   multiplySigns: 'Multiply the signs: two negatives make a positive.',
@@ -72,8 +74,8 @@ export const EXPLANATIONS = {
     'Move the decimal point so that one digit stands before it, and adjust the exponent to match.',
   standardNotation: 'Multiplying by {0} moves the decimal point {1}.',
 
-  distribute: 'Distribute: multiply each term in the parentheses by {0}.',
-  foil: 'Multiply each term of the first factor by each term of the second: first, outer, inner, last.',
+  distribute: 'Distribute: multiply each term in the parentheses by the factor outside[: {0}].',
+  foil: 'Multiply each term of the first factor by each term of the second, in the order first, outer, inner, last (FOIL).',
   multiplyPolynomials: 'Multiply each term of the first factor by each term of the second.',
   conjugates:
     'A sum times the matching difference is a difference of squares: square {0} and subtract the square of {1}.',
@@ -111,9 +113,9 @@ export const EXPLANATIONS = {
   divideRadicals: 'Roots with the same index divide under one root.',
   powerUndoesRoot: 'The power undoes the root[: {changes}].',
   powerUnderRoot: 'A power of a root is the root of the power.',
-  unitFractionExponent: 'An exponent of {0} means the root with index {1}.',
+  unitFractionExponent: 'An exponent of {0} means the {1}.',
   fractionExponent:
-    'In the exponent {0}, the denominator is a root and the numerator a power: take the root with index {1}, then raise it to the power {2}.',
+    'In the exponent {0}, the denominator is a root and the numerator a power: take the {1}, then raise it to the power {2}.',
   rootToPower: 'Write the roots as fractional exponents, so that the exponent rules apply.',
   rationalize: 'To clear the root from the denominator, multiply the top and the bottom by {0}.',
   conjugate: 'To clear the denominator, multiply the top and the bottom by its conjugate, {0}.',

@@ -7,16 +7,23 @@ import {
   readMixedNumber,
   readPercent,
 } from '../rules/arithmetic';
-import { distribute, expandNumerator, expandPower } from '../rules/expanding';
+import { distribute, expandAtLast, expandPower } from '../rules/expanding';
 import {
   combineNumberPowers,
   moveNegativeExponents,
   moveNegativeNumberExponents,
   powerOfPower,
   powerOfProduct,
+  showFirstPower,
 } from '../rules/exponents';
 import { addLikeFractions, addUnlikeFractions } from '../rules/fractionSums';
-import { factorToCancel, invertDivisor, joinFractions, reduceFraction } from '../rules/fractions';
+import {
+  factorToCancel,
+  invertDivisor,
+  joinFractions,
+  reduceFraction,
+  signIntoNumerator,
+} from '../rules/fractions';
 import { combineNumberLogs, evaluateLog, undoLog } from '../rules/logarithms';
 import { findNoValue, findNoValueInConstant } from '../rules/noValue';
 import {
@@ -56,6 +63,7 @@ const PREPARING: Stage = {
     readPercent,
     undoLog,
     combineScientific,
+    showFirstPower,
     combineNumberPowers,
     toStandardNotation,
     moveNegativeNumberExponents,
@@ -118,9 +126,10 @@ const FINISHING: Stage = {
   rules: [
     findNoValueInConstant,
     moveNegativeExponents,
-    expandNumerator,
+    expandAtLast,
     rationalizeMonomial,
     multiplyByConjugate,
+    signIntoNumerator,
     standardForm,
   ],
 };

@@ -1,7 +1,7 @@
 import type { Expression } from '@algebra-photo-solver/notation';
 import { MAX_STEPS, spend, tooLarge } from '../../core/limits';
 import { opposite } from '../../core/shape';
-import { explain, type Match } from './explain';
+import { explain, type Match, reasonForOrder } from './explain';
 import type { RuleId } from './explanations';
 import type { Context, Move, Rule } from './rule';
 import { isWithin, rebuilt, type Site, siteOf } from './site';
@@ -67,6 +67,26 @@ function sidesAfter(roots: readonly Site[], matches: readonly Match[], line: num
   return roots.map((root) => rebuilt(root, replacements));
 }
 
+/** Adds a rule's lines to the working, the first of them after `leadIn`. */
+function record(
+  passes: Pass[],
+  roots: readonly Site[],
+  matches: readonly Match[],
+  leadIn: string,
+  brief: boolean,
+): void {
+  const moves = matches[0]?.moves ?? [];
+  for (const [line, { rule }] of (brief ? moves.slice(0, 1) : moves).entries()) {
+    const sides = sidesAfter(roots, matches, brief ? moves.length - 1 : line);
+    // Writing x × 3 as 3x is no step of its own: the line before is simply written that way.
+    const pass =
+      rule === 'rearrange'
+        ? passes.pop()
+        : { rule, explanation: (line === 0 ? leadIn : '') + explain(matches, line, brief) };
+    if (pass) passes.push({ ...pass, sides });
+  }
+}
+
 /**
  * Applies rules until none fits. Each line of working is added to `passes`, which therefore holds the working so
  * far if a rule finds that there is no value.
@@ -77,25 +97,22 @@ export function applyRules(
   context: Context,
   passes?: Pass[],
 ): readonly Expression[] {
+  const brief = context.brief ?? false;
   let sides = start;
+  let lastReason = '';
   for (let round = 0; round < MAX_STEPS; round++) {
     const sites: Site[] = [];
     const roots = sides.map((side) => siteOf(side, sites));
     spend(sites.length * 4);
     for (const { node } of sites) context.signs.learnFrom(node);
     const matches = nextMatches(stages, sites, context);
-    const moves = matches[0]?.moves;
-    if (!moves) return sides;
-    sides = sidesAfter(roots, matches, moves.length - 1);
+    const [first] = matches;
+    if (!first) return sides;
+    sides = sidesAfter(roots, matches, first.moves.length - 1);
     if (!passes) continue;
-    for (const [line, { rule }] of (context.brief ? moves.slice(0, 1) : moves).entries()) {
-      const isLast = context.brief === true || line === moves.length - 1;
-      const shown = isLast ? sides : sidesAfter(roots, matches, line);
-      // Writing x × 3 as 3x is no step of its own: the line before is simply written that way.
-      const amended =
-        rule === 'rearrange' ? passes.pop() : { rule, explanation: explain(matches, line, context) };
-      if (amended) passes.push({ ...amended, sides: shown });
-    }
+    const reason = brief ? '' : reasonForOrder(first);
+    record(passes, roots, matches, reason === lastReason ? '' : reason, brief);
+    lastReason = reason || lastReason;
   }
   throw tooLarge('This problem is');
 }

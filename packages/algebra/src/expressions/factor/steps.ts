@@ -127,7 +127,9 @@ function splitOf(terms: Terms, writer: Writer, isWholeProblem: boolean): Split |
   const polynomial = Polynomial.of(terms);
   if (!isFactorable(polynomial)) {
     const common = greatestCommonFactor(terms, writer);
-    const isOnlyASign = polynomial.content().abs().numerator === 1n;
+    const isOnlyASign =
+      polynomial.content().abs().numerator === 1n &&
+      terms.some(({ coefficient }) => !coefficient.isNegative());
     return common && !isOnlyASign ? common : isWholeProblem ? commonFraction(terms, writer) : null;
   }
   for (const technique of [reorder, greatestCommonFactor, ...TECHNIQUES]) {

@@ -25,6 +25,11 @@ export function valuesOf(nodes: readonly Expression[], read = numberValue): Rati
   return values;
 }
 
+function signRuleFor(values: readonly Rational[]): string[] {
+  const isWorthSaying = values.some((value) => value.isNegative()) && !values.some((value) => value.isZero());
+  return isWorthSaying ? [' Like signs give a positive, and unlike signs a negative.'] : [];
+}
+
 /** 2 1/3 → 7/3 */
 export const readMixedNumber: Rule = ({ node }) => {
   if (node.kind !== 'mixed') return null;
@@ -52,7 +57,8 @@ export const divideNumbers: Rule = ({ node }) => {
   const quotient = top.divide(bottom);
   const decimals = hasDecimal(node);
   const comesOut = quotient.isInteger() || (decimals && quotient.toDecimalText() !== null);
-  if (comesOut && bottom.isInteger()) return [move('divide', numberTree(quotient, decimals))];
+  if (comesOut && bottom.isInteger())
+    return [move('divide', numberTree(quotient, decimals), ...signRuleFor([top, bottom]))];
   if (!decimals)
     return node.kind === 'divide'
       ? [move('divisionAsFraction', fraction(node.dividend, node.divisor))]
@@ -91,10 +97,7 @@ export const multiplyNumbers: Rule = ({ node }, { brief }) => {
   const total = values.reduce((a, b) => a.multiply(b));
   const { negative, above, below } = partsOf(node);
   const isPlain = below.length === 0 || brief || total.isZero() || node.factors.some(isOne);
-  if (isPlain) {
-    const hasNegative = values.some((value) => value.isNegative()) && !total.isZero();
-    return [move(hasNegative ? 'multiplySigned' : 'multiply', numberTree(total, hasDecimal(node)))];
-  }
+  if (isPlain) return [move('multiply', numberTree(total, hasDecimal(node)), ...signRuleFor(values))];
   const across = (numerals: readonly Expression[]): Expression =>
     numberTree((valuesOf(numerals) ?? []).reduce((a, b) => a.multiply(b)));
   const [top, bottom] = [productOf(above), productOf(below)];

@@ -9,11 +9,13 @@ import {
   baseOf,
   exponentValue,
   fromParts,
+  fromTerm,
   hasSurd,
   isNumeral,
   isOne,
   partsOf,
   signed,
+  termOf,
   unsigned,
 } from '../term';
 
@@ -43,7 +45,12 @@ export function mayExpand(site: Site): boolean {
   )
     return false;
   const holder = term.parent?.node;
-  if (holder?.kind === 'fraction') return term.parent?.children[1] === term && hasSurdInBracket(term.node);
+  if (holder?.kind === 'fraction') {
+    // Below the bar, only brackets with roots are multiplied out, so that one conjugate will clear them.
+    const brackets = above.filter((factor) => baseOf(factor).kind === 'sum');
+    const isRepeated = brackets.length > 1 || brackets.some(({ kind }) => kind === 'power');
+    return term.parent?.children[1] === term && isRepeated && brackets.every(hasSurd);
+  }
   if (holder?.kind === 'root' || (holder?.kind === 'power' && holder.base === term.node))
     return !hasVariable(term.node);
   return holder?.kind !== 'divide';
@@ -51,13 +58,20 @@ export function mayExpand(site: Site): boolean {
 
 /** One product of a distribution, before it is worked out. */
 function timesLine(left: Expression, right: Expression): Expression {
-  if (left.kind === 'negate') return product([left, right], true);
+  if (left.kind === 'negate') return negate(product([left.operand, right], true));
   return signed(right.kind === 'negate', product([left, unsigned(right)], true));
+}
+
+/** So that the terms of one polynomial match: (1/4)x^2 + (1/3)x, not x^2/4 + (1/3)x. */
+function withCoefficientInFront(tree: Expression): Expression {
+  if (unsigned(tree).kind !== 'fraction') return tree;
+  const term = termOf(tree);
+  return term.below.length > 0 || term.above.some(({ kind }) => kind === 'sum') ? tree : fromTerm(term);
 }
 
 function workedOut(terms: readonly Expression[], { simplify }: Context): Expression {
   if (terms.length > MAX_TERMS) throw tooLarge('The polynomial is');
-  return sum(terms.flatMap((term) => termsOf(simplify(term))));
+  return sum(terms.flatMap((term) => termsOf(simplify(term))).map(withCoefficientInFront));
 }
 
 function linesFor(first: Move, context: Context): Move[] {
@@ -160,14 +174,18 @@ export const expandPower: Rule = (site, context) =>
     ? expandPowerOfSum(site.node, context)
     : null;
 
-/** 3(5 - √5)/20 → (15 - 3√5)/20, once nothing is left to cancel. Algebraic fractions stay factored. */
-export const expandNumerator: Rule = (site, context) => {
-  const { node } = site;
-  if (node.kind !== 'product' && node.kind !== 'power') return null;
+function isFinalPlace(site: Site): boolean {
   const term = wholeTerm(site);
   const holder = term.parent?.node;
-  if (holder?.kind !== 'fraction' || term.parent?.children[0] !== term) return null;
-  if (hasVariable(holder.denominator) && !hasSurdInBracket(term.node)) return null;
+  if (holder?.kind === 'root') return holder.index === null && site.node.kind === 'product';
+  if (holder?.kind !== 'fraction' || term.parent?.children[0] !== term) return false;
+  return !hasVariable(holder.denominator) || hasSurdInBracket(term.node);
+}
+
+/** 3(5 - √5)/20 → (15 - 3√5)/20, once nothing can cancel or come out of a root. Algebraic fractions stay factored. */
+export const expandAtLast: Rule = (site, context) => {
+  const { node } = site;
+  if ((node.kind !== 'product' && node.kind !== 'power') || !isFinalPlace(site)) return null;
   const isWaiting =
     node.kind === 'product' && node.factors.some((factor) => expandPowerOfSum(factor, context));
   return isWaiting ? null : (expandPowerOfSum(node, context) ?? expandProduct(node, context));

@@ -1,5 +1,14 @@
-import { call, type Expression, negate, number, power, product } from '@algebra-photo-solver/notation';
-import { numberValue, numeralValue } from '../../core/numbers';
+import {
+  call,
+  childrenOf,
+  type Expression,
+  mapChildren,
+  negate,
+  number,
+  power,
+  product,
+} from '@algebra-photo-solver/notation';
+import { numberTree, numberValue, numeralValue } from '../../core/numbers';
 import { keyOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import { isEven } from '../engine/signs';
@@ -15,11 +24,11 @@ export const powerOfPower: Rule = ({ node }, { signs }) => {
   const losesSign = inner && total && isEven(inner.numerator) && !isEven(total.numerator);
   const needsBars = losesSign && !signs.isNonNegative(node.base.base);
   const base = needsBars ? call('abs', node.base.base) : node.base.base;
-  const shown = move(
-    needsBars ? 'powerOfEvenPower' : 'powerOfPower',
-    power(base, product([node.base.exponent, node.exponent], true)),
-  );
-  return total ? [shown, move('workOutExponents', toThe(base, total))] : [shown];
+  const exponents = product([node.base.exponent, node.exponent], true);
+  const shown = move(needsBars ? 'powerOfEvenPower' : 'powerOfPower', power(base, exponents));
+  return total
+    ? [shown, move('workOutExponents', toThe(base, total), [exponents, numberTree(total)])]
+    : [shown];
 };
 
 /** (-5ab)^3 → (-5)^3a^3b^3, and (m/6)^3 → m^3/6^3 */
@@ -46,20 +55,39 @@ export const powerOfProduct: Rule = ({ node }, { signs }) => {
 };
 
 function isNumberPower(factor: Expression): boolean {
-  return (
-    factor.kind === 'power' && numeralValue(factor.base)?.isZero() === false && exponentValue(factor) !== null
-  );
+  return factor.kind === 'power' && numeralValue(factor.base)?.isZero() === false;
 }
 
 function numberBases(factors: readonly Expression[]): string[] {
   return factors.filter(isNumberPower).map((factor) => keyOf(baseOf(factor)));
 }
 
+/** 8^10 × 8 → 8^10 × 8^1, ready for the exponent rules. */
+export const showFirstPower: Rule = ({ node }) => {
+  if (node.kind !== 'product' && node.kind !== 'fraction') return null;
+  const factors = childrenOf(node);
+  const [bare, ...others] = factors.filter(isNumeral);
+  if (!bare || others.length > 0 || isOne(bare) || numeralValue(bare)?.isZero()) return null;
+  if (!factors.every((factor) => keyOf(baseOf(factor)) === keyOf(bare))) return null;
+  const first = power(bare, number(1));
+  return [
+    move(
+      'asFirstPower',
+      mapChildren(node, (factor) => (factor === bare ? first : factor)),
+      [bare, first],
+    ),
+  ];
+};
+
 /** 3^5 × 3^(-3) → 3^2, without working out 3^5. */
 export const combineNumberPowers: Rule = (site, context) => {
   const { node } = site;
   if (node.kind === 'power') {
-    const isSafe = isNumberPower(node.base) && isNumeral(baseOf(node.base)) && exponentValue(node);
+    const isSafe =
+      isNumberPower(node.base) &&
+      isNumeral(baseOf(node.base)) &&
+      exponentValue(node.base) &&
+      exponentValue(node);
     return isSafe ? powerOfPower(site, context) : null;
   }
   if (node.kind === 'product') {

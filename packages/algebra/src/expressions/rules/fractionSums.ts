@@ -7,7 +7,18 @@ import type { Polynomial } from '../../core/polynomial';
 import { factorsOf, hasVariable, keyOf, termsOf } from '../../core/shape';
 import { type Move, move, type Rule } from '../engine/rule';
 import type { Site } from '../engine/site';
-import { baseOf, hasSurd, isNumeral, isOne, type Parts, partsOf, productOf, signed, unsigned } from '../term';
+import {
+  baseOf,
+  hasSurd,
+  inBookOrder,
+  isNumeral,
+  isOne,
+  type Parts,
+  partsOf,
+  productOf,
+  signed,
+  unsigned,
+} from '../term';
 
 interface Numerator {
   readonly negative: boolean;
@@ -42,9 +53,12 @@ function hasLikeNumerators(numerators: readonly Numerator[]): boolean {
   return new Set(shapes).size < shapes.length;
 }
 
-function isInFraction({ parent }: Site): boolean {
+function isInFraction({ node, parent }: Site): boolean {
   if (parent?.node.kind === 'fraction' || parent?.node.kind === 'divide') return true;
-  const isFactor = parent?.node.kind === 'product' || parent?.node.kind === 'negate';
+  const isFactor =
+    parent?.node.kind === 'product' ||
+    parent?.node.kind === 'negate' ||
+    (parent?.node.kind === 'power' && parent.node.base === node);
   return isFactor && isInFraction(parent);
 }
 
@@ -102,7 +116,11 @@ export const addUnlikeFractions: Rule = (site) => {
     const [numbers, others] = [missing.filter(isNumeral), missing.filter((factor) => !isNumeral(factor))];
     return {
       negative: negative !== denominator.content.isNegative(),
-      top: productOf([...numbers, ...above, ...others]),
+      top: productOf([
+        ...numbers,
+        ...above.filter(isNumeral),
+        ...inBookOrder([...above.filter((factor) => !isNumeral(factor)), ...others]),
+      ]),
     };
   });
   const factored = fractions.map(({ negative, above, below, denominator }) => {

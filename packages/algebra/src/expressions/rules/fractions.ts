@@ -4,7 +4,7 @@ import {
   fraction,
   negate,
   number,
-  power,
+  print,
   product,
   sum,
 } from '@algebra-photo-solver/notation';
@@ -13,8 +13,9 @@ import { gcd } from '../../core/division';
 import { factorize } from '../../core/factorize';
 import { hasDecimal, numberValue } from '../../core/numbers';
 import type { Polynomial } from '../../core/polynomial';
-import { keyOf } from '../../core/shape';
-import { type Mention, move, type Rule } from '../engine/rule';
+import { hasVariable, keyOf, opposite } from '../../core/shape';
+import { listed } from '../engine/explain';
+import { move, type Rule } from '../engine/rule';
 import {
   asOneFraction,
   baseOf,
@@ -22,15 +23,17 @@ import {
   exponentValue,
   fromParts,
   fromTerm,
+  hasSurd,
   isOne,
   ONE,
   partsOf,
   productOf,
   signed,
+  type Term,
   termOf,
-  toThe,
   unsigned,
 } from '../term';
+import { type ExponentSum, exponentSum, thenWorkedOut, unchanged } from './exponentSums';
 
 function hasBar(node: Expression): boolean {
   return partsOf(node).below.length > 0;
@@ -72,23 +75,46 @@ export const joinFractions: Rule = ({ node }) => {
   return [move('multiplyFractions', signed(partsOf(node).negative, joined))];
 };
 
-interface Quotient {
+interface Quotient extends ExponentSum {
   readonly isAbove: boolean;
-  readonly shown: Expression;
-  readonly result: Expression;
+  /** The factor that cancels, or the base whose exponents are subtracted. */
+  readonly shared: Expression;
+  readonly subtracts: boolean;
 }
 
 /** One base's power above the bar over its power below, kept on the side where the exponent is positive. */
 function quotientOf(top: Expression, bottom: Expression): Quotient {
-  const base = baseOf(top);
+  if (keyOf(top) === keyOf(bottom))
+    return { ...unchanged(ONE), isAbove: true, shared: top, subtracts: false };
+  const shared = baseOf(top);
   const [upper, lower] = [exponentValue(top), exponentValue(bottom)];
-  const difference = upper && lower && upper.subtract(lower);
-  const isAbove = !difference?.isNegative();
+  const isAbove = !upper || !lower || upper.compare(lower) >= 0;
   const [kept, taken] = isAbove ? [top, bottom] : [bottom, top];
-  const shown = difference?.isZero() ? ONE : power(base, sum([exponentOf(kept), negate(exponentOf(taken))]));
-  const isQuick = difference && (difference.isZero() || (upper.isInteger() && lower.isInteger()));
-  const result = isQuick ? toThe(base, difference.abs()) : shown;
-  return { isAbove, result, shown: base.kind === 'sum' ? result : shown };
+  const difference = exponentSum(shared, [exponentOf(kept), negate(exponentOf(taken))]);
+  const subtracts = shared.kind !== 'sum' || !upper?.isInteger() || !lower?.isInteger();
+  return {
+    ...(subtracts ? difference : unchanged(difference.result)),
+    isAbove,
+    shared: subtracts ? shared : taken,
+    subtracts,
+  };
+}
+
+/** Pairs the factors above and below that have the same base. */
+function pairUp(
+  top: readonly Expression[],
+  bottom: readonly Expression[],
+): Omit<Term, 'coefficient'> & { quotients: Quotient[] } {
+  const below = [...bottom];
+  const above: Expression[] = [];
+  const quotients: Quotient[] = [];
+  for (const factor of top) {
+    const place = below.findIndex((other) => keyOf(baseOf(other)) === keyOf(baseOf(factor)));
+    const [twin] = place < 0 ? [] : below.splice(place, 1);
+    if (twin) quotients.push(quotientOf(factor, twin));
+    else above.push(factor);
+  }
+  return { above, below, quotients };
 }
 
 /** 8mn^10/(64mn^4) → n^(10 - 4)/8 → n^6/8 */
@@ -96,51 +122,41 @@ export const reduceFraction: Rule = ({ node }) => {
   if (node.kind !== 'fraction' || numberValue(node) || hasBar(node.numerator) || hasBar(node.denominator))
     return null;
   const [top, bottom] = [termOf(node.numerator), termOf(node.denominator)];
-  const { coefficient } = termOf(node);
-  const below = [...bottom.above];
-  const above: Expression[] = [];
-  const quotients: Quotient[] = [];
-  const cancelled: Mention[] = [];
-  for (const factor of top.above) {
-    const place = below.findIndex((other) => keyOf(baseOf(other)) === keyOf(baseOf(factor)));
-    const [twin] = place < 0 ? [] : below.splice(place, 1);
-    if (!twin) above.push(factor);
-    else {
-      quotients.push(quotientOf(factor, twin));
-      cancelled.push(keyOf(factor) === keyOf(twin) ? factor : baseOf(factor));
-    }
-  }
+  const { above, below, quotients } = pairUp(top.above, bottom.above);
   const areWhole = top.coefficient.isInteger() && bottom.coefficient.isInteger();
   const common = areWhole ? wholeGcd(top.coefficient.numerator, bottom.coefficient.numerator) : 1n;
   const written = (form: 'shown' | 'result'): Expression => {
     const side = (isAbove: boolean): Expression[] =>
       quotients.filter((part) => part.isAbove === isAbove).map((part) => part[form]);
+    const { coefficient } = termOf(node);
     return asOneFraction(
       { coefficient, above: [...above, ...side(true)], below: [...below, ...side(false)] },
       !areWhole,
     );
   };
-  const [shown, result] = [written('shown'), written('result')];
-  const isSubtracting = quotients.some(
-    (part) => part.shown.kind === 'power' && part.shown.exponent.kind === 'sum',
-  );
-  if (isSubtracting) {
-    const first = move(
-      common > 1n ? 'quotientRuleWithNumbers' : 'quotientRule',
-      shown,
-      { all: cancelled },
-      number(common),
+  const sharedWhere = (subtracts: boolean): Expression[] =>
+    quotients.filter((part) => part.subtracts === subtracts).map(({ shared }) => shared);
+  const [bases, cancelled] = [sharedWhere(true), sharedWhere(false)];
+  if (bases.length > 0) {
+    const remarks = [
+      cancelled.length > 0 ? ` Cancel ${listed(cancelled.map(print))}.` : '',
+      quotients.some(({ isAbove }) => !isAbove)
+        ? ' A power stays on the side that has the larger exponent.'
+        : '',
+    ];
+    const rule = common > 1n ? 'quotientRuleWithNumbers' : 'quotientRule';
+    return thenWorkedOut(
+      move(rule, written('shown'), { all: bases }, number(common), remarks.join('')),
+      written('result'),
+      quotients,
     );
-    return keyOf(shown) === keyOf(result) ? [first] : [first, move('workOutExponents', result)];
   }
-  if (quotients.length > 0 || common > 1n) {
-    return [move('cancel', result, { all: common > 1n ? [number(common), ...cancelled] : cancelled })];
-  }
-  if (isOne(node.denominator)) return [move('overOne', result)];
-  if (!bottom.coefficient.isInteger() || (!areWhole && !bottom.coefficient.abs().isOne()))
-    return [move('divideCoefficients', result)];
+  const all = common > 1n ? [number(common), ...cancelled] : cancelled;
+  if (all.length > 0) return [move('cancel', written('result'), { all })];
+  if (isOne(node.denominator)) return [move('overOne', written('result'))];
+  if (!areWhole && !bottom.coefficient.abs().isOne()) return [move('divideCoefficients', written('result'))];
   const minuses = [top, bottom].filter((side) => side.coefficient.isNegative()).length;
-  return minuses > 0 ? [move(minuses === 2 ? 'signsCancel' : 'signInFront', result)] : null;
+  return minuses > 0 ? [move(minuses === 2 ? 'signsCancel' : 'signInFront', written('result'))] : null;
 };
 
 function hasSumFactor(node: Expression): boolean {
@@ -156,15 +172,24 @@ export const factorToCancel: Rule = ({ node }) => {
   if (!top || !bottom || top.isZero() || bottom.isZero()) return null;
   const sharesFactor = gcd(top, bottom).degree() > 0;
   const common = top.content().gcd(bottom.content());
-  if (!sharesFactor && (!common.isInteger() || common.isOne())) return null;
+  if (!sharesFactor && common.numerator === 1n) return null;
   const writing = { atoms, decimals: hasDecimal(node) };
   const factored = (side: Polynomial, tree: Expression): Expression => {
     if (!hasSumFactor(tree)) return tree;
-    if (sharesFactor) return fromFactors(factorize(side), writing);
+    if (sharesFactor || (hasVariable(node.denominator) && !hasSurd(node)))
+      return fromFactors(factorize(side), writing);
     const rest = fromPolynomial(side.scale(common.reciprocal()), writing);
-    return fromTerm({ coefficient: common, above: [rest], below: [] });
+    return fromTerm({ coefficient: common, above: [rest], below: [] }, writing.decimals);
   };
   return [
     move('factorFraction', fraction(factored(top, node.numerator), factored(bottom, node.denominator))),
   ];
+};
+
+/** -(1 + √5)/2 → (-1 - √5)/2. An algebraic fraction keeps its sign in front. */
+export const signIntoNumerator: Rule = ({ node }, { brief }) => {
+  if (brief || node.kind !== 'negate' || node.operand.kind !== 'fraction') return null;
+  const { numerator, denominator } = node.operand;
+  if (numerator.kind !== 'sum' || hasVariable(denominator)) return null;
+  return [move('signIntoNumerator', fraction(sum(numerator.terms.map(opposite)), denominator))];
 };

@@ -14,8 +14,9 @@ export const trivialPower: Rule = ({ node }, { complex }) => {
   if (exponent?.isZero()) return [move('zeroExponent', ONE)];
   if (exponent?.isOne()) return [move('firstPower', node.base)];
   const base = numberValue(node.base);
-  if (base?.isOne()) return [move('powerOfOne', ONE)];
-  if (base?.isZero() && exponent) return [move('evaluatePower', number(0), [node, number(0)])];
+  if (base?.isOne() && !exponent?.isInteger()) return [move('powerOfOne', ONE)];
+  if (base?.isZero() && exponent?.isInteger() === false)
+    return [move('evaluatePower', number(0), [node, number(0)])];
   if (complex || node.base.kind !== 'call' || node.base.name !== 'abs') return null;
   return exponent && isEven(exponent.numerator)
     ? [move('evenPowerOfAbsolute', power(node.base.argument, node.exponent))]

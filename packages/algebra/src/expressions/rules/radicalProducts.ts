@@ -17,7 +17,7 @@ import {
   termOf,
   toThe,
 } from '../term';
-import { rootOf } from './radicand';
+import { rootName, rootOf } from './radicand';
 
 /** Beyond this, 2^0.37 is clearer as it stands than as a 100th root. */
 const HIGHEST_WRITTEN_INDEX = 12n;
@@ -59,7 +59,7 @@ export const powerToRoot: Rule = ({ node }) => {
       exponent.numerator === 1n ? 'unitFractionExponent' : 'fractionExponent',
       result,
       node.exponent,
-      `${index}`,
+      rootName(index),
       `${exponent.numerator}`,
     ),
   ];

@@ -69,3 +69,8 @@ export function rootOf(radicand: Expression, index: number): Expression {
 export function powerName(index: number): string {
   return ['square', 'cube', 'fourth power', 'fifth power', 'sixth power'][index - 2] ?? `power of ${index}`;
 }
+
+export function rootName(index: number): string {
+  const name = ['square', 'cube', 'fourth', 'fifth', 'sixth'][index - 2];
+  return name ? `${name} root` : `root with index ${index}`;
+}

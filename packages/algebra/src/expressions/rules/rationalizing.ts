@@ -1,9 +1,9 @@
 import { type Expression, type ExpressionOf, fraction, product, sum } from '@algebra-photo-solver/notation';
-import { opposite } from '../../core/shape';
+import { factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
 import type { RuleId } from '../engine/explanations';
 import { type Context, type Move, move, type Rule } from '../engine/rule';
 import { indexOf } from '../engine/signs';
-import { hasSurd, isImaginaryUnit, isOne, partsOf } from '../term';
+import { baseOf, hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../term';
 import { completing, multiplied, radicandOf, rootOf } from './radicand';
 
 function multiplyThrough(
@@ -16,11 +16,15 @@ function multiplyThrough(
     isOne(side)
       ? multiplier
       : product([side, multiplier], multiplier.kind !== 'sum' || side.kind === 'product');
-  const [top, bottom] = [times(node.numerator), times(node.denominator)];
-  const denominator = simplify(bottom);
+  const top = times(node.numerator);
+  const factors = factorsOf(node.denominator);
+  // Brackets with no root in them stay factored, in case they cancel.
+  const kept = factors.filter((factor) => baseOf(factor).kind === 'sum' && !hasSurd(factor));
+  const worked = times(productOf(factors.filter((factor) => !kept.includes(factor))));
+  const cleared = simplify(worked);
   return [
-    move(rule, fraction(top, bottom), multiplier),
-    move('clearDenominator', fraction(top, denominator), [bottom, denominator]),
+    move(rule, fraction(top, times(node.denominator)), multiplier),
+    move('clearDenominator', fraction(top, productOf([cleared, ...kept])), [worked, cleared]),
   ];
 }
 
@@ -38,24 +42,30 @@ export const rationalizeMonomial: Rule = ({ node }, context) => {
   return null;
 };
 
-/** Whether squaring the term clears it of roots and i. */
-function clearsWhenSquared(term: Expression): boolean {
-  return partsOf(term).above.every(
-    (factor) =>
-      !hasSurd(factor) ||
-      isImaginaryUnit(factor) ||
-      (factor.kind === 'root' && indexOf(factor) === 2 && !hasSurd(factor.radicand)),
+function clearsWhenSquared(factor: Expression): boolean {
+  return (
+    isImaginaryUnit(factor) || (factor.kind === 'root' && factor.index === null && !hasSurd(factor.radicand))
   );
+}
+
+/** Null where a conjugate would not do: for cube roots, or for more than three kinds of term. */
+function conjugateOf(terms: readonly Expression[]): Expression | null {
+  const surds = terms.map((term) => partsOf(term).above.filter(hasSurd));
+  const kinds = surds.map((factors) => factors.map(keyOf).join());
+  if (!surds.flat().every(clearsWhenSquared) || new Set(kinds).size > 3 || new Set(kinds).size < 2)
+    return null;
+  const imaginary = surds.map((factors) => factors.some(isImaginaryUnit));
+  const flipped = kinds[kinds.length - 1];
+  const flips =
+    imaginary.includes(true) && imaginary.includes(false) ? imaginary : kinds.map((kind) => kind === flipped);
+  return sum(terms.map((term, place) => (flips[place] ? opposite(term) : term)));
 }
 
 /** 3/(5 + √5) → 3(5 - √5)/((5 + √5)(5 - √5)) → 3(5 - √5)/20 */
 export const multiplyByConjugate: Rule = ({ node }, context) => {
-  if (node.kind !== 'fraction' || node.denominator.kind !== 'sum' || !hasSurd(node.denominator)) return null;
-  const { terms } = node.denominator;
-  if (terms.filter(hasSurd).length + Number(!terms.every(hasSurd)) > 3 || !terms.every(clearsWhenSquared))
-    return null;
-  const flipped = terms.map(hasSurd).lastIndexOf(true);
-  const place = terms.length === 2 && !partsOf(terms[0] ?? node).above.some(isImaginaryUnit) ? 1 : flipped;
-  const conjugate = sum(terms.map((term, at) => (at === place ? opposite(term) : term)));
-  return multiplyThrough('conjugate', node, conjugate, context);
+  const bracket =
+    node.kind === 'fraction' &&
+    factorsOf(node.denominator).find((factor) => factor.kind === 'sum' && hasSurd(factor));
+  const conjugate = bracket && conjugateOf(termsOf(bracket));
+  return conjugate ? multiplyThrough('conjugate', node, conjugate, context) : null;
 };

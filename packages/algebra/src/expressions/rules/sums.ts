@@ -27,8 +27,12 @@ export const doubleNegative: Rule = ({ node, parent }) => {
 };
 
 /** x + (-3) → x - 3 */
-export const addNegative: Rule = ({ node }) =>
-  node.kind === 'negate' && node.added ? [move('addNegative', negate(node.operand))] : null;
+export const addNegative: Rule = ({ node, parent }) => {
+  const isLaterTerm = parent?.node.kind === 'sum' && parent.node.terms[0] !== node;
+  return isLaterTerm && node.kind === 'negate' && node.added
+    ? [move('addNegative', negate(node.operand))]
+    : null;
+};
 
 function withoutBrackets(term: Expression): readonly Expression[] {
   return term.kind === 'negate' && term.operand.kind === 'sum'
