@@ -14,20 +14,25 @@ interface Progress {
   readonly isPlain: boolean;
 }
 
-const MAX_PLAIN_MOVES = 5;
+const MAX_PLAIN_MOVES = 6;
 
 function joinLines(joiner: 'or' | 'and', lines: readonly Move['line'][]): Move['line'] {
-  const deciding = lines.find(
-    (line) => typeof line === 'string' && (line === ALL_REALS) === (joiner === 'or'),
-  );
   const parts = lines
     .filter((line) => typeof line !== 'string')
     .flatMap((line) => (line.kind === 'compound' && line.joiner === joiner ? line.parts : [line]));
-  return deciding ?? (parts.length > 0 ? compound(joiner, parts) : (lines[0] ?? NO_SOLUTION));
+  return parts.length > 0 ? compound(joiner, parts) : (lines[0] ?? NO_SOLUTION);
 }
 
-function isStraight({ line, effect }: Move): boolean {
-  return effect === 'same' && typeof line !== 'string' && line.kind === 'relation';
+/** A false case drops out of an `or`, but a true one stays as it was written; and the other way round in an `and`. */
+function staysWritten(joiner: 'or' | 'and', line: Move['line']): boolean {
+  return typeof line === 'string' && (line === ALL_REALS) === (joiner === 'or');
+}
+
+/** Only the last line may branch. */
+function isStraight({ line, effect }: Move, at: number, moves: readonly Move[]): boolean {
+  return (
+    effect === 'same' && (at === moves.length - 1 || (typeof line !== 'string' && line.kind === 'relation'))
+  );
 }
 
 function nextToMove(cases: readonly Progress[]): Progress[] {
@@ -73,9 +78,9 @@ export function sideBySide(joiner: 'or' | 'and', cases: readonly Case[]): readon
       merged.push({ ...first.step, action });
       continue;
     }
-    for (const { each, step } of taken) each.line = step.line;
+    for (const { each, step } of taken) if (!staysWritten(joiner, step.line)) each.line = step.line;
     const effect: Effect = taken.some(({ step }) => step.effect === 'widens') ? 'widens' : 'same';
-    const purpose = taken.length === 1 || effect === 'widens' ? first.step.purpose : '';
+    const purpose = taken.length === 1 ? first.step.purpose : '';
     merged.push(
       move(
         joinLines(

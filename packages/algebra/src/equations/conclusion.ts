@@ -7,6 +7,7 @@ import {
   relation,
   variable,
 } from '@algebra-photo-solver/notation';
+import { approximationOf } from '../core/constants';
 import { Decline } from '../core/decline';
 import { substitute } from '../core/substitute';
 import { EVERYWHERE, describe, onlyAt, ordered, type Region } from '../inequalities/region';
@@ -24,6 +25,8 @@ export interface Checked extends Charted {
   /** Real roots in rising order, then complex ones. Null if whole intervals are solutions. */
   readonly roots: readonly Expression[] | null;
 }
+
+const MAX_SHOWN_NODES = 6;
 
 function is(unknown: string, value: Expression): Relation {
   return relation(variable(unknown), '=', value);
@@ -68,6 +71,12 @@ export function rejection(equation: Relation, value: Expression, context: Contex
   return aside({ ...shown, signs: ['≠'] }, action);
 }
 
+function commonValue(value: Expression): string {
+  const isLong = nodesOf(value).length > MAX_SHOWN_NODES;
+  const decimal = isLong ? approximationOf(value)?.decimal : undefined;
+  return decimal === undefined ? `equal ${print(value)}` : `come to about ${decimal}`;
+}
+
 function checkMove(equation: Relation, roots: readonly Expression[], context: Context): Move {
   const shown = roots.map((value) => substitute(equation, { [context.unknown]: value }));
   const [only] = roots;
@@ -79,7 +88,7 @@ function checkMove(equation: Relation, roots: readonly Expression[], context: Co
   }
   const plainer =
     shown.flatMap(({ sides }) => sides).sort((a, b) => nodesOf(a).length - nodesOf(b).length)[0] ?? only;
-  const action = `Check: put ${print(is(context.unknown, only))} back into the original equation. Both sides equal ${print(simplest(plainer, context))}`;
+  const action = `Check: put ${print(is(context.unknown, only))} back into the original equation. Both sides ${commonValue(simplest(plainer, context))}`;
   return aside(compound('lines', shown), action);
 }
 
@@ -89,7 +98,10 @@ function identityResult(equation: Relation, solved: Solved, context: Context): C
     nodesOf(equation).some(insideBars) || isRestricted.some(({ kind }) => kind !== 'denominator');
   if (hasPieces) {
     const boundaries = [...solved.roots, ...domainEdges(equation, context), ...corners(equation, context)];
-    return testIntervals(equation, boundaries, context);
+    const { moves, region } = testIntervals(equation, boundaries, context);
+    const action =
+      'That need not hold for every number in the original equation, so test it between the points where it could change';
+    return { moves: [aside(equation, action), ...moves], region };
   }
   const points = excludedValues(equation, context);
   if (points.length === 0) return { moves: [], region: EVERYWHERE };
@@ -120,7 +132,6 @@ export function solveAndCheck(equation: Relation, context: Context, { showsCheck
   const rejections = candidates.map((value) => rejection(equation, value, context));
   const roots = candidates.filter((_, at) => rejections[at] === null);
   moves.push(...rejections.filter((step) => step !== null));
-  if (showsChecks && roots.length > 0) moves.push(checkMove(equation, roots, context));
   if (roots.length === 0 && candidates.length > 0)
     moves.push(move(NO_SOLUTION, 'No other value is left, so the equation has no solution'));
   else if (roots.length < candidates.length) {
@@ -134,5 +145,6 @@ export function solveAndCheck(equation: Relation, context: Context, { showsCheck
       ),
     );
   }
+  if (showsChecks && roots.length > 0) moves.push(checkMove(equation, roots, context));
   return { moves, roots, region: onlyAt(roots.filter((root) => !isImaginary(root))) };
 }

@@ -1,4 +1,5 @@
 import { type Expression, nodesOf, number, print, type Statement } from '@algebra-photo-solver/notation';
+import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { compare, difference, rationalOf, realSign } from './values';
 
@@ -51,12 +52,12 @@ export function edgesOf({ kind, part }: Restriction): Expression[] {
 function faultOf({ kind, part }: Restriction, value: Expression): string | null {
   const sign = realSign(value);
   if (sign === null) return null;
-  const named = part.kind === 'variable' ? '' : ` ${print(part)}`;
+  const named = part.kind !== 'variable' && hasVariable(part) ? ` ${print(part)}` : '';
   switch (kind) {
     case 'denominator':
-      return sign === 0 ? `makes the denominator${named} zero` : null;
+      return sign === 0 ? `makes ${named ? 'the' : 'a'} denominator${named} zero` : null;
     case 'radicand':
-      return sign < 0 ? `makes ${print(part)} negative under an even root` : null;
+      return sign < 0 ? 'puts a negative number under an even root' : null;
     case 'logArgument':
       return sign <= 0 ? `needs the logarithm of ${sign === 0 ? 'zero' : 'a negative number'}` : null;
     case 'logBase':

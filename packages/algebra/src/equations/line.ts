@@ -11,7 +11,7 @@ import {
 import { Atoms, fromMonomial, toPolynomial } from '../core/convert';
 import { hasDecimal } from '../core/numbers';
 import type { Polynomial } from '../core/polynomial';
-import { contains, keyOf } from '../core/shape';
+import { contains, hasVariable, keyOf } from '../core/shape';
 import type { Method, Task } from '../types';
 import type { Rewrite } from './moves';
 import { joinTerms, positiveFirst } from './terms';
@@ -126,7 +126,14 @@ export class Line {
       .map((term) => fromMonomial(term, this.context));
     const lettered = terms.filter(this.has);
     const others = terms.filter((term) => !lettered.includes(term));
-    return lettered.length > 0 ? joinTerms([...lettered, ...others]) : positiveFirst(others);
+    if (lettered.length > 0) return joinTerms([...lettered, ...others]);
+    // Books write 3 - 2√5 and -1 + 4i with the plain number first.
+    const isSurd = (node: Expression): boolean =>
+      node.kind === 'root' || (node.kind === 'constant' && node.name === 'i');
+    const isNumberFirst = !others.some(hasVariable) && others.some((term) => contains(term, isSurd));
+    return isNumberFirst
+      ? joinTerms([...others].sort((a, b) => Number(contains(a, isSurd)) - Number(contains(b, isSurd))))
+      : positiveFirst(others);
   }
 
   /** Left minus right, if the unknown is in no root, function, exponent or denominator. */

@@ -6,11 +6,13 @@ export const NO_REAL_SOLUTION = 'No real solution';
 export const ALL_REALS = 'All real numbers';
 export const INFINITELY_MANY = 'Infinitely many solutions';
 
+export const MAY_ADD_ROOTS = 'This may add false solutions, so check at the end.';
+
 export type Conclusion =
   typeof NO_SOLUTION | typeof NO_REAL_SOLUTION | typeof ALL_REALS | typeof INFINITELY_MANY;
 
 /**
- * How a line relates to the one before: it has the `same` solutions, it `widens` them and says so,
+ * How a line relates to the one before: it has the `same` solutions, it `widens` them (it may add some),
  * or it is an `aside`, such as a check or a line in another letter.
  */
 export type Effect = 'same' | 'widens' | 'aside';
@@ -40,7 +42,7 @@ export function aside(line: Move['line'], action: string): Move {
 }
 
 export function widening(line: Statement, action: string): Move {
-  return move(line, action, '. This may add false solutions, so check at the end', 'widens');
+  return move(line, action, '', 'widens');
 }
 
 /** Moves whose last line is the equation to go on with, or an `or` of several. */
@@ -55,11 +57,18 @@ export function lineText(line: Move['line']): string {
   return typeof line === 'string' ? line : print(line);
 }
 
-export function toSteps(moves: readonly Move[]): Step[] {
-  return moves.map(({ line, action, purpose }) => ({
-    math: lineText(line),
-    explanation: `${action}${purpose}.`,
+/** The first move that widens carries the warning, which then holds until the check. */
+export function toSteps(moves: readonly Move[], warning = MAY_ADD_ROOTS): Step[] {
+  const firstWidening = moves.find(({ effect }) => effect === 'widens');
+  return moves.map((step) => ({
+    math: lineText(step.line),
+    explanation: `${step.action}${step.purpose}.${step === firstWidening ? ` ${warning}` : ''}`,
   }));
+}
+
+/** The same moves as side work, whose lines are not the problem's. */
+export function asides(moves: readonly Move[]): Move[] {
+  return moves.map((step) => ({ ...step, effect: 'aside' }));
 }
 
 /** A step of the simplifier as a move. */

@@ -1,16 +1,21 @@
-import { type Expression, print, type Relation } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  type ExpressionOf,
+  print,
+  type Relation,
+  sameTree,
+} from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { MAX_STEPS, spend, tooLarge } from '../core/limits';
-import { numberValue } from '../core/numbers';
-import { contains, hasVariable, keyOf } from '../core/shape';
+
 import { sideBySide } from './cases';
 import { type Context, distinct, Line, type Rule } from './line';
-import { type Move, move, type Rewrite, rewrite } from './moves';
-import { openAbsoluteValue, splitAbsoluteValue } from './rules/absolute';
-import { clearDenominators } from './rules/denominators';
+import { type Move, type Rewrite } from './moves';
+import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from './rules/absolute';
+import { clearDenominators, crossMultiply } from './rules/denominators';
 import { equatePowers, separatePowers } from './rules/exponential';
 import { isolateBlock } from './rules/isolate';
-import { changeBase, condenseLogarithms, removeLogarithm } from './rules/logarithm';
+import { bringPowerDown, changeBase, condenseLogarithms, removeLogarithm } from './rules/logarithm';
 import { factorLeft, standardForm, zeroOnTheRight, zeroProduct } from './rules/polynomial';
 import { takeRoot } from './rules/powers';
 import {
@@ -22,9 +27,9 @@ import {
 } from './rules/quadratic';
 import { exponentsToRoots, negativeEvenRoot, removeRadical } from './rules/radical';
 import { substituteLetter } from './rules/substitution';
-import { tidySides, workOutNumbers } from './rules/tidy';
+import { tidySides, workOutNumbers, workOutRight } from './rules/tidy';
 import { unknownIsGone } from './rules/verdict';
-import { isZero, simplest } from './values';
+import { isZero } from './values';
 
 /** Moves, and the values that they end in. Those are candidates: they have not been put back in. */
 export interface Solved {
@@ -32,24 +37,6 @@ export interface Solved {
   readonly roots: readonly Expression[];
   /** Some case ended in a line that is always true. */
   readonly isIdentity: boolean;
-}
-
-/** |x| = 3 + 4 becomes |x| = 7. */
-export function workOutRight(line: Line): Rewrite | null {
-  const { left, right, context } = line;
-  const isFinal = left.kind === 'variable';
-  if (!line.isolated || (hasVariable(right) && !(isFinal && contains(right, isFraction)))) return null;
-  // 2^x = 2^5 and e^x = e^2 are solved from the form they are in.
-  if (!isFinal && left.kind === 'power' && line.has(left.exponent) && right.kind === 'power') return null;
-  if (!isFinal && !numberValue(simplest(right, context)) && left.kind !== 'power') return null;
-  const value = simplest(right, context);
-  const isSame =
-    keyOf(value) === keyOf(right) || (hasVariable(right) && print(value).length >= print(right).length);
-  return isSame ? null : rewrite(move(line.withSides(left, value), 'Simplify the right side'));
-}
-
-function isFraction(node: Expression): boolean {
-  return node.kind === 'fraction' || node.kind === 'divide';
 }
 
 /** A quadratic is solved the way the student asked, even where another way is shorter. */
@@ -69,6 +56,11 @@ function askedMethod(line: Line): Rewrite | null {
   return isolateBlock(line) ?? takeRoot(line) ?? perfectSquareOnTheLeft(line) ?? completeTheSquare(line);
 }
 
+/** A whole power of a sum, as squaring both sides leaves, is better multiplied out. */
+function isOpenable({ base, exponent }: ExpressionOf<'power'>): boolean {
+  return base.kind === 'sum' && exponent.kind === 'number' && !exponent.digits.includes('.');
+}
+
 const substitution: Rule = (line) => substituteLetter(line, solveEquation);
 
 /** In teaching order: the first rule that applies makes the next line. */
@@ -77,6 +69,7 @@ const RULES: readonly Rule[] = [
   askedMethod,
   zeroProduct,
   changeBase,
+  bringPowerDown,
   removeLogarithm,
   (line) => (line.blocks.length > 1 || line.isolated ? equatePowers(line) : null),
   condenseLogarithms,
@@ -90,11 +83,14 @@ const RULES: readonly Rule[] = [
   perfectSquareOnTheLeft,
   standardForm,
   (line) => (line.polynomial() ? (factorLeft(line) ?? quadraticFormula(line)) : null),
-  (line) => (line.blocks.some((block) => block.kind === 'power') ? substitution(line) : null),
+  (line) =>
+    line.blocks.some((block) => block.kind === 'power' && !isOpenable(block)) ? substitution(line) : null,
   exponentsToRoots,
+  crossMultiply,
   clearDenominators,
   (line) => tidySides(line),
   removeRadical,
+  splitAtCorners,
   openAbsoluteValue,
   substitution,
   factorLeft,
@@ -113,15 +109,16 @@ function stuck(line: Line): Decline {
   const degree = line.polynomial()?.degree(line.unknown) ?? 0;
   const message =
     degree > 2
-      ? `${print(line.left)} has no rational factors, so school algebra cannot find its roots exactly.`
-      : `I have no exact method for ${print(line.relation)}.`;
+      ? `School algebra has no exact method for ${print(line.relation)}, which does not factor.`
+      : 'School algebra has no exact method for this equation.';
   return new Decline('unsupported', message);
 }
 
 const WORK_PER_LINE = 400;
 
-function solveFrom(equation: Relation, context: Context, depth: number): Solved {
-  if (depth > MAX_STEPS / 2) throw tooLarge('This equation is');
+/** `path` holds the lines that led here, so that rules which undo each other end in a refusal. */
+function solveFrom(equation: Relation, context: Context, path: readonly Relation[]): Solved {
+  if (path.length > MAX_STEPS / 2) throw tooLarge('This equation is');
   spend(WORK_PER_LINE);
   const line = new Line(equation, context);
   const evaluated = workOutRight(line);
@@ -129,18 +126,23 @@ function solveFrom(equation: Relation, context: Context, depth: number): Solved 
     const root = evaluated && evaluated.next !== 'always' ? evaluated.next[0]?.sides[1] : undefined;
     return { moves: evaluated?.moves ?? [], roots: [root ?? line.right], isIdentity: false };
   }
-  const result = evaluated ?? firstRewrite(RULES, line);
+  const isRepeat = path.some((earlier) => sameTree(earlier, equation));
+  const result = isRepeat ? null : (evaluated ?? firstRewrite(RULES, line));
   if (!result) throw stuck(line);
   if (result.next === 'always') return { moves: result.moves, roots: [], isIdentity: true };
-  const rest = solveCases(result.next, context, depth + 1);
+  const rest = solveCases(result.next, context, [...path, equation]);
   const moves = [...result.moves, ...rest.moves];
   if (moves.length > MAX_STEPS) throw tooLarge('This equation is');
   return { ...rest, moves };
 }
 
 /** Solves equations that are joined by "or". */
-export function solveCases(equations: readonly Relation[], context: Context, depth = 0): Solved {
-  const cases = equations.map((start) => ({ start, ...solveFrom(start, context, depth) }));
+export function solveCases(
+  equations: readonly Relation[],
+  context: Context,
+  path: readonly Relation[] = [],
+): Solved {
+  const cases = equations.map((start) => ({ start, ...solveFrom(start, context, path) }));
   return {
     moves: sideBySide('or', cases),
     roots: distinct(cases.flatMap(({ roots }) => roots)),
@@ -149,5 +151,5 @@ export function solveCases(equations: readonly Relation[], context: Context, dep
 }
 
 export function solveEquation(equation: Relation, context: Context): Solved {
-  return solveFrom(equation, context, 0);
+  return solveFrom(equation, context, []);
 }

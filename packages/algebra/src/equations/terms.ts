@@ -71,7 +71,15 @@ export function negateTerms(tree: Expression): Expression {
   return joinTerms(termsOf(tree).map(opposite));
 }
 
+/** Single letters go first among factors: x(x + 1). */
+export function lettersFirst(factors: readonly Expression[]): Expression[] {
+  const isLetter = (factor: Expression): boolean =>
+    (factor.kind === 'power' ? factor.base : factor).kind === 'variable';
+  return [...factors.filter(isLetter), ...factors.filter((factor) => !isLetter(factor))];
+}
+
 /** Two parts side by side, with a number first and a minus sign in front: (x + 1)(-2) is -2(x + 1). */
-export function multiplied(a: Expression, b: Expression): Expression {
-  return writeTerm(splitTerm(product([a, b])));
+export function multiplied(a: Expression, b: Expression, decimals = false): Expression {
+  const term = splitTerm(product([a, b]));
+  return writeTerm({ ...term, above: lettersFirst(term.above) }, decimals);
 }

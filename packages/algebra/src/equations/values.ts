@@ -1,4 +1,4 @@
-import type { Rational } from '@algebra-photo-solver/calculator';
+import { Rational } from '@algebra-photo-solver/calculator';
 import {
   type Expression,
   negate,
@@ -26,6 +26,8 @@ const HOLDS: Readonly<Record<RelationSign, readonly Sign[]>> = {
   '≥': [0, 1],
 };
 const REVERSED: Partial<Record<RelationSign, RelationSign>> = { '<': '>', '≤': '≥', '>': '<', '≥': '≤' };
+
+const SMALL_DENOMINATORS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 export function reversed(sign: RelationSign): RelationSign {
   return REVERSED[sign] ?? sign;
@@ -82,18 +84,36 @@ export interface Style {
   readonly positiveVariables: boolean;
 }
 
-/** The simplest form, with a rational value written as a decimal where the problem has decimals. */
-export function simplest(tree: Expression, style: Style): Expression {
-  const exact = rationalOf(tree);
-  if (exact) return numberTree(exact, style.decimals);
-  const result = simplified(tree, style);
-  const value = numberValue(result) ?? hiddenRational(result);
-  return value ? numberTree(value, style.decimals) : result;
+function isLog(node: Expression): boolean {
+  return node.kind === 'log' || (node.kind === 'call' && node.name === 'ln');
+}
+
+/** √(10/π) and e^(-1/2) would only get longer, with their denominators rationalized. */
+function isBestLeft(node: Expression): boolean {
+  const isTranscendental = (part: Expression): boolean =>
+    isLog(part) || (part.kind === 'constant' && part.name !== 'i');
+  if (node.kind === 'root')
+    return node.radicand.kind === 'fraction' && contains(node.radicand.denominator, isTranscendental);
+  const exponent = node.kind === 'power' && node.base.kind === 'constant' ? numberValue(node.exponent) : null;
+  return exponent !== null && exponent.isNegative() && !exponent.isInteger();
 }
 
 /** ln(9)/(ln(6) - ln(2)) is 2, which no rule of the simplifier shows. */
 function hiddenRational(tree: Expression): Rational | null {
-  const isLog = (node: Expression): boolean =>
-    node.kind === 'log' || (node.kind === 'call' && node.name === 'ln');
-  return contains(tree, isLog) ? (approximationOf(tree)?.rational ?? null) : null;
+  const value = contains(tree, isLog) ? toNumber(tree) : NaN;
+  const denominator = SMALL_DENOMINATORS.find(
+    (times) => Math.abs(value * times - Math.round(value * times)) < 1e-9,
+  );
+  const guess = denominator === undefined ? null : Rational.of(Math.round(value * denominator), denominator);
+  return guess && compare(tree, numberTree(guess)) === 0 ? guess : null;
+}
+
+/** The simplest form, with a rational value written as a decimal where the problem has decimals. */
+export function simplest(tree: Expression, style: Style): Expression {
+  const exact = rationalOf(tree) ?? hiddenRational(tree);
+  if (exact) return numberTree(exact, style.decimals);
+  const result = simplified(tree, style);
+  const value = numberValue(result);
+  if (value) return numberTree(value, style.decimals);
+  return contains(tree, isBestLeft) && print(result).length >= print(tree).length - 2 ? tree : result;
 }

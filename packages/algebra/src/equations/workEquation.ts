@@ -15,6 +15,8 @@ export interface Solution {
   readonly topic: string;
   readonly moves: readonly Move[];
   readonly answer: string;
+  /** What to say in place of the usual warning, where a step may add solutions. */
+  readonly warning?: string;
 }
 
 /** "√2 ≈ 1.414213562" for an irrational number, and the value alone otherwise. */
@@ -40,13 +42,9 @@ function workFormula(equation: Relation, context: Context): Solution {
       'unsupported',
       `This is true for all values, so it cannot be solved for ${context.unknown}.`,
     );
-  // With other letters in them, the roots cannot be tried, so the warning has nothing to point to.
-  const unwarned = moves.map((step) =>
-    step.effect === 'widens' && step.purpose !== ''
-      ? { ...step, purpose: '. This assumes values for which the formula makes sense' }
-      : step,
-  );
-  return { topic: 'Formula', moves: unwarned, answer: rootsText(roots, moves, context.unknown) };
+  // With other letters in them, the roots cannot be tried, so there is no check to wait for.
+  const warning = 'This assumes values for which the formula is defined.';
+  return { topic: 'Formula', moves, warning, answer: rootsText(roots, moves, context.unknown) };
 }
 
 /** Complex roots are sought only where both sides are polynomials or fractions of them. */

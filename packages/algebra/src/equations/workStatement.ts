@@ -139,6 +139,6 @@ export function solveStatement(given: Statement, task: Task): Solution {
 
 /** Solves an equation, an inequality or a system. Throws `Decline` where it has no exact method. */
 export function workStatement(statement: Statement, task: Task): Worked {
-  const { topic, moves, answer } = withinBudget(() => solveStatement(statement, task));
-  return { topic, steps: toSteps(moves), finalAnswer: answer };
+  const { topic, moves, answer, warning } = withinBudget(() => solveStatement(statement, task));
+  return { topic, steps: toSteps(moves, warning), finalAnswer: answer };
 }

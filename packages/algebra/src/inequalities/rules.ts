@@ -117,8 +117,7 @@ function isFactoredAgainstZero(line: Line): boolean {
   return (
     isZero(line.right) &&
     below.length === 0 &&
-    (above.filter(line.has).length > 1 ||
-      above.some((factor) => factor.kind === 'power' && factor.base.kind === 'sum'))
+    (above.filter(line.has).length > 1 || above.some((factor) => factor.kind === 'power' && line.has(factor)))
   );
 }
 

@@ -14,12 +14,12 @@ import { numberTree } from '../core/numbers';
 import { substitute } from '../core/substitute';
 import { domainFault, edgesOf, restrictionsOf } from '../equations/domain';
 import { type Context, distinct, involves } from '../equations/line';
-import { aside, listed, type Move, move } from '../equations/moves';
+import { ALL_REALS, aside, listed, type Move, move } from '../equations/moves';
 import { insideBars } from '../equations/rules/absolute';
 import { solveEquation } from '../equations/solver';
 import { isTrueAt } from '../equations/truth';
 import { compare, isZero, rationalOf, realSign, simplest, toNumber } from '../equations/values';
-import { describe, intervalAsRelation, ordered, type Region, trimmed } from './region';
+import { describe, intervalAsRelation, isScattered, ordered, type Region, trimmed } from './region';
 
 /** Moves that end in a set of real numbers. */
 export interface Charted {
@@ -83,7 +83,7 @@ function testMove(statement: Relation, value: Expression, stretch: Relation | nu
   const tried = `${context.unknown} = ${print(value)}`;
   const opening = stretch
     ? `Test ${tried} for the interval ${print(stretch)}`
-    : `Test any number, such as ${tried}`;
+    : `With no boundary point, one number decides for all, so test ${tried}`;
   const fault = domainFault(statement, point);
   const shown = substitute(statement, point);
   if (fault !== null) return aside(shown, `${opening}. It ${fault}, so this interval is left out`);
@@ -98,6 +98,19 @@ function testMove(statement: Relation, value: Expression, stretch: Relation | nu
     shown,
     `${opening}. That gives ${print(worked)}, which is ${isTrue ? 'true' : 'false'}, so ${outcome}`,
   );
+}
+
+function gatheringMove(region: Region, unknown: string): Move {
+  const ends = (included: boolean): Relation[] =>
+    region.points
+      .filter((_, place) => region.at[place] === included)
+      .map((point) => relation(variable(unknown), '=', point));
+  const sentences = [
+    isScattered(region) ? 'No interval works' : 'Put together the intervals that work',
+    ...(ends(true).length > 0 ? [`Include ${listed(ends(true))}, where the statement is true`] : []),
+    ...(ends(false).length > 0 ? [`Leave out ${listed(ends(false))}, where the statement is not true`] : []),
+  ];
+  return move(describe(region, unknown), sentences.join('. '));
 }
 
 /** Tests one value in each interval between the boundary points, and the points themselves. */
@@ -116,24 +129,12 @@ export function testIntervals(
     return { value, step: testMove(statement, value, intervalAsRelation({ from, to }, unknown), context) };
   });
   const region = { points, at: points.map(isTrue), between: tests.map(({ value }) => isTrue(value)) };
-  const ends = (included: boolean): Relation[] =>
-    points
-      .filter((_, place) => region.at[place] === included)
-      .map((point) => relation(variable(unknown), '=', point));
-  const notes = [
-    ...(ends(true).length > 0 ? [`It is also true at ${listed(ends(true))}`] : []),
-    ...(ends(false).length > 0 ? [`It is not true at ${listed(ends(false), 'or')}`] : []),
+  const solution = trimmed(region);
+  const moves = [
+    ...tests.map(({ step }) => step),
+    ...(points.length > 0 ? [gatheringMove(solution, unknown)] : []),
   ];
-  const opening = region.between.includes(true)
-    ? 'Keep the intervals where the statement is true'
-    : 'No interval makes the statement true';
-  const result = move(
-    describe(region, unknown),
-    [opening, ...notes]
-      .join('. ')
-      .replace('true. It is also', region.between.includes(true) ? 'true. It is also' : 'true. It is only'),
-  );
-  return { moves: [...tests.map(({ step }) => step), result], region: trimmed(region) };
+  return { moves, region: solution };
 }
 
 /** Solves any inequality in one unknown from the points where its sides meet or stop being defined. */
@@ -168,11 +169,11 @@ export function signChart(statement: Relation, context: Context): Charted {
     moves.push(aside(list(zeros), `Find the boundary points, where ${where}`));
   } else if (involves(related, unknown)) {
     moves.push(aside(related, `To find the boundary points, solve for where ${where}`));
-    moves.push(
-      ...solved.moves.map((step) =>
-        aside(step.line, step.action + (step.effect === 'widens' ? '' : step.purpose)),
-      ),
-    );
+    for (const { line, action, purpose } of solved.moves) {
+      // "No solution" here would be taken for the answer to the inequality.
+      const isDeadEnd = typeof line === 'string' && line !== ALL_REALS;
+      moves.push(aside(isDeadEnd ? { ...related, signs: ['≠'] } : line, action + purpose));
+    }
   }
   if (edges.length > 0) {
     const cause = isQuotient ? 'the denominator is 0' : 'an expression stops being defined';

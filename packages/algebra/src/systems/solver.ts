@@ -5,7 +5,7 @@ import { substitute } from '../core/substitute';
 import { solveAndCheck } from '../equations/conclusion';
 import { domainFault } from '../equations/domain';
 import type { Context } from '../equations/line';
-import { aside, listed, lowerFirst, type Move } from '../equations/moves';
+import { aside, asides, listed, lowerFirst, type Move } from '../equations/moves';
 import { solveEquation } from '../equations/solver';
 import { type Point, truthOf } from '../equations/truth';
 import { simplest } from '../equations/values';
@@ -16,10 +16,6 @@ import { introduced, substituteOne } from './substitution';
 export interface Points {
   readonly moves: readonly Move[];
   readonly points: readonly Point[];
-}
-
-function asides(moves: readonly Move[]): Move[] {
-  return moves.map((step) => ({ ...step, effect: 'aside' }));
 }
 
 /** Several short steps as one: "Add 3 to both sides, then divide both sides by 2". */

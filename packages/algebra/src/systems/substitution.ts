@@ -10,7 +10,7 @@ import {
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { type Context, involves, Line } from '../equations/line';
-import { aside, lowerFirst, type Move } from '../equations/moves';
+import { aside, asides, lowerFirst, type Move } from '../equations/moves';
 import { tidySides } from '../equations/rules/tidy';
 import { solveEquation } from '../equations/solver';
 import type { Numbered, Reduction } from './elimination';
@@ -21,6 +21,7 @@ function effortFor(line: Line): number | null {
   const [rest, lead, higher] = line.polynomial()?.coefficientsIn(line.unknown) ?? [];
   if (!rest || !lead || higher) return null;
   if (hasVariable(line.write(lead))) return rest.degree() === 0 && !rest.isZero() ? 20 : null;
+  if (variablesOf(line.relation).length === 1) return 0.5;
   const value = lead.constantValue();
   const isWhole = value && rest.terms.every(({ coefficient }) => coefficient.divide(value).isInteger());
   const size = value?.abs().isOne() ? 1 : isWhole ? 3 : 6;
@@ -35,11 +36,9 @@ function effortFor(line: Line): number | null {
 
 /** Moves as asides, the first of them introduced by `opening`. */
 export function introduced(opening: string, moves: readonly Move[]): Move[] {
-  return moves.map((step, at) => ({
-    ...step,
-    effect: 'aside',
-    action: at === 0 ? `${opening} ${lowerFirst(step.action)}` : step.action,
-  }));
+  return asides(moves).map((step, at) =>
+    at === 0 ? { ...step, action: `${opening} ${lowerFirst(step.action)}` } : step,
+  );
 }
 
 function easiest(
@@ -69,7 +68,7 @@ export function substituteOne(
   const solved = solveEquation(source.equation, { ...context, unknown });
   const value: Expression | undefined = solved.roots[0];
   if (!value) return null;
-  const moves = introduced(`To solve equation ${source.label} for ${unknown},`, solved.moves);
+  const moves = introduced(`Solve equation ${source.label} for ${unknown}:`, solved.moves);
   const kept = { equation: relation(variable(unknown), '=', value), label: source.label };
   const rest = system.flatMap((other): Numbered[] => {
     if (other === source || !involves(other.equation, unknown)) return other === source ? [] : [other];

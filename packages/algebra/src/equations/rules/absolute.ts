@@ -1,7 +1,9 @@
-import { compound, type Expression, negate, print } from '@algebra-photo-solver/notation';
+import type { Rational } from '@algebra-photo-solver/calculator';
+import { compound, type Expression, negate, print, type Relation } from '@algebra-photo-solver/notation';
+import { toPolynomial } from '../../core/convert';
 import { keyOf, opposite, termsOf } from '../../core/shape';
 import { type Line, replaceParts } from '../line';
-import { move, NO_SOLUTION, type Rewrite, rewrite, widening } from '../moves';
+import { listed, move, NO_SOLUTION, rewrite, type Rewrite, widening } from '../moves';
 import { realSign } from '../values';
 import { subtractTerms, swapSides } from './balance';
 
@@ -25,6 +27,36 @@ export function splitAbsoluteValue(line: Line): Rewrite | null {
   if (twin) return rewrite(move(cases, 'Two numbers with the same absolute value are equal or opposite'));
   const action = `The expression inside the bars must equal ${value} or its opposite, so write two equations`;
   return rewrite((sign === null ? widening : move)(cases, action));
+}
+
+/** |x - 1| + |x + 2| = 5 becomes one equation with no bars for each of x < -2, -2 < x < 1 and x > 1. */
+export function splitAtCorners(line: Line): Rewrite | null {
+  const bars = line.blocks.flatMap((block) => {
+    const inside = insideBars(block);
+    const [constant, slope, higher] =
+      (inside &&
+        toPolynomial(inside)
+          ?.coefficientsIn(line.unknown)
+          .map((each) => each.constantValue())) ??
+      [];
+    return inside && constant && slope && higher === undefined
+      ? [{ block, inside, slope, corner: constant.divide(slope).negate() }]
+      : [];
+  });
+  if (bars.length < 2 || bars.length < line.blocks.filter(insideBars).length) return null;
+  const corners = bars
+    .map(({ corner }) => corner)
+    .sort((a, b) => a.compare(b))
+    .filter((corner, at, all) => all.findIndex((other) => other.equals(corner)) === at);
+  const openedPast = (passed: Rational | null): Relation =>
+    replaceParts(line.relation, (node) => {
+      const bar = bars.find(({ block }) => keyOf(block) === keyOf(node));
+      const isPast = bar && passed !== null && passed.compare(bar.corner) >= 0;
+      return bar ? (isPast === bar.slope.isNegative() ? negate(bar.inside) : bar.inside) : null;
+    });
+  const places = listed(corners.map((corner) => `${line.unknown} = ${corner.toString()}`));
+  const action = `The expressions in the bars change sign at ${places}. For each stretch of the number line, from left to right, remove the bars and put a minus sign before whatever is negative there`;
+  return rewrite(widening(compound('or', [null, ...corners].map(openedPast)), action));
 }
 
 /** |x - 1| + 2x = 5 becomes |x - 1| = 5 - 2x; with several absolute values, one is opened both ways. */

@@ -1,13 +1,13 @@
 import { lcm as lcmOfIntegers, Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, number, print, product } from '@algebra-photo-solver/notation';
+import { childrenOf, type Expression, negate, number, print, product } from '@algebra-photo-solver/notation';
 import { fromFactors, type Ratio, scaled, toPolynomial, toRatio } from '../../core/convert';
-import { divide, lcm } from '../../core/division';
+import { divide, gcd, lcm } from '../../core/division';
 import { factorize } from '../../core/factorize';
 import { Polynomial } from '../../core/polynomial';
 import { contains, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
 import { listed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
-import { joinTerms, splitTerm, type Term, writeTerm } from '../terms';
+import { joinTerms, lettersFirst, multiplied, splitTerm, type Term, writeTerm } from '../terms';
 
 function isWrittenAsFraction(term: Expression): boolean {
   return contains(term, ({ kind }) => kind === 'fraction' || kind === 'divide' || kind === 'mixed');
@@ -89,6 +89,31 @@ function factorDenominators(line: Line): Move[] {
   return unique.length > 0 ? [move(line.withSides(...sides), action)] : [];
 }
 
+/** 39/c = 13/8 becomes 312 = 13c. Denominators that share a letter factor are left to their least common multiple. */
+export function crossMultiply(line: Line): Rewrite | null {
+  const [first, second] = line.sides.map((side) => {
+    const size = side.kind === 'negate' ? side.operand : side;
+    if (size.kind !== 'fraction' || childrenOf(size).some(isWrittenAsFraction)) return null;
+    const divisor = toPolynomial(size.denominator);
+    return (
+      divisor && {
+        divisor,
+        top: size === side ? size.numerator : negate(size.numerator),
+        bottom: size.denominator,
+      }
+    );
+  });
+  if (!first || !second || ![first.bottom, second.bottom].some(line.has)) return null;
+  if (gcd(first.divisor, second.divisor).degree() > 0) return null;
+  const { decimals } = line.context;
+  const crossed = line.withSides(
+    multiplied(second.bottom, first.top, decimals),
+    multiplied(second.top, first.bottom, decimals),
+  );
+  const action = `This is a proportion, so cross-multiply: ${print(first.top)} times ${print(second.bottom)} equals ${print(second.top)} times ${print(first.bottom)}`;
+  return rewrite(widening(crossed, action));
+}
+
 /** 2/x + 1/3 = 1/(x + 1) becomes 6(x + 1) + x(x + 1) = 3x. */
 export function clearDenominators(line: Line): Rewrite | null {
   if (line.sides.every((side) => line.polynomialOf(side))) return null;
@@ -103,9 +128,7 @@ export function clearDenominators(line: Line): Rewrite | null {
     joinTerms(
       side.map(({ coefficient, above, denominator }) => {
         const missing = splitTerm(factoredForm(line, divide(common, denominator).quotient));
-        const factors = [...above, ...missing.above].sort(
-          (a, b) => Number(a.kind === 'sum') - Number(b.kind === 'sum'),
-        );
+        const factors = lettersFirst([...above, ...missing.above]);
         return scaled(
           coefficient.multiply(whole).multiply(missing.coefficient),
           factors,

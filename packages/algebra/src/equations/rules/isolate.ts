@@ -7,7 +7,7 @@ import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
 import { type Move, move, type Rewrite, rewrite } from '../moves';
-import { isOrdering, realSign } from '../values';
+import { isOrdering, rationalOf, realSign } from '../values';
 import { scalingMove, subtractTerms, swapSides } from './balance';
 import { clearNumberFractions } from './denominators';
 import { tidySides } from './tidy';
@@ -81,12 +81,26 @@ function divideByCoefficient(
   ];
 }
 
+/** A fraction is cleared instead, and a higher power is factored so that its complex roots are found too. */
+function canStandAlone(line: Line, block: Expression): boolean {
+  const exponent = block.kind === 'power' ? rationalOf(block.exponent)?.toNumber() : undefined;
+  return (
+    block.kind !== 'fraction' && block.kind !== 'divide' && !(line.context.complex && (exponent ?? 0) > 2)
+  );
+}
+
 /** One step towards a line's only block standing alone: 2|x - 1| + 3 = 9 becomes 2|x - 1| = 6. */
 export function isolateBlock(line: Line): Rewrite | null {
   const [block, another] = line.blocks;
   const home = line.sides.length > 2 ? 1 : 0;
   const [own = line.left, others] = [line.sides[home], line.sides.filter((_, at) => at !== home)];
-  if (!block || another || (keyOf(own) === keyOf(block) && !others.some(line.has))) return null;
+  if (
+    !block ||
+    another ||
+    !canStandAlone(line, block) ||
+    (keyOf(own) === keyOf(block) && !others.some(line.has))
+  )
+    return null;
   const sides = line.sides.flatMap((side) => line.polynomialOf(side, block) ?? []);
   if (sides.length < line.sides.length || sides.some((side) => side.degree(line.nameOf(block)) > 1))
     return null;

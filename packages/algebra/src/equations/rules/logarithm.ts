@@ -15,7 +15,7 @@ import { numberTree } from '../../core/numbers';
 import { contains, keyOf, opposite, termsOf } from '../../core/shape';
 import { type Line, replaceParts } from '../line';
 import { listed, move, type Rewrite, rewrite, widening } from '../moves';
-import { joinTerms, positiveFirst, splitTerm } from '../terms';
+import { joinTerms, multiplied, positiveFirst, splitTerm } from '../terms';
 import { isZero } from '../values';
 import { removal, swapSides } from './balance';
 import { powerFormOf, shareBase } from './commonBase';
@@ -73,6 +73,25 @@ export function changeBase(line: Line): Rewrite | null {
   return facts.size > 0 ? rewrite(move(changed, `Change to one base: ${listed([...facts])}`)) : null;
 }
 
+/** (log x)^2 = log(x^2) becomes (log x)^2 = 2 log x, which is safe because log x already needs x > 0. */
+export function bringPowerDown(line: Line): Rewrite | null {
+  const raised = line.blocks.flatMap((block) =>
+    block.kind === 'power' && logOf(block.base) ? [keyOf(block.base)] : [],
+  );
+  if (raised.length === 0) return null;
+  const facts = new Set<string>();
+  const lowered = replaceParts(line.relation, (node) => {
+    const parts = logOf(node);
+    if (parts?.argument.kind !== 'power') return null;
+    const plain = writeLog(parts.base, parts.argument.base);
+    if (!raised.includes(keyOf(plain))) return null;
+    const result = multiplied(parts.argument.exponent, plain);
+    facts.add(`${print(node)} = ${print(result)}`);
+    return result;
+  });
+  return facts.size > 0 ? rewrite(move(lowered, `Use the power property: ${listed([...facts])}`)) : null;
+}
+
 /** log(2, x - 1) = 3 becomes x - 1 = 2^3, and log(x + 1) = log(7) becomes x + 1 = 7. */
 export function removeLogarithm(line: Line): Rewrite | null {
   const [left, right] = [logOf(line.left), logOf(line.right)];
@@ -85,7 +104,7 @@ export function removeLogarithm(line: Line): Rewrite | null {
     (line.has(node) || keyOf(logOf(node)?.base ?? node) === keyOf(left?.base ?? node));
   if (!left || !line.has(line.left) || contains(line.right, isLog)) return null;
   const raised = power(left.base, line.right);
-  const action = `Rewrite in exponential form: the logarithm is the exponent that turns ${print(left.base)} into ${print(left.argument)}`;
+  const action = `Rewrite in exponential form. The equation says that ${print(left.base)} to the power ${print(line.right)} is ${print(left.argument)}`;
   if (line.has(left.base)) return rewrite(widening(line.withSides(raised, left.argument), action));
   return rewrite(move(line.withSides(left.argument, raised), action));
 }
@@ -103,7 +122,8 @@ export function condenseLogarithms(line: Line): Rewrite | null {
     [...left, ...right].filter(partsOf),
     [...left, ...right].filter((term) => !partsOf(term)),
   ];
-  if (logs.length < 2 || plain.some(line.has)) return null;
+  const areAlike = line.blocks.length === 1 && logs.every(line.has);
+  if (logs.length < 2 || areAlike || plain.some(line.has)) return null;
 
   if (plain.length > 0 && !left.some(partsOf))
     return rewrite(swapSides(line, ' to put the logarithms on the left'));

@@ -89,7 +89,7 @@ export function splits(line: Line, polynomial: Polynomial): boolean {
 
 /** x^2 - 3x - 4 = 0 becomes (x - 4)(x + 1) = 0, and x(e^x) - 2e^x = 0 becomes (x - 2)e^x = 0. */
 export function factorLeft(line: Line): Rewrite | null {
-  const polynomial = isZero(line.right) ? line.polynomialOf(line.left) : null;
+  const polynomial = isZero(line.right) && line.left.kind === 'sum' ? line.polynomialOf(line.left) : null;
   if (!polynomial || !splits(line, polynomial)) return null;
   const isPlain =
     polynomial.variables().every((name) => !line.context.atoms.treeOf(name)) && hasVariable(line.left);

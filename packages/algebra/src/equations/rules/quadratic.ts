@@ -12,6 +12,7 @@ import {
   root,
   sum,
   variable,
+  variablesOf,
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
@@ -49,11 +50,15 @@ export function quadraticFormula(line: Line): Rewrite | null {
     throw new Decline('unsupported', 'This needs the square root of a complex number.');
   const [front, bottom] = [line.write(b.neg()), line.write(a.scale(Rational.TWO))];
   const over = (term: Expression): Expression => fraction(joinTerms([front, term]), bottom);
-  const names = `a = ${print(first)}, b = ${print(second)} and c = ${print(third)}`;
+  // The formula's own letters must not be mistaken for the problem's.
+  const clashes = variablesOf(line.relation).some((name) => 'abc'.includes(name));
+  const [A, B, C] = clashes ? 'ABC' : 'abc';
+  const formula = `${line.unknown} = (-${B} ± √(${B}^2 - 4${A}${C}))/(2${A})`;
+  const names = `${A} = ${print(first)}, ${B} = ${print(second)} and ${C} = ${print(third)}`;
   const moves = [
     move(
       is(fraction(sum([negate(second), plusMinus(root(inside))]), product([TWO, first]))),
-      `Use the quadratic formula, ${line.unknown} = (-b ± √(b^2 - 4ac))/(2a), with ${names}`,
+      `Use the quadratic formula, ${formula}, with ${names}`,
     ),
     move(
       is(over(plusMinus(root(discriminant)))),

@@ -1,8 +1,16 @@
 import { lcm } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, number, power, print, sum } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  fraction,
+  nodesOf,
+  number,
+  power,
+  print,
+  sum,
+} from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
-import { contains, hasVariable, opposite, termsOf } from '../../core/shape';
+import { hasVariable, opposite, termsOf } from '../../core/shape';
 import { type Line, replaceParts } from '../line';
 import { listed, move, NO_SOLUTION, type Rewrite, rewrite, widening } from '../moves';
 import { positiveFirst, splitTerm, writeTerm } from '../terms';
@@ -25,7 +33,7 @@ export function exponentsToRoots(line: Line): Rewrite | null {
     facts.add(`${print(node)} = ${print(radical)}`);
     return radical;
   });
-  const action = `The denominator of a fractional exponent is the index of a root, so ${listed([...facts])}`;
+  const action = `Write the fractional exponent as a root, with its denominator as the index: ${listed([...facts])}`;
   return facts.size > 0 ? rewrite(move(rewritten, action)) : null;
 }
 
@@ -70,10 +78,16 @@ function raiseBothSides(line: Line, indices: readonly bigint[]): Rewrite {
   const action = `${verb} to remove the radical${indices.length > 1 ? 's' : ''}`;
   const shown = line.withSides(...line.sides.map((side) => power(side, number(times))));
   const worked = line.withSides(...line.sides.map((side) => raiseSide(line, side, times)));
-  const undoes = times === 2 ? 'Squaring undoes a square root' : `The power ${times} undoes the root`;
+  const undoes =
+    times === 2
+      ? 'Squaring undoes a square root'
+      : times === 3
+        ? 'Cubing undoes a cube root'
+        : `The power ${times} undoes the root`;
+  const isExact = line.isolated?.kind === 'root' && (realSign(line.right) ?? -1) >= 0;
+  if (isExact || times % 2 !== 0) return rewrite(move(shown, action), move(worked, undoes));
   // The second line is defined for more numbers than the first, which the first step's warning covers.
-  const effect = times % 2 === 0 ? 'widens' : 'same';
-  return rewrite((effect === 'widens' ? widening : move)(shown, action), move(worked, undoes, '', effect));
+  return rewrite(widening(shown, action), move(worked, undoes, '', 'widens'));
 }
 
 /** √(2x - 3) = -2 has no solution. */
@@ -84,29 +98,36 @@ export function negativeEvenRoot(line: Line): Rewrite | null {
   return rewrite(move(NO_SOLUTION, reason.replace(/^A (?=[ei])/, 'An ')));
 }
 
+/** The radical moves to whichever side leaves it positive, and every other term to the other side. */
+function isolateRadical(line: Line, radical: Expression, purpose: string): Rewrite {
+  const isOnLeft = termsOf(line.left).includes(radical);
+  const [own, far] = (isOnLeft ? [line.left, line.right] : [line.right, line.left]).map((side) =>
+    termsOf(side).filter((term) => term !== radical && !isZero(term)),
+  ) as [Expression[], Expression[]];
+  const crosses = radical.kind === 'negate';
+  const [staying, moving] = crosses ? [own, far] : [far, own];
+  const terms = [...staying, ...moving.map(opposite)];
+  const combined = line.polynomialOf(sum(terms));
+  const rest = positiveFirst(
+    combined && combined.terms.length < terms.length ? termsOf(line.write(combined)) : terms,
+  );
+  const alone = crosses ? opposite(radical) : radical;
+  const result = isOnLeft === crosses ? line.withSides(rest, alone) : line.withSides(alone, rest);
+  return rewrite(move(result, removal(crosses ? [radical, ...far] : own), purpose));
+}
+
 /** √(x + 5) + 1 = x becomes √(x + 5) = x - 1, and that becomes x + 5 = (x - 1)^2. */
 export function removeRadical(line: Line): Rewrite | null {
   const lone = line.sides.flatMap((side) => (side.kind === 'sum' ? [] : indicesIn(line, side)));
   if (lone.length > 0) return raiseBothSides(line, lone);
-  const radicals = line.sides.flatMap(termsOf).filter((term) => indicesIn(line, term).length > 0);
-  const isNested = (term: Expression): boolean =>
-    contains(
-      term,
-      (node) => node.kind === 'root' && contains(node.radicand, (inner) => inner.kind === 'root'),
-    );
-  const chosen = radicals.find(isNested) ?? radicals.find((term) => term.kind !== 'negate') ?? radicals[0];
-  if (!chosen) return null;
-  const isOnLeft = termsOf(line.left).includes(chosen);
-  const others = termsOf(isOnLeft ? line.left : line.right).filter((term) => term !== chosen);
-  const far = termsOf(isOnLeft ? line.right : line.left).filter((term) => !isZero(term));
-  const terms = [...far, ...others.map(opposite)];
-  const combined = line.polynomialOf(sum(terms));
-  const rest =
-    combined && combined.terms.length < terms.length
-      ? positiveFirst(termsOf(line.write(combined)))
-      : positiveFirst(terms);
-  const result = isOnLeft ? line.withSides(chosen, rest) : line.withSides(rest, chosen);
-  return rewrite(
-    move(result, removal(others), ` to get ${radicals.length > 1 ? 'one' : 'the'} radical alone`),
-  );
+  // The largest radical goes first, since the others come back in the middle term of a square.
+  const [largest, another] = line.sides
+    .flatMap(termsOf)
+    .filter((term) => indicesIn(line, term).length > 0)
+    .sort((a, b) => sizeOf(b) - sizeOf(a));
+  return largest ? isolateRadical(line, largest, ` to get ${another ? 'one' : 'the'} radical alone`) : null;
+}
+
+function sizeOf(term: Expression): number {
+  return term.kind === 'negate' ? nodesOf(term.operand).length - 0.5 : nodesOf(term).length;
 }

@@ -17,10 +17,10 @@ import { MAX_DEGREE, tooLarge } from '../../core/limits';
 import { numberTree } from '../../core/numbers';
 import { keyOf, termsOf } from '../../core/shape';
 import { type Context, distinct, involves, Line, replaceParts } from '../line';
-import { aside, listed, move, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../moves';
+import { aside, asides, listed, move, NO_REAL_SOLUTION, rewrite, type Rewrite } from '../moves';
 import type { Solved } from '../solver';
 import { joinTerms, multiplied, splitTerm, writeTerm } from '../terms';
-import { rationalOf, simplest } from '../values';
+import { isImaginary, rationalOf, simplest } from '../values';
 import { powerFormOf, shareBase, writePowerForm } from './commonBase';
 import { exponentialOf } from './exponential';
 
@@ -158,14 +158,14 @@ export function substituteLetter(
   if (isCommonFactor || (line.polynomial() && inner?.degree(name) !== 2 && line.blocks.length > 2))
     return null;
   const solved = solve(equation, context);
-  if (solved.isIdentity) return null;
+  if (solved.isIdentity || solved.roots.some(isImaginary)) return null;
   const cases = solved.roots.map((value) => relation(part, '=', value));
   return rewrite(
     aside(
       equation,
       `Let ${name} = ${print(part)}. Then ${listed([...facts])}, so the equation becomes simpler`,
     ),
-    ...solved.moves.map((step) => ({ ...step, effect: 'aside' as const })),
+    ...asides(solved.moves),
     cases.length > 0
       ? move(compound('or', cases), `Put ${print(part)} back in place of ${name}`)
       : move(NO_REAL_SOLUTION, `No real value of ${name} works, so no value of ${line.unknown} does`),

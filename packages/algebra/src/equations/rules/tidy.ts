@@ -28,6 +28,31 @@ export function workOutNumbers(line: Line): Rewrite | null {
     : null;
 }
 
+/** Only x = (a + b)/2 - b and the like are worth simplifying; a polynomial is already in order. */
+function workOutFormula({ left, right, context }: Line): Expression | null {
+  if (left.kind !== 'variable' || !contains(right, ({ kind }) => kind === 'fraction' || kind === 'divide'))
+    return null;
+  const value = simplest(right, context);
+  return print(value).length < print(right).length ? value : null;
+}
+
+function workOutConstant(line: Line): Expression | null {
+  const { left, right } = line;
+  // 2^x = 2^5 and 3/x = 6/8 are solved from the form that they are in.
+  const isReady =
+    left.kind === 'fraction' || (left.kind === 'power' && line.has(left.exponent) && right.kind === 'power');
+  if (isReady) return null;
+  const value = simplest(right, line.context);
+  const helps = left.kind === 'variable' || left.kind === 'power' || numberValue(value) !== null;
+  return helps && keyOf(value) !== keyOf(right) ? value : null;
+}
+
+/** |x| = 3 + 4 becomes |x| = 7. */
+export function workOutRight(line: Line): Rewrite | null {
+  const value = line.isolated && (hasVariable(line.right) ? workOutFormula(line) : workOutConstant(line));
+  return value && rewrite(move(line.withSides(line.left, value), 'Simplify the right side'));
+}
+
 /** As `fromMonomial`, but (√x)^3 is x√x. */
 function writeMonomial(line: Line, { coefficient, powers }: Monomial): Expression {
   const kept: Record<string, number> = {};
@@ -87,13 +112,19 @@ function simplifierMoves(line: Line): Move[] {
 }
 
 function expandMove(line: Line, held?: Expression): Move {
-  const sides = line.sides.map((side) =>
-    joinTerms(termsOf(side).flatMap((term) => multipliedOut(line, term, held) ?? [term])),
-  );
-  const hasBrackets = line.sides.some((side) =>
-    termsOf(side).some((term) => (multipliedOut(line, term, held)?.length ?? 0) > 1),
-  );
-  const action = hasBrackets ? 'Multiply out the parentheses' : 'Simplify each term';
+  const facts = new Set<string>();
+  const expand = (term: Expression): Expression[] => {
+    const parts = multipliedOut(line, term, held);
+    if (!parts) return [term];
+    // (5 - √x)^2 keeps its order: 25 - 10√x + x.
+    const [first] = term.kind === 'power' ? termsOf(term.base) : [];
+    if (first && !line.has(first)) parts.reverse();
+    facts.add(`${print(term)} = ${print(joinTerms(parts))}`);
+    return parts;
+  };
+  const sides = line.sides.map((side) => joinTerms(termsOf(side).flatMap(expand)));
+  const hasMoreTerms = sides.flatMap(termsOf).length > line.sides.flatMap(termsOf).length;
+  const action = `${hasMoreTerms ? 'Multiply out' : 'Simplify'}: ${listed([...facts])}`;
   const losesRoot = line.blocks.some(
     (block) => block !== held && block.kind !== 'root' && contains(block, (node) => node.kind === 'root'),
   );
