@@ -71,10 +71,6 @@ function around(region: Region, value: Expression): { at: boolean; above: boolea
   return { at: last && compare(last, value) === 0 ? (region.at[passed.length - 1] ?? false) : above, above };
 }
 
-export function includes(region: Region, value: Expression): boolean {
-  return around(region, value).at;
-}
-
 function combine(a: Region, b: Region, join: (inFirst: boolean, inSecond: boolean) => boolean): Region {
   const points = ordered([...a.points, ...b.points]);
   const pairs = points.map((point) => [around(a, point), around(b, point)] as const);
@@ -102,6 +98,10 @@ export function without(a: Region, b: Region): Region {
 
 export function isEmpty({ at, between }: Region): boolean {
   return !at.includes(true) && !between.includes(true);
+}
+
+export function isWithin(part: Region, whole: Region): boolean {
+  return isEmpty(without(part, whole));
 }
 
 export function isSameRegion(a: Region, b: Region): boolean {

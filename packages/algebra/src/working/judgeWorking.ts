@@ -1,7 +1,7 @@
 import { compound, isExpression, print, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { withinBudget } from '../core/limits';
-import { lowerFirst } from '../equations/moves';
+
 import type { Step, Task, Worked } from '../types';
 import type { Judge } from './judge';
 import { CORRECT, SLIP } from './marks';
@@ -24,7 +24,7 @@ function judgeFor(lines: readonly Statement[], task: Task): Judge {
 
 function continued(opening: string, steps: readonly Step[]): Step[] {
   return steps.map((step, at) =>
-    at === 0 ? { ...step, explanation: `${opening} ${lowerFirst(step.explanation)}` } : step,
+    at === 0 ? { ...step, explanation: `${opening} ${step.explanation}` } : step,
   );
 }
 
@@ -41,7 +41,7 @@ function mark(lines: readonly Statement[], task: Task): Worked {
     const verdict = place === 0 ? 'is the problem' : fault === null ? CORRECT : `${SLIP}. ${fault}`;
     steps.push({ math: print(line), explanation: `Line ${place + 1} ${verdict}.` });
     if (fault === null) continue;
-    const corrected = continued('To put it right,', judge.continueFrom(place - 1));
+    const corrected = continued('Here is how to go on correctly.', judge.continueFrom(place - 1));
     return {
       topic: `Check my work: a slip in line ${place + 1}`,
       steps: [...steps, ...corrected],
@@ -58,7 +58,10 @@ function mark(lines: readonly Statement[], task: Task): Worked {
       finalAnswer,
     };
   }
-  const rest = continued('Every line so far is correct. To finish,', judge.continueFrom(lines.length - 1));
+  const rest = continued(
+    'Every line so far is correct. Here is the rest.',
+    judge.continueFrom(lines.length - 1),
+  );
   return { topic: 'Check my work: correct so far', steps: [...steps, ...rest], finalAnswer };
 }
 

@@ -51,7 +51,7 @@ function misdistributed(node: Expression): Misreading[] {
   ];
   const unsigned: Misreading = [
     sum([head, product([opposite(outside), sum(others)])]),
-    `The minus sign was not distributed: it changes the sign of every term in the parentheses${expanded(node)}`,
+    `The minus sign was not distributed. It changes the sign of every term in the parentheses${expanded(node)}`,
   ];
   return coefficient.isNegative() ? [missed, unsigned] : [missed];
 }
@@ -174,23 +174,25 @@ function directionSlips(line: Relation): Slip[] {
   return [{ result: { ...line, signs: line.signs.map(reversed) }, message }];
 }
 
-/** The common mistakes that could be made from a line, the more particular ones first. */
-export function slipsFrom(line: Statement): Slip[] {
-  const misread = nodesOf(line).flatMap((node) =>
+/** The mistakes that could be made in working out a part of a line. */
+export function misreadingsOf(line: Statement): Slip[] {
+  return nodesOf(line).flatMap((node) =>
     [misdistributed, missquared, misadded, mismultiplied]
       .flatMap((misreadings) => misreadings(node))
       .map(([wrong, message]) => ({ result: replaced(line, node, wrong), message })),
   );
-  if (line.kind === 'compound') {
-    const inParts = line.parts.flatMap((part) =>
-      slipsFrom(part).map((slip) => ({
-        ...slip,
-        result: { ...line, parts: line.parts.map((each) => (each === part ? slip.result : each)) },
-      })),
-    );
-    return inParts;
+}
+
+/** The common mistakes that could be made from a line, the more particular ones first. */
+export function slipsFrom(line: Statement): Slip[] {
+  if (line.kind === 'relation') {
+    return [...misreadingsOf(line), ...directionSlips(line), ...signSlips(line), ...scalingSlips(line)];
   }
-  return line.kind === 'relation'
-    ? [...misread, ...directionSlips(line), ...signSlips(line), ...scalingSlips(line)]
-    : [...misread, ...signSlips(line)];
+  if (line.kind !== 'compound') return [...misreadingsOf(line), ...signSlips(line)];
+  return line.parts.flatMap((part) =>
+    slipsFrom(part).map(({ result, message }) => ({
+      result: { ...line, parts: line.parts.map((each) => (each === part ? result : each)) },
+      message,
+    })),
+  );
 }

@@ -41,8 +41,9 @@ export function zeroProduct(line: Line): Rewrite | null {
 /** x^2 = 3x + 4 becomes x^2 - 3x - 4 = 0. */
 export function zeroOnTheRight(line: Line): Rewrite | null {
   if (isZero(line.right)) return null;
-  if (isZero(line.left) || !line.has(line.left))
-    return rewrite(swapSides(line, ` to put ${line.unknown} on the left`));
+  const [left = 0, right = 0] = line.sides.map((side) => line.polynomialOf(side)?.degree(line.unknown));
+  if (!line.has(line.left) || right > left)
+    return rewrite(swapSides(line, ' to put the highest power on the left'));
   const moved = subtractTerms(line, termsOf(line.right), ' so that the right side is 0');
   return moved && rewrite(moved);
 }
