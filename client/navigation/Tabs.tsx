@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { CalculatorPage } from '../pages/calculator/CalculatorPage';
 import { HistoryPage } from '../pages/history/HistoryPage';
 import { SolvePage } from '../pages/solve/SolvePage';
 import { StudyPage } from '../pages/study/StudyPage';
-import { PageFrame } from './PageFrame';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
@@ -16,7 +16,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Solve" getComponent={() => SolvePage} />

@@ -1,4 +1,9 @@
-import { CommonActions, createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  StackActions,
+  type PartialRoute,
+  type Route,
+} from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { showToast } from '../components/Toast';
 import { useAttempt, type Attempt } from '../stores/attempt';
@@ -14,10 +19,12 @@ function isOn(page: keyof StackRoutes): boolean {
 
 /** Back from a solution leads to the tabs, not through the pages that made it. */
 function showSolution(id: string): void {
-  navigationRef.dispatch((state) => {
-    const routes = [state.routes[0]!, { key: `solution-${Date.now()}`, name: 'Solution', params: { id } }];
-    return CommonActions.reset({ ...state, routes, index: 1 });
+  const tabs = navigationRef.getRootState()?.routes[0];
+  navigationRef.resetRoot({
+    index: 1,
+    routes: [tabs as PartialRoute<Route<string>>, { name: 'Solution', params: { id } }],
   });
+  useDrafts.getState().update({ photo: null });
 }
 
 export async function solveProblem(problem: Problem): Promise<void> {
@@ -37,11 +44,21 @@ export function retake(): void {
   navigationRef.navigate('Tabs', { screen: 'Solve' }, { pop: true });
 }
 
+/** The student has gone back from the waiting page, and changed nothing. */
+function isOnDraftOf(problem: Problem): boolean {
+  const { photo, typed, reading } = useDrafts.getState();
+  return (
+    (isOn('Crop') && photo === problem) ||
+    (isOn('TypedProblem') && typed === problem) ||
+    (isOn('EditReading') && reading === problem)
+  );
+}
+
 function follow(attempt: Attempt): void {
   if (!navigationRef.isReady()) return;
   const watching = isOn('Solving');
   if (attempt.phase === 'solved') {
-    if (watching) showSolution(attempt.solveId);
+    if (watching || isOnDraftOf(attempt.job.problem)) showSolution(attempt.solveId);
     else
       showToast('Solved, and saved to History.', {
         label: 'View',

@@ -31,6 +31,10 @@
         outline-offset: -2px;
         box-shadow: 0 0 0 2px #fff;
       }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
     </style>
   </head>
   <body>

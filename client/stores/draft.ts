@@ -59,7 +59,7 @@ export const useDrafts = create<DraftStore>((set, get) => ({
   startCrop: (crop) => set({ photo: { crop, note: get().photo?.note ?? '' } }),
   drop(problem) {
     const { photo, typed, reading, update } = get();
-    if (photo === problem || ('imageBase64' in problem && problem.imageBase64)) update({ photo: null });
+    if (photo === problem) update({ photo: null });
     if (typed === problem) update({ typed: null });
     if (reading === problem) update({ reading: null });
   },

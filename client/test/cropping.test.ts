@@ -11,14 +11,12 @@ import { manipulator } from './support/photos';
 
 const SEEDED = { seed: 7, numRuns: 300 };
 const share = fc.double({ min: 0, max: 1, noNaN: true });
-const frames = fc
-  .tuple(share, share, share, share)
-  .map(([x, y, w, h]) => ({
-    x: x * 0.9,
-    y: y * 0.9,
-    width: 0.1 + w * (0.9 - x * 0.9),
-    height: 0.1 + h * (0.9 - y * 0.9),
-  }));
+const frames = fc.tuple(share, share, share, share).map(([x, y, w, h]) => ({
+  x: x * 0.9,
+  y: y * 0.9,
+  width: 0.1 + w * (0.9 - x * 0.9),
+  height: 0.1 + h * (0.9 - y * 0.9),
+}));
 const sizes = fc.record({
   width: fc.integer({ min: 1, max: 9000 }),
   height: fc.integer({ min: 1, max: 9000 }),

@@ -7,11 +7,14 @@ import { useHistory } from '../stores/history';
 import { connectFakeBackend, openApp, settle } from './support/app';
 import { device, setOffline } from './support/device';
 import { manipulator } from './support/photos';
-import { photograph, solveRequests, solveTyped, tap } from './support/solving';
+import { press } from './support/press';
+import { photograph, solveRequests, solveTyped } from './support/solving';
 
 const page = () => navigationRef.getCurrentRoute().name;
 const solves = () => useHistory.getState().solves;
 const note = () => screen.getByLabelText('Note (optional)');
+
+jest.mock('../pages/solving/DrawingParabola', () => ({ DrawingParabola: () => null }));
 
 async function openCrop(switches = {}) {
   const backend = connectFakeBackend();
@@ -26,20 +29,20 @@ describe('a photo', () => {
     const backend = await openCrop();
     fireEvent.changeText(note(), 'solve for x');
     expect(screen.getByText('11/300')).toBeOnTheScreen();
-    await tap('Solve');
+    await press('Solve');
 
     expect(screen.getByTestId('answer')).toHaveAccessibleName('x equals 4');
     expect(screen.getByText('Checked')).toBeOnTheScreen();
     expect(solveRequests(backend)).toMatchObject([{ imageBase64: 'AAAAAAAA', note: 'solve for x' }]);
     expect(device.files.get(`file:///documents/solves/${solves()[0].imageName}`)).toBe('AAAAAAAA');
-    await tap('Retake');
+    await press('Retake');
     expect(screen.getByText('Free solves left today: 0')).toBeOnTheScreen();
   });
 
   test('is cut to the frame that lay over the preview, and to 1600 px', async () => {
     await openCrop();
-    await tap('Rotate');
-    await tap('Solve');
+    await press('Rotate');
+    await press('Solve');
     // The 3000 × 4000 photo covers the page at 0.195 points a pixel, and the frame is 366 × 150 points.
     expect(manipulator.saved).toMatchObject([
       {
@@ -53,13 +56,13 @@ describe('a photo', () => {
   test('loses quality until it fits in 1 MB, and is refused only if it never does', async () => {
     const backend = await openCrop();
     manipulator.lengthAt = () => 1_400_000;
-    await tap('Solve');
+    await press('Solve');
     expect(screen.getByText(/over 1 MB/)).toBeOnTheScreen();
     expect(solveRequests(backend)).toEqual([]);
 
     manipulator.lengthAt = (quality) => (quality > 0.5 ? 1_400_000 : 1_398_100);
-    await tap('Back to crop');
-    await tap('Solve');
+    await press('Back to crop');
+    await press('Solve');
     expect(solveRequests(backend)[0].imageBase64).toHaveLength(1_398_100);
   });
 
@@ -74,19 +77,26 @@ describe('a photo', () => {
 
   test('reaches History even if the student leaves', async () => {
     await openCrop({ delayMs: 1500 });
-    await tap('Solve');
+    await press('Solve');
     act(() => navigationRef.navigate('Tabs', { screen: 'Solve' }, { pop: true }));
     await screen.findByText('Solved, and saved to History.', {}, { timeout: 10_000 });
     expect(page()).toBe('Solve');
-    await tap('View');
+    await press('View');
     expect(screen.getByTestId('answer')).toBeOnTheScreen();
+  });
+
+  test('opens its solution if the student went back only to the crop', async () => {
+    await openCrop({ delayMs: 1500 });
+    await press('Solve');
+    act(() => navigationRef.goBack());
+    expect(await screen.findByTestId('answer', {}, { timeout: 10_000 })).toBeOnTheScreen();
   });
 
   test('still shows its answer on a full disk', async () => {
     await openCrop();
     const write = jest.mocked(AsyncStorage.setItem).getMockImplementation();
     jest.mocked(AsyncStorage.setItem).mockImplementation(() => Promise.reject(new Error('Disk full')));
-    await tap('Solve');
+    await press('Solve');
     jest.mocked(AsyncStorage.setItem).mockImplementation(write);
     expect(screen.getByTestId('answer')).toBeOnTheScreen();
     expect(screen.getByText(/Couldn't save this solve/)).toBeOnTheScreen();
@@ -107,23 +117,23 @@ describe('a solve that fails', () => {
   ])('with %j says so, is not retried, and keeps the note and the free solve', async (switches, message) => {
     const backend = await openCrop(switches);
     fireEvent.changeText(note(), 'factor');
-    await tap('Solve');
+    await press('Solve');
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(solveRequests(backend)).toHaveLength(1);
-    await tap('Back to crop');
+    await press('Back to crop');
     expect(note()).toHaveDisplayValue('factor');
-    await tap('Retake');
+    await press('Retake');
     expect(screen.getByText('Free solves left today: 1')).toBeOnTheScreen();
   });
 
   test('offline sends nothing, and Retry works once the connection is back', async () => {
     const backend = await openCrop();
     setOffline(true);
-    await tap('Solve');
+    await press('Solve');
     expect(screen.getByText('No connection.')).toBeOnTheScreen();
     expect(solveRequests(backend)).toEqual([]);
     setOffline(false);
-    await tap('Retry');
+    await press('Retry');
     expect(page()).toBe('Solution');
   });
 
@@ -131,9 +141,9 @@ describe('a solve that fails', () => {
     const backend = await openCrop({});
     const handle = jest.spyOn(backend, 'handle');
     backend.switches.offline = true;
-    await tap('Solve');
+    await press('Solve');
     backend.switches.offline = false;
-    await tap('Retry');
+    await press('Retry');
     const ids = handle.mock.calls
       .filter(([{ path }]) => path === '/solve')
       .map(([{ body }]) => body.requestId);
@@ -143,10 +153,10 @@ describe('a solve that fails', () => {
 
   test('can be cancelled at no cost', async () => {
     await openCrop({ delayMs: 60_000 });
-    await tap('Solve');
-    await tap('Cancel');
+    await press('Solve');
+    await press('Cancel');
     expect(page()).toBe('Crop');
-    await tap('Retake');
+    await press('Retake');
     expect(screen.getByText('Free solves left today: 1')).toBeOnTheScreen();
     expect(solves()).toEqual([]);
   });
@@ -156,9 +166,9 @@ describe('a solve that fails', () => {
     const backend = await openCrop({
       reply: { status: 'unreadable', drafts, instruction: 'Factor', working: null },
     });
-    await tap('Solve');
+    await press('Solve');
     backend.switches.reply = SAMPLE_SOLUTION;
-    await tap('Solve');
+    await press('Solve');
     expect(solveRequests(backend)[1]).toMatchObject({ problemText: 'x^2 - 7', note: 'Factor' });
     expect(solves()[0].imageName).not.toBeNull();
   });
@@ -171,8 +181,8 @@ describe('a solve that fails', () => {
       working: '2x = 8\nx = 6',
     };
     const backend = await openCrop({ reply });
-    await tap('Solve');
-    await tap('Check my work');
+    await press('Solve');
+    await press('Check my work');
     expect(solveRequests(backend)[1]).toMatchObject({ problemText: '2x = 8\nx = 6', note: 'check my work' });
   });
 });
@@ -181,24 +191,24 @@ describe('with no solve left', () => {
   test('Paywall opens, nothing is sent, and the note is kept', async () => {
     const backend = await openCrop({ solvesPerDay: 0 });
     fireEvent.changeText(note(), 'factor');
-    await tap('Solve');
+    await press('Solve');
     expect(page()).toBe('Paywall');
     expect(solveRequests(backend)).toEqual([]);
-    await tap('Not now');
+    await press('Not now');
     expect(note()).toHaveDisplayValue('factor');
   });
 
   test('a count that is out of date still ends at Paywall', async () => {
     const backend = await openCrop();
     backend.setUsedToday(1);
-    await tap('Solve');
+    await press('Solve');
     expect(page()).toBe('Paywall');
   });
 
   test('a problem in History reopens, even offline and spaced differently', async () => {
     const { backend } = await openApp();
     await solveTyped('2x+3=11');
-    await tap('Retake');
+    await press('Retake');
     setOffline(true);
     await solveTyped('2x+3 =11');
     expect(page()).toBe('Solution');
@@ -207,13 +217,13 @@ describe('with no solve left', () => {
 
   test('a reading is corrected free twice, in place and with its photo', async () => {
     const backend = await openCrop();
-    await tap('Solve');
+    await press('Solve');
     const [{ id, imageName, requestId }] = solves();
     for (const problemText of ['2x + 3 = 17', '2x + 8 = 17', '2x + 9 = 17']) {
       backend.switches.reply = { ...SAMPLE_SOLUTION, problemText };
-      await tap('Misread? Edit');
+      await press('Misread? Edit');
       fireEvent.changeText(screen.getByLabelText('Problem'), problemText);
-      await tap('Solve');
+      await press('Solve');
     }
     expect(page()).toBe('Paywall');
     expect(solveRequests(backend).map(({ corrects }) => corrects)).toEqual([undefined, requestId, requestId]);
@@ -225,16 +235,16 @@ test('with the camera denied, settings open and the gallery works', async () => 
   device.cameraPermission = { granted: false, canAskAgain: false, status: 'denied' };
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await openApp();
-  await tap('Open settings');
+  await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
-  await tap('Choose from gallery');
+  await press('Choose from gallery');
   expect(page()).toBe('Crop');
 });
 
 test('a file that is no picture gets a message', async () => {
   await openApp();
   manipulator.size = null;
-  await tap('Choose from gallery');
+  await press('Choose from gallery');
   expect(screen.getByText(/isn't a picture/)).toBeOnTheScreen();
   expect(page()).toBe('Solve');
 });
@@ -252,8 +262,8 @@ test('a report waits while offline, and is sent as text at the next launch', asy
   const { backend, unmount } = await openApp();
   await solveTyped('2x+3=11');
   backend.switches.offline = true;
-  await tap('Report wrong');
-  await tap('Send report');
+  await press('Report wrong');
+  await press('Send report');
   expect(solves()[0].reportedWrong).toBe(true);
   unmount();
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text } from 'react-native';
-import { colors, pressedLook, radii, sizes, space, type } from '../../theme';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { colors, pressedLook, radii, sizes, type } from '../../theme';
 
 interface Props {
   labels: readonly string[];
@@ -10,12 +10,7 @@ interface Props {
 
 export function MethodChips({ labels, chosen, onChoose }: Props): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <View style={styles.chips}>
       {labels.map((label, index) => (
         <Pressable
           key={label}
@@ -28,21 +23,22 @@ export function MethodChips({ labels, chosen, onChoose }: Props): ReactElement {
           <Text style={[styles.label, index === chosen && styles.chosenLabel]}>{label}</Text>
         </Pressable>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.md },
-  chips: { paddingHorizontal: space.md, gap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   chip: {
     minHeight: sizes.target,
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
+    flexGrow: 1,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
     borderRadius: radii.pill,
     backgroundColor: colors.pale,
   },
   chosen: { backgroundColor: colors.ink },
-  label: { ...type.label, fontSize: 14 },
+  label: { ...type.label, fontSize: 13, textAlign: 'center' },
   chosenLabel: { color: colors.white },
 });

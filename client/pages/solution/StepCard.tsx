@@ -1,6 +1,7 @@
-import { changedParts, type Step } from '@algebra-photo-solver/algebra';
+import { changedParts, markOf, type Step } from '@algebra-photo-solver/algebra';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { Icon } from '../../components/Icon';
 import { MathText, Prose } from '../../components/math';
 import { colors, radii, space, type } from '../../theme';
 
@@ -11,18 +12,32 @@ interface Props {
   previous: string;
 }
 
+/** How "Check my work" shows the student's own lines. */
+const MARKS = {
+  right: { icon: 'check-bold', color: colors.green, fill: colors.greenFill },
+  slip: { icon: 'close-thick', color: colors.redText, fill: colors.redFill },
+} as const;
+
 export const StepCard = memo(function StepCard({ number, step, previous }: Props): ReactElement {
+  const verdict = markOf(step);
+  const mark = verdict && MARKS[verdict];
   return (
     <View role="listitem" style={styles.card}>
-      <View style={styles.cell}>
+      <View style={[styles.cell, mark && { backgroundColor: mark.fill }]}>
         <Text maxFontSizeMultiplier={1.3} style={type.heading}>
           {number}
         </Text>
+        {mark && <Icon name={mark.icon} size={20} color={mark.color} />}
       </View>
       <View style={styles.body}>
         <Prose text={step.explanation} size={15} />
         {step.math !== '' && (
-          <MathText text={step.math} size={20} highlight={(tree) => changedParts(previous, tree)} />
+          <MathText
+            text={step.math}
+            size={20}
+            color={verdict === 'slip' ? colors.redText : colors.ink}
+            highlight={verdict ? undefined : (tree) => changedParts(previous, tree)}
+          />
         )}
       </View>
     </View>

@@ -35,7 +35,7 @@ export function useMethods(solve: Solve): Methods {
   }
 
   return {
-    labels: ['First way', ...others.map(({ label }) => label)],
+    labels: [first.note ? 'As asked' : 'Standard', ...others.map(({ label }) => label)],
     chosen: other?.index ?? 0,
     choose,
     shown: other?.worked ?? first,

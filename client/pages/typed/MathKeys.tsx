@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes } from '../../theme';
 import { MATH_KEYS, type MathKey } from './insertKey';
 
+const MARGIN = 4;
+
 /** Out of the tab order: with a hardware keyboard each of these is typed as it is. */
 export function MathKeys({ onKey }: { onKey: (key: MathKey) => void }): ReactElement {
+  const columns = Math.floor((useWindowDimensions().width - 2 * MARGIN) / sizes.target);
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="always"
-      style={styles.strip}
-      contentContainerStyle={styles.keys}
-    >
+    <View style={styles.keys}>
       {MATH_KEYS.map((row, index) => (
         <View key={index} style={styles.row}>
-          {row.map((key) => (
+          {row.slice(0, columns).map((key) => (
             <Pressable
               key={key.label}
               role="button"
@@ -37,13 +35,12 @@ export function MathKeys({ onKey }: { onKey: (key: MathKey) => void }): ReactEle
           ))}
         </View>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  keys: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: 4, paddingTop: 4 },
+  keys: { paddingHorizontal: MARGIN, paddingTop: MARGIN },
   row: { flexDirection: 'row' },
   target: { flex: 1, minWidth: sizes.target, minHeight: sizes.target, padding: 2 },
   key: {

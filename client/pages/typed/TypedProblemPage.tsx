@@ -64,49 +64,51 @@ export function TypedProblemPage({
   return (
     <KeyboardPage color={colors.pale}>
       <View style={styles.paper}>
-        <LineArtPattern />
         <PageHeader
           title={draft === 'reading' ? 'Edit the problem' : 'Type a problem'}
           back={false}
           actions={problem.text !== '' && <PillButton label="Clear" tone="link" small onPress={clear} />}
         />
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
-          <ReadingSource problem={problem} />
-          <TextInput
-            ref={input}
-            aria-label="Problem"
-            value={problem.text}
-            selection={movedCaret}
-            placeholder={'2x + 3 = 11, or a word problem.\nPut each equation on its own line.'}
-            placeholderTextColor={colors.muted}
-            multiline
-            autoFocus
-            autoCapitalize="none"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            onChangeText={(text) => {
-              setMovedCaret(undefined);
-              change({ text });
-            }}
-            onSelectionChange={({ nativeEvent }) => {
-              selection.current = nativeEvent.selection;
-              setMovedCaret(undefined);
-            }}
-            onKeyPress={solveOnShortcut}
-            style={[styles.input, problem.text.length > 70 && styles.tallInput]}
-          />
-          {tooLong && fault ? (
-            <Text role="alert" style={styles.fault}>
-              {fault.message}
-            </Text>
-          ) : (
-            <Preview text={problem.text} />
-          )}
-          <View style={styles.note}>
-            <NoteField note={problem.note} onChange={(note) => change({ note })} onSubmit={solve} />
-          </View>
-        </ScrollView>
+        <View style={styles.paper}>
+          <LineArtPattern />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+            <ReadingSource problem={problem} />
+            <TextInput
+              ref={input}
+              aria-label="Problem"
+              value={problem.text}
+              selection={movedCaret}
+              placeholder={'2x + 3 = 11, or a word problem.\nPut each equation on its own line.'}
+              placeholderTextColor={colors.muted}
+              multiline
+              autoFocus
+              autoCapitalize="none"
+              autoComplete="off"
+              autoCorrect={false}
+              spellCheck={false}
+              onChangeText={(text) => {
+                setMovedCaret(undefined);
+                change({ text });
+              }}
+              onSelectionChange={({ nativeEvent }) => {
+                selection.current = nativeEvent.selection;
+                setMovedCaret(undefined);
+              }}
+              onKeyPress={solveOnShortcut}
+              style={[styles.input, problem.text.length > 70 && styles.tallInput]}
+            />
+            {tooLong && fault ? (
+              <Text role="alert" style={styles.fault}>
+                {fault.message}
+              </Text>
+            ) : (
+              <Preview text={problem.text} />
+            )}
+            <View style={styles.note}>
+              <NoteField note={problem.note} onChange={(note) => change({ note })} onSubmit={solve} />
+            </View>
+          </ScrollView>
+        </View>
       </View>
       <MathKeys onKey={pressKey} />
       <View style={styles.buttons}>

@@ -11,7 +11,7 @@ export interface Selection {
   readonly end: number;
 }
 
-/** What a phone's keyboard hides or lacks. */
+/** What a phone's keyboard hides or lacks. A narrow phone drops the last of each row. */
 export const MATH_KEYS: readonly (readonly MathKey[])[] = [
   [
     { face: 'x', label: 'x', before: 'x' },
@@ -26,12 +26,12 @@ export const MATH_KEYS: readonly (readonly MathKey[])[] = [
   [
     { face: '+', label: 'Plus', before: '+' },
     { face: '−', label: 'Minus', before: '-' },
-    { face: '×', label: 'Times', before: '×' },
     { face: '=', label: 'Equals', before: '=' },
     { face: '<', label: 'Less than', before: '<' },
     { face: '>', label: 'Greater than', before: '>' },
     { face: '≤', label: 'Less than or equal to', before: '≤' },
     { face: '≥', label: 'Greater than or equal to', before: '≥' },
+    { face: '×', label: 'Times', before: '×' },
   ],
 ];
 

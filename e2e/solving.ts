@@ -1,0 +1,43 @@
+import type { Page } from '@playwright/test';
+import { expect } from './support';
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+export const noteField = (page: Page) => page.getByRole('textbox', { name: 'Note (optional)' });
+export const frameOf = (page: Page) => page.getByRole('group', { name: /^Frame/ });
+
+/** The bodies of the solve requests that the page sends from now on. */
+export function watchSolves(page: Page) {
+  const bodies = [];
+  page.on('request', (request) => {
+    if (request.method() === 'POST' && request.url().endsWith('/solve')) bodies.push(request.postDataJSON());
+  });
+  return bodies;
+}
+
+export async function photograph(page: Page) {
+  await button(page, 'Take photo').click();
+  await expect(noteField(page)).toBeVisible();
+}
+
+export async function chooseFile(page: Page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose from gallery').click();
+  await (await chooser).setFiles(file);
+}
+
+export async function solveTyped(page: Page, problem: string, note = '') {
+  await button(page, 'Type a problem').click();
+  await page.getByRole('textbox', { name: 'Problem' }).fill(problem);
+  await noteField(page).fill(note);
+  await button(page, 'Solve').click();
+}
+
+export async function expectAnswer(page: Page, spoken: string | RegExp) {
+  await expect(page.getByTestId('answer')).toHaveAccessibleName(spoken);
+  await expect(page.getByTestId('answer')).toBeInViewport({ ratio: 1 });
+}
+
+export async function expectSolvesLeft(page: Page, count: number) {
+  await page.goto('/');
+  await expect(page.getByText(`Free solves left today: ${count}`)).toBeVisible();
+}
