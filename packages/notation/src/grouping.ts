@@ -13,7 +13,8 @@ function isLoose(node: Expression): boolean {
 
 function startsWithDigit(node: Expression, medium: Medium): boolean {
   if (node.kind === 'power') return !bracketsAsBase(node.base) && startsWithDigit(node.base, medium);
-  if (node.kind === 'percent') return !bracketsAsBase(node.operand) && startsWithDigit(node.operand, medium);
+  if (node.kind === 'percent')
+    return !bracketsBeforePercent(node.operand) && startsWithDigit(node.operand, medium);
   return (
     node.kind === 'number' || node.kind === 'mixed' || (medium === 'typeset' && node.kind === 'fraction')
   );
@@ -50,8 +51,11 @@ export function bracketsAsDivisor(divisor: Expression): boolean {
   return isLoose(divisor) || divisor.kind === 'product' || divisor.kind === 'divide';
 }
 
-/** Also for what stands before a percent sign. */
 export function bracketsAsBase(base: Expression): boolean {
   if (base.kind === 'call') return base.name !== 'abs';
   return base.kind !== 'number' && base.kind !== 'variable' && base.kind !== 'constant';
+}
+
+export function bracketsBeforePercent(operand: Expression): boolean {
+  return operand.kind !== 'mixed' && bracketsAsBase(operand);
 }

@@ -5,6 +5,7 @@ import {
   bracketsAsDivisor,
   bracketsAsFactor,
   bracketsAsTerm,
+  bracketsBeforePercent,
   bringsOwnSign,
 } from './grouping';
 import { CONSTANT_SIGNS } from './print';
@@ -162,10 +163,7 @@ class Setter {
           : [text(node.name, 'name'), brackets(argument)];
       }
       case 'percent':
-        return [
-          ...this.row(node.operand, node.operand.kind !== 'mixed' && bracketsAsBase(node.operand)),
-          text('%'),
-        ];
+        return [...this.row(node.operand, bracketsBeforePercent(node.operand)), text('%')];
     }
   }
 }

@@ -5,6 +5,7 @@ import {
   bracketsAsDivisor,
   bracketsAsFactor,
   bracketsAsTerm,
+  bracketsBeforePercent,
   bringsOwnSign,
 } from './grouping';
 import type { ConstantName, Expression, ExpressionOf, Joiner, Statement } from './tree';
@@ -120,7 +121,7 @@ export function print(tree: Statement): string {
     case 'call':
       return printCall(tree);
     case 'percent':
-      return `${bracketed(tree.operand, tree.operand.kind !== 'mixed' && bracketsAsBase(tree.operand))}%`;
+      return `${bracketed(tree.operand, bracketsBeforePercent(tree.operand))}%`;
     case 'relation':
       return tree.sides.map((side, at) => (at > 0 ? ` ${tree.signs[at - 1]} ` : '') + print(side)).join('');
     case 'enclosure':
