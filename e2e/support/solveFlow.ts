@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-import { expect } from './support';
+import { expect, type Page } from '@playwright/test';
+import { button } from './solves';
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const noteField = (page: Page) => page.getByRole('textbox', { name: 'Note (optional)' });
 export const frameOf = (page: Page) => page.getByRole('group', { name: /^Frame/ });
 
