@@ -58,22 +58,34 @@ function balanced(value: bigint, modulus: bigint): bigint {
   return 2n * residue > modulus ? residue - modulus : residue;
 }
 
+function denseOf(polynomial: Polynomial, name: string): Dense {
+  return polynomial.coefficientsIn(name).map((part) => part.leadingCoefficient().numerator);
+}
+
+function fromDense(coefficients: Dense, name: string): Polynomial {
+  return Polynomial.fromCoefficients(
+    name,
+    coefficients.map((coefficient) => Rational.of(coefficient)),
+  ).primitive();
+}
+
+function splitQuadratic(polynomial: Polynomial, name: string): Polynomial[] {
+  const [c = 0n, b = 0n, a = 0n] = denseOf(polynomial, name);
+  const root = Rational.of(b * b - 4n * a * c).root(2)?.numerator;
+  if (root === undefined) return [polynomial];
+  return [...new Set([b - root, b + root])].map((constant) => fromDense([constant, 2n * a], name));
+}
+
+/** Zassenhaus's method, for a square-free polynomial. */
 function splitInOneVariable(polynomial: Polynomial, name: string): Polynomial[] {
-  const dense = polynomial.coefficientsIn(name).map((part) => part.leadingCoefficient().numerator);
-  const from = (coefficients: Dense): Polynomial =>
-    Polynomial.fromCoefficients(
-      name,
-      coefficients.map((coefficient) => Rational.of(coefficient)),
-    ).primitive();
-  if (dense.length === 3) {
-    const [c = 0n, b = 0n, a = 0n] = dense;
-    const root = Rational.of(b * b - 4n * a * c).root(2)?.numerator;
-    return root === undefined ? [polynomial] : [from([b - root, 2n * a]), from([b + root, 2n * a])];
-  }
+  const dense = denseOf(polynomial, name);
   const { factors, modulus } = liftedFactors(dense, coefficientBound(polynomial));
   return recombine(polynomial, factors, (chosen) => {
     const scaled = chosen.reduce((total, factor) => multiply(total, factor, modulus), [leadOf(dense)]);
-    return from(scaled.map((coefficient) => balanced(coefficient, modulus)));
+    return fromDense(
+      scaled.map((coefficient) => balanced(coefficient, modulus)),
+      name,
+    );
   });
 }
 
@@ -108,13 +120,15 @@ function splitByEvaluation(polynomial: Polynomial, name: string, other: string):
 function irreduciblesOf(polynomial: Polynomial): Polynomial[] {
   const [name, other] = polynomial.variables().sort((a, b) => polynomial.degree(a) - polynomial.degree(b));
   if (name === undefined) return [];
-  const content = contentIn(polynomial, name);
-  const rest = divide(polynomial, content).quotient;
-  if (content.degree() > 0) return [...irreduciblesOf(content), ...irreduciblesOf(rest)];
-  if (rest.degree(name) === 1) return [rest];
-  const repeated = gcd(rest, rest.derivative(name));
-  if (repeated.degree() > 0) return irreduciblesOf(divide(rest, repeated).quotient);
-  return other === undefined ? splitInOneVariable(rest, name) : splitByEvaluation(rest, name, other);
+  if (other === undefined && polynomial.degree() === 2) return splitQuadratic(polynomial, name);
+  const content = other === undefined ? Polynomial.ONE : contentIn(polynomial, name);
+  if (content.degree() > 0) return [content, divide(polynomial, content).quotient].flatMap(irreduciblesOf);
+  if (polynomial.degree(name) === 1) return [polynomial];
+  const repeated = gcd(polynomial, polynomial.derivative(name));
+  if (repeated.degree() > 0) return irreduciblesOf(divide(polynomial, repeated).quotient);
+  return other === undefined
+    ? splitInOneVariable(polynomial, name)
+    : splitByEvaluation(polynomial, name, other);
 }
 
 /** The complete factorization over the rationals. */

@@ -86,7 +86,7 @@ export const EXPLANATIONS = {
   cubeOfSum: 'Use the pattern (a + b)^3 = a^3 + 3a^2b + 3ab^2 + b^3, with the terms {0} and {1}.',
   cubeOfDifference: 'Use the pattern (a - b)^3 = a^3 - 3a^2b + 3ab^2 - b^3, with the terms {0} and {1}.',
   binomialTheorem: 'Use the binomial theorem, taking the coefficients from row {2} of Pascal’s triangle.',
-  powerAsProduct: 'Write the power as a repeated product.',
+  powerAsProduct: 'Write the power as a product.',
   multiplyOut: 'Work out each term.',
   distributeMinus: 'Remove the parentheses. The minus sign in front changes the sign of every term[ in {0}].',
   removeBrackets: 'The parentheses are only added, so remove them.',
@@ -110,6 +110,8 @@ export const EXPLANATIONS = {
   multiplyRadicals: 'Roots with the same index multiply under one root.',
   multiplyRadicalsAndNumbers: 'Multiply the numbers in front, and multiply the roots under one root.',
   multiplyUnderRoot: 'Multiply under the root[: {0}].',
+  commonIndex:
+    'Give the roots the common index {0}, raising each number to match, and multiply them under one root.',
   divideRadicals: 'Roots with the same index divide under one root.',
   powerUndoesRoot: 'The power undoes the root[: {changes}].',
   powerUnderRoot: 'A power of a root is the root of the power.',

@@ -151,8 +151,14 @@ function expandPowerOfSum(node: Expression, context: Context): Move[] | null {
   if (exponent.numerator > (third ? HIGHEST_OTHER_POWER : HIGHEST_BINOMIAL_POWER))
     throw tooLarge('The exponent is');
   const times = Number(exponent.numerator);
-  if (!a || !b || third)
-    return [move('powerAsProduct', product(new Array<Expression>(times).fill(node.base)))];
+  if (!a || !b || third) {
+    const rest = times > 2 ? [raised(node.base, times - 2)] : [];
+    const squared = multiplySums(node.base, node.base, context);
+    return [
+      move('powerAsProduct', product([node.base, node.base, ...rest])),
+      ...squared.map((line) => ({ ...line, result: product([line.result, ...rest]) })),
+    ];
+  }
   const isDifference = b.kind === 'negate';
   const square = isDifference ? 'squareOfDifference' : 'squareOfSum';
   const cube = isDifference ? 'cubeOfDifference' : 'cubeOfSum';

@@ -1,4 +1,4 @@
-import { gcd, Rational } from '@algebra-photo-solver/calculator';
+import { gcd, lcm, Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, type ExpressionOf, fraction, power, product } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
@@ -80,40 +80,28 @@ function termAround(site: Site): Expression {
 export const rootToPower: Rule = (site, { signs }) => {
   const { node } = site;
   if (!isRoot(node)) return null;
-  const index = indexOf(node) ?? 2;
-  const asPower = (other: Expression): Expression | null => (isRoot(other) ? baseOf(other.radicand) : null);
-  const base = baseOf(node.radicand);
-  const sameBase = (other: Expression | null): boolean => other !== null && keyOf(other) === keyOf(base);
+  const [index, base, exponent] = [indexOf(node) ?? 2, baseOf(node.radicand), exponentValue(node.radicand)];
+  if (!exponent || (base.kind !== 'variable' && base.kind !== 'sum') || !hasVariable(base)) return null;
+  const hasBase = (other: Expression): boolean => keyOf(baseOf(other)) === keyOf(base);
   const { above, below } = partsOf(termAround(site));
   const meetsOtherIndex = [...above, ...below].some(
-    (other) => sameBase(asPower(other)) && indexOf(other) !== index,
+    (other) => isRoot(other) && hasBase(other.radicand) && indexOf(other) !== index,
   );
-  const meetsExponent =
-    base.kind === 'variable' &&
-    contains(topOf(site), (other) => hasFractionalExponent(other) && sameBase(baseOf(other)));
-  const exponent = exponentValue(node.radicand);
-  if (
-    (meetsOtherIndex || meetsExponent) &&
-    exponent &&
-    (base.kind === 'variable' || base.kind === 'sum' || isNumeral(base))
-  ) {
-    const keepsValue = index % 2 === 1 || !isEven(exponent.numerator) || signs.isNonNegative(base);
-    return keepsValue
-      ? [move('rootToPower', power(base, numberTree(exponent.divide(Rational.of(index)))))]
-      : null;
-  }
-  // √(x√x) is (x × x^(1/2))^(1/2).
-  const factors = partsOf(node.radicand).above;
-  const holdsRoot =
-    node.radicand.kind === 'product' &&
-    factors.some((factor) => isRoot(factor) && factor.radicand.kind === 'variable');
-  if (!holdsRoot || !hasVariable(node) || !signs.isNonNegative(node.radicand)) return null;
-  const inner = factors.map((factor) =>
-    isRoot(factor) ? toThe(factor.radicand, Rational.of(1, indexOf(factor) ?? 2)) : factor,
-  );
-  return factors.every((factor) => signs.isNonNegative(factor)) && !hasDecimal(node)
-    ? [move('rootToPower', toThe(product(inner, true), Rational.of(1, index)))]
-    : null;
+  const meetsExponent = contains(topOf(site), (other) => hasFractionalExponent(other) && hasBase(other));
+  const keepsValue = index % 2 === 1 || !isEven(exponent.numerator) || signs.isNonNegative(base);
+  if (!keepsValue || !(meetsOtherIndex || meetsExponent)) return null;
+  return [move('rootToPower', power(base, numberTree(exponent.divide(Rational.of(index)))))];
+};
+
+/** √(x√x) → (x × x^(1/2))^(1/2) */
+export const nestedRootToPower: Rule = ({ node }, { signs }) => {
+  if (!isRoot(node) || node.radicand.kind !== 'product') return null;
+  const { factors } = node.radicand;
+  const holdsRoot = factors.some((factor) => isRoot(factor) && factor.radicand.kind === 'variable');
+  if (!holdsRoot || !factors.every((factor) => signs.isNonNegative(factor))) return null;
+  const asPower = (factor: Expression): Expression =>
+    isRoot(factor) ? toThe(factor.radicand, Rational.of(1, indexOf(factor) ?? 2)) : factor;
+  return [move('rootToPower', asPower({ ...node, radicand: product(factors.map(asPower), true) }))];
 };
 
 /** (6√3)(5√6) → 30√(3 × 6) → 30√18 */
@@ -171,4 +159,27 @@ export const divideRadicals: Rule = ({ node }) => {
     return [move('divideRadicals', result)];
   }
   return null;
+};
+
+/** √2 × root(3, 2) → root(6, 2^3 × 2^2), for numbers with a common factor. */
+export const multiplyUnlikeRadicals: Rule = ({ node }) => {
+  if (node.kind !== 'product') return null;
+  const term = termOf(node);
+  const roots = term.above.filter(isRoot).filter(({ radicand }) => isNumeral(radicand));
+  const first = roots.find((a) => roots.some((b) => a !== b && sharesFactor(a.radicand, b.radicand)));
+  if (!first) return null;
+  const joined = roots.filter((other) => sharesFactor(first.radicand, other.radicand));
+  const index = Number(joined.map((factor) => BigInt(indexOf(factor) ?? 2)).reduce(lcm));
+  const radicand = product(
+    joined.map((factor) => raised(factor.radicand, index / (indexOf(factor) ?? 2))),
+    true,
+  );
+  const others = term.above.filter((factor) => !joined.some((other) => other === factor));
+  return [
+    move(
+      'commonIndex',
+      fromTerm({ ...term, above: [...others, rootOf(radicand, index)] }, hasDecimal(node)),
+      `${index}`,
+    ),
+  ];
 };
