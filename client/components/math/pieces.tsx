@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import type { TextRole } from '@algebra-photo-solver/notation';
@@ -71,11 +71,15 @@ export function rowPiece(pieces: readonly Piece[]): Piece {
   return {
     element: (
       <View style={styles.row}>
-        {pieces.map((piece, at) => (
-          <View key={at} style={{ marginTop: above - piece.above }}>
-            {piece.element}
-          </View>
-        ))}
+        {pieces.map((piece, at) =>
+          piece.above === above ? (
+            <Fragment key={at}>{piece.element}</Fragment>
+          ) : (
+            <View key={at} style={{ marginTop: above - piece.above }}>
+              {piece.element}
+            </View>
+          ),
+        )}
       </View>
     ),
     above,
@@ -110,7 +114,7 @@ function outlinePiece(path: string, width: number, around: Pick<Piece, 'above' |
   const { above, below } = around;
   return {
     element: (
-      <Svg width={width} height={above + below}>
+      <Svg width={width} height={above + below} style={styles.outline}>
         <Path d={path} stroke={pen.color} strokeWidth={strokeOf(pen)} strokeLinejoin="round" fill="none" />
       </Svg>
     ),
@@ -179,6 +183,7 @@ export function highlightPiece(content: Piece): Piece {
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false, flexShrink: 0 },
+  outline: { flexShrink: 0 },
   italic: { fontStyle: 'italic' },
   bold: { fontWeight: '700' },
   row: { flexDirection: 'row', alignItems: 'flex-start' },

@@ -25,8 +25,16 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
   const [contentRef, cursorRef] = [useRef<View>(null), useRef<View>(null)];
   const offset = useRef({ x: 0, y: 0 });
 
+  const row = layoutEntry(session);
+  const color = isFinished(session) ? colors.muted : colors.ink;
+  const line = fitted(size, { ...room, width: room.width - 2 * space.md }, (fittedSize) =>
+    typesetEntry(row, { size: fittedSize, color, bold: false }, format),
+  );
+  // The width is a guess, and measuring on every key would cost a second layout.
+  const surelyFits = line.width < 0.7 * room.width && line.above + line.below <= room.height;
+
   useEffect(() => {
-    if (!contentRef.current) return;
+    if (surelyFits || !contentRef.current) return;
     cursorRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
       const x = offsetShowing(left - LOOK_AHEAD, left + width + LOOK_AHEAD, offset.current.x, room.width);
       const y = offsetShowing(top, top + height, offset.current.y, room.height);
@@ -35,11 +43,6 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
     });
   });
 
-  const row = layoutEntry(session);
-  const color = isFinished(session) ? colors.muted : colors.ink;
-  const { element } = fitted(size, { ...room, width: room.width - 2 * space.md }, (fittedSize) =>
-    typesetEntry(row, { size: fittedSize, color, bold: false }, format),
-  );
   return (
     <View
       accessible
@@ -77,7 +80,7 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
               onResponderRelease={() => moveCursor(0)}
               style={styles.lead}
             />
-            <CursorRef value={cursorRef}>{element}</CursorRef>
+            <CursorRef value={cursorRef}>{line.element}</CursorRef>
           </View>
         </ScrollView>
       </ScrollView>

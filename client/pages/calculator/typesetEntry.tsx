@@ -1,6 +1,6 @@
 import type { EntryBox, EntryRow, Mark, ResultFormat } from '@algebra-photo-solver/calculator';
-import { createContext, useContext, type ReactElement, type Ref } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { createContext, memo, useContext, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { bracketPiece, rowPiece, textPiece, type Pen, type Piece } from '../../components/math/pieces';
 import { arrange, typesetText } from '../../components/math/typeset';
 import { colors } from '../../theme';
@@ -21,23 +21,34 @@ function penFor({ look }: Mark, pen: Pen): Pen {
   return look === 'fault' ? { ...pen, color: colors.redText } : pen;
 }
 
-function tappable(piece: Piece, { before, after, look }: Mark): Piece {
-  const onRelease = ({ nativeEvent }: GestureResponderEvent): void =>
-    moveCursor(nativeEvent.locationX < piece.width / 2 ? before : after);
-  return {
-    ...piece,
-    element: (
+interface TapTargetProps extends Mark {
+  readonly piece: Piece;
+  /** Everything that decides how the piece is drawn, so that a key redraws only the tokens that it changed. */
+  readonly drawing: string;
+}
+
+const TapTarget = memo(
+  function TapTarget({ piece, before, after, look }: TapTargetProps): ReactElement {
+    return (
       <View
         testID={look === 'fault' ? 'at-fault' : undefined}
         onStartShouldSetResponder={claimsTouch}
-        onResponderRelease={onRelease}
+        onResponderRelease={({ nativeEvent }) =>
+          moveCursor(nativeEvent.locationX < piece.width / 2 ? before : after)
+        }
         style={look !== 'plain' && styles[look]}
       >
         {piece.element}
         {look === 'fault' && <View style={styles.underline} />}
       </View>
-    ),
-  };
+    );
+  },
+  (old, next) => old.drawing === next.drawing,
+);
+
+function tappable(piece: Piece, mark: Mark, pen: Pen, format?: ResultFormat): Piece {
+  const drawing = JSON.stringify([mark, pen, format, piece.above, piece.below]);
+  return { ...piece, element: <TapTarget {...mark} piece={piece} drawing={drawing} /> };
 }
 
 /** As tall as a digit, and of no width, so that nothing shifts as it passes. */
@@ -69,16 +80,16 @@ function typesetBox(box: EntryBox, previous: Piece | undefined, pen: Pen, format
     case 'cursor':
       return cursorPiece(pen);
     case 'symbol':
-      return tappable(textPiece(box.text, box.role, penFor(box, pen)), box);
+      return tappable(textPiece(box.text, box.role, penFor(box, pen)), box, pen);
     case 'hole':
-      return tappable(holePiece(box.hasCursor, pen), box);
+      return tappable(holePiece(box.hasCursor, pen), box, pen);
     case 'answer':
-      return tappable(answerPiece(box.answer[format], pen), box);
+      return tappable(answerPiece(box.answer[format], pen), box, pen, format);
     case 'brackets': {
       const content = typesetEntry(box.content, pen, format);
       const reach = rowPiece([content, textPiece('', 'upright', pen)]);
       const [open, close] = [box.open, box.close].map((bracket) =>
-        tappable(bracketPiece(bracket.sign, reach, penFor(bracket, pen)), bracket),
+        tappable(bracketPiece(bracket.sign, reach, penFor(bracket, pen)), bracket, pen),
       ) as [Piece, Piece];
       return rowPiece([open, content, close]);
     }

@@ -150,7 +150,7 @@ describe('the live result', () => {
   });
 
   test('stays blank where it would cost too much, though "=" answers', () => {
-    const keys = `${'sin 17)^2+ cos 17)^2+'.repeat(20)}0-20`;
+    const keys = `${Array.from({ length: 20 }, (_, at) => `sin ${at}.5)^2+ cos ${at}.5)^2`).join('+')}-20`;
     expect([live(keys), resultOf(pressAll(keys))]).toEqual([null, '0']);
   });
 });

@@ -25,8 +25,9 @@ function convertName([name, next, index, comma]: readonly [Scanned, ...Scanned[]
   const sign = NAMED[name.text];
   if (sign) return [[sign], 1];
   if (name.text === 'cbrt') return [indexedRoot('3'), 1];
-  // Without its bracket a name keeps any space, which tells log 2(3) from log2(3).
-  if (next?.text !== '(') return [[next?.start === name.end ? name.text : `${name.text} `], 1];
+  // Without its bracket a name ends in a space, unless a base touches it as in log2(8).
+  if (next?.text !== '(')
+    return [[isWhole(next) && next.start === name.end ? name.text : `${name.text} `], 1];
   if (name.text === 'root' && isWhole(index) && comma?.text === ',')
     return [[...indexedRoot(index.text), '('], 4];
   return [[`${name.text}(`], 2];

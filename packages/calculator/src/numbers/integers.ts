@@ -69,17 +69,17 @@ export function floorRoot(value: bigint, index: number): bigint {
   if (value < 2n || index === 1) return value;
   const rootBits = log2(value) / index;
   if (rootBits < 0.999) return 1n;
-  // Newton's method falls steadily from any start above the root; the leading half gives a close one.
-  const half = Math.floor(rootBits / 2);
+  // Newton's method falls steadily from any start above the root; from its leading half, one step is enough.
+  const half = Math.floor(rootBits / 2) - 8;
   let root =
     rootBits < 48
       ? BigInt(Math.ceil(2 ** rootBits * (1 + 1e-10)))
       : (floorRoot(value >> BigInt(half * index), index) + 1n) << BigInt(half);
   const degree = BigInt(index);
   for (;;) {
-    const next = ((degree - 1n) * root + value / root ** (degree - 1n)) / degree;
-    if (next >= root) return root;
-    root = next;
+    const lesserPower = root ** (degree - 1n);
+    if (lesserPower * root <= value) return root;
+    root = ((degree - 1n) * root + value / lesserPower) / degree;
   }
 }
 
