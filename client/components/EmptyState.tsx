@@ -27,5 +27,5 @@ const styles = StyleSheet.create({
   page: { backgroundColor: colors.white },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl, gap: space.lg },
   disc: { padding: space.xl, borderRadius: radii.pill, backgroundColor: colors.pale },
-  message: { ...type.body, textAlign: 'center' },
+  message: { ...type.body, maxWidth: 290, textAlign: 'center' },
 });

@@ -5,7 +5,8 @@ import { PRIVACY_NOTICE } from '../utils/privacyNotice';
 
 const PARAGRAPHS = [
   PRIVACY_NOTICE,
-  'A problem is sent only when you tap Solve or Report wrong. The calculator and Study send nothing.',
+  'The providers normally keep what they are sent for up to 30 days. Nothing goes to them unless you tap Solve, ' +
+    'and the calculator and Study work without it.',
   'You have no account. Our server keeps a random id with its count of solves and any subscription, and never ' +
     'keeps a photo. A reported answer is kept for 90 days, without that id.',
   'History, calculations and study progress stay on this device. Crash reports hold no photo, problem or note.',

@@ -3,9 +3,11 @@ import { ActivityIndicator, StyleSheet, Text } from 'react-native';
 import { Page } from '../components/Page';
 import { PillButton } from '../components/PillButton';
 import { showToast } from '../components/Toast';
+import { useNow } from '../components/useNow';
 import type { StackPageProps } from '../navigation/routes';
 import { usePlan } from '../stores/account';
 import { colors, space, type } from '../theme';
+import { describeReset } from '../utils/resetTime';
 import { Benefits } from './paywall/Benefits';
 import { Checkout } from './paywall/Checkout';
 import { NoPrices, Note } from './paywall/Note';
@@ -15,6 +17,7 @@ import { useShop } from './paywall/useShop';
 export function PaywallPage({ navigation }: StackPageProps<'Paywall'>): ReactElement {
   const [shop, reload] = useShop();
   const { isPremium, freeSolvesLeft, resetsAt } = usePlan();
+  const now = useNow();
   const [cameAsPremium] = useState(isPremium);
   const [bought, setBought] = useState(false);
 
@@ -22,17 +25,14 @@ export function PaywallPage({ navigation }: StackPageProps<'Paywall'>): ReactEle
   const upgraded = bought || (isPremium && !cameAsPremium);
   useEffect(() => {
     if (!upgraded || !navigation.isFocused()) return;
-    showToast('Premium is on. Everything is unlocked.');
+    showToast('Premium is on.');
     navigation.goBack();
   }, [upgraded, navigation]);
 
-  const resetTime = new Date(resetsAt).toLocaleTimeString('en-US', { hour: 'numeric', minute: '2-digit' });
   return (
     <Page title="Go Premium">
       {freeSolvesLeft === 0 && (
-        <Text style={type.body}>
-          You have used today&apos;s free solve. The next one comes at {resetTime}.
-        </Text>
+        <Text style={type.body}>You have used today&apos;s free solve. {describeReset(resetsAt, now)}.</Text>
       )}
       <Benefits />
       {shop.status === 'loading' && (

@@ -1,3 +1,5 @@
+// Sets up `import()` on the web, which is needed here before anything else has run.
+import 'expo';
 import Constants from 'expo-constants';
 
 type Reporter = typeof import('./crashReports.sentry');
@@ -5,16 +7,16 @@ type Reporter = typeof import('./crashReports.sentry');
 /** Null with no DSN, or when the SDK could not be loaded. */
 let reporter: Promise<Reporter | null> = Promise.resolve(null);
 
+async function loadReporter(dsn: string): Promise<Reporter> {
+  const sentry = await import('./crashReports.sentry');
+  sentry.start(dsn, Constants.expoConfig?.version);
+  return sentry;
+}
+
 /** Sentry's SDK is large, so it is loaded only by a build that has a DSN. */
 export function startCrashReports(): void {
   const dsn: unknown = Constants.expoConfig?.extra?.sentryDsn;
-  if (typeof dsn !== 'string' || dsn === '') return;
-  reporter = import('./crashReports.sentry')
-    .then((sentry) => {
-      sentry.start(dsn, Constants.expoConfig?.version);
-      return sentry;
-    })
-    .catch(() => null);
+  if (typeof dsn === 'string' && dsn !== '') reporter = loadReporter(dsn).catch(() => null);
 }
 
 /** For an error that was caught only to keep the app on screen. */

@@ -1,18 +1,22 @@
 import { clearPhotoCache } from '../services/photoCache';
 import { useAccount } from './account';
 import { useAttempt } from './attempt';
+import { useCalculator } from './calculator';
 import { useHistory } from './history';
 import { reportQueue } from './reports';
 import { useSettings } from './settings';
 import { useStudyProgress } from './studyProgress';
 import { syncSubscription } from './subscription';
+import { useTape } from './tape';
 
 /** Says whether all of it went. A part that fails does not stop the others. */
 export async function deleteDeviceData(): Promise<boolean> {
   useAttempt.getState().discard();
+  useCalculator.getState().reset();
   const parts = await Promise.allSettled([
     useHistory.getState().clear(),
     clearPhotoCache(),
+    useTape.getState().clear(),
     useStudyProgress.getState().clear(),
     reportQueue.clear(),
     useSettings.getState().reset(),

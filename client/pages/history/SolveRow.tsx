@@ -16,6 +16,8 @@ import { dateAndTime } from './days';
 /** A longer problem, or one in words, shows only its start. Solution shows it whole. */
 const LONGEST_TYPESET = 80;
 const THUMBNAIL_TEXT = 11;
+/** Past this text scale there is too little room beside the thumbnail. */
+const LARGE_TEXT = 1.4;
 
 function remove({ id }: Solve): void {
   useHistory
@@ -26,6 +28,7 @@ function remove({ id }: Solve): void {
 
 export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): ReactElement {
   const navigation = useNavigation();
+  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
   const problem = spoken(solve.problemText);
   const date = dateAndTime(solve);
   const typeset = solve.problemText.length <= LONGEST_TYPESET && parse(solve.problemText).ok;
@@ -39,9 +42,9 @@ export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): Rea
         onDelete={() => remove(solve)}
         style={card}
       >
-        <View style={styles.row}>
+        <View style={[styles.entry, !stacked && styles.sideBySide]}>
           <Thumbnail solve={solve} typeset={typeset} />
-          <View style={styles.words}>
+          <View style={[styles.words, !stacked && styles.beside]}>
             {typeset ? (
               <MathText text={solve.problemText} size={16} />
             ) : (
@@ -85,8 +88,10 @@ function Thumbnail({ solve, typeset }: { solve: Solve; typeset: boolean }): Reac
 
 const styles = StyleSheet.create({
   place: { paddingBottom: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm, paddingRight: 0 },
-  words: { flex: 1, gap: space.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  entry: { gap: space.md, padding: space.sm, paddingRight: 0 },
+  words: { gap: space.xs },
+  beside: { flex: 1 },
   thumbnail: {
     width: sizes.thumbnail,
     height: sizes.thumbnail,

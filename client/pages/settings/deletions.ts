@@ -2,6 +2,7 @@ import { confirm } from '../../components/ConfirmDialog';
 import { showToast } from '../../components/Toast';
 import { currentPlan } from '../../stores/account';
 import { deleteDeviceData, deleteServerData } from '../../stores/deleteAllData';
+import { useTape } from '../../stores/tape';
 
 export async function askToClearTape(): Promise<void> {
   const sure = await confirm({
@@ -11,6 +12,7 @@ export async function askToClearTape(): Promise<void> {
   });
   if (!sure) return;
   try {
+    await useTape.getState().clear();
     showToast('Calculator history cleared.');
   } catch {
     showToast("Couldn't clear the calculator history. Try again.");

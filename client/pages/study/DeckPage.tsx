@@ -60,10 +60,9 @@ function Deck({ topic }: { topic: Topic }): ReactElement {
   );
   const known = total - left.length;
   return (
-    <Page title={topic.title} footer={footer}>
+    <Page key={shown.id} title={topic.title} footer={footer}>
       <Progress label={`${known} of ${total} known`} done={known} total={total} />
       <Flashcard
-        key={shown.id}
         card={shown}
         side={side}
         onFlip={() => setSitting({ left, side: side === 'front' ? 'back' : 'front', turned: true })}

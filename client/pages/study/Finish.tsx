@@ -23,6 +23,6 @@ export function Finish({ count, message }: { count: string; message: string }): 
 const styles = StyleSheet.create({
   banner: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.sheet },
   content: { alignItems: 'center', gap: space.sm, padding: space.lg },
-  count: { ...type.display, fontSize: 44, color: colors.white },
+  count: { ...type.display, fontSize: 44 },
   message: { ...type.label, textAlign: 'center' },
 });
