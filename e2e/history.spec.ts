@@ -1,0 +1,87 @@
+import type { Locator, Page } from '@playwright/test';
+import solve from '../client/test/support/solve.json' with { type: 'json' };
+import { expect, expectAccessible, openApp, test } from './support';
+import { button, solvePhoto, storedKeys, storeSolves, tab } from './support/solves';
+
+const HOUR_MS = 3_600_000;
+
+const entries = (page: Page) => button(page, /, solved /);
+
+async function swipeLeft(page: Page, row: Locator) {
+  await row.hover();
+  const { x, y, width, height } = await row.boundingBox();
+  await page.mouse.move(x + width - 10, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 20, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('Acceptance 11: Delete a solve', async ({ page }) => {
+  await openApp(page);
+  await page.goto('/premium');
+  await button(page, 'Subscribe').click();
+  await solvePhoto(page);
+  await solvePhoto(page);
+  await tab(page, 'History').click();
+  await expect(entries(page)).toHaveCount(2);
+  await expectAccessible(page);
+
+  await swipeLeft(page, entries(page).first());
+  await expect(entries(page)).toHaveCount(1);
+  await page.reload();
+  await expect(page.getByText('1 solve', { exact: true })).toBeVisible();
+  await expect(entries(page)).toHaveCount(1);
+  expect((await storedKeys(page)).filter((key) => key.endsWith('.jpg'))).toHaveLength(1);
+});
+
+test('an entry reopens offline, with no request', async ({ page, context }) => {
+  await openApp(page);
+  await solvePhoto(page);
+  await page.reload({ waitUntil: 'networkidle' });
+  await context.setOffline(true);
+  const requests: string[] = [];
+  page.on('request', (request) => request.url().startsWith('http') && requests.push(request.url()));
+  await tab(page, 'History').click();
+  await entries(page).click();
+  await expect(button(page, 'Copy answer')).toBeVisible();
+  expect(requests).toEqual([]);
+});
+
+test('History holds 1,000 solves, and draws only those in view', async ({ page }) => {
+  await openApp(page);
+  const solves = Array.from({ length: 1000 }, (_, age) => ({
+    ...solve,
+    id: `s${age}`,
+    requestId: `s${age}`,
+    imageName: `s${age}.jpg`,
+    problemText: `x + ${age} = 1000`,
+    createdAt: new Date(Date.now() - age * 5 * HOUR_MS).toISOString(),
+  }));
+  await storeSolves(page, solves);
+  await page.goto('/history');
+  await expect(button(page, /^x plus 0 equals/)).toBeInViewport();
+  expect(await entries(page).count()).toBeLessThan(30);
+
+  const oldest = button(page, /^x plus 999 equals/);
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 200_000);
+    await expect(oldest).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(oldest.locator('img')).toHaveAttribute('src', /^blob:/);
+  expect(await entries(page).count()).toBeLessThan(30);
+
+  await swipeLeft(page, oldest);
+  await expect(oldest).toHaveCount(0);
+  await expect(button(page, /^x plus 998 equals/)).toBeInViewport();
+  await expect
+    .poll(async () => (await storedKeys(page)).filter((key) => key.startsWith('solve.')).length)
+    .toBe(999);
+
+  await button(page, 'Clear all').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Clear all' }).click();
+  await expect(page.getByText('No solves yet — snap a problem on the Solve tab.')).toBeVisible();
+  await expect
+    .poll(async () => (await storedKeys(page)).filter((key) => /^solve\.|\.jpg$/.test(key)))
+    .toEqual([]);
+});

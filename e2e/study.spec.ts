@@ -1,0 +1,114 @@
+import type { Locator, Page } from '@playwright/test';
+import { parse, speak } from '../packages/notation/src';
+import topic from '../client/assets/study/order-of-operations.json' with { type: 'json' };
+import { expect, expectAccessible, openApp, test } from './support';
+import { button, tab } from './support/solves';
+
+/** The question on the page, which is known by its problem. */
+async function questionShown(page: Page) {
+  const said = await page.getByTestId('question').getByRole('img').first().getAttribute('aria-label');
+  return topic.questions.find(({ prompt }) => speak(parse(prompt.split('\n')[1]).tree) === said);
+}
+
+async function answer(page: Page, right: boolean) {
+  const question = await questionShown(page);
+  await button(page, /^Option/)
+    .nth((question.correctIndex + Number(!right)) % 4)
+    .click();
+  await expect(page.getByText(right ? 'Right!' : 'Not quite.')).toBeVisible();
+  await button(page, /^(Next|See score)$/).click();
+  return question.id;
+}
+
+async function pressByKeyboard(page: Page, control: Locator, key = 'Enter') {
+  await expect(control).toBeVisible();
+  for (
+    let tabs = 0;
+    tabs < 40 && !(await control.evaluate((node) => node === document.activeElement));
+    tabs++
+  )
+    await page.keyboard.press('Tab');
+  await expect(control).toBeFocused();
+  await page.keyboard.press(key);
+}
+
+test('Acceptance 9: Quiz result and study locks', async ({ page }) => {
+  await openApp(page);
+  await tab(page, 'Study').click();
+  await button(page, 'Order of operations quiz, 10 questions').click();
+  const asked = [];
+  for (let number = 1; number <= 10; number++) {
+    await expect(page.getByText(`Question ${number} of 10`)).toBeVisible();
+    asked.push(await answer(page, number <= 7));
+  }
+  await expect(page.getByText('7/10', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Retry wrong ones').click();
+  const retried = [await answer(page, true), await answer(page, true), await answer(page, true)];
+  expect(retried.sort()).toEqual(asked.slice(7).sort());
+  await expect(page.getByText('3/3')).toBeVisible();
+  await button(page, 'Done').click();
+
+  await page.reload();
+  await expect(page.getByText('Best 7/10 · 1 attempt')).toBeVisible();
+  await expect(button(page, /, locked$/)).toHaveCount(21);
+  await expectAccessible(page);
+  await button(page, 'Fractions flashcards, 12 cards, locked').click();
+  await expect(button(page, 'Subscribe')).toBeVisible();
+  await button(page, 'Not now').click();
+  await expect(tab(page, 'Study')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('a quiz, a deck and a purchase work by keyboard alone', async ({ page }) => {
+  await openApp(page);
+  await pressByKeyboard(page, tab(page, 'Study'));
+  await pressByKeyboard(page, button(page, /^Order of operations quiz/));
+  await pressByKeyboard(page, button(page, /^Option B/), 'Space');
+  await expectAccessible(page);
+  await pressByKeyboard(page, button(page, 'Next'));
+  await expect(page.getByText('Question 2 of 10')).toBeVisible();
+  await expect(page.getByTestId('question')).toBeFocused();
+  await pressByKeyboard(page, button(page, 'Back'));
+
+  await pressByKeyboard(page, button(page, /^Fractions flashcards/));
+  await pressByKeyboard(page, page.getByRole('radio', { name: /^Yearly/ }), 'Space');
+  await expect(page.getByRole('radio', { name: /^Yearly/ })).toBeChecked();
+  await pressByKeyboard(page, button(page, 'Subscribe'));
+
+  await pressByKeyboard(page, button(page, 'Fractions flashcards, 12 cards'));
+  await pressByKeyboard(page, button(page, /^Question:/), 'Space');
+  await expectAccessible(page);
+  await pressByKeyboard(page, button(page, 'Knew it'));
+  await expect(page.getByText('1 of 12 known').last()).toBeVisible();
+  await expect(button(page, /^Question: How do you reduce/)).toBeFocused();
+});
+
+test('Premium opens every cheat sheet offline, on a small phone, with nothing cut off', async ({
+  page,
+  context,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await page.goto('/premium');
+  await button(page, 'Subscribe').click();
+  await expect(page.getByText('Premium', { exact: true })).toBeVisible();
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await tab(page, 'Study').click();
+  await expect(button(page, /cheat sheet/)).toHaveCount(8);
+  for (let sheet = 0; sheet < 8; sheet++) {
+    await button(page, /cheat sheet/)
+      .nth(sheet)
+      .click();
+    await expect(page.getByText(/^Example:/).first()).toBeInViewport();
+    const rightEdges = await page
+      .getByRole('img')
+      .evaluateAll((formulas) =>
+        formulas.map((formula) => formula.getBoundingClientRect().left + formula.scrollWidth),
+      );
+    expect(Math.max(...rightEdges)).toBeLessThanOrEqual(320);
+    if (sheet === 0) await expectAccessible(page);
+    await button(page, 'Back').click();
+  }
+});
