@@ -38,6 +38,12 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  window: { alignItems: 'center', backgroundColor: colors.azure },
-  column: { flex: 1, width: '100%', maxWidth: sizes.column, overflow: 'hidden' },
+  window: { alignItems: 'center', backgroundColor: colors.pale },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    overflow: 'hidden',
+    backgroundColor: colors.azure,
+  },
 });

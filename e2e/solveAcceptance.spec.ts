@@ -1,5 +1,4 @@
 import {
-  button,
   chooseFile,
   expectAnswer,
   expectSolvesLeft,
@@ -7,7 +6,8 @@ import {
   photograph,
   solveTyped,
   watchSolves,
-} from './solving';
+} from './support/solveFlow';
+import { button } from './support/solves';
 import { expect, expectAccessible, openApp, sample, test } from './support';
 
 test('Acceptance 1: Fresh install, free user', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import { button, chooseFile, frameOf, noteField, photograph } from './solving';
+import { chooseFile, frameOf, noteField, photograph } from './support/solveFlow';
+import { button } from './support/solves';
 import { expect, openApp, test } from './support';
 
 const COLOURS = {

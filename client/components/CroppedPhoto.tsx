@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii } from '../theme';
+import { radii } from '../theme';
 
 /** The photo that was sent, whole, at most `maxHeight` high. */
 export function CroppedPhoto({ uri, maxHeight }: { uri: string | null; maxHeight: number }): ReactElement {
@@ -29,6 +29,5 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: '100%',
     borderRadius: radii.card,
-    backgroundColor: colors.white,
   },
 });

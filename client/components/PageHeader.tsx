@@ -33,6 +33,7 @@ export function PageHeader({ title, actions, color = colors.ink, back = true }: 
       <Text
         role="heading"
         aria-level={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.4}
         style={[styles.title, !inTab && styles.stackTitle, { color }]}
       >
@@ -60,6 +61,6 @@ const styles = StyleSheet.create({
     padding: space.xs,
   },
   indented: { paddingLeft: space.lg },
-  title: { ...type.title, flex: 1 },
+  title: { ...type.title, flex: 1, minWidth: 0 },
   stackTitle: { fontSize: 20 },
 });

@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: space.xs,
   },
-  pill: { paddingHorizontal: space.lg, paddingVertical: 3, borderRadius: radii.pill },
+  pill: { width: 54, maxWidth: '100%', alignItems: 'center', paddingVertical: 3, borderRadius: radii.pill },
   label: { marginTop: 2, fontSize: 12, fontWeight: '600' },
 });

@@ -17,7 +17,7 @@ const CARDS = [
   },
   {
     title: 'Calculate exactly',
-    text: 'Fractions, roots and trig, always free.',
+    text: 'Fractions, roots and trig, free.',
     art: 'M14 4h20a4 4 0 0 1 4 4v32a4 4 0 0 1-4 4H14a4 4 0 0 1-4-4V8a4 4 0 0 1 4-4zM16 10h16v7H16zM16 26h6m-3-3v6M27 26h5M17 34l4 4m0-4-4 4M27 34h5m-5 4h5',
   },
   {
@@ -34,10 +34,13 @@ export function OnboardingPage(): ReactElement {
   const update = useSettings((settings) => settings.update);
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   return (
-    <Backdrop
-      footer={<PillButton label="Continue" tone="black" onPress={() => void update({ onboarded: true })} />}
-    >
-      <Text role="heading" aria-level={1} style={roomy ? styles.title : type.title}>
+    <Backdrop>
+      <Text
+        role="heading"
+        aria-level={1}
+        style={[roomy ? styles.title : type.title, styles.first]}
+        maxFontSizeMultiplier={1.3}
+      >
         Algebra Photo Solver
       </Text>
       {CARDS.map(({ title, text, art }) => (
@@ -61,12 +64,21 @@ export function OnboardingPage(): ReactElement {
           {PRIVACY_NOTICE} By continuing, you agree to this.
         </Text>
       </View>
+      {/* After the notice, so that nobody continues without passing it. */}
+      <PillButton
+        label="Continue"
+        tone="black"
+        style={styles.button}
+        onPress={() => void update({ onboarded: true })}
+      />
     </Backdrop>
   );
 }
 
 const styles = StyleSheet.create({
   title: { ...type.display, fontSize: 40, marginBottom: space.lg },
+  first: { marginTop: 'auto' },
+  button: { marginTop: 'auto' },
   card: { flexDirection: 'row', borderRadius: radii.step, overflow: 'hidden', backgroundColor: colors.white },
   cell: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.cell },
   words: { flex: 1, justifyContent: 'center', padding: 10, gap: 2 },

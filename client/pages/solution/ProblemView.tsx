@@ -1,4 +1,5 @@
 import { topicOf } from '@algebra-photo-solver/algebra';
+import { CHECK_WORK_NOTE } from '@algebra-photo-solver/api';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
@@ -42,12 +43,12 @@ export function ProblemView({ solve }: { solve: Solve }): ReactElement {
             onPress={() => editReading({ text: problemText, note, corrects: id })}
           />
         </View>
+        {note !== '' && note !== CHECK_WORK_NOTE && <Prose text={note} size={14} color={colors.muted} />}
         {problemType === 'word' ? (
           <Prose testID="problem" text={problemText} />
         ) : (
           <MathText testID="problem" text={problemText} size={22} />
         )}
-        {note !== '' && <Prose text={note} size={14} color={colors.muted} />}
       </View>
     </>
   );

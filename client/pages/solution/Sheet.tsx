@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../components/useLayout';
@@ -33,6 +33,11 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
   const room = viewport?.height ?? 0;
   const scrollTo = (y: number, animated: boolean): void => scroller.current?.scrollTo({ y, animated });
 
+  // Held in place, the foot of something taller than the screen could never be seen. It is never held again,
+  // since each change remounts it.
+  const [held, setHeld] = useState(true);
+  if (held && viewport && raised >= room) setHeld(false);
+
   // Just high enough to show the answer.
   const start =
     viewport && back && top ? Math.min(raised, raised + top.height + space.md + bottom - room) : 0;
@@ -64,15 +69,16 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
   return (
     <ScrollView
       ref={scroller}
-      // Held in place, the foot of something taller than the screen could never be seen.
-      stickyHeaderIndices={raised < room ? [0] : undefined}
+      stickyHeaderIndices={held ? [0] : undefined}
       bounces={false}
       scrollEventThrottle={16}
       onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
       onLayout={measureViewport}
     >
-      <View style={styles.behind} onLayout={measureBack}>
-        {behind}
+      <View>
+        <View style={styles.behind} onLayout={measureBack}>
+          {behind}
+        </View>
       </View>
       <LinearGradient
         colors={gradient}

@@ -17,6 +17,7 @@ import { ReportWrong } from './ReportWrong';
 import { Sheet } from './Sheet';
 import { StepCard } from './StepCard';
 import { useMethods } from './useMethods';
+import { WorkVerdict } from './WorkVerdict';
 
 export function SolutionPage({ route }: StackPageProps<'Solution'>): ReactElement {
   const solve = useHistory(({ solves }) => solves.find(({ id }) => id === route.params.id));
@@ -53,7 +54,12 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
             {figure && <FigureView figure={figure} />}
           </>
         }
-        lead={<AnswerCard worked={shown} />}
+        lead={
+          <>
+            <WorkVerdict steps={shown.steps} />
+            <AnswerCard worked={shown} />
+          </>
+        }
       >
         {labels.length > 1 && <MethodChips labels={labels} chosen={chosen} onChoose={choose} />}
         <Text role="heading" aria-level={3} style={type.overline}>

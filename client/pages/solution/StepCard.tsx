@@ -13,14 +13,14 @@ interface Props {
 }
 
 /** How "Check my work" shows the student's own lines. */
-const MARKS = {
+export const WORK_MARKS = {
   right: { icon: 'check-bold', color: colors.green, fill: colors.greenFill },
   slip: { icon: 'close-thick', color: colors.redText, fill: colors.redFill },
 } as const;
 
 export const StepCard = memo(function StepCard({ number, step, previous }: Props): ReactElement {
   const verdict = markOf(step);
-  const mark = verdict && MARKS[verdict];
+  const mark = verdict && WORK_MARKS[verdict];
   return (
     <View role="listitem" style={styles.card}>
       <View style={[styles.cell, mark && { backgroundColor: mark.fill }]}>

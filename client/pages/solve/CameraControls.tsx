@@ -5,6 +5,8 @@ import { IconButton } from '../../components/IconButton';
 import { colors, disabledLook, radii, sizes, space } from '../../theme';
 
 interface Props {
+  /** All in one row. */
+  compact: boolean;
   canShoot: boolean;
   busy: boolean;
   /** Null where the camera has none. */
@@ -14,51 +16,71 @@ interface Props {
   onTorch: (on: boolean) => void;
 }
 
-export function CameraControls({ canShoot, busy, torch, onShoot, onGallery, onTorch }: Props): ReactElement {
+export function CameraControls(props: Props): ReactElement {
+  const { compact, canShoot, busy, torch, onShoot, onGallery, onTorch } = props;
   const navigation = useNavigation();
+  const keyboardButton = (
+    <IconButton
+      icon="keyboard-outline"
+      label="Type a problem"
+      size={compact ? 24 : 30}
+      color={colors.white}
+      style={[styles.button, !compact && styles.beside]}
+      onPress={() => navigation.navigate('TypedProblem')}
+    />
+  );
+  const shutter = (
+    <Pressable
+      role="button"
+      aria-label="Take photo"
+      disabled={!canShoot}
+      onPress={onShoot}
+      style={[styles.shutter, compact && styles.beside, !canShoot && disabledLook]}
+    >
+      {({ pressed }) => (
+        <View style={[styles.disc, pressed && styles.pressedDisc]}>
+          {busy && <ActivityIndicator aria-hidden color={colors.white} />}
+        </View>
+      )}
+    </Pressable>
+  );
+  const lesserButtons = (
+    <>
+      <IconButton
+        icon="image-multiple-outline"
+        label="Choose from gallery"
+        color={colors.white}
+        style={styles.button}
+        onPress={onGallery}
+      />
+      <IconButton
+        icon={torch ? 'flashlight' : 'flashlight-off'}
+        label={torch ? 'Turn torch off' : 'Turn torch on'}
+        color={torch ? colors.ink : colors.white}
+        disabled={torch === null}
+        style={[styles.button, torch && styles.lit]}
+        onPress={() => onTorch(!torch)}
+      />
+    </>
+  );
+
+  if (compact) {
+    return (
+      <View style={styles.oneRow}>
+        {keyboardButton}
+        {shutter}
+        {lesserButtons}
+      </View>
+    );
+  }
   return (
     <View style={styles.controls}>
       <View style={styles.row}>
-        <IconButton
-          icon="keyboard-outline"
-          label="Type a problem"
-          size={30}
-          color={colors.white}
-          style={styles.beside}
-          onPress={() => navigation.navigate('TypedProblem')}
-        />
-        <Pressable
-          role="button"
-          aria-label="Take photo"
-          disabled={!canShoot}
-          onPress={onShoot}
-          style={[styles.shutter, !canShoot && disabledLook]}
-        >
-          {({ pressed }) => (
-            <View style={[styles.disc, pressed && styles.pressedDisc]}>
-              {busy && <ActivityIndicator aria-hidden color={colors.white} />}
-            </View>
-          )}
-        </Pressable>
-        <View style={styles.balance} />
+        {keyboardButton}
+        {shutter}
+        <View style={styles.beside} />
       </View>
-      <View style={styles.row}>
-        <IconButton
-          icon="image-multiple-outline"
-          label="Choose from gallery"
-          color={colors.white}
-          style={styles.below}
-          onPress={onGallery}
-        />
-        <IconButton
-          icon={torch ? 'flashlight' : 'flashlight-off'}
-          label={torch ? 'Turn torch off' : 'Turn torch on'}
-          color={torch ? colors.ink : colors.white}
-          disabled={torch === null}
-          style={[styles.below, torch && styles.lit]}
-          onPress={() => onTorch(!torch)}
-        />
-      </View>
+      <View style={styles.row}>{lesserButtons}</View>
     </View>
   );
 }
@@ -68,9 +90,14 @@ const BESIDE = 56;
 const styles = StyleSheet.create({
   controls: { paddingTop: space.md, paddingBottom: space.sm, gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.xxl },
-  beside: { width: BESIDE, height: BESIDE, backgroundColor: colors.smoke },
-  balance: { width: BESIDE },
-  below: { backgroundColor: colors.smoke },
+  oneRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    paddingBottom: space.xs,
+  },
+  beside: { width: BESIDE, height: BESIDE },
+  button: { backgroundColor: colors.smoke },
   lit: { backgroundColor: colors.white },
   shutter: {
     width: sizes.shutter,

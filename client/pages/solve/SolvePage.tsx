@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { CornerFrame } from '../../components/frame/CornerFrame';
 import { PageHeader } from '../../components/PageHeader';
 import { useLayout } from '../../components/useLayout';
@@ -17,6 +17,8 @@ import { usePhotoIntake } from './usePhotoIntake';
 
 /** Wide and low, like a line of algebra. */
 const FIRST_FRAME: Size = { width: 440, height: 150 };
+/** In a shorter window, or under large text, the controls give their room to the frame. */
+const COMPACT_BELOW = 540;
 
 export function SolvePage(): ReactElement {
   const focused = useIsFocused();
@@ -36,6 +38,8 @@ function Viewfinder({
   frameSize: Size;
   onFrameSize: (size: Size) => void;
 }): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  const compact = height < COMPACT_BELOW * Math.sqrt(fontScale);
   const shutter = useRef<Shutter>(null);
   const [camera, setCamera] = useState<CameraState>({ kind: 'starting' });
   const [torch, setTorch] = useState(false);
@@ -70,8 +74,9 @@ function Viewfinder({
               <CornerFrame symmetric frame={layout.frame} bounds={layout.bounds} onChange={onFrameSize} />
             )}
           </View>
-          <Text style={styles.hint}>Fit one problem inside the corners</Text>
+          {!compact && <Text style={styles.hint}>Fit one problem inside the corners</Text>}
           <CameraControls
+            compact={compact}
             canShoot={camera.kind === 'live'}
             busy={busy}
             torch={camera.kind === 'live' && camera.hasTorch ? torch : null}
