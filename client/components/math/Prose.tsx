@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { type Box, layout, type ProsePart, speak, splitProse } from '@algebra-photo-solver/notation';
 import { colors } from '../../theme';
@@ -22,8 +22,30 @@ function boxesOf(part: ProsePart): Box[] {
     : layout(part.tree).flat();
 }
 
-function spaced({ text, role }: TextBox): string {
-  return role === 'operator' || role === 'joiner' ? `\u00a0${text} ` : role === 'comma' ? `${text} ` : text;
+/** Maths up to this wide moves to the next line whole, rather than breaking at a sign. */
+const WIDEST_UNBROKEN = 190;
+
+function staysWhole(part: ProsePart, pen: Pen): boolean {
+  return part.kind === 'maths' && typeset(boxesOf(part), pen).width <= WIDEST_UNBROKEN;
+}
+
+function spaced({ text, role }: TextBox, gap: string): string {
+  if (role === 'operator' || role === 'joiner') return `\u00a0${text}${gap}`;
+  return role === 'comma' ? text + gap : text;
+}
+
+/** Maths with nothing stacked or raised is set as running text. */
+function runningText(part: ProsePart, pen: Pen): ReactNode[] {
+  const gap = staysWhole(part, pen) ? '\u00a0' : ' ';
+  return (boxesOf(part) as TextBox[]).map((box, at) =>
+    box.role === 'variable' ? (
+      <Text key={at} style={styles.italic}>
+        {box.text}
+      </Text>
+    ) : (
+      spaced(box, gap)
+    ),
+  );
 }
 
 /** Words and terms to wrap between. Punctuation stays with the maths before it. */
@@ -31,7 +53,8 @@ function unbreakablePieces(parts: readonly ProsePart[], pen: Pen): Piece[] {
   const groups: Piece[][] = [];
   for (const part of parts) {
     if (part.kind === 'maths') {
-      groups.push(...termsOf(boxesOf(part)).map((term) => [typeset(term, pen)]));
+      const terms = staysWhole(part, pen) ? [boxesOf(part)] : termsOf(boxesOf(part));
+      groups.push(...terms.map((term) => [typeset(term, pen)]));
       continue;
     }
     for (const word of part.text.match(/\S* |\S+/g) ?? []) {
@@ -49,24 +72,16 @@ export const Prose = memo(function Prose(props: TextLook & { readonly text: stri
   const { text, size = 16, color = colors.ink, bold = false, centered = false, testID } = props;
   const { fontScale } = useWindowDimensions();
   const parts = splitProse(text);
-  const boxes = parts.flatMap(boxesOf);
+  const pen = { size: size * fontScale, color, bold };
 
-  if (boxes.every((box) => box.kind === 'text')) {
+  if (parts.flatMap(boxesOf).every((box) => box.kind === 'text')) {
     const font = { fontSize: size, lineHeight: size * 1.35, color };
     return (
       <Text
         testID={testID}
         style={[styles.sentence, font, bold && styles.bold, centered && styles.centeredText]}
       >
-        {boxes.map((box, at) =>
-          box.role === 'variable' ? (
-            <Text key={at} style={styles.italic}>
-              {box.text}
-            </Text>
-          ) : (
-            spaced(box)
-          ),
-        )}
+        {parts.map((part) => runningText(part, pen))}
       </Text>
     );
   }
@@ -80,9 +95,9 @@ export const Prose = memo(function Prose(props: TextLook & { readonly text: stri
       testID={testID}
       style={[styles.flow, centered && styles.centeredFlow]}
     >
-      {unbreakablePieces(parts, { size: size * fontScale, color, bold }).map((piece, at) => {
+      {unbreakablePieces(parts, pen).map((piece, at) => {
         // Equal room above and below the axis lets flexbox line up each wrapped line by centring it.
-        const reach = Math.max(piece.above, piece.below + size * fontScale * 0.12);
+        const reach = Math.max(piece.above, piece.below + pen.size * 0.12);
         return (
           <View key={at} style={[styles.word, { height: 2 * reach }]}>
             <Term piece={piece} above={reach} />
