@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
@@ -8,19 +8,22 @@ import { KeyboardPage } from '../../components/KeyboardPage';
 import { NoteField } from '../../components/NoteField';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
+import type { StackPageProps } from '../../navigation/routes';
 import { retake, solveProblem } from '../../navigation/solveFlow';
-import { useLeaveUnless } from '../../navigation/useLeaveUnless';
 import { useDrafts, type PhotoProblem } from '../../stores/draft';
 import { colors, space } from '../../theme';
 import { turn } from '../../utils/crop';
 import { CropStage } from './CropStage';
 
-const hasPhoto = (): boolean => useDrafts.getState().photo !== null;
-
-export function CropPage(): ReactElement {
+export function CropPage({ navigation }: StackPageProps<'Crop'>): ReactElement {
   const problem = useDrafts((drafts) => drafts.photo);
   const focused = useIsFocused();
-  useLeaveUnless(hasPhoto);
+
+  // Its address was opened with no photo to crop.
+  useFocusEffect(useCallback(() => {
+ if (!useDrafts.getState().photo) navigation.goBack();
+}, [navigation]));
+
   return (
     <KeyboardPage color={colors.black}>
       {focused && <StatusBar style="light" />}
