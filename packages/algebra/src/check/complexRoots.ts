@@ -1,7 +1,11 @@
-import type { Expression, Statement } from '@algebra-photo-solver/notation';
+import type { Expression, Relation, Statement } from '@algebra-photo-solver/notation';
+import { Atoms, toPolynomial } from '../core/convert';
 import { hasDecimal } from '../core/numbers';
+import { contains, hasVariable } from '../core/shape';
 import type { Verdict } from '../types';
 import { isEquation } from '../wording/lines';
+import { hasImaginary } from './answers/readAnswer';
+import { Complex } from './numbers/complex';
 import { evaluate, withLetter, type Setting } from './numbers/evaluate';
 import { differencesOf, holds } from './solutions/region';
 import { commonFactor, divide, squareFree, trimmed } from './solutions/roots';
@@ -19,6 +23,7 @@ export function checkComplexRoots(
   setting: Setting,
 ): Verdict | null {
   if (!isEquation(problem)) return null;
+  if (hasImaginary(problem)) return checkLinearRoot(problem, unknown, roots, setting);
   const symbols = new Symbols([unknown], setting);
   const coefficients = trimmed(differencesOf(problem, symbols)[0]?.numbersIn(0) ?? []);
   if (symbols.meanings.length > 1 || coefficients.length === 0) return null;
@@ -35,4 +40,21 @@ export function checkComplexRoots(
   if (distinct.length !== allowed.length - 1) return 'wrong';
   const allSolve = distinct.every((value) => holds(problem, withLetter(setting, unknown, value)));
   return !allSolve && roots.some(hasDecimal) ? 'unknown' : rightIf(allSolve);
+}
+
+/** With i in the equation itself, only a linear one is counted: it has one root, unless every number is one. */
+function checkLinearRoot(
+  problem: Relation,
+  unknown: string,
+  roots: readonly Expression[],
+  setting: Setting,
+): Verdict {
+  const atoms = new Atoms();
+  const [root, another] = roots.map((each) => evaluate(each, setting));
+  const isLinear =
+    problem.sides.every((side) => (toPolynomial(side, atoms)?.degree(unknown) ?? 2) <= 1) &&
+    !contains(problem, (node) => ['root', 'log', 'call', 'power'].includes(node.kind) && hasVariable(node));
+  if (!isLinear || typeof root !== 'object' || another !== undefined) return 'unknown';
+  const solves = (value: Complex): boolean => holds(problem, withLetter(setting, unknown, value));
+  return rightIf(solves(root) && !solves(root.add(Complex.I)));
 }

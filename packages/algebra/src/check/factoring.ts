@@ -3,6 +3,7 @@ import { toPolynomial } from '../core/convert';
 import { factorize } from '../core/factorize';
 import { spend } from '../core/limits';
 import type { Polynomial } from '../core/polynomial';
+import { hasVariable } from '../core/shape';
 import type { Verdict } from '../types';
 import { baseOf, flatFactors, hasBrackets, hasLikeTerms } from './form';
 import { allOf, rightIf, Undecided } from './undecided';
@@ -36,7 +37,7 @@ export function isPrime(tree: Expression): boolean {
 /** For an answer already known to have the problem's value. */
 export function isFullyFactored(problem: Expression, answer: Expression): Verdict {
   const bases = flatFactors(answer).map(baseOf);
-  if (polynomialOf(problem).constantValue() !== null) return rightIf(bases.every(isPrime));
+  if (!hasVariable(problem)) return rightIf(bases.every(isPrime));
   return allOf(
     bases.map((base) => {
       if (base.kind === 'fraction') return isFullyFactored(problem, base.numerator);

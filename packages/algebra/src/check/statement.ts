@@ -157,7 +157,7 @@ export function checkStatement(problem: Statement, task: Task, answer: Answer): 
       return task.complex || answer.said === 'none' || verdict === 'wrong'
         ? (verdict ?? 'unknown')
         : 'unknown';
-    if (verdict === 'wrong') return verdict;
+    if (verdict === 'wrong' || hasImaginary(problem)) return verdict ?? 'unknown';
   }
   return checkOneUnknown(problem, unknown, claim, answer, task);
 }

@@ -2,7 +2,8 @@ import { isExpression, parse, variablesOf, type Statement } from '@algebra-photo
 import type { Task } from '../types';
 import { unknownsOf } from './lines';
 
-function asWritten(name: string, letters: readonly string[]): string | undefined {
+function asWritten(typed: string, letters: readonly string[]): string | undefined {
+  const name = typed.replace(/[₀-₉]+/, (digits) => `_${digits.normalize('NFKC')}`);
   return letters.includes(name)
     ? name
     : letters.find((letter) => letter.toLowerCase() === name.toLowerCase());

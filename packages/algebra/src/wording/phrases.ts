@@ -28,11 +28,12 @@ function phrase(source: string, request: Request | Phrase['request']): Phrase {
 
 /** What may follow a letter or a value that is not the start of more maths. */
 const ENDS = String.raw`(?=[ \t]*(?:$|[:,;?!\n]|\.(?!\d))|\s+[a-z]{2,}\b)`;
+const LETTER = '[a-zα-ω](?:_\\d+|[₀-₉]+)?';
 const VALUE = String.raw`[-−–+]? ?(?:\d+ \d+/\d+|(?:[\d/()^√π½⅓⅔¼¾%−–-]|\.(?=\d)|,(?=\d{3}\b)|sqrt|pi)+)`;
 const FORM = String.raw`(?:as|to|into|in) (?:an? |its )?`;
 
 /** "x = 3". In a problem's own text it needs a word such as "when" before it, or it would be an equation. */
-export const ASSIGNMENT = phrase(String.raw`([a-z])\s*(?:=|is|equals)\s*(${VALUE})${ENDS}`, (match) => ({
+export const ASSIGNMENT = phrase(String.raw`(${LETTER})\s*(?:=|is|equals)\s*(${VALUE})${ENDS}`, (match) => ({
   values: { [match[1] ?? '']: (match[2] ?? '').trim() },
 }));
 
@@ -51,7 +52,7 @@ export const PHRASES: readonly Phrase[] = [
     },
   ),
   phrase(
-    String.raw`solve for ([a-z])(?!\s*=)|make ([a-z]) the subject|(?:for|find|isolate|calculate|determine|what is|what['’]?s|values? of) ([a-z])${ENDS}(?! (?:sol|ans|val|way|root))|([a-z])\s*=\s*(?:\?|_+)|([a-z])(?= in terms of)`,
+    String.raw`solve for (${LETTER})(?!\s*=|_)|make (${LETTER}) the subject|(?:for|find|isolate|calculate|determine|what is|what['’]?s|values? of) (${LETTER})${ENDS}(?! (?:sol|ans|val|way|root))|([a-z])\s*=\s*(?:\?|_+)|([a-z])(?= in terms of)`,
     (match) => ({ unknown: match.slice(1).find(Boolean) }),
   ),
   phrase(String.raw`in terms of [a-z](?:, ?[a-z])*(?:,? and [a-z])?${ENDS}`, {}),

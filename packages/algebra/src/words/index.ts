@@ -4,9 +4,10 @@ import { namedValues, pricedItems } from './kinds/items';
 import { solutions, twoInvestments } from './kinds/mixtures';
 import { MOTION_PLOTS } from './kinds/motion';
 import { consecutiveIntegers, oneNumber, twoNumbers, whatPercent } from './kinds/numbers';
-import { percentChange, percentCharge, shareOfWhole, simpleInterest } from './kinds/percent';
+import { percentChange, percentCharge, shareOfIncome, shareOfWhole, simpleInterest } from './kinds/percent';
 import { shapeMeasures } from './kinds/shapes';
-import { anglePair, rightTriangle, triangleAngles, triangleSides } from './kinds/triangles';
+import { comparedWithStated } from './kinds/statedAmount';
+import { anglePair, leaningLadder, rightTriangle, triangleAngles, triangleSides } from './kinds/triangles';
 import type { Model } from './model';
 import { normalised, NOT_UNDERSTOOD } from './reading/story';
 import { workModel } from './work';
@@ -25,12 +26,15 @@ const KINDS: readonly ((text: string) => Model)[] = [
   percentCharge,
   percentChange,
   shareOfWhole,
+  shareOfIncome,
   anglePair,
   triangleAngles,
   triangleSides,
   rightTriangle,
+  leaningLadder,
   shapeMeasures,
   ...MOTION_PLOTS,
+  comparedWithStated,
   comparedAmounts,
 ];
 

@@ -90,5 +90,7 @@ export function sentenceFor({ asked, together, quantities }: Model, solutions: r
     }),
   );
   const sentence = `${name ?? ''} ${[...lists.values()].join(asked.length === 1 ? ' or ' : ', or ')}.`.trim();
-  return sentence.charAt(0).toUpperCase() + sentence.slice(1);
+  // "What Carl earns is $390" reads better as "Carl earns $390".
+  const direct = sentence.replace(/\bwhat (.+?) is (?=\$|\d|about)/g, '$1 ');
+  return direct.charAt(0).toUpperCase() + direct.slice(1);
 }

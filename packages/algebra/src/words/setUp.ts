@@ -31,7 +31,7 @@ function asStated({ left, right }: Fact): Solved | null {
 }
 
 /** From a + b = 20, b is 20 - a; from a - b = 4, a is b + 4. */
-function fromSumOrDifference({ left, right }: Fact): Solved | null {
+function fromSumOrDifference({ left, right }: Fact, asked: readonly string[]): Solved | null {
   const [first, second, third] = left.kind === 'sum' && !hasVariable(right) ? left.terms : [];
   if (
     first?.kind !== 'variable' ||
@@ -40,7 +40,10 @@ function fromSumOrDifference({ left, right }: Fact): Solved | null {
     variablesOf(second).includes(first.name)
   )
     return null;
-  if (second.kind === 'variable') return [second.name, minus(right, first)];
+  if (second.kind === 'variable') {
+    const keepsSecond = asked.includes(second.name) && !asked.includes(first.name);
+    return keepsSecond ? [first.name, minus(right, second)] : [second.name, minus(right, first)];
+  }
   return second.kind === 'negate' && second.operand.kind === 'variable'
     ? [first.name, plus(second.operand, right)]
     : null;
@@ -49,6 +52,7 @@ function fromSumOrDifference({ left, right }: Fact): Solved | null {
 /** Given numbers are put in first, then plain comparisons, and a total is rearranged only if nothing else will do. */
 function nextDefinition(
   facts: readonly Fact[],
+  asked: readonly string[],
 ): { fact: Fact; solved: Solved; isAfterthought: boolean } | null {
   const candidates = (
     solve: (fact: Fact) => Solved | null,
@@ -66,7 +70,7 @@ function nextDefinition(
     stated.find(({ solved: [, value] }) => numberValue(value) !== null || value.kind === 'mixed') ??
     stated.find(({ isAfterthought }) => isAfterthought) ??
     stated[0] ??
-    candidates(fromSumOrDifference)[0] ??
+    candidates((fact) => fromSumOrDifference(fact, asked))[0] ??
     null
   );
 }
@@ -77,7 +81,10 @@ export function setUp(model: Model): SetUp {
   let facts: readonly Fact[] = model.facts;
   let definitions: Definition[] = [];
   while (facts.length > 1) {
-    const next = nextDefinition(facts);
+    const next = nextDefinition(
+      facts,
+      model.asked.map(({ letter }) => letter),
+    );
     const quantity = model.quantities.find(({ letter }) => letter === next?.solved[0]);
     if (next === null || quantity === undefined) break;
     const put = (tree: Expression): Expression => substitute(tree, { [quantity.letter]: next.solved[1] });
@@ -104,7 +111,7 @@ export function setUp(model: Model): SetUp {
   );
   const steps = [
     {
-      math: unknowns.map(({ letter }) => letter).join(', '),
+      math: '',
       explanation: `Name what is not known. Let ${listed(meanings)}.`,
     },
     ...definitions

@@ -1,8 +1,9 @@
-import type { Statement } from '@algebra-photo-solver/notation';
-import { withLetter, type Setting } from '../numbers/evaluate';
+import { variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import { substitute } from '../../core/substitute';
+import { realValue, withLetter, type Setting } from '../numbers/evaluate';
 import { Real } from '../numbers/real';
 import { Undecided } from '../undecided';
-import { differencesOf, holds, probesOf, relationsOf, solutionsOf, sortedDistinct } from './region';
+import { differencesOf, holds, isFinite, probesOf, relationsOf, solutionsOf, sortedDistinct } from './region';
 import { realRoots } from './roots';
 import { Symbols } from './symbols';
 import { Terms } from './terms';
@@ -79,7 +80,33 @@ function solvePair(
   return { kind: 'points', points };
 }
 
-/** Linear systems of any size, and any two polynomial or rational equations in two unknowns. */
+/** Two equations with roots, logs or exponentials, where one of them gives an unknown outright: y = √x. */
+function solveBySubstitution(
+  system: Statement,
+  unknowns: readonly string[],
+  setting: Setting,
+): SystemSolutions {
+  for (const {
+    sides: [letter, value],
+  } of unknowns.length === 2 ? relationsOf(system) : []) {
+    if (letter?.kind !== 'variable' || value === undefined || variablesOf(value).includes(letter.name))
+      continue;
+    const other = unknowns.find((name) => name !== letter.name) ?? '';
+    const region = solutionsOf(substitute(system, { [letter.name]: value }), other, setting);
+    if (!isFinite(region) || !unknowns.includes(letter.name)) break;
+    const points = region.points
+      .filter(region.has)
+      .map((root) =>
+        unknowns.map((name) =>
+          name === other ? root : (realValue(value, withLetter(setting, other, root)) ?? Real.ZERO),
+        ),
+      );
+    return { kind: 'points', points };
+  }
+  throw new Undecided();
+}
+
+/** Linear systems of any size, and two polynomial or rational equations in two unknowns. */
 export function solveSystem(
   system: Statement,
   unknowns: readonly string[],
@@ -88,7 +115,7 @@ export function solveSystem(
   if (relationsOf(system).some(({ signs }) => signs.some((sign) => sign !== '='))) throw new Undecided();
   const symbols = new Symbols(unknowns, setting);
   const polynomials = differencesOf(system, symbols);
-  if (symbols.meanings.length > unknowns.length) throw new Undecided();
+  if (symbols.meanings.length > unknowns.length) return solveBySubstitution(system, unknowns, setting);
   const rows = polynomials.map((terms) => rowOf(terms, unknowns.length));
   if (!rows.every((row) => row !== null)) {
     if (unknowns.length !== 2 || polynomials.length < 2 || setting.complex) throw new Undecided();

@@ -3,72 +3,22 @@ import { amount, minus, Model, plus, stated, type Quantity } from '../model';
 import type { Nouns } from '../reading/phrases';
 import { readEquality, uninverted } from '../reading/statements';
 import { misread, need, NUMBER, Story, type Clause, type Mention } from '../reading/story';
-import { keysOf, relationWordsIn, stem, UNIT, unitsAskedIn, wordsOf } from '../reading/vocabulary';
+import { relationWordsIn, unitsAskedIn } from '../reading/vocabulary';
+import { asksOnlyOfStory, Cast, isNounPhrase } from './cast';
 
-/** Words for having an amount, which say nothing of whose it is. */
-const HAVING =
-  keysOf(`age old year earn earned salary make made cost price pay paid weigh weight buy bought sell sold
-  score scored own got get receive received contain money tall height long length spend spent`);
-const ATTRIBUTE = /^(?:age|salary|income|earnings|weight|height|score|share)$/;
 const COMPARES = /\bthan\b|\btimes\b|\d\/\d+ (?:of|as|the)\b|% of\b/;
 const TOGETHER = /\b(?:together|altogether|total|combined|in all|sum)\b/;
 const SHIFT =
   /,? ?\b(?:(?:in|after) (\d+) years(?: time)?|(\d+) years (?:from now|later)|(\d+) years ago)\b,? ?/i;
+const PEOPLE = /^(?:people|students|children|members|players)$/;
+/** These belong to kinds with rules of their own, where a total is not the plain sum of what is compared. */
+const OTHER_KINDS =
+  /\b(?:perimeter|area|angles?|triang\w+|rectang\w+|fenc\w+|mph|kph|speed|value|worth|interest|coins?|penn(?:y|ies)|nickels?|dimes?|quarters|bills|receipts|legs|wheels|digits?)\b/;
+const ABOUT_MONEY = /\$|\b(?:earn|cost|price|pa(?:id|y)|salary|income|makes?|money|spen[dt]|rent)/i;
 const HARMLESS = 'last next first second one per';
 
-/** "Eva's son" is told from "Eva", but "Eva's age" is Eva's own. */
-function namesIn(phrase: string): string[] {
-  const words = wordsOf(phrase);
-  const owners = words.filter(
-    (word, index) =>
-      word.endsWith("'s") && words[index + 1] !== undefined && !ATTRIBUTE.test(words[index + 1] ?? ''),
-  );
-  return keysOf(phrase)
-    .filter((key) => !HAVING.includes(key))
-    .map((key) => (owners.some((owner) => stem(owner) === key) ? `${key}'s` : key));
-}
-
-interface Named {
-  readonly names: readonly string[];
-  readonly phrase: string;
-}
-
-/** The things that a story compares, each known by the words that only it has. */
-class Cast {
-  readonly members: Named[] = [];
-
-  introduce(phrase: string): void {
-    const names = namesIn(phrase);
-    const isKnown = this.members.some(
-      (member) => names.length === member.names.length && names.every((name) => member.names.includes(name)),
-    );
-    if (!isKnown) this.members.push({ names, phrase });
-  }
-
-  /** A shared owner counts for nothing: "Eva's mother" is not "Eva's son". */
-  mentionedIn(text: string): number[] {
-    const names = namesIn(text);
-    return this.members.flatMap((member, index) => {
-      const own = member.names.filter((name) =>
-        this.members.every((other) => other === member || !other.names.includes(name)),
-      );
-      const nouns = own.filter((name) => !name.endsWith("'s"));
-      return (nouns.length > 0 ? nouns : own).some((name) => names.includes(name)) ? [index] : [];
-    });
-  }
-}
-
-function isNounPhrase(phrase: string): boolean {
-  return (
-    !/\d|,|\band\b/.test(phrase) &&
-    wordsOf(phrase).length <= 10 &&
-    namesIn(phrase).length > 0 &&
-    relationWordsIn(phrase).every((word) => /^(?:total|last|first|second|older|younger)$/.test(word))
-  );
-}
-
-/** The comparison with each noun phrase next to its verb, and "this" or "she" replaced by what it points back to. */
-function plainComparison(clause: Clause, previous: Clause | undefined): string {
+/** The comparison with each noun phrase next to its verb. */
+function plainComparison(clause: Clause): string {
   const text = clause.text
     .replace(SHIFT, ' ')
     .replace(/ (?:now|(?:a|per) (?:year|month|week))\b/g, '')
@@ -83,12 +33,7 @@ function plainComparison(clause: Clause, previous: Clause | undefined): string {
   }
   const turned = uninverted(text);
   if (turned !== null) return relationWordsIn(turned.lead).length === 0 ? turned.text : misread();
-  const earlier = previous?.text
-    .replace(new RegExp(`(?:for |at |of )?${NUMBER}(?: (?:${UNIT})\\b)? ?`), '')
-    .replace(/\b(?:is|was|are|were|costs?|paid|earns?|earned|makes?|weighs?) /g, '');
-  return text
-    .replace(/^(?:this|that)(?= (?:is|was) )/i, () => earlier?.trim() ?? misread())
-    .replace(/ has (?=\$)/, ' is ');
+  return text.replace(/ has (?=\$)/, ' is ');
 }
 
 function shiftIn(text: string): number {
@@ -96,7 +41,7 @@ function shiftIn(text: string): number {
   return ago === undefined ? Number(ahead ?? later ?? 0) : -Number(ago);
 }
 
-function labelOf(phrase: string, isAge: boolean, isCount: boolean): string {
+function labelOf(phrase: string, comparison: string, isAge: boolean, isCount: boolean): string {
   const name = phrase
     .replace(/^(?:The|His|Her|Their|A|An|What)\b/, (word) => word.toLowerCase())
     .replace(/ (?:is|was|does|did|has|will be)$/, '');
@@ -107,18 +52,25 @@ function labelOf(phrase: string, isAge: boolean, isCount: boolean): string {
     )
   )
     return name;
-  return isCount && /^[a-z ]+s$/.test(name) ? `the number of ${name}` : `the amount for “${name}”`;
+  if (isCount && /^[a-z ]+s$/.test(name)) return `the number of ${name}`;
+  const [, verb, things] =
+    / (earns|costs|weighs|paid|makes) | (?:more|fewer|as many) (?!than)([a-z]+) /.exec(comparison) ?? [];
+  if (verb !== undefined) return `what ${name} ${verb}`;
+  return `the ${things === undefined ? 'amount' : `number of ${things}`} for ${name}`;
 }
 
 /** Ages, and any other story that compares two or three amounts and gives one of them or their total. */
 export function comparedAmounts(text: string): Model {
   const story = new Story(text);
   const isAge = story.says(/\b(?:old|older|younger|ages?)\b/);
+  need(!story.says(OTHER_KINDS));
+  need(new Set(text.match(/(?<=\b(?:a|per|an) )(?:hour|day|week|month|year)\b/g)).size <= 1);
   const comparisons = story.statements().filter((clause) => COMPARES.test(clause.text));
+  const isUndated = ({ text: words, isQuestion }: Clause): boolean =>
+    /\b(?:was|were|will|last|next)\b/i.test(words) && (isQuestion || !SHIFT.test(words));
+  need(!isAge || !story.clauses.some(isUndated));
   need(comparisons.length > 0 && (isAge || !SHIFT.test(text)) && !SHIFT.test(story.question));
-  const plain = comparisons.map((clause) =>
-    plainComparison(clause, story.clauses[story.clauses.indexOf(clause) - 1]),
-  );
+  const plain = comparisons.map(plainComparison);
 
   const units = new Set<string>(isAge ? ['years'] : []);
   const acceptsUnit = (unit: string): boolean => units.add(unit).size === 1;
@@ -149,6 +101,16 @@ export function comparedAmounts(text: string): Model {
   );
   const [unit = ''] = units;
   need(
+    unit === '' ||
+      comparisons.every(
+        (clause) =>
+          !/\bthe number of\b|\bas many\b|(?<!\$[\d.]+) (?:more|fewer) (?!than|at|in|on|per)/i.test(
+            clause.text,
+          ) || isAge,
+      ),
+  );
+  need(unit !== '$' || comparisons.every((clause) => ABOUT_MONEY.test(clause.text)));
+  need(
     unitsAskedIn(story.question).every((asked) => asked === unit) &&
       (unit !== '$' || givens.every((given) => given.unit === '$')),
   );
@@ -158,7 +120,7 @@ export function comparedAmounts(text: string): Model {
   const quantities = cast.members.map(({ names, phrase }) =>
     model.quantity(
       names[names.length - 1]?.charAt(0) ?? 'x',
-      labelOf(phrase, isAge, isCount),
+      labelOf(phrase, comparisons[0]?.text ?? '', isAge, isCount),
       unit,
       isCount ? 'count' : 'positive',
     ),
@@ -198,11 +160,17 @@ export function comparedAmounts(text: string): Model {
 }
 
 const STATES_AMOUNT =
-  /\b(?:is|are|was|were|be|has|have|had|earns?|earned|makes?|made|costs?|paid|pays|weighs?|bought|sold|scored|owns?|contains?|totals?|add up to)\b/;
+  /\b(?:is|are|was|were|be|has|have|had|earns?|earned|makes?|made|costs?|paid|pays|weighs?|bought|sold|scored|completed|owns?|contains?|totals?|add up to)\b/;
 
 /** Whose amount a number is: one member's, or all of theirs together. */
 function givenMembers({ clause, before, after }: Mention, cast: Cast, story: Story): number[] {
   const words = clause.text.toLowerCase();
+  // "Tom has 8 pens" and "Tom sold 8 books" do not say how many books Tom has.
+  const counted =
+    /^ (?!old\b|total\b|in\b|a\b|per\b|together|altogether|combined|now|today)([a-z]+)/.exec(after)?.[1] ??
+    '';
+  const deed = /\b(?:bought|sold|scored|completed|weighs?)\b/.exec(words)?.[0] ?? '';
+  need(story.saysElsewhere(clause, `${TOGETHER.test(words) && PEOPLE.test(counted) ? '' : counted} ${deed}`));
   need(
     !clause.isQuestion &&
       STATES_AMOUNT.test(words) &&
@@ -210,8 +178,13 @@ function givenMembers({ clause, before, after }: Mention, cast: Cast, story: Sto
   );
   const isOnlyNumber = clause.text.match(new RegExp(NUMBER, 'g'))?.length === 1;
   const named = cast.mentionedIn(isOnlyNumber ? clause.text : `${before} ${after}`);
-  const next = story.clauses[story.clauses.indexOf(clause) + 1];
-  if (/^(?:this|that) (?:is|was)\b/i.test(next?.text ?? '')) return [0];
+
+  // A total must be of the members and of nothing else, such as a third person or a box of them.
+  const isListed =
+    /\b(?:of|for) (?:a|some|the) [a-z]+ of\b(?<!(?:total|sum|ages) of)|\w(?<!together|all), \w+,? and\b/.test(
+      words,
+    );
+  need(!isListed || named.length > 2);
   if (TOGETHER.test(words))
     return named.length === 1 ? misread() : named.length > 1 ? named : cast.members.map((_, index) => index);
   need(named.length === 1 || (named.length === cast.members.length && /^ [a-z]+ and [a-z]+/.test(after)));
@@ -225,23 +198,11 @@ function askedMembers(story: Story, cast: Cast): number[] {
       !/\b(?:together|altogether|combined|in all|sum|when|will)\b/.test(question),
   );
   const everyone = cast.members.map((_, index) => index);
-  if (/\b(?:each|their (?:present |current )?ages|both)\b|^how old are they/.test(question)) return everyone;
+  if (/\b(?:each|their (?:present |current )?ages)\b|^how old are they/.test(question)) return everyone;
   const named = cast.mentionedIn(question);
   need(!/\btotal\b/.test(question) || named.some((member) => cast.members[member]?.names.includes('total')));
-  // Every word of the question must come from the story, or it may ask for something else about them.
-  const told = [
-    ...HAVING,
-    'present',
-    'current',
-    ...keysOf(
-      story.clauses
-        .filter((clause) => !clause.isQuestion)
-        .map((clause) => clause.text)
-        .join(' '),
-    ),
-  ];
-  need(keysOf(question).every((key) => told.some((other) => other.slice(0, 4) === key.slice(0, 4))));
-  need(named.length === 1 || /\band\b/.test(question));
+  need(asksOnlyOfStory(story));
+  need(named.length === 1 || (/\band\b/.test(question) && !/\b(?:do|did) .* and (?!how)/.test(question)));
   need(!/^how much|\b(?:cost|price|pay|spend)\b/.test(question) || story.says(/\$|\bweigh/));
   return named;
 }

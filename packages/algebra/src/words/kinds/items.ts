@@ -64,10 +64,15 @@ function readCounts(
   addFacts(
     story,
     model,
-    ({ text }) => {
-      const turned = uninverted(text);
-      if (turned === null) return readEquality(text, nouns);
-      return relationWordsIn(turned.lead).length === 0 ? readEquality(turned.text, nouns) : null;
+    (clause) => {
+      const turned = uninverted(clause.text);
+      if (turned === null) return readEquality(clause.text, nouns);
+      // "His sister has 5 more dimes than nickels" tells of other coins.
+      const owner = turned.lead.replace(/\b(?:found|counted|bought|sold|contains|holds|noticed)\b/, '');
+      return relationWordsIn(owner).length === 0 &&
+        (clause === story.clauses[0] || story.saysElsewhere(clause, owner.replace(/^the \w+/i, '')))
+        ? readEquality(turned.text, nouns)
+        : null;
     },
     reword,
   );
@@ -88,9 +93,9 @@ function readCounts(
     const isOfAll =
       isList ||
       unit !== '' ||
-      new RegExp(`\\b(?:${GOODS}|people|persons|items|passengers|visitors|customers|patrons|guests)\\b`).test(
-        noun,
-      );
+      new RegExp(
+        `\\b(?:${GOODS}|people|persons|items|passengers|visitors|customers|patrons|guests|friends)\\b`,
+      ).test(noun);
     need(
       isOfAll ||
         (/\b(?:total|number of \w+|attendance)\b/.test(count.before) &&
@@ -113,7 +118,7 @@ function askedKinds(story: Story, kinds: readonly Counted[]): Quantity[] {
   );
   need(
     !/\b(?:total|altogether|together|combined|in all|money|cost|spend|worth|value)\b/.test(
-      question.replace(/\bto (?:make|get|obtain|produce).*/, ''),
+      question.replace(/\b(?:to (?:make|get|obtain|produce)|so that).*/, ''),
     ),
   );
   need(unitsAskedIn(question).every((asked) => asked === unit));
@@ -142,6 +147,16 @@ function valueModel(
       quantity: model.quantity(kind.name.charAt(0), label, unit, unit === '' ? 'count' : 'positive'),
     };
   });
+  // "$2 in dimes" is not the worth of all the kinds.
+  const valued = kindsNamedIn(
+    /^ (?:worth )?(?:in|of|on|for|from) [a-z ,'-]*/.exec(worth.after)?.[0] ?? '',
+    counted,
+  );
+  const owners = kindsNamedIn(
+    /(?:\S+ ){0,6}$/.exec(worth.before.split(/,| and (?=the)/).pop() ?? '')?.[0] ?? '',
+    counted,
+  );
+  need([valued, isRate(worth) ? [] : owners].every(({ length }) => length === 0 || length === kinds.length));
   readCounts(story, model, counted, reword);
   const values = plus(...counted.map((kind) => times(amount(kind.price), kind.quantity.tree)));
   if (isRate(worth)) {
@@ -173,33 +188,45 @@ function isRate({ after }: Mention): boolean {
 export function namedValues(text: string): Model {
   const kinds = new Map<string, Kind>();
   // The number in such a name is no amount of anything, so the name is hidden behind a word while the story is read.
-  const hidden = text.replace(
+  const spelledOut = text.replace(
+    new RegExp(`(\\$[\\d.]+ [a-z]+)( and (?:how many )?\\$[\\d.]+ [a-z]+ (${GOODS}))`),
+    '$1 $3$2',
+  );
+  const hidden = spelledOut.replace(
     new RegExp(
-      `(\\$[\\d.]+|\\d+ cents?)(?: (${GOODS})\\b|(?=,? (?:and )?(?:\\$[\\d.]+|\\d+ cents?),? (?:and \\S+ (?:cents? )?)?(${GOODS})\\b))`,
+      `(\\$[\\d.]+|\\d+ cents?)(?: ((?:(?!in |of |for |on |worth |and |per |each |an? )[a-z-]+ ){0,2}?(?:${GOODS}))\\b|(?=,? (?:and |or )?(?:\\$[\\d.]+|\\d+ cents?),? (?:and \\S+ (?:cents? )?)?(${GOODS})\\b))`,
       'gi',
     ),
     (match, face: string, noun: string | undefined, laterNoun: string | undefined, at: number) => {
       if (
         noun === undefined &&
-        /\b(?:has|have|had|paid|worth|of|is|was|spent|totaling) $/.test(text.slice(0, at)) &&
+        /\b(?:has|have|had|paid|worth|of|is|was|spent|totaling) $/.test(spelledOut.slice(0, at)) &&
         match.includes('.')
       )
         return match;
       const price = face.startsWith('$') ? valueOf(face) : valueOf(face.replace(/\D/g, '')).multiply(CENT);
       const key =
         [...kinds].find(([, kind]) => kind.price.equals(price))?.[0] ?? `kind${'qwxz'.charAt(kinds.size)}`;
-      const plural = `${stem((noun ?? laterNoun ?? '').toLowerCase())}s`.replace(/sss$/, 'sses');
-      kinds.set(key, { name: `${face.replace(/ cents?/, '-cent')} ${plural}`, keys: [key], price });
+      const words = (noun ?? laterNoun ?? '').toLowerCase();
+      const plural = `${stem(words)}s`.replace(/sss$/, 'sses');
+      const name = words.includes(' ') ? plural : `${face.replace(/ cents?/, '-cent')} ${plural}`;
+      if (!kinds.has(key)) kinds.set(key, { name, keys: keysOf(`${key} ${words}`), price });
       return key;
     },
   );
+  const named = [...kinds.values()];
+  for (const [key, kind] of kinds) {
+    const isOwn = (word: string): boolean =>
+      named.every((other) => other === kind || !other.keys.includes(word));
+    kinds.set(key, { ...kind, keys: kind.keys.filter(isOwn) });
+  }
   for (const word of wordsOf(hidden)) {
     const cents = COINS[stem(word)];
     const name = stem(word) === 'penny' ? 'pennies' : `${stem(word).replace('half', 'half-')}s`;
     if (cents !== undefined)
       kinds.set(stem(word), { name, keys: [stem(word)], price: Rational.of(cents, 100) });
   }
-  need(kinds.size >= 2);
+  need(kinds.size >= 2 && !/\ban? (?:penny|nickel|dime|quarter)\b/i.test(text));
   const story = new Story(hidden);
   const worth = only(story.take(isMoney));
   need(!isRate(worth));
@@ -228,16 +255,24 @@ function pricedThing(price: Mention): string {
   need(PRICE_VERB.test(price.before));
   const subject = price.before
     .replace(PRICE_VERB, '')
-    .replace(/[ ,]*(?:(?:which|that) )?(?:(?:is|are|was|were|sells?|sold) )?$/, '');
+    .replace(/[ ,]*(?:(?:which|that) )?(?:(?:is|are|was|were|sells?|sold) )?$/, '')
+    .replace(/ (?:which|that)$/, '');
   return (
     subject
       .split(
-        /,|\b(?:and|while|but|with|mix|mixes|mixing|blend|blends|combine|combines|if|(?:cost|price) (?:of|for)|bought|sold|sells)\b/,
+        /,|\b(?:and|while|but|with|mix|mixes|mixing|blend|blends|combine|combines|if|(?:cost|price) (?:of|for)|bought|sold|sells|uses?|using)\b/,
       )
       .pop() ?? ''
   )
     .replace(/^\s*(?:(?:each|an?|the|one|some|of) )*/, '')
     .trim();
+}
+
+/** Prices "for adults" are those of adult tickets. */
+function pluralName(name: string, story: Story): string {
+  if (story.says(/\btickets?\b/) && !new RegExp(`\\b(?:${GOODS})$`).test(name))
+    return `${name.replace(/\S+$/, stem)} tickets`;
+  return /(?:s|children|men)$/.test(name) ? name : `${name}s`.replace(/childs$/, 'children');
 }
 
 /** Tickets, or the parts of a blend, whose prices the story gives. */
@@ -250,7 +285,7 @@ export function pricedItems(text: string): Model {
   const worth = (isBlend ? money[1] : money[money.length - 1]) ?? misread();
   need(
     isBlend
-      ? money.length === 3 && /\b(?:mix|mixture|blend|wants?)\b/.test(worth.clause.text)
+      ? money.length === 3 && /\b(?:mix|mixture|blend|wants?|so that|budget)\b/.test(worth.clause.text)
       : !isRate(worth) && !/^ (?:each|per|apiece)\b/.test(worth.after),
   );
   need(
@@ -268,11 +303,7 @@ export function pricedItems(text: string): Model {
       (key) => !elsewhere.includes(key) && !new RegExp(`^(?:${GOODS}|one)$`).test(key),
     );
     need(wordsOf(name).length <= 4);
-    return {
-      name: isBlend || /s$|children|men$/.test(name) ? name : `${name}s`.replace(/childs$/, 'children'),
-      keys,
-      price,
-    };
+    return { name: isBlend ? name : pluralName(name, story), keys, price };
   });
   need(new Set(kinds.map((kind) => kind.name)).size === kinds.length);
   return valueModel(story, isBlend ? 'Mixture problem' : 'Value problem', kinds, worth);

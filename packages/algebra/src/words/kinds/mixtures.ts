@@ -1,6 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { amount, Model, plus, stated, times } from '../model';
-import { misread, need, only, Story, type Mention } from '../reading/story';
+import { misread, need, Story, type Mention } from '../reading/story';
 import { keysOf, unitsAskedIn } from '../reading/vocabulary';
 
 const HUNDREDTH = Rational.of(1, 100);
@@ -38,6 +38,10 @@ export function solutions(text: string): Model {
       size.unit !== '' &&
       unitsAskedIn(story.question).every((unit) => unit === size.unit),
   );
+
+  const isMade = (mention: Mention): boolean =>
+    /\bto (?:get|make|obtain|produce|create|yield) (?:an?|the) $/.test(mention.before);
+  need(all.every((mention) => mention.unit !== '%' || !isMade(mention) || mention.value.equals(target)));
 
   const next = all[all.indexOf(size) + 1];
   const isAttached =
@@ -84,7 +88,8 @@ export function solutions(text: string): Model {
   return model;
 }
 
-function isInterest({ before, after }: Mention): boolean {
+function isInterest({ digits, after, clause }: Mention): boolean {
+  const [before = ''] = clause.text.toLowerCase().split(`$${digits}`);
   return (
     /\b(?:interest|income|earn\w*|return)\b[^,%]*$/.test(before) ||
     /^ (?:in |of )?(?:[a-z]+ )?interest\b/.test(after)

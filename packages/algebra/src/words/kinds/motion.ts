@@ -45,7 +45,10 @@ function areOpposed({ story }: Trip): boolean {
 /** A boat or plane with and against a current. Going with it is the faster way, which sorts the numbers. */
 const withCurrent: Plot = (trip, model) => {
   const { story, distances, times: durations, speeds } = trip;
-  need(story.says(AGAINST) && story.says(ALONG) && trip.asksOnlyFor('speed') && trip.gap === null);
+  const returns = distances.length === 1 && story.says(/\b(?:back|return\w*)\b/);
+  need(
+    story.says(AGAINST) && (story.says(ALONG) || returns) && trip.asksOnlyFor('speed') && trip.gap === null,
+  );
   const flowName = story.says(/wind\b|\bjet stream\b/) ? 'wind' : 'current';
   const own = model.quantity(
     's',
@@ -67,7 +70,9 @@ const withCurrent: Plot = (trip, model) => {
       distance: distances[index] ?? only(distances),
       time: durations[index] ?? only(durations),
     }));
+    const [firstLeg] = legs;
     legs.sort((a, b) => b.distance.value.divide(b.time.value).compare(a.distance.value.divide(a.time.value)));
+    need((legs[0] === firstLeg) === ALONG.test(story.text.slice(0, story.text.search(AGAINST))));
     legs.forEach(({ distance, time }, index) =>
       model.fact(
         times(stated(time), index === 0 ? along : against),
@@ -150,6 +155,7 @@ const apartOrTogether: Plot = (trip, model) => {
   const both = (duration: Expression): Expression =>
     plus(...speeds.map((speed) => times(stated(speed), duration)));
   if (trip.shape === '1 0 2' && trip.asksOnlyFor('time')) {
+    need(/\b(?:apart|meet|between|pass)\b/.test(story.question));
     model.asked = [time(model, trip)];
     model.fact(both(only(model.asked).tree), stated(only(distances)), reason);
   } else if (
@@ -196,7 +202,8 @@ const apartOrTogether: Plot = (trip, model) => {
           /\b(?:apart|meet|met)\b/.test(only(durations).clause.text)),
     ),
   );
-  return 'opposite after until before later between other one first second another';
+  const allowed = 'opposite after until before between other one first second another';
+  return durations.some(({ after }) => after.startsWith(' later')) ? `${allowed} later` : allowed;
 };
 
 /** The faster mover sets out later on the same road, and both have gone as far when they are level. */
@@ -212,6 +219,7 @@ const catchingUp: Plot = (trip, model) => {
   // The time asked for must be the chaser's, not the time since the first one left.
   need(!/\b(?:after|since|from)\b|\bhave\b|\bbeen\b|\bbefore\b/.test(story.question));
   const [slow, fast] = ascending(trip.speeds);
+  need(slow === trip.speeds[0] || fast.clause === lead.clause);
   const chase = time(model, trip, 'the time it takes to catch up');
   model.fact(
     times(stated(fast), chase.tree),
@@ -263,7 +271,10 @@ const twoLegs: Plot = (trip, model) => {
     const total = only(durations);
     const isTotal =
       /^ (?:trip|journey|drive|ride|workout)\b/.test(total.after) ||
-      /\b(?:total|altogether|in all|entire|whole|completed?)\b/.test(total.clause.text);
+      /\b(?:total|altogether|in all|entire|whole|completed?)\b/.test(total.clause.text) ||
+      (total.clause === story.clauses[0] &&
+        story.text.indexOf(`${total.digits} hours`) < story.text.search(/\d (?:miles|kilomet)/) &&
+        (distances.every(({ clause }) => clause !== total.clause) || /, [a-z]+ing $/.test(total.after)));
     need(isTotal && !/^ (?:more|less|longer)\b/.test(total.after));
     const [slowLeg, fastLeg] = trip.bySpeed(
       distances,
@@ -276,7 +287,62 @@ const twoLegs: Plot = (trip, model) => {
     );
   }
   model.asked = [slow, fast];
-  return 'total altogether all then one other';
+  return 'total altogether all then one other spent back returning';
+};
+
+/** Out and back over one distance at two compared speeds, where the slower way takes longer by a known time. */
+const slowerReturn: Plot = (trip, model) => {
+  need(trip.shape === '1 1 0 +' && trip.asksOnlyFor('speed') && trip.story.says(/\b(?:return\w*|back)\b/));
+  const [distance, delay] = [only(trip.distances), only(trip.times)];
+  need(
+    /^ (?:longer|more|less)\b/.test(delay.after) &&
+      !/^ (?:round trip|in all)/.test(distance.after) &&
+      !/\b(?:total|round)\b/.test(distance.before),
+  );
+  trip.story.use(delay.clause);
+  const [slow, fast] = trip.comparedSpeeds(model);
+  model.fact(
+    fraction(stated(distance), slow.tree),
+    plus(fraction(stated(distance), fast.tree), stated(delay)),
+    `${TIME_RULE}, and the slower way takes ${delay.digits} hours longer`,
+  );
+  model.asked = [slow, fast];
+  return 'then return returns returned back';
+};
+
+/** A journey in two parts at two known speeds, with its total distance and total time. */
+const twoSpeeds: Plot = (trip, model) => {
+  const { story, speeds } = trip;
+  need(trip.shape === '1 1 2' && trip.asksOnlyFor('time') && !areOpposed(trip));
+  const [distance, duration] = [only(trip.distances), only(trip.times)];
+  need([distance, duration].every(({ clause }) => speeds.every((speed) => speed.clause !== clause)));
+  const parts = speeds.map((speed) => ({
+    speed,
+    hours: model.quantity(
+      'tu',
+      `the time at the ${speed === ascending(speeds)[0] ? 'slower' : 'faster'} speed`,
+      'hours',
+      'positive',
+    ),
+  }));
+  model.fact(
+    plus(...parts.map(({ hours }) => hours.tree)),
+    stated(duration),
+    `The two times add up to ${duration.digits} hours`,
+  );
+  model.fact(
+    plus(...parts.map(({ speed, hours }) => times(stated(speed), hours.tree))),
+    stated(distance),
+    `${DISTANCE_RULE}, and the two distances add up to the whole`,
+  );
+  const places = speeds.map(({ after }) => keysOf(after.split(/,| and /)[0] ?? ''));
+  const isNamed = (index: number): boolean =>
+    places[index]?.some((key) => !places[1 - index]?.includes(key) && keysOf(story.question).includes(key)) ??
+    false;
+  model.asked = parts
+    .filter((_, index) => /\beach\b/.test(story.question) || isNamed(index))
+    .map(({ hours }) => hours);
+  return 'total altogether rest then first';
 };
 
 /** d = rt, with one of the three missing. */
@@ -284,12 +350,16 @@ const oneMover: Plot = (trip, model) => {
   const { story, distances, times: durations, speeds } = trip;
   need(
     ['0 1 1', '1 0 1', '1 1 0'].includes(trip.shape) &&
-      !story.says(/wind\b|current|stream|\b(?:apart|meet|each|both|still|halfway|already|go$)\b/),
+      !story.says(
+        /wind\b|current|stream|\b(?:apart|meet|each|both|still|halfway|already|go$|day|week|month)\b/,
+      ),
   );
   need(
     !keysOf(story.question).includes('they') &&
       !story.says(/\b2 [a-z]+s\b(?<!hours|miles|minutes|kilometers)/),
   );
+  const [asking = misread()] = story.clauses.filter((clause) => clause.isQuestion);
+  need(!/\bhome\b/.test(asking.text) || story.saysElsewhere(asking, 'home'));
   const [distance, duration, speed] = [distances[0], durations[0], speeds[0]];
   need(trip.asksOnlyFor(distance === undefined ? 'distance' : duration === undefined ? 'time' : 'speed'));
   const length = distance
@@ -312,8 +382,15 @@ function motion(plot: Plot): (text: string) => Model {
     const compared = trip.gap === null ? '' : ' faster slower more less greater than times';
     // The comparison's words are accounted for only in its own clause.
     need(
-      trip.story.clauses.every(
-        (clause) => clause === trip.gap?.size.clause || !/\b(?:than|times|more|less)\b/.test(clause.text),
+      trip.story
+        .statements()
+        .every(
+          (clause) => clause === trip.gap?.size.clause || !/\b(?:than|times|more|less)\b/.test(clause.text),
+        ),
+    );
+    need(
+      !/\b(?:than|times|more|less|faster|slower)\b/.test(
+        trip.story.question.replace(/\bthe (?:faster|slower)\b/, ''),
       ),
     );
     trip.story.finish(`same each both average away${compared} ${understood}`);
@@ -321,6 +398,13 @@ function motion(plot: Plot): (text: string) => Model {
   };
 }
 
-export const MOTION_PLOTS = [withCurrent, apartOrTogether, catchingUp, sameDistance, twoLegs, oneMover].map(
-  motion,
-);
+export const MOTION_PLOTS = [
+  withCurrent,
+  apartOrTogether,
+  catchingUp,
+  sameDistance,
+  twoLegs,
+  slowerReturn,
+  twoSpeeds,
+  oneMover,
+].map(motion);

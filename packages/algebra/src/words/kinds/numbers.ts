@@ -8,7 +8,7 @@ import { misread, need, NUMBER, Story, valueOf } from '../reading/story';
 const NOUN =
   '(?:(?:positive|negative|whole|natural|even|odd|consecutive|unknown|certain|same) )*(?:number|integer)';
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
-const GROUP = new RegExp(`^(?:(?:the |these |all )*(?:\\d )?${NOUN}s|them|the \\d)$`, 'i');
+const GROUP = new RegExp(`^(?:(?:the |these |all )*(?:\\d )?${NOUN}s|them|they|the \\d)$`, 'i');
 const ASKS = /^(?:find|determine|what (?:is|are|was|were)) (.+)$/i;
 
 /** Brings "whose sum is", "add up to" and "differ by" to the one form "the sum of them is". */

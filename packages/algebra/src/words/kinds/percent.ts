@@ -28,7 +28,7 @@ const INTEREST_QUESTIONS: Readonly<Record<string, RegExp>> = {
 
 /** I = Prt, with any one of the four missing. */
 export function simpleInterest(text: string): Model {
-  const story = new Story(text);
+  const story = new Story(text.replace(/(%(?: simple)?(?: interest)?) (?:per|a) (?:year|annum)/, '$1'));
   need(
     story.says(/\binterest\b/) &&
       !story.says(/\b(?:balance|worth|grow|grew|owe[sd]?|repa(?:y|id)|amounts to|a month|per month)\b/),
@@ -54,6 +54,9 @@ export function simpleInterest(text: string): Model {
     ),
   );
 
+  // "He paid back the $3000, plus $660 interest" only repeats the principal.
+  story.takeRepeats(principal === undefined ? [] : [principal]);
+
   const model = new Model('Simple interest');
   const years =
     time?.unit === 'months'
@@ -76,7 +79,9 @@ export function simpleInterest(text: string): Model {
   const missing = only(model.quantities);
   need(INTEREST_QUESTIONS[missing.letter]?.test(story.question));
   model.asked = [missing];
-  story.finish('interest after per total later back off ago');
+  story.finish(
+    `interest after later back off ago${/\btotal (?!(?:simple |amount of )?interest)/.test(story.text) ? '' : ' total'}${story.says(/\bplus \$\S+ (?:in )?interest/) ? ' plus' : ''}`,
+  );
   return model;
 }
 
@@ -138,7 +143,7 @@ export function percentChange(text: string): Model {
   );
   model.asked = [rate];
   story.finish(
-    'percent percentage increase increased increases decrease decreased decreases reduced change last next later ago after before per each average first one loss then',
+    'percent percentage increase increased increases decrease decreased decreases reduced change last next later ago after before per each average first one loss then cut',
   );
   return model;
 }
@@ -159,7 +164,7 @@ const CHARGES: readonly Charge[] = [
     name: 'commission',
     words: 'commission',
     result: null,
-    base: /\b(?:sold|sell|sells|selling|sales?|worth|price)\b/,
+    base: /\b(?:sold|sell|sells|selling|sales?|worth|price|booking)\b/,
     baseLabel: 'the amount of the sale',
   },
   {
@@ -216,7 +221,9 @@ export function percentCharge(text: string): Model {
   const rate = rates[0];
   need(rates.every((each) => rate?.value.equals(each.value)));
 
-  const isCharge = new RegExp(`\\b(?:${words}) (?:(?:amount|paid|charged) )?(?:of|is|was|came to|will be) $`);
+  const isCharge = new RegExp(
+    `\\b(?:${words}) (?:(?:amount|paid|charged|on (?:the|this|his|her) [a-z]+) )?(?:of|is|was|came to|will be) $`,
+  );
   const charge = atMostOne(
     story.take(
       ({ unit, before, after }) =>
@@ -224,7 +231,9 @@ export function percentCharge(text: string): Model {
         (isCharge.test(before) || new RegExp(`^ (?:in |as |of |for )?(?:an? )?(?:${words})\\b`).test(after)),
     ),
   );
-  const isResult = new RegExp(`\\b(?:${result?.words})(?: (?:of|is|was))? $`);
+  const isResult = new RegExp(
+    `\\b(?:${result?.words})(?: (?:of|for) (?:an?|the|his|her) [a-z]+)?(?: (?:of|is|was))? $`,
+  );
   const outcome =
     name === 'tip'
       ? undefined
@@ -239,6 +248,8 @@ export function percentCharge(text: string): Model {
       !/\b(?:paid|pays|bought|now|sale)\b/.test(base.before) ||
       /\b(?:original|regular|list|normal|usual|from $|an? $)/.test(base.before),
   );
+  need(name !== 'discount' || base === undefined || !/^ with\b/.test(base.after));
+  need(name !== 'sales tax' || base === undefined || !/\btotal\b/.test(base.before));
   need(result?.join !== plus || !story.says(/\bwith (?:the )?(?:sales )?(?:tax|tip)\b(?! rate| of)/));
 
   const model = new Model('Percent problem');
@@ -284,7 +295,7 @@ export function percentCharge(text: string): Model {
   model.asked = model.quantities.filter(isAsked);
   need(model.asked.length === [asksRate, asksCharge, asksBase, asksResult].filter(Boolean).length);
   story.finish(
-    'commission tax tip discount discounted markup total percent percentage each every all last reduced left',
+    `${result === null ? 'each every all gets ' : ''}commission tax tip discount discounted markup total percent percentage last reduced left`,
   );
   return model;
 }
@@ -352,5 +363,27 @@ export function shareOfWhole(text: string): Model {
   model.fact(...sides, 'The part is the percent times the whole');
   model.asked = [unknown];
   story.finish('percent percentage total one each');
+  return model;
+}
+
+/** "She earns $3000 a month and pays $750 for rent. What percent of her pay goes to rent?" */
+export function shareOfIncome(text: string): Model {
+  const story = new Story(text);
+  const [whole = misread(), part = misread(), extra] = story.take(({ unit }) => unit === '$');
+  const [, purpose = misread()] =
+    /^what percent(?:age)? of (?:his|her|their) (?:total |monthly |weekly )?(?:pay|income|salary|earnings|paycheck) (?:goes|went|is spent|does \w+ spend) (?:to|on|for|toward) ([a-z ]+)$/.exec(
+      story.question,
+    ) ?? [];
+  const periods = new Set(story.text.match(/\b(?:week|month|year)(?=ly\b|\b)/g));
+  need(extra === undefined && periods.size <= 1 && part.value.compare(whole.value) < 0);
+  need(
+    /\b(?:paid|earns|makes|income|salary)\b/.test(whole.before) &&
+      keysOf(purpose).every((key) => keysOf(part.before + part.after).includes(key)),
+  );
+  const model = new Model('Percent problem');
+  const rate = model.quantity('p', 'the percent', '%', 'positive');
+  model.fact(times(stated(whole), rate.tree), stated(part), 'The whole times the percent is the part');
+  model.asked = [rate];
+  story.finish('percent percentage per each total monthly weekly gets spends spent');
   return model;
 }

@@ -91,7 +91,7 @@ const SHAPES: readonly Shape[] = [
 ];
 
 const OTHER_FIGURES =
-  /\b(?:circle|circular|semicircle|parallelogram|rhombus|box|prism|volume|deep|depth|border|walkway|path|cost|similar|inside|around it|angle|tiles?)\b|[$%]/;
+  /\b(?:circle|circular|semicircle|parallelogram|rhombus|box|prism|volume|deep|depth|border|walkway|path|cost|similar|inside|around it|angle|tiles|against|along|next to|borders)\b|[$%]/;
 
 /** The one unit of length in a story, which its areas must be the square of. */
 export function lengthUnitOf(story: Story): string {
@@ -112,13 +112,22 @@ function namesIn(text: string, words: Readonly<Record<string, string>>): string[
 }
 
 /** The measure that a number is given for: "18 inches high", "a height of 18 inches", "area 207". */
-function measureOf({ before, after, unit }: Mention, words: Readonly<Record<string, string>>): string {
+function measureOf(
+  { before, after, unit, clause }: Mention,
+  words: Readonly<Record<string, string>>,
+): string {
   if (unit.startsWith('square')) return 'area';
   const [adjective] =
     /^ (?:long|wide|high|tall|(?:in|on (?:a|each)) (?:length|width|height|side))\b/.exec(after) ?? [];
-  const lead = before.split(/,| and | with | whose /).pop() ?? '';
-  const named = namesIn(lead, words);
+  const lead = before.split(/,| and | with | whose | (?:that|which) has /).pop() ?? '';
+  const named = namesIn(lead.replace(/\b(?:long|wide|high|tall)\b/, ''), words);
   if (named.length === 0 && /^ of (?:fenc|fram|trim|edging)/.test(after)) return 'perimeter';
+  // "The perimeter of a rectangle of width 8 is 40": the last name is this number's, and the first is the next one's.
+  const [, nearest] = /\b(\w+) (?:of )?$/.exec(lead) ?? [];
+  if (named.length === 2 && /\b(?:of|with) (?:an? )?\w+ (?:of )?$/.test(lead))
+    return only(namesIn(nearest ?? '', words));
+  if (/^ (?:is|was) $/.test(before))
+    return only(namesIn(/^the (\w+) of /i.exec(clause.text)?.[1] ?? '', words));
   return only(named.length > 0 ? named : namesIn(adjective ?? '', words));
 }
 
@@ -166,7 +175,7 @@ export function shapeMeasures(text: string): Model {
     one(phrase) {
       const [name, another] = namesIn(phrase, words);
       const isPlain =
-        !/\d|\b(?:and|is|has|with)\b/.test(phrase) &&
+        !/\d|\b(?:and|is|has|with)\b|^(?!The).* of an? (?!rectang|triang|square|trapez)/.test(phrase) &&
         relationWordsIn(phrase).every((word) => /^(?:square|each|one)$/.test(word));
       return name !== undefined && another === undefined && isPlain ? of(name) : null;
     },
@@ -202,6 +211,10 @@ export function shapeMeasures(text: string): Model {
     .replace(/ (?:with|whose|that|which|having|when)\b.*/, '')
     .replace(/\bhow long is (?=.*\b(?:side|base|diagonal))/, '');
   need(/^(?:find|what|how (?:long|wide|high|tall)|determine|calculate|the|each|its|one|a)\b/.test(question));
+  const [asking = misread()] = story.clauses.filter((clause) => clause.isQuestion);
+  const [, figure = ''] =
+    / of the (?!rectangle|triangle|square|trapezoid|base|side|diagonal)([a-z ]+)$/.exec(question) ?? [];
+  need(story.clauses.length === 1 || story.saysElsewhere(asking, figure));
   const asked = /\bdimensions\b/.test(question) ? Object.keys(shape.lengths) : namesIn(question, words);
   model.asked = asked.map((name) => unknowns.get(name) ?? misread());
   story.finish('square each one total');

@@ -2,7 +2,7 @@ import { power, type Expression } from '@algebra-photo-solver/notation';
 import { amount, Model, plus, stated, times, type Quantity } from '../model';
 import type { Nouns } from '../reading/phrases';
 import { addFacts, readEquality } from '../reading/statements';
-import { misread, need, only, Story } from '../reading/story';
+import { misread, need, only, Story, type Mention } from '../reading/story';
 import { lengthUnitOf } from './shapes';
 
 const FIGURE = String.raw`(?: (?:of|in) (?:an?|the|this) (?:[a-z]+ )?(?:triangle|triangular(?: [a-z]+){1,2}))?`;
@@ -147,12 +147,20 @@ export function triangleAngles(text: string): Model {
     );
     const [one = misread(), other = misread()] = parts;
     nouns = nounsFor([
-      [one, 'one(?: acute| small)? angle|one of the (?:acute|small) angles|the larger(?: acute)? angle'],
+      [
+        one,
+        'one(?: acute| small)? angle|one of the (?:acute|small) angles|the (?:next )?larger(?: acute)? angle',
+      ],
       [other, 'the (?:other|smallest|smaller)(?: acute| small)?(?: angle)?'],
     ]);
-    if (story.says(/\bsmalle(?:r|st)\b/)) model.orderings.push([one.tree, other.tree]);
+    if (story.says(/\bsmalle(?:r|st)(?: acute)? angle\b/)) model.orderings.push([one.tree, other.tree]);
   } else ({ parts, nouns } = threeParts(story, model, 'angle', 'degrees'));
-  const compared = addFacts(story, model, (clause) => readEquality(clause.text, nouns));
+  const areEqual = /^the 2 (?:smaller|acute) angles of a right triangle (?:have equal measures|are equal)$/i;
+  const compared = addFacts(story, model, ({ text: clause }) =>
+    areEqual.test(clause)
+      ? [parts[1]?.tree ?? misread(), parts[0]?.tree ?? misread()]
+      : readEquality(clause, nouns),
+  );
   story.take(
     ({ digits, clause, after }) => digits === '3' && clause.isQuestion && after.startsWith(' angles'),
   );
@@ -162,8 +170,9 @@ export function triangleAngles(text: string): Model {
 
   const isLast = LAST_ONE.test(story.question) && (isRight || listed + compared === 2);
   model.asked = isLast ? parts.slice(isRight ? 1 : 2, isRight ? 2 : 3) : askedAmong(story, nouns, parts);
+  if (isRight && /\b(?:both|acute|small) angles/.test(story.question)) model.asked = parts.slice(0, 2);
   model.together = 'the angles';
-  story.finish('one other third first second all each remaining smallest largest');
+  story.finish('one other third first second all each both remaining smallest largest');
   return model;
 }
 
@@ -194,6 +203,8 @@ export function triangleSides(text: string): Model {
   );
   const listed = addListed(story, model, parts);
   model.fact(plus(...parts.map((part) => part.tree)), around, 'The perimeter is the sum of the three sides');
+  // No side of a triangle is as long as the other two together.
+  model.orderings.push(...parts.map(({ tree }) => [around, times(amount(2), tree)] as const));
   if (total !== null) need(/^(?:find|what is) (?:the|its) perimeter\b/.test(story.question));
   model.asked = total
     ? [total]
@@ -213,7 +224,7 @@ function isosceles(story: Story, model: Model, perimeter: Expression, unit: stri
       leg,
       '(?:each|one|either)(?: of the(?: 2)?)? (?:equal|congruent|other(?: 2)?) sides?|the (?:2 )?(?:equal|congruent|other(?: 2)?) sides',
     ],
-    [base, '(?:the|its) (?:base|third side)'],
+    [base, '(?:the|its) (?:base|third side|shortest side)'],
   ]);
   addFacts(story, model, (clause) => readEquality(clause.text, nouns));
   for (const size of story.take(({ before }) => /\bbase (?:of |is )?$/.test(before)))
@@ -223,6 +234,8 @@ function isosceles(story: Story, model: Model, perimeter: Expression, unit: stri
     perimeter,
     'The perimeter is the two equal sides plus the base',
   );
+  if (story.says(/\bshortest\b/)) model.orderings.push([leg.tree, base.tree]);
+  model.orderings.push([times(amount(2), leg.tree), base.tree]);
   const one = nouns.one(story.question.replace(/^(?:find|what is|how long (?:is|are)) /, ''));
   model.asked =
     one === null ? askedAmong(story, nouns, [leg, base]) : [leg, base].filter(({ tree }) => tree === one);
@@ -243,8 +256,11 @@ export function rightTriangle(text: string): Model {
     'the hypotenuse',
   ].map((label) => model.quantity('abc', label, unit, 'positive'));
   const nouns = nounsFor([
-    [a, '(?:one|a|the longer|the first) leg|one of (?:the|its) legs'],
-    [b, 'the (?:other|shorter|second|missing)(?: leg)?'],
+    [
+      a,
+      '(?:one|a|the longer|the first) leg|one of (?:the|its|the triangle.s) legs|one side(?: of the [a-z]+)?',
+    ],
+    [b, 'the (?:other|shorter|second|missing)(?: leg| side)?'],
     [c, '(?:the|its) hypotenuse'],
   ]);
   addFacts(story, model, (clause) => readEquality(clause.text, nouns));
@@ -263,16 +279,69 @@ export function rightTriangle(text: string): Model {
         : undefined;
     model.fact(side?.tree ?? misread(), stated(size), `${side?.label} is ${size.digits}`);
   }
+  addPythagoras(model, a, b, c);
+  const wanted = story.question.replace(/ (?:with|whose)\b.*/, '');
+  model.asked = /\b(?:the|both|each) (?:(?:2 )?legs?|2 sides)(?: of .*)?$/.test(wanted)
+    ? [a, b]
+    : askedAmong(new Story(wanted), nouns, [a, b, c]);
+  story.finish('one other all each both shorter longer');
+  return model;
+}
+
+/** A ladder against a wall, or a wire to the top of a pole, makes a right triangle with the ground. */
+export function leaningLadder(text: string): Model {
+  const story = new Story(text);
+  const [slant = misread()] = /\b(?:ladder|wire|cable|rope)\b/.exec(text) ?? [];
+  need(
+    story.says(/\b(?:wall|house|building|pole|tree|mast|tower|window)\b/) &&
+      !story.says(/\b(?:slid|slip|mov|pull|below|angle)/),
+  );
+  const unit = lengthUnitOf(story);
+  const model = new Model('Geometry problem');
+  const [foot = misread(), height = misread(), length = misread()] = [
+    'the distance along the ground',
+    'the height',
+    `the length of the ${slant}`,
+  ].map((label) => model.quantity('abc', label, unit, 'positive'));
+  for (const size of story.take()) {
+    const isLength =
+      after(size, `(?:long )?${slant}`) ||
+      (new RegExp(`\\b${slant} (?:that )?is $`).test(size.before) && after(size, 'long'));
+    const isHeight = after(size, '(?:high|tall|up|above the ground|(?:flag ?)?pole|tree|mast|tower)');
+    const side = isLength
+      ? length
+      : isHeight
+        ? height
+        : after(size, '(?:away )?from the (?!top|ground)')
+          ? foot
+          : misread();
+    model.fact(side.tree, stated(size), `${side.label} is ${size.digits}`);
+  }
+  addPythagoras(model, foot, height, length);
+  const { question } = story;
+  const asksHeight = /^how (?:high|far up|tall)\b/.test(question);
+  model.asked = asksHeight
+    ? [height]
+    : /^how far (?:away )?from the (?!top|ground)/.test(question)
+      ? [foot]
+      : new RegExp(
+            `^(?:how long (?:is|must|should) the|(?:find|what is) the length of the) (?:\\w+ )?${slant}`,
+          ).test(question)
+        ? [length]
+        : [];
+  story.finish('away');
+  return model;
+}
+
+function after(mention: Mention, words: string): boolean {
+  return new RegExp(`^ ${words}`).test(mention.after);
+}
+
+function addPythagoras(model: Model, a: Quantity, b: Quantity, c: Quantity): void {
   const squared = ({ tree }: Quantity): Expression => power(tree, amount(2));
   model.fact(
     plus(squared(a), squared(b)),
     squared(c),
     'By the Pythagorean theorem, the squares of the legs add up to the square of the hypotenuse',
   );
-  const wanted = story.question.replace(/ (?:with|whose)\b.*/, '');
-  model.asked = /\b(?:the|both|each) (?:2 )?legs?(?: of .*)?$/.test(wanted)
-    ? [a, b]
-    : askedAmong(new Story(wanted), nouns, [a, b, c]);
-  story.finish('one other all each both shorter longer');
-  return model;
 }

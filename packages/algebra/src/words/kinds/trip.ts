@@ -2,7 +2,7 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { plus, stated, times, type Model, type Quantity } from '../model';
 import { misread, need, Story, valueOf, type Mention } from '../reading/story';
-import { keysOf, unitsAskedIn } from '../reading/vocabulary';
+import { keysOf, rootOf, unitsAskedIn } from '../reading/vocabulary';
 
 const SIXTY = Rational.of(60);
 const COMPARATIVE = /^ (?:(faster|more|greater)|slower|less)\b/;
@@ -67,7 +67,7 @@ export class Trip {
             `${valueOf(hours).multiply(SIXTY).add(valueOf(minutes))} minutes`,
         )
         .replace(/\ban hour\b/gi, '1 hour')
-        .replace(/\b(?:left|leaves?|leaving)\b(?= [A-Za-z])/g, 'departs')
+        .replace(/\b(?:left|leaves?|leaving)\b(?= \w)/g, 'departs')
         .replace(/\b(\d+\/\d+) (?:of )?1 hour/, '$1 hours'),
     );
     this.story = story;
@@ -97,7 +97,7 @@ export class Trip {
     const patterns = {
       speed: /\bhow fast\b|\b(?:find|what|determine)\b[a-z' ]*\b(?:speed|rate)s?\b(?! of \d)/,
       time: /\bhow (?:long|many (?:hours|minutes)|much time)\b/,
-      distance: /\bhow (?:far|many (?:miles|kilomet))|\b(?:find|what)\b[a-z ]* distance\b/,
+      distance: /\bhow (?:far|much distance|many (?:miles|kilomet))|\b(?:find|what)\b[a-z ]* distance\b/,
     };
     return patterns[what].test(this.story.question);
   }
@@ -162,17 +162,4 @@ export class Trip {
     ];
     return keysOf(words).filter((key) => !common.includes(key));
   }
-}
-
-const PAST: Readonly<Record<string, string>> = {
-  ran: 'run',
-  rode: 'rid',
-  drove: 'driv',
-  flew: 'fly',
-  swam: 'swim',
-};
-
-/** The same for "ran", "runs" and "running". */
-function rootOf(word: string): string {
-  return PAST[word] ?? word.replace(/(?<=..)(?:ing|ed|e)$/, '').replace(/(.)\1$/, '$1');
 }

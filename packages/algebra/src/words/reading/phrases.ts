@@ -1,4 +1,4 @@
-import { fraction, negate, power, type Expression } from '@algebra-photo-solver/notation';
+import { fraction, negate, power, root, type Expression } from '@algebra-photo-solver/notation';
 import { spend } from '../../core/limits';
 import { amount, minus, plus, stated, times } from '../model';
 import { NUMBER, valueOf } from './story';
@@ -24,7 +24,7 @@ const MULTIPLE = pattern(`(${NUMBER}) times (?:as [a-z]+ as )?(.+)`);
 const PART = pattern(String.raw`(\d+/\d+|\d*\.\d+(?= of)|${NUMBER}(?=%))(%?) (?:of |as [a-z]+ as )?(.+)`);
 const COMBINATION = pattern('(?:the |a )?(sum|total|difference|product|quotient) (?:of|between) (.+)');
 const FUNCTION = pattern(
-  '(?:the (square|cube|opposite|reciprocal) of (.+))|(?:its (square|cube|opposite|reciprocal))',
+  '(?:the (square root|square|cube|opposite|reciprocal) of (.+))|(?:its (square|cube|opposite|reciprocal))',
 );
 const SUFFIX = pattern('(.+) (square|cube)d');
 /** "The sum of a and b divided by 2" can be read two ways, so these may not stand inside a combination. */
@@ -60,6 +60,7 @@ const COMBINED: Readonly<Record<string, Join>> = {
 const FUNCTIONS: Readonly<Record<string, (operand: Expression) => Expression>> = {
   square: (operand) => power(operand, amount(2)),
   cube: (operand) => power(operand, amount(3)),
+  'square root': (operand) => root(operand),
   opposite: negate,
   reciprocal: (operand) => fraction(amount(1), operand),
 };

@@ -1,7 +1,7 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { Decline } from '../../core/decline';
 import { withDigits } from './numberWords';
-import { relationWordsIn, unitAt } from './vocabulary';
+import { keysOf, relationWordsIn, rootOf, unitAt } from './vocabulary';
 
 export const NUMBER = String.raw`-?\$?(?:\d+ \d+/\d+|\d+/\d+|\d*\.\d+|\d+)`;
 
@@ -69,6 +69,8 @@ const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\b(up|down)[- ](stream|river)\b/gi, '$1stream'],
   [/\b(head|tail) wind\b/gi, '$1wind'],
   [/\bwhat's\b/gi, 'what is'],
+  [/\b(?:I-|(?:Route|Highway|Interstate) )\d+\b(?! (?:mph|kph|miles))/g, 'the highway'],
+  [/(\d+ minutes) \(\S+(?: of an)? hours?\)/, '$1'],
   [/^(?:translate(?: and solve)?|solve|word problem)[:.] /i, ''],
   [/(?:\([a-d]\)|[ⓐ-ⓓ]) ?/g, ''],
 ];
@@ -136,6 +138,7 @@ function clausesOf(sentence: string): Clause[] {
   return bare
     .replace(/^(?:if|suppose(?: that)?) /i, '')
     .replace(/,? which (is|was) (?=-?\$?\d)/, '; this $1 ')
+    .replace(/, for a total of /, '; the total is ')
     .split('; ')
     .flatMap(splitStatements)
     .map((text) => ({ text, isQuestion: false }));
@@ -218,6 +221,14 @@ export class Story {
         unit === '' &&
         (nouns.test(after) || (/(?:^|\b(?:the|these) )$/.test(before) && /^ [a-z ]*[sn]\b/.test(after))),
     );
+  }
+
+  /** Whether the text has these words, in some form, outside the clause. */
+  saysElsewhere(clause: Clause, words: string): boolean {
+    const roots = this.clauses
+      .filter((other) => other !== clause)
+      .flatMap((other) => keysOf(other.text).map(rootOf));
+    return keysOf(words).every((key) => roots.includes(rootOf(key)));
   }
 
   /** Declines unless every number is used, and every relation word left is one that this kind gives a meaning to. */

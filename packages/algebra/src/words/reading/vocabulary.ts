@@ -16,13 +16,20 @@ each every per apiece both total together altogether combined including includes
 discounted off tax taxes tip fee fees commission interest profit markup compound compounded monthly weekly daily
 quarterly semiannually stop stops stopped stopping waited waits break percent percentage fraction dozen hundred
 thousand million billion pair pairs couple consecutive even odd negative split shared share between change next
-first second third fourth last one all some also`);
+first second third fourth last one all some also soon finds adds gets cut piece pieces broken empty unsold`);
 
 export function wordsOf(text: string): string[] {
   return text.toLowerCase().match(/[a-z]+(?:'[a-z]*)?/g) ?? [];
 }
 
-export function relationWordsIn(text: string): string[] {
+/** Everyday phrases in which such a word states no relation. */
+const IDIOM =
+  /\b(?:rest (?:area|stop)|change (?:purse|jar|drawer|box)|after (?:dinner|lunch|breakfast|work|school)|(?:one|last|first) (?:day|night|morning|afternoon|evening|weekend|[a-z]+day)|discount (?:ticket|store|seat)s?|back (?:yard|roads?)|each other|one another|a pair of|an? share of(?: one)?|of an? product|most of the|(?:student|tuition|annual) fees?|next (?:year|month|summer)(?=$))\b/gi;
+
+const RECURRING = /(?<=\d \w+ |\$[\d.]+ )a (?:day|week|month|year)\b/gi;
+
+export function relationWordsIn(clause: string): string[] {
+  const text = clause.replace(IDIOM, '').replace(RECURRING, 'per');
   const signs = text.match(/[=+<>^*×÷√π:]/g) ?? [];
   return [...signs, ...wordsOf(text).map((word) => (word.endsWith("n't") ? 'not' : word))].filter(
     (word) => RELATION_WORDS.has(word) || !/[a-z]/.test(word),
@@ -109,7 +116,24 @@ export function unitAt(text: string): { unit: string; length: number } {
 
 /** The units that a question asks for, as in "how many minutes" or "in feet". */
 export function unitsAskedIn(question: string): string[] {
-  return [...question.matchAll(/\b(?:how many|in)(?= )/g)]
+  return [...question.matchAll(/\b(?:how many(?! \w*[^s ] (?:pass|ticket))|in)(?= )/g)]
     .map((match) => unitAt(question.slice(match.index + match[0].length)).unit)
     .filter((unit) => unit !== '');
+}
+
+const PAST: Readonly<Record<string, string>> = {
+  ran: 'run',
+  rode: 'rid',
+  drove: 'driv',
+  flew: 'fly',
+  swam: 'swim',
+  bought: 'buy',
+  sold: 'sel',
+  paid: 'pay',
+  made: 'mak',
+};
+
+/** The same for "ran", "runs" and "running". */
+export function rootOf(word: string): string {
+  return PAST[word] ?? word.replace(/(?<=..)(?:ing|ed|e)$/, '').replace(/(.)\1$/, '$1');
 }
