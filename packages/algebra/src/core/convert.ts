@@ -1,5 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import {
+  constant,
   type Expression,
   fraction,
   negate,
@@ -34,6 +35,8 @@ export class Atoms {
     return this.trees.get(name);
   }
 }
+
+const PI = new Atoms().nameOf(constant('pi'));
 
 export interface Ratio {
   readonly numerator: Polynomial;
@@ -146,8 +149,10 @@ export function scaled(coefficient: Rational, factors: readonly Expression[], de
 }
 
 export function fromMonomial({ coefficient, powers }: Monomial, writing: Writing = {}): Expression {
+  const isPi = (name: string): number => Number(name === PI);
   const factors = Object.keys(powers)
     .sort()
+    .sort((a, b) => isPi(b) - isPi(a))
     .map((name) => raised(writing.atoms?.treeOf(name) ?? variable(name), powers[name] ?? 1));
   return scaled(coefficient, factors, writing.decimals);
 }

@@ -1,5 +1,11 @@
 import { RationalError } from '@algebra-photo-solver/calculator';
-import { type Expression, isExpression, print, type Statement } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  isExpression,
+  print,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { withinBudget } from '../core/limits';
 import { hasVariable } from '../core/shape';
@@ -41,6 +47,7 @@ function forExpression(tree: Expression, answer: string): Alternative[] {
     { label: 'Simplify', note: 'simplify' },
     polynomialDivisionOf(tree) ? { label: 'Divide', note: 'divide' } : { label: 'Factor', note: 'factor' },
     ...(answer.includes('|') ? [POSITIVE] : []),
+    ...(variablesOf(tree).includes('i') ? [COMPLEX] : []),
   ];
 }
 
@@ -79,7 +86,9 @@ export function alternativesFor(problemText: string, note: string): Alternative[
   if (problem.kind !== 'maths' || first.status !== 'solved') return [];
   const { tree, task } = problem;
   const shown = (outcome: Extract<Outcome, { status: 'solved' }>): string =>
-    isExpression(tree) ? outcome.finalAnswer : outcome.steps.map(({ math }) => math).join('\n');
+    isExpression(tree)
+      ? outcome.finalAnswer.replace(/, \w+ ≠ .*/, '')
+      : outcome.steps.map(({ math }) => math).join('\n');
   const seen = new Set([shown(first), print(tree), 'Prime']);
   const candidates = isExpression(tree) ? forExpression(tree, first.finalAnswer) : forStatement(tree, task);
   return candidates

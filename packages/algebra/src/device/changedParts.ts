@@ -8,6 +8,8 @@ import {
   type Statement,
 } from '@algebra-photo-solver/notation';
 
+import { hasVariable } from '../core/shape';
+
 function piecesOf(tree: Statement): readonly Statement[] {
   return tree.kind === 'compound' ? tree.parts : childrenOf(tree);
 }
@@ -28,6 +30,7 @@ function newParts(before: Statement | undefined, after: Statement): readonly Exp
   if (before && print(before) === print(after)) return [];
   const whole = isExpression(after) ? [after] : childrenOf(after);
   if (!before) return whole;
+  if (piecesOf(before).some((piece) => print(piece) === print(after))) return [];
   const isAlike = before.kind === after.kind && piecesOf(after).length > 0;
   const [gone, added] = unmatched(isAlike ? piecesOf(before) : [before], piecesOf(after));
   if (gone.length === added.length && isAlike)
@@ -39,9 +42,16 @@ function newParts(before: Statement | undefined, after: Statement): readonly Exp
     : added.flatMap((piece) => newParts(undefined, piece));
 }
 
-/** The outermost parts of a step's `tree` that differ from the line before, to highlight. */
+/**
+ * The outermost parts of a step's `tree` that differ from the line before, to highlight. None where the whole line
+ * is new, since that would point at nothing.
+ */
 export function changedParts(previousMath: string, tree: Statement): Set<Expression> {
   const imaginary = nodesOf(tree).some((node) => node.kind === 'constant' && node.name === 'i');
   const previous = parse(previousMath, { imaginary });
-  return new Set(previous.ok ? newParts(previous.tree, tree) : []);
+  if (!previous.ok || (previous.tree.kind !== tree.kind && tree.kind === 'enclosure')) return new Set();
+  const parts = new Set(newParts(previous.tree, tree));
+  const isCheckLine = !isExpression(tree) && hasVariable(previous.tree) && !hasVariable(tree);
+  const isAllNew = (isExpression(tree) ? [tree] : childrenOf(tree)).every((part) => parts.has(part));
+  return isCheckLine || isAllNew ? new Set() : parts;
 }

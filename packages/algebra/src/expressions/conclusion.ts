@@ -6,7 +6,7 @@ import { contains, hasVariable } from '../core/shape';
 import type { Task } from '../types';
 import { listed } from './engine/explain';
 import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
-import { unsigned } from './term';
+import { baseOf, partsOf, unsigned } from './term';
 import type { Working } from './working';
 
 function whySimplest(expression: Expression): string {
@@ -34,8 +34,17 @@ export function whyPrime(expression: Expression): string {
   const isSumOfSquares = polynomial.degree() === 2 && !c && a?.root(2) && b?.root(2);
   const reason = isSumOfSquares
     ? 'a sum of squares does not factor'
-    : 'it is no product of smaller polynomials with integer coefficients';
+    : 'it cannot be written as a product of smaller polynomials with integer coefficients';
   return `The terms have no common factor, and ${reason}. So the polynomial is prime.`;
+}
+
+/** Names the factors that look as if they might split again. */
+export function whyFinished(factored: Expression): string {
+  const curved = partsOf(factored)
+    .above.map(baseOf)
+    .filter((base) => base.kind === 'sum' && (toPolynomial(base)?.degree() ?? 0) > 1);
+  if (curved.length === 0) return '';
+  return ` The ${curved.length > 1 ? 'factors' : 'factor'} ${listed(curved.map(print))} cannot be factored further.`;
 }
 
 /** The answer with the values that the problem excludes, where a student needs to be told of them. */

@@ -4,6 +4,7 @@ import { raised, toPolynomial } from '../core/convert';
 import { tooLarge } from '../core/limits';
 import { hasDecimal, numberValue } from '../core/numbers';
 import { contains, hasVariable, termsOf } from '../core/shape';
+import { EXPLANATIONS } from './engine/explanations';
 import { primePowers } from './primes';
 import { condensed, logarithmOf } from './rules/logarithms';
 import { rootOf } from './rules/radicand';
@@ -55,15 +56,13 @@ export function asSingleFraction(tree: Expression): Line[] {
   const rewritten = tops.map((top) =>
     signed(top.kind === 'negate', fraction(unsigned(top), number(denominator))),
   );
+  const common = {
+    expression: sum(rewritten),
+    explanation: `Write each term over the least common denominator, ${denominator}.`,
+  };
   return [
-    {
-      expression: sum(rewritten),
-      explanation: `Write each term over the least common denominator, ${denominator}.`,
-    },
-    {
-      expression: fraction(sum(tops), number(denominator)),
-      explanation: 'Combine the numerators over that denominator.',
-    },
+    ...(print(common.expression) === print(tree) ? [] : [common]),
+    { expression: fraction(sum(tops), number(denominator)), explanation: EXPLANATIONS.joinNumerators },
   ];
 }
 
@@ -84,18 +83,19 @@ export function asRadical(tree: Expression): Line[] {
   ];
 }
 
-/** (3 + 4i)/5 → 3/5 + (4/5)i, and 2i + 1 → 1 + 2i */
+/** (3 + 4i)/5 → 3/5 + (4/5)i */
 export function asRealPlusImaginary(tree: Expression): Line[] {
-  if (hasVariable(tree) || !contains(tree, isImaginaryUnit)) return [];
-  const isOverOneBar = tree.kind === 'fraction' && tree.numerator.kind === 'sum';
-  const written = isOverOneBar
-    ? termsOf(tree.numerator).map((term) => fraction(term, tree.denominator))
-    : termsOf(tree);
-  const terms = written.map((term) => fromTerm(termOf(term), hasDecimal(tree)));
-  const isImaginary = (term: Expression): boolean => contains(term, isImaginaryUnit);
-  const expression = sum([...terms.filter((term) => !isImaginary(term)), ...terms.filter(isImaginary)]);
-  const explanation = 'Write it in the standard form a + bi, with the real part first.';
-  return print(expression) === print(tree) ? [] : [{ expression, explanation }];
+  if (
+    tree.kind !== 'fraction' ||
+    tree.numerator.kind !== 'sum' ||
+    hasVariable(tree) ||
+    !contains(tree, isImaginaryUnit)
+  )
+    return [];
+  const expression = sum(
+    tree.numerator.terms.map((term) => fromTerm(termOf(fraction(term, tree.denominator)))),
+  );
+  return [{ expression, explanation: 'Divide each term, to write it in the standard form a + bi.' }];
 }
 
 /** 2log(x) - log(y) → log(x^2/y) */
@@ -103,9 +103,7 @@ export function condenseLogarithms(tree: Expression): Line[] {
   const joined = condensed(termsOf(tree));
   if (!joined) return [];
   const expression = sum([joined.logarithm.of(joined.argument), ...joined.rest]);
-  const explanation =
-    'Combine the logarithms: a number in front becomes an exponent, adding becomes multiplying, and subtracting becomes dividing.';
-  return [{ expression, explanation }, ...simplifySteps(expression)];
+  return [{ expression, explanation: EXPLANATIONS.condenseLogs }, ...simplifySteps(expression)];
 }
 
 /** log(x^2y/z) → 2log(x) + log(y) - log(z) */

@@ -8,7 +8,7 @@ import { Polynomial } from '../core/polynomial';
 import { contains, hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import type { Goal, Task, Worked } from '../types';
-import { conclude, whyPrime } from './conclusion';
+import { conclude, whyFinished, whyPrime } from './conclusion';
 import { percentAsFraction, toDecimal, toFraction, toMixedNumber, toPercent } from './conversions';
 import { listed } from './engine/explain';
 import { factorSteps, isFactorable } from './factor/steps';
@@ -61,6 +61,7 @@ const factor: Work = (working, task) => {
     return { ...FACTORING, answer: 'Prime' };
   }
   if (!working.hasStarted) working.remark(print(current), 'This is already factored completely.');
+  working.append(whyFinished(working.current));
   return FACTORING;
 };
 

@@ -33,6 +33,11 @@ export class Working {
     this.steps.push({ math, explanation });
   }
 
+  append(sentence: string): void {
+    const last = this.steps.pop();
+    if (last) this.remark(last.math, last.explanation + sentence);
+  }
+
   /** Keeps the steps up to the point where `NoValue` is thrown. */
   simplify(options: SimplifyOptions): void {
     const passes: Pass[] = [];

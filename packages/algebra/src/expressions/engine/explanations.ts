@@ -28,6 +28,7 @@ export const EXPLANATIONS = {
   signIntoNumerator: 'Move the minus sign to the numerator, where it changes the sign of every term.',
   signsCancel: 'A negative divided by a negative is positive.',
   multiplyFractions: 'Multiply the numerators together and the denominators together.',
+  intoNumerator: 'To multiply a fraction, multiply its numerator.',
   multiplyAcross: 'Work out the top and the bottom.',
   multiplyByReciprocal: 'To divide by {0}, multiply by its reciprocal[, {1}].',
   commonNumberDenominator: 'To add or subtract fractions, use the least common denominator, {0}[: {1}].',
@@ -54,8 +55,8 @@ export const EXPLANATIONS = {
   powerOfPower: 'To raise a power to a power, multiply the exponents.',
   powerOfEvenPower:
     'Multiply the exponents. The even power was never negative, so absolute value bars keep it that way.',
-  powerOfProduct: 'Raise each factor in the parentheses to the power {0}.',
-  powerOfQuotient: 'Raise each factor of the top and the bottom to the power {0}.',
+  powerOfProduct: 'The exponent outside applies to each factor inside the parentheses[: {changes}].',
+  powerOfQuotient: 'The exponent outside applies to each factor of the top and the bottom.',
   productRule: 'Add the exponents of {0}, because powers of the same base are multiplied.',
   multiplyMonomials: 'Multiply the numbers[, {0},] and add the exponents of {1}.',
   quotientRule: 'Subtract the exponents of {0}, because powers of the same base are divided.{2}',
@@ -74,7 +75,7 @@ export const EXPLANATIONS = {
     'Move the decimal point so that one digit stands before it, and adjust the exponent to match.',
   standardNotation: 'Multiplying by {0} moves the decimal point {1}.',
 
-  distribute: 'Distribute: multiply each term in the parentheses by the factor outside[: {0}].',
+  distribute: 'Distribute[ {0}]: multiply each term inside the parentheses by the factor outside.',
   foil: 'Multiply each term of the first factor by each term of the second, in the order first, outer, inner, last (FOIL).',
   multiplyPolynomials: 'Multiply each term of the first factor by each term of the second.',
   conjugates:
@@ -83,8 +84,8 @@ export const EXPLANATIONS = {
     'Square the sum: the square of {0}, plus twice the product of the two terms, plus the square of {1}.',
   squareOfDifference:
     'Square the difference: the square of {0}, minus twice the product of the two terms, plus the square of {1}.',
-  cubeOfSum: 'Use the pattern (a + b)^3 = a^3 + 3a^2b + 3ab^2 + b^3, with the terms {0} and {1}.',
-  cubeOfDifference: 'Use the pattern (a - b)^3 = a^3 - 3a^2b + 3ab^2 - b^3, with the terms {0} and {1}.',
+  cubeOfSum: 'Use the pattern (A + B)^3 = A^3 + 3A^2B + 3AB^2 + B^3, with A = {0} and B = {1}.',
+  cubeOfDifference: 'Use the pattern (A - B)^3 = A^3 - 3A^2B + 3AB^2 - B^3, with A = {0} and B = {1}.',
   binomialTheorem: 'Use the binomial theorem, taking the coefficients from row {2} of Pascal’s triangle.',
   powerAsProduct: 'Write the power as a product.',
   multiplyOut: 'Work out each term.',
@@ -97,7 +98,7 @@ export const EXPLANATIONS = {
 
   perfectRoot: 'Take the root[: {0}, because {1}].',
   findPerfectFactor: 'Under the root, split off the largest factor that is a perfect {1}: {0}.',
-  takeRoot: 'Take the root[: {0}].',
+  takeRoot: 'Take the root[: {0}].{1}',
   takeRootWithBars:
     'Take the root[: {0}]. An even root is never negative, so the absolute value bars are needed.',
   oddRootOfNegative: 'An odd root of a negative is negative, so bring the minus sign out.',
@@ -131,6 +132,7 @@ export const EXPLANATIONS = {
   evenPowerOfAbsolute: 'An even power is never negative, so it needs no bars.',
 
   imaginaryRoot: 'Write the root of a negative number with i, the square root of -1.',
+  realPartFirst: 'Write the real part first.',
   iSquared: 'Replace i^2 with -1.',
   powerOfI: 'The powers of i repeat in fours, because i^4 = 1[, so {changes}].',
   multiplyByI: 'To clear i from the denominator, multiply the top and the bottom by i.',

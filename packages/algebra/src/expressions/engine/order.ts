@@ -52,7 +52,14 @@ import {
 } from '../rules/radicals';
 import { multiplyByConjugate, rationalizeMonomial } from '../rules/rationalizing';
 import { combineScientific, toStandardNotation } from '../rules/scientific';
-import { addNegative, combineLikeTerms, doubleNegative, removeBrackets, standardForm } from '../rules/sums';
+import {
+  addNegative,
+  combineLikeTerms,
+  doubleNegative,
+  realPartFirst,
+  removeBrackets,
+  standardForm,
+} from '../rules/sums';
 import { evaluateTrigonometry } from '../rules/trigonometry';
 import type { Stage } from './run';
 
@@ -134,6 +141,7 @@ const FINISHING: Stage = {
     rationalizeMonomial,
     multiplyByConjugate,
     signIntoNumerator,
+    realPartFirst,
     standardForm,
   ],
 };

@@ -14,7 +14,7 @@ function isGrouped(node: Expression, parent: Expression): boolean {
   if (node.kind === 'sum') return true;
   if (parent.kind === 'divide')
     return node === parent.divisor && (node.kind === 'product' || node.kind === 'divide');
-  if (parent.kind === 'product') return node.kind === 'product' && (node.explicit || !parent.explicit);
+  if (parent.kind === 'product') return node.kind === 'product' && node.explicit;
   return parent.kind !== 'sum' && parent.kind !== 'negate' && parent.kind !== 'fraction';
 }
 

@@ -10,6 +10,10 @@ function squareMinusSquare(first: Expression, second: Expression): Expression {
   return sum([raised(first, 2), negate(raised(second, 2))]);
 }
 
+function squaresPattern(first: string, second: string): string {
+  return `Use the pattern for a difference of squares, A^2 - B^2 = (A - B)(A + B), with A = ${first} and B = ${second}.`;
+}
+
 /** 4x^2 - 9 → (2x)^2 - 3^2 → (2x - 3)(2x + 3) */
 export const differenceOfSquares: Technique = ([first, second, third], writer) => {
   const [a, b] = [first && monomialRoot(first, 2), second && monomialRoot(negated(second), 2)];
@@ -17,7 +21,7 @@ export const differenceOfSquares: Technique = ([first, second, third], writer) =
   const expression = squareMinusSquare(writer.tree(a), writer.tree(b));
   return {
     working: [{ expression, explanation: 'Both terms are perfect squares, so write them as squares.' }],
-    explanation: `A difference of squares is the difference of the roots times their sum. The roots are ${writer.text(a)} and ${writer.text(b)}.`,
+    explanation: squaresPattern(writer.text(a), writer.text(b)),
     factors: [
       [a, negated(b)],
       [a, b],
@@ -33,11 +37,11 @@ export const sumOrDifferenceOfCubes: Technique = ([first, second, third], writer
   const size = isDifference ? negated(b) : b;
   const expression = sum([raised(writer.tree(a), 3), signed(isDifference, raised(writer.tree(size), 3))]);
   const pattern = isDifference
-    ? 'difference of cubes, a^3 - b^3 = (a - b)(a^2 + ab + b^2)'
-    : 'sum of cubes, a^3 + b^3 = (a + b)(a^2 - ab + b^2)';
+    ? 'difference of cubes, A^3 - B^3 = (A - B)(A^2 + AB + B^2)'
+    : 'sum of cubes, A^3 + B^3 = (A + B)(A^2 - AB + B^2)';
   return {
     working: [{ expression, explanation: 'Both terms are perfect cubes, so write them as cubes.' }],
-    explanation: `Use the pattern for a ${pattern}, with the cube roots ${writer.text(a)} and ${writer.text(size)}.`,
+    explanation: `Use the pattern for a ${pattern}, with A = ${writer.text(a)} and B = ${writer.text(size)}.`,
     factors: [
       [a, b],
       [multiplyMonomials(a, a), negated(multiplyMonomials(a, b)), multiplyMonomials(b, b)],
@@ -88,7 +92,7 @@ export const squareMinusLoneSquare: Technique = (terms, writer) => {
           explanation: `Group ${writer.text(...three)}: these three terms make a perfect square. The other term is a square too.`,
         },
       ],
-      explanation: 'A difference of squares is the difference of the roots times their sum.',
+      explanation: squaresPattern(writer.text(...a), writer.text(...b)),
       factors: [
         [...a, ...b.map(negated)],
         [...a, ...b],

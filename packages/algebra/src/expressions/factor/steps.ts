@@ -12,6 +12,7 @@ import { type Line, simplified, simplifySteps } from '../simplify';
 import { baseOf, exponentValue, isOne, termOf } from '../term';
 import { type Split, type Technique, type Terms, Writer } from './bracket';
 import { takeOutCommonBase } from './commonBase';
+import { grouping, widerGrouping } from './grouping';
 import {
   differenceOfSquares,
   perfectSquareTrinomial,
@@ -21,7 +22,6 @@ import {
 import {
   commonFraction,
   greatestCommonFactor,
-  grouping,
   matchCoefficients,
   rationalRoot,
   trinomial,
@@ -36,6 +36,7 @@ const TECHNIQUES: readonly Technique[] = [
   trinomial,
   grouping,
   squareMinusLoneSquare,
+  widerGrouping,
   rationalRoot,
   matchCoefficients,
 ];

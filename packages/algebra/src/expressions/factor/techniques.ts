@@ -1,22 +1,13 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, print, product, sum } from '@algebra-photo-solver/notation';
+import { print, product } from '@algebra-photo-solver/notation';
 import { divide } from '../../core/division';
 import { factorize } from '../../core/factorize';
 import { comparePowers, type Monomial, monomialRoot, multiplyMonomials } from '../../core/monomial';
 import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
-import { factorsOf } from '../../core/shape';
-import { signed } from '../term';
-import {
-  commonFactorOf,
-  dividedBy,
-  negated,
-  type Split,
-  type Technique,
-  type Terms,
-  times,
-  type Writer,
-} from './bracket';
+
+import { commonFactorOf, dividedBy, type Split, type Technique, type Terms, times } from './bracket';
+import { grouping } from './grouping';
 
 function takeOut(terms: Terms, common: Monomial, explanation: string): Split {
   return { working: [], explanation, factors: [[common], dividedBy(terms, common)] };
@@ -40,45 +31,6 @@ export const commonFraction: Technique = (terms, writer) => {
   const common = commonFactorOf(terms);
   if (common.coefficient.isInteger()) return null;
   return takeOut(terms, common, `Factor out ${writer.text(common)}, to leave whole numbers inside.`);
-};
-
-const PAIRINGS = [
-  [0, 1, 2, 3],
-  [0, 2, 1, 3],
-  [0, 3, 1, 2],
-];
-
-function timesBracket(factor: Monomial, bracket: Terms, writer: Writer): Expression {
-  const negative = factor.coefficient.isNegative();
-  const size = writer.tree(negative ? negated(factor) : factor);
-  return signed(negative, product([...factorsOf(size), writer.tree(...bracket)]));
-}
-
-/** xy + 2x + 3y + 6 → x(y + 2) + 3(y + 2) → (x + 3)(y + 2) */
-export const grouping: Technique = (terms, writer) => {
-  for (const order of terms.length === 4 ? PAIRINGS : []) {
-    const ordered = order.flatMap((place) => terms[place] ?? []);
-    const [left, right] = [ordered.slice(0, 2), ordered.slice(2)];
-    const first = commonFactorOf(left);
-    const bracket = dividedBy(left, first);
-    const second = [commonFactorOf(right), negated(commonFactorOf(right))].find((factor) =>
-      Polynomial.of(dividedBy(right, factor)).equals(Polynomial.of(bracket)),
-    );
-    if (
-      !second ||
-      comparePowers(first.powers, second.powers) === 0 ||
-      Polynomial.of(bracket).terms.length < 2
-    )
-      continue;
-    const expression = sum([timesBracket(first, bracket, writer), timesBracket(second, bracket, writer)]);
-    const explanation = `Group the terms in pairs. Factor ${writer.text(first)} out of ${writer.text(...left)}, and ${writer.text(second)} out of ${writer.text(...right)}.`;
-    return {
-      working: [{ expression, explanation }],
-      explanation: `Both groups have the factor ${writer.text(...bracket)}, so factor it out.`,
-      factors: [[first, second], bracket],
-    };
-  }
-  return null;
 };
 
 /** x^2 + 5x + 6 → (x + 2)(x + 3); with a leading coefficient, by splitting the middle term and grouping. */

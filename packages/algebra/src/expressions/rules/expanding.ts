@@ -4,7 +4,7 @@ import { MAX_TERMS, tooLarge } from '../../core/limits';
 import { numberValue } from '../../core/numbers';
 import { hasVariable, keyOf, opposite, termsOf } from '../../core/shape';
 import { type Context, type Move, move, type Rule } from '../engine/rule';
-import type { Site } from '../engine/site';
+import { isWithin, type Site } from '../engine/site';
 import {
   baseOf,
   exponentValue,
@@ -74,8 +74,14 @@ function workedOut(terms: readonly Expression[], { simplify }: Context): Express
   return sum(terms.flatMap((term) => termsOf(simplify(term))).map(withCoefficientInFront));
 }
 
+/** Within a fraction, multiplying out is only a part of the work, and takes one line. */
+function paceAt(site: Site, context: Context): Context {
+  return isWithin(site, ({ node }) => node.kind === 'fraction') ? { ...context, brief: true } : context;
+}
+
 function linesFor(first: Move, context: Context): Move[] {
-  return [first, move('multiplyOut', workedOut(termsOf(first.result), context))];
+  const result = workedOut(termsOf(first.result), context);
+  return context.brief ? [{ ...first, result }] : [first, move('multiplyOut', result)];
 }
 
 /** The a and b of (a + b)(a - b), in whatever order it is written. */
@@ -171,13 +177,13 @@ export const distribute: Rule = (site, context) => {
   const body = unsigned(site.node);
   const hasBracket =
     body.kind === 'product' && body.factors.some((factor) => unsigned(factor).kind === 'sum');
-  return hasBracket && mayExpand(site) ? expandProduct(site.node, context) : null;
+  return hasBracket && mayExpand(site) ? expandProduct(site.node, paceAt(site, context)) : null;
 };
 
 /** (x + 3)^2 → x^2 + 2 × x × 3 + 3^2 → x^2 + 6x + 9 */
 export const expandPower: Rule = (site, context) =>
   site.node.kind === 'power' && site.node.base.kind === 'sum' && mayExpand(site)
-    ? expandPowerOfSum(site.node, context)
+    ? expandPowerOfSum(site.node, paceAt(site, context))
     : null;
 
 function isFinalPlace(site: Site): boolean {

@@ -9,7 +9,7 @@ import {
   product,
 } from '@algebra-photo-solver/notation';
 import { numberTree, numberValue, numeralValue } from '../../core/numbers';
-import { keyOf } from '../../core/shape';
+import { factorsOf, keyOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import { isEven } from '../engine/signs';
 import { baseOf, exponentValue, fromParts, isNumeral, isOne, partsOf, toThe, unsigned } from '../term';
@@ -51,7 +51,7 @@ export const powerOfProduct: Rule = ({ node }, { signs }) => {
     above: raise(negative ? withSign : above),
     below: raise(below),
   });
-  return [move(below.length > 0 ? 'powerOfQuotient' : 'powerOfProduct', result, node.exponent)];
+  return [move(below.length > 0 ? 'powerOfQuotient' : 'powerOfProduct', result)];
 };
 
 function isNumberPower(factor: Expression): boolean {
@@ -126,8 +126,16 @@ function movingNegativeExponents(applies: (base: Expression) => boolean): Rule {
   };
 }
 
-/** 2^(-3) → 1/2^3 */
-export const moveNegativeNumberExponents = movingNegativeExponents((base) => numeralValue(base) !== null);
+/** As 5x^2 is, and unlike 5x^(-2), whose exponents are better multiplied first. */
+function isPlainMonomial(base: Expression): boolean {
+  const [first, ...others] = factorsOf(unsigned(base));
+  const isPlain = (factor: Expression): boolean =>
+    baseOf(factor).kind === 'variable' && exponentValue(factor)?.sign() === 1;
+  return first !== undefined && isNumeral(first) && others.every(isPlain);
+}
+
+/** 2^(-3) → 1/2^3, and (5x)^(-2) → 1/(5x)^2 */
+export const moveNegativeNumberExponents = movingNegativeExponents(isPlainMonomial);
 
 /** 3x^(-2) → 3/x^2 */
 export const moveNegativeExponents = movingNegativeExponents(() => true);

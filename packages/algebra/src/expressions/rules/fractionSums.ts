@@ -42,15 +42,15 @@ export const addLikeFractions: Rule = ({ node }) => {
     numerators.push({ negative: body !== term, top: body.numerator });
   }
   // x/2 + y/2 is as simple as (x + y)/2, and 1/2 + (1/2)i is the usual way to write a complex number.
-  if (!denominator || (numberValue(denominator) && !hasLikeNumerators(numerators))) return null;
+  if (!denominator || (numberValue(denominator) && !mayCombine(numerators))) return null;
   return [joinedOver(numerators, denominator)];
 };
 
-function hasLikeNumerators(numerators: readonly Numerator[]): boolean {
+function mayCombine(numerators: readonly Numerator[]): boolean {
   const shapes = numerators.map(({ top }) =>
     keyOf(productOf(partsOf(top).above.filter((factor) => !isNumeral(factor)))),
   );
-  return new Set(shapes).size < shapes.length;
+  return new Set(shapes).size < shapes.length || numerators.some(({ top }) => top.kind === 'sum');
 }
 
 function isInFraction({ node, parent }: Site): boolean {
@@ -64,7 +64,8 @@ function isInFraction({ node, parent }: Site): boolean {
 
 function needsOneDenominator(site: Site, terms: readonly Parts[]): boolean {
   const fractions = terms.filter(({ below }) => below.length > 0);
-  if (fractions.length === 0 || fractions.some(({ below }) => below.some(hasSurd))) return false;
+  const awaitsRationalizing = (factor: Expression): boolean => factor.kind !== 'power' && hasSurd(factor);
+  if (fractions.length === 0 || fractions.some(({ below }) => below.some(awaitsRationalizing))) return false;
   return (
     isInFraction(site) ||
     fractions.some(

@@ -72,7 +72,8 @@ export const joinFractions: Rule = ({ node }) => {
   const parts = node.factors.map(partsOf);
   const across = (sides: readonly (readonly Expression[])[]): Expression => productOf(sides.map(productOf));
   const joined = fraction(across(parts.map(({ above }) => above)), across(parts.map(({ below }) => below)));
-  return [move('multiplyFractions', signed(partsOf(node).negative, joined))];
+  const hasOneBar = parts.filter(({ below }) => below.length > 0).length === 1;
+  return [move(hasOneBar ? 'intoNumerator' : 'multiplyFractions', signed(partsOf(node).negative, joined))];
 };
 
 interface Quotient extends ExponentSum {
@@ -118,7 +119,7 @@ function pairUp(
 }
 
 /** 8mn^10/(64mn^4) → n^(10 - 4)/8 → n^6/8 */
-export const reduceFraction: Rule = ({ node }) => {
+export const reduceFraction: Rule = ({ node, parent }) => {
   if (node.kind !== 'fraction' || numberValue(node) || hasBar(node.numerator) || hasBar(node.denominator))
     return null;
   const [top, bottom] = [termOf(node.numerator), termOf(node.denominator)];
@@ -156,7 +157,14 @@ export const reduceFraction: Rule = ({ node }) => {
   if (isOne(node.denominator)) return [move('overOne', written('result'))];
   if (!areWhole && !bottom.coefficient.abs().isOne()) return [move('divideCoefficients', written('result'))];
   const minuses = [top, bottom].filter((side) => side.coefficient.isNegative()).length;
-  return minuses > 0 ? [move(minuses === 2 ? 'signsCancel' : 'signInFront', written('result'))] : null;
+  return minuses > 0
+    ? [
+        move(
+          minuses === 2 || parent?.node.kind === 'negate' ? 'signsCancel' : 'signInFront',
+          written('result'),
+        ),
+      ]
+    : null;
 };
 
 function hasSumFactor(node: Expression): boolean {

@@ -1,5 +1,5 @@
 import { gcd, lcm } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, number, sum } from '@algebra-photo-solver/notation';
+import { type Expression, fraction, number, product, sum } from '@algebra-photo-solver/notation';
 import { numberTree, numberValue, numeralValue } from '../../core/numbers';
 import { type Move, move, type Rule } from '../engine/rule';
 import { signed, unsigned } from '../term';
@@ -74,13 +74,13 @@ export const addUnlikeNumberFractions: Rule = ({ node }, { brief }) => {
   const tops = terms.map(({ top, bottom }) => (top * common) / bottom);
   const changes = terms
     .filter(({ bottom }) => bottom !== common)
-    .map(
-      ({ top, bottom }) =>
-        [
-          unsigned(bottom === 1n ? number(top) : over(top, bottom)),
-          unsigned(over((top * common) / bottom, common)),
-        ] as const,
-    );
+    .map(({ top, bottom }) => {
+      const size = unsigned(bottom === 1n ? number(top) : over(top, bottom));
+      return [
+        product([size, over(common / bottom, common / bottom)], true),
+        unsigned(over((top * common) / bottom, common)),
+      ];
+    });
   const rewritten = sum(tops.map((top) => over(top, common)));
   return [
     move('commonNumberDenominator', rewritten, number(common), { all: changes }),

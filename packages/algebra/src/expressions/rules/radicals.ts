@@ -1,12 +1,20 @@
 import { gcd } from '@algebra-photo-solver/calculator';
-import { constant, type Expression, fraction, product } from '@algebra-photo-solver/notation';
+import {
+  childrenOf,
+  constant,
+  type Expression,
+  fraction,
+  nodesOf,
+  print,
+  product,
+} from '@algebra-photo-solver/notation';
 import { fromFactors, raised, toPolynomial } from '../../core/convert';
 import { Decline } from '../../core/decline';
 import { factorize } from '../../core/factorize';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { contains, hasVariable, opposite } from '../../core/shape';
-import { type Move, move, type Rule } from '../engine/rule';
-import { indexOf, type Signs } from '../engine/signs';
+import { type Context, type Move, move, type Rule } from '../engine/rule';
+import { indexOf, Signs } from '../engine/signs';
 import { exponentValue, fromTerm, isOne, partsOf, signed, termOf, unsigned } from '../term';
 import { completing, multiplied, powerName, type Radicand, radicandOf, rootOf, withTimes } from './radicand';
 
@@ -24,8 +32,12 @@ function radicalOf(node: Expression): Radical | null {
   return radicand && { ...radicand, index };
 }
 
+function isBars(node: Expression): boolean {
+  return node.kind === 'call' && node.name === 'abs';
+}
+
 function hasBars(node: Expression): boolean {
-  return contains(node, (part) => part.kind === 'call' && part.name === 'abs');
+  return contains(node, isBars);
 }
 
 /** √(-12) → i√12 */
@@ -72,6 +84,15 @@ function takenOut({ above, index }: Radical, signs: Signs, negative = false): Ex
   );
 }
 
+/** Says why bars that a student would expect are missing. */
+function barsRemark(radical: Radical, { positiveVariables }: Context): string {
+  const [barred] = nodesOf(takenOut(radical, new Signs(false))).filter(isBars);
+  if (!barred || !hasVariable(barred)) return '';
+  return positiveVariables
+    ? ' No absolute value is needed, because the variables are positive.'
+    : ` No absolute value is needed: the problem is a real number only where ${childrenOf(barred).map(print).join()} is not negative.`;
+}
+
 /** √(3/5) → √(15/25) → √15/√25 → √15/5 */
 export const rootOfFraction: Rule = ({ node }, { signs }) => {
   const radical = radicalOf(node);
@@ -106,7 +127,8 @@ function lowerIndex({ index, negative, above }: Radical, signs: Signs): Move[] |
 }
 
 /** √(50x^2) → √(25x^2 × 2) → 5|x|√2 */
-export const simplifyRoot: Rule = ({ node }, { signs }) => {
+export const simplifyRoot: Rule = ({ node }, context) => {
+  const { signs } = context;
   const radical = radicalOf(node);
   if (!radical || radical.below.length > 0) return null;
   const { index, negative, above } = radical;
@@ -123,14 +145,17 @@ export const simplifyRoot: Rule = ({ node }, { signs }) => {
   }
   const [inside, outside] = [multiplied(perfect, signComesOut), takenOut(radical, signs, signComesOut)];
   const rule = hasBars(outside) ? 'takeRootWithBars' : 'takeRoot';
-  if (isOne(rest)) return [move(rule, outside, [node, outside])];
+  const remark = barsRemark(radical, context);
+  if (isOne(rest)) return [move(rule, outside, [node, outside], remark)];
   const term = termOf(outside);
   return [
     move('findPerfectFactor', rootOf(product([inside, rest], true), index), inside, powerName(index)),
-    move(rule, fromTerm({ ...term, above: [...term.above, rootOf(rest, index)] }), [
-      rootOf(inside, index),
-      outside,
-    ]),
+    move(
+      rule,
+      fromTerm({ ...term, above: [...term.above, rootOf(rest, index)] }),
+      [rootOf(inside, index), outside],
+      remark,
+    ),
   ];
 };
 

@@ -1,7 +1,7 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, negate, number, sum, variablesOf } from '@algebra-photo-solver/notation';
 import { hasDecimal, numberValue } from '../../core/numbers';
-import { contains, keyOf, opposite, termsOf } from '../../core/shape';
+import { contains, hasVariable, keyOf, opposite, termsOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import {
   baseOf,
@@ -66,8 +66,7 @@ function degreeOf({ above }: Term): number {
 /** Higher powers come first; among constants, a plain number comes before roots and i. */
 function rankOf(term: Term): number {
   const factors = [...term.above, ...term.below];
-  if (factors.some((factor) => contains(factor, (part) => part.kind === 'variable')))
-    return 1 + degreeOf(term);
+  if (factors.some(hasVariable)) return 1 + degreeOf(term);
   return factors.some(isImaginaryUnit) ? -2 : -Math.sign(factors.length);
 }
 
@@ -112,4 +111,12 @@ export const standardForm: Rule = ({ node }, { brief }) => {
     order.every((term, place) => term === terms[place]),
   );
   return isPolynomial && !isInOrder ? [move('standardForm', sum(falling.map(({ tree }) => tree)))] : null;
+};
+
+/** 2i + 1 → 1 + 2i */
+export const realPartFirst: Rule = ({ node }) => {
+  if (node.kind !== 'sum' || !contains(node, isImaginaryUnit) || hasVariable(node)) return null;
+  const isImaginary = (term: Expression): boolean => contains(term, isImaginaryUnit);
+  const terms = [...node.terms.filter((term) => !isImaginary(term)), ...node.terms.filter(isImaginary)];
+  return terms.some((term, place) => term !== node.terms[place]) ? [move('realPartFirst', sum(terms))] : null;
 };
