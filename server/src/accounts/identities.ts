@@ -3,11 +3,13 @@ import { Refusal, type Identity } from '@algebra-photo-solver/api';
 import { utcDay, type Ledger } from '@algebra-photo-solver/api/ledger';
 import type { Database } from '../database/tables';
 
+export type StoredLedger = Ledger & { readonly revision: number };
+
 export interface Student {
   readonly id: string;
   readonly token: string;
   /** As it was stored when the request arrived. */
-  readonly ledger: Ledger;
+  readonly ledger: StoredLedger;
   readonly hasSubscription: boolean;
 }
 
@@ -51,6 +53,7 @@ export async function findStudent(database: Database, token: string): Promise<St
       'day',
       'used',
       'requests',
+      'revision',
       exists(
         selectFrom('subscription_holders as held').select('store').whereRef('held.user_id', '=', 'id'),
       ).as('holds'),

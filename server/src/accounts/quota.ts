@@ -16,17 +16,17 @@ import {
   reserve,
   utcDay,
   type Claim,
-  type Ledger,
 } from '@algebra-photo-solver/api/ledger';
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
-import { unknownToken, type Student } from './identities';
+import type { Student } from './identities';
+import { LedgerRow } from './ledgerRow';
 
 export interface Reservation {
   /** False where the reservation has lapsed, and the solution must not go out. */
   charge(): Promise<boolean>;
-  release(): Promise<void>;
-  refund(): Promise<void>;
+  release(): Promise<unknown>;
+  refund(): Promise<unknown>;
 }
 
 /** A solve that the student has just cancelled gives its reservation back well within this. */
@@ -44,7 +44,6 @@ export function claimFor({ token }: Student, request: SolveRequest, isPremium: b
   return { id: request.requestId.toLowerCase(), hash, corrects, isPremium, limit: FREE_SOLVES_PER_DAY };
 }
 
-/** The ledgers in the database. Each change is one compare-and-set, so any number of servers can share them. */
 export class Quotas {
   constructor(
     private readonly database: Database,
@@ -59,15 +58,24 @@ export class Quotas {
     return { used, limit: FREE_SOLVES_PER_DAY, resetsAt: nextUtcMidnight(now), ...premium };
   }
 
-  async reserve(userId: string, claim: Claim, signal: AbortSignal): Promise<Reservation> {
+  async reserve(student: Student, claim: Claim, signal: AbortSignal): Promise<Reservation> {
+    const stored = new LedgerRow(this.database, student, this.now, this.lostBefore);
+    const { id } = claim;
     for (let waited = 0; waited <= PATIENCE_MS; waited += LOOK_AGAIN_MS) {
       const start = this.now();
-      const isReserved = await this.change(userId, (ledger) => {
+      const isReserved = await stored.change((ledger) => {
         const reserved = reserve(ledger, claim, start);
         return reserved === 'held' ? null : reserved;
       });
-      if (isReserved) return this.reservation(userId, claim.id, start);
+      if (isReserved) {
+        return {
+          charge: () => stored.change((ledger) => charge(ledger, id, start, this.now())),
+          release: () => stored.change((ledger) => release(ledger, id, start)),
+          refund: () => stored.change((ledger) => refund(ledger, id)),
+        };
+      }
       await sleep(LOOK_AGAIN_MS, null, { signal });
+      await stored.reload();
     }
     throw new Refusal('busy', 'Your last solve is still running. Try again in a moment.');
   }
@@ -87,41 +95,5 @@ export class Quotas {
       .returning('calls')
       .executeTakeFirst();
     return counted !== undefined;
-  }
-
-  private reservation(userId: string, id: string, start: number): Reservation {
-    return {
-      charge: () => this.change(userId, (ledger) => charge(ledger, id, start, this.now())),
-      release: async () => void (await this.change(userId, (ledger) => release(ledger, id, start))),
-      refund: async () => void (await this.change(userId, (ledger) => refund(ledger, id))),
-    };
-  }
-
-  /** False where `update` declines. When another writer gets in first, the update is applied to what that one wrote. */
-  private async change(userId: string, update: (ledger: Ledger) => Ledger | null): Promise<boolean> {
-    for (;;) {
-      const stored = await this.database
-        .selectFrom('solve_quotas')
-        .select(['day', 'used', 'requests', 'revision'])
-        .where('user_id', '=', userId)
-        .executeTakeFirst();
-      if (stored === undefined) throw unknownToken();
-      const now = this.now();
-      const next = update(asOf(stored, now, this.lostBefore));
-      if (next === null) return false;
-      const { numUpdatedRows } = await this.database
-        .updateTable('solve_quotas')
-        .set({
-          day: next.day,
-          used: next.used,
-          requests: JSON.stringify(next.requests),
-          revision: stored.revision + 1,
-          updated_at: new Date(now),
-        })
-        .where('user_id', '=', userId)
-        .where('revision', '=', stored.revision)
-        .executeTakeFirstOrThrow();
-      if (numUpdatedRows > 0n) return true;
-    }
   }
 }

@@ -1,5 +1,7 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Refusal } from '@algebra-photo-solver/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import pLimit from 'p-limit';
 import { findStudent, unknownToken, type Student } from '../accounts/identities';
 import type { Services } from './services';
 
@@ -13,6 +15,7 @@ declare module 'fastify' {
 /** Guards run before the body is read, so a request that they turn down costs little. */
 export type Guard = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
+const MAX_TURNS_FOR_ACCEPTING = 100;
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 
@@ -66,4 +69,22 @@ export function atMostAtOnce(limit: number): Guard {
     }
     return Promise.resolve();
   };
+}
+
+/**
+ * Lets a crowd in one request for each turn of the event loop, so that other routes are answered in between.
+ * Node accepts only one connection a turn, so those that are waiting go first, in turns that cost next to nothing.
+ */
+export function paced({ server }: FastifyInstance): Guard {
+  const inTurn = pLimit(1);
+  let hasAccepted = false;
+  server.on('connection', () => (hasAccepted = true));
+  return () =>
+    inTurn(async () => {
+      let turns = 0;
+      do {
+        hasAccepted = false;
+        await nextTurn();
+      } while (hasAccepted && ++turns < MAX_TURNS_FOR_ACCEPTING);
+    });
 }

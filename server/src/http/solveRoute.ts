@@ -5,7 +5,7 @@ import { claimFor } from '../accounts/quota';
 import { photoFromUpload } from '../solving/photo';
 import type { Problem } from '../solving/problem';
 import { TIMED_OUT } from '../solving/replies';
-import { atMostAtOnce, rateLimit, signedIn } from './guards';
+import { atMostAtOnce, paced, rateLimit, signedIn } from './guards';
 import type { Services } from './services';
 
 /** 1 MB of JPEG is 1.4 MB of base64. */
@@ -45,7 +45,7 @@ async function solve(request: FastifyRequest, reply: FastifyReply, services: Ser
   const mayAskAi = async (): Promise<boolean> =>
     claim.isPremium || quotas.countAiCall(settings.freeAiCallsPerDay);
 
-  const reservation = await quotas.reserve(request.student.id, claim, signal);
+  const reservation = await quotas.reserve(request.student, claim, signal);
   let isCharged = false;
   try {
     const solved = await solver.solve(problem, { signal, since, mayAskAi });
@@ -61,6 +61,7 @@ async function solve(request: FastifyRequest, reply: FastifyReply, services: Ser
 export function solveRoute(app: FastifyInstance, services: Services): void {
   const onRequest = [
     rateLimit(app, services, 'solve'),
+    paced(app),
     signedIn(services),
     rateLimit(app, services, 'solveByStudent'),
     atMostAtOnce(services.settings.maxSolvesAtOnce),

@@ -1,18 +1,21 @@
 import Anthropic from '@anthropic-ai/sdk';
 import { ANALYSIS_JSON_SCHEMA } from './analysis';
 import { dataFor, instructionsFor } from './prompt';
-import { CLIENT_OPTIONS, MAX_OUTPUT_TOKENS, type Provider, type ProviderSettings } from './provider';
+import { MAX_OUTPUT_TOKENS, type Provider, type ProviderSettings } from './provider';
+import { PHOTO_BASE64, transportFor } from './transport';
 
 export function anthropic({ apiKey, baseUrl, model, effort }: ProviderSettings): Provider {
-  const client = new Anthropic({ ...CLIENT_OPTIONS, apiKey, authToken: null, baseURL: baseUrl });
   return {
     name: `Anthropic (${model})`,
     async ask(question, signal) {
       const { problem } = question;
+      const client = new Anthropic({ ...transportFor(problem), apiKey, authToken: null, baseURL: baseUrl });
       const content: Anthropic.ContentBlockParam[] = [{ type: 'text', text: dataFor(question) }];
       if ('photo' in problem) {
-        const data = problem.photo.toString('base64');
-        content.unshift({ type: 'image', source: { type: 'base64', media_type: 'image/jpeg', data } });
+        content.unshift({
+          type: 'image',
+          source: { type: 'base64', media_type: 'image/jpeg', data: PHOTO_BASE64 },
+        });
       }
       const message = await client.messages.create(
         {

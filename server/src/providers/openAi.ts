@@ -1,25 +1,20 @@
 import OpenAI from 'openai';
 import { ANALYSIS_JSON_SCHEMA } from './analysis';
 import { dataFor, instructionsFor } from './prompt';
-import {
-  CLIENT_OPTIONS,
-  MAX_OUTPUT_TOKENS,
-  dataUrlOf,
-  type Provider,
-  type ProviderSettings,
-} from './provider';
+import { MAX_OUTPUT_TOKENS, type Provider, type ProviderSettings } from './provider';
+import { PHOTO_URL, transportFor } from './transport';
 
 export function openAi({ apiKey, baseUrl, model, effort }: ProviderSettings): Provider {
-  const client = new OpenAI({ ...CLIENT_OPTIONS, apiKey, baseURL: baseUrl });
   return {
     name: `OpenAI (${model})`,
     async ask(question, signal) {
       const { problem } = question;
+      const client = new OpenAI({ ...transportFor(problem), apiKey, baseURL: baseUrl });
       const content: OpenAI.Responses.ResponseInputContent[] = [
         { type: 'input_text', text: dataFor(question) },
       ];
       if ('photo' in problem) {
-        content.unshift({ type: 'input_image', image_url: dataUrlOf(problem.photo), detail: 'high' });
+        content.unshift({ type: 'input_image', image_url: PHOTO_URL, detail: 'high' });
       }
       const response = await client.responses.create(
         {

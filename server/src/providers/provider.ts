@@ -23,10 +23,3 @@ export interface ProviderSettings {
 
 /** Thinking counts against the limit, so it is far above a solution's length. */
 export const MAX_OUTPUT_TOKENS = 8000;
-
-/** Failover takes the place of the packages' retries, and their debug logs would hold the photo. */
-export const CLIENT_OPTIONS = { maxRetries: 0, logLevel: 'off' } as const;
-
-export function dataUrlOf(photo: Buffer): string {
-  return `data:image/jpeg;base64,${photo.toString('base64')}`;
-}

@@ -1,7 +1,8 @@
 import OpenAI from 'openai';
 import { ANALYSIS_JSON_SCHEMA } from './analysis';
 import { dataFor, instructionsFor } from './prompt';
-import { CLIENT_OPTIONS, MAX_OUTPUT_TOKENS, dataUrlOf, type Provider } from './provider';
+import { MAX_OUTPUT_TOKENS, type Provider } from './provider';
+import { PHOTO_URL, transportFor } from './transport';
 
 export interface SelfHostedSettings {
   readonly baseUrl: string;
@@ -12,23 +13,22 @@ export interface SelfHostedSettings {
 
 /** Any server with OpenAI's chat completions, such as Ollama, llama.cpp or vLLM. */
 export function selfHosted({ baseUrl, apiKey, model }: SelfHostedSettings): Provider {
-  const client = new OpenAI({
-    ...CLIENT_OPTIONS,
-    apiKey,
-    baseURL: baseUrl,
-    organization: null,
-    project: null,
-  });
   let chosen = model ?? undefined;
   return {
     name: `${new URL(baseUrl).host} (${model ?? 'its first model'})`,
     async ask(question, signal) {
+      const { problem } = question;
+      const client = new OpenAI({
+        ...transportFor(problem),
+        apiKey,
+        baseURL: baseUrl,
+        organization: null,
+        project: null,
+      });
       chosen ??= (await client.models.list({ signal })).data[0]?.id;
       if (chosen === undefined) throw new OpenAI.OpenAIError('The server lists no model.');
-      const { problem } = question;
       const content: OpenAI.ChatCompletionContentPart[] = [{ type: 'text', text: dataFor(question) }];
-      if ('photo' in problem)
-        content.unshift({ type: 'image_url', image_url: { url: dataUrlOf(problem.photo) } });
+      if ('photo' in problem) content.unshift({ type: 'image_url', image_url: { url: PHOTO_URL } });
       // These servers enforce the schema without showing it to the model, so the prompt holds it too.
       const system = `${instructionsFor(question)}\n\nReply in JSON: ${JSON.stringify(ANALYSIS_JSON_SCHEMA)}`;
       const { choices } = await client.chat.completions.create(
