@@ -22,6 +22,7 @@ const Rows = memo(function Rows({ rows, format }: Props): ReactElement {
       keyboardShouldPersistTaps="always"
       data={rows}
       extraData={format}
+      nestedScrollEnabled
       drawDistance={100}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TapeRow row={item} format={format} />}

@@ -52,6 +52,8 @@ describe('keys draw', () => {
     ['2 mixed', '2{■/□}'],
     ['2 mixed 1/3', '2{1/3|}'],
     ['2 mixed 1/3⌫⌫⌫⌫', '2|'],
+    ['2 mixed π/3', '2×{π/3|}'],
+    ['2 mixed 1+1/3', '2×{1+1/3|}'],
     ['2.5 mixed', '{2.5/■}'],
     ['3 ⁿ√ 27', '√{3;27|}'],
     ['ⁿ√', '√{■;□}'],
@@ -98,6 +100,7 @@ describe('keys give', () => {
     ['8^1/(3', 'Check parentheses'],
     ['1+2)', 'Check parentheses'],
     ['1+', 'Check expression'],
+    ['2 mixed →3', 'Check expression'],
     ['ⁿ√→8', 'Check expression'],
     ['eeee sin 0)', '0'],
   ])('%s = %s', (keys, result) => {

@@ -51,8 +51,10 @@ function shapeOf(tokens: readonly Token[], token: Token, at: number): string {
   if (isRoot(token)) return '√';
   if (isBar(token)) return '/';
   if (isOpener(token)) return '(';
-  if (token === GAP)
-    return isDigit(tokens[at - 1]) && isBar(tokens[runEnd(tokens, at + 1, isDigit)]) ? GAP : '×';
+  if (token === GAP) {
+    const isMixed = isDigit(tokens[at - 1]) && isBar(tokens[runEnd(tokens, at + 1, isDigit)]);
+    return isMixed || !endsValue(tokens[at - 1]) ? GAP : '×';
+  }
   return isOperator(token) ? (token as string) : 'π';
 }
 

@@ -4,7 +4,9 @@ import { answerInput, type Answer } from './answer';
 import { startsExponentOrRadicand, tuckedFractionEnd } from './operands';
 import {
   endsValue,
+  GAP,
   INDEXED_ROOT,
+  isBar,
   isCloser,
   isIndexDigit,
   isNumberPart,
@@ -31,6 +33,10 @@ function needsTimes(previous: Token | undefined, token: Token): boolean {
   return typeof previous !== 'string' && isNumberPart(token);
 }
 
+function isMixedPart(token: Token | undefined): boolean {
+  return token === undefined || isNumberPart(token) || isBar(token);
+}
+
 /** Implied parts are derived rather than stored, so no edit can leave half of a pair behind. */
 export function partsOf(tokens: readonly Token[]): Part[] {
   const parts: Part[] = [];
@@ -46,6 +52,12 @@ export function partsOf(tokens: readonly Token[]): Part[] {
     if (end !== null) {
       closings.push(end);
       parts.push({ token: '(', at, implied: true });
+    }
+    // With more than digits above its bar, a mixed number is read as a product, and must look like one.
+    const multiplies = token === GAP && endsValue(previous) && !isMixedPart(tokens[at + 1]);
+    if (multiplies) {
+      parts.push({ token: '×', at, implied: false });
+      continue;
     }
     if (needsTimes(previous, token)) parts.push({ token: '×', at, implied: true });
     parts.push({ token, at, implied: false });
@@ -67,6 +79,8 @@ function spell(parts: readonly Part[], inputOf: (answer: Answer) => string): str
     const [previous, next] = [parts[place - 1]?.token, parts[place + 1]?.token];
     if (typeof token !== 'string') return bracketedAnswer(inputOf(token), previous, next);
     if (token === INDEXED_ROOT && isIndexDigit(previous)) return '√';
+    // A space alone would turn a mixed number with an empty numerator, 2 □/3, into 2/3.
+    if (token === GAP && isBar(next)) return ' □';
     return token === KEYED_BAR ? '/' : token;
   });
 }
