@@ -1,6 +1,7 @@
 import {
   expectAnswer,
   expectSolvesLeft,
+  frameOf,
   noteField,
   photograph,
   solveTyped,
@@ -176,8 +177,18 @@ test('on a small phone the answer shows at once, and the sheet drags down to the
 });
 
 test('every page of the flow survives a reload, and Back leads to the camera', async ({ page }) => {
+  await holdSolves(page);
   await photograph(page);
+  await noteField(page).fill('solve for x');
+  const frame = await frameOf(page).boundingBox();
   await page.reload();
+  await button(page, 'Solve').click();
+  await expect(page).toHaveURL('/solving');
+  await page.reload();
+  await expect(noteField(page)).toHaveValue('solve for x');
+  expect(await frameOf(page).boundingBox()).toEqual(frame);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await button(page, 'Back').click();
   await expect(button(page, 'Take photo')).toBeVisible();
 
   await button(page, 'Type a problem').click();
@@ -193,6 +204,17 @@ test('every page of the flow survives a reload, and Back leads to the camera', a
   await expect(page.getByText("This solve isn't in History")).toBeVisible();
   await page.goto('/no-such-page');
   await expect(button(page, 'Take photo')).toBeVisible();
+});
+
+test('it solves where the browser withholds secure-only features, as over plain HTTP', async ({ page }) => {
+  await page.addInitScript(() => {
+    delete Crypto.prototype.randomUUID;
+    delete Navigator.prototype.mediaDevices;
+  });
+  await page.reload();
+  await expect(page.getByText('No camera to use')).toBeVisible();
+  await solveTyped(page, '2x + 3 = 11');
+  await expectAnswer(page, 'x equals 4');
 });
 
 test('a photo is solved with the keyboard alone', async ({ page }) => {

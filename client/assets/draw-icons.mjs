@@ -1,4 +1,5 @@
 // Redraws icon.png and mark.png from mark.svg: node client/assets/draw-icons.mjs
+import { Buffer } from 'node:buffer';
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 

@@ -16,8 +16,7 @@ export function CroppedPhoto({ uri, maxHeight }: { uri: string | null; maxHeight
       onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       style={[
         styles.photo,
-        { height: maxHeight },
-        aspectRatio !== null && { width: maxHeight * aspectRatio },
+        aspectRatio ? { width: maxHeight * aspectRatio, aspectRatio } : { height: maxHeight },
       ]}
     />
   );

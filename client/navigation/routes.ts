@@ -32,7 +32,6 @@ export type TabPageProps<Name extends keyof TabRoutes> = CompositeScreenProps<
 
 // Types `useNavigation()` everywhere.
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackRoutes {}

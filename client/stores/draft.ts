@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
+import { keepCropOverReload } from '../services/reloadedCrop';
 import type { Crop } from '../utils/crop';
 import { storedValue } from './persistence';
 
@@ -48,7 +49,10 @@ const EMPTY: Drafts = { photo: null, typed: null, reading: null };
 /** Problems that are not solved yet. They outlast every failure and Paywall; their text outlasts a restart too. */
 export const useDrafts = create<DraftStore>((set, get) => ({
   ...EMPTY,
-  load: async () => set((await stored.read()) ?? {}),
+  async load() {
+    const [texts, photo] = await Promise.all([stored.read(), keepCropOverReload(() => get().photo)]);
+    set({ ...texts, photo });
+  },
   update(changes) {
     set(changes);
     if (!('typed' in changes || 'reading' in changes)) return;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import UPNG from 'upng-js';
 import { gripAt, moveFrame, SMALLEST_FRAME } from '../components/frame/moveFrame';
 import { arrange } from '../pages/solve/arrange';

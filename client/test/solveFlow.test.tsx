@@ -8,7 +8,7 @@ import { connectFakeBackend, openApp, settle } from './support/app';
 import { device, setOffline } from './support/device';
 import { manipulator } from './support/photos';
 import { press } from './support/press';
-import { photograph, solveRequests, solveTyped } from './support/solving';
+import { layOut, photograph, solveRequests, solveTyped } from './support/solving';
 
 const page = () => navigationRef.getCurrentRoute().name;
 const solves = () => useHistory.getState().solves;
@@ -51,6 +51,21 @@ describe('a photo', () => {
         rotate: 90,
       },
     ]);
+  });
+
+  test('can be cropped by dragging a corner, and by a screen reader', async () => {
+    await openApp();
+    await press('Choose from gallery');
+    // The photo is drawn 300 × 400 at (24, 24), a tenth of its size.
+    layOut('crop-stage', { x: 0, y: 0, width: 348, height: 448 });
+    const touch = (x, y) => ({ nativeEvent: { locationX: x, locationY: y, pageX: x, pageY: y } });
+    fireEvent(screen.getByTestId('frame-touch-area'), 'responderGrant', touch(24, 24));
+    fireEvent(screen.getByTestId('frame-touch-area'), 'responderMove', touch(124, 324));
+    fireEvent(screen.getByLabelText(/^Frame/), 'accessibilityAction', {
+      nativeEvent: { actionName: 'Move up' },
+    });
+    await press('Solve');
+    expect(manipulator.saved[0].crop).toEqual({ originX: 1000, originY: 2880, width: 2000, height: 1000 });
   });
 
   test('loses quality until it fits in 1 MB, and is refused only if it never does', async () => {

@@ -11,7 +11,7 @@ interface Props extends Limits {
   onRelease?: () => void;
 }
 
-const BRACKET = 26;
+const BRACKET = 30;
 const BRACKET_WIDTH = 4;
 
 /** Four white corners, with everything outside them dimmed. It fills its parent, to catch touches near the frame. */
@@ -83,8 +83,9 @@ export function CornerFrame({ frame, bounds, symmetric, onChange, onRelease }: P
   );
 }
 
-const OUTSET = -BRACKET_WIDTH;
-const RADIUS = radii.card + BRACKET_WIDTH;
+/** With a gap, or the corners would merge with white paper. */
+const OUTSET = -(BRACKET_WIDTH + 3);
+const RADIUS = radii.card - OUTSET;
 
 const styles = StyleSheet.create({
   surface: { ...StyleSheet.absoluteFill },

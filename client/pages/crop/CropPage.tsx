@@ -20,9 +20,11 @@ export function CropPage({ navigation }: StackPageProps<'Crop'>): ReactElement {
   const focused = useIsFocused();
 
   // Its address was opened with no photo to crop.
-  useFocusEffect(useCallback(() => {
- if (!useDrafts.getState().photo) navigation.goBack();
-}, [navigation]));
+  useFocusEffect(
+    useCallback(() => {
+      if (!useDrafts.getState().photo) navigation.goBack();
+    }, [navigation]),
+  );
 
   return (
     <KeyboardPage color={colors.black}>

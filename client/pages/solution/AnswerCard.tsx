@@ -1,13 +1,14 @@
 import { calculatorInput } from '@algebra-photo-solver/algebra';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { MathText } from '../../components/math';
 import { PillButton } from '../../components/PillButton';
 import { showToast } from '../../components/Toast';
 import { colors, radii, space, type } from '../../theme';
+import { spoken } from '../../utils/spoken';
 import type { Worked } from './useMethods';
 
 const MARKS = {
@@ -35,6 +36,11 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
   const navigation = useNavigation();
   const { finalAnswer, numericValue, checked, source } = worked;
   const mark = MARKS[checked];
+
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`Answer: ${spoken(finalAnswer)}`),
+    [finalAnswer],
+  );
 
   function openInCalculator(): void {
     const expression = calculatorInput(finalAnswer) ?? String(numericValue);
