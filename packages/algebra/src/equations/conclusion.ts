@@ -93,9 +93,9 @@ function checkMove(equation: Relation, roots: readonly Expression[], context: Co
 }
 
 function identityResult(equation: Relation, solved: Solved, context: Context): Charted {
-  const isRestricted = restrictionsOf(equation).filter(({ part }) => involves(part, context.unknown));
+  const restrictions = restrictionsOf(equation).filter(({ part }) => involves(part, context.unknown));
   const hasPieces =
-    nodesOf(equation).some(insideBars) || isRestricted.some(({ kind }) => kind !== 'denominator');
+    nodesOf(equation).some(insideBars) || restrictions.some(({ kind }) => kind !== 'denominator');
   if (hasPieces) {
     const boundaries = [...solved.roots, ...domainEdges(equation, context), ...corners(equation, context)];
     const { moves, region } = testIntervals(equation, boundaries, context);

@@ -1,6 +1,7 @@
 import { type Expression, nodesOf, number, print, type Statement } from '@algebra-photo-solver/notation';
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
+import { involves } from './line';
 import { compare, difference, rationalOf, realSign } from './values';
 
 /** A part that only has a value for some numbers. */
@@ -42,6 +43,11 @@ function restrictionsAt(node: Expression): Restriction[] {
 /** Inner parts come before those that hold them. */
 export function restrictionsOf(tree: Statement): Restriction[] {
   return nodesOf(tree).reverse().flatMap(restrictionsAt);
+}
+
+/** Whether some values of the unknown might leave the tree with no value. */
+export function isRestricted(tree: Statement, unknown: string): boolean {
+  return restrictionsOf(tree).some(({ part }) => involves(part, unknown));
 }
 
 /** Expressions whose zeros are where the domain can begin or end. */

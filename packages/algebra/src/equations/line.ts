@@ -11,10 +11,10 @@ import {
 import { Atoms, fromMonomial, toPolynomial } from '../core/convert';
 import { hasDecimal } from '../core/numbers';
 import type { Polynomial } from '../core/polynomial';
-import { contains, hasVariable, keyOf } from '../core/shape';
+import { contains, keyOf } from '../core/shape';
 import type { Method, Task } from '../types';
 import type { Rewrite } from './moves';
-import { joinTerms, positiveFirst } from './terms';
+import { inReadingOrder, joinTerms } from './terms';
 import { rationalOf, type Style } from './values';
 
 /** What stays the same while one problem is solved. */
@@ -50,6 +50,16 @@ function divisorOf(tree: Expression): Expression | null {
   return tree.kind === 'fraction' ? tree.denominator : tree.kind === 'divide' ? tree.divisor : null;
 }
 
+function isArithmetic(tree: Expression): boolean {
+  return tree.kind === 'sum' || tree.kind === 'negate' || tree.kind === 'product' || divisorOf(tree) !== null;
+}
+
+function dividesBySymbol(tree: Expression): boolean {
+  const divisor =
+    tree.kind === 'power' && rationalOf(tree.exponent)?.isNegative() ? tree.base : divisorOf(tree);
+  return divisor !== null && rationalOf(divisor) === null;
+}
+
 /** An equation or inequality, or a chain such as 1 < 2x < 5, as the rules see it. */
 export class Line {
   readonly left: Expression;
@@ -57,6 +67,8 @@ export class Line {
   readonly sign: RelationSign;
   /** The different parts that hold the unknown and are only added or multiplied: x, (x - 1)^2, √x, 2^x, 1/x. */
   readonly blocks: readonly Expression[];
+  /** Most rules ask for the same few. */
+  private readonly polynomials = new Map<Expression, Polynomial | null>();
 
   constructor(
     readonly relation: Relation,
@@ -95,23 +107,11 @@ export class Line {
 
   /** Roots, logs and the like count as variables of their own, and so does `held` if it is given. */
   polynomialOf(tree: Expression, held?: Expression): Polynomial | null {
-    const { atoms } = this.context;
-    const mask = (node: Expression): Expression => {
-      const divisor = divisorOf(node);
-      const isHeld = held !== undefined && node.kind !== 'variable' && keyOf(node) === keyOf(held);
-      const isOpaque = divisor !== null && !this.has(node) && rationalOf(divisor) === null;
-      const isNegativePower =
-        node.kind === 'power' &&
-        !this.has(node) &&
-        rationalOf(node) === null &&
-        rationalOf(node.exponent)?.isNegative();
-      if (isHeld || isOpaque || isNegativePower) return variable(atoms.nameOf(node));
-      if (node.kind === 'power' && rationalOf(node.exponent)?.isInteger())
-        return { ...node, base: mask(node.base) };
-      const isArithmetic = divisor !== null || ['sum', 'negate', 'product'].includes(node.kind);
-      return isArithmetic ? mapChildren(node, mask) : node;
-    };
-    return toPolynomial(mask(tree), atoms);
+    const isHolding = held !== undefined && held.kind !== 'variable';
+    if (isHolding) return toPolynomial(this.masked(tree, keyOf(held)), this.context.atoms);
+    if (!this.polynomials.has(tree))
+      this.polynomials.set(tree, toPolynomial(this.masked(tree), this.context.atoms));
+    return this.polynomials.get(tree) ?? null;
   }
 
   /** The name that a block has in `polynomialOf`. */
@@ -125,15 +125,8 @@ export class Line {
       .sort((a, b) => (b.powers[this.unknown] ?? 0) - (a.powers[this.unknown] ?? 0))
       .map((term) => fromMonomial(term, this.context));
     const lettered = terms.filter(this.has);
-    const others = terms.filter((term) => !lettered.includes(term));
-    if (lettered.length > 0) return joinTerms([...lettered, ...others]);
-    // Books write 3 - 2√5 and -1 + 4i with the plain number first.
-    const isSurd = (node: Expression): boolean =>
-      node.kind === 'root' || (node.kind === 'constant' && node.name === 'i');
-    const isNumberFirst = !others.some(hasVariable) && others.some((term) => contains(term, isSurd));
-    return isNumberFirst
-      ? joinTerms([...others].sort((a, b) => Number(contains(a, isSurd)) - Number(contains(b, isSurd))))
-      : positiveFirst(others);
+    if (lettered.length === 0) return inReadingOrder(terms);
+    return joinTerms([...lettered, ...terms.filter((term) => !lettered.includes(term))]);
   }
 
   /** Left minus right, if the unknown is in no root, function, exponent or denominator. */
@@ -150,7 +143,17 @@ export class Line {
   blocksOf(tree: Expression): Expression[] {
     if (!this.has(tree)) return [];
     const divisor = divisorOf(tree);
-    const opens = divisor ? !this.has(divisor) : ['sum', 'negate', 'product'].includes(tree.kind);
+    const opens = isArithmetic(tree) && !(divisor && this.has(divisor));
     return opens ? childrenOf(tree).flatMap((child) => this.blocksOf(child)) : [tree];
+  }
+
+  /** Hides behind atoms the held block, and parts such as A/π that divide but are free of the unknown. */
+  private masked(node: Expression, heldKey?: string): Expression {
+    const isHeld = heldKey !== undefined && keyOf(node) === heldKey;
+    if (isHeld || (dividesBySymbol(node) && !this.has(node)))
+      return variable(this.context.atoms.nameOf(node));
+    if (node.kind === 'power' && rationalOf(node.exponent)?.isInteger())
+      return { ...node, base: this.masked(node.base, heldKey) };
+    return isArithmetic(node) ? mapChildren(node, (child) => this.masked(child, heldKey)) : node;
   }
 }

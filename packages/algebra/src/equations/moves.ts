@@ -71,6 +71,13 @@ export function asides(moves: readonly Move[]): Move[] {
   return moves.map((step) => ({ ...step, effect: 'aside' }));
 }
 
+/** Side work whose first sentence starts with `opening`. */
+export function introduced(opening: string, moves: readonly Move[]): Move[] {
+  return asides(moves).map((step, at) =>
+    at === 0 ? { ...step, action: `${opening} ${lowerFirst(step.action)}` } : step,
+  );
+}
+
 /** A step of the simplifier as a move. */
 export function borrowed(line: Statement, explanation: string): Move {
   return move(line, explanation.replace(/\.$/, ''));

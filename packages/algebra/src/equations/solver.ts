@@ -1,21 +1,14 @@
-import {
-  type Expression,
-  type ExpressionOf,
-  print,
-  type Relation,
-  sameTree,
-} from '@algebra-photo-solver/notation';
+import { type Expression, print, type Relation, sameTree } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { MAX_STEPS, spend, tooLarge } from '../core/limits';
-
 import { sideBySide } from './cases';
 import { type Context, distinct, Line, type Rule } from './line';
-import { type Move, type Rewrite } from './moves';
+import type { Move, Rewrite } from './moves';
 import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from './rules/absolute';
+import { condenseLogarithms } from './rules/condense';
 import { clearDenominators, crossMultiply } from './rules/denominators';
-import { equatePowers, separatePowers } from './rules/exponential';
 import { isolateBlock } from './rules/isolate';
-import { bringPowerDown, changeBase, condenseLogarithms, removeLogarithm } from './rules/logarithm';
+import { bringPowerDown, changeBase, removeLogarithm } from './rules/logarithm';
 import { factorLeft, standardForm, zeroOnTheRight, zeroProduct } from './rules/polynomial';
 import { takeRoot } from './rules/powers';
 import {
@@ -28,8 +21,9 @@ import {
 import { exponentsToRoots, negativeEvenRoot, removeRadical } from './rules/radical';
 import { substituteLetter } from './rules/substitution';
 import { tidySides, workOutNumbers, workOutRight } from './rules/tidy';
+import { equatePowers, separatePowers } from './rules/unknownExponent';
 import { unknownIsGone } from './rules/verdict';
-import { isZero } from './values';
+import { isZero, rationalOf } from './values';
 
 /** Moves, and the values that they end in. Those are candidates: they have not been put back in. */
 export interface Solved {
@@ -56,42 +50,58 @@ function askedMethod(line: Line): Rewrite | null {
   return isolateBlock(line) ?? takeRoot(line) ?? perfectSquareOnTheLeft(line) ?? completeTheSquare(line);
 }
 
-/** A whole power of a sum, as squaring both sides leaves, is better multiplied out. */
-function isOpenable({ base, exponent }: ExpressionOf<'power'>): boolean {
-  return base.kind === 'sum' && exponent.kind === 'number' && !exponent.digits.includes('.');
+function substitution(line: Line): Rewrite | null {
+  return substituteLetter(line, solveEquation);
 }
 
-const substitution: Rule = (line) => substituteLetter(line, solveEquation);
+/** x - 6√x + 8 = 0 is set as a quadratic in √x, but √x + 6 = x as an equation to square. */
+function substitutionInStandardForm(line: Line): Rewrite | null {
+  return isZero(line.right) ? substitution(line) : null;
+}
+
+/** Fractional, negative and unknown exponents. A whole power of a sum, as squaring leaves, is multiplied out. */
+function substitutionForExponents(line: Line): Rewrite | null {
+  const hasOddExponent = (block: Expression): boolean =>
+    block.kind === 'power' && !(block.exponent.kind === 'number' && rationalOf(block.exponent)?.isInteger());
+  return line.blocks.some(hasOddExponent) ? substitution(line) : null;
+}
+
+function factorOrUseFormula(line: Line): Rewrite | null {
+  return line.polynomial() && (factorLeft(line) ?? quadraticFormula(line));
+}
 
 /** In teaching order: the first rule that applies makes the next line. */
 const RULES: readonly Rule[] = [
   unknownIsGone,
   askedMethod,
   zeroProduct,
+  // Logarithms and exponents, while their numbers are still as written.
   changeBase,
   bringPowerDown,
   removeLogarithm,
-  (line) => (line.blocks.length > 1 || line.isolated ? equatePowers(line) : null),
+  equatePowers,
   condenseLogarithms,
+  // The unknown in one block: get that alone, then undo it.
   workOutNumbers,
   isolateBlock,
   takeRoot,
   negativeEvenRoot,
   splitAbsoluteValue,
+  // Polynomials, and what can be turned into one.
   separatePowers,
-  (line) => (isZero(line.right) ? substitution(line) : null),
+  substitutionInStandardForm,
   perfectSquareOnTheLeft,
   standardForm,
-  (line) => (line.polynomial() ? (factorLeft(line) ?? quadraticFormula(line)) : null),
-  (line) =>
-    line.blocks.some((block) => block.kind === 'power' && !isOpenable(block)) ? substitution(line) : null,
+  factorOrUseFormula,
+  substitutionForExponents,
   exponentsToRoots,
   crossMultiply,
   clearDenominators,
-  (line) => tidySides(line),
+  tidySides,
   removeRadical,
   splitAtCorners,
   openAbsoluteValue,
+  // Last resorts, for mixtures such as x(e^x) = 2e^x.
   substitution,
   factorLeft,
   zeroOnTheRight,

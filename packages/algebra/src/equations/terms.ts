@@ -1,8 +1,8 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, product, sum } from '@algebra-photo-solver/notation';
-import { scaled } from '../core/convert';
-import { opposite, termsOf } from '../core/shape';
-import { rationalOf } from './values';
+import { scaled, toPolynomial } from '../core/convert';
+import { contains, hasVariable, opposite, termsOf } from '../core/shape';
+import { isImaginary, rationalOf } from './values';
 
 /** A term as written, apart from its numbers: -3x/(2(x + 1)) is -3/2, [x] and [x + 1]. */
 export interface Term {
@@ -67,6 +67,14 @@ export function positiveFirst(terms: readonly Expression[]): Expression {
   return joinTerms(first ? [first, ...terms.filter((term) => term !== first)] : terms);
 }
 
+/** As `positiveFirst`, but books write -3 + 2√5 and -1 + 4i with the plain number first. */
+export function inReadingOrder(terms: readonly Expression[]): Expression {
+  const isSurd = (term: Expression): boolean =>
+    isImaginary(term) || contains(term, ({ kind }) => kind === 'root');
+  if (terms.some(hasVariable) || !terms.some(isSurd)) return positiveFirst(terms);
+  return joinTerms([...terms.filter((term) => !isSurd(term)), ...terms.filter(isSurd)]);
+}
+
 export function negateTerms(tree: Expression): Expression {
   return joinTerms(termsOf(tree).map(opposite));
 }
@@ -82,4 +90,14 @@ export function lettersFirst(factors: readonly Expression[]): Expression[] {
 export function multiplied(a: Expression, b: Expression, decimals = false): Expression {
   const term = splitTerm(product([a, b]));
   return writeTerm({ ...term, above: lettersFirst(term.above) }, decimals);
+}
+
+/** The two numbers of an expression such as 3x - 5; null unless it is linear in the unknown alone. */
+export function linearParts(
+  tree: Expression,
+  unknown: string,
+): { slope: Rational; constant: Rational } | null {
+  const [first, second, higher] = toPolynomial(tree)?.coefficientsIn(unknown) ?? [];
+  const [constant, slope] = [first?.constantValue(), second?.constantValue()];
+  return constant && slope && !higher ? { slope, constant } : null;
 }

@@ -1,33 +1,16 @@
-import {
-  compound,
-  type Expression,
-  fraction,
-  negate,
-  number,
-  print,
-  relation,
-  type Relation,
-} from '@algebra-photo-solver/notation';
-import { toPolynomial, toRatio } from '../core/convert';
-import { divide, lcm } from '../core/division';
-import { Polynomial } from '../core/polynomial';
-import { keyOf, opposite, termsOf } from '../core/shape';
-import { restrictionsOf } from '../equations/domain';
+import { compound, type Expression, print, relation, type Relation } from '@algebra-photo-solver/notation';
+import { isRestricted } from '../equations/domain';
 import type { Line, Rule } from '../equations/line';
 import { ALL_REALS, move, NO_SOLUTION, type Rewrite, rewrite } from '../equations/moves';
 import { insideBars } from '../equations/rules/absolute';
-import { removal, swapSides } from '../equations/rules/balance';
-import { factoredForm } from '../equations/rules/denominators';
+import { swapSides } from '../equations/rules/balance';
 import { isolateBlock } from '../equations/rules/isolate';
 import { factorLeft, standardForm } from '../equations/rules/polynomial';
 import { workOutNumbers } from '../equations/rules/tidy';
 import { unknownIsGone } from '../equations/rules/verdict';
-import { joinTerms, negateTerms, splitTerm } from '../equations/terms';
+import { negateTerms, splitTerm } from '../equations/terms';
 import { isOrdering, isZero, realSign, reversed } from '../equations/values';
-
-function isDefinedEverywhere(line: Line): boolean {
-  return !restrictionsOf(line.relation).some(({ part }) => line.has(part));
-}
+import { asOneFraction } from './oneFraction';
 
 /** |x| < -4, |x| ≥ 0 and the other cases in which the right side is not positive. */
 function againstNonPositive(line: Line, inside: Expression, isLess: boolean): Rewrite {
@@ -48,11 +31,11 @@ function againstNonPositive(line: Line, inside: Expression, isLess: boolean): Re
 }
 
 /** |2x - 1| ≤ 5 becomes -5 ≤ 2x - 1 ≤ 5, and |x| > 1 becomes x < -1 or x > 1. */
-export function splitAbsoluteInequality(line: Line): Rewrite | null {
+function splitAbsoluteInequality(line: Line): Rewrite | null {
   const inside = line.has(line.left) ? insideBars(line.left) : null;
   const { right, sign } = line;
-  if (!inside || !isOrdering(sign) || line.blocks.filter(insideBars).length > 1 || !isDefinedEverywhere(line))
-    return null;
+  if (!inside || !isOrdering(sign) || line.blocksOf(right).some(insideBars)) return null;
+  if (isRestricted(line.relation, line.unknown)) return null;
   const isLess = sign === '<' || sign === '≤';
   if ((realSign(right) ?? 1) <= 0) return againstNonPositive(line, inside, isLess);
   const low = negateTerms(right);
@@ -65,77 +48,38 @@ export function splitAbsoluteInequality(line: Line): Rewrite | null {
   return rewrite(move(cases, `${distance} to the left of ${print(low)} or to the right of ${print(right)}`));
 }
 
-/** 3x/(x - 3) < 1 becomes 3x/(x - 3) - 1 < 0, and that becomes (2x + 3)/(x - 3) < 0. */
-export function asOneFraction(line: Line): Rewrite | null {
-  const ratio = line.polynomial() ? null : toRatio(joinTerms([line.left, negate(line.right)]));
-  if (!ratio) return null;
-  if (isZero(line.left)) return rewrite(swapSides(line, ' to put 0 on the right'));
-  if (!isZero(line.right)) {
-    const moved = joinTerms([line.left, ...termsOf(line.right).map(opposite)]);
-    const why =
-      ' so that the right side is 0. Multiplying by a denominator is not safe here, as it could be negative';
-    return rewrite(move(line.withSides(moved, number(0)), removal(termsOf(line.right)), why));
-  }
-  // A factor that cancels still cannot be 0, so it stays in the denominator.
-  const denominators = restrictionsOf(line.left).map(
-    ({ part }) => toRatio(part)?.numerator ?? Polynomial.ONE,
-  );
-  const below = denominators.reduce(lcm, ratio.denominator);
-  const above = ratio.numerator.mul(divide(below, ratio.denominator).quotient);
-  const whole = Polynomial.constant(above.content().gcd(below.content()).reciprocal());
-  const [top, bottom] = [above.mul(whole), below.mul(whole)];
-  const factored = fraction(factoredForm(line, top), factoredForm(line, bottom));
-  if (line.left.kind === 'sum' || splitTerm(line.left).above.some((factor) => !toPolynomial(factor))) {
-    const single = fraction(line.write(top), factored.kind === 'fraction' ? factored.denominator : number(1));
-    return rewrite(
-      move(
-        line.withSides(single, line.right),
-        'Write the left side as one fraction, over the least common denominator',
-      ),
-    );
-  }
-  const written = splitTerm(line.left);
-  const isFactored = [...written.above, ...written.below].every((factor) => {
-    const polynomial = factor.kind === 'sum' ? toPolynomial(factor) : null;
-    return (
-      !polynomial ||
-      polynomial.degree() < 2 ||
-      splitTerm(factoredForm(line, polynomial)).above.every(
-        (part) => (toPolynomial(part)?.degree() ?? 0) === polynomial.degree() && part.kind === 'sum',
-      )
-    );
-  });
-  return isFactored || keyOf(factored) === keyOf(line.left)
-    ? null
-    : rewrite(
-        move(line.withSides(factored, line.right), 'Factor the numerator and the denominator where you can'),
-      );
+/** 5 > |x| becomes |x| < 5. */
+function barsToTheLeft(line: Line): Rewrite | null {
+  const isOnRight =
+    insideBars(line.right) && line.has(line.right) && !line.blocksOf(line.left).some(insideBars);
+  return isOnRight ? rewrite(swapSides(line, ' to put the absolute value on the left')) : null;
 }
 
 function isFactoredAgainstZero(line: Line): boolean {
   const { above, below } = splitTerm(line.left);
-  return (
-    isZero(line.right) &&
-    below.length === 0 &&
-    (above.filter(line.has).length > 1 || above.some((factor) => factor.kind === 'power' && line.has(factor)))
-  );
+  const lettered = above.filter(line.has);
+  return isZero(line.right) && below.length === 0 && (lettered.length > 1 || lettered[0]?.kind === 'power');
+}
+
+/** Other blocks are left where they are, since undoing a square or a root can reverse the inequality. */
+function isolateLetterOrBars(line: Line): Rewrite | null {
+  return line.blocks.every((block) => block.kind === 'variable' || insideBars(block))
+    ? isolateBlock(line)
+    : null;
+}
+
+/** x^2 > x + 2 becomes x^2 - x - 2 > 0, and that becomes (x - 2)(x + 1) > 0. */
+function factorAgainstZero(line: Line): Rewrite | null {
+  return line.polynomial() && !isFactoredAgainstZero(line) ? (standardForm(line) ?? factorLeft(line)) : null;
 }
 
 /** In teaching order. What none of them applies to is solved by testing intervals. */
 export const INEQUALITY_RULES: readonly Rule[] = [
   unknownIsGone,
   workOutNumbers,
-  (line) =>
-    line.blocks.every((block) => block.kind === 'variable' || insideBars(block)) &&
-    !isFactoredAgainstZero(line)
-      ? isolateBlock(line)
-      : null,
+  isolateLetterOrBars,
   splitAbsoluteInequality,
-  (line) =>
-    insideBars(line.right) && line.has(line.right) && !line.blocksOf(line.left).some(insideBars)
-      ? rewrite(swapSides(line, ' to put the absolute value on the left'))
-      : null,
-  (line) =>
-    line.polynomial() && !isFactoredAgainstZero(line) ? (standardForm(line) ?? factorLeft(line)) : null,
+  barsToTheLeft,
+  factorAgainstZero,
   asOneFraction,
 ];

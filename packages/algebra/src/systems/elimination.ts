@@ -1,74 +1,35 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { compound, print, type Relation, relation } from '@algebra-photo-solver/notation';
-import { fromMonomial, fromPolynomial, toPolynomial } from '../core/convert';
-import { comparePowers, type Powers } from '../core/monomial';
-import { Polynomial } from '../core/polynomial';
-import { aside, listed, type Move, move } from '../equations/moves';
+import { compound, print } from '@algebra-photo-solver/notation';
+import { fromMonomial } from '../core/convert';
+import { comparePowers, type Powers, totalDegree } from '../core/monomial';
+import type { Polynomial } from '../core/polynomial';
+import { aside, listed, type Move } from '../equations/moves';
+import { balanceOf, type Numbered, type Reduction } from './numbered';
+import { inStandardForm } from './standardForm';
 
-/** An equation with the number that the steps call it by. */
-export interface Numbered {
-  readonly equation: Relation;
-  readonly label: number;
+interface Row extends Numbered {
+  readonly balance: Polynomial;
 }
 
-/** One equation set aside to find a letter from later, and the smaller system that is left. */
-export interface Reduction {
-  readonly moves: readonly Move[];
-  readonly kept: Numbered;
-  readonly rest: readonly Numbered[];
+/** Two rows, in the order of their labels, with the multipliers that make one term cancel when they are added. */
+interface Pairing {
+  readonly other: Row;
+  readonly scaled: readonly { readonly row: Row; readonly times: Rational }[];
+  readonly total: Polynomial;
 }
 
-/** Left minus right, if both are polynomials with rational coefficients. */
-export function balanceOf({ sides: [left, right] }: Relation): Polynomial | null {
-  const [first, second] = [left && toPolynomial(left), right && toPolynomial(right)];
-  return first && second ? first.sub(second) : null;
+/** A term to remove from every other row with the help of the pivot. */
+interface Plan {
+  readonly pivot: Row;
+  readonly term: Powers;
+  readonly pairings: readonly Pairing[];
 }
 
-/** Letters on the left in order, and the number on the right. */
-function inStandardForm(balance: Polynomial): Relation {
-  const lettered = Polynomial.of(balance.terms.filter(({ powers }) => Object.keys(powers).length > 0));
-  return relation(fromPolynomial(lettered), '=', fromPolynomial(lettered.sub(balance)));
+function coefficientOf({ balance }: Row, term: Powers): Rational {
+  return balance.terms.find(({ powers }) => comparePowers(powers, term) === 0)?.coefficient ?? Rational.ZERO;
 }
 
-function coefficientOf(balance: Polynomial, powers: Powers): Rational {
-  return balance.terms.find((term) => comparePowers(term.powers, powers) === 0)?.coefficient ?? Rational.ZERO;
-}
-
-/** Clears fractions and decimals, and lines the terms up. Empty if the equations are like that already. */
-export function standardize(system: readonly Numbered[]): { moves: Move[]; system: Numbered[] } {
-  const moves: Move[] = [];
-  const current = [...system];
-  system.forEach(({ equation, label }, at) => {
-    const balance = balanceOf(equation) ?? Polynomial.ZERO;
-    const multiplier = Rational.of(balance.content().denominator);
-    const standard = inStandardForm(balance.scale(multiplier));
-    if (print(standard) === print(equation)) return;
-    current[at] = { equation: standard, label };
-    const isOrdered =
-      equation.sides[1] !== undefined &&
-      toPolynomial(equation.sides[1])?.degree() === 0 &&
-      !/\([^)]*[a-z]/i.test(print(equation));
-    const clearing = `Multiply equation ${label} by ${multiplier.toString()} so that its numbers are whole`;
-    const ordering = 'with the variables in order on the left and the number on the right';
-    const action = multiplier.isOne()
-      ? `Rewrite equation ${label} ${ordering}`
-      : isOrdered
-        ? clearing
-        : `${clearing}, and write it ${ordering}`;
-    moves.push(
-      move(
-        compound(
-          'lines',
-          current.map((each) => each.equation),
-        ),
-        action,
-      ),
-    );
-  });
-  return { moves, system: current };
-}
-
-/** The smallest whole multipliers that make two coefficients opposite, the negative one on the smaller row. */
+/** The smallest whole multipliers that make two coefficients opposite. A minus sign goes on the larger. */
 function multipliers(first: Rational, second: Rational): [Rational, Rational] {
   const common = first.gcd(second);
   const [a, b] = [second.divide(common).abs(), first.divide(common).abs()];
@@ -76,81 +37,93 @@ function multipliers(first: Rational, second: Rational): [Rational, Rational] {
   return a.compare(b) > 0 ? [a.negate(), b] : [a, b.negate()];
 }
 
-interface Plan {
-  readonly powers: Powers;
-  readonly pivot: number;
-  readonly cost: number;
+function pair(pivot: Row, other: Row, term: Powers): Pairing {
+  const [first, second] = pivot.label < other.label ? [pivot, other] : [other, pivot];
+  const [a, b] = multipliers(coefficientOf(first, term), coefficientOf(second, term));
+  const scaled = [
+    { row: first, times: a },
+    { row: second, times: b },
+  ];
+  return { other, scaled, total: first.balance.scale(a).add(second.balance.scale(b)) };
 }
 
-function planFor(balances: readonly Polynomial[], pivot: number, powers: Powers): Plan | null {
-  const own = balances[pivot] ?? Polynomial.ZERO;
-  const lead = coefficientOf(own, powers);
-  let cost = own.terms.length / 10;
-  for (const other of balances.filter(
-    (balance, at) => at !== pivot && !coefficientOf(balance, powers).isZero(),
-  )) {
-    const [a, b] = multipliers(lead, coefficientOf(other, powers));
-    const total = own.scale(a).add(other.scale(b));
-    // Between curves, adding helps only if it leaves one letter, or a line.
-    if (total.degree() > 1 && total.variables().length > 1) return null;
-    const effort = [a, b].reduce(
-      (found, times) => found + (times.isOne() ? 0 : 3 + Math.log2(times.abs().toNumber())),
-      0,
-    );
-    cost += 10 + effort + 4 * total.variables().length;
+function plansFor(rows: readonly Row[]): Plan[] {
+  return rows.flatMap((pivot) =>
+    pivot.balance.terms
+      .filter(({ powers }) => totalDegree(powers) > 0)
+      .map(({ powers: term }) => {
+        const others = rows.filter((row) => row !== pivot && !coefficientOf(row, term).isZero());
+        return { pivot, term, pairings: others.map((other) => pair(pivot, other, term)) };
+      }),
+  );
+}
+
+/** Between curves, adding helps only if it leaves one letter, or a line. */
+function helpsWithCurves({ pairings }: Plan): boolean {
+  return (
+    pairings.length > 0 &&
+    pairings.every(({ total }) => total.degree() <= 1 || total.variables().length === 1)
+  );
+}
+
+/** Roughly the writing that a plan takes: fewer pairs, smaller multipliers and fewer letters left are better. */
+function effortOf({ pivot, pairings }: Plan): number {
+  const multiplying = pairings
+    .flatMap(({ scaled }) => scaled)
+    .map(({ times }) => (times.isOne() ? 0 : 3 + Math.log2(times.abs().toNumber())));
+  const adding = pairings.map(({ total }) => 10 + 4 * total.variables().length);
+  return [...multiplying, ...adding].reduce((sum, effort) => sum + effort, pivot.balance.terms.length / 10);
+}
+
+function pairingMoves({ scaled, total }: Pairing, name: string, naming: string): Move[] {
+  const [first, second] = scaled.map(({ row }) => row.label);
+  const changed = scaled.filter(({ times }) => !times.isOne());
+  const result = (action: string): Move => aside(inStandardForm(total), action + naming);
+  if (changed.length === 0)
+    return [
+      result(`Add equations ${first} and ${second}. Their ${name} terms are opposites, so they cancel`),
+    ];
+  if (changed.every(({ times }) => times.equals(Rational.MINUS_ONE))) {
+    return [
+      result(
+        `Subtract equation ${second} from equation ${first}. Their ${name} terms are the same, so they cancel`,
+      ),
+    ];
   }
-  const isShared = balances.filter((balance) => !coefficientOf(balance, powers).isZero()).length > 1;
-  return isShared || balances.every((balance) => balance.degree() <= 1) ? { powers, pivot, cost } : null;
+  const lines = scaled.map(({ row, times }) => inStandardForm(row.balance.scale(times)));
+  const scalings = listed(changed.map(({ row, times }) => `equation ${row.label} by ${times.toString()}`));
+  return [
+    aside(
+      compound('lines', lines),
+      `To eliminate ${name} from equations ${first} and ${second}, multiply ${scalings} so that the ${name} terms are opposites`,
+    ),
+    result(`Add these two equations. The ${name} terms cancel`),
+  ];
 }
 
 /** Adds multiples of one equation to the others so that a term drops out of them. Null if none would. */
 export function eliminate(system: readonly Numbered[], nextLabel: () => number): Reduction | null {
-  const balances = system.flatMap(({ equation }) => balanceOf(equation) ?? []);
-  if (balances.length < system.length) return null;
-  const [plan] = balances
-    .flatMap((balance, pivot) =>
-      balance.terms.flatMap(({ powers }) =>
-        Object.keys(powers).length > 0 ? (planFor(balances, pivot, powers) ?? []) : [],
-      ),
-    )
-    .sort((a, b) => a.cost - b.cost);
-  const [kept, own] = plan ? [system[plan.pivot], balances[plan.pivot]] : [];
-  if (!plan || !kept || !own) return null;
-  const name = print(fromMonomial({ coefficient: Rational.ONE, powers: plan.powers }));
-  const moves: Move[] = [];
-  const rest = system.flatMap((other, at): Numbered[] => {
-    const balance = balances[at] ?? Polynomial.ZERO;
-    const coefficient = coefficientOf(balance, plan.powers);
-    if (other === kept || coefficient.isZero()) return other === kept ? [] : [other];
-    const [a, b] = multipliers(coefficientOf(own, plan.powers), coefficient);
-    const rows = [
-      { label: kept.label, times: a, balance: own.scale(a) },
-      { label: other.label, times: b, balance: balance.scale(b) },
-    ].sort((first, second) => first.label - second.label);
-    const scalings = rows
-      .filter(({ times }) => !times.isOne())
-      .map(({ label, times }) => `equation ${label} by ${times.toString()}`);
-    const pair = compound(
-      'lines',
-      rows.map((row) => inStandardForm(row.balance)),
-    );
-    const labels = listed(rows.map(({ label }) => String(label)));
-    if (scalings.length > 0)
-      moves.push(
-        aside(
-          pair,
-          `To eliminate ${name} from equations ${labels}, multiply ${listed(scalings)} so that the ${name} terms are opposites`,
-        ),
-      );
-    const total = { equation: inStandardForm(own.scale(a).add(balance.scale(b))), label: nextLabel() };
-    const adding =
-      scalings.length > 0
-        ? `Add these two equations. The ${name} terms cancel`
-        : `Add equations ${labels}. Their ${name} terms are opposites, so they cancel`;
-    moves.push(
-      aside(total.equation, system.length > 2 ? `${adding}. Call this equation ${total.label}` : adding),
-    );
-    return [total];
+  const rows = system.flatMap((numbered): Row[] => {
+    const balance = balanceOf(numbered.equation);
+    return balance ? [{ ...numbered, balance }] : [];
   });
-  return { moves, kept, rest };
+  if (rows.length < system.length) return null;
+  const isLinear = rows.every(({ balance }) => balance.degree() <= 1);
+  const [plan] = plansFor(rows)
+    .filter((each) => isLinear || helpsWithCurves(each))
+    .sort((a, b) => effortOf(a) - effortOf(b));
+  if (!plan) return null;
+  const name = print(fromMonomial({ coefficient: Rational.ONE, powers: plan.term }));
+  const moves: Move[] = [];
+  const rest = rows
+    .filter((row) => row !== plan.pivot)
+    .map((row): Numbered => {
+      const pairing = plan.pairings.find(({ other }) => other === row);
+      if (!pairing) return row;
+      const label = nextLabel();
+      const isUsedAgain = system.length > 2 || pairing.total.variables().length > 1;
+      moves.push(...pairingMoves(pairing, name, isUsedAgain ? `. Call this equation ${label}` : ''));
+      return { equation: inStandardForm(pairing.total), label };
+    });
+  return { moves, kept: plan.pivot, rest };
 }

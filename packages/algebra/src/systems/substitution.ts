@@ -1,8 +1,7 @@
 import {
-  compound,
   type Expression,
-  nodesOf,
   print,
+  type Relation,
   relation,
   variable,
   variablesOf,
@@ -10,50 +9,62 @@ import {
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { type Context, involves, Line } from '../equations/line';
-import { aside, asides, lowerFirst, type Move } from '../equations/moves';
+import { aside, introduced, type Move } from '../equations/moves';
 import { tidySides } from '../equations/rules/tidy';
 import { solveEquation } from '../equations/solver';
-import type { Numbered, Reduction } from './elimination';
+import type { Numbered, Reduction } from './numbered';
 
-/** How hard it is to get a letter alone; null if that could divide by zero or give two values. */
-function effortFor(line: Line): number | null {
-  if (line.isolated?.kind === 'variable') return variablesOf(line.relation).length / 10;
+/** The ways that a letter can stand in an equation, from the easiest to get it alone to the hardest. */
+const EASE = [
+  'alone',
+  'the only letter',
+  'bare',
+  'negated',
+  'divides evenly',
+  'leaves fractions',
+  'beside a curve',
+  'times a letter',
+] as const;
+
+/** Null if getting the letter alone could divide by zero or give two values. */
+function standingOf(line: Line): (typeof EASE)[number] | null {
+  if (line.isolated?.kind === 'variable') return 'alone';
   const [rest, lead, higher] = line.polynomial()?.coefficientsIn(line.unknown) ?? [];
   if (!rest || !lead || higher) return null;
-  if (hasVariable(line.write(lead))) return rest.degree() === 0 && !rest.isZero() ? 20 : null;
-  if (variablesOf(line.relation).length === 1) return 0.5;
+  if (hasVariable(line.write(lead))) return rest.degree() === 0 && !rest.isZero() ? 'times a letter' : null;
+  if (!hasVariable(line.write(rest))) return 'the only letter';
+  if (rest.degree() > 1) return 'beside a curve';
   const value = lead.constantValue();
-  const isWhole = value && rest.terms.every(({ coefficient }) => coefficient.divide(value).isInteger());
-  const size = value?.abs().isOne() ? 1 : isWhole ? 3 : 6;
-  return (
-    size +
-    (value?.isNegative() ? 0.5 : 0) +
-    4 * Math.max(0, rest.degree() - 1) +
-    nodesOf(line.relation).length / 100 +
-    variablesOf(line.relation).length / 10
-  );
+  if (value?.abs().isOne()) return value.isOne() ? 'bare' : 'negated';
+  return value && rest.content().divide(value).isInteger() ? 'divides evenly' : 'leaves fractions';
 }
 
-/** Moves as asides, the first of them introduced by `opening`. */
-export function introduced(opening: string, moves: readonly Move[]): Move[] {
-  return asides(moves).map((step, at) =>
-    at === 0 ? { ...step, action: `${opening} ${lowerFirst(step.action)}` } : step,
-  );
+interface Choice {
+  readonly source: Numbered;
+  readonly unknown: string;
+  readonly rank: number;
 }
 
-function easiest(
-  system: readonly Numbered[],
-  context: Context,
-): { source: Numbered; unknown: string } | undefined {
-  return system
-    .flatMap((source) =>
-      variablesOf(source.equation).flatMap((unknown) => {
-        const effort = effortFor(new Line(source.equation, { ...context, unknown }));
-        const isShared = system.some((other) => other !== source && involves(other.equation, unknown));
-        return effort === null || !isShared ? [] : [{ source, unknown, effort }];
-      }),
-    )
-    .sort((a, b) => a.effort - b.effort)[0];
+function easiest(system: readonly Numbered[], context: Context): Choice | undefined {
+  const choices = system.flatMap((source) =>
+    variablesOf(source.equation).flatMap((unknown): Choice[] => {
+      const standing = standingOf(new Line(source.equation, { ...context, unknown }));
+      const isShared = system.some((other) => other !== source && involves(other.equation, unknown));
+      return standing && isShared ? [{ source, unknown, rank: EASE.indexOf(standing) }] : [];
+    }),
+  );
+  const lettersIn = ({ source }: Choice): number => variablesOf(source.equation).length;
+  return choices.sort((a, b) => a.rank - b.rank || lettersIn(a) - lettersIn(b))[0];
+}
+
+/** An equation that is used again is simplified first, and gets a number of its own. */
+function relabelled(equation: Relation, context: Context, label: number): { step: Move; result: Numbered } {
+  const tidied = tidySides(new Line(equation, context))?.next;
+  const result = { equation: (tidied !== 'always' && tidied?.[0]) || equation, label };
+  return {
+    step: aside(result.equation, `${tidied ? 'Simplify, and call' : 'Call'} this equation ${label}`),
+    result,
+  };
 }
 
 /** Gets one letter alone and puts its expression into the other equations. Null if no letter can be got alone. */
@@ -69,19 +80,18 @@ export function substituteOne(
   const value: Expression | undefined = solved.roots[0];
   if (!value) return null;
   const moves = introduced(`Solve equation ${source.label} for ${unknown}:`, solved.moves);
-  const kept = { equation: relation(variable(unknown), '=', value), label: source.label };
-  const rest = system.flatMap((other): Numbered[] => {
-    if (other === source || !involves(other.equation, unknown)) return other === source ? [] : [other];
-    const equation = substitute(other.equation, { [unknown]: value });
-    const action = `${solved.moves.length === 0 ? `Equation ${source.label} gives ${unknown} directly, so substitute` : 'Substitute'} ${print(value)} for ${unknown} in equation ${other.label}`;
-    moves.push(aside(compound('lines', [equation]), action));
-    if (system.length === 2) return [{ equation, label: other.label }];
-    const tidied = tidySides(new Line(equation, context))?.next;
-    const result = { equation: (tidied !== 'always' && tidied?.[0]) || equation, label: nextLabel() };
-    moves.push(
-      aside(result.equation, `${tidied ? 'Simplify, and call' : 'Call'} this equation ${result.label}`),
-    );
-    return [result];
-  });
-  return { moves, kept, rest };
+  const verb =
+    moves.length > 0 ? 'Substitute' : `Equation ${source.label} gives ${unknown} directly, so substitute`;
+  const rest = system
+    .filter((other) => other !== source)
+    .map((other): Numbered => {
+      if (!involves(other.equation, unknown)) return other;
+      const equation = substitute(other.equation, { [unknown]: value });
+      moves.push(aside(equation, `${verb} ${print(value)} for ${unknown} in equation ${other.label}`));
+      if (system.length === 2) return { ...other, equation };
+      const { step, result } = relabelled(equation, context, nextLabel());
+      moves.push(step);
+      return result;
+    });
+  return { moves, kept: { ...source, equation: relation(variable(unknown), '=', value) }, rest };
 }

@@ -1,12 +1,4 @@
-import {
-  compound,
-  type Expression,
-  print,
-  type Relation,
-  relation,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { compound, type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { tooLarge } from '../core/limits';
 import { hasVariable } from '../core/shape';
@@ -24,8 +16,10 @@ import {
 import { isTrueAt, type Point } from '../equations/truth';
 import { type Solution, valueText } from '../equations/workEquation';
 import type { Method } from '../types';
-import { balanceOf, standardize } from './elimination';
-import { type Points, reduce } from './solver';
+import { balanceOf } from './numbered';
+import { equalities, type Points } from './oneEquation';
+import { reduce } from './solver';
+import { standardize } from './standardForm';
 
 const MAX_UNKNOWNS = 5;
 
@@ -58,17 +52,11 @@ export function solveSystemMoves(equations: readonly Relation[], given: Context)
     : (systemMethods(equations)[0] ?? (isBetweenCurves ? 'elimination' : 'substitution'));
   const context = { ...given, method, positiveVariables: false };
   const numbered = equations.map((equation, at) => ({ equation, label: at + 1 }));
-  const canLineUp = method === 'elimination' && equations.every(balanceOf);
-  const { moves, system } = canLineUp ? standardize(numbered) : { moves: [], system: numbered };
+  const { moves, system } =
+    method === 'elimination' ? standardize(numbered) : { moves: [], system: numbered };
   let label = equations.length;
   const solved = reduce(system, context, () => ++label);
   return { moves: [...moves, ...solved.moves], points: solved.points };
-}
-
-function equalities(point: Point): Relation[] {
-  return Object.keys(point)
-    .sort()
-    .map((name) => relation(variable(name), '=', point[name] as Expression));
 }
 
 function noSolution(

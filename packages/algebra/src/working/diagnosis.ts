@@ -21,7 +21,7 @@ import {
   union,
   without,
 } from '../inequalities/region';
-import { balanceOf } from '../systems/elimination';
+import { balanceOf } from '../systems/numbered';
 import { isSolvedForm } from '../wording/lines';
 import { misreadingsOf, type Slip, slipsFrom } from './slips';
 

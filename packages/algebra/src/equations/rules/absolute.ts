@@ -1,9 +1,9 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import { compound, type Expression, negate, print, type Relation } from '@algebra-photo-solver/notation';
-import { toPolynomial } from '../../core/convert';
 import { keyOf, opposite, termsOf } from '../../core/shape';
 import { type Line, replaceParts } from '../line';
 import { listed, move, NO_SOLUTION, rewrite, type Rewrite, widening } from '../moves';
+import { linearParts } from '../terms';
 import { realSign } from '../values';
 import { subtractTerms, swapSides } from './balance';
 
@@ -33,14 +33,9 @@ export function splitAbsoluteValue(line: Line): Rewrite | null {
 export function splitAtCorners(line: Line): Rewrite | null {
   const bars = line.blocks.flatMap((block) => {
     const inside = insideBars(block);
-    const [constant, slope, higher] =
-      (inside &&
-        toPolynomial(inside)
-          ?.coefficientsIn(line.unknown)
-          .map((each) => each.constantValue())) ??
-      [];
-    return inside && constant && slope && higher === undefined
-      ? [{ block, inside, slope, corner: constant.divide(slope).negate() }]
+    const linear = inside && linearParts(inside, line.unknown);
+    return linear
+      ? [{ block, inside, slope: linear.slope, corner: linear.constant.divide(linear.slope).negate() }]
       : [];
   });
   if (bars.length < 2 || bars.length < line.blocks.filter(insideBars).length) return null;

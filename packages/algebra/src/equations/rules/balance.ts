@@ -1,7 +1,7 @@
 import { type Expression, print, type Relation } from '@algebra-photo-solver/notation';
 import { opposite, termsOf } from '../../core/shape';
-import type { Line } from '../line';
-import { type Move, move } from '../moves';
+import { type Line, replaceParts } from '../line';
+import { listed, type Move, move, type Rewrite, rewrite } from '../moves';
 import { joinTerms } from '../terms';
 import { isOrdering, reversed } from '../values';
 
@@ -46,4 +46,19 @@ export function scalingMove(scaled: Relation, isNegative: boolean, action: strin
   const flipped = { ...scaled, signs: scaled.signs.map(reversed) };
   const signs = scaled.signs.length > 1 ? 'both inequality signs' : 'the inequality sign';
   return move(flipped, `${action} and reverse ${signs}, because the number is negative`);
+}
+
+/** Replaces the outermost parts that `change` gives something new for, and lists each change after `action`. */
+export function rewriteParts(
+  line: Line,
+  action: string,
+  change: (node: Expression) => Expression | null,
+): Rewrite | null {
+  const facts = new Set<string>();
+  const changed = replaceParts(line.relation, (node) => {
+    const result = change(node);
+    if (result && result !== node) facts.add(`${print(node)} = ${print(result)}`);
+    return result;
+  });
+  return facts.size > 0 ? rewrite(move(changed, `${action}: ${listed([...facts])}`)) : null;
 }

@@ -12,30 +12,38 @@ import { scalingMove, subtractTerms, swapSides } from './balance';
 import { clearNumberFractions } from './denominators';
 import { tidySides } from './tidy';
 
+/** The side that the block is to stand alone on: the left, or the middle of a chain. */
+function homeOf(line: Line): number {
+  return line.sides.length > 2 ? 1 : 0;
+}
+
 function nameFor(block: Expression): string {
   if (block.kind === 'call' && block.name === 'abs') return 'the absolute value';
   if (block.kind === 'call' || block.kind === 'log') return 'the logarithm';
   return block.kind === 'root' ? 'the radical' : print(block);
 }
 
+function isAllNegative({ terms }: Polynomial): boolean {
+  return terms.every(({ coefficient }) => coefficient.isNegative());
+}
+
+/** Whether a quotient reads better with the signs changed above and below. */
+function readsBetterFlipped(line: Line, above: Polynomial, below: Polynomial): boolean {
+  const sign = realSign(line.write(below));
+  if (sign !== null) return sign < 0;
+  return isAllNegative(below) || (isAllNegative(above) && !isAllNegative(below.neg()));
+}
+
 /** One polynomial over another in lowest terms, with whole coefficients and as few minus signs as may be. */
 function quotientOf(line: Line, top: Polynomial, bottom: Polynomial): Expression {
+  if (top.isZero()) return line.write(top);
   const common = gcd(top, bottom);
   const [above, below] = [divide(top, common).quotient, divide(bottom, common).quotient];
-  if (above.isZero()) return line.write(above);
-  const isNegative = (part: Polynomial): boolean => part.terms.every((term) => term.coefficient.isNegative());
   const size = above.content().gcd(below.content()).reciprocal();
-  const constantSign = realSign(line.write(below));
-  const flips =
-    constantSign === null || below.terms.length === 1
-      ? isNegative(below) || (isNegative(above) && below.terms.some((term) => term.coefficient.isNegative()))
-      : constantSign < 0;
-  const [numerator, denominator] = [above, below].map((part) => part.scale(flips ? size.negate() : size)) as [
-    Polynomial,
-    Polynomial,
-  ];
+  const scale = readsBetterFlipped(line, above, below) ? size.negate() : size;
+  const [numerator, denominator] = [above.scale(scale), below.scale(scale)];
   if (denominator.equals(Polynomial.ONE)) return line.write(numerator);
-  return isNegative(numerator)
+  return isAllNegative(numerator)
     ? negate(fraction(line.write(numerator.neg()), line.write(denominator)))
     : fraction(line.write(numerator), line.write(denominator));
 }
@@ -50,12 +58,8 @@ function scalingAction(line: Line, coefficient: Rational): string {
 }
 
 /** 3x = 12 becomes x = 4, and ax + bx = c becomes x(a + b) = c and then x = c/(a + b). */
-function divideByCoefficient(
-  line: Line,
-  block: Expression,
-  home: number,
-  sides: readonly Polynomial[],
-): Move[] {
+function divideByCoefficient(line: Line, block: Expression, sides: readonly Polynomial[]): Move[] {
+  const home = homeOf(line);
   const coefficient = sides[home]?.coefficientsIn(line.nameOf(block))[1] ?? Polynomial.ONE;
   const value = coefficient.constantValue();
   const written = line.write(coefficient);
@@ -89,40 +93,44 @@ function canStandAlone(line: Line, block: Expression): boolean {
   );
 }
 
+/** Brings the block's terms to its side, or else takes the other terms away from there. */
+function moveTerms(
+  line: Line,
+  block: Expression,
+  own: Expression,
+  others: readonly Expression[],
+): Move | null {
+  const name = nameFor(block);
+  const isLetter = block.kind === 'variable';
+  const strays = others.flatMap(termsOf).filter(line.has);
+  if (strays.length > 0)
+    return subtractTerms(
+      line,
+      strays,
+      ` to collect ${isLetter ? `the ${name} terms` : name} on one side`,
+      block,
+    );
+  const extras = termsOf(own).filter((term) => !line.has(term));
+  const isScaled = termsOf(own).some((term) => line.has(term) && keyOf(term) !== keyOf(block));
+  const goal = isScaled ? `the ${isLetter ? `${name} term` : `term with ${name}`}` : name;
+  return extras.length > 0 ? subtractTerms(line, extras, ` to get ${goal} alone`, block) : null;
+}
+
 /** One step towards a line's only block standing alone: 2|x - 1| + 3 = 9 becomes 2|x - 1| = 6. */
 export function isolateBlock(line: Line): Rewrite | null {
   const [block, another] = line.blocks;
-  const home = line.sides.length > 2 ? 1 : 0;
-  const [own = line.left, others] = [line.sides[home], line.sides.filter((_, at) => at !== home)];
-  if (
-    !block ||
-    another ||
-    !canStandAlone(line, block) ||
-    (keyOf(own) === keyOf(block) && !others.some(line.has))
-  )
-    return null;
+  if (!block || another || !canStandAlone(line, block)) return null;
+  const own = line.sides[homeOf(line)] ?? line.left;
+  const others = line.sides.filter((_, at) => at !== homeOf(line));
+  if (keyOf(own) === keyOf(block) && !others.some(line.has)) return null;
   const sides = line.sides.flatMap((side) => line.polynomialOf(side, block) ?? []);
-  if (sides.length < line.sides.length || sides.some((side) => side.degree(line.nameOf(block)) > 1))
-    return null;
+  const isLinear =
+    sides.length === line.sides.length && sides.every((side) => side.degree(line.nameOf(block)) <= 1);
+  if (!isLinear) return null;
   const tidied = clearNumberFractions(line) ?? tidySides(line, block);
   if (tidied) return tidied;
-
-  const name = nameFor(block);
-  if (!line.has(own) && home === 0) return rewrite(swapSides(line, ` to put ${name} on the left`));
-  const strays = others.flatMap(termsOf).filter(line.has);
-  if (home === 1 && strays.length > 0) return null;
-  const extras = termsOf(own).filter((term) => !line.has(term));
-  const isScaled =
-    own.kind === 'sum' && own.terms.some((term) => line.has(term) && keyOf(term) !== keyOf(block));
-  const subject = block.kind === 'variable' ? `the ${name} term` : name;
-  const moved =
-    strays.length > 0
-      ? subtractTerms(
-          line,
-          strays,
-          ` to collect ${subject}${block.kind === 'variable' ? 's' : ''} on one side`,
-          block,
-        )
-      : extras.length > 0 && subtractTerms(line, extras, ` to get ${isScaled ? subject : name} alone`, block);
-  return moved ? rewrite(moved) : rewrite(...divideByCoefficient(line, block, home, sides));
+  const moved = line.has(own)
+    ? moveTerms(line, block, own, others)
+    : swapSides(line, ` to put ${nameFor(block)} on the left`);
+  return moved ? rewrite(moved) : rewrite(...divideByCoefficient(line, block, sides));
 }

@@ -2,13 +2,13 @@ import { compound, type Expression, number, print, relation } from '@algebra-pho
 import { factorize } from '../../core/factorize';
 import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
-import { hasVariable, termsOf } from '../../core/shape';
+import { termsOf } from '../../core/shape';
 import { factorSteps } from '../../expressions/factor/steps';
+import { isRestricted } from '../domain';
 import { distinct, type Line } from '../line';
 import { borrowed, move, type Rewrite, rewrite, widening } from '../moves';
 import { splitTerm } from '../terms';
 import { isZero, rationalOf } from '../values';
-import { restrictionsOf } from '../domain';
 import { scalingMove, subtractTerms, swapSides } from './balance';
 import { clearNumberFractions, factoredForm } from './denominators';
 import { tidySides } from './tidy';
@@ -34,8 +34,7 @@ export function zeroProduct(line: Line): Rewrite | null {
   );
   const which = factors.length > 1 ? 'each factor' : 'the factor';
   const action = `A product is 0 only when one of its factors is 0, so set ${which}${coefficient.isOne() ? '' : ` with ${line.unknown}`} equal to 0`;
-  const isRestricted = restrictionsOf(side).some(({ part }) => line.has(part));
-  return rewrite(isRestricted ? widening(cases, action) : move(cases, action));
+  return rewrite(isRestricted(side, line.unknown) ? widening(cases, action) : move(cases, action));
 }
 
 /** x^2 = 3x + 4 becomes x^2 - 3x - 4 = 0. */
@@ -92,8 +91,7 @@ export function splits(line: Line, polynomial: Polynomial): boolean {
 export function factorLeft(line: Line): Rewrite | null {
   const polynomial = isZero(line.right) && line.left.kind === 'sum' ? line.polynomialOf(line.left) : null;
   if (!polynomial || !splits(line, polynomial)) return null;
-  const isPlain =
-    polynomial.variables().every((name) => !line.context.atoms.treeOf(name)) && hasVariable(line.left);
+  const isPlain = polynomial.variables().every((name) => !line.context.atoms.treeOf(name));
   const steps = isPlain ? factorSteps(line.left, { brief: true }) : [];
   const moves = steps.map((step) => borrowed(line.withSides(step.expression, line.right), step.explanation));
   if (moves.length > 0) return rewrite(...moves);

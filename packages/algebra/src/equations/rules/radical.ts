@@ -11,30 +11,29 @@ import {
 import { raised } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
 import { hasVariable, opposite, termsOf } from '../../core/shape';
-import { type Line, replaceParts } from '../line';
-import { listed, move, NO_SOLUTION, type Rewrite, rewrite, widening } from '../moves';
+import type { Line } from '../line';
+import { move, NO_SOLUTION, type Rewrite, rewrite, widening } from '../moves';
 import { positiveFirst, splitTerm, writeTerm } from '../terms';
 import { isZero, rationalOf, realSign, simplest } from '../values';
-import { removal } from './balance';
+import { removal, rewriteParts } from './balance';
 import { rootName, rootOf } from './powers';
 
 /** x^(2/3) = 4 becomes (∛x)^2 = 4. */
 export function exponentsToRoots(line: Line): Rewrite | null {
-  const facts = new Set<string>();
-  const rewritten = replaceParts(line.relation, (node) => {
-    const exponent = node.kind === 'power' && line.has(node.base) ? rationalOf(node.exponent) : null;
-    if (node.kind !== 'power' || !exponent || exponent.isInteger()) return null;
-    if (exponent.denominator > MAX_DEGREE) throw tooLarge('The index of the root is');
-    const size = raised(
-      rootOf(node.base, Number(exponent.denominator)),
-      Math.abs(Number(exponent.numerator)),
-    );
-    const radical = exponent.isNegative() ? fraction(number(1), size) : size;
-    facts.add(`${print(node)} = ${print(radical)}`);
-    return radical;
-  });
-  const action = `Write the fractional exponent as a root, with its denominator as the index: ${listed([...facts])}`;
-  return facts.size > 0 ? rewrite(move(rewritten, action)) : null;
+  return rewriteParts(
+    line,
+    'Write the fractional exponent as a root, with its denominator as the index',
+    (node) => {
+      const exponent = node.kind === 'power' && line.has(node.base) ? rationalOf(node.exponent) : null;
+      if (node.kind !== 'power' || !exponent || exponent.isInteger()) return null;
+      if (exponent.denominator > MAX_DEGREE) throw tooLarge('The index of the root is');
+      const size = raised(
+        rootOf(node.base, Number(exponent.denominator)),
+        Math.abs(Number(exponent.numerator)),
+      );
+      return exponent.isNegative() ? fraction(number(1), size) : size;
+    },
+  );
 }
 
 function indexOf(radical: Expression): bigint | null {

@@ -12,17 +12,17 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { raised, scaled, toPolynomial } from '../../core/convert';
+import { raised, scaled } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
 import { numberTree } from '../../core/numbers';
 import { keyOf, termsOf } from '../../core/shape';
-import { type Context, distinct, involves, Line, replaceParts } from '../line';
+import { type Context, distinct, involves, type Line, replaceParts } from '../line';
 import { aside, asides, listed, move, NO_REAL_SOLUTION, rewrite, type Rewrite } from '../moves';
 import type { Solved } from '../solver';
-import { joinTerms, multiplied, splitTerm, writeTerm } from '../terms';
+import { joinTerms, linearParts, multiplied, splitTerm, writeTerm } from '../terms';
 import { isImaginary, rationalOf, simplest } from '../values';
-import { powerFormOf, shareBase, writePowerForm } from './commonBase';
-import { exponentialOf } from './exponential';
+import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
+import { exponentialOf } from './powerFactors';
 
 /** A part to call by a new letter, and what each piece of the equation becomes. */
 interface Substitution {
@@ -81,23 +81,27 @@ function powersOfOneBase(line: Line, base: Expression): Substitution | null {
   };
 }
 
+/** An exponential with a linear exponent, as `scale` times the smallest base to the power `rate` x. */
+interface Growth {
+  readonly node: Expression;
+  readonly form: PowerForm;
+  readonly rate: Rational;
+  readonly scale: Expression;
+  readonly isPure: boolean;
+}
+
+function growthOf(line: Line, node: Expression): Growth | null {
+  const parts = exponentialOf(line, node);
+  const form = parts && powerFormOf(parts.base);
+  const linear = parts && linearParts(parts.exponent, line.unknown);
+  if (!parts || !form?.base || !linear) return null;
+  const scale = power(parts.base, numberTree(linear.constant));
+  return { node, form, rate: linear.slope.multiply(form.exponent), scale, isPure: linear.constant.isZero() };
+}
+
 /** 4^x, 2^(x + 1) and 2^(-x) are all made of 2^x. */
 function exponentialsOfOneBase(line: Line): Substitution | null {
-  const read = (node: Expression) => {
-    const parts = exponentialOf(line, node);
-    const form = parts && powerFormOf(parts.base);
-    const exponent = parts && toPolynomial(parts.exponent);
-    const [shift, rate, higher] =
-      exponent?.coefficientsIn(line.unknown).map((each) => each.constantValue()) ?? [];
-    if (!parts || !form?.base || !shift || !rate || higher !== undefined) return null;
-    return {
-      node,
-      form,
-      rate: rate.multiply(form.exponent),
-      scale: power(parts.base, numberTree(shift)),
-      isPure: shift.isZero(),
-    };
-  };
+  const read = (node: Expression): Growth | null => growthOf(line, node);
   const found = nodesOf(line.relation).flatMap((node) => read(node) ?? []);
   const rest = replaceParts(line.relation, (node) => read(node) && number(1));
   const [first] = found;
@@ -117,6 +121,15 @@ function exponentialsOfOneBase(line: Line): Substitution | null {
       );
     },
   };
+}
+
+/** A polynomial is worth a new letter only if it is a quadratic in that letter, with no common factor to take out. */
+function isBetterFactored(line: Line, part: Expression): boolean {
+  const polynomial = line.polynomial();
+  if (!polynomial) return false;
+  const hasCommonFactor =
+    asPower(part)?.base.kind === 'variable' && polynomial.coefficientsIn(line.unknown)[0]?.isZero();
+  return Boolean(hasCommonFactor) || line.blocks.length > 2;
 }
 
 function findSubstitution(line: Line): Substitution | null {
@@ -149,14 +162,7 @@ export function substituteLetter(
     joinTerms(termsOf(side).map((term) => writeTerm(splitTerm(term), line.context.decimals)));
   const equation = line.withSides(...replaced.sides.map(tidy));
   const context = { ...line.context, unknown: name };
-  const inner = new Line(equation, context).polynomial();
-  const isCommonFactor =
-    line.polynomial() !== null &&
-    part.kind === 'power' &&
-    part.base.kind === 'variable' &&
-    inner?.coefficientsIn(name)[0]?.isZero();
-  if (isCommonFactor || (line.polynomial() && inner?.degree(name) !== 2 && line.blocks.length > 2))
-    return null;
+  if (isBetterFactored(line, part)) return null;
   const solved = solve(equation, context);
   if (solved.isIdentity || solved.roots.some(isImaginary)) return null;
   const cases = solved.roots.map((value) => relation(part, '=', value));

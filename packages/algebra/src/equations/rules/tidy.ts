@@ -1,31 +1,26 @@
-import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, nodesOf, number, print } from '@algebra-photo-solver/notation';
+import { type Expression, nodesOf, number, print, product } from '@algebra-photo-solver/notation';
 import { fromMonomial, raised, toPolynomial } from '../../core/convert';
 import type { Monomial } from '../../core/monomial';
 import { numberValue } from '../../core/numbers';
 import { contains, hasVariable, keyOf, termsOf } from '../../core/shape';
 import { simplifySides } from '../../expressions/simplify';
-import { type Line, replaceParts } from '../line';
+import type { Line } from '../line';
 import { borrowed, listed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
 import { joinTerms, splitTerm, writeTerm } from '../terms';
 import { isImaginary, rationalOf, simplest } from '../values';
+import { rewriteParts } from './balance';
 import { logOf } from './logarithm';
 
 /** √16 + x = log(2, 8) becomes 4 + x = 3. Logs stay while they can be joined with a log of the unknown. */
 export function workOutNumbers(line: Line): Rewrite | null {
   const keepsLogs = line.blocks.some((block) => logOf(block) !== null);
-  const facts: string[] = [];
-  const worked = replaceParts(line.relation, (node) => {
+  return rewriteParts(line, 'Simplify the numbers', (node) => {
     if (hasVariable(node) || !['root', 'log', 'call', 'power'].includes(node.kind)) return null;
     if (rationalOf(node) || (keepsLogs && logOf(node))) return node;
     const value = simplest(node, line.context);
     const isSimpler = numberValue(value) !== null || (node.kind === 'root' && keyOf(value) !== keyOf(node));
-    if (isSimpler) facts.push(`${print(node)} = ${print(value)}`);
     return isSimpler ? value : node;
   });
-  return facts.length > 0
-    ? rewrite(move(worked, `Simplify the numbers: ${listed([...new Set(facts)])}`))
-    : null;
 }
 
 /** Only x = (a + b)/2 - b and the like are worth simplifying; a polynomial is already in order. */
@@ -67,12 +62,7 @@ function writeMonomial(line: Line, { coefficient, powers }: Monomial): Expressio
   }
   const plain = fromMonomial({ coefficient, powers: kept }, line.context);
   if (freed.length === 0) return plain;
-  const parts = [...freed, plain].map(splitTerm);
-  return writeTerm({
-    coefficient: parts.reduce((total, part) => total.multiply(part.coefficient), Rational.ONE),
-    above: parts.flatMap(({ above }) => above),
-    below: parts.flatMap(({ below }) => below),
-  });
+  return writeTerm(splitTerm(product([...freed, plain])));
 }
 
 /** Null if the term is already one plain monomial. */

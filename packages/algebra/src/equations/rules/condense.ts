@@ -1,0 +1,96 @@
+import type { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, fraction, power, print, product } from '@algebra-photo-solver/notation';
+import { scaled } from '../../core/convert';
+import { numberTree } from '../../core/numbers';
+import { keyOf, opposite, termsOf } from '../../core/shape';
+import type { Line } from '../line';
+import { listed, move, type Rewrite, rewrite, widening } from '../moves';
+import { joinTerms, positiveFirst, splitTerm } from '../terms';
+import { isZero } from '../values';
+import { removal, swapSides } from './balance';
+import { logOf, workingBase, writeLog } from './logarithm';
+
+/** A term, which has a `log` if it is a number times one logarithm in the working base. */
+interface Term {
+  readonly written: Expression;
+  readonly log: { readonly coefficient: Rational; readonly argument: Expression } | null;
+}
+
+type Sides = readonly [left: readonly Term[], right: readonly Term[]];
+
+function readSide(side: Expression, base: Expression): Term[] {
+  return termsOf(side)
+    .filter((written) => !isZero(written))
+    .map((written) => {
+      const { coefficient, above, below } = splitTerm(written);
+      const parts = above[0] && above.length === 1 && below.length === 0 ? logOf(above[0]) : null;
+      return {
+        written,
+        log: parts && keyOf(parts.base) === keyOf(base) ? { coefficient, argument: parts.argument } : null,
+      };
+    });
+}
+
+function logsIn(side: readonly Term[]): Expression[] {
+  return side.filter(({ log }) => log).map(({ written }) => written);
+}
+
+function numbersIn(side: readonly Term[]): Expression[] {
+  return side.filter(({ log }) => !log).map(({ written }) => written);
+}
+
+/** log(x) = 1 - log(x - 3) becomes log(x) + log(x - 3) = 1. With no plain number, each side may keep its logarithms. */
+function gatherLogs(line: Line, [left, right]: Sides): Rewrite | null {
+  const strays = [...numbersIn(left), ...logsIn(right)];
+  if (numbersIn([...left, ...right]).length === 0 || strays.length === 0) return null;
+  if (logsIn(left).length === 0) return rewrite(swapSides(line, ' to put the logarithms on the left'));
+  const gathered = line.withSides(
+    positiveFirst([...logsIn(left), ...logsIn(right).map(opposite)]),
+    positiveFirst([...numbersIn(right), ...numbersIn(left).map(opposite)]),
+  );
+  return rewrite(move(gathered, removal(strays), ' to get the logarithms alone on one side'));
+}
+
+/** 2log(x) becomes log(x^2). In a sum, a minus sign stays outside, to become a division. */
+function liftCoefficients(line: Line, sides: Sides, base: Expression): Rewrite | null {
+  const facts: string[] = [];
+  const lift = ({ written, log }: Term, isInSum: boolean): Expression => {
+    const times = isInSum ? log?.coefficient.abs() : log?.coefficient;
+    if (!log || !times || times.isOne()) return written;
+    const lifted = writeLog(base, power(log.argument, numberTree(times)));
+    facts.push(`${print(scaled(times, [writeLog(base, log.argument)]))} = ${print(lifted)}`);
+    return times.equals(log.coefficient) ? lifted : opposite(lifted);
+  };
+  const lifted = sides.map((side) => joinTerms(side.map((term) => lift(term, side.length > 1))));
+  return facts.length > 0
+    ? rewrite(widening(line.withSides(...lifted), `Use the power property: ${listed(facts)}`))
+    : null;
+}
+
+/** log(a) + log(b) - log(c) becomes log(ab/c). */
+function joinLogs(line: Line, sides: Sides, base: Expression): Rewrite | null {
+  const rules = new Set<string>();
+  const join = (side: readonly Term[]): Expression => {
+    const withSign = (sign: number): Expression[] =>
+      side.flatMap(({ log }) => (log?.coefficient.sign() === sign ? [log.argument] : []));
+    const [above, below] = [withSign(1), withSign(-1)];
+    if (above.length + below.length < 2) return joinTerms(side.map(({ written }) => written));
+    if (above.length > 1) rules.add('a sum of logarithms is the logarithm of the product');
+    if (below.length === 0) return writeLog(base, product(above));
+    rules.add('a difference of logarithms is the logarithm of the quotient');
+    return writeLog(base, fraction(product(above), product(below)));
+  };
+  const joined = line.withSides(...sides.map(join));
+  return rules.size > 0 ? rewrite(widening(joined, `Combine the logarithms: ${listed([...rules])}`)) : null;
+}
+
+/** One step from log(x) + 2log(3) = 1 + log(x - 1) towards one logarithm a side. */
+export function condenseLogarithms(line: Line): Rewrite | null {
+  const base = workingBase(line);
+  if (!base) return null;
+  const sides: Sides = [readSide(line.left, base), readSide(line.right, base)];
+  const logs = logsIn(sides.flat());
+  const areLikeTerms = line.blocks.length === 1 && logs.every(line.has);
+  if (logs.length < 2 || areLikeTerms || numbersIn(sides.flat()).some(line.has)) return null;
+  return gatherLogs(line, sides) ?? liftCoefficients(line, sides, base) ?? joinLogs(line, sides, base);
+}

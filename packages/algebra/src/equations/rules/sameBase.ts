@@ -1,0 +1,88 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, fraction, negate, power, print, product } from '@algebra-photo-solver/notation';
+import { numberTree } from '../../core/numbers';
+import { keyOf } from '../../core/shape';
+import type { Line } from '../line';
+import { listed, type Move, move } from '../moves';
+import { joinTerms, multiplied } from '../terms';
+import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
+import type { Factor } from './powerFactors';
+
+type Formed = Factor & { readonly form: PowerForm };
+
+/** A base as written if everything is a whole power of it, otherwise the largest one that will do. */
+function chooseBase(factors: readonly Formed[]): PowerForm {
+  const base = factors.find(({ form }) => form.base !== null)?.form.base ?? null;
+  const exponents = factors.map(({ form }) => form.exponent);
+  const fits = (step: Rational): boolean =>
+    step.isInteger() && !step.isZero() && exponents.every((each) => each.divide(step).isInteger());
+  const written = factors.filter(({ exponent }) => exponent).map(({ form }) => form.exponent);
+  const common = exponents.reduce((found, each) => found.gcd(each), Rational.ZERO);
+  return { base, exponent: (base === 'e' ? undefined : [...written, common].find(fits)) ?? Rational.ONE };
+}
+
+function above(side: readonly Formed[]): Formed[] {
+  return side.filter(({ isBelow }) => !isBelow);
+}
+
+function below(side: readonly Formed[]): Formed[] {
+  return side.filter(({ isBelow }) => isBelow);
+}
+
+/** 4^x = 8 becomes 2^(2x) = 2^3, and that becomes 2x = 3. Null if the numbers are not powers of one base. */
+export function sameBaseMoves(line: Line, written: readonly (readonly Factor[])[]): Move[] | null {
+  const sides = written.map((side) =>
+    side.flatMap((factor): Formed[] => {
+      const form = powerFormOf(factor.base);
+      return form ? [{ ...factor, form }] : [];
+    }),
+  );
+  const factors = sides.flat();
+  if (factors.length < written.flat().length || !shareBase(factors.map(({ form }) => form))) return null;
+  const chosen = chooseBase(factors);
+  const base = writePowerForm(chosen);
+  const timesOf = ({ form }: Formed): Expression => numberTree(form.exponent.divide(chosen.exponent));
+  const exponentOf = (factor: Formed): Expression =>
+    factor.exponent ? multiplied(timesOf(factor), factor.exponent) : timesOf(factor);
+  const powers = (some: readonly Formed[]): Expression =>
+    product(
+      some.map((factor) => power(base, exponentOf(factor))),
+      true,
+    );
+  const moves: Move[] = [];
+
+  const facts = factors
+    .filter((factor) => keyOf(factor.base) !== keyOf(factor.exponent ? base : power(base, timesOf(factor))))
+    .map((factor) => `${print(factor.base)} = ${print(power(base, timesOf(factor)))}`);
+  if (facts.length > 0) {
+    const rewritten = sides.map((side) =>
+      below(side).length > 0 ? fraction(powers(above(side)), powers(below(side))) : powers(side),
+    );
+    moves.push(
+      move(
+        line.withSides(...rewritten),
+        `Write both sides as powers of ${print(base)}, using ${listed([...new Set(facts)])}`,
+      ),
+    );
+  }
+
+  const exponents = sides.map((side) =>
+    joinTerms([...above(side).map(exponentOf), ...below(side).map(exponentOf).map(negate)]),
+  );
+  const rules = [
+    ...(sides.some((side) => above(side).length > 1) ? ['add the exponents to multiply powers'] : []),
+    ...(below(factors).length > 0 ? ['subtract the exponents to divide powers'] : []),
+  ];
+  if (rules.length > 0) {
+    moves.push(
+      move(
+        line.withSides(...exponents.map((exponent) => power(base, exponent))),
+        `With the same base, ${listed(rules)}`,
+      ),
+    );
+  }
+  return [
+    ...moves,
+    move(line.withSides(...exponents), 'The bases are the same, so the exponents must be equal'),
+  ];
+}

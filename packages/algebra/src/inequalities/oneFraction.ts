@@ -1,0 +1,50 @@
+import { type Expression, fraction, number } from '@algebra-photo-solver/notation';
+import { type Ratio, toPolynomial, toRatio } from '../core/convert';
+import { divide, lcm } from '../core/division';
+import { Polynomial } from '../core/polynomial';
+import { opposite, termsOf } from '../core/shape';
+import { restrictionsOf } from '../equations/domain';
+import type { Line } from '../equations/line';
+import { move, type Rewrite, rewrite } from '../equations/moves';
+import { removal, swapSides } from '../equations/rules/balance';
+import { factoredForm } from '../equations/rules/denominators';
+import { splits } from '../equations/rules/polynomial';
+import { joinTerms, splitTerm } from '../equations/terms';
+import { isZero } from '../equations/values';
+
+/** With whole coefficients. A factor that cancels still cannot be 0, so it stays in the denominator. */
+function uncancelled(side: Expression, { numerator, denominator }: Ratio): Ratio {
+  const below = restrictionsOf(side)
+    .map(({ part }) => toRatio(part)?.numerator ?? Polynomial.ONE)
+    .reduce(lcm, denominator);
+  const above = numerator.mul(divide(below, denominator).quotient);
+  const whole = above.content().gcd(below.content()).reciprocal();
+  return { numerator: above.scale(whole), denominator: below.scale(whole) };
+}
+
+/** One step from 3x/(x - 3) < 1 towards one factored fraction against 0: (2x + 3)/(x - 3) < 0. */
+export function asOneFraction(line: Line): Rewrite | null {
+  const ratio = !line.polynomial() && toRatio(line.right) && toRatio(line.left);
+  if (!ratio) return null;
+  if (isZero(line.left)) return rewrite(swapSides(line, ' to put 0 on the right'));
+  if (!isZero(line.right)) {
+    const moved = line.withSides(joinTerms([line.left, ...termsOf(line.right).map(opposite)]), number(0));
+    const why =
+      ' so that the right side is 0. Multiplying by a denominator is not safe here, as it could be negative';
+    return rewrite(move(moved, removal(termsOf(line.right)), why));
+  }
+  const { numerator, denominator } = uncancelled(line.left, ratio);
+  const over = (top: Expression): Expression => fraction(top, factoredForm(line, denominator));
+  const { above, below } = splitTerm(line.left);
+  const factors = [...above, ...below];
+  if (!factors.every((factor) => toPolynomial(factor))) {
+    const single = line.withSides(over(line.write(numerator)), line.right);
+    return rewrite(move(single, 'Write the left side as one fraction, over the least common denominator'));
+  }
+  if (
+    !factors.some((factor) => factor.kind === 'sum' && splits(line, toPolynomial(factor) ?? Polynomial.ONE))
+  )
+    return null;
+  const factored = line.withSides(over(factoredForm(line, numerator)), line.right);
+  return rewrite(move(factored, 'Factor the numerator and the denominator where you can'));
+}

@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { figureFor } from '../../src';
+import { STATEMENTS, SYSTEMS } from '../equations/arbitraries';
+import { solved } from '../equations/support';
+
+const figureOf = (problem, note = '') => figureFor(problem, note, solved(problem, note).finalAnswer);
+
+it('graphs both sides and marks where they meet', () => {
+  const { curves, marks } = figureOf('2x+3=11');
+  expect(curves.map(({ label }) => label)).toEqual(['y = 2x + 3', 'y = 11']);
+  expect(marks).toEqual([{ x: 4, y: 11, label: 'x = 4' }]);
+  for (const { x, y } of curves[0].runs.flat()) expect(y).toBeCloseTo(2 * x + 3);
+});
+
+it('marks real roots only, and the roots of an answer with ±', () => {
+  expect(figureOf('x^3=8', 'allow complex solutions').marks.map(({ x }) => x)).toEqual([2]);
+  expect(figureFor('x^2=9', '', 'x = ±3').marks.map(({ x }) => x)).toEqual([3, -3]);
+});
+
+it('breaks a curve at an asymptote, and starts it at the edge of its domain', () => {
+  for (const run of figureOf('1/(x-1)=2').curves[0].runs)
+    expect(new Set(run.map(({ x }) => x > 1)).size).toBe(1);
+  expect(figureOf('sqrt(x-1)=1').curves[0].runs[0][0].x).toBeCloseTo(1);
+});
+
+it('draws the lines of a system, upright ones too', () => {
+  const { curves, marks } = figureOf('x=1; x+y=3');
+  expect(curves[0].runs.flat().map(({ x }) => x)).toEqual([1, 1]);
+  expect(marks).toEqual([{ x: 1, y: 2, label: '(1, 2)' }]);
+});
+
+it('draws both halves of a circle', () => {
+  const heights = figureOf('x^2+y^2=25; y=x+1')
+    .curves[0].runs.flat()
+    .map(({ y }) => y);
+  expect([Math.min(...heights), Math.max(...heights)]).toEqual([expect.closeTo(-5, 1), expect.closeTo(5, 1)]);
+});
+
+it('shades a number line, with open and filled ends', () => {
+  expect(figureOf('(x-1)/(x+3)>=0')).toMatchObject({
+    stretches: [
+      { from: null, to: -3 },
+      { from: 1, to: null },
+    ],
+    ends: [
+      { at: -3, included: false },
+      { at: 1, included: true },
+    ],
+  });
+});
+
+it.each([
+  ['2(x+3)', '', '2x + 6'],
+  ['d=rt', 'solve for t', 't = d/r'],
+  ['x+y=3; y+z=5; x+z=4', '', 'x = 1, y = 2, z = 3'],
+  ['2x+3=11', '', 'The answer is four'],
+  ['2x+3=11', '', 'x = 10^999'],
+  ['9^9^9x<1', '', 'x < 0'],
+  ['2x+', '', ''],
+])('has none for %s (%s) with "%s"', (problem, note, answer) =>
+  expect(figureFor(problem, note, answer)).toBeNull(),
+);
+
+it('keeps everything that it draws inside its axes', () => {
+  const isOn = ({ min, max }, value) =>
+    value >= min - 1e-9 * Math.abs(min) && value <= max + 1e-9 * Math.abs(max);
+  const fits = (problem) => {
+    const figure = figureOf(problem);
+    fc.pre(figure !== null);
+    if (figure.kind === 'numberLine') return figure.ends.every(({ at }) => isOn(figure.axis, at));
+    const points = [...figure.marks, ...figure.curves.flatMap(({ runs }) => runs.flat())];
+    return points.every(({ x, y }) => isOn(figure.xAxis, x) && isOn(figure.yAxis, y));
+  };
+  fc.assert(fc.property(fc.oneof(...Object.values(STATEMENTS), SYSTEMS['2 by 2']), fits), {
+    seed: 7,
+    numRuns: 150,
+  });
+});
