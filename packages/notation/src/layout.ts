@@ -10,7 +10,7 @@ import {
 } from './grouping';
 import { CONSTANT_SIGNS } from './print';
 import type { Expression, ExpressionOf, Joiner, Statement } from './tree';
-import { isExpression } from './walk';
+import { isExpression, variablesOf } from './walk';
 
 /** A line may break before an `operator`, which has space on both sides, or a `joiner`, which has more. */
 export type TextRole = 'upright' | 'variable' | 'name' | 'operator' | 'joiner' | 'comma';
@@ -52,7 +52,10 @@ const JOINERS: Readonly<Record<Joiner, Box>> = {
 };
 
 class Setter {
-  constructor(private readonly highlighted: ReadonlySet<Expression>) {}
+  constructor(
+    private readonly highlighted: ReadonlySet<Expression>,
+    private readonly times: Box,
+  ) {}
 
   statement(tree: Statement): Box[] {
     if (isExpression(tree)) return this.row(tree);
@@ -127,7 +130,7 @@ class Setter {
         const factors = node.factors.map((factor, at) =>
           this.row(factor, bracketsAsFactor(node, at, 'typeset')),
         );
-        return node.explicit ? joined(factors, () => text('×', 'operator')) : factors.flat();
+        return node.explicit ? joined(factors, () => this.times) : factors.flat();
       }
       case 'fraction':
         return [
@@ -170,7 +173,8 @@ class Setter {
 
 /** A row of boxes for each line of a statement. `highlighted` holds nodes of that same tree. */
 export function layout(tree: Statement, highlighted: ReadonlySet<Expression> = new Set()): Box[][] {
-  const setter = new Setter(highlighted);
+  // Among letters, a cross looks like one more x.
+  const setter = new Setter(highlighted, text(variablesOf(tree).length > 0 ? '·' : '×', 'operator'));
   const lines = tree.kind === 'compound' && tree.joiner === 'lines' ? tree.parts : [tree];
   return lines.map((line) => setter.statement(line));
 }

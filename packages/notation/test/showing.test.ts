@@ -25,6 +25,8 @@ const sketch = (boxes) =>
 
 it.each([
   ['(x+1)/(2y)', ['fraction<x+1|2y>']],
+  ['2*3', ['2×3']],
+  ['x*2x', ['x·2x']],
   ['(1/2)x', ['fraction<1|2>x']],
   ['2(1/2)', ['2(fraction<1|2>)']],
   ['(1/2)^(n+1)', ['(fraction<1|2>)raised<n+1>']],
