@@ -1,0 +1,61 @@
+"""Writes the checkpoints in the cache to ../model as ONNX, with weights stored in half precision."""
+
+import numpy as np
+import onnx
+import torch
+from onnx import helper, numpy_helper
+from torch import Tensor, nn
+
+from layers import HEAD
+from locator import Locator
+from markup import CACHE, MODEL
+from recogniser import DECODER_LAYERS, HEADS, Recogniser
+
+MEMORY = ["keys", "values", "targets", "centres"]
+VARYING_AXES = {
+    "grey": {2: "height", 3: "width"},
+    "text": {1: "rows", 2: "columns"},
+    "keys": {2: "cells"},
+    "values": {2: "cells"},
+    "targets": {1: "cells"},
+    "centres": {1: "cells"},
+    "past": {2: "before"},
+    "history": {2: "after"},
+}
+
+
+def halve(model: onnx.ModelProto) -> None:
+    """The runtime widens the weights again as it loads them."""
+    for weight in model.graph.initializer:
+        values, name = numpy_helper.to_array(weight), weight.name
+        if values.dtype == np.float32 and values.size > 1000:
+            weight.CopyFrom(numpy_helper.from_array(values.astype(np.float16), f"{name}.half"))
+            model.graph.node.insert(0, helper.make_node("Cast", [weight.name], [name], to=onnx.TensorProto.FLOAT))
+
+
+def export(network: nn.Module, name: str, inputs: dict[str, Tensor], outputs: list[str]) -> None:
+    path = MODEL / f"{name}.onnx"
+    axes = {name: VARYING_AXES[name] for name in [*inputs, *outputs] if name in VARYING_AXES}
+    names = {"input_names": list(inputs), "output_names": outputs, "dynamic_axes": axes}
+    torch.onnx.export(network.eval(), tuple(inputs.values()), path, opset_version=18, dynamo=False, **names)
+    model = onnx.load(path)
+    halve(model)
+    onnx.save(model, path)
+
+
+@torch.no_grad()
+def main() -> None:
+    locator, recogniser = Locator(), Recogniser()
+    locator.load_state_dict(torch.load(CACHE / "locator.pt"))
+    recogniser.load_state_dict(torch.load(CACHE / "recogniser.pt"))
+    picture = {"grey": torch.rand(1, 1, 64, 160) * 255}
+    export(locator, "locator", picture, ["text", "digitHeight", "tilt", "inverted", "turns"])
+    export(recogniser.encoder, "encoder", picture, MEMORY)
+    step = {"token": torch.zeros(1, 1, dtype=torch.int32), "place": torch.zeros(1, 1, 2), "step": torch.zeros(1, 1)}
+    step |= dict(zip(MEMORY, recogniser.encoder(picture["grey"]), strict=True))
+    step["past"] = torch.zeros(DECODER_LAYERS, 2 * HEADS, 5, HEAD)
+    export(recogniser.decoder, "decoder", step, ["chances", "pointed", "focus", "history"])
+
+
+if __name__ == "__main__":
+    main()

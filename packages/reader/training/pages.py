@@ -1,0 +1,210 @@
+"""What a student's crop holds: a problem with its number and instruction, several lines, prose, or no problem."""
+
+import textwrap
+from random import choice, choices, randint, uniform
+
+import numpy as np
+
+import wording
+from chance import chance, weighted
+from glyphs import bank, glyph_of
+from markup import BLANK, LABEL, UNKNOWN, WORDS, WORDS_END, words
+from problems import Author, integer, minus, number, problem
+from styles import Style, Typeface, outline
+from typeset import Box, put, text, typeset
+
+
+def ring(style: Style, x: float, y: float, across: float, down: float) -> Box:
+    box = Box()
+    turns = np.linspace(0, 2 * np.pi, 17)
+    box.draw(style.line([(x + across * np.cos(turn), y + down * np.sin(turn)) for turn in turns]))
+    return box
+
+
+def labelled(box: Box, style: Style) -> Box:
+    own = Typeface() if chance(0.08 if style.handwritten else 0.4) else style
+    if chance(0.12):
+        line, inside = Box(), text(choice((str(randint(1, 20)), choice("abcd"))), own, uniform(0.65, 0.9))
+        line.place(inside, 0.25)
+        line.place(ring(own, 0.25 + inside.width / 2, -0.4, inside.width / 2 + 0.35, 0.75), 0)
+        line.width += 0.35
+    elif not style.handwritten and chance(0.07):
+        line = text(choice((str(randint(1, 30)), choice("abcdef"))), Typeface())
+        line.width += 1.2 + 2 * style.sign_gap
+    else:
+        line = text(wording.label(), own, uniform(0.8, 1.05) if chance(0.4) else 1)
+    least = 0.22 if own is not style else 0.35 + 2 * max(0.0, style.tracking) + 0.2 * style.handwritten
+    line.as_token(LABEL).append(box, least + uniform(0, choice((0.3, 1, 2))))
+    return line
+
+
+def stacked(lines: list[Box], style: Style, align: float = 0, separator: str = "\n", gap: float | None = None) -> Box:
+    """`align` is 0 for left, 0.5 for centre and 1 for right."""
+    box, width, y = Box(), max(line.width for line in lines), 0.0
+    gap = uniform(0.25, 1.3) if gap is None else gap
+    for index, line in enumerate(lines):
+        if index:
+            y = max(box.bottom, y + 0.25) + gap + style.vary(0.08) - min(line.top, -1)
+            box.note(separator)
+        box.place(line, (width - line.width) * align + style.vary(0.3), y)
+    return box
+
+
+def instructed(markup: str, style: Style) -> Box:
+    words_style = Typeface() if not style.handwritten and chance(0.4) else style
+    said = wording.instruction()
+    place = weighted({"before": 4, "above": 4, "after": 1.5, "around": 1.3})
+    if place == "around":
+        author = Author()
+        values = ";".join(f"{letter}={minus()}{number()}" for letter in author.letters)
+        joiner = choice(("when", "for", "if", "at", "where", "and", wording.word()))
+        return typeset(words(said) * chance(0.8) + author.expression() + words(joiner) + values, style)
+    if place == "after":
+        box = typeset(markup + choice((";", ";", ".", "")), style)
+        box.append(typeset(words(said.lower() + choice(("", ".", "?"))), words_style), style.word_gap * uniform(1, 2))
+        return box
+    box = typeset(words(said + weighted({":": 4, "": 4, ".": 2})), words_style)
+    if place == "above":
+        return stacked([box, typeset(markup, style)], style, choice((0, 0, 0.5, uniform(0, 1))))
+    box.append(typeset(markup + "." * chance(0.2), style))
+    return box
+
+
+def exercise(style: Style, longest: int = 70) -> str:
+    markup = problem(longest if not style.handwritten or chance(0.3) else min(longest, 30))
+    if any(sign in markup for sign in "=<>≤≥≠"):
+        return markup + choice(".;") * (chance(0.03) and not style.handwritten)
+    return markup + weighted({"": 14, "=": 5, "=" + BLANK: 2, "=" + number(): 1})
+
+
+def single(style: Style) -> Box:
+    box = (
+        instructed(problem(32), style)
+        if chance(0.05 if style.handwritten else 0.2)
+        else typeset(exercise(style), style)
+    )
+    if not style.handwritten and chance(0.015):
+        marks = choice(("[{}]", "({})", "({} marks)", "[{} marks]")).format(randint(1, 6))
+        box.append(text(marks, style).as_token(""), uniform(2.5, 5))
+    return labelled(box, style) if chance(0.1 if style.handwritten else 0.27) else box
+
+
+def braced(box: Box, style: Style) -> Box:
+    top, bottom, width = box.top - uniform(-0.2, 0.3), box.bottom + uniform(-0.1, 0.3), uniform(0.3, 0.8)
+    middle, curl = (top + bottom) / 2, uniform(0.15, 0.4)
+    upper = [(width, top), (width * 0.6, top + curl / 3), (width / 2, top + curl), (width / 2, middle - curl)]
+    lower = [(x, top + bottom - y) for x, y in reversed(upper)]
+    whole = Box()
+    whole.draw(
+        style.line([*upper, (width * 0.4, middle - curl / 3), (0, middle), (width * 0.4, middle + curl / 3), *lower])
+    )
+    whole.place(box, width + uniform(0, 0.5))
+    return whole
+
+
+def system(style: Style) -> Box:
+    rows = Author().linear_system()
+    if chance(0.2) and not style.handwritten:
+        # Textbooks line terms up in columns, which leaves wide gaps.
+        style.sign_gap = uniform(0.5, 1.2)
+    box = stacked([typeset(row + ";" * chance(0.03), style) for row in rows], style, choice((0, 0, 1, 1, 0.5)))
+    if chance(0.1):
+        x, form = box.width + uniform(1.8, 4), choice(("({})", "({})", "...({})", "--({})", "[{}]"))
+        for count, (_, _, y) in enumerate([token for token in box.tokens if token[0] == "="], 1):
+            box.place(text(form.format(count), style).as_token(""), x, y + style.axis)
+    box = braced(box, style) if chance(0.55) else box
+    if chance(0.15):
+        centred = Box()
+        centred.place(box, 0, choice((0, -0.4 - (box.top + box.bottom) / 2)))
+        box = labelled(centred, style)
+    return stacked([typeset(words(wording.instruction()), style), box], style) if chance(0.1) else box
+
+
+def several(style: Style) -> Box:
+    """Lines of working, or a run of exercises."""
+    author, numbered = Author(), chance(0.35)
+    if numbered or chance(0.4):
+        lines = [typeset(exercise(style, 22), style) for _ in range(randint(2, 4))]
+    else:
+        steps = [f"{author.linear()}={choice((number, author.linear))()}" for _ in range(randint(1, 2))]
+        steps += [f"{author.monomial(0)}={minus()}{number()}", f"{author.letters[0]}={minus()}{number()}"]
+        lines = [typeset(step, style) for step in steps[: randint(2, 4)]]
+    lines = [labelled(line, style) for line in lines] if numbered else lines
+    if chance(0.15):
+        lines[0].note("\n")
+        lines[0].append(lines[1], uniform(3, 6) + 2 * style.sign_gap)
+        return lines[0]
+    return stacked(lines, style, choice((0, 0, 0.5)))
+
+
+def column_sum(style: Style) -> Box:
+    operator = choice("++--×")
+    numbers = [choice((number(), str(randint(10, 9999)))) for _ in range(3 if operator == "+" and chance(0.15) else 2)]
+    rows = [typeset(digits, style) for digits in numbers]
+    width, step = max(row.width for row in rows), uniform(1.3, 1.9)
+    sign, box = typeset(operator, style), Box()
+    left = sign.width + uniform(0, 0.8)
+    for index, row in enumerate(rows):
+        if index == len(rows) - 1:
+            box.place(sign, choice((0, width - row.width)), index * step)
+        elif index:
+            box.note(operator)
+        box.place(row, left + width - row.width, index * step)
+    y = box.bottom + uniform(0.15, 0.5)
+    box.draw(style.line([(uniform(-0.3, 0.3), y), (box.width + uniform(0, 0.4), y)]))
+    return box
+
+
+def long_division(style: Style) -> Box:
+    divisor, dividend, box = typeset(integer(), style), typeset(str(randint(10, 9999)), style), Box()
+    x, bulge, top = divisor.width + 0.1, choice((0, 0.25, 0.3)), uniform(-1.45, -1.2)
+    box.place(dividend, x + bulge + 0.2)
+    box.tokens.append(("÷", x + bulge, -0.5))
+    box.place(divisor, 0)
+    box.draw(style.line([(x, 0.2), (x + bulge, -0.25), (x + bulge, -0.8), (x, top), (box.width + 0.2, top)]))
+    return box
+
+
+def prose(style: Style) -> Box:
+    columns = randint(18, 36) if style.handwritten else randint(26, 95)
+    rows = textwrap.wrap(wording.paragraph(randint(30, 90 if style.handwritten else 240)), columns)
+    justified = chance(0.3)
+    lines = [text(row, style, stretch=uniform(0.9, 2.2) if justified else 1) for row in rows]
+    box = Box()
+    box.note(WORDS)
+    box.append(stacked(lines, style, 0.5 * chance(0.08), " ", uniform(0.12, 1.1)))
+    box.note(WORDS_END)
+    return labelled(box, style) if chance(0.35) else box
+
+
+def foreign_text(style: Style) -> Box:
+    lines = []
+    for _ in range(randint(1, 3)):
+        line = Box()
+        for trace in choices(list(bank().foreign_text.values()), k=randint(3, 14)):
+            put(line, outline(trace), "", style, 1)
+        lines.append(line)
+    return stacked(lines, style).as_token(UNKNOWN)
+
+
+def doodle(size: float) -> Box:
+    """A scribble, a tick, a loop or a speck."""
+    count = choice((3, 8, 25, 80))
+    heading = np.cumsum(np.random.normal(uniform(-0.5, 0.5), uniform(0.1, 1.2), count)) + uniform(0, 7)
+    points = np.cumsum(np.column_stack([np.cos(heading), np.sin(heading)]), axis=0)
+    points = (points - points.min(0)) / np.ptp(points, axis=0).max() * size
+    box = Box(width=float(points[:, 0].max()))
+    box.draw(glyph_of(points, [count], 0, uniform(0.03, 0.14)))
+    return box
+
+
+def doodles(_: Style) -> Box:
+    box = Box()
+    for _count in range(randint(1, 5)):
+        box.place(doodle(uniform(0.1, 5)), uniform(0, 8), uniform(-2, 0))
+    return box
+
+
+def page(style: Style) -> Box:
+    kinds = {single: 78, system: 6, several: 4.5, column_sum: 1.6, long_division: 0.6, foreign_text: 0.7, doodles: 2.5}
+    return weighted(kinds | {prose: 1 if style.handwritten else 11})(style)

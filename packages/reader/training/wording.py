@@ -1,0 +1,68 @@
+"""Random problem numbers, instructions and prose."""
+
+from random import choice, randint
+
+from chance import chance, weighted
+from glyphs import bank
+from markup import DECIMAL
+from problems import LETTERS, integer, number
+
+COMMON = """
+the the the the the of of of a a a is is is and and to to in for than that if it he she his her their they are was has
+have had how many much what find more less times twice number numbers sum difference product quotient consecutive even
+odd integers integer first second third one two three four five six seven eight nine ten eleven twelve fifteen twenty
+thirty forty fifty hundred half each per total cost costs price sold bought paid spent left miles hours minutes speed
+train car feet inches meters cm km kg length width height area perimeter rectangle triangle square angle years old older
+younger age ago will be as at by from with on does did percent interest rate tax discount tickets adult child coins
+dimes nickels quarters dollars cents pounds solution mixture equal equals increased decreased added subtracted divided
+larger smaller greater another other same all there students class store apples books value negative result when x y n
+"""
+INSTRUCTIONS = """
+Solve|Solve|Solve for {}|Solve for {}|Solve for {}|Simplify|Simplify|Factor|Factorise|Factor completely|Evaluate|Expand
+Calculate|Find {}|Find the value of {}|Solve the equation|Solve the inequality|Solve the system|Multiply|Divide|Work out
+Expand and simplify|Simplify the expression|Solve by factoring|Solve each equation|Solve the following equation|Add
+What is|Compute|Problem|Question|Example|Solve the system of equations|Use the quadratic formula to solve|Subtract
+Solve by completing the square|Rationalize the denominator|Write as a fraction|Make {} the subject|Find the roots of
+Combine like terms|Solve by substitution|Solve by elimination|Find the sum|Differentiate|Graph|Factorize|If|Given
+"""
+COMMON_WORDS = COMMON.split()
+INSTRUCTION_FORMS = INSTRUCTIONS.strip().replace("\n", "|").split("|")
+
+
+def label() -> str:
+    count, letter = randint(1, 9) if chance(0.55) else randint(10, weighted({60: 4, 400: 1})), choice("abcdefgh")
+    forms = {f"{count}.": 12, f"{count})": 7, f"({count})": 2.5, f"{letter})": 3, f"({letter})": 3, f"{letter}.": 1.5}
+    rarer = [f"Q{count}.", f"Q{count}", f"#{count}", f"{count}.)", f"Q{count})", f"Ex {count}:", "Q.", "Q:", "•"]
+    return weighted(forms | {choice(rarer): 3, f"({choice(('i', 'ii', 'iii', 'iv'))})": 0.7, f"{count}{letter})": 0.3})
+
+
+def word() -> str:
+    if chance(0.12):
+        amount = number().replace(DECIMAL, ".")
+        return weighted(
+            {amount: 10, f"${amount}": 3, f"{amount}%": 2, f"-{amount}": 0.5, f"{integer()}/{integer()}": 0.5}
+        )
+    if chance(0.012):
+        return choice((f"{integer()}x", "+", "-", "=", f"({choice(COMMON_WORDS)})", f"{integer()}:{integer()}", "45°"))
+    text = choice(COMMON_WORDS) if chance(0.7) else choice(bank().dictionary)
+    return text.capitalize() if chance(0.06) else f"{text}-{choice(COMMON_WORDS)}" if chance(0.015) else text
+
+
+def sentence(length: int) -> str:
+    text = " ".join(word() + ("," if chance(0.05) else "") for _ in range(length)).rstrip(",")
+    return text[0].upper() + text[1:]
+
+
+def instruction() -> str:
+    text = choice(INSTRUCTION_FORMS).format(weighted(LETTERS)) if chance(0.8) else sentence(randint(1, 6))
+    if chance(0.04):
+        text = f"{choice(('Problem', 'Question', f'Example {randint(1, 9)}'))}: {text}"
+    return weighted({text: 16, text.lower(): 3, text.upper(): 1})
+
+
+def paragraph(longest: int) -> str:
+    text = ""
+    while len(text) < longest:
+        text += sentence(randint(4, 16)) + weighted({".": 7, "?": 3, ":": 0.2, "!": 0.1, ";": 0.1}) + " "
+    text = text[:longest].rsplit(" ", 1)[0].rstrip(".?:!;,")
+    return text + weighted({".": 4, "?": 5, "": 1})
