@@ -19,7 +19,7 @@ function mayImport(folder, allowed, alsoBanned = []) {
   };
 }
 
-const IMPURE = ['node:*', 'react', 'react-*', 'expo*'];
+const IMPURE = ['node:*', 'react', 'react-*', 'expo', 'expo-*', '@expo/*'];
 
 export default defineConfig(
   globalIgnores(['dist', '.cache', '.data', 'test-results', 'client/{.expo,android,ios}']),
