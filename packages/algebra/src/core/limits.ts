@@ -6,7 +6,7 @@ export const MAX_TERMS = 300;
 /** More steps than a student would read, and the guard against rules that undo each other. */
 export const MAX_STEPS = 120;
 /** A unit is about one multiplication of two terms. Counted, not timed, so every device agrees. */
-const WORK_BUDGET = 400_000;
+const WORK_BUDGET = 200_000;
 
 let workLeft = Infinity;
 

@@ -8,12 +8,13 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { withinBudget } from '../core/limits';
-import { hasVariable } from '../core/shape';
+
 import { hasComplexRoots, methodsFor, unknownsFor } from '../equations';
 import { polynomialDivisionOf } from '../expressions/longDivision';
 import { solve } from '../solve';
 import type { Method, Outcome, Task } from '../types';
 import { readProblem } from '../wording';
+import { numericValueOf } from './numericAnswer';
 
 /** Another task or method for the same problem: `solve(problemText, note)` works it. */
 export interface Alternative {
@@ -39,7 +40,7 @@ const FOR_NUMBERS: readonly Alternative[] = [
 
 function forExpression(tree: Expression, answer: string): Alternative[] {
   if (answer === 'Not a real number') return [COMPLEX];
-  if (!hasVariable(tree)) {
+  if (numericValueOf(answer) !== null) {
     const isLoneNumber = tree.kind === 'number' || tree.kind === 'fraction';
     return [...FOR_NUMBERS, ...(isLoneNumber ? [{ label: 'As a percent', note: 'write as a percent' }] : [])];
   }

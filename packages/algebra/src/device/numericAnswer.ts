@@ -24,7 +24,7 @@ function formsIn(tree: Statement): Expression[] {
 }
 
 function formsOf(finalAnswer: string): Expression[] {
-  const isSentence = /[A-Za-z]{3,} /.test(finalAnswer) && !/[=<>≤≥≠^√]/.test(finalAnswer);
+  const isSentence = /[A-Za-z]{3,} /.test(finalAnswer) && !/[=<>≤≥≠^√]|except/.test(finalAnswer);
   const numbers = isSentence ? (finalAnswer.match(NUMBER_IN_WORDS) ?? []) : [finalAnswer];
   const parsed = numbers.length === 1 && parse(numbers.join('').replace(/,$/, ''));
   return parsed && parsed.ok ? formsIn(parsed.tree) : [];

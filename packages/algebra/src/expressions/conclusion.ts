@@ -50,7 +50,9 @@ export function whyFinished(factored: Expression): string {
 /** The answer with the values that the problem excludes, where a student needs to be told of them. */
 function withExclusions(working: Working, problem: Expression, task: Task): string {
   const answer = print(working.current);
-  const factors = nonZeroFactorsOf(problem).filter(
+  // A conjugate can add a denominator that the problem did not have.
+  const all = nonZeroFactorsOf(problem, working.current);
+  const factors = all.filter(
     ({ terms }) => !task.positiveVariables || terms.some(({ coefficient }) => coefficient.isNegative()),
   );
   if (factors.length === 0) return answer;
@@ -61,6 +63,8 @@ function withExclusions(working: Working, problem: Expression, task: Task): stri
     .map((factor) => ({ zero: print(fromPolynomial(factor)), exclusions: exclusionsFor(factor) }))
     .filter(({ exclusions }) => exclusions?.length !== 0);
   if (found.length === 0) return answer;
+  const subject =
+    all.length > nonZeroFactorsOf(problem).length ? 'the working is' : 'the original expression is';
   const conditions = found.flatMap(({ zero, exclusions }) => exclusions ?? `${zero} ≠ 0`);
   const zeros = listed(
     found.map(({ zero }) => zero),
@@ -68,7 +72,7 @@ function withExclusions(working: Working, problem: Expression, task: Task): stri
   );
   working.remark(
     [answer, ...conditions].join(', '),
-    `Note the excluded ${conditions.length > 1 ? 'values' : 'value'}: the original expression is undefined where ${zeros} is zero.`,
+    `Note the excluded ${conditions.length > 1 ? 'values' : 'value'}: ${subject} undefined where ${zeros} is zero.`,
   );
   return [answer, ...found.flatMap(({ exclusions }) => exclusions ?? [])].join(', ');
 }

@@ -9,11 +9,12 @@ import {
   root,
   sum,
 } from '@algebra-photo-solver/notation';
-import { fromPolynomial, toRatio } from '../core/convert';
+import { Atoms, fromPolynomial, toRatio } from '../core/convert';
 import { factorize } from '../core/factorize';
 import { numberTree } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
 import { hasVariable } from '../core/shape';
+import { indexOf } from './engine/signs';
 import { simplified } from './simplify';
 import { exponentValue } from './term';
 
@@ -23,16 +24,30 @@ function divisorOf(node: Expression): Expression | null {
   return node.kind === 'power' && (exponentValue(node)?.sign() ?? 1) <= 0 ? node.base : null;
 }
 
+/** Irreducible polynomials whose zeros are those of `tree`. That of √x - 2 is x - 4; harder roots are left out. */
+function zeroFactorsOf(tree: Expression): Polynomial[] {
+  const atoms = new Atoms();
+  const polynomial = hasVariable(tree) && toRatio(tree, atoms)?.numerator;
+  return (polynomial ? factorize(polynomial).factors : []).flatMap(({ base }) => {
+    const [name = '', ...others] = base.variables();
+    if (!base.variables().some((any) => atoms.treeOf(any))) return [base];
+    const [atom, [rest, lead]] = [atoms.treeOf(name), base.coefficientsIn(name)];
+    const index = atom && indexOf(atom);
+    if (atom?.kind !== 'root' || !index || !rest || !lead || others.length > 0 || base.degree() > 1)
+      return [];
+    const value = rest.leadingCoefficient().divide(lead.leadingCoefficient()).negate();
+    if (index % 2 === 0 && value.isNegative()) return [];
+    return zeroFactorsOf(sum([atom.radicand, numberTree(value.power(index).negate())]));
+  });
+}
+
 /** The different irreducible polynomials that must not be zero. */
-export function nonZeroFactorsOf(expression: Expression): Polynomial[] {
-  const found: Polynomial[] = [];
-  for (const divisor of nodesOf(expression).map(divisorOf)) {
-    const polynomial = divisor && hasVariable(divisor) && toRatio(divisor)?.numerator;
-    for (const { base } of polynomial ? factorize(polynomial).factors : []) {
-      if (!found.some((known) => known.equals(base))) found.push(base);
-    }
-  }
-  return found;
+export function nonZeroFactorsOf(...expressions: Expression[]): Polynomial[] {
+  const factors = expressions
+    .flatMap(nodesOf)
+    .flatMap((node) => divisorOf(node) ?? [])
+    .flatMap(zeroFactorsOf);
+  return factors.filter((factor, place) => factors.findIndex((other) => other.equals(factor)) === place);
 }
 
 function quadraticZeros([c, b, a]: readonly Rational[]): Expression[] {

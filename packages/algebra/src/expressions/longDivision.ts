@@ -3,7 +3,7 @@ import { fromMonomial, fromPolynomial, toPolynomial } from '../core/convert';
 import { divideMonomials } from '../core/monomial';
 import { hasDecimal } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-import { factorsOf, opposite, termsOf } from '../core/shape';
+import { contains, factorsOf, opposite, termsOf } from '../core/shape';
 import { type Line, simplified } from './simplify';
 import { signed, unsigned } from './term';
 
@@ -31,6 +31,7 @@ export function polynomialDivisionOf(expression: Expression): PolynomialDivision
     expression.kind === 'fraction'
       ? [expression.numerator, expression.denominator]
       : [expression.dividend, expression.divisor];
+  if (!contains(expression, ({ kind }) => kind === 'sum')) return null;
   const [dividend, divisor] = [toPolynomial(top), toPolynomial(bottom)];
   if (!dividend || !divisor || divisor.isZero() || dividend.degree() === 0) return null;
   return top.kind === 'sum' || divisor.terms.length > 1 ? { top, bottom, dividend, divisor } : null;

@@ -50,13 +50,12 @@ const simplify: Work = (working, task) => {
 const factor: Work = (working, task) => {
   if (!hasVariable(working.current)) working.simplify(task);
   const { current } = working;
-  if (!hasVariable(current) && !numberValue(current)?.isInteger())
-    throw new Decline('unsupported', 'Only whole numbers and polynomials can be factored.');
+  const size = numberValue(current)?.abs();
+  if (!hasVariable(current) && !(size?.isInteger() && size.numerator > 1n)) {
+    throw new Decline('unsupported', 'Only polynomials and whole numbers above 1 can be factored.');
+  }
   working.add(hasVariable(current) ? factorSteps(current) : primeFactorization(current));
-  const isPrime =
-    working.current.kind === 'sum' ||
-    (working.current.kind === 'number' && Number(working.current.digits) > 1);
-  if (isPrime && (working.current.kind === 'sum' || !hasVariable(current))) {
+  if (working.current.kind === (hasVariable(current) ? 'sum' : 'number')) {
     working.remark(print(working.current), whyPrime(working.current));
     return { ...FACTORING, answer: 'Prime' };
   }
@@ -109,6 +108,9 @@ function converting(topic: string, convert: (working: Working) => unknown): Work
     if (!(isFraction && working.add(percentAsFraction(working.current)))) working.simplify(task);
     if (hasVariable(working.current))
       throw new Decline('unsupported', 'Only a number can be converted, and this has a letter in it.');
+    if (task.goal !== 'to-decimal' && !numberValue(working.current)) {
+      throw new Decline('unsupported', `${print(working.current)} cannot be written exactly in that form.`);
+    }
     convert(working);
     return { topic };
   };

@@ -1,4 +1,5 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
+import { MAX_STEPS, tooLarge } from '../core/limits';
 import type { Step } from '../types';
 import { type Line, linesOf, type Pass, simplified, type SimplifyOptions } from './simplify';
 
@@ -30,7 +31,7 @@ export class Working {
 
   /** A step that says something about the latest line, and does not change it. */
   remark(math: string, explanation: string): void {
-    this.steps.push({ math, explanation });
+    if (this.steps.push({ math, explanation }) > MAX_STEPS) throw tooLarge('This problem is');
   }
 
   append(sentence: string): void {

@@ -74,9 +74,15 @@ function workedOut(terms: readonly Expression[], { simplify }: Context): Express
   return sum(terms.flatMap((term) => termsOf(simplify(term))).map(withCoefficientInFront));
 }
 
-/** Within a fraction, multiplying out is only a part of the work, and takes one line. */
+/** Where multiplying out is a small part of the work, as in a fraction or in 6(3y - 1) + y, it takes one line. */
 function paceAt(site: Site, context: Context): Context {
-  return isWithin(site, ({ node }) => node.kind === 'fraction') ? { ...context, brief: true } : context;
+  const { above } = partsOf(site.node);
+  const isByNumber = above.length === 2 && above.some(isNumeral);
+  const isMinor = isWithin(
+    site,
+    ({ node }) => node.kind === 'fraction' || (isByNumber && node.kind === 'sum'),
+  );
+  return isMinor ? { ...context, brief: true } : context;
 }
 
 function linesFor(first: Move, context: Context): Move[] {

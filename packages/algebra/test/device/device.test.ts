@@ -1,0 +1,81 @@
+import { print } from '@algebra-photo-solver/notation';
+import { describe, expect, it } from 'vitest';
+import { alternativesFor, calculatorInput, changedParts, numericValueOf, solve, topicOf } from '../../src';
+import { tree } from '../expressions/support';
+
+describe('changedParts', () => {
+  it.each([
+    ['3+8*5', '3+40', ['40']],
+    ['2(5+3)+1', '2(8)+1', ['8']],
+    ['2x+3=11', '2x=8', ['8']],
+    ['2x+3=11', '2x+3-3=11-3', ['-3', '-3']],
+    ['x^2+3x+2x+1', 'x^2+5x+1', ['5x']],
+    ['x-1=0 or 2x=4', 'x-1=0 or x=2', ['2']],
+    ['x+1', 'x+1', []],
+    ['3+40', '43', []],
+    ['2x=8; x=4', '2x=8', []],
+    ['x=4', '2(4)+3=11', []],
+    ['x<3', '(-∞, 3)', []],
+    ['The sum of two numbers is 9.', 'n+1=9', []],
+  ])('from %s to %s', (before, after, parts) => {
+    expect([...changedParts(before, tree(after))].map(print)).toEqual(parts);
+  });
+});
+
+describe('alternativesFor', () => {
+  it.each([
+    ['x^2-5x+6=0', '', ['Quadratic formula', 'Complete the square']],
+    ['3/4+1/2', '', ['As a decimal', 'As a mixed number']],
+    ['x^2-9', 'simplify', ['Factor']],
+    ['(x^3-2x^2+4)/(x-3)', '', []],
+    ['sqrt(49x^2)', '', ['Positive variables']],
+    ['sqrt(-4)', '', ['Complex numbers']],
+    ['2x+3=11', '', []],
+    ['(1+2', '', []],
+  ])('%s (%s)', (problem, note, labels) => {
+    expect(alternativesFor(problem, note).map(({ label }) => label)).toEqual(labels);
+  });
+
+  it('keeps the values that the student gave', () => {
+    const answers = alternativesFor('x^2+2x', 'at x=1/2').map(
+      ({ note }) => solve('x^2+2x', note).finalAnswer,
+    );
+    expect(answers).toEqual(['1.25', '1 1/4']);
+  });
+});
+
+it('names the topic, or none for what it cannot solve', () => {
+  expect(['x^2-9', '1/x+1/y', '2+3*4', '(1+'].map((problem) => topicOf(problem, ''))).toEqual([
+    'Factoring',
+    'Rational expressions',
+    'Order of operations',
+    null,
+  ]);
+});
+
+describe('a numeric answer', () => {
+  it.each([
+    ['x = -2/3', '-2/3', -2 / 3],
+    ['2√2 ≈ 2.828427125', '2√2', 2 * Math.SQRT2],
+    ['x = log(2, 7) ≈ 2.807354922', 'ln(7)/ln(2)', Math.log2(7)],
+    ['sin(17) ≈ 0.2923717047', '0.2923717047', 0.2923717047],
+    ['18%', '18/100', 0.18],
+    ['The tickets cost $1,200.50.', '1200.50', 1200.5],
+  ])('%s', (answer, input, value) => {
+    expect(calculatorInput(answer)).toBe(input);
+    expect(numericValueOf(answer)).toBeCloseTo(value, 12);
+  });
+
+  it.each([
+    'x = 2 or x = 3',
+    'x = 1 ± √2',
+    'x > 3',
+    '2x, x ≠ 0',
+    '5i',
+    'Prime',
+    'No solution',
+    'All real numbers except 2',
+  ])('%s is none', (answer) =>
+    expect([calculatorInput(answer), numericValueOf(answer)]).toEqual([null, null]),
+  );
+});
