@@ -1,6 +1,8 @@
-import { afterAll, beforeAll, describe } from 'vitest';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { describeContract } from '../../packages/api/test/contract';
-import { send } from './support/client';
+import { prune } from '../src/database/prune';
+import { send, signUp } from './support/client';
 import { WALL_PHOTO } from './support/files';
 import { hasPostgres, startPostgres } from './support/postgres';
 import { startProvider, type LoopbackProvider } from './support/providers';
@@ -67,4 +69,20 @@ describe.runIf(hasPostgres)('two servers that share PostgreSQL', () => {
     () => servers.map(({ url }) => url),
     () => provider,
   );
+
+  it('recover when PostgreSQL drops their connections', async () => {
+    const student = await signUp(...servers.map(({ url }) => url));
+    await sql`select pg_terminate_backend(pid) from pg_stat_activity where usename = 'tester' and datname is not null`
+      .execute(servers[0].services.database)
+      .catch(() => null);
+    await vi.waitFor(() => Promise.all([student.quota(), student.quota()]), { timeout: 20_000 });
+    expect([(await student.solve()).status, (await student.solve()).status]).toEqual([200, 402]);
+  });
+
+  it('prune with the same statements as the embedded database', async () => {
+    const { database } = servers[0].services;
+    await signUp(servers[0].url);
+    await prune(database, time + 1000 * 86_400_000);
+    expect(await database.selectFrom('identities').selectAll().execute()).toEqual([]);
+  });
 });

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -62,11 +62,22 @@ describe('a photo goes to the provider', () => {
     expect({ width, height, exif }).toEqual({ width: 500, height: 1600, exif: undefined });
   });
 
-  it('as a JPEG on white when it was a transparent PNG', async () => {
-    await upload(await blank(300, 200, '#00000000').png().toBuffer());
+  it.each(['png', 'webp'] as const)('as a JPEG on white when it was a transparent %s', async (format) => {
+    await upload(await blank(300, 200, '#00000000').toFormat(format).toBuffer());
     expect((await sharp(photoSent()).metadata()).format).toBe('jpeg');
     expect((await sharp(photoSent()).stats()).channels[0].min).toBeGreaterThan(250);
   });
+
+  it.each([0, 1, 2])(
+    'byte for byte when it is fit to send, with %i spare bytes for base64 to pad',
+    async (spare) => {
+      const jpeg = await blank(900, 600).jpeg().toBuffer();
+      const photo = Buffer.concat([jpeg, randomBytes(300_000 + spare), jpeg.subarray(-2)]);
+      const imageBase64 = photo.toString('base64').replace(/.{76}/g, '$&\r\n');
+      await (await signUp(server.url)).solve({ imageBase64, note: 'résolvez ± π' });
+      expect(photoSent().equals(photo)).toBe(true);
+    },
+  );
 
   it('at exactly 1 MB', async () => {
     const padding = Buffer.alloc(1024 * 1024 - EQUATION_PHOTO.length);

@@ -40,7 +40,7 @@ describe('with the default rate limits', async () => {
   });
 
   it('a forwarded address does not get round them', async () => {
-    expect(await statusesOfSignUps(server.url, 201, (index) => `203.0.113.${index}`)).toContain(429);
+    expect(await statusesOfSignUps(server.url, 301, (index) => `203.0.113.${index % 250}`)).toContain(429);
   });
 });
 
@@ -61,8 +61,8 @@ describe('behind a trusted proxy, with small limits', async () => {
   beforeEach(() => void (time += 86_400_000));
 
   it('each forwarded address has its own limit', async () => {
-    expect(await statusesOfSignUps(server.url, 21, () => '203.0.113.1')).toEqual([
-      ...Array(20).fill(201),
+    expect(await statusesOfSignUps(server.url, 31, () => '203.0.113.1')).toEqual([
+      ...Array(30).fill(201),
       429,
     ]);
     expect(await statusesOfSignUps(server.url, 1, () => '203.0.113.2')).toEqual([201]);

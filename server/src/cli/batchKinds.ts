@@ -12,6 +12,7 @@ const text = z.union([z.string(), z.number().transform(String)], 'must be text')
 const note = text.nullish().transform((value) => value ?? '');
 const angle = z
   .string()
+  .trim()
   .toLowerCase()
   .pipe(z.enum(['deg', 'rad'], 'must be "deg" or "rad"'));
 

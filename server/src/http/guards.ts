@@ -21,7 +21,7 @@ const HOUR = 60 * MINUTE;
 
 /** Those by address leave room for a class of 60 behind one router. */
 const RATE_LIMITS = {
-  identity: { max: 200, timeWindow: HOUR },
+  identity: { max: 300, timeWindow: HOUR },
   quota: { max: 1200, timeWindow: MINUTE },
   solve: { max: 300, timeWindow: MINUTE },
   solveByStudent: { max: 60, timeWindow: MINUTE },
