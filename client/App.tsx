@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { ConfirmDialog } from './components/ConfirmDialog';
 import { Toast } from './components/Toast';
 import { Navigation } from './navigation/Navigation';
+import { fetchLaterPages } from './navigation/pageLoader';
 import { OnboardingPage } from './pages/OnboardingPage';
 import { loadRuleText } from './pages/study/loadRuleText';
 import { keepInStepWithServer, loadStores } from './stores/launch';
@@ -20,6 +21,7 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
   useEffect(() => {
     void loadStores().then(() => setLoaded(true));
   }, []);
+  useEffect(() => (loaded ? fetchLaterPages() : undefined), [loaded]);
 
   // Nothing reaches the server before the student has seen the notice and continued.
   useEffect(() => (loaded && onboarded ? keepInStepWithServer() : undefined), [loaded, onboarded]);

@@ -206,6 +206,15 @@ test('every page of the flow survives a reload, and Back leads to the camera', a
   await expect(button(page, 'Take photo')).toBeVisible();
 });
 
+test('a page whose code could not be fetched offers Retry', async ({ page }) => {
+  await page.route('**/laterPages-*', (route) => route.abort());
+  await page.goto('/type');
+  await expect(page.getByText('No connection.')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(problemField(page)).toBeVisible();
+});
+
 test('it solves where the browser withholds secure-only features, as over plain HTTP', async ({ page }) => {
   await page.addInitScript(() => {
     delete Crypto.prototype.randomUUID;

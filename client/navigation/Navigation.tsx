@@ -2,17 +2,11 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, type ReactElement } from 'react';
 import { CropPage } from '../pages/crop/CropPage';
-import { PaywallPage } from '../pages/PaywallPage';
-import { SettingsPage } from '../pages/SettingsPage';
-import { SolutionPage } from '../pages/solution/SolutionPage';
 import { SolvingPage } from '../pages/solving/SolvingPage';
-import { CheatSheetPage } from '../pages/study/CheatSheetPage';
-import { DeckPage } from '../pages/study/DeckPage';
-import { QuizPage } from '../pages/study/QuizPage';
-import { TypedProblemPage } from '../pages/typed/TypedProblemPage';
 import { colors } from '../theme';
 import { links } from './links';
 import { PageFrame } from './PageFrame';
+import { later } from './pageLoader';
 import type { StackRoutes } from './routes';
 import { followAttempts, navigationRef } from './solveFlow';
 import { Tabs } from './Tabs';
@@ -42,23 +36,23 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
         <Stack.Screen name="Crop" getComponent={() => CropPage} options={{ gestureEnabled: false }} />
         <Stack.Screen
           name="TypedProblem"
-          getComponent={() => TypedProblemPage}
+          getComponent={later('TypedProblem')}
           options={{ title: 'Type a problem' }}
         />
         <Stack.Screen
           name="EditReading"
-          getComponent={() => TypedProblemPage}
+          getComponent={later('TypedProblem')}
           options={{ title: 'Edit the problem' }}
         />
         <Stack.Screen name="Solving" getComponent={() => SolvingPage} />
-        <Stack.Screen name="Solution" getComponent={() => SolutionPage} />
-        <Stack.Screen name="Paywall" getComponent={() => PaywallPage} options={{ title: 'Premium' }} />
-        <Stack.Screen name="Settings" getComponent={() => SettingsPage} />
-        <Stack.Screen name="Quiz" getComponent={() => QuizPage} />
-        <Stack.Screen name="Deck" getComponent={() => DeckPage} options={{ title: 'Flashcards' }} />
+        <Stack.Screen name="Solution" getComponent={later('Solution')} />
+        <Stack.Screen name="Paywall" getComponent={later('Paywall')} options={{ title: 'Premium' }} />
+        <Stack.Screen name="Settings" getComponent={later('Settings')} />
+        <Stack.Screen name="Quiz" getComponent={later('Quiz')} />
+        <Stack.Screen name="Deck" getComponent={later('Deck')} options={{ title: 'Flashcards' }} />
         <Stack.Screen
           name="CheatSheet"
-          getComponent={() => CheatSheetPage}
+          getComponent={later('CheatSheet')}
           options={{ title: 'Cheat sheet' }}
         />
       </Stack.Navigator>

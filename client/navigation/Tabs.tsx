@@ -1,16 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
-import { CalculatorPage } from '../pages/calculator/CalculatorPage';
-import { HistoryPage } from '../pages/history/HistoryPage';
 import { SolvePage } from '../pages/solve/SolvePage';
-import { StudyPage } from '../pages/study/StudyPage';
+import { later } from './pageLoader';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-/** `getComponent` and Metro's inline requires leave a page's code unrun until it is opened. */
 export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
@@ -20,9 +17,9 @@ export function Tabs(): ReactElement {
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Solve" getComponent={() => SolvePage} />
-      <Tab.Screen name="Calculator" getComponent={() => CalculatorPage} />
-      <Tab.Screen name="Study" getComponent={() => StudyPage} />
-      <Tab.Screen name="History" getComponent={() => HistoryPage} />
+      <Tab.Screen name="Calculator" getComponent={later('Calculator')} />
+      <Tab.Screen name="Study" getComponent={later('Study')} />
+      <Tab.Screen name="History" getComponent={later('History')} />
     </Tab.Navigator>
   );
 }

@@ -1,5 +1,5 @@
 import { alternativesFor, solve as solveOnDevice, type Step } from '@algebra-photo-solver/algebra';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { showToast } from '../../components/Toast';
 import type { Solve } from '../../stores/history';
 import { fullNote } from '../../utils/solves';
@@ -20,9 +20,11 @@ interface Methods {
 /** Other tasks and methods for a problem, worked on the device: they need no connection and use no solve. */
 export function useMethods(solve: Solve): Methods {
   const first = useMemo(() => ({ ...solve, note: fullNote(solve) }), [solve]);
+  // Finding them solves the problem several times, so the answer is drawn first.
+  const drawn = useDeferredValue(true, false);
   const others = useMemo(
-    () => alternativesFor(solve.problemText, first.note),
-    [solve.problemText, first.note],
+    () => (drawn ? alternativesFor(solve.problemText, first.note) : []),
+    [drawn, solve.problemText, first.note],
   );
   const [other, setOther] = useState<{ index: number; worked: Worked } | null>(null);
 

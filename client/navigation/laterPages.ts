@@ -1,0 +1,27 @@
+import type { ComponentType } from 'react';
+import { CalculatorPage } from '../pages/calculator/CalculatorPage';
+import { HistoryPage } from '../pages/history/HistoryPage';
+import { PaywallPage } from '../pages/PaywallPage';
+import { SettingsPage } from '../pages/SettingsPage';
+import { SolutionPage } from '../pages/solution/SolutionPage';
+import { CheatSheetPage } from '../pages/study/CheatSheetPage';
+import { DeckPage } from '../pages/study/DeckPage';
+import { QuizPage } from '../pages/study/QuizPage';
+import { StudyPage } from '../pages/study/StudyPage';
+import { TypedProblemPage } from '../pages/typed/TypedProblemPage';
+
+/** The pages that the camera does not need. Metro's inline requires leave each unrun until its function is called. */
+export const LATER_PAGES = {
+  Calculator: () => CalculatorPage,
+  Study: () => StudyPage,
+  History: () => HistoryPage,
+  TypedProblem: () => TypedProblemPage,
+  Solution: () => SolutionPage,
+  Paywall: () => PaywallPage,
+  Settings: () => SettingsPage,
+  Quiz: () => QuizPage,
+  Deck: () => DeckPage,
+  CheatSheet: () => CheatSheetPage,
+} satisfies Record<string, () => ComponentType<never>>;
+
+export type LaterPages = typeof LATER_PAGES;
