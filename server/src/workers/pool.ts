@@ -1,5 +1,5 @@
 import { Refusal } from '@algebra-photo-solver/api';
-import pLimit, { type LimitFunction } from 'p-limit';
+import pLimit from 'p-limit';
 import type { Call, Role, TasksOf } from './tasks';
 import { Thread } from './thread';
 
@@ -15,20 +15,18 @@ type Task = (...args: never[]) => unknown;
 type Args<T> = T extends Task ? Parameters<T> : never;
 type Result<T> = T extends Task ? Awaited<ReturnType<T>> : never;
 
-/** Threads for one role's tasks. Any beyond the first start only under load. */
+/** Threads for one role's tasks. Any beyond the first start only under load, and take tasks once they have loaded. */
 export class WorkerPool<R extends Role> {
-  private readonly threads: Thread[] = [];
+  private readonly threads = new Set<Thread>();
   private readonly idle: Thread[] = [];
-  private readonly inTurn: LimitFunction;
-  private warming: Promise<unknown> | null = null;
+  private readonly inTurn = pLimit(1);
+  private first: Promise<void> | null = null;
   private unfinished = 0;
 
   constructor(
     private readonly role: R,
     private readonly limits: PoolLimits,
-  ) {
-    this.inTurn = pLimit(limits.threads);
-  }
+  ) {}
 
   /** A task whose caller has left is skipped. One that is already running goes on, as a new thread costs more. */
   async run<Name extends keyof TasksOf<R> & string>(
@@ -42,10 +40,8 @@ export class WorkerPool<R extends Role> {
     this.unfinished += 1;
     try {
       await this.warmUp();
-      return (await this.inTurn(() => {
-        signal?.throwIfAborted();
-        return this.onIdleThread({ name, args });
-      })) as Result<TasksOf<R>[Name]>;
+      this.growIfBusy();
+      return (await this.inTurn(() => this.onIdleThread({ name, args }, signal))) as Result<TasksOf<R>[Name]>;
     } finally {
       this.unfinished -= 1;
     }
@@ -54,30 +50,48 @@ export class WorkerPool<R extends Role> {
   /** Loads the first thread. */
   async warmUp(): Promise<void> {
     try {
-      await (this.warming ??= this.onIdleThread({ name: null, args: [] }));
+      await (this.first ??= this.addThread());
     } catch (error) {
-      this.warming = null;
+      this.first = null;
       throw error;
     }
   }
 
   async close(): Promise<void> {
     this.inTurn.clearQueue();
-    await Promise.all(this.threads.map((thread) => thread.close()));
+    await Promise.all([...this.threads].map((thread) => thread.close()));
   }
 
-  private async onIdleThread(call: Call): Promise<unknown> {
-    const thread = this.idle.pop() ?? this.addThread();
+  private growIfBusy(): void {
+    if (this.threads.size >= Math.min(this.unfinished, this.limits.threads)) return;
+    // If it fails to load, the threads that there are carry on.
+    this.addThread().then(
+      () => (this.inTurn.concurrency += 1),
+      () => null,
+    );
+  }
+
+  private async addThread(): Promise<void> {
+    const thread = new Thread(this.role);
+    this.threads.add(thread);
+    try {
+      await thread.load();
+      this.idle.push(thread);
+    } catch (error) {
+      this.threads.delete(thread);
+      await thread.close();
+      throw error;
+    }
+  }
+
+  private async onIdleThread(call: Call, signal: AbortSignal | null): Promise<unknown> {
+    signal?.throwIfAborted();
+    // There is one: no more tasks are let through than threads have loaded.
+    const thread = this.idle.pop() as Thread;
     try {
       return await thread.run(call, this.limits.taskMs);
     } finally {
       this.idle.push(thread);
     }
-  }
-
-  private addThread(): Thread {
-    const thread = new Thread(this.role);
-    this.threads.push(thread);
-    return thread;
   }
 }

@@ -4,39 +4,40 @@ import type { Call, Role } from './tasks';
 
 const HEAP_MB = 512;
 
-/** One worker thread, started at its first need, and replaced when it is killed or dies. */
+/** One worker thread, which is replaced when it is killed or dies. */
 export class Thread {
-  private piscina: Piscina<Call> | null = null;
+  private readonly piscina: Piscina<Call>;
   private isLoaded = false;
 
-  constructor(private readonly role: Role) {}
-
-  /** Loading is waited for first, so that it does not count against `ms`. */
-  async run(call: Call, ms: number): Promise<unknown> {
-    const piscina = (this.piscina ??= this.start());
-    try {
-      if (!this.isLoaded) await piscina.run({ name: null, args: [] });
-      this.isLoaded = true;
-      return await withDeadline(ms, null, (kill) => piscina.run(call, { signal: kill }));
-    } catch (error) {
-      this.isLoaded = false;
-      throw error;
-    }
-  }
-
-  async close(): Promise<void> {
-    await this.piscina?.destroy();
-  }
-
-  private start(): Piscina<Call> {
-    return new Piscina<Call>({
+  constructor(role: Role) {
+    this.piscina = new Piscina<Call>({
       filename: new URL('./worker.js', import.meta.url).href,
-      workerData: this.role,
+      workerData: role,
       execArgv: [],
       minThreads: 1,
       maxThreads: 1,
       resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
       recordTiming: false,
     }).on('error', () => (this.isLoaded = false));
+  }
+
+  async load(): Promise<void> {
+    await this.piscina.run({ name: null, args: [] });
+    this.isLoaded = true;
+  }
+
+  /** A replacement's loading does not count against `ms`. */
+  async run(call: Call, ms: number): Promise<unknown> {
+    if (!this.isLoaded) await this.load();
+    try {
+      return await withDeadline(ms, null, (kill) => this.piscina.run(call, { signal: kill }));
+    } catch (error) {
+      this.isLoaded = false;
+      throw error;
+    }
+  }
+
+  close(): Promise<void> {
+    return this.piscina.destroy();
   }
 }
