@@ -49,6 +49,9 @@ const test = base.extend<object, { sentry: Receiver }>({
 
 test.beforeEach(({ sentry }) => void Object.assign(sentry, { received: [], down: false, dropped: 0 }));
 
+const sentryListening = (page: Page) =>
+  expect.poll(() => page.evaluate(() => Boolean(window.onerror))).toBe(true);
+
 /** A DSN is set at build time. Filling it into the built app saves a second build. */
 async function openAppWithDsn(page: Page, dsn: string) {
   await page.route('**/index-*.js', async (route) => {
@@ -59,7 +62,7 @@ async function openAppWithDsn(page: Page, dsn: string) {
     });
   });
   await openApp(page);
-  await page.waitForLoadState('networkidle');
+  await sentryListening(page);
 }
 
 const eventsIn = ({ received }: Receiver) =>
@@ -113,7 +116,8 @@ test('when Sentry is unreachable the report is dropped, and the app carries on',
   await expect.poll(() => sentry.dropped).toBeGreaterThan(0);
 
   sentry.down = false;
-  await page.goto('/', { waitUntil: 'networkidle' });
+  await page.goto('/');
+  await sentryListening(page);
   await page.evaluate(() => void setTimeout(() => new Array(-1)));
   await expect
     .poll(() => eventsIn(sentry).map(({ exception }) => exception.values[0].type))

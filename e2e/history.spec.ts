@@ -37,7 +37,9 @@ test('Acceptance 11: Delete a solve', async ({ page }) => {
 test('an entry reopens offline, with no request', async ({ page, context }) => {
   await openApp(page);
   await solvePhoto(page);
-  await page.reload({ waitUntil: 'networkidle' });
+  const lastLaunchRequest = page.waitForResponse('**/config');
+  await page.reload();
+  await lastLaunchRequest;
   await context.setOffline(true);
   const requests: string[] = [];
   page.on('request', (request) => request.url().startsWith('http') && requests.push(request.url()));
@@ -84,4 +86,27 @@ test('History holds 1,000 solves, and draws only those in view', async ({ page }
   await expect
     .poll(async () => (await storedKeys(page)).filter((key) => /^solve\.|\.jpg$/.test(key)))
     .toEqual([]);
+});
+
+test('a typed formula that is wider than its row opens from its thumbnail, and is accessible', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  const problemText = '(a+b+c+d+f+g+h+j+k+m+n+p+q+r)/(x-2)';
+  await storeSolves(page, [
+    {
+      ...solve,
+      id: 'wide',
+      requestId: 'wide',
+      problemText,
+      imageName: null,
+      createdAt: new Date().toISOString(),
+    },
+  ]);
+  await page.goto('/history');
+  await expect(entries(page)).toBeVisible();
+  await expectAccessible(page);
+  await entries(page).click({ position: { x: 40, y: 40 } });
+  await expect(button(page, 'Copy answer')).toBeVisible();
 });

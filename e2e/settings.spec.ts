@@ -60,7 +60,7 @@ test('Acceptance 12: Delete all data', async ({ page, request }) => {
 
 test('a deletion that the server missed is sent again at the next launch', async ({ page }) => {
   await openApp(page);
-  await page.waitForLoadState('networkidle');
+  await expect.poll(() => storedKeys(page)).toContain('identity');
   await page.route('**/me', (route) => route.abort(), { times: 1 });
   await chooseInSettings(page, /^Delete all my data/, 'Delete');
   await expect(page.getByText('Our server will be asked again')).toBeVisible();

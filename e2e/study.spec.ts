@@ -93,7 +93,9 @@ test('Premium opens every cheat sheet offline, on a small phone, with nothing cu
   await page.goto('/premium');
   await button(page, 'Subscribe').click();
   await expect(page.getByText('Premium', { exact: true })).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect
+    .poll(() => page.evaluate(() => performance.getEntries().some(({ name }) => /RuleText/.test(name))))
+    .toBe(true);
   await context.setOffline(true);
   await tab(page, 'Study').click();
   await expect(button(page, /cheat sheet/)).toHaveCount(8);

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { confirm } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { PillButton } from '../../components/PillButton';
 import { showToast } from '../../components/Toast';
@@ -12,6 +13,7 @@ import { useHistory } from '../../stores/history';
 import { colors, space, type } from '../../theme';
 import { countOfSolves, groupByDay, nameOfDay, type HistoryRow } from './days';
 import { SolveRow } from './SolveRow';
+import { useLargeText } from './useLargeText';
 
 async function clearAll(): Promise<void> {
   const sure = await confirm({
@@ -47,16 +49,8 @@ export function HistoryPage({ navigation }: TabPageProps<'History'>): ReactEleme
     );
   }
 
-  const clearButton = (
-    <PillButton
-      label="Clear all"
-      tone="link"
-      small
-      onPress={() => void clearAll().catch(() => showToast("Couldn't delete every solve from this device."))}
-    />
-  );
   return (
-    <Page title="History" scroll={false} actions={clearButton}>
+    <Page title="History" scroll={false} actions={<ClearAll />}>
       <FlashList
         testID="solves"
         data={rows}
@@ -69,6 +63,16 @@ export function HistoryPage({ navigation }: TabPageProps<'History'>): ReactEleme
         contentContainerStyle={styles.list}
       />
     </Page>
+  );
+}
+
+function ClearAll(): ReactElement {
+  const onPress = (): void =>
+    void clearAll().catch(() => showToast("Couldn't delete every solve from this device."));
+  return useLargeText() ? (
+    <IconButton icon="delete-sweep-outline" label="Clear all" color={colors.deep} onPress={onPress} />
+  ) : (
+    <PillButton label="Clear all" tone="link" small onPress={onPress} />
   );
 }
 

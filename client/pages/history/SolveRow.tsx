@@ -12,12 +12,14 @@ import { useHistory, type Solve } from '../../stores/history';
 import { card, colors, sizes, space, type } from '../../theme';
 import { spoken } from '../../utils/spoken';
 import { dateAndTime } from './days';
+import { useLargeText } from './useLargeText';
 
 /** A longer problem, or one in words, shows only its start. Solution shows it whole. */
 const LONGEST_TYPESET = 80;
+const LONGEST_IN_THUMBNAIL = 40;
 const THUMBNAIL_TEXT = 11;
-/** Past this text scale there is too little room beside the thumbnail. */
-const LARGE_TEXT = 1.4;
+/** In a browser, a formula that overflows the thumbnail would otherwise be a tab stop. */
+const NO_FOCUS = { inert: true };
 
 function remove({ id }: Solve): void {
   useHistory
@@ -28,7 +30,7 @@ function remove({ id }: Solve): void {
 
 export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): ReactElement {
   const navigation = useNavigation();
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const stacked = useLargeText();
   const problem = spoken(solve.problemText);
   const date = dateAndTime(solve);
   const typeset = solve.problemText.length <= LONGEST_TYPESET && parse(solve.problemText).ok;
@@ -43,7 +45,7 @@ export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): Rea
         style={card}
       >
         <View style={[styles.entry, !stacked && styles.sideBySide]}>
-          <Thumbnail solve={solve} typeset={typeset} />
+          <Thumbnail solve={solve} typeset={typeset && solve.problemText.length <= LONGEST_IN_THUMBNAIL} />
           <View style={[styles.words, !stacked && styles.beside]}>
             {typeset ? (
               <MathText text={solve.problemText} size={16} />
@@ -65,7 +67,7 @@ function Thumbnail({ solve, typeset }: { solve: Solve; typeset: boolean }): Reac
   // The square is a picture, and does not grow with the system's text size.
   const { fontScale } = useWindowDimensions();
   return (
-    <View aria-hidden style={styles.thumbnail}>
+    <View aria-hidden {...NO_FOCUS} style={styles.thumbnail}>
       {uri && (
         <Image
           source={{ uri }}

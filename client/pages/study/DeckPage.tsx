@@ -48,14 +48,8 @@ function Deck({ topic }: { topic: Topic }): ReactElement {
   };
   const footer = (
     <View style={styles.marks}>
-      <PillButton
-        label="Again"
-        tone="outline"
-        disabled={!turned}
-        style={styles.mark}
-        onPress={() => mark(false)}
-      />
-      <PillButton label="Knew it" disabled={!turned} style={styles.mark} onPress={() => mark(true)} />
+      <PillButton label="Again" tone="outline" disabled={!turned} grow onPress={() => mark(false)} />
+      <PillButton label="Knew it" disabled={!turned} grow onPress={() => mark(true)} />
     </View>
   );
   const known = total - left.length;
@@ -73,5 +67,4 @@ function Deck({ topic }: { topic: Topic }): ReactElement {
 
 const styles = StyleSheet.create({
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  mark: { flexGrow: 1 },
 });
