@@ -1,6 +1,7 @@
 import { RationalError } from '@algebra-photo-solver/calculator';
 import {
   type Expression,
+  fraction,
   isExpression,
   print,
   type Statement,
@@ -90,7 +91,11 @@ export function alternativesFor(problemText: string, note: string): Alternative[
     isExpression(tree)
       ? outcome.finalAnswer.replace(/, \w+ ≠ .*/, '')
       : outcome.steps.map(({ math }) => math).join('\n');
-  const seen = new Set([shown(first), print(tree), 'Prime']);
+  const seen = new Set([
+    shown(first),
+    print(tree.kind === 'divide' ? fraction(tree.dividend, tree.divisor) : tree),
+    'Prime',
+  ]);
   const candidates = isExpression(tree) ? forExpression(tree, first.finalAnswer) : forStatement(tree, task);
   return candidates
     .map((candidate) => keeping(task, candidate))

@@ -26,20 +26,30 @@ function unmatched(before: readonly Statement[], after: readonly Statement[]): [
   return [gone.map(({ piece }) => piece), added];
 }
 
+function isAlike(before: Statement, after: Statement): boolean {
+  if (before.kind === 'product' && after.kind === 'product') return before.explicit === after.explicit;
+  return before.kind === after.kind && piecesOf(after).length > 0;
+}
+
+/** Whether it is what is left of a sum or of a list of lines, which is then no news. */
+function survives(before: Statement, after: Statement): boolean {
+  const isList = before.kind === 'compound' || (before.kind === 'sum' && hasVariable(after));
+  return isList && piecesOf(before).some((piece) => print(piece) === print(after));
+}
+
 function newParts(before: Statement | undefined, after: Statement): readonly Expression[] {
-  if (before && print(before) === print(after)) return [];
   const whole = isExpression(after) ? [after] : childrenOf(after);
   if (!before) return whole;
-  if (piecesOf(before).some((piece) => print(piece) === print(after))) return [];
-  const isAlike = before.kind === after.kind && piecesOf(after).length > 0;
-  const [gone, added] = unmatched(isAlike ? piecesOf(before) : [before], piecesOf(after));
-  if (gone.length === added.length && isAlike)
+  if (print(before) === print(after) || survives(before, after)) return [];
+  const alike = isAlike(before, after);
+  const [gone, added] = unmatched(alike ? piecesOf(before) : [before], piecesOf(after));
+  if (alike && gone.length === added.length)
     return added.flatMap((piece, place) => newParts(gone[place], piece));
-  if (after.kind === 'compound')
-    return added.flatMap((piece) => newParts(isAlike ? undefined : before, piece));
-  return added.length === piecesOf(after).length
-    ? whole
-    : added.flatMap((piece) => newParts(undefined, piece));
+  // One equation that splits into cases is compared with each of them.
+  if (after.kind === 'compound' && before.kind === 'relation')
+    return added.flatMap((piece) => newParts(before, piece));
+  const isAllNew = added.length === piecesOf(after).length || (!alike && added.length === 0);
+  return isAllNew ? whole : added.flatMap((piece) => newParts(undefined, piece));
 }
 
 /**

@@ -108,5 +108,5 @@ export function conclude(working: Working, problem: Expression, task: Task): str
     return rounded;
   }
   if (!working.hasStarted) working.remark(exact, whySimplest(current));
-  return hasVariable(problem) && task.goal !== 'factor' ? withExclusions(working, problem, task) : exact;
+  return hasVariable(problem) ? withExclusions(working, problem, task) : exact;
 }

@@ -61,6 +61,7 @@ describe('an explanation names the numbers and the reason', () => {
     ['3x^3+3x', 'x^2 + 1 cannot be factored further'],
     ['sqrt(49x^2)', 'absolute value bars are needed'],
     ['sqrt(72x^3)', 'only where x is not negative'],
+    ['Use complex numbers: (1+i)(2+i)', 'using i^2 = -1'],
     ['sin(17)', 'in degrees'],
     ['cos(pi/3)', 'in radians'],
     ['5/(2-2)', 'divided by zero'],

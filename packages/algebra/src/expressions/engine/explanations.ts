@@ -55,7 +55,7 @@ export const EXPLANATIONS = {
   powerOfPower: 'To raise a power to a power, multiply the exponents.',
   powerOfEvenPower:
     'Multiply the exponents. The even power was never negative, so absolute value bars keep it that way.',
-  powerOfProduct: 'The exponent outside applies to each factor inside the parentheses[: {changes}].',
+  powerOfProduct: 'The exponent outside applies to each factor inside the parentheses.',
   powerOfQuotient: 'The exponent outside applies to each factor of the top and the bottom.',
   productRule: 'Add the exponents of {0}, because powers of the same base are multiplied.',
   multiplyMonomials: 'Multiply the numbers[, {0},] and add the exponents of {1}.',
@@ -88,7 +88,7 @@ export const EXPLANATIONS = {
   cubeOfDifference: 'Use the pattern (A - B)^3 = A^3 - 3A^2B + 3AB^2 - B^3, with A = {0} and B = {1}.',
   binomialTheorem: 'Use the binomial theorem, taking the coefficients from row {2} of Pascal’s triangle.',
   powerAsProduct: 'Write the power as a product.',
-  multiplyOut: 'Work out each term.',
+  multiplyOut: 'Work out each term{0}.',
   distributeMinus: 'Remove the parentheses. The minus sign in front changes the sign of every term[ in {0}].',
   removeBrackets: 'The parentheses are only added, so remove them.',
   combineLikeTerms: 'Combine like terms[: {0}].',

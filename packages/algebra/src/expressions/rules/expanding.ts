@@ -2,15 +2,13 @@ import { type Expression, negate, number, product, sum } from '@algebra-photo-so
 import { raised } from '../../core/convert';
 import { MAX_TERMS, tooLarge } from '../../core/limits';
 import { numberValue } from '../../core/numbers';
-import { hasVariable, keyOf, opposite, termsOf } from '../../core/shape';
+import { contains, keyOf, opposite, termsOf } from '../../core/shape';
 import { type Context, type Move, move, type Rule } from '../engine/rule';
 import { isWithin, type Site } from '../engine/site';
 import {
-  baseOf,
-  exponentValue,
   fromParts,
   fromTerm,
-  hasSurd,
+  isImaginaryUnit,
   isNumeral,
   isOne,
   partsOf,
@@ -18,43 +16,10 @@ import {
   termOf,
   unsigned,
 } from '../term';
+import { mayExpand, mayExpandAtLast } from './bracketPlaces';
 
 const HIGHEST_BINOMIAL_POWER = 20n;
 const HIGHEST_OTHER_POWER = 5n;
-
-function hasSurdInBracket(node: Expression): boolean {
-  return partsOf(node).above.some((factor) => baseOf(factor).kind === 'sum' && hasSurd(factor));
-}
-
-/** The outermost product, sign or whole power that a site is a factor of. */
-function wholeTerm(site: Site): Site {
-  const { parent } = site;
-  const kind = parent?.node.kind;
-  const isBase =
-    parent?.node.kind === 'power' && parent.children[0] === site && exponentValue(parent.node)?.isInteger();
-  return parent && (kind === 'product' || kind === 'negate' || isBase) ? wholeTerm(parent) : site;
-}
-
-/** Brackets are kept where their factors may yet cancel or come out of a root. */
-export function mayExpand(site: Site): boolean {
-  const term = wholeTerm(site);
-  const { above, below } = partsOf(term.node);
-  if (
-    !below.every(isNumeral) ||
-    above.some((factor) => factor.kind === 'divide' || exponentValue(factor)?.isNegative())
-  )
-    return false;
-  const holder = term.parent?.node;
-  if (holder?.kind === 'fraction') {
-    // Below the bar, only brackets with roots are multiplied out, so that one conjugate will clear them.
-    const brackets = above.filter((factor) => baseOf(factor).kind === 'sum');
-    const isRepeated = brackets.length > 1 || brackets.some(({ kind }) => kind === 'power');
-    return term.parent?.children[1] === term && isRepeated && brackets.every(hasSurd);
-  }
-  if (holder?.kind === 'root' || (holder?.kind === 'power' && holder.base === term.node))
-    return !hasVariable(term.node);
-  return holder?.kind !== 'divide';
-}
 
 /** One product of a distribution, before it is worked out. */
 function timesLine(left: Expression, right: Expression): Expression {
@@ -87,7 +52,12 @@ function paceAt(site: Site, context: Context): Context {
 
 function linesFor(first: Move, context: Context): Move[] {
   const result = workedOut(termsOf(first.result), context);
-  return context.brief ? [{ ...first, result }] : [first, move('multiplyOut', result)];
+  if (context.brief) return [{ ...first, result }];
+  const squaresI = termsOf(first.result).some((term) => {
+    const imaginary = partsOf(term).above.filter((factor) => contains(factor, isImaginaryUnit));
+    return imaginary.length > 1 || imaginary.some(({ kind }) => kind === 'power');
+  });
+  return [first, move('multiplyOut', result, squaresI ? ', using i^2 = -1' : '')];
 }
 
 /** The a and b of (a + b)(a - b), in whatever order it is written. */
@@ -192,18 +162,10 @@ export const expandPower: Rule = (site, context) =>
     ? expandPowerOfSum(site.node, paceAt(site, context))
     : null;
 
-function isFinalPlace(site: Site): boolean {
-  const term = wholeTerm(site);
-  const holder = term.parent?.node;
-  if (holder?.kind === 'root') return holder.index === null && site.node.kind === 'product';
-  if (holder?.kind !== 'fraction' || term.parent?.children[0] !== term) return false;
-  return !hasVariable(holder.denominator) || hasSurdInBracket(term.node);
-}
-
 /** 3(5 - √5)/20 → (15 - 3√5)/20, once nothing can cancel or come out of a root. Algebraic fractions stay factored. */
 export const expandAtLast: Rule = (site, context) => {
   const { node } = site;
-  if ((node.kind !== 'product' && node.kind !== 'power') || !isFinalPlace(site)) return null;
+  if ((node.kind !== 'product' && node.kind !== 'power') || !mayExpandAtLast(site)) return null;
   const isWaiting =
     node.kind === 'product' && node.factors.some((factor) => expandPowerOfSum(factor, context));
   return isWaiting ? null : (expandPowerOfSum(node, context) ?? expandProduct(node, context));

@@ -15,7 +15,7 @@ import {
   productOf,
   termOf,
 } from '../term';
-import { mayExpand } from './expanding';
+import { mayExpand } from './bracketPlaces';
 import { exponentSum, thenWorkedOut, unchanged } from './exponentSums';
 
 /** 0x → 0, and 0/x → 0 */

@@ -65,15 +65,9 @@ export const perfectRoot: Rule = ({ node }) => {
 export const nestedRoot: Rule = ({ node }) => {
   if (node.kind !== 'root' || node.radicand.kind !== 'root') return null;
   const [outer, inner] = [indexOf(node), indexOf(node.radicand)];
-  return outer && inner
-    ? [
-        move(
-          'nestedRoot',
-          rootOf(node.radicand.radicand, outer * inner),
-          `${outer} × ${inner} = ${outer * inner}`,
-        ),
-      ]
-    : null;
+  if (!outer || !inner) return null;
+  const result = rootOf(node.radicand.radicand, outer * inner);
+  return [move('nestedRoot', result, `${outer} × ${inner} = ${outer * inner}`)];
 };
 
 function takenOut({ above, index }: Radical, signs: Signs, negative = false): Expression {

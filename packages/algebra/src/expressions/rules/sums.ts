@@ -13,7 +13,7 @@ import {
   termOf,
   unsigned,
 } from '../term';
-import { mayExpand } from './expanding';
+import { mayExpand } from './bracketPlaces';
 
 /** -(-3) → 3 */
 export const doubleNegative: Rule = ({ node, parent }) => {
