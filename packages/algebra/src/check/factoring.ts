@@ -3,7 +3,7 @@ import { toPolynomial } from '../core/convert';
 import { factorize } from '../core/factorize';
 import { spend } from '../core/limits';
 import type { Polynomial } from '../core/polynomial';
-import { hasVariable } from '../core/shape';
+import { hasVariable, keyOf } from '../core/shape';
 import type { Verdict } from '../types';
 import { baseOf, flatFactors, hasBrackets, hasLikeTerms } from './form';
 import { allOf, rightIf, Undecided } from './undecided';
@@ -42,6 +42,7 @@ export function isFullyFactored(problem: Expression, answer: Expression): Verdic
     bases.map((base) => {
       if (base.kind === 'fraction') return isFullyFactored(problem, base.numerator);
       if (base.kind !== 'sum') return 'right';
+      if (toPolynomial(base) === null) return keyOf(base) === keyOf(problem) ? 'wrong' : 'unknown';
       return rightIf(isPrime(base) && !hasLikeTerms(base) && !hasBrackets(base));
     }),
   );

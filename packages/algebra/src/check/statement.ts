@@ -1,4 +1,7 @@
 import { variablesOf, type Expression, type Statement } from '@algebra-photo-solver/notation';
+import { isTrigonometric } from '../core/constants';
+import { hasDecimal } from '../core/numbers';
+import { contains } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import {
   claimOf,
@@ -12,22 +15,22 @@ import {
 import { approximationsFit, hasImaginary, roundedFrom, type Answer } from './answers/readAnswer';
 import { checkComplexRoots } from './complexRoots';
 import { hasLooseEnds, isNumberPower, isPlainNumber } from './form';
-import { realValue, type Setting } from './numbers/evaluate';
+import { realValue, withLetter, type Setting } from './numbers/evaluate';
 import { Real } from './numbers/real';
 import { sampled, settingOf } from './numbers/samples';
 import {
   boundaryOf,
   holds,
+  isEquality,
   isFinite,
   probesOf,
-  relationsOf,
   sameRegion,
   samplesBetween,
   solutionsOf,
   sortedDistinct,
   type Region,
 } from './solutions/region';
-import { rightIf, Undecided } from './undecided';
+import { rightIf, Undecided, verdictOf } from './undecided';
 
 const FORMULA_ROUNDS = 7;
 const FORMULA_AGREEMENTS = 2;
@@ -101,7 +104,7 @@ function checkFormula(
   task: Task,
 ): Verdict {
   if (endsOf(claim).some((end) => variablesOf(end).some((name) => !others.includes(name)))) return 'wrong';
-  const isEquation = relationsOf(problem).every(({ signs }) => signs.every((sign) => sign === '='));
+  const isEquation = isEquality(problem);
   const signs = isEquation || task.positiveVariables ? [0] : [0, -1, 1];
   let agreements = 0;
   let verdict: Verdict = 'right';
@@ -119,6 +122,22 @@ function checkFormula(
     }
   }
   return agreements > 0 ? verdict : 'unknown';
+}
+
+/** Even where not all the roots can be found, a claimed one can be put back in. Angles are left alone: their unit is unsure. */
+function hasFalseRoot(
+  problem: Statement,
+  unknown: string,
+  claim: Claim,
+  answer: Answer,
+  task: Task,
+): boolean {
+  if (!isListOfValues(claim) || answer.isApproximate || contains(problem, isTrigonometric)) return false;
+  const setting = settingOf(task);
+  return endsOf(claim).some((end) => {
+    const value = hasDecimal(end) ? null : realValue(end, setting);
+    return value !== null && !holds(problem, withLetter(setting, unknown, value));
+  });
 }
 
 function firstLetter(tree: Statement | null): string | undefined {
@@ -159,5 +178,6 @@ export function checkStatement(problem: Statement, task: Task, answer: Answer): 
         : 'unknown';
     if (verdict === 'wrong' || hasImaginary(problem)) return verdict ?? 'unknown';
   }
-  return checkOneUnknown(problem, unknown, claim, answer, task);
+  const verdict = verdictOf(() => checkOneUnknown(problem, unknown, claim, answer, task));
+  return verdict === 'unknown' && hasFalseRoot(problem, unknown, claim, answer, task) ? 'wrong' : verdict;
 }

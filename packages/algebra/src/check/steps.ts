@@ -13,7 +13,7 @@ import { isSystem } from './answer';
 import { hasImaginary } from './answers/readAnswer';
 import { sameSolutions, sameValue, withChoices } from './lines';
 import { settingOf } from './numbers/samples';
-import { boundaryOf, holds, isFinite, relationsOf, sameRegion, solutionsOf } from './solutions/region';
+import { boundaryOf, holds, isEquality, isFinite, sameRegion, solutionsOf } from './solutions/region';
 import { atPoint, solveSystem } from './solutions/system';
 import { allOf, verdictOf } from './undecided';
 
@@ -24,14 +24,6 @@ import { allOf, verdictOf } from './undecided';
 type Judge = (line: Statement) => Verdict;
 
 const MAX_LINES = 60;
-
-function signsOf(statement: Statement): string[] {
-  return relationsOf(statement).flatMap((relation) => relation.signs);
-}
-
-function isEquality(statement: Statement): boolean {
-  return signsOf(statement).every((sign) => sign === '=');
-}
 
 function judgeOfExpression(problem: Expression, task: Task): Judge {
   return (line) => {

@@ -15,11 +15,12 @@ import { realValue } from './numbers/evaluate';
 import { Real } from './numbers/real';
 import { decimalOf, roundsTo } from './numbers/rounding';
 import { settingOf } from './numbers/samples';
-import { boundaryOf, solutionsOf } from './solutions/region';
+import { boundaryOf, isEquality, solutionsOf } from './solutions/region';
 import { atPoint, solveSystem } from './solutions/system';
 import { Undecided, verdictOf } from './undecided';
 
 const MAX_EQUATIONS = 8;
+const MAX_NUMBERS = 20;
 const NUMBER =
   /(^|[^\w)^])([-−]?)\$?(\d+ \d+\/\d+|\d+\/\d+|(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?|\.\d+)/g;
 const SETTING = settingOf(NO_TASK);
@@ -57,12 +58,13 @@ export function checkWordProblem(equations: readonly string[], answer: string): 
   if (equations.length === 0 || equations.length > MAX_EQUATIONS) return 'unknown';
   return verdictOf(() => {
     const system = compound('lines', equations.map(treeOf));
+    if (!isEquality(system)) return 'unknown';
     const unknowns = variablesOf(system);
     const points = pointsOf(system, unknowns);
     const numbers = [...answer.matchAll(NUMBER)]
       .map(([, , sign, digits]) => treeOf(`${sign}${digits}`))
       .filter(isExpression);
-    if (numbers.length === 0 || points.length === 0) return 'unknown';
+    if (numbers.length === 0 || numbers.length > MAX_NUMBERS || points.length === 0) return 'unknown';
 
     const valuesOf = (nodes: readonly Expression[]): Real[] =>
       points.flatMap((point) =>
@@ -80,6 +82,19 @@ export function checkWordProblem(equations: readonly string[], answer: string): 
       return numbers.every(isAmong([...derived, ...givens])) ? 'right' : 'unknown';
     // The answer may be a quantity worked out from the unknowns, or a time in other units.
     const mayBeDerived = numbers.filter((written) => !isAmong(givens)(written)).some(isAmong(derived));
-    return mayBeDerived || /√|sqrt|π|\bpi\b|\d:\d\d|minute/i.test(answer) ? 'unknown' : 'wrong';
+    // 12.5 buses are 13.
+    const mayBeRounded = valuesOf(numbers).some((said) =>
+      points
+        .flat()
+        .some(
+          (value) =>
+            !value.asFraction()?.isInteger() &&
+            said.asFraction()?.isInteger() &&
+            Math.abs(said.toNumber() - value.toNumber()) < 1,
+        ),
+    );
+    return mayBeDerived || mayBeRounded || /√|sqrt|π|\bpi\b|\d:\d\d|minute/i.test(answer)
+      ? 'unknown'
+      : 'wrong';
   });
 }

@@ -1,4 +1,5 @@
 import { isExpression, parse, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import { contains } from '../core/shape';
 import type { Task } from '../types';
 import { unknownsOf } from './lines';
 
@@ -70,5 +71,10 @@ export function fitTask(task: Task, tree: Statement): Task | string {
     unknown: task.unknown === null ? null : (asWritten(task.unknown, letters) ?? null),
     values: Object.fromEntries(values),
   };
-  return isExpression(tree) ? fitToExpression(fitted) : fitToRelations(fitted, letters);
+  if (!isExpression(tree)) return fitToRelations(fitted, letters);
+  // A log of a product splits only where each factor is positive, which books take for granted.
+  const splitsLogs =
+    task.goal === 'expand' &&
+    contains(tree, (node) => node.kind === 'log' || (node.kind === 'call' && node.name === 'ln'));
+  return fitToExpression(splitsLogs ? { ...fitted, positiveVariables: true } : fitted);
 }

@@ -1,18 +1,23 @@
+import { withinBudget } from '../core/limits';
 import type { Worked } from '../types';
+import { anglePair, triangleAngles } from './kinds/angles';
+import { twoBundles } from './kinds/bundles';
+import { percentCharge } from './kinds/charges';
 import { comparedAmounts } from './kinds/comparisons';
+import { simpleInterest } from './kinds/interest';
 import { namedValues, pricedItems } from './kinds/items';
 import { solutions, twoInvestments } from './kinds/mixtures';
 import { MOTION_PLOTS } from './kinds/motion';
 import { consecutiveIntegers, oneNumber, twoNumbers, whatPercent } from './kinds/numbers';
-import { percentChange, percentCharge, shareOfIncome, shareOfWhole, simpleInterest } from './kinds/percent';
+import { percentChange, shareOfIncome, shareOfWhole } from './kinds/percent';
 import { shapeMeasures } from './kinds/shapes';
 import { comparedWithStated } from './kinds/statedAmount';
-import { anglePair, leaningLadder, rightTriangle, triangleAngles, triangleSides } from './kinds/triangles';
+import { leaningLadder, rightTriangle, triangleSides } from './kinds/triangles';
 import type { Model } from './model';
-import { normalised, NOT_UNDERSTOOD } from './reading/story';
+import { misread, need, normalised, NOT_UNDERSTOOD } from './reading/story';
 import { workModel } from './work';
 
-/** Each reads the whole text as its own kind of problem, or throws NOT_UNDERSTOOD. The most general comes last. */
+/** Each reads the whole text as its own kind of problem, or throws NOT_UNDERSTOOD. */
 const KINDS: readonly ((text: string) => Model)[] = [
   whatPercent,
   oneNumber,
@@ -20,6 +25,7 @@ const KINDS: readonly ((text: string) => Model)[] = [
   twoNumbers,
   namedValues,
   pricedItems,
+  twoBundles,
   solutions,
   twoInvestments,
   simpleInterest,
@@ -38,19 +44,30 @@ const KINDS: readonly ((text: string) => Model)[] = [
   comparedAmounts,
 ];
 
-function modelOf(text: string): Model {
-  for (const read of KINDS) {
+function modelsOf(text: string): Model[] {
+  return KINDS.flatMap((read) => {
     try {
       const model = read(text);
-      if (model.asked.length > 0 && model.facts.length === model.quantities.length) return model;
+      return model.asked.length > 0 && model.facts.length === model.quantities.length ? [model] : [];
     } catch (error) {
       if (error !== NOT_UNDERSTOOD) throw error;
+      return [];
     }
-  }
-  throw NOT_UNDERSTOOD;
+  });
 }
 
-/** Throws a Decline unless every number and relation in the text is accounted for. */
+function numbersIn({ finalAnswer }: Worked): string {
+  return String(finalAnswer.match(/-?\d+(?:[./]\d+)?/g)?.sort());
+}
+
+/** Throws a Decline unless every number and relation is accounted for, and every reading gives one answer. */
 export function workWordProblem(text: string): Worked {
-  return workModel(modelOf(normalised(text)));
+  const plain = normalised(text);
+  return withinBudget(() => {
+    const [worked = misread(), ...others] = modelsOf(plain).map((model) =>
+      workModel(model, plain.includes('%')),
+    );
+    need(others.every((other) => numbersIn(other) === numbersIn(worked)));
+    return worked;
+  });
 }

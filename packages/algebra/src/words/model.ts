@@ -48,7 +48,8 @@ export class Model {
   }
 
   fact(left: Expression, right: Expression, reason: string): void {
-    this.facts.push({ left, right, reason: reason.charAt(0).toUpperCase() + reason.slice(1) });
+    const worded = reason.replace(/\b2 times\b/g, 'twice').replace(/\bthe (\w+) of them\b/gi, 'their $1');
+    this.facts.push({ left, right, reason: worded.charAt(0).toUpperCase() + worded.slice(1) });
   }
 }
 

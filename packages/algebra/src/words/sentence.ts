@@ -32,7 +32,7 @@ function withUnit(value: Rational, unit: string): string {
   return `${measure(value)} ${value.isOne() ? unit.replace(/\w+$/, (word) => SINGULAR[word] ?? word.replace(/s$/, '')) : unit}`;
 }
 
-function dollars(value: Rational): string {
+export function dollars(value: Rational): string {
   const rounded = toHundredths(value);
   const digits = measure(rounded.abs())
     .replace(/\.\d$/, '$&0')
@@ -43,7 +43,8 @@ function dollars(value: Rational): string {
 function hours(value: Rational): string {
   const whole = Rational.of(value.floor());
   const minutes = value.subtract(whole).multiply(SIXTY);
-  if (minutes.isZero() || !minutes.isInteger()) return withUnit(value, 'hours');
+  if (!minutes.isInteger() || (!whole.isZero() && value.toDecimalText() !== null))
+    return withUnit(value, 'hours');
   return `${withUnit(value, 'hours')} (${whole.isZero() ? '' : `${withUnit(whole, 'hours')} `}${withUnit(minutes, 'minutes')})`;
 }
 
@@ -91,6 +92,9 @@ export function sentenceFor({ asked, together, quantities }: Model, solutions: r
   );
   const sentence = `${name ?? ''} ${[...lists.values()].join(asked.length === 1 ? ' or ' : ', or ')}.`.trim();
   // "What Carl earns is $390" reads better as "Carl earns $390".
-  const direct = sentence.replace(/\bwhat (.+?) is (?=\$|\d|about)/g, '$1 ');
+  const direct = sentence.replace(
+    /\bwhat ((?:\S+ ){1,4}?(?:earns|costs|weighs|paid|pays|makes)) is /g,
+    '$1 ',
+  );
   return direct.charAt(0).toUpperCase() + direct.slice(1);
 }

@@ -20,6 +20,8 @@ export interface SetUp {
   readonly unknowns: readonly Quantity[];
   readonly definitions: readonly Definition[];
   readonly equations: readonly Relation[];
+  /** The right side, where the one equation is already of the form n = 0.15(80). */
+  readonly calculation: Expression | null;
   readonly steps: readonly Step[];
 }
 
@@ -76,7 +78,7 @@ function nextDefinition(
 }
 
 /** Writes as many quantities as it can in terms of the others, as a textbook does, leaving the fewest equations. */
-export function setUp(model: Model): SetUp {
+export function setUp(model: Model, hasPercent: boolean): SetUp {
   need(model.facts.length === model.quantities.length);
   let facts: readonly Fact[] = model.facts;
   let definitions: Definition[] = [];
@@ -109,11 +111,9 @@ export function setUp(model: Model): SetUp {
   const meanings = unknowns.map(
     ({ letter, label, unit }) => `${letter} be ${label}${unit === '%' ? ', as a decimal' : ''}`,
   );
+  const calculation = calculationIn(equations);
   const steps = [
-    {
-      math: '',
-      explanation: `Name what is not known. Let ${listed(meanings)}.`,
-    },
+    ...(calculation ? [] : [{ math: '', explanation: `Name what is not known. Let ${listed(meanings)}.` }]),
     ...definitions
       .filter(({ value, isAfterthought }) => hasVariable(value) && !isAfterthought)
       .map(({ quantity, value, reason }) => ({
@@ -122,8 +122,13 @@ export function setUp(model: Model): SetUp {
       })),
     ...equations.map((equation, index) => ({
       math: print(equation),
-      explanation: `${facts[index]?.reason}. Write that as an equation.`,
+      explanation: `${facts[index]?.reason}. ${calculation ? `Let ${listed(meanings)}` : 'Write that as an equation'}${hasPercent ? ', with each percent as a decimal' : ''}.`,
     })),
   ];
-  return { unknowns, definitions, equations, steps };
+  return { unknowns, definitions, equations, calculation, steps };
+}
+
+function calculationIn(equations: readonly Relation[]): Expression | null {
+  const [left, right] = equations.length === 1 ? (equations[0]?.sides ?? []) : [];
+  return left?.kind === 'variable' && right !== undefined && !hasVariable(right) ? right : null;
 }

@@ -6,7 +6,7 @@ import { numberTree, numberValue } from '../core/numbers';
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { solveEquation, solveSystem } from '../equations';
-import { simplified } from '../expressions/simplify';
+import { simplified, simplifySteps } from '../expressions/simplify';
 import type { Step, Worked } from '../types';
 import { NO_TASK } from '../wording';
 import { minus, type Model, type Quantity, type Range } from './model';
@@ -51,17 +51,18 @@ function workedOut(tree: Expression): Expression {
 }
 
 /** Every solution of the equations, which the checker has confirmed to be all of them. */
-function solveAll({ unknowns, equations }: SetUp): { steps: readonly Step[]; solutions: Solution[] } {
+function solveAll({ unknowns, equations, calculation }: SetUp): {
+  steps: readonly Step[];
+  solutions: Solution[];
+} {
   const [{ letter } = misread(), another] = unknowns;
   const [equation = misread()] = equations;
-  const [left, right = misread()] = equation.sides;
-  if (another === undefined && left?.kind === 'variable' && !hasVariable(right)) {
-    const value = workedOut(right);
-    const steps =
-      numberValue(right) === null
-        ? [{ math: `${letter} = ${print(value)}`, explanation: 'Work out the right side.' }]
-        : [];
-    return { steps, solutions: [{ [letter]: value }] };
+  if (calculation !== null) {
+    const steps = simplifySteps(calculation, { brief: true }).map(({ expression, explanation }) => ({
+      math: `${letter} = ${print(expression)}`,
+      explanation,
+    }));
+    return { steps, solutions: [{ [letter]: workedOut(calculation) }] };
   }
   if (another === undefined) {
     const { steps, roots } = solveEquation(equation, letter);
@@ -76,8 +77,8 @@ function pointText(unknowns: readonly Quantity[], solution: Solution): string {
 }
 
 /** Names the unknowns, sets up and solves the equations, drops roots that make no sense, and answers in a sentence. */
-export function workModel(model: Model): Worked {
-  const plan = setUp(model);
+export function workModel(model: Model, hasPercent: boolean): Worked {
+  const plan = setUp(model, hasPercent);
   const { unknowns, definitions, equations } = plan;
   const { steps: solving, solutions: roots } = solveAll(plan);
   const system = compound('lines', equations);
@@ -122,13 +123,6 @@ export function workModel(model: Model): Worked {
       });
     }
   }
-  for (const { letter, tree } of model.asked.filter(({ unit }) => unit === '%')) {
-    const decimal = first[letter] ?? tree;
-    steps.push({
-      math: `${print(decimal)} = ${valueText(decimal, '%').replace(/ \(.*/, '')}`,
-      explanation: 'Multiply by 100 to write it as a percent.',
-    });
-  }
   need(
     kept.every((solution) =>
       model.facts.every(
@@ -138,15 +132,23 @@ export function workModel(model: Model): Worked {
     ),
   );
 
-  const finalAnswer = sentenceFor(model, kept);
-  const wasCalculation = equations.every(
-    ({ sides: [left, right] }) => left?.kind === 'variable' && right !== undefined && !hasVariable(right),
-  );
-  if (!wasCalculation) {
+  if (plan.calculation === null) {
     steps.push({
       math: print(substitute(system, first)),
-      explanation: `Check by putting ${pointText(unknowns, first)} back in: both sides are equal. ${finalAnswer}`,
+      explanation: `Check by putting ${pointText(unknowns, first)} back in: both sides are equal.`,
     });
   }
-  return { topic: model.topic, steps, finalAnswer };
+  for (const { letter, tree } of model.asked.filter(({ unit }) => unit === '%')) {
+    const decimal = first[letter] ?? tree;
+    steps.push({
+      math: `${print(decimal)} = ${valueText(decimal, '%').replace(/ \(.*/, '')}`,
+      explanation: 'Multiply by 100 to write it as a percent.',
+    });
+  }
+  const finalAnswer = sentenceFor(model, kept);
+  return {
+    topic: model.topic,
+    steps: [...steps, { math: '', explanation: `Answer the question. ${finalAnswer}` }],
+    finalAnswer,
+  };
 }

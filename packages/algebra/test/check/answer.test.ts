@@ -75,7 +75,9 @@ describe('equations', () => {
     ['log(2,x)+log(4,x)=3', '', 'x = 4', 'x = 2'],
     ['log(x,16)=2', '', 'x = 4', 'x = ±4'],
     ['ln(x^2)=2ln(x)', '', 'x > 0', 'x ≠ 0'],
-    ['2^x=x^2', '', '', '', 'x = 2 or x = 4'],
+    ['6^x=9*2^x', '', 'x = 2', 'x = 3'],
+    ['2x+i=3', 'use complex numbers', 'x = (3 - i)/2', 'x = (3 + i)/2'],
+    ['2^x=x^2', '', '', 'x = 3', 'x = 2 or x = 4'],
     ['sin(x)=0', '', '', '', 'x = 0'],
     ['x^2+4=0', 'allow complex solutions', 'x = ±2i ¦ x = 2i or x = -2i', 'x = 2i ¦ No solution ¦ x = ±2'],
     ['x^3=1', 'allow complex solutions', 'x = 1 or x = (-1 ± i√3)/2', 'x = 1'],
@@ -116,6 +118,7 @@ describe('formulas', () => {
     ['A=pi*r^2', 'solve for r', 'r = ±sqrt(A/pi)', 'r = A/pi', 'r = sqrt(A/pi)'],
     ['a^2+b^2=c^2', 'solve for a, assume variables are positive', 'a = sqrt(c^2-b^2)', 'a = c - b'],
     ['T=2pi*sqrt(L/g)', 'solve for L', 'L = gT^2/(4pi^2)', 'L = gT^2/(2pi)'],
+    ['A=(1/2)h(b_1+b_2)', 'solve for b₁', 'b_1 = 2A/h - b_2', 'b_1 = 2A/h + b_2'],
     ['d=rt', 'solve for t when d = 10 and r = 4', 't = 5/2', 't = 40'],
   ]);
 });
@@ -138,6 +141,7 @@ describe('systems', () => {
     ['x+y+z=6; x-y=0; x+z=5', '', '(1, 1, 4)', '(1, 1, 5)'],
     ['y=x^2; y=x+2', '', '(2, 4) or (-1, 1) ¦ x = 2, y = 4; x = -1, y = 1', '(2, 4)'],
     ['x^2+y^2=25; x^2-y^2=7', '', '(4, ±3), (-4, ±3)', '(4, 3) or (-4, -3)'],
+    ['y=sqrt(x); y=x-2', '', '(4, 2)', '(4, 2) or (1, -1)'],
     ['1/x+1/y=5; 1/x-1/y=1', '', 'x = 1/3, y = 1/2', 'x = 3, y = 2'],
   ]);
 });
@@ -174,6 +178,7 @@ describe('expressions', () => {
     ['x^4+4', 'factor', '(x^2+2x+2)(x^2-2x+2)', 'Prime'],
     ['x^2+1', 'factor', 'Prime ¦ Cannot be factored ¦ x^2+1', '(x+1)^2'],
     ['2x^2+2', 'factor', '2(x^2+1)', 'Prime'],
+    ['x^(3/2)-x^(1/2)', 'factor', 'x^(1/2)(x-1)', 'x^(3/2)-x^(1/2)'],
     ['12', 'factor', '2^2*3', '4*3 ¦ Prime'],
     [
       '(x^2+1)/(x+1)',

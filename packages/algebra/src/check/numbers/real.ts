@@ -2,6 +2,7 @@ import {
   addBalls,
   ballOf,
   ballToNumber,
+  bitLength,
   ceilingLog2,
   divideBalls,
   expOfBall,
@@ -27,6 +28,7 @@ const AGREEMENT = 120;
 /** A term this many bits smaller than its neighbour would be lost in the error bound. */
 const MAX_SPREAD = 200;
 const MAX_EXPONENT = 10_000;
+const LONG_DENOMINATOR = 1n << 256n;
 const FUNCTION_COST = 50;
 
 /** An exact fraction, or a number with a guaranteed error bound that is known not to be zero. */
@@ -53,6 +55,12 @@ export class Real {
 
   static pi(): Real {
     return new Real(piBall(PRECISION));
+  }
+
+  /** Reducing a long fraction takes time that grows with the square of its length. */
+  private static charged(value: Rational): Real {
+    if (value.denominator > LONG_DENOMINATOR) spend((bitLength(value.denominator) / 64) ** 2);
+    return new Real(value);
   }
 
   private static settled(ball: Ball, scaleLog2 = 0): Real {
@@ -102,7 +110,7 @@ export class Real {
     if (this.isZero()) return other;
     if (other.isZero()) return this;
     if (this.value instanceof Rational && other.value instanceof Rational)
-      return new Real(this.value.add(other.value));
+      return Real.charged(this.value.add(other.value));
     const [a, b] = [this.ball, other.ball];
     if (Math.abs(ceilingLog2(a) - ceilingLog2(b)) > MAX_SPREAD) throw new Undecided();
     return Real.settled(addBalls(a, b, PRECISION), ceilingLog2(a));
@@ -115,7 +123,7 @@ export class Real {
   multiply(other: Real): Real {
     if (this.isZero() || other.isZero()) return Real.ZERO;
     if (this.value instanceof Rational && other.value instanceof Rational) {
-      return new Real(this.value.multiply(other.value));
+      return Real.charged(this.value.multiply(other.value));
     }
     return Real.settled(multiplyBalls(this.ball, other.ball, PRECISION), -Infinity);
   }

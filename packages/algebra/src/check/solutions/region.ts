@@ -40,6 +40,10 @@ export function relationsOf(statement: Statement): Relation[] {
   return [statement];
 }
 
+export function isEquality(statement: Statement): boolean {
+  return relationsOf(statement).every(({ signs }) => signs.every((sign) => sign === '='));
+}
+
 /** Left side minus right side, without its denominator, for each sign in the statement. */
 export function differencesOf(statement: Statement, symbols: Symbols): Terms[] {
   return relationsOf(statement).flatMap(({ sides }) =>

@@ -3,7 +3,16 @@ import { substitute } from '../../core/substitute';
 import { realValue, withLetter, type Setting } from '../numbers/evaluate';
 import { Real } from '../numbers/real';
 import { Undecided } from '../undecided';
-import { differencesOf, holds, isFinite, probesOf, relationsOf, solutionsOf, sortedDistinct } from './region';
+import {
+  differencesOf,
+  holds,
+  isEquality,
+  isFinite,
+  probesOf,
+  relationsOf,
+  solutionsOf,
+  sortedDistinct,
+} from './region';
 import { realRoots } from './roots';
 import { Symbols } from './symbols';
 import { Terms } from './terms';
@@ -112,7 +121,7 @@ export function solveSystem(
   unknowns: readonly string[],
   setting: Setting,
 ): SystemSolutions {
-  if (relationsOf(system).some(({ signs }) => signs.some((sign) => sign !== '='))) throw new Undecided();
+  if (!isEquality(system)) throw new Undecided();
   const symbols = new Symbols(unknowns, setting);
   const polynomials = differencesOf(system, symbols);
   if (symbols.meanings.length > unknowns.length) return solveBySubstitution(system, unknowns, setting);

@@ -54,7 +54,9 @@ export function isNounPhrase(phrase: string): boolean {
     !/\d|,|\band\b/.test(phrase) &&
     wordsOf(phrase).length <= 10 &&
     keysOf(phrase).length > 0 &&
-    relationWordsIn(phrase).every((word) => /^(?:total|last|first|second|older|younger|daily)$/.test(word))
+    relationWordsIn(phrase).every((word) =>
+      /^(?:total|last|first|second|older|younger|oldest|youngest|daily)$/.test(word),
+    )
   );
 }
 

@@ -21,6 +21,7 @@ const HARMLESS = 'last next first second one per';
 function plainComparison(clause: Clause): string {
   const text = clause.text
     .replace(SHIFT, ' ')
+    .replace(/, ([A-Z][a-z]+)(?:,|$)/, ' $1')
     .replace(/ (?:now|(?:a|per) (?:year|month|week))\b/g, '')
     .trim();
   const [, subject, gap, noun, other] =
@@ -55,6 +56,8 @@ function labelOf(phrase: string, comparison: string, isAge: boolean, isCount: bo
   if (isCount && /^[a-z ]+s$/.test(name)) return `the number of ${name}`;
   const [, verb, things] =
     / (earns|costs|weighs|paid|makes) | (?:more|fewer|as many) (?!than)([a-z]+) /.exec(comparison) ?? [];
+  if (/^(?:for|at|in|on) /.test(name)) return `the amount ${name}`;
+  if (/\b(?:payment|rent|salary)$/.test(name)) return name;
   if (verb !== undefined) return `what ${name} ${verb}`;
   return `the ${things === undefined ? 'amount' : `number of ${things}`} for ${name}`;
 }
@@ -89,7 +92,7 @@ export function comparedAmounts(text: string): Model {
     }
   }
   story.use(...comparisons);
-  story.takeHeadcount(cast.members.length);
+  story.takeHeadcount(cast.members.length, /^ (?:jobs|kinds|types)\b/);
   story.take(
     ({ unit, before, after }) =>
       isAge && unit === 'years' && (/\b(?:in|after) $/.test(before) || /^ (?:ago|from now)/.test(after)),
@@ -187,7 +190,10 @@ function givenMembers({ clause, before, after }: Mention, cast: Cast, story: Sto
   need(!isListed || named.length > 2);
   if (TOGETHER.test(words))
     return named.length === 1 ? misread() : named.length > 1 ? named : cast.members.map((_, index) => index);
-  need(named.length === 1 || (named.length === cast.members.length && /^ [a-z]+ and [a-z]+/.test(after)));
+  need(
+    named.length === 1 ||
+      (named.length === cast.members.length && /^ (?:[a-z]+ in )?[a-z]+ and [a-z]+/.test(after)),
+  );
   return named;
 }
 

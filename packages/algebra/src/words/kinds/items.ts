@@ -3,6 +3,7 @@ import { amount, Model, plus, stated, times, type Quantity } from '../model';
 import type { Nouns } from '../reading/phrases';
 import { addFacts, readEquality, uninverted } from '../reading/statements';
 import { misread, need, only, Story, valueOf, type Mention } from '../reading/story';
+import { dollars } from '../sentence';
 import { keysOf, relationWordsIn, stem, UNIT, unitAt, unitsAskedIn, wordsOf } from '../reading/vocabulary';
 
 /** One of the things being counted or weighed, and what one of it is worth in dollars. */
@@ -24,9 +25,9 @@ const COINS: Readonly<Record<string, number>> = {
   halfdollar: 50,
 };
 const CENT = Rational.of(1, 100);
-const GOODS = 'tickets?|pass(?:es)?|stamps?|coins?|bills?|seats?|admissions?|postcards?';
+const GOODS = 'tickets?|pass(?:es)?|stamps?|coins?|bills?|seats?|admissions?|postcards?|shares?|bonds?';
 const UNDERSTOOD =
-  'each per apiece total together altogether combined both all some first last one only spent';
+  'each per apiece total together altogether combined both all some first last one only spent share';
 
 function dollarsOf({ value, unit }: Mention): Rational {
   return unit === 'cents' ? value.multiply(CENT) : value;
@@ -194,7 +195,7 @@ export function namedValues(text: string): Model {
   );
   const hidden = spelledOut.replace(
     new RegExp(
-      `(\\$[\\d.]+|\\d+ cents?)(?: ((?:(?!in |of |for |on |worth |and |per |each |an? )[a-z-]+ ){0,2}?(?:${GOODS}))\\b|(?=,? (?:and |or )?(?:\\$[\\d.]+|\\d+ cents?),? (?:and \\S+ (?:cents? )?)?(${GOODS})\\b))`,
+      `(\\$[\\d.]+|\\d+ cents?)(?: ((?:(?!in |of |for |on |worth |and |per |each |an? )[a-z-]+ ){0,2}?(?:${GOODS}))\\b|(?=,? (?:and |or )?(?:\\$[\\d.]+|\\d+ cents?),? (?:and \\S+ (?:cents? )?)?(?:stock )?(${GOODS})\\b))`,
       'gi',
     ),
     (match, face: string, noun: string | undefined, laterNoun: string | undefined, at: number) => {
@@ -209,7 +210,7 @@ export function namedValues(text: string): Model {
         [...kinds].find(([, kind]) => kind.price.equals(price))?.[0] ?? `kind${'qwxz'.charAt(kinds.size)}`;
       const words = (noun ?? laterNoun ?? '').toLowerCase();
       const plural = `${stem(words)}s`.replace(/sss$/, 'sses');
-      const name = words.includes(' ') ? plural : `${face.replace(/ cents?/, '-cent')} ${plural}`;
+      const name = /^(?!stock).* /.test(words) ? plural : `${face.replace(/ cents?/, '-cent')} ${plural}`;
       if (!kinds.has(key)) kinds.set(key, { name, keys: keysOf(`${key} ${words}`), price });
       return key;
     },
@@ -303,6 +304,9 @@ export function pricedItems(text: string): Model {
       (key) => !elsewhere.includes(key) && !new RegExp(`^(?:${GOODS}|one)$`).test(key),
     );
     need(wordsOf(name).length <= 4);
+    // Two sorts of one thing are told apart by their prices, and can be asked for only together.
+    if (things.every((other) => other.name === name))
+      return { name: `${dollars(price)} ${name}`, keys: ['$'], price };
     return { name: isBlend ? name : pluralName(name, story), keys, price };
   });
   need(new Set(kinds.map((kind) => kind.name)).size === kinds.length);

@@ -20,7 +20,7 @@ function plainForm(text: string): string {
     .replace(/(s),? (?:(?:that|which) )?differ by/gi, '$1. Their difference is')
     .replace(/ and a (sum|product|difference) of/gi, '. Their $1 is')
     .replace(/\btheir (sum|product|difference|quotient)\b/gi, 'the $1 of them')
-    .replace(new RegExp(`\\b(?:I am|I'm) thinking of a number\\. ?|\\bI think of a number\\. ?`, 'i'), '');
+    .replace(/\bI(?: am thinking|'m thinking| think) of a number\. ?/i, '');
 }
 
 /** Every clause must be an equation, the question, or just the name of the group. */
@@ -186,20 +186,19 @@ function arithmeticIn(text: string, nouns: Nouns): Expression {
   return tree === null || hasVariable(tree) ? misread() : tree;
 }
 
-const WHAT_PERCENT = [
-  new RegExp(`^(?<part>${NUMBER}) is what percent(?:age)? of (?<whole>${NUMBER})\\W*$`, 'i'),
-  new RegExp(`^what percent(?:age)? of (?<whole>${NUMBER}) is (?<part>${NUMBER})\\W*$`, 'i'),
-  new RegExp(`^what percent(?:age)? is (?<part>${NUMBER}) (?:out )?of (?<whole>${NUMBER})\\W*$`, 'i'),
-  new RegExp(
-    `^(?:what is |write )?(?<part>${NUMBER}) out of (?<whole>${NUMBER}) (?:as a|is what) percent(?:age)?\\W*$`,
-    'i',
-  ),
-];
+const PERCENT = 'percent(?:age)?';
+const WHOLE_FIRST = new RegExp(`^what ${PERCENT} of (${NUMBER}) is (${NUMBER})\\W*$`, 'i');
+const PART_FIRST = [
+  `(${NUMBER}) is what ${PERCENT} of (${NUMBER})`,
+  `what ${PERCENT} is (${NUMBER}) (?:out )?of (${NUMBER})`,
+  `(?:what is |write )?(${NUMBER}) out of (${NUMBER}) (?:as a|is what) ${PERCENT}`,
+].map((source) => new RegExp(`^${source}\\W*$`, 'i'));
 
 /** "110 is what percent of 88?" */
 export function whatPercent(text: string): Model {
-  const { part = misread(), whole = misread() } =
-    WHAT_PERCENT.map((pattern) => pattern.exec(text)?.groups).find(Boolean) ?? {};
+  const [part = misread(), whole = misread()] =
+    WHOLE_FIRST.exec(text)?.slice(1).reverse() ??
+    PART_FIRST.flatMap((pattern) => pattern.exec(text)?.slice(1) ?? []);
   const model = new Model('Percent problem');
   const rate = model.quantity('p', 'the percent', '%', 'any');
   model.fact(

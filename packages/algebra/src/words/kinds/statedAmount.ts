@@ -42,7 +42,8 @@ export function comparedWithStated(text: string): Model {
   need(own.some((key) => keysOf(question).includes(key) && !/^(?:price|cost|paid|pay|total)$/.test(key)));
   need(asksOnlyOfStory(story) && unitsAskedIn(question).every((unit) => unit === given.unit));
   need(!/\btotal\b/.test(question) || !/\band\b/.test(question));
+  need(!/\b(?:each|every|per)\b/.test(question) && !story.says(/\b(?:each|every)\b(?! (?:week|month|year))/));
   model.asked = [unknown];
-  story.finish('last next first one per daily total');
+  story.finish('last next first one per every each daily total');
   return model;
 }

@@ -15,6 +15,26 @@ export interface SpeedGap {
   readonly slower: string;
 }
 
+/** "She left at 10:00 and rode until 11:15" as "she left and rode for 75 minutes". */
+function withElapsedTimes(text: string): string {
+  let previous: number | null = null;
+  return text.replace(
+    / (at|from|until|to|by) (?:(\d{1,2}):([0-5]\d)(?: ?[ap]m\b)?|(\d{1,2}) ?[ap]m\b|(noon))/gi,
+    (_, word: string, hour?: string, minute?: string, wholeHour?: string, _noon?: string, at?: number) => {
+      const now = (Number(hour ?? wholeHour ?? 12) % 12) * 60 + Number(minute ?? 0);
+      const before = previous;
+      previous = now;
+      if (before === null) return /^(?:at|from)$/i.test(word) ? '' : misread();
+      // A second "at" may be another mover's start, and with both marked a span could pass 12 hours.
+      need(
+        /^(?:until|to)$/.test(word) || /\b(?:arriv\w+|met|meet|reach\w+)\b[^.,]*$/.test(text.slice(0, at)),
+      );
+      need(!/am\b/i.test(text) || !/pm\b/i.test(text) || now < before);
+      return ` for ${(now - before + 720) % 720} minutes`;
+    },
+  );
+}
+
 function inHours(mention: Mention): Mention {
   if (mention.unit !== 'minutes') return mention;
   const value = mention.value.divide(SIXTY);
@@ -60,7 +80,7 @@ export class Trip {
 
   constructor(text: string) {
     const story = new Story(
-      text
+      withElapsedTimes(text)
         .replace(
           /(\d+) hours?,? (?:and )?(\d+) minutes/g,
           (_, hours: string, minutes: string) =>

@@ -30,6 +30,9 @@ const SUFFIX = pattern('(.+) (square|cube)d');
 /** "The sum of a and b divided by 2" can be read two ways, so these may not stand inside a combination. */
 const INFIX_WORD = / (?:plus|minus|(?:increased|decreased|divided|multiplied) by|squared|cubed)\b/i;
 
+const TWO_READINGS =
+  /divided by \S+ times|square root of .* (?:plus|minus|times|by) |(?:square|cube) of \S+ times -?\d|-[\d.]+ squared/i;
+
 type Join = (left: Expression, right: Expression) => Expression;
 
 export const OPERATIONS: Readonly<Record<string, Join>> = {
@@ -123,7 +126,7 @@ export function readPhrase(text: string, nouns: Nouns): Expression | null {
     const [gap, base] = [readAmount(offset, nouns), readPhrase(compared, nouns)];
     return gap && base && (isMore ? plus(base, gap) : minus(base, gap));
   }
-  if (COMBINATION.test(text) && INFIX_WORD.test(text)) return null;
+  if ((COMBINATION.test(text) && INFIX_WORD.test(text)) || TWO_READINGS.test(text)) return null;
   for (const level of LEVELS) {
     const joined = readJoined(text, level, nouns);
     if (joined !== null) return joined;

@@ -69,6 +69,8 @@ const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\b(up|down)[- ](stream|river)\b/gi, '$1stream'],
   [/\b(head|tail) wind\b/gi, '$1wind'],
   [/\bwhat's\b/gi, 'what is'],
+  [/ ?=[ ?_]*$/, ''],
+  [/([a-z\d%]) (?=(?:Find|What|How) )/g, '$1. '],
   [/\b(?:I-|(?:Route|Highway|Interstate) )\d+\b(?! (?:mph|kph|miles))/g, 'the highway'],
   [/(\d+ minutes) \(\S+(?: of an)? hours?\)/, '$1'],
   [/^(?:translate(?: and solve)?|solve|word problem)[:.] /i, ''],
@@ -163,15 +165,33 @@ function mentionsIn(clause: Clause): Mention[] {
   });
 }
 
+interface Parsed {
+  readonly text: string;
+  readonly lowerCase: string;
+  readonly clauses: readonly Clause[];
+  readonly mentions: readonly Mention[];
+}
+
+/** Each kind of problem reads the same text in turn. */
+let latest: Parsed | null = null;
+
+function parsed(text: string): Parsed {
+  if (latest?.text !== text) {
+    const clauses = text.split(/(?<=[.?!]) (?=\S)/).flatMap(clausesOf);
+    latest = { text, lowerCase: text.toLowerCase(), clauses, mentions: clauses.flatMap(mentionsIn) };
+  }
+  return latest;
+}
+
 /** A word problem being read as one kind. It keeps count of which numbers and relations have been used. */
 export class Story {
   readonly clauses: readonly Clause[];
   private readonly mentions: readonly Mention[];
+  private readonly lowerCase: string;
   private readonly used = new Set<Clause | Mention>();
 
   constructor(readonly text: string) {
-    this.clauses = text.split(/(?<=[.?!]) (?=\S)/).flatMap(clausesOf);
-    this.mentions = this.clauses.flatMap(mentionsIn);
+    ({ clauses: this.clauses, mentions: this.mentions, lowerCase: this.lowerCase } = parsed(text));
   }
 
   /** All that is asked, in lower case. */
@@ -183,7 +203,7 @@ export class Story {
   }
 
   says(pattern: RegExp): boolean {
-    return pattern.test(this.text.toLowerCase());
+    return pattern.test(this.lowerCase);
   }
 
   /** The statements that have not been read whole. */

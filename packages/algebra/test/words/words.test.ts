@@ -1,0 +1,99 @@
+import { readFileSync } from 'node:fs';
+import { parse } from '@algebra-photo-solver/notation';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { solve } from '../../src/solve';
+import { withDigits } from '../../src/words/reading/numberWords';
+
+const linesOf = (name) =>
+  readFileSync(new URL(name, import.meta.url), 'utf8')
+    .split('\n')
+    .filter((line) => line !== '' && !line.startsWith('#'));
+
+/** Each line is a problem, then "=>" and the numbers that its answer must give. */
+const SOLVED = linesOf('solved.txt').map((line) => line.split(' => '));
+const numbersIn = (sentence) =>
+  sentence
+    .replace(/\$|,(?=\d{3})/g, '')
+    .match(/-?\d+(?: \d+\/\d+|[./]\d+)?/g)
+    .map(numberOf);
+
+function numberOf(text) {
+  const [, whole = 0, top, bottom = 1] = /^(?:(\d+) )?([-\d.]+)(?:\/(\d+))?$/.exec(text);
+  return Number(whole) + top / bottom;
+}
+
+describe('word problems', () => {
+  it.each(SOLVED)('%s', (problem, answer) => {
+    const outcome = solve(problem, '');
+    expect(outcome).toMatchObject({ status: 'solved', problemType: 'word', checked: 'algebra' });
+    expect(numbersIn(outcome.finalAnswer)).toEqual(expect.arrayContaining(numbersIn(answer)));
+    expect(outcome.steps.filter(({ math }) => math !== '' && !parse(math).ok)).toEqual([]);
+  });
+
+  it('names the unknown, sets up, solves, checks and answers in a sentence', () => {
+    const { steps, finalAnswer } = solve(
+      'Bo has $2.15 in dimes and quarters. He has 4 more dimes than quarters. How many of each does he have?',
+      '',
+    );
+    expect(steps[0].explanation).toContain('Let q be the number of quarters');
+    expect(steps.map(({ math }) => math)).toEqual(
+      expect.arrayContaining(['q + 4', '0.1(q + 4) + 0.25q = 2.15', 'q = 5', '0.1(5 + 4) + 0.25(5) = 2.15']),
+    );
+    expect(finalAnswer).toBe('The number of dimes is 9 and the number of quarters is 5.');
+  });
+
+  it('says why a root is rejected', () => {
+    const { steps } = solve(
+      'The length of a rectangle is 2 m more than the width. The area is 24 square meters. Find the width.',
+      '',
+    );
+    expect(steps.map(({ explanation }) => explanation)).toContain(
+      'Reject w = -6, because the length must be positive.',
+    );
+  });
+
+  it('gives each value to the right thing, whatever the numbers', () => {
+    const count = fc.integer({ min: 3, max: 90 });
+    fc.assert(
+      fc.property(count, count, (adults, children) => {
+        const problem = `A pool charges $7 for adults and $3 for children. It sold ${adults + children} tickets for $${7 * adults + 3 * children}. How many of each were sold?`;
+        expect(solve(problem, '').finalAnswer).toBe(
+          `The number of child tickets is ${children} and the number of adult tickets is ${adults}.`,
+        );
+      }),
+      { seed: 5, numRuns: 30 },
+    );
+  });
+});
+
+describe('near misses', () => {
+  it.each(linesOf('declined.txt'))('%s', (problem) => {
+    expect(solve(problem, '').status).toBe('declined');
+  });
+
+  it.each([
+    'Then 11 of them vanish.',
+    'Half are lost.',
+    'This is not counted.',
+    'It is then doubled.',
+    'Round to the nearest ten.',
+  ])('every problem is declined once it also says "%s"', (sentence) => {
+    const answered = SOLVED.map(([problem]) => problem.replace(/\. (?=[^.]*.$)|$/, `. ${sentence} `)).filter(
+      (problem) => solve(problem, '').status === 'solved',
+    );
+    expect(answered).toEqual([]);
+  });
+});
+
+it.each([
+  ['seventy-four', '74'],
+  ['two thousand three hundred five', '2305'],
+  ['negative eleven', '-11'],
+  ['two-thirds of it', '2/3 of it'],
+  ['two and a half hours', '2 1/2 hours'],
+  ['three quarters and a dime', '3 quarters and a dime'],
+  ['one side is one foot longer', 'one side is 1 foot longer'],
+])('reads "%s" as "%s"', (words, digits) => {
+  expect(withDigits(words)).toBe(digits);
+});
