@@ -2,34 +2,25 @@ import {
   compound,
   type Expression,
   nodesOf,
-  print,
   type Relation,
   relation,
   variable,
 } from '@algebra-photo-solver/notation';
-import { approximationOf } from '../core/constants';
 import { Decline } from '../core/decline';
-import { substitute } from '../core/substitute';
-import { EVERYWHERE, describe, onlyAt, ordered, type Region } from '../inequalities/region';
+import { describe, EVERYWHERE, onlyAt, type Region } from '../inequalities/region';
 import { type Charted, corners, domainEdges, excludedValues, testIntervals } from '../inequalities/signChart';
-import { domainFault, restrictionsOf } from './domain';
-import { type Context, distinct, involves } from './line';
+import { isRestricted, restrictionsOf } from './domain';
+import { type Context, involves, Line } from './line';
 import { aside, listed, type Move, move, NO_SOLUTION } from './moves';
+import { checkMove, rejection } from './puttingBack';
 import { insideBars } from './rules/absolute';
-import { type Solved, solveCases } from './solver';
-import { truthOf } from './truth';
-import { isImaginary, simplest } from './values';
+import { solveCases, type Solved } from './solver';
+import { compare, isImaginary } from './values';
 
 /** An equation's solutions, put back in. The region holds the real ones. */
 export interface Checked extends Charted {
   /** Real roots in rising order, then complex ones. Null if whole intervals are solutions. */
   readonly roots: readonly Expression[] | null;
-}
-
-const MAX_SHOWN_NODES = 6;
-
-function is(unknown: string, value: Expression): Relation {
-  return relation(variable(unknown), '=', value);
 }
 
 /** Says before starting which values would divide by zero, where they are easy to find. */
@@ -52,44 +43,17 @@ function exclusionMoves(equation: Relation, context: Context): Move[] {
   }
 }
 
-/** The move that rejects a candidate, or null if it solves the equation. */
-export function rejection(equation: Relation, value: Expression, context: Context): Move | null {
-  const point = { [context.unknown]: value };
-  const tried = print(is(context.unknown, value));
-  const fault = domainFault(equation, point);
-  if (fault !== null) {
-    const line = relation(variable(context.unknown), '≠', value);
-    return aside(
-      line,
-      `In the original equation, ${tried} ${fault}. It is an extraneous solution, so reject it`,
-    );
-  }
-  const shown = substitute(equation, point);
-  if (truthOf(shown, context)) return null;
-  const [left, right] = shown.sides.map((side) => print(simplest(side, context)));
-  const action = `Put ${tried} into the original equation. The left side is ${left} but the right side is ${right}, so it is an extraneous solution. Reject it`;
-  return aside({ ...shown, signs: ['≠'] }, action);
+function isSameValue(a: Expression, b: Expression): boolean {
+  return a === b || (!isImaginary(a) && !isImaginary(b) && compare(a, b) === 0);
 }
 
-function commonValue(value: Expression): string {
-  const isLong = nodesOf(value).length > MAX_SHOWN_NODES;
-  const decimal = isLong ? approximationOf(value)?.decimal : undefined;
-  return decimal === undefined ? `equal ${print(value)}` : `come to about ${decimal}`;
-}
-
-function checkMove(equation: Relation, roots: readonly Expression[], context: Context): Move {
-  const shown = roots.map((value) => substitute(equation, { [context.unknown]: value }));
-  const [only] = roots;
-  if (!only || roots.length > 1) {
-    return aside(
-      compound('lines', shown),
-      'Check: put each solution back into the original equation. Both sides are equal each time',
-    );
-  }
-  const plainer =
-    shown.flatMap(({ sides }) => sides).sort((a, b) => nodesOf(a).length - nodesOf(b).length)[0] ?? only;
-  const action = `Check: put ${print(is(context.unknown, only))} back into the original equation. Both sides ${commonValue(simplest(plainer, context))}`;
-  return aside(compound('lines', shown), action);
+function keepingMove(kept: readonly Expression[], { unknown }: Context): Move {
+  if (kept.length === 0) return move(NO_SOLUTION, 'No other value is left, so the equation has no solution');
+  const cases = kept.map((value) => relation(variable(unknown), '=', value));
+  return move(
+    compound('or', cases),
+    `Keep only the ${kept.length > 1 ? 'values that work' : 'value that works'}`,
+  );
 }
 
 function identityResult(equation: Relation, solved: Solved, context: Context): Charted {
@@ -125,26 +89,17 @@ export function solveAndCheck(equation: Relation, context: Context, { showsCheck
     const result = identityResult(equation, solved, context);
     return { moves: [...moves, ...result.moves], region: result.region, roots: null };
   }
-  const candidates = [
-    ...ordered(solved.roots.filter((root) => !isImaginary(root))),
-    ...distinct(solved.roots.filter(isImaginary)),
-  ];
-  const rejections = candidates.map((value) => rejection(equation, value, context));
-  const roots = candidates.filter((_, at) => rejections[at] === null);
+  const candidates = solved.roots.filter(
+    (root, at, all) => all.findIndex((other) => isSameValue(other, root)) === at,
+  );
+  // No step on a polynomial adds a root, and proving an irrational one exact is the slowest thing here.
+  const isPolynomial =
+    !isRestricted(equation, context.unknown) && new Line(equation, context).polynomial() !== null;
+  const rejections = candidates.map((value) => (isPolynomial ? null : rejection(equation, value, context)));
+  const kept = candidates.filter((_, at) => rejections[at] === null);
   moves.push(...rejections.filter((step) => step !== null));
-  if (roots.length === 0 && candidates.length > 0)
-    moves.push(move(NO_SOLUTION, 'No other value is left, so the equation has no solution'));
-  else if (roots.length < candidates.length) {
-    moves.push(
-      move(
-        compound(
-          'or',
-          roots.map((value) => is(context.unknown, value)),
-        ),
-        `Keep only the value${roots.length > 1 ? 's that work' : ' that works'}`,
-      ),
-    );
-  }
-  if (showsChecks && roots.length > 0) moves.push(checkMove(equation, roots, context));
-  return { moves, roots, region: onlyAt(roots.filter((root) => !isImaginary(root))) };
+  if (kept.length < candidates.length) moves.push(keepingMove(kept, context));
+  if (showsChecks && kept.length > 0) moves.push(checkMove(equation, kept, context));
+  const region = onlyAt(kept.filter((root) => !isImaginary(root)));
+  return { moves, region, roots: [...region.points, ...kept.filter(isImaginary)] };
 }

@@ -71,10 +71,10 @@ export function asides(moves: readonly Move[]): Move[] {
   return moves.map((step) => ({ ...step, effect: 'aside' }));
 }
 
-/** Side work whose first sentence starts with `opening`. */
+/** Side work that starts with the sentence `opening`. */
 export function introduced(opening: string, moves: readonly Move[]): Move[] {
   return asides(moves).map((step, at) =>
-    at === 0 ? { ...step, action: `${opening} ${lowerFirst(step.action)}` } : step,
+    at === 0 ? { ...step, action: `${opening}. ${step.action}` } : step,
   );
 }
 

@@ -1,4 +1,4 @@
-import { type Expression, print, type Relation, sameTree } from '@algebra-photo-solver/notation';
+import { type Expression, type Relation, sameTree } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { MAX_STEPS, spend, tooLarge } from '../core/limits';
 import { sideBySide } from './cases';
@@ -119,7 +119,7 @@ function stuck(line: Line): Decline {
   const degree = line.polynomial()?.degree(line.unknown) ?? 0;
   const message =
     degree > 2
-      ? `School algebra has no exact method for ${print(line.relation)}, which does not factor.`
+      ? `This leads to a polynomial of degree ${degree} that does not factor, so school algebra cannot solve it exactly.`
       : 'School algebra has no exact method for this equation.';
   return new Decline('unsupported', message);
 }

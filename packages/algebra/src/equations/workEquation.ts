@@ -1,7 +1,6 @@
 import { type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
 import { withApproximation } from '../core/constants';
 import { Decline } from '../core/decline';
-import { hasVariable } from '../core/shape';
 import { describe } from '../inequalities/region';
 import { type Checked, solveAndCheck } from './conclusion';
 import { type Context, Line } from './line';
@@ -19,9 +18,10 @@ export interface Solution {
   readonly warning?: string;
 }
 
-/** "√2 ≈ 1.414213562" for an irrational number, and the value alone otherwise. */
+/** "√2 ≈ 1.414213562" for an irrational number. A decimal that needs a power of ten is no easier to read, so it is left off. */
 export function valueText(value: Expression): string {
-  return hasVariable(value) || isImaginary(value) ? print(value) : withApproximation(value);
+  const text = isImaginary(value) ? print(value) : withApproximation(value);
+  return /≈.*\^/.test(text) ? print(value) : text;
 }
 
 function rootsText(roots: readonly Expression[], moves: readonly Move[], unknown: string): string {

@@ -46,9 +46,9 @@ export function unknownsFor(statement: Statement): string[] {
     statement.sides.filter((side) => involves(side, name)).length === 1;
   const isPlain = (name: string): boolean =>
     !contains(statement, (node) => node.kind === 'power' && involves(node, name));
-  const rank = (name: string): number =>
-    isAlone(name) ? 4 : name === 'y' && isPlain(name) ? 0 : name === 'x' ? 1 : 2;
-  return [...letters].sort((a, b) => rank(a) - rank(b));
+  const rank = (name: string): number => (name === 'y' && isPlain(name) ? 0 : name === 'x' ? 1 : 2);
+  const open = letters.filter((name) => !isAlone(name));
+  return (open.length > 0 ? open : letters).sort((a, b) => rank(a) - rank(b));
 }
 
 /** x = 1 ± 2 is x = 1 + 2 or x = 1 - 2. */

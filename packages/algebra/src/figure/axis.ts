@@ -1,6 +1,6 @@
 import type { Axis } from './types';
 
-const TICKS_WANTED = 6;
+const TICKS_WANTED = 8;
 
 /** 1, 2 or 5 times a power of ten. */
 function roundStep(rough: number): number {
@@ -12,17 +12,19 @@ function tickLabel(value: number): string {
   return String(value).replace(/e\+?(-?\d+)/, ' × 10^($1)');
 }
 
+/** Students expect whole-number ticks, unless the values are all tiny. */
+function leastSpread(size: number): number {
+  return size > 0 && size < 0.2 ? size : Math.max(3, size / 2);
+}
+
 /** An axis that holds the values, with `margin` times their spread to spare at each end. It takes in 0 if that is near. */
 export function axisAround(name: string, values: readonly number[], margin: number): Axis {
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const spread =
-    highest - lowest || Math.max(Math.abs(highest), Math.abs(highest) < 0.1 && highest !== 0 ? 0 : 4);
-  const reach = 1.5 * spread;
-  const min = Math.min(lowest - margin * spread, lowest > 0 && lowest < reach ? -0.15 * spread : Infinity);
-  const max = Math.max(
-    highest + margin * spread,
-    highest < 0 && -highest < reach ? 0.15 * spread : -Infinity,
-  );
+  const spread = Math.max(highest - lowest, leastSpread(Math.max(-lowest, highest)));
+  const [middle, half] = [(lowest + highest) / 2, spread * (0.5 + margin)];
+  const isNearZero = Math.abs(middle) < 3 * spread;
+  const min = Math.min(middle - half, isNearZero ? -0.25 * spread : Infinity);
+  const max = Math.max(middle + half, isNearZero ? 0.25 * spread : -Infinity);
   const step = roundStep((max - min) / TICKS_WANTED);
   const first = Math.ceil(min / step);
   const ticks = Array.from({ length: Math.floor(max / step) - first + 1 }, (_, count) => {

@@ -7,10 +7,11 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
+import { numberValue } from '../core/numbers';
 import { substitute } from '../core/substitute';
 import { contextFor, involves } from '../equations/line';
 import { solveEquation } from '../equations/solver';
-import { toNumber } from '../equations/values';
+import { isZero, toNumber } from '../equations/values';
 import { NO_TASK } from '../wording';
 import { axisAround } from './axis';
 import { type Plot, plotOf } from './plotter';
@@ -27,6 +28,11 @@ interface Shape {
 type Mark = Graph['marks'][number];
 
 const USUAL_VIEW = [-3, 3];
+
+/** An irrational value is rounded, since its exact form would cover the curve. */
+function shortLabel(value: Expression): string {
+  return numberValue(value) ? print(value) : String(Number(toNumber(value).toPrecision(3)));
+}
 
 /** With no solution to show, the view goes to where two curves come closest. */
 function closestApproach([first, second]: readonly Plot[]): number[] {
@@ -58,13 +64,16 @@ function graphOf(
   const plots = shapes.flatMap((shape) => shape.plots);
   const fixed = [...marks.map(({ x }) => x), ...shapes.flatMap(({ uprights }) => uprights)];
   if (![...fixed, ...marks.map(({ y }) => y)].every(Number.isFinite)) return null;
-  const xAxis = axisAround(
-    names[0],
-    marks.length > 0 ? fixed : [...fixed, ...closestApproach(plots)],
-    new Set(fixed).size > 1 ? 0.45 : 0.7,
-  );
-  const heights = [...marks.map(({ y }) => y), ...usualHeights(plots, samplesAcross(xAxis))];
-  const yAxis = axisAround(names[1], heights.length > 0 ? heights : USUAL_VIEW, 0.2);
+  const xAxis = axisAround(names[0], marks.length > 0 ? fixed : [...fixed, ...closestApproach(plots)], 0.45);
+  // Between several roots, the dips would look flat beside the steep ends.
+  const isWavy = marks.length > 1 && shapes.length === 1;
+  const sampled = samplesAcross(isWavy ? { min: Math.min(...fixed), max: Math.max(...fixed) } : xAxis);
+  const heights = [
+    ...(shapes.length === 1 ? [0] : []),
+    ...marks.map(({ y }) => y),
+    ...usualHeights(plots, sampled),
+  ];
+  const yAxis = axisAround(names[1], heights.length > 0 ? heights : USUAL_VIEW, isWavy ? 0.6 : 0.2);
   if (xAxis.ticks.length === 0 || yAxis.ticks.length === 0) return null;
   const curves = shapes.map(({ label, plots: branches, uprights }) => ({
     label,
@@ -81,6 +90,11 @@ function graphOf(
     : null;
 }
 
+function meetingAt(marks: readonly Mark[]): string {
+  if (marks.length === 0) return 'They never meet, so there is no real solution';
+  return `They meet at the solution${marks.length > 1 ? 's' : ''}`;
+}
+
 /** Each side of an equation as a curve. They meet at the solutions. */
 export function graphOfSides(
   equation: Relation,
@@ -89,7 +103,9 @@ export function graphOfSides(
   isIdentity: boolean,
 ): Graph | null {
   const height = unknown === 'y' ? 'z' : 'y';
-  const shapes = equation.sides.map((side) => ({
+  // A side that is 0 is the horizontal axis itself.
+  const drawn = equation.sides.filter((side) => !isZero(side));
+  const shapes = drawn.map((side) => ({
     label: print(relation(variable(height), '=', side)),
     plots: [plotOf(side)],
     uprights: [],
@@ -98,14 +114,14 @@ export function graphOfSides(
   const marks = roots.map((root) => ({
     x: toNumber(root),
     y: toNumber(substitute(left, { [unknown]: root })),
-    label: print(relation(variable(unknown), '=', root)),
+    label: `${unknown} ${numberValue(root) ? '=' : '≈'} ${shortLabel(root)}`,
   }));
-  const meeting = isIdentity
-    ? 'They coincide wherever the equation is true'
-    : marks.length > 0
-      ? `They meet at the solution${marks.length > 1 ? 's' : ''}`
-      : 'They never meet, so there is no real solution';
-  return graphOf([unknown, height], shapes, marks, `The graphs of the two sides. ${meeting}.`);
+  const opening =
+    drawn.length > 1
+      ? 'The graphs of the two sides'
+      : `The graph of ${shapes[0]?.label} and the ${unknown}-axis`;
+  const meeting = isIdentity ? 'They coincide wherever the equation is true' : meetingAt(marks);
+  return graphOf([unknown, height], shapes, marks, `${opening}. ${meeting}.`);
 }
 
 function shapeOf(equation: Relation, [across, up]: readonly [string, string]): Shape {
@@ -139,13 +155,9 @@ export function graphOfEquations(
   const marks = points.map(([x, y]) => ({
     x: toNumber(x),
     y: toNumber(y),
-    label: `(${print(x)}, ${print(y)})`,
+    label: `(${shortLabel(x)}, ${shortLabel(y)})`,
   }));
-  const meeting = isEndless
-    ? 'They are the same, so every point on them is a solution'
-    : marks.length > 0
-      ? `They meet at the solution${marks.length > 1 ? 's' : ''}`
-      : 'They never meet, so there is no solution';
+  const meeting = isEndless ? 'They are the same, so every point on them is a solution' : meetingAt(marks);
   const description =
     equations.length === 1 ? 'The graph of the equation.' : `The graphs of the equations. ${meeting}.`;
   return graphOf(

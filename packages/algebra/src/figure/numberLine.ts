@@ -21,11 +21,7 @@ export function numberLineOf(region: Region, unknown: string): NumberLine | null
       : 'everywhere, as every number is a solution';
   return {
     kind: 'numberLine',
-    axis: axisAround(
-      unknown,
-      ends.length > 0 ? ends.map(({ at }) => at) : [-3, 3],
-      ends.length > 1 ? 0.4 : 0.8,
-    ),
+    axis: axisAround(unknown, ends.length > 0 ? ends.map(({ at }) => at) : [-3, 3], 0.5),
     stretches,
     ends,
     description: isEmpty(region)

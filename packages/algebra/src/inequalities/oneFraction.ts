@@ -24,7 +24,7 @@ function uncancelled(side: Expression, { numerator, denominator }: Ratio): Ratio
 
 /** One step from 3x/(x - 3) < 1 towards one factored fraction against 0: (2x + 3)/(x - 3) < 0. */
 export function asOneFraction(line: Line): Rewrite | null {
-  const ratio = !line.polynomial() && toRatio(line.right) && toRatio(line.left);
+  const ratio = toRatio(line.right) && toRatio(line.left);
   if (!ratio) return null;
   if (isZero(line.left)) return rewrite(swapSides(line, ' to put 0 on the right'));
   if (!isZero(line.right)) {

@@ -8,6 +8,7 @@ import { isolateBlock } from '../equations/rules/isolate';
 import { factorLeft, standardForm } from '../equations/rules/polynomial';
 import { workOutNumbers } from '../equations/rules/tidy';
 import { unknownIsGone } from '../equations/rules/verdict';
+import { firstRewrite } from '../equations/solver';
 import { negateTerms, splitTerm } from '../equations/terms';
 import { isOrdering, isZero, realSign, reversed } from '../equations/values';
 import { asOneFraction } from './oneFraction';
@@ -35,7 +36,6 @@ function splitAbsoluteInequality(line: Line): Rewrite | null {
   const inside = line.has(line.left) ? insideBars(line.left) : null;
   const { right, sign } = line;
   if (!inside || !isOrdering(sign) || line.blocksOf(right).some(insideBars)) return null;
-  if (isRestricted(line.relation, line.unknown)) return null;
   const isLess = sign === '<' || sign === '≤';
   if ((realSign(right) ?? 1) <= 0) return againstNonPositive(line, inside, isLess);
   const low = negateTerms(right);
@@ -73,13 +73,17 @@ function factorAgainstZero(line: Line): Rewrite | null {
   return line.polynomial() && !isFactoredAgainstZero(line) ? (standardForm(line) ?? factorLeft(line)) : null;
 }
 
-/** In teaching order. What none of them applies to is solved by testing intervals. */
-export const INEQUALITY_RULES: readonly Rule[] = [
+const RULES: readonly Rule[] = [
   unknownIsGone,
   workOutNumbers,
   isolateLetterOrBars,
   splitAbsoluteInequality,
   barsToTheLeft,
   factorAgainstZero,
-  asOneFraction,
 ];
+
+/** The next line, or null where it is time to test intervals. */
+export function nextInequality(line: Line): Rewrite | null {
+  // The other rules could cancel a root or a denominator, and forget the values that it rules out.
+  return isRestricted(line.relation, line.unknown) ? asOneFraction(line) : firstRewrite(RULES, line);
+}

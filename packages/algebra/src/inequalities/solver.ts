@@ -15,10 +15,9 @@ import { lineText, type Move, move, type Rewrite, rewrite } from '../equations/m
 import { mirrored } from '../equations/rules/balance';
 import { isolateBlock } from '../equations/rules/isolate';
 import { workOutNumbers, workOutRight } from '../equations/rules/tidy';
-import { firstRewrite } from '../equations/solver';
 import { reversed } from '../equations/values';
 import { describe, EVERYWHERE, intersection, isEmpty, NOWHERE, ray, type Region, union } from './region';
-import { INEQUALITY_RULES } from './rules';
+import { nextInequality } from './rules';
 import { type Charted, signChart } from './signChart';
 
 function pairsOf({ sides, signs }: Relation): Relation[] {
@@ -99,8 +98,7 @@ function solveFrom(statement: Statement, context: Context, depth: number): Chart
   const line = new Line(statement, context);
   if (statement.signs.length > 1) return solveChain(line, depth);
   if (line.sign === '=') return solveAndCheck(statement, context, { showsChecks: false });
-  const step =
-    workOutRight(line) ?? (line.isolated?.kind === 'variable' ? null : firstRewrite(INEQUALITY_RULES, line));
+  const step = workOutRight(line) ?? (line.isolated?.kind === 'variable' ? null : nextInequality(line));
   if (step) return follow(step, context, depth);
   return line.isolated?.kind === 'variable'
     ? { moves: [], region: ray(line.sign, line.right) }

@@ -48,7 +48,7 @@ function rearranged(statement: Statement, context: Context): Solution {
   }
   throw new Decline(
     'unsupported',
-    'An inequality with more than one letter has to be linear in the letter that you solve for.',
+    'With more than one letter, only an equation or a single linear inequality can be solved.',
   );
 }
 

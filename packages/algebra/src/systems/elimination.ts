@@ -123,7 +123,7 @@ export function eliminate(system: readonly Numbered[], nextLabel: () => number):
       const label = nextLabel();
       const isUsedAgain = system.length > 2 || pairing.total.variables().length > 1;
       moves.push(...pairingMoves(pairing, name, isUsedAgain ? `. Call this equation ${label}` : ''));
-      return { equation: inStandardForm(pairing.total), label };
+      return { equation: inStandardForm(pairing.total), label, isLatest: !isUsedAgain };
     });
   return { moves, kept: plan.pivot, rest };
 }

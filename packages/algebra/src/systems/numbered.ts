@@ -7,6 +7,8 @@ import type { Move } from '../equations/moves';
 export interface Numbered {
   readonly equation: Relation;
   readonly label: number;
+  /** It is the line just written, so the next step need not name it. */
+  readonly isLatest?: boolean;
 }
 
 /** One equation set aside to find a letter from later, and the smaller system that is left. */

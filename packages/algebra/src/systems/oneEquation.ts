@@ -13,11 +13,11 @@ import { substitute } from '../core/substitute';
 import { solveAndCheck } from '../equations/conclusion';
 import { domainFault } from '../equations/domain';
 import type { Context } from '../equations/line';
-import { aside, asides, introduced, listed, lowerFirst, type Move } from '../equations/moves';
+import { aside, asides, introduced, listed, type Move } from '../equations/moves';
 import { solveEquation } from '../equations/solver';
 import { type Point, truthOf } from '../equations/truth';
 import { simplest } from '../equations/values';
-import { balanceOf } from './numbered';
+import { balanceOf, type Numbered } from './numbered';
 
 /** A value that holds a letter, or a letter with no value, means that there are infinitely many solutions. */
 export interface Points {
@@ -31,23 +31,6 @@ export function equalities(point: Point): Relation[] {
   return Object.keys(point)
     .sort()
     .map((name) => relation(variable(name), '=', point[name] as Expression));
-}
-
-/** Several short steps as one: "Simplify, add 3 to both sides and then divide both sides by 2". */
-function inOneStep(moves: readonly Move[]): Move[] {
-  const last = moves[moves.length - 1];
-  const isStraight = moves.every(({ line }) => typeof line !== 'string' && line.kind === 'relation');
-  if (!last || moves.length < 2 || !isStraight) return asides(moves);
-  const phrases = moves
-    .filter(({ action }) => !action.startsWith('Swap'))
-    .map(({ action }) =>
-      lowerFirst(/^[A-Z][^:,.]*both sides(?:[^,.]|\.\d)*/.exec(action)?.[0] ?? 'Simplify'),
-    );
-  const sentence = listed(
-    phrases.filter((phrase, at) => phrase !== phrases[at - 1]),
-    'and then',
-  );
-  return [aside(last.line, sentence.charAt(0).toUpperCase() + sentence.slice(1))];
 }
 
 /** An equation whose letters all cancel is true everywhere or nowhere. Null if some letter stays. */
@@ -65,7 +48,11 @@ export function settle(equation: Relation, context: Context): Points | null {
 }
 
 /** Solves one equation for one letter, one of `preferred` if it can. Any other letters stay free. */
-export function solveOne(equation: Relation, context: Context, preferred: readonly string[] = []): Points {
+export function solveOne(
+  { equation, label, isLatest }: Numbered,
+  context: Context,
+  preferred: readonly string[] = [],
+): Points {
   const settled = settle(equation, context);
   if (settled) return settled;
   const balance = balanceOf(equation);
@@ -74,18 +61,19 @@ export function solveOne(equation: Relation, context: Context, preferred: readon
   const pointsFrom = (roots: readonly Expression[]): Point[] => roots.map((root) => ({ [unknown]: root }));
   if (variablesOf(equation).length === 1) {
     const { moves, roots } = solveAndCheck(equation, { ...context, unknown }, { showsChecks: false });
-    if (roots) return { moves: asides(moves), points: pointsFrom(roots) };
+    const shown = isLatest ? asides(moves) : introduced(`Solve equation ${label} for ${unknown}`, moves);
+    if (roots) return { moves: shown, points: pointsFrom(roots) };
   } else if (balance?.degree() === 1) {
     const { moves, roots } = solveEquation(equation, { ...context, unknown });
-    const opening = `This has more than one variable, so get ${unknown} in terms of the rest:`;
-    return { moves: introduced(opening, inOneStep(moves)), points: pointsFrom(roots) };
+    const opening = `${isLatest ? 'This' : `Equation ${label}`} has more than one variable, so get ${unknown} in terms of the rest`;
+    return { moves: introduced(opening, moves), points: pointsFrom(roots) };
   }
   throw new Decline('unsupported', 'There are too few different equations for these unknowns.');
 }
 
 /** Puts the values found so far into an equation that was set aside, to find the letter that only it has. */
 export function backSubstitute(
-  kept: Relation,
+  { equation: kept, label }: Numbered,
   point: Point,
   context: Context,
   seenSince: readonly string[],
@@ -98,7 +86,7 @@ export function backSubstitute(
   if (domainFault(equation, {}) !== null)
     return { moves: [aside(kept, `This has no value at ${given}, so reject that`)], points: [] };
   const missing = letters.filter((name) => !(name in point) && !seenSince.includes(name));
-  const found = solveOne(equation, context, missing);
+  const found = solveOne({ equation, label, isLatest: given !== '' }, context, missing);
   const goal = missing.length === 1 ? ` to find ${missing.join('')}` : '';
   const opening = given === '' ? [] : [aside(equation, `Put ${given} into ${print(kept)}${goal}`)];
   const extended = (next: Point): Point => {
@@ -109,5 +97,5 @@ export function backSubstitute(
       ...next,
     };
   };
-  return { moves: [...opening, ...inOneStep(found.moves)], points: found.points.map(extended) };
+  return { moves: [...opening, ...found.moves], points: found.points.map(extended) };
 }

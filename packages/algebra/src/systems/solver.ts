@@ -21,7 +21,7 @@ function leavesLineAndCurve({ kept, rest }: Reduction): boolean {
 function workBack({ kept, rest }: Reduction, context: Context, nextLabel: () => number): Points {
   const inner = reduce(rest, context, nextLabel);
   const seenSince = rest.flatMap(({ equation }) => variablesOf(equation));
-  const outer = inner.points.map((point) => backSubstitute(kept.equation, point, context, seenSince));
+  const outer = inner.points.map((point) => backSubstitute(kept, point, context, seenSince));
   return after(inner.moves, {
     moves: outer.flatMap(({ moves }) => moves),
     points: outer.flatMap(({ points }) => points),
@@ -30,7 +30,7 @@ function workBack({ kept, rest }: Reduction, context: Context, nextLabel: () => 
 
 function reduceLive(system: readonly Numbered[], context: Context, nextLabel: () => number): Points {
   const [only, second] = system;
-  if (!only || !second) return only ? solveOne(only.equation, context) : UNCONSTRAINED;
+  if (!only || !second) return only ? solveOne(only, context) : UNCONSTRAINED;
   const reduction =
     context.method === 'elimination'
       ? (eliminate(system, nextLabel) ?? substituteOne(system, context, nextLabel))

@@ -79,7 +79,7 @@ export function substituteOne(
   const solved = solveEquation(source.equation, { ...context, unknown });
   const value: Expression | undefined = solved.roots[0];
   if (!value) return null;
-  const moves = introduced(`Solve equation ${source.label} for ${unknown}:`, solved.moves);
+  const moves = introduced(`Solve equation ${source.label} for ${unknown}`, solved.moves);
   const verb =
     moves.length > 0 ? 'Substitute' : `Equation ${source.label} gives ${unknown} directly, so substitute`;
   const rest = system
@@ -88,7 +88,7 @@ export function substituteOne(
       if (!involves(other.equation, unknown)) return other;
       const equation = substitute(other.equation, { [unknown]: value });
       moves.push(aside(equation, `${verb} ${print(value)} for ${unknown} in equation ${other.label}`));
-      if (system.length === 2) return { ...other, equation };
+      if (system.length === 2) return { ...other, equation, isLatest: true };
       const { step, result } = relabelled(equation, context, nextLabel());
       moves.push(step);
       return result;

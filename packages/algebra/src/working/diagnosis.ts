@@ -2,9 +2,9 @@ import { type Expression, print, relation, type Statement, variable } from '@alg
 import { fromPolynomial, toPolynomial } from '../core/convert';
 import { Decline } from '../core/decline';
 import { contains, hasVariable, opposite } from '../core/shape';
-import { rejection } from '../equations/conclusion';
 import type { Context } from '../equations/line';
 import { lineText, listed } from '../equations/moves';
+import { rejection } from '../equations/puttingBack';
 import { insideBars } from '../equations/rules/absolute';
 import { solveEquation } from '../equations/solver';
 import { splitTerm } from '../equations/terms';

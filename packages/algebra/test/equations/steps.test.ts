@@ -30,7 +30,7 @@ it.each([
     ],
   ],
 ])('solves x^2 + 2x = 8 %s', (note, lines) => {
-  expect(linesOf('x^2+2x=8', note)).toEqual([...lines, '(-4)^2 + 2(-4) = 8; 2^2 + 2(2) = 8']);
+  expect(linesOf('x^2+2x=8', note)).toEqual([...lines, '2^2 + 2(2) = 8; (-4)^2 + 2(-4) = 8']);
 });
 
 it.each([
@@ -42,6 +42,14 @@ it.each([
   ['ax=b', 'solve for x', 'Divide both sides by a, which must not be 0'],
   ['2x+3y=6', '', 'solve for y in terms of the rest'],
 ])('%s (%s) says "%s"', (problem, note, words) => expect(wordsOf(problem, note)).toContain(words));
+
+it('checks a long irrational root with decimals', () => {
+  expect(linesOf('x^2=x+1').at(-1)).toBe('1.61803^2 ≈ 1.61803 + 1; (-0.618034)^2 ≈ -0.618034 + 1');
+});
+
+it('shows every term multiplied before it clears the fractions', () => {
+  expect(linesOf('x/3+1/2=2').slice(0, 2)).toEqual(['6(x/3) + 6(1/2) = 6(2)', '2x + 3 = 12']);
+});
 
 it('names the excluded values before clearing denominators', () => {
   expect(linesOf('1/x+1/(x-2)=1')[0]).toBe('x ≠ 0, x ≠ 2');

@@ -13,6 +13,13 @@ it('graphs both sides and marks where they meet', () => {
   for (const { x, y } of curves[0].runs.flat()) expect(y).toBeCloseTo(2 * x + 3);
 });
 
+it('leaves the axis to stand for a side that is 0, and rounds irrational labels', () => {
+  const { curves, marks, xAxis } = figureOf('x^2-2=0');
+  expect(curves).toHaveLength(1);
+  expect(marks.map(({ label }) => label)).toEqual(['x ≈ -1.41', 'x ≈ 1.41']);
+  expect(xAxis.ticks.every(({ at }) => Number.isInteger(at))).toBe(true);
+});
+
 it('marks real roots only, and the roots of an answer with ±', () => {
   expect(figureOf('x^3=8', 'allow complex solutions').marks.map(({ x }) => x)).toEqual([2]);
   expect(figureFor('x^2=9', '', 'x = ±3').marks.map(({ x }) => x)).toEqual([3, -3]);

@@ -27,6 +27,8 @@ it('eliminates the letter that takes least work', () => {
     '8x = 8',
     'x = 1',
     '3(1) + 2y = 7',
+    '3 + 2y = 7',
+    '2y = 4',
     'y = 2',
     '3(1) + 2(2) = 7; 5(1) - 2(2) = 1',
   ]);

@@ -1,13 +1,24 @@
 import { lcm as lcmOfIntegers, Rational } from '@algebra-photo-solver/calculator';
-import { childrenOf, type Expression, negate, number, print, product } from '@algebra-photo-solver/notation';
+import {
+  childrenOf,
+  type Expression,
+  negate,
+  number,
+  print,
+  product,
+  type Relation,
+  sum,
+} from '@algebra-photo-solver/notation';
 import { fromFactors, type Ratio, scaled, toPolynomial, toRatio } from '../../core/convert';
 import { divide, gcd, lcm } from '../../core/division';
 import { factorize } from '../../core/factorize';
+import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { contains, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
 import { listed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
 import { joinTerms, lettersFirst, multiplied, splitTerm, type Term, writeTerm } from '../terms';
+import { isZero } from '../values';
 
 function isWrittenAsFraction(term: Expression): boolean {
   return contains(term, ({ kind }) => kind === 'fraction' || kind === 'divide' || kind === 'mixed');
@@ -27,21 +38,22 @@ export function clearNumberFractions(line: Line, always = false): Rewrite | null
   if (fractional.length === 0 || !(always || holdsSum || isTangled)) return null;
   const denominators = [...new Set(fractional.map((term) => splitTerm(term).coefficient.denominator))];
   const multiplier = Rational.of(denominators.reduce(lcmOfIntegers));
-  const cleared = line.sides.map((side) =>
-    joinTerms(
-      termsOf(side).map((written) => {
-        const term = splitTerm(written);
-        return writeTerm(
-          { ...term, coefficient: term.coefficient.multiply(multiplier) },
-          line.context.decimals,
-        );
-      }),
-    ),
+  const onEachTerm = (change: (term: Expression) => Expression): Relation =>
+    line.withSides(...line.sides.map((side) => (isZero(side) ? side : sum(termsOf(side).map(change)))));
+  const times = (term: Expression): Expression =>
+    term.kind === 'negate' ? negate(times(term.operand)) : product([numberTree(multiplier), term]);
+  const cleared = onEachTerm((written) => {
+    const term = splitTerm(written);
+    return writeTerm({ ...term, coefficient: term.coefficient.multiply(multiplier) }, line.context.decimals);
+  });
+  const by = `by ${multiplier.toString()}${denominators.length > 1 ? ', the least common denominator,' : ''}`;
+  const goal = `to clear the fraction${fractional.length > 1 ? 's' : ''}`;
+  if (all.length === line.sides.length)
+    return rewrite(move(cleared, `Multiply ${line.bothSides} ${by} ${goal}`));
+  return rewrite(
+    move(onEachTerm(times), `Multiply every term on ${line.bothSides} ${by} ${goal}`),
+    move(cleared, `Work out each product. Every denominator divides into ${multiplier.toString()}`),
   );
-  const which = denominators.length > 1 ? `, the least common denominator,` : '';
-  const target = all.length > line.sides.length ? `every term on ${line.bothSides}` : line.bothSides;
-  const action = `Multiply ${target} by ${multiplier.toString()}${which} to clear the fraction${fractional.length > 1 ? 's' : ''}`;
-  return rewrite(move(line.withSides(...cleared), action));
 }
 
 /** A term as a number times some factors, over a primitive polynomial. */
@@ -125,7 +137,7 @@ export function clearDenominators(line: Line): Rewrite | null {
     line.context.decimals ? 1n : parts.map((part) => part.coefficient.denominator).reduce(lcmOfIntegers),
   );
   const cleared = sides.map((side) =>
-    joinTerms(
+    sum(
       side.map(({ coefficient, above, denominator }) => {
         const missing = splitTerm(factoredForm(line, divide(common, denominator).quotient));
         const factors = lettersFirst([...above, ...missing.above]);

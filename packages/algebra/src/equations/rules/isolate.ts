@@ -1,5 +1,12 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, negate, print, product } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  fraction,
+  negate,
+  print,
+  product,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { divide, gcd } from '../../core/division';
 import { Decline } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
@@ -7,6 +14,7 @@ import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
 import { type Move, move, type Rewrite, rewrite } from '../moves';
+import { splitTerm } from '../terms';
 import { isOrdering, rationalOf, realSign } from '../values';
 import { scalingMove, subtractTerms, swapSides } from './balance';
 import { clearNumberFractions } from './denominators';
@@ -127,7 +135,13 @@ export function isolateBlock(line: Line): Rewrite | null {
   const isLinear =
     sides.length === line.sides.length && sides.every((side) => side.degree(line.nameOf(block)) <= 1);
   if (!isLinear) return null;
-  const tidied = clearNumberFractions(line) ?? tidySides(line, block);
+  // Dividing by (1/2)b at one go is hard to follow, so the 2 is cleared first.
+  const hasLetterCoefficient = line.sides
+    .flatMap(termsOf)
+    .some(
+      (term) => line.has(term) && variablesOf(term).length > 1 && !splitTerm(term).coefficient.isInteger(),
+    );
+  const tidied = clearNumberFractions(line, hasLetterCoefficient) ?? tidySides(line, block);
   if (tidied) return tidied;
   const moved = line.has(own)
     ? moveTerms(line, block, own, others)

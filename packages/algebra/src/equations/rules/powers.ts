@@ -1,11 +1,22 @@
-import { compound, type Expression, number, plusMinus, print, root } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  constant,
+  type Expression,
+  negate,
+  number,
+  plusMinus,
+  print,
+  product,
+  type Relation,
+  root,
+} from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
 import { hasVariable, keyOf } from '../../core/shape';
 import type { Line } from '../line';
 import { move, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../moves';
 import { negateTerms } from '../terms';
-import { isImaginary, rationalOf, realSign, simplest } from '../values';
+import { isImaginary, rationalOf, realSign, simplest, type Style } from '../values';
 
 const ORDINALS = ['square', 'cube', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
 
@@ -18,6 +29,14 @@ export function rootOf(radicand: Expression, index: number): Expression {
   return root(radicand, index === 2 ? null : number(index));
 }
 
+/** The simplest form of a root. The square root of a negative number is i times a real one. */
+export function simplestRoot(radicand: Expression, index: number, style: Style): Expression {
+  if (hasVariable(radicand)) return rootOf(radicand, index);
+  if (isImaginary(radicand)) throw new Decline('unsupported', 'This needs the root of a complex number.');
+  if (index !== 2 || realSign(radicand) !== -1) return simplest(rootOf(radicand, index), style);
+  return simplest(product([constant('i'), root(simplest(negate(radicand), style))]), style);
+}
+
 /** (x - 4)^2 = 28 becomes x - 4 = 2√7 or x - 4 = -2√7, and x^3 = 8 becomes x = 2. */
 export function takeRoot(line: Line): Rewrite | null {
   const block = line.isolated;
@@ -27,17 +46,16 @@ export function takeRoot(line: Line): Rewrite | null {
   if (index > MAX_DEGREE) throw tooLarge('The degree is');
   const { right, context } = line;
   const sign = realSign(right);
-  const equals = (value: Expression): ReturnType<Line['withSides']> => line.withSides(block.base, value);
+  const equals = (value: Expression): Relation => line.withSides(block.base, value);
   if (sign === 0) return rewrite(move(equals(number(0)), 'A power is 0 only when its base is 0'));
   if (context.complex && index > 2) return null;
-  if (isImaginary(right)) throw new Decline('unsupported', 'This needs the square root of a complex number.');
   const isEven = index % 2 === 0;
   if (isEven && sign === -1 && !context.complex) {
     const reason = `${index === 2 ? 'The square' : 'An even power'} of a real number is never negative`;
     return rewrite(move(NO_REAL_SOLUTION, `${reason}, so ${print(block)} cannot equal ${print(right)}`));
   }
   const radical = rootOf(right, index);
-  const value = hasVariable(right) ? radical : simplest(radical, context);
+  const value = simplestRoot(right, index, context);
   const action = `Take the ${rootName(index)} root of both sides`;
   const isUnchanged = keyOf(value) === keyOf(radical);
   const fact = `Simplify the root: ${print(radical)} = ${print(value)}`;

@@ -9,20 +9,21 @@ import {
   power,
   print,
   product,
+  type Relation,
   root,
   sum,
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { Decline } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
 import { aside, type Move, move, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../moves';
 import { joinTerms } from '../terms';
-import { isImaginary, isZero, realSign, simplest } from '../values';
+import { isZero, realSign, simplest } from '../values';
 import { subtractTerms, swapSides } from './balance';
+import { simplestRoot } from './powers';
 import { tidySides } from './tidy';
 
 const TWO = number(2);
@@ -41,13 +42,12 @@ export function quadraticFormula(line: Line): Rewrite | null {
   const { context } = line;
   const [a, b, c] = coefficients;
   const [first, second, third] = [line.write(a), line.write(b), line.write(c)];
-  const is = (value: Expression): ReturnType<Line['withSides']> =>
-    line.withSides(variable(line.unknown), value);
+  const is = (value: Expression): Relation => line.withSides(variable(line.unknown), value);
   const inside = sum([power(second, TWO), negate(product([number(4), first, third]))]);
-  const rough = line.write(b.mul(b).sub(a.mul(c).scale(FOUR)));
+  const [square, cross] = [b.mul(b), a.mul(c).scale(FOUR).neg()];
+  const rough = line.write(square.add(cross));
+  const working = print(joinTerms([line.write(square), line.write(cross)]));
   const discriminant = hasVariable(rough) ? rough : simplest(rough, context);
-  if (isImaginary(discriminant))
-    throw new Decline('unsupported', 'This needs the square root of a complex number.');
   const [front, bottom] = [line.write(b.neg()), line.write(a.scale(Rational.TWO))];
   const over = (term: Expression): Expression => fraction(joinTerms([front, term]), bottom);
   // The formula's own letters must not be mistaken for the problem's.
@@ -62,7 +62,7 @@ export function quadraticFormula(line: Line): Rewrite | null {
     ),
     move(
       is(over(plusMinus(root(discriminant)))),
-      `Simplify. Under the root, the discriminant is ${print(discriminant)}`,
+      `Simplify. Under the root, the discriminant is ${[...new Set([working, print(discriminant)])].join(' = ')}`,
     ),
   ];
   const sign = realSign(discriminant);
@@ -75,7 +75,7 @@ export function quadraticFormula(line: Line): Rewrite | null {
       ...moves,
       move(is(simplest(over(number(0)), context)), 'The root is 0, so there is just one solution'),
     );
-  const radical = sign === null ? root(discriminant) : simplest(root(discriminant), context);
+  const radical = simplestRoot(discriminant, 2, context);
   if (keyOf(radical) !== keyOf(root(discriminant))) {
     moves.push(
       move(
