@@ -9,7 +9,7 @@ completely confused confusing correct could cheers detail detailed details deter
 doing done down due each easy equation equations exact exactly exam example exercise exercises explain explained
 explaining explanation expression expressions fast figure final find following for form formula fraction fractions
 from fully get give given go going got guide hard has have having hello help here hey hi homework how hw i i'd i'm
-i've if im image in indicated inequalities inequality instructions into is it it's its just kindly know last learn
+i've if im image in indicated inequalities inequality instructions into is it it's its just kindly know learn
 let like linear little look lost lot love math mathematics maths me method more morning much must my necessary need
 needed next now of ok okay on operation operations or out over paper perform photo picture please pls plz
 polynomial polynomials possible practice problem problems quadratic question questions quick quickly quiz radical
@@ -19,7 +19,9 @@ textbook thank thanks that the them then these this through thx to today tomorro
 trouble try trying ty understand urgent us use using value values variable variables very walk want was way we what
 what's whats when where why will with work working workings worksheet would write you your
 absolute binomial binomials compound exponential logarithmic monomial monomials system systems simultaneous
-simultaneously algebraically`;
+simultaneously algebraically
+afternoon any1 bro brother dad evening everything exams friend friends gonna hate helping helps idk lmao lol mom mum
+myself omg plss put quizzes rn sir sister soon teaching tests thing tmr tmrw ugh uh um ur wanna week yo`;
 
 const HARMLESS_WORDS = new Set(HARMLESS.trim().split(/\s+/));
 
@@ -38,5 +40,8 @@ export const HARMLESS_PHRASES: readonly string[] = [
   String.raw`(?:the )?order of operations|pemdas|bodmas|bidmas|(?:laws?|rules?|properties) of (?:exponents|indices)`,
   String.raw`(?:check|checking) for extraneous (?:solutions|roots)|(?:and|then) (?:check|verify)`,
   String.raw`(?:state|list|give) (?:the |any )?(?:restrictions|excluded values)`,
+  String.raw`(?:can|could|thank) u|like i(?:['’]m| am) (?:\d+|five)|(?:first|next|last) step|last (?:night|week|question)`,
+  String.raw`i (?:got|get|think(?: it['’]s| it is)?) (?:[a-z] ?= ?)?-?[\d./]+|is that (?:right|correct)`,
+  String.raw`(?:no|without) negative exponents`,
   String.raw`real (?:solutions?|numbers?)|in degrees`,
 ];

@@ -3,7 +3,7 @@ import type { Request } from './phrases';
 
 /** "4.", "4)", "4a)", "b)", "#4", "Question 4:". A bare "4." needs a space or a letter after it, unlike 4.5. */
 const PLAIN_LABEL =
-  /^\s*(?:(?:question|problem|exercise|example|ex\.?|no\.|q(?=\d+[.:)])|#)\s*#?\d{1,3}(?:\.\d+(?=[\s:]))?[a-h]?(?:[.:)]\s*|\s+)|\d{1,3}[a-h]?(?:\.?\)\s*|\.\s+|\.(?=[a-z(])|:\s+(?=\D))|[a-h](?:\)\s*|\.\s+)|[ⓐ-ⓗ①-⑳•]\s*)(?=\S)/i;
+  /^\s*(?:(?:question|problem|exercise|example|ex\.?|no\.|q(?=\d+[.:)])|#)\s*#?\d{1,3}(?:\.\d+(?=[\s:]))?[a-h]?(?:[.:)]\s*|\s+)|\d{1,3}[a-h]?(?:\.?\)\s*|\.\s+|\.(?=[a-z(])|:\s+(?=\D))|(?:[a-h]|i{1,3}|i?v|vi{1,3})(?:\)\s*|\.\s+)|[ⓐ-ⓗ①-⑳•]\s*)(?=\S)/i;
 /** "(4) 2x = 6", but not the products "(4)(x + 1)" and "(4) - 3". */
 const BRACKETED_LABEL = /^\s*\((?:\d{1,3}|[a-h]|i{1,3})\)\s+(?=[\w√|]|[-−]\S)/i;
 
@@ -14,6 +14,13 @@ export function withoutLabel(line: string): string {
 
 export function hasPlainLabel(line: string): boolean {
   return PLAIN_LABEL.test(line);
+}
+
+/** Drops what a worksheet prints after a problem: "(2 marks)", and a line such as "x =" or "Answer: ___". */
+export function withoutFormFields(text: string): string {
+  return text
+    .replace(/ ?[([]\d+ (?:marks?|points?|pts?)[)\]]/gi, '')
+    .replace(/\n ?(?:[a-z] ?=|answer ?[:=]?) ?_*$/i, '');
 }
 
 /** Drops what stands for the missing answer, as in "3 + 4 = ?", and a closing full stop. */

@@ -1,4 +1,5 @@
 import { isExpression, parse, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import { hasDecimal } from '../core/numbers';
 import { contains } from '../core/shape';
 import type { Task } from '../types';
 import { unknownsOf } from './lines';
@@ -28,10 +29,12 @@ function fitToExpression(task: Task): Task | string {
   return { ...task, goal, method: null };
 }
 
-function fitToRelations(task: Task, letters: readonly string[]): Task | string {
+function fitToRelations(task: Task, tree: Statement, letters: readonly string[]): Task | string {
   if (letters.length > 0 && letters.every((letter) => letter in task.values)) {
     return 'The note gives a value to every letter, which leaves nothing to solve for.';
   }
+  // Solutions come as fractions anyway, unless the problem has decimals.
+  if (task.goal === 'to-fraction' && !hasDecimal(tree)) return { ...task, goal: 'solve' };
   switch (task.goal) {
     case 'factor':
       return { ...task, goal: 'solve', method: task.method ?? 'factoring' };
@@ -71,7 +74,7 @@ export function fitTask(task: Task, tree: Statement): Task | string {
     unknown: task.unknown === null ? null : (asWritten(task.unknown, letters) ?? null),
     values: Object.fromEntries(values),
   };
-  if (!isExpression(tree)) return fitToRelations(fitted, letters);
+  if (!isExpression(tree)) return fitToRelations(fitted, tree, letters);
   // A log of a product splits only where each factor is positive, which books take for granted.
   const splitsLogs =
     task.goal === 'expand' &&

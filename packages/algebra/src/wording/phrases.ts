@@ -52,7 +52,7 @@ export const PHRASES: readonly Phrase[] = [
     },
   ),
   phrase(
-    String.raw`solve for (${LETTER})(?!\s*=|_)|make (${LETTER}) the subject|(?:for|find|isolate|calculate|determine|what is|what['’]?s|values? of) (${LETTER})${ENDS}(?! (?:sol|ans|val|way|root))|([a-z])\s*=\s*(?:\?|_+)|([a-z])(?= in terms of)`,
+    String.raw`solve for (${LETTER})(?!\s*=|_)|make (${LETTER}) the subject|(?:for|find|isolate|calculate|determine|what is|what['’]?s|values? of) (${LETTER})${ENDS}(?! (?:sol|ans|val|way|root))|([a-z])\s*=\s*(?:\?|_+)|([a-z])(?= in terms of)|what does ([a-z]) equal`,
     (match) => ({ unknown: match.slice(1).find(Boolean) }),
   ),
   phrase(String.raw`in terms of [a-z](?:, ?[a-z])*(?:,? and [a-z])?${ENDS}`, {}),
@@ -70,7 +70,7 @@ export const PHRASES: readonly Phrase[] = [
   phrase(String.raw`substitution`, { method: 'substitution' }),
   phrase(String.raw`elimination|addition method`, { method: 'elimination' }),
   phrase(
-    String.raw`factor(?:ing|ed|i[sz]e|i[sz]ation)?(?: out)?(?: the (?:gcf|greatest common factor))?(?: by grouping)?`,
+    String.raw`factor(?:ing|ed|i[sz]e|i[sz]ation)?(?: out)?(?: the (?:gcf|greatest common factor))?(?: by grouping)?|factors(?! of \d+\W*$)|difference of (?:two )?squares`,
     { goal: 'factor' },
   ),
   phrase(String.raw`rationali[sz]e(?: the denominators?)?`, { goal: 'rationalize' }),
@@ -93,7 +93,7 @@ export const PHRASES: readonly Phrase[] = [
     { goal: 'simplify' },
   ),
   phrase(
-    String.raw`(?:allow|include|including) (?:complex|imaginary)(?: numbers?| solutions?| roots)?|(?:complex|imaginary)(?: numbers?| solutions?| roots| zeros)?(?! fraction| rational)|in terms of i|a ?\+ ?bi form`,
+    String.raw`real (?:or|and) (?:complex|imaginary)|(?:allow|include|including) (?:complex|imaginary)(?: numbers?| solutions?| roots)?|(?:complex|imaginary)(?: numbers?| solutions?| roots| zeros)?(?! fraction| rational)|in terms of i|a ?\+ ?bi form`,
     { complex: true },
   ),
   phrase(String.raw`complex (?:fraction|rational)`, {}),

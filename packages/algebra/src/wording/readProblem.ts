@@ -6,8 +6,10 @@ import {
   isProse,
   separateInstruction,
   withoutBlank,
+  withoutFormFields,
   withoutLabel,
 } from './cleaning';
+import { withCommandInSymbols } from './commands';
 import { fitTask } from './fitTask';
 import { scanInstruction, taskFrom } from './instruction';
 import { endsInAnswer, isEquation, isSolvedForm, isSystem, unknownsOf } from './lines';
@@ -138,9 +140,9 @@ export function readProblem(problem: string, note: string): Problem {
     .trim();
   const unlabelled = withoutLabel(written);
   const noted = scanInstruction(note, true);
-  const separated = separateInstruction(unlabelled);
+  const separated = separateInstruction(withCommandInSymbols(withoutFormFields(unlabelled)));
   const body = withoutBlank(separated.maths);
-  // "Add 3 and 5" leaves "3 and 5", which is no maths either.
+  // "The sum of 3 and 5" leaves "3 and 5", which is no maths either.
   const isWords = isProse(body) || /^[^=<>≤≥≠]* and [^=<>≤≥≠]*$/.test(body) || /\$\d/.test(body);
   if (noted.rest !== '') {
     const message = `This part of the note is not something I can do: "${noted.rest.trim()}".`;
