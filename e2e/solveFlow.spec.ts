@@ -7,7 +7,7 @@ import {
   solveTyped,
   watchSolves,
 } from './support/solveFlow';
-import { button } from './support/solves';
+import { button, tab } from './support/solves';
 import { expect, expectAccessible, openApp, test } from './support';
 
 const problemField = (page) => page.getByRole('textbox', { name: 'Problem' });
@@ -224,6 +224,15 @@ test('it solves where the browser withholds secure-only features, as over plain 
   await expect(page.getByText('No camera to use')).toBeVisible();
   await solveTyped(page, '2x + 3 = 11');
   await expectAnswer(page, 'x equals 4');
+});
+
+test('the keyboard never lands on a tab that is out of view', async ({ page }) => {
+  for (const name of ['Study', 'Calculator', 'Solve']) await tab(page, name).click();
+  for (let presses = 0; presses < 14; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+  await expectAccessible(page);
 });
 
 test('a photo is solved with the keyboard alone', async ({ page }) => {

@@ -31,7 +31,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
         screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
       >
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tabs" component={Tabs} options={{ title: 'Solve' }} />
         {/* A swipe from the edge would take the frame's corner away from the student. */}
         <Stack.Screen name="Crop" getComponent={() => CropPage} options={{ gestureEnabled: false }} />
         <Stack.Screen

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { CrashBoundary } from '../components/CrashBoundary';
 import { SolvePage } from '../pages/solve/SolvePage';
 import { later } from './pageLoader';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
+import { TabFrame } from './TabFrame';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -13,7 +13,7 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Solve" getComponent={() => SolvePage} />

@@ -1,9 +1,4 @@
-import {
-  createNavigationContainerRef,
-  StackActions,
-  type PartialRoute,
-  type Route,
-} from '@react-navigation/native';
+import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
 import { Keyboard } from 'react-native';
 import { showToast } from '../components/Toast';
 import { useAttempt, type Attempt } from '../stores/attempt';
@@ -19,11 +14,11 @@ function isOn(page: keyof StackRoutes): boolean {
 
 /** Back from a solution leads to the tabs, not through the pages that made it. */
 function showSolution(id: string): void {
-  const tabs = navigationRef.getRootState()?.routes[0];
-  navigationRef.resetRoot({
-    index: 1,
-    routes: [tabs as PartialRoute<Route<string>>, { name: 'Solution', params: { id } }],
-  });
+  const stack = navigationRef.getRootState();
+  if (!stack) return;
+  const solution = { key: `solution-${Date.now()}`, name: 'Solution', params: { id } };
+  // The stack keeps its key, or the browser's history would keep the pages that go.
+  navigationRef.resetRoot({ ...stack, index: 1, routes: [...stack.routes.slice(0, 1), solution] });
   useDrafts.getState().update({ photo: null });
 }
 
