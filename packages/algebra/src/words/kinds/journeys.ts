@@ -71,6 +71,7 @@ export const slowerReturn: Plot = (trip, model) => {
       !/^ (?:round trip|in all)/.test(distance.after) &&
       !/\b(?:total|round)\b/.test(distance.before),
   );
+  need(trip.story.numbers().length === 0);
   trip.story.use(delay.clause);
   const [slow, fast] = trip.comparedSpeeds(model);
   model.fact(

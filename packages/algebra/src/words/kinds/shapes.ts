@@ -116,7 +116,7 @@ function measureOf(
   { before, after, unit, clause }: Mention,
   words: Readonly<Record<string, string>>,
 ): string {
-  if (unit.startsWith('square')) return 'area';
+  if (unit.startsWith('square')) return /\bperimeter (?:\w+ )?$/.test(before) ? misread() : 'area';
   const [adjective] =
     /^ (?:long|wide|high|tall|(?:in|on (?:a|each)) (?:length|width|height|side))\b/.exec(after) ?? [];
   const lead = before.split(/,| and | with | whose | (?:that|which) has /).pop() ?? '';
