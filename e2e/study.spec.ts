@@ -1,8 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { parse, speak } from '../packages/notation/src';
 import topic from '../client/assets/study/order-of-operations.json' with { type: 'json' };
 import { expect, expectAccessible, openApp, test } from './support';
-import { button, tab } from './support/solves';
+import { button, pressByKeyboard, tab } from './support/solves';
 
 /** The question on the page, which is known by its problem. */
 async function questionShown(page: Page) {
@@ -18,18 +18,6 @@ async function answer(page: Page, right: boolean) {
   await expect(page.getByText(right ? 'Right!' : 'Not quite.')).toBeVisible();
   await button(page, /^(Next|See score)$/).click();
   return question.id;
-}
-
-async function pressByKeyboard(page: Page, control: Locator, key = 'Enter') {
-  await expect(control).toBeVisible();
-  for (
-    let tabs = 0;
-    tabs < 40 && !(await control.evaluate((node) => node === document.activeElement));
-    tabs++
-  )
-    await page.keyboard.press('Tab');
-  await expect(control).toBeFocused();
-  await page.keyboard.press(key);
 }
 
 test('Acceptance 9: Quiz result and study locks', async ({ page }) => {
