@@ -15,6 +15,10 @@ export function hasVariable(tree: Statement): boolean {
   return contains(tree, (node) => node.kind === 'variable');
 }
 
+export function hasSum(tree: Statement): boolean {
+  return contains(tree, (node) => node.kind === 'sum');
+}
+
 export function termsOf(tree: Expression): readonly Expression[] {
   return tree.kind === 'sum' ? tree.terms : [tree];
 }

@@ -3,7 +3,7 @@ import { fromMonomial, fromPolynomial, toPolynomial } from '../core/convert';
 import { divideMonomials } from '../core/monomial';
 import { hasDecimal } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-import { contains, factorsOf, opposite, termsOf } from '../core/shape';
+import { factorsOf, hasSum, opposite, termsOf } from '../core/shape';
 import { type Line, simplified } from './simplify';
 import { signed, unsigned } from './term';
 
@@ -31,18 +31,27 @@ export function polynomialDivisionOf(expression: Expression): PolynomialDivision
     expression.kind === 'fraction'
       ? [expression.numerator, expression.denominator]
       : [expression.dividend, expression.divisor];
-  if (!contains(expression, ({ kind }) => kind === 'sum')) return null;
+  if (!hasSum(expression)) return null;
   const [dividend, divisor] = [toPolynomial(top), toPolynomial(bottom)];
   if (!dividend || !divisor || divisor.isZero() || dividend.degree() === 0) return null;
-  return top.kind === 'sum' || divisor.terms.length > 1 ? { top, bottom, dividend, divisor } : null;
+  return dividend.terms.length > 1 || divisor.terms.length > 1 ? { top, bottom, dividend, divisor } : null;
 }
 
 /** (6x^2 + 4x)/(2x) → 6x^2/(2x) + 4x/(2x) → 3x + 2 */
 function divideEachTerm({ dividend, top, bottom }: PolynomialDivision): Line[] {
-  const terms =
-    termsOf(top).length === dividend.terms.length ? termsOf(top) : termsOf(fromPolynomial(dividend));
+  const isPlain = termsOf(top).length === dividend.terms.length && !termsOf(top).some(hasSum);
+  const plain = isPlain ? top : fromPolynomial(dividend, { decimals: hasDecimal(top) });
+  const terms = termsOf(plain);
   const fractions = terms.map((term) => signed(term.kind === 'negate', fraction(unsigned(term), bottom)));
   return [
+    ...(isPlain
+      ? []
+      : [
+          {
+            expression: fraction(plain, bottom),
+            explanation: 'Multiply out the top and combine its like terms.',
+          },
+        ]),
     { expression: sum(fractions), explanation: `Divide each term of the top by ${print(bottom)}.` },
     {
       expression: sum(fractions.map((term) => simplified(term))),

@@ -1,5 +1,13 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, number, print, product, sum } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  fraction,
+  mapChildren,
+  number,
+  print,
+  product,
+  sum,
+} from '@algebra-photo-solver/notation';
 import { raised, toPolynomial } from '../core/convert';
 import { tooLarge } from '../core/limits';
 import { hasDecimal, numberValue } from '../core/numbers';
@@ -25,6 +33,7 @@ import {
 
 /** Above this, trial division no longer proves that what is left is prime. */
 const LARGEST_FACTORED = 10n ** 8n;
+const HIGHEST_INDEX = 100n;
 
 /** 360 → 2^3 × 3^2 × 5 */
 export function primeFactorization(tree: Expression): Line[] {
@@ -66,21 +75,20 @@ export function asSingleFraction(tree: Expression): Line[] {
   ];
 }
 
-/** x^(2/3) → root(3, x^2) */
-export function asRadical(tree: Expression): Line[] {
+function withRadicals(tree: Expression): Expression {
   const exponent = exponentValue(tree);
-  if (!exponent || exponent.isInteger() || exponent.denominator > 100n || !hasVariable(tree)) return [];
-  const expression = rootOf(
-    toThe(baseOf(tree), Rational.of(exponent.numerator)),
-    Number(exponent.denominator),
-  );
-  return [
-    {
-      expression,
-      explanation:
-        'Write it as a radical: the denominator of the exponent is the index, and the numerator is the power.',
-    },
-  ];
+  if (!exponent || exponent.isInteger() || exponent.denominator > HIGHEST_INDEX)
+    return mapChildren(tree, withRadicals);
+  return rootOf(toThe(baseOf(tree), Rational.of(exponent.numerator)), Number(exponent.denominator));
+}
+
+/** x^(2/3) → root(3, x^2) */
+export function asRadicals(tree: Expression): Line[] {
+  const expression = withRadicals(tree);
+  if (expression === tree || !hasVariable(tree)) return [];
+  const explanation =
+    'Write it as a radical: the denominator of the exponent is the index, and the numerator is the power.';
+  return [{ expression, explanation }];
 }
 
 /** (3 + 4i)/5 → 3/5 + (4/5)i */

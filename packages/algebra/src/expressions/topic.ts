@@ -1,7 +1,7 @@
 import { childrenOf, type Expression } from '@algebra-photo-solver/notation';
 import { isTrigonometric } from '../core/constants';
 import { hasDecimal, numberValue, numeralValue } from '../core/numbers';
-import { contains, hasVariable } from '../core/shape';
+import { contains, hasSum, hasVariable } from '../core/shape';
 import type { ProblemType } from '../types';
 import { logarithmOf } from './rules/logarithms';
 import { baseOf, exponentValue, isImaginaryUnit, partsOf, unsigned } from './term';
@@ -16,7 +16,6 @@ function anywhere(test: (node: Expression) => boolean): Kind['fits'] {
   return (expression) => contains(expression, test);
 }
 
-const hasSum = anywhere(({ kind }) => kind === 'sum');
 const dividesByVariable = anywhere(
   (node) =>
     (node.kind === 'fraction' && hasVariable(node.denominator)) ||

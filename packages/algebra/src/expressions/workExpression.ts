@@ -5,7 +5,7 @@ import { divide } from '../core/division';
 import { withinBudget } from '../core/limits';
 import { hasDecimal, numberValue } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-import { contains, hasVariable } from '../core/shape';
+import { contains, hasSum, hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import type { Goal, Task, Worked } from '../types';
 import { conclude, whyFinished, whyPrime } from './conclusion';
@@ -14,7 +14,7 @@ import { listed } from './engine/explain';
 import { factorSteps, isFactorable } from './factor/steps';
 import { divisionSteps, polynomialDivisionOf } from './longDivision';
 import {
-  asRadical,
+  asRadicals,
   asRealPlusImaginary,
   asSingleFraction,
   condenseLogarithms,
@@ -22,7 +22,7 @@ import {
   primeFactorization,
 } from './otherTasks';
 import { kindOf } from './topic';
-import { unsigned } from './term';
+import { partsOf, unsigned } from './term';
 import { Working } from './working';
 
 /** Does a task. It may give the topic that it turned out to be, or an answer in words. */
@@ -44,6 +44,14 @@ const simplify: Work = (working, task) => {
     working.add(condenseLogarithms(working.current));
   if (!working.hasStarted)
     working.add(task.goal === 'expand' ? expandLogarithm(problem) : asSingleFraction(problem));
+  return {};
+};
+
+/** A fractional exponent below the bar is a root too. */
+const rationalize: Work = (working, task) => {
+  simplify(working, task);
+  if (partsOf(working.current).below.length > 0 && working.add(asRadicals(working.current)))
+    working.simplify(task);
   return {};
 };
 
@@ -74,7 +82,7 @@ function isDivisionExercise(expression: Expression): boolean {
   const division = polynomialDivisionOf(expression);
   if (!division || division.divisor.degree() === 0) return false;
   const { dividend, divisor } = division;
-  if (divisor.terms.length > 1) return expression.kind === 'divide';
+  if (divisor.terms.length > 1 || division.top.kind !== 'sum') return expression.kind === 'divide';
   return dividend.terms.some((term) => divide(Polynomial.of([term]), divisor).remainder.isZero());
 }
 
@@ -84,9 +92,7 @@ const chooseTask: Work = (working, task) => {
   if (isDivisionExercise(problem)) return dividePolynomials(working, task);
   const polynomial = problem.kind === 'sum' && toPolynomial(problem);
   const isPlain =
-    polynomial &&
-    polynomial.terms.length === problem.terms.length &&
-    !problem.terms.some((term) => contains(term, ({ kind }) => kind === 'sum'));
+    polynomial && polynomial.terms.length === problem.terms.length && !problem.terms.some(hasSum);
   const hasCommonNumber =
     polynomial && polynomial.content().isInteger() && !polynomial.content().abs().isOne();
   if (isPlain && (hasCommonNumber || isFactorable(polynomial))) return factor(working, task);
@@ -95,7 +101,8 @@ const chooseTask: Work = (working, task) => {
   const division = polynomialDivisionOf(problem);
   if (division && division.divisor.terms.length > 1 && division.dividend.degree() > division.divisor.degree())
     return dividePolynomials(working, task);
-  [toMixedNumber, toDecimal, toFraction, asRadical].some((convert) => working.add(convert(problem)));
+  [toMixedNumber, toDecimal, toFraction].some((convert) => working.add(convert(problem)));
+  if (problem.kind === 'power' && working.add(asRadicals(problem))) working.simplify(task);
   if (!working.hasStarted && ['number', 'variable'].includes(unsigned(problem).kind)) {
     throw new Decline('unsupported', `There is nothing to work out in ${print(problem)} alone.`);
   }
@@ -122,7 +129,7 @@ const WORK: Readonly<Record<Goal, Work>> = {
   simplify,
   evaluate: simplify,
   expand: simplify,
-  rationalize: simplify,
+  rationalize,
   factor,
   divide: dividePolynomials,
   'to-decimal': converting('Decimals', (working) => working.add(toDecimal(working.current))),

@@ -7,7 +7,7 @@ import { withinBudget } from '../../core/limits';
 import { type Monomial, multiplyMonomials } from '../../core/monomial';
 import { hasDecimal } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
-import { contains, factorsOf, termsOf } from '../../core/shape';
+import { factorsOf, hasSum, termsOf } from '../../core/shape';
 import { type Line, simplified, simplifySteps } from '../simplify';
 import { baseOf, exponentValue, isOne, termOf } from '../term';
 import { type Split, type Technique, type Terms, Writer } from './bracket';
@@ -61,9 +61,7 @@ export function isFactorable(polynomial: Polynomial): boolean {
 /** Null unless every term is a plain monomial. */
 function writtenTerms(tree: Expression): Terms | null {
   const trees = termsOf(tree);
-  const terms = trees.flatMap((term) =>
-    contains(term, ({ kind }) => kind === 'sum') ? [] : (toPolynomial(term)?.terms ?? []),
-  );
+  const terms = trees.flatMap((term) => (hasSum(term) ? [] : (toPolynomial(term)?.terms ?? [])));
   return terms.length === trees.length ? terms : null;
 }
 

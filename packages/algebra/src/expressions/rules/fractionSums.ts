@@ -133,7 +133,11 @@ export const addUnlikeFractions: Rule = (site) => {
     };
   });
   const rewritten = sum(numerators.map(({ negative, top }) => signed(negative, fraction(top, bottom))));
-  const moves = [move('commonDenominator', rewritten, bottom), joinedOver(numerators, bottom)];
-  if (!factored.some(({ isNew }) => isNew)) return moves;
-  return [move('factorDenominators', sum(factored.map(({ term }) => term))), ...moves];
+  const isFactored = factored.some(({ isNew }) => isNew);
+  const before = isFactored ? sum(factored.map(({ term }) => term)) : site.node;
+  return [
+    ...(isFactored ? [move('factorDenominators', before)] : []),
+    ...(keyOf(before) === keyOf(rewritten) ? [] : [move('commonDenominator', rewritten, bottom)]),
+    joinedOver(numerators, bottom),
+  ];
 };

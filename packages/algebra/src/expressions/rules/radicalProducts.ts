@@ -97,7 +97,11 @@ export const rootToPower: Rule = (site, { signs }) => {
 export const nestedRootToPower: Rule = ({ node }, { signs }) => {
   if (!isRoot(node) || node.radicand.kind !== 'product') return null;
   const { factors } = node.radicand;
-  const holdsRoot = factors.some((factor) => isRoot(factor) && factor.radicand.kind === 'variable');
+  const holdsRoot = factors.some((factor) =>
+    isRoot(factor)
+      ? factor.radicand.kind === 'variable'
+      : hasFractionalExponent(factor) && hasVariable(factor),
+  );
   if (!holdsRoot || !factors.every((factor) => signs.isNonNegative(factor))) return null;
   const asPower = (factor: Expression): Expression =>
     isRoot(factor) ? toThe(factor.radicand, Rational.of(1, indexOf(factor) ?? 2)) : factor;
