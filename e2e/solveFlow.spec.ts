@@ -7,7 +7,7 @@ import {
   solveTyped,
   watchSolves,
 } from './support/solveFlow';
-import { button, tab } from './support/solves';
+import { button, pressByKeyboard, tab } from './support/solves';
 import { expect, expectAccessible, openApp, test } from './support';
 
 const problemField = (page) => page.getByRole('textbox', { name: 'Problem' });
@@ -236,19 +236,6 @@ test('the keyboard never lands on a tab that is out of view', async ({ page }) =
 });
 
 test('a photo is solved with the keyboard alone', async ({ page }) => {
-  async function press(name) {
-    const control = button(page, name);
-    await expect(control).toBeEnabled();
-    for (
-      let tabs = 0;
-      tabs < 8 && !(await control.evaluate((node) => node === document.activeElement));
-      tabs++
-    ) {
-      await page.keyboard.press('Tab');
-    }
-    await expect(control).toBeFocused();
-    await page.keyboard.press('Enter');
-  }
-  for (const name of ['Take photo', 'Solve', 'Copy answer']) await press(name);
+  for (const name of ['Take photo', 'Solve', 'Copy answer']) await pressByKeyboard(page, button(page, name));
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('x = 4');
 });

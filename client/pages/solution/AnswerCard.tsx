@@ -2,12 +2,13 @@ import { calculatorInput } from '@algebra-photo-solver/algebra';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { MathText } from '../../components/math';
 import { PillButton } from '../../components/PillButton';
 import { showToast } from '../../components/Toast';
-import { colors, radii, space, type } from '../../theme';
+import { colors, radii, sizes, space, type } from '../../theme';
+import { clamp } from '../../utils/geometry';
 import { spoken } from '../../utils/spoken';
 import type { Worked } from './useMethods';
 
@@ -27,6 +28,18 @@ const MARKS = {
   },
 } as const;
 
+/** The margins of the sheet, the card and the highlight, on both sides. */
+const MARGINS = 6 * space.md;
+const LETTER_WIDTH = 0.52;
+
+/** As large as fits on a line, or failing that, as keeps each of its alternatives on one. */
+function sizeFor(answer: string, windowWidth: number): number {
+  const room = Math.min(windowWidth, sizes.column) - MARGINS;
+  const fitting = (text: string): number => Math.floor(room / (LETTER_WIDTH * text.length));
+  const ofEachPart = Math.min(...answer.split(' or ').map(fitting));
+  return fitting(answer) >= 20 ? Math.min(28, fitting(answer)) : clamp(ofEachPart, 16, 22);
+}
+
 async function copy(answer: string): Promise<void> {
   const copied = await setStringAsync(answer).catch(() => false);
   showToast(copied ? 'Answer copied.' : "Couldn't copy the answer.");
@@ -36,6 +49,7 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
   const navigation = useNavigation();
   const { finalAnswer, numericValue, checked, source } = worked;
   const mark = MARKS[checked];
+  const { width } = useWindowDimensions();
 
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`Answer: ${spoken(finalAnswer)}`),
@@ -59,7 +73,7 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
         </View>
       </View>
       <View style={styles.answer}>
-        <MathText testID="answer" text={finalAnswer} size={finalAnswer.length > 26 ? 20 : 28} bold centered />
+        <MathText testID="answer" text={finalAnswer} size={sizeFor(finalAnswer, width)} bold centered />
       </View>
       {mark.detail && <Text style={styles.detail}>{mark.detail}</Text>}
       <View style={styles.actions}>

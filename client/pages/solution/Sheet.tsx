@@ -15,6 +15,7 @@ interface Props {
 }
 
 const DRAG_SLOP = 6;
+const PEEK = 64;
 
 /**
  * The blue sheet. It is the lower part of one scroll view, so a drag anywhere on it, a wheel or the arrow keys
@@ -38,9 +39,8 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
   const [held, setHeld] = useState(true);
   if (held && viewport && raised >= room) setHeld(false);
 
-  // Just high enough to show the answer.
-  const start =
-    viewport && back && top ? Math.min(raised, raised + top.height + space.md + bottom - room) : 0;
+  // Just high enough to show the answer, and that steps follow it.
+  const start = viewport && back && top ? Math.min(raised, raised + top.height + PEEK + bottom - room) : 0;
   useEffect(() => {
     if (start > offset.current) scroller.current?.scrollTo({ y: start, animated: false });
   }, [start]);
