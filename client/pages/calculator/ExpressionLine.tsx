@@ -1,12 +1,12 @@
 import { isFinished, layoutEntry, speakEntry } from '@algebra-photo-solver/calculator';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useCalculator } from '../../stores/calculator';
 import { useSettings } from '../../stores/settings';
 import { colors, space } from '../../theme';
 import { moveCursor } from './actions';
 import { fitted, type Room } from './fitted';
-import { CursorRef, typesetEntry } from './typesetEntry';
+import { claimsTouch, CursorRef, typesetEntry } from './typesetEntry';
 
 /** How much is kept in view on each side of the cursor. */
 const LOOK_AHEAD = 40;
@@ -16,38 +16,67 @@ function offsetShowing(start: number, end: number, offset: number, extent: numbe
   return Math.max(0, Math.min(start, Math.max(offset, end - extent)));
 }
 
-/** A long or tall entry first shrinks, then scrolls to follow the cursor. */
-export function ExpressionLine({ size }: { size: number }): ReactElement {
+function Spoken(props: ViewProps): ReactElement {
+  const tokens = useCalculator((state) => state.session.entry.tokens);
+  return <View accessible role="group" aria-label={`Expression: ${speakEntry(tokens)}`} {...props} />;
+}
+
+interface TypedProps {
+  size: number;
+  room: Room;
+  onCursorAt: (left: number, top: number, width: number, height: number) => void;
+}
+
+function Typed({ size, room, onCursorAt }: TypedProps): ReactElement {
   const session = useCalculator((state) => state.session);
   const format = useSettings((state) => state.resultFormat);
-  const [room, setRoom] = useState<Room>({ width: Infinity, height: Infinity });
-  const [across, down] = [useRef<ScrollView>(null), useRef<ScrollView>(null)];
-  const [contentRef, cursorRef] = [useRef<View>(null), useRef<View>(null)];
-  const offset = useRef({ x: 0, y: 0 });
+  const content = useRef<View>(null);
+  const cursor = useRef<View>(null);
 
   const row = layoutEntry(session);
-  const color = isFinished(session) ? colors.muted : colors.ink;
   const line = fitted(size, { ...room, width: room.width - 2 * space.md }, (fittedSize) =>
-    typesetEntry(row, { size: fittedSize, color, bold: false }, format),
+    typesetEntry(row, { size: fittedSize, color: colors.ink, bold: false }, format),
   );
   // The width is a guess, and measuring on every key would cost a second layout.
   const surelyFits = line.width < 0.7 * room.width && line.above + line.below <= room.height;
-
   useEffect(() => {
-    if (surelyFits || !contentRef.current) return;
-    cursorRef.current?.measureLayout(contentRef.current, (left, top, width, height) => {
-      const x = offsetShowing(left - LOOK_AHEAD, left + width + LOOK_AHEAD, offset.current.x, room.width);
-      const y = offsetShowing(top, top + height, offset.current.y, room.height);
-      if (x !== offset.current.x) across.current?.scrollTo({ x, animated: false });
-      if (y !== offset.current.y) down.current?.scrollTo({ y, animated: false });
-    });
+    if (!surelyFits && content.current) cursor.current?.measureLayout(content.current, onCursorAt);
   });
 
   return (
     <View
-      accessible
-      role="group"
-      aria-label={`Expression: ${speakEntry(session.entry.tokens)}`}
+      ref={content}
+      aria-hidden
+      onStartShouldSetResponder={claimsTouch}
+      onResponderRelease={() => moveCursor(Infinity)}
+      style={[styles.content, isFinished(session) && styles.finished]}
+    >
+      <View
+        onStartShouldSetResponder={claimsTouch}
+        onResponderRelease={() => moveCursor(0)}
+        style={styles.lead}
+      />
+      <CursorRef value={cursor}>{line.element}</CursorRef>
+    </View>
+  );
+}
+
+/** A long or tall entry first shrinks, then scrolls to follow the cursor. A key redraws only its inner parts. */
+export function ExpressionLine({ size }: { size: number }): ReactElement {
+  const [room, setRoom] = useState<Room>({ width: Infinity, height: Infinity });
+  const across = useRef<ScrollView>(null);
+  const down = useRef<ScrollView>(null);
+  const offset = useRef({ x: 0, y: 0 });
+
+  const showCursor: TypedProps['onCursorAt'] = (left, top, width, height) => {
+    const x = offsetShowing(left - LOOK_AHEAD, left + width + LOOK_AHEAD, offset.current.x, room.width);
+    const y = offsetShowing(top, top + height, offset.current.y, room.height);
+    if (x !== offset.current.x) across.current?.scrollTo({ x, animated: false });
+    if (y !== offset.current.y) down.current?.scrollTo({ y, animated: false });
+  };
+
+  return (
+    <Spoken
       testID="expression"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
       style={styles.line}
@@ -61,30 +90,17 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
       >
         <ScrollView
           ref={across}
-          keyboardShouldPersistTaps="always"
           horizontal
           tabIndex={0}
+          keyboardShouldPersistTaps="always"
           scrollEventThrottle={16}
           onScroll={({ nativeEvent }) => (offset.current.x = nativeEvent.contentOffset.x)}
           contentContainerStyle={styles.filling}
         >
-          <View
-            ref={contentRef}
-            aria-hidden
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={() => moveCursor(Infinity)}
-            style={styles.content}
-          >
-            <View
-              onStartShouldSetResponder={() => true}
-              onResponderRelease={() => moveCursor(0)}
-              style={styles.lead}
-            />
-            <CursorRef value={cursorRef}>{line.element}</CursorRef>
-          </View>
+          <Typed size={size} room={room} onCursorAt={showCursor} />
         </ScrollView>
       </ScrollView>
-    </View>
+    </Spoken>
   );
 }
 
@@ -98,5 +114,6 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     userSelect: 'none',
   },
+  finished: { opacity: 0.85 },
   lead: { width: space.md, alignSelf: 'stretch' },
 });

@@ -1,6 +1,6 @@
 import type { ResultFormat } from '@algebra-photo-solver/calculator';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { memo, startTransition, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSettings } from '../../stores/settings';
 import { useTape, type CalcEntry } from '../../stores/tape';
@@ -32,11 +32,19 @@ const Rows = memo(function Rows({ rows, format }: Props): ReactElement {
   );
 });
 
+/** The value as of the last frame, so that a key paints its result before the list is drawn again. */
+function useAfterPaint<Value>(value: Value): Value {
+  const [shown, setShown] = useState(value);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setShown(value)));
+    return () => cancelAnimationFrame(frame);
+  }, [value]);
+  return shown;
+}
+
 export function Tape(): ReactElement {
-  // Deferred, so that "=" and the format key paint the result before the list is drawn again.
-  const rows = useDeferredValue(useTape((state) => state.rows));
-  const format = useDeferredValue(useSettings((state) => state.resultFormat));
-  const loaded = useTape((state) => state.loaded);
+  const { rows, loaded } = useAfterPaint(useTape());
+  const format = useAfterPaint(useSettings((state) => state.resultFormat));
   useEffect(() => void useTape.getState().load(), []);
 
   return (

@@ -13,7 +13,7 @@ function Cursor({ style }: Pick<ViewProps, 'style'>): ReactElement {
   return <View ref={useContext(CursorRef)} testID="cursor" style={style} />;
 }
 
-function claimsTouch(): boolean {
+export function claimsTouch(): boolean {
   return true;
 }
 

@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { hasHermes, runOnHermes } from '../../calculator/test/support/hermes';
+import { alternativesFor, calculatorInput, check, figureFor, solve } from '../src';
+
+const PROBLEMS = [
+  ['2x + 3 = 11', '', 'x = 4'],
+  ['x^2 - 2x - 1 = 0', '', 'x = 1 ± √2'],
+  ['√(x + 7) = x + 1', '', 'x = 2'],
+  ['3 - 2x < 9', '', 'x > -3'],
+  ['x + y = 5; x - y = 1', '', 'x = 3, y = 2'],
+  ['6x^2 + 7x - 3', 'factor', '(2x + 3)(3x - 1)'],
+  ['√72 + √8', 'simplify', '8√2'],
+  ['123456789012345678901/7 + 1/7', '', '123456789012345678902/7'],
+];
+
+/** Has no free names, since its own text also runs on Hermes. */
+function workAll(problems, algebra) {
+  return problems.map(([problem, note, answer]) => ({
+    outcome: algebra.solve(problem, note),
+    verdict: algebra.check(problem, note, answer),
+    alternatives: algebra.alternativesFor(problem, note),
+    hasFigure: algebra.figureFor(problem, note, answer) !== null,
+    forCalculator: algebra.calculatorInput(answer),
+  }));
+}
+
+test.runIf(hasHermes)('solving and checking give the same on Hermes', () => {
+  const onNode = workAll(PROBLEMS, { alternativesFor, calculatorInput, check, figureFor, solve });
+  const source = `import * as algebra from '../src'; export default (${workAll})(${JSON.stringify(PROBLEMS)}, algebra);`;
+  expect(onNode.map(({ verdict }) => verdict)).toEqual(PROBLEMS.map(() => 'right'));
+  expect(runOnHermes(source, import.meta.dirname)).toEqual(JSON.parse(JSON.stringify(onNode)));
+});
