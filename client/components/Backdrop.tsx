@@ -7,7 +7,7 @@ import { gradient, space } from '../theme';
 interface Props {
   children: ReactNode;
   /** The buttons, which stay in view below the content. */
-  footer?: ReactNode;
+  footer: ReactNode;
 }
 
 /** A page on the blue gradient, with its content centred. */
@@ -18,7 +18,7 @@ export function Backdrop({ children, footer }: Props): ReactElement {
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={styles.footer}>{footer}</View>
     </LinearGradient>
   );
 }

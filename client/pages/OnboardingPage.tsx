@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Backdrop } from '../components/Backdrop';
 import { Icon } from '../components/Icon';
@@ -32,13 +32,26 @@ const ROOMY_HEIGHT = 700;
 
 export function OnboardingPage(): ReactElement {
   const update = useSettings((settings) => settings.update);
-  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const { height } = useWindowDimensions();
+  const roomy = height >= ROOMY_HEIGHT;
+  // The notice stays beside the button, so that nobody continues without seeing it.
+  const consent = (
+    <>
+      <ScrollView tabIndex={0} style={{ maxHeight: height / 3 }} contentContainerStyle={styles.notice}>
+        <Icon name="shield-lock-outline" />
+        <Text style={[styles.small, styles.noticeText]}>
+          {PRIVACY_NOTICE} By continuing, you agree to this.
+        </Text>
+      </ScrollView>
+      <PillButton label="Continue" tone="black" onPress={() => void update({ onboarded: true })} />
+    </>
+  );
   return (
-    <Backdrop>
+    <Backdrop footer={consent}>
       <Text
         role="heading"
         aria-level={1}
-        style={[roomy ? styles.title : type.title, styles.first]}
+        style={roomy ? styles.title : type.title}
         maxFontSizeMultiplier={1.3}
       >
         Algebra Photo Solver
@@ -58,33 +71,17 @@ export function OnboardingPage(): ReactElement {
           </View>
         </View>
       ))}
-      <View style={[styles.notice, roomy && styles.roomyNotice]}>
-        <Icon name="shield-lock-outline" />
-        <Text style={[styles.small, styles.noticeText]}>
-          {PRIVACY_NOTICE} By continuing, you agree to this.
-        </Text>
-      </View>
-      {/* After the notice, so that nobody continues without passing it. */}
-      <PillButton
-        label="Continue"
-        tone="black"
-        style={styles.button}
-        onPress={() => void update({ onboarded: true })}
-      />
     </Backdrop>
   );
 }
 
 const styles = StyleSheet.create({
   title: { ...type.display, fontSize: 40, marginBottom: space.lg },
-  first: { marginTop: 'auto' },
-  button: { marginTop: 'auto' },
   card: { flexDirection: 'row', borderRadius: radii.step, overflow: 'hidden', backgroundColor: colors.white },
   cell: { justifyContent: 'center', padding: space.sm, backgroundColor: colors.cell },
   words: { flex: 1, justifyContent: 'center', padding: 10, gap: 2 },
   roomy: { padding: space.lg },
   small: { ...type.caption, color: colors.ink },
-  notice: { flexDirection: 'row', gap: space.sm },
-  roomyNotice: { marginTop: space.lg },
+  notice: { flexDirection: 'row', gap: space.sm, paddingBottom: space.xs },
   noticeText: { flex: 1 },
 });
