@@ -11,7 +11,7 @@ import { describe, EVERYWHERE, onlyAt, type Region } from '../inequalities/regio
 import { type Charted, corners, domainEdges, excludedValues, testIntervals } from '../inequalities/signChart';
 import { isRestricted, restrictionsOf } from './domain';
 import { type Context, involves, Line } from './line';
-import { aside, listed, type Move, move, NO_SOLUTION } from './moves';
+import { anyOf, aside, listed, move, type Move, NO_SOLUTION } from './moves';
 import { checkMove, rejection } from './puttingBack';
 import { insideBars } from './rules/absolute';
 import { solveCases, type Solved } from './solver';
@@ -28,14 +28,10 @@ function exclusionMoves(equation: Relation, context: Context): Move[] {
   try {
     const values = excludedValues(equation, context);
     const excluded = values.map((value) => relation(variable(context.unknown), '≠', value));
-    const which = values.length > 1 ? 'values that make' : 'value that makes';
+    const which =
+      values.length > 1 ? 'values that make a denominator 0. They' : 'value that makes a denominator 0. It';
     return values.length > 0
-      ? [
-          aside(
-            compound('comma', excluded),
-            `First note the ${which} a denominator 0, which cannot be a solution`,
-          ),
-        ]
+      ? [aside(compound('comma', excluded), `First note the ${which} must be ruled out`)]
       : [];
   } catch (error) {
     if (error instanceof Decline && error.reason === 'unsupported') return [];
@@ -49,9 +45,8 @@ function isSameValue(a: Expression, b: Expression): boolean {
 
 function keepingMove(kept: readonly Expression[], { unknown }: Context): Move {
   if (kept.length === 0) return move(NO_SOLUTION, 'No other value is left, so the equation has no solution');
-  const cases = kept.map((value) => relation(variable(unknown), '=', value));
   return move(
-    compound('or', cases),
+    anyOf(unknown, kept),
     `Keep only the ${kept.length > 1 ? 'values that work' : 'value that works'}`,
   );
 }

@@ -1,4 +1,12 @@
-import { type Expression, print, type Relation, type Statement } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  print,
+  relation,
+  type Relation,
+  type Statement,
+  variable,
+} from '@algebra-photo-solver/notation';
 import type { Step } from '../types';
 
 export const NO_SOLUTION = 'No solution';
@@ -81,6 +89,17 @@ export function introduced(opening: string, moves: readonly Move[]): Move[] {
 /** A step of the simplifier as a move. */
 export function borrowed(line: Statement, explanation: string): Move {
   return move(line, explanation.replace(/\.$/, ''));
+}
+
+/** A lone a, A or I would be read as a word. */
+export function letterInWords(name: string): string {
+  return ['a', 'A', 'I'].includes(name) ? `the variable ${name}` : name;
+}
+
+/** x = 1 or x = 2. */
+export function anyOf(unknown: string, values: readonly Expression[]): Statement {
+  const cases = values.map((value) => relation(variable(unknown), '=', value));
+  return compound('or', cases);
 }
 
 export function lowerFirst(sentence: string): string {

@@ -1,5 +1,5 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, negate, product, sum } from '@algebra-photo-solver/notation';
+import { type Expression, fraction, negate, print, product, sum } from '@algebra-photo-solver/notation';
 import { scaled, toPolynomial } from '../core/convert';
 import { contains, hasVariable, opposite, termsOf } from '../core/shape';
 import { isImaginary, rationalOf } from './values';
@@ -79,11 +79,12 @@ export function negateTerms(tree: Expression): Expression {
   return joinTerms(termsOf(tree).map(opposite));
 }
 
-/** Single letters go first among factors: x(x + 1). */
+/** Single letters go first among factors, in order: abx(x + 1). */
 export function lettersFirst(factors: readonly Expression[]): Expression[] {
   const isLetter = (factor: Expression): boolean =>
     (factor.kind === 'power' ? factor.base : factor).kind === 'variable';
-  return [...factors.filter(isLetter), ...factors.filter((factor) => !isLetter(factor))];
+  const letters = factors.filter(isLetter).sort((a, b) => (print(a) < print(b) ? -1 : 1));
+  return [...letters, ...factors.filter((factor) => !isLetter(factor))];
 }
 
 /** Two parts side by side, with a number first and a minus sign in front: (x + 1)(-2) is -2(x + 1). */

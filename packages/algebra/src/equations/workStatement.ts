@@ -21,8 +21,8 @@ import { workInequality } from '../inequalities/workInequality';
 import { workSystem } from '../systems/workSystem';
 import type { Task, Worked } from '../types';
 import { domainFault } from './domain';
-import { contextFor, involves, Line, replaceParts } from './line';
-import { aside, borrowed, listed, type Move, move, toSteps } from './moves';
+import { contextFor, involves, replaceParts } from './line';
+import { aside, borrowed, letterInWords, listed, move, type Move, toSteps } from './moves';
 import { truthOf } from './truth';
 import { type Solution, workEquation } from './workEquation';
 
@@ -100,41 +100,38 @@ function valuesOf(task: Task): [string, Expression][] {
   });
 }
 
+function solveByKind(statement: Statement, task: Task): Solution {
+  const unknown = task.unknown ?? unknownsFor(statement)[0];
+  if (unknown === undefined) return workTruth(statement, task);
+  const context = contextFor(statement, unknown, task);
+  const equations = equationsOf(statement);
+  if (equations) return workSystem(equations, context);
+  const solution = isEquation(statement)
+    ? workEquation(statement, context)
+    : workInequality(statement, context);
+  const opened = (action: string): Solution => ({
+    ...solution,
+    moves: [aside(statement, action), ...solution.moves],
+  });
+  if (solution.moves.length === 0) return opened(`This is already solved for ${letterInWords(unknown)}`);
+  const wasChosen = task.unknown === null && variablesOf(statement).length > 1;
+  return wasChosen
+    ? opened(`There is more than one letter, so solve for ${letterInWords(unknown)} in terms of the rest`)
+    : solution;
+}
+
 /** Any statement's solution, with its lines as trees. */
 export function solveStatement(given: Statement, task: Task): Solution {
   const values = valuesOf(task);
   const filled = substitute(given, Object.fromEntries(values));
   const statement = withoutPlusMinus(filled);
+  refuseWhatCannotBeSolved(statement);
   const stated = listed(values.map(([name, value]) => relation(variable(name), '=', value)));
   const opening: Move[] = values.length > 0 ? [aside(filled, `Put in ${stated}`)] : [];
   if (print(statement) !== print(filled))
     opening.push(move(statement, 'The sign ± stands for two cases, so write both'));
-  refuseWhatCannotBeSolved(statement);
-
-  const equations = equationsOf(statement);
-  const [usual] = unknownsFor(statement);
-  const unknown = task.unknown ?? usual;
-  const context = contextFor(statement, unknown ?? '', task);
-  const solution = equations
-    ? workSystem(equations, context)
-    : unknown === undefined
-      ? workTruth(statement, task)
-      : isEquation(statement)
-        ? workEquation(statement, context)
-        : workInequality(statement, context);
-  const moves = [...opening, ...solution.moves];
-  const isChoice = !equations && task.unknown === null && variablesOf(statement).length > 1;
-  if (
-    moves.length === 0 ||
-    (isChoice && statement.kind === 'relation' && !new Line(statement, context).isolated)
-  ) {
-    const action =
-      moves.length === 0
-        ? `This is already solved for ${unknown}`
-        : `There is more than one letter, so solve for ${unknown} in terms of the rest`;
-    moves.unshift(aside(given, action));
-  }
-  return { ...solution, moves };
+  const solution = solveByKind(statement, task);
+  return { ...solution, moves: [...opening, ...solution.moves] };
 }
 
 /** Solves an equation, an inequality or a system. Throws `Decline` where it has no exact method. */

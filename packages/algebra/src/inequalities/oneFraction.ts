@@ -1,4 +1,4 @@
-import { type Expression, fraction, number } from '@algebra-photo-solver/notation';
+import { type Expression, fraction, number, print } from '@algebra-photo-solver/notation';
 import { type Ratio, toPolynomial, toRatio } from '../core/convert';
 import { divide, lcm } from '../core/division';
 import { Polynomial } from '../core/polynomial';
@@ -7,7 +7,7 @@ import { restrictionsOf } from '../equations/domain';
 import type { Line } from '../equations/line';
 import { move, type Rewrite, rewrite } from '../equations/moves';
 import { removal, swapSides } from '../equations/rules/balance';
-import { factoredForm } from '../equations/rules/denominators';
+import { factoredForm, overCommonDenominator } from '../equations/rules/denominators';
 import { splits } from '../equations/rules/polynomial';
 import { joinTerms, splitTerm } from '../equations/terms';
 import { isZero } from '../equations/values';
@@ -20,6 +20,20 @@ function uncancelled(side: Expression, { numerator, denominator }: Ratio): Ratio
   const above = numerator.mul(divide(below, denominator).quotient);
   const whole = above.content().gcd(below.content()).reciprocal();
   return { numerator: above.scale(whole), denominator: below.scale(whole) };
+}
+
+/** 3x/(x - 3) - 1 becomes (3x - (x - 3))/(x - 3), and then `result`. */
+function joinFractions(line: Line, result: Expression): Rewrite {
+  const single = line.withSides(result, line.right);
+  const isNested = termsOf(line.left)
+    .flatMap((term) => splitTerm(term).below)
+    .some((factor) => !toPolynomial(factor));
+  const joined = line.left.kind === 'sum' && !isNested ? overCommonDenominator(line) : null;
+  if (!joined) return rewrite(move(single, 'Write the left side as one fraction'));
+  const opened = line.withSides(fraction(joined.numerators[0] ?? line.left, joined.denominator), line.right);
+  const action = `Write every term over the least common denominator, ${print(joined.denominator)}`;
+  if (print(opened) === print(single)) return rewrite(move(single, action));
+  return rewrite(move(opened, action), move(single, 'Simplify the numerator'));
 }
 
 /** One step from 3x/(x - 3) < 1 towards one factored fraction against 0: (2x + 3)/(x - 3) < 0. */
@@ -38,8 +52,7 @@ export function asOneFraction(line: Line): Rewrite | null {
   const { above, below } = splitTerm(line.left);
   const factors = [...above, ...below];
   if (!factors.every((factor) => toPolynomial(factor))) {
-    const single = line.withSides(over(line.write(numerator)), line.right);
-    return rewrite(move(single, 'Write the left side as one fraction, over the least common denominator'));
+    return joinFractions(line, over(line.write(numerator)));
   }
   if (
     !factors.some((factor) => factor.kind === 'sum' && splits(line, toPolynomial(factor) ?? Polynomial.ONE))

@@ -1,6 +1,5 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import {
-  compound,
   type Expression,
   nodesOf,
   number,
@@ -14,9 +13,10 @@ import { numberTree } from '../core/numbers';
 import { substitute } from '../core/substitute';
 import { domainFault, edgesOf, restrictionsOf } from '../equations/domain';
 import { type Context, distinct, involves } from '../equations/line';
-import { ALL_REALS, aside, listed, type Move, move } from '../equations/moves';
+import { ALL_REALS, anyOf, aside, listed, move, type Move } from '../equations/moves';
 import { insideBars } from '../equations/rules/absolute';
-import { solveEquation } from '../equations/solver';
+import { type Solved, solveEquation } from '../equations/solver';
+import { linearParts } from '../equations/terms';
 import { isTrueAt } from '../equations/truth';
 import { compare, isZero, rationalOf, realSign, simplest, toNumber } from '../equations/values';
 import { describe, intervalAsRelation, isScattered, ordered, type Region, trimmed } from './region';
@@ -137,53 +137,47 @@ export function testIntervals(
   return { moves, region: solution };
 }
 
+/** Finds where the two sides of `related` are equal. `where` says that in words. */
+function meetingMoves(related: Relation, solved: Solved, where: string, unknown: string): Move[] {
+  const [left, right] = related.sides as [Expression, Expression];
+  const zeros = ordered(solved.roots);
+  const isLinear = zeros.length === 1 && linearParts(left, unknown) !== null;
+  const isEvident =
+    isZero(right) && zeros.length > 0 && (isLinear || left.kind !== 'sum') && zeros.every(rationalOf);
+  if (isEvident)
+    return [
+      aside(anyOf(unknown, zeros), `Find the boundary point${zeros.length > 1 ? 's' : ''}, where ${where}`),
+    ];
+  // "No solution" here would be taken for the answer to the inequality.
+  const neverEqual = relation(left, '≠', right);
+  return [
+    aside(related, `To find the boundary points, solve for where ${where}`),
+    ...solved.moves.map(({ line, action, purpose }) =>
+      aside(typeof line === 'string' && line !== ALL_REALS ? neverEqual : line, action + purpose),
+    ),
+  ];
+}
+
 /** Solves any inequality in one unknown from the points where its sides meet or stop being defined. */
 export function signChart(statement: Relation, context: Context): Charted {
   const { unknown } = context;
-  const [left = number(0), right = number(0)] = statement.sides;
+  const [left, right] = statement.sides as [Expression, Expression];
   const bare = left.kind === 'negate' ? left.operand : left;
-  const isQuotient = isZero(right) && bare.kind === 'fraction';
-  const related = relation(isQuotient ? bare.numerator : left, '=', right);
-  const solved = involves(related, unknown)
-    ? solveEquation(related, context)
-    : { moves: [], roots: [], isIdentity: false };
-  const zeros = ordered(solved.roots);
-  const edges = [
+  const numerator = isZero(right) && bare.kind === 'fraction' ? bare.numerator : null;
+  const related = relation(numerator ?? left, '=', right);
+  const solved = involves(related, unknown) ? solveEquation(related, context) : null;
+  const where = isZero(right)
+    ? `the ${numerator ? 'numerator' : 'left side'} is 0`
+    : 'the two sides are equal';
+  const moves = solved ? meetingMoves(related, solved, where, unknown) : [];
+  const edges = ordered([
     ...domainEdges(statement, context),
-    ...(solved.isIdentity ? corners(statement, context) : []),
-  ];
-  const list = (values: readonly Expression[]): Move['line'] =>
-    compound(
-      'or',
-      values.map((value) => relation(variable(unknown), '=', value)),
-    );
-  const where = isQuotient
-    ? 'the numerator is 0'
-    : isZero(right)
-      ? 'the left side is 0'
-      : 'the two sides are equal';
-  const moves: Move[] = [];
-  const isEvident =
-    zeros.length > 0 && isZero(right) && related.sides[0]?.kind !== 'sum' && zeros.every(rationalOf);
-  if (isEvident || (isQuotient && zeros.length === 1 && solved.moves.length < 3)) {
-    moves.push(aside(list(zeros), `Find the boundary points, where ${where}`));
-  } else if (involves(related, unknown)) {
-    moves.push(aside(related, `To find the boundary points, solve for where ${where}`));
-    for (const { line, action, purpose } of solved.moves) {
-      // "No solution" here would be taken for the answer to the inequality.
-      const isDeadEnd = typeof line === 'string' && line !== ALL_REALS;
-      moves.push(aside(isDeadEnd ? { ...related, signs: ['≠'] } : line, action + purpose));
-    }
-  }
+    ...(solved?.isIdentity ? corners(statement, context) : []),
+  ]);
   if (edges.length > 0) {
-    const cause = isQuotient ? 'the denominator is 0' : 'an expression stops being defined';
-    moves.push(
-      aside(
-        list(ordered(edges)),
-        `${moves.length > 0 ? 'There is also a boundary' : 'There is a boundary'} wherever ${cause}`,
-      ),
-    );
+    const cause = numerator ? 'the denominator is 0' : 'an expression stops being defined';
+    moves.push(aside(anyOf(unknown, edges), `There is ${solved ? 'also ' : ''}a boundary wherever ${cause}`));
   }
-  const tested = testIntervals(statement, [...zeros, ...edges], context);
+  const tested = testIntervals(statement, [...(solved?.roots ?? []), ...edges], context);
   return { moves: [...moves, ...tested.moves], region: tested.region };
 }

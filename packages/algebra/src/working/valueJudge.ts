@@ -1,7 +1,15 @@
-import { type Expression, isExpression, print, type Statement } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  isExpression,
+  nodesOf,
+  parse,
+  print,
+  type Statement,
+} from '@algebra-photo-solver/notation';
 import { sameSolutions, sameValue } from '../check';
 import { Decline } from '../core/decline';
-import { keyOf } from '../core/shape';
+import { hasVariable, keyOf } from '../core/shape';
+import { involves } from '../equations/line';
 import { workStatement } from '../equations/workStatement';
 import { workExpression } from '../expressions/workExpression';
 import type { Task, Verdict, Worked } from '../types';
@@ -38,13 +46,14 @@ function judgeBy({ agree, work, isFinished, mismatch }: Kind, lines: readonly St
 /** Marks an expression that is rewritten line by line. */
 export function expressionJudge(lines: readonly Expression[], task: Task): Judge {
   const work = (line: Statement): Worked => workExpression(line as Expression, task);
-  const { finalAnswer } = work(lines[0] as Expression);
+  const answer = parse(work(lines[0] as Expression).finalAnswer, { imaginary: task.complex });
+  // Any decimal or excluded value comes after the exact answer.
+  const [exact] = answer.ok ? nodesOf(answer.tree) : [];
   return judgeBy(
     {
       agree: (a, b) => (isExpression(a) && isExpression(b) ? sameValue(a, b, task) : 'unknown'),
       work,
-      isFinished: (line) =>
-        finalAnswer.startsWith(print(line)) && !/^ [-+]|^\S/.test(finalAnswer.slice(print(line).length)),
+      isFinished: (line) => isExpression(line) && exact !== undefined && keyOf(line) === keyOf(exact),
       mismatch: 'It does not have the same value as the line before',
     },
     lines,
@@ -55,9 +64,8 @@ export function expressionJudge(lines: readonly Expression[], task: Task): Judge
 export function formulaJudge(lines: readonly Statement[], given: Task): Judge {
   const last = lines[lines.length - 1];
   const [alone, value] = last?.kind === 'relation' ? last.sides : [];
-  const isSolved =
-    alone?.kind === 'variable' && value !== undefined && !keyOf(value).split(/[(),]/).includes(alone.name);
-  const unknown = given.unknown ?? (isSolved && /[A-Za-z]/.test(print(value)) ? alone.name : null);
+  const isSolved = alone?.kind === 'variable' && value !== undefined && !involves(value, alone.name);
+  const unknown = given.unknown ?? (isSolved && hasVariable(value) ? alone.name : null);
   if (unknown === null) {
     throw new Decline(
       'unsupported',

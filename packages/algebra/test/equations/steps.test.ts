@@ -40,6 +40,8 @@ it.each([
   ['sqrt(x+2)=x', '', 'The left side is 1 but the right side is -1'],
   ['log(x)+log(x-3)=1', '', 'x = -2 needs the logarithm of a negative number'],
   ['ax=b', 'solve for x', 'Divide both sides by a, which must not be 0'],
+  ['2a+1=5', '', 'to get the variable a alone'],
+  ['1/a+1/b=c', 'solve for a', 'Changing every sign'],
   ['2x+3y=6', '', 'solve for y in terms of the rest'],
 ])('%s (%s) says "%s"', (problem, note, words) => expect(wordsOf(problem, note)).toContain(words));
 

@@ -15,7 +15,7 @@ it.each([
   'x^2-5x+6=0 | (x-2)(x-3)=0 | x-2=0 | x=2 | x-3=0 | x=3',
   'sqrt(x+2)=x | x+2=x^2 | x=2 or x=-1 | x=2',
   '-3<2x+1<5 | -4<2x<4 | -2<x<2',
-  '2(x+3)-x | =2x+6-x | =x+6',
+  '2(x+3)-x | =2x+6-x | =6+x',
   '3x+2y=6 | 2y=6-3x | y=(6-3x)/2',
 ])('%s is all correct', (lines) => {
   const { topic, steps } = marked(lines);

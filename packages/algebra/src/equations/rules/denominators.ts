@@ -101,20 +101,18 @@ function factorDenominators(line: Line): Move[] {
   return unique.length > 0 ? [move(line.withSides(...sides), action)] : [];
 }
 
+/** A side that is one plain fraction, with its sign on top. */
+function ratioIn(side: Expression): { top: Expression; bottom: Expression; divisor: Polynomial } | null {
+  const size = side.kind === 'negate' ? side.operand : side;
+  if (size.kind !== 'fraction' || childrenOf(size).some(isWrittenAsFraction)) return null;
+  const top = size === side ? size.numerator : negate(size.numerator);
+  const divisor = toPolynomial(size.denominator);
+  return divisor && { top, bottom: size.denominator, divisor };
+}
+
 /** 39/c = 13/8 becomes 312 = 13c. Denominators that share a letter factor are left to their least common multiple. */
 export function crossMultiply(line: Line): Rewrite | null {
-  const [first, second] = line.sides.map((side) => {
-    const size = side.kind === 'negate' ? side.operand : side;
-    if (size.kind !== 'fraction' || childrenOf(size).some(isWrittenAsFraction)) return null;
-    const divisor = toPolynomial(size.denominator);
-    return (
-      divisor && {
-        divisor,
-        top: size === side ? size.numerator : negate(size.numerator),
-        bottom: size.denominator,
-      }
-    );
-  });
+  const [first, second] = line.sides.map(ratioIn);
   if (!first || !second || ![first.bottom, second.bottom].some(line.has)) return null;
   if (gcd(first.divisor, second.divisor).degree() > 0) return null;
   const { decimals } = line.context;
@@ -126,38 +124,44 @@ export function crossMultiply(line: Line): Rewrite | null {
   return rewrite(widening(crossed, action));
 }
 
-/** 2/x + 1/3 = 1/(x + 1) becomes 6(x + 1) + x(x + 1) = 3x. */
-export function clearDenominators(line: Line): Rewrite | null {
-  if (line.sides.every((side) => line.polynomialOf(side))) return null;
+/** The least common denominator of a line's terms, and each side's numerator over it, with nothing multiplied out. */
+export function overCommonDenominator(
+  line: Line,
+): { numerators: Expression[]; denominator: Expression } | null {
+  const { decimals } = line.context;
   const sides = line.sides.map((side) => termsOf(side).flatMap((term) => partOf(line, term) ?? []));
   const parts = sides.flat();
   if (parts.length < line.sides.flatMap(termsOf).length) return null;
   const common = parts.reduce((found, part) => lcm(found, part.denominator), Polynomial.ONE);
   const whole = Rational.of(
-    line.context.decimals ? 1n : parts.map((part) => part.coefficient.denominator).reduce(lcmOfIntegers),
+    decimals ? 1n : parts.map((part) => part.coefficient.denominator).reduce(lcmOfIntegers),
   );
-  const cleared = sides.map((side) =>
-    sum(
-      side.map(({ coefficient, above, denominator }) => {
-        const missing = splitTerm(factoredForm(line, divide(common, denominator).quotient));
-        const factors = lettersFirst([...above, ...missing.above]);
-        return scaled(
-          coefficient.multiply(whole).multiply(missing.coefficient),
-          factors,
-          line.context.decimals,
-        );
-      }),
-    ),
-  );
-  const multiplier = factoredForm(line, common.scale(whole));
-  const several =
-    parts.filter((part) => part.denominator.degree() > 0 || !part.coefficient.isInteger()).length > 1;
-  const target = parts.length > 2 ? 'every term on both sides' : 'both sides';
+  const numeratorOf = ({ coefficient, above, denominator }: Part): Expression => {
+    const missing = splitTerm(factoredForm(line, divide(common, denominator).quotient));
+    return scaled(
+      coefficient.multiply(whole).multiply(missing.coefficient),
+      lettersFirst([...above, ...missing.above]),
+      decimals,
+    );
+  };
+  return {
+    numerators: sides.map((side) => sum(side.map(numeratorOf))),
+    denominator: factoredForm(line, common.scale(whole)),
+  };
+}
+
+/** 2/x + 1/3 = 1/(x + 1) becomes 6(x + 1) + x(x + 1) = 3x. */
+export function clearDenominators(line: Line): Rewrite | null {
+  const cleared = line.sides.every((side) => line.polynomialOf(side)) ? null : overCommonDenominator(line);
+  if (!cleared) return null;
+  const terms = line.sides.flatMap(termsOf);
+  const target = terms.length > 2 ? 'every term on both sides' : 'both sides';
+  const which = terms.filter(isWrittenAsFraction).length > 1 ? ', the least common denominator,' : '';
   const action =
-    keyOf(multiplier) === keyOf(number(1))
+    keyOf(cleared.denominator) === keyOf(number(1))
       ? 'Simplify the fraction'
-      : `Multiply ${target} by ${print(multiplier)}${several ? ', the least common denominator,' : ''} and cancel`;
-  const result = line.withSides(...cleared);
+      : `Multiply ${target} by ${print(cleared.denominator)}${which} and cancel`;
+  const result = line.withSides(...cleared.numerators);
   const mayBeZero = line.blocks.some((block) => line.polynomialOf(block) === null);
   return rewrite(...factorDenominators(line), mayBeZero ? widening(result, action) : move(result, action));
 }

@@ -13,7 +13,7 @@ import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
-import { type Move, move, type Rewrite, rewrite } from '../moves';
+import { letterInWords, move, type Move, type Rewrite, rewrite } from '../moves';
 import { splitTerm } from '../terms';
 import { isOrdering, rationalOf, realSign } from '../values';
 import { scalingMove, subtractTerms, swapSides } from './balance';
@@ -28,7 +28,7 @@ function homeOf(line: Line): number {
 function nameFor(block: Expression): string {
   if (block.kind === 'call' && block.name === 'abs') return 'the absolute value';
   if (block.kind === 'call' || block.kind === 'log') return 'the logarithm';
-  return block.kind === 'root' ? 'the radical' : print(block);
+  return block.kind === 'root' ? 'the radical' : letterInWords(print(block));
 }
 
 function isAllNegative({ terms }: Polynomial): boolean {
@@ -83,12 +83,15 @@ function divideByCoefficient(line: Line, block: Expression, sides: readonly Poly
   }
   const action = value ? scalingAction(line, value) : `Divide ${line.bothSides} by ${print(written)}`;
   const alone = `${action.includes('reciprocal') ? ',' : ''} to get ${nameFor(block)} alone`;
-  const purpose = hasVariable(written) ? `, which must not be 0` : alone;
+  const isFlipped =
+    coefficient.terms.length > 1 && readsBetterFlipped(line, sides[1 - home] ?? Polynomial.ONE, coefficient);
+  const flipping = isFlipped ? '. Changing every sign above and below the bar keeps the value' : '';
+  const purpose = (hasVariable(written) ? ', which must not be 0' : alone) + flipping;
   const division = scalingMove(line.withSides(...divided), sign === -1, action, purpose);
   if (coefficient.terms.length === 1) return [division];
   const factored = line.sides.map((side, at) => (at === home ? product([block, written]) : side));
   return [
-    move(line.withSides(...factored), `Factor out ${print(block)}`, ' so that it appears only once'),
+    move(line.withSides(...factored), `Factor out ${nameFor(block)}`, ' so that it appears only once'),
     division,
   ];
 }
@@ -109,18 +112,14 @@ function moveTerms(
   others: readonly Expression[],
 ): Move | null {
   const name = nameFor(block);
-  const isLetter = block.kind === 'variable';
+  const termsOfIt = (noun: string): string =>
+    name === line.unknown ? `the ${name} ${noun}` : `the ${noun} with ${name}`;
   const strays = others.flatMap(termsOf).filter(line.has);
   if (strays.length > 0)
-    return subtractTerms(
-      line,
-      strays,
-      ` to collect ${isLetter ? `the ${name} terms` : name} on one side`,
-      block,
-    );
+    return subtractTerms(line, strays, ` to collect ${termsOfIt('terms')} on one side`, block);
   const extras = termsOf(own).filter((term) => !line.has(term));
   const isScaled = termsOf(own).some((term) => line.has(term) && keyOf(term) !== keyOf(block));
-  const goal = isScaled ? `the ${isLetter ? `${name} term` : `term with ${name}`}` : name;
+  const goal = isScaled ? termsOfIt('term') : name;
   return extras.length > 0 ? subtractTerms(line, extras, ` to get ${goal} alone`, block) : null;
 }
 

@@ -16,6 +16,6 @@ export function unknownIsGone(line: Line): Rewrite | null {
     );
   }
   const isTrue = isSame || truthOf(line.relation, line.context);
-  const action = `No ${line.unknown} is left, and ${print(line.relation)} is ${isTrue ? 'true' : 'false'} whatever ${line.unknown} is`;
+  const action = `The variable is gone, and ${print(line.relation)} is ${isTrue ? 'true' : 'false'} whatever its value`;
   return rewrite(move(isTrue ? ALL_REALS : NO_SOLUTION, action));
 }
