@@ -16,6 +16,8 @@ export interface Job {
   /** The crop, once it is encoded. */
   readonly imageBase64?: string;
   readonly freeCorrectionOf?: Solve;
+  /** It has left the device, so it may have been charged even if no reply came. */
+  readonly wasSent?: boolean;
 }
 
 export type Attempt =
@@ -75,8 +77,9 @@ export const useAttempt = create<AttemptStore>((set, get) => {
         const imageBase64 = await encodeCrop(job.problem.crop);
         if (!imageBase64) return TOO_LARGE;
         job = { ...job, imageBase64 };
-        show({ phase: 'waiting', job, request });
       }
+      job = { ...job, wasSent: true };
+      show({ phase: 'waiting', job, request });
       return sendJob(job, request.signal);
     }
 
@@ -116,8 +119,7 @@ export const useAttempt = create<AttemptStore>((set, get) => {
       // A double tap.
       if (isAgain && attempt.phase === 'waiting') return { page: 'Solving' };
       const mayBeCharged =
-        isAgain &&
-        (attempt.phase === 'cancelled' || (attempt.phase === 'failed' && attempt.failure !== OFFLINE));
+        isAgain && attempt.job.wasSent && (attempt.phase === 'cancelled' || attempt.phase === 'failed');
       const job = mayBeCharged ? { ...attempt.job, problem } : newJob(problem);
       if (!offline && !mayBeCharged && !isAffordable(job)) return { page: 'Paywall' };
       void run(job);

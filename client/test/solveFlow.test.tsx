@@ -166,6 +166,21 @@ describe('a solve that fails', () => {
     expect(page()).toBe('Solution');
   });
 
+  test('after it was charged is fetched again free, even from Crop and after a spell offline', async () => {
+    const backend = await openCrop();
+    const handle = backend.handle.bind(backend);
+    jest
+      .spyOn(backend, 'handle')
+      .mockImplementationOnce(async (request) => ({ ...(await handle(request)), body: '' }));
+    await press('Solve');
+    setOffline(true);
+    await press('Retry');
+    setOffline(false);
+    await press('Back to crop');
+    await press('Solve');
+    expect(page()).toBe('Solution');
+  });
+
   test('can be cancelled at no cost', async () => {
     await openCrop({ delayMs: 60_000 });
     await press('Solve');

@@ -7,10 +7,11 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
 import { PillButton } from '../../components/PillButton';
 import { editReading, retake, solveProblem } from '../../navigation/solveFlow';
+import { usePlan } from '../../stores/account';
 import { useAttempt, type Job } from '../../stores/attempt';
 import type { TypedProblem } from '../../stores/draft';
 import type { Failure } from '../../stores/sendJob';
-import { space, type } from '../../theme';
+import { colors, space, type } from '../../theme';
 import { fullNote } from '../../utils/solves';
 import { Face } from './Face';
 import { ReadingCard } from './ReadingCard';
@@ -62,6 +63,7 @@ function readingsIn(failure: Failure, { problem, imageBase64 }: Job): TypedProbl
 
 export function FailureView({ job, failure }: { job: Job; failure: Failure }): ReactElement {
   const navigation = useNavigation();
+  const { isPremium } = usePlan();
   const isPhoto = 'crop' in job.problem;
   const { title, text } = wordsFor(failure, isPhoto);
   const readings = readingsIn(failure, job);
@@ -76,15 +78,18 @@ export function FailureView({ job, failure }: { job: Job; failure: Failure }): R
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const footer = (
-    <ButtonRow>
-      <PillButton label={isPhoto ? 'Back to crop' : 'Back'} tone="white" grow onPress={goBack} />
-      {canRetry && (
-        <PillButton label="Retry" tone="black" icon="refresh" grow onPress={useAttempt.getState().retry} />
-      )}
-      {!canRetry && isPhoto && (
-        <PillButton label="Retake" tone="black" icon="camera-retake-outline" grow onPress={retake} />
-      )}
-    </ButtonRow>
+    <>
+      {!isPremium && !canRetry && <Text style={styles.assurance}>{"This didn't use a free solve."}</Text>}
+      <ButtonRow>
+        <PillButton label={isPhoto ? 'Back to crop' : 'Back'} tone="white" grow onPress={goBack} />
+        {canRetry && (
+          <PillButton label="Retry" tone="black" icon="refresh" grow onPress={useAttempt.getState().retry} />
+        )}
+        {!canRetry && isPhoto && (
+          <PillButton label="Retake" tone="black" icon="camera-retake-outline" grow onPress={retake} />
+        )}
+      </ButtonRow>
+    </>
   );
 
   return (
@@ -137,5 +142,6 @@ export function FailureView({ job, failure }: { job: Job; failure: Failure }): R
 const styles = StyleSheet.create({
   words: { alignItems: 'center', gap: space.md },
   centred: { textAlign: 'center' },
+  assurance: { ...type.caption, textAlign: 'center', color: colors.ink },
   aside: { alignSelf: 'center' },
 });
