@@ -4,7 +4,7 @@ import { type Expression, layout, parse, speak, type Statement } from '@algebra-
 import { colors } from '../../theme';
 import { Prose, type TextLook } from './Prose';
 import { Term } from './Term';
-import { termsOf, typeset } from './typeset';
+import { clausesOf, termsOf, typeset } from './typeset';
 
 interface Props extends TextLook {
   readonly text: string;
@@ -22,12 +22,17 @@ export const MathText = memo(function MathText({ text, highlight, size = 18, ...
   return (
     <View accessible role="img" aria-label={speak(parsed.tree)} testID={look.testID} style={styles.lines}>
       {layout(parsed.tree, highlight?.(parsed.tree)).map((line, lineAt) => {
-        const terms = termsOf(line).map((term) => typeset(term, pen));
-        const above = Math.max(...terms.map((term) => term.above));
+        const clauses = clausesOf(line).map((clause) => termsOf(clause).map((term) => typeset(term, pen)));
+        const above = Math.max(...clauses.flat().map((term) => term.above));
+        const wrapping = [styles.line, look.centered && styles.centered];
         return (
-          <View key={lineAt} style={[styles.line, look.centered && styles.centered]}>
-            {terms.map((term, at) => (
-              <Term key={at} piece={term} above={above} />
+          <View key={lineAt} style={wrapping}>
+            {clauses.map((terms, clauseAt) => (
+              <View key={clauseAt} style={wrapping}>
+                {terms.map((term, at) => (
+                  <Term key={at} piece={term} above={above} pen={pen} />
+                ))}
+              </View>
             ))}
           </View>
         );
@@ -38,6 +43,6 @@ export const MathText = memo(function MathText({ text, highlight, size = 18, ...
 
 const styles = StyleSheet.create({
   lines: { gap: 4, maxWidth: '100%', flexShrink: 1 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 4 },
+  line: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 4 },
   centered: { justifyContent: 'center' },
 });

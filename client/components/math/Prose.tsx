@@ -100,7 +100,7 @@ export const Prose = memo(function Prose(props: TextLook & { readonly text: stri
         const reach = Math.max(piece.above, piece.below + pen.size * 0.12);
         return (
           <View key={at} style={[styles.word, { height: 2 * reach }]}>
-            <Term piece={piece} above={reach} />
+            <Term piece={piece} above={reach} pen={pen} />
           </View>
         );
       })}

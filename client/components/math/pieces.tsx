@@ -154,7 +154,7 @@ export function radicalPiece(index: Piece | null, radicand: Piece, pen: Pen): Pi
   if (!index) return rowPiece(radical);
   const tucked = {
     ...index,
-    element: <View style={{ marginLeft: size * 0.1, marginRight: -width * 0.5 }}>{index.element}</View>,
+    element: <View style={{ marginLeft: size * 0.18, marginRight: -width * 0.5 }}>{index.element}</View>,
   };
   return rowPiece([shiftedPiece(tucked, above - hook + index.below), ...radical]);
 }

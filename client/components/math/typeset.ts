@@ -1,4 +1,4 @@
-import { type Box, layout, parse } from '@algebra-photo-solver/notation';
+import { type Box, layout, parse, type TextRole } from '@algebra-photo-solver/notation';
 import {
   bracketPiece,
   fractionPiece,
@@ -12,6 +12,7 @@ import {
 } from './pieces';
 
 const SMALLEST_SIZE = 10;
+const LONGEST_UNBROKEN_NUMBER = 15;
 
 function smaller(pen: Pen, factor: number): Pen {
   return { ...pen, size: Math.min(pen.size, Math.max(SMALLEST_SIZE, pen.size * factor)) };
@@ -75,24 +76,46 @@ export function typesetText(text: string, pen: Pen): Piece {
   return parsed.ok ? typeset(layout(parsed.tree).flat(), pen) : textPiece(text, 'upright', pen);
 }
 
-function startsTerm(box: Box | undefined, before: Box | undefined): boolean {
-  if (box?.kind === 'highlight') return startsTerm(box.content[0], before);
-  if (before?.kind === 'text' && before.role === 'comma') return true;
-  if (box?.kind === 'brackets') return before?.kind === 'brackets';
-  return box?.kind === 'text' && (box.role === 'operator' || box.role === 'joiner');
+function hasRole(box: Box | undefined, role: TextRole): boolean {
+  return box?.kind === 'text' && box.role === role;
 }
 
-/** Cuts a line where it may wrap: before a sign, after a comma and between brackets. */
-export function termsOf(line: readonly Box[]): Box[][] {
-  const boxes = line.flatMap((box): Box[] =>
-    box.kind === 'highlight'
-      ? termsOf(box.content).map((content) => ({ kind: 'highlight', content }))
-      : [box],
-  );
-  const terms: Box[][] = [];
+function isDigits(box: Box | undefined): boolean {
+  if (box?.kind === 'highlight') return isDigits(box.content[box.content.length - 1]);
+  return box?.kind === 'text' && /^[\d.]+$/.test(box.text);
+}
+
+function startsClause(box: Box | undefined, before: Box | undefined): boolean {
+  return hasRole(box, 'joiner') || hasRole(before, 'comma');
+}
+
+function startsTerm(box: Box | undefined, before: Box | undefined): boolean {
+  if (box?.kind === 'highlight') return startsTerm(box.content[0], before);
+  if (box?.kind === 'brackets' && before?.kind === 'brackets') return true;
+  return startsClause(box, before) || hasRole(box, 'operator') || (isDigits(box) && isDigits(before));
+}
+
+function cut(boxes: readonly Box[], starts: typeof startsTerm): Box[][] {
+  const runs: Box[][] = [];
   boxes.forEach((box, at) => {
-    if (at === 0 || startsTerm(box, boxes[at - 1])) terms.push([]);
-    terms[terms.length - 1]?.push(box);
+    if (at === 0 || starts(box, boxes[at - 1])) runs.push([]);
+    runs[runs.length - 1]?.push(box);
   });
-  return terms;
+  return runs;
+}
+
+/** Cuts a line where it wraps first: before "or" and "and", and after a comma. */
+export function clausesOf(line: readonly Box[]): Box[][] {
+  return cut(line, startsClause);
+}
+
+/** Cuts a line wherever it may wrap: also before a sign, between brackets and inside a long number. */
+export function termsOf(line: readonly Box[]): Box[][] {
+  const boxes = line.flatMap((box): Box[] => {
+    if (box.kind === 'highlight')
+      return termsOf(box.content).map((content) => ({ kind: 'highlight', content }));
+    if (box.kind !== 'text' || !isDigits(box) || box.text.length <= LONGEST_UNBROKEN_NUMBER) return [box];
+    return (box.text.match(/.{1,5}/g) ?? []).map((text) => ({ ...box, text }));
+  });
+  return cut(boxes, startsTerm);
 }

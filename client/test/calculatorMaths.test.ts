@@ -1,0 +1,21 @@
+import { layout, parse } from '@algebra-photo-solver/notation';
+import { clausesOf, termsOf } from '../components/math/typeset';
+
+function cutsOf(text, cut) {
+  const [line] = layout(parse(text).tree);
+  return cut(line).map((boxes) => boxes.map((box) => box.text).join(''));
+}
+
+test('a line wraps between its answers first', () => {
+  expect(cutsOf('x = 1 or x = 2, y = 3', clausesOf)).toEqual(['x=1', 'orx=2,', 'y=3']);
+});
+
+test('only a long number may wrap inside', () => {
+  expect(cutsOf('123456789012345 + 1234567890123456x', termsOf)).toEqual([
+    '123456789012345',
+    '+12345',
+    '67890',
+    '12345',
+    '6x',
+  ]);
+});
