@@ -1,7 +1,22 @@
-import type { Reader } from './reading';
+import { looksAt } from './looks';
+import { loadNetworks, type Networks } from './networks';
+import type { Reader, Reading } from './reading';
+import type { Transcript } from './transcribe';
+import { bestGuesses, settled } from './verdict';
 
 export type { Reader, Reading } from './reading';
 
-export function loadReader(): Promise<Reader> {
-  return Promise.resolve({ read: () => Promise.resolve({ status: 'nothing' }) });
+async function read(networks: Networks, image: Uint8Array): Promise<Reading> {
+  const transcripts: Transcript[] = [];
+  for await (const transcript of looksAt(networks, image)) {
+    transcripts.push(transcript);
+    const reading = settled(transcripts);
+    if (reading) return reading;
+  }
+  return bestGuesses(transcripts);
+}
+
+export async function loadReader(): Promise<Reader> {
+  const networks = await loadNetworks();
+  return { read: (image) => read(networks, image) };
 }

@@ -105,7 +105,7 @@ def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
     lit = (picture + texture * contrast) * light * dice.between(0.4, 1)
     picture = surroundings(dice, torch.where(real, lit, picture), batch, digit_height)
 
-    spread = 0.25 + real * dice.between(0, 1) ** 2.5 * (digit_height / 18).clamp(max=1.3)
+    spread = 0.25 + real * dice.between(0, 1) ** 2.5 * (digit_height / 17).clamp(max=1.3)
     picture = blur(picture, spread * dice.between(0.75, 1.3), spread * dice.between(0.75, 1.3))
     sharpening = dice.chance(0.3) * dice.between(0, 1.3)
     picture = picture + (picture - functional.avg_pool2d(picture, 3, 1, 1, count_include_pad=False)) * sharpening

@@ -16,8 +16,8 @@ from typeset import Box, text, typeset
 
 # src/views.ts frames real pictures by the same three numbers.
 LOCATOR_AREA = 40_000
-DIGIT_HEIGHT = 18
-RECOGNISER_AREA = 72_000
+DIGIT_HEIGHT = 16
+RECOGNISER_AREA = 68_000
 
 CELL = 8
 OUTSIDE = 255  # marks the pixels beyond the picture's edge
@@ -185,9 +185,9 @@ def recogniser_sample() -> Sample:
     turn = rotation(error + math.pi * upside_down)
     points, frame = scene.points @ turn, scene.frame @ turn
     own = points[: scene.starts[scene.own_marks]]
-    room = np.random.uniform((0.7, 0.4), (2.2, 1.5) if chance(0.9) else (4, 3), (2, 2))
+    room = np.random.uniform((0.5, 0.3), (2, 1.2) if chance(0.93) else (4, 2.5), (2, 2))
     low, high = np.maximum(own.min(0) - room[0], frame.min(0)), np.minimum(own.max(0) + room[1], frame.max(0))
-    scale = DIGIT_HEIGHT * math.exp(gauss(0, 0.14))
+    scale = DIGIT_HEIGHT * math.exp(gauss(0, 0.13))
     scale = min(scale, math.sqrt(RECOGNISER_AREA * uniform(0.75, 1.1) / np.prod(high - low)), 1020 / (high - low)[0])
     ink = draw(scene, (points - low) * scale, (frame - low) * scale, (high - low) * scale, scale)
     bounds = ((np.array([own.min(0), own.max(0)]) - low) * scale).flatten().tolist()

@@ -1,0 +1,57 @@
+import { inputFor, likeliest, type Networks, valueOf, valuesOf } from './networks';
+import {
+  areaOf,
+  cornersOf,
+  type Picture,
+  type Point,
+  type Region,
+  regionAround,
+  viewOf,
+  wholeOf,
+  widened,
+} from './picture';
+
+/** Where the writing is. Lengths are in the picture's pixels. */
+export interface Location {
+  readonly region: Region;
+  readonly digitHeight: number;
+  readonly isLightOnDark: boolean;
+}
+
+// As in training/scenes.py.
+const LOCATOR_AREA = 40_000;
+const CELL = 8;
+/** Below this many pixels a digit, the locator sees where writing is, but hardly its size or tilt. */
+const CLEAR_DIGIT_HEIGHT = 8;
+const LONGEST_VIEW = 1200;
+
+async function look(networks: Networks, picture: Picture, within: Region): Promise<Location | null> {
+  const longest = Math.max(within.right - within.left, within.bottom - within.top);
+  const scale = Math.min(Math.sqrt(LOCATOR_AREA / areaOf(within)), LONGEST_VIEW / longest);
+  const view = await viewOf(picture, within, scale, 2 * CELL);
+  const outputs = await networks.locator.run(inputFor(view));
+
+  const [columns, cell] = [view.width / CELL, CELL / scale];
+  const centres: Point[] = [];
+  valuesOf(outputs, 'text').forEach((chance, at) => {
+    const x = Math.min(within.right, within.left + ((at % columns) + 0.5) * cell);
+    const y = Math.min(within.bottom, within.top + (Math.floor(at / columns) + 0.5) * cell);
+    if (chance > 0.5) centres.push([x, y]);
+  });
+  if (centres.length === 0) return null;
+
+  const angle = valueOf(outputs, 'tilt') + (likeliest(valuesOf(outputs, 'turns')) * Math.PI) / 2;
+  const region = widened(regionAround(centres, angle), cell / 4, cell / 4, picture);
+  const digitHeight = valueOf(outputs, 'digitHeight') / scale;
+  if (digitHeight * scale < CLEAR_DIGIT_HEIGHT) {
+    const margin = 3 * digitHeight + cell;
+    const closer = widened(regionAround(cornersOf(region), 0), margin, margin, picture);
+    if (areaOf(closer) < areaOf(within) / 2) return look(networks, picture, closer);
+  }
+  return { region, digitHeight, isLightOnDark: valueOf(outputs, 'inverted') > 0.5 };
+}
+
+/** Null when the picture holds no writing. */
+export function locate(networks: Networks, picture: Picture): Promise<Location | null> {
+  return look(networks, picture, wholeOf(picture));
+}

@@ -1,0 +1,64 @@
+import { locate, type Location } from './locate';
+import type { Networks } from './networks';
+import { areaOf, cornersOf, decode, inverted, type Picture, regionAround, viewOf, widened } from './picture';
+import { transcribe, type Transcript } from './transcribe';
+
+// As in training/scenes.py.
+const DIGIT_HEIGHT = 16;
+const RECOGNISER_AREA = 68_000;
+const CELL = 8;
+/** Smaller than this, a digit cannot be read: the picture holds a page, not a problem. */
+const SMALLEST_DIGIT_HEIGHT = 8;
+/** The recogniser makes this little of writing that is upside down. */
+const BAFFLED = 0.3;
+
+/** Margins are in digit heights. */
+interface Look {
+  readonly zoom: number;
+  readonly across: number;
+  readonly down: number;
+}
+
+const FIRST_LOOK: Look = { zoom: 1, across: 1.1, down: 0.55 };
+/** Each differs in size and margins, so that it does not repeat another's slip. */
+const FURTHER_LOOKS: readonly Look[] = [
+  { zoom: 1.2, across: 1.5, down: 0.8 },
+  { zoom: 0.92, across: 2, down: 1.1 },
+];
+
+async function lookAt(
+  networks: Networks,
+  picture: Picture,
+  location: Location,
+  look: Look,
+): Promise<Transcript> {
+  const { digitHeight } = location;
+  const region = widened(location.region, look.across * digitHeight, look.down * digitHeight, picture);
+  const scale = Math.min(DIGIT_HEIGHT / digitHeight, Math.sqrt(RECOGNISER_AREA / areaOf(region)));
+  if (scale * digitHeight < SMALLEST_DIGIT_HEIGHT) return { markup: '', confidence: 1 };
+  return transcribe(networks, await viewOf(picture, region, scale * look.zoom, CELL));
+}
+
+function upsideDown(location: Location): Location {
+  return { ...location, region: regionAround(cornersOf(location.region), location.region.angle + Math.PI) };
+}
+
+function makesSense({ markup, confidence }: Transcript): boolean {
+  return markup !== '' && confidence > BAFFLED;
+}
+
+/** Transcripts of a picture, one for each look, made only as they are asked for. */
+export async function* looksAt(networks: Networks, file: Uint8Array): AsyncGenerator<Transcript> {
+  const original = await decode(file);
+  let location = await locate(networks, original);
+  if (!location) return;
+  const picture = location.isLightOnDark ? inverted(original) : original;
+
+  let first = await lookAt(networks, picture, location, FIRST_LOOK);
+  if (!makesSense(first)) {
+    const turned = await lookAt(networks, picture, upsideDown(location), FIRST_LOOK);
+    if (makesSense(turned)) [first, location] = [turned, upsideDown(location)];
+  }
+  yield first;
+  for (const look of FURTHER_LOOKS) yield lookAt(networks, picture, location, look);
+}
