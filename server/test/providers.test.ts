@@ -164,7 +164,7 @@ describe('two providers', () => {
     expect([provider.calls.length, spare.calls.length]).toEqual([1, 2]);
   });
 
-  it('reads the photo itself when both are down', async () => {
+  it('reads the photo itself when both are down, or says that it is damaged', async () => {
     provider.usual = { status: 503 };
     spare.usual = { status: 529 };
     expect(await solver.solve(PHOTO)).toMatchObject({
@@ -172,6 +172,11 @@ describe('two providers', () => {
       source: 'built-in',
       finalAnswer: 'x = 4',
     });
+    const holed = Buffer.concat([
+      EQUATION_PHOTO.subarray(0, EQUATION_PHOTO.length / 2),
+      EQUATION_PHOTO.subarray(-2),
+    ]);
+    await expect(solver.solve({ photo: holed, note: '' })).rejects.toMatchObject({ code: 'bad_image' });
     expect(solver.description).toBe(
       'OpenAI (gpt-6.1-terra), then Anthropic (claude-sonnet-5-5), then the built-in reader and solver',
     );

@@ -1,4 +1,5 @@
-import { UNREADABLE_MESSAGE, type SolveReply } from '@algebra-photo-solver/api';
+import { Refusal, UNREADABLE_MESSAGE, type SolveReply } from '@algebra-photo-solver/api';
+import { OperatorError } from '../support/operatorError';
 import { openSolver, problemFrom } from './solving';
 import { printable } from './terminal';
 
@@ -34,6 +35,8 @@ export async function solve(
     if (options.json) console.log(JSON.stringify(reply));
     else console[reply.status === 'done' ? 'log' : 'error'](describe(reply).map(printable).join('\n'));
     if (reply.status !== 'done') process.exitCode = 1;
+  } catch (error) {
+    throw error instanceof Refusal ? new OperatorError(`${photo}: ${error.message}`) : error;
   } finally {
     await solver.close();
   }

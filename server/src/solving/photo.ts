@@ -17,6 +17,10 @@ function notAPicture(): Refusal {
   return new Refusal('bad_image', 'The image is not a JPEG, PNG or WebP picture.');
 }
 
+function damaged(): Refusal {
+  return new Refusal('bad_image', 'The picture is damaged or cut short.');
+}
+
 function isFitToSend(bytes: Buffer, { format, width, height, exif, xmp, iptc, space }: Metadata): boolean {
   const hasTags = exif !== undefined || xmp !== undefined || iptc !== undefined;
   const isSmall = Math.max(width, height) <= MAX_IMAGE_SIDE && bytes.length <= MAX_IMAGE_BYTES;
@@ -34,7 +38,7 @@ async function reencoded(bytes: Buffer): Promise<Buffer> {
       .jpeg({ quality })
       .toBuffer()
       .catch(() => {
-        throw new Refusal('bad_image', 'The picture is damaged or cut short.');
+        throw damaged();
       });
     if (jpeg.length <= MAX_IMAGE_BYTES) return jpeg;
   }
@@ -70,4 +74,12 @@ export async function photoFromUpload(base64: string): Promise<Buffer> {
 
 export function photoFromFile(bytes: Buffer): Promise<Buffer> {
   return prepared(bytes, MAX_FILE_PIXELS);
+}
+
+/** A photo that is fit to send has only had its header read, so damage further in shows when it is decoded. */
+export async function refuseIfDamaged(photo: Buffer): Promise<void> {
+  await sharp(photo)
+    .raw()
+    .toBuffer()
+    .catch(() => Promise.reject(damaged()));
 }

@@ -1,5 +1,5 @@
 import type { Verdict } from '@algebra-photo-solver/algebra';
-import type { SolveReply } from '@algebra-photo-solver/api';
+import { Refusal, type SolveReply } from '@algebra-photo-solver/api';
 import { Failover } from '../providers/failover';
 import { loadProviders } from '../providers/load';
 import type { SolverSettings } from '../settings/solver';
@@ -103,7 +103,11 @@ export class Solver {
 
   private async builtIn(problem: Problem, signal: AbortSignal): Promise<SolveReply> {
     if ('text' in problem) return this.algebra.run('solve', [problem.text, problem.note], signal);
-    const reading = await this.reader.run('read', [problem.photo], signal);
+    const reading = await this.reader.run('read', [problem.photo], signal).catch(async (error: unknown) => {
+      if (!(error instanceof Refusal || signal.aborted))
+        await (await import('./photo')).refuseIfDamaged(problem.photo);
+      throw error;
+    });
     if (reading.status === 'nothing') return NOTHING_READ;
     const { instruction } = reading;
     if (reading.status === 'read') {
