@@ -32,7 +32,7 @@ const schema = z.object({
   AI_PROVIDERS: list.pipe(z.array(z.enum([...KINDS, 'none']))).default([...KINDS]),
   AI_EFFORT: z.enum(['low', 'medium', 'high', 'default']).default('low'),
   SOLVE_TIMEOUT_MS: wholeNumber(100, SERVER_TIMEOUT_MS).default(SERVER_TIMEOUT_MS),
-  READER_THREADS: wholeNumber(1, 64).default(Math.min(4, Math.ceil(availableParallelism() / 2))),
+  READER_THREADS: wholeNumber(1, 64).default(availableParallelism() > 2 ? 2 : 1),
   READER_QUEUE: wholeNumber(0).default(64),
 });
 
