@@ -1,4 +1,4 @@
-import { compound, type Expression, print, type Statement } from '@algebra-photo-solver/notation';
+import { type Expression, print, type Statement } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { numeralValue } from '../core/numbers';
 import { hasVariable } from '../core/shape';
@@ -7,22 +7,28 @@ import { type Context, contextFor } from '../equations/line';
 import { toSteps } from '../equations/moves';
 import { solveEquation } from '../equations/solver';
 import { isImaginary, simplest, toNumber } from '../equations/values';
-import { isEquation, withoutPlusMinus, workStatement } from '../equations/workStatement';
-import { isEmpty, isWithin, NOWHERE, onlyAt, type Region, union, without } from '../inequalities/region';
+import { isEquation, workStatement } from '../equations/workStatement';
+import {
+  intersection,
+  isEmpty,
+  isWithin,
+  NOWHERE,
+  onlyAt,
+  type Region,
+  union,
+  without,
+} from '../inequalities/region';
 import { solveInequality } from '../inequalities/solver';
 import type { Step, Task } from '../types';
 import { isSolvedForm } from '../wording/lines';
+import { asMeant, isChainOfEquals, isSet } from './asMeant';
 import { diagnose } from './diagnosis';
 import type { Judge } from './judge';
 
-function isChainOfEquals(line: Statement): boolean {
-  return line.kind === 'relation' && line.signs.every((sign) => sign === '=' || sign === '≈');
-}
-
-/** "x = 1, x = 3" and "x = 1 and x = 3" both list roots, and ± stands for two of them. */
-function asMeant(line: Statement): Statement {
-  if (line.kind !== 'compound') return withoutPlusMinus(line);
-  return compound(line.parts.every(isChainOfEquals) ? 'or' : line.joiner, line.parts.map(asMeant));
+/** "x ≠ 2", noted beside the working of an equation. */
+function isExclusion(line: Statement): boolean {
+  if (line.kind === 'compound') return line.parts.every(isExclusion);
+  return line.kind === 'relation' && line.signs.every((sign) => sign === '≠') && isSolvedForm(line);
 }
 
 function isRounding(written: Expression, exact: Expression): boolean {
@@ -38,7 +44,9 @@ export class SolutionJudge implements Judge {
   private readonly lines: readonly Statement[];
   private readonly context: Context;
   private readonly truth: Region;
+  private readonly endsInSet: boolean;
   private readonly regions = new Map<Statement, Region>();
+  private readonly candidates = new Map<Statement, Region>();
 
   constructor(
     written: readonly Statement[],
@@ -49,16 +57,19 @@ export class SolutionJudge implements Judge {
     if (task.complex || written.some(isImaginary)) {
       throw new Decline('unsupported', 'I can only check working in real numbers.');
     }
-    this.problem = asMeant(first);
+    this.problem = asMeant(first, unknown);
     this.context = contextFor(first, unknown, task);
     this.finalAnswer = workStatement(first, task).finalAnswer;
     this.truth = this.regionOf(this.problem);
-    this.lines = [this.problem, ...later.map((line) => this.unrounded(asMeant(line)))];
+    this.lines = [this.problem, ...later.map((line) => this.unrounded(asMeant(line, unknown)))];
+    this.endsInSet = later.slice(-1).some(isSet);
   }
 
   faultIn(place: number): string | null {
     const [line, before] = [this.lineAt(place), this.lastWithUnknown(place - 1)];
     const region = this.regionOf(line);
+    if (this.isNote(line))
+      return isWithin(this.truth, region) ? null : 'It rules out a value that is a solution';
     const isOwnCheck = !hasVariable(line) && isSolvedForm(before) && !isEmpty(region);
     if (isOwnCheck || (this.gainsFairly(place) && this.losesFairly(place))) return null;
     const { problem, context, regionOf, candidatesOf } = this;
@@ -68,13 +79,13 @@ export class SolutionJudge implements Judge {
   isFinished(): boolean {
     const last = this.lastWithUnknown(this.lines.length - 1);
     const endsInVerdict = this.truth.points.length === 0 && !hasVariable(this.lineAt(this.lines.length - 1));
-    return endsInVerdict || (isSolvedForm(last) && this.isWorkedOut(last));
+    return this.endsInSet || endsInVerdict || (isSolvedForm(last) && this.isWorkedOut(last));
   }
 
   continueFrom(place: number): readonly Step[] {
     const { problem } = this;
     const isWhole = (line: Statement): boolean =>
-      hasVariable(line) && isWithin(this.truth, this.regionOf(line));
+      this.isStep(line) && isWithin(this.truth, this.regionOf(line));
     const from =
       this.lines
         .slice(0, place + 1)
@@ -94,10 +105,14 @@ export class SolutionJudge implements Judge {
     return (
       this.lines
         .slice(0, place + 1)
-        .filter(hasVariable)
+        .filter(this.isStep)
         .pop() ?? this.problem
     );
   }
+
+  private readonly isNote = (line: Statement): boolean => isEquation(this.problem) && isExclusion(line);
+
+  private readonly isStep = (line: Statement): boolean => hasVariable(line) && !this.isNote(line);
 
   private readonly regionOf = (line: Statement): Region => {
     const region = this.regions.get(line) ?? solveInequality(line, this.context).region;
@@ -105,17 +120,24 @@ export class SolutionJudge implements Judge {
     return region;
   };
 
-  private readonly candidatesOf = (line: Statement): Region =>
-    isEquation(line) && hasVariable(line) ? onlyAt(solveEquation(line, this.context).roots) : NOWHERE;
+  private readonly candidatesOf = (line: Statement): Region => {
+    if (line.kind === 'compound') return line.parts.map(this.candidatesOf).reduce(union);
+    const canSolve = isEquation(line) && hasVariable(line);
+    const found =
+      this.candidates.get(line) ?? (canSolve ? onlyAt(solveEquation(line, this.context).roots) : NOWHERE);
+    this.candidates.set(line, found);
+    return found;
+  };
 
   /** Squaring and the like may add values, as long as the last line does not keep them. */
   private gainsFairly(place: number): boolean {
     const gained = without(this.regionOf(this.lineAt(place)), this.truth);
     if (isEmpty(gained)) return true;
-    const isAnswer = isSolvedForm(this.lineAt(place)) && !this.lines.slice(place + 1).some(hasVariable);
-    return (
-      !isAnswer && this.lines.slice(0, place).some((earlier) => isWithin(gained, this.candidatesOf(earlier)))
-    );
+    const later = this.lines.slice(place + 1);
+    const isAnswer = isSolvedForm(this.lineAt(place)) && !later.some(this.isStep);
+    const unrejected = later.filter(this.isNote).map(this.regionOf).reduce(intersection, gained);
+    if (isAnswer && !isEmpty(unrejected)) return false;
+    return this.lines.slice(0, place).some((earlier) => isWithin(gained, this.candidatesOf(earlier)));
   }
 
   /** A line may be one case of several, as long as the other cases reach the rest. */
@@ -123,7 +145,7 @@ export class SolutionJudge implements Judge {
     const region = this.regionOf(this.lineAt(place));
     if (isWithin(this.truth, region)) return true;
     const cases = this.lines
-      .filter(hasVariable)
+      .filter(this.isStep)
       .map(this.regionOf)
       .filter((other) => !isWithin(this.truth, other));
     return !isEmpty(region) && isWithin(this.truth, cases.reduce(union, NOWHERE));

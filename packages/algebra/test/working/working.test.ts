@@ -1,6 +1,10 @@
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { markOf, solve } from '../../src';
-import { solved } from '../equations/support';
+import { lineText } from '../../src/equations/moves';
+import { solveStatement } from '../../src/equations/workStatement';
+import { STATEMENTS } from '../equations/arbitraries';
+import { read, solved } from '../equations/support';
 
 const marked = (lines) => solved(lines.replaceAll(' | ', '\n'), 'check my work');
 
@@ -10,6 +14,11 @@ it.each([
   '2x+3=11 | 2x=8 | 4=x | 2(4)+3=11',
   '2x+1=2x+3 | 1=3',
   'x^2=9 | x=±3',
+  'x^2=9 | x=±3 | {-3, 3}',
+  '1-2x>=7 | -2x>=6 | x<=-3 | (-∞, -3]',
+  'abs(x)>1 | (-∞, -1) ∪ (1, ∞)',
+  '6/(x-2)=3 | x≠2 | 6=3(x-2) | x=4',
+  'sqrt(x+2)=x | x+2=x^2 | x=2 or x=-1 | x≠-1',
   'x^2=2 | x=1.41 or x=-1.41',
   'x^2-5x+6=0 | (x-2)(x-3)=0 | x=2, x=3',
   'x^2-5x+6=0 | (x-2)(x-3)=0 | x-2=0 | x=2 | x-3=0 | x=3',
@@ -36,6 +45,8 @@ it.each([
   ['5-2(x+3)=7 | 5-2x+6=7 | x=2', 2, 'minus sign was not distributed'],
   ['-2x+1>7 | -2x>6 | x>-3', 3, 'not flipped'],
   ['2x+1>7 | 2x>6 | x<3', 3, 'points the wrong way'],
+  ['1-2x>=7 | x<=-3 | (-∞, -3)', 3, 'true when x ≤ -3'],
+  ['6/(x-2)=3 | x≠4', 2, 'rules out'],
   ['x^2=9 | x=3', 2, 'lost: x = -3'],
   ['x^2=5x | x=5', 2, 'Dividing by x'],
   ['abs(x-1)=3 | x-1=3 | x=4', 2, 'absolute value gives two cases'],
@@ -71,4 +82,17 @@ it('finishes working that stops early, and checks against the first line', () =>
 
 it('gives no verdict on the lines of a system', () => {
   expect(solve('x+y=3\nx-y=1\nx=2\ny=1', 'check my work').status).toBe('declined');
+});
+
+it.each(Object.keys(STATEMENTS))('finds no slip in correct steps: %s', (kind) => {
+  const findsNone = (problem) => {
+    const { moves } = solveStatement(...read(problem));
+    const lines = moves
+      .filter(({ line, effect }) => effect !== 'aside' && typeof line !== 'string')
+      .map(({ line }) => lineText(line));
+    // Working that ends in the words "No solution" has no last line to drop a false root in.
+    fc.pre(lines.length > 0 && typeof moves.at(-1).line !== 'string');
+    expect(marked([problem, ...lines].join(' | ')).topic).not.toContain('slip');
+  };
+  fc.assert(fc.property(STATEMENTS[kind], findsNone), { seed: 11, numRuns: 8 });
 });

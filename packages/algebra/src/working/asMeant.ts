@@ -1,0 +1,47 @@
+import {
+  compound,
+  type Enclosure,
+  type Expression,
+  relation,
+  type Statement,
+  variable,
+} from '@algebra-photo-solver/notation';
+import { Decline } from '../core/decline';
+import { contains } from '../core/shape';
+import { anyOf } from '../equations/moves';
+import { withoutPlusMinus } from '../equations/workStatement';
+import { type End, intervalAsRelation } from '../inequalities/region';
+
+export function isChainOfEquals(line: Statement): boolean {
+  return line.kind === 'relation' && line.signs.every((sign) => sign === '=' || sign === '≈');
+}
+
+/** An interval, a union of them, or a set in braces. */
+export function isSet(line: Statement): boolean {
+  return line.kind === 'enclosure' || (line.kind === 'compound' && line.parts.every(isSet));
+}
+
+function endOf(value: Expression, included: boolean): End | null {
+  return contains(value, (node) => node.kind === 'constant' && node.name === 'infinity')
+    ? null
+    : { value, included };
+}
+
+function asCondition({ open, items, close }: Enclosure, unknown: string): Statement {
+  const letter = variable(unknown);
+  const [from, to, extra] = items;
+  if (open === '{') return withoutPlusMinus(anyOf(unknown, items));
+  if (!from || !to || extra) throw new Decline('unsupported', 'An interval has two ends.');
+  return (
+    intervalAsRelation({ from: endOf(from, open === '['), to: endOf(to, close === ']') }, unknown) ??
+    relation(letter, '=', letter)
+  );
+}
+
+/** A line as a condition on the unknown: "x = 1, x = 3" lists roots, ± stands for two, and [1, 3) is 1 ≤ x < 3. */
+export function asMeant(line: Statement, unknown: string): Statement {
+  if (line.kind === 'enclosure') return asCondition(line, unknown);
+  if (line.kind !== 'compound') return withoutPlusMinus(line);
+  const parts = line.parts.map((part) => asMeant(part, unknown));
+  return compound(isSet(line) || line.parts.every(isChainOfEquals) ? 'or' : line.joiner, parts);
+}
