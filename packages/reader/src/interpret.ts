@@ -12,7 +12,7 @@ export interface Content {
 // № stands for a problem number, and words are in “quotes”.
 const LABEL = '№';
 const WORDS = /“([^“”]*)”?/g;
-const HEADING = /^(problem|question|example|exercise)( \d+)?([:.]\s*|$)/i;
+const HEADING = /^((problem|question|example|exercise)( \d+)?([:.] ?|$)|\(?(\d{1,3}|[a-h])[.)] )/i;
 const QUANTITY =
   /\d|\b(one|two|three|four|five|six|seven|eight|nine|ten|twice|half|\w+teen|twenty|thirty)\b/i;
 const QUESTION = /\?|\b(find|what|how|solve|determine|calculate|work out|evaluate|simplify)\b/i;

@@ -24,6 +24,8 @@ const CELL = 8;
 /** Below this many pixels a digit, the locator sees where writing is, but hardly its size or tilt. */
 const CLEAR_DIGIT_HEIGHT = 8;
 const LONGEST_VIEW = 1200;
+/** In radians. A smaller tilt is within the locator's error, and turning by it would only blur. */
+const LEVEL_ENOUGH = 0.03;
 
 async function look(networks: Networks, picture: Picture, within: Region): Promise<Location | null> {
   const longest = Math.max(within.right - within.left, within.bottom - within.top);
@@ -40,7 +42,9 @@ async function look(networks: Networks, picture: Picture, within: Region): Promi
   });
   if (centres.length === 0) return null;
 
-  const angle = valueOf(outputs, 'tilt') + (likeliest(valuesOf(outputs, 'turns')) * Math.PI) / 2;
+  const tilt = valueOf(outputs, 'tilt');
+  const angle =
+    (Math.abs(tilt) < LEVEL_ENOUGH ? 0 : tilt) + (likeliest(valuesOf(outputs, 'turns')) * Math.PI) / 2;
   const region = widened(regionAround(centres, angle), cell / 4, cell / 4, picture);
   const digitHeight = valueOf(outputs, 'digitHeight') / scale;
   if (digitHeight * scale < CLEAR_DIGIT_HEIGHT) {

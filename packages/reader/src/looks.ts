@@ -1,6 +1,17 @@
 import { locate, type Location } from './locate';
 import type { Networks } from './networks';
-import { areaOf, cornersOf, decode, inverted, type Picture, regionAround, viewOf, widened } from './picture';
+import {
+  areaOf,
+  cornersOf,
+  decode,
+  inverted,
+  type Picture,
+  type Region,
+  regionAround,
+  viewOf,
+  widened,
+} from './picture';
+import { PROSE_DIGIT_HEIGHT, transcribeProse } from './prose';
 import { transcribe, type Transcript } from './transcribe';
 
 // As in training/scenes.py.
@@ -11,6 +22,8 @@ const CELL = 8;
 const SMALLEST_DIGIT_HEIGHT = 8;
 /** The recogniser makes this little of writing that is upside down. */
 const BAFFLED = 0.3;
+/** The recogniser writes ¶ for a paragraph, and leaves the reading of it to Tesseract. */
+const ONLY_WORDS = /¶|^№?“[^”]*”?$|“[^”]{70}/;
 
 /** Margins are in digit heights. */
 interface Look {
@@ -26,17 +39,26 @@ const FURTHER_LOOKS: readonly Look[] = [
   { zoom: 0.92, across: 2, down: 1.1 },
 ];
 
+function framed(picture: Picture, { region, digitHeight }: Location, { across, down }: Look): Region {
+  return widened(region, across * digitHeight, down * digitHeight, picture);
+}
+
 async function lookAt(
   networks: Networks,
   picture: Picture,
   location: Location,
   look: Look,
 ): Promise<Transcript> {
-  const { digitHeight } = location;
-  const region = widened(location.region, look.across * digitHeight, look.down * digitHeight, picture);
-  const scale = Math.min(DIGIT_HEIGHT / digitHeight, Math.sqrt(RECOGNISER_AREA / areaOf(region)));
-  if (scale * digitHeight < SMALLEST_DIGIT_HEIGHT) return { markup: '', confidence: 1 };
+  const region = framed(picture, location, look);
+  const scale = Math.min(DIGIT_HEIGHT / location.digitHeight, Math.sqrt(RECOGNISER_AREA / areaOf(region)));
+  if (scale * location.digitHeight < SMALLEST_DIGIT_HEIGHT) return { markup: '', confidence: 1 };
   return transcribe(networks, await viewOf(picture, region, scale * look.zoom, CELL));
+}
+
+async function lookAtProse(picture: Picture, location: Location, look: Look): Promise<Transcript> {
+  const region = framed(picture, location, look);
+  const scale = (look.zoom * PROSE_DIGIT_HEIGHT) / location.digitHeight;
+  return transcribeProse(await viewOf(picture, region, scale, CELL));
 }
 
 function upsideDown(location: Location): Location {
@@ -55,10 +77,17 @@ export async function* looksAt(networks: Networks, file: Uint8Array): AsyncGener
   const picture = location.isLightOnDark ? inverted(original) : original;
 
   let first = await lookAt(networks, picture, location, FIRST_LOOK);
-  if (!makesSense(first)) {
+  if (!makesSense(first) && !ONLY_WORDS.test(first.markup)) {
     const turned = await lookAt(networks, picture, upsideDown(location), FIRST_LOOK);
-    if (makesSense(turned)) [first, location] = [turned, upsideDown(location)];
+    if (turned.markup !== '' && turned.confidence > 2 * BAFFLED)
+      [first, location] = [turned, upsideDown(location)];
   }
-  yield first;
-  for (const look of FURTHER_LOOKS) yield lookAt(networks, picture, location, look);
+  if (ONLY_WORDS.test(first.markup)) {
+    const prose = await lookAtProse(picture, location, FIRST_LOOK);
+    yield prose;
+    if (makesSense(prose)) for (const look of FURTHER_LOOKS) yield lookAtProse(picture, location, look);
+  } else {
+    yield first;
+    for (const look of FURTHER_LOOKS) yield lookAt(networks, picture, location, look);
+  }
 }

@@ -11,7 +11,7 @@ export interface Transcript {
 
 const TOKENS = [...vocabulary.tokens];
 const END = 0;
-const MOST_TOKENS = 420;
+const MOST_TOKENS = 200;
 /** A reading whose every token is certain has a total surprise of 0. Past this it is noise, and not worth ending. */
 const MOST_SURPRISE = 12;
 

@@ -15,6 +15,7 @@ ROOT, INDEXED_ROOT = "√", "∛"
 RAISE, LOWER, LEVEL = "↑", "↓", "↩"
 LABEL, BLANK, UNKNOWN = "№", "_", "�"
 WORDS, WORDS_END = "“", "”"
+PROSE = "¶"  # a paragraph, which another engine reads
 FUNCTIONS = {"㏒": "log", "㏑": "ln", "ⓢ": "sin", "ⓒ": "cos", "ⓣ": "tan"}
 JOINERS = {"∧": "and", "∨": "or"}
 # Drawn as a decimal point or, as in much of the world, a comma; read as a point.

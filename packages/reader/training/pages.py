@@ -8,7 +8,7 @@ import numpy as np
 import wording
 from chance import chance, weighted
 from glyphs import bank, glyph_of
-from markup import BLANK, LABEL, UNKNOWN, WORDS, WORDS_END, words
+from markup import BLANK, LABEL, PROSE, UNKNOWN, words
 from problems import Author, integer, minus, number, problem
 from styles import Style, Typeface, outline
 from typeset import Box, put, text, typeset
@@ -22,7 +22,7 @@ def ring(style: Style, x: float, y: float, across: float, down: float) -> Box:
 
 
 def labelled(box: Box, style: Style) -> Box:
-    own = Typeface() if chance(0.08 if style.handwritten else 0.4) else style
+    own = Typeface() if chance(0.08 if style.handwritten else 0.5) else style
     if chance(0.12):
         line, inside = Box(), text(choice((str(randint(1, 20)), choice("abcd"))), own, uniform(0.65, 0.9))
         line.place(inside, 0.25)
@@ -33,19 +33,19 @@ def labelled(box: Box, style: Style) -> Box:
         line.width += 1.2 + 2 * style.sign_gap
     else:
         line = text(wording.label(), own, uniform(0.8, 1.05) if chance(0.4) else 1)
-    least = 0.22 if own is not style else 0.35 + 2 * max(0.0, style.tracking) + 0.2 * style.handwritten
-    line.as_token(LABEL).append(box, least + uniform(0, choice((0.3, 1, 2))))
+    least = 0.15 if own is not style else 0.35 + 2 * max(0.0, style.tracking) + 0.2 * style.handwritten
+    line.as_token(LABEL).append(box, least + uniform(0, choice((0.15, 0.4, 1, 2))))
     return line
 
 
-def stacked(lines: list[Box], style: Style, align: float = 0, separator: str = "\n", gap: float | None = None) -> Box:
+def stacked(lines: list[Box], style: Style, align: float = 0, gap: float | None = None) -> Box:
     """`align` is 0 for left, 0.5 for centre and 1 for right."""
     box, width, y = Box(), max(line.width for line in lines), 0.0
     gap = uniform(0.25, 1.3) if gap is None else gap
     for index, line in enumerate(lines):
         if index:
             y = max(box.bottom, y + 0.25) + gap + style.vary(0.08) - min(line.top, -1)
-            box.note(separator)
+            box.note("\n")
         box.place(line, (width - line.width) * align + style.vary(0.3), y)
     return box
 
@@ -53,7 +53,7 @@ def stacked(lines: list[Box], style: Style, align: float = 0, separator: str = "
 def instructed(markup: str, style: Style) -> Box:
     words_style = Typeface() if not style.handwritten and chance(0.4) else style
     said = wording.instruction()
-    place = weighted({"before": 4, "above": 4, "after": 1.5, "around": 1.3})
+    place = weighted({"before": 4, "above": 4, "after": 2.5, "around": 1})
     if place == "around":
         author = Author()
         values = ";".join(f"{letter}={minus()}{number()}" for letter in author.letters)
@@ -86,7 +86,7 @@ def single(style: Style) -> Box:
     if not style.handwritten and chance(0.015):
         marks = choice(("[{}]", "({})", "({} marks)", "[{} marks]")).format(randint(1, 6))
         box.append(text(marks, style).as_token(""), uniform(2.5, 5))
-    return labelled(box, style) if chance(0.1 if style.handwritten else 0.27) else box
+    return labelled(box, style) if chance(0.08 if style.handwritten else 0.32) else box
 
 
 def braced(box: Box, style: Style) -> Box:
@@ -167,14 +167,13 @@ def long_division(style: Style) -> Box:
 
 def prose(style: Style) -> Box:
     columns = randint(18, 36) if style.handwritten else randint(26, 95)
-    rows = textwrap.wrap(wording.paragraph(randint(30, 90 if style.handwritten else 240)), columns)
+    rows = textwrap.wrap(wording.paragraph(randint(20, 90 if style.handwritten else 240)), columns)
     justified = chance(0.3)
     lines = [text(row, style, stretch=uniform(0.9, 2.2) if justified else 1) for row in rows]
-    box = Box()
-    box.note(WORDS)
-    box.append(stacked(lines, style, 0.5 * chance(0.08), " ", uniform(0.12, 1.1)))
-    box.note(WORDS_END)
-    return labelled(box, style) if chance(0.35) else box
+    box = stacked(lines, style, 0.5 * chance(0.08), uniform(0.12, 1.1))
+    box = labelled(box, style) if chance(0.35) else box
+    box.tokens = [(PROSE, *box.tokens[0][1:])]
+    return box
 
 
 def foreign_text(style: Style) -> Box:
@@ -206,5 +205,5 @@ def doodles(_: Style) -> Box:
 
 
 def page(style: Style) -> Box:
-    kinds = {single: 78, system: 6, several: 4.5, column_sum: 1.6, long_division: 0.6, foreign_text: 0.7, doodles: 2.5}
-    return weighted(kinds | {prose: 1 if style.handwritten else 11})(style)
+    kinds = {single: 78, system: 7, several: 4.5, column_sum: 1.6, long_division: 0.6, foreign_text: 0.4, doodles: 1.6}
+    return weighted(kinds | {prose: 1 if style.handwritten else 6})(style)

@@ -49,7 +49,7 @@ class Author:
     def __init__(self) -> None:
         self.letters = choice(LETTER_SETS)[: weighted({2: 4, 3: 1})] if chance(0.22) else weighted(LETTERS)
         self.times = weighted({"×": 6, "·": 3})
-        self.divide = weighted({"÷": 5, "/": 4})
+        self.divide = weighted({"÷": 6, "/": 4})
         self.typed = chance(0.03)
         self.fractional_powers = False
 
@@ -76,7 +76,7 @@ class Author:
         return self.over(minus(0.04) + integer(), integer())
 
     def coefficient(self) -> str:
-        text = "" if chance(0.22) else self.simple_fraction() if chance(0.06) else number()
+        text = "" if chance(0.25) else self.simple_fraction() if chance(0.06) else number()
         return "" if text in ("0", "1") and chance(0.75) else text
 
     def monomial(self, powers: float = 0.4) -> str:
@@ -89,6 +89,7 @@ class Author:
 
     def linear(self) -> str:
         terms = [self.monomial(0), self.simple_fraction() if chance(0.04) else number()]
+        terms[1] = self.monomial(0) if len(self.letters) > 1 and chance(0.5) else terms[1]
         terms += [choice((self.monomial(0), number())) for _ in range(weighted({0: 12, 1: 2, 2: 0.5}))]
         return self.joined(terms if chance(0.78) else sample(terms, len(terms)))
 
@@ -157,7 +158,7 @@ class Author:
                 inside = self.arithmetic(depth + 1, stacked) if chance(0.7) else "-" + number()
                 return (number() if chance(0.2) else "") + self.bracketed(inside)
             if depth < 1 and chance(0.04):
-                return fraction(self.arithmetic(2, 0.15), choice((number(), self.arithmetic(2, 0.15))))
+                return fraction(self.arithmetic(2, 0.25), choice((number(), self.arithmetic(2, 0.15))))
             if chance(0.03):
                 return choice((root(integer()), number() + "%", f"{BAR_OPEN}-{integer()}{BAR_CLOSE}"))
             return number() + (self.power(self.exponent()) if chance(0.06) else "")
@@ -195,7 +196,7 @@ class Author:
         letters = choice(LETTER_SETS)[: weighted({2: 7, 3: 3})]
 
         def row() -> str:
-            terms = [self.coefficient() + letter for letter in letters if chance(0.92)] or [letters[0]]
+            terms = [self.coefficient() + letter for letter in letters if chance(0.9)] or [letters[0]]
             if chance(0.15):
                 return f"{letters[1]}={self.joined([self.coefficient() + letters[0], number()])}"
             return self.joined(terms) + (self.power("2") if chance(0.03) else "") + "=" + minus(0.25) + number()
@@ -237,6 +238,11 @@ class Author:
         text = self.over(text, term()) if chance(0.5) else text
         return self.bracketed(text, 1) if chance(0.2) else root(text, choice(("", "3", "4"))) if chance(0.1) else text
 
+    def tall_fraction(self) -> str:
+        top = choice((self.arithmetic(2, 0.3), self.linear(), self.polynomial()))
+        text = fraction(top, choice((integer(), integer(), self.monomial(), self.arithmetic(2, 0.1))))
+        return weighted({text: 5, f"{self.letters[0]}={text}": 1, f"{text}={number()}": 2})
+
     def rational(self) -> str:
         def part() -> str:
             return fraction(self.piece(), choice((self.linear, self.polynomial))())
@@ -260,7 +266,15 @@ class Author:
     def problem(self) -> str:
         kinds = {self.equation: 46, self.arithmetic: 27, self.expression: 17, self.compound: 2.5, self.formula: 4}
         return weighted(
-            kinds | {self.jumble: 2, self.beyond_algebra: 1.5, self.quantity: 1.2, self.powers: 3, self.rational: 2}
+            kinds
+            | {
+                self.jumble: 2,
+                self.beyond_algebra: 1.5,
+                self.quantity: 1.2,
+                self.powers: 3,
+                self.rational: 2,
+                self.tall_fraction: 3.5,
+            }
         )()
 
 

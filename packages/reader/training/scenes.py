@@ -68,7 +68,7 @@ def margins(size: np.ndarray) -> np.ndarray:
     """Left, top, right and bottom."""
     kind = weighted({"tight": 3, "near": 5, "loose": 3})
     if kind != "loose":
-        return np.random.uniform(*((0.0, 0.45) if kind == "tight" else (0.15, 2)), 4)
+        return np.random.uniform(*((-0.03, 0.4) if kind == "tight" else (0.15, 2)), 4)
     width = max(size[0] * log_uniform(1.05, 3), size[1] * 1.3)
     room = np.maximum([width - size[0], width * choice((0.3, 0.56, 0.75, 1.33)) - size[1]], 0.6)
     before = room * np.random.uniform(0.15, 0.85, 2)

@@ -114,7 +114,7 @@ class Hand(Style):
         self.script_size = uniform(0.42, 0.85)
         self.script_overlap = uniform(-0.3, 0.45)
         self.fraction_size = uniform(0.7, 1.05)
-        self.fraction_gap = log_uniform(0.1, 0.6)
+        self.fraction_gap = log_uniform(0.1, 0.85)
         self.fraction_overhang = uniform(-0.05, 0.5)
         self.axis = uniform(0.33, 0.56)
         self.unsteadiness = uniform(0.4, 1.5) if chance(0.85) else uniform(1.5, 2.1)

@@ -54,7 +54,7 @@ def sentence(length: int) -> str:
 
 
 def instruction() -> str:
-    text = choice(INSTRUCTION_FORMS).format(weighted(LETTERS)) if chance(0.8) else sentence(randint(1, 6))
+    text = choice(INSTRUCTION_FORMS).format(weighted(LETTERS)) if chance(0.88) else sentence(randint(1, 6))
     if chance(0.04):
         text = f"{choice(('Problem', 'Question', f'Example {randint(1, 9)}'))}: {text}"
     return weighted({text: 16, text.lower(): 3, text.upper(): 1})
