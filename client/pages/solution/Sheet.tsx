@@ -25,7 +25,7 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
-  const drag = useRef({ pageY: 0, from: 0, moved: false });
+  const drag = useRef({ pageY: 0, from: 0, onBar: false, moved: false });
   const [viewport, measureViewport] = useLayout();
   const [back, measureBack] = useLayout();
   const [top, measureTop] = useLayout();
@@ -45,14 +45,15 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
     if (start > offset.current) scroller.current?.scrollTo({ y: start, animated: false });
   }, [start]);
 
-  // A finger drags the sheet by scrolling; these let a mouse drag its bar too.
+  // A finger drags the sheet by scrolling; these let a mouse drag its bar too. They sit on the whole page, since a
+  // quick mouse has left the bar by its first move.
   const dragging = {
     onStartShouldSetResponderCapture({ nativeEvent }: GestureResponderEvent) {
-      drag.current = { pageY: nativeEvent.pageY, from: offset.current, moved: false };
+      drag.current = { pageY: nativeEvent.pageY, from: offset.current, onBar: false, moved: false };
       return false;
     },
     onMoveShouldSetResponderCapture: ({ nativeEvent }: GestureResponderEvent) =>
-      Math.abs(nativeEvent.pageY - drag.current.pageY) > DRAG_SLOP,
+      drag.current.onBar && Math.abs(nativeEvent.pageY - drag.current.pageY) > DRAG_SLOP,
     onResponderMove({ nativeEvent }: GestureResponderEvent) {
       drag.current.moved = true;
       scrollTo(drag.current.from + drag.current.pageY - nativeEvent.pageY, false);
@@ -61,46 +62,53 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
     onResponderTerminationRequest: () => false,
   };
 
+  function holdBar(): boolean {
+    drag.current.onBar = true;
+    return false;
+  }
+
   function toggle(): void {
     if (!drag.current.moved) scrollTo(offset.current < raised - 1 ? raised : 0, true);
     drag.current.moved = false;
   }
 
   return (
-    <ScrollView
-      ref={scroller}
-      stickyHeaderIndices={held ? [0] : undefined}
-      bounces={false}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
-      onLayout={measureViewport}
-    >
-      <View>
-        <View style={styles.behind} onLayout={measureBack}>
-          {behind}
-        </View>
-      </View>
-      <LinearGradient
-        colors={gradient}
-        style={[styles.sheet, { minHeight: room, paddingBottom: bottom + space.lg }]}
+    <View {...dragging} style={styles.page}>
+      <ScrollView
+        ref={scroller}
+        stickyHeaderIndices={held ? [0] : undefined}
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+        onLayout={measureViewport}
       >
-        <View onLayout={measureTop}>
-          <View {...dragging} style={styles.grip}>
-            <Pressable
-              role="button"
-              aria-label="Raise or lower the steps"
-              onPress={toggle}
-              style={({ pressed }) => [styles.handle, pressed && pressedLook]}
-            >
-              <View style={styles.bar} />
-              <Text style={styles.title}>{title}</Text>
-            </Pressable>
+        <View>
+          <View style={styles.behind} onLayout={measureBack}>
+            {behind}
           </View>
-          {lead}
         </View>
-        {children}
-      </LinearGradient>
-    </ScrollView>
+        <LinearGradient
+          colors={gradient}
+          style={[styles.sheet, { minHeight: room, paddingBottom: bottom + space.lg }]}
+        >
+          <View onLayout={measureTop}>
+            <View onStartShouldSetResponderCapture={holdBar} style={styles.grip}>
+              <Pressable
+                role="button"
+                aria-label="Raise or lower the steps"
+                onPress={toggle}
+                style={({ pressed }) => [styles.handle, pressed && pressedLook]}
+              >
+                <View style={styles.bar} />
+                <Text style={styles.title}>{title}</Text>
+              </Pressable>
+            </View>
+            {lead}
+          </View>
+          {children}
+        </LinearGradient>
+      </ScrollView>
+    </View>
   );
 }
 
