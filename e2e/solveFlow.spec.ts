@@ -168,12 +168,14 @@ test('on a small phone the answer shows at once, and the sheet drags down to the
   await solveTyped(page, 'x + y = 5\nx - y = 1');
   await expectAnswer(page, /x equals 3.*y equals 2/);
   const bar = button(page, 'Raise or lower the steps');
+  const figure = await page.getByTestId('figure').boundingBox();
+  const barTop = async () => (await bar.boundingBox()).y;
+  await expect.poll(barTop).toBeLessThan(figure.y + figure.height);
   await bar.hover();
   await page.mouse.down();
   await page.mouse.move(160, 560, { steps: 5 });
   await page.mouse.up();
-  const figure = await page.getByTestId('figure').boundingBox();
-  expect((await bar.boundingBox()).y).toBeGreaterThanOrEqual(figure.y + figure.height);
+  await expect.poll(barTop).toBeGreaterThanOrEqual(figure.y + figure.height);
 });
 
 test('every page of the flow survives a reload, and Back leads to the camera', async ({ page }) => {

@@ -113,6 +113,7 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   behind: {
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
