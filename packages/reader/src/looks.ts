@@ -21,7 +21,8 @@ const CELL = 8;
 /** Smaller than this, a digit cannot be read: the picture holds a page, not a problem. */
 const SMALLEST_DIGIT_HEIGHT = 8;
 /** The recogniser makes this little of writing that is upside down. */
-const BAFFLED = 0.3;
+const BAFFLED = 0.4;
+const CLEARLY_BETTER = 0.4;
 /** The recogniser writes ¶ for a paragraph, and leaves the reading of it to Tesseract. */
 const ONLY_WORDS = /¶|^№?“[^”]*”?$|“[^”]{70}/;
 
@@ -37,6 +38,8 @@ const FIRST_LOOK: Look = { zoom: 1, across: 1.1, down: 0.55 };
 const FURTHER_LOOKS: readonly Look[] = [
   { zoom: 1.2, across: 1.5, down: 0.8 },
   { zoom: 0.92, across: 2, down: 1.1 },
+  { zoom: 1.35, across: 1, down: 0.6 },
+  { zoom: 1.1, across: 0.8, down: 0.45 },
 ];
 
 function framed(picture: Picture, { region, digitHeight }: Location, { across, down }: Look): Region {
@@ -51,7 +54,7 @@ async function lookAt(
 ): Promise<Transcript> {
   const region = framed(picture, location, look);
   const scale = Math.min(DIGIT_HEIGHT / location.digitHeight, Math.sqrt(RECOGNISER_AREA / areaOf(region)));
-  if (scale * location.digitHeight < SMALLEST_DIGIT_HEIGHT) return { markup: '', confidence: 1 };
+  if (scale * location.digitHeight < SMALLEST_DIGIT_HEIGHT) return [];
   return transcribe(networks, await viewOf(picture, region, scale * look.zoom, CELL));
 }
 
@@ -65,8 +68,13 @@ function upsideDown(location: Location): Location {
   return { ...location, region: regionAround(cornersOf(location.region), location.region.angle + Math.PI) };
 }
 
-function makesSense({ markup, confidence }: Transcript): boolean {
-  return markup !== '' && confidence > BAFFLED;
+/** The chance that the look made something out. */
+function legibility(transcript: Transcript): number {
+  return transcript.reduce((sum, { markup, chance }) => sum + (markup === '' ? 0 : chance), 0);
+}
+
+function isProse([best]: Transcript): boolean {
+  return ONLY_WORDS.test(best?.markup ?? '');
 }
 
 /** Transcripts of a picture, one for each look, made only as they are asked for. */
@@ -77,15 +85,16 @@ export async function* looksAt(networks: Networks, file: Uint8Array): AsyncGener
   const picture = location.isLightOnDark ? inverted(original) : original;
 
   let first = await lookAt(networks, picture, location, FIRST_LOOK);
-  if (!makesSense(first) && !ONLY_WORDS.test(first.markup)) {
+  if (legibility(first) < BAFFLED && !isProse(first)) {
     const turned = await lookAt(networks, picture, upsideDown(location), FIRST_LOOK);
-    if (turned.markup !== '' && turned.confidence > 2 * BAFFLED)
+    if (legibility(turned) > legibility(first) + CLEARLY_BETTER)
       [first, location] = [turned, upsideDown(location)];
   }
-  if (ONLY_WORDS.test(first.markup)) {
+  if (isProse(first)) {
     const prose = await lookAtProse(picture, location, FIRST_LOOK);
     yield prose;
-    if (makesSense(prose)) for (const look of FURTHER_LOOKS) yield lookAtProse(picture, location, look);
+    if (legibility(prose) > BAFFLED)
+      for (const look of FURTHER_LOOKS) yield lookAtProse(picture, location, look);
   } else {
     yield first;
     for (const look of FURTHER_LOOKS) yield lookAt(networks, picture, location, look);

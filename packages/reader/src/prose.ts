@@ -63,5 +63,5 @@ export async function transcribeProse(view: View): Promise<Transcript> {
     .replace(/[“”]/g, '"')
     .replace(/’/g, "'");
   const weakest = Math.min(1, ...words.map(({ confidence }) => confidence));
-  return { markup: `“${text}”`, confidence: weakest };
+  return [{ markup: `“${text}”`, chance: weakest }];
 }

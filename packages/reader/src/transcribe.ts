@@ -3,50 +3,89 @@ import vocabulary from '../model/vocabulary.json';
 import { inputFor, likeliest, type Networks, valueOf, valuesOf } from './networks';
 import type { View } from './picture';
 
-export interface Transcript {
+export interface Guess {
   readonly markup: string;
-  /** The chance of its least certain token, or of that token's place. */
-  readonly confidence: number;
+  readonly chance: number;
+}
+
+/** What one look made of a picture, likeliest first. What the chances leave of 1 belongs to no guess. */
+export type Transcript = readonly Guess[];
+
+/** A guess under way, with what the decoder needs to go on. */
+interface Path extends Guess {
+  readonly token: number;
+  readonly step: number;
+  readonly place: Tensor;
+  readonly past: Tensor;
+  /** The least sure that the decoder has been of where a token is. */
+  readonly focus: number;
 }
 
 const TOKENS = [...vocabulary.tokens];
 const END = 0;
-const MOST_TOKENS = 200;
-/** A reading whose every token is certain has a total surprise of 0. Past this it is noise, and not worth ending. */
-const MOST_SURPRISE = 12;
+const MOST_TOKENS = 160;
+const MOST_GUESSES = 5;
+/** Another token is followed up when its chance is at least this share of the likeliest's. */
+const WORTH_FOLLOWING = 0.04;
+/** A guess that falls below this is noise, and not worth finishing. */
+const HOPELESS = 1e-4;
 
-/** The decoder's memory of its own steps, with none along the one axis that grows. */
-function noHistory(decoder: InferenceSession): Tensor {
-  const past = decoder.inputMetadata.find(({ name }) => name === 'past');
-  const shape = past?.isTensor ? past.shape : [];
-  return new Tensor(
-    new Float32Array(),
-    shape.map((size) => (typeof size === 'number' ? size : 0)),
-  );
+function start(decoder: InferenceSession): Path {
+  const history = decoder.inputMetadata.find(({ name }) => name === 'past');
+  // Its one axis with no fixed size is that of the steps so far.
+  const shape = history?.isTensor ? history.shape.map((size) => (typeof size === 'number' ? size : 0)) : [];
+  const [place, past] = [new Tensor(new Float32Array(2), [1, 1, 2]), new Tensor(new Float32Array(), shape)];
+  return { markup: '', chance: 1, token: END, step: 0, place, past, focus: 1 };
 }
 
-/** Writes down what a view says, one token at a time, each found from the place of the one before. */
+function hasEnded({ token, step }: Path): boolean {
+  return token === END && step > 0;
+}
+
+/** The ways to go on by one token, each found from the place of the one before. The likeliest comes first. */
+async function onward(
+  decoder: InferenceSession,
+  memory: InferenceSession.ReturnType,
+  path: Path,
+): Promise<Path[]> {
+  const outputs = await decoder.run({
+    ...memory,
+    token: new Tensor(Int32Array.of(path.token), [1, 1]),
+    step: new Tensor(Float32Array.of(path.step), [1, 1]),
+    place: path.place,
+    past: path.past,
+  });
+  const chances = valuesOf(outputs, 'chances');
+  const least = WORTH_FOLLOWING * (chances[likeliest(chances)] ?? 0);
+  return [...chances.entries()]
+    .filter(([, chance]) => chance >= least)
+    .sort(([, a], [, b]) => b - a)
+    .map(([token, chance]) => ({
+      markup: token === END ? path.markup : path.markup + TOKENS[token],
+      chance: path.chance * chance,
+      token,
+      step: path.step + 1,
+      place: outputs.pointed as Tensor,
+      past: outputs.history as Tensor,
+      focus: token === END ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
+    }));
+}
+
+/** Writes down what a view says, then goes back to the likeliest turnings that it passed. */
 export async function transcribe({ encoder, decoder }: Networks, view: View): Promise<Transcript> {
   const memory = await encoder.run(inputFor(view));
-  let [markup, confidence, surprise, token] = ['', 1, 0, END];
-  let place: Tensor = new Tensor(new Float32Array(2), [1, 1, 2]);
-  let past: Tensor = noHistory(decoder);
-  for (let step = 0; step < MOST_TOKENS && surprise < MOST_SURPRISE; step++) {
-    const outputs = await decoder.run({
-      ...memory,
-      token: new Tensor(Int32Array.of(token), [1, 1]),
-      step: new Tensor(Float32Array.of(step), [1, 1]),
-      place,
-      past,
-    });
-    const chances = valuesOf(outputs, 'chances');
-    token = likeliest(chances);
-    const chance = Math.min(chances[token] ?? 0, token === END ? 1 : valueOf(outputs, 'focus'));
-    confidence = Math.min(confidence, chance);
-    surprise -= Math.log(chance);
-    if (token === END) return { markup, confidence };
-    markup += TOKENS[token];
-    [place, past] = [outputs.pointed as Tensor, outputs.history as Tensor];
+  const turnings = [start(decoder)];
+  const guesses: Guess[] = [];
+  while (turnings.length > 0 && guesses.length < MOST_GUESSES) {
+    let path = turnings.sort((a, b) => a.chance - b.chance).pop();
+    while (path && !hasEnded(path) && path.step < MOST_TOKENS && path.chance > HOPELESS) {
+      const [next, ...others] = await onward(decoder, memory, path);
+      turnings.push(...others);
+      path = next;
+    }
+    if (!path) break;
+    guesses.push({ markup: path.markup, chance: hasEnded(path) ? Math.min(path.chance, path.focus) : 0 });
+    if (!hasEnded(path)) break;
   }
-  return { markup, confidence: 0 };
+  return guesses.sort((a, b) => b.chance - a.chance);
 }

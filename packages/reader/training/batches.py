@@ -33,6 +33,14 @@ CANVASES: dict[str, list[Canvas]] = {
         (768, 80),
     ],
 }
+# A GPU plans each shape of batch at some cost. A CPU does not, and pays for every pixel of padding.
+CLOSE_FITS = [
+    (height, width)
+    for height in (24, 32, 40, 48, 56, 64, 72, 88, 104, 128, 160, 208, 272)
+    for width in (64, 96, 128, 160, 192, 224, 272, 320, 384, 464, 560, 672, 800, 1024)
+    if height * width < 100_000
+]
+CHEAP_PIXELS = 16_000
 IGNORED = -100
 
 
@@ -79,8 +87,9 @@ def collate(network: str, samples: list[Sample], canvas: Canvas) -> Batch:
 
 
 class Batches(IterableDataset):
-    def __init__(self, network: str, pixels: int, seed: int) -> None:
+    def __init__(self, network: str, pixels: int, seed: int, on_gpu: bool) -> None:
         self.network, self.pixels, self.seed = network, pixels, seed
+        self.thrifty = network == "recogniser" and not on_gpu
 
     def __iter__(self) -> Iterator[Batch]:
         worker = get_worker_info()
@@ -89,13 +98,17 @@ class Batches(IterableDataset):
         np.random.seed(seed)
         cv2.setNumThreads(0)
         draw = recogniser_sample if self.network == "recogniser" else locator_sample
-        canvases = sorted(CANVASES[self.network], key=lambda canvas: canvas[0] * canvas[1])
+        canvases = sorted(
+            CLOSE_FITS if self.thrifty else CANVASES[self.network], key=lambda canvas: canvas[0] * canvas[1]
+        )
         waiting: dict[Canvas, list[Sample]] = defaultdict(list)
         while True:
             sample = draw()
             height, width = sample.ink.shape
             canvas = next((canvas for canvas in canvases if height <= canvas[0] and width <= canvas[1]), None)
             if canvas is None or sample.digit_height < (10 if self.network == "recogniser" else 3):
+                continue
+            if self.thrifty and random.random() > (CHEAP_PIXELS / sample.ink.size) ** 0.6:
                 continue
             waiting[canvas].append(sample)
             if len(waiting[canvas]) >= self.pixels // (canvas[0] * canvas[1]):

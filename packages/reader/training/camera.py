@@ -91,7 +91,7 @@ def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
     pressure = dice.field(7) * dice.between(0, 1) ** 2 * 0.3 + dice.field(2) * dice.between(0, 1) ** 3 * 0.3
     ink = (ink * (1 + real * (pressure + dice.field(64) * 0.1)).clamp(min=0.3)).clamp(max=1)
     behind = functional.avg_pool2d(ink.roll(1, 0).flip(3), 3, 1, 1) * dice.chance(0.16) * dice.between(0.04, 0.28)
-    lines = ruling(dice, digit_height, angle) * dice.chance(0.4) * (0.06 + dice.between(0, 1) ** 1.8 * 0.85)
+    lines = ruling(dice, digit_height, angle) * dice.chance(0.4) * (0.06 + dice.between(0, 1) ** 1.3 * 0.85)
     contrast = torch.where(real, 0.1 + 0.85 * dice.between(0, 1) ** 0.8, dice.between(0.55, 1))
     picture = (1 - contrast * ink) * (1 - contrast * real * torch.maximum(behind, lines))
     inverted = dice.chance(inverted_share)

@@ -13,6 +13,8 @@ from problems import Author, integer, minus, number, problem
 from styles import Style, Typeface, outline
 from typeset import Box, put, text, typeset
 
+EVERYDAY = set("0123456789xyzab+-×·÷/=<>()⸱⟨‖⟩√↑↩")
+
 
 def ring(style: Style, x: float, y: float, across: float, down: float) -> Box:
     box = Box()
@@ -71,7 +73,10 @@ def instructed(markup: str, style: Style) -> Box:
 
 
 def exercise(style: Style, longest: int = 70) -> str:
-    markup = problem(longest if not style.handwritten or chance(0.3) else min(longest, 30))
+    markup = problem(longest)
+    # What people write out by hand is mostly short and plain.
+    while style.handwritten and (len(markup) > 30 or not EVERYDAY.issuperset(markup)) and chance(0.72):
+        markup = problem(longest)
     if any(sign in markup for sign in "=<>≤≥≠"):
         return markup + choice(".;") * (chance(0.03) and not style.handwritten)
     return markup + weighted({"": 14, "=": 5, "=" + BLANK: 2, "=" + number(): 1})

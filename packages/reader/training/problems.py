@@ -47,7 +47,7 @@ class Author:
     """Writes maths with one person's habits: their letters, their times sign, their fractions."""
 
     def __init__(self) -> None:
-        self.letters = choice(LETTER_SETS)[: weighted({2: 4, 3: 1})] if chance(0.22) else weighted(LETTERS)
+        self.letters = choice(LETTER_SETS)[: weighted({2: 4, 3: 1})] if chance(0.25) else weighted(LETTERS)
         self.times = weighted({"×": 6, "·": 3})
         self.divide = weighted({"÷": 6, "/": 4})
         self.typed = chance(0.03)
@@ -211,8 +211,8 @@ class Author:
         return choice("∧∨").join(choice((self.linear(), self.monomial(0))) + choice("<≤>≥") + number() for _ in "12")
 
     def formula(self) -> str:
-        if chance(0.4):
-            return choice(("y", "y", "y", f"{choice('fffghP')}({self.letters[0]})")) + "=" + self.expression()
+        if chance(0.5):
+            return choice(("y", f"{choice('ffffffghP')}({self.letters[0]})")) + "=" + self.expression()
         self.letters = "".join(sample(FORMULA_LETTERS, 3))
         return choice(FORMULA_LETTERS) + "=" + choice((self.monomial, self.expression))()
 
@@ -268,7 +268,7 @@ class Author:
         return weighted(
             kinds
             | {
-                self.jumble: 2,
+                self.jumble: 1,
                 self.beyond_algebra: 1.5,
                 self.quantity: 1.2,
                 self.powers: 3,

@@ -1,6 +1,7 @@
-"""Trains the locator or the recogniser for a given time, on a GPU if there is one."""
+"""Trains the locator or the recogniser for a given time: on a GPU, or under torchrun with a process for each core."""
 
 import argparse
+import os
 import random
 import time
 from collections import defaultdict, deque
@@ -10,7 +11,8 @@ from queue import Queue
 from threading import Thread
 
 import torch
-from torch import Tensor, nn
+from torch import Tensor, distributed, nn
+from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 from torch.utils.data import DataLoader
 
 from batches import Batch, Batches
@@ -21,12 +23,13 @@ from pen import drawn_shapes, traced_shapes
 from recogniser import Recogniser
 
 NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "recogniser": Recogniser}
-WARM_UP_STEPS = 150
+WARM_UP_STEPS = 100
 REPORT_SECONDS = 20
+RANK = int(os.environ.get("RANK", 0))
 
 
-def never_waiting(source: Iterator[Batch], device: str) -> Iterator[tuple[Batch, bool]]:
-    """Each batch, and whether it is new. When the workers fall behind, earlier ink is photographed anew."""
+def never_waiting(source: Iterator[Batch]) -> Iterator[Batch]:
+    """Feeds a GPU. When the workers fall behind, earlier ink is photographed anew."""
     ready: Queue[Batch] = Queue(4)
     recent: deque[Batch] = deque(maxlen=1500)
 
@@ -37,44 +40,58 @@ def never_waiting(source: Iterator[Batch], device: str) -> Iterator[tuple[Batch,
     Thread(target=fetch, daemon=True).start()
     while True:
         if len(recent) > 20 and ready.empty():
-            yield random.choice(recent), False
+            yield random.choice(recent)
         else:
-            batch = {name: values.to(device, non_blocking=True) for name, values in ready.get().items()}
-            recent.append(batch)
-            yield batch, True
+            recent.append({name: values.cuda(non_blocking=True) for name, values in ready.get().items()})
+            yield recent[-1]
 
 
-def train(network: nn.Module, batches: Iterator[tuple[Batch, bool]], seconds: float, peak_rate: float) -> None:
+def agree(network: nn.Module, pictures: int, elapsed: float) -> float:
+    """Averages the processes' gradients, and their clocks so that they stop together."""
+    gradients = [weight.grad for weight in network.parameters()]
+    share = pictures**0.5
+    sums = torch.cat([gradient.flatten() * share for gradient in gradients] + [torch.tensor([share, elapsed])])
+    distributed.all_reduce(sums)
+    for gradient, mean in zip(gradients, (sums[:-2] / sums[-2]).split([g.numel() for g in gradients]), strict=True):
+        gradient.copy_(mean.view(gradient.shape))
+    return float(sums[-1]) / distributed.get_world_size()
+
+
+def train(network: nn.Module, batches: Iterator[Batch], seconds: float, peak_rate: float) -> nn.Module:
+    """Gives the network with its weights averaged over the last steps."""
     named = dict(network.named_parameters())
     hidden = [name for name, weight in named.items() if weight.ndim > 1 and min(weight.shape[:2]) >= 16]
     hidden = [name for name in hidden if not any(part in name for part in ("embed", "write", "name_glyph"))]
     muon = Muon([named.pop(name) for name in hidden])
     adam = torch.optim.AdamW(named.values(), betas=(0.9, 0.98), weight_decay=0.01, fused=True)
+    smoothed = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.93))
     start = reported = time.monotonic()
     totals: dict[str, list[Tensor]] = defaultdict(list)
-    pictures = fresh = 0
-    for step, (batch, is_new) in enumerate(batches, 1):
-        elapsed = time.monotonic() - start
-        if elapsed > seconds:
-            return
-        rate = peak_rate * min(step / WARM_UP_STEPS, 1, (1 - elapsed / seconds) / 0.7 + 0.01)
+    for step, batch in enumerate(batches, 1):
         with torch.autocast("cuda", torch.bfloat16, enabled=batch["ink"].is_cuda):
             losses = network.losses(batch)
         network.zero_grad()
         torch.stack([loss for loss in losses.values() if loss.requires_grad]).sum().backward()
+        elapsed = time.monotonic() - start
+        elapsed = agree(network, len(batch["ink"]), elapsed) if distributed.is_initialized() else elapsed
+        if elapsed > seconds:
+            break
         nn.utils.clip_grad_norm_(network.parameters(), 1)
+        rate = peak_rate * min(step / WARM_UP_STEPS, 1.01 - elapsed / seconds)
         adam.param_groups[0]["lr"] = rate
         adam.step()
         muon.step(rate)
+        if step % 10 == 0:
+            smoothed.update_parameters(network)
 
-        pictures, fresh = pictures + len(batch["ink"]), fresh + len(batch["ink"]) * is_new
         for name, loss in losses.items():
             totals[name].append(loss.detach())
-        if time.monotonic() - reported > REPORT_SECONDS:
+        if time.monotonic() - reported > REPORT_SECONDS and RANK == 0:
             means = " ".join(f"{name} {torch.stack(values).mean():.4f}" for name, values in totals.items())
-            print(f"{elapsed:.0f}s step {step} pictures {pictures} new {fresh} {means}", flush=True)
+            print(f"{elapsed:.0f}s step {step} {means}", flush=True)
             totals.clear()
             reported = time.monotonic()
+    return smoothed.module
 
 
 def main() -> None:
@@ -82,8 +99,8 @@ def main() -> None:
     parser.add_argument("network", choices=NETWORKS)
     parser.add_argument("--seconds", type=float, required=True)
     parser.add_argument("--seed", type=int, default=1)
-    parser.add_argument("--workers", type=int, default=2)
-    parser.add_argument("--pixels", type=int, default=500_000, help="in a batch")
+    parser.add_argument("--workers", type=int, default=8, help="processes that draw pictures for a GPU")
+    parser.add_argument("--pixels", type=int, default=170_000, help="in each process's batch")
     parser.add_argument("--rate", type=float, default=0.002)
     parser.add_argument("--resume", action="store_true", help="start from the checkpoint in the cache")
     parser.add_argument("--out", type=Path, default=CACHE, help="the folder for the new checkpoint")
@@ -91,21 +108,30 @@ def main() -> None:
 
     torch.manual_seed(options.seed)
     torch.set_flush_denormal(True)
-    # Built before the workers fork, so that they share them.
-    drawn_shapes()
-    traced_shapes()
-    device = "cuda" if torch.cuda.is_available() else "cpu"
-    # cuDNN's attention compiles anew for every shape of batch.
-    torch.backends.cuda.enable_cudnn_sdp(False)
-    dataset = Batches(options.network, options.pixels, options.seed)
-    source = iter(DataLoader(dataset, None, num_workers=options.workers, pin_memory=device == "cuda", in_order=False))
-    network = NETWORKS[options.network]().to(device)
+    network = NETWORKS[options.network]()
     if options.resume:
-        network.load_state_dict(torch.load(CACHE / f"{options.network}.pt", map_location=device))
-    try:
-        train(network, never_waiting(source, device), options.seconds, options.rate)
-    finally:
-        torch.save(network.cpu().state_dict(), options.out / f"{options.network}.pt")
+        network.load_state_dict(torch.load(CACHE / f"{options.network}.pt"))
+    seed = 100 * options.seed + RANK
+    torch.manual_seed(seed)
+    on_gpu = torch.cuda.is_available()
+    dataset = Batches(options.network, options.pixels, seed, on_gpu)
+    if on_gpu:
+        # Built before the workers fork, so that they share them.
+        drawn_shapes()
+        traced_shapes()
+        batches = never_waiting(
+            iter(DataLoader(dataset, None, num_workers=options.workers, pin_memory=True, in_order=False))
+        )
+        # cuDNN's attention compiles anew for every shape of batch.
+        torch.backends.cuda.enable_cudnn_sdp(False)
+        network.cuda()
+    else:
+        batches = iter(dataset)
+        if distributed.is_torchelastic_launched():
+            distributed.init_process_group("gloo")
+    trained = train(network, batches, options.seconds, options.rate)
+    if RANK == 0:
+        torch.save(trained.cpu().state_dict(), options.out / f"{options.network}.pt")
 
 
 if __name__ == "__main__":
