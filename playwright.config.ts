@@ -2,7 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
-  outputDir: process.env.E2E_RESULTS ?? 'test-results',
   forbidOnly: true,
   fullyParallel: true,
   workers: 2,

@@ -15,13 +15,12 @@ async function freePort() {
   return port;
 }
 
-/** The real server, with an empty database and none of the caller's provider keys. */
+/** The built server, with an empty database and none of the caller's provider keys. */
 export async function startServer(settings: Record<string, string> = {}) {
   const [port, dataDir] = await Promise.all([freePort(), mkdtemp(join(tmpdir(), 'solver-e2e-'))]);
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/cli/main.ts', 'serve'], {
+  const child = spawn(process.execPath, ['dist/server/main.js', 'serve'], {
     cwd: ROOT,
     env: {
-      WEB_DIR: process.env.WEB_DIR,
       PORT: String(port),
       DATA_DIR: dataDir,
       TEST_STORE: '1',

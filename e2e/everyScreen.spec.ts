@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, openApp, test } from './support';
+import { expectAnswer, solveTyped } from './support/solveFlow';
+import { button } from './support/solves';
+
+const SCREENS = {
+  '/': 'Take photo',
+  '/type': 'Square root',
+  '/calculator': 'equals',
+  '/study': /^Order of operations quiz/,
+  '/quiz/order-of-operations': /^Option A/,
+  '/deck/order-of-operations': 'Back',
+  '/cheat-sheet/order-of-operations': 'Back',
+  '/history': 'Clear all',
+  '/premium': 'Subscribe',
+  '/settings': 'Delete all my data',
+};
+
+async function expectUsable(page: Page, control: string | RegExp) {
+  await button(page, control).scrollIntoViewIfNeeded();
+  await expect(button(page, control)).toBeInViewport({ ratio: 0.9 });
+  await expectAccessible(page);
+}
+
+// A browser that is zoomed to 200% has half as many points to draw in.
+for (const [size, viewport] of Object.entries({
+  'a small phone': { width: 320, height: 568 },
+  '200% zoom': { width: 195, height: 422 },
+})) {
+  test(`on ${size}, every screen opens from its address and is accessible`, async ({ page }) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await page.setViewportSize(viewport);
+    await openApp(page);
+    await solveTyped(page, 'x^2 - 5x + 6 = 0');
+    await expectAnswer(page, /x equals 2/);
+    await page.reload();
+    await expectUsable(page, 'Copy answer');
+    for (const [address, control] of Object.entries(SCREENS)) {
+      await page.goto(address);
+      await expectUsable(page, control);
+    }
+    expect(errors).toEqual([]);
+  });
+}
