@@ -1,5 +1,6 @@
 import { RationalError } from '@algebra-photo-solver/calculator';
 import { isExpression, type Statement } from '@algebra-photo-solver/notation';
+import { inAskedForm } from './askedForm';
 import { checkAnswer } from './check';
 import { Decline, type DeclineReason } from './core/decline';
 import { tooLarge, withinBudget } from './core/limits';
@@ -22,15 +23,16 @@ function problemTypeOf(tree: Statement): ProblemType {
 }
 
 function stepsFor(problem: Solvable): Worked {
-  if (problem.kind === 'words') return workWordProblem(problem.text);
+  if (problem.kind === 'words') return workWordProblem(problem.text, problem.task.rounding);
   if (problem.kind === 'working') return judgeWorking(problem.lines, problem.task);
-  return isExpression(problem.tree)
-    ? workExpression(problem.tree, problem.task)
-    : workStatement(problem.tree, problem.task);
+  const { tree, task } = problem;
+  return withinBudget(() =>
+    inAskedForm(isExpression(tree) ? workExpression(tree, task) : workStatement(tree, task), tree, task),
+  );
 }
 
 function solveChecked(problem: Solvable): Outcome {
-  const worked = withinBudget(() => stepsFor(problem));
+  const worked = stepsFor(problem);
   // A word problem has no tree to check against: its equations are checked as they are solved.
   const tree =
     problem.kind === 'maths' ? problem.tree : problem.kind === 'working' ? problem.lines[0] : undefined;

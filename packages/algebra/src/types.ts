@@ -18,7 +18,17 @@ export type Goal =
   | 'to-percent'
   | 'to-fraction'
   | 'to-mixed-number'
+  | 'to-scientific'
+  | 'to-slope-intercept'
   | 'check-work';
+
+export interface Rounding {
+  readonly digits: number;
+  /** Decimal places, or significant figures. */
+  readonly counted: 'places' | 'figures';
+  /** The "foot" of "the nearest tenth of a foot". */
+  readonly unit: string | null;
+}
 
 /** What the student asked for. Null fields are left to what a textbook would do. */
 export interface Task {
@@ -27,6 +37,7 @@ export interface Task {
   readonly unknown: string | null;
   /** Values to put in, as text that `notation` reads: { x: '-7/4' }. */
   readonly values: Readonly<Record<string, string>>;
+  readonly rounding: Rounding | null;
   readonly complex: boolean;
   readonly positiveVariables: boolean;
   readonly radians: boolean;

@@ -51,6 +51,19 @@ describe('solve', () => {
     });
   });
 
+  it.each([
+    ['a long sum of fractions', Array.from({ length: 20 }, (_, k) => `1/(x+${k})`).join('+')],
+    ['a long product', Array.from({ length: 60 }, (_, k) => `(x+${k})`).join('')],
+    ['a chain of divisions', Array(300).fill('x').join('/')],
+    ['deeply nested roots', `${'sqrt(2+'.repeat(60)}3${')'.repeat(60)}<x^2`],
+  ])('runs out of work on %s', (_, problem) => {
+    expect(solve(problem, '')).toMatchObject({ status: 'declined', reason: 'limit' });
+  });
+
+  it('shows the common denominator when a fraction is moved across', () => {
+    expect(solve('p-2/3=5/6', '').steps[0].explanation).toContain('5/6 + 4/6 = 3/2');
+  });
+
   it('never throws, whatever is typed', () => {
     const pieces = fc.constantFrom(...'0 1 2 x y + - * / ^ ( ) | = < . % ; √ log sin i pi'.split(' '), ' ');
     const text = fc.array(pieces, { maxLength: 14 }).map((parts) => parts.join(''));

@@ -1,4 +1,5 @@
 import { isExpression, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import { isSystem } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import { readProblem } from '../wording';
 import { readAnswer } from './answers/readAnswer';
@@ -8,10 +9,6 @@ import { checkSystem } from './system';
 import { verdictOf } from './undecided';
 
 const MAX_ANSWER_LENGTH = 4000;
-
-export function isSystem(tree: Statement): boolean {
-  return tree.kind === 'compound' && tree.joiner === 'lines';
-}
 
 /** Whether the answer is right and complete for a problem that has already been read. */
 export function checkAnswer(problem: Statement, task: Task, answer: string): Verdict {
@@ -23,9 +20,21 @@ export function checkAnswer(problem: Statement, task: Task, answer: string): Ver
   });
 }
 
+/** Without the places asked for, a whole number could be rounded or exact, and neither verdict is safe. */
+function isRoundedAsAsked(answer: string, { rounding }: Task): boolean {
+  if (rounding === null) return true;
+  const places = (answer.match(/\.\d+/g) ?? []).map((decimals) => decimals.length - 1);
+  return (
+    rounding.counted === 'places' &&
+    places.includes(rounding.digits) &&
+    Math.min(...places) === rounding.digits
+  );
+}
+
 /** A student's working is judged by its first line. Word problems get no verdict here: see `checkWordProblem`. */
 export function check(problem: string, note: string, answer: string): Verdict {
   const read = readProblem(problem, note);
-  if (read.kind === 'maths') return checkAnswer(read.tree, read.task, answer);
-  return read.kind === 'working' && read.lines[0] ? checkAnswer(read.lines[0], read.task, answer) : 'unknown';
+  if (read.kind !== 'maths' && read.kind !== 'working') return 'unknown';
+  const tree = read.kind === 'maths' ? read.tree : read.lines[0];
+  return tree && isRoundedAsAsked(answer, read.task) ? checkAnswer(tree, read.task, answer) : 'unknown';
 }

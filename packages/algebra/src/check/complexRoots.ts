@@ -1,10 +1,8 @@
 import type { Expression, Relation, Statement } from '@algebra-photo-solver/notation';
 import { Atoms, toPolynomial } from '../core/convert';
 import { hasDecimal } from '../core/numbers';
-import { contains, hasVariable } from '../core/shape';
+import { contains, hasImaginary, hasVariable, isEquation } from '../core/shape';
 import type { Verdict } from '../types';
-import { isEquation } from '../wording/lines';
-import { hasImaginary } from './answers/readAnswer';
 import { Complex } from './numbers/complex';
 import { evaluate, withLetter, type Setting } from './numbers/evaluate';
 import { differencesOf, holds } from './solutions/region';

@@ -9,18 +9,18 @@ import {
 } from '@algebra-photo-solver/notation';
 import { toPolynomial, toRatio } from '../core/convert';
 import { divide } from '../core/division';
-import { contains, keyOf, termsOf } from '../core/shape';
+import { contains, hasImaginary, keyOf, termsOf, unsigned } from '../core/shape';
 import type { Task, Verdict } from '../types';
-import { approximationsFit, hasImaginary, roundedFrom, type Answer } from './answers/readAnswer';
+import { approximationsFit, roundedFrom, type Answer } from './answers/readAnswer';
 import { isFullyFactored, isPrime } from './factoring';
 import {
+  flatFactors,
   hasBrackets,
   hasLikeTerms,
   hasLooseEnds,
   hasRootBelow,
   isNumberPower,
   isPlainNumber,
-  unsigned,
 } from './form';
 import { evaluate, type Setting } from './numbers/evaluate';
 import { decimalOf } from './numbers/rounding';
@@ -78,11 +78,19 @@ function isInAskedForm(result: Expression, answer: Answer, task: Task): boolean 
       return isWhole || ((kind === 'fraction' || kind === 'mixed') && isPlainNumber(result));
     case 'to-mixed-number':
       return isWhole || (isPlainNumber(result) && (kind === 'mixed' || isProper(result)));
+    case 'to-scientific':
+      return isScientific(result);
     case 'rationalize':
       return !hasRootBelow(result);
     default:
       return true;
   }
+}
+
+function isScientific(node: Expression): boolean {
+  const [leading, ten, extra] = flatFactors(node);
+  const isLeading = leading?.kind === 'number' && /^[1-9](?:\.|$)/.test(leading.digits);
+  return isLeading && ten !== undefined && extra === undefined && isPlainNumber(node);
 }
 
 function isProper(node: Expression): boolean {

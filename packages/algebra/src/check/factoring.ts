@@ -3,9 +3,9 @@ import { toPolynomial } from '../core/convert';
 import { factorize } from '../core/factorize';
 import { spend } from '../core/limits';
 import type { Polynomial } from '../core/polynomial';
-import { hasVariable, keyOf } from '../core/shape';
+import { baseOf, hasVariable, keyOf } from '../core/shape';
 import type { Verdict } from '../types';
-import { baseOf, flatFactors, hasBrackets, hasLikeTerms } from './form';
+import { flatFactors, hasBrackets, hasLikeTerms } from './form';
 import { allOf, rightIf, Undecided } from './undecided';
 
 function polynomialOf(tree: Expression): Polynomial {

@@ -3,22 +3,14 @@ import { childrenOf, nodesOf, type Expression, type ExpressionOf } from '@algebr
 import { Atoms, toPolynomial } from '../core/convert';
 import { gcd } from '../core/division';
 import { numberValue, numeralValue } from '../core/numbers';
-import { contains, hasVariable, keyOf, termsOf } from '../core/shape';
+import { baseOf, contains, hasVariable, keyOf, termsOf, unsigned } from '../core/shape';
 import { decimalOf } from './numbers/rounding';
 
 const MAX_TRIAL_FACTOR = 1000n;
 
-export function unsigned(node: Expression): Expression {
-  return node.kind === 'negate' ? node.operand : node;
-}
-
 export function flatFactors(node: Expression): Expression[] {
   const bare = unsigned(node);
   return bare.kind === 'product' ? bare.factors.flatMap(flatFactors) : [bare];
-}
-
-export function baseOf(node: Expression): Expression {
-  return node.kind === 'power' ? node.base : node;
 }
 
 function isLowestTerms(top: Rational | null, bottom: Rational | null): boolean {

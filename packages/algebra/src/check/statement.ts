@@ -1,7 +1,7 @@
 import { variablesOf, type Expression, type Statement } from '@algebra-photo-solver/notation';
 import { isTrigonometric } from '../core/constants';
 import { hasDecimal } from '../core/numbers';
-import { contains } from '../core/shape';
+import { contains, hasImaginary, hasSum, termsOf } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import {
   claimOf,
@@ -12,7 +12,7 @@ import {
   regionOf,
   type Claim,
 } from './answers/claim';
-import { approximationsFit, hasImaginary, roundedFrom, type Answer } from './answers/readAnswer';
+import { approximationsFit, roundedFrom, type Answer } from './answers/readAnswer';
 import { checkComplexRoots } from './complexRoots';
 import { hasLooseEnds, isNumberPower, isPlainNumber } from './form';
 import { realValue, withLetter, type Setting } from './numbers/evaluate';
@@ -52,6 +52,10 @@ function regionsFor(
   const values = new Map(endsOf(claim).map((end) => [end, realValue(end, setting)]));
   const likely = [...values.values()].filter((value) => value !== null);
   return { truth: solutionsOf(problem, unknown, setting, likely), values };
+}
+
+function isMultipliedOut(end: Expression): boolean {
+  return !termsOf(end).some(hasSum);
 }
 
 /** A root is not found while it is still 8/2. */
@@ -167,6 +171,7 @@ export function checkStatement(problem: Statement, task: Task, answer: Answer): 
   const isImaginary = answer.tree !== null && hasImaginary(answer.tree);
   const claim = isImaginary && answer.tree ? claimOf(answer.tree, unknown) : claimIn(answer, unknown);
   if (leavesOf(claim).some((leaf) => leaf.kind === 'unsolved')) return 'wrong';
+  if (task.goal === 'to-slope-intercept' && !endsOf(claim).every(isMultipliedOut)) return 'wrong';
   if (others.length > 0) return isImaginary ? 'unknown' : checkFormula(problem, unknown, others, claim, task);
   if (isImaginary && !isListOfValues(claim)) return 'unknown';
   if ((isImaginary || task.complex) && isListOfValues(claim) && (answer.said ?? 'none') === 'none') {

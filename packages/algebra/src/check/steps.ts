@@ -5,12 +5,11 @@ import {
   type Expression,
   type Statement,
 } from '@algebra-photo-solver/notation';
+import { BUDGET_FOR_LINES } from '../core/limits';
 import { hasDecimal } from '../core/numbers';
-import { contains, hasVariable } from '../core/shape';
+import { contains, hasImaginary, hasVariable, isSystem } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import { readProblem } from '../wording';
-import { isSystem } from './answer';
-import { hasImaginary } from './answers/readAnswer';
 import { sameSolutions, sameValue, withChoices } from './lines';
 import { settingOf } from './numbers/samples';
 import { boundaryOf, holds, isEquality, isFinite, sameRegion, solutionsOf } from './solutions/region';
@@ -127,5 +126,5 @@ export function checkSteps(problem: string, note: string, mathLines: readonly st
       return verdict === 'wrong' && isExcused ? 'unknown' : verdict;
     };
     return allOf(mathLines.map(judgeLine));
-  });
+  }, BUDGET_FOR_LINES);
 }

@@ -1,4 +1,5 @@
 import { variablesOf, type Expression, type Statement } from '@algebra-photo-solver/notation';
+import { statementsOf } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import { approximationsFit, bothSigns, roundedFrom, type Answer } from './answers/readAnswer';
 import { realValue, type Setting } from './numbers/evaluate';
@@ -11,15 +12,11 @@ import { rightIf, Undecided } from './undecided';
 /** What is said of each unknown, in their order. One that is not mentioned stands for itself. */
 type WrittenPoint = readonly Expression[];
 
-function leavesOf(tree: Statement): Statement[] {
-  return tree.kind === 'compound' ? tree.parts.flatMap(leavesOf) : [tree];
-}
-
 /** Reads "(1, 2) or (3, 4)" and "x = 1, y = 2; x = 3, y = 4". A letter that comes again starts the next point. */
 function pointsIn(tree: Statement, unknowns: readonly string[]): WrittenPoint[] {
   const points: WrittenPoint[] = [];
   const named: Map<string, Expression>[] = [];
-  for (const leaf of leavesOf(tree)) {
+  for (const leaf of statementsOf(tree)) {
     if (leaf.kind === 'enclosure' && leaf.open === '(' && leaf.items.length === unknowns.length) {
       points.push(...bothSigns(leaf).map((point) => point.items));
       continue;

@@ -7,9 +7,9 @@ import type { Verdict } from '../types';
 export class Undecided extends Error {}
 
 /** The result of a check, or `unknown` where it is out of reach or past the limits on work. */
-export function verdictOf(decide: () => Verdict): Verdict {
+export function verdictOf(decide: () => Verdict, budget?: number): Verdict {
   try {
-    return withinBudget(decide);
+    return withinBudget(decide, budget);
   } catch (error) {
     if (error instanceof Undecided || error instanceof Decline || error instanceof RationalError)
       return 'unknown';

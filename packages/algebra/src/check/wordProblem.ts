@@ -3,7 +3,6 @@ import {
   compound,
   isExpression,
   nodesOf,
-  parse,
   variablesOf,
   type Expression,
   type Statement,
@@ -11,6 +10,7 @@ import {
 import { hasVariable } from '../core/shape';
 import type { Verdict } from '../types';
 import { NO_TASK } from '../wording';
+import { treeOf } from './answers/readAnswer';
 import { realValue } from './numbers/evaluate';
 import { Real } from './numbers/real';
 import { decimalOf, roundsTo } from './numbers/rounding';
@@ -25,12 +25,6 @@ const NUMBER =
   /(^|[^\w)^])([-−]?)\$?(\d+ \d+\/\d+|\d+\/\d+|(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?|\.\d+)/g;
 const SETTING = settingOf(NO_TASK);
 const HUNDRED = Real.of(Rational.of(100));
-
-function treeOf(text: string): Statement {
-  const parsed = parse(text);
-  if (!parsed.ok) throw new Undecided();
-  return parsed.tree;
-}
 
 function pointsOf(system: Statement, unknowns: readonly string[]): readonly (readonly Real[])[] {
   const [unknown, other] = unknowns;
@@ -57,7 +51,10 @@ function states(written: Expression, value: Real, mayRound: boolean): boolean {
 export function checkWordProblem(equations: readonly string[], answer: string): Verdict {
   if (equations.length === 0 || equations.length > MAX_EQUATIONS) return 'unknown';
   return verdictOf(() => {
-    const system = compound('lines', equations.map(treeOf));
+    const system = compound(
+      'lines',
+      equations.map((equation) => treeOf(equation)),
+    );
     if (!isEquality(system)) return 'unknown';
     const unknowns = variablesOf(system);
     const points = pointsOf(system, unknowns);

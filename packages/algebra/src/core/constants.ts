@@ -4,12 +4,17 @@ import {
   type Expression,
   fraction,
   mapChildren,
+  nodesOf,
   number,
   print,
   product,
 } from '@algebra-photo-solver/notation';
+import { spend } from './limits';
 import { numberValue } from './numbers';
 import { contains, hasVariable } from './shape';
+
+/** Roots, logarithms and sines are worked to many digits. */
+const WORK_PER_FUNCTION = 32;
 
 export function isTrigonometric(node: Expression): boolean {
   return node.kind === 'call' && node.name !== 'ln' && node.name !== 'abs';
@@ -29,6 +34,7 @@ function inRadians(tree: Expression): Expression {
 /** Null unless the tree is a real number. */
 export function approximationOf(tree: Expression, radians = false): Approximation | null {
   if (hasVariable(tree)) return null;
+  for (const { kind } of nodesOf(tree)) spend(['root', 'log', 'call'].includes(kind) ? WORK_PER_FUNCTION : 1);
   const result = approximate(radians ? tree : inRadians(tree), 'rad');
   return 'error' in result ? null : result;
 }

@@ -6,7 +6,9 @@ export const MAX_TERMS = 300;
 /** More steps than a student would read, and the guard against rules that undo each other. */
 export const MAX_STEPS = 120;
 /** A unit is about one multiplication of two terms. Counted, not timed, so every device agrees. */
-const WORK_BUDGET = 200_000;
+const WORK_BUDGET = 70_000;
+/** Judging lines of working solves each one of them. */
+export const BUDGET_FOR_LINES = 5 * WORK_BUDGET;
 
 let workLeft = Infinity;
 
@@ -20,9 +22,9 @@ export function spend(units: number): void {
 }
 
 /** Runs `work` on a fresh budget, or on the caller's if one is already running. */
-export function withinBudget<Result>(work: () => Result): Result {
+export function withinBudget<Result>(work: () => Result, budget = WORK_BUDGET): Result {
   if (workLeft !== Infinity) return work();
-  workLeft = WORK_BUDGET;
+  workLeft = budget;
   try {
     return work();
   } finally {

@@ -23,7 +23,7 @@ export function addScaled(a: Dense, b: Dense, scale: bigint, modulus: bigint): D
 }
 
 export function multiply(a: Dense, b: Dense, modulus: bigint): Dense {
-  spend(1 + (a.length * b.length) / 8);
+  spend(1 + (a.length * b.length) / 24);
   const result = new Array<bigint>(a.length + b.length).fill(0n);
   a.forEach((left, i) => b.forEach((right, j) => (result[i + j] = (result[i + j] ?? 0n) + left * right)));
   return reduced(result, modulus);
@@ -44,7 +44,7 @@ export function divideMonic(dividend: Dense, divisor: Dense, modulus: bigint): [
   const rest = [...dividend];
   const quotient: bigint[] = [];
   for (let shift = dividend.length - divisor.length; shift >= 0; shift--) {
-    spend(divisor.length / 8);
+    spend(divisor.length / 24);
     const times = (rest[shift + divisor.length - 1] ?? 0n) % modulus;
     divisor.forEach((coefficient, i) => (rest[shift + i] = (rest[shift + i] ?? 0n) - times * coefficient));
     quotient.unshift(times);

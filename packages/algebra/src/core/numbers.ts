@@ -8,6 +8,9 @@ import {
   type Statement,
 } from '@algebra-photo-solver/notation';
 
+export const TEN = Rational.of(10);
+export const HUNDRED = Rational.of(100);
+
 /** A whole number or a fraction; with `decimals`, a decimal wherever it ends. */
 export function numberTree(value: Rational, decimals = false): Expression {
   if (value.isNegative()) return negate(numberTree(value.negate(), decimals));

@@ -1,6 +1,16 @@
-import { Rational } from '@algebra-photo-solver/calculator';
+import { abs, bitLength, Rational } from '@algebra-photo-solver/calculator';
 import { MAX_DEGREE, MAX_TERMS, spend, tooLarge } from './limits';
 import { comparePowers, joinPowers, type Monomial, multiplyMonomials, totalDegree } from './monomial';
+
+const ONE_WORD = 1n << 64n;
+
+/** Keeping a fraction in lowest terms takes time by the square of its length. */
+function workOn(terms: readonly Monomial[]): number {
+  return terms.reduce((work, { coefficient: { numerator, denominator } }) => {
+    const size = abs(numerator) * denominator;
+    return work + (size < ONE_WORD ? 1 : (bitLength(size) / 64) ** 2);
+  }, 0);
+}
 
 /** An immutable polynomial over the rationals, in any number of variables. */
 export class Polynomial {
@@ -15,7 +25,7 @@ export class Polynomial {
   }
 
   static of(terms: readonly Monomial[]): Polynomial {
-    spend(terms.length);
+    spend(workOn(terms));
     const combined: Monomial[] = [];
     for (const term of [...terms].sort((a, b) => comparePowers(a.powers, b.powers))) {
       const last = combined[combined.length - 1];
@@ -132,6 +142,7 @@ export class Polynomial {
 
   /** The number that leaves whole coefficients with no common factor, the first of them positive. */
   content(): Rational {
+    spend(workOn(this.terms));
     const common = this.terms.reduce((found, term) => found.gcd(term.coefficient), Rational.ZERO);
     return this.leadingCoefficient().isNegative() ? common.negate() : common;
   }

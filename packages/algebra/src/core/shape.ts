@@ -4,10 +4,13 @@ import {
   isExpression,
   negate,
   print,
+  type Relation,
   type Statement,
 } from '@algebra-photo-solver/notation';
+import { spend } from './limits';
 
 export function contains(tree: Statement, test: (node: Expression) => boolean): boolean {
+  spend(1 / 16);
   return (isExpression(tree) && test(tree)) || childrenOf(tree).some((child) => contains(child, test));
 }
 
@@ -19,12 +22,38 @@ export function hasSum(tree: Statement): boolean {
   return contains(tree, (node) => node.kind === 'sum');
 }
 
+export function hasImaginary(tree: Statement): boolean {
+  return contains(tree, (node) => node.kind === 'constant' && node.name === 'i');
+}
+
+export function isEquation(statement: Statement): statement is Relation {
+  return statement.kind === 'relation' && statement.signs.length === 1 && statement.signs[0] === '=';
+}
+
+export function isSystem(tree: Statement): boolean {
+  return tree.kind === 'compound' && tree.joiner === 'lines';
+}
+
+/** The parts of a compound, however it is nested. */
+export function statementsOf(tree: Statement): Statement[] {
+  return tree.kind === 'compound' ? tree.parts.flatMap(statementsOf) : [tree];
+}
+
+export function baseOf(factor: Expression): Expression {
+  return factor.kind === 'power' ? factor.base : factor;
+}
+
 export function termsOf(tree: Expression): readonly Expression[] {
   return tree.kind === 'sum' ? tree.terms : [tree];
 }
 
 export function factorsOf(tree: Expression): readonly Expression[] {
   return tree.kind === 'product' ? tree.factors : [tree];
+}
+
+/** Without a minus sign in front. */
+export function unsigned(tree: Expression): Expression {
+  return tree.kind === 'negate' ? tree.operand : tree;
 }
 
 /** The opposite, with no double minus sign. */

@@ -9,7 +9,6 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { withinBudget } from '../core/limits';
-
 import { hasComplexRoots, methodsFor, unknownsFor } from '../equations';
 import { polynomialDivisionOf } from '../expressions/longDivision';
 import { solve } from '../solve';

@@ -2,13 +2,14 @@ import { type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { factorize } from '../core/factorize';
 import { withinBudget } from '../core/limits';
 import { Polynomial } from '../core/polynomial';
+import { isEquation } from '../core/shape';
 import { systemMethods } from '../systems/workSystem';
 import type { Method, Task } from '../types';
 import { contextFor, Line } from './line';
 import { perfectSquareOnTheLeft, quadraticOf } from './rules/quadratic';
 import { splits } from './rules/polynomial';
 import { realSign } from './values';
-import { equationsOf, isEquation } from './workStatement';
+import { equationsOf } from './workStatement';
 
 function lineOf(statement: Statement, task: Task): Line | null {
   const [unknown, another] = variablesOf(statement);

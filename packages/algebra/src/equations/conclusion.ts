@@ -7,15 +7,17 @@ import {
   variable,
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
+import { listed } from '../core/listed';
+import { hasImaginary } from '../core/shape';
 import { describe, EVERYWHERE, onlyAt, type Region } from '../inequalities/region';
 import { type Charted, corners, domainEdges, excludedValues, testIntervals } from '../inequalities/signChart';
 import { isRestricted, restrictionsOf } from './domain';
 import { type Context, involves, Line } from './line';
-import { anyOf, aside, listed, move, type Move, NO_SOLUTION } from './moves';
+import { anyOf, aside, move, type Move, NO_SOLUTION } from './moves';
 import { checkMove, rejection } from './puttingBack';
 import { insideBars } from './rules/absolute';
 import { solveCases, type Solved } from './solver';
-import { compare, isImaginary } from './values';
+import { compare } from './values';
 
 /** An equation's solutions, put back in. The region holds the real ones. */
 export interface Checked extends Charted {
@@ -40,7 +42,7 @@ function exclusionMoves(equation: Relation, context: Context): Move[] {
 }
 
 function isSameValue(a: Expression, b: Expression): boolean {
-  return a === b || (!isImaginary(a) && !isImaginary(b) && compare(a, b) === 0);
+  return a === b || (!hasImaginary(a) && !hasImaginary(b) && compare(a, b) === 0);
 }
 
 function keepingMove(kept: readonly Expression[], { unknown }: Context): Move {
@@ -95,6 +97,6 @@ export function solveAndCheck(equation: Relation, context: Context, { showsCheck
   moves.push(...rejections.filter((step) => step !== null));
   if (kept.length < candidates.length) moves.push(keepingMove(kept, context));
   if (showsChecks && kept.length > 0) moves.push(checkMove(equation, kept, context));
-  const region = onlyAt(kept.filter((root) => !isImaginary(root)));
-  return { moves, region, roots: [...region.points, ...kept.filter(isImaginary)] };
+  const region = onlyAt(kept.filter((root) => !hasImaginary(root)));
+  return { moves, region, roots: [...region.points, ...kept.filter(hasImaginary)] };
 }

@@ -105,11 +105,3 @@ export function anyOf(unknown: string, values: readonly Expression[]): Statement
 export function lowerFirst(sentence: string): string {
   return sentence.charAt(0).toLowerCase() + sentence.slice(1);
 }
-
-/** "a", "a and b", "a, b and c". */
-export function listed(items: readonly (string | Expression | Relation)[], last = 'and'): string {
-  const texts = items.map((item) => (typeof item === 'string' ? item : print(item)));
-  return texts.length < 2
-    ? texts.join('')
-    : `${texts.slice(0, -1).join(', ')} ${last} ${texts.slice(-1).join('')}`;
-}

@@ -8,11 +8,12 @@ import {
   relation,
   variable,
 } from '@algebra-photo-solver/notation';
+import { listed } from '../core/listed';
 import { numberValue } from '../core/numbers';
 import { substitute } from '../core/substitute';
 import { domainFault } from './domain';
 import type { Context } from './line';
-import { aside, listed, type Move } from './moves';
+import { aside, type Move } from './moves';
 import { truthOf } from './truth';
 import { simplest, toNumber } from './values';
 

@@ -1,8 +1,8 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, print, product, sum } from '@algebra-photo-solver/notation';
 import { scaled, toPolynomial } from '../core/convert';
-import { contains, hasVariable, opposite, termsOf } from '../core/shape';
-import { isImaginary, rationalOf } from './values';
+import { contains, hasImaginary, hasVariable, opposite, termsOf } from '../core/shape';
+import { rationalOf } from './values';
 
 /** A term as written, apart from its numbers: -3x/(2(x + 1)) is -3/2, [x] and [x + 1]. */
 export interface Term {
@@ -70,7 +70,7 @@ export function positiveFirst(terms: readonly Expression[]): Expression {
 /** As `positiveFirst`, but books write -3 + 2√5 and -1 + 4i with the plain number first. */
 export function inReadingOrder(terms: readonly Expression[]): Expression {
   const isSurd = (term: Expression): boolean =>
-    isImaginary(term) || contains(term, ({ kind }) => kind === 'root');
+    hasImaginary(term) || contains(term, ({ kind }) => kind === 'root');
   if (terms.some(hasVariable) || !terms.some(isSurd)) return positiveFirst(terms);
   return joinTerms([...terms.filter((term) => !isSurd(term)), ...terms.filter(isSurd)]);
 }

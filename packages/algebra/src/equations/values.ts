@@ -1,17 +1,10 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import {
-  type Expression,
-  negate,
-  print,
-  type RelationSign,
-  type Statement,
-  sum,
-} from '@algebra-photo-solver/notation';
+import { type Expression, negate, print, type RelationSign, sum } from '@algebra-photo-solver/notation';
 import { approximationOf, signOf } from '../core/constants';
 import { toPolynomial } from '../core/convert';
 import { Decline } from '../core/decline';
 import { numberTree, numberValue } from '../core/numbers';
-import { contains, hasVariable } from '../core/shape';
+import { contains, hasImaginary, hasVariable } from '../core/shape';
 import { simplified } from '../expressions/simplify';
 
 export type Sign = -1 | 0 | 1;
@@ -42,10 +35,6 @@ export function holds(difference: Sign, sign: RelationSign): boolean {
   return HOLDS[sign].includes(difference);
 }
 
-export function isImaginary(tree: Statement): boolean {
-  return contains(tree, (node) => node.kind === 'constant' && node.name === 'i');
-}
-
 export function isZero(tree: Expression): boolean {
   return numberValue(tree)?.isZero() ?? false;
 }
@@ -57,7 +46,7 @@ export function rationalOf(tree: Expression): Rational | null {
 
 /** Null where there is a letter or no real value. */
 export function realSign(tree: Expression): Sign | null {
-  return numberValue(tree)?.sign() ?? (hasVariable(tree) || isImaginary(tree) ? null : signOf(tree));
+  return numberValue(tree)?.sign() ?? (hasVariable(tree) || hasImaginary(tree) ? null : signOf(tree));
 }
 
 export function difference(left: Expression, right: Expression): Expression {

@@ -1,13 +1,13 @@
 import { type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
 import { withApproximation } from '../core/constants';
 import { Decline } from '../core/decline';
+import { hasImaginary } from '../core/shape';
 import { describe } from '../inequalities/region';
 import { type Checked, solveAndCheck } from './conclusion';
 import { type Context, Line } from './line';
 import { ALL_REALS, lineText, type Move, NO_REAL_SOLUTION, NO_SOLUTION } from './moves';
 import { solveEquation } from './solver';
 import { familyOf } from './topic';
-import { isImaginary } from './values';
 
 /** Worked, but with its lines still as trees. */
 export interface Solution {
@@ -20,7 +20,7 @@ export interface Solution {
 
 /** "√2 ≈ 1.414213562" for an irrational number. A decimal that needs a power of ten is no easier to read, so it is left off. */
 export function valueText(value: Expression): string {
-  const text = isImaginary(value) ? print(value) : withApproximation(value);
+  const text = hasImaginary(value) ? print(value) : withApproximation(value);
   return /≈.*\^/.test(text) ? print(value) : text;
 }
 
@@ -29,7 +29,7 @@ function rootsText(roots: readonly Expression[], moves: readonly Move[], unknown
   return moves[moves.length - 1]?.line === NO_REAL_SOLUTION ? NO_REAL_SOLUTION : NO_SOLUTION;
 }
 
-export function answerOf({ roots, moves, region }: Checked, unknown: string): string {
+function answerOf({ roots, moves, region }: Checked, unknown: string): string {
   if (roots) return rootsText(roots, moves, unknown);
   const text = lineText(describe(region, unknown));
   return region.points.length > 0 && !region.between.includes(false) ? `${ALL_REALS}, ${text}` : text;
@@ -48,7 +48,7 @@ function workFormula(equation: Relation, context: Context): Solution {
 }
 
 /** Complex roots are sought only where both sides are polynomials or fractions of them. */
-export function overItsNumbers(equation: Relation, context: Context): Context {
+function overItsNumbers(equation: Relation, context: Context): Context {
   const isAlgebraic =
     !context.complex ||
     ['Linear', 'Quadratic', 'Polynomial', 'Rational'].includes(familyOf(new Line(equation, context)));

@@ -1,9 +1,7 @@
 import {
   compound,
   type Expression,
-  isExpression,
   nodesOf,
-  parse,
   print,
   type Relation,
   relation,
@@ -11,24 +9,22 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
+import { isTrigonometric } from '../core/constants';
 import { Decline } from '../core/decline';
 import { withinBudget } from '../core/limits';
+import { listed } from '../core/listed';
 import { hasDecimal } from '../core/numbers';
-import { contains, hasVariable } from '../core/shape';
-import { substitute } from '../core/substitute';
+import { contains, hasVariable, isEquation } from '../core/shape';
+import { givenValues, substitute } from '../core/substitute';
 import { simplifySides } from '../expressions/simplify';
 import { workInequality } from '../inequalities/workInequality';
 import { workSystem } from '../systems/workSystem';
 import type { Task, Worked } from '../types';
 import { domainFault } from './domain';
 import { contextFor, involves, replaceParts } from './line';
-import { aside, borrowed, letterInWords, listed, move, type Move, toSteps } from './moves';
+import { aside, borrowed, letterInWords, move, type Move, toSteps } from './moves';
 import { truthOf } from './truth';
 import { type Solution, workEquation } from './workEquation';
-
-export function isEquation(statement: Statement): statement is Relation {
-  return statement.kind === 'relation' && statement.signs.length === 1 && statement.signs[0] === '=';
-}
 
 /** The equations of a system, or null if the statement is not one. */
 export function equationsOf(statement: Statement): readonly Relation[] | null {
@@ -64,10 +60,8 @@ export function withoutPlusMinus(statement: Statement): Statement {
 }
 
 function refuseWhatCannotBeSolved(statement: Statement): void {
-  const isTrigonometric = (node: Expression): boolean =>
-    node.kind === 'call' && node.name !== 'ln' && node.name !== 'abs' && hasVariable(node);
   const nodes = nodesOf(statement);
-  if (nodes.some(isTrigonometric))
+  if (nodes.some((node) => isTrigonometric(node) && hasVariable(node)))
     throw new Decline('unsupported', 'Trigonometric equations are not supported.');
   if (nodes.some((node) => node.kind === 'constant' && node.name === 'infinity')) {
     throw new Decline('unsupported', 'Infinity is not a number that an equation can hold.');
@@ -89,15 +83,6 @@ function workTruth(statement: Statement, task: Task): Solution {
     moves: [...moves, aside(last, action)],
     answer: isTrue ? 'True' : 'False',
   };
-}
-
-function valuesOf(task: Task): [string, Expression][] {
-  return Object.entries(task.values).map(([name, text]) => {
-    const parsed = parse(text);
-    if (!parsed.ok || !isExpression(parsed.tree))
-      throw new Decline('syntax', `The value given for ${name} is not a number.`);
-    return [name, parsed.tree];
-  });
 }
 
 function solveByKind(statement: Statement, task: Task): Solution {
@@ -122,7 +107,7 @@ function solveByKind(statement: Statement, task: Task): Solution {
 
 /** Any statement's solution, with its lines as trees. */
 export function solveStatement(given: Statement, task: Task): Solution {
-  const values = valuesOf(task);
+  const values = givenValues(task);
   const filled = substitute(given, Object.fromEntries(values));
   const statement = withoutPlusMinus(filled);
   refuseWhatCannotBeSolved(statement);

@@ -1,12 +1,12 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
 import { approximationOf, hasPi, isTrigonometric, withApproximation } from '../core/constants';
 import { fromPolynomial, toPolynomial } from '../core/convert';
+import { listed } from '../core/listed';
 import { hasDecimal, numberValue } from '../core/numbers';
-import { contains, hasVariable } from '../core/shape';
+import { baseOf, contains, hasVariable, unsigned } from '../core/shape';
 import type { Task } from '../types';
-import { listed } from './engine/explain';
 import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
-import { baseOf, partsOf, unsigned } from './term';
+import { partsOf } from './term';
 import type { Working } from './working';
 
 function whySimplest(expression: Expression): string {

@@ -1,10 +1,12 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, number, print } from '@algebra-photo-solver/notation';
-import { numberTree, numberValue } from '../core/numbers';
+import { type Expression, fraction, number, power, print, product } from '@algebra-photo-solver/notation';
+import { Decline } from '../core/decline';
+import { HUNDRED, TEN, numberTree, numberValue } from '../core/numbers';
+import { magnitudeOf } from '../core/rounding';
+import { unsigned } from '../core/shape';
 import { type Line, simplifySteps } from './simplify';
-import { signed, unsigned } from './term';
+import { signed } from './term';
 
-const HUNDRED = Rational.of(100);
 const PLACE_NAMES = [
   'tenths',
   'hundredths',
@@ -101,4 +103,20 @@ export function toPercent(tree: Expression): Line[] {
     ...toDecimal(tree),
     { expression: signed(value.isNegative(), { kind: 'percent', operand }), explanation: how },
   ];
+}
+
+/** 0.00045 → 4.5 × 10^(-4) */
+export function toScientific(tree: Expression): Line[] {
+  const value = numberValue(tree);
+  if (!value || value.isZero() || value.toDecimalText() === null)
+    throw new Decline('unsupported', `${print(tree)} cannot be written exactly in scientific notation.`);
+  const exponent = magnitudeOf(value);
+  const leading = numberTree(value.abs().divide(TEN.power(exponent)), true);
+  const scaled = product([leading, power(number(10), numberTree(Rational.of(exponent)))], true);
+  const places = `${Math.abs(exponent)} ${Math.abs(exponent) === 1 ? 'place' : 'places'}`;
+  const explanation =
+    exponent === 0
+      ? 'The number is already between 1 and 10, so the power of 10 is 0.'
+      : `Move the decimal point ${places} to the ${exponent < 0 ? 'right' : 'left'} to get a number between 1 and 10. The exponent ${exponent} moves it back.`;
+  return [...toDecimal(tree), { expression: signed(value.isNegative(), scaled), explanation }];
 }

@@ -3,9 +3,9 @@ import { fromMonomial, fromPolynomial, toPolynomial } from '../core/convert';
 import { divideMonomials } from '../core/monomial';
 import { hasDecimal } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-import { factorsOf, hasSum, opposite, termsOf } from '../core/shape';
+import { factorsOf, hasSum, opposite, termsOf, unsigned } from '../core/shape';
 import { type Line, simplified } from './simplify';
-import { signed, unsigned } from './term';
+import { signed } from './term';
 
 export interface PolynomialDivision {
   readonly top: Expression;

@@ -11,14 +11,13 @@ import {
 import { raised, toPolynomial } from '../core/convert';
 import { tooLarge } from '../core/limits';
 import { hasDecimal, numberValue } from '../core/numbers';
-import { contains, hasVariable, termsOf } from '../core/shape';
+import { rootOf } from '../core/roots';
+import { baseOf, contains, hasVariable, termsOf, unsigned } from '../core/shape';
 import { EXPLANATIONS } from './engine/explanations';
 import { primePowers } from './primes';
 import { condensed, logarithmOf } from './rules/logarithms';
-import { rootOf } from './rules/radicand';
 import { type Line, simplified, simplifySteps } from './simplify';
 import {
-  baseOf,
   exponentOf,
   exponentValue,
   fromTerm,
@@ -28,7 +27,6 @@ import {
   signed,
   termOf,
   toThe,
-  unsigned,
 } from './term';
 
 /** Above this, trial division no longer proves that what is left is prime. */

@@ -2,8 +2,9 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, number, power, product } from '@algebra-photo-solver/notation';
 import { scaled } from '../core/convert';
 import { NoValue } from '../core/decline';
+import { spend } from '../core/limits';
 import { numberTree, numberValue } from '../core/numbers';
-import { contains, keyOf } from '../core/shape';
+import { baseOf, contains, keyOf } from '../core/shape';
 
 /** A term's sign, and its factors above and below the bar, as written. */
 export interface Parts {
@@ -38,6 +39,7 @@ export function partsOf(node: Expression): Parts {
     } else side.push(piece);
   };
   gather(node, parts.above, parts.below);
+  spend((parts.above.length + parts.below.length) / 16);
   return parts;
 }
 
@@ -65,10 +67,6 @@ export function termOf(node: Expression): Term {
   };
 }
 
-export function baseOf(factor: Expression): Expression {
-  return factor.kind === 'power' ? factor.base : factor;
-}
-
 export function exponentOf(factor: Expression): Expression {
   return factor.kind === 'power' ? factor.exponent : ONE;
 }
@@ -85,10 +83,6 @@ export function toThe(base: Expression, exponent: Rational): Expression {
 
 export function signed(negative: boolean, node: Expression): Expression {
   return negative ? negate(node) : node;
-}
-
-export function unsigned(node: Expression): Expression {
-  return node.kind === 'negate' ? node.operand : node;
 }
 
 export function isImaginaryUnit(node: Expression): boolean {

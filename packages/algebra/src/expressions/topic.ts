@@ -1,10 +1,10 @@
 import { childrenOf, type Expression } from '@algebra-photo-solver/notation';
 import { isTrigonometric } from '../core/constants';
 import { hasDecimal, numberValue, numeralValue } from '../core/numbers';
-import { contains, hasSum, hasVariable } from '../core/shape';
+import { baseOf, contains, hasSum, hasVariable, unsigned } from '../core/shape';
 import type { ProblemType } from '../types';
 import { logarithmOf } from './rules/logarithms';
-import { baseOf, exponentValue, isImaginaryUnit, partsOf, unsigned } from './term';
+import { exponentValue, isImaginaryUnit, partsOf } from './term';
 
 interface Kind {
   readonly topic: string;

@@ -1,16 +1,23 @@
-import { type Expression, isExpression, parse, print } from '@algebra-photo-solver/notation';
+import { type Expression, print } from '@algebra-photo-solver/notation';
 import { toPolynomial } from '../core/convert';
 import { Decline, NoValue } from '../core/decline';
 import { divide } from '../core/division';
 import { withinBudget } from '../core/limits';
+import { listed } from '../core/listed';
 import { hasDecimal, numberValue } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-import { contains, hasSum, hasVariable } from '../core/shape';
-import { substitute } from '../core/substitute';
+import { contains, hasSum, hasVariable, unsigned } from '../core/shape';
+import { givenValues, substitute } from '../core/substitute';
 import type { Goal, Task, Worked } from '../types';
 import { conclude, whyFinished, whyPrime } from './conclusion';
-import { percentAsFraction, toDecimal, toFraction, toMixedNumber, toPercent } from './conversions';
-import { listed } from './engine/explain';
+import {
+  percentAsFraction,
+  toDecimal,
+  toFraction,
+  toMixedNumber,
+  toPercent,
+  toScientific,
+} from './conversions';
 import { factorSteps, isFactorable } from './factor/steps';
 import { divisionSteps, polynomialDivisionOf } from './longDivision';
 import {
@@ -22,7 +29,7 @@ import {
   primeFactorization,
 } from './otherTasks';
 import { kindOf } from './topic';
-import { partsOf, unsigned } from './term';
+import { partsOf } from './term';
 import { Working } from './working';
 
 /** Does a task. It may give the topic that it turned out to be, or an answer in words. */
@@ -123,9 +130,7 @@ function converting(topic: string, convert: (working: Working) => unknown): Work
   };
 }
 
-const WORK: Readonly<Record<Goal, Work>> = {
-  solve: chooseTask,
-  'check-work': chooseTask,
+const WORK: Readonly<Partial<Record<Goal, Work>>> = {
   simplify,
   evaluate: simplify,
   expand: simplify,
@@ -134,19 +139,15 @@ const WORK: Readonly<Record<Goal, Work>> = {
   divide: dividePolynomials,
   'to-decimal': converting('Decimals', (working) => working.add(toDecimal(working.current))),
   'to-percent': converting('Percent', (working) => working.add(toPercent(working.current))),
+  'to-scientific': converting('Scientific notation', (working) => working.add(toScientific(working.current))),
   'to-fraction': converting('Fractions', (working) => working.add(toFraction(working.current))),
   'to-mixed-number': converting('Mixed numbers', (working) =>
     [toFraction, toMixedNumber].map((convert) => working.add(convert(working.current))),
   ),
 };
 
-function putInValues(working: Working, { values, complex }: Task): boolean {
-  const entries = Object.entries(values).map(([name, text]) => {
-    const parsed = parse(text, { imaginary: complex });
-    if (!parsed.ok || !isExpression(parsed.tree))
-      throw new Decline('syntax', `The value given for ${name} is not a number.`);
-    return [name, parsed.tree] as const;
-  });
+function putInValues(working: Working, task: Task): boolean {
+  const entries = givenValues(task);
   if (entries.length === 0) return false;
   const explanation = `Substitute ${listed(entries.map(([name, value]) => `${print(value)} for ${name}`))}.`;
   return working.add([{ expression: substitute(working.current, Object.fromEntries(entries)), explanation }]);
@@ -171,7 +172,7 @@ export function workExpression(expression: Expression, task: Task): Worked {
   const usualTopic = isEvaluating ? 'Evaluating expressions' : kindOf(expression).topic;
   return withinBudget(() => {
     try {
-      const { topic = usualTopic, answer } = (task.goal ? WORK[task.goal] : chooseTask)(working, task);
+      const { topic = usualTopic, answer } = ((task.goal && WORK[task.goal]) ?? chooseTask)(working, task);
       return { topic, finalAnswer: answer ?? conclude(working, start, task), steps: working.steps };
     } catch (error) {
       if (!(error instanceof NoValue)) throw error;

@@ -2,20 +2,15 @@ import { type Expression, parse, type Statement, variablesOf } from '@algebra-ph
 import { RationalError } from '@algebra-photo-solver/calculator';
 import { Decline } from '../core/decline';
 import { withinBudget } from '../core/limits';
-import { hasVariable } from '../core/shape';
+import { hasImaginary, hasVariable, isEquation, statementsOf } from '../core/shape';
 import { contextFor } from '../equations/line';
 import { ALL_REALS, INFINITELY_MANY } from '../equations/moves';
-import { isImaginary } from '../equations/values';
-import { equationsOf, isEquation, withoutPlusMinus } from '../equations/workStatement';
+import { equationsOf, withoutPlusMinus } from '../equations/workStatement';
 import { solveInequality } from '../inequalities/solver';
 import { readProblem } from '../wording';
 import { graphOfEquations, graphOfSides } from './graph';
 import { numberLineOf } from './numberLine';
 import type { Figure } from './types';
-
-function leavesOf(statement: Statement): readonly Statement[] {
-  return statement.kind === 'compound' ? statement.parts.flatMap(leavesOf) : [statement];
-}
 
 /** The parts of an answer such as "x = 1 or x = 3"; none for "No solution", and null if it cannot be read. */
 function partsOf(finalAnswer: string): readonly Statement[] | null {
@@ -25,7 +20,7 @@ function partsOf(finalAnswer: string): readonly Statement[] | null {
   )
     return [];
   const parsed = parse(finalAnswer, { imaginary: true });
-  return parsed.ok ? leavesOf(withoutPlusMinus(parsed.tree)).filter((part) => !isImaginary(part)) : null;
+  return parsed.ok ? statementsOf(withoutPlusMinus(parsed.tree)).filter((part) => !hasImaginary(part)) : null;
 }
 
 function valuesFor(name: string, parts: readonly Statement[]): Expression[] {
@@ -52,7 +47,7 @@ function draw(problemText: string, note: string, finalAnswer: string): Figure | 
   const problem = readProblem(problemText, note);
   const tree =
     problem.kind === 'maths' ? problem.tree : problem.kind === 'working' ? problem.lines[0] : undefined;
-  if (!tree || !('task' in problem) || Object.keys(problem.task.values).length > 0 || isImaginary(tree))
+  if (!tree || !('task' in problem) || Object.keys(problem.task.values).length > 0 || hasImaginary(tree))
     return null;
   if (tree.kind !== 'relation' && tree.kind !== 'compound') return null;
   const letters = variablesOf(tree);

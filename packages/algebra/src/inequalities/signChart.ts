@@ -9,11 +9,12 @@ import {
   variable,
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
+import { listed } from '../core/listed';
 import { numberTree } from '../core/numbers';
 import { substitute } from '../core/substitute';
 import { domainFault, edgesOf, restrictionsOf } from '../equations/domain';
 import { type Context, distinct, involves } from '../equations/line';
-import { ALL_REALS, anyOf, aside, listed, move, type Move } from '../equations/moves';
+import { ALL_REALS, anyOf, aside, move, type Move } from '../equations/moves';
 import { insideBars } from '../equations/rules/absolute';
 import { type Solved, solveEquation } from '../equations/solver';
 import { linearParts } from '../equations/terms';
@@ -61,7 +62,7 @@ export function corners(statement: Relation, context: Context): Expression[] {
 }
 
 /** An easy number strictly between two ends: 0 if it fits, then a whole number, then a short decimal. */
-export function testValue(low: Expression | undefined, high: Expression | undefined): Expression {
+function testValue(low: Expression | undefined, high: Expression | undefined): Expression {
   const fits = (value: Expression): boolean =>
     (!low || compare(low, value) < 0) && (!high || compare(value, high) < 0);
   if (fits(number(0))) return number(0);

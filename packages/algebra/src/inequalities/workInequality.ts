@@ -1,9 +1,10 @@
 import { nodesOf, print, type Relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { withApproximation } from '../core/constants';
 import { Decline } from '../core/decline';
+import { listed } from '../core/listed';
 import { numberValue } from '../core/numbers';
 import { type Context, Line } from '../equations/line';
-import { aside, lineText, listed, type Move } from '../equations/moves';
+import { aside, lineText, type Move } from '../equations/moves';
 import { insideBars } from '../equations/rules/absolute';
 import { isolateBlock } from '../equations/rules/isolate';
 import { familyOf } from '../equations/topic';

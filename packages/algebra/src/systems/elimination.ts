@@ -1,9 +1,10 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { compound, print } from '@algebra-photo-solver/notation';
 import { fromMonomial } from '../core/convert';
+import { listed } from '../core/listed';
 import { comparePowers, type Powers, totalDegree } from '../core/monomial';
 import type { Polynomial } from '../core/polynomial';
-import { aside, listed, type Move } from '../equations/moves';
+import { aside, type Move } from '../equations/moves';
 import { balanceOf, type Numbered, type Reduction } from './numbered';
 import { inStandardForm } from './standardForm';
 

@@ -8,12 +8,13 @@ import {
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
+import { listed } from '../core/listed';
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { solveAndCheck } from '../equations/conclusion';
 import { domainFault } from '../equations/domain';
 import type { Context } from '../equations/line';
-import { aside, asides, introduced, listed, type Move } from '../equations/moves';
+import { aside, asides, introduced, type Move } from '../equations/moves';
 import { solveEquation } from '../equations/solver';
 import { type Point, truthOf } from '../equations/truth';
 import { simplest } from '../equations/values';

@@ -1,18 +1,11 @@
 import { compound, type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { tooLarge } from '../core/limits';
+import { listed } from '../core/listed';
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import type { Context } from '../equations/line';
-import {
-  aside,
-  INFINITELY_MANY,
-  listed,
-  type Move,
-  move,
-  NO_REAL_SOLUTION,
-  NO_SOLUTION,
-} from '../equations/moves';
+import { aside, INFINITELY_MANY, type Move, move, NO_REAL_SOLUTION, NO_SOLUTION } from '../equations/moves';
 import { isTrueAt, type Point } from '../equations/truth';
 import { type Solution, valueText } from '../equations/workEquation';
 import type { Method } from '../types';

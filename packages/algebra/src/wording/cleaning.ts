@@ -16,9 +16,16 @@ export function hasPlainLabel(line: string): boolean {
   return PLAIN_LABEL.test(line);
 }
 
+/** A system's equations are often numbered at the right: "(1)", then "(2)". */
+function withoutEquationNumbers(text: string): string {
+  const label = /(?: ?(?:\.{2,}|…+|-{2,}) ?| )[([](\d|i{1,3})[)\]](?= ?(?:;|$))/gm;
+  const labels = [...text.matchAll(label)].map(([, name]) => name).join();
+  return /^(?:1,2(?:,3)?|i,ii(?:,iii)?)$/.test(labels) ? text.replace(label, '') : text;
+}
+
 /** Drops what a worksheet prints after a problem: "(2 marks)", and a line such as "x =" or "Answer: ___". */
 export function withoutFormFields(text: string): string {
-  return text
+  return withoutEquationNumbers(text)
     .replace(/ ?[([]\d+ (?:marks?|points?|pts?)[)\]]/gi, '')
     .replace(/\n ?(?:[a-z] ?=|answer ?[:=]?) ?_*$/i, '');
 }
@@ -53,13 +60,16 @@ export interface Separated {
 /** Where a closing instruction could start: at a word or "x = ?" that follows a whole piece of maths. */
 const TAIL_START = /[^-+−*/^=<>≤≥×÷·(\s]\s+(?=\(?[a-z]{2}|[a-z]\s*=\s*[?_])/gi;
 
+/** In words. */
+const LONGEST_TAIL = 40;
+
 /** "Solve 2x + y = 5 for y" is the maths "2x + y = 5" and the instruction "Solve for y". */
 export function separateInstruction(text: string): Separated {
   if (!/[a-z]{2}|[?_]/i.test(text)) return { maths: text, instruction: '', requests: [] };
   const head = scanInstruction(text);
   const opening = text.slice(0, text.length - head.rest.length);
   const tidy = (words: string): string => words.replace(/\s+/g, ' ').replace(/^ |[ :,.]+$/g, '');
-  for (const start of head.rest.matchAll(TAIL_START)) {
+  for (const start of [...head.rest.matchAll(TAIL_START)].slice(-LONGEST_TAIL)) {
     const closing = head.rest.slice(start.index + 1);
     const tail = scanInstruction(closing);
     if (tail.rest !== '') continue;

@@ -1,6 +1,6 @@
 import { isExpression, parse, variablesOf, type Statement } from '@algebra-photo-solver/notation';
 import { hasDecimal } from '../core/numbers';
-import { contains } from '../core/shape';
+import { contains, isEquation, isSystem } from '../core/shape';
 import type { Task } from '../types';
 import { unknownsOf } from './lines';
 
@@ -22,6 +22,13 @@ function fitToExpression(task: Task): Task | string {
   const hasValues = Object.keys(task.values).length > 0;
   // Students say "solve" of any exercise.
   const goal = task.goal === 'solve' ? null : task.goal;
+  if (goal === 'to-slope-intercept') return 'Slope-intercept form needs an equation in x and y.';
+  if (task.rounding !== null) {
+    if (![null, 'simplify', 'evaluate', 'expand', 'divide', 'to-decimal', 'to-percent'].includes(goal))
+      return 'Only a decimal or a percent can be rounded.';
+    const isPercent = goal === 'to-percent' || task.rounding.unit === 'percent';
+    return { ...task, goal: isPercent ? 'to-percent' : 'to-decimal', method: null };
+  }
   if (hasValues && (goal === null || goal === 'simplify')) return { ...task, goal: 'evaluate', method: null };
   if (task.method === 'factoring') return { ...task, goal: goal ?? 'factor', method: null };
   if (task.method !== null && !hasValues)
@@ -33,6 +40,9 @@ function fitToRelations(task: Task, tree: Statement, letters: readonly string[])
   if (letters.length > 0 && letters.every((letter) => letter in task.values)) {
     return 'The note gives a value to every letter, which leaves nothing to solve for.';
   }
+  if (task.rounding?.unit === 'percent') return 'The solution of an equation is not a percent.';
+  if (task.positiveVariables && isSystem(tree))
+    return 'A system is solved over all real numbers. Remove the condition that the variables are positive.';
   // Solutions come as fractions anyway, unless the problem has decimals.
   if (task.goal === 'to-fraction' && !hasDecimal(tree)) return { ...task, goal: 'solve' };
   switch (task.goal) {
@@ -41,7 +51,12 @@ function fitToRelations(task: Task, tree: Statement, letters: readonly string[])
     case 'simplify':
     case 'evaluate':
       return { ...task, goal: 'solve' };
+    case 'to-slope-intercept':
+      return letters.includes('y') && isEquation(tree)
+        ? { ...task, unknown: 'y' }
+        : 'Slope-intercept form needs one equation with y in it.';
     case null:
+    case 'to-decimal':
     case 'solve':
     case 'check-work':
       return task;

@@ -1,2 +1,4 @@
-export { NO_TASK, readInstruction } from './instruction';
-export { readProblem, type Problem } from './readProblem';
+export { NO_TASK } from './instruction';
+export type { Problem } from './problem';
+export { readProblem } from './readProblem';
+export { separateRounding } from './rounding';

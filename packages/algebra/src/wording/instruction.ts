@@ -1,12 +1,13 @@
 import type { Goal, Task } from '../types';
 import { isChatter } from './chatter';
-import { ASSIGNMENT, PHRASES, type Request } from './phrases';
+import { GIVEN_VALUES, PHRASES, type Request } from './phrases';
 
 export const NO_TASK: Task = {
   goal: null,
   method: null,
   unknown: null,
   values: {},
+  rounding: null,
   complex: false,
   positiveVariables: false,
   radians: false,
@@ -42,7 +43,7 @@ export function scanInstruction(text: string, isNote = false): Scan {
   let takesValues = isNote;
   while (rest !== '') {
     let said: string | null = null;
-    for (const { pattern, request } of takesValues ? [ASSIGNMENT, ...PHRASES] : PHRASES) {
+    for (const { pattern, request } of takesValues ? [...GIVEN_VALUES, ...PHRASES] : PHRASES) {
       const match = pattern.exec(rest);
       if (match === null) continue;
       requests.push(request(match));
@@ -73,6 +74,9 @@ export function taskFrom(requests: readonly Request[]): Task | null {
   const unknown = agreed(requests.map((request) => request.unknown));
   if (exactGoal === 'conflict' || method === 'conflict' || unknown === 'conflict') return null;
 
+  const roundings = requests.flatMap(({ rounding }) => rounding ?? []);
+  if (agreed(roundings.map(({ digits, counted }) => digits + counted)) === 'conflict') return null;
+
   const values: Record<string, string> = {};
   for (const [name, value] of requests.flatMap((request) => Object.entries(request.values ?? {}))) {
     if ((values[name] ?? value) !== value) return null;
@@ -83,14 +87,9 @@ export function taskFrom(requests: readonly Request[]): Task | null {
     method,
     unknown,
     values,
+    rounding: roundings[0] ?? null,
     complex: requests.some((request) => request.complex),
-    positiveVariables: requests.some((request) => request.positiveVariables),
+    positiveVariables: requests.some((request) => request.sign),
     radians: requests.some((request) => request.radians),
   };
-}
-
-/** The task in a note, or null unless all of it is understood. */
-export function readInstruction(note: string): Task | null {
-  const { requests, rest } = scanInstruction(note, true);
-  return rest === '' ? taskFrom(requests) : null;
 }

@@ -1,5 +1,6 @@
 import { withinBudget } from '../core/limits';
-import type { Worked } from '../types';
+import type { Rounding, Worked } from '../types';
+import { separateRounding } from '../wording';
 import { anglePair, triangleAngles } from './kinds/angles';
 import { twoBundles } from './kinds/bundles';
 import { percentCharge } from './kinds/charges';
@@ -10,6 +11,7 @@ import { solutions, twoInvestments } from './kinds/mixtures';
 import { MOTION_PLOTS } from './kinds/motion';
 import { consecutiveIntegers, oneNumber, twoNumbers, whatPercent } from './kinds/numbers';
 import { percentChange, shareOfIncome, shareOfWhole } from './kinds/percent';
+import { priceOfOne, twoPieces } from './kinds/sharing';
 import { shapeMeasures } from './kinds/shapes';
 import { comparedWithStated } from './kinds/statedAmount';
 import { leaningLadder, rightTriangle, triangleSides } from './kinds/triangles';
@@ -26,6 +28,8 @@ const KINDS: readonly ((text: string) => Model)[] = [
   namedValues,
   pricedItems,
   twoBundles,
+  priceOfOne,
+  twoPieces,
   solutions,
   twoInvestments,
   simpleInterest,
@@ -61,11 +65,12 @@ function numbersIn({ finalAnswer }: Worked): string {
 }
 
 /** Throws a Decline unless every number and relation is accounted for, and every reading gives one answer. */
-export function workWordProblem(text: string): Worked {
-  const plain = normalised(text);
+export function workWordProblem(text: string, noted: Rounding | null): Worked {
+  const { story, rounding } = separateRounding(text);
+  const plain = normalised(story);
   return withinBudget(() => {
     const [worked = misread(), ...others] = modelsOf(plain).map((model) =>
-      workModel(model, plain.includes('%')),
+      workModel(model, plain.includes('%'), noted ?? rounding),
     );
     need(others.every((other) => numbersIn(other) === numbersIn(worked)));
     return worked;

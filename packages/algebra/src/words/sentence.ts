@@ -1,25 +1,23 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import type { Expression } from '@algebra-photo-solver/notation';
+import { type Expression, number, product } from '@algebra-photo-solver/notation';
 import { withApproximation } from '../core/constants';
-import { numberValue } from '../core/numbers';
+import { listed } from '../core/listed';
+import { HUNDRED, numberValue } from '../core/numbers';
+import { rounded, toPlaces } from '../core/rounding';
+import type { Rounding } from '../types';
 import type { Model, Quantity } from './model';
+import { need } from './reading/story';
 
 /** The value of every quantity, by its letter. */
 export type Solution = Readonly<Record<string, Expression>>;
 
-const HUNDRED = Rational.of(100);
 const SIXTY = Rational.of(60);
-const SINGULAR: Readonly<Record<string, string>> = { feet: 'foot', inches: 'inch' };
-
-export function listed(items: readonly string[]): string {
-  return items.length < 2
-    ? items.join('')
-    : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
-}
-
-function toHundredths(value: Rational): Rational {
-  return Rational.of(value.multiply(HUNDRED).add(Rational.HALF).floor(), 100);
-}
+const SINGULAR: Readonly<Record<string, string>> = {
+  feet: 'foot',
+  inches: 'inch',
+  calories: 'calorie',
+  children: 'child',
+};
 
 /** A decimal where it ends, and otherwise a mixed number. */
 function measure(value: Rational): string {
@@ -28,16 +26,24 @@ function measure(value: Rational): string {
   return value.toDecimalText() ?? (whole > 0n ? `${whole} ${rest.toString()}` : value.toString());
 }
 
+function singular(unit: string): string {
+  return unit.replace(
+    /\w+$/,
+    (word) => SINGULAR[word] ?? word.replace(/ies$/, 'y').replace(/(?<=ss)es$|s$/, ''),
+  );
+}
+
 function withUnit(value: Rational, unit: string): string {
-  return `${measure(value)} ${value.isOne() ? unit.replace(/\w+$/, (word) => SINGULAR[word] ?? word.replace(/s$/, '')) : unit}`;
+  return `${measure(value)} ${value.isOne() ? singular(unit) : unit}`;
+}
+
+function withThousands(digits: string): string {
+  return digits.replace(/\B(?=(?:\d{3})+(?:\.|$))/g, ',');
 }
 
 export function dollars(value: Rational): string {
-  const rounded = toHundredths(value);
-  const digits = measure(rounded.abs())
-    .replace(/\.\d$/, '$&0')
-    .replace(/\B(?=(?:\d{3})+(?:\.|$))/g, ',');
-  return `${rounded.equals(value) ? '' : 'about '}${value.isNegative() ? '-' : ''}$${digits}`;
+  const digits = withThousands(toPlaces(value.abs(), 2).replace(/\.00$/, ''));
+  return `${value.multiply(HUNDRED).isInteger() ? '' : 'about '}${value.isNegative() ? '-' : ''}$${digits}`;
 }
 
 function hours(value: Rational): string {
@@ -58,7 +64,7 @@ export function valueText(tree: Expression, unit: string): string {
       return dollars(value);
     case '%': {
       const percent = value.multiply(HUNDRED);
-      return `${measure(percent)}%${percent.toDecimalText() === null ? ` (about ${measure(toHundredths(percent))}%)` : ''}`;
+      return `${measure(percent)}%${percent.toDecimalText() === null ? ` (about ${toPlaces(percent, 2)}%)` : ''}`;
     }
     case 'degrees':
       return `${measure(value)}°`;
@@ -71,30 +77,82 @@ export function valueText(tree: Expression, unit: string): string {
   }
 }
 
+function roundedText(tree: Expression, unit: string, rounding: Rounding): string {
+  const name = { $: 'dollar', '%': 'percent' }[unit] ?? singular(unit);
+  need(unit !== 'hours as minutes' && (rounding.unit === null || rounding.unit === name));
+  const { text, isExact } = rounded(unit === '%' ? product([tree, number(100)]) : tree, rounding);
+  if (isExact) return valueText(tree, unit);
+  if (unit === '$') return `about $${withThousands(text)}`;
+  return `about ${text}${{ '%': '%', degrees: '°', '': '' }[unit] ?? ` ${unit}`}`;
+}
+
+/** Labels that read better turned round, each with what to say of it and its value. */
+const PLAINER: readonly (readonly [RegExp, (value: string, ...names: string[]) => string])[] = [
+  [
+    /^(?:the age of (.+)|(.+)'s age)$/,
+    (value, ...names) => `${names.join('').replace(/^an? /, 'the ')} is ${value} old`,
+  ],
+  [/^the cost of each of the (\w+s)$/, (value, things = '') => `each ${singular(things)} costs ${value}`],
+  [
+    /^what (.+ (?:earns|costs|weighs|pays|makes|paid))( (?:for|last|this) .+)?$/,
+    (value, who, rest = '') => `${who} ${value}${rest}`,
+  ],
+  [/^the number of (\w+) for ([A-Z]\w+)$/, (value, things, name) => `${name} has ${counted(value, things)}`],
+  [/^the (?:percent|amount)$/, (value) => `the answer is ${value}`],
+];
+
+function counted(value: string, things: string): string {
+  // "28 $5 bills" and "24 49-cent stamps" would run two numbers together.
+  if (/^[$\d]/.test(things)) return `${value} of the ${things}`;
+  return `${value} ${value === '1' ? singular(things) : things}`;
+}
+
+function statement(label: string, value: string): string {
+  const [pattern, say] = PLAINER.find(([each]) => each.test(label)) ?? [];
+  return say ? say(value, ...(pattern?.exec(label)?.slice(1) ?? [])) : `${label} is ${value}`;
+}
+
+/** "11 dimes", "12 pounds of raisins" or "$6,000 at 3%"; null for a quantity that is no part of a collection. */
+function portion({ label, unit }: Quantity, value: string): string | null {
+  const [, things] =
+    /^the number of (?!.* (?:for|in|at|on|who|that) )(.+s|children|men|women)$/.exec(label) ?? [];
+  if (things !== undefined && unit === '') return counted(value, things);
+  const [, stuff] = /^the amount ((?:of|at) .+)$/.exec(label) ?? [];
+  return stuff !== undefined && (unit === '$') === stuff.startsWith('at') && unit !== ''
+    ? `${value} ${stuff}`
+    : null;
+}
+
 /** "The width is 8 feet and the length is 24 feet." Solutions that differ only in order are one. */
-export function sentenceFor({ asked, together, quantities }: Model, solutions: readonly Solution[]): string {
+export function sentenceFor(
+  { asked, together, quantities }: Model,
+  solutions: readonly Solution[],
+  rounding: Rounding | null,
+): string {
   const textOf = (solution: Solution, { letter, tree, unit }: Quantity): string =>
-    valueText(solution[letter] ?? tree, unit);
-  const [single] = asked;
-  const name =
-    asked.length === 1
-      ? `${single?.label} is`
-      : together !== null && asked.length === quantities.length
-        ? `${together} are`
-        : null;
-  const lists = new Map(
-    solutions.map((solution) => {
-      const parts = asked.map(
-        (quantity) => `${name === null ? `${quantity.label} is ` : ''}${textOf(solution, quantity)}`,
-      );
-      return [[...parts].sort().join(), listed(parts)];
-    }),
+    rounding
+      ? roundedText(solution[letter] ?? tree, unit, rounding)
+      : valueText(solution[letter] ?? tree, unit);
+  const isGroup = together !== null && asked.length > 1 && asked.length === quantities.length;
+  const isPortions = asked.every((quantity) => portion(quantity, '') !== null);
+  const part = (quantity: Quantity, value: string): string =>
+    isGroup ? value : isPortions ? (portion(quantity, value) ?? value) : statement(quantity.label, value);
+  const [single, second] = asked;
+  const readings =
+    single && !second
+      ? [[part(single, [...new Set(solutions.map((solution) => textOf(solution, single)))].join(' or '))]]
+      : solutions.map((solution) => asked.map((quantity) => part(quantity, textOf(solution, quantity))));
+  const different = new Map(readings.map((parts) => [[...parts].sort().join(), listed(parts)]));
+  const opening = isGroup
+    ? `${together} are `
+    : isPortions
+      ? single?.unit === ''
+        ? 'there are '
+        : 'the answer is '
+      : '';
+  const sentence = `${opening}${[...different.values()].join(', or ')}.`.replace(
+    /^there are 1 /,
+    'there is 1 ',
   );
-  const sentence = `${name ?? ''} ${[...lists.values()].join(asked.length === 1 ? ' or ' : ', or ')}.`.trim();
-  // "What Carl earns is $390" reads better as "Carl earns $390".
-  const direct = sentence.replace(
-    /\bwhat ((?:\S+ ){1,4}?(?:earns|costs|weighs|paid|pays|makes)) is /g,
-    '$1 ',
-  );
-  return direct.charAt(0).toUpperCase() + direct.slice(1);
+  return sentence.charAt(0).toUpperCase() + sentence.slice(1);
 }

@@ -1,11 +1,11 @@
 import { print, relation, variablesOf, type Expression, type Relation } from '@algebra-photo-solver/notation';
+import { listed } from '../core/listed';
 import { numberValue } from '../core/numbers';
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import type { Step } from '../types';
 import { minus, plus, type Fact, type Model, type Quantity } from './model';
 import { need } from './reading/story';
-import { listed } from './sentence';
 
 /** A quantity in terms of the unknowns. */
 export interface Definition {

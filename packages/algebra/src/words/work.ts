@@ -3,11 +3,12 @@ import { checkAnswer } from '../check';
 import { signOf } from '../core/constants';
 import { Decline } from '../core/decline';
 import { numberTree, numberValue } from '../core/numbers';
+import { precisionInWords } from '../core/rounding';
 import { hasVariable } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { solveEquation, solveSystem } from '../equations';
 import { simplified, simplifySteps } from '../expressions/simplify';
-import type { Step, Worked } from '../types';
+import type { Rounding, Step, Worked } from '../types';
 import { NO_TASK } from '../wording';
 import { minus, type Model, type Quantity, type Range } from './model';
 import { misread, need } from './reading/story';
@@ -66,7 +67,14 @@ function solveAll({ unknowns, equations, calculation }: SetUp): {
   }
   if (another === undefined) {
     const { steps, roots } = solveEquation(equation, letter);
-    return { steps, solutions: roots.map((root) => ({ [letter]: workedOut(root) })) };
+    const solutions = roots.map((root) => ({ [letter]: workedOut(root) }));
+    const asDecimals = roots
+      .filter((root) => numberValue(root) !== null && print(root) !== print(workedOut(root)))
+      .map((root) => ({
+        math: `${letter} = ${print(workedOut(root))}`,
+        explanation: `Write ${print(root)} as a decimal.`,
+      }));
+    return { steps: [...steps, ...asDecimals], solutions };
   }
   const { steps, point } = solveSystem(equations);
   return { steps, solutions: [point ?? misread()] };
@@ -77,7 +85,7 @@ function pointText(unknowns: readonly Quantity[], solution: Solution): string {
 }
 
 /** Names the unknowns, sets up and solves the equations, drops roots that make no sense, and answers in a sentence. */
-export function workModel(model: Model, hasPercent: boolean): Worked {
+export function workModel(model: Model, hasPercent: boolean, rounding: Rounding | null): Worked {
   const plan = setUp(model, hasPercent);
   const { unknowns, definitions, equations } = plan;
   const { steps: solving, solutions: roots } = solveAll(plan);
@@ -145,10 +153,16 @@ export function workModel(model: Model, hasPercent: boolean): Worked {
       explanation: 'Multiply by 100 to write it as a percent.',
     });
   }
-  const finalAnswer = sentenceFor(model, kept);
+  const finalAnswer = sentenceFor(model, kept, rounding);
   return {
     topic: model.topic,
-    steps: [...steps, { math: '', explanation: `Answer the question. ${finalAnswer}` }],
+    steps: [
+      ...steps,
+      {
+        math: '',
+        explanation: `Answer the question${rounding ? `, rounding to ${precisionInWords(rounding)}` : ''}. ${finalAnswer}`,
+      },
+    ],
     finalAnswer,
   };
 }

@@ -1,15 +1,15 @@
 import { type Expression, print, relation, type Statement, variable } from '@algebra-photo-solver/notation';
 import { fromPolynomial, toPolynomial } from '../core/convert';
 import { Decline } from '../core/decline';
-import { contains, hasVariable, opposite } from '../core/shape';
+import { listed } from '../core/listed';
+import { contains, hasVariable, isEquation, opposite } from '../core/shape';
 import type { Context } from '../equations/line';
-import { lineText, listed } from '../equations/moves';
+import { lineText } from '../equations/moves';
 import { rejection } from '../equations/puttingBack';
 import { insideBars } from '../equations/rules/absolute';
 import { solveEquation } from '../equations/solver';
 import { splitTerm } from '../equations/terms';
 import { isZero } from '../equations/values';
-import { isEquation } from '../equations/workStatement';
 import {
   describe,
   isEmpty,

@@ -1,7 +1,6 @@
 import { compound, isExpression, print, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
-import { withinBudget } from '../core/limits';
-
+import { BUDGET_FOR_LINES, withinBudget } from '../core/limits';
 import type { Step, Task, Worked } from '../types';
 import type { Judge } from './judge';
 import { CORRECT, SLIP } from './marks';
@@ -67,5 +66,5 @@ function mark(lines: readonly Statement[], task: Task): Worked {
 
 /** Marks a student's lines up to the first that does not follow, and goes on correctly from the line before it. */
 export function judgeWorking(lines: readonly Statement[], task: Task): Worked {
-  return withinBudget(() => mark(lines, task));
+  return withinBudget(() => mark(lines, task), BUDGET_FOR_LINES);
 }

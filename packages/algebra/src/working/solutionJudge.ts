@@ -1,13 +1,13 @@
 import { type Expression, print, type Statement } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { numeralValue } from '../core/numbers';
-import { hasVariable } from '../core/shape';
+import { hasImaginary, hasVariable, isEquation } from '../core/shape';
 import { solveAndCheck } from '../equations/conclusion';
 import { type Context, contextFor } from '../equations/line';
 import { toSteps } from '../equations/moves';
 import { solveEquation } from '../equations/solver';
-import { isImaginary, simplest, toNumber } from '../equations/values';
-import { isEquation, workStatement } from '../equations/workStatement';
+import { simplest, toNumber } from '../equations/values';
+import { workStatement } from '../equations/workStatement';
 import {
   intersection,
   isEmpty,
@@ -54,7 +54,7 @@ export class SolutionJudge implements Judge {
     private readonly task: Task,
   ) {
     const [first, ...later] = written as [Statement, ...Statement[]];
-    if (task.complex || written.some(isImaginary)) {
+    if (task.complex || written.some(hasImaginary)) {
       throw new Decline('unsupported', 'I can only check working in real numbers.');
     }
     this.problem = asMeant(first, unknown);

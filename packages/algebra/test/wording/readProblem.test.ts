@@ -98,6 +98,10 @@ describe('the task', () => {
     'idk how to do this lol',
     'I got x = 5, is that right?',
     'give the answer as a fraction',
+    "I dont get this one, it's for tomorrows test",
+    'my cat walked over the keyboard, sorry!',
+    'solve this its for my cousin Zed',
+    'solve the linear equation',
   ])('is not changed by "%s"', (note) => {
     expect(readProblem('2x + 3 = 11', note)).toMatchObject({
       kind: 'maths',
@@ -107,8 +111,16 @@ describe('the task', () => {
 
   it.each([
     'find the vertex',
-    'round to 2 decimal places',
-    'to the nearest tenth',
+    'round it',
+    'to the nearest hundred',
+    'find the latus rectum',
+    'factoring is not allowed',
+    'add the solutions',
+    'find the rational solutions',
+    'find the absolute value',
+    'write in exponential form',
+    'vieta',
+    'fctor it',
     "don't use the quadratic formula",
     'only the positive solution',
     'only one solution',

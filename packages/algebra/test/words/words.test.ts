@@ -40,7 +40,42 @@ describe('word problems', () => {
     expect(steps.map(({ math }) => math)).toEqual(
       expect.arrayContaining(['q + 4', '0.1(q + 4) + 0.25q = 2.15', 'q = 5', '0.1(5 + 4) + 0.25(5) = 2.15']),
     );
-    expect(finalAnswer).toBe('The number of dimes is 9 and the number of quarters is 5.');
+    expect(finalAnswer).toBe('There are 9 dimes and 5 quarters.');
+  });
+
+  it.each([
+    [
+      'Maria is twice as old as Ben. The sum of their ages is 30. How old is Maria?',
+      '',
+      'Maria is 20 years old.',
+    ],
+    [
+      'Lena has 4 fewer pens than Omar. Together they have 6 pens. How many pens does each have?',
+      '',
+      'Lena has 1 pen and Omar has 5 pens.',
+    ],
+    [
+      'Jo paid $945 in rent this month. This is $85 more than what she paid last year. What did she pay last year?',
+      '',
+      'She paid $860 last year.',
+    ],
+    [
+      'A fare rose from $45 to $52. Find the percent increase. Round to the nearest tenth of a percent.',
+      '',
+      'The percent increase is about 15.6%.',
+    ],
+    [
+      'The legs of a right triangle are 7 feet and 10 feet. Find the hypotenuse.',
+      '2 decimal places',
+      'The hypotenuse is about 12.21 feet.',
+    ],
+    [
+      'The legs of a right triangle are 3 and 4. Find the hypotenuse, rounded to the nearest tenth.',
+      '',
+      'The hypotenuse is 5.',
+    ],
+  ])('answers "%s" (%s) in plain words', (problem, note, finalAnswer) => {
+    expect(solve(problem, note)).toMatchObject({ finalAnswer });
   });
 
   it('says why a root is rejected', () => {
@@ -59,7 +94,7 @@ describe('word problems', () => {
       fc.property(count, count, (adults, children) => {
         const problem = `A pool charges $7 for adults and $3 for children. It sold ${adults + children} tickets for $${7 * adults + 3 * children}. How many of each were sold?`;
         expect(solve(problem, '').finalAnswer).toBe(
-          `The number of child tickets is ${children} and the number of adult tickets is ${adults}.`,
+          `There are ${children} child tickets and ${adults} adult tickets.`,
         );
       }),
       { seed: 5, numRuns: 30 },

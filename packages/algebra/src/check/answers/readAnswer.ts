@@ -7,7 +7,6 @@ import {
   type Expression,
   type Statement,
 } from '@algebra-photo-solver/notation';
-import { contains } from '../../core/shape';
 import { decimalOf, roundsTo, type Decimal } from '../numbers/rounding';
 import type { Real } from '../numbers/real';
 import { Undecided } from '../undecided';
@@ -83,7 +82,7 @@ const BESIDE_EXACT = new RegExp(
 const WITH_REMAINDER =
   /^(?:[Qq]uotient ?[:=]? ?)?(.*?[\w)²³])[,;]? (?:with )?(?:a )?(?:[Rr]emainder(?: of)? ?[:=]?|rem\.?|R(?= ?[\d(−-])|r(?= ?\d))([^=]+)$/;
 
-function treeOf(text: string, imaginary: boolean): Statement {
+export function treeOf(text: string, imaginary = false): Statement {
   const parsed = parse(text, { imaginary });
   if (!parsed.ok) throw new Undecided();
   return parsed.tree;
@@ -151,10 +150,6 @@ export function readAnswer(written: string, letters: readonly string[]): Answer 
   if (remainder !== null && !isExpression(remainder)) throw new Undecided();
   const tree = said !== null && text === '' ? null : treeOf(quotient ?? text, imaginary);
   return { said, tree, remainder, approximations, isApproximate, trailsOff };
-}
-
-export function hasImaginary(tree: Statement): boolean {
-  return contains(tree, (node) => node.kind === 'constant' && node.name === 'i');
 }
 
 /** The exact number that a decimal in the answer stands for, if it is one of these correctly rounded. */

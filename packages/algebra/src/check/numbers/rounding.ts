@@ -1,6 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import type { Expression } from '@algebra-photo-solver/notation';
-import { numeralValue } from '../../core/numbers';
+import { numeralValue, TEN } from '../../core/numbers';
 import type { Real } from './real';
 
 /** A decimal as written, with the size of one unit in its last place. */
@@ -8,8 +8,6 @@ export interface Decimal {
   readonly value: Rational;
   readonly unit: Rational;
 }
-
-const TEN = Rational.of(10);
 
 function shifted(decimal: Decimal | null, by: Rational): Decimal | null {
   return decimal && { value: decimal.value.multiply(by), unit: decimal.unit.multiply(by.abs()) };

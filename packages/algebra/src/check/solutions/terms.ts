@@ -4,7 +4,7 @@ import { Undecided } from '../undecided';
 
 /** Powers are packed one to a digit of this base, so that multiplying terms adds their keys. */
 const BASE = 128;
-export const MAX_SYMBOLS = 7;
+const MAX_SYMBOLS = 7;
 
 export function powerIn(key: number, symbol: number): number {
   return Math.floor(key / BASE ** symbol) % BASE;

@@ -1,8 +1,9 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import { compound, type Expression, negate, print, type Relation } from '@algebra-photo-solver/notation';
+import { listed } from '../../core/listed';
 import { keyOf, opposite, termsOf } from '../../core/shape';
 import { type Line, replaceParts } from '../line';
-import { listed, move, NO_SOLUTION, rewrite, type Rewrite, widening } from '../moves';
+import { move, NO_SOLUTION, rewrite, type Rewrite, widening } from '../moves';
 import { linearParts } from '../terms';
 import { realSign } from '../values';
 import { subtractTerms, swapSides } from './balance';

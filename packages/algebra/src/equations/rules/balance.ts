@@ -1,7 +1,8 @@
 import { type Expression, print, type Relation } from '@algebra-photo-solver/notation';
+import { listed } from '../../core/listed';
 import { opposite, termsOf } from '../../core/shape';
 import { type Line, replaceParts } from '../line';
-import { listed, type Move, move, type Rewrite, rewrite } from '../moves';
+import { type Move, move, type Rewrite, rewrite } from '../moves';
 import { joinTerms } from '../terms';
 import { isOrdering, reversed } from '../values';
 

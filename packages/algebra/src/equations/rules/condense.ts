@@ -1,10 +1,11 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, power, print, product } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
+import { listed } from '../../core/listed';
 import { numberTree } from '../../core/numbers';
 import { keyOf, opposite, termsOf } from '../../core/shape';
 import type { Line } from '../line';
-import { listed, move, type Rewrite, rewrite, widening } from '../moves';
+import { move, type Rewrite, rewrite, widening } from '../moves';
 import { joinTerms, positiveFirst, splitTerm } from '../terms';
 import { isZero } from '../values';
 import { removal, swapSides } from './balance';

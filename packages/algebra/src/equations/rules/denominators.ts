@@ -12,11 +12,12 @@ import {
 import { fromFactors, type Ratio, scaled, toPolynomial, toRatio } from '../../core/convert';
 import { divide, gcd, lcm } from '../../core/division';
 import { factorize } from '../../core/factorize';
+import { listed } from '../../core/listed';
 import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { contains, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
-import { listed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
+import { type Move, move, type Rewrite, rewrite, widening } from '../moves';
 import { joinTerms, lettersFirst, multiplied, splitTerm, type Term, writeTerm } from '../terms';
 import { isZero } from '../values';
 

@@ -1,4 +1,4 @@
-import { Rational } from '@algebra-photo-solver/calculator';
+import { lcm, Rational } from '@algebra-photo-solver/calculator';
 import {
   type Expression,
   fraction,
@@ -9,7 +9,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { divide, gcd } from '../../core/division';
 import { Decline } from '../../core/decline';
-import { numberTree } from '../../core/numbers';
+import { numberTree, numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../line';
@@ -104,6 +104,17 @@ function canStandAlone(line: Line, block: Expression): boolean {
   );
 }
 
+/** The working for 5/6 - 2/3, which few students do in their heads. Empty unless the denominators differ. */
+function overCommonDenominator(sides: readonly Expression[], taken: readonly Expression[]): string {
+  const [side, term, ...more] = [...sides, ...taken].map(numberValue);
+  if (!side || !term || more.length > 0 || sides.length > 1 || side.isZero()) return '';
+  if (side.denominator === term.denominator) return '';
+  const common = lcm(side.denominator, term.denominator);
+  const over = (value: Rational): string => `${(value.numerator * common) / value.denominator}/${common}`;
+  const sign = term.isNegative() ? '+' : '-';
+  return `. Over a common denominator, ${over(side)} ${sign} ${over(term.abs())} = ${side.subtract(term).toString()}`;
+}
+
 /** Brings the block's terms to its side, or else takes the other terms away from there. */
 function moveTerms(
   line: Line,
@@ -120,7 +131,8 @@ function moveTerms(
   const extras = termsOf(own).filter((term) => !line.has(term));
   const isScaled = termsOf(own).some((term) => line.has(term) && keyOf(term) !== keyOf(block));
   const goal = isScaled ? termsOfIt('term') : name;
-  return extras.length > 0 ? subtractTerms(line, extras, ` to get ${goal} alone`, block) : null;
+  const purpose = ` to get ${goal} alone${line.context.decimals ? '' : overCommonDenominator(others, extras)}`;
+  return extras.length > 0 ? subtractTerms(line, extras, purpose, block) : null;
 }
 
 /** One step towards a line's only block standing alone: 2|x - 1| + 3 = 9 becomes 2|x - 1| = 6. */

@@ -48,7 +48,7 @@ export function zeroOnTheRight(line: Line): Rewrite | null {
 }
 
 /** -2x^2 + 6x + 8 = 0 becomes x^2 - 3x - 4 = 0. */
-export function smallestCoefficients(line: Line, polynomial: Polynomial): Rewrite | null {
+function smallestCoefficients(line: Line, polynomial: Polynomial): Rewrite | null {
   const lead = polynomial.coefficientsIn(line.unknown).pop() ?? Polynomial.ONE;
   const size = polynomial.content().abs();
   const content = lead.leadingCoefficient().isNegative() ? size.negate() : size;

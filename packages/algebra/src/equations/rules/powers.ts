@@ -12,11 +12,12 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
-import { hasVariable, keyOf } from '../../core/shape';
+import { rootOf } from '../../core/roots';
+import { hasImaginary, hasVariable, keyOf } from '../../core/shape';
 import type { Line } from '../line';
 import { move, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../moves';
 import { negateTerms } from '../terms';
-import { isImaginary, rationalOf, realSign, simplest, type Style } from '../values';
+import { rationalOf, realSign, simplest, type Style } from '../values';
 
 const ORDINALS = ['square', 'cube', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
 
@@ -25,14 +26,10 @@ export function rootName(index: number): string {
   return ORDINALS[index - 2] ?? `index ${index}`;
 }
 
-export function rootOf(radicand: Expression, index: number): Expression {
-  return root(radicand, index === 2 ? null : number(index));
-}
-
 /** The simplest form of a root. The square root of a negative number is i times a real one. */
 export function simplestRoot(radicand: Expression, index: number, style: Style): Expression {
   if (hasVariable(radicand)) return rootOf(radicand, index);
-  if (isImaginary(radicand)) throw new Decline('unsupported', 'This needs the root of a complex number.');
+  if (hasImaginary(radicand)) throw new Decline('unsupported', 'This needs the root of a complex number.');
   if (index !== 2 || realSign(radicand) !== -1) return simplest(rootOf(radicand, index), style);
   return simplest(product([constant('i'), root(simplest(negate(radicand), style))]), style);
 }

@@ -10,13 +10,14 @@ import {
 } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
+import { rootOf } from '../../core/roots';
 import { hasVariable, opposite, termsOf } from '../../core/shape';
 import type { Line } from '../line';
 import { move, NO_SOLUTION, type Rewrite, rewrite, widening } from '../moves';
 import { positiveFirst, splitTerm, writeTerm } from '../terms';
 import { isZero, rationalOf, realSign, simplest } from '../values';
 import { removal, rewriteParts } from './balance';
-import { rootName, rootOf } from './powers';
+import { rootName } from './powers';
 
 /** x^(2/3) = 4 becomes (∛x)^2 = 4. */
 export function exponentsToRoots(line: Line): Rewrite | null {

@@ -1,9 +1,10 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, power, print, product } from '@algebra-photo-solver/notation';
+import { listed } from '../../core/listed';
 import { numberTree } from '../../core/numbers';
 import { keyOf } from '../../core/shape';
 import type { Line } from '../line';
-import { listed, type Move, move } from '../moves';
+import { type Move, move } from '../moves';
 import { joinTerms, multiplied } from '../terms';
 import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
 import type { Factor } from './powerFactors';

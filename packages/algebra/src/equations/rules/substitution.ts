@@ -14,13 +14,14 @@ import {
 } from '@algebra-photo-solver/notation';
 import { raised, scaled } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
+import { listed } from '../../core/listed';
 import { numberTree } from '../../core/numbers';
-import { keyOf, termsOf } from '../../core/shape';
+import { hasImaginary, keyOf, termsOf } from '../../core/shape';
 import { type Context, distinct, involves, type Line, replaceParts } from '../line';
-import { aside, asides, listed, move, NO_REAL_SOLUTION, rewrite, type Rewrite } from '../moves';
+import { aside, asides, move, NO_REAL_SOLUTION, rewrite, type Rewrite } from '../moves';
 import type { Solved } from '../solver';
 import { joinTerms, linearParts, multiplied, splitTerm, writeTerm } from '../terms';
-import { isImaginary, rationalOf, simplest } from '../values';
+import { rationalOf, simplest } from '../values';
 import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
 import { exponentialOf } from './powerFactors';
 
@@ -164,7 +165,7 @@ export function substituteLetter(
   const context = { ...line.context, unknown: name };
   if (isBetterFactored(line, part)) return null;
   const solved = solve(equation, context);
-  if (solved.isIdentity || solved.roots.some(isImaginary)) return null;
+  if (solved.isIdentity || solved.roots.some(hasImaginary)) return null;
   const cases = solved.roots.map((value) => relation(part, '=', value));
   return rewrite(
     aside(

@@ -1,13 +1,14 @@
 import { type Expression, nodesOf, number, print, product } from '@algebra-photo-solver/notation';
 import { fromMonomial, raised, toPolynomial } from '../../core/convert';
+import { listed } from '../../core/listed';
 import type { Monomial } from '../../core/monomial';
 import { numberValue } from '../../core/numbers';
-import { contains, hasVariable, keyOf, termsOf } from '../../core/shape';
+import { contains, hasImaginary, hasVariable, keyOf, termsOf } from '../../core/shape';
 import { simplifySides } from '../../expressions/simplify';
 import type { Line } from '../line';
-import { borrowed, listed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
+import { borrowed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
 import { joinTerms, splitTerm, writeTerm } from '../terms';
-import { isImaginary, rationalOf, simplest } from '../values';
+import { rationalOf, simplest } from '../values';
 import { rewriteParts } from './balance';
 import { logOf } from './logarithm';
 
@@ -124,7 +125,7 @@ function expandMove(line: Line, held?: Expression): Move {
 /** 2(x + 3) - x becomes x + 6 on every side. A `held` block, such as (x - 1)^2, is not opened. */
 export function tidySides(line: Line, held?: Expression): Rewrite | null {
   if (!isUntidy(line, line.sides, held)) return null;
-  const isPlain = (held?.kind ?? 'variable') === 'variable' && !isImaginary(line.relation);
+  const isPlain = (held?.kind ?? 'variable') === 'variable' && !hasImaginary(line.relation);
   const moves = isPlain && line.sides.every((side) => toPolynomial(side)) ? simplifierMoves(line) : [];
   if (moves.length > 0) return rewrite(...moves);
   if (line.sides.some((side) => needsExpanding(line, side, held))) return rewrite(expandMove(line, held));

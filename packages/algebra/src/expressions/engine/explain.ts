@@ -1,3 +1,4 @@
+import { listed } from '../../core/listed';
 import { EXPLANATIONS, type RuleId } from './explanations';
 import { type Mention, type Move, phrasesOf } from './rule';
 import type { Site } from './site';
@@ -8,13 +9,6 @@ export interface Match {
 }
 
 const LONGEST_DETAIL = 130;
-
-/** "a", "a and b", "a, b and c" */
-export function listed(phrases: readonly string[], word = 'and'): string {
-  const different = [...new Set(phrases)].filter((phrase) => phrase !== '');
-  const last = different.pop() ?? '';
-  return different.length > 0 ? `${different.join(', ')} ${word} ${last}` : last;
-}
 
 const ARITHMETIC: readonly string[] = [
   'add',
@@ -54,7 +48,11 @@ export function explain(matches: readonly Match[], line: number, brief: boolean)
   };
   const filled = (text: string): string =>
     text.replace(/\{(\w+)\}/g, (_, name: string) =>
-      listed(matches.flatMap((match) => phrasesOf(mention(match, name) ?? { all: [] }))),
+      listed(
+        [...new Set(matches.flatMap((match) => phrasesOf(mention(match, name) ?? { all: [] })))].filter(
+          Boolean,
+        ),
+      ),
     );
   const sentence = EXPLANATIONS[rule].replace(/\[(.*?)\]/g, (_, detail: string) => {
     const text = filled(detail);

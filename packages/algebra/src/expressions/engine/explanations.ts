@@ -53,6 +53,8 @@ export const EXPLANATIONS = {
   negativeExponent:
     'A negative exponent means the reciprocal: move {0} across the fraction bar and make the exponent positive.',
   powerOfPower: 'To raise a power to a power, multiply the exponents.',
+  powerOfLetterPower:
+    'To raise a power to a power, multiply the exponents. This assumes that {0} is positive, or that the exponents are whole numbers.',
   powerOfEvenPower:
     'Multiply the exponents. The even power was never negative, so absolute value bars keep it that way.',
   powerOfProduct: 'The exponent outside applies to each factor inside the parentheses.',
@@ -90,7 +92,7 @@ export const EXPLANATIONS = {
   powerAsProduct: 'Write the power as a product.',
   multiplyOut: 'Work out each term{0}.',
   distributeMinus: 'Remove the parentheses. The minus sign in front changes the sign of every term[ in {0}].',
-  removeBrackets: 'The parentheses are only added, so remove them.',
+  removeBrackets: 'No factor or minus sign stands in front of the parentheses, so remove them.',
   combineLikeTerms: 'Combine like terms[: {0}].',
   combineLikeRadicals: 'Combine like radicals, adding the numbers in front[: {0}].',
   dropZero: 'Adding zero changes nothing.',

@@ -6,6 +6,8 @@ import type { RuleId } from './explanations';
 import type { Context, Move, Rule } from './rule';
 import { isWithin, rebuilt, type Site, siteOf } from './site';
 
+const WORK_PER_SITE = 5;
+
 export interface Stage {
   /** In teaching order. */
   readonly rules: readonly Rule[];
@@ -37,12 +39,16 @@ function isSameWork(a: readonly Move[], b: readonly Move[]): boolean {
 /** Every place where the first rule that fits does the same work. */
 function firstMatches(rules: readonly Rule[], sites: readonly Site[], context: Context): Match[] {
   const matches: Match[] = [];
+  const taken = new Set<Site>();
   for (const rule of rules) {
     for (const site of sites) {
       const [first] = matches;
-      if (first && isWithin(site, (ancestor) => matches.some((match) => match.site === ancestor))) continue;
+      if (first && isWithin(site, (ancestor) => taken.has(ancestor))) continue;
       const moves = rule(site, context);
-      if (moves && (!first || isSameWork(first.moves, moves))) matches.push(withOwnSign({ site, moves }));
+      if (!moves || (first && !isSameWork(first.moves, moves))) continue;
+      const match = withOwnSign({ site, moves });
+      matches.push(match);
+      taken.add(match.site);
     }
     if (matches.length > 0) break;
   }
@@ -103,7 +109,7 @@ export function applyRules(
   for (let round = 0; round < MAX_STEPS; round++) {
     const sites: Site[] = [];
     const roots = sides.map((side) => siteOf(side, sites));
-    spend(sites.length * 4);
+    spend(sites.reduce((work, site) => work + WORK_PER_SITE + site.children.length + site.depth / 2, 0));
     for (const { node } of sites) context.signs.learnFrom(node);
     const matches = nextMatches(stages, sites, context);
     const [first] = matches;

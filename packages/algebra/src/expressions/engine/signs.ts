@@ -1,8 +1,8 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { numberValue } from '../../core/numbers';
-import { keyOf } from '../../core/shape';
-import { baseOf, exponentValue, partsOf } from '../term';
+import { baseOf, keyOf } from '../../core/shape';
+import { exponentValue, partsOf } from '../term';
 
 export function isEven(whole: bigint): boolean {
   return whole % 2n === 0n;

@@ -1,8 +1,8 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, print, product, sum } from '@algebra-photo-solver/notation';
-import { keyOf, termsOf } from '../../core/shape';
+import { baseOf, keyOf, termsOf } from '../../core/shape';
 import type { Line } from '../simplify';
-import { baseOf, exponentValue, fromParts, partsOf, toThe } from '../term';
+import { exponentValue, fromParts, partsOf, toThe } from '../term';
 
 function isUnusual(exponent: Rational): boolean {
   return !exponent.isInteger() || exponent.isNegative();

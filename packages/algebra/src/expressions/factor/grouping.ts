@@ -1,9 +1,9 @@
 import { type Expression, product, sum } from '@algebra-photo-solver/notation';
 import { divide, gcd } from '../../core/division';
+import { listed } from '../../core/listed';
 import { comparePowers, type Monomial, totalDegree } from '../../core/monomial';
 import { Polynomial } from '../../core/polynomial';
 import { factorsOf } from '../../core/shape';
-import { listed } from '../engine/explain';
 import { groupBy, signed } from '../term';
 import { commonFactorOf, dividedBy, negated, type Technique, type Terms, type Writer } from './bracket';
 

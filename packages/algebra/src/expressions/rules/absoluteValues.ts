@@ -9,10 +9,10 @@ import {
 import { raised } from '../../core/convert';
 import { signOf } from '../../core/constants';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
-import { contains, hasVariable, keyOf } from '../../core/shape';
+import { rootOf } from '../../core/roots';
+import { baseOf, contains, hasVariable, keyOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
-import { baseOf, fromParts, fromTerm, isImaginaryUnit, partsOf, productOf, termOf } from '../term';
-import { rootOf } from './radicand';
+import { fromParts, fromTerm, isImaginaryUnit, partsOf, productOf, termOf } from '../term';
 
 function isAbsolute(node: Expression): node is ExpressionOf<'call'> {
   return node.kind === 'call' && node.name === 'abs';

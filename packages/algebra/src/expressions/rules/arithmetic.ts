@@ -7,12 +7,10 @@ import {
   number,
   sum,
 } from '@algebra-photo-solver/notation';
-import { hasDecimal, numberTree, numberValue, numeralValue } from '../../core/numbers';
+import { hasDecimal, HUNDRED, numberTree, numberValue, numeralValue, TEN } from '../../core/numbers';
+import { unsigned } from '../../core/shape';
 import { type Mention, move, type Rule } from '../engine/rule';
-import { isOne, partsOf, productOf, signed, unsigned } from '../term';
-
-const TEN = Rational.of(10);
-const HUNDRED = Rational.of(100);
+import { isOne, partsOf, productOf, signed } from '../term';
 
 /** The value of each node, or null unless `read` finds one for all. */
 export function valuesOf(nodes: readonly Expression[], read = numberValue): Rational[] | null {

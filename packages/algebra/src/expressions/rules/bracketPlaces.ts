@@ -1,7 +1,7 @@
 import type { Expression } from '@algebra-photo-solver/notation';
-import { hasVariable } from '../../core/shape';
+import { baseOf, hasVariable } from '../../core/shape';
 import type { Site } from '../engine/site';
-import { baseOf, exponentValue, hasSurd, isNumeral, partsOf } from '../term';
+import { exponentValue, hasSurd, isNumeral, partsOf } from '../term';
 
 function hasSurdInBracket(node: Expression): boolean {
   return partsOf(node).above.some((factor) => baseOf(factor).kind === 'sum' && hasSurd(factor));

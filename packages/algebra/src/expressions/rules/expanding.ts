@@ -2,20 +2,10 @@ import { type Expression, negate, number, product, sum } from '@algebra-photo-so
 import { raised } from '../../core/convert';
 import { MAX_TERMS, tooLarge } from '../../core/limits';
 import { numberValue } from '../../core/numbers';
-import { contains, keyOf, opposite, termsOf } from '../../core/shape';
+import { contains, keyOf, opposite, termsOf, unsigned } from '../../core/shape';
 import { type Context, type Move, move, type Rule } from '../engine/rule';
 import { isWithin, type Site } from '../engine/site';
-import {
-  fromParts,
-  fromTerm,
-  isImaginaryUnit,
-  isNumeral,
-  isOne,
-  partsOf,
-  signed,
-  termOf,
-  unsigned,
-} from '../term';
+import { fromParts, fromTerm, isImaginaryUnit, isNumeral, isOne, partsOf, signed, termOf } from '../term';
 import { mayExpand, mayExpandAtLast } from './bracketPlaces';
 
 const HIGHEST_BINOMIAL_POWER = 20n;

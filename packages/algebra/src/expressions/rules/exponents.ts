@@ -9,10 +9,10 @@ import {
   product,
 } from '@algebra-photo-solver/notation';
 import { numberTree, numberValue, numeralValue } from '../../core/numbers';
-import { factorsOf, keyOf } from '../../core/shape';
+import { baseOf, factorsOf, keyOf, unsigned } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import { isEven } from '../engine/signs';
-import { baseOf, exponentValue, fromParts, isNumeral, isOne, partsOf, toThe, unsigned } from '../term';
+import { exponentValue, fromParts, isNumeral, isOne, partsOf, toThe } from '../term';
 import { reduceFraction } from './fractions';
 import { multiplyTerms } from './products';
 
@@ -25,7 +25,9 @@ export const powerOfPower: Rule = ({ node }, { signs }) => {
   const needsBars = losesSign && !signs.isNonNegative(node.base.base);
   const base = needsBars ? call('abs', node.base.base) : node.base.base;
   const exponents = product([node.base.exponent, node.exponent], true);
-  const shown = move(needsBars ? 'powerOfEvenPower' : 'powerOfPower', power(base, exponents));
+  const assumesWhole = !total && !signs.isNonNegative(base);
+  const rule = needsBars ? 'powerOfEvenPower' : assumesWhole ? 'powerOfLetterPower' : 'powerOfPower';
+  const shown = move(rule, power(base, exponents), base);
   return total
     ? [shown, move('workOutExponents', toThe(base, total), [exponents, numberTree(total)])]
     : [shown];

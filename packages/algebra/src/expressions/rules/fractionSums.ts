@@ -4,21 +4,10 @@ import { Atoms, fromFactors, toPolynomial } from '../../core/convert';
 import { type Factorization, factorize } from '../../core/factorize';
 import { hasDecimal, numberValue } from '../../core/numbers';
 import type { Polynomial } from '../../core/polynomial';
-import { factorsOf, hasVariable, keyOf, termsOf } from '../../core/shape';
+import { baseOf, factorsOf, hasVariable, keyOf, termsOf, unsigned } from '../../core/shape';
 import { type Move, move, type Rule } from '../engine/rule';
 import type { Site } from '../engine/site';
-import {
-  baseOf,
-  hasSurd,
-  inBookOrder,
-  isNumeral,
-  isOne,
-  type Parts,
-  partsOf,
-  productOf,
-  signed,
-  unsigned,
-} from '../term';
+import { hasSurd, inBookOrder, isNumeral, isOne, type Parts, partsOf, productOf, signed } from '../term';
 
 interface Numerator {
   readonly negative: boolean;

@@ -11,14 +11,13 @@ import {
 import { Atoms, fromFactors, fromPolynomial, toPolynomial } from '../../core/convert';
 import { gcd } from '../../core/division';
 import { factorize } from '../../core/factorize';
+import { listed } from '../../core/listed';
 import { hasDecimal, numberValue } from '../../core/numbers';
 import type { Polynomial } from '../../core/polynomial';
-import { hasVariable, keyOf, opposite } from '../../core/shape';
-import { listed } from '../engine/explain';
+import { baseOf, hasVariable, keyOf, opposite, unsigned } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import {
   asOneFraction,
-  baseOf,
   exponentOf,
   exponentValue,
   fromParts,
@@ -31,7 +30,6 @@ import {
   signed,
   type Term,
   termOf,
-  unsigned,
 } from '../term';
 import { type ExponentSum, exponentSum, thenWorkedOut, unchanged } from './exponentSums';
 

@@ -1,8 +1,9 @@
 import { gcd, lcm } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, number, product, sum } from '@algebra-photo-solver/notation';
 import { numberTree, numberValue, numeralValue } from '../../core/numbers';
+import { unsigned } from '../../core/shape';
 import { type Move, move, type Rule } from '../engine/rule';
-import { signed, unsigned } from '../term';
+import { signed } from '../term';
 
 /** A whole number or a fraction of whole numbers as written, not yet reduced. */
 interface Written {

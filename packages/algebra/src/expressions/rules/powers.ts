@@ -1,9 +1,10 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, negate, number, power, product } from '@algebra-photo-solver/notation';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
+import { unsigned } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import { isEven } from '../engine/signs';
-import { exponentValue, fromParts, isImaginaryUnit, ONE, partsOf, toThe, unsigned } from '../term';
+import { exponentValue, fromParts, isImaginaryUnit, ONE, partsOf, toThe } from '../term';
 
 const MOST_FACTORS_WRITTEN_OUT = 4n;
 

@@ -1,20 +1,9 @@
 import { type Expression, negate, number, print } from '@algebra-photo-solver/notation';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
-import { keyOf } from '../../core/shape';
+import { baseOf, keyOf } from '../../core/shape';
 import { type Move, move, type Rule } from '../engine/rule';
 import type { Site } from '../engine/site';
-import {
-  added,
-  baseOf,
-  exponentOf,
-  fromTerm,
-  groupBy,
-  isNumeral,
-  isOne,
-  partsOf,
-  productOf,
-  termOf,
-} from '../term';
+import { added, exponentOf, fromTerm, groupBy, isNumeral, isOne, partsOf, productOf, termOf } from '../term';
 import { mayExpand } from './bracketPlaces';
 import { exponentSum, thenWorkedOut, unchanged } from './exponentSums';
 

@@ -12,11 +12,12 @@ import { fromFactors, raised, toPolynomial } from '../../core/convert';
 import { Decline } from '../../core/decline';
 import { factorize } from '../../core/factorize';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
-import { contains, hasVariable, opposite } from '../../core/shape';
+import { rootOf } from '../../core/roots';
+import { contains, hasVariable, opposite, unsigned } from '../../core/shape';
 import { type Context, type Move, move, type Rule } from '../engine/rule';
 import { indexOf, Signs } from '../engine/signs';
-import { exponentValue, fromTerm, isOne, partsOf, signed, termOf, unsigned } from '../term';
-import { completing, multiplied, powerName, type Radicand, radicandOf, rootOf, withTimes } from './radicand';
+import { exponentValue, fromTerm, isOne, partsOf, signed, termOf } from '../term';
+import { completing, multiplied, powerName, type Radicand, radicandOf, withTimes } from './radicand';
 
 interface Radical extends Radicand {
   readonly index: number;

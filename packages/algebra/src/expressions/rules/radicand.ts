@@ -1,10 +1,11 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { call, type Expression, number, root } from '@algebra-photo-solver/notation';
+import { call, type Expression } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
+import { baseOf } from '../../core/shape';
 import type { Signs } from '../engine/signs';
 import { primePowers } from '../primes';
-import { baseOf, exponentValue, fromTerm, ONE, termOf } from '../term';
+import { exponentValue, fromTerm, ONE, termOf } from '../term';
 
 /** A prime, or any other factor, and how many times it occurs. */
 export interface Repeated {
@@ -60,10 +61,6 @@ export function multiplied(factors: readonly Repeated[], negative = false, signs
 /** What to multiply by to make a perfect power. */
 export function completing(factors: readonly Repeated[], index: number): Repeated[] {
   return withTimes(factors, (times) => (index - (times % index)) % index);
-}
-
-export function rootOf(radicand: Expression, index: number): Expression {
-  return index === 1 ? radicand : root(radicand, index === 2 ? null : number(index));
 }
 
 export function powerName(index: number): string {

@@ -1,10 +1,11 @@
 import { type Expression, type ExpressionOf, fraction, product, sum } from '@algebra-photo-solver/notation';
-import { factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
+import { rootOf } from '../../core/roots';
+import { baseOf, factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
 import type { RuleId } from '../engine/explanations';
 import { type Context, type Move, move, type Rule } from '../engine/rule';
 import { indexOf } from '../engine/signs';
-import { baseOf, hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../term';
-import { completing, multiplied, radicandOf, rootOf } from './radicand';
+import { hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../term';
+import { completing, multiplied, radicandOf } from './radicand';
 
 function multiplyThrough(
   rule: RuleId,

@@ -8,11 +8,9 @@ import {
   product,
   sum,
 } from '@algebra-photo-solver/notation';
-import { hasDecimal, numberTree, numeralValue } from '../../core/numbers';
+import { hasDecimal, numberTree, numeralValue, TEN } from '../../core/numbers';
 import { move, type Rule } from '../engine/rule';
 import { added, exponentOf, exponentValue, isNumeral, partsOf, productOf, signed, termOf } from '../term';
-
-const TEN = Rational.of(10);
 
 function isPowerOfTen(node: Expression): boolean {
   return (

@@ -1,18 +1,9 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, negate, number, sum, variablesOf } from '@algebra-photo-solver/notation';
 import { hasDecimal, numberValue } from '../../core/numbers';
-import { contains, hasVariable, keyOf, opposite, termsOf } from '../../core/shape';
+import { baseOf, contains, hasVariable, keyOf, opposite, termsOf, unsigned } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
-import {
-  baseOf,
-  exponentValue,
-  fromTerm,
-  groupBy,
-  isImaginaryUnit,
-  type Term,
-  termOf,
-  unsigned,
-} from '../term';
+import { exponentValue, fromTerm, groupBy, isImaginaryUnit, type Term, termOf } from '../term';
 import { mayExpand } from './bracketPlaces';
 
 /** -(-3) → 3 */

@@ -42,7 +42,7 @@ export function twoBundles(text: string): Model {
   const names = first.counts.map(thingAfter);
   const things = names.map((name, index) => {
     const keys = keysOf(name).filter((key) => !keysOf(names[1 - index] ?? '').includes(key));
-    const label = `the ${unit === '$' ? 'cost' : 'amount'} for each of the ${name}`;
+    const label = `the ${unit === '$' ? 'cost of' : 'amount in'} each of the ${name}`;
     return {
       keys,
       quantity: model.quantity(keys[keys.length - 1]?.charAt(0) ?? 'x', label, unit, 'positive'),

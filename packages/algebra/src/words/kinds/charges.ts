@@ -60,9 +60,18 @@ const CHARGES: readonly Charge[] = [
 export function percentCharge(text: string): Model {
   const story = new Story(
     text
+      .replace(
+        /\b(?:marked down|reduced|discounted) from (\$[\d.]+) to\b/,
+        'originally $1 and is on sale for',
+      )
       .replace(/% off\b/g, '% discount')
       .replace(/\b(?:discounted|marked down|reduced)(?: by)? ([\d.]+%)/g, 'at a $1 discount')
-      .replace(/\bmarked (?:(?:it|them|the \w+) )?up(?: by)? ([\d.]+%)/g, 'at a $1 markup'),
+      .replace(/\bmark(?:ed|s)? (?:(?:it|them|the \w+) )?up(?: by)? ([\d.]+%)/g, 'at a $1 markup')
+      .replace(
+        /\b([Tt]he (?:sales )?(?:tax|tip|commission)) on (an? \$[\d.]+ [a-z]+) (is|was)\b/,
+        'On $2, $1 $3',
+      )
+      .replace(/(\bon sale for \$[\d.]+),? after (an? [\d.]+% discount)/, '$1 at $2'),
   );
   const {
     name,
@@ -104,7 +113,7 @@ export function percentCharge(text: string): Model {
       /\b(?:original|regular|list|normal|usual|from $|an? $)/.test(base.before),
   );
   need(name !== 'discount' || base === undefined || !/^ with\b/.test(base.after));
-  need(name !== 'sales tax' || base === undefined || !/\btotal\b/.test(base.before));
+  need(name !== 'sales tax' || base === undefined || !/\btotal\b(?! cost of an? $)/.test(base.before));
   need(result?.join !== plus || !story.says(/\bwith (?:the )?(?:sales )?(?:tax|tip)\b(?! rate| of)/));
 
   const model = new Model('Percent problem');

@@ -37,6 +37,13 @@ function plainComparison(clause: Clause): string {
   return text.replace(/ has (?=\$)/, ' is ');
 }
 
+/** In "A father is … his son. In 20 years he will be twice as old as his son", "he" can only be the father. */
+function withSubjectOf(first: string, comparison: string): string {
+  const [, subject, other] = /^(.+?) (?:is|was) .* (?:as|than) (.+)$/.exec(first) ?? [];
+  const isAgainstOther = subject !== undefined && comparison.endsWith(` ${other}`);
+  return isAgainstOther ? comparison.replace(/^s?he\b/i, subject) : comparison;
+}
+
 function shiftIn(text: string): number {
   const [, ahead, later, ago] = SHIFT.exec(text) ?? [];
   return ago === undefined ? Number(ahead ?? later ?? 0) : -Number(ago);
@@ -73,7 +80,9 @@ export function comparedAmounts(text: string): Model {
     /\b(?:was|were|will|last|next)\b/i.test(words) && (isQuestion || !SHIFT.test(words));
   need(!isAge || !story.clauses.some(isUndated));
   need(comparisons.length > 0 && (isAge || !SHIFT.test(text)) && !SHIFT.test(story.question));
-  const plain = comparisons.map(plainComparison);
+  const plain = comparisons
+    .map(plainComparison)
+    .map((comparison, _, [first = '']) => withSubjectOf(first, comparison));
 
   const units = new Set<string>(isAge ? ['years'] : []);
   const acceptsUnit = (unit: string): boolean => units.add(unit).size === 1;

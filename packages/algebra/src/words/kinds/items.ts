@@ -1,4 +1,5 @@
 import { Rational } from '@algebra-photo-solver/calculator';
+import { listed } from '../../core/listed';
 import { amount, Model, plus, stated, times, type Quantity } from '../model';
 import type { Nouns } from '../reading/phrases';
 import { addFacts, readEquality, uninverted } from '../reading/statements';
@@ -173,7 +174,7 @@ function valueModel(
     model.fact(
       values,
       amount(dollarsOf(worth)),
-      'Number times value gives what each kind is worth in dollars, and these add up to the total',
+      `Multiply each number by the value of one: ${listed(counted.map(({ name, price }) => `${dollars(price)} for ${name}`))}. Together they are worth ${dollars(dollarsOf(worth))}`,
     );
   }
   model.asked = askedKinds(story, counted);

@@ -65,6 +65,12 @@ export function percentChange(text: string): Model {
   return model;
 }
 
+/** "How many passed?" after "65% passed the test": the question ends with the verb and leaves out only its object. */
+function repeatsVerb(question: string, told: string): boolean {
+  const [, verb] = /^ ([a-z]+ed) the [a-z]+$/.exec(told) ?? [];
+  return verb !== undefined && question.endsWith(` ${verb}`);
+}
+
 /** "18 of the 24 students passed. What percent passed?", and "75% of 24 students passed. How many passed?" */
 export function shareOfWhole(text: string): Model {
   const story = new Story(text);
@@ -84,6 +90,7 @@ export function shareOfWhole(text: string): Model {
     isOfWhole(/^ of (?:the|his|her|its) ([a-z]+)/.exec(second.after)?.[1]) ||
     /\b(?:of (?:which|these|them|those),?) $/.test(second.before) ||
     /^(?:out )?of (?:the |his |her )?$/.test(first.before) ||
+    /^in an? [a-z]+ of $/.test(first.before) ||
     /\btotal\b/.test(first.before + first.after);
   need(
     isPartFirst ||
@@ -118,7 +125,7 @@ export function shareOfWhole(text: string): Model {
   ).filter((key) => isPartFirst || !keysOf(first.after.split(/,| and /)[0] ?? '').includes(key));
   need(
     asked.every(isAmong(told)) &&
-      isAmong(asked)(described[described.length - 1] ?? '') &&
+      (isAmong(asked)(described[described.length - 1] ?? '') || repeatsVerb(question, second.after)) &&
       !/ and /.test(second.after),
   );
 

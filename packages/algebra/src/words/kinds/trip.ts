@@ -2,7 +2,9 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { plus, stated, times, type Model, type Quantity } from '../model';
 import { misread, need, Story, valueOf, type Mention } from '../reading/story';
-import { keysOf, rootOf, unitsAskedIn } from '../reading/vocabulary';
+import { keysOf, rootOf, stem, unitsAskedIn } from '../reading/vocabulary';
+
+const ACTIVITIES = ['walking', 'running', 'jogging', 'biking', 'cycling', 'riding', 'driving', 'swimming'];
 
 const SIXTY = Rational.of(60);
 const COMPARATIVE = /^ (?:(faster|more|greater)|slower|less)\b/;
@@ -134,7 +136,14 @@ export class Trip {
       const written =
         this.story.text.match(/[A-Za-z]+/g)?.filter((word) => names.includes(keysOf(word)[0] ?? '')) ?? [];
       const name = names.map((each) => written.filter((word) => keysOf(word)[0] === each).pop()).join(' ');
-      return `the ${adjective} speed${name === '' ? '' : ` (${name})`}`;
+      const activity = ACTIVITIES.find((each) => rootOf(each) === rootOf(stem(name)));
+      if (activity !== undefined)
+        return activity === 'riding' ? `the ${adjective} speed` : `the ${activity} speed`;
+      const [person, another] = name.match(/\b[A-Z][a-z]+/g) ?? [];
+      if (person !== undefined && another === undefined) return `${person}'s speed`;
+      return /^[a-z]+(?:[^s]|ss)$/.test(name)
+        ? `the ${name} speed`
+        : `the ${adjective} speed${name && ` (${name})`}`;
     };
     const slow = model.quantity('r', label('slower', slower), this.speedUnit, 'positive');
     const fast = model.quantity('s', label('faster', faster), this.speedUnit, 'positive');

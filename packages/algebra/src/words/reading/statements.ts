@@ -9,7 +9,7 @@ export type Sides = readonly [Expression, Expression];
 const EQUALS =
   / (?:(?:is|are|was|were|will be|must be|should be|(?:is|are|needs?|has|have) to be)(?: equal to| the same as| as [a-z]+ as)?|equals?|measures?|measured|gives|yields|results in|totals?|adds? up to|costs?|earns?|earned|weighs?|makes?|paid) /gi;
 const WITH_RESULT = new RegExp(
-  `^(?:when )?(.+) is (${Object.keys(OPERATIONS).join('|')}) (.+?),? (?:the (?:result|answer|sum|difference|product|quotient) is|you get) (.+)$`,
+  `^(?:when )?(.+) is (${Object.keys(OPERATIONS).join('|')}) (.+?),? (?:the (?:result|answer|sum|difference|product|quotient) is(?: the same as| equal to)?|you get) (.+)$`,
   'i',
 );
 const EXCEEDS = /^(.+) exceeds (.+) by (.+)$/i;

@@ -101,7 +101,9 @@ const JOINT =
   /,? (?:and|but|while|whereas) (?=(?:the|his|her|their|its|he|she|they|it|one|there|[A-Z][a-z]+)\b|\S+ (?:more|fewer|less|times) )|, (?=(?:the|his|her|their|its|he|she|they)\b)|; /g;
 
 function isComplete(text: string): boolean {
-  return VERB.test(text) || /\b(?:more|fewer|less) .*\bthan\b|\bas many\b/.test(text);
+  return (
+    VERB.test(text) || /\b(?:more|fewer|less) .*\bthan\b|\bas many\b|\bsame number of \w+ as\b/.test(text)
+  );
 }
 
 function splitStatements(text: string): string[] {

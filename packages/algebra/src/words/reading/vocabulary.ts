@@ -24,7 +24,7 @@ export function wordsOf(text: string): string[] {
 
 /** Everyday phrases in which such a word states no relation. */
 const IDIOM =
-  /\b(?:rest (?:area|stop)|change (?:purse|jar|drawer|box)|after (?:dinner|lunch|breakfast|work|school)|(?:one|last|first) (?:day|night|morning|afternoon|evening|weekend|[a-z]+day)|discount (?:ticket|store|seat)s?|back (?:yard|roads?)|each other|one another|a pair of|an? share of(?: one)?|of an? product|most of the|(?:student|tuition|annual) fees?|next (?:year|month|summer)(?=$))\b/gi;
+  /\b(?:rest (?:area|stop)|change (?:purse|jar|drawer|box)|after (?:dinner|lunch|breakfast|work|school)|(?:one|last|first) (?:day|night|morning|afternoon|evening|weekend|[a-z]+day)|discount (?:ticket|store|seat)s?|reduced[- ](?:fare|price) (?:ticket|seat)s?|back (?:yard|roads?)|each other|one another|a pair of|an? share of(?: one)?|of an? product|most of the|(?:student|tuition|annual) fees?|next (?:year|month|summer)(?=$))\b/gi;
 
 const RECURRING = /(?<=\d \w+ |\$[\d.]+ )a (?:day|week|month|year)\b/gi;
 

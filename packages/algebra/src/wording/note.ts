@@ -1,0 +1,45 @@
+import { isChatter } from './chatter';
+import { scanInstruction, type Scan } from './instruction';
+
+/** The beginnings of words that ask for something or belong to mathematics, short enough to survive a typo. */
+const MATHEMATICAL = new RegExp(
+  String.raw`\b(?:${`
+find calc comput determin identif stat(?:e|is) list writ express conver appl(?:y|i) us(?:e|ing)\b prov(?:e|ing) proof
+solv slov solu fact fctor simp smpl exp(?!la|ec) eval subs subt add(?!ict) plus minus times mult divi sum\b prod quot
+remaind differ integ deriv limit graph plot sketch draw estim approx round nearest decim digit frac percent ratio
+irrat real\b imagin complex posit negat absol even\b odd\b prime whole natural number numer denom recip oppos invers
+squar cub(?:e|ic) root radic surd power log(?:s?\b|ar) base\b sine? cos(?:ine)?\b tan(?:gent)?\b trig angle degree radian
+equa(?:l|t) inequ formula method theorem rule law\b propert form\b notation term coeff const variab unknown
+poly quadr linear function domain range interval set\b vertex verti axis symmet slope gradient intercept intersect
+asympt discrim max min(?:im|\b) greatest great(?:er) least larg small bigg highest lowest less\b more\b
+mean\b median mode\b average area perim volume length width height distance unit matri vector mod(?:ulo|ulus)?\b
+gcf gcd hcf lcm lcd zero one two three four five six seven eight nine ten\b hundred thousand half twice double triple
+first second third last many which true false compar order sort arrang rearr isolat elimin distrib foil cancel reduc
+synth conjug extran restrict valu answer result step line point sign\b check verif`
+    .trim()
+    .split(/\s+/)
+    .join('|')})`,
+  'i',
+);
+const SYMBOLS = /[\d=+*/^<>≤≥≠√π%$|×÷²³]|(?:^|[^a-z'’])[b-hj-qstv-z](?![a-z'’])/i;
+const EVERYDAY = /\b(?:this|that|last|next|hard|first|no) (?:one|night|week|time|period|day)\b/gi;
+/** Up to the next punctuation, or the next word that starts a remark about the student. */
+const CLAUSE =
+  /(?:(?! (?:i|i['’]?m|it['’]?s|because|cuz|cause|since|(?:for )?my|for tomorrow\S*) )[^,;.!?\n]|[.,](?=\d))+/gi;
+
+/** Everyday words and nothing else. One odd word alone, such as "vieta", is more likely a request. */
+function isSmallTalk(clause: string): boolean {
+  const words = clause.match(/[a-z'’]+/gi) ?? [];
+  return words.some(isChatter) && !SYMBOLS.test(clause) && !MATHEMATICAL.test(clause.replace(EVERYDAY, ''));
+}
+
+/** Reads a student's note. Small talk is ignored; anything else that is not understood is left in `rest`. */
+export function scanNote(note: string): Scan {
+  const whole = scanInstruction(note, true);
+  if (whole.rest === '') return whole;
+  const isIgnored = (clause: string): boolean => isSmallTalk(clause) && scanInstruction(clause).rest !== '';
+  return scanInstruction(
+    note.replace(CLAUSE, (clause) => (isIgnored(clause) ? ' ' : clause)),
+    true,
+  );
+}

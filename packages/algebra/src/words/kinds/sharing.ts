@@ -1,0 +1,74 @@
+import { Model, plus, stated, times } from '../model';
+import { addFacts, readEquality } from '../reading/statements';
+import { misread, need, only, Story } from '../reading/story';
+import { keysOf, stem, unitsAskedIn } from '../reading/vocabulary';
+import { nounsFor } from './figureParts';
+
+/** "She bought 7 notebooks for $24.50. How much did each cost?" */
+export function priceOfOne(text: string): Model {
+  const story = new Story(text);
+  const total = only(story.take(({ unit }) => unit === '$'));
+  const count = only(story.take());
+  const [, things = misread()] =
+    /^ ([a-z ]*?s)(?: (?:for|costs?|at a total cost of|for a total of) |$)/.exec(count.after) ?? [];
+  need(count.unit === '' && count.value.isInteger() && /^(?: for |)$/.test(total.after));
+  need(
+    count.clause === total.clause &&
+      /\b(?:for|costs?|paid|pays|spent|spends|total cost of) $/.test(total.before),
+  );
+  const [, asked = misread()] =
+    /^(?:how much (?:did|does|was|is)|(?:what (?:was|is)|find) the (?:cost|price) (?:of|for)) (?:each|one)((?: (?!cost)[a-z]+)*)(?: cost)?$/.exec(
+      story.question,
+    ) ?? [];
+  need(!/\b(?:each|per|and|of)\b/.test(`${count.before} ${total.before} ${things}`));
+  need(keysOf(asked).every((key) => keysOf(things).includes(key)));
+
+  const model = new Model('Number problem');
+  const price = model.quantity('c', `the cost of each ${things.replace(/\S+$/, stem)}`, '$', 'positive');
+  model.fact(
+    times(stated(count), price.tree),
+    stated(total),
+    'The number times the cost of each is the total',
+  );
+  model.asked = [price];
+  story.finish('each one total spent spends');
+  return model;
+}
+
+/** "A 48-inch rope is cut into two pieces. One piece is three times as long as the other." */
+export function twoPieces(text: string): Model {
+  const story = new Story(text.replace(/(\bpieces),? (?:so that|such that|where) o/, '$1. O'));
+  const cut = only(
+    story.statements().filter((clause) => /\b(?:cuts?|sawed|divided)\b.* into 2 pieces$/.test(clause.text)),
+  );
+  const whole = only(story.numbers(({ clause, unit }) => clause === cut && unit !== ''));
+  story.use(whole, only(story.numbers(({ clause, after }) => clause === cut && after === ' pieces')));
+  need(/^(?:feet|inches|yards|\w*meters)$/.test(whole.unit));
+  need(unitsAskedIn(story.question).every((unit) => unit === whole.unit));
+
+  const model = new Model('Number problem');
+  const bySize = story.says(/\bthe (?:longer|shorter)\b/);
+  const piece = (name: string): ReturnType<Model['quantity']> =>
+    model.quantity('xy', `the ${name} piece`, whole.unit, 'positive');
+  const [first, second] = [piece(bySize ? 'longer' : 'first'), piece(bySize ? 'shorter' : 'second')];
+  const isNamedBySize = story.statements().some((clause) => /\bthe (?:longer|shorter)\b/i.test(clause.text));
+  const nouns = {
+    ...nounsFor([
+      [first, `(?:${isNamedBySize ? 'the longer' : 'one|the first'})(?: piece| one)?`],
+      [second, `(?:${isNamedBySize ? 'the shorter' : 'the second'}|the other)(?: piece| one)?`],
+    ]),
+    acceptsUnit: (unit: string): boolean => unit === whole.unit,
+  };
+  addFacts(story, model, (clause) => readEquality(clause.text, nouns));
+  model.fact(plus(first.tree, second.tree), stated(whole), 'The two pieces add up to the whole length');
+  if (bySize) model.orderings.push([first.tree, second.tree]);
+
+  const [, asked = misread()] =
+    /^(?:how long (?:is|are)|(?:find|what (?:is|are)) the lengths? of) (each|both|the (?:2 )?(?=pieces)|the longer|the shorter) ?pieces?$/.exec(
+      story.question,
+    ) ?? [];
+  model.asked = asked === 'the longer' ? [first] : asked === 'the shorter' ? [second] : [first, second];
+  story.takeHeadcount(2);
+  story.finish('cut divided piece pieces each both longer shorter');
+  return model;
+}
