@@ -40,6 +40,6 @@ export const HARMLESS_PHRASES: readonly string[] = [
   String.raw`(?:state|list|give) (?:the |any )?(?:restrictions|excluded values)`,
   String.raw`(?:can|could|thank) u|like i(?:['’]m| am) (?:\d+|five)|(?:first|next|last) step|last (?:night|week|question)`,
   String.raw`i (?:got|get|think(?: it['’]s| it is)?) (?:[a-z] ?= ?)?-?[\d./]+|is that (?:right|correct)`,
-  String.raw`(?:no|without) negative exponents`,
+  String.raw`(?:no|without) (?:negative exponents|rounding)|(?:do ?n['’]?t|do not) round`,
   String.raw`real (?:solutions?|numbers?)|in degrees`,
 ];

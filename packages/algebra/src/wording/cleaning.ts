@@ -30,9 +30,12 @@ export function withoutFormFields(text: string): string {
     .replace(/\n ?(?:[a-z] ?=|answer ?[:=]?) ?_*$/i, '');
 }
 
-/** Drops what stands for the missing answer, as in "3 + 4 = ?", and a closing full stop. */
+/** Drops what stands for the missing answer, as in "3 + 4 = ?", and a closing tick or full stop. */
 export function withoutBlank(text: string): string {
-  return text.replace(/(?:=\s*(?:[?□☐]|_+|\.{3}|…)?|[.?,:;])\s*\.?$/, '').trim();
+  return text
+    .replace(/ ?[✓✔]$/, '')
+    .replace(/(?:=\s*(?:[?□☐]|_+|\.{3}|…)?|[.?,:;])\s*\.?$/, '')
+    .trim();
 }
 
 const MATHS_WORD = /^(?:and|or|sqrt|cbrt|root|abs|log|ln|exp|sin|cos|tan|pi|inf|infinity)$/i;

@@ -74,11 +74,12 @@ export function lookalikeIn(maths: string): string | null {
 }
 
 const GAPS: readonly Lookalike[] = [
+  where(/\$.*[-−+] ?[\d.]+ ?%(?! ?[×*(])/, () => 'Say what the percent is of, as in 20 + 15% × 20.'),
   where(/(?:^|\D)(\d{0,20})(?:\.(\d{1,60})|\d) ?(?:\.\.|…)/, trailingDots),
   where(/(?:^|[\s:])\? ?[-−+×*/÷=]/, () => 'Write a letter such as x in place of the question mark.'),
 ];
 
-/** The same for marks that stand for something missing, which cleaning would take for punctuation. */
+/** The same for something left unsaid, which shows only in marks that cleaning removes. */
 export function gapIn(text: string): string | null {
   return firstOf(GAPS, text);
 }

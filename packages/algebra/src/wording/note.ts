@@ -23,6 +23,9 @@ synth conjug extran restrict valu answer result step line point sign\b check ver
 );
 const SYMBOLS = /[\d=+*/^<>≤≥≠√π%$|×÷²³]|(?:^|[^a-z'’])[b-hj-qstv-z](?![a-z'’])/i;
 const EVERYDAY = /\b(?:this|that|last|next|hard|first|no) (?:one|night|week|time|period|day)\b/gi;
+/** "Where does it cross?" and "flip it" ask something of the problem in everyday words. */
+const ASKS =
+  /^\W*(?:(?:where|when|what|how(?! do| to| come)|is it|does it|are they)\b|\w+ (?:it|them)\b|in words)/i;
 /** Up to the next punctuation, or the next word that starts a remark about the student. */
 const CLAUSE =
   /(?:(?! (?:i|i['’]?m|it['’]?s|because|cuz|cause|since|(?:for )?my|for tomorrow\S*) )[^,;.!?\n]|[.,](?=\d))+/gi;
@@ -30,7 +33,12 @@ const CLAUSE =
 /** Everyday words and nothing else. One odd word alone, such as "vieta", is more likely a request. */
 function isSmallTalk(clause: string): boolean {
   const words = clause.match(/[a-z'’]+/gi) ?? [];
-  return words.some(isChatter) && !SYMBOLS.test(clause) && !MATHEMATICAL.test(clause.replace(EVERYDAY, ''));
+  return (
+    words.some(isChatter) &&
+    !ASKS.test(clause) &&
+    !SYMBOLS.test(clause) &&
+    !MATHEMATICAL.test(clause.replace(EVERYDAY, ''))
+  );
 }
 
 /** Reads a student's note. Small talk is ignored; anything else that is not understood is left in `rest`. */

@@ -12,8 +12,8 @@ export interface Request {
   readonly values?: Readonly<Record<string, string>>;
   readonly complex?: true;
   readonly rounding?: Rounding;
-  /** How every variable compares with 0. */
-  readonly sign?: '>' | '≥';
+  /** How variables compare with 0: those named, or all if none is. */
+  readonly sign?: { readonly relation: '>' | '≥'; readonly letters: readonly string[] };
   /** "f(4)" */
   readonly call?: { readonly name: string; readonly argument: string };
   /** A request that cannot be met, and why, unless the problem or the other requests have what it needs. */
@@ -49,7 +49,15 @@ const ASSIGNMENT = phrase(String.raw`(${LETTER})\s*(?:=|is|equals)\s*(${VALUE})$
 const CALL = String.raw`([a-z])\((${VALUE})\)${ENDS}`;
 const asCall = ([, name = '', argument = '']: RegExpExecArray): Request => ({ call: { name, argument } });
 
-export const GIVEN_VALUES: readonly Phrase[] = [ASSIGNMENT, phrase(CALL, asCall)];
+const asSign = ([said]: RegExpExecArray): Request => ({
+  sign: { relation: /negative|equal|>=|≥/i.test(said) ? '≥' : '>', letters: said.match(/\b[a-z]\b/gi) ?? [] },
+});
+
+export const GIVEN_VALUES: readonly Phrase[] = [
+  ASSIGNMENT,
+  phrase(CALL, asCall),
+  phrase(String.raw`[a-z] ?(?:>=?|≥) ?0${ENDS}`, asSign),
+];
 
 /** Earlier phrases win, so the longer wording of a request comes first. */
 export const PHRASES: readonly Phrase[] = [
@@ -136,7 +144,7 @@ export const PHRASES: readonly Phrase[] = [
   phrase(String.raw`complex (?:fraction|rational)`, {}),
   phrase(
     String.raw`(?:variables?|letters|[a-z](?:, ?[a-z])*(?:,? and [a-z])?) (?:are|is|represents?) (?:all )?(?:positive|non-?negative|greater than (?:or equal to )?zero)(?: real)?(?: numbers?| values)?|positive variables|assum(?:e|ing) (?:that )?[a-z] ?(?:>=?|≥) ?0${ENDS}`,
-    ([said]) => ({ sign: /negative|equal|>=|≥/i.test(said) ? '≥' : '>' }),
+    asSign,
   ),
   phrase(String.raw`assuming`, {}),
   phrase(String.raw`radians?`, { radians: true }),

@@ -23,6 +23,9 @@ function unmetNeed(requests: readonly Request[], text: string): string | null {
     return 'That instruction is for a polynomial, but this has no letter in it.';
   if (requests.some(({ zeros }) => zeros) && (lettersIn(text)?.length ?? 0) > 1)
     return 'Zeros can be found only where there is one letter.';
+  const signed = requests.flatMap(({ sign }) => sign?.letters ?? []).map((letter) => letter.toLowerCase());
+  if (signed.length > 0 && lettersIn(text)?.some((letter) => !signed.includes(letter.toLowerCase())))
+    return 'Only all the variables together can be taken as positive. Write "assume variables are positive".';
   return text.includes('°') && requests.some(({ radians }) => radians)
     ? 'The problem has degrees, but the instruction says radians.'
     : null;
@@ -36,7 +39,7 @@ function lettersIn(text: string): string[] | null {
 
 /** With one unknown, "x is positive" is one more condition for it to meet. */
 function withSignCondition(problem: Problem, requests: readonly Request[]): Problem {
-  const sign = requests.find((request) => request.sign)?.sign;
+  const sign = requests.find((request) => request.sign)?.sign?.relation;
   if (sign === undefined || problem.kind !== 'maths' || isExpression(problem.tree)) return problem;
   const [letter, other] = unknownsOf([problem.tree]).filter((name) => !(name in problem.task.values));
   if (letter === undefined || other !== undefined) return problem;

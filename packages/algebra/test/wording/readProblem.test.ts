@@ -102,6 +102,7 @@ describe('the task', () => {
     'my cat walked over the keyboard, sorry!',
     'solve this its for my cousin Zed',
     'solve the linear equation',
+    "don't round",
   ])('is not changed by "%s"', (note) => {
     expect(readProblem('2x + 3 = 11', note)).toMatchObject({
       kind: 'maths',
@@ -120,6 +121,9 @@ describe('the task', () => {
     'find the absolute value',
     'write in exponential form',
     'vieta',
+    'where does it cross',
+    'how steep is it',
+    'flip it',
     'fctor it',
     "don't use the quadratic formula",
     'only the positive solution',

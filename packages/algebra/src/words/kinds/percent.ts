@@ -65,12 +65,6 @@ export function percentChange(text: string): Model {
   return model;
 }
 
-/** "How many passed?" after "65% passed the test": the question ends with the verb and leaves out only its object. */
-function repeatsVerb(question: string, told: string): boolean {
-  const [, verb] = /^ ([a-z]+ed) the [a-z]+$/.exec(told) ?? [];
-  return verb !== undefined && question.endsWith(` ${verb}`);
-}
-
 /** "18 of the 24 students passed. What percent passed?", and "75% of 24 students passed. How many passed?" */
 export function shareOfWhole(text: string): Model {
   const story = new Story(text);
@@ -123,9 +117,13 @@ export function shareOfWhole(text: string): Model {
   const described = keysOf(
     isPartFirst ? `${first.before} ${second.after}` : `${second.before} ${second.after}`,
   ).filter((key) => isPartFirst || !keysOf(first.after.split(/,| and /)[0] ?? '').includes(key));
+  // In "65% passed the test" it is the verb that marks out the part.
+  const [, verb] = /^ ([a-z]+ed) the [a-z]+$/.exec(second.after) ?? [];
   need(
     asked.every(isAmong(told)) &&
-      (isAmong(asked)(described[described.length - 1] ?? '') || repeatsVerb(question, second.after)) &&
+      (verb === undefined
+        ? isAmong(asked)(described[described.length - 1] ?? '')
+        : question.includes(` ${verb}`)) &&
       !/ and /.test(second.after),
   );
 

@@ -1,4 +1,4 @@
-import { Model, plus, stated, times } from '../model';
+import { Model, plus, type Quantity, stated, times } from '../model';
 import { addFacts, readEquality } from '../reading/statements';
 import { misread, need, only, Story } from '../reading/story';
 import { keysOf, stem, unitsAskedIn } from '../reading/vocabulary';
@@ -48,15 +48,24 @@ export function twoPieces(text: string): Model {
 
   const model = new Model('Number problem');
   const bySize = story.says(/\bthe (?:longer|shorter)\b/);
-  const piece = (name: string): ReturnType<Model['quantity']> =>
-    model.quantity('xy', `the ${name} piece`, whole.unit, 'positive');
+  const piece = (name: string): Quantity => model.quantity('xy', `the ${name} piece`, whole.unit, 'positive');
   const [first, second] = [piece(bySize ? 'longer' : 'first'), piece(bySize ? 'shorter' : 'second')];
-  const isNamedBySize = story.statements().some((clause) => /\bthe (?:longer|shorter)\b/i.test(clause.text));
+  const told = story
+    .statements()
+    .map((clause) => clause.text.toLowerCase())
+    .join(' ');
+  const [one, other] = bySize && /\b(?:shorter|less) than\b/.test(told) ? [second, first] : [first, second];
+  const names: [Quantity, string][] = /\bthe (?:longer|shorter)\b/.test(told)
+    ? [
+        [first, 'the longer'],
+        [second, 'the shorter'],
+      ]
+    : [
+        [one, 'one|the first'],
+        [other, 'the other|the second'],
+      ];
   const nouns = {
-    ...nounsFor([
-      [first, `(?:${isNamedBySize ? 'the longer' : 'one|the first'})(?: piece| one)?`],
-      [second, `(?:${isNamedBySize ? 'the shorter' : 'the second'}|the other)(?: piece| one)?`],
-    ]),
+    ...nounsFor(names.map(([quantity, name]) => [quantity, `(?:${name})(?: piece| one)?`])),
     acceptsUnit: (unit: string): boolean => unit === whole.unit,
   };
   addFacts(story, model, (clause) => readEquality(clause.text, nouns));
