@@ -67,7 +67,7 @@ export function storedKeys(page: Page) {
     const result = <T>(request: IDBRequest<T>) =>
       new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const keys = Object.keys(localStorage);
-    for (const { name } of await indexedDB.databases()) {
+    for (const { name = '' } of await indexedDB.databases()) {
       const database = await result(indexedDB.open(name));
       for (const store of database.objectStoreNames)
         keys.push(...(await result(database.transaction(store).objectStore(store).getAllKeys())).map(String));

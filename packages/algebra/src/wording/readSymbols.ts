@@ -66,11 +66,7 @@ export function readSymbols(
   const isBare = !RELATION_SIGN.test(body);
   const needsZero = isBare && requests.some((request) => request.zeros);
   const text = foldCase(body.replace(/^\{([^{}]*[;\n][^{}]*)\}?$/, '$1')) + (needsZero ? ' = 0' : '');
-  // Nobody picks i as the only variable of an expression.
-  const isComplex =
-    isBare && !needsZero && text.includes('i') && lettersIn(text)?.join() === 'i' && !('i' in asked.values);
-  const task = isComplex ? { ...asked, complex: true } : asked;
   const lines = text.split(/[;\n]/).filter((line) => line.trim() !== '');
-  const problem = withSignCondition(readLines({ text, instruction, task }, lines), requests);
+  const problem = withSignCondition(readLines({ text, instruction, task: asked }, lines), requests);
   return defined && problem.kind === 'maths' && !needsZero ? { ...problem, text: written } : problem;
 }

@@ -50,7 +50,7 @@ describe('notation that only looks like algebra', () => {
     ['2x+3=11\n2x=8\nx=4 ✓', '', 'x = 4'],
     ['x^2=4; x<0', '', 'x = -2'],
     ['y=2x+1', 'find the zeros', 'x = -1/2'],
-    ['(2+3i)(1-i)', '', '5 + i'],
+    ['(2+3i)(1-i)', 'use complex numbers', '5 + i'],
     ['2i+3=7', '', 'i = 2'],
   ])('reads %j (%s) as it is meant', (problem, note, finalAnswer) => {
     expect(solve(problem, note)).toMatchObject({ finalAnswer });
