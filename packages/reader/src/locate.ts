@@ -16,6 +16,8 @@ export interface Location {
   readonly region: Region;
   readonly digitHeight: number;
   readonly isLightOnDark: boolean;
+  /** If so, the region may as well be upside down: the locator sees which way lines run, but hardly their top. */
+  readonly isSideways: boolean;
 }
 
 // As in training/scenes.py.
@@ -43,8 +45,8 @@ async function look(networks: Networks, picture: Picture, within: Region): Promi
   if (centres.length === 0) return null;
 
   const tilt = valueOf(outputs, 'tilt');
-  const angle =
-    (Math.abs(tilt) < LEVEL_ENOUGH ? 0 : tilt) + (likeliest(valuesOf(outputs, 'turns')) * Math.PI) / 2;
+  const turns = likeliest(valuesOf(outputs, 'turns'));
+  const angle = (Math.abs(tilt) < LEVEL_ENOUGH ? 0 : tilt) + (turns * Math.PI) / 2;
   const region = widened(regionAround(centres, angle), cell / 4, cell / 4, picture);
   const digitHeight = valueOf(outputs, 'digitHeight') / scale;
   if (digitHeight * scale < CLEAR_DIGIT_HEIGHT) {
@@ -52,7 +54,12 @@ async function look(networks: Networks, picture: Picture, within: Region): Promi
     const closer = widened(regionAround(cornersOf(region), 0), margin, margin, picture);
     if (areaOf(closer) < areaOf(within) / 2) return look(networks, picture, closer);
   }
-  return { region, digitHeight, isLightOnDark: valueOf(outputs, 'inverted') > 0.5 };
+  return {
+    region,
+    digitHeight,
+    isLightOnDark: valueOf(outputs, 'inverted') > 0.5,
+    isSideways: turns % 2 === 1,
+  };
 }
 
 /** Null when the picture holds no writing. */

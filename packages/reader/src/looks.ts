@@ -85,10 +85,10 @@ export async function* looksAt(networks: Networks, file: Uint8Array): AsyncGener
   const picture = location.isLightOnDark ? inverted(original) : original;
 
   let first = await lookAt(networks, picture, location, FIRST_LOOK);
-  if (legibility(first) < BAFFLED && !isProse(first)) {
+  if (location.isSideways || (legibility(first) < BAFFLED && !isProse(first))) {
     const turned = await lookAt(networks, picture, upsideDown(location), FIRST_LOOK);
-    if (legibility(turned) > legibility(first) + CLEARLY_BETTER)
-      [first, location] = [turned, upsideDown(location)];
+    const lead = legibility(turned) - legibility(first);
+    if (lead > (location.isSideways ? 0 : CLEARLY_BETTER)) [first, location] = [turned, upsideDown(location)];
   }
   if (isProse(first)) {
     const prose = await lookAtProse(picture, location, FIRST_LOOK);

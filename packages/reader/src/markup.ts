@@ -38,7 +38,7 @@ export interface Maths {
 
 export function mathsOf(markup: string): Maths {
   let text = markup
-    .replace(/(=[_?]?)?[.,;]?$/, '')
+    .replace(/(=(-*[_?][-_?�]*)?)?[.,;]?$/, '')
     .replace(/[^]/gu, (token) => SPELLINGS[token] ?? token)
     .replace(MIXED_NUMBER, '$1 $2/$3');
   while (INNERMOST.test(text)) text = text.replace(INNERMOST, spelledOut);

@@ -23,6 +23,12 @@ interface Path extends Guess {
 
 const TOKENS = [...vocabulary.tokens];
 const END = 0;
+const FRACTION = TOKENS.indexOf('⟨');
+const RAISE = TOKENS.indexOf('↑');
+/** These have no ink, so they leave the place where it was. */
+const INKLESS = '↑↓↩“” \n';
+/** How far a fraction's bar is above the middle of a digit, in cells, of which the digit is about two high. */
+const [LEVEL, RAISED] = [0.25, 0.75];
 const MOST_TOKENS = 160;
 const MOST_GUESSES = 5;
 /** Another token is followed up when its chance is at least this share of the likeliest's. */
@@ -42,6 +48,15 @@ function hasEnded({ token, step }: Path): boolean {
   return token === END && step > 0;
 }
 
+/** A fraction whose bar is well above the digit before it is an exponent: 27^(2/3), and not the mixed number 27 2/3. */
+function withExponentNoticed(chances: Float32Array, path: Path, pointed: Tensor): Float32Array {
+  const rise = Number(path.place.data[1]) - Number(pointed.data[1]);
+  if (rise < LEVEL || !/\d$/.test(path.markup)) return chances;
+  const misplaced = (chances[FRACTION] ?? 0) * Math.min(1, (rise - LEVEL) / (RAISED - LEVEL));
+  const moved = { [FRACTION]: -misplaced, [RAISE]: misplaced };
+  return chances.map((chance, token) => chance + (moved[token] ?? 0));
+}
+
 /** The ways to go on by one token, each found from the place of the one before. The likeliest comes first. */
 async function onward(
   decoder: InferenceSession,
@@ -55,7 +70,8 @@ async function onward(
     place: path.place,
     past: path.past,
   });
-  const chances = valuesOf(outputs, 'chances');
+  const pointed = outputs.pointed as Tensor;
+  const chances = withExponentNoticed(valuesOf(outputs, 'chances'), path, pointed);
   const least = WORTH_FOLLOWING * (chances[likeliest(chances)] ?? 0);
   return [...chances.entries()]
     .filter(([, chance]) => chance >= least)
@@ -65,7 +81,7 @@ async function onward(
       chance: path.chance * chance,
       token,
       step: path.step + 1,
-      place: outputs.pointed as Tensor,
+      place: INKLESS.includes(TOKENS[token] ?? '') ? path.place : pointed,
       past: outputs.history as Tensor,
       focus: token === END ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
     }));

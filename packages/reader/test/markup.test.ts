@@ -35,6 +35,7 @@ describe('a line of markup', () => {
     ['two inequalities', 'x<2∨x≥5', 'x<2 or x>=5'],
     ['a trailing equals sign', '7-2=', '7-2'],
     ['a blank for the answer', '7-2=_', '7-2'],
+    ['a blank drawn in pieces', '7-2=_-_', '7-2'],
     ['a question mark for the answer', '7-2=?', '7-2'],
     ['a full stop', '3x-6>0.', '3x-6>0'],
   ])('is read with %s', (_, markup, meant) => {
@@ -69,7 +70,7 @@ describe('a transcript', () => {
     ['41-39=', '41 - 39', ''],
     ['“Write as a fraction”0.75', '0.75', 'Write as a fraction'],
     ['“Evaluate”3x+2“when”x=4', 'Evaluate 3x + 2 when x = 4', ''],
-    ['№“Twice a number is 8. Find it.”', 'Twice a number is 8. Find it.', ''],
+    ['“1. Twice a number is 8. Find it.”', 'Twice a number is 8. Find it.', ''],
   ])('%j is one problem', (markup, problem, instruction) => {
     expect(interpret(markup)).toEqual({ problems: [problem], instruction, isSound: true });
   });

@@ -48,6 +48,7 @@ class Author:
 
     def __init__(self) -> None:
         self.letters = choice(LETTER_SETS)[: weighted({2: 4, 3: 1})] if chance(0.25) else weighted(LETTERS)
+        self.letters = choice("abcdmnpqrstuvwyz") if chance(0.15) else self.letters
         self.times = weighted({"×": 6, "·": 3})
         self.divide = weighted({"÷": 6, "/": 4})
         self.typed = chance(0.03)
@@ -123,7 +124,7 @@ class Author:
             nested = self.joined([self.over(number(), self.monomial(0.1)), number()][: randint(1, 2)])
             return choice((self.product(), self.radical(), self.joined([number(), self.radical()]), nested))
 
-        text = self.over(side(), number() if chance(0.35) else side())
+        text = self.over(side(), weighted({number(): 3, self.letters[0]: 1.5, side(): 5.5}))
         return self.bracketed(text, 0.9) if chance(0.07) else text
 
     def radical(self) -> str:
@@ -175,7 +176,7 @@ class Author:
             self.radical: 4.5,
             self.absolute: 2,
             self.function: 2.5,
-            self.exponential: 1.8,
+            self.exponential: 3.5,
             self.monomial: 3,
         }
         if chance(0.48):
@@ -233,9 +234,10 @@ class Author:
         def term() -> str:
             return self.bracketed(minus() + self.monomial(0.85), 0.8) if chance(0.4) else self.monomial(0.9)
 
-        self.fractional_powers = chance(0.35)
+        self.fractional_powers = chance(0.45)
         text = choice((term(), self.times.join((term(), term())), f"({self.monomial(0.8)})({self.monomial(0.8)})"))
-        text = self.over(text, term()) if chance(0.5) else text
+        text = integer() + self.power(self.exponent()) if chance(0.15) else text
+        text = self.over(text, term()) if chance(0.4) else text
         return self.bracketed(text, 1) if chance(0.2) else root(text, choice(("", "3", "4"))) if chance(0.1) else text
 
     def tall_fraction(self) -> str:
@@ -271,9 +273,9 @@ class Author:
                 self.jumble: 1,
                 self.beyond_algebra: 1.5,
                 self.quantity: 1.2,
-                self.powers: 3,
+                self.powers: 5,
                 self.rational: 2,
-                self.tall_fraction: 3.5,
+                self.tall_fraction: 5,
             }
         )()
 

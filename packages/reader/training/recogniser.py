@@ -23,25 +23,26 @@ from layers import (
 )
 from markup import TOKENS
 
-WIDTH = 192
+WIDTH = 128
 HEADS = WIDTH // HEAD
-POINTER_HEADS = 3
-DECODER_LAYERS = 3
+POINTER_HEADS = 2
+ENCODER_LAYERS = 1
+DECODER_LAYERS = 2
 
 
 class Encoder(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.shapes = nn.Sequential(
-            convolution(8, 32),
-            convolution(32, 64, 2),
-            Residual(64),
-            convolution(64, 128, 2),
-            Residual(128),
-            Residual(128),
+            convolution(8, 16),
+            convolution(16, 32, 2),
+            Residual(32),
+            convolution(32, 80, 2),
+            Residual(80),
+            Residual(80),
         )
-        self.widen = normed(128, WIDTH)
-        self.context = nn.ModuleList(Attention(WIDTH) for _ in range(3))
+        self.widen = normed(80, WIDTH)
+        self.context = nn.ModuleList(Attention(WIDTH) for _ in range(ENCODER_LAYERS))
         self.memory = normed(WIDTH, (2 * HEADS + POINTER_HEADS) * HEAD)
 
     def forward(self, grey: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:

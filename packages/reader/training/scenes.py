@@ -90,7 +90,7 @@ def add_clutter(whole: Box, style: Style, room: np.ndarray) -> None:
         side, gap, line = choice((0, 2)), uniform(1.6, 3) + style.sign_gap, typeset(exercise(style, 12), style)
         room[side] = gap + uniform(0.15, 0.6)
         extra.place(line, width + gap if side else -gap - line.width, uniform(-0.5, 0.5))
-    if chance(0.04):
+    if chance(0.025):
         pad = uniform(0.3, 0.9)
         edges = [(-pad, bottom + pad), (width + pad, bottom + pad), (width + pad, top - pad), (-pad, top - pad)]
         extra.draw(style.line(choice((edges[:2], edges[2:], [*edges, edges[0]]))))

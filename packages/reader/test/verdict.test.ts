@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+import { bestGuesses, settled } from '../src/verdict';
+
+const look = (chances) => Object.entries(chances).map(([markup, chance]) => ({ markup, chance }));
+const times = (count, chances) => Array.from({ length: count }, () => look(chances));
+const READ = { status: 'read', problemText: '2x + 3 = 7', instruction: '' };
+
+describe('accepting a reading', () => {
+  it('needs one look when that is all but certain', () => {
+    expect(settled([look({ '2x+3=7': 0.99 })])).toEqual(READ);
+  });
+
+  it('needs further looks when it is only likely', () => {
+    expect(settled(times(1, { '2x+3=7': 0.85 }))).toBeNull();
+    expect(settled(times(3, { '2x+3=7': 0.85 }))).toEqual(READ);
+  });
+
+  it('adds up guesses that mean the same', () => {
+    expect(settled([look({ '3×4': 0.5, '3·4=': 0.49 })])).toMatchObject({ problemText: '3 × 4' });
+  });
+
+  it('is not held back by a rival that makes no sense', () => {
+    expect(settled([look({ '2x+3=7': 0.88, '2x+)=7': 0.12 })])).toEqual(READ);
+  });
+
+  it.each([
+    [
+      'looks that are each sure of something else',
+      [look({ '6÷2': 1 }), look({ '6+2': 1 }), look({ '6÷2': 1 })],
+    ],
+    ['a close rival', times(5, { '5x=10': 0.6, '3x=10': 0.35 })],
+    ['a symbol that it may not know', times(5, { 'x↑2↩': 0.55, '�x↑2↩': 0.45 })],
+    ['the unlikely repair of nonsense', times(5, { '(3+4': 0.8, '13+4': 0.2 })],
+  ])('refuses %s', (_, looks) => {
+    expect(settled(looks)?.status).not.toBe('read');
+  });
+});
+
+describe('when no reading is accepted', () => {
+  it('offers the likeliest drafts, those that make sense first', () => {
+    const reading = bestGuesses(times(3, { '5x=1)': 0.5, '5x=10': 0.3, '3x=10': 0.15, '8x=10': 0.001 }));
+    expect(reading).toMatchObject({ status: 'doubtful', drafts: ['5x = 10', '3x = 10', '5x=1)'] });
+  });
+
+  it.each([[[]], [times(3, { '7+': 0.0001 })], [times(3, { '': 0.5 })]])(
+    'finds nothing in noise',
+    (looks) => {
+      expect(bestGuesses(looks)).toEqual({ status: 'nothing' });
+    },
+  );
+});
