@@ -13,7 +13,7 @@ const SCREENS = {
   '/cheat-sheet/order-of-operations': 'Back',
   '/history': 'Clear all',
   '/premium': 'Subscribe',
-  '/settings': 'Delete all my data',
+  '/settings': /^Delete all my data/,
 };
 
 async function expectUsable(page: Page, control: string | RegExp) {
