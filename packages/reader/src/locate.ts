@@ -16,8 +16,8 @@ export interface Location {
   readonly region: Region;
   readonly digitHeight: number;
   readonly isLightOnDark: boolean;
-  /** If so, the region may as well be upside down: the locator sees which way lines run, but hardly their top. */
-  readonly isSideways: boolean;
+  /** Quarter turns clockwise, which the region's angle includes. */
+  readonly turns: number;
 }
 
 // As in training/scenes.py.
@@ -58,7 +58,7 @@ async function look(networks: Networks, picture: Picture, within: Region): Promi
     region,
     digitHeight,
     isLightOnDark: valueOf(outputs, 'inverted') > 0.5,
-    isSideways: turns % 2 === 1,
+    turns,
   };
 }
 

@@ -64,8 +64,9 @@ async function lookAtProse(picture: Picture, location: Location, look: Look): Pr
   return transcribeProse(await viewOf(picture, region, scale, CELL));
 }
 
-function upsideDown(location: Location): Location {
-  return { ...location, region: regionAround(cornersOf(location.region), location.region.angle + Math.PI) };
+function turnedTo(turns: number, location: Location): Location {
+  const angle = location.region.angle + ((turns - location.turns) * Math.PI) / 2;
+  return { ...location, turns, region: regionAround(cornersOf(location.region), angle) };
 }
 
 /** The chance that the look made something out. */
@@ -85,10 +86,15 @@ export async function* looksAt(networks: Networks, file: Uint8Array): AsyncGener
   const picture = location.isLightOnDark ? inverted(original) : original;
 
   let first = await lookAt(networks, picture, location, FIRST_LOOK);
-  if (location.isSideways || (legibility(first) < BAFFLED && !isProse(first))) {
-    const turned = await lookAt(networks, picture, upsideDown(location), FIRST_LOOK);
-    const lead = legibility(turned) - legibility(first);
-    if (lead > (location.isSideways ? 0 : CLEARLY_BETTER)) [first, location] = [turned, upsideDown(location)];
+  // The locator hardly tells the top of a line from its bottom, and can take a tall fraction for a line on its side.
+  const isSideways = location.turns % 2 === 1;
+  const isBaffled = legibility(first) < BAFFLED && !isProse(first);
+  const opposite = (location.turns + 2) % 4;
+  for (const turns of isSideways ? [opposite, 0] : isBaffled ? [opposite] : []) {
+    const turned: Location = turnedTo(turns, location);
+    const other = await lookAt(networks, picture, turned, FIRST_LOOK);
+    const lead = legibility(other) - legibility(first);
+    if (lead > (isSideways ? 0 : CLEARLY_BETTER)) [first, location] = [other, turned];
   }
   if (isProse(first)) {
     const prose = await lookAtProse(picture, location, FIRST_LOOK);

@@ -23,6 +23,8 @@ interface Path extends Guess {
 
 const TOKENS = [...vocabulary.tokens];
 const END = 0;
+/** A line for the answer, which has no one place. */
+const BLANK = TOKENS.indexOf('_');
 const FRACTION = TOKENS.indexOf('⟨');
 const RAISE = TOKENS.indexOf('↑');
 /** These have no ink, so they leave the place where it was. */
@@ -83,7 +85,7 @@ async function onward(
       step: path.step + 1,
       place: INKLESS.includes(TOKENS[token] ?? '') ? path.place : pointed,
       past: outputs.history as Tensor,
-      focus: token === END ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
+      focus: token === END || token === BLANK ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
     }));
 }
 

@@ -17,7 +17,7 @@ interface Candidate {
   support: number;
 }
 
-export function candidatesOf(transcripts: readonly Transcript[]): Candidate[] {
+function candidatesOf(transcripts: readonly Transcript[]): Candidate[] {
   const byMeaning = new Map<string, Candidate>();
   for (const transcript of transcripts) {
     const guesses = transcript.map(({ markup, chance }) => {

@@ -1,0 +1,152 @@
+import { readFileSync } from 'node:fs';
+import { parse, print } from '@algebra-photo-solver/notation';
+import sharp from 'sharp';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { loadReader } from '../src';
+import { photograph } from './support/photograph';
+import { stacked, Typesetter } from './support/typeset';
+
+const serif = new Typesetter('pt-serif');
+const sans = new Typesetter('libre-franklin');
+const sample = (name) => readFileSync(new URL(`../samples/${name}`, import.meta.url));
+const reads = (problemText, instruction = '') => ({ status: 'read', problemText, instruction });
+const canvas = (width, height) => sharp({ create: { width, height, channels: 3, background: '#ddd8d0' } });
+
+let reader;
+beforeAll(async () => {
+  reader = await loadReader();
+});
+
+describe('printed maths in a font that training never saw', () => {
+  it.each([
+    '3x^2-5x+1=0',
+    '(x^2-9)/(x+3)',
+    '(2/3+4)/6',
+    '2 1/2+3/4',
+    'root(3,5x-4)=sqrt(9)',
+    '|2x-7|≥3',
+    'log(2,x+6)=5',
+    '48÷6×2.5',
+    '(2/3)/(-7/5)',
+  ])('reads %s', async (text) => {
+    expect(await reader.read(await photograph(serif.maths(text)))).toEqual(reads(print(parse(text).tree)));
+  });
+
+  it('reads a system, a line for each equation', async () => {
+    const picture = await photograph(sans.maths('2x+y=7; x-3y=0'));
+    expect(await reader.read(picture)).toEqual(reads('2x + y = 7\nx - 3y = 0'));
+  });
+
+  it('reads a word problem', async () => {
+    const lines = ['The sum of two numbers is 48. One number', 'is 6 more than the other. Find the numbers.'];
+    const picture = await photograph(stacked(lines.map((line) => serif.words(line))));
+    expect(await reader.read(picture)).toEqual(reads(lines.join(' ')));
+  });
+});
+
+describe('what stands around a problem', () => {
+  it.each(['31.', '10)', '(a)'])('drops the number %s', async (label) => {
+    expect(await reader.read(await photograph(serif.maths('5x-3=22', label)))).toEqual(reads('5x - 3 = 22'));
+  });
+
+  it('takes words as the instruction', async () => {
+    const picture = await photograph(stacked([sans.words('Solve for y:'), serif.maths('3x+2y=11')]));
+    expect(await reader.read(picture)).toEqual(reads('3x + 2y = 11', 'Solve for y'));
+  });
+
+  it('ignores a blank for the answer', async () => {
+    expect(await reader.read(await photograph(sans.words('53 + 44 = ____')))).toEqual(reads('53 + 44'));
+  });
+
+  it('ignores slivers of the lines above and below', async () => {
+    const page = stacked(['9x+4=85', '4x-7=13', '6x+2=50'].map((text) => serif.maths(text)));
+    const picture = await photograph(
+      { ...page, svg: `<g transform="translate(0 -1.16)">${page.svg}</g>`, above: 1.4, below: 0.75 },
+      { margin: 0.05, degrees: 0 },
+    );
+    expect(await reader.read(picture)).toEqual(reads('4x - 7 = 13'));
+  });
+
+  it('offers numbered problems to pick from', async () => {
+    const picture = await photograph(stacked([serif.maths('x+y=9', '1)'), serif.maths('x-y=4', '2)')]));
+    expect(await reader.read(picture)).toMatchObject({
+      status: 'doubtful',
+      drafts: ['x + y = 9', 'x - y = 4'],
+    });
+  });
+});
+
+describe('real conditions', () => {
+  const drawing = serif.maths('7x-4=3x+12');
+  const shoot = (shot) => photograph(drawing, shot);
+  const edited = async (edit) => edit(sharp(await shoot())).toBuffer();
+
+  it.each([
+    ['a tilt of 20°', () => shoot({ degrees: -20 })],
+    ['a deep shadow on ruled paper', () => shoot({ shadow: 0.6, ruled: true })],
+    ['blur', () => shoot({ blur: 0.04 })],
+    ['small print', () => shoot({ size: 16 })],
+    ['a picture on its side', () => edited((image) => image.rotate(90))],
+    ['a picture upside down', () => edited((image) => image.rotate(180))],
+    ['light on dark', () => edited((image) => image.negate())],
+    ['sixteen bits a channel', () => edited((image) => image.toColourspace('rgb16').png())],
+    ['a problem far away', () => shoot({ size: 36, margin: 16 })],
+    [
+      'ink on a transparent ground',
+      () =>
+        sharp(
+          Buffer.from(
+            `<svg width="420" height="90"><g transform="translate(20 60) scale(50)">${drawing.svg}</g></svg>`,
+          ),
+        )
+          .png()
+          .toBuffer(),
+    ],
+  ])('reads through %s', async (_, picture) => {
+    expect(await reader.read(await picture())).toEqual(reads('7x - 4 = 3x + 12'));
+  });
+
+  it.each([
+    ['linear-equation.jpg', '2x + 3 = 11'],
+    ['handwritten-quadratic.jpg', 'x^2 - 5x + 6 = 0'],
+  ])('reads the sample %s', async (name, text) => {
+    expect(await reader.read(sample(name))).toEqual(reads(text));
+  });
+
+  it('keeps pictures apart that are read at the same time', async () => {
+    const readings = await Promise.all(
+      [sample('linear-equation.jpg'), await shoot()].map((image) => reader.read(image)),
+    );
+    expect(readings).toEqual([reads('2x + 3 = 11'), reads('7x - 4 = 3x + 12')]);
+  });
+});
+
+describe('knowing when it does not know', () => {
+  it.each([
+    ['a wall', () => sample('blank-wall.jpg')],
+    ['prose', () => photograph(serif.words('The rain had stopped by the evening.'))],
+    ['one pixel', () => canvas(1, 1).png().toBuffer()],
+    ['a thread of pixels', () => canvas(2, 5000).png().toBuffer()],
+  ])('finds nothing in %s', async (_, picture) => {
+    expect(await reader.read(await picture())).toEqual({ status: 'nothing' });
+  });
+
+  it('does not accept a picture too blurred to read', async () => {
+    const reading = await reader.read(await photograph(serif.maths('38x+65=893'), { blur: 0.16 }));
+    expect(reading.status).not.toBe('read');
+  });
+
+  it('does not take a fractional exponent for a mixed number', async () => {
+    const reading = await reader.read(await photograph(serif.maths('27^(2/3)')));
+    expect(reading.problemText ?? reading.drafts[0]).toBe('27^(2/3)');
+  });
+
+  it('offers a draft where a sum makes no sense', async () => {
+    const reading = await reader.read(await photograph(sans.words('(3 + 4 × 2')));
+    expect(reading).toMatchObject({ status: 'doubtful', drafts: expect.arrayContaining(['(3+4×2']) });
+  });
+
+  it('rejects bytes that are no picture', async () => {
+    await expect(reader.read(Buffer.from('2x + 3 = 11'))).rejects.toThrow(/unsupported image format/);
+  });
+});
