@@ -9,7 +9,11 @@ const useLaterPages = create<{ pages: LaterPages | 'loading' | 'failed' }>(() =>
 /** Half of the app's code. It is fetched right after the first page is drawn, so the rest then works offline. */
 export function fetchLaterPages(): void {
   import('./laterPages').then(
-    ({ LATER_PAGES }) => useLaterPages.setState({ pages: LATER_PAGES }),
+    ({ LATER_PAGES }) => {
+      useLaterPages.setState({ pages: LATER_PAGES });
+      // Runs each page's modules in a task of its own, so that the first tap on it has only to draw.
+      for (const load of Object.values(LATER_PAGES)) setTimeout(load);
+    },
     () => useLaterPages.setState({ pages: 'failed' }),
   );
 }
