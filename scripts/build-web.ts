@@ -1,6 +1,4 @@
 import { readFile, writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { glob } from 'tinyglobby';
@@ -20,6 +18,3 @@ export async function buildWeb(folder: string): Promise<void> {
   const files = await glob('**/*.{js,html,css,json,ttf,svg}', { cwd: folder, absolute: true });
   await Promise.all(files.map(precompress));
 }
-
-if (process.argv[1] === fileURLToPath(import.meta.url))
-  await buildWeb(resolve(process.argv[2] ?? 'dist/web'));

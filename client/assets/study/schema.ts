@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const QUESTIONS_PER_QUIZ = 10;
+const QUESTIONS_PER_QUIZ = 10;
 const OPTIONS_PER_QUESTION = 4;
 const FEWEST_CARDS = 12;
 

@@ -34,7 +34,7 @@ const SPACING: Readonly<Record<TextRole, readonly [before: number, after: number
   comma: [0, 0.4],
 };
 
-export function strokeOf({ size, bold }: Pen): number {
+function strokeOf({ size, bold }: Pen): number {
   return Math.max(1, size * (bold ? 0.09 : 0.065));
 }
 
