@@ -19,3 +19,7 @@ test('only a long number may wrap inside', () => {
     '6x',
   ]);
 });
+
+test('a short product is not split over two lines', () => {
+  expect(cutsOf('3y × 5 + 4 × 5', termsOf)).toHaveLength(2);
+});

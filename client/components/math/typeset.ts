@@ -92,6 +92,9 @@ function startsClause(box: Box | undefined, before: Box | undefined): boolean {
 function startsTerm(box: Box | undefined, before: Box | undefined): boolean {
   if (box?.kind === 'highlight') return startsTerm(box.content[0], before);
   if (box?.kind === 'brackets' && before?.kind === 'brackets') return true;
+  // 4 · 5 stays whole; a product of fractions or brackets may be too long to.
+  if (box?.kind === 'text' && box.text === '·')
+    return before?.kind === 'fraction' || before?.kind === 'brackets';
   return startsClause(box, before) || hasRole(box, 'operator') || (isDigits(box) && isDigits(before));
 }
 

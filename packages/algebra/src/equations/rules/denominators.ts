@@ -121,7 +121,8 @@ export function crossMultiply(line: Line): Rewrite | null {
     multiplied(second.bottom, first.top, decimals),
     multiplied(second.top, first.bottom, decimals),
   );
-  const action = `This is a proportion, so cross-multiply: ${print(first.top)} times ${print(second.bottom)} equals ${print(second.top)} times ${print(first.bottom)}`;
+  const action =
+    'This is a proportion, so cross-multiply: each numerator times the whole of the other denominator.';
   return rewrite(widening(crossed, action));
 }
 
