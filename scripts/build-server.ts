@@ -1,9 +1,7 @@
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { build, type Plugin } from 'esbuild';
-
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
+import { ROOT } from './run';
 
 /** Our own packages are exported as source, so they are bundled. All others are installed beside the bundle. */
 const leaveOutThirdParties: Plugin = {
