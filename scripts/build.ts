@@ -3,15 +3,11 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { globSync } from 'tinyglobby';
-import { buildServer } from './build-server';
-import { buildWeb } from './build-web';
+import { buildServer } from './buildServer';
+import { buildWeb } from './buildWeb';
 import { ROOT } from './run';
 
-const SHARED_SOURCES = [
-  'package-lock.json',
-  'scripts/build*',
-  'packages/{notation,calculator,algebra,api}/src/**',
-];
+const SHARED_SOURCES = ['package-lock.json', 'packages/{notation,calculator,algebra,api}/src/**'];
 const NOT_SOURCES = ['**/node_modules/**', '**/test/**', 'client/{android,ios}/**'];
 
 function fingerprint(sources: readonly string[], settings: unknown): string {
@@ -37,14 +33,20 @@ async function ensureBuilt(
 }
 
 export function ensureServerBuilt(): Promise<void> {
-  const sources = ['package.json', 'server/src/**', 'packages/reader/{src,model}/**'];
+  const sources = [
+    'scripts/buildServer.ts',
+    'package.json',
+    'server/src/**',
+    'packages/reader/{src,model}/**',
+  ];
   return ensureBuilt('server', fingerprint(sources, null), () => buildServer());
 }
 
 export async function ensureAllBuilt(): Promise<void> {
   const appSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const sources = ['scripts/{buildWeb,expo}.ts', 'client/**', 'client/.env*'];
   await ensureServerBuilt();
-  await ensureBuilt('web', fingerprint(['client/**', 'client/.env*'], appSettings.sort()), buildWeb);
+  await ensureBuilt('web', fingerprint(sources, appSettings.sort()), buildWeb);
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await ensureAllBuilt();

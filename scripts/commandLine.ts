@@ -1,7 +1,11 @@
-const BUILT_COMMAND_LINE = new URL('../dist/server/main.js', import.meta.url);
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { ROOT } from './run';
+
+export const BUILT_COMMAND_LINE = join(ROOT, 'dist/server/main.js');
 
 /** Runs the built command line in this process, which then gets the terminal's signals itself. */
 export async function runCommandLine(...words: string[]): Promise<void> {
   process.argv.splice(2, Infinity, ...words);
-  await import(BUILT_COMMAND_LINE.href);
+  await import(pathToFileURL(BUILT_COMMAND_LINE).href);
 }

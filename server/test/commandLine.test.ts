@@ -1,13 +1,16 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { copyFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { connect } from 'node:net';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { buildServer } from '../../scripts/build-server';
+import { buildServer } from '../../scripts/buildServer';
+import { ROOT } from '../../scripts/run';
+import { startServer } from '../../scripts/startServer';
 import { signUp, studentOf } from './support/client';
-import { EQUATION_FILE, newFolder, ROOT } from './support/files';
-import { runCommand, serveFrom } from './support/process';
+import { EQUATION_FILE, newFolder } from './support/files';
 import { startProvider } from './support/providers';
 
 // Laid out as an installed package is: the bundle beside third-party packages, away from the source.
@@ -16,14 +19,25 @@ symlinkSync(join(ROOT, 'node_modules'), join(installed, 'node_modules'));
 writeFileSync(join(installed, 'package.json'), '{"type":"module"}');
 await buildServer(join(installed, 'dist'));
 const main = join(installed, 'dist/server/main.js');
-const cli = (...args: string[]) => runCommand(main, args);
+
+/** With no setting but those given. */
+async function runCommand(args: string[], env: Record<string, string>) {
+  const child = spawn(process.execPath, [main, ...args], { env });
+  const [stdout, stderr, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
+  return { code, stdout, stderr };
+}
+const cli = (...args: string[]) => runCommand(args, {});
 
 const provider = await startProvider();
 afterAll(provider.close);
 beforeEach(() => provider.reset());
 
-async function batch(kind: string, text: string, folder = newFolder()) {
-  writeFileSync(join(folder, 'lines.jsonl'), text);
+async function batch(kind: string, lines: string, folder = newFolder()) {
+  writeFileSync(join(folder, 'lines.jsonl'), lines);
   const { stdout } = await cli('batch', kind, join(folder, 'lines.jsonl'));
   return stdout
     .trimEnd()
@@ -51,7 +65,6 @@ describe('solve', () => {
 
   it('uses a configured provider', async () => {
     const { stdout } = await runCommand(
-      main,
       ['solve', '--text', '2x + 3 = 11', '--json'],
       provider.settings.openai,
     );
@@ -121,7 +134,7 @@ describe('serve', () => {
   const whenAsked = () => vi.waitFor(() => expect(provider.calls).toHaveLength(1), { timeout: 20_000 });
 
   async function serve() {
-    const server = await serveFrom(main, settings);
+    const server = await startServer(settings, { main });
     onTestFinished(() => server.stop('SIGKILL'));
     return server;
   }
@@ -138,7 +151,7 @@ describe('serve', () => {
       source: 'ai',
     });
     const [second, reports] = await Promise.all(
-      ['serve', 'reports'].map((command) => runCommand(main, [command], { ...settings, PORT: '0' })),
+      ['serve', 'reports'].map((command) => runCommand([command], { ...settings, PORT: '0' })),
     );
     expect(second).toMatchObject({
       code: 2,

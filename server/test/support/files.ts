@@ -1,12 +1,11 @@
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { afterAll } from 'vitest';
+import { ROOT } from '../../../scripts/run';
 import manifest from '../../package.json';
 import { createEmbedded } from '../../src/database/embedded';
 
-export const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
 export const EQUATION_FILE = join(ROOT, 'packages/reader/samples/linear-equation.jpg');
 export const EQUATION_PHOTO = readFileSync(EQUATION_FILE);
 export const WALL_PHOTO = readFileSync(join(ROOT, 'packages/reader/samples/blank-wall.jpg'));

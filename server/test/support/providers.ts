@@ -75,7 +75,7 @@ const WIRE: Record<string, (text: string, ending: Ending) => unknown> = {
 };
 
 /** A server that speaks all three wire formats, and follows `script` and then `usual`. */
-export async function startProvider({ keepsCalls = true } = {}) {
+export async function startProvider() {
   const state = {
     usual: { analysis: RIGHT } as Act,
     script: [] as Act[],
@@ -88,7 +88,7 @@ export async function startProvider({ keepsCalls = true } = {}) {
       return sendJson(response, 200, { object: 'list', data: [{ id: 'listed-model' }] });
     const wire = WIRE[request.path];
     if (wire === undefined) return sendJson(response, 404, {});
-    if (keepsCalls) state.calls.push(request);
+    state.calls.push(request);
     response.once('close', () => response.writableFinished || (state.cancelled += 1));
     const act = state.script.shift() ?? state.usual;
     if (act === 'hang') return;
