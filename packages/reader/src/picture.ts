@@ -82,18 +82,22 @@ export function widened(region: Region, across: number, down: number, picture: P
   };
 }
 
+function between(from = 0, to = 0, share: number): number {
+  return from + (to - from) * share;
+}
+
+/** Runs for every pixel of a view, so it makes no arrays or closures. */
 function levelAt({ pixels, width, height }: Picture, x: number, y: number): number {
   if (x < 0 || y < 0 || x > width || y > height) return 0;
-  const [across, down] = [Math.max(0, x - 0.5), Math.max(0, y - 0.5)];
-  const [column, row] = [Math.floor(across), Math.floor(down)];
-  const next = column + 1 < width ? 1 : 0;
-  const along = (at: number): number => {
-    const level = pixels[at] ?? 0;
-    return level + ((pixels[at + next] ?? 0) - level) * (across - column);
-  };
-  const upper = along(row * width + column);
-  const lower = along(Math.min(row + 1, height - 1) * width + column);
-  return Math.max(1, upper + (lower - upper) * (down - row));
+  const across = Math.max(0, x - 0.5);
+  const down = Math.max(0, y - 0.5);
+  const above = Math.floor(down) * width + Math.floor(across);
+  const below = down + 1 < height ? above + width : above;
+  const next = across + 1 < width ? 1 : 0;
+  const share = across - Math.floor(across);
+  const upper = between(pixels[above], pixels[above + next], share);
+  const lower = between(pixels[below], pixels[below + next], share);
+  return Math.max(1, between(upper, lower, down - Math.floor(down)));
 }
 
 /** Cuts a region out, levelled and scaled, and pads it to a multiple of `cell`. */
@@ -117,8 +121,8 @@ export async function viewOf(picture: Picture, region: Region, scale: number, ce
   for (let row = 0; row < rows; row++) {
     const [x, y] = turned([region.left + 0.5 / scale, region.top + (row + 0.5) / scale], region.angle);
     for (let column = 0; column < columns; column++) {
-      const [across, down] = [x + column * stepX - left, y + column * stepY - top];
-      levels[row * width + column] = levelAt(source, across * zoomX, down * zoomY);
+      const across = (x + column * stepX - left) * zoomX;
+      levels[row * width + column] = levelAt(source, across, (y + column * stepY - top) * zoomY);
     }
   }
   return { levels, width, height };
