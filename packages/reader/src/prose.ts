@@ -8,17 +8,23 @@ import { createOCREngine } from 'tesseract-wasm';
 import type { View } from './picture';
 import type { Transcript } from './transcribe';
 
+interface Word {
+  readonly text: string;
+  readonly confidence: number;
+}
+
 interface Tesseract {
   loadModel(model: Uint8Array): void;
   setVariable(name: string, value: string): void;
   loadImage(image: { data: Uint8Array; width: number; height: number }): void;
-  getTextBoxes(unit: 'word'): { text: string; confidence: number }[];
+  getTextBoxes(unit: 'word'): Word[];
 }
 
 /** The height in pixels at which Tesseract is shown a digit. */
 export const PROSE_DIGIT_HEIGHT = 24;
 /** What it makes of a speck or the edge of the page. */
 const STRAY = /^[\s~|_‘'"—]*$/;
+const PLAIN_WORD = /^[a-z]{2,}[.,?:]?$/i;
 
 async function loadTesseract(): Promise<Tesseract> {
   const { resolve } = createRequire(import.meta.url);
@@ -30,6 +36,7 @@ async function loadTesseract(): Promise<Tesseract> {
   engine.loadModel(gunzipSync(await beside('@tesseract.js-data/eng', '4.0.0_best_int/eng.traineddata.gz')));
   engine.setVariable('tessedit_pageseg_mode', '6');
   engine.setVariable('user_defined_dpi', '300');
+  engine.setVariable('debug_file', '/dev/null');
   return engine;
 }
 
@@ -52,6 +59,13 @@ async function evenlyLit({ levels, width, height }: View): Promise<Uint8Array> {
   return pixels;
 }
 
+/** A misread number makes another problem, so the weakest one decides. A misread word makes only nonsense. */
+function confidenceIn(words: readonly Word[]): number {
+  const mean = words.reduce((sum, { confidence }) => sum + confidence / words.length, 0);
+  const numbers = words.filter(({ text }) => !PLAIN_WORD.test(text));
+  return Math.min(mean, ...numbers.map(({ confidence }) => confidence));
+}
+
 /** Reads printed sentences. Most photos hold none, so Tesseract is loaded by the first that does. */
 export async function transcribeProse(view: View): Promise<Transcript> {
   const [engine, data] = await Promise.all([(tesseract ??= loadTesseract()), evenlyLit(view)]);
@@ -62,6 +76,5 @@ export async function transcribeProse(view: View): Promise<Transcript> {
     .join(' ')
     .replace(/[“”]/g, '"')
     .replace(/’/g, "'");
-  const weakest = Math.min(1, ...words.map(({ confidence }) => confidence));
-  return [{ markup: `“${text}”`, chance: weakest }];
+  return [{ markup: `“${text}”`, chance: confidenceIn(words) }];
 }
