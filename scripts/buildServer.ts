@@ -3,12 +3,15 @@ import { join } from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import { ROOT } from './run';
 
-/** Our own packages are exported as source, so they are bundled. All others are installed beside the bundle. */
-const leaveOutThirdParties: Plugin = {
-  name: 'leave-out-third-parties',
+/** Our own packages, which are exported as source, and zod, whose hundred files take longer to load than a solve. */
+export const BUNDLED = /^(@algebra-photo-solver\/|zod$)/;
+
+/** All others are installed beside the bundle. */
+const leaveOutTheRest: Plugin = {
+  name: 'leave-out-the-rest',
   setup(bundler) {
     bundler.onResolve({ filter: /^[^./]/ }, ({ path, kind }) =>
-      kind === 'entry-point' || path.startsWith('@algebra-photo-solver/') ? null : { external: true },
+      kind === 'entry-point' || BUNDLED.test(path) ? null : { external: true },
     );
   },
 };
@@ -27,8 +30,9 @@ export async function buildServer(dist = join(ROOT, 'dist')): Promise<void> {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    plugins: [leaveOutThirdParties],
+    plugins: [leaveOutTheRest],
     logLevel: 'warning',
   });
+  await cp(join(ROOT, 'node_modules/zod/LICENSE'), join(dist, 'server/zod.LICENSE'));
   await cp(join(ROOT, 'packages/reader/model'), join(dist, 'model'), { recursive: true });
 }

@@ -11,6 +11,7 @@ import { Solver } from './solving/solver';
 import { Subscriptions } from './subscriptions/subscriptions';
 import type { Log } from './support/log';
 import { OperatorError } from './support/operatorError';
+import { WorkerPool } from './workers/pool';
 
 export interface RunningServer {
   readonly port: number;
@@ -37,7 +38,7 @@ export async function startServer(
   now = Date.now,
 ): Promise<RunningServer> {
   const database = await openDatabase(settings.database, 'serve', log);
-  const solver = await Solver.create(settings.solver, log);
+  const solver = await Solver.create(settings.solver, log, WorkerPool);
   const quotas = new Quotas(database, now, settings.database.url === null ? now() : 0);
   const subscriptions = new Subscriptions(settings.stores, database, now, log);
   const services = { settings, database, quotas, subscriptions, solver, log, now };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const identitySchema = z.object({ userId: z.uuid(), token: z.string().min(1) });
 export type Identity = z.infer<typeof identitySchema>;

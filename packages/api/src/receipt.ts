@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The same in the App Store, Google Play and the stand-in store. */
 export const PRODUCT_IDS = { monthly: 'premium_monthly', yearly: 'premium_yearly' } as const;

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { Refusal } from './errors';
 import { photoSolveRequestSchema, typedSolveRequestSchema, type SolveRequest } from './solve';
 

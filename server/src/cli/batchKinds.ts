@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
+import type { Solver } from '../solving/solver';
 
 export interface Answerer {
   /** The fields that a line which cannot be answered still has. */
@@ -32,10 +33,20 @@ async function calc(): Promise<Answerer> {
   };
 }
 
+/** Loaded ahead, so that no line's time includes it. On threads, so that no line can bring the batch down. */
+async function loadedSolver(photos: boolean): Promise<Solver> {
+  const [{ openSolver }, { WorkerPool }] = await Promise.all([
+    import('./solving'),
+    import('../workers/pool'),
+  ]);
+  const solver = await openSolver(WorkerPool);
+  await solver.warmUp({ photos });
+  return solver;
+}
+
 async function solve(folder: string, hasPhotos: boolean): Promise<Answerer> {
-  const { openSolver, problemFrom } = await import('./solving');
-  const solver = await openSolver();
-  await solver.warmUp({ photos: hasPhotos });
+  const { problemFrom } = await import('./solving');
+  const solver = await loadedSolver(hasPhotos);
   const blank = { status: 'failed', problemText: null, steps: [], finalAnswer: null, checked: 'no' };
   return {
     blank,
@@ -49,8 +60,7 @@ async function solve(folder: string, hasPhotos: boolean): Promise<Answerer> {
 }
 
 async function check(): Promise<Answerer> {
-  const solver = await (await import('./solving')).openSolver();
-  await solver.warmUp({ photos: false });
+  const solver = await loadedSolver(false);
   return {
     blank: { verdict: 'unknown' },
     async answer(line) {

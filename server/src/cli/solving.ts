@@ -4,10 +4,11 @@ import type { Problem } from '../solving/problem';
 import { Solver } from '../solving/solver';
 import { createLog } from '../support/log';
 import { OperatorError } from '../support/operatorError';
+import type { RunnerClass } from '../workers/runner';
 import { readInput } from './files';
 
-export function openSolver(): Promise<Solver> {
-  return Solver.create(readSolverSettings(process.env), createLog('warn', process.stderr));
+export function openSolver(runner: RunnerClass): Promise<Solver> {
+  return Solver.create(readSolverSettings(process.env), createLog('warn', process.stderr), runner);
 }
 
 async function photoAt(path: string): Promise<Buffer> {

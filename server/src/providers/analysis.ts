@@ -1,5 +1,5 @@
 import { MAX_ANSWER_LENGTH, MAX_PROBLEM_LENGTH, problemTypeSchema } from '@algebra-photo-solver/api';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const MAX_STEPS = 60;
 const MAX_LINES = 30;

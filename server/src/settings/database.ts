@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readEnvironment, type Environment } from './environment';
 
 export interface DatabaseSettings {

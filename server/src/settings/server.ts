@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { z } from 'zod';
+import * as z from 'zod';
 import { readDatabaseSettings, type DatabaseSettings } from './database';
 import { list, readEnvironment, webUrl, wholeNumber, type Environment } from './environment';
 import { readSolverSettings, type SolverSettings } from './solver';

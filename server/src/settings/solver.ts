@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { SERVER_TIMEOUT_MS } from '@algebra-photo-solver/api';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ProviderSettings } from '../providers/provider';
 import type { SelfHostedSettings } from '../providers/selfHosted';
 import { list, readEnvironment, webUrl, wholeNumber, type Environment } from './environment';

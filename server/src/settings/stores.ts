@@ -1,6 +1,6 @@
 import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { AppStoreSettings } from '../subscriptions/appStore';
 import type { GooglePlaySettings } from '../subscriptions/googlePlay';
 import { readEnvironment, webUrl, wholeNumber, type Environment } from './environment';

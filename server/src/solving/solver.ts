@@ -5,7 +5,7 @@ import { loadProviders } from '../providers/load';
 import type { SolverSettings } from '../settings/solver';
 import { DeadlinePassed, withDeadline } from '../support/deadline';
 import type { Log } from '../support/log';
-import { WorkerPool } from '../workers/pool';
+import type { Runner, RunnerClass } from '../workers/runner';
 import type { Problem } from './problem';
 import { NOTHING_READ, PROVIDER_FAILED, TIMED_OUT, underInstruction } from './replies';
 
@@ -26,20 +26,22 @@ const READING_MS = 25_000;
 /** From a photo or a typed problem to its reply, for the route and the command line alike. */
 export class Solver {
   // Apart, so that a quick check never waits behind a slow reading.
-  private readonly algebra = new WorkerPool('algebra', ALGEBRA_LIMITS);
-  private readonly reader: WorkerPool<'reader'>;
+  private readonly algebra: Runner<'algebra'>;
+  private readonly reader: Runner<'reader'>;
 
   private constructor(
     private readonly settings: SolverSettings,
     private readonly ai: Failover,
     private readonly log: Log,
+    runner: RunnerClass,
   ) {
     const { readerThreads: threads, readerQueue: queue } = settings;
-    this.reader = new WorkerPool('reader', { threads, queue, taskMs: READING_MS });
+    this.algebra = new runner('algebra', ALGEBRA_LIMITS);
+    this.reader = new runner('reader', { threads, queue, taskMs: READING_MS });
   }
 
-  static async create(settings: SolverSettings, log: Log): Promise<Solver> {
-    return new Solver(settings, new Failover(await loadProviders(settings.providers), log), log);
+  static async create(settings: SolverSettings, log: Log, runner: RunnerClass): Promise<Solver> {
+    return new Solver(settings, new Failover(await loadProviders(settings.providers), log), log, runner);
   }
 
   /** Who solves, in order. */

@@ -1,7 +1,7 @@
 import type { KeyObject, X509Certificate } from 'node:crypto';
 import { productIdSchema, Refusal } from '@algebra-photo-solver/api';
 import { SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { APPLE_ROOT, readSigned } from './appleSignature';
 import { refused, StoreError, type Standing, type Store } from './store';
 

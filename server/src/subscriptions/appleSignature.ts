@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { compactVerify, decodeProtectedHeader } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Apple Root CA - G3, valid to April 2039. */
 export const APPLE_ROOT = new X509Certificate(

@@ -1,7 +1,7 @@
 import type { KeyObject } from 'node:crypto';
 import { productIdSchema } from '@algebra-photo-solver/api';
 import { SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { refused, StoreError, type Standing, type Store } from './store';
 
 export interface GooglePlaySettings {

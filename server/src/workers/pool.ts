@@ -1,22 +1,11 @@
 import { Refusal } from '@algebra-photo-solver/api';
 import pLimit from 'p-limit';
-import type { Call, Role, TasksOf } from './tasks';
+import type { Args, Call, Result, Role, TaskName } from './roles';
+import type { Limits, Runner } from './runner';
 import { Thread } from './thread';
 
-export interface PoolLimits {
-  readonly threads: number;
-  /** How many tasks may wait for a thread. */
-  readonly queue: number;
-  /** A thread that spends longer on one task is killed and replaced. */
-  readonly taskMs: number;
-}
-
-type Task = (...args: never[]) => unknown;
-type Args<T> = T extends Task ? Parameters<T> : never;
-type Result<T> = T extends Task ? Awaited<ReturnType<T>> : never;
-
 /** Threads for one role's tasks. Any beyond the first start only under load, and take tasks once they have loaded. */
-export class WorkerPool<R extends Role> {
+export class WorkerPool<R extends Role> implements Runner<R> {
   private readonly threads = new Set<Thread>();
   private readonly idle: Thread[] = [];
   private readonly inTurn = pLimit(1);
@@ -25,15 +14,14 @@ export class WorkerPool<R extends Role> {
 
   constructor(
     private readonly role: R,
-    private readonly limits: PoolLimits,
+    private readonly limits: Limits,
   ) {}
 
-  /** A task whose caller has left is skipped. One that is already running goes on, as a new thread costs more. */
-  async run<Name extends keyof TasksOf<R> & string>(
+  async run<Name extends TaskName<R>>(
     name: Name,
-    args: Args<TasksOf<R>[Name]>,
+    args: Args<R, Name>,
     signal: AbortSignal | null,
-  ): Promise<Result<TasksOf<R>[Name]>> {
+  ): Promise<Result<R, Name>> {
     if (this.unfinished >= this.limits.threads + this.limits.queue) {
       throw new Refusal('busy', 'The server is busy. Try again in a moment.');
     }
@@ -41,7 +29,7 @@ export class WorkerPool<R extends Role> {
     try {
       await this.warmUp();
       this.growIfBusy();
-      return (await this.inTurn(() => this.onIdleThread({ name, args }, signal))) as Result<TasksOf<R>[Name]>;
+      return (await this.inTurn(() => this.onIdleThread({ name, args }, signal))) as Result<R, Name>;
     } finally {
       this.unfinished -= 1;
     }

@@ -1,6 +1,6 @@
 import { Piscina } from 'piscina';
 import { withDeadline } from '../support/deadline';
-import type { Call, Role } from './tasks';
+import type { Call, Role } from './roles';
 
 const HEAP_MB = 512;
 

@@ -1,5 +1,6 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DeadlinePassed } from '../src/support/deadline';
+import { OwnThread } from '../src/workers/ownThread';
 import { WorkerPool } from '../src/workers/pool';
 
 const PROBLEM: [string, string] = ['2x + 3 = 11', ''];
@@ -13,15 +14,17 @@ describe('a worker pool', () => {
       await Promise.allSettled(signals.map((signal) => pool.run('solve', PROBLEM, signal))),
     ).toMatchObject([{ value: { finalAnswer: 'x = 4' } }, { reason: 'left' }, { reason: { code: 'busy' } }]);
   });
+});
 
-  it('kills a thread that runs past the time limit, and goes on with another', async () => {
+describe.each(Object.entries({ WorkerPool, OwnThread }))('%s', (_name, Runner) => {
+  it('stops a task that runs past the time limit, and goes on with the next', async () => {
     const limits = { threads: 1, queue: 1, taskMs: 30_000 };
-    const pool = new WorkerPool('algebra', limits);
-    onTestFinished(() => pool.close());
-    await pool.warmUp();
+    const runner = new Runner('algebra', limits);
+    onTestFinished(() => runner.close());
+    await runner.warmUp();
     limits.taskMs = 1;
-    await expect(pool.run('solve', ['(x + y + z + 1)^9', 'expand'], null)).rejects.toThrow(DeadlinePassed);
+    await expect(runner.run('solve', ['(x + y + z + 1)^9', 'expand'], null)).rejects.toThrow(DeadlinePassed);
     limits.taskMs = 30_000;
-    expect(await pool.run('solve', PROBLEM, null)).toMatchObject({ finalAnswer: 'x = 4' });
+    expect(await runner.run('solve', PROBLEM, null)).toMatchObject({ finalAnswer: 'x = 4' });
   });
 });
