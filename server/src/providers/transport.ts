@@ -8,8 +8,8 @@ import type { Problem } from '../solving/problem';
 export const PHOTO_BASE64 = randomUUID();
 export const PHOTO_URL = `data:image/jpeg;base64,${PHOTO_BASE64}`;
 
-/** A multiple of three, so that the pieces' base64 joins up. */
-const PIECE_BYTES = 3 * 32 * 1024;
+/** A multiple of three, so that the pieces' base64 joins up. V8 maps fresh memory for each string of 128 KB or more. */
+const PIECE_BYTES = 3 * 24 * 1024;
 
 async function* spliced(before: Buffer, photo: Buffer, after: Buffer): AsyncGenerator<Buffer> {
   yield before;
