@@ -20,6 +20,8 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+const READING_A_BODY_MS = 5000;
+
 async function listen(app: FastifyInstance, { host, port }: ServerSettings): Promise<void> {
   try {
     await app.listen({ host, port, listenTextResolver: () => 'listening' });
@@ -39,9 +41,14 @@ export async function startServer(
 ): Promise<RunningServer> {
   const database = await openDatabase(settings.database, 'serve', log);
   const solver = await Solver.create(settings.solver, log, WorkerPool);
+  const bodies = new WorkerPool('body', {
+    threads: 1,
+    queue: settings.maxSolvesAtOnce,
+    taskMs: READING_A_BODY_MS,
+  });
   const quotas = new Quotas(database, now, settings.database.url === null ? now() : 0);
   const subscriptions = new Subscriptions(settings.stores, database, now, log);
-  const services = { settings, database, quotas, subscriptions, solver, log, now };
+  const services = { settings, database, quotas, subscriptions, solver, bodies, log, now };
   const app = await createApp(services);
   const drain = drainer(app);
   try {
@@ -56,9 +63,9 @@ export async function startServer(
     prune(database, now()).catch((err: unknown) => log.error({ err }, 'pruning failed'));
   let tidied = tidy();
   const pruning = setInterval(() => (tidied = tidy()), PRUNE_EVERY_MS);
-  solver
-    .warmUp({ photos: true })
-    .catch((err: unknown) => isClosing || log.error({ err }, 'the solver did not load'));
+  Promise.all([solver.warmUp({ photos: true }), bodies.warmUp()]).catch(
+    (err: unknown) => isClosing || log.error({ err }, 'a worker thread did not load'),
+  );
 
   return {
     port: (app.server.address() as AddressInfo).port,
@@ -68,7 +75,7 @@ export async function startServer(
       clearInterval(pruning);
       await drain();
       await app.close();
-      await Promise.all([solver.close(), tidied]);
+      await Promise.all([solver.close(), bodies.close(), tidied]);
       await database.destroy();
     },
   };

@@ -74,6 +74,7 @@ describe('solve', () => {
   it.each([
     [['missing.jpg'], 'there is no such file'],
     [[main], 'not a JPEG'],
+    [['--txet', 'x = 1'], 'unknown option'],
     [[], 'either a photo or a problem'],
   ])('%j names what is wrong', async (args, cause) => {
     expect(await cli('solve', ...args)).toMatchObject({ code: 2, stderr: expect.stringContaining(cause) });

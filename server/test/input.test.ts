@@ -99,6 +99,16 @@ it.each([
   expect([response.status, await response.json()]).toMatchObject([400, { code: 'bad_request' }]);
 });
 
+it('takes a body with a byte order mark and escaped slashes, as some clients write it', async () => {
+  const headers = {
+    authorization: `Bearer ${(await signUp(server.url)).token}`,
+    'content-type': 'application/json; charset=utf-8',
+  };
+  const json = JSON.stringify({ requestId: randomUUID(), imageBase64: EQUATION_PHOTO.toString('base64') });
+  const body = `\ufeff${json.replaceAll('/', '\\/')}`;
+  expect((await fetch(`${server.url}/solve`, { method: 'POST', headers, body })).status).toBe(200);
+});
+
 it('leaves no trace of a photo, note, problem, token or address in the log or the data folder', async () => {
   const student = await signUp(server.url);
   await student.buyTestPlan();

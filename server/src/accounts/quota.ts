@@ -1,12 +1,5 @@
-import { createHmac } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  FREE_SOLVES_PER_DAY,
-  Refusal,
-  type Premium,
-  type Quota,
-  type SolveRequest,
-} from '@algebra-photo-solver/api';
+import { FREE_SOLVES_PER_DAY, Refusal, type Premium, type Quota } from '@algebra-photo-solver/api';
 import {
   asOf,
   charge,
@@ -32,17 +25,6 @@ export interface Reservation {
 /** A solve that the student has just cancelled gives its reservation back well within this. */
 const PATIENCE_MS = 5000;
 const LOOK_AGAIN_MS = 200;
-
-/** The hash is keyed by the token, which is never stored, so nobody can test a guess at a problem against it. */
-export function claimFor({ token }: Student, request: SolveRequest, isPremium: boolean): Claim {
-  const isTyped = 'problemText' in request;
-  const hash = createHmac('sha256', token)
-    .update(JSON.stringify([isTyped, request.note]))
-    .update(isTyped ? request.problemText : request.imageBase64)
-    .digest('base64url');
-  const corrects = (isTyped && request.corrects?.toLowerCase()) || null;
-  return { id: request.requestId.toLowerCase(), hash, corrects, isPremium, limit: FREE_SOLVES_PER_DAY };
-}
 
 export class Quotas {
   constructor(

@@ -3,11 +3,15 @@ import { Argument, Command } from 'commander';
 import manifest from '../../../package.json';
 import { OperatorError } from '../support/operatorError';
 
+const BAD_INPUT = 2;
+
 // Each command loads its own modules, so that a calculation does not wait for the server's.
 const program = new Command('algebra-photo-solver')
   .description(manifest.description)
   .version(manifest.version)
-  .showHelpAfterError('Add --help for usage.');
+  .showHelpAfterError('Add --help for usage.')
+  // Commander's own status for bad usage is 1, which here means a problem that was not solved.
+  .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : BAD_INPUT));
 
 program
   .command('serve')
@@ -58,5 +62,5 @@ try {
 } catch (error) {
   if (!(error instanceof OperatorError)) throw error;
   console.error(error.message);
-  process.exitCode = 2;
+  process.exitCode = BAD_INPUT;
 }

@@ -38,7 +38,7 @@ async function api(app: FastifyInstance, services: Services): Promise<void> {
     }
   });
   accountRoutes(app, services);
-  solveRoute(app, services);
+  await app.register(async (scope) => solveRoute(scope, services));
 }
 
 export async function createApp(services: Services): Promise<FastifyInstance> {

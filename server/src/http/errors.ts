@@ -3,15 +3,17 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 const RETRY_AFTER_SECONDS = 5;
 
+export function notJson(): Refusal {
+  return new Refusal('bad_request', 'The body must be valid JSON, sent as application/json.');
+}
+
 /** Fastify's and Node's own messages can quote the request, so none is passed on. */
 function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const { code = '', statusCode = 500 } = error;
   if (statusCode === 413)
     return new Refusal('too_large', 'The request is too large. An image can be up to 1 MB.');
-  if (code.startsWith('FST_ERR_CTP_')) {
-    return new Refusal('bad_request', 'The body must be valid JSON, sent as application/json.');
-  }
+  if (code.startsWith('FST_ERR_CTP_')) return notJson();
   if (statusCode < 500) return new Refusal('bad_request', 'The request is malformed.');
   return new Refusal('internal', FAILED_MESSAGE);
 }

@@ -1,7 +1,12 @@
-import { httpStatusOf, parseSolveRequest, ROUTES, type SolveReply } from '@algebra-photo-solver/api';
+import {
+  FREE_SOLVES_PER_DAY,
+  httpStatusOf,
+  Refusal,
+  ROUTES,
+  type SolveReply,
+} from '@algebra-photo-solver/api';
 import type { Claim } from '@algebra-photo-solver/api/ledger';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { claimFor } from '../accounts/quota';
 import { photoFromUpload } from '../solving/photo';
 import type { Problem } from '../solving/problem';
 import { TIMED_OUT } from '../solving/replies';
@@ -15,18 +20,19 @@ const STORE_WORD_LASTS_MS = 60_000;
 
 async function readRequest(
   request: FastifyRequest,
-  services: Services,
+  { bodies, subscriptions }: Services,
+  signal: AbortSignal,
 ): Promise<{ problem: Problem; claim: Claim }> {
-  const body = parseSolveRequest(request.body);
+  const { student } = request;
+  const body = await bodies.run('readSolveBody', [request.body as Buffer, student.token], signal);
   // Or the base64 would stay in memory for as long as the solve takes.
   request.body = null;
-  const { note } = body;
+  if ('code' in body) throw new Refusal(body.code, body.message);
+  const { note, content } = body;
   const problem =
-    'problemText' in body
-      ? { text: body.problemText, note }
-      : { photo: await photoFromUpload(body.imageBase64), note };
-  const { isPremium } = await services.subscriptions.premiumOf(request.student, STORE_WORD_LASTS_MS);
-  return { problem, claim: claimFor(request.student, body, isPremium) };
+    typeof content === 'string' ? { text: content, note } : { photo: await photoFromUpload(content), note };
+  const { isPremium } = await subscriptions.premiumOf(student, STORE_WORD_LASTS_MS);
+  return { problem, claim: { ...body.claim, isPremium, limit: FREE_SOLVES_PER_DAY } };
 }
 
 function whenClientLeaves({ raw }: FastifyReply): AbortSignal {
@@ -41,7 +47,7 @@ async function solve(request: FastifyRequest, reply: FastifyReply, services: Ser
   const { quotas, solver, settings } = services;
   const since = performance.now() - reply.elapsedTime;
   const signal = whenClientLeaves(reply);
-  const { problem, claim } = await readRequest(request, services);
+  const { problem, claim } = await readRequest(request, services, signal);
   const mayAskAi = async (): Promise<boolean> =>
     claim.isPremium || quotas.countAiCall(settings.freeAiCallsPerDay);
 
@@ -58,7 +64,13 @@ async function solve(request: FastifyRequest, reply: FastifyReply, services: Ser
   }
 }
 
+/** Needs a scope of its own, since it replaces the body parsers. */
 export function solveRoute(app: FastifyInstance, services: Services): void {
+  // Parsing, decoding and hashing a photo would be a quarter of the main thread's work, so its bytes go to another.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'buffer' }, (_request, bytes, done) =>
+    done(null, bytes),
+  );
   const onRequest = [
     rateLimit(app, services, 'solve'),
     paced(app),

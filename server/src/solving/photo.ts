@@ -62,14 +62,8 @@ async function prepared(bytes: Buffer, maxPixels: number): Promise<Buffer> {
   return isFitToSend(bytes, metadata) ? bytes : reencoded(bytes);
 }
 
-export async function photoFromUpload(base64: string): Promise<Buffer> {
-  const bytes = Buffer.from(base64, 'base64');
-  // Buffer.from skips what is not base64, which leaves it short. Only line breaks are allowed to.
-  if (bytes.length !== Buffer.byteLength(base64, 'base64') && /[^A-Za-z0-9+/=\r\n]/.test(base64)) {
-    throw new Refusal('bad_image', 'imageBase64 is not base64. Send it with no "data:" prefix.');
-  }
-  if (bytes.length > MAX_IMAGE_BYTES) throw new Refusal('too_large', 'The image is over 1 MB.');
-  return prepared(bytes, MAX_UPLOAD_PIXELS);
+export function photoFromUpload({ buffer, byteOffset, length }: Uint8Array): Promise<Buffer> {
+  return prepared(Buffer.from(buffer, byteOffset, length), MAX_UPLOAD_PIXELS);
 }
 
 export function photoFromFile(bytes: Buffer): Promise<Buffer> {

@@ -1,6 +1,7 @@
 /** The work that is kept off the server's main thread. A task is a function that its role's module exports. */
 export const ROLES = {
   algebra: () => import('../solving/algebraTasks'),
+  body: () => import('../http/bodyTasks'),
   reader: () => import('../solving/readerTasks'),
 };
 
