@@ -1,40 +1,54 @@
 import { withinBudget } from '../core/limits';
 import type { Rounding, Worked } from '../types';
 import { separateRounding } from '../wording';
+import { workGivenEquations } from './givenEquations';
 import { anglePair, triangleAngles } from './kinds/angles';
 import { twoBundles } from './kinds/bundles';
 import { percentCharge } from './kinds/charges';
 import { comparedAmounts } from './kinds/comparisons';
+import { feeAndRate } from './kinds/fees';
 import { simpleInterest } from './kinds/interest';
 import { namedValues, pricedItems } from './kinds/items';
 import { solutions, twoInvestments } from './kinds/mixtures';
 import { MOTION_PLOTS } from './kinds/motion';
-import { consecutiveIntegers, oneNumber, twoNumbers, whatPercent } from './kinds/numbers';
-import { percentChange, shareOfIncome, shareOfWhole } from './kinds/percent';
-import { priceOfOne, twoPieces } from './kinds/sharing';
+import { consecutiveIntegers, oneNumber, severalNumbers, twoNumbers, whatPercent } from './kinds/numbers';
+import { stepsOnANumber } from './kinds/numberSteps';
+import { oneAge } from './kinds/oneAge';
+import { afterPercentChange, percentChange, shareOfIncome, shareOfWhole } from './kinds/percent';
+import { countsInRatio } from './kinds/ratios';
+import { equalShares, priceOfOne, twoPieces } from './kinds/sharing';
 import { shapeMeasures } from './kinds/shapes';
 import { comparedWithStated } from './kinds/statedAmount';
 import { leaningLadder, rightTriangle, triangleSides } from './kinds/triangles';
+import { workingTogether } from './kinds/workRates';
 import type { Model } from './model';
-import { misread, need, normalised, NOT_UNDERSTOOD } from './reading/story';
+import { misread, need, normalised, understood } from './reading/story';
+import { storyModels } from './stories';
 import { workModel } from './work';
 
-/** Each reads the whole text as its own kind of problem, or throws NOT_UNDERSTOOD. */
+/** Each reads the whole text as its own kind of problem, or declines with `misread`. */
 const KINDS: readonly ((text: string) => Model)[] = [
   whatPercent,
   oneNumber,
   consecutiveIntegers,
   twoNumbers,
+  severalNumbers,
+  stepsOnANumber,
+  countsInRatio,
   namedValues,
   pricedItems,
   twoBundles,
   priceOfOne,
+  equalShares,
   twoPieces,
+  feeAndRate,
+  workingTogether,
   solutions,
   twoInvestments,
   simpleInterest,
   percentCharge,
   percentChange,
+  afterPercentChange,
   shareOfWhole,
   shareOfIncome,
   anglePair,
@@ -46,18 +60,13 @@ const KINDS: readonly ((text: string) => Model)[] = [
   ...MOTION_PLOTS,
   comparedWithStated,
   comparedAmounts,
+  oneAge,
 ];
 
 function modelsOf(text: string): Model[] {
-  return KINDS.flatMap((read) => {
-    try {
-      const model = read(text);
-      return model.asked.length > 0 && model.facts.length === model.quantities.length ? [model] : [];
-    } catch (error) {
-      if (error !== NOT_UNDERSTOOD) throw error;
-      return [];
-    }
-  });
+  return [...KINDS.flatMap((read) => understood(() => read(text))), ...storyModels(text)].filter(
+    ({ asked, facts, quantities }) => asked.length > 0 && facts.length === quantities.length,
+  );
 }
 
 function numbersIn({ finalAnswer }: Worked): string {
@@ -69,6 +78,8 @@ export function workWordProblem(text: string, noted: Rounding | null): Worked {
   const { story, rounding } = separateRounding(text);
   const plain = normalised(story);
   return withinBudget(() => {
+    const evaluated = (noted ?? rounding) ? null : workGivenEquations(story);
+    if (evaluated) return evaluated;
     const [worked = misread(), ...others] = modelsOf(plain).map((model) =>
       workModel(model, plain.includes('%'), noted ?? rounding),
     );

@@ -7,17 +7,12 @@ import { rounded, toPlaces } from '../core/rounding';
 import type { Rounding } from '../types';
 import type { Model, Quantity } from './model';
 import { need } from './reading/story';
+import { stem } from './reading/vocabulary';
 
 /** The value of every quantity, by its letter. */
 export type Solution = Readonly<Record<string, Expression>>;
 
 const SIXTY = Rational.of(60);
-const SINGULAR: Readonly<Record<string, string>> = {
-  feet: 'foot',
-  inches: 'inch',
-  calories: 'calorie',
-  children: 'child',
-};
 
 /** A decimal where it ends, and otherwise a mixed number. */
 function measure(value: Rational): string {
@@ -27,10 +22,7 @@ function measure(value: Rational): string {
 }
 
 function singular(unit: string): string {
-  return unit.replace(
-    /\w+$/,
-    (word) => SINGULAR[word] ?? word.replace(/ies$/, 'y').replace(/(?<=ss)es$|s$/, ''),
-  );
+  return unit.replace(/\w+(?= of |$)/, stem);
 }
 
 function withUnit(value: Rational, unit: string): string {
@@ -60,6 +52,8 @@ export function valueText(tree: Expression, unit: string): string {
   switch (unit) {
     case '':
       return value.toDecimalText() ?? value.toString();
+    case 'fraction':
+      return value.toString();
     case '$':
       return dollars(value);
     case '%': {
@@ -98,7 +92,7 @@ const PLAINER: readonly (readonly [RegExp, (value: string, ...names: string[]) =
     (value, who, rest = '') => `${who} ${value}${rest}`,
   ],
   [/^the number of (\w+) for ([A-Z]\w+)$/, (value, things, name) => `${name} has ${counted(value, things)}`],
-  [/^the (?:percent|amount)$/, (value) => `the answer is ${value}`],
+  [/^the (?:percent|amount(?: asked for)?)$/, (value) => `the answer is ${value}`],
 ];
 
 function counted(value: string, things: string): string {

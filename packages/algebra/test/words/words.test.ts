@@ -78,6 +78,39 @@ describe('word problems', () => {
     expect(solve(problem, note)).toMatchObject({ finalAnswer });
   });
 
+  it.each([
+    ['If 3x + 2 = 11, what is the value of 2x + 1?', '7'],
+    ['If x + y = 10 and x - y = 2, find xy', '24'],
+    ['Find x + 1 if x^2 = 9', '-2 or 4'],
+  ])('solves and then evaluates "%s"', (problem, finalAnswer) => {
+    expect(solve(problem, '')).toMatchObject({ finalAnswer });
+  });
+
+  it('keeps a running total through any gains and losses', () => {
+    const change = fc.constantFrom(
+      ['She buys # more', 1],
+      ['Her uncle gives her # plums', 1],
+      ['She finds #', 1],
+      ['She eats #', -1],
+      ['She gives # to a friend', -1],
+      ['She sells # of them', -1],
+    );
+    const changes = fc.array(fc.tuple(change, fc.integer({ min: 2, max: 20 })), {
+      minLength: 1,
+      maxLength: 4,
+    });
+    fc.assert(
+      fc.property(changes, (told) => {
+        const story = told.map(([[words], count]) => `${words.replace('#', count)}.`).join(' ');
+        const end = told.reduce((total, [[, sign], count]) => total + sign * count, 90);
+        expect(
+          solve(`Ida has 90 plums. ${story} How many plums does she have now?`, '').finalAnswer,
+        ).toContain(` ${end} plums`);
+      }),
+      { seed: 6, numRuns: 60 },
+    );
+  });
+
   it('says why a root is rejected', () => {
     const { steps } = solve(
       'The length of a rectangle is 2 m more than the width. The area is 24 square meters. Find the width.',

@@ -4,6 +4,7 @@ import type { Nouns } from '../reading/phrases';
 import { readEquality, uninverted } from '../reading/statements';
 import { misread, need, NUMBER, Story, type Clause, type Mention } from '../reading/story';
 import { relationWordsIn, unitsAskedIn } from '../reading/vocabulary';
+import { isA } from '../stories/things';
 import { asksOnlyOfStory, Cast, isNounPhrase } from './cast';
 
 const COMPARES = /\bthan\b|\btimes\b|\d\/\d+ (?:of|as|the)\b|% of\b/;
@@ -30,10 +31,15 @@ function plainComparison(clause: Clause): string {
     ).exec(text) ?? [];
   // In "Ann has 3 more books than Tom" people are compared, and in "… than pens", things.
   if (subject && gap && noun && other && /^(?:[A-Z]|(?:his|her) )/.test(other)) {
+    need(relationWordsIn(noun).length === 0);
     return `${subject} is ${gap.replace(/ as (?:many|much)$/, '')}${/as m/.test(gap) ? '' : ' than'} ${other}`;
   }
   const turned = uninverted(text);
-  if (turned !== null) return relationWordsIn(turned.lead).length === 0 ? turned.text : misread();
+  if (turned !== null) {
+    need(relationWordsIn(turned.lead).length === 0);
+    // "Twice as many pears at noon as at dusk" are pears both times, so "360 pears" names neither.
+    return turned.text.replace(/^((.+?) (?:in|on|at|for) .+ is .+ )(?=(?:in|on|at|for) )/, '$1$2 ');
+  }
   return text.replace(/ has (?=\$)/, ' is ');
 }
 
@@ -181,6 +187,11 @@ function givenMembers({ clause, before, after }: Mention, cast: Cast, story: Sto
   const counted =
     /^ (?!old\b|total\b|in\b|a\b|per\b|together|altogether|combined|now|today)([a-z]+)/.exec(after)?.[1] ??
     '';
+  const isOfAll = cast.members.every(
+    ({ phrase }) => counted !== '' && phrase !== counted && isA(phrase, counted),
+  );
+  if (isOfAll && new RegExp(`^there (?:are|were) \\d+ ${counted}(?: in (?:an?|the) [a-z]+)?$`).test(words))
+    return cast.members.map((_, index) => index);
   const deed = /\b(?:bought|sold|scored|completed|weighs?)\b/.exec(words)?.[0] ?? '';
   need(story.saysElsewhere(clause, `${TOGETHER.test(words) && PEOPLE.test(counted) ? '' : counted} ${deed}`));
   need(

@@ -14,12 +14,14 @@ const ASKS = /^(?:find|determine|what (?:is|are|was|were)) (.+)$/i;
 /** Brings "whose sum is", "add up to" and "differ by" to the one form "the sum of them is". */
 function plainForm(text: string): string {
   return text
+    .replace(/(s) are such that\b/i, '$1.')
+    .replace(/, (?=(?:in|de)creased by [^,]+, is )([^,]+),/i, ' $1')
     .replace(/,? (?:and )?whose (sum|product|difference)/gi, '. Their $1')
     .replace(/(s),? (?:(?:that|which) )?(?:add up to|sum to|total)(?= -?\d)/gi, '$1. Their sum is')
     .replace(/(s),? (?:(?:that|which) )?(?:have|with) a (sum|product|difference) of/gi, '$1. Their $2 is')
     .replace(/(s),? (?:(?:that|which) )?differ by/gi, '$1. Their difference is')
     .replace(/ and a (sum|product|difference) of/gi, '. Their $1 is')
-    .replace(/\btheir (sum|product|difference|quotient)\b/gi, 'the $1 of them')
+    .replace(/\btheir (sum|product|difference|quotient|average|mean)\b/gi, 'the $1 of them')
     .replace(/\bI(?: am thinking|'m thinking| think) of a number\. ?/i, '');
 }
 
@@ -54,6 +56,42 @@ function placeOf(word: string, count: number): number {
   return word === 'middle' ? (count - 1) / 2 : ORDINALS.indexOf(word);
 }
 
+/** Numbers that are known by their place, and by their size if they are `inOrder`. */
+function nounsByPlace(members: readonly Quantity[], inOrder: boolean): Nouns {
+  const trees = members.map((member) => member.tree);
+  const count = String(trees.length);
+  const single = new RegExp(
+    `^(?:the )?(\\w+)(?: one| ${NOUN}s?)?(?: of (?:them|(?:the |these )?(?:${count} )?${NOUN}s|the ${count})| in (?:the|this) sequence)?$`,
+  );
+  return {
+    one(phrase) {
+      const [, word = ''] = single.exec(phrase.toLowerCase()) ?? [];
+      return trees[inOrder || word === 'last' ? placeOf(word, trees.length) : ORDINALS.indexOf(word)] ?? null;
+    },
+    many(phrase) {
+      const [, end, size] = /^the (first|last) (\d)(?: integers| numbers)?$/i.exec(phrase) ?? [];
+      if (size !== undefined)
+        return end === 'first' ? trees.slice(0, Number(size)) : trees.slice(-Number(size));
+      return GROUP.test(phrase) && (/\d/.exec(phrase)?.[0] ?? count) === count ? trees : null;
+    },
+  };
+}
+
+/** "The sum of three numbers is 60. The second is twice the first, and the third is 4 less than the second." */
+export function severalNumbers(text: string): Model {
+  const [, digit] = new RegExp(`\\b([34]) ${NOUN}s\\b`, 'i').exec(text) ?? misread();
+  const story = new Story(plainForm(text));
+  need(!story.says(/\b(?:consecutive|even|odd|difference between)\b/));
+  const model = new Model('Number problem');
+  const range = story.says(/\b(?:integer|whole|natural)/) ? 'integer' : 'any';
+  const members = ORDINALS.slice(0, Number(digit)).map((ordinal) =>
+    model.quantity('xyzw', `the ${ordinal} number`, '', range),
+  );
+  signRange(story, model, members);
+  model.together = 'the numbers';
+  return readAll(story, model, nounsByPlace(members, false), members);
+}
+
 /** "The sum of three consecutive odd integers is 57." */
 export function consecutiveIntegers(text: string): Model {
   const [, digit, adjectives = ''] =
@@ -75,32 +113,28 @@ export function consecutiveIntegers(text: string): Model {
       `Consecutive ${parity ? `${parity} ` : ''}integers are ${gap} apart`,
     ),
   );
-  const trees = members.map((member) => member.tree);
-  const nouns: Nouns = {
-    one(phrase) {
-      const [, word = ''] =
-        new RegExp(
-          `^the (\\w+)(?: one| ${NOUN})?(?: of (?:them|(?:the |these )?(?:${digit} )?${NOUN}s|the ${digit}))?$`,
-        ).exec(phrase.toLowerCase()) ?? [];
-      return trees[placeOf(word, trees.length)] ?? null;
-    },
-    many(phrase) {
-      const [, end, size] = /^the (first|last) (\d)(?: integers| numbers)?$/i.exec(phrase) ?? [];
-      if (size !== undefined)
-        return end === 'first' ? trees.slice(0, Number(size)) : trees.slice(-Number(size));
-      return GROUP.test(phrase) && (/\d/.exec(phrase)?.[0] ?? digit) === digit ? trees : null;
-    },
-  };
   // Which of two integers is taken from which is not said.
   need(!story.says(/\b(?:difference|quotient) (?:of|between) (?:the squares|their|them|\d|the \d)/));
   signRange(story, model, members);
   model.together = 'the integers';
-  return readAll(story, model, nouns, members);
+  return readAll(story, model, nounsByPlace(members, true), members);
+}
+
+const RATIO =
+  /(?:(?<=s) are in (?:the|a) ratio(?: of)?|(?<=\b[Tt]he) ratio (?:of|between) (2 [a-z ]+s) is) (\d+)(?: ?: ?| to )(\d+)(?=[.,] | and )/;
+
+/** A ratio of two numbers as their quotient, with the larger first, as in their difference. */
+function withQuotient(text: string): string {
+  return text.replace(RATIO, (_, numbers: string | undefined, a: string, b: string) => {
+    need(!/\b(?:first|second|other|another|negative)\b|-\d/i.test(text));
+    const quotient = Number(a) > Number(b) ? `${a}/${b}` : `${b}/${a}`;
+    return `${numbers === undefined ? '. Their quotient' : ` quotient of ${numbers}`} is ${quotient}`;
+  });
 }
 
 /** "One number is 5 more than another, and their sum is 21." */
 export function twoNumbers(text: string): Model {
-  const story = new Story(plainForm(text));
+  const story = new Story(plainForm(withQuotient(text)));
   need(story.says(/\b(?:numbers|integers|another|other)\b/) && !story.says(/\b(?:consecutive|even|odd)\b/));
   const bySize = story.says(
     /\bthe (?:larger|greater|bigger|smaller|lesser)\b|\bdifference (?:of|between) (?:them|(?:the )?(?:2 )?[a-z ]*s\b)/,
@@ -175,6 +209,8 @@ const COMMANDS: readonly (readonly [RegExp, string])[] = [
   [/^subtract (.+?) from (.+)$/i, 'the difference of $2 and $1'],
   [/^multiply (.+?) (?:by|and) (.+)$/i, 'the product of $1 and $2'],
   [/^divide (.+?) by (.+)$/i, 'the quotient of $1 and $2'],
+  [/^increase (.+?) by (.+)$/i, '$2 more than $1'],
+  [/^(?:decrease|reduce) (.+?) by (.+)$/i, '$2 less than $1'],
   [/^(?:find|calculate|compute|evaluate|simplify|work out) /i, ''],
 ];
 
@@ -191,7 +227,9 @@ const WHOLE_FIRST = new RegExp(`^what ${PERCENT} of (${NUMBER}) is (${NUMBER})\\
 const PART_FIRST = [
   `(${NUMBER}) is what ${PERCENT} of (${NUMBER})`,
   `what ${PERCENT} is (${NUMBER}) (?:out )?of (${NUMBER})`,
-  `(?:what is |write )?(${NUMBER}) out of (${NUMBER}) (?:as a|is what) ${PERCENT}`,
+  `(?:what is |write |express )?(${NUMBER}) out of (${NUMBER}) (?:as a|is what) ${PERCENT}`,
+  `(?:what is|write|express) (${NUMBER}) as a ${PERCENT} of (${NUMBER})`,
+  `(?:an? )?[a-z]+ (?:got|scored) (${NUMBER}) out of (${NUMBER})(?: (?:on|in) (?:an?|the|his|her) (?:[a-z]+ )?(?:test|quiz|exam))?\\. what (?:${PERCENT} did (?:he|she) (?:get|score)|(?:is|was) (?:his|her) (?:score|mark|grade) as a ${PERCENT})`,
 ].map((source) => new RegExp(`^${source}\\W*$`, 'i'));
 
 /** "110 is what percent of 88?" */

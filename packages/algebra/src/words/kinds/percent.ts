@@ -1,5 +1,6 @@
-import { minus, Model, stated, times } from '../model';
-import { misread, need, Story, type Mention } from '../reading/story';
+import { minus, Model, plus, stated, times } from '../model';
+import { grammar } from '../reading/grammar';
+import { misread, need, NUMBER, Story, valueOf, type Mention } from '../reading/story';
 import { keysOf } from '../reading/vocabulary';
 
 const RISE = 'increase|raise|gain|growth|rise';
@@ -161,5 +162,38 @@ export function shareOfIncome(text: string): Model {
   model.fact(times(stated(whole), rate.tree), stated(part), 'The whole times the percent is the part');
   model.asked = [rate];
   story.finish('percent percentage per each total monthly weekly gets spends spent');
+  return model;
+}
+
+const changedIn = grammar(
+  `(?:(?:an?|the) (?<thing>[a-z]+) (?:costs?|has a (?<attribute>[a-z]+) of)|the (?<quantity>[a-z]+) of (?:an?|the) [a-z]+ (?:is|was)) (?<size>${NUMBER})\\. ` +
+    `(?:if )?(?:it|(?:the|its) (?<subject>[a-z]+)) (?:is |was )?(?:(?<rises>increase[sd]|rises|rose|grows|grew|(?:goes|went) up)|decrease[sd]|falls|fell|drops|dropped|(?:goes|went) down) by (?<rate>${NUMBER})%[.,] ` +
+    '(?:what is|find) (?:the|its) new (?<asked>[a-z]+)[.?]',
+);
+
+/** "A bike costs $200. Its price rises by 10%. What is the new price?" */
+export function afterPercentChange(text: string): Model {
+  const {
+    thing,
+    attribute,
+    quantity,
+    size = '',
+    subject,
+    rises,
+    rate = '',
+    asked = '',
+  } = changedIn(text.toLowerCase()) ?? misread();
+  const name = (word: string): string => word.replace(/^cost$/, 'price');
+  const changed = name(attribute ?? quantity ?? 'price');
+  need(name(asked) === changed && (subject === undefined || subject === thing || name(subject) === changed));
+  const model = new Model('Percent change');
+  const result = model.quantity('n', `the new ${asked}`, size.includes('$') ? '$' : '', 'positive');
+  const old = stated({ value: valueOf(size), digits: size, unit: '' });
+  model.fact(
+    result.tree,
+    (rises ? plus : minus)(old, times(stated({ value: valueOf(rate), digits: rate, unit: '%' }), old)),
+    `The new ${asked} is the old one ${rises ? 'plus' : 'minus'} ${rate}% of it`,
+  );
+  model.asked = [result];
   return model;
 }

@@ -1,7 +1,11 @@
+import { fraction } from '@algebra-photo-solver/notation';
 import { Model, plus, type Quantity, stated, times } from '../model';
+import { grammar } from '../reading/grammar';
 import { addFacts, readEquality } from '../reading/statements';
-import { misread, need, only, Story } from '../reading/story';
+import { misread, need, NUMBER, only, Story } from '../reading/story';
 import { keysOf, stem, unitsAskedIn } from '../reading/vocabulary';
+import { sizeOf } from '../stories/tally';
+import { amountOf, DOLLARS, isA, NAME, needPlain, THING } from '../stories/things';
 import { nounsFor } from './figureParts';
 
 /** "She bought 7 notebooks for $24.50. How much did each cost?" */
@@ -79,5 +83,47 @@ export function twoPieces(text: string): Model {
   model.asked = asked === 'the longer' ? [first] : asked === 'the shorter' ? [second] : [first, second];
   story.takeHeadcount(2);
   story.finish('cut divided piece pieces each both longer shorter');
+  return model;
+}
+
+const EQUALLY = '(?:equally|evenly)';
+const sharingIn = grammar(
+  `(?:${NAME} (?:has|had|baked|made|bought|picked) (?<had>${NUMBER})(?: (?<hadThing>${THING}))?(?:\\. [a-z]+| and) (?:wants to )?(?:share|divide|split|put)[sd]? (?:them|it)|` +
+    `(?:${NAME} (?:share|divide|split|put)[sd]? )?(?<size>${NUMBER})(?: (?<thing>${THING}))?(?: (?:is|are|was|were) (?:shared|divided|split))?) ` +
+    `${EQUALLY} (?:among|between|into|in) (?:his |her )?(?<count>\\d+) (?<sharers>${THING})\\. how (?:much(?: money)?|many(?: (?<asked>${THING}))?) ` +
+    `(?:(?:does|did|will) each(?: (?<getter>[a-z]+))? (?:get|receive|have)|(?:are|is|will be|were)(?: there)? in each(?: (?<holder>[a-z]+))?)\\?`,
+);
+
+/** "She shares 24 plums equally among 6 friends." With "with 6 friends", she may be a seventh. */
+export function equalShares(text: string): Model {
+  const said =
+    sharingIn(
+      text
+        .toLowerCase()
+        .replace(
+          /^there (?:are|were) (\d+ [a-z ]+)\. (\d+ [a-z]+) shared? them equally\./,
+          '$1 are shared equally among $2.',
+        )
+        .replace(
+          /^(?:there (?:are|were) )?(\d+ [a-z ]+?)(?: are| were)? (?:arranged|divided|split|put) in(?:to)? (\d+) equal /,
+          '$1 are divided equally into $2 ',
+        ),
+    ) ?? misread();
+  const { had, size = had ?? '', count = '', sharers = '', asked, getter, holder = getter } = said;
+  const named = said.thing ?? said.hadThing;
+  const thing = named ?? DOLLARS;
+  needPlain(thing, sharers);
+  need(
+    size.includes('$') === (named === undefined) &&
+      isA(thing, asked ?? (/how much/i.test(text) ? 'money' : thing)),
+  );
+  need(holder === undefined || holder === 'one' || isA(sharers, holder));
+  const model = new Model('Arithmetic story');
+  model.asked = [amountOf(model, 'each share', thing, [sizeOf(size)])];
+  model.fact(
+    only(model.asked).tree,
+    fraction(sizeOf(size), sizeOf(count)),
+    'Each share is the whole divided by the number of shares',
+  );
   return model;
 }

@@ -20,9 +20,12 @@ const LESS = 'less|fewer|smaller|shorter|narrower|lower|younger|lighter|slower|c
 const pattern = (source: string): RegExp => new RegExp(`^(?:${source})$`, 'i');
 const PLAIN_AMOUNT = pattern(`(${NUMBER})((?: (?:square )?(?:${UNIT}))?)(?: old| long| wide| high| tall)?`);
 const OFFSET = pattern(`(${AMOUNT}) (?:(${MORE})|${LESS}) than (.+)`);
+const PERCENT_OFFSET = pattern(`(${NUMBER})% (?:(more|greater) than|less than|off) (${NUMBER})`);
 const MULTIPLE = pattern(`(${NUMBER}) times (?:as [a-z]+ as )?(.+)`);
 const PART = pattern(String.raw`(\d+/\d+|\d*\.\d+(?= of)|${NUMBER}(?=%))(%?) (?:of |as [a-z]+ as )?(.+)`);
-const COMBINATION = pattern('(?:the |a )?(sum|total|difference|product|quotient) (?:of|between) (.+)');
+const COMBINATION = pattern(
+  '(?:the |a )?(sum|total|difference|product|quotient|average|mean) (?:of|between) (.+)',
+);
 const FUNCTION = pattern(
   '(?:the (square root|square|cube|opposite|reciprocal) of (.+))|(?:its (square|cube|opposite|reciprocal))',
 );
@@ -87,6 +90,7 @@ function readJoined(text: string, separator: RegExp, nouns: Nouns, join?: Join):
 
 function readCombination(text: string, nouns: Nouns): Expression | null {
   const [, name = '', operands = ''] = COMBINATION.exec(text) ?? [];
+  if (/^(?:average|mean)$/i.test(name)) return readAverage(operands, nouns);
   const join = COMBINED[name.toLowerCase()];
   if (join === undefined || INFIX_WORD.test(operands)) return null;
   const [, squared] = /^(?:the squares of|their squares) ?(.*)$/i.exec(operands) ?? [];
@@ -96,6 +100,22 @@ function readCombination(text: string, nouns: Nouns): Expression | null {
   return members
     .map((member) => (squared === undefined ? member : power(member, amount(2))))
     .reduce((a, b) => join(a, b));
+}
+
+function readAverage(text: string, nouns: Nouns): Expression | null {
+  const items = nouns.many?.(text) ?? text.split(/,? and |, /).map((item) => readPhrase(item, nouns));
+  const isRead = items.length > 1 && !INFIX_WORD.test(text);
+  return isRead && items.every((item) => item !== null)
+    ? fraction(plus(...items), amount(items.length))
+    : null;
+}
+
+/** "20% more than 50". Only of a plain number, since "20% more than 10%" could be 12% or 30%. */
+function readPercentOffset(text: string, nouns: Nouns): Expression | null {
+  const [, digits, isMore, baseText = ''] = PERCENT_OFFSET.exec(text) ?? [];
+  const base = digits === undefined ? null : readAmount(baseText, nouns);
+  if (digits === undefined || base === null) return null;
+  return (isMore ? plus : minus)(base, times(stated({ value: valueOf(digits), digits, unit: '%' }), base));
 }
 
 function readList(text: string, join: Join, nouns: Nouns): Expression | null {
@@ -118,7 +138,7 @@ function readScaled(text: string, nouns: Nouns): Expression | null {
 /** An amount in words, such as "7 less than 3 times the number of nickels"; null unless every word is read. */
 export function readPhrase(text: string, nouns: Nouns): Expression | null {
   spend(50);
-  const plain = readAmount(text, nouns) ?? readCombination(text, nouns);
+  const plain = readAmount(text, nouns) ?? readPercentOffset(text, nouns) ?? readCombination(text, nouns);
   if (plain !== null) return plain;
 
   const [, offset, isMore, compared] = OFFSET.exec(text) ?? [];

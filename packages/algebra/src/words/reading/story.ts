@@ -27,10 +27,20 @@ export function misread(): never {
   throw NOT_UNDERSTOOD;
 }
 
-export const NOT_UNDERSTOOD = new Decline(
+const NOT_UNDERSTOOD = new Decline(
   'unsupported',
   'I could not turn every part of this word problem into an equation. If you can write the equation, type that instead.',
 );
+
+/** What `read` gives, or nothing if it misreads. */
+export function understood<Reading>(read: () => Reading): Reading[] {
+  try {
+    return [read()];
+  } catch (error) {
+    if (error !== NOT_UNDERSTOOD) throw error;
+    return [];
+  }
+}
 
 export function need(condition: unknown): asserts condition {
   if (!condition) misread();

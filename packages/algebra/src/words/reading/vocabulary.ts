@@ -47,13 +47,25 @@ const IRREGULAR: Readonly<Record<string, string>> = {
   kids: 'child',
   men: 'man',
   women: 'woman',
-  pennies: 'penny',
   people: 'person',
+  feet: 'foot',
+  geese: 'goose',
+  mice: 'mouse',
+  buses: 'bus',
+  bus: 'bus',
+  leaves: 'leaf',
+  loaves: 'loaf',
+  shelves: 'shelf',
 };
 
 export function stem(word: string): string {
   const bare = word.replace(/'s?$/, '');
-  return IRREGULAR[bare] ?? bare.replace(/ies$/, 'y').replace(/(?<=ss|ch|sh|x)es$|(?<!s)s$/, '');
+  return (
+    IRREGULAR[bare] ??
+    bare
+      .replace(/(?<!\b(?:cook|brown|mov|calor|smooth|p|t))ies$/, 'y')
+      .replace(/(?<=ss|ch|sh|x|(?:tomat|potat|mang)o)es$|(?<!s)s$/, '')
+  );
 }
 
 /** The stems of the words that carry meaning. */
