@@ -2,6 +2,7 @@ import { dirname } from 'node:path';
 import { ZodError } from 'zod';
 import { BATCH_KINDS, type Answerer } from './batchKinds';
 import { readText } from './files';
+import { optimiseOnlyHotWebAssembly } from './webAssembly';
 
 interface Line {
   readonly number: number;
@@ -45,6 +46,7 @@ function showProgress(text: string): void {
 }
 
 export async function batch(kind: keyof typeof BATCH_KINDS, file: string): Promise<void> {
+  optimiseOnlyHotWebAssembly();
   const lines = linesOf(await readText(file));
   const hasPhotos = lines.some(({ fields }) => fields?.file);
   const answerer = await BATCH_KINDS[kind](dirname(file), hasPhotos);

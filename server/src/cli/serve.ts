@@ -3,6 +3,7 @@ import { hasWebApp } from '../http/webApp';
 import { readServerSettings, type ServerSettings } from '../settings/server';
 import { startServer, type RunningServer } from '../start';
 import { createLog } from '../support/log';
+import { optimiseOnlyHotWebAssembly } from './webAssembly';
 
 const SHOWN_AS_LOCALHOST = ['127.0.0.1', '0.0.0.0', '::'];
 
@@ -21,6 +22,7 @@ function startUpLines(
 }
 
 export async function serve(): Promise<void> {
+  optimiseOnlyHotWebAssembly();
   const settings = readServerSettings(process.env);
   // The log has standard error to itself, and the lines meant for a person go to standard output.
   const log = createLog(settings.logLevel, process.stderr);
