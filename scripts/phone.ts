@@ -1,24 +1,37 @@
 import { networkInterfaces } from 'node:os';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ensureAllBuilt } from './build';
 import { runCommandLine } from './commandLine';
 import { expo } from './expo';
 
+const EVERY_ADDRESS = ['0.0.0.0', '::'];
+
 function localAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
   const found = addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal);
-  if (!found) throw new Error('This computer is on no network that a phone could share.');
-  return found.address;
+  if (found) return found.address;
+  console.error('This computer is on no network that a phone could share.');
+  process.exit(2);
 }
 
-const host = process.env.HOST || localAddress();
-const apiUrl = `http://${host}:${process.env.PORT || 8080}`;
+async function untilHealthy(url: string): Promise<void> {
+  while (!(await fetch(`${url}/health`).catch(() => null))?.ok) await sleep(200);
+}
+
+const host = (process.env.HOST ||= localAddress());
+const forPhone = EVERY_ADDRESS.includes(host) ? localAddress() : host;
+const apiUrl = `http://${forPhone}:${process.env.PORT || 8080}`;
 
 await ensureAllBuilt();
-Object.assign(process.env, { HOST: host, TEST_STORE: process.env.TEST_STORE ?? '1' });
-await Promise.all([
-  runCommandLine('serve'),
+process.env.TEST_STORE ??= '1';
+process.env.LOG_LEVEL ??= 'warn';
+// A server that cannot start has said why, and no QR code should hide that.
+const serving = runCommandLine('serve').then(() => process.exitCode && process.exit());
+await untilHealthy(apiUrl);
+try {
+  await expo('start --go', { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: forPhone });
+} finally {
   // Expo takes Ctrl-C as a key press, so the server has to be told.
-  expo('start --go', { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host }).finally(() =>
-    process.kill(process.pid, 'SIGINT'),
-  ),
-]);
+  process.kill(process.pid, 'SIGINT');
+  await serving;
+}
