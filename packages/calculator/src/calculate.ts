@@ -4,7 +4,7 @@ import { evaluate } from './evaluation/evaluate';
 import { IMPRECISE, type AngleMode, type Pass } from './evaluation/pass';
 import { isModest } from './evaluation/range';
 import { isExact, rationalOf, signOf, toBall, type Value } from './evaluation/value';
-import type { Fault } from './faults';
+import { type Fault, NoValue } from './faults';
 import { ballToNumber, floorLog2, widthLog2 } from './numbers/ball';
 import { exactText, type Exact } from './numbers/exact';
 import type { Rational } from './numbers/rational';
@@ -14,6 +14,8 @@ const FULL_WORK = 120_000_000;
 /** Enough for an identity of a few functions, and little enough to spend on every key. */
 const LIVE_WORK = 2_500_000;
 const DOUBLE_BITS = 56;
+/** Every result must be valid input, and this would not be. */
+const ROUNDED_OUT_OF_RANGE = '×10^1000';
 
 /** Without a result, both formats hold the error's text. */
 export interface Calculation extends Display {
@@ -36,6 +38,7 @@ function malformed({ code, message, span }: ParseFault): Calculation {
 
 function readResult(value: Value, pass: Pass): Calculation {
   const { decimal, fraction } = displayOf(value, pass);
+  if (decimal.endsWith(ROUNDED_OUT_OF_RANGE)) throw new NoValue('overflow');
   return { decimal, fraction, fault: null, exact: isExact(value) ? value : null };
 }
 
