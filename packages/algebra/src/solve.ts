@@ -1,5 +1,5 @@
 import { RationalError } from '@algebra-photo-solver/calculator';
-import { isExpression, type Statement } from '@algebra-photo-solver/notation';
+import { isExpression, print, type Statement } from '@algebra-photo-solver/notation';
 import { inAskedForm } from './askedForm';
 import { checkAnswer } from './check';
 import { Decline, type DeclineReason } from './core/decline';
@@ -25,10 +25,17 @@ function problemTypeOf(tree: Statement): ProblemType {
 function stepsFor(problem: Solvable): Worked {
   if (problem.kind === 'words') return workWordProblem(problem.text, problem.task.rounding);
   if (problem.kind === 'working') return judgeWorking(problem.lines, problem.task);
-  const { tree, task } = problem;
-  return withinBudget(() =>
+  const { tree, task, isUnasked } = problem;
+  const worked = withinBudget(() =>
     inAskedForm(isExpression(tree) ? workExpression(tree, task) : workStatement(tree, task), tree, task),
   );
+  if (!isUnasked) return worked;
+  const explanation = 'Nothing is asked about this function, so find its zeros: set its formula equal to 0.';
+  return {
+    ...worked,
+    topic: 'Zeros of a function',
+    steps: [{ math: print(tree), explanation }, ...worked.steps],
+  };
 }
 
 function solveChecked(problem: Solvable): Outcome {

@@ -14,6 +14,7 @@ export type Goal =
   | 'factor'
   | 'divide'
   | 'rationalize'
+  | 'complete-the-square'
   | 'to-decimal'
   | 'to-percent'
   | 'to-fraction'

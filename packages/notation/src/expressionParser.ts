@@ -196,8 +196,7 @@ export class ExpressionParser {
     if (token.type === 'symbol' || token.type === 'stray' || token.type === 'end')
       throw this.tokens.unexpected();
     this.tokens.next();
-    const node = this.atomFrom(token);
-    return { ...node, span: this.tokens.spanFrom(token.start) };
+    return Object.assign(this.atomFrom(token), { span: this.tokens.spanFrom(token.start) });
   }
 
   private atomFrom(token: Token): Expression {

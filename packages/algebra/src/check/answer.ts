@@ -35,6 +35,7 @@ function isRoundedAsAsked(answer: string, { rounding }: Task): boolean {
 export function check(problem: string, note: string, answer: string): Verdict {
   const read = readProblem(problem, note);
   if (read.kind !== 'maths' && read.kind !== 'working') return 'unknown';
+  if (read.kind === 'maths' && read.isUnasked) return 'unknown';
   const tree = read.kind === 'maths' ? read.tree : read.lines[0];
   return tree && isRoundedAsAsked(answer, read.task) ? checkAnswer(tree, read.task, answer) : 'unknown';
 }

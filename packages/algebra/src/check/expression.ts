@@ -80,6 +80,8 @@ function isInAskedForm(result: Expression, answer: Answer, task: Task): boolean 
       return isWhole || (isPlainNumber(result) && (kind === 'mixed' || isProper(result)));
     case 'to-scientific':
       return isScientific(result);
+    case 'complete-the-square':
+      return nodesOf(result).filter((node) => node.kind === 'variable').length === 1;
     case 'rationalize':
       return !hasRootBelow(result);
     default:

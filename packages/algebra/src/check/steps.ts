@@ -111,7 +111,8 @@ function judgeOf(problem: Statement, task: Task): Judge {
 export function checkSteps(problem: string, note: string, mathLines: readonly string[]): Verdict {
   // A student's working is quoted with its mistakes, so only plain problems have steps to check.
   const stated = readProblem(problem, note);
-  if (stated.kind !== 'maths' || mathLines.length === 0 || mathLines.length > MAX_LINES) return 'unknown';
+  if (stated.kind !== 'maths' || stated.isUnasked || mathLines.length === 0 || mathLines.length > MAX_LINES)
+    return 'unknown';
   const { tree, task } = stated;
   const letters = variablesOf(tree);
   return verdictOf(() => {

@@ -118,6 +118,7 @@ function splitByEvaluation(polynomial: Polynomial, name: string, other: string):
 
 /** The different irreducible factors of a primitive polynomial. */
 function irreduciblesOf(polynomial: Polynomial): Polynomial[] {
+  if (polynomial.degree() === 1) return [polynomial];
   const [name, other] = polynomial.variables().sort((a, b) => polynomial.degree(a) - polynomial.degree(b));
   if (name === undefined) return [];
   if (other === undefined && polynomial.degree() === 2) return splitQuadratic(polynomial, name);
@@ -134,13 +135,17 @@ function irreduciblesOf(polynomial: Polynomial): Polynomial[] {
 /** The complete factorization over the rationals. */
 export function factorize(polynomial: Polynomial): Factorization {
   const common = commonMonomial(polynomial);
-  let rest = divide(polynomial.primitive(), common).quotient;
+  const primitive = polynomial.primitive();
+  let rest = common.degree() === 0 ? primitive : divide(primitive, common).quotient;
   const variables = common
     .variables()
     .map((name) => ({ base: Polynomial.variable(name), power: common.degree(name) }));
-  const brackets = irreduciblesOf(rest)
+  const bases = irreduciblesOf(rest);
+  const hasRepeats = bases.reduce((degree, base) => degree + base.degree(), 0) < rest.degree();
+  const brackets = bases
     .sort((a, b) => a.degree() - b.degree() || a.terms.length - b.terms.length)
     .map((base) => {
+      if (!hasRepeats) return { base, power: 1 };
       let power = 0;
       for (let next; (next = exactQuotient(rest, base)); power++) rest = next;
       return { base, power };

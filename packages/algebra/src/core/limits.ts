@@ -10,24 +10,25 @@ const WORK_BUDGET = 70_000;
 /** Judging lines of working solves each one of them. */
 export const BUDGET_FOR_LINES = 5 * WORK_BUDGET;
 
-let workLeft = Infinity;
+/** A field, since engines allocate for every fraction stored in a plain variable. */
+const work = { left: Infinity };
 
 export function tooLarge(what: string): Decline {
   return new Decline('limit', `${what} too large to work through step by step.`);
 }
 
 export function spend(units: number): void {
-  workLeft -= units;
-  if (workLeft < 0) throw tooLarge('This problem is');
+  work.left -= units;
+  if (work.left < 0) throw tooLarge('This problem is');
 }
 
-/** Runs `work` on a fresh budget, or on the caller's if one is already running. */
-export function withinBudget<Result>(work: () => Result, budget = WORK_BUDGET): Result {
-  if (workLeft !== Infinity) return work();
-  workLeft = budget;
+/** Runs `job` on a fresh budget, or on the caller's if one is already running. */
+export function withinBudget<Result>(job: () => Result, budget = WORK_BUDGET): Result {
+  if (work.left !== Infinity) return job();
+  work.left = budget;
   try {
-    return work();
+    return job();
   } finally {
-    workLeft = Infinity;
+    work.left = Infinity;
   }
 }

@@ -7,9 +7,17 @@ const ONE_WORD = 1n << 64n;
 /** Keeping a fraction in lowest terms takes time by the square of its length. */
 function workOn(terms: readonly Monomial[]): number {
   return terms.reduce((work, { coefficient: { numerator, denominator } }) => {
-    const size = abs(numerator) * denominator;
+    const size = denominator === 1n ? abs(numerator) : abs(numerator) * denominator;
     return work + (size < ONE_WORD ? 1 : (bitLength(size) / 64) ** 2);
   }, 0);
+}
+
+/** Most lists of terms are in order already, and sorting even a short one is slow. */
+function inStandardOrder(terms: readonly Monomial[]): readonly Monomial[] {
+  const isInOrder = terms.every(
+    (term, at) => at === 0 || comparePowers((terms[at - 1] as Monomial).powers, term.powers) <= 0,
+  );
+  return isInOrder ? terms : [...terms].sort((a, b) => comparePowers(a.powers, b.powers));
 }
 
 /** An immutable polynomial over the rationals, in any number of variables. */
@@ -27,7 +35,7 @@ export class Polynomial {
   static of(terms: readonly Monomial[]): Polynomial {
     spend(workOn(terms));
     const combined: Monomial[] = [];
-    for (const term of [...terms].sort((a, b) => comparePowers(a.powers, b.powers))) {
+    for (const term of inStandardOrder(terms)) {
       const last = combined[combined.length - 1];
       if (last && comparePowers(last.powers, term.powers) === 0) {
         combined[combined.length - 1] = { ...term, coefficient: last.coefficient.add(term.coefficient) };

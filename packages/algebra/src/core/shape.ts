@@ -43,6 +43,10 @@ export function baseOf(factor: Expression): Expression {
   return factor.kind === 'power' ? factor.base : factor;
 }
 
+export function divisorOf(tree: Expression): Expression | null {
+  return tree.kind === 'fraction' ? tree.denominator : tree.kind === 'divide' ? tree.divisor : null;
+}
+
 export function termsOf(tree: Expression): readonly Expression[] {
   return tree.kind === 'sum' ? tree.terms : [tree];
 }

@@ -11,7 +11,7 @@ import {
 import { Atoms, fromMonomial, toPolynomial } from '../core/convert';
 import { hasDecimal } from '../core/numbers';
 import type { Polynomial } from '../core/polynomial';
-import { contains, keyOf } from '../core/shape';
+import { contains, divisorOf, keyOf } from '../core/shape';
 import type { Method, Task } from '../types';
 import type { Rewrite } from './moves';
 import { inReadingOrder, joinTerms } from './terms';
@@ -44,10 +44,6 @@ export function replaceParts<Tree extends Statement>(
   change: (node: Expression) => Expression | null,
 ): Tree {
   return mapChildren(tree, (child) => change(child) ?? replaceParts(child, change));
-}
-
-function divisorOf(tree: Expression): Expression | null {
-  return tree.kind === 'fraction' ? tree.denominator : tree.kind === 'divide' ? tree.divisor : null;
 }
 
 function isArithmetic(tree: Expression): boolean {

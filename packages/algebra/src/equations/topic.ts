@@ -1,7 +1,7 @@
 import { type Expression, nodesOf } from '@algebra-photo-solver/notation';
+import { isLogarithm } from '../core/logarithm';
 import type { Line } from './line';
 import { insideBars } from './rules/absolute';
-import { logOf } from './rules/logarithm';
 import { rationalOf } from './values';
 
 /** The kind of equation or inequality, as a textbook's chapter would name it: "Quadratic". */
@@ -11,7 +11,7 @@ export function familyOf(line: Line): string {
   const parts = nodesOf(line.relation).filter(line.has);
   const isRadical = (node: Expression): boolean =>
     node.kind === 'root' || (node.kind === 'power' && rationalOf(node.exponent)?.isInteger() === false);
-  if (parts.some(logOf)) return 'Logarithmic';
+  if (parts.some(isLogarithm)) return 'Logarithmic';
   if (parts.some((node) => node.kind === 'power' && line.has(node.exponent))) return 'Exponential';
   if (parts.some(isRadical)) return 'Radical';
   return parts.some(insideBars) ? 'Absolute value' : 'Rational';

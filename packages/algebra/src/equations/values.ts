@@ -3,6 +3,7 @@ import { type Expression, negate, print, type RelationSign, sum } from '@algebra
 import { approximationOf, signOf } from '../core/constants';
 import { toPolynomial } from '../core/convert';
 import { Decline } from '../core/decline';
+import { isLogarithm } from '../core/logarithm';
 import { numberTree, numberValue } from '../core/numbers';
 import { contains, hasImaginary, hasVariable } from '../core/shape';
 import { simplified } from '../expressions/simplify';
@@ -73,14 +74,10 @@ export interface Style {
   readonly positiveVariables: boolean;
 }
 
-function isLog(node: Expression): boolean {
-  return node.kind === 'log' || (node.kind === 'call' && node.name === 'ln');
-}
-
 /** √(10/π) and e^(-1/2) would only get longer, with their denominators rationalized. */
 function isBestLeft(node: Expression): boolean {
   const isTranscendental = (part: Expression): boolean =>
-    isLog(part) || (part.kind === 'constant' && part.name !== 'i');
+    isLogarithm(part) || (part.kind === 'constant' && part.name !== 'i');
   if (node.kind === 'root')
     return node.radicand.kind === 'fraction' && contains(node.radicand.denominator, isTranscendental);
   const exponent = node.kind === 'power' && node.base.kind === 'constant' ? numberValue(node.exponent) : null;
@@ -89,7 +86,7 @@ function isBestLeft(node: Expression): boolean {
 
 /** ln(9)/(ln(6) - ln(2)) is 2, which no rule of the simplifier shows. */
 function hiddenRational(tree: Expression): Rational | null {
-  const value = contains(tree, isLog) ? toNumber(tree) : NaN;
+  const value = contains(tree, isLogarithm) ? toNumber(tree) : NaN;
   const denominator = SMALL_DENOMINATORS.find(
     (times) => Math.abs(value * times - Math.round(value * times)) < 1e-9,
   );

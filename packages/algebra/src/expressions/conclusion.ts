@@ -2,11 +2,12 @@ import { type Expression, print } from '@algebra-photo-solver/notation';
 import { approximationOf, hasPi, isTrigonometric, withApproximation } from '../core/constants';
 import { fromPolynomial, toPolynomial } from '../core/convert';
 import { listed } from '../core/listed';
-import { hasDecimal, numberValue } from '../core/numbers';
+import { numberValue } from '../core/numbers';
 import { baseOf, contains, hasVariable, unsigned } from '../core/shape';
 import type { Task } from '../types';
 import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
 import { partsOf } from './term';
+import { callsForDecimal } from './conversions';
 import type { Working } from './working';
 
 function whySimplest(expression: Expression): string {
@@ -97,7 +98,8 @@ export function conclude(working: Working, problem: Expression, task: Task): str
     }
     return approximate;
   }
-  const wantsDecimal = task.goal === 'to-decimal' || (hasDecimal(problem) && !task.goal?.startsWith('to-'));
+  const wantsDecimal =
+    task.goal === 'to-decimal' || (callsForDecimal(problem) && !task.goal?.startsWith('to-'));
   const neverEnds = wantsDecimal && unsigned(current).kind === 'fraction' && approximationOf(current);
   if (neverEnds && numberValue(current)?.toDecimalText() === null) {
     const rounded = `${exact} ≈ ${neverEnds.decimal}`;

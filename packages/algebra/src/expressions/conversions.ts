@@ -1,7 +1,15 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, number, power, print, product } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  fraction,
+  nodesOf,
+  number,
+  power,
+  print,
+  product,
+} from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
-import { HUNDRED, TEN, numberTree, numberValue } from '../core/numbers';
+import { hasDecimal, HUNDRED, TEN, numberTree, numberValue } from '../core/numbers';
 import { magnitudeOf } from '../core/rounding';
 import { unsigned } from '../core/shape';
 import { type Line, simplifySteps } from './simplify';
@@ -26,6 +34,13 @@ function mixedTree(value: Rational): Expression {
     numerator: `${left}`,
     denominator: `${denominator}`,
   });
+}
+
+/** A problem with decimals is answered in them, and so is 17 ÷ 5, which has no fraction to keep to. */
+export function callsForDecimal(problem: Expression): boolean {
+  const kinds = nodesOf(problem).map(({ kind }) => kind);
+  const isPlain = kinds.every((kind) => ['number', 'sum', 'negate', 'product', 'divide'].includes(kind));
+  return hasDecimal(problem) || (isPlain && kinds.includes('divide'));
 }
 
 /** 7/3 → 2 1/3 */

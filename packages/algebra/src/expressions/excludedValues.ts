@@ -13,15 +13,13 @@ import { Atoms, fromPolynomial, toRatio } from '../core/convert';
 import { factorize } from '../core/factorize';
 import { numberTree } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-import { hasVariable } from '../core/shape';
+import { divisorOf, hasVariable } from '../core/shape';
 import { indexOf } from './engine/signs';
 import { simplified } from './simplify';
 import { exponentValue } from './term';
 
-function divisorOf(node: Expression): Expression | null {
-  if (node.kind === 'fraction') return node.denominator;
-  if (node.kind === 'divide') return node.divisor;
-  return node.kind === 'power' && (exponentValue(node)?.sign() ?? 1) <= 0 ? node.base : null;
+function nonZeroPartOf(node: Expression): Expression | null {
+  return node.kind === 'power' && (exponentValue(node)?.sign() ?? 1) <= 0 ? node.base : divisorOf(node);
 }
 
 /** Irreducible polynomials whose zeros are those of `tree`. That of √x - 2 is x - 4; harder roots are left out. */
@@ -45,7 +43,7 @@ function zeroFactorsOf(tree: Expression): Polynomial[] {
 export function nonZeroFactorsOf(...expressions: Expression[]): Polynomial[] {
   const factors = expressions
     .flatMap(nodesOf)
-    .flatMap((node) => divisorOf(node) ?? [])
+    .flatMap((node) => nonZeroPartOf(node) ?? [])
     .flatMap(zeroFactorsOf);
   return factors.filter((factor, place) => factors.findIndex((other) => other.equals(factor)) === place);
 }

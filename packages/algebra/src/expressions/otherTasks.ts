@@ -10,12 +10,13 @@ import {
 } from '@algebra-photo-solver/notation';
 import { raised, toPolynomial } from '../core/convert';
 import { tooLarge } from '../core/limits';
+import { logarithmOf } from '../core/logarithm';
 import { hasDecimal, numberValue } from '../core/numbers';
 import { rootOf } from '../core/roots';
 import { baseOf, contains, hasVariable, termsOf, unsigned } from '../core/shape';
 import { EXPLANATIONS } from './engine/explanations';
 import { primePowers } from './primes';
-import { condensed, logarithmOf } from './rules/logarithms';
+import { condensed } from './rules/logarithms';
 import { type Line, simplified, simplifySteps } from './simplify';
 import {
   exponentOf,

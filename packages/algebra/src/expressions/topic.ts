@@ -1,9 +1,9 @@
 import { childrenOf, type Expression } from '@algebra-photo-solver/notation';
 import { isTrigonometric } from '../core/constants';
+import { isLogarithm } from '../core/logarithm';
 import { hasDecimal, numberValue, numeralValue } from '../core/numbers';
 import { baseOf, contains, hasSum, hasVariable, unsigned } from '../core/shape';
 import type { ProblemType } from '../types';
-import { logarithmOf } from './rules/logarithms';
 import { exponentValue, isImaginaryUnit, partsOf } from './term';
 
 interface Kind {
@@ -48,7 +48,7 @@ const GENERAL: Kind = { topic: 'Order of operations', type: 'expression', fits: 
 const KINDS: readonly Kind[] = [
   { topic: 'Complex numbers', type: 'expression', fits: anywhere(isImaginaryUnit) },
   { topic: 'Trigonometry', type: 'other', fits: anywhere(isTrigonometric) },
-  { topic: 'Logarithms', type: 'other', fits: anywhere((node) => logarithmOf(node) !== null) },
+  { topic: 'Logarithms', type: 'other', fits: anywhere(isLogarithm) },
   {
     topic: 'Rational exponents',
     type: 'power',

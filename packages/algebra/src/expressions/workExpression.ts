@@ -9,8 +9,10 @@ import { Polynomial } from '../core/polynomial';
 import { contains, hasSum, hasVariable, unsigned } from '../core/shape';
 import { givenValues, substitute } from '../core/substitute';
 import type { Goal, Task, Worked } from '../types';
+import { completedSquare } from './completedSquare';
 import { conclude, whyFinished, whyPrime } from './conclusion';
 import {
+  callsForDecimal,
   percentAsFraction,
   toDecimal,
   toFraction,
@@ -43,7 +45,10 @@ const simplify: Work = (working, task) => {
   const problem = working.current;
   working.simplify(task);
   working.add(asRealPlusImaginary(working.current));
-  if (hasDecimal(problem) && !contains(problem, (node) => node.kind === 'power' && hasDecimal(node.exponent)))
+  if (
+    callsForDecimal(problem) &&
+    !contains(problem, (node) => node.kind === 'power' && hasDecimal(node.exponent))
+  )
     working.add(toDecimal(working.current));
   const hasMixed = unsigned(problem).kind !== 'mixed' && contains(problem, ({ kind }) => kind === 'mixed');
   if (hasMixed) working.add(toMixedNumber(working.current));
@@ -136,6 +141,10 @@ const WORK: Readonly<Partial<Record<Goal, Work>>> = {
   expand: simplify,
   rationalize,
   factor,
+  'complete-the-square': (working) => {
+    working.add(completedSquare(working.current));
+    return { topic: 'Completing the square' };
+  },
   divide: dividePolynomials,
   'to-decimal': converting('Decimals', (working) => working.add(toDecimal(working.current))),
   'to-percent': converting('Percent', (working) => working.add(toPercent(working.current))),
@@ -169,15 +178,15 @@ export function workExpression(expression: Expression, task: Task): Worked {
   const working = new Working(expression);
   const isEvaluating = putInValues(working, task);
   const start = working.current;
-  const usualTopic = isEvaluating ? 'Evaluating expressions' : kindOf(expression).topic;
+  const usualTopic = (): string => (isEvaluating ? 'Evaluating expressions' : kindOf(expression).topic);
   return withinBudget(() => {
     try {
-      const { topic = usualTopic, answer } = ((task.goal && WORK[task.goal]) ?? chooseTask)(working, task);
+      const { topic = usualTopic(), answer } = ((task.goal && WORK[task.goal]) ?? chooseTask)(working, task);
       return { topic, finalAnswer: answer ?? conclude(working, start, task), steps: working.steps };
     } catch (error) {
       if (!(error instanceof NoValue)) throw error;
       working.remark(error.answer, error.message);
-      return { topic: usualTopic, finalAnswer: error.answer, steps: working.steps };
+      return { topic: usualTopic(), finalAnswer: error.answer, steps: working.steps };
     }
   });
 }

@@ -41,5 +41,8 @@ export const HARMLESS_PHRASES: readonly string[] = [
   String.raw`(?:can|could|thank) u|like i(?:['’]m| am) (?:\d+|five)|(?:first|next|last) step|last (?:night|week|question)`,
   String.raw`i (?:got|get|think(?: it['’]s| it is)?) (?:[a-z] ?= ?)?-?[\d./]+|is that (?:right|correct)`,
   String.raw`(?:no|without) (?:negative exponents|rounding)|(?:do ?n['’]?t|do not) round`,
+  String.raw`(?:one|two|multi)[- ]step (?:equations?|inequalit(?:y|ies))|proportions?|(?:unknown|missing)(?: numbers?| values?)?(?=\W*$|[.:] )`,
+  String.raw`(?:and|then|by) graph(?:ing)?(?: (?:it|(?:its|their|the|each) solutions?(?: sets?)?))?|remember to|make sure|be sure to`,
+  String.raw`contain (?:only positive|no negative) exponents|such that|satisf(?:y|ies)|makes|true(?=\W*$)`,
   String.raw`real (?:solutions?|numbers?)|in degrees`,
 ];

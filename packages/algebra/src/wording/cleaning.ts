@@ -23,11 +23,12 @@ function withoutEquationNumbers(text: string): string {
   return /^(?:1,2(?:,3)?|i,ii(?:,iii)?)$/.test(labels) ? text.replace(label, '') : text;
 }
 
-/** Drops what a worksheet prints after a problem: "(2 marks)", and a line such as "x =" or "Answer: ___". */
+/** Drops what a worksheet prints after a problem: "(2 marks)", and a closing "x =" or "Answer: ___". */
 export function withoutFormFields(text: string): string {
   return withoutEquationNumbers(text)
     .replace(/ ?[([]\d+ (?:marks?|points?|pts?)[)\]]/gi, '')
-    .replace(/\n ?(?:[a-z] ?=|answer ?[:=]?) ?_*$/i, '');
+    .replace(/\n ?(?:[a-z] ?=|answer ?[:=]?) ?_*$/i, '')
+    .replace(/(?<==.*[\d)])[,;]? ([a-z]) ?=$/i, ', $1 = ?');
 }
 
 /** Drops what stands for the missing answer, as in "3 + 4 = ?", and a closing tick or full stop. */

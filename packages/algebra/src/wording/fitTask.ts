@@ -1,4 +1,5 @@
 import { isExpression, parse, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import { isLogarithm } from '../core/logarithm';
 import { hasDecimal } from '../core/numbers';
 import { contains, isEquation, isSystem } from '../core/shape';
 import type { Task } from '../types';
@@ -31,6 +32,8 @@ function fitToExpression(task: Task): Task | string {
   }
   if (hasValues && (goal === null || goal === 'simplify')) return { ...task, goal: 'evaluate', method: null };
   if (task.method === 'factoring') return { ...task, goal: goal ?? 'factor', method: null };
+  if (task.method === 'completing-the-square' && !hasValues && (goal ?? 'simplify') === 'simplify')
+    return { ...task, goal: 'complete-the-square', method: null };
   if (task.method !== null && !hasValues)
     return 'That method needs an equation, and there is no equals sign.';
   return { ...task, goal, method: null };
@@ -91,8 +94,6 @@ export function fitTask(task: Task, tree: Statement): Task | string {
   };
   if (!isExpression(tree)) return fitToRelations(fitted, tree, letters);
   // A log of a product splits only where each factor is positive, which books take for granted.
-  const splitsLogs =
-    task.goal === 'expand' &&
-    contains(tree, (node) => node.kind === 'log' || (node.kind === 'call' && node.name === 'ln'));
+  const splitsLogs = task.goal === 'expand' && contains(tree, isLogarithm);
   return fitToExpression(splitsLogs ? { ...fitted, positiveVariables: true } : fitted);
 }

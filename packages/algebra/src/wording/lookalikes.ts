@@ -46,7 +46,25 @@ const functionNotation: Lookalike = (maths) => {
     : `${name}(…) looks like a function. Define it and ask for one value, as in "${name}(x) = 2x + 3, find ${name}(4)", or write ${name} × (…) for a product.`;
 };
 
+/** In "2 x (3 + 4)" and "5 x -3", the spaces make a times sign of what the notation reads as a letter. */
+const spacedCross: Lookalike = (maths) => {
+  const isOnlyCrosses = !/[a-z]/i.test(maths.replace(/(?<=[\d)]) x (?=[\d(√]|[-−]\d)|sqrt/gi, ''));
+  return isOnlyCrosses && /\) x | x [(√s]|^[^=]* x [-−][^=]*$/i.test(maths)
+    ? 'The x could be a letter or a times sign. Write × or * to multiply, or remove the spaces around the letter.'
+    : null;
+};
+
 const LOOKALIKES: readonly Lookalike[] = [
+  spacedCross,
+  where(
+    /= ?[^=;,\n]*\d [a-z](?![a-z])(?:(?!and|or)[^=;,\n])*=/i,
+    () => 'This looks like two equations. Put each on a line of its own.',
+  ),
+  where(
+    /(?:^|[-−+] ?)([\d.]+)x([23])(?: ?[-−+] ?[\d.]+)? ?=/,
+    (_, lead, digit) =>
+      `${lead}x${digit} can be read two ways. Write ${lead}x^${digit} for a power, or ${lead} × ${digit} to multiply.`,
+  ),
   where(
     /(?:^|[^\d.])([\d.]+)([eE])([-−+]?\d+)(?![\d.]*e)/,
     (_, digits = '', letter = '', power = '') =>

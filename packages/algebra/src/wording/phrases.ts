@@ -85,17 +85,19 @@ export const PHRASES: readonly Phrase[] = [
     },
   ),
   phrase(
-    String.raw`solve for (${LETTER})(?!\s*=|_)|make (${LETTER}) the subject|(?:for|find|isolate|calculate|determine|what is|what['’]?s|values? of) (${LETTER})${ENDS}(?! (?:sol|ans|val|way|root))|([a-z])\s*=\s*(?:\?|_+)|([a-z])(?= in terms of)|what does ([a-z]) equal`,
+    String.raw`solve for (${LETTER})(?!\s*=|_)|make (${LETTER}) the subject|(?:for|find|isolate|calculate|determine|what is|what['’]?s|(?:which )?values? of) (${LETTER})${ENDS}(?! (?:sol|ans|val|way|root))|([a-z])\s*=\s*(?:\?|_+)|([a-z])(?= in terms of)|what does ([a-z]) equal`,
     (match) => ({ unknown: match.slice(1).find(Boolean) }),
   ),
   phrase(String.raw`in terms of [a-z](?:, ?[a-z])*(?:,? and [a-z])?${ENDS}`, {}),
-  phrase(String.raw`(?:real )?(?:zeros|zeroes|roots)(?! method| property)`, {
+  phrase(String.raw`(?:real )?(?:zeros|zeroes|roots|x-intercepts?)(?! method| property)`, {
     goal: 'solve',
     zeros: true,
     needs: 'letter',
   }),
   phrase(String.raw`solve|solving|rearrange`, { goal: 'solve' }),
+  phrase(String.raw`(?:by|using|use|with) (?:the )?distributive (?:property|law)`, { goal: 'simplify' }),
   phrase(String.raw`complet(?:e|ing) the square`, { method: 'completing-the-square' }),
+  phrase(String.raw`vertex form`, { method: 'completing-the-square', needs: 'expression' }),
   phrase(String.raw`quadratic formula`, { method: 'quadratic-formula' }),
   phrase(
     String.raw`square[- ]roots? (?:property|method)|(?:by|using|use|with) (?:taking |extracting )?(?:the )?square roots`,
@@ -107,7 +109,7 @@ export const PHRASES: readonly Phrase[] = [
   phrase(String.raw`substitution`, { method: 'substitution' }),
   phrase(String.raw`elimination|addition method`, { method: 'elimination' }),
   phrase(
-    String.raw`factor(?:ing|ed|i[sz]e|i[sz]ation)?(?: out)?(?: the (?:gcf|greatest common factor))?(?: by grouping)?|difference of (?:two )?squares`,
+    String.raw`factor(?:ing|ed|i[sz]e|i[sz]ation)?(?: out)?(?: the (?:gcf|(?:greatest )?common factor))?(?: by grouping)?|difference of (?:two )?squares`,
     { goal: 'factor' },
   ),
   phrase(String.raw`prime factor(?:s|i[sz]ation)`, { goal: 'factor' }),

@@ -11,7 +11,12 @@ export interface Stated {
 
 export type Problem =
   /** An expression, a relation, an `and` or `or` of relations, or a system as a compound of `lines`. */
-  | (Stated & { readonly kind: 'maths'; readonly tree: Statement })
+  | (Stated & {
+      readonly kind: 'maths';
+      readonly tree: Statement;
+      /** The task is only our choice, so another answer is not wrong. */
+      readonly isUnasked?: true;
+    })
   | (Stated & { readonly kind: 'working'; readonly lines: readonly Statement[] })
   | (Stated & { readonly kind: 'words' })
   | { readonly kind: 'several'; readonly problems: readonly string[]; readonly working: string | null }

@@ -13,6 +13,7 @@ import { scanNote } from './note';
 import type { Request } from './phrases';
 import { type Problem, unsupported } from './problem';
 import { readSymbols } from './readSymbols';
+import { puzzleInWords, withPlainSigns } from './worksheet';
 
 const MAX_LENGTH = 2000;
 
@@ -48,7 +49,8 @@ export function readProblem(problem: string, note: string): Problem {
   const noted = scanNote(note);
   const stated = withoutFormFields(unlabelled);
   const separated = separateInstruction(withCommandInSymbols(stated));
-  const body = withoutBlank(separated.maths);
+  const asked = withoutBlank(separated.maths);
+  const body = withPlainSigns(asked);
   // "The sum of 3 and 5" leaves "3 and 5", which is no maths either.
   const isWords = isProse(body) || /^[^=<>≤≥≠]* and [^=<>≤≥≠]*$/.test(body) || /\$\d.*[a-z]{2}/.test(body);
   if (noted.rest !== '') {
@@ -56,7 +58,9 @@ export function readProblem(problem: string, note: string): Problem {
     return unsupported(isWords ? unlabelled : body, message);
   }
   if (isWords) return readProse(written, noted.requests);
-  const gap = gapIn(stated) ?? gapIn(note.replace(/^[^=]*/, ''));
+  const puzzle = hasPlainLabel(written) ? null : puzzleInWords(stated);
+  if (puzzle !== null) return readProse(puzzle, noted.requests);
+  const gap = gapIn(stated.replace(asked, () => body)) ?? gapIn(note.replace(/^[^=]*/, ''));
   if (gap !== null) return unsupported(unlabelled, gap);
   if (body === '')
     return { kind: 'declined', reason: 'syntax', message: 'There is no math problem here.', text: written };

@@ -68,5 +68,10 @@ export function readSymbols(
   const text = foldCase(body.replace(/^\{([^{}]*[;\n][^{}]*)\}?$/, '$1')) + (needsZero ? ' = 0' : '');
   const lines = text.split(/[;\n]/).filter((line) => line.trim() !== '');
   const problem = withSignCondition(readLines({ text, instruction, task: asked }, lines), requests);
+  if (defined?.isUnasked) {
+    if (problem.kind === 'maths')
+      return { ...problem, text: written, instruction: 'Find the zeros', isUnasked: true };
+    if (problem.kind === 'declined') return { ...problem, text: written };
+  }
   return defined && problem.kind === 'maths' && !needsZero ? { ...problem, text: written } : problem;
 }

@@ -15,7 +15,7 @@ import { consecutiveIntegers, oneNumber, severalNumbers, twoNumbers, whatPercent
 import { stepsOnANumber } from './kinds/numberSteps';
 import { oneAge } from './kinds/oneAge';
 import { afterPercentChange, percentChange, shareOfIncome, shareOfWhole } from './kinds/percent';
-import { countsInRatio } from './kinds/ratios';
+import { countsInRatio, wholeFromPart } from './kinds/ratios';
 import { equalShares, priceOfOne, twoPieces } from './kinds/sharing';
 import { shapeMeasures } from './kinds/shapes';
 import { comparedWithStated } from './kinds/statedAmount';
@@ -35,6 +35,7 @@ const KINDS: readonly ((text: string) => Model)[] = [
   severalNumbers,
   stepsOnANumber,
   countsInRatio,
+  wholeFromPart,
   namedValues,
   pricedItems,
   twoBundles,

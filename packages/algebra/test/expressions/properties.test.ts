@@ -57,6 +57,12 @@ it('finds nothing more to do in its own answer', () => {
   fc.assert(fc.property(polynomialFactors, isFinished), { seed: 13, numRuns: 100 });
 });
 
+it('keeps the value in every step of completing the square', () => {
+  const coefficient = fc.integer({ min: -9, max: 9 }).filter(Boolean);
+  const check = (a, b, c) => expectValueKept(`${a}x^2+(${b})x+(${c})`, 'complete-the-square');
+  fc.assert(fc.property(coefficient, coefficient, coefficient, check), { seed: 15, numRuns: 60 });
+});
+
 it('keeps the value in every step of factoring and of dividing', () => {
   const expanded = (text) => print(fromPolynomial(toPolynomial(tree(text))));
   const check = (factors) => {

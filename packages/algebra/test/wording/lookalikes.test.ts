@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { solve } from '../../src';
+import { check, solve } from '../../src';
 
 describe('notation that only looks like algebra', () => {
   it.each([
@@ -12,7 +12,7 @@ describe('notation that only looks like algebra', () => {
     ['1e5+1', '', '1 × 10^5'],
     ['1.5e-9x=3', '', '1.5e - 9'],
     ['f(x+1)=3', '', 'function'],
-    ['P(x)=x^2-4', '', 'function'],
+    ['P(x)=x^2-4', 'evaluate', 'function'],
     ['f(x)=2x+3', 'find g(4)', 'function'],
     ['2x+3', 'find f(4)', 'function'],
     ['dy/dx=2x', '', 'Derivatives'],
@@ -22,7 +22,17 @@ describe('notation that only looks like algebra', () => {
     ['$20+15%', '', 'percent is of'],
     ['sqrt(x^2y^2)', 'x is positive', 'all the variables'],
     ['10%3', '', 'remainder'],
-    ['?+3=7', '', 'question mark'],
+    ['?+?=8', '', 'question mark'],
+    ['3□+5=42', '', '□'],
+    ['2 x (3+4)', '', 'times sign'],
+    ['(2+3) x (4+1)', '', 'times sign'],
+    ['5 x -3', '', 'times sign'],
+    ['2x2-8=0', '', '2x^2'],
+    ['2:3:4', '', ':'],
+    ['x+5=12 x=7', '', 'line of its own'],
+    ['x+1:3=2:5', '', ':'],
+    ['x^2+6x', 'complete the square', 'three terms'],
+    ['x^2+6x=7', 'write in vertex form', 'expression'],
     ['2x+3=11 (4)', '', 'label'],
     ['sin(30°)', 'in radians', 'degrees'],
     ['Find the roots of 16', '', 'no letter'],
@@ -52,8 +62,34 @@ describe('notation that only looks like algebra', () => {
     ['y=2x+1', 'find the zeros', 'x = -1/2'],
     ['(2+3i)(1-i)', 'use complex numbers', '5 + i'],
     ['2i+3=7', '', 'i = 2'],
+    ['3 x -4 = 5', '', 'x = 3'],
+    ['Find the missing number: 7 + ? = 12', '', 'x = 5'],
+    ['8 × □ = 56', '', 'x = 7'],
+    ['56 : 7 =', '', '8'],
+    ['3:4 = x:12', '', 'x = 9'],
+    ['20% of x = 15', '', 'x = 75'],
+    ['x+5=12 x=', '', 'x = 7'],
+    ['a+b=10\na-b=2\na×b=?', '', '24'],
+    ['17÷5', '', '3.4'],
+    ['100÷7', '', '100/7 ≈ 14.28571429'],
+    ['f(x) = 2x + 1\nf(3) =', '', '7'],
+    ['y=x^2+6x+5', 'factor', '(x + 1)(x + 5)'],
+    ['2x^2+12x+5', 'complete the square', '2(x + 3)^2 - 13'],
+    ['y=-x^2+3x+1', 'write in vertex form', '-(x - 3/2)^2 + 13/4'],
+    ['2x^2+3x-2', 'find the x-intercepts', 'x = -2 or x = 1/2'],
+    ['Which value of x makes 2x+3=7 true?', '', 'x = 2'],
   ])('reads %j (%s) as it is meant', (problem, note, finalAnswer) => {
     expect(solve(problem, note)).toMatchObject({ finalAnswer });
+  });
+
+  it('finds the zeros of a function of which nothing is asked, and judges no other answer to it', () => {
+    const problem = 'f(x) = x^2 - 4x + 3';
+    expect(solve(problem, '')).toMatchObject({
+      problemText: problem,
+      instruction: 'Find the zeros',
+      finalAnswer: 'x = 1 or x = 3',
+    });
+    expect(check(problem, '', '(x - 1)(x - 3)')).toBe('unknown');
   });
 
   it('says what multiplying exponents assumes where one is a letter', () => {

@@ -2,6 +2,7 @@ import type { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, power, print, product } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
 import { listed } from '../../core/listed';
+import { logarithmOf } from '../../core/logarithm';
 import { numberTree } from '../../core/numbers';
 import { keyOf, opposite, termsOf } from '../../core/shape';
 import type { Line } from '../line';
@@ -9,7 +10,7 @@ import { move, type Rewrite, rewrite, widening } from '../moves';
 import { joinTerms, positiveFirst, splitTerm } from '../terms';
 import { isZero } from '../values';
 import { removal, swapSides } from './balance';
-import { logOf, workingBase, writeLog } from './logarithm';
+import { workingBase, writeLog } from './logarithm';
 
 /** A term, which has a `log` if it is a number times one logarithm in the working base. */
 interface Term {
@@ -24,7 +25,7 @@ function readSide(side: Expression, base: Expression): Term[] {
     .filter((written) => !isZero(written))
     .map((written) => {
       const { coefficient, above, below } = splitTerm(written);
-      const parts = above[0] && above.length === 1 && below.length === 0 ? logOf(above[0]) : null;
+      const parts = above[0] && above.length === 1 && below.length === 0 ? logarithmOf(above[0]) : null;
       return {
         written,
         log: parts && keyOf(parts.base) === keyOf(base) ? { coefficient, argument: parts.argument } : null,

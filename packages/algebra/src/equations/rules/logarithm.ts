@@ -1,5 +1,6 @@
-import { call, constant, type Expression, log, number, power, print } from '@algebra-photo-solver/notation';
+import { call, type Expression, log, power, print } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
+import { logarithmOf } from '../../core/logarithm';
 import { contains, keyOf } from '../../core/shape';
 import type { Line } from '../line';
 import { move, type Rewrite, rewrite, widening } from '../moves';
@@ -8,16 +9,6 @@ import { rationalOf } from '../values';
 import { rewriteParts } from './balance';
 import { powerFormOf, shareBase } from './commonBase';
 
-export interface Logarithm {
-  readonly base: Expression;
-  readonly argument: Expression;
-}
-
-export function logOf(tree: Expression): Logarithm | null {
-  if (tree.kind === 'log') return { base: tree.base ?? number(10), argument: tree.argument };
-  return tree.kind === 'call' && tree.name === 'ln' ? { base: constant('e'), argument: tree.argument } : null;
-}
-
 export function writeLog(base: Expression, argument: Expression): Expression {
   if (base.kind === 'constant' && base.name === 'e') return call('ln', argument);
   return log(argument, keyOf(base) === '10' ? null : base);
@@ -25,13 +16,13 @@ export function writeLog(base: Expression, argument: Expression): Expression {
 
 /** The base of the first logarithm that holds the unknown. */
 export function workingBase(line: Line): Expression | null {
-  return line.blocks.flatMap((block) => logOf(block) ?? [])[0]?.base ?? null;
+  return line.blocks.flatMap((block) => logarithmOf(block) ?? [])[0]?.base ?? null;
 }
 
 /** 3/log(2, 10) is 3log(2). */
 function invertedLog(node: Expression, base: Expression): Expression | null {
   if (node.kind !== 'fraction') return null;
-  const [top, divisor] = [rationalOf(node.numerator), logOf(node.denominator)];
+  const [top, divisor] = [rationalOf(node.numerator), logarithmOf(node.denominator)];
   return top && divisor && keyOf(divisor.argument) === keyOf(base)
     ? scaled(top, [writeLog(base, divisor.base)])
     : null;
@@ -43,7 +34,7 @@ export function changeBase(line: Line): Rewrite | null {
   const own = base && powerFormOf(base);
   if (!base || !own) return null;
   return rewriteParts(line, 'Change to one base', (node) => {
-    const parts = logOf(node);
+    const parts = logarithmOf(node);
     if (!parts) return line.has(node) ? null : invertedLog(node, base);
     const form = keyOf(parts.base) === keyOf(base) ? null : powerFormOf(parts.base);
     if (!form?.base || !shareBase([own, form])) return node;
@@ -54,11 +45,11 @@ export function changeBase(line: Line): Rewrite | null {
 /** (log x)^2 = log(x^2) becomes (log x)^2 = 2 log x, which is safe because log x already needs x > 0. */
 export function bringPowerDown(line: Line): Rewrite | null {
   const raised = line.blocks.flatMap((block) =>
-    block.kind === 'power' && logOf(block.base) ? [keyOf(block.base)] : [],
+    block.kind === 'power' && logarithmOf(block.base) ? [keyOf(block.base)] : [],
   );
   if (raised.length === 0) return null;
   return rewriteParts(line, 'Use the power property', (node) => {
-    const parts = logOf(node);
+    const parts = logarithmOf(node);
     if (parts?.argument.kind !== 'power') return null;
     const plain = writeLog(parts.base, parts.argument.base);
     return raised.includes(keyOf(plain)) ? multiplied(parts.argument.exponent, plain) : null;
@@ -67,14 +58,14 @@ export function bringPowerDown(line: Line): Rewrite | null {
 
 /** log(2, x - 1) = 3 becomes x - 1 = 2^3, and log(x + 1) = log(7) becomes x + 1 = 7. */
 export function removeLogarithm(line: Line): Rewrite | null {
-  const [left, right] = [logOf(line.left), logOf(line.right)];
+  const [left, right] = [logarithmOf(line.left), logarithmOf(line.right)];
   if (left && right && keyOf(left.base) === keyOf(right.base)) {
     const action = 'Two logarithms with the same base are equal only when their arguments are equal';
     return rewrite(widening(line.withSides(left.argument, right.argument), action));
   }
   if (!left || !line.has(line.left)) return null;
   const canBeJoined = (node: Expression): boolean => {
-    const other = logOf(node);
+    const other = logarithmOf(node);
     return other !== null && (line.has(node) || keyOf(other.base) === keyOf(left.base));
   };
   if (contains(line.right, canBeJoined)) return null;

@@ -12,19 +12,12 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
-import { rootOf } from '../../core/roots';
+import { rootName, rootOf } from '../../core/roots';
 import { hasImaginary, hasVariable, keyOf } from '../../core/shape';
 import type { Line } from '../line';
 import { move, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../moves';
 import { negateTerms } from '../terms';
 import { rationalOf, realSign, simplest, type Style } from '../values';
-
-const ORDINALS = ['square', 'cube', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
-
-/** "square" for 2, as in "square root". */
-export function rootName(index: number): string {
-  return ORDINALS[index - 2] ?? `index ${index}`;
-}
 
 /** The simplest form of a root. The square root of a negative number is i times a real one. */
 export function simplestRoot(radicand: Expression, index: number, style: Style): Expression {
@@ -53,7 +46,7 @@ export function takeRoot(line: Line): Rewrite | null {
   }
   const radical = rootOf(right, index);
   const value = simplestRoot(right, index, context);
-  const action = `Take the ${rootName(index)} root of both sides`;
+  const action = `Take the ${rootName(index)} of both sides`;
   const isUnchanged = keyOf(value) === keyOf(radical);
   const fact = `Simplify the root: ${print(radical)} = ${print(value)}`;
   if (!isEven || (context.positiveVariables && block.base.kind === 'variable')) {

@@ -10,14 +10,13 @@ import {
 } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
-import { rootOf } from '../../core/roots';
+import { rootName, rootOf } from '../../core/roots';
 import { hasVariable, opposite, termsOf } from '../../core/shape';
 import type { Line } from '../line';
 import { move, NO_SOLUTION, type Rewrite, rewrite, widening } from '../moves';
 import { positiveFirst, splitTerm, writeTerm } from '../terms';
 import { isZero, rationalOf, realSign, simplest } from '../values';
 import { removal, rewriteParts } from './balance';
-import { rootName } from './powers';
 
 /** x^(2/3) = 4 becomes (∛x)^2 = 4. */
 export function exponentsToRoots(line: Line): Rewrite | null {
@@ -94,8 +93,8 @@ function raiseBothSides(line: Line, indices: readonly bigint[]): Rewrite {
 export function negativeEvenRoot(line: Line): Rewrite | null {
   const index = Number((line.isolated && indexOf(line.isolated)) ?? 1);
   if (index % 2 !== 0 || realSign(line.right) !== -1) return null;
-  const reason = `A ${rootName(index)} root is never negative, so it cannot equal ${print(line.right)}`;
-  return rewrite(move(NO_SOLUTION, reason.replace(/^A (?=[ei])/, 'An ')));
+  const reason = `A ${rootName(index)} is never negative, so it cannot equal ${print(line.right)}`;
+  return rewrite(move(NO_SOLUTION, reason.replace(/^A (?=e)/, 'An ')));
 }
 
 /** The radical moves to whichever side leaves it positive, and every other term to the other side. */

@@ -1,6 +1,7 @@
 import { type Expression, nodesOf, number, print, product } from '@algebra-photo-solver/notation';
 import { fromMonomial, raised, toPolynomial } from '../../core/convert';
 import { listed } from '../../core/listed';
+import { isLogarithm } from '../../core/logarithm';
 import type { Monomial } from '../../core/monomial';
 import { numberValue } from '../../core/numbers';
 import { contains, hasImaginary, hasVariable, keyOf, termsOf } from '../../core/shape';
@@ -10,14 +11,13 @@ import { borrowed, type Move, move, type Rewrite, rewrite, widening } from '../m
 import { joinTerms, splitTerm, writeTerm } from '../terms';
 import { rationalOf, simplest } from '../values';
 import { rewriteParts } from './balance';
-import { logOf } from './logarithm';
 
 /** √16 + x = log(2, 8) becomes 4 + x = 3. Logs stay while they can be joined with a log of the unknown. */
 export function workOutNumbers(line: Line): Rewrite | null {
-  const keepsLogs = line.blocks.some((block) => logOf(block) !== null);
+  const keepsLogs = line.blocks.some(isLogarithm);
   return rewriteParts(line, 'Simplify the numbers', (node) => {
     if (hasVariable(node) || !['root', 'log', 'call', 'power'].includes(node.kind)) return null;
-    if (rationalOf(node) || (keepsLogs && logOf(node))) return node;
+    if (rationalOf(node) || (keepsLogs && isLogarithm(node))) return node;
     const value = simplest(node, line.context);
     const isSimpler = numberValue(value) !== null || (node.kind === 'root' && keyOf(value) !== keyOf(node));
     return isSimpler ? value : node;

@@ -54,6 +54,7 @@ interface Factored {
 }
 
 export function isFactorable(polynomial: Polynomial): boolean {
+  if (polynomial.degree() < 2) return false;
   const { factors } = factorize(polynomial);
   return factors.length > 1 || (factors[0]?.power ?? 1) > 1;
 }

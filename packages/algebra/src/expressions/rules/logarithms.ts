@@ -1,24 +1,12 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { constant, type Expression, number, power, sum } from '@algebra-photo-solver/notation';
+import { type Expression, power, sum } from '@algebra-photo-solver/notation';
+import { type Logarithm, logarithmOf } from '../../core/logarithm';
 import { numberTree, numberValue } from '../../core/numbers';
 import { keyOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import { indexOf } from '../engine/signs';
 import { primePowers } from '../primes';
 import { exponentValue, fromParts, groupBy, ONE, partsOf, termOf, toThe } from '../term';
-
-export interface Logarithm {
-  readonly base: Expression;
-  readonly argument: Expression;
-  /** The same logarithm, of something else. */
-  readonly of: (argument: Expression) => Expression;
-}
-
-export function logarithmOf(node: Expression): Logarithm | null {
-  if (node.kind !== 'log' && (node.kind !== 'call' || node.name !== 'ln')) return null;
-  const base = node.kind === 'log' ? (node.base ?? number(10)) : constant('e');
-  return { base, argument: node.argument, of: (argument) => ({ ...node, argument }) };
-}
 
 /** Adds the exponent of each prime, and of e, in a positive constant. False if it is made of anything else. */
 function addExponents(node: Expression, weight: Rational, found: Map<string, Rational>): boolean {

@@ -2,13 +2,12 @@ import { gcd, lcm, Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, type ExpressionOf, fraction, power, product } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
-import { rootOf } from '../../core/roots';
+import { rootName, rootOf } from '../../core/roots';
 import { baseOf, contains, hasVariable, keyOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
 import { indexOf, isEven } from '../engine/signs';
 import type { Site } from '../engine/site';
 import { exponentValue, fromParts, fromTerm, groupBy, isNumeral, partsOf, termOf, toThe } from '../term';
-import { rootName } from './radicand';
 
 /** Beyond this, 2^0.37 is clearer as it stands than as a 100th root. */
 const HIGHEST_WRITTEN_INDEX = 12n;

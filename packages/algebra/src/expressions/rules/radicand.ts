@@ -66,8 +66,3 @@ export function completing(factors: readonly Repeated[], index: number): Repeate
 export function powerName(index: number): string {
   return ['square', 'cube', 'fourth power', 'fifth power', 'sixth power'][index - 2] ?? `power of ${index}`;
 }
-
-export function rootName(index: number): string {
-  const name = ['square', 'cube', 'fourth', 'fifth', 'sixth'][index - 2];
-  return name ? `${name} root` : `root with index ${index}`;
-}

@@ -4,7 +4,7 @@ import type { Nouns } from '../reading/phrases';
 import { readEquality, uninverted } from '../reading/statements';
 import { misread, need, NUMBER, Story, type Clause, type Mention } from '../reading/story';
 import { relationWordsIn, unitsAskedIn } from '../reading/vocabulary';
-import { isA } from '../stories/things';
+import { isA } from '../reading/things';
 import { asksOnlyOfStory, Cast, isNounPhrase } from './cast';
 
 const COMPARES = /\bthan\b|\btimes\b|\d\/\d+ (?:of|as|the)\b|% of\b/;
@@ -23,7 +23,7 @@ function plainComparison(clause: Clause): string {
   const text = clause.text
     .replace(SHIFT, ' ')
     .replace(/, ([A-Z][a-z]+)(?:,|$)/, ' $1')
-    .replace(/ (?:now|(?:a|per) (?:year|month|week))\b/g, '')
+    .replace(/ (?:now|(?:an?|per) (?:year|month|week|day|hour))\b/g, '')
     .trim();
   const [, subject, gap, noun, other] =
     new RegExp(
@@ -81,6 +81,9 @@ export function comparedAmounts(text: string): Model {
   const isAge = story.says(/\b(?:old|older|younger|ages?)\b/);
   need(!story.says(OTHER_KINDS));
   need(new Set(text.match(/(?<=\b(?:a|per|an) )(?:hour|day|week|month|year)\b/g)).size <= 1);
+  // An hour's pay is no total of a shift.
+  const isHourly = ({ text: words }: Clause): boolean => /\b(?:an?|per) (?:hour|day)\b/.test(words);
+  need(!story.clauses.some(isHourly) || story.numbers().every(({ clause }) => isHourly(clause)));
   const comparisons = story.statements().filter((clause) => COMPARES.test(clause.text));
   const isUndated = ({ text: words, isQuestion }: Clause): boolean =>
     /\b(?:was|were|will|last|next)\b/i.test(words) && (isQuestion || !SHIFT.test(words));
@@ -197,7 +200,7 @@ function givenMembers({ clause, before, after }: Mention, cast: Cast, story: Sto
   need(
     !clause.isQuestion &&
       STATES_AMOUNT.test(words) &&
-      !/\b(?:each|both|per)\b/.test(words.replace(/\bper (?:year|month|week)\b/, '')),
+      !/\b(?:each|both|per)\b/.test(words.replace(/\bper (?:year|month|week|day|hour)\b/, '')),
   );
   const isOnlyNumber = clause.text.match(new RegExp(NUMBER, 'g'))?.length === 1;
   const named = cast.mentionedIn(isOnlyNumber ? clause.text : `${before} ${after}`);

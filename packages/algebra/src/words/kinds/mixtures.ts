@@ -117,7 +117,10 @@ export function twoInvestments(text: string): Model {
       story.says(/\b(?:part|rest|remainder)\b/),
   );
   story.take(({ unit, value }) => unit === 'years' && value.isOne());
-  story.takeHeadcount(2, /^ (?:[a-z]+ ){0,2}(?:accounts|loans|investments|funds|parts|banks)\b/);
+  story.takeHeadcount(
+    2,
+    /^ (?:[a-z]+ ){0,2}(?:accounts|loans|investments|funds|portfolios|stocks|bonds|parts|banks)\b/,
+  );
 
   const [low = misread(), middle = misread(), high = middle] = rates;
   const model = new Model('Interest problem');

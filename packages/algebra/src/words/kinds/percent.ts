@@ -1,6 +1,7 @@
 import { minus, Model, plus, stated, times } from '../model';
 import { grammar } from '../reading/grammar';
-import { misread, need, NUMBER, Story, valueOf, type Mention } from '../reading/story';
+import { misread, need, NUMBER, Story, type Mention } from '../reading/story';
+import { sizeOf } from '../reading/things';
 import { keysOf } from '../reading/vocabulary';
 
 const RISE = 'increase|raise|gain|growth|rise';
@@ -188,10 +189,10 @@ export function afterPercentChange(text: string): Model {
   need(name(asked) === changed && (subject === undefined || subject === thing || name(subject) === changed));
   const model = new Model('Percent change');
   const result = model.quantity('n', `the new ${asked}`, size.includes('$') ? '$' : '', 'positive');
-  const old = stated({ value: valueOf(size), digits: size, unit: '' });
+  const old = sizeOf(size);
   model.fact(
     result.tree,
-    (rises ? plus : minus)(old, times(stated({ value: valueOf(rate), digits: rate, unit: '%' }), old)),
+    (rises ? plus : minus)(old, times(sizeOf(rate, '%'), old)),
     `The new ${asked} is the old one ${rises ? 'plus' : 'minus'} ${rate}% of it`,
   );
   model.asked = [result];

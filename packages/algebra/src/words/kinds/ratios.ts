@@ -1,8 +1,7 @@
 import { Model, plus, type Quantity, times } from '../model';
 import { grammar } from '../reading/grammar';
 import { misread, need, only } from '../reading/story';
-import { sizeOf } from '../stories/tally';
-import { isA, needPlain, THING } from '../stories/things';
+import { isA, needPlain, sizeOf, THING } from '../reading/things';
 
 const PLACE = '(?: (?:in|at|on) (?:an?|the) [a-z]+)?';
 const ratioIn = grammar(
@@ -10,6 +9,10 @@ const ratioIn = grammar(
     `(?:if )?there are (?<size>\\d+) (?<counted>${THING})(?<total> in all| in total| altogether)?${PLACE}[.,] ` +
     `how many (?:(?<asked>${THING})|of each) (?:are there|are)(?: in all| in total| altogether)?${PLACE}\\?`,
 );
+
+function isInOnePlace(text: string): boolean {
+  return new Set(text.match(/(?<=\b(?:in|at|on) (?:an?|the) )[a-z]+/g)).size <= 1;
+}
 
 /** "The ratio of cats to dogs is 2:3. There are 12 cats." */
 export function countsInRatio(text: string): Model {
@@ -25,7 +28,7 @@ export function countsInRatio(text: string): Model {
   } = ratioIn(lower) ?? misread();
   needPlain(first, second);
   need(!isA(first, second) && !isA(second, first));
-  need(new Set(lower.match(/(?<=\b(?:in|at|on) (?:an?|the) )[a-z]+/g)).size <= 1);
+  need(isInOnePlace(lower));
 
   const model = new Model('Ratio problem');
   const share = model.quantity('x', 'the size of one share', '', 'positive');
@@ -62,5 +65,34 @@ export function countsInRatio(text: string): Model {
       'The total is the sum of the two',
     );
   }
+  return model;
+}
+
+const shareIn = grammar(
+  `(?<share>\\d+/\\d+|[\\d.]+)(?<percent>%)? of the (?<whole>${THING})${PLACE} (?:are|were) (?<part>${THING})\\. ` +
+    `(?:if )?there (?:are|were) (?<size>\\d+) (?<counted>${THING})${PLACE}[.,] ` +
+    `how many (?<asked>${THING}) (?:are|were)(?: there)?(?: in all| in total| altogether)?${PLACE}\\?`,
+);
+
+/** "Two-fifths of the cars are red. There are 14 red cars. How many cars are there?" */
+export function wholeFromPart(text: string): Model {
+  const lower = text.toLowerCase();
+  const {
+    share = '',
+    percent = '',
+    whole = '',
+    part = '',
+    size = '',
+    counted,
+    asked,
+  } = shareIn(lower) ?? misread();
+  needPlain(whole, part);
+  need(isInOnePlace(lower) && asked === whole && (counted === part || counted === `${part} ${whole}`));
+  need(percent !== '' || share.includes('/'));
+  const model = new Model(percent === '' ? 'Parts of a whole' : 'Percent problem');
+  const total = model.quantity('n', `the number of ${whole}`, '', 'count');
+  const rate = sizeOf(share, percent);
+  model.fact(times(rate, total.tree), sizeOf(size), 'The part is its share times the whole');
+  model.asked = [total];
   return model;
 }

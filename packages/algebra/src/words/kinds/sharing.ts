@@ -4,8 +4,7 @@ import { grammar } from '../reading/grammar';
 import { addFacts, readEquality } from '../reading/statements';
 import { misread, need, NUMBER, only, Story } from '../reading/story';
 import { keysOf, stem, unitsAskedIn } from '../reading/vocabulary';
-import { sizeOf } from '../stories/tally';
-import { amountOf, DOLLARS, isA, NAME, needPlain, THING } from '../stories/things';
+import { amountOf, DOLLARS, isA, NAME, needPlain, sizeOf, THING } from '../reading/things';
 import { nounsFor } from './figureParts';
 
 /** "She bought 7 notebooks for $24.50. How much did each cost?" */

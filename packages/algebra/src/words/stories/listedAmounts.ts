@@ -4,7 +4,7 @@ import { misread, need, only } from '../reading/story';
 import { keysOf } from '../reading/vocabulary';
 import type { Question } from './question';
 import type { Tally } from './tally';
-import { amountOf, hasAll, isA, isSameThing } from './things';
+import { amountOf, hasAll, isA, isSameThing } from '../reading/things';
 import { HAVE } from './verbs';
 
 function detailsOf({ who, recipient, thing, circumstances }: Tally): string[] {

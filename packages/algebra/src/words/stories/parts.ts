@@ -1,11 +1,11 @@
 import { fraction, type Expression } from '@algebra-photo-solver/notation';
-import { minus, Model, plus, stated, times } from '../model';
+import { minus, Model, plus, times } from '../model';
 import { grammar } from '../reading/grammar';
-import { misread, need, NUMBER, only, valueOf } from '../reading/story';
+import { misread, need, NUMBER, only } from '../reading/story';
 import { keysOf, rootOf, stem } from '../reading/vocabulary';
 import { needSeparate } from './listedAmounts';
 import type { Tale } from './tale';
-import { amountOf, hasAll, isA, needPlain, THING } from './things';
+import { amountOf, hasAll, isA, needPlain, sizeOf, THING } from '../reading/things';
 import { HAVE } from './verbs';
 
 /** Some of a whole, known by the words that describe them. "The rest" has no size. */
@@ -91,7 +91,7 @@ function wholeOf({ tallies, unread }: Tale): Whole {
     const keys = keysIn(predicateIn(words, isNamedBy, place === 0 || digits === undefined), first.thing);
     if (digits === undefined)
       return place > 0 && place === unread.length - 1 ? { keys, size: null } : misread();
-    const share = stated({ value: valueOf(digits), digits, unit: percent });
+    const share = sizeOf(digits, percent);
     need(/^(?:\d+|\d+\/\d+)$/.test(digits) || (percent !== '' && /^\d/.test(digits)));
     return { keys, size: percent !== '' || digits.includes('/') ? times(share, size) : share };
   });

@@ -1,8 +1,8 @@
 import { grammar } from '../reading/grammar';
 import { misread, need, NUMBER } from '../reading/story';
 import type { People } from './people';
-import { circumstancesIn, type Measure, sizeOf } from './tally';
-import { CIRCUMSTANCE, DOLLARS, NAME, needPlain, THING } from './things';
+import { circumstancesIn, type Measure } from './tally';
+import { CIRCUMSTANCE, DOLLARS, NAME, needPlain, sizeOf, THING } from '../reading/things';
 import { HAVE, VERB, type Verb, verbOf } from './verbs';
 
 /** "How many more apples did Tom pick on Monday than Ann?" */

@@ -5,7 +5,7 @@ import { misread, need, only } from '../reading/story';
 import { keysOf } from '../reading/vocabulary';
 import type { Question } from './question';
 import type { Measure, Tally } from './tally';
-import { amountOf, hasAll, isA, isSameThing } from './things';
+import { amountOf, hasAll, isA, isSameThing } from '../reading/things';
 import { HAVE, type Verb } from './verbs';
 
 /** Verbs that only tie one amount to another, as boxes to the pens in them. */

@@ -4,7 +4,7 @@ import { misread, need, only } from '../reading/story';
 import { keysOf } from '../reading/vocabulary';
 import type { Question } from './question';
 import type { Tally } from './tally';
-import { amountOf, hasAll, isA } from './things';
+import { amountOf, hasAll, isA } from '../reading/things';
 import { ARRIVE, HAVE, LEAVE } from './verbs';
 
 /** What is bought for someone else is not the buyer's, and what she gets from her shelf was hers already. */

@@ -4,7 +4,7 @@ import { Model, plus, times } from '../model';
 import { misread, need, only } from '../reading/story';
 import type { Question } from './question';
 import type { Tally } from './tally';
-import { amountOf, isA, isMoney } from './things';
+import { amountOf, isA, isMoney } from '../reading/things';
 import { verbOf } from './verbs';
 
 /** The tallies with each purchase or sale as the money that it moves, and with no prices. Each price must be used. */

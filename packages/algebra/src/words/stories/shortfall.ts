@@ -3,7 +3,7 @@ import { misread, need, only } from '../reading/story';
 import { isOne } from '../../expressions/term';
 import type { Question } from './question';
 import type { Tally } from './tally';
-import { amountOf, isA, isSameThing } from './things';
+import { amountOf, isA, isSameThing } from '../reading/things';
 import { HAVE } from './verbs';
 
 /** "Max needs 15 stamps and has 9. How many more does he need?" What is needed may be a price. */

@@ -3,7 +3,7 @@ import { misread, need, NUMBER, only, Story, valueOf } from '../reading/story';
 import { relationWordsIn, wordsOf } from '../reading/vocabulary';
 import { People } from './people';
 import { SIZE, type Tally, tallyIn } from './tally';
-import { THING } from './things';
+import { THING } from '../reading/things';
 import { verbOf } from './verbs';
 
 /** A short story read word for word, as far as it is made of tallies. */

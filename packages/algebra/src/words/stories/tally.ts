@@ -1,9 +1,9 @@
 import type { Expression } from '@algebra-photo-solver/notation';
-import { amount, minus, plus, stated, times } from '../model';
+import { minus, plus, times } from '../model';
 import { grammar } from '../reading/grammar';
-import { misread, need, NUMBER, valueOf } from '../reading/story';
+import { misread, need, NUMBER } from '../reading/story';
 import type { People } from './people';
-import { CIRCUMSTANCE, DOLLARS, isA, NAME, needPlain, THING } from './things';
+import { CIRCUMSTANCE, DOLLARS, isA, NAME, needPlain, sizeOf, THING } from '../reading/things';
 import { ARRIVE, ARRIVES, HAVE, isPastTense, LEAVE, LEAVES, VERB, type Verb, verbOf } from './verbs';
 
 export interface Measure {
@@ -47,11 +47,6 @@ const pricedIn = grammar(
   `(?:(?<count>${SIZE}|each|every) |(?<the>the ))?(?<per>${THING}) (?:costs?|is|are|was|were|sells? for) (?<size>${NUMBER})(?: (?<thing>cents?))?(?<each> each| apiece)?`,
 );
 const CIRCUMSTANCES = new RegExp(`${CIRCUMSTANCE}(?= ${CIRCUMSTANCE}|$)|the ${THING}$`, 'g');
-
-export function sizeOf(digits: string): Expression {
-  need(!digits.startsWith('-'));
-  return /\d/.test(digits) ? stated({ value: valueOf(digits), digits, unit: '' }) : amount(1);
-}
 
 export function circumstancesIn(text: string): string[] {
   return text.match(CIRCUMSTANCES) ?? [];

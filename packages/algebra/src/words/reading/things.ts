@@ -1,8 +1,8 @@
 import type { Expression } from '@algebra-photo-solver/notation';
 import { numberValue } from '../../core/numbers';
-import type { Model, Quantity } from '../model';
-import { need } from '../reading/story';
-import { keysOf, relationWordsIn, stem, unitAt, wordsOf } from '../reading/vocabulary';
+import { amount, type Model, type Quantity, stated } from '../model';
+import { need, valueOf } from './story';
+import { keysOf, relationWordsIn, stem, unitAt, wordsOf } from './vocabulary';
 
 const PREPOSITION = 'in|on|at|to|for|from|with|into|onto|during|under|near|inside';
 const DETERMINER = 'an?|the|his|her|their|its|my|your|our';
@@ -82,6 +82,12 @@ export function isSameThing(a: string, b: string): boolean {
 
 export function hasAll(keys: readonly string[], wanted: readonly string[]): boolean {
   return wanted.every((key) => keys.includes(key));
+}
+
+/** A number that is not negative, or "a" for 1. With the unit `%`, as a decimal. */
+export function sizeOf(digits: string, unit = ''): Expression {
+  need(!digits.startsWith('-'));
+  return /\d/.test(digits) ? stated({ value: valueOf(digits), digits, unit }) : amount(1);
 }
 
 /** An unknown number of things, which is whole unless they are measured or the story has fractions of them. */
