@@ -26,17 +26,22 @@ export const PROSE_DIGIT_HEIGHT = 24;
 const STRAY = /^[\s~|_‘'"—]*$/;
 const PLAIN_WORD = /^[a-z]{2,}[.,?:]?$/i;
 
+/** Tesseract remarks on pictures through whatever `console.warn` is as it starts, and has no setting to stop that. */
+function withoutWarnings<T>(start: () => Promise<T>): Promise<T> {
+  const { warn } = console;
+  console.warn = () => undefined;
+  return start().finally(() => (console.warn = warn));
+}
+
 async function loadTesseract(): Promise<Tesseract> {
   const { resolve } = createRequire(import.meta.url);
   const beside = (name: string, file: string): Promise<Buffer> =>
     readFile(join(dirname(resolve(name)), file));
-  const engine: Tesseract = await createOCREngine({
-    wasmBinary: await beside('tesseract-wasm', 'tesseract-core.wasm'),
-  });
+  const wasmBinary = await beside('tesseract-wasm', 'tesseract-core.wasm');
+  const engine = await withoutWarnings<Tesseract>(() => createOCREngine({ wasmBinary }));
   engine.loadModel(gunzipSync(await beside('@tesseract.js-data/eng', '4.0.0_best_int/eng.traineddata.gz')));
   engine.setVariable('tessedit_pageseg_mode', '6');
   engine.setVariable('user_defined_dpi', '300');
-  engine.setVariable('debug_file', '/dev/null');
   return engine;
 }
 

@@ -1,0 +1,17 @@
+import fc from 'fast-check';
+import { expect, it, vi } from 'vitest';
+import { transcribeProse } from '../src/prose';
+
+it('makes little of specks, and logs nothing about them', async () => {
+  const warn = vi.spyOn(console, 'warn');
+  const [width, height] = [400, 200];
+  const levels = new Float32Array(width * height).fill(240);
+  const speck = fc.tuple(fc.nat(width - 24), fc.nat(height - 24), fc.nat(20), fc.nat(20));
+  for (const [x, y, across, down] of fc.sample(fc.noBias(speck), { seed: 6, numRuns: 250 }))
+    for (let row = y; row < y + 2 + down; row++)
+      levels.fill(20, row * width + x, row * width + x + 2 + across / 4);
+
+  const [guess] = await transcribeProse({ levels, width, height });
+  expect(guess.chance).toBeLessThan(0.5);
+  expect(warn).not.toHaveBeenCalled();
+});
