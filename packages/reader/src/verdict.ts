@@ -14,29 +14,46 @@ const MOST_DRAFTS = 3;
 interface Candidate {
   readonly content: Content | null;
   /** Its mean chance over all the looks. */
-  support: number;
+  readonly support: number;
+}
+
+/** A symbol with no token, or a bar or an ending with no beginning, is no slip: there is more in the picture. */
+function isSlip(markup: string, content: Content | null): boolean {
+  const count = (tokens: RegExp): number => markup.match(tokens)?.length ?? 0;
+  return content?.isSound === false && !markup.includes('�') && count(/‖/g) <= count(/[⟨∛]/g);
+}
+
+function weighed(transcript: Transcript): Candidate[] {
+  const guesses = transcript.map(({ markup, chance }) => {
+    const content = interpret(markup);
+    return { content, chance, weight: isSlip(markup, content) ? NONSENSE_WEIGHT * chance : chance };
+  });
+  const total = guesses.reduce((rest, { chance, weight }) => rest - chance + weight, 1);
+  return guesses.map(({ content, weight }) => ({ content, support: weight / total }));
+}
+
+/** Adds up the candidates that share a key, under the first of them. The best supported comes first. */
+function merged(candidates: readonly Candidate[], keyOf: (content: Content) => unknown): Candidate[] {
+  const byKey = new Map<string, Candidate>();
+  for (const { content, support } of candidates) {
+    const key = JSON.stringify(content && keyOf(content));
+    const first = byKey.get(key) ?? { content, support: 0 };
+    byKey.set(key, { content: first.content, support: first.support + support });
+  }
+  return [...byKey.values()].sort((a, b) => b.support - a.support);
 }
 
 function candidatesOf(transcripts: readonly Transcript[]): Candidate[] {
-  const byMeaning = new Map<string, Candidate>();
-  for (const transcript of transcripts) {
-    const guesses = transcript.map(({ markup, chance }) => {
-      const content = interpret(markup);
-      // An unknown symbol is no slip: it says that the problem is beyond us.
-      const isNonsense = content?.isSound === false && !markup.includes('�');
-      return { content, chance, weight: isNonsense ? NONSENSE_WEIGHT * chance : chance };
-    });
-    const total = guesses.reduce((rest, { chance, weight }) => rest - chance + weight, 1);
-    for (const { content, weight } of guesses) {
-      const meaning = JSON.stringify(
-        content && [content.problems, content.isSound, content.instruction.toLowerCase()],
-      );
-      const candidate = byMeaning.get(meaning) ?? { content, support: 0 };
-      candidate.support += weight / total / transcripts.length;
-      byMeaning.set(meaning, candidate);
-    }
-  }
-  return [...byMeaning.values()].sort((a, b) => b.support - a.support);
+  const all = transcripts
+    .flatMap(weighed)
+    .map(({ content, support }) => ({ content, support: support / transcripts.length }));
+  const spellings = merged(all, (content) => content);
+  // "Simplify fuly" and "Simplify fully" are no rivals, but "Solve for x" and "Solve for y" are.
+  return merged(spellings, ({ problems, isSound, instruction }) => [
+    problems,
+    isSound,
+    instruction.toLowerCase().replace(/[a-z]{2,}|[\s.,:]/g, ''),
+  ]);
 }
 
 /** The reading, if the looks so far leave no doubt. */

@@ -23,7 +23,21 @@ describe('accepting a reading', () => {
     expect(settled([look({ '2x+3=7': 0.88, '2x+)=7': 0.12 })])).toEqual(READ);
   });
 
+  it('takes the likeliest spelling of an instruction', () => {
+    const spellings = look({
+      '“Solve fuly”2x+3=7': 0.3,
+      '“Solve fully”2x+3=7': 0.4,
+      '“Solve full”2x+3=7': 0.29,
+    });
+    expect(settled([spellings])).toEqual({ ...READ, instruction: 'Solve fully' });
+  });
+
   it.each([
+    [
+      'doubt over the letter to solve for',
+      times(5, { '“Solve for x”x+y=1': 0.6, '“Solve for y”x+y=1': 0.4 }),
+    ],
+    ['signs of a fraction that it began too late', times(5, { 'x=3y-4x': 0.6, 'x=3y-4x‖8⟩': 0.4 })],
     [
       'looks that are each sure of something else',
       [look({ '6÷2': 1 }), look({ '6+2': 1 }), look({ '6÷2': 1 })],
