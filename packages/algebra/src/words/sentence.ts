@@ -88,7 +88,7 @@ const PLAINER: readonly (readonly [RegExp, (value: string, ...names: string[]) =
   ],
   [/^the cost of each of the (\w+s)$/, (value, things = '') => `each ${singular(things)} costs ${value}`],
   [
-    /^what (.+ (?:earns|costs|weighs|pays|makes|paid))( (?:for|last|this) .+)?$/,
+    /^what (.+ (?:has|had|earns|costs|weighs|pays|makes|paid))( (?:for|last|this) .+)?$/,
     (value, who, rest = '') => `${who} ${value}${rest}`,
   ],
   [/^the number of (\w+) for ([A-Z]\w+)$/, (value, things, name) => `${name} has ${counted(value, things)}`],

@@ -1,4 +1,5 @@
-import type { Story } from '../reading/story';
+import { type Clause, need, type Story } from '../reading/story';
+import { verbOf } from '../reading/verbs';
 import { keysOf, relationWordsIn, stem, wordsOf } from '../reading/vocabulary';
 
 /** Words for having an amount, which say nothing of whose it is. */
@@ -69,4 +70,29 @@ export function asksOnlyOfStory({ clauses, question }: Story): boolean {
     !/\b(?:together|altogether|combined|in all|sum|when|will)\b/.test(question) &&
     keysOf(question).every((key) => told.some((other) => other.slice(0, 4) === key.slice(0, 4)))
   );
+}
+
+const SYNONYMS: Readonly<Partial<Record<string, string>>> = {
+  make: 'earn',
+  spend: 'pay',
+  cost: 'pay',
+  buy: 'pay',
+};
+
+function doingsIn(text: string): string[] {
+  return wordsOf(text).flatMap((word) => {
+    const { name = '', effect = 'none' } = verbOf(word) ?? {};
+    return SYNONYMS[name] ?? (effect === 'none' || (effect === 'gathers' && name !== 'bake') ? [] : name);
+  });
+}
+
+/** What Al has says nothing of what he earns, and "then he bought a pen" changes it with no number. */
+export function needOneDoing(story: Story, comparisons: readonly Clause[]): void {
+  const compared = comparisons.flatMap(({ text }) => doingsIn(text));
+  const start = story.clauses.findIndex(({ text }) => /\d/.test(text));
+  for (const { text, isQuestion } of story.clauses.slice(start)) {
+    const doings = doingsIn(text);
+    if (!isQuestion && !/\d/.test(text)) need(doings.every((name) => name === 'have'));
+    else need(compared.length === 0 || doings.length === 0 || doings.some((name) => compared.includes(name)));
+  }
 }

@@ -5,7 +5,7 @@ import { readEquality, uninverted } from '../reading/statements';
 import { misread, need, NUMBER, Story, type Clause, type Mention } from '../reading/story';
 import { relationWordsIn, unitsAskedIn } from '../reading/vocabulary';
 import { isA } from '../reading/things';
-import { asksOnlyOfStory, Cast, isNounPhrase } from './cast';
+import { asksOnlyOfStory, Cast, isNounPhrase, needOneDoing } from './cast';
 
 const COMPARES = /\bthan\b|\btimes\b|\d\/\d+ (?:of|as|the)\b|% of\b/;
 const TOGETHER = /\b(?:together|altogether|total|combined|in all|sum)\b/;
@@ -69,6 +69,8 @@ function labelOf(phrase: string, comparison: string, isAge: boolean, isCount: bo
   if (isCount && /^[a-z ]+s$/.test(name)) return `the number of ${name}`;
   const [, verb, things] =
     / (earns|costs|weighs|paid|makes) | (?:more|fewer|as many) (?!than)([a-z]+) /.exec(comparison) ?? [];
+  if (/ (?:taller than|as tall as) /.test(comparison))
+    return `the height of ${name.replace(/^an? /, 'the ')}`;
   if (/^(?:for|at|in|on) /.test(name)) return `the amount ${name}`;
   if (/\b(?:payment|rent|salary)$/.test(name)) return name;
   if (verb !== undefined) return `what ${name} ${verb}`;
@@ -89,6 +91,7 @@ export function comparedAmounts(text: string): Model {
     /\b(?:was|were|will|last|next)\b/i.test(words) && (isQuestion || !SHIFT.test(words));
   need(!isAge || !story.clauses.some(isUndated));
   need(comparisons.length > 0 && (isAge || !SHIFT.test(text)) && !SHIFT.test(story.question));
+  needOneDoing(story, comparisons);
   const plain = comparisons
     .map(plainComparison)
     .map((comparison, _, [first = '']) => withSubjectOf(first, comparison));

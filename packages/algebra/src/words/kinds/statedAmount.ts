@@ -26,7 +26,7 @@ export function comparedWithStated(text: string): Model {
   const name = only([...phrases]);
   const unknown = model.quantity(
     'x',
-    name,
+    name.replace(/^(?=[A-Z]\w+ (?:has|had|earns|weighs|pays|paid|makes)$)/, 'what '),
     given.unit,
     given.unit === '' && given.value.isInteger() ? 'count' : 'positive',
   );

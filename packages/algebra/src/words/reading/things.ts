@@ -30,6 +30,7 @@ export const DOLLARS = 'dollars';
 
 /** Declines where words that are taken only to name something could also state a relation. */
 export function needPlain(...phrases: readonly string[]): void {
+  need(!phrases.some((phrase) => /\bpairs? (?!of )/.test(phrase)));
   need(
     relationWordsIn(phrases.join(' ')).every((word) =>
       /^(?:pairs?|pieces?|last|first|second|third)$/.test(word),

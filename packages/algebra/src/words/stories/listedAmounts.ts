@@ -5,7 +5,7 @@ import { keysOf } from '../reading/vocabulary';
 import type { Question } from './question';
 import type { Tally } from './tally';
 import { amountOf, hasAll, isA, isSameThing } from '../reading/things';
-import { HAVE } from './verbs';
+import { HAVE } from '../reading/verbs';
 
 function detailsOf({ who, recipient, thing, circumstances }: Tally): string[] {
   return [who, ...keysOf([who, recipient, thing, ...circumstances].join(' '))];

@@ -6,7 +6,7 @@ import { keysOf, rootOf, stem } from '../reading/vocabulary';
 import { needSeparate } from './listedAmounts';
 import type { Tale } from './tale';
 import { amountOf, hasAll, isA, needPlain, sizeOf, THING } from '../reading/things';
-import { HAVE } from './verbs';
+import { HAVE } from '../reading/verbs';
 
 /** Some of a whole, known by the words that describe them. "The rest" has no size. */
 interface Part {

@@ -3,7 +3,7 @@ import { misread, need, NUMBER } from '../reading/story';
 import type { People } from './people';
 import { circumstancesIn, type Measure } from './tally';
 import { CIRCUMSTANCE, DOLLARS, NAME, needPlain, sizeOf, THING } from '../reading/things';
-import { HAVE, VERB, type Verb, verbOf } from './verbs';
+import { HAVE, VERB, type Verb, verbOf } from '../reading/verbs';
 
 /** "How many more apples did Tom pick on Monday than Ann?" */
 export interface Question {

@@ -6,7 +6,7 @@ import { keysOf } from '../reading/vocabulary';
 import type { Question } from './question';
 import type { Measure, Tally } from './tally';
 import { amountOf, hasAll, isA, isSameThing } from '../reading/things';
-import { HAVE, type Verb } from './verbs';
+import { HAVE, type Verb } from '../reading/verbs';
 
 /** Verbs that only tie one amount to another, as boxes to the pens in them. */
 const TIES = /^(?:have|need|require|use|take|fill|pack|put|place|make)$/;
@@ -72,6 +72,9 @@ export function atARate(story: readonly Tally[], question: Question): Model {
     ),
   );
   const wanted = only(sides.filter((side) => side !== like));
+  // What he has already is no goal for what he makes each day.
+  const isIncome = /^(?:gains|gathers)$/.test(rate.verb.effect) && !/^(?:put|place)$/.test(rate.verb.name);
+  need(!(isIncome && told?.verb === HAVE && like === sides[0]));
   const kind = only(question.things);
   need(
     !given.thing.includes(' of ') ||

@@ -1,11 +1,11 @@
 import type { Expression } from '@algebra-photo-solver/notation';
-import { minus, Model, plus } from '../model';
+import { minus, Model, plus, times } from '../model';
 import { misread, need, only } from '../reading/story';
 import { keysOf } from '../reading/vocabulary';
 import type { Question } from './question';
 import type { Tally } from './tally';
 import { amountOf, hasAll, isA } from '../reading/things';
-import { ARRIVE, HAVE, LEAVE } from './verbs';
+import { ARRIVE, HAVE, LEAVE } from '../reading/verbs';
 
 /** What is bought for someone else is not the buyer's, and what she gets from her shelf was hers already. */
 const NO_GAIN =
@@ -103,9 +103,13 @@ export function runningTotal(tallies: readonly Tally[], question: Question): Mod
     model,
     label,
     start.thing,
-    tallies.flatMap(({ size }) => size ?? []),
+    tallies.flatMap(({ size, isShare }) => (isShare ? [] : (size ?? []))),
   );
-  const sizeOf = (tally: Tally): Expression => tally.size ?? (tally === unknown ? asked.tree : misread());
+  const sizeOf = (tally: Tally): Expression => {
+    const size = tally.size ?? (tally === unknown ? asked.tree : misread());
+    // After one change, "half of them" could be half of either amount.
+    return tally.isShare ? times(size, tally === later[0] ? sizeOf(start) : misread()) : size;
+  };
   const moves = [
     gains.includes(true) ? ['add what is gained'] : [],
     gains.includes(false) ? ['subtract what goes'] : [],

@@ -5,7 +5,7 @@ import { misread, need, only } from '../reading/story';
 import type { Question } from './question';
 import type { Tally } from './tally';
 import { amountOf, isA, isMoney } from '../reading/things';
-import { verbOf } from './verbs';
+import { verbOf } from '../reading/verbs';
 
 /** The tallies with each purchase or sale as the money that it moves, and with no prices. Each price must be used. */
 export function inMoney(tallies: readonly Tally[]): Tally[] {
@@ -29,7 +29,7 @@ export function inMoney(tallies: readonly Tally[]): Tally[] {
         price.per?.size,
         price.size,
       ].map((size) => size ?? undefined);
-      need(!tally.per && !tally.versus);
+      need(!tally.per && !tally.versus && !tally.isShare);
       unused.delete(price);
       const size = sameTree(count, lot) ? cost : times(count, isOne(lot) ? cost : fraction(cost, lot));
       return { ...tally, verb, size, thing: price.thing, mark: null };

@@ -4,7 +4,7 @@ import { isOne } from '../../expressions/term';
 import type { Question } from './question';
 import type { Tally } from './tally';
 import { amountOf, isA, isSameThing } from '../reading/things';
-import { HAVE } from './verbs';
+import { HAVE } from '../reading/verbs';
 
 /** "Max needs 15 stamps and has 9. How many more does he need?" What is needed may be a price. */
 export function shortfall(tallies: readonly Tally[], question: Question): Model {

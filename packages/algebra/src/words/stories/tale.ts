@@ -4,7 +4,7 @@ import { relationWordsIn, wordsOf } from '../reading/vocabulary';
 import { People } from './people';
 import { SIZE, type Tally, tallyIn } from './tally';
 import { THING } from '../reading/things';
-import { verbOf } from './verbs';
+import { verbOf } from '../reading/verbs';
 
 /** A short story read word for word, as far as it is made of tallies. */
 export interface Tale {

@@ -4,7 +4,7 @@ import { grammar } from '../reading/grammar';
 import { misread, need, NUMBER } from '../reading/story';
 import type { People } from './people';
 import { CIRCUMSTANCE, DOLLARS, isA, NAME, needPlain, sizeOf, THING } from '../reading/things';
-import { ARRIVE, ARRIVES, HAVE, isPastTense, LEAVE, LEAVES, VERB, type Verb, verbOf } from './verbs';
+import { ARRIVE, ARRIVES, HAVE, isPastTense, LEAVE, LEAVES, VERB, type Verb, verbOf } from '../reading/verbs';
 
 export interface Measure {
   readonly size: Expression;
@@ -23,6 +23,8 @@ export interface Tally {
   readonly thing: string;
   /** "3 more" are new ones, "3 of them" are not, and "3 now" or "3 left" are what there is in the end. */
   readonly mark: 'more' | 'of them' | 'in the end' | null;
+  /** The size is a share of what there was: "1/3 of them", "20% of them". */
+  readonly isShare: boolean;
   readonly circumstances: readonly string[];
   /** What the amount goes with: the 1 box of "6 pens in each box", the 2 hours of "90 miles in 2 hours". */
   readonly per: Measure | null;
@@ -31,7 +33,7 @@ export interface Tally {
 }
 
 export const SIZE = `(?:${NUMBER}|an?|one)`;
-const AMOUNT = `(?:(?<another>another) )?(?<size>${SIZE}|some)(?: (?<more>more|fewer|less|times as (?:many|much)))?(?<ofThem> of (?:them|these|those|(?:the|his|her|their)(?= )))?(?: (?<thing>${THING}))??`;
+const AMOUNT = `(?:(?<another>another) )?(?<size>${SIZE}|some)(?<percent>%(?= of))?(?: (?<more>more|fewer|less|times as (?:many|much)))?(?<ofThem> of (?:them|these|those|(?:the|his|her|their)(?= )))?(?: (?<thing>${THING}))??`;
 const PER = `(?:(?:per|an?|(?:(?:in|on|to|for|into) )?(?:each|every)) |(?:in|on|for|per|every|to make) (?<perSize>${NUMBER}) )(?<per>${THING})`;
 const OPENING = `(?:(?:then|later|next|after that|at first|so far|one day|(?<now>now)|(?<opening>${CIRCUMSTANCE})),? )*`;
 const SUBJECT = `there (?<be>is|are|was|were)|(?:(?:each|every) (?<each>${THING})|(?<who>${NAME})) (?:(?:then|also|already|still|(?<nowHas>now)|has|had|(?<can>can)) )?(?<verb>${VERB})(?: away| up)?`;
@@ -60,6 +62,7 @@ const BLANK: Tally = {
   size: null,
   thing: '',
   mark: null,
+  isShare: false,
   circumstances: [],
   per: null,
   versus: null,
@@ -130,13 +133,17 @@ export function tallyIn(
     ? [people.resolve(named), people.resolve(said.who ?? carried.who)]
     : [people.resolve(said.who ?? carried.who), people.resolve(named)].reverse();
   if (recipient === '') people.turnTo(who ?? '');
+  const isShare = said.ofThem !== undefined && (said.percent !== undefined || /^\d+\/|^0?\./.test(size));
+  // "He eats 2/5" may be two fifths of one, or of all.
+  need(isShare || (!said.percent && ((said.thing !== undefined && !said.ofThem) || !/\/|^0?\./.test(size))));
   const isEnd = said.now ?? said.nowHas ?? said.left ?? said.end;
   return {
     who: who ?? '',
     verb,
     isPast: form === undefined ? carried.isPast : isPastTense(form),
     recipient: recipient ?? '',
-    size: size === 'some' ? null : sizeOf(size),
+    size: size === 'some' ? null : sizeOf(size, said.percent),
+    isShare,
     thing,
     mark: said.ofThem
       ? 'of them'
