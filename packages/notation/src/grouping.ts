@@ -33,12 +33,19 @@ export function bracketsAfterSign(operand: Expression): boolean {
   return isLoose(operand);
 }
 
+/** The x of f(x) keeps its brackets, which only its span records: without them, f would pass for a factor. */
+function isArgument(factor: Expression, previous: Expression | undefined): boolean {
+  if (factor.kind !== 'variable' || previous?.kind !== 'variable' || !factor.span) return false;
+  return /^[fghp]$/i.test(previous.name) && factor.span.end - factor.span.start >= factor.name.length + 2;
+}
+
 export function bracketsAsFactor(parent: ExpressionOf<'product'>, position: number, medium: Medium): boolean {
   const factor = parent.factors[position] as Expression;
   if (isLoose(factor)) return true;
   if (factor.kind === 'product') return factor.explicit || !parent.explicit;
   if (factor.kind === 'divide') return !parent.explicit || position > 0;
   if (parent.explicit) return false;
+  if (isArgument(factor, parent.factors[position - 1])) return true;
   if (medium === 'text' && (factor.kind === 'fraction' || factor.kind === 'mixed')) return true;
   return position > 0 && startsWithDigit(factor, medium);
 }

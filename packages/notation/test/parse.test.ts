@@ -39,6 +39,7 @@ describe('algebra', () => {
     ['2xsqrt(3)', '2x√3'],
     ['2|x-1||y|', '2|x - 1||y|'],
     ['||x|-1|', 'abs(|x| - 1)'],
+    ['f(x)=a(x)+g (t)', 'f(x) = ax + g(t)'],
     ['v=u+at', 'v = u + at'],
     ['ax + by = c', 'ax + by = c'],
     ['A=h(b₁+b_2)/2', 'A = h(b_1 + b_2)/2'],

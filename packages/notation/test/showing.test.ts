@@ -25,6 +25,7 @@ const sketch = (boxes) =>
 
 it.each([
   ['(x+1)/(2y)', ['fraction<x+1|2y>']],
+  ['f(x)=xy', ['f(x)=xy']],
   ['2*3', ['2×3']],
   ['x*2x', ['x·2x']],
   ['(1/2)x', ['fraction<1|2>x']],
