@@ -12,10 +12,8 @@ const account = () => useAccount.getState();
 const job = { requestId: '11111111-1111-4111-8111-111111111111', problem: { text: '2x = 8', note: '' } };
 
 beforeEach(() => useAccount.setState(useAccount.getInitialState()));
-afterEach(() => jest.useRealTimers());
 
 test('a solve times out at 45 s and is not retried', async () => {
-  jest.useFakeTimers();
   const fake = connectFakeBackend();
   fake.switches.delayMs = 100_000;
   const ended = jest.fn();

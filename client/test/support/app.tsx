@@ -24,9 +24,9 @@ export function connectFakeBackend() {
   return fake;
 }
 
-/** Lets pending reads, writes and requests finish. */
+/** Lets pending reads, writes, requests and animations finish. */
 export async function settle() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 const TABS = ['Solve', 'Calculator', 'Study', 'History'];
