@@ -8,7 +8,6 @@ import { Toast } from './components/Toast';
 import { Navigation } from './navigation/Navigation';
 import { fetchLaterPages } from './navigation/pageLoader';
 import { OnboardingPage } from './pages/OnboardingPage';
-import { loadRuleText } from './pages/study/loadRuleText';
 import { keepInStepWithServer, loadStores } from './stores/launch';
 import { useSettings } from './stores/settings';
 import { colors, sizes } from './theme';
@@ -25,7 +24,6 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
 
   // Nothing reaches the server before the student has seen the notice and continued.
   useEffect(() => (loaded && onboarded ? keepInStepWithServer() : undefined), [loaded, onboarded]);
-  useEffect(() => void (loaded && onboarded && loadRuleText().catch(() => undefined)), [loaded, onboarded]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>

@@ -1,3 +1,4 @@
+import type { CSSProperties } from 'react';
 import type { TextStyle } from 'react-native';
 
 export const colors = {
@@ -56,6 +57,11 @@ export const card = {
   borderWidth: 1,
   borderRadius: radii.card,
 } as const;
+
+/** Styles that React Native's types lack, and that a phone ignores. */
+export function webOnly(style: CSSProperties): object {
+  return style;
+}
 
 export const pressedLook = { opacity: 0.6 } as const;
 export const disabledLook = { opacity: 0.4 } as const;

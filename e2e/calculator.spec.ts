@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
 import { keyButtons, openCalculator } from './support/calculator';
+import { button } from './support/controls';
 
 async function press(page: Page, sequence: string) {
   for (const button of keyButtons(page, sequence)) await button.click();
 }
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const result = (page: Page) => page.getByTestId('result');
 const expression = (page: Page) => page.getByTestId('expression');
 

@@ -4,8 +4,9 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import type { Page } from '@playwright/test';
 import { test as base, expect, openApp } from './support';
-import { startServer } from './support/server';
-import { button, sendPhoto, tab } from './support/solves';
+import { startServer } from '../scripts/startServer';
+import { button, tab } from './support/controls';
+import { sendPhoto } from './support/solveFlow';
 
 const NOTE = 'my-private-note';
 

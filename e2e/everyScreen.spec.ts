@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, openApp, test } from './support';
 import { expectAnswer, solveTyped } from './support/solveFlow';
-import { button } from './support/solves';
+import { button } from './support/controls';
 
 const SCREENS = {
   '/': 'Take photo',
@@ -40,6 +40,9 @@ for (const [size, viewport] of Object.entries({
       await page.goto(address);
       await expectUsable(page, control);
     }
+    await button(page, /^Delete all my data/).click();
+    await expect(button(page, 'Delete')).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page);
     expect(errors).toEqual([]);
   });
 }

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, openApp, test } from './support';
-import { button, sendPhoto, solvePhoto, tab } from './support/solves';
+import { button, tab } from './support/controls';
+import { sendPhoto, solvePhoto } from './support/solveFlow';
 
 test('Acceptance 10: Upgrade', async ({ page }) => {
   await openApp(page);

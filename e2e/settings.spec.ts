@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, openApp, test } from './support';
-import { button, solvePhoto, storedKeys, tab } from './support/solves';
+import { button, tab } from './support/controls';
+import { solvePhoto } from './support/solveFlow';
+import { storedKeys } from './support/storage';
 
 const EMPTY_TAPE = 'Your tape is empty.';
 

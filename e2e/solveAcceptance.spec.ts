@@ -7,7 +7,7 @@ import {
   solveTyped,
   watchSolves,
 } from './support/solveFlow';
-import { button } from './support/solves';
+import { button } from './support/controls';
 import { expect, expectAccessible, openApp, sample, test } from './support';
 
 test('Acceptance 1: Fresh install, free user', async ({ page }) => {

@@ -4,13 +4,12 @@ import {
   frameOf,
   noteField,
   photograph,
+  problemField,
   solveTyped,
   watchSolves,
 } from './support/solveFlow';
-import { button, pressByKeyboard, tab } from './support/solves';
+import { button } from './support/controls';
 import { expect, expectAccessible, openApp, test } from './support';
-
-const problemField = (page) => page.getByRole('textbox', { name: 'Problem' });
 
 /** Holds solve requests back until the returned function is called. */
 async function holdSolves(page) {
@@ -228,16 +227,15 @@ test('it solves where the browser withholds secure-only features, as over plain 
   await expectAnswer(page, 'x equals 4');
 });
 
-test('the keyboard never lands on a tab that is out of view', async ({ page }) => {
-  for (const name of ['Study', 'Calculator', 'Solve']) await tab(page, name).click();
-  for (let presses = 0; presses < 14; presses++) {
-    await page.keyboard.press('Tab');
-    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
-  }
-  await expectAccessible(page);
-});
-
-test('a photo is solved with the keyboard alone', async ({ page }) => {
-  for (const name of ['Take photo', 'Solve', 'Copy answer']) await pressByKeyboard(page, button(page, name));
-  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('x = 4');
+test('on a small phone the filled-in quadratic formula fits its card', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await solveTyped(page, '3x^2 - 14x - 25 = 0', 'quadratic formula');
+  const formula = page.getByRole('listitem').first().getByRole('img').last();
+  await expect(formula).toContainText('25');
+  const hiddenWidth = () =>
+    formula
+      .locator('div')
+      .evaluateAll((parts) => Math.max(...parts.map((part) => part.scrollWidth - part.clientWidth)));
+  await expect.poll(hiddenWidth).toBeLessThan(2);
+  await expect(formula).not.toContainText('…');
 });

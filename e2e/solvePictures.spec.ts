@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { chooseFile, frameOf, noteField, photograph } from './support/solveFlow';
-import { button } from './support/solves';
+import { button } from './support/controls';
 import { expect, openApp, test } from './support';
 
 const COLOURS = {

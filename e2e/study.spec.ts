@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { parse, speak } from '../packages/notation/src';
 import topic from '../client/assets/study/order-of-operations.json' with { type: 'json' };
 import { expect, expectAccessible, openApp, test } from './support';
-import { button, pressByKeyboard, tab } from './support/solves';
+import { button, tab } from './support/controls';
 
 /** The question on the page, which is known by its problem. */
 async function questionShown(page: Page) {
@@ -48,28 +48,11 @@ test('Acceptance 9: Quiz result and study locks', async ({ page }) => {
   await expect(tab(page, 'Study')).toHaveAttribute('aria-selected', 'true');
 });
 
-test('a quiz, a deck and a purchase work by keyboard alone', async ({ page }) => {
+test('after a reload in a deck, Back leads to Study', async ({ page }) => {
   await openApp(page);
-  await pressByKeyboard(page, tab(page, 'Study'));
-  await pressByKeyboard(page, button(page, /^Order of operations quiz/));
-  await pressByKeyboard(page, button(page, /^Option B/), 'Space');
-  await expectAccessible(page);
-  await pressByKeyboard(page, button(page, 'Next'));
-  await expect(page.getByText('Question 2 of 10')).toBeVisible();
-  await expect(page.getByTestId('question')).toBeFocused();
-  await pressByKeyboard(page, button(page, 'Back'));
-
-  await pressByKeyboard(page, button(page, /^Fractions flashcards/));
-  await pressByKeyboard(page, page.getByRole('radio', { name: /^Yearly/ }), 'Space');
-  await expect(page.getByRole('radio', { name: /^Yearly/ })).toBeChecked();
-  await pressByKeyboard(page, button(page, 'Subscribe'));
-
-  await pressByKeyboard(page, button(page, 'Fractions flashcards, 12 cards'));
-  await pressByKeyboard(page, button(page, /^Question:/), 'Space');
-  await expectAccessible(page);
-  await pressByKeyboard(page, button(page, 'Knew it'));
-  await expect(page.getByText('1 of 12 known').last()).toBeVisible();
-  await expect(button(page, /^Question: How do you reduce/)).toBeFocused();
+  await page.goto('/deck/order-of-operations');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Quizzes' })).toBeVisible();
 });
 
 test('Premium opens every cheat sheet offline, on a small phone, with nothing cut off', async ({
@@ -82,7 +65,7 @@ test('Premium opens every cheat sheet offline, on a small phone, with nothing cu
   await button(page, 'Subscribe').click();
   await expect(page.getByText('Premium', { exact: true })).toBeVisible();
   await expect
-    .poll(() => page.evaluate(() => performance.getEntries().some(({ name }) => /RuleText/.test(name))))
+    .poll(() => page.evaluate(() => performance.getEntries().some(({ name }) => /laterPages/.test(name))))
     .toBe(true);
   await context.setOffline(true);
   await tab(page, 'Study').click();

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { card, colors, pressedLook, sizes, space } from '../theme';
+import { choiceKeys } from './choiceKeys';
 import { Icon } from './Icon';
 
 interface Props {
@@ -12,21 +13,13 @@ interface Props {
 
 /** One card of a `radiogroup`. */
 export function Choice({ label, chosen, onChoose, children }: Props): ReactElement {
-  // In a browser, Pressable takes the space bar only on buttons.
-  const spaceBar = {
-    onKeyDown(event: KeyboardEvent): void {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onChoose();
-    },
-  };
   return (
     <Pressable
       role="radio"
       aria-label={label}
       aria-checked={chosen}
       onPress={onChoose}
-      {...spaceBar}
+      {...choiceKeys(onChoose)}
       style={({ pressed }) => [styles.choice, chosen && styles.chosen, pressed && pressedLook]}
     >
       <Icon

@@ -34,11 +34,13 @@ export function ConfirmDialog(): ReactElement | null {
   return (
     <Modal transparent statusBarTranslucent aria-label={open.title} onRequestClose={() => answer(false)}>
       <View style={styles.scrim}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} style={type.heading}>
-            {open.title}
-          </Text>
-          <Text style={type.body}>{open.message}</Text>
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.words}>
+            <Text role="heading" aria-level={2} style={type.heading}>
+              {open.title}
+            </Text>
+            <Text style={type.body}>{open.message}</Text>
+          </ScrollView>
           <ButtonRow>
             <PillButton label="Cancel" tone="outline" grow onPress={() => answer(false)} />
             <PillButton
@@ -48,7 +50,7 @@ export function ConfirmDialog(): ReactElement | null {
               onPress={() => answer(true)}
             />
           </ButtonRow>
-        </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -57,17 +59,19 @@ export function ConfirmDialog(): ReactElement | null {
 const styles = StyleSheet.create({
   scrim: {
     flex: 1,
-    padding: space.xl,
+    padding: space.lg,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 360,
+    padding: 20,
+    gap: space.md,
     borderRadius: radii.sheet,
     backgroundColor: colors.white,
   },
-  content: { padding: 20, gap: space.md },
+  words: { gap: space.md },
 });

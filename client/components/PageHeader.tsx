@@ -34,7 +34,7 @@ export function PageHeader({ title, actions, color = colors.ink, back = true }: 
         role="heading"
         aria-level={1}
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={inTab ? 1.2 : 1.4}
         style={[styles.title, !inTab && styles.stackTitle, { color }]}
       >
         {title}

@@ -23,7 +23,7 @@ interface Props {
   /** Takes up the spare width of its row. */
   grow?: boolean;
   disabled?: boolean;
-  /** Shows a spinner and takes no presses. */
+  /** Shows a spinner and takes no presses, but keeps the keyboard's focus. */
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -36,8 +36,8 @@ export function PillButton(props: Props): ReactElement {
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={onPress}
+      disabled={disabled}
+      onPress={busy ? undefined : onPress}
       style={({ pressed }) => [
         styles.pill,
         small && styles.small,
@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   small: { minHeight: sizes.target, paddingHorizontal: space.md, gap: 6 },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, paddingHorizontal: space.md },
   label: { ...type.label, flexShrink: 1, textAlign: 'center' },
   smallLabel: { fontSize: 14 },
 });

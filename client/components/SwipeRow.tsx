@@ -2,6 +2,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { passFocusToNextRow } from '../services/focus';
 import { colors, pressedLook, radii, space } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -58,7 +59,11 @@ export function SwipeRow({
             size={20}
             color={colors.muted}
             label={deleteLabel}
-            onPress={() => swiping.current || onDelete()}
+            onPress={() => {
+              if (swiping.current) return;
+              passFocusToNextRow();
+              onDelete();
+            }}
           />
         </View>
       </Swipeable>
@@ -77,7 +82,7 @@ function DeleteBackdrop(): ReactElement {
 const styles = StyleSheet.create({
   root: { flexGrow: 0 },
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.white },
-  content: { flex: 1 },
+  content: { flex: 1, borderRadius: radii.card },
   backdrop: {
     flex: 1,
     margin: 1,

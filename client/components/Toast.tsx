@@ -13,6 +13,8 @@ const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 7000;
 const READING_MS_PER_LETTER = 90;
 const TAB_BAR_CLEARANCE = 72;
+/** Any larger, and it would cover much of a small screen. */
+const LARGEST_TEXT = 1.5;
 
 const useToast = create<{ toast: { message: string; action?: ToastAction } | null }>(() => ({ toast: null }));
 
@@ -26,9 +28,19 @@ function hideToast(): void {
   useToast.setState({ toast: null });
 }
 
+/** Says whether a toast with this button was showing. */
+export function pressToastAction(label: string): boolean {
+  const action = useToast.getState().toast?.action;
+  if (action?.label !== label) return false;
+  hideToast();
+  action.onPress();
+  return true;
+}
+
 /** Mounted once, by the app. */
 export function Toast(): ReactElement {
   const toast = useToast((state) => state.toast);
+  const action = toast?.action;
   const { bottom } = useSafeAreaInsets();
 
   useEffect(() => {
@@ -43,18 +55,19 @@ export function Toast(): ReactElement {
   return (
     <View role="status" style={[styles.place, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
       {toast && (
-        <View style={[styles.toast, !toast.action && styles.untouchable]}>
-          <Text style={styles.message}>{toast.message}</Text>
-          {toast.action && (
+        <View style={[styles.toast, !action && styles.untouchable]}>
+          <Text maxFontSizeMultiplier={LARGEST_TEXT} style={styles.message}>
+            {toast.message}
+          </Text>
+          {action && (
             <Pressable
               role="button"
               style={({ pressed }) => [styles.action, pressed && pressedLook]}
-              onPress={() => {
-                hideToast();
-                toast.action?.onPress();
-              }}
+              onPress={() => pressToastAction(action.label)}
             >
-              <Text style={styles.actionLabel}>{toast.action.label}</Text>
+              <Text maxFontSizeMultiplier={LARGEST_TEXT} style={styles.actionLabel}>
+                {action.label}
+              </Text>
             </Pressable>
           )}
         </View>
@@ -77,6 +90,7 @@ const styles = StyleSheet.create({
   message: {
     ...type.body,
     flex: 1,
+    minWidth: 0,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     color: colors.white,

@@ -1,8 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { choiceKeys } from '../components/choiceKeys';
 import { Icon, type IconName } from '../components/Icon';
-import { colors, pressedLook, radii, space } from '../theme';
+import { colors, pressedLook, radii, space, webOnly } from '../theme';
 import type { TabRoutes } from './routes';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
@@ -41,13 +42,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index;
         const color = selected ? look.on : look.idle;
+        const open = (): void => navigation.navigate(name);
         return (
           <Pressable
             key={key}
             role="tab"
             aria-label={name}
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={open}
+            {...choiceKeys(open)}
             style={({ pressed }) => [styles.tab, pressed && pressedLook]}
           >
             <View style={[styles.pill, selected && { backgroundColor: look.pill }]}>
@@ -64,7 +67,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  // `order` draws it last in a browser, where it comes first.
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth, ...webOnly({ order: 1 }) },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { SolvePage } from '../pages/solve/SolvePage';
+import { TAB_BAR_ORDER } from '../services/focus';
 import { later } from './pageLoader';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -14,7 +15,7 @@ export function Tabs(): ReactElement {
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_ORDER }}
     >
       <Tab.Screen name="Solve" getComponent={() => SolvePage} />
       <Tab.Screen name="Calculator" getComponent={later('Calculator')} />

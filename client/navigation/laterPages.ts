@@ -1,8 +1,8 @@
 import type { ComponentType } from 'react';
 import { CalculatorPage } from '../pages/calculator/CalculatorPage';
 import { HistoryPage } from '../pages/history/HistoryPage';
-import { PaywallPage } from '../pages/PaywallPage';
-import { SettingsPage } from '../pages/SettingsPage';
+import { PaywallPage } from '../pages/paywall/PaywallPage';
+import { SettingsPage } from '../pages/settings/SettingsPage';
 import { SolutionPage } from '../pages/solution/SolutionPage';
 import { CheatSheetPage } from '../pages/study/CheatSheetPage';
 import { DeckPage } from '../pages/study/DeckPage';

@@ -39,7 +39,7 @@ export function OnboardingPage(): ReactElement {
     <>
       <ScrollView tabIndex={0} style={{ maxHeight: height / 3 }} contentContainerStyle={styles.notice}>
         <Icon name="shield-lock-outline" />
-        <Text style={[styles.small, styles.noticeText]}>
+        <Text maxFontSizeMultiplier={1.4} style={[styles.small, styles.noticeText]}>
           {PRIVACY_NOTICE} By continuing, you agree to this.
         </Text>
       </ScrollView>

@@ -31,6 +31,12 @@
         outline-offset: -2px;
         box-shadow: 0 0 0 2px #fff;
       }
+      /* Some controls have a black or white edge of their own. */
+      [role]:focus-visible {
+        box-shadow:
+          0 0 0 3px #ffd43b,
+          inset 0 0 0 4px #ffd43b;
+      }
       [tabindex='-1']:focus-visible {
         outline: none;
         box-shadow: none;

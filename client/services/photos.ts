@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { shrunk } from '../utils/geometry';
 import { hasTransparency, onWhite } from '../utils/png';
@@ -21,9 +20,10 @@ async function flattenIfTransparent(image: ImageRef): Promise<Photo | null> {
   const sample = await saveCopy(image, SAMPLE_SIDE, SaveFormat.PNG);
   if (!hasTransparency(await new File(sample.uri).arrayBuffer())) return null;
   const copy = await saveCopy(image, LARGEST_TRANSPARENT_SIDE, SaveFormat.PNG);
-  const flat = new File(Paths.cache, `${randomUUID()}.png`);
-  flat.write(onWhite(await new File(copy.uri).arrayBuffer()));
-  return { uri: flat.uri, width: copy.width, height: copy.height };
+  // In place, where `clearPhotoCache` will find it.
+  const file = new File(copy.uri);
+  file.write(onWhite(await file.arrayBuffer()));
+  return copy;
 }
 
 export const photos: Photos = {

@@ -37,5 +37,7 @@ export function keepCropOverReload(current: () => PhotoProblem | null): Promise<
     const problem = current();
     if (problem) keep(problem);
   });
+  // A page that the browser brings back whole still has its crop, and the copy would outlive it.
+  window.addEventListener('pageshow', ({ persisted }) => persisted && sessionStorage.removeItem(KEY));
   return takeKept().catch(() => null);
 }

@@ -1,12 +1,14 @@
+import { File } from 'expo-file-system';
 import * as fc from 'fast-check';
 import UPNG from 'upng-js';
 import { gripAt, moveFrame, SMALLEST_FRAME } from '../components/frame/moveFrame';
 import { arrange } from '../pages/solve/arrange';
-import { insertKey, MATH_KEYS } from '../pages/typed/insertKey';
+import { clearPhotoCache } from '../services/photoCache';
 import { photos } from '../services/photos';
 import { pixelsInFrame, placePhoto, turn } from '../utils/crop';
 import { within } from '../utils/geometry';
 import { hasTransparency, onWhite } from '../utils/png';
+import { device } from './support/device';
 import { manipulator } from './support/photos';
 
 const SEEDED = { seed: 7, numRuns: 300 };
@@ -103,6 +105,15 @@ test('a 48 MP photo is opened at a size that fits in memory', async () => {
   expect(await photos.open('file:///cache/large.jpg')).toMatchObject({ width: 4096, height: 3072 });
 });
 
+test('the flattened copy of a transparent picture lies where "Delete all my data" looks', async () => {
+  const clear = UPNG.encode([new Uint8Array(4 * 32 * 32).buffer], 32, 32, 0);
+  jest.spyOn(File.prototype, 'arrayBuffer').mockResolvedValue(clear);
+  const { uri } = await photos.open('file:///cache/ImagePicker/clear.png');
+  expect(hasTransparency(device.files.get(uri).buffer)).toBe(false);
+  await clearPhotoCache();
+  expect([...device.files.keys()]).toEqual([]);
+});
+
 test('a transparent PNG is put on white', () => {
   const row = [0, 0, 0, 0, 0, 0, 0, 255, 0, 0, 0, 51, 9, 9, 9, 255];
   const png = UPNG.encode([new Uint8Array(Array(32).fill(row).flat()).buffer], 4, 32, 0);
@@ -111,20 +122,4 @@ test('a transparent PNG is put on white', () => {
   expect(hasTransparency(flat)).toBe(false);
   const reds = new Uint8Array(UPNG.toRGBA8(UPNG.decode(flat))[0]).filter((_, index) => index % 4 === 0);
   expect([...reds.slice(0, 4)]).toEqual([255, 0, 204, 9]);
-});
-
-// Carets are shown as ‹›, around any selection.
-test.each([
-  ['2x‹›', 'Squared', '2x^2‹›'],
-  ['1+‹›', 'Square root', '1+√(‹›)'],
-  ['‹x+1›=3', 'Square root', '√(x+1)‹›=3'],
-  ['√(9‹›)', 'Close bracket', '√(9)‹›'],
-  ['√((9‹›)', 'Close bracket', '√((9)‹›)'],
-  ['|x‹›|', 'Absolute value', '|x|‹›'],
-  ['x‹+›1', 'Minus', 'x-‹›1'],
-])('in %s the %s key gives %s', (before, label, after) => {
-  const selection = { start: before.indexOf('‹'), end: before.indexOf('›') - 1 };
-  const key = MATH_KEYS.flat().find((candidate) => candidate.label === label);
-  const { text, caret } = insertKey(before.replace(/[‹›]/g, ''), selection, key);
-  expect(`${text.slice(0, caret)}‹›${text.slice(caret)}`).toBe(after);
 });

@@ -12,10 +12,6 @@ import { device } from './support/device';
 import { press } from './support/press';
 import { solveOf } from './support/solves';
 
-jest.mock('expo-image', () => ({
-  Image: Object.assign(() => null, { clearMemoryCache: async () => true, clearDiskCache: async () => true }),
-}));
-
 async function leaveTraces() {
   const solve = solveOf('a');
   await solveImages.save(solve.imageName, 'AAAA');

@@ -97,7 +97,7 @@ test('progress that cannot be saved is reported, and the deck goes on', async ()
 
 test('a cheat sheet shows its Markdown, formulas and examples', async () => {
   await openApp({ page: 'CheatSheet', params: { id: FREE.id } });
-  expect(await screen.findByText('Multiplication and division', {}, { timeout: 30_000 })).toBeVisible();
+  expect(screen.getByText('Multiplication and division')).toBeVisible();
   expect(screen.queryByText(/\*\*|```/)).toBeNull();
   expect(screen.getAllByRole('heading')).toHaveLength(1 + FREE.sections.length);
   expect(screen.getByLabelText(/5 squared equals .* 25$/)).toBeVisible();

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { button, tab } from './controls';
 
 const NAMES: Record<string, string> = {
   '.': 'point',
@@ -25,13 +26,13 @@ const NAMES: Record<string, string> = {
 /** The keys for "sin 30)=", found by their spoken names. */
 export function keyButtons(page: Page, sequence: string) {
   const keys = sequence.match(/sin|tan|ln|ⁿ√|\S/g) ?? [];
-  return keys.map((key) => page.getByRole('button', { name: NAMES[key] ?? key, exact: true }));
+  return keys.map((key) => button(page, NAMES[key] ?? key));
 }
 
 /** A fresh install, taken through onboarding to the Calculator tab. */
 export async function openCalculator(page: Page) {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await page.getByRole('tab', { name: 'Calculator' }).click();
+  await button(page, 'Continue').click();
+  await tab(page, 'Calculator').click();
   await page.getByText('Your tape is empty').waitFor();
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import { launchOptionsFor, sample } from './browser';
-import { startServer } from './server';
+import { startServer } from '../../scripts/startServer';
 
 export { expect, sample };
 

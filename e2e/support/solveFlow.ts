@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { button } from './solves';
+import { button } from './controls';
 
 export const noteField = (page: Page) => page.getByRole('textbox', { name: 'Note (optional)' });
+export const problemField = (page: Page) => page.getByRole('textbox', { name: 'Problem' });
 export const frameOf = (page: Page) => page.getByRole('group', { name: /^Frame/ });
 
 /** The bodies of the solve requests that the page sends from now on. */
@@ -18,6 +19,20 @@ export async function photograph(page: Page) {
   await expect(noteField(page)).toBeVisible();
 }
 
+/** From the Solve tab, photographs what the camera shows and sends it. */
+export async function sendPhoto(page: Page, note = '') {
+  await button(page, 'Take photo').click();
+  if (note) await page.getByRole('textbox').fill(note);
+  await button(page, 'Solve').click();
+}
+
+/** Solves what the camera shows, "2x + 3 = 11", and returns to the Solve tab. */
+export async function solvePhoto(page: Page) {
+  await sendPhoto(page);
+  await expect(button(page, 'Copy answer')).toBeVisible();
+  await button(page, 'Back').click();
+}
+
 export async function chooseFile(page: Page, file) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose from gallery').click();
@@ -26,7 +41,7 @@ export async function chooseFile(page: Page, file) {
 
 export async function solveTyped(page: Page, problem: string, note = '') {
   await button(page, 'Type a problem').click();
-  await page.getByRole('textbox', { name: 'Problem' }).fill(problem);
+  await problemField(page).fill(problem);
   await noteField(page).fill(note);
   await button(page, 'Solve').click();
 }

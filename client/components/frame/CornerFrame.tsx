@@ -1,6 +1,6 @@
 import { useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { colors, radii } from '../../theme';
+import { colors, radii, webOnly } from '../../theme';
 import { positioned, type Rect } from '../../utils/geometry';
 import { gripAt, moveFrame, NUDGES, type Grip, type Limits } from './moveFrame';
 
@@ -89,8 +89,8 @@ const RADIUS = radii.card - OUTSET;
 
 const styles = StyleSheet.create({
   surface: { ...StyleSheet.absoluteFill },
-  // Only a browser knows these two: without them a drag would scroll the page or select text.
-  touchArea: { ...StyleSheet.absoluteFill, ...({ touchAction: 'none', userSelect: 'none' } as object) },
+  // Without these a drag in a browser would scroll the page or select text.
+  touchArea: { ...StyleSheet.absoluteFill, ...webOnly({ touchAction: 'none', userSelect: 'none' }) },
   dimming: { borderRadius: radii.card, boxShadow: `0 0 0 1200px ${colors.scrim}`, pointerEvents: 'none' },
   frame: { borderRadius: radii.card },
   corner: { position: 'absolute', borderColor: colors.white },

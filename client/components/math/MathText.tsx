@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type Expression, layout, parse, speak, type Statement } from '@algebra-photo-solver/notation';
 import { colors } from '../../theme';
 import { Prose, type TextLook } from './Prose';
 import { Term } from './Term';
 import { clausesOf, termsOf, typeset } from './typeset';
+import { useFit } from './useFit';
 
 interface Props extends TextLook {
   readonly text: string;
@@ -12,13 +13,13 @@ interface Props extends TextLook {
   readonly highlight?: (tree: Statement) => ReadonlySet<Expression>;
 }
 
-/** Typeset maths. Text that is not maths throughout is shown as a sentence. */
+/** Typeset maths, which wraps, then shrinks, then scrolls. Text that is not maths throughout is shown as a sentence. */
 export const MathText = memo(function MathText({ text, highlight, size = 18, ...look }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const [fittedSize, shrink] = useFit(text, size);
   const parsed = parse(text);
   if (!parsed.ok) return <Prose text={text} size={size} {...look} />;
 
-  const pen = { size: size * fontScale, color: look.color ?? colors.ink, bold: look.bold ?? false };
+  const pen = { size: fittedSize, color: look.color ?? colors.ink, bold: look.bold ?? false };
   return (
     <View accessible role="img" aria-label={speak(parsed.tree)} testID={look.testID} style={styles.lines}>
       {layout(parsed.tree, highlight?.(parsed.tree)).map((line, lineAt) => {
@@ -30,7 +31,7 @@ export const MathText = memo(function MathText({ text, highlight, size = 18, ...
             {clauses.map((terms, clauseAt) => (
               <View key={clauseAt} style={wrapping}>
                 {terms.map((term, at) => (
-                  <Term key={at} piece={term} above={above} pen={pen} />
+                  <Term key={at} piece={term} above={above} pen={pen} onOverflow={shrink} />
                 ))}
               </View>
             ))}

@@ -5,6 +5,7 @@ import { colors } from '../../theme';
 import { type Pen, type Piece, rowPiece, textPiece } from './pieces';
 import { Term } from './Term';
 import { termsOf, typeset } from './typeset';
+import { useFit } from './useFit';
 
 export interface TextLook {
   readonly size?: number;
@@ -49,12 +50,12 @@ function runningText(part: ProsePart, pen: Pen): ReactNode[] {
 }
 
 /** Words and terms to wrap between. Punctuation stays with the maths before it. */
-function unbreakablePieces(parts: readonly ProsePart[], pen: Pen): Piece[] {
+function unbreakablePieces(parts: readonly ProsePart[], pen: Pen, mathsPen: Pen): Piece[] {
   const groups: Piece[][] = [];
   for (const part of parts) {
     if (part.kind === 'maths') {
       const terms = staysWhole(part, pen) ? [boxesOf(part)] : termsOf(boxesOf(part));
-      groups.push(...terms.map((term) => [typeset(term, pen)]));
+      groups.push(...terms.map((term) => [typeset(term, mathsPen)]));
       continue;
     }
     for (const word of part.text.match(/\S* |\S+/g) ?? []) {
@@ -71,6 +72,7 @@ function unbreakablePieces(parts: readonly ProsePart[], pen: Pen): Piece[] {
 export const Prose = memo(function Prose(props: TextLook & { readonly text: string }): ReactElement {
   const { text, size = 16, color = colors.ink, bold = false, centered = false, testID } = props;
   const { fontScale } = useWindowDimensions();
+  const [mathsSize, shrink] = useFit(text, size);
   const parts = splitProse(text);
   const pen = { size: size * fontScale, color, bold };
 
@@ -95,12 +97,12 @@ export const Prose = memo(function Prose(props: TextLook & { readonly text: stri
       testID={testID}
       style={[styles.flow, centered && styles.centeredFlow]}
     >
-      {unbreakablePieces(parts, pen).map((piece, at) => {
+      {unbreakablePieces(parts, pen, { ...pen, size: mathsSize }).map((piece, at) => {
         // Equal room above and below the axis lets flexbox line up each wrapped line by centring it.
         const reach = Math.max(piece.above, piece.below + pen.size * 0.12);
         return (
           <View key={at} style={[styles.word, { height: 2 * reach }]}>
-            <Term piece={piece} above={reach} pen={pen} />
+            <Term piece={piece} above={reach} pen={pen} onOverflow={shrink} />
           </View>
         );
       })}

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../useLayout';
 import { textPiece, type Pen, type Piece } from './pieces';
 
 /** Less than the narrowest place that holds maths. */
@@ -10,26 +11,33 @@ interface Props {
   /** How far the line that it stands in reaches above the axis. */
   readonly above: number;
   readonly pen: Pen;
+  /** Told what share of the piece is in view, when that is not all of it. */
+  readonly onOverflow: (share: number) => void;
 }
 
 /** Takes swipes and the keyboard's focus only while it really overflows. A phone hides scroll bars, so "…" says so. */
-function Scroller({ piece, above, pen }: Props): ReactElement {
-  const [width, setWidth] = useState(Infinity);
+function Scroller({ piece, above, pen, onOverflow }: Props): ReactElement {
+  const [frame, measureFrame] = useLayout();
+  const width = frame?.width ?? Infinity;
   const [contentWidth, setContentWidth] = useState(0);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const overflows = contentWidth > width + 1;
+  const share = overflows ? width / contentWidth : 1;
+  const report = useEffectEvent(() => onOverflow(share));
+  useEffect(() => void (share < 1 && report()), [share]);
   const more = textPiece('…', 'name', pen);
   return (
-    <View style={[styles.frame, { marginTop: above - piece.above }]}>
+    <View style={[styles.frame, { marginTop: above - piece.above }]} onLayout={measureFrame}>
       <ScrollView
         horizontal
         persistentScrollbar
         scrollEnabled={overflows}
         scrollEventThrottle={50}
         tabIndex={overflows ? 0 : undefined}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onContentSizeChange={setContentWidth}
-        onScroll={({ nativeEvent }) => setIsAtEnd(nativeEvent.contentOffset.x + width > contentWidth - 2)}
+        onScroll={({ nativeEvent }) =>
+          setIsAtEnd(nativeEvent.contentOffset.x + nativeEvent.layoutMeasurement.width > contentWidth - 2)
+        }
         style={styles.scroller}
       >
         {piece.element}
@@ -44,7 +52,8 @@ function Scroller({ piece, above, pen }: Props): ReactElement {
 /** A part of a line that cannot wrap, and so scrolls if it is wider than the line. */
 export function Term(props: Props): ReactElement {
   const { piece, above } = props;
-  if (piece.width >= SURELY_FITS) return <Scroller {...props} />;
+  // Measured afresh for other maths, or a new width would be held against an old one.
+  if (piece.width >= SURELY_FITS) return <Scroller key={piece.width} {...props} />;
   return <View style={{ marginTop: above - piece.above }}>{piece.element}</View>;
 }
 

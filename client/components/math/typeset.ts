@@ -112,6 +112,11 @@ export function clausesOf(line: readonly Box[]): Box[][] {
   return cut(line, startsClause);
 }
 
+/** The x of "x = …" or "or x = …", which is not left alone on a line. */
+function isLoneLetter(term: readonly Box[]): boolean {
+  return term.length === (hasRole(term[0], 'joiner') ? 2 : 1) && hasRole(term[term.length - 1], 'variable');
+}
+
 /** Cuts a line wherever it may wrap: also before a sign, between brackets and inside a long number. */
 export function termsOf(line: readonly Box[]): Box[][] {
   const boxes = line.flatMap((box): Box[] => {
@@ -120,5 +125,11 @@ export function termsOf(line: readonly Box[]): Box[][] {
     if (box.kind !== 'text' || !isDigits(box) || box.text.length <= LONGEST_UNBROKEN_NUMBER) return [box];
     return (box.text.match(/.{1,5}/g) ?? []).map((text) => ({ ...box, text }));
   });
-  return cut(boxes, startsTerm);
+  const terms: Box[][] = [];
+  for (const term of cut(boxes, startsTerm)) {
+    const last = terms[terms.length - 1];
+    if (last && isLoneLetter(last) && !hasRole(term[0], 'joiner')) last.push(...term);
+    else terms.push(term);
+  }
+  return terms;
 }

@@ -30,7 +30,7 @@ export function CalculatorPage({ route, navigation }: TabPageProps<'Calculator'>
 
   return (
     <Page title="Calculator" actions={ACTIONS} scroll={false}>
-      {/* It scrolls only in a window too short for the keypad, such as a zoomed or sideways browser. */}
+      {/* It scrolls only under large text, or in a window too short for it, such as a zoomed browser. */}
       <ScrollView bounces={false} keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
         <Display />
         <Keypad />
@@ -42,5 +42,5 @@ export function CalculatorPage({ route, navigation }: TabPageProps<'Calculator'>
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, minHeight: 440 },
+  content: { flexGrow: 1 },
 });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useCalculator } from '../../stores/calculator';
-import { colors, radii, sizes, space } from '../../theme';
+import { colors, radii, sizes, space, webOnly } from '../../theme';
 import { ExpressionLine } from './ExpressionLine';
 import { ResultLine } from './ResultLine';
 
 const ROOMY_SCREEN = 700;
+const LEAST_HEIGHT = 112;
 const COMPACT = { entry: 26, result: 28, resultHeight: 48 };
 const ROOMY = { entry: 32, result: 38, resultHeight: 72 };
 
@@ -23,12 +24,14 @@ export function Display(): ReactElement {
   const { width, height, fontScale } = useWindowDimensions();
   const look = height >= ROOMY_SCREEN ? ROOMY : COMPACT;
   const scale = Math.min(fontScale, 1.4);
-  const room = { width: Math.min(width, sizes.column) - 2 * space.xl, height: look.resultHeight };
+  const room = { width: Math.min(width, sizes.column) - 2 * space.xl, height: look.resultHeight * scale };
   return (
-    <View style={styles.display}>
-      <ExpressionLine size={look.entry * scale} />
-      <ResultLine size={look.result * scale} room={room} />
-      <Announcement />
+    <View style={[styles.display, { flexBasis: LEAST_HEIGHT * scale }]}>
+      <View style={styles.contents}>
+        <ExpressionLine size={look.entry * scale} />
+        <ResultLine size={look.result * scale} room={room} />
+        <Announcement />
+      </View>
     </View>
   );
 }
@@ -36,13 +39,13 @@ export function Display(): ReactElement {
 const styles = StyleSheet.create({
   display: {
     flexGrow: 3,
-    flexBasis: 112,
-    paddingVertical: 2,
     marginHorizontal: space.xs,
     marginBottom: space.xs,
     borderRadius: radii.step,
     backgroundColor: colors.mist,
     overflow: 'hidden',
   },
+  // Sealed off, so that a key lays out the display alone and not the whole page.
+  contents: { ...StyleSheet.absoluteFill, paddingVertical: 2, ...webOnly({ contain: 'strict' }) },
   unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });

@@ -3,10 +3,13 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useCalculator } from '../../stores/calculator';
 import { useSettings } from '../../stores/settings';
-import { colors, space } from '../../theme';
+import { colors, radii, space } from '../../theme';
 import { moveCursor } from './actions';
 import { fitted, type Room } from './fitted';
 import { claimsTouch, CursorRef, typesetEntry } from './typesetEntry';
+
+/** The id of the part that takes a keyboard's focus. */
+export const ENTRY_ID = 'calculator-entry';
 
 /** How much is kept in view on each side of the cursor. */
 const LOOK_AHEAD = 40;
@@ -90,7 +93,9 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
       >
         <ScrollView
           ref={across}
+          id={ENTRY_ID}
           horizontal
+          style={styles.entry}
           tabIndex={0}
           keyboardShouldPersistTaps="always"
           scrollEventThrottle={16}
@@ -106,6 +111,7 @@ export function ExpressionLine({ size }: { size: number }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flex: 1 },
+  entry: { borderRadius: radii.step },
   filling: { flexGrow: 1 },
   content: {
     flexGrow: 1,

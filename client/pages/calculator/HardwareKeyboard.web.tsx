@@ -1,6 +1,8 @@
 import type { Key } from '@algebra-photo-solver/calculator';
 import { useEffect } from 'react';
+import { pressToastAction } from '../../components/Toast';
 import { copyResult, moveCursor, pasteText, pressCharacter, pressKey } from './actions';
+import { ENTRY_ID } from './ExpressionLine';
 
 const COMMANDS: Readonly<Partial<Record<string, Key>>> = {
   Enter: '=',
@@ -15,7 +17,9 @@ const COMMANDS: Readonly<Partial<Record<string, Key>>> = {
 function handleKey({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
   // AltGr, which many layouts need for ^, comes as Ctrl with Alt.
   if (metaKey || ctrlKey !== altKey) {
-    const copies = key === 'c' && !altKey && !window.getSelection()?.toString();
+    if (altKey) return false;
+    if (key === 'z') return pressToastAction('Undo');
+    const copies = key === 'c' && !window.getSelection()?.toString();
     if (copies) void copyResult();
     return copies;
   }
@@ -26,18 +30,23 @@ function handleKey({ key, ctrlKey, metaKey, altKey }: KeyboardEvent): boolean {
   return true;
 }
 
+function belongsToControl({ key, target }: KeyboardEvent): boolean {
+  const { role } = target as HTMLElement;
+  if (role === 'tab' && key.startsWith('Arrow')) return true;
+  return (role === 'tab' || role === 'button') && (key === 'Enter' || key === ' ');
+}
+
 export function HardwareKeyboard(): null {
   useEffect(() => {
-    // Enter and Space work a button that was reached by Tab, but not one that was last clicked.
-    let isTabbing = false;
+    // A control keeps its own keys if the keyboard reached it, but not if it was last clicked.
+    let isTabbing = document.querySelector(':focus-visible') !== null;
     const listening = new AbortController();
     const options = { capture: true, signal: listening.signal };
     const onKeyDown = (event: KeyboardEvent): void => {
       if (event.key === 'Tab') isTabbing = true;
-      if (isTabbing && (event.key === 'Enter' || event.key === ' ')) return;
-      if (!handleKey(event)) return;
-      if (!isTabbing && document.activeElement instanceof HTMLElement) document.activeElement.blur();
-      isTabbing = false;
+      if ((isTabbing && belongsToControl(event)) || !handleKey(event)) return;
+      const entry = document.getElementById(ENTRY_ID);
+      if (entry !== document.activeElement) entry?.focus();
       event.preventDefault();
       event.stopPropagation();
     };

@@ -1,11 +1,14 @@
 import type { ResultFormat } from '@algebra-photo-solver/calculator';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, startTransition, useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { List } from '../../components/List';
 import { useSettings } from '../../stores/settings';
 import { useTape, type CalcEntry } from '../../stores/tape';
 import { space, type } from '../../theme';
 import { TapeRow } from './TapeRow';
+
+const ROW_HEIGHT = 52;
 
 interface Props {
   rows: readonly CalcEntry[];
@@ -17,7 +20,7 @@ const Rows = memo(function Rows({ rows, format }: Props): ReactElement {
   const newest = rows[0]?.id;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newest]);
   return (
-    <FlashList
+    <List
       ref={list}
       keyboardShouldPersistTaps="always"
       data={rows}
@@ -26,7 +29,6 @@ const Rows = memo(function Rows({ rows, format }: Props): ReactElement {
       drawDistance={100}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <TapeRow row={item} format={format} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.rows}
     />
   );
@@ -36,8 +38,14 @@ const Rows = memo(function Rows({ rows, format }: Props): ReactElement {
 function useAfterPaint<Value>(value: Value): Value {
   const [shown, setShown] = useState(value);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => startTransition(() => setShown(value)));
-    return () => cancelAnimationFrame(frame);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => startTransition(() => setShown(value)));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, [value]);
   return shown;
 }
@@ -45,10 +53,11 @@ function useAfterPaint<Value>(value: Value): Value {
 export function Tape(): ReactElement {
   const { rows, loaded } = useAfterPaint(useTape());
   const format = useAfterPaint(useSettings((state) => state.resultFormat));
+  const { fontScale } = useWindowDimensions();
   useEffect(() => void useTape.getState().load(), []);
 
   return (
-    <View role="region" aria-label="Tape" style={styles.tape}>
+    <View role="region" aria-label="Tape" style={[styles.tape, { flexBasis: ROW_HEIGHT * fontScale }]}>
       {rows.length > 0 && <Rows rows={rows} format={format} />}
       {rows.length === 0 && loaded && (
         <Text maxFontSizeMultiplier={1.3} style={styles.empty}>
@@ -60,7 +69,7 @@ export function Tape(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tape: { flexGrow: 4, flexBasis: 52 },
+  tape: { flexGrow: 4 },
   rows: { paddingBottom: space.xs },
   empty: { ...type.caption, margin: 'auto', paddingHorizontal: space.xl, textAlign: 'center' },
 });

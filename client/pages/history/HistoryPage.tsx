@@ -1,19 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { confirm } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { List } from '../../components/List';
 import { Page } from '../../components/Page';
 import { PillButton } from '../../components/PillButton';
 import { showToast } from '../../components/Toast';
 import type { TabPageProps } from '../../navigation/routes';
+import { useLargeText } from '../../components/useLargeText';
 import { useHistory } from '../../stores/history';
 import { colors, space, type } from '../../theme';
 import { countOfSolves, groupByDay, nameOfDay, type HistoryRow } from './days';
 import { SolveRow } from './SolveRow';
-import { useLargeText } from './useLargeText';
 
 async function clearAll(): Promise<void> {
   const sure = await confirm({
@@ -51,15 +51,13 @@ export function HistoryPage({ navigation }: TabPageProps<'History'>): ReactEleme
 
   return (
     <Page title="History" scroll={false} actions={<ClearAll />}>
-      <FlashList
+      <List
         testID="solves"
         data={rows}
         extraData={focused}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
         renderItem={renderRow}
-        // A new solve should appear at the top, not above the fold.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
     </Page>

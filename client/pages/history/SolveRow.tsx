@@ -8,11 +8,11 @@ import { MathText } from '../../components/math';
 import { SwipeRow } from '../../components/SwipeRow';
 import { showToast } from '../../components/Toast';
 import { useSolveImage } from '../../components/useSolveImage';
+import { useLargeText } from '../../components/useLargeText';
 import { useHistory, type Solve } from '../../stores/history';
 import { card, colors, sizes, space, type } from '../../theme';
 import { spoken } from '../../utils/spoken';
 import { dateAndTime } from './days';
-import { useLargeText } from './useLargeText';
 
 /** A longer problem, or one in words, shows only its start. Solution shows it whole. */
 const LONGEST_TYPESET = 80;

@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { PillButton } from '../../components/PillButton';
 import { PrivacyNotice } from '../../components/PrivacyNotice';
 import { billingPlatform } from '../../services/billing';
+import { openLink } from '../../services/openLink';
 import { type } from '../../theme';
-import { openLink } from '../../utils/openLink';
 
 const TERMS_URL = process.env.EXPO_PUBLIC_TERMS_URL;
 const PRIVACY_URL = process.env.EXPO_PUBLIC_PRIVACY_URL;

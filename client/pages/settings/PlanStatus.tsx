@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { ActionRow } from '../../components/ActionRow';
 import { PillButton } from '../../components/PillButton';
 import { billingPlatform } from '../../services/billing';
+import { openLink } from '../../services/openLink';
 import { usePlan } from '../../stores/account';
 import { card, space, type } from '../../theme';
-import { openLink } from '../../utils/openLink';
-import { ActionRow } from '../../components/ActionRow';
 
 export function PlanStatus(): ReactElement {
   const navigation = useNavigation();

@@ -2,7 +2,14 @@ import { calculatorInput } from '@algebra-photo-solver/algebra';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+  type ScaledSize,
+} from 'react-native';
 import { Icon } from '../../components/Icon';
 import { MathText } from '../../components/math';
 import { PillButton } from '../../components/PillButton';
@@ -33,8 +40,8 @@ const MARGINS = 6 * space.md;
 const LETTER_WIDTH = 0.52;
 
 /** As large as fits on a line, or failing that, as keeps each of its alternatives on one. */
-function sizeFor(answer: string, windowWidth: number): number {
-  const room = Math.min(windowWidth, sizes.column) - MARGINS;
+function sizeFor(answer: string, { width, fontScale }: ScaledSize): number {
+  const room = (Math.min(width, sizes.column) - MARGINS) / fontScale;
   const fitting = (text: string): number => Math.floor(room / (LETTER_WIDTH * text.length));
   const ofEachPart = Math.min(...answer.split(' or ').map(fitting));
   return fitting(answer) >= 20 ? Math.min(28, fitting(answer)) : clamp(ofEachPart, 16, 22);
@@ -49,7 +56,7 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
   const navigation = useNavigation();
   const { finalAnswer, numericValue, checked, source } = worked;
   const mark = MARKS[checked];
-  const { width } = useWindowDimensions();
+  const dimensions = useWindowDimensions();
 
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`Answer: ${spoken(finalAnswer)}`),
@@ -73,7 +80,7 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
         </View>
       </View>
       <View style={styles.answer}>
-        <MathText testID="answer" text={finalAnswer} size={sizeFor(finalAnswer, width)} bold centered />
+        <MathText testID="answer" text={finalAnswer} size={sizeFor(finalAnswer, dimensions)} bold centered />
       </View>
       {mark.detail && <Text style={styles.detail}>{mark.detail}</Text>}
       <View style={styles.actions}>

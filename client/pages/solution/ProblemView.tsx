@@ -33,7 +33,9 @@ export function ProblemView({ solve }: { solve: Solve }): ReactElement {
       {imageName && <CroppedPhoto uri={photo} maxHeight={84} />}
       <View>
         <View style={styles.row}>
-          <Text style={styles.chip}>{topic || TYPE_NAMES[problemType]}</Text>
+          <Text maxFontSizeMultiplier={1.4} style={styles.chip}>
+            {topic || TYPE_NAMES[problemType]}
+          </Text>
           <PillButton
             label={imageName ? 'Misread? Edit' : 'Edit'}
             tone="link"

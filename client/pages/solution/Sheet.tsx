@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement, type ReactNode } from '
 import { Pressable, ScrollView, StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../components/useLayout';
-import { colors, gradient, pressedLook, radii, sizes, space, type } from '../../theme';
+import { colors, gradient, pressedLook, radii, sizes, space, type, webOnly } from '../../theme';
 
 interface Props {
   title: string;
@@ -83,7 +83,8 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
         onLayout={measureViewport}
       >
         <View>
-          <View style={styles.behind} onLayout={measureBack}>
+          {/* The sheet comes down for the keyboard, or it would cover the focus. */}
+          <View style={styles.behind} onLayout={measureBack} onFocus={() => held && scrollTo(0, false)}>
             {behind}
           </View>
         </View>
@@ -100,7 +101,9 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
                 style={({ pressed }) => [styles.handle, pressed && pressedLook]}
               >
                 <View style={styles.bar} />
-                <Text style={styles.title}>{title}</Text>
+                <Text maxFontSizeMultiplier={1.3} style={styles.title}>
+                  {title}
+                </Text>
               </Pressable>
             </View>
             {lead}
@@ -128,7 +131,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  grip: { ...({ touchAction: 'none' } as object) },
+  grip: webOnly({ touchAction: 'none' }),
   handle: { minHeight: sizes.target, alignItems: 'center', paddingVertical: space.sm, gap: 6 },
   bar: { width: 96, height: 5, borderRadius: radii.pill, backgroundColor: colors.white },
   title: { ...type.overline, fontSize: 17, letterSpacing: 1.2 },

@@ -6,7 +6,9 @@ import { Backdrop } from '../../components/Backdrop';
 import { ButtonRow } from '../../components/ButtonRow';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
 import { PillButton } from '../../components/PillButton';
+import { useLargeText } from '../../components/useLargeText';
 import { editReading, retake, solveProblem } from '../../navigation/solveFlow';
+import { moveFocus } from '../../services/focus';
 import { usePlan } from '../../stores/account';
 import { useAttempt, type Job } from '../../stores/attempt';
 import type { TypedProblem } from '../../stores/draft';
@@ -64,6 +66,7 @@ function readingsIn(failure: Failure, { problem, imageBase64 }: Job): TypedProbl
 export function FailureView({ job, failure }: { job: Job; failure: Failure }): ReactElement {
   const navigation = useNavigation();
   const { isPremium } = usePlan();
+  const largeText = useLargeText();
   const isPhoto = 'crop' in job.problem;
   const { title, text } = wordsFor(failure, isPhoto);
   const readings = readingsIn(failure, job);
@@ -94,20 +97,23 @@ export function FailureView({ job, failure }: { job: Job; failure: Failure }): R
 
   return (
     <Backdrop footer={footer}>
-      <View role="alert" style={styles.words}>
+      <View ref={moveFocus} tabIndex={-1} role="alert" style={styles.words}>
         {readings.length > 0 && job.imageBase64 ? (
           <CroppedPhoto uri={`data:image/jpeg;base64,${job.imageBase64}`} maxHeight={110} />
         ) : (
-          <Face mood={canRetry ? 'sorry' : 'puzzled'} />
+          !largeText && <Face mood={canRetry ? 'sorry' : 'puzzled'} />
         )}
         <Text
           role="heading"
           aria-level={1}
+          maxFontSizeMultiplier={1.5}
           style={[readings.length > 0 ? type.heading : type.title, styles.centred]}
         >
           {title}
         </Text>
-        <Text style={[type.body, styles.centred]}>{text}</Text>
+        <Text maxFontSizeMultiplier={1.5} style={[type.body, styles.centred]}>
+          {text}
+        </Text>
       </View>
       {working && (
         <PillButton

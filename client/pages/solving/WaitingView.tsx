@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Backdrop } from '../../components/Backdrop';
 import { PillButton } from '../../components/PillButton';
+import { moveFocus } from '../../services/focus';
 import { useAttempt } from '../../stores/attempt';
 import { space, type } from '../../theme';
 import { DrawingParabola } from './DrawingParabola';
@@ -25,7 +26,7 @@ export function WaitingView(): ReactElement {
 
   return (
     <Backdrop footer={<PillButton label="Cancel" tone="white" onPress={cancel} />}>
-      <View role="status" aria-live="polite" style={styles.middle}>
+      <View ref={moveFocus} tabIndex={-1} role="status" aria-live="polite" style={styles.middle}>
         <DrawingParabola />
         <Text role="heading" aria-level={1} style={[type.title, styles.centred]}>
           Solving…

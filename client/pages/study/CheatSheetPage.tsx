@@ -1,30 +1,26 @@
-import { lazy, Suspense, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 import { MathText } from '../../components/math';
 import { Page } from '../../components/Page';
 import { Section } from '../../components/Section';
 import type { StackPageProps } from '../../navigation/routes';
 import { card, colors, radii, space, type } from '../../theme';
-import { loadRuleText } from './loadRuleText';
+import { RuleText } from './RuleText';
 import { TopicGate } from './TopicGate';
-
-const RuleText = lazy(loadRuleText);
 
 export function CheatSheetPage({ route }: StackPageProps<'CheatSheet'>): ReactElement {
   return (
     <TopicGate id={route.params.id}>
       {({ title, sections }) => (
         <Page title={title}>
-          <Suspense fallback={<ActivityIndicator aria-label="Loading" color={colors.deep} />}>
-            {sections.map(({ heading, body, examples }) => (
-              <Section key={heading} title={heading}>
-                <RuleText markdown={body} />
-                {examples.map((example) => (
-                  <Example key={example} text={example} />
-                ))}
-              </Section>
-            ))}
-          </Suspense>
+          {sections.map(({ heading, body, examples }) => (
+            <Section key={heading} title={heading}>
+              <RuleText markdown={body} />
+              {examples.map((example) => (
+                <Example key={example} text={example} />
+              ))}
+            </Section>
+          ))}
         </Page>
       )}
     </TopicGate>

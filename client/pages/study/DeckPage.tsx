@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Card, Topic } from '../../assets/study/schema';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Page } from '../../components/Page';
 import { PillButton } from '../../components/PillButton';
 import type { StackPageProps } from '../../navigation/routes';
 import { useStudyProgress } from '../../stores/studyProgress';
-import { space } from '../../theme';
 import { Finish } from './Finish';
 import { Flashcard } from './Flashcard';
 import { Progress } from './Progress';
@@ -47,10 +46,10 @@ function Deck({ topic }: { topic: Topic }): ReactElement {
     setSitting(deal(known ? rest : [...rest, shown]));
   };
   const footer = (
-    <View style={styles.marks}>
+    <ButtonRow>
       <PillButton label="Again" tone="outline" disabled={!turned} grow onPress={() => mark(false)} />
       <PillButton label="Knew it" disabled={!turned} grow onPress={() => mark(true)} />
-    </View>
+    </ButtonRow>
   );
   const known = total - left.length;
   return (
@@ -64,7 +63,3 @@ function Deck({ topic }: { topic: Topic }): ReactElement {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

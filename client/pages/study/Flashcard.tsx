@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import type { Card } from '../../assets/study/schema';
 import { card as cardLook, colors, pressedLook, radii, space, type } from '../../theme';
 import { spoken } from '../../utils/spoken';
-import { moveFocus } from './moveFocus';
+import { moveFocus } from '../../services/focus';
 import { Passage } from './Passage';
 
 interface Props {

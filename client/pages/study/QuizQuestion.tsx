@@ -18,6 +18,7 @@ interface Props {
 
 export function QuizQuestion({ question, number, total, chosen, onChoose }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  const questionHeight = useRef(0);
   const answered = chosen !== null;
   const right = chosen === question.correctIndex;
 
@@ -27,12 +28,18 @@ export function QuizQuestion({ question, number, total, chosen, onChoose }: Prop
     return option === chosen ? 'wrong' : 'passed';
   }
 
+  // From its top, since under large text the end would leave the verdict out of view.
+  function showFeedback(_width: number, height: number): void {
+    if (answered) scroller.current?.scrollTo({ y: questionHeight.current });
+    else questionHeight.current = height;
+  }
+
   return (
     <ScrollView
       ref={scroller}
       tabIndex={0}
       contentContainerStyle={styles.content}
-      onContentSizeChange={() => answered && scroller.current?.scrollToEnd()}
+      onContentSizeChange={showFeedback}
     >
       <Progress label={`Question ${number} of ${total}`} done={number - Number(!answered)} total={total} />
       <Spotlight testID="question" style={styles.prompt}>

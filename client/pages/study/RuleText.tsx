@@ -18,11 +18,12 @@ const RULES: RenderRules = {
   ),
 };
 
+/** The typographer would turn (c) into a copyright sign. */
+const PARSER = MarkdownIt({ typographer: false });
+
 export const RuleText = memo(function RuleText({ markdown }: { markdown: string }): ReactElement {
-  // The typographer would turn (c) into a copyright sign.
-  const parser = MarkdownIt({ typographer: false });
   return (
-    <Markdown markdownit={parser} rules={RULES} style={markdownStyles}>
+    <Markdown markdownit={PARSER} rules={RULES} style={markdownStyles}>
       {markdown}
     </Markdown>
   );

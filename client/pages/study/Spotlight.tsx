@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { moveFocus } from './moveFocus';
+import { moveFocus } from '../../services/focus';
 
 interface Props {
   children: ReactNode;

@@ -40,6 +40,9 @@ class Entry {
     return this.contents.length > 0;
   }
   create() {}
+  async arrayBuffer() {
+    return device.files.get(this.uri);
+  }
   write(content) {
     device.files.set(this.uri, content);
   }

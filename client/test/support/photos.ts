@@ -21,7 +21,7 @@ export function manipulatorModule(files: Map<string, string>) {
       if (!manipulator.size) throw new Error(`Could not load ${source}`);
       const size = actions.resize ?? manipulator.size;
       async function saveAsync({ compress }) {
-        const uri = `file:///cache/saved-${manipulator.saved.push({ ...actions, compress })}.jpg`;
+        const uri = `file:///cache/ImageManipulator/saved-${manipulator.saved.push({ ...actions, compress })}.jpg`;
         files.set(uri, '');
         return { ...size, uri, base64: 'A'.repeat(manipulator.lengthAt(compress)) };
       }

@@ -14,13 +14,15 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   captureException: jest.fn(),
-  setUser: jest.fn(),
 }));
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-secure-store', () => jest.requireActual('./device').secureStore);
 jest.mock('expo-file-system', () => jest.requireActual('./device').fileSystem);
 jest.mock('expo-camera', () => jest.requireActual('./device').cameraModule);
+jest.mock('expo-image', () => ({
+  Image: Object.assign(() => null, { clearMemoryCache: async () => true, clearDiskCache: async () => true }),
+}));
 jest.mock('expo-image-manipulator', () =>
   jest.requireActual('./photos').manipulatorModule(jest.requireActual('./device').device.files),
 );

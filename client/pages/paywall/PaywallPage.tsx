@@ -1,18 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, Text } from 'react-native';
-import { Page } from '../components/Page';
-import { PillButton } from '../components/PillButton';
-import { showToast } from '../components/Toast';
-import { useNow } from '../components/useNow';
-import type { StackPageProps } from '../navigation/routes';
-import { usePlan } from '../stores/account';
-import { colors, space, type } from '../theme';
-import { describeReset } from '../utils/resetTime';
-import { Benefits } from './paywall/Benefits';
-import { Checkout } from './paywall/Checkout';
-import { NoPrices, Note } from './paywall/Note';
-import { SmallPrint } from './paywall/SmallPrint';
-import { useShop } from './paywall/useShop';
+import { Page } from '../../components/Page';
+import { PillButton } from '../../components/PillButton';
+import { showToast } from '../../components/Toast';
+import { useNow } from '../../components/useNow';
+import type { StackPageProps } from '../../navigation/routes';
+import { usePlan } from '../../stores/account';
+import { colors, space, type } from '../../theme';
+import { describeReset } from '../../utils/resetTime';
+import { Benefits } from './Benefits';
+import { Checkout } from './Checkout';
+import { NoPrices, Note } from './Note';
+import { SmallPrint } from './SmallPrint';
+import { useShop } from './useShop';
 
 export function PaywallPage({ navigation }: StackPageProps<'Paywall'>): ReactElement {
   const [shop, reload] = useShop();

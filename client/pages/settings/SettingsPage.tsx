@@ -1,15 +1,15 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { ActionRow } from '../components/ActionRow';
-import { Choice } from '../components/Choice';
-import { Page } from '../components/Page';
-import { PrivacyNotice } from '../components/PrivacyNotice';
-import { Section } from '../components/Section';
-import { useSettings } from '../stores/settings';
-import { space, type } from '../theme';
-import { askToClearTape, askToDeleteAllData } from './settings/deletions';
-import { PlanStatus } from './settings/PlanStatus';
+import { ActionRow } from '../../components/ActionRow';
+import { Choice } from '../../components/Choice';
+import { Page } from '../../components/Page';
+import { PrivacyNotice } from '../../components/PrivacyNotice';
+import { Section } from '../../components/Section';
+import { useSettings } from '../../stores/settings';
+import { space, type } from '../../theme';
+import { askToClearTape, askToDeleteAllData } from './deletions';
+import { PlanStatus } from './PlanStatus';
 
 const ANGLE_MODES = [
   { mode: 'deg', name: 'DEG', label: 'DEG, degrees' },

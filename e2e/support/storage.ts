@@ -1,36 +1,6 @@
 import { readFile } from 'node:fs/promises';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { sample } from './browser';
-
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-export const tab = (page: Page, name: string) => page.getByRole('tab', { name });
-
-/** Reaches a control with the Tab key, and presses it. */
-export async function pressByKeyboard(page: Page, control: Locator, key = 'Enter') {
-  await expect(control).toBeEnabled();
-  for (
-    let tabs = 0;
-    tabs < 40 && !(await control.evaluate((node) => node === document.activeElement));
-    tabs++
-  )
-    await page.keyboard.press('Tab');
-  await expect(control).toBeFocused();
-  await page.keyboard.press(key);
-}
-
-/** From the Solve tab, photographs what the camera shows and sends it. */
-export async function sendPhoto(page: Page, note = '') {
-  await button(page, 'Take photo').click();
-  if (note) await page.getByRole('textbox').fill(note);
-  await button(page, 'Solve').click();
-}
-
-/** Solves what the camera shows, "2x + 3 = 11", and returns to the Solve tab. */
-export async function solvePhoto(page: Page) {
-  await sendPhoto(page);
-  await expect(button(page, 'Copy answer')).toBeVisible();
-  await button(page, 'Back').click();
-}
 
 /** Writes solves and their photos straight into the browser's storage. The app sees them at its next launch. */
 export async function storeSolves(page: Page, solves: { id: string; imageName: string | null }[]) {

@@ -20,6 +20,10 @@ test('only a long number may wrap inside', () => {
   ]);
 });
 
+test('the letter stays with its value', () => {
+  expect(cutsOf('x = 1 + y or x = 2', termsOf)).toEqual(['x=1', '+y', 'orx=2']);
+});
+
 test('a short product is not split over two lines', () => {
   expect(cutsOf('3y × 5 + 4 × 5', termsOf)).toHaveLength(2);
 });
