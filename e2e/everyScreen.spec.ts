@@ -16,9 +16,20 @@ const SCREENS = {
   '/settings': /^Delete all my data/,
 };
 
+function cutOffHeadings(page: Page) {
+  return page
+    .getByRole('heading', { level: 1 })
+    .evaluateAll((headings) =>
+      headings
+        .filter((heading) => heading.scrollHeight > heading.clientHeight + 2)
+        .map(({ textContent }) => textContent),
+    );
+}
+
 async function expectUsable(page: Page, control: string | RegExp) {
   await button(page, control).scrollIntoViewIfNeeded();
   await expect(button(page, control)).toBeInViewport({ ratio: 0.9 });
+  expect(await cutOffHeadings(page)).toEqual([]);
   await expectAccessible(page);
 }
 

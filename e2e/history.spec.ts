@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import solve from '../client/test/support/solve.json' with { type: 'json' };
 import { expect, expectAccessible, openApp, test } from './support';
-import { button, tab } from './support/controls';
+import { button, pressByKeyboard, tab } from './support/controls';
 import { solvePhoto } from './support/solveFlow';
 import { storedKeys, storeSolves } from './support/storage';
 
@@ -66,9 +66,11 @@ test('History holds 1,000 solves, and draws only those in view', async ({ page }
   await expect(button(page, /^x plus 0 equals/)).toBeInViewport();
   expect(await entries(page).count()).toBeLessThan(30);
 
-  await button(page, /^Delete x plus 1 equals/).click();
+  await pressByKeyboard(page, button(page, /^Delete x plus 1 equals/));
   await expect(button(page, /^x plus 1 equals/)).toHaveCount(0);
-  await expect(button(page, /^x plus 2 equals/)).toHaveCount(1);
+  await expect(page.locator(':focus')).toHaveAccessibleName(/^x plus 2 equals/);
+  await page.keyboard.press('Shift+Tab');
+  await expect(button(page, /^Delete x plus 0 equals/)).toBeFocused();
 
   const oldest = button(page, /^x plus 999 equals/);
   await page.mouse.move(200, 400);
@@ -77,6 +79,9 @@ test('History holds 1,000 solves, and draws only those in view', async ({ page }
     await expect(oldest).toBeInViewport({ timeout: 500 });
   }).toPass();
   await expect(oldest.locator('img')).toHaveAttribute('src', /^blob:/);
+  await oldest.click();
+  await button(page, 'Back').click();
+  await expect(oldest).toBeInViewport();
   expect(await entries(page).count()).toBeLessThan(30);
 
   await swipeLeft(page, oldest);

@@ -84,8 +84,11 @@ test('a failure keeps the focus, and a solution scrolls at once and uncovers wha
 
   const bar = button(page, 'Raise or lower the steps');
   await expect(bar).toBeInViewport();
-  await page.keyboard.press('End');
-  await expect(button(page, 'Report wrong')).toBeInViewport({ ratio: 1 });
+  // The sheet first takes its own place, which stops a scroll that began before.
+  await expect(async () => {
+    await page.keyboard.press('End');
+    await expect(button(page, 'Report wrong')).toBeInViewport({ ratio: 1, timeout: 1500 });
+  }).toPass();
   await page.keyboard.press('Tab');
   await expect(button(page, 'Edit')).toBeFocused();
   await expect(bar).toBeInViewport();

@@ -230,7 +230,7 @@ test('it solves where the browser withholds secure-only features, as over plain 
 test('on a small phone the filled-in quadratic formula fits its card', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await solveTyped(page, '3x^2 - 14x - 25 = 0', 'quadratic formula');
-  const formula = page.getByRole('listitem').first().getByRole('img').last();
+  const formula = page.getByRole('listitem').first().locator('[role=img]').last();
   await expect(formula).toContainText('25');
   const hiddenWidth = () =>
     formula

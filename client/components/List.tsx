@@ -14,8 +14,6 @@ export function List<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRe
   return (
     <FlashList
       CellRendererComponent={Row}
-      // After a deletion a spare row would stay as an unseen copy of another, which a screen reader or Tab finds.
-      maxItemsInRecyclePool={0}
       // A new row should appear at the top, not above the fold.
       maintainVisibleContentPosition={{ disabled: true }}
       {...props}

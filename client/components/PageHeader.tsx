@@ -5,6 +5,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, type } from '../theme';
 import { IconButton } from './IconButton';
+import { useZoomRelief } from './useLargeText';
 
 interface Props {
   title: string;
@@ -24,9 +25,11 @@ export function PageHeader({ title, actions, color = colors.ink, back = true }: 
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const inTab = useIsInTab();
+  const relief = useZoomRelief();
+  const fontSize = (inTab ? type.title.fontSize : 20) * relief;
   const hasBack = back && !inTab;
   return (
-    <View style={[styles.header, { marginTop: top }, !hasBack && styles.indented]}>
+    <View style={[styles.header, { marginTop: top }, !hasBack && { paddingLeft: space.lg * relief }]}>
       {hasBack && (
         <IconButton icon="arrow-left" label="Back" color={color} onPress={() => navigation.goBack()} />
       )}
@@ -35,7 +38,7 @@ export function PageHeader({ title, actions, color = colors.ink, back = true }: 
         aria-level={1}
         numberOfLines={2}
         maxFontSizeMultiplier={inTab ? 1.2 : 1.4}
-        style={[styles.title, !inTab && styles.stackTitle, { color }]}
+        style={[styles.title, { color, fontSize }]}
       >
         {title}
       </Text>
@@ -60,7 +63,5 @@ const styles = StyleSheet.create({
     minHeight: 52,
     padding: space.xs,
   },
-  indented: { paddingLeft: space.lg },
   title: { ...type.title, flex: 1, minWidth: 0 },
-  stackTitle: { fontSize: 20 },
 });

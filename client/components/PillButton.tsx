@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, Text, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, disabledLook, pressedLook, sizes, space, type } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { useZoomRelief } from './useLargeText';
 
 const TONES = {
   primary: { fill: colors.deep, border: colors.deep, text: colors.white },
@@ -31,6 +32,8 @@ interface Props {
 export function PillButton(props: Props): ReactElement {
   const { label, onPress, tone = 'primary', icon, small, grow, disabled, busy, style } = props;
   const { fill, border, text } = TONES[tone];
+  // A zoomed browser has room for two pills in a row only if they are bare.
+  const bare = useZoomRelief() < 1 && !small;
   return (
     <Pressable
       role="button"
@@ -42,6 +45,7 @@ export function PillButton(props: Props): ReactElement {
         styles.pill,
         small && styles.small,
         grow && styles.grow,
+        bare && styles.bare,
         { backgroundColor: fill, borderColor: border },
         style,
         pressed && pressedLook,
@@ -49,7 +53,7 @@ export function PillButton(props: Props): ReactElement {
       ]}
     >
       {busy && <ActivityIndicator aria-hidden color={text} />}
-      {icon && !busy && <Icon name={icon} size={small ? 18 : 20} color={text} />}
+      {icon && !busy && !bare && <Icon name={icon} size={small ? 18 : 20} color={text} />}
       <Text style={[styles.label, small && styles.smallLabel, { color: text }]}>{label}</Text>
     </Pressable>
   );
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: sizes.target, paddingHorizontal: space.md, gap: 6 },
   grow: { flexGrow: 1, paddingHorizontal: space.md },
+  bare: { paddingHorizontal: space.md },
   label: { ...type.label, flexShrink: 1, textAlign: 'center' },
   smallLabel: { fontSize: 14 },
 });

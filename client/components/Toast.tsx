@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
   place: { position: 'absolute', left: space.lg, right: space.lg, pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderRadius: radii.step,
     borderWidth: 1,
@@ -89,7 +91,8 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   message: {
     ...type.body,
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 130,
     minWidth: 0,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,

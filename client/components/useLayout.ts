@@ -6,7 +6,7 @@ import type { Rect } from '../utils/geometry';
 export function useLayout(): [Rect | null, (event: LayoutChangeEvent) => void] {
   const [layout, setLayout] = useState<Rect | null>(null);
   const onLayout = useCallback(({ nativeEvent }: LayoutChangeEvent) => {
-    // A browser measures a page that another covers as empty.
+    // A browser measures a page that is not yet shown as empty.
     if (nativeEvent.layout.width > 0) setLayout(nativeEvent.layout);
   }, []);
   return [layout, onLayout];

@@ -7,6 +7,7 @@ import { colors } from '../theme';
 import { links } from './links';
 import { PageFrame } from './PageFrame';
 import { later } from './pageLoader';
+import { STACK_OPTIONS } from './platform';
 import type { StackRoutes } from './routes';
 import { followAttempts, navigationRef } from './solveFlow';
 import { Tabs } from './Tabs';
@@ -29,7 +30,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
     >
       <Stack.Navigator
         screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
-        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...STACK_OPTIONS }}
       >
         <Stack.Screen name="Tabs" component={Tabs} options={{ title: 'Solve' }} />
         {/* A swipe from the edge would take the frame's corner away from the student. */}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { choiceKeys } from '../components/choiceKeys';
 import { Icon, type IconName } from '../components/Icon';
+import { useZoomRelief } from '../components/useLargeText';
 import { colors, pressedLook, radii, space, webOnly } from '../theme';
 import type { TabRoutes } from './routes';
 
@@ -31,6 +32,8 @@ const DARK = {
 /** Black under the camera, white elsewhere. Unlike the stock bar, it grows with the system's text size. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const look = state.routes[state.index]?.name === 'Solve' ? DARK : LIGHT;
+  const relief = useZoomRelief();
+  const fontSize = 12 * Math.sqrt(relief);
   return (
     <View
       role="tablist"
@@ -53,10 +56,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             {...choiceKeys(open)}
             style={({ pressed }) => [styles.tab, pressed && pressedLook]}
           >
-            <View style={[styles.pill, selected && { backgroundColor: look.pill }]}>
+            <View style={[styles.pill, { width: 54 * relief }, selected && { backgroundColor: look.pill }]}>
               <Icon name={ICONS[name as keyof TabRoutes]} size={22} color={color} />
             </View>
-            <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={[styles.label, { color }]}>
+            <Text numberOfLines={1} maxFontSizeMultiplier={1.3} style={[styles.label, { color, fontSize }]}>
               {name}
             </Text>
           </Pressable>
@@ -77,6 +80,6 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: space.xs,
   },
-  pill: { width: 54, maxWidth: '100%', alignItems: 'center', paddingVertical: 3, borderRadius: radii.pill },
-  label: { marginTop: 2, fontSize: 12, fontWeight: '600' },
+  pill: { maxWidth: '100%', alignItems: 'center', paddingVertical: 3, borderRadius: radii.pill },
+  label: { marginTop: 2, fontWeight: '600' },
 });

@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { SolvePage } from '../pages/solve/SolvePage';
-import { TAB_BAR_ORDER } from '../services/focus';
+import { PageFrame } from './PageFrame';
 import { later } from './pageLoader';
+import { TAB_BAR_POSITION } from './platform';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { TabFrame } from './TabFrame';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -14,8 +14,8 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
-      screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_ORDER }}
+      screenLayout={({ children }) => <PageFrame>{children}</PageFrame>}
+      screenOptions={{ headerShown: false, tabBarPosition: TAB_BAR_POSITION }}
     >
       <Tab.Screen name="Solve" getComponent={() => SolvePage} />
       <Tab.Screen name="Calculator" getComponent={later('Calculator')} />

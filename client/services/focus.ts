@@ -1,8 +1,5 @@
 import { AccessibilityInfo, type View } from 'react-native';
 
-/** Where the tab bar comes in the reading order. */
-export const TAB_BAR_ORDER: 'top' | 'bottom' = 'bottom';
-
 /** A phone moves its screen reader to a new page by itself. */
 export function holdFocus(_page: View | null): (() => void) | undefined {
   return undefined;

@@ -1,8 +1,5 @@
 import type { View } from 'react-native';
 
-/** Before the page, though it is drawn below: after it, the tabs would lie beyond every row of a long list. */
-export const TAB_BAR_ORDER = 'top';
-
 const SCROLL_KEYS = ['ArrowDown', 'ArrowUp', 'PageDown', 'PageUp', 'Home', 'End', ' '];
 
 const lastFocused = new WeakMap<HTMLElement, HTMLElement>();
@@ -62,10 +59,25 @@ function sortRows(list: Element): void {
   list.append(...rows.slice(focused + 1));
 }
 
+/** After a deletion FlashList may leave a spare row as a copy of another, beneath it. This one key passes it by. */
+function skipCopies(list: Element): void {
+  for (const row of [...list.children] as HTMLElement[]) {
+    const copies = [...list.querySelectorAll(`:scope > [data-row="${row.dataset.row}"]`)];
+    const kept = copies.find((copy) => copy.contains(document.activeElement)) ?? copies[copies.length - 1];
+    if (row === kept) continue;
+    row.inert = true;
+    setTimeout(() => (row.inert = false));
+  }
+}
+
 /** A list reuses its rows in any order, and Tab follows the document's, so Tab first sorts them. Returns the way to stop. */
 export function keepRowsInOrder(): () => void {
   function sortLists({ key }: KeyboardEvent): void {
-    if (key === 'Tab') document.querySelectorAll(':has(> [data-row])').forEach(sortRows);
+    if (key !== 'Tab') return;
+    for (const list of document.querySelectorAll(':has(> [data-row])')) {
+      sortRows(list);
+      skipCopies(list);
+    }
   }
   window.addEventListener('keydown', sortLists, true);
   return () => window.removeEventListener('keydown', sortLists, true);

@@ -3,7 +3,7 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { type Box, layout, type ProsePart, speak, splitProse } from '@algebra-photo-solver/notation';
 import { colors } from '../../theme';
 import { type Pen, type Piece, rowPiece, textPiece } from './pieces';
-import { Term } from './Term';
+import { Term, widthThatFits } from './Term';
 import { termsOf, typeset } from './typeset';
 import { useFit } from './useFit';
 
@@ -24,10 +24,12 @@ function boxesOf(part: ProsePart): Box[] {
 }
 
 /** Maths up to this wide moves to the next line whole, rather than breaking at a sign. */
-const WIDEST_UNBROKEN = 190;
+function widestUnbroken(): number {
+  return widthThatFits() + 40;
+}
 
 function staysWhole(part: ProsePart, pen: Pen): boolean {
-  return part.kind === 'maths' && typeset(boxesOf(part), pen).width <= WIDEST_UNBROKEN;
+  return part.kind === 'maths' && typeset(boxesOf(part), pen).width <= widestUnbroken();
 }
 
 function spaced({ text, role }: TextBox, gap: string): string {
@@ -49,13 +51,16 @@ function runningText(part: ProsePart, pen: Pen): ReactNode[] {
   );
 }
 
-/** Words and terms to wrap between. Punctuation stays with the maths before it. */
-function unbreakablePieces(parts: readonly ProsePart[], pen: Pen, mathsPen: Pen): Piece[] {
+/** Words and terms to wrap between. Punctuation stays with the maths before it, and only a wide term shrinks. */
+function unbreakablePieces(parts: readonly ProsePart[], pen: Pen, widePen: Pen): Piece[] {
   const groups: Piece[][] = [];
   for (const part of parts) {
     if (part.kind === 'maths') {
       const terms = staysWhole(part, pen) ? [boxesOf(part)] : termsOf(boxesOf(part));
-      groups.push(...terms.map((term) => [typeset(term, mathsPen)]));
+      for (const term of terms) {
+        const piece = typeset(term, pen);
+        groups.push([piece.width > widthThatFits() ? typeset(term, widePen) : piece]);
+      }
       continue;
     }
     for (const word of part.text.match(/\S* |\S+/g) ?? []) {

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../useLayout';
 import { textPiece, type Pen, type Piece } from './pieces';
 
-/** Less than the narrowest place that holds maths. */
-const SURELY_FITS = 150;
+/** Less than the narrowest place that holds maths, also in a zoomed browser. */
+export function widthThatFits(): number {
+  return Math.min(150, Dimensions.get('window').width - 150);
+}
 
 interface Props {
   readonly piece: Piece;
@@ -53,7 +55,7 @@ function Scroller({ piece, above, pen, onOverflow }: Props): ReactElement {
 export function Term(props: Props): ReactElement {
   const { piece, above } = props;
   // Measured afresh for other maths, or a new width would be held against an old one.
-  if (piece.width >= SURELY_FITS) return <Scroller key={piece.width} {...props} />;
+  if (piece.width >= widthThatFits()) return <Scroller key={piece.width} {...props} />;
   return <View style={{ marginTop: above - piece.above }}>{piece.element}</View>;
 }
 

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
+import { useZoomRelief } from '../../components/useLargeText';
 import type { TabPageProps } from '../../navigation/routes';
 import { copyResult, openExpression, pasteFromClipboard } from './actions';
 import { Display } from './Display';
@@ -19,6 +20,7 @@ const ACTIONS = (
 
 export function CalculatorPage({ route, navigation }: TabPageProps<'Calculator'>): ReactElement {
   const isFocused = useIsFocused();
+  const zoomed = useZoomRelief() < 1;
   const expression = route.params?.expression;
 
   useEffect(() => {
@@ -29,7 +31,7 @@ export function CalculatorPage({ route, navigation }: TabPageProps<'Calculator'>
   }, [expression, navigation]);
 
   return (
-    <Page title="Calculator" actions={ACTIONS} scroll={false}>
+    <Page title={zoomed ? 'Calc' : 'Calculator'} actions={ACTIONS} scroll={false}>
       {/* It scrolls only under large text, or in a window too short for it, such as a zoomed browser. */}
       <ScrollView bounces={false} keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
         <Display />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { typesetText } from '../../components/math/typeset';
+import { useZoomRelief } from '../../components/useLargeText';
 import { colors, pressedLook, radii } from '../../theme';
 import { pressKey } from './actions';
 import type { KeyFace, KeyTone } from './keys';
@@ -13,6 +14,7 @@ interface Props {
 }
 
 const HOLD_MS = 400;
+const WORD_SIZE = 13;
 
 const TONES: Readonly<Record<KeyTone, { fill: string; color: string; size: number }>> = {
   digit: { fill: colors.white, color: colors.ink, size: 24 },
@@ -28,19 +30,21 @@ function buzz(style: Haptics.ImpactFeedbackStyle): void {
 }
 
 function KeyLabel({ face: { label, tone } }: Pick<Props, 'face'>): ReactElement {
-  const { color, size } = TONES[tone];
+  const relief = useZoomRelief();
+  const { color } = TONES[tone];
+  const size = TONES[tone].size * relief;
   if (typeof label === 'string') {
     const isWord = tone === 'control' && label.length > 1;
     return (
       <Text
         maxFontSizeMultiplier={1.2}
-        style={[styles.label, { color, fontSize: size }, isWord && styles.word]}
+        style={[styles.label, { color, fontSize: isWord ? WORD_SIZE * relief : size }, isWord && styles.word]}
       >
         {label}
       </Text>
     );
   }
-  if ('icon' in label) return <Icon name={label.icon} color={color} />;
+  if ('icon' in label) return <Icon name={label.icon} size={24 * relief} color={color} />;
   return typesetText(label.maths, { size, color, bold: false }).element;
 }
 
@@ -79,5 +83,5 @@ const styles = StyleSheet.create({
   wide: { flex: 2 },
   cap: { flex: 1, margin: 2.5, borderRadius: radii.card, alignItems: 'center', justifyContent: 'center' },
   label: { fontWeight: '500' },
-  word: { fontSize: 13, fontWeight: '800' },
+  word: { fontWeight: '800' },
 });

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useZoomRelief } from '../../components/useLargeText';
 import { useCalculator } from '../../stores/calculator';
 import { useSettings } from '../../stores/settings';
 import { gradient, radii, sizes, space } from '../../theme';
@@ -30,8 +31,9 @@ function FormatKey(): ReactElement {
 
 /** Its size depends on the screen alone, so it never moves under the thumb. */
 export const Keypad = memo(function Keypad(): ReactElement {
+  const flexBasis = ROWS.length * sizes.target * useZoomRelief() + 2 * space.xs;
   return (
-    <LinearGradient colors={gradient} style={styles.keypad}>
+    <LinearGradient colors={gradient} style={[styles.keypad, { flexBasis }]}>
       {ROWS.map((row, at) => (
         <View key={at} style={styles.row}>
           {row.map((key) => {
@@ -48,7 +50,6 @@ export const Keypad = memo(function Keypad(): ReactElement {
 const styles = StyleSheet.create({
   keypad: {
     flexGrow: 3,
-    flexBasis: ROWS.length * sizes.target + 2 * space.xs,
     maxHeight: ROWS.length * TALLEST_KEY,
     marginHorizontal: space.xs,
     padding: space.xs,

@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { typesetText } from '../../components/math/typeset';
+import { useZoomRelief } from '../../components/useLargeText';
 import { useCalculator } from '../../stores/calculator';
 import { useSettings } from '../../stores/settings';
 import { colors, space, type } from '../../theme';
@@ -30,6 +31,7 @@ function angleNote({ entry, outcome, angle }: Session, result: Calculation | nul
 export function ResultLine({ size, room }: Props): ReactElement {
   const session = useCalculator((state) => state.session);
   const format = useSettings((state) => state.resultFormat);
+  const relief = useZoomRelief();
   const { entry, angle, outcome, refusal } = session;
   const result = outcome?.calculation ?? preview(entry.tokens, angle, format);
   const problem = refusal ?? outcome?.calculation.fault?.reason;
@@ -38,7 +40,11 @@ export function ResultLine({ size, room }: Props): ReactElement {
 
   return (
     <View style={[styles.line, { height: room.height }, result?.fault && styles.stacked]}>
-      <Text numberOfLines={2} maxFontSizeMultiplier={1.2} style={[styles.note, !!problem && styles.problem]}>
+      <Text
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={[styles.note, { fontSize: 13 * Math.sqrt(relief) }, !!problem && styles.problem]}
+      >
         {note}
       </Text>
       {result && (
@@ -51,7 +57,10 @@ export function ResultLine({ size, room }: Props): ReactElement {
           style={styles.result}
         >
           {result.fault ? (
-            <Text maxFontSizeMultiplier={1.2} style={[styles.error, { color }, outcome && styles.finalError]}>
+            <Text
+              maxFontSizeMultiplier={1.2}
+              style={[{ color, fontSize: 20 * relief }, outcome && styles.finalError]}
+            >
               {result.fault.error}
             </Text>
           ) : (
@@ -73,9 +82,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   stacked: { flexDirection: 'column-reverse', alignItems: 'flex-end', justifyContent: 'center' },
-  note: { ...type.caption, flexShrink: 1, fontSize: 13 },
+  note: { ...type.caption, flexShrink: 1 },
   problem: { color: colors.redText },
   result: { justifyContent: 'center', paddingLeft: space.sm, userSelect: 'none' },
-  error: { fontSize: 20 },
   finalError: { fontWeight: '700' },
 });

@@ -3,13 +3,12 @@ import { useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { confirm } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
-import { IconButton } from '../../components/IconButton';
+import { HeaderAction } from '../../components/HeaderAction';
 import { List } from '../../components/List';
 import { Page } from '../../components/Page';
 import { PillButton } from '../../components/PillButton';
 import { showToast } from '../../components/Toast';
 import type { TabPageProps } from '../../navigation/routes';
-import { useLargeText } from '../../components/useLargeText';
 import { useHistory } from '../../stores/history';
 import { colors, space, type } from '../../theme';
 import { countOfSolves, groupByDay, nameOfDay, type HistoryRow } from './days';
@@ -67,11 +66,7 @@ export function HistoryPage({ navigation }: TabPageProps<'History'>): ReactEleme
 function ClearAll(): ReactElement {
   const onPress = (): void =>
     void clearAll().catch(() => showToast("Couldn't delete every solve from this device."));
-  return useLargeText() ? (
-    <IconButton icon="delete-sweep-outline" label="Clear all" color={colors.deep} onPress={onPress} />
-  ) : (
-    <PillButton label="Clear all" tone="link" small onPress={onPress} />
-  );
+  return <HeaderAction label="Clear all" icon="delete-sweep-outline" onPress={onPress} />;
 }
 
 function renderRow({ item }: { item: HistoryRow }): ReactElement {

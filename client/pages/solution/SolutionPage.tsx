@@ -2,6 +2,7 @@ import { figureFor } from '@algebra-photo-solver/algebra';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { HeaderAction } from '../../components/HeaderAction';
 import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
@@ -42,9 +43,7 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
     <View style={styles.page}>
       <PageHeader
         title="Problem"
-        actions={
-          <PillButton label="Retake" tone="link" small icon="camera-retake-outline" onPress={retake} />
-        }
+        actions={<HeaderAction label="Retake" icon="camera-retake-outline" onPress={retake} />}
       />
       <Sheet
         title="Solution"
