@@ -1,22 +1,22 @@
 import { looksAt } from './looks';
 import { loadNetworks, type Networks } from './networks';
-import type { Reader, Reading } from './reading';
+import type { Circumstances, Reader, Reading } from './reading';
 import type { Transcript } from './transcribe';
 import { bestGuesses, settled } from './verdict';
 
 export type { Reader, Reading } from './reading';
 
-async function read(networks: Networks, image: Uint8Array): Promise<Reading> {
+async function read(networks: Networks, image: Uint8Array, circumstances?: Circumstances): Promise<Reading> {
   const transcripts: Transcript[] = [];
   for await (const transcript of looksAt(networks, image)) {
     transcripts.push(transcript);
-    const reading = settled(transcripts);
+    const reading = settled(transcripts, circumstances);
     if (reading) return reading;
   }
-  return bestGuesses(transcripts);
+  return bestGuesses(transcripts, circumstances);
 }
 
 export async function loadReader(): Promise<Reader> {
   const networks = await loadNetworks();
-  return { read: (image) => read(networks, image) };
+  return { read: (image, circumstances) => read(networks, image, circumstances) };
 }

@@ -1,4 +1,5 @@
 import { mathsOf } from './markup';
+import type { Circumstances } from './reading';
 
 /** What a transcript asks. */
 export interface Content {
@@ -37,7 +38,7 @@ function sentenceOf(markup: string): Content {
 }
 
 /** Null when it is no problem: nothing, prose that asks nothing, or writing with no number or sign. */
-export function interpret(markup: string): Content | null {
+export function interpret(markup: string, { hasNote = false }: Circumstances = {}): Content | null {
   const instruction = tidy([...markup.matchAll(WORDS)].map(([, words]) => words).join(' '));
   const runs = markup.split(WORDS).filter((piece, at) => at % 2 === 0 && /[^№\s.;]/.test(piece));
   const [run] = runs;
@@ -50,7 +51,7 @@ export function interpret(markup: string): Content | null {
     .map((exercise) => exercise.split('\n').filter(Boolean).map(mathsOf))
     .filter((lines) => lines.length > 0);
   // A number alone is more often a page number or a price than a problem.
-  const isBare = instruction === '' && /^№?-?[\d.,;]+$/.test(run);
+  const isBare = instruction === '' && !hasNote && /^№?-?[\d.,;]+$/.test(run);
   return {
     problems: exercises.map((lines) => lines.map(({ text }) => text).join('\n')),
     instruction: instruction.replace(/[:.]$/, ''),

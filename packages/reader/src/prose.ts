@@ -21,7 +21,7 @@ interface Tesseract {
 }
 
 /** The height in pixels at which Tesseract is shown a digit. */
-export const PROSE_DIGIT_HEIGHT = 24;
+export const PROSE_DIGIT_HEIGHT = 22;
 /** What it makes of a speck or the edge of the page. */
 const STRAY = /^[\s~|_‘'"—]*$/;
 const PLAIN_WORD = /^[a-z]{2,}[.,?:]?$/i;

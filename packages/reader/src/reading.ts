@@ -14,7 +14,12 @@ export type Reading =
     }
   | { readonly status: 'nothing' };
 
+export interface Circumstances {
+  /** The student has said what to do, so even a number alone is a problem. */
+  readonly hasNote?: boolean;
+}
+
 export interface Reader {
   /** Rejects when the bytes are no picture. */
-  read(image: Uint8Array): Promise<Reading>;
+  read(image: Uint8Array, circumstances?: Circumstances): Promise<Reading>;
 }

@@ -11,8 +11,14 @@ export interface Guess {
 /** What one look made of a picture, likeliest first. What the chances leave of 1 belongs to no guess. */
 export type Transcript = readonly Guess[];
 
+/** With how far down the view its highest and lowest tokens are, in cells. */
+export interface PlacedGuess extends Guess {
+  readonly highest: number;
+  readonly lowest: number;
+}
+
 /** A guess under way, with what the decoder needs to go on. */
-interface Path extends Guess {
+interface Path extends PlacedGuess {
   readonly token: number;
   readonly step: number;
   readonly place: Tensor;
@@ -25,12 +31,10 @@ const TOKENS = [...vocabulary.tokens];
 const END = 0;
 /** A line for the answer, which has no one place. */
 const BLANK = TOKENS.indexOf('_');
-const FRACTION = TOKENS.indexOf('⟨');
-const RAISE = TOKENS.indexOf('↑');
+const [PLUS, DIVIDE] = [TOKENS.indexOf('+'), TOKENS.indexOf('÷')];
+const DIVIDE_WEIGHT = 10;
 /** These have no ink, so they leave the place where it was. */
 const INKLESS = '↑↓↩“” \n';
-/** How far a fraction's bar is above the middle of a digit, in cells, of which the digit is about two high. */
-const [LEVEL, RAISED] = [0.25, 0.75];
 const MOST_TOKENS = 160;
 const MOST_GUESSES = 5;
 /** Another token is followed up when its chance is at least this share of the likeliest's. */
@@ -43,20 +47,29 @@ function start(decoder: InferenceSession): Path {
   // Its one axis with no fixed size is that of the steps so far.
   const shape = history?.isTensor ? history.shape.map((size) => (typeof size === 'number' ? size : 0)) : [];
   const [place, past] = [new Tensor(new Float32Array(2), [1, 1, 2]), new Tensor(new Float32Array(), shape)];
-  return { markup: '', chance: 1, token: END, step: 0, place, past, focus: 1 };
+  return {
+    markup: '',
+    chance: 1,
+    token: END,
+    step: 0,
+    place,
+    past,
+    focus: 1,
+    highest: Infinity,
+    lowest: -Infinity,
+  };
 }
 
 function hasEnded({ token, step }: Path): boolean {
   return token === END && step > 0;
 }
 
-/** A fraction whose bar is well above the digit before it is an exponent: 27^(2/3), and not the mixed number 27 2/3. */
-function withExponentNoticed(chances: Float32Array, path: Path, pointed: Tensor): Float32Array {
-  const rise = Number(path.place.data[1]) - Number(pointed.data[1]);
-  if (rise < LEVEL || !/\d$/.test(path.markup)) return chances;
-  const misplaced = (chances[FRACTION] ?? 0) * Math.min(1, (rise - LEVEL) / (RAISED - LEVEL));
-  const moved = { [FRACTION]: -misplaced, [RAISE]: misplaced };
-  return chances.map((chance, token) => chance + (moved[token] ?? 0));
+/** Blur joins the dots of ÷ to its bar, and every look then errs alike. So a hint of ÷ counts heavily against +. */
+function waryOfBlur(chances: Float32Array): Float32Array {
+  const doubt = DIVIDE_WEIGHT * (chances[DIVIDE] ?? 0);
+  return chances.map((chance, token) =>
+    token === PLUS && doubt > 0 ? chance ** 2 / (chance + doubt) : chance,
+  );
 }
 
 /** The ways to go on by one token, each found from the place of the one before. The likeliest comes first. */
@@ -73,27 +86,35 @@ async function onward(
     past: path.past,
   });
   const pointed = outputs.pointed as Tensor;
-  const chances = withExponentNoticed(valuesOf(outputs, 'chances'), path, pointed);
+  const down = Number(pointed.data[1]);
+  const chances = waryOfBlur(valuesOf(outputs, 'chances'));
   const least = WORTH_FOLLOWING * (chances[likeliest(chances)] ?? 0);
   return [...chances.entries()]
     .filter(([, chance]) => chance >= least)
     .sort(([, a], [, b]) => b - a)
-    .map(([token, chance]) => ({
-      markup: token === END ? path.markup : path.markup + TOKENS[token],
-      chance: path.chance * chance,
-      token,
-      step: path.step + 1,
-      place: INKLESS.includes(TOKENS[token] ?? '') ? path.place : pointed,
-      past: outputs.history as Tensor,
-      focus: token === END || token === BLANK ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
-    }));
+    .map(([token, chance]) => {
+      const written = token === END ? '' : (TOKENS[token] ?? '');
+      const hasInk = !INKLESS.includes(written);
+      return {
+        markup: path.markup + written,
+        chance: path.chance * chance,
+        token,
+        step: path.step + 1,
+        place: hasInk ? pointed : path.place,
+        past: outputs.history as Tensor,
+        focus:
+          token === END || token === BLANK ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
+        highest: hasInk ? Math.min(path.highest, down) : path.highest,
+        lowest: hasInk ? Math.max(path.lowest, down) : path.lowest,
+      };
+    });
 }
 
 /** Writes down what a view says, then goes back to the likeliest turnings that it passed. */
-export async function transcribe({ encoder, decoder }: Networks, view: View): Promise<Transcript> {
+export async function transcribe({ encoder, decoder }: Networks, view: View): Promise<PlacedGuess[]> {
   const memory = await encoder.run(inputFor(view));
   const turnings = [start(decoder)];
-  const guesses: Guess[] = [];
+  const guesses: PlacedGuess[] = [];
   while (turnings.length > 0 && guesses.length < MOST_GUESSES) {
     let path = turnings.sort((a, b) => a.chance - b.chance).pop();
     while (path && !hasEnded(path) && path.step < MOST_TOKENS && path.chance > HOPELESS) {
@@ -102,7 +123,8 @@ export async function transcribe({ encoder, decoder }: Networks, view: View): Pr
       path = next;
     }
     if (!path) break;
-    guesses.push({ markup: path.markup, chance: hasEnded(path) ? Math.min(path.chance, path.focus) : 0 });
+    const { markup, highest, lowest } = path;
+    guesses.push({ markup, highest, lowest, chance: hasEnded(path) ? Math.min(path.chance, path.focus) : 0 });
     if (!hasEnded(path)) break;
   }
   return guesses.sort((a, b) => b.chance - a.chance);

@@ -1,5 +1,5 @@
 import { type Content, interpret } from './interpret';
-import type { Reading } from './reading';
+import type { Circumstances, Reading } from './reading';
 import type { Transcript } from './transcribe';
 
 /** The support that a reading needs after one look, two, and any more. */
@@ -23,9 +23,9 @@ function isSlip(markup: string, content: Content | null): boolean {
   return content?.isSound === false && !markup.includes('�') && count(/‖/g) <= count(/[⟨∛]/g);
 }
 
-function weighed(transcript: Transcript): Candidate[] {
+function weighed(transcript: Transcript, circumstances?: Circumstances): Candidate[] {
   const guesses = transcript.map(({ markup, chance }) => {
-    const content = interpret(markup);
+    const content = interpret(markup, circumstances);
     return { content, chance, weight: isSlip(markup, content) ? NONSENSE_WEIGHT * chance : chance };
   });
   const total = guesses.reduce((rest, { chance, weight }) => rest - chance + weight, 1);
@@ -43,22 +43,28 @@ function merged(candidates: readonly Candidate[], keyOf: (content: Content) => u
   return [...byKey.values()].sort((a, b) => b.support - a.support);
 }
 
-function candidatesOf(transcripts: readonly Transcript[]): Candidate[] {
+/** C and c differ only in size, and it matters only to a problem that has both. */
+function caseless(problem: string): string {
+  const folded = problem.replace(/[CKPSUVWXYZ]/g, (letter) => letter.toLowerCase());
+  return new Set(folded).size === new Set(problem).size ? folded : problem;
+}
+
+function candidatesOf(transcripts: readonly Transcript[], circumstances?: Circumstances): Candidate[] {
   const all = transcripts
-    .flatMap(weighed)
+    .flatMap((transcript) => weighed(transcript, circumstances))
     .map(({ content, support }) => ({ content, support: support / transcripts.length }));
   const spellings = merged(all, (content) => content);
   // "Simplify fuly" and "Simplify fully" are no rivals, but "Solve for x" and "Solve for y" are.
   return merged(spellings, ({ problems, isSound, instruction }) => [
-    problems,
+    problems.map(caseless),
     isSound,
     instruction.toLowerCase().replace(/[a-z]{2,}|[\s.,:]/g, ''),
   ]);
 }
 
 /** The reading, if the looks so far leave no doubt. */
-export function settled(transcripts: readonly Transcript[]): Reading | null {
-  const [best] = candidatesOf(transcripts);
+export function settled(transcripts: readonly Transcript[], circumstances?: Circumstances): Reading | null {
+  const [best] = candidatesOf(transcripts, circumstances);
   if (!best || best.support < (ENOUGH[transcripts.length - 1] ?? ENOUGH_IN_THE_END)) return null;
   if (!best.content) return { status: 'nothing' };
   const { problems, instruction, isSound } = best.content;
@@ -73,8 +79,8 @@ export function settled(transcripts: readonly Transcript[]): Reading | null {
 }
 
 /** What to offer when the looks never settle. */
-export function bestGuesses(transcripts: readonly Transcript[]): Reading {
-  const contents = candidatesOf(transcripts)
+export function bestGuesses(transcripts: readonly Transcript[], circumstances?: Circumstances): Reading {
+  const contents = candidatesOf(transcripts, circumstances)
     .filter(({ support }) => support >= WORTH_EDITING)
     .flatMap(({ content }) => content ?? [])
     .sort((a, b) => Number(b.isSound) - Number(a.isSound));

@@ -23,6 +23,16 @@ describe('accepting a reading', () => {
     expect(settled([look({ '2x+3=7': 0.88, '2x+)=7': 0.12 })])).toEqual(READ);
   });
 
+  it('is not held back by the size of a letter, unless the problem has both sizes', () => {
+    expect(settled([look({ 'A=LW': 0.6, 'A=Lw': 0.39 })])).toMatchObject({ problemText: 'A = LW' });
+    expect(settled(times(5, { 'W=2w': 0.6, 'w=2w': 0.39 }))).toBeNull();
+  });
+
+  it('takes a number alone only with a note', () => {
+    expect(settled([look({ 0.75: 1 })])).toMatchObject({ status: 'doubtful', drafts: ['0.75'] });
+    expect(settled([look({ 0.75: 1 })], { hasNote: true })).toMatchObject({ problemText: '0.75' });
+  });
+
   it('takes the likeliest spelling of an instruction', () => {
     const spellings = look({
       '“Solve fuly”2x+3=7': 0.3,

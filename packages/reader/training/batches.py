@@ -1,46 +1,25 @@
 """Endless batches of samples, sorted into a few canvas sizes so that little is padding."""
 
 import random
+from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterator
 
 import cv2
 import numpy as np
 import torch
-from torch.utils.data import IterableDataset, get_worker_info
 
 from scenes import CELL, OUTSIDE, Sample, locator_sample, recogniser_sample
 
 type Batch = dict[str, torch.Tensor]
 type Canvas = tuple[int, int]
 
-CANVASES: dict[str, list[Canvas]] = {
-    "recogniser": [
-        *[(40, 160), (48, 256), (56, 128), (56, 192), (56, 384), (64, 288), (64, 544), (72, 960), (80, 160), (80, 224)],
-        *[(80, 352), (88, 672), (104, 224), (104, 416), (112, 736), (128, 288), (144, 512), (168, 288), (208, 384)],
-        (272, 288),
-    ],
-    "locator": [
-        (64, 896),
-        (96, 608),
-        (128, 448),
-        (160, 304),
-        (192, 256),
-        (224, 224),
-        (272, 192),
-        (336, 160),
-        (480, 128),
-        (768, 80),
-    ],
-}
-# A GPU plans each shape of batch at some cost. A CPU does not, and pays for every pixel of padding.
-CLOSE_FITS = [
-    (height, width)
-    for height in (24, 32, 40, 48, 56, 64, 72, 88, 104, 128, 160, 208, 272)
-    for width in (64, 96, 128, 160, 192, 224, 272, 320, 384, 464, 560, 672, 800, 1024)
-    if height * width < 100_000
-]
-CHEAP_PIXELS = 16_000
+# Padding costs as much as ink, but each shape of batch is planned anew, so the sides grow in small steps.
+SIDES = [24, 32, 40, 48, 56, 64, 72, 80, 96, 112, 128, 144, 160, 176, 192, 224, 256, 288, 320, 368, 416, 480, 560]
+SIDES += [640, 752, 880, 1024]
+BATCH_PIXELS = 90_000
+# A larger picture is drawn less often, in step with what it costs.
+CHEAP_PIXELS = 14_000
 IGNORED = -100
 
 
@@ -86,30 +65,22 @@ def collate(network: str, samples: list[Sample], canvas: Canvas) -> Batch:
     return {name: torch.from_numpy(array) for name, array in arrays.items()}
 
 
-class Batches(IterableDataset):
-    def __init__(self, network: str, pixels: int, seed: int, on_gpu: bool) -> None:
-        self.network, self.pixels, self.seed = network, pixels, seed
-        self.thrifty = network == "recogniser" and not on_gpu
-
-    def __iter__(self) -> Iterator[Batch]:
-        worker = get_worker_info()
-        seed = 1000 * self.seed + (worker.id if worker else 0)
-        random.seed(seed)
-        np.random.seed(seed)
-        cv2.setNumThreads(0)
-        draw = recogniser_sample if self.network == "recogniser" else locator_sample
-        canvases = sorted(
-            CLOSE_FITS if self.thrifty else CANVASES[self.network], key=lambda canvas: canvas[0] * canvas[1]
-        )
-        waiting: dict[Canvas, list[Sample]] = defaultdict(list)
-        while True:
-            sample = draw()
-            height, width = sample.ink.shape
-            canvas = next((canvas for canvas in canvases if height <= canvas[0] and width <= canvas[1]), None)
-            if canvas is None or sample.digit_height < (10 if self.network == "recogniser" else 3):
-                continue
-            if self.thrifty and random.random() > (CHEAP_PIXELS / sample.ink.size) ** 0.6:
-                continue
-            waiting[canvas].append(sample)
-            if len(waiting[canvas]) >= self.pixels // (canvas[0] * canvas[1]):
-                yield collate(self.network, waiting.pop(canvas), canvas)
+def batches_for(network: str, seed: int) -> Iterator[Batch]:
+    random.seed(seed)
+    np.random.seed(seed)
+    torch.manual_seed(seed)
+    cv2.setNumThreads(0)
+    reading = network == "recogniser"
+    # The locator halves its grid of cells once more.
+    sides = [side for side in SIDES if reading or side % (2 * CELL) == 0]
+    waiting: dict[Canvas, list[Sample]] = defaultdict(list)
+    while True:
+        sample = recogniser_sample() if reading else locator_sample()
+        if max(sample.ink.shape) > sides[-1] or sample.digit_height < (10 if reading else 3):
+            continue
+        if reading and random.random() > (CHEAP_PIXELS / sample.ink.size) ** 0.8:
+            continue
+        height, width = (sides[bisect_left(sides, side)] for side in sample.ink.shape)
+        waiting[height, width].append(sample)
+        if (len(waiting[height, width]) + 0.5) * height * width > BATCH_PIXELS:
+            yield collate(network, waiting.pop((height, width)), (height, width))

@@ -15,10 +15,9 @@ class Dice:
 
     def __init__(self, like: Tensor) -> None:
         self.count, _, self.height, self.width = like.shape
-        self.device = like.device
-        self.rolls = iter(torch.rand(128, self.count, 1, 1, 1, device=self.device))
-        self.x = torch.arange(self.width, device=self.device).view(1, 1, 1, -1).float()
-        self.y = torch.arange(self.height, device=self.device).view(1, 1, -1, 1).float()
+        self.rolls = iter(torch.rand(128, self.count, 1, 1, 1))
+        self.x = torch.arange(self.width).view(1, 1, 1, -1).float()
+        self.y = torch.arange(self.height).view(1, 1, -1, 1).float()
 
     def between(self, low: float, high: float) -> Tensor:
         return next(self.rolls) * (high - low) + low
@@ -28,7 +27,7 @@ class Dice:
 
     def field(self, grain: int) -> Tensor:
         """Smooth noise that changes over about `grain` pixels."""
-        coarse = torch.randn(self.count, 1, self.height // grain + 2, self.width // grain + 2, device=self.device)
+        coarse = torch.randn(self.count, 1, self.height // grain + 2, self.width // grain + 2)
         return functional.interpolate(coarse, (self.height, self.width), mode="bilinear", align_corners=True)
 
     def along(self, angle: Tensor) -> Tensor:
@@ -36,7 +35,7 @@ class Dice:
 
 
 def blur(images: Tensor, across: Tensor, down: Tensor) -> Tensor:
-    taps = torch.arange(-3, 4, device=images.device).view(1, 1, 1, 7)
+    taps = torch.arange(-3, 4).view(1, 1, 1, 7)
     planes = functional.pad(images.transpose(0, 1), (3, 3, 3, 3), mode="replicate")
     for spread, shape in ((across, (-1, 1, 1, 7)), (down, (-1, 1, 7, 1))):
         kernel = (-0.5 * (taps / spread) ** 2).softmax(-1)
@@ -47,6 +46,7 @@ def blur(images: Tensor, across: Tensor, down: Tensor) -> Tensor:
 def ruling(dice: Dice, digit_height: Tensor, angle: Tensor) -> Tensor:
     """Ruled, squared or dotted paper, from 0 to 1."""
     angle = angle + dice.between(-0.04, 0.04) + dice.chance(0.1) * dice.between(-1.6, 1.6)
+    angle = angle + dice.chance(0.05) * math.pi / 2
     squared = dice.chance(0.45)
     period = (digit_height * torch.where(squared, dice.between(0.6, 2.4), dice.between(1.2, 3.4))).clamp(min=4)
     width = (digit_height * dice.between(0.012, 0.05)).clamp(min=0.4)
@@ -98,7 +98,7 @@ def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
     picture = torch.where(inverted, dice.between(1.03, 1.3) - picture, picture)
 
     stripes = torch.sin(dice.along(dice.between(0, 3.2)) * dice.between(0.3, 3) + dice.field(48) * dice.between(0, 3))
-    texture = stripes * dice.chance(0.1) * dice.between(0.02, 0.24) + dice.field(3) * dice.between(0, 1) ** 3 * 0.1
+    texture = stripes * dice.chance(0.1) * dice.between(0.02, 0.3) + dice.field(3) * dice.between(0, 1) ** 3 * 0.1
     texture = texture + dice.field(12) * dice.between(0, 1) ** 3 * 0.1
     shade = torch.sigmoid((dice.field(150) + dice.field(40) * 0.15) * dice.between(1, 5.5) ** 2)
     light = (1 - shade * dice.chance(0.3) * dice.between(0.1, 0.65)) * (1 + dice.field(110) * dice.between(0, 0.12))

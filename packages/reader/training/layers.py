@@ -52,14 +52,14 @@ def cell_centres(planes: Tensor) -> Tensor:
 def turn_for(places: Tensor) -> Turn:
     """Rotary positions along one or two axes, so that attention sees only how far apart two things are."""
     axes = int(places.shape[-1])
-    wavelengths = torch.logspace(math.log10(3), math.log10(400), HEAD // 2 // axes, device=places.device)
+    wavelengths = torch.logspace(math.log10(3), math.log10(400), HEAD // 2 // axes)
     angles = (places[..., None] * (2 * math.pi / wavelengths)).flatten(-2)[:, None]
     cosines, sines = angles.cos(), angles.sin()
     return torch.cat([cosines, cosines], -1), torch.cat([-sines, sines], -1)
 
 
 def rotate(heads: Tensor, turn: Turn) -> Tensor:
-    cosines, sines = (part.to(heads.dtype) for part in turn)
+    cosines, sines = turn
     return heads * cosines + heads.roll(HEAD // 2, -1) * sines
 
 

@@ -32,9 +32,9 @@ class Locator(nn.Module):
         for layer in self.context:
             cells = layer(cells, turn)
         context = self.widen(cells).transpose(1, 2).reshape(grey.shape[0], 48, coarse.shape[2], coarse.shape[3])
-        text = self.text(self.mix(fine + functional.interpolate(context, scale_factor=2.0))).float()
+        text = self.text(self.mix(fine + functional.interpolate(context, scale_factor=2.0)))
         weights = functional.avg_pool2d(text.detach().sigmoid(), 2).flatten(1)[..., None] + 1e-4
-        return text[:, 0], self.summary((cells * weights).sum(1) / weights.sum(1)).float()
+        return text[:, 0], self.summary((cells * weights).sum(1) / weights.sum(1))
 
     def forward(self, grey: Tensor) -> tuple[Tensor, ...]:
         text, summary = self.outputs(grey)
@@ -42,8 +42,7 @@ class Locator(nn.Module):
         return text.sigmoid(), size.exp() * TYPICAL_HEIGHT, tilt * TILT_UNIT, inverted.sigmoid(), turns.softmax(0)
 
     def losses(self, batch: Batch) -> dict[str, Tensor]:
-        with torch.autocast(batch["ink"].device.type, enabled=False):
-            grey, inverted = photograph(batch, inverted_share=0.12)
+        grey, inverted = photograph(batch, inverted_share=0.12)
         text, summary = self.outputs(grey)
         present = batch["text"].amax((1, 2))
         size = (batch["digit_height"] / TYPICAL_HEIGHT).log()

@@ -12,11 +12,10 @@ WEIGHT_DECAY = 0.05
 def orthogonalise(matrices: Tensor) -> Tensor:
     """Five Newton-Schulz steps, on matrices no taller than they are wide."""
     result = matrices / (matrices.norm(dim=(1, 2), keepdim=True) + 1e-7)
-    result = result.bfloat16() if result.is_cuda else result
     for _ in range(5):
         gram = result @ result.mT
         result = torch.baddbmm(result, torch.baddbmm(gram, gram, gram, beta=-4.775, alpha=2.0315), result, beta=3.4445)
-    return result.float()
+    return result
 
 
 class Muon:

@@ -77,15 +77,17 @@ def exercise(style: Style, longest: int = 70) -> str:
     # What people write out by hand is mostly short and plain.
     while style.handwritten and (len(markup) > 30 or not EVERYDAY.issuperset(markup)) and chance(0.72):
         markup = problem(longest)
+    if chance(0.1) and not style.handwritten:
+        return markup + choice(".;;")
     if any(sign in markup for sign in "=<>≤≥≠"):
-        return markup + choice(".;") * (chance(0.03) and not style.handwritten)
+        return markup
     return markup + weighted({"": 14, "=": 5, "=" + BLANK: 2, "=" + number(): 1})
 
 
 def single(style: Style) -> Box:
     box = (
-        instructed(problem(32), style)
-        if chance(0.05 if style.handwritten else 0.2)
+        instructed(problem(choice((16, 32))), style)
+        if chance(0.06 if style.handwritten else 0.3)
         else typeset(exercise(style), style)
     )
     if not style.handwritten and chance(0.015):
@@ -95,29 +97,33 @@ def single(style: Style) -> Box:
 
 
 def braced(box: Box, style: Style) -> Box:
-    top, bottom, width = box.top - uniform(-0.2, 0.3), box.bottom + uniform(-0.1, 0.3), uniform(0.3, 0.8)
+    top, bottom, width = box.top - uniform(-0.2, 0.3), box.bottom + uniform(-0.1, 0.3), uniform(0.2, 0.8)
     middle, curl = (top + bottom) / 2, uniform(0.15, 0.4)
     upper = [(width, top), (width * 0.6, top + curl / 3), (width / 2, top + curl), (width / 2, middle - curl)]
     lower = [(x, top + bottom - y) for x, y in reversed(upper)]
-    whole = Box()
-    whole.draw(
-        style.line([*upper, (width * 0.4, middle - curl / 3), (0, middle), (width * 0.4, middle + curl / 3), *lower])
-    )
-    whole.place(box, width + uniform(0, 0.5))
+    brace = [*upper, (width * 0.4, middle - curl / 3), (0, middle), (width * 0.4, middle + curl / 3), *lower]
+    whole, gap = Box(), uniform(-0.1, 0.45)
+    whole.draw(style.line(brace))
+    whole.place(box, width + gap)
+    if chance(0.25):
+        whole.width += gap + width
+        whole.draw(style.line([(whole.width - x, y) for x, y in brace]))
     return whole
 
 
 def system(style: Style) -> Box:
-    rows = Author().linear_system()
+    # Textbooks line terms up in columns, which leaves wide gaps.
+    rows = Author().linear_system(in_columns=chance(0.6))
     if chance(0.2) and not style.handwritten:
-        # Textbooks line terms up in columns, which leaves wide gaps.
         style.sign_gap = uniform(0.5, 1.2)
-    box = stacked([typeset(row + ";" * chance(0.03), style) for row in rows], style, choice((0, 0, 1, 1, 0.5)))
+    if chance(0.2):
+        rows = [row + ";" for row in rows[:-1]] + [rows[-1] + choice(("", ".", ";"))]
+    box = stacked([typeset(row, style) for row in rows], style, choice((0, 0, 1, 1, 0.5)))
     if chance(0.1):
         x, form = box.width + uniform(1.8, 4), choice(("({})", "({})", "...({})", "--({})", "[{}]"))
         for count, (_, _, y) in enumerate([token for token in box.tokens if token[0] == "="], 1):
             box.place(text(form.format(count), style).as_token(""), x, y + style.axis)
-    box = braced(box, style) if chance(0.55) else box
+    box = braced(box, style) if chance(0.65) else box
     if chance(0.15):
         centred = Box()
         centred.place(box, 0, choice((0, -0.4 - (box.top + box.bottom) / 2)))
@@ -210,5 +216,5 @@ def doodles(_: Style) -> Box:
 
 
 def page(style: Style) -> Box:
-    kinds = {single: 78, system: 7, several: 4.5, column_sum: 1.6, long_division: 0.6, foreign_text: 0.4, doodles: 1.6}
-    return weighted(kinds | {prose: 1 if style.handwritten else 6})(style)
+    kinds = {single: 78, system: 11, several: 4.5, column_sum: 1.6, long_division: 0.6, foreign_text: 0.4, doodles: 1.6}
+    return weighted(kinds | {prose: 0.6 if style.handwritten else 3.5})(style)

@@ -14,6 +14,7 @@ LETTERS = (
 LETTER_SETS = ["xyz"] * 12 + ["abc"] * 4 + ["mnp", "pqr", "uvw", "rst", "cdk", "yxz", "xab"]
 FORMULA_LETTERS = "ABCDEFGHIKLMNPQRSTVWXYabcdefghijklmnpqrstuvwxyzπ"
 BAR_OPEN, BAR_CLOSE = "⌈", "⌉"
+MISSING_TERM = "␣"  # the gap that keeps a system's terms in columns
 
 
 def integer() -> str:
@@ -50,7 +51,7 @@ class Author:
         self.letters = choice(LETTER_SETS)[: weighted({2: 4, 3: 1})] if chance(0.25) else weighted(LETTERS)
         self.letters = choice("abcdmnpqrstuvwyz") if chance(0.15) else self.letters
         self.times = weighted({"×": 6, "·": 3})
-        self.divide = weighted({"÷": 6, "/": 4})
+        self.divide = weighted({"÷": 7, "/": 3})
         self.typed = chance(0.03)
         self.fractional_powers = False
 
@@ -60,12 +61,15 @@ class Author:
         return raised(exponent)
 
     def exponent(self) -> str:
-        kind = weighted({"square": 50, "small": 34, "large": 4, "negative": 6, "fraction": 4, "letter": 2})
+        kind = weighted({"square": 50, "small": 34, "large": 7, "negative": 6, "fraction": 3, "letter": 2})
         if kind == "fraction" or (self.fractional_powers and chance(0.8)):
-            top, bottom = str(randint(1, 9)), str(randint(2, 9))
-            return minus() + (fraction(top, bottom) if chance(0.65) and not self.typed else f"{top}/{bottom}")
+            top, bottom = (str(randint(low, 9) if chance(0.92) else randint(10, 24)) for low in (1, 2))
+            top = minus(0.1) + top
+            return minus(0.2) * top.isdigit() + (
+                fraction(top, bottom) if chance(0.75) and not self.typed else f"{top}/{bottom}"
+            )
         small = weighted({3: 8, 4: 5, 5: 3, 6: 2, 7: 2, 8: 2, 9: 2, 0: 1, 1: 0.7})
-        by_kind = {"square": 2, "small": small, "large": randint(10, 40), "negative": -randint(1, 9)}
+        by_kind = {"square": 2, "small": small, "large": randint(10, choice((20, 40))), "negative": -randint(1, 9)}
         return str(by_kind.get(kind, choice("xnmk")))
 
     def over(self, top: str, bottom: str) -> str:
@@ -138,7 +142,12 @@ class Author:
 
     def function(self) -> str:
         name = weighted(
-            {"㏒": 3, "㏒" + lowered(choice((randint(2, 10), 2, 3, choice("xxab")))): 5, "㏑": 3, choice("ⓢⓒⓣ"): 1.5}
+            {
+                "㏒": 3,
+                "㏒" + lowered(choice((randint(2, 12), randint(2, 5), 2, choice("xxab")))): 5,
+                "㏑": 3,
+                choice("ⓢⓒⓣ"): 1.5,
+            }
         )
         angle = f"{randint(1, 24) * 15}°" if name in "ⓢⓒⓣ" else number()
         argument = choice((f"({self.piece()})", f"({self.linear()})", self.letters[0], angle))
@@ -146,7 +155,8 @@ class Author:
 
     def exponential(self) -> str:
         base = weighted({integer(): 6, "e": 3, f"({self.simple_fraction()})": 1})
-        exponent = weighted({self.linear(): 5, self.monomial(0.1): 3, self.letters[0]: 3})
+        squared = self.letters[0] + self.power("2") + choice(("", sign() + self.monomial(0)))
+        exponent = weighted({self.linear(): 5, minus() + self.monomial(0): 3, self.letters[0]: 3, squared: 1.5})
         return (integer() + self.times if chance(0.15) else "") + base + self.power(exponent)
 
     def arithmetic(self, depth: int = 0, fractions: float | None = None) -> str:
@@ -158,15 +168,19 @@ class Author:
             if depth < 2 and chance(0.14):
                 inside = self.arithmetic(depth + 1, stacked) if chance(0.7) else "-" + number()
                 return (number() if chance(0.2) else "") + self.bracketed(inside)
+            if depth < 1 and chance(0.03):
+                return fraction(integer() + self.power(self.exponent()), integer())
+            if depth < 1 and chance(0.015):
+                return number() * chance(0.4) + BAR_OPEN + self.arithmetic(1, 0) + BAR_CLOSE
             if depth < 1 and chance(0.04):
                 return fraction(self.arithmetic(2, 0.25), choice((number(), self.arithmetic(2, 0.15))))
             if chance(0.03):
                 return choice((root(integer()), number() + "%", f"{BAR_OPEN}-{integer()}{BAR_CLOSE}"))
-            return number() + (self.power(self.exponent()) if chance(0.06) else "")
+            return number() + (self.power(self.exponent()) if chance(0.11) else "")
 
         text = minus(0.07) + operand()
         for _ in range(weighted({1: 10, 2: 7, 3: 3, 4: 1.2, 6: 0.3} if depth == 0 else {1: 6, 2: 1})):
-            text += weighted({"+": 3, "-": 3, self.times: 3, self.divide: 2}) + operand()
+            text += weighted({"+": 3, "-": 3, self.times: 3, self.divide: 3.4}) + operand()
         return text
 
     def expression(self) -> str:
@@ -191,13 +205,26 @@ class Author:
     def equation(self) -> str:
         right = weighted({lambda: "0": 5, lambda: minus(0.2) + number(): 9, self.linear: 3, self.expression: 3})()
         sides = [self.expression(), self.simple_fraction() if chance(0.03) else right]
+        if chance(0.07):
+            term = choice((self.exponential, self.function))
+            sides = [term(), choice((term(), term(), fraction(term(), term())))]
         return relation().join(sides if chance(0.92) else sides[::-1])
 
-    def linear_system(self) -> list[str]:
+    def linear_system(self, in_columns: bool = False) -> list[str]:
         letters = choice(LETTER_SETS)[: weighted({2: 7, 3: 3})]
 
+        def coefficient() -> str:
+            return choice("abckmp") if chance(0.04) else self.coefficient()
+
         def row() -> str:
-            terms = [self.coefficient() + letter for letter in letters if chance(0.9)] or [letters[0]]
+            terms = [coefficient() + letter for letter in letters]
+            if chance(0.1 * len(letters)):
+                left_out = randint(0, len(terms) - 1)
+                del terms[left_out]
+                if in_columns and left_out:
+                    before = left_out < len(terms) and chance(0.4)
+                    at = left_out if before else left_out - 1
+                    terms[at] = MISSING_TERM + terms[at] if before else terms[at] + MISSING_TERM
             if chance(0.15):
                 return f"{letters[1]}={self.joined([self.coefficient() + letters[0], number()])}"
             return self.joined(terms) + (self.power("2") if chance(0.03) else "") + "=" + minus(0.25) + number()
@@ -212,10 +239,19 @@ class Author:
         return choice("∧∨").join(choice((self.linear(), self.monomial(0))) + choice("<≤>≥") + number() for _ in "12")
 
     def formula(self) -> str:
-        if chance(0.5):
+        if chance(0.3):
             return choice(("y", f"{choice('ffffffghP')}({self.letters[0]})")) + "=" + self.expression()
-        self.letters = "".join(sample(FORMULA_LETTERS, 3))
-        return choice(FORMULA_LETTERS) + "=" + choice((self.monomial, self.expression))()
+
+        def letters() -> str:
+            return "".join(choice(choice((FORMULA_LETTERS, "abcdhmprstvwxy"))) for _ in range(weighted({1: 5, 2: 2})))
+
+        def term() -> str:
+            product = self.coefficient() * chance(0.4) + letters() + self.power("2") * chance(0.12)
+            sides = [choice((letters(), letters(), integer(), letters() + sign() + integer())) for _ in "12"]
+            return weighted({product: 6, self.over(*sides): 3, fraction("1", choice("23")) + product: 0.6})
+
+        sides = [choice((letters(), term())), self.joined([term() for _ in range(randint(1, 3))])]
+        return "=".join(sides if chance(0.7) else sides[::-1])
 
     def quantity(self) -> str:
         """A number to rewrite, or a sum in scientific notation."""
@@ -234,16 +270,50 @@ class Author:
         def term() -> str:
             return self.bracketed(minus() + self.monomial(0.85), 0.8) if chance(0.4) else self.monomial(0.9)
 
-        self.fractional_powers = chance(0.45)
+        self.fractional_powers = chance(0.5)
         text = choice((term(), self.times.join((term(), term())), f"({self.monomial(0.8)})({self.monomial(0.8)})"))
-        text = integer() + self.power(self.exponent()) if chance(0.15) else text
+        if chance(0.25):
+            bases = [weighted({integer(): 6, f"(-{integer()})": 1, f"({self.simple_fraction()})": 0.5}) for _ in "12"]
+            text = minus(0.1) + self.times.join(base + self.power(self.exponent()) for base in bases[: randint(1, 2)])
         text = self.over(text, term()) if chance(0.4) else text
         return self.bracketed(text, 1) if chance(0.2) else root(text, choice(("", "3", "4"))) if chance(0.1) else text
+
+    def surds(self) -> str:
+        """An exercise on simplifying roots."""
+        index = weighted({"": 10, "3": 3, "4": 3, "5": 1.5, str(randint(2, 9)): 1})
+
+        def inside() -> str:
+            return choice((integer(), minus(0.1) + self.monomial(0.75)))
+
+        def surd() -> str:
+            radicand = weighted({inside(): 12, fraction(inside(), inside()): 3, root(inside()): 0.5})
+            return integer() * chance(0.4) + root(radicand, index)
+
+        def pair() -> str:
+            return choice((integer, surd))() + sign() + surd()
+
+        sum_of = self.joined([surd() for _ in range(randint(2, 3))])
+        forms = {surd(): 8, sum_of: 2, f"({surd()})({minus()}{surd()})": 1.5, f"({pair()})({pair()})": 1}
+        return weighted(forms | {surd() + self.times + surd(): 1, fraction(choice((integer, surd))(), pair()): 1.5})
 
     def tall_fraction(self) -> str:
         top = choice((self.arithmetic(2, 0.3), self.linear(), self.polynomial()))
         text = fraction(top, choice((integer(), integer(), self.monomial(), self.arithmetic(2, 0.1))))
         return weighted({text: 5, f"{self.letters[0]}={text}": 1, f"{text}={number()}": 2})
+
+    def complex_fraction(self) -> str:
+        """Fractions above or below a bar."""
+
+        def short() -> str:
+            return choice((integer(), integer(), self.monomial(0.2)))
+
+        def storey() -> str:
+            simple, long = (fraction(part(), part()) for part in (short, self.piece))
+            pair = fraction(short(), short()) + sign() + choice((fraction(short(), short()), integer()))
+            return weighted({simple: 3, pair: 4, long: 2.5})
+
+        sides = [storey(), choice((storey(), storey(), choice((number(), self.linear()))))]
+        return fraction(*sample(sides, 2))
 
     def rational(self) -> str:
         def part() -> str:
@@ -266,15 +336,17 @@ class Author:
         return text[:place] + extra + text[place:]
 
     def problem(self) -> str:
-        kinds = {self.equation: 46, self.arithmetic: 27, self.expression: 17, self.compound: 2.5, self.formula: 4}
+        kinds = {self.equation: 46, self.arithmetic: 33, self.expression: 17, self.compound: 2.5, self.formula: 8}
         return weighted(
             kinds
             | {
                 self.jumble: 1,
                 self.beyond_algebra: 1.5,
                 self.quantity: 1.2,
-                self.powers: 5,
-                self.rational: 2,
+                self.powers: 13,
+                self.surds: 8,
+                self.rational: 3,
+                self.complex_fraction: 6,
                 self.tall_fraction: 5,
             }
         )()

@@ -27,7 +27,7 @@ WIDTH = 128
 HEADS = WIDTH // HEAD
 POINTER_HEADS = 2
 ENCODER_LAYERS = 1
-DECODER_LAYERS = 2
+DECODER_LAYERS = 3
 
 
 class Encoder(nn.Module):
@@ -97,7 +97,7 @@ class Decoder(nn.Module):
             state, history = layer(state, order, place, keys, values, past[index] if past else None)
             histories.append(history)
         pointer = rotate(split_heads(self.point(state), POINTER_HEADS), place).transpose(1, 2).flatten(2)
-        return self.write(state).float(), (pointer * 0.1 @ targets.transpose(1, 2)).float(), histories
+        return self.write(state), pointer * 0.1 @ targets.transpose(1, 2), histories
 
     def forward(self, token: Tensor, place: Tensor, step: Tensor, *given: Tensor) -> tuple[Tensor, ...]:
         """One step: the chance of each token, where it is, how sure that place is, and the history so far."""
@@ -118,19 +118,20 @@ class Recogniser(nn.Module):
         self.name_glyph = nn.Linear(WIDTH, len(TOKENS))
 
     def losses(self, batch: Batch) -> dict[str, Tensor]:
-        with torch.autocast(batch["ink"].device.type, enabled=False):
-            grey, _ = photograph(batch, inverted_share=0)
+        grey, _ = photograph(batch, inverted_share=0)
         keys, values, targets, centres = self.encoder(grey)
         tokens, places = batch["tokens"], batch["places"]
         previous = functional.pad(tokens[:, :-1].clamp(min=0), (1, 0))
-        steps = torch.arange(tokens.shape[1], device=tokens.device)[None].float()
-        shaken = places[:, :-1] + 0.12 * torch.randn_like(places[:, 1:])
+        steps = torch.arange(tokens.shape[1])[None].float()
+        # When reading, each place is the decoder's own, and now and then it is well off the middle of a glyph.
+        slips = 0.12 + 0.25 * (torch.rand_like(places[:, 1:, :1]) < 0.12)
+        shaken = places[:, :-1] + slips * torch.randn_like(places[:, 1:])
         written, pointed, _ = self.decoder.scores(previous, shaken, steps, (keys, values, targets))
 
         # Sharing a place among its four cells lets the pointer be finer than a cell.
         across, down = ((1 - (places[:, 1:, axis, None] - centres[..., axis]).abs()).clamp(min=0) for axis in (0, 1))
         shares = across * down
-        named = self.name_glyph(shares @ values.transpose(1, 2).flatten(2)).float()
+        named = self.name_glyph(shares @ values.transpose(1, 2).flatten(2))
         missed = (torch.xlogy(shares, shares) - shares * pointed.log_softmax(-1)).sum(-1) * (tokens > 0)
         wrong = functional.cross_entropy(written.transpose(1, 2), tokens, reduction="none")
         unnamed = functional.cross_entropy(named.transpose(1, 2), tokens, reduction="none") * batch["inked"]

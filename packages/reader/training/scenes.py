@@ -14,7 +14,7 @@ from pages import doodle, exercise, page, ring
 from styles import Style, any_style
 from typeset import Box, text, typeset
 
-# src/views.ts frames real pictures by the same three numbers.
+# src/locate.ts and src/looks.ts frame real pictures by the same three numbers.
 LOCATOR_AREA = 40_000
 DIGIT_HEIGHT = 16
 RECOGNISER_AREA = 68_000
@@ -66,9 +66,9 @@ def points_of(box: Box) -> tuple[np.ndarray, np.ndarray]:
 
 def margins(size: np.ndarray) -> np.ndarray:
     """Left, top, right and bottom."""
-    kind = weighted({"tight": 3, "near": 5, "loose": 3})
+    kind = weighted({"flush": 1.2, "tight": 2.5, "near": 5, "loose": 3})
     if kind != "loose":
-        return np.random.uniform(*((-0.03, 0.4) if kind == "tight" else (0.15, 2)), 4)
+        return np.random.uniform(*{"flush": (-0.05, 0.08), "tight": (-0.03, 0.4), "near": (0.15, 2)}[kind], 4)
     width = max(size[0] * log_uniform(1.05, 3), size[1] * 1.3)
     room = np.maximum([width - size[0], width * choice((0.3, 0.56, 0.75, 1.33)) - size[1]], 0.6)
     before = room * np.random.uniform(0.15, 0.85, 2)
@@ -120,7 +120,7 @@ def bend(points: np.ndarray, box: Box, style: Style) -> np.ndarray:
 
 
 def compose() -> Scene:
-    style = any_style(handwritten=0.56)
+    style = any_style(handwritten=0.52)
     box = page(style)
     own_marks = len(box.marks)
     room = margins(np.array([box.width, box.bottom - box.top]))
@@ -131,7 +131,9 @@ def compose() -> Scene:
     points, places = bent[: len(points)], bent[len(points) :]
 
     tilt = math.radians(weighted({0.0: 2, gauss(0, 2): 5, uniform(-25, 25): 2.5}))
-    if len(box.marks) > own_marks + 3:
+    if room.max() < 0.1 and chance(0.8):
+        tilt = 0.0
+    elif len(box.marks) > own_marks + 3:
         tilt = max(-0.7, min(0.7, tilt * box.width)) / max(box.width, 1)
     seen = points[: starts[own_marks]] @ rotation(tilt)
     last = seen[starts[own_marks - 1] :, 0]
@@ -161,7 +163,7 @@ def draw(scene: Scene, points: np.ndarray, frame: np.ndarray, size: np.ndarray, 
     if not scene.whole.marks[0][0].pen and scale > 13 and chance(0.35):
         canvas = choice((cv2.erode, cv2.erode, cv2.dilate))(canvas, np.ones((2, 2), np.uint8))
     ink = cv2.resize(canvas, (width, height), interpolation=cv2.INTER_AREA)
-    if scale > 11 and chance(0.2):
+    if scale > 11 and chance(0.15 if scene.whole.marks[0][0].pen else 0.3):
         shrink = uniform(8.5 if len(scene.tokens) < 20 else 9.5, 16) / scale
         small = cv2.resize(
             canvas, (max(2, int(width * shrink)), max(2, int(height * shrink))), interpolation=cv2.INTER_AREA
@@ -182,12 +184,14 @@ def recogniser_sample() -> Sample:
     scene = compose()
     upside_down = chance(0.012)
     error = math.radians(gauss(0, 1.3) if chance(0.8) else gauss(0, 4)) * min(1, 16 / max(scene.whole.width, 1))
+    # The reader does not turn a picture that is nearly level.
+    error = scene.tilt if abs(scene.tilt) < 0.02 and chance(0.7) else error
     turn = rotation(error + math.pi * upside_down)
     points, frame = scene.points @ turn, scene.frame @ turn
     own = points[: scene.starts[scene.own_marks]]
     room = np.random.uniform((0.5, 0.3), (2, 1.2) if chance(0.93) else (4, 2.5), (2, 2))
     low, high = np.maximum(own.min(0) - room[0], frame.min(0)), np.minimum(own.max(0) + room[1], frame.max(0))
-    scale = DIGIT_HEIGHT * math.exp(gauss(0, 0.13))
+    scale = DIGIT_HEIGHT * math.exp(gauss(0.03, 0.135))
     scale = min(scale, math.sqrt(RECOGNISER_AREA * uniform(0.75, 1.1) / np.prod(high - low)), 1020 / (high - low)[0])
     ink = draw(scene, (points - low) * scale, (frame - low) * scale, (high - low) * scale, scale)
     bounds = ((np.array([own.min(0), own.max(0)]) - low) * scale).flatten().tolist()

@@ -1,5 +1,6 @@
 """How a problem is set: in a typeface, or in an invented person's hand."""
 
+import math
 from abc import ABC, abstractmethod
 from functools import cache
 from random import choice, choices, gauss, uniform
@@ -60,12 +61,14 @@ class Typeface(Style):
         self.symbols = choice(symbol_families()).upright
         self.borrowed = SIGNS + "−" if chance(0.15) else ""
         self.glyphs: dict[tuple[str, bool], Glyph] = {}
+        # Chinese and Japanese books give a sign a whole square.
+        self.sign_width = uniform(1.2, 1.7) if chance(0.08) else 1.0
         self.rule = uniform(0.04, 0.11)
         self.tracking = weighted({0.0: 10, uniform(-0.06, 0.1): 6, uniform(0.1, 0.45): 0.7})
         self.sign_gap = weighted({uniform(0.22, 0.45): 7, uniform(0, 0.2): 3, uniform(0.45, 0.9): 0.7})
         self.word_gap = uniform(0.32, 0.55) if self.glyph("i").advance < 0.7 else self.glyph("i").advance
-        self.script_size = uniform(0.56, 0.78)
-        self.script_overlap = uniform(0.35, 0.7)
+        self.script_size = uniform(0.56, 0.78) if chance(0.88) else uniform(0.46, 0.58)
+        self.script_overlap = uniform(0.58, 0.88) if chance(0.7) else uniform(0.35, 0.6)
         self.fraction_size = 1 if chance(0.7) else uniform(0.66, 0.85)
         self.fraction_gap = uniform(0.12, 0.45)
         self.fraction_overhang = uniform(0, 0.2)
@@ -74,17 +77,19 @@ class Typeface(Style):
         self.spelling = {
             "-": weighted({"−": 6, "-": 2.5, "–": 1.5}),
             "×": weighted({"×": 10, "x": 1.6, "X": 0.3, "*": 1.5, "∗": 0.5}),
-            "·": weighted({"·": 4, "•": 1}),
+            "·": weighted({"·": 3, "•": 1}),
             "÷": weighted({"÷": 12, ":": 1}),
             "⸱": weighted({".": 14, ",": 1}),
             "'": choice("'’"),
-            ";": choice(",,;"),
+            ";": choice(",;"),
         }
 
     def glyph(self, character: str, italic: bool = False) -> Glyph:
         if (character, italic) not in self.glyphs:
             face = self.symbols if character in self.borrowed else self.italic if italic else self.upright
             trace = face.get(character) or self.upright.get(character) or self.symbols[character]
+            if character in "+-−=<>":
+                trace = Trace(trace.points * (self.sign_width, 1), trace.ends, trace.advance * self.sign_width)
             self.glyphs[character, italic] = outline(trace)
         return self.glyphs[character, italic]
 
@@ -112,7 +117,7 @@ class Hand(Style):
         self.sign_gap = weighted({uniform(0, 0.25): 4, uniform(0.2, 0.6): 5, uniform(0.6, 1.1): 1.2})
         self.word_gap = uniform(0.5, 1)
         self.script_size = uniform(0.42, 0.85)
-        self.script_overlap = uniform(-0.3, 0.45)
+        self.script_overlap = uniform(-0.3, 0.5)
         self.fraction_size = uniform(0.7, 1.05)
         self.fraction_gap = log_uniform(0.1, 0.85)
         self.fraction_overhang = uniform(-0.05, 0.5)
@@ -147,7 +152,10 @@ class Hand(Style):
 
     def glyph(self, character: str, italic: bool = False) -> Glyph:
         if character not in self.habits or chance(0.08):
-            self.habits[character] = self.habit(character)
+            shape, points = self.habit(character)
+            # Each symbol has a width and a lean of its own.
+            lean = gauss(0, 0.1) * (character not in "1/|")
+            self.habits[character] = shape, points @ np.array([[math.exp(gauss(0.03, 0.15)), 0], [lean, 1]])
         shape, habit = self.habits[character]
         points = habit + shape.bends @ np.random.normal(0, self.tremor, (shape.bends.shape[1], 2))
         if chance(self.hooks) and shape.ends[0] > 5:

@@ -1,5 +1,6 @@
 """Lays markup out as glyphs, and records where each token is."""
 
+import math
 from dataclasses import dataclass, field
 from random import choice, uniform
 
@@ -22,7 +23,7 @@ from markup import (
     WORDS,
     WORDS_END,
 )
-from problems import BAR_CLOSE, BAR_OPEN
+from problems import BAR_CLOSE, BAR_OPEN, MISSING_TERM
 from styles import Style, outline
 
 BRACKETS = {"(": ")", "[": "]", BAR_OPEN: BAR_CLOSE}
@@ -65,7 +66,7 @@ class Box:
 
 
 def put(box: Box, glyph: Glyph, token: str, style: Style, size: float, y: float = 0, tall: float = 1) -> None:
-    size *= 1 + style.vary(0.07)
+    size *= math.exp(style.vary(0.07 if chance(0.9) else 0.16))
     y += style.vary(0.05) * size
     across = size * tall**0.3
     box.draw(glyph, box.width, y, across, size * tall)
@@ -100,7 +101,7 @@ class Typesetter:
             self.at += 1
             if token == closer:
                 break
-            gap = max(0.0, self.style.sign_gap * spacing * (1 + self.style.vary(0.25))) * size
+            gap = max(0.0, self.style.sign_gap * spacing * (1 + self.style.vary(0.35))) * size
             spaced = token in SPACED or (token == "/" and self.style.handwritten)
             binary = spaced and previous != "" and previous not in SPACED
             box.width += gap if binary else 0
@@ -133,6 +134,8 @@ class Typesetter:
             gap = style.word_gap * uniform(1, 2.5) if token in JOINERS else 0
             box.append(text((FUNCTIONS | JOINERS)[token], style, size).as_token(token), gap)
             box.width += gap or uniform(0, 0.25) * (self.markup[self.at : self.at + 1] != LOWER)
+        elif token == MISSING_TERM:
+            box.width = uniform(1.5, 3) + 2 * style.sign_gap
         elif token == BLANK:
             return blank(style)
         elif token == UNKNOWN:
@@ -154,7 +157,8 @@ class Typesetter:
         rise = reach + (style.script_overlap + style.vary(0.1)) * small - max(0.0, inside.bottom - 0.3 * small)
         box.note(token)
         y = min(rise, -0.4 * size) if token == RAISE else uniform(0.2, 0.45) * size
-        box.place(inside, box.width - style.tracking * size * 0.4 + 0.03 + style.vary(0.05), y)
+        drift = abs(style.vary(0.25)) * chance(0.25)
+        box.place(inside, box.width - style.tracking * size * 0.4 + 0.03 + style.vary(0.05) + drift, y)
         box.note(LEVEL)
 
     def brackets(self, opener: str, size: float, spacing: float) -> Box:
@@ -172,8 +176,8 @@ class Typesetter:
     def fraction(self, size: float, spacing: float) -> Box:
         style, box = self.style, Box()
         simple = self.markup[self.at + 1 : self.at + 4 : 2] == OVER + CLOSE and self.markup[self.at].isdigit()
-        slanted = simple and chance(0.1)
-        small = max(0.45, size * (uniform(0.55, 0.75) if slanted else style.fraction_size))
+        slanted = simple and chance(0.1 if size > 0.9 else 0.04)
+        small = max(0.45, size * (uniform(0.55, 0.9) if slanted else style.fraction_size))
         top, bottom = self.row(small, OVER, spacing), self.row(small, CLOSE, spacing)
         if slanted:
             slash = top.width + 0.1 * size
@@ -183,11 +187,17 @@ class Typesetter:
         else:
             width = max(top.width, bottom.width) + 2 * style.fraction_overhang * size
             y, gap = (style.vary(0.1) - style.axis) * size, style.fraction_gap * small
-            start, end = (0.08, y), (width + 0.08, y)
+            if style.handwritten and size > 0.9 and chance(0.14):
+                # The top was written on the line, and became a fraction afterwards.
+                y = uniform(0, 0.25) + gap * uniform(0.3, 1)
+            early, late = (min(0.25 * width, style.vary(0.3)) * chance(0.4) for _ in "12")
+            start, end = (0.08 + max(-0.15, early), y), (width + 0.08 - late, y)
             box.draw(style.line([start, end]))
             drop = max(-bottom.top, 0.75 * small)
             shifts = [(width - part.width) / 2 * (1 + style.vary(0.3)) + 0.08 for part in (top, bottom)]
-            above = y - gap - top.bottom * uniform(0.6, 1) + style.vary(0.04)
+            # By hand, the tail of a y may cross the bar.
+            hanging = top.bottom * (uniform(0.1, 1) if style.handwritten and top.bottom < 0.7 else uniform(0.7, 1))
+            above = y - gap - hanging + style.vary(0.04)
             places = (shifts[0], above), (shifts[1], y + gap + drop + style.vary(0.04))
         box.tokens.append((FRACTION, *start))
         box.place(top, *places[0])
@@ -203,10 +213,12 @@ class Typesetter:
         inside = self.row(size, CLOSE, spacing)
         top = min(inside.top, -0.8 * size) - uniform(0.14, 0.4) * size
         bottom = inside.bottom + uniform(0, 0.25) * size
-        hook = bottom + (top - bottom) * uniform(0.35, 0.55)
+        # Some printers lengthen only the upright of a tall root.
+        is_upright = not style.handwritten and chance(0.25)
+        hook = bottom + max(top - bottom, -2 if is_upright else -99) * uniform(0.35, 0.55)
         left = max(0.0, index.width - 0.35 * size)
         foot = left + uniform(0.3, 0.5) * size
-        corner = foot + uniform(0.05 if style.handwritten else 0.25, 0.55) * size
+        corner = foot + uniform(*(0.03, 0.2) if is_upright else (0.05 if style.handwritten else 0.25, 0.55)) * size
         end = corner + inside.width + 0.12 - (uniform(-0.2, 0.3) if style.handwritten else 0)
         corners = [(left, hook + 0.1), (left + 0.14, hook), (foot, bottom), (corner, top), (end, top)]
         if style.handwritten:
@@ -216,7 +228,7 @@ class Typesetter:
         box.draw(style.line(corners))
         box.tokens.append((token, foot, hook))
         if token == INDEXED_ROOT:
-            box.place(index, 0, hook - uniform(0.12, 0.3))
+            box.place(index, 0, min(hook, bottom + (top - bottom) * uniform(0.3, 0.6)) - uniform(0.12, 0.3))
             box.tokens.append((OVER, foot, hook))
         box.place(inside, corner + 0.08)
         box.tokens.append((CLOSE, end, top))

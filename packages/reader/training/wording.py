@@ -1,6 +1,6 @@
 """Random problem numbers, instructions and prose."""
 
-from random import choice, randint
+from random import choice, choices, randint
 
 from chance import chance, weighted
 from glyphs import bank
@@ -25,6 +25,17 @@ What is|Compute|Problem|Question|Example|Solve the system of equations|Use the q
 Solve by completing the square|Rationalize the denominator|Write as a fraction|Make {} the subject|Find the roots of
 Combine like terms|Solve by substitution|Solve by elimination|Find the sum|Differentiate|Graph|Factorize|If|Given
 """
+VERBS = """
+solve solve solve simplify simplify evaluate find find factor expand calculate determine compute multiply divide add
+write express rewrite use check show state give reduce convert complete perform estimate identify round verify
+"""
+TERMS = """
+the the the the the each each a this these following following given indicated equation equations expression expressions
+inequality system value values of of for for by in to and as if with using all real exact solution solutions answer your
+unknown variable root roots zeros fraction fractions decimal simplest lowest terms form fully completely possible below
+linear quadratic polynomial radical rational exponent exponents positive product quotient operation operations sum work
+out factoring formula method nearest steps working number set interval notation when where which is x x y
+"""
 COMMON_WORDS = COMMON.split()
 INSTRUCTION_FORMS = INSTRUCTIONS.strip().replace("\n", "|").split("|")
 
@@ -33,6 +44,7 @@ def label() -> str:
     count, letter = randint(1, 9) if chance(0.55) else randint(10, weighted({60: 4, 400: 1})), choice("abcdefgh")
     forms = {f"{count}.": 12, f"{count})": 7, f"({count})": 2.5, f"{letter})": 3, f"({letter})": 3, f"{letter}.": 1.5}
     rarer = [f"Q{count}.", f"Q{count}", f"#{count}", f"{count}.)", f"Q{count})", f"Ex {count}:", "Q.", "Q:", "•"]
+    forms[f"{count}. {letter})"] = 1.2
     return weighted(forms | {choice(rarer): 3, f"({choice(('i', 'ii', 'iii', 'iv'))})": 0.7, f"{count}{letter})": 0.3})
 
 
@@ -54,9 +66,13 @@ def sentence(length: int) -> str:
 
 
 def instruction() -> str:
-    text = choice(INSTRUCTION_FORMS).format(weighted(LETTERS)) if chance(0.88) else sentence(randint(1, 6))
-    if chance(0.04):
-        text = f"{choice(('Problem', 'Question', f'Example {randint(1, 9)}'))}: {text}"
+    """Often in no sensible order, so that the network learns to spell by looking."""
+    shuffled = [choice(VERBS.split()).capitalize(), *choices(TERMS.split(), k=randint(0, 4))]
+    usual = choice(INSTRUCTION_FORMS).format(weighted(LETTERS))
+    text = weighted({usual: 40, " ".join(shuffled): 42, sentence(randint(1, 4)): 18})
+    if chance(0.05):
+        heading = choice(("Problem", "Question", "Example", "Exercise")) + f" {randint(1, 20)}" * chance(0.6)
+        text = f"{heading}{choice(':.')} {text}"
     return weighted({text: 16, text.lower(): 3, text.upper(): 1})
 
 

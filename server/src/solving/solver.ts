@@ -105,11 +105,13 @@ export class Solver {
 
   private async builtIn(problem: Problem, signal: AbortSignal): Promise<SolveReply> {
     if ('text' in problem) return this.algebra.run('solve', [problem.text, problem.note], signal);
-    const reading = await this.reader.run('read', [problem.photo], signal).catch(async (error: unknown) => {
-      if (!(error instanceof Refusal || signal.aborted))
-        await (await import('./photo')).refuseIfDamaged(problem.photo);
-      throw error;
-    });
+    const reading = await this.reader
+      .run('read', [problem.photo, problem.note.trim() !== ''], signal)
+      .catch(async (error: unknown) => {
+        if (!(error instanceof Refusal || signal.aborted))
+          await (await import('./photo')).refuseIfDamaged(problem.photo);
+        throw error;
+      });
     if (reading.status === 'nothing') return NOTHING_READ;
     const { instruction } = reading;
     if (reading.status === 'read') {
