@@ -17,7 +17,7 @@ interface Candidate {
   readonly support: number;
 }
 
-/** A symbol with no token, or a bar or an ending with no beginning, is no slip: there is more in the picture. */
+/** A symbol with no token, or the bar of a fraction that never began, is no slip: there is more in the picture. */
 function isSlip(markup: string, content: Content | null): boolean {
   const count = (tokens: RegExp): number => markup.match(tokens)?.length ?? 0;
   return content?.isSound === false && !markup.includes('�') && count(/‖/g) <= count(/[⟨∛]/g);

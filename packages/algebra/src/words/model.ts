@@ -1,6 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { negate, product, sum, variable, type Expression } from '@algebra-photo-solver/notation';
-import { numberTree } from '../core/numbers';
+import { HUNDRED, numberTree } from '../core/numbers';
 import { factorsOf, termsOf } from '../core/shape';
 import type { Mention } from './reading/story';
 
@@ -59,9 +59,7 @@ export function amount(value: Rational | number): Expression {
 
 /** The number as the text gives it, but a percentage as a decimal. */
 export function stated({ value, digits, unit }: Pick<Mention, 'value' | 'digits' | 'unit'>): Expression {
-  return unit === '%'
-    ? amount(value.divide(Rational.of(100)))
-    : numberTree(value, !/^-?\d+\/\d+$/.test(digits));
+  return unit === '%' ? amount(value.divide(HUNDRED)) : numberTree(value, !/^-?\d+\/\d+$/.test(digits));
 }
 
 export function plus(...terms: readonly Expression[]): Expression {
