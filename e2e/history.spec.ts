@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 import solve from '../client/test/support/solve.json' with { type: 'json' };
 import { expect, expectAccessible, openApp, test } from './support';
 import { button, pressByKeyboard, tab } from './support/controls';
-import { solvePhoto } from './support/solveFlow';
+import { sendPhoto, solvePhoto } from './support/solveFlow';
 import { storedKeys, storeSolves } from './support/storage';
 
 const HOUR_MS = 3_600_000;
@@ -34,6 +34,22 @@ test('Acceptance 11: Delete a solve', async ({ page }) => {
   await expect(page.getByText('1 solve', { exact: true })).toBeVisible();
   await expect(entries(page)).toHaveCount(1);
   expect((await storedKeys(page)).filter((key) => key.endsWith('.jpg'))).toHaveLength(1);
+});
+
+test('History is drawn ahead, out of sight and of the focus, and its rows still swipe', async ({ page }) => {
+  await openApp(page);
+  await sendPhoto(page);
+  await button(page, 'Copy answer').focus();
+  const waiting = page.getByRole('button', { name: /, solved /, includeHidden: true });
+  await expect(waiting).toBeAttached();
+  await expect(waiting).toBeHidden();
+  await expect(button(page, 'Copy answer')).toBeFocused();
+
+  await button(page, 'Back').click();
+  await tab(page, 'History').click();
+  await expect(entries(page)).toBeInViewport({ ratio: 1 });
+  await swipeLeft(page, entries(page));
+  await expect(entries(page)).toHaveCount(0);
 });
 
 test('an entry reopens offline, with no request', async ({ page, context }) => {

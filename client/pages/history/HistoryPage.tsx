@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { confirm } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
@@ -24,8 +24,8 @@ async function clearAll(): Promise<void> {
 }
 
 export function HistoryPage({ navigation }: TabPageProps<'History'>): ReactElement {
-  const solves = useHistory((history) => history.solves);
-  const loaded = useHistory((history) => history.loaded);
+  // A new solve's own page is drawn first.
+  const { solves, loaded } = useDeferredValue(useHistory());
   const rows = useMemo(() => groupByDay(solves), [solves]);
   // Drawn again on each visit, so that "Today" moves on.
   const focused = useIsFocused();
