@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { solveImages } from '../services/solveImages';
 import { currentPlan, useAccount } from '../stores/account';
@@ -15,7 +15,7 @@ import { solveOf } from './support/solves';
 async function leaveTraces() {
   const solve = solveOf('a');
   await solveImages.save(solve.imageName, 'AAAA');
-  await useHistory.getState().save(solve);
+  await act(() => useHistory.getState().save(solve));
   await reportQueue.add(solve);
   await useStudyProgress.getState().markCard('fractions', 'c1', true);
   useDrafts.getState().update({ typed: { text: 'x + 1', note: 'my note' } });
