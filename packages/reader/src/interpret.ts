@@ -1,4 +1,4 @@
-import { mathsOf } from './markup';
+import { linesOf, mathsOf } from './markup';
 import type { Circumstances } from './reading';
 
 /** What a transcript asks. */
@@ -13,7 +13,7 @@ export interface Content {
 // № stands for a problem number, and words are in “quotes”.
 const LABEL = '№';
 const WORDS = /“([^“”]*)”?/g;
-const HEADING = /^((problem|question|example|exercise)( \d+)?([:.] ?|$)|\(?(\d{1,3}|[a-h])[.)] )/i;
+const HEADING = /^((\S{1,3} )?(problem|question|example|exercise)( \d+)?([:.] ?|$)|\(?(\d{1,3}|[a-h])[.)] )/i;
 const QUANTITY =
   /\d|\b(one|two|three|four|five|six|seven|eight|nine|ten|twice|half|\w+teen|twenty|thirty)\b/i;
 const QUESTION = /\?|\b(find|what|how|solve|determine|calculate|work out|evaluate|simplify)\b/i;
@@ -48,7 +48,7 @@ export function interpret(markup: string, { hasNote = false }: Circumstances = {
 
   const exercises = run
     .split(LABEL)
-    .map((exercise) => exercise.split('\n').filter(Boolean).map(mathsOf))
+    .map(linesOf)
     .filter((lines) => lines.length > 0);
   // A number alone is more often a page number or a price than a problem.
   const isBare = instruction === '' && !hasNote && /^№?-?[\d.,;]+$/.test(run);

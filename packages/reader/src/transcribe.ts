@@ -29,12 +29,12 @@ interface Path extends PlacedGuess {
 
 const TOKENS = [...vocabulary.tokens];
 const END = 0;
-/** A line for the answer, which has no one place. */
-const BLANK = TOKENS.indexOf('_');
 const [PLUS, DIVIDE] = [TOKENS.indexOf('+'), TOKENS.indexOf('÷')];
 const DIVIDE_WEIGHT = 10;
 /** These have no ink, so they leave the place where it was. */
 const INKLESS = '↑↓↩“” \n';
+/** These are spread along a bar, a root sign or a problem's number, so a vague place for one is no sign of a slip. */
+const SPREAD_OUT = '⟨‖⟩√∛№_';
 const MOST_TOKENS = 160;
 const MOST_GUESSES = 5;
 /** Another token is followed up when its chance is at least this share of the likeliest's. */
@@ -102,8 +102,7 @@ async function onward(
         step: path.step + 1,
         place: hasInk ? pointed : path.place,
         past: outputs.history as Tensor,
-        focus:
-          token === END || token === BLANK ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
+        focus: SPREAD_OUT.includes(written) ? path.focus : Math.min(path.focus, valueOf(outputs, 'focus')),
         highest: hasInk ? Math.min(path.highest, down) : path.highest,
         lowest: hasInk ? Math.max(path.lowest, down) : path.lowest,
       };

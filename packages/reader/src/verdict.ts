@@ -17,10 +17,10 @@ interface Candidate {
   readonly support: number;
 }
 
-/** A symbol with no token, or the bar of a fraction that never began, is no slip: there is more in the picture. */
+/** A symbol with no token, a rule under columns, or the bar of a fraction that never began, is no slip: it is there. */
 function isSlip(markup: string, content: Content | null): boolean {
   const count = (tokens: RegExp): number => markup.match(tokens)?.length ?? 0;
-  return content?.isSound === false && !markup.includes('�') && count(/‖/g) <= count(/[⟨∛]/g);
+  return content?.isSound === false && !/�|\n_$/.test(markup) && count(/‖/g) <= count(/[⟨∛]/g);
 }
 
 function weighed(transcript: Transcript, circumstances?: Circumstances): Candidate[] {

@@ -65,6 +65,7 @@ describe('a transcript', () => {
     ['№2x+3=7', '2x + 3 = 7', ''],
     ['№2x+3=7;“solve for x.”', '2x + 3 = 7', 'solve for x'],
     ['“Problem: Solve the inequality:”3x-6>0.', '3x - 6 > 0', 'Solve the inequality'],
+    ['“A5 Question 2. Solve”3x=6', '3x = 6', 'Solve'],
     ['“Factor”\n№x↑2↩-1', 'x^2 - 1', 'Factor'],
     ['x+y=3\nx-y=1', 'x + y = 3\nx - y = 1', ''],
     ['41-39=', '41 - 39', ''],
@@ -73,6 +74,17 @@ describe('a transcript', () => {
     ['“1. Twice a number is 8. Find it.”', 'Twice a number is 8. Find it.', ''],
   ])('%j is one problem', (markup, problem, instruction) => {
     expect(interpret(markup)).toEqual({ problems: [problem], instruction, isSound: true });
+  });
+
+  it.each([
+    ['3x↑2↩-x\n+x↑2↩-7\n_', '(3x^2 - x) + (x^2 - 7)', true],
+    ['(3x+1)\n-(x-7)\n_', '(3x + 1) - (x - 7)', true],
+    ['“Multiply”\nx+1\n×x-7\n_', '(x + 1) × (x - 7)', true],
+    ['3x+1\n-x+7\n_', '(3x + 1) - (x + 7)', false],
+    ['3x+1\n-(x+1)+(7)\n_', '(3x + 1) - ((x + 1) + 7)', false],
+    ['3x+1\nx+7\n_', '(3x + 1) + (x + 7)', false],
+  ])('%j is in columns, and sound only where its sign is plain', (markup, problem, isSound) => {
+    expect(interpret(markup)).toMatchObject({ problems: [problem], isSound });
   });
 
   it('keeps numbered problems apart, though they would make a system', () => {

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { loadReader } from '../src';
 import { photograph } from './support/photograph';
-import { stacked, Typesetter } from './support/typeset';
+import { inColumns, stacked, Typesetter } from './support/typeset';
 
 const serif = new Typesetter('pt-serif');
 const sans = new Typesetter('libre-franklin');
@@ -42,6 +42,16 @@ describe('printed maths in a font that training never saw', () => {
   it('reads a system, a line for each equation', async () => {
     const picture = await photograph(sans.maths('2x+y=7; x-3y=0'));
     expect(await reader.read(picture)).toEqual(reads('2x + y = 7\nx - 3y = 0'));
+  });
+
+  it('reads polynomials that are added in columns', async () => {
+    const picture = await photograph(inColumns(serif.maths('2x^2+7x-3'), serif.maths('4x^2-x+8', '+')));
+    expect(await reader.read(picture)).toEqual(reads('(2x^2 + 7x - 3) + (4x^2 - x + 8)'));
+  });
+
+  it('leaves it to the student whether a bare minus subtracts the whole lower row', async () => {
+    const picture = await photograph(inColumns(serif.maths('5x^2+2x-3'), serif.maths('3x^2-x+8', '−')));
+    expect(await reader.read(picture)).toMatchObject({ status: 'doubtful' });
   });
 
   it('reads a word problem', async () => {

@@ -52,6 +52,8 @@ describe('accepting a reading', () => {
       'looks that are each sure of something else',
       [look({ '6÷2': 1 }), look({ '6+2': 1 }), look({ '6÷2': 1 })],
     ],
+    ['a fair chance with no rival, as the truth may be among no guess', times(5, { 'a↑7↩+1': 0.68 })],
+    ['a plain sign beside a likelier unclear one', times(5, { '3x\n-x+1\n_': 0.55, '3x\n+x+1\n_': 0.45 })],
     ['a close rival', times(5, { '5x=10': 0.6, '3x=10': 0.35 })],
     ['a symbol that it may not know', times(5, { 'x↑2↩': 0.55, '�x↑2↩': 0.45 })],
     ['the unlikely repair of nonsense', times(5, { '(3+4': 0.8, '13+4': 0.2 })],

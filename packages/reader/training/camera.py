@@ -75,7 +75,10 @@ def surroundings(dice: Dice, picture: Tensor, batch: Batch, digit_height: Tensor
         reach = torch.maximum(left * across, right * across) + torch.maximum(top * down, bottom * down)
         beyond = (dice.along(angle) - reach - digit_height * dice.between(0.2, 3)).clamp(0, 1) * dice.chance(0.13)
         picture = torch.lerp(picture, dice.between(0.03, 1) + texture, beyond)
-    return picture
+    # A screenshot of a photo has a plain border all round.
+    across = torch.maximum(left - dice.x, dice.x - right) > digit_height * dice.between(0.05, 1.2)
+    down = torch.maximum(top - dice.y, dice.y - bottom) > digit_height * dice.between(0.05, 1.2)
+    return torch.where((across | down) & dice.chance(0.05), 1 - 0.95 * dice.chance(0.25), picture)
 
 
 def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
@@ -98,7 +101,10 @@ def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
     picture = torch.where(inverted, dice.between(1.03, 1.3) - picture, picture)
 
     stripes = torch.sin(dice.along(dice.between(0, 3.2)) * dice.between(0.3, 3) + dice.field(48) * dice.between(0, 3))
-    texture = stripes * dice.chance(0.1) * dice.between(0.02, 0.3) + dice.field(3) * dice.between(0, 1) ** 3 * 0.1
+    texture = (
+        stripes * dice.chance(0.12) * (0.02 + dice.between(0, 1) ** 1.5 * 0.45)
+        + dice.field(3) * dice.between(0, 1) ** 3 * 0.1
+    )
     texture = texture + dice.field(12) * dice.between(0, 1) ** 3 * 0.1
     shade = torch.sigmoid((dice.field(150) + dice.field(40) * 0.15) * dice.between(1, 5.5) ** 2)
     light = (1 - shade * dice.chance(0.3) * dice.between(0.1, 0.65)) * (1 + dice.field(110) * dice.between(0, 0.12))

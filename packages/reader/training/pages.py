@@ -10,7 +10,7 @@ from chance import chance, weighted
 from glyphs import bank, glyph_of
 from markup import BLANK, LABEL, PROSE, UNKNOWN, words
 from problems import Author, integer, minus, number, problem
-from styles import Style, Typeface, outline
+from styles import Hand, Style, Typeface, outline
 from typeset import Box, put, text, typeset
 
 EVERYDAY = set("0123456789xyzab+-×·÷/=<>()⸱⟨‖⟩√↑↩")
@@ -25,7 +25,11 @@ def ring(style: Style, x: float, y: float, across: float, down: float) -> Box:
 
 def labelled(box: Box, style: Style) -> Box:
     own = Typeface() if chance(0.08 if style.handwritten else 0.5) else style
-    if chance(0.12):
+    if not style.handwritten and chance(0.07):
+        # Numbered with a pen afterwards, wherever there was room.
+        line, count = Box(), str(randint(1, 60)) + weighted({"": 3, ".": 1, ")": 1})
+        line.place(text(count, Hand(), uniform(0.9, 1.7)), 0, uniform(-1.4, 0.3))
+    elif chance(0.12):
         line, inside = Box(), text(choice((str(randint(1, 20)), choice("abcd"))), own, uniform(0.65, 0.9))
         line.place(inside, 0.25)
         line.place(ring(own, 0.25 + inside.width / 2, -0.4, inside.width / 2 + 0.35, 0.75), 0)
@@ -148,6 +152,13 @@ def several(style: Style) -> Box:
     return stacked(lines, style, choice((0, 0, 0.5)))
 
 
+def rule_off(box: Box, style: Style) -> float:
+    """Draws the line that an answer goes under, and gives its height."""
+    y = box.bottom + uniform(0.15, 0.6)
+    box.draw(style.line([(uniform(-0.3, 0.3), y), (box.width + uniform(0, 0.4), y)]))
+    return y
+
+
 def column_sum(style: Style) -> Box:
     operator = choice("++--×")
     numbers = [choice((number(), str(randint(10, 9999)))) for _ in range(3 if operator == "+" and chance(0.15) else 2)]
@@ -161,8 +172,23 @@ def column_sum(style: Style) -> Box:
         elif index:
             box.note(operator)
         box.place(row, left + width - row.width, index * step)
-    y = box.bottom + uniform(0.15, 0.5)
-    box.draw(style.line([(uniform(-0.3, 0.3), y), (box.width + uniform(0, 0.4), y)]))
+    rule_off(box, style)
+    return box
+
+
+def column_polynomials(style: Style) -> Box:
+    """The rule is written as a blank, on a line of its own."""
+    author = Author()
+    first, second = (choice((author.polynomial, author.polynomial, author.linear))() for _ in "12")
+    operator = weighted({"+": 5, "-": 3, "×": 1.5, "": 1})
+    second = f"({second})" if operator and (second[0] == "-" or chance(0.3)) else second
+    first = f"({first})" if second[0] == "(" and chance(0.5) else first
+    style.sign_gap = max(style.sign_gap, uniform(0, 0.8))
+    lower = typeset(operator, style)
+    lower.append(typeset(second, style), uniform(0, 1))
+    box = stacked([typeset(first, style), lower], style, weighted({1: 4, uniform(0.5, 1): 1}))
+    box.note("\n")
+    box.tokens.append((BLANK, box.width / 2, rule_off(box, style)))
     return box
 
 
@@ -217,4 +243,4 @@ def doodles(_: Style) -> Box:
 
 def page(style: Style) -> Box:
     kinds = {single: 78, system: 11, several: 4.5, column_sum: 1.6, long_division: 0.6, foreign_text: 0.4, doodles: 1.6}
-    return weighted(kinds | {prose: 0.6 if style.handwritten else 3.5})(style)
+    return weighted(kinds | {column_polynomials: 1.6, prose: 0.6 if style.handwritten else 3.5})(style)

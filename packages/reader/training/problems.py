@@ -286,7 +286,8 @@ class Author:
             return choice((integer(), minus(0.1) + self.monomial(0.75)))
 
         def surd() -> str:
-            radicand = weighted({inside(): 12, fraction(inside(), inside()): 3, root(inside()): 0.5})
+            kinds = {inside(): 12, fraction(inside(), inside()): 3, root(inside()): 0.5, self.arithmetic(2, 0.5): 1.5}
+            radicand = weighted(kinds)
             return integer() * chance(0.4) + root(radicand, index)
 
         def pair() -> str:
@@ -312,11 +313,13 @@ class Author:
             pair = fraction(short(), short()) + sign() + choice((fraction(short(), short()), integer()))
             return weighted({simple: 3, pair: 4, long: 2.5})
 
-        sides = [storey(), choice((storey(), storey(), choice((number(), self.linear()))))]
+        sides = [storey(), choice((storey(), storey(), choice((number(), choice("0123"), self.linear()))))]
         return fraction(*sample(sides, 2))
 
     def rational(self) -> str:
         def part() -> str:
+            if chance(0.25):
+                return fraction(self.monomial(0.8), self.monomial(0.8))
             return fraction(self.piece(), choice((self.linear, self.polynomial))())
 
         return part() + choice(("+", "-", "÷", self.times, "=")) + part() + (choice("+-=") + part()) * chance(0.3)
@@ -345,8 +348,8 @@ class Author:
                 self.quantity: 1.2,
                 self.powers: 13,
                 self.surds: 8,
-                self.rational: 3,
-                self.complex_fraction: 6,
+                self.rational: 4,
+                self.complex_fraction: 8,
                 self.tall_fraction: 5,
             }
         )()

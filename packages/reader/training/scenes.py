@@ -9,7 +9,7 @@ import numpy as np
 
 import wording
 from chance import chance, log_uniform, weighted
-from markup import BLANK, END, TOKEN_IDS, UNKNOWN
+from markup import BLANK, END, LABEL, RAISE, TOKEN_IDS, UNKNOWN
 from pages import doodle, exercise, page, ring
 from styles import Style, any_style
 from typeset import Box, text, typeset
@@ -90,6 +90,10 @@ def add_clutter(whole: Box, style: Style, room: np.ndarray) -> None:
         side, gap, line = choice((0, 2)), uniform(1.6, 3) + style.sign_gap, typeset(exercise(style, 12), style)
         room[side] = gap + uniform(0.15, 0.6)
         extra.place(line, width + gap if side else -gap - line.width, uniform(-0.5, 0.5))
+    elif chance(0.025) and not style.handwritten and bottom < 2:
+        gap, line = uniform(0.2, 0.9), text(wording.word() + choice("::,;"), style)
+        room[0] = gap + uniform(0.1, 0.5)
+        extra.place(line, -gap - line.width)
     if chance(0.025):
         pad = uniform(0.3, 0.9)
         edges = [(-pad, bottom + pad), (width + pad, bottom + pad), (width + pad, top - pad), (-pad, top - pad)]
@@ -119,8 +123,26 @@ def bend(points: np.ndarray, box: Box, style: Style) -> np.ndarray:
     return centred
 
 
+def cut_ending(tokens: list[str], room: np.ndarray, seen: np.ndarray, last_mark: np.ndarray) -> None:
+    """Now and then, lets the picture's edge cut through the last symbol."""
+    if last_mark[:, 0].max() < seen[:, 0].max():
+        return
+    if "".join(tokens).endswith(("=", "=" + BLANK)) and chance(0.3):
+        room[2] = -uniform(0, 0.55) * np.ptp(last_mark[:, 0])
+    elif tokens[-1].isalnum() and chance(0.012):
+        room[2], tokens[-1] = -uniform(0.45, 0.7) * np.ptp(last_mark[:, 0]), UNKNOWN
+
+
+def cut_label(tokens: list[str], places: np.ndarray, room: np.ndarray, seen: np.ndarray, tilt: float) -> None:
+    """Now and then, lets it cut through the problem's number, whose place is then the middle of what is left."""
+    if tokens[0] == LABEL and LABEL not in tokens[1:] and abs(tilt) < 0.1 and chance(0.2):
+        width = 2 * ((places[0] @ rotation(tilt))[0] - seen[:, 0].min())
+        room[0] = -uniform(0, 1) * max(0.0, width - 0.35)
+        places[0, 0] -= room[0] / 2
+
+
 def compose() -> Scene:
-    style = any_style(handwritten=0.52)
+    style = any_style(handwritten=0.45)
     box = page(style)
     own_marks = len(box.marks)
     room = margins(np.array([box.width, box.bottom - box.top]))
@@ -136,12 +158,9 @@ def compose() -> Scene:
     elif len(box.marks) > own_marks + 3:
         tilt = max(-0.7, min(0.7, tilt * box.width)) / max(box.width, 1)
     seen = points[: starts[own_marks]] @ rotation(tilt)
-    last = seen[starts[own_marks - 1] :, 0]
-    ending = tokens[-1] if len(tokens) > 3 and last.max() >= seen[:, 0].max() else ""
-    if ending in ("=", BLANK) and chance(0.3):
-        room[2] = -uniform(0, 0.55) * np.ptp(last)
-    elif ending.isalnum() and chance(0.012):
-        room[2], tokens[-1] = -uniform(0.45, 0.7) * np.ptp(last), UNKNOWN
+    if len(tokens) > 3:
+        cut_ending(tokens, room, seen, seen[starts[own_marks - 1] :])
+        cut_label(tokens, places, room, seen, tilt)
     frame = corners_of(seen.min(0) - room[:2], seen.max(0) + room[2:]) @ rotation(-tilt)
     return Scene(box, points, starts, own_marks, [TOKEN_IDS[token] for token in tokens], places, frame, tilt)
 
@@ -164,7 +183,8 @@ def draw(scene: Scene, points: np.ndarray, frame: np.ndarray, size: np.ndarray, 
         canvas = choice((cv2.erode, cv2.erode, cv2.dilate))(canvas, np.ones((2, 2), np.uint8))
     ink = cv2.resize(canvas, (width, height), interpolation=cv2.INTER_AREA)
     if scale > 11 and chance(0.15 if scene.whole.marks[0][0].pen else 0.3):
-        shrink = uniform(8.5 if len(scene.tokens) < 20 else 9.5, 16) / scale
+        is_plain = not scene.whole.marks[0][0].pen and TOKEN_IDS[RAISE] not in scene.tokens
+        shrink = uniform((8.5 if len(scene.tokens) < 20 else 9.5) - 1.5 * is_plain, 16) / scale
         small = cv2.resize(
             canvas, (max(2, int(width * shrink)), max(2, int(height * shrink))), interpolation=cv2.INTER_AREA
         )
@@ -191,7 +211,7 @@ def recogniser_sample() -> Sample:
     own = points[: scene.starts[scene.own_marks]]
     room = np.random.uniform((0.5, 0.3), (2, 1.2) if chance(0.93) else (4, 2.5), (2, 2))
     low, high = np.maximum(own.min(0) - room[0], frame.min(0)), np.minimum(own.max(0) + room[1], frame.max(0))
-    scale = DIGIT_HEIGHT * math.exp(gauss(0.03, 0.135))
+    scale = DIGIT_HEIGHT * math.exp(gauss(0.12, 0.15))
     scale = min(scale, math.sqrt(RECOGNISER_AREA * uniform(0.75, 1.1) / np.prod(high - low)), 1020 / (high - low)[0])
     ink = draw(scene, (points - low) * scale, (frame - low) * scale, (high - low) * scale, scale)
     bounds = ((np.array([own.min(0), own.max(0)]) - low) * scale).flatten().tolist()

@@ -45,6 +45,16 @@ def outline(trace: Trace) -> Glyph:
     return glyph_of(trace.points.astype(float), trace.ends, trace.advance, 0)
 
 
+def close_set_divide(plus: Glyph) -> Glyph:
+    """In metal type the dots of ÷ lie nearer its bar than in most fonts, so that blur makes it much like +."""
+    half, thickness, radius = (plus.right - plus.left) / 2, uniform(0.03, 0.06), uniform(0.07, 0.12)
+    rise, turns = thickness + radius + uniform(0.04, 0.16), np.linspace(0, 2 * np.pi, 10, endpoint=False)
+    bar = np.array([(-half, -thickness), (half, -thickness), (half, thickness), (-half, thickness)])
+    dot = radius * np.column_stack([np.cos(turns), np.sin(turns)])
+    middle = (plus.left + plus.right) / 2, (plus.top + plus.bottom) / 2
+    return glyph_of(np.vstack([bar, dot - (0, rise), dot + (0, rise)]) + middle, [4, 14, 24], plus.advance, 0)
+
+
 @cache
 def symbol_families() -> list[Family]:
     return [family for family in bank().printed if all(sign in family.upright for sign in "≤≥≠π∗−•#–’")]
@@ -64,11 +74,13 @@ class Typeface(Style):
         # Chinese and Japanese books give a sign a whole square.
         self.sign_width = uniform(1.2, 1.7) if chance(0.08) else 1.0
         self.rule = uniform(0.04, 0.11)
+        if chance(0.4):
+            self.glyphs["÷", False] = close_set_divide(self.glyph("+"))
         self.tracking = weighted({0.0: 10, uniform(-0.06, 0.1): 6, uniform(0.1, 0.45): 0.7})
         self.sign_gap = weighted({uniform(0.22, 0.45): 7, uniform(0, 0.2): 3, uniform(0.45, 0.9): 0.7})
         self.word_gap = uniform(0.32, 0.55) if self.glyph("i").advance < 0.7 else self.glyph("i").advance
-        self.script_size = uniform(0.56, 0.78) if chance(0.88) else uniform(0.46, 0.58)
-        self.script_overlap = uniform(0.58, 0.88) if chance(0.7) else uniform(0.35, 0.6)
+        self.script_size = uniform(0.56, 0.8) if chance(0.85) else uniform(0.46, 0.58)
+        self.script_overlap = uniform(0.58, 0.92) if chance(0.7) else uniform(0.35, 0.6)
         self.fraction_size = 1 if chance(0.7) else uniform(0.66, 0.85)
         self.fraction_gap = uniform(0.12, 0.45)
         self.fraction_overhang = uniform(0, 0.2)

@@ -17,9 +17,9 @@ from muon import Muon
 from recogniser import Recogniser
 
 NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "recogniser": Recogniser}
-WARM_UP_STEPS = 100
+WARM_UP_STEPS = 40
 # Each process learns from as many batches as it can in this time, so that none waits long for a slower one.
-STEP_SECONDS = 0.45
+STEP_SECONDS = 1.0
 REPORT_SECONDS = 60
 
 
@@ -66,7 +66,7 @@ def train(network: nn.Module, batches: Iterator[Batch], seconds: float, peak_rat
         adam.param_groups[0]["lr"] = rate
         adam.step()
         muon.step(rate)
-        if step % 10 == 0:
+        if step % 5 == 0:
             smoothed.update_parameters(network)
         if distributed.get_rank() == 0 and elapsed >= min(seconds, reported + REPORT_SECONDS):
             own = totals.pop("pictures")

@@ -157,8 +157,10 @@ class Typesetter:
         rise = reach + (style.script_overlap + style.vary(0.1)) * small - max(0.0, inside.bottom - 0.3 * small)
         box.note(token)
         y = min(rise, -0.4 * size) if token == RAISE else uniform(0.2, 0.45) * size
-        drift = abs(style.vary(0.25)) * chance(0.25)
+        # A web page sets it against an italic letter, and a pen runs on from it into the next sign.
+        drift = abs(style.vary(0.25)) * chance(0.25) - uniform(0, 0.12) * chance(0.25)
         box.place(inside, box.width - style.tracking * size * 0.4 + 0.03 + style.vary(0.05) + drift, y)
+        box.width -= uniform(0, style.tracking + 0.15) * chance(0.15) * style.handwritten
         box.note(LEVEL)
 
     def brackets(self, opener: str, size: float, spacing: float) -> Box:
@@ -228,7 +230,8 @@ class Typesetter:
         box.draw(style.line(corners))
         box.tokens.append((token, foot, hook))
         if token == INDEXED_ROOT:
-            box.place(index, 0, min(hook, bottom + (top - bottom) * uniform(0.3, 0.6)) - uniform(0.12, 0.3))
+            level = bottom + (top - bottom) * uniform(0.3, 0.7 if is_upright else 0.6)
+            box.place(index, 0, min(hook, level) - uniform(0.12, 0.3))
             box.tokens.append((OVER, foot, hook))
         box.place(inside, corner + 0.08)
         box.tokens.append((CLOSE, end, top))

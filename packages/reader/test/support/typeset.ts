@@ -64,6 +64,13 @@ export function stacked(lines: readonly Drawing[]): Drawing {
   });
 }
 
+/** Two rows that end level, over a rule. */
+export function inColumns(upper: Drawing, lower: Drawing): Drawing {
+  const width = Math.max(upper.width, lower.width);
+  const rows = stacked([upper, lower].map((row) => beside(gap(width - row.width), row)));
+  return { ...rows, svg: rows.svg + stroke(`M0 ${rows.below + 0.25}h${width}`), below: rows.below + 0.3 };
+}
+
 function fraction(top: Drawing, bottom: Drawing): Drawing {
   const width = Math.max(top.width, bottom.width) + 0.3;
   const [over, under] = [lifted(top, AXIS + 0.14 + top.below), lifted(bottom, AXIS - 0.18 - bottom.above)];
