@@ -1,4 +1,5 @@
-import { linesOf, mathsOf } from './markup';
+import { columnsOf } from './columns';
+import { type Maths, mathsOf } from './markup';
 import type { Circumstances } from './reading';
 
 /** What a transcript asks. */
@@ -37,6 +38,11 @@ function sentenceOf(markup: string): Content {
   return { problems: [sentence], instruction: '', isSound: pieces.every(({ parses }) => parses) };
 }
 
+function linesOf(exercise: string, instruction: string): Maths[] {
+  const columns = columnsOf(exercise, instruction);
+  return columns ? [columns] : exercise.split('\n').filter(Boolean).map(mathsOf);
+}
+
 /** Null when it is no problem: nothing, prose that asks nothing, or writing with no number or sign. */
 export function interpret(markup: string, { hasNote = false }: Circumstances = {}): Content | null {
   const instruction = tidy([...markup.matchAll(WORDS)].map(([, words]) => words).join(' '));
@@ -48,7 +54,7 @@ export function interpret(markup: string, { hasNote = false }: Circumstances = {
 
   const exercises = run
     .split(LABEL)
-    .map(linesOf)
+    .map((exercise) => linesOf(exercise, instruction))
     .filter((lines) => lines.length > 0);
   // A number alone is more often a page number or a price than a problem.
   const isBare = instruction === '' && !hasNote && /^№?-?[\d.,;]+$/.test(run);

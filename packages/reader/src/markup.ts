@@ -16,7 +16,6 @@ const SPELLINGS: Readonly<Record<string, string>> = {
   '∨': ' or ',
 };
 const INNERMOST = /([⟨√∛↑↓])([^⟨√∛↑↓⟩↩]*)[⟩↩]/;
-const COLUMNS = /^\n?(.+)\n([+\-×]?)(.+)\n_$/;
 const MIXED_NUMBER = /(?<![\d.])(\d+)⟨(\d+)‖(\d+)⟩/g;
 
 function spelledOut(_: string, opener: string, inside: string): string {
@@ -48,17 +47,4 @@ export function mathsOf(markup: string): Maths {
   if (parsed?.ok) return { text: print(parsed.tree), parses: true };
   const draft = text.replace(/\((\w+)\)(?=[/)])|(?<=[/^])\((\w+)\)/g, '$1$2').replace(/[⟨‖⟩↑↓↩]/g, ' ');
   return { text: draft.replace(/ +/g, ' ').trim(), parses: false };
-}
-
-/** Two rows over a rule. A bare minus may subtract the whole lower row or only begin it, so that is left to the student. */
-function columnOf(upper: string, sign: string, lower: string): Maths {
-  const { text, parses } = mathsOf(`(${upper})${sign || '+'}(${lower})`);
-  const isOnePiece = /^(\([^()]*\)|[^+\-]*)$/.test(lower);
-  return { text, parses: parses && (sign === '-' ? isOnePiece : sign !== '') };
-}
-
-/** The maths of one exercise: a line for each line, or the one sum that is set in columns. */
-export function linesOf(markup: string): Maths[] {
-  const [, upper, sign = '', lower] = COLUMNS.exec(markup) ?? [];
-  return upper && lower ? [columnOf(upper, sign, lower)] : markup.split('\n').filter(Boolean).map(mathsOf);
 }

@@ -82,6 +82,9 @@ describe('a transcript', () => {
     ['“Multiply”\nx+1\n×x-7\n_', '(x + 1) × (x - 7)', true],
     ['3x+1\n-x+7\n_', '(3x + 1) - (x + 7)', false],
     ['3x+1\n-(x+1)+(7)\n_', '(3x + 1) - ((x + 1) + 7)', false],
+    ['7a\n-3a\n_', '7a - 3a', false],
+    ['“Subtract”\n7a+1\n+3a-2\n_', '(7a + 1) + (3a - 2)', false],
+    ['“Multiply”\n7a+1\n-(3a-2)\n_', '(7a + 1) - (3a - 2)', false],
     ['3x+1\nx+7\n_', '(3x + 1) + (x + 7)', false],
   ])('%j is in columns, and sound only where its sign is plain', (markup, problem, isSound) => {
     expect(interpret(markup)).toMatchObject({ problems: [problem], isSound });
