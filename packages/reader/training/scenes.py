@@ -179,11 +179,12 @@ def draw(scene: Scene, points: np.ndarray, frame: np.ndarray, size: np.ndarray, 
             # Dots are pressed harder than strokes, or a fine pen's would vanish.
             is_dot = len(part) < 16 and np.abs(part - part[0]).max() < 0.12 * scale * SUPERSAMPLING * 2**SUBPIXEL_BITS
             cv2.polylines(canvas, [part], False, randint(190, 254), thickness + is_dot, cv2.LINE_8, SUBPIXEL_BITS)
-    if not scene.whole.marks[0][0].pen and scale > 13 and chance(0.35):
+    is_printed = not scene.whole.marks[0][0].pen
+    if is_printed and scale > 13 and chance(0.35):
         canvas = choice((cv2.erode, cv2.erode, cv2.dilate))(canvas, np.ones((2, 2), np.uint8))
     ink = cv2.resize(canvas, (width, height), interpolation=cv2.INTER_AREA)
-    if scale > 11 and chance(0.15 if scene.whole.marks[0][0].pen else 0.3):
-        is_plain = not scene.whole.marks[0][0].pen and TOKEN_IDS[RAISE] not in scene.tokens
+    if scale > 11 and chance(0.3 if is_printed else 0.15):
+        is_plain = is_printed and TOKEN_IDS[RAISE] not in scene.tokens
         shrink = uniform((8.5 if len(scene.tokens) < 20 else 9.5) - 1.5 * is_plain, 16) / scale
         small = cv2.resize(
             canvas, (max(2, int(width * shrink)), max(2, int(height * shrink))), interpolation=cv2.INTER_AREA
