@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { Refusal } from './errors';
-import { photoSolveRequestSchema, typedSolveRequestSchema, type SolveRequest } from './solve';
+import { photoSolveRequestSchema, typedSolveRequestSchema, type SolveRequest } from './solveRequest';
 
 /** Throws a Refusal that names the first field at fault. */
 export function parseBody<T>(schema: z.ZodType<T>, body: unknown): T {

@@ -1,34 +1,4 @@
 import * as z from 'zod';
-import { MAX_ANSWER_LENGTH, MAX_NOTE_LENGTH, MAX_PROBLEM_LENGTH } from './limits';
-
-const requestIdSchema = z.guid('Must be a UUID.');
-
-export const noteSchema = z.string().max(MAX_NOTE_LENGTH, `The note is over ${MAX_NOTE_LENGTH} characters.`);
-
-export const problemTextSchema = z
-  .string()
-  .trim()
-  .min(1, 'The problem is empty.')
-  .max(MAX_PROBLEM_LENGTH, `The problem is over ${MAX_PROBLEM_LENGTH} characters.`);
-
-export const photoSolveRequestSchema = z.object({
-  requestId: requestIdSchema,
-  /** With no `data:` prefix. */
-  imageBase64: z.string().min(1, 'The image is empty.'),
-  note: noteSchema.default(''),
-});
-export type PhotoSolveRequest = z.infer<typeof photoSolveRequestSchema>;
-
-export const typedSolveRequestSchema = z.object({
-  requestId: requestIdSchema,
-  problemText: problemTextSchema,
-  note: noteSchema.default(''),
-  /** The original request whose reading this corrects. Past its free corrections, this is an ordinary solve. */
-  corrects: requestIdSchema.optional(),
-});
-export type TypedSolveRequest = z.infer<typeof typedSolveRequestSchema>;
-
-export type SolveRequest = PhotoSolveRequest | TypedSolveRequest;
 
 export const problemTypeSchema = z.enum([
   'equation',
@@ -95,13 +65,3 @@ export function httpStatusOf(reply: SolveReply): number {
   if (reply.status === 'failed') return FAILURE_STATUS[reply.reason];
   return reply.status === 'done' ? 200 : 422;
 }
-
-/** The body of `POST /report`: text only, and stored with no user id. */
-export const reportSchema = z.object({
-  /** Made up by the app, so that a report which is sent twice is stored once. */
-  reportId: requestIdSchema.optional(),
-  problemText: problemTextSchema,
-  finalAnswer: z.string().min(1).max(MAX_ANSWER_LENGTH),
-  source: solvedSchema.shape.source.optional(),
-});
-export type Report = z.infer<typeof reportSchema>;

@@ -1,0 +1,14 @@
+import * as z from 'zod';
+import { MAX_ANSWER_LENGTH } from './limits';
+import { solvedSchema } from './solveReply';
+import { problemTextSchema, requestIdSchema } from './solveRequest';
+
+/** The body of `POST /report`: text only, and stored with no user id. */
+export const reportSchema = z.object({
+  /** Made up by the app, so that a report which is sent twice is stored once. */
+  reportId: requestIdSchema.optional(),
+  problemText: problemTextSchema,
+  finalAnswer: z.string().min(1).max(MAX_ANSWER_LENGTH),
+  source: solvedSchema.shape.source.optional(),
+});
+export type Report = z.infer<typeof reportSchema>;
