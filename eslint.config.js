@@ -3,7 +3,17 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/test/**', 'e2e/**'];
-const WORKSPACES = ['notation', 'calculator', 'algebra', 'reader', 'api', 'client', 'server'];
+const WORKSPACES = [
+  'notation',
+  'calculator',
+  'questions',
+  'algebra',
+  'stories',
+  'reader',
+  'api',
+  'client',
+  'server',
+];
 const PURE_MESSAGE = 'The maths packages have no I/O, clock or chance, and run on Hermes.';
 
 /** Imports go one way: a folder may use only the workspaces named for it. */
@@ -43,13 +53,15 @@ export default defineConfig(
   { files: ['client/**'], rules: { 'import/namespace': 'off', 'import/no-unresolved': 'off' } },
   mayImport('packages/notation/src', [], IMPURE),
   mayImport('packages/calculator/src', ['notation'], IMPURE),
-  mayImport('packages/algebra/src', ['notation', 'calculator'], IMPURE),
+  mayImport('packages/questions/src', ['notation'], IMPURE),
+  mayImport('packages/algebra/src', ['notation', 'calculator', 'questions'], IMPURE),
+  mayImport('packages/stories/src', ['notation', 'calculator', 'questions', 'algebra']),
   mayImport('packages/reader/src', ['notation']),
   mayImport('packages/api/src', []),
-  mayImport('client', ['notation', 'calculator', 'algebra', 'api']),
-  mayImport('server/src', ['notation', 'calculator', 'algebra', 'reader', 'api']),
+  mayImport('client', ['notation', 'calculator', 'questions', 'algebra', 'api']),
+  mayImport('server/src', ['notation', 'calculator', 'questions', 'algebra', 'stories', 'reader', 'api']),
   {
-    files: ['packages/{notation,calculator,algebra}/src/**'],
+    files: ['packages/{notation,calculator,questions,algebra}/src/**'],
     rules: {
       'no-restricted-globals': [
         'error',

@@ -7,7 +7,7 @@ import { buildServer } from './buildServer';
 import { buildWeb } from './buildWeb';
 import { ROOT } from './run';
 
-const SHARED_SOURCES = ['package-lock.json', 'packages/{notation,calculator,algebra,api}/src/**'];
+const SHARED_SOURCES = ['package-lock.json', 'packages/{notation,calculator,questions,algebra,api}/src/**'];
 const NOT_SOURCES = ['**/node_modules/**', '**/test/**', 'client/{android,ios}/**'];
 
 function fingerprint(sources: readonly string[], settings: unknown): string {
@@ -38,6 +38,7 @@ export function ensureServerBuilt(): Promise<void> {
     'package.json',
     'server/src/**',
     'packages/reader/{src,model}/**',
+    'packages/stories/src/**',
   ];
   return ensureBuilt('server', fingerprint(sources, null), () => buildServer());
 }
