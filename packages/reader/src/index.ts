@@ -4,11 +4,12 @@ import type { Circumstances, Reader, Reading } from './reading';
 import type { Transcript } from './transcribe';
 import { bestGuesses, settled } from './verdict';
 
-export type { Reader, Reading } from './reading';
+export type { Box, Circumstances, Figure, FoundProblem, Reader, Reading, Span } from './reading';
 
 async function read(networks: Networks, image: Uint8Array, circumstances?: Circumstances): Promise<Reading> {
   const transcripts: Transcript[] = [];
   for await (const transcript of looksAt(networks, image)) {
+    circumstances?.signal?.throwIfAborted();
     transcripts.push(transcript);
     const reading = settled(transcripts, circumstances);
     if (reading) return reading;

@@ -1,3 +1,4 @@
+import { doubtIn } from './doubt';
 import { type Content, interpret } from './interpret';
 import type { Circumstances, Reading } from './reading';
 import type { Transcript } from './transcribe';
@@ -70,12 +71,16 @@ export function settled(transcripts: readonly Transcript[], circumstances?: Circ
   const { problems, instruction, isSound } = best.content;
   const together = problems.join('\n');
   if (isSound && problems.length === 1) return { status: 'read', problemText: together, instruction };
-  return {
-    status: 'doubtful',
-    drafts: [...problems],
+  const offer = { drafts: [...problems], instruction };
+  if (problems.length === 1) return { status: 'doubtful', ...offer, working: null, doubt: null };
+  const height = 1 / problems.length;
+  const found = problems.map((text, at) => ({
+    box: { x: 0, y: at * height, width: 1, height },
+    label: '',
     instruction,
-    working: problems.length > 1 ? together : null,
-  };
+    text,
+  }));
+  return { status: 'several', ...offer, working: together, problems: found };
 }
 
 /** What to offer when the looks never settle. */
@@ -90,5 +95,6 @@ export function bestGuesses(transcripts: readonly Transcript[], circumstances?: 
     best.problems.length > 1
       ? [...best.problems]
       : [...new Set(contents.flatMap(({ problems }) => problems))].slice(0, MOST_DRAFTS);
-  return { status: 'doubtful', drafts, instruction: best.instruction, working: null };
+  const doubt = best.problems.length > 1 ? null : doubtIn(drafts[0] ?? '', drafts[1]);
+  return { status: 'doubtful', drafts, instruction: best.instruction, working: null, doubt };
 }

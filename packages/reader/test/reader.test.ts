@@ -97,7 +97,7 @@ describe('what stands around a problem', () => {
   it('offers numbered problems to pick from', async () => {
     const picture = await photograph(stacked([serif.maths('x+y=9', '1)'), serif.maths('x-y=4', '2)')]));
     expect(await reader.read(picture)).toMatchObject({
-      status: 'doubtful',
+      status: 'several',
       drafts: ['x + y = 9', 'x - y = 4'],
     });
   });
