@@ -1,4 +1,4 @@
-import { changedParts, markOf, type Step } from '@algebra-photo-solver/algebra';
+import { changedParts, markOf, type PrintedStep } from '@algebra-photo-solver/algebra';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -7,7 +7,7 @@ import { colors, radii, space, type } from '../../theme';
 
 interface Props {
   number: number;
-  step: Step;
+  step: PrintedStep;
   /** The line before, against which this one's changes are highlighted. */
   previous: string;
 }

@@ -1,4 +1,4 @@
-import { markOf, type Step } from '@algebra-photo-solver/algebra';
+import { markOf, type PrintedStep } from '@algebra-photo-solver/algebra';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -6,7 +6,7 @@ import { radii, space, type } from '../../theme';
 import { WORK_MARKS } from './StepCard';
 
 /** For "Check my work". It comes before the answer, whose "Checked" mark could pass for a verdict on the student's lines. */
-export function WorkVerdict({ steps }: { steps: readonly Step[] }): ReactElement | null {
+export function WorkVerdict({ steps }: { steps: readonly PrintedStep[] }): ReactElement | null {
   const marks = steps.map(markOf);
   const slip = marks.indexOf('slip');
   if (slip < 0 && !marks.includes('right')) return null;

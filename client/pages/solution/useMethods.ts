@@ -1,4 +1,4 @@
-import { alternativesFor, solve as solveOnDevice, type Step } from '@algebra-photo-solver/algebra';
+import { alternativesFor, solve as solveOnDevice, type PrintedStep } from '@algebra-photo-solver/algebra';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { showToast } from '../../components/Toast';
 import type { Solve } from '../../stores/history';
@@ -6,7 +6,7 @@ import { fullNote } from '../../utils/solves';
 
 /** One way of working the problem. */
 export interface Worked extends Pick<Solve, 'finalAnswer' | 'numericValue' | 'checked' | 'source' | 'note'> {
-  readonly steps: readonly Step[];
+  readonly steps: readonly PrintedStep[];
 }
 
 interface Methods {

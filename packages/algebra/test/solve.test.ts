@@ -8,7 +8,7 @@ describe('solve', () => {
       status: 'solved',
       problemText: '1/2 + 1/4',
       instruction: expect.stringContaining('Simplify'),
-      topic: 'Fractions',
+      title: 'Fractions',
       problemType: 'fraction',
       finalAnswer: '3/4',
       numericValue: 0.75,
@@ -23,7 +23,6 @@ describe('solve', () => {
     ['2(x+3)', 'expression'],
     ['x^2*x^3', 'power'],
     ['sqrt(8)', 'root'],
-    ['The sum of a number and 7 is 15. Find the number.', 'word'],
   ])('takes %s to be of the type %s', (problem, problemType) => {
     expect(solve(problem, '')).toMatchObject({ status: 'solved', problemType });
   });
@@ -69,7 +68,7 @@ describe('solve', () => {
     const text = fc.array(pieces, { maxLength: 14 }).map((parts) => parts.join(''));
     const note = fc.constantFrom('', 'factor', 'divide', 'write as a percent', 'use complex numbers');
     const answers = (problem, asked) =>
-      ['solved', 'several', 'declined'].includes(solve(problem, asked).status);
+      ['solved', 'several', 'declined', 'story', 'ambiguous'].includes(solve(problem, asked).status);
     fc.assert(fc.property(text, note, answers), { seed: 31, numRuns: 1000 });
   });
 });

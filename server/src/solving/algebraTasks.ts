@@ -1,13 +1,10 @@
-import { readProblem, solve as work } from '@algebra-photo-solver/algebra';
+import { readProblem } from '@algebra-photo-solver/algebra';
 import type { SolveReply } from '@algebra-photo-solver/api';
-import { replyFor } from './replies';
+import { solve } from './engine';
 
 export { check } from '@algebra-photo-solver/algebra';
 export { review } from './review';
-
-export function solve(problem: string, note: string): SolveReply {
-  return replyFor(work(problem, note));
-}
+export { solve };
 
 /** The reply to a typed problem that is not a provider's to answer: several problems, or working to be judged. */
 export function solveWithoutAi(problem: string, note: string): SolveReply | null {

@@ -1,4 +1,4 @@
-import type { Outcome, Step } from '@algebra-photo-solver/algebra';
+import type { Outcome, PrintedStep, Story } from '@algebra-photo-solver/algebra';
 import {
   FAILED_MESSAGE,
   TIMEOUT_MESSAGE,
@@ -17,8 +17,8 @@ export const PROVIDER_FAILED: Failed = {
 export const TIMED_OUT: Failed = { ...PROVIDER_FAILED, reason: 'timeout', message: TIMEOUT_MESSAGE };
 export const NOTHING_READ: Unreadable = { status: 'unreadable', drafts: [], instruction: '', working: null };
 
-export function numbered(steps: readonly Step[]): Solved['steps'] {
-  return steps.map(({ math, explanation }, index) => ({ index: index + 1, math, explanation }));
+export function numbered(steps: readonly PrintedStep[]): Solved['steps'] {
+  return steps.map((step, index) => ({ index: index + 1, ...step }));
 }
 
 /** A problem as it stands on the page, under its instruction. */
@@ -26,7 +26,15 @@ export function underInstruction(instruction: string, problemText: string): stri
   return instruction === '' ? problemText : `${instruction}\n${problemText}`;
 }
 
-export function replyFor(outcome: Outcome): SolveReply {
+export function replyFor(outcome: Exclude<Outcome, Story>): SolveReply {
+  if (outcome.status === 'ambiguous') {
+    return {
+      ...NOTHING_READ,
+      drafts: [...outcome.readings],
+      instruction: outcome.instruction,
+      isAmbiguous: true,
+    };
+  }
   if (outcome.status === 'several') {
     return { ...NOTHING_READ, drafts: [...outcome.problems], working: outcome.working };
   }
@@ -36,6 +44,7 @@ export function replyFor(outcome: Outcome): SolveReply {
       reason: 'unsupported',
       message: outcome.message,
       problemText: outcome.problemText,
+      offers: outcome.offers && [...outcome.offers],
     };
   }
   return {
@@ -48,5 +57,8 @@ export function replyFor(outcome: Outcome): SolveReply {
     numericValue: outcome.numericValue,
     source: 'built-in',
     checked: outcome.checked,
+    title: outcome.title,
+    choice: outcome.choice,
+    slipLine: outcome.slipLine,
   };
 }

@@ -4,11 +4,11 @@ import {
   checkWordProblem,
   numericValueOf,
   readProblem,
-  solve,
 } from '@algebra-photo-solver/algebra';
 import { CHECK_WORK_NOTE, type SolveReply, type Solved } from '@algebra-photo-solver/api';
 import type { Analysis } from '../providers/analysis';
-import { NOTHING_READ, numbered, replyFor, underInstruction } from './replies';
+import { solve } from './engine';
+import { NOTHING_READ, numbered, underInstruction } from './replies';
 
 /** How far the engine bears out a provider's solution. */
 function judge(analysis: Analysis, problem: string, note: string): Solved['checked'] | 'refuted' {
@@ -26,13 +26,13 @@ function judge(analysis: Analysis, problem: string, note: string): Solved['check
 function reviewSolution(analysis: Analysis, typed: string | null, note: string): SolveReply | 'refuted' {
   const problem = typed ?? underInstruction(analysis.instruction, analysis.problemText);
   const read = readProblem(problem, note);
-  if (read.kind === 'working' || read.kind === 'several') return replyFor(solve(problem, note));
+  if (read.kind === 'working' || read.kind === 'several') return solve(problem, note);
 
   const checked = judge(analysis, problem, note);
   if (checked === 'refuted' || checked === 'no') {
     // An answer that cannot be checked may be wrong, so a proved one goes before it too.
     const own = solve(problem, note);
-    if (own.status === 'solved') return replyFor(own);
+    if (own.status === 'done') return own;
     if (checked === 'refuted') return checked;
   }
   const isUnderstood = read.kind === 'maths';
@@ -58,9 +58,9 @@ export function review(analysis: Analysis, typed: string | null, note: string): 
   if (status === 'solved') return reviewSolution(analysis, typed, note);
   if (typed !== null) {
     const own = solve(typed, note);
-    return own.status === 'declined' && status === 'not_math' ? NOTHING_READ : replyFor(own);
+    return own.status === 'failed' && status === 'not_math' ? NOTHING_READ : own;
   }
-  if (status === 'working') return replyFor(solve(lines.join('\n'), CHECK_WORK_NOTE));
+  if (status === 'working') return solve(lines.join('\n'), CHECK_WORK_NOTE);
   if (status === 'not_math') return NOTHING_READ;
   const drafts = lines.length > 0 || problemText === '' ? lines : [problemText];
   return { ...NOTHING_READ, drafts, instruction };

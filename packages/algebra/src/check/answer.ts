@@ -1,4 +1,6 @@
 import { isExpression, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import type { Answer } from '../answers/answer';
+import { printAnswer } from '../answers/printAnswer';
 import { isSystem } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import { readProblem } from '../wording';
@@ -11,7 +13,8 @@ import { verdictOf } from './undecided';
 const MAX_ANSWER_LENGTH = 4000;
 
 /** Whether the answer is right and complete for a problem that has already been read. */
-export function checkAnswer(problem: Statement, task: Task, answer: string): Verdict {
+export function checkAnswer(problem: Statement, task: Task, given: Answer | string): Verdict {
+  const answer = typeof given === 'string' ? given : printAnswer(given);
   if (answer.length > MAX_ANSWER_LENGTH) return 'unknown';
   return verdictOf(() => {
     const read = readAnswer(answer, variablesOf(problem));

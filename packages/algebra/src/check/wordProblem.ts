@@ -9,7 +9,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { hasVariable } from '../core/shape';
 import type { Verdict } from '../types';
-import { NO_TASK } from '../wording';
+import { NO_TASK } from '../task';
 import { treeOf } from './answers/readAnswer';
 import { realValue } from './numbers/evaluate';
 import { Real } from './numbers/real';

@@ -1,22 +1,10 @@
-import {
-  type Expression,
-  isExpression,
-  mapChildren,
-  parse,
-  type Statement,
-} from '@algebra-photo-solver/notation';
+import { type Expression, isExpression, mapChildren, type Statement } from '@algebra-photo-solver/notation';
 import type { Task } from '../types';
-import { Decline } from './decline';
 
 type Values = Readonly<Record<string, Expression>>;
 
-export function givenValues({ values, complex }: Task): [name: string, value: Expression][] {
-  return Object.entries(values).map(([name, text]) => {
-    const parsed = parse(text, { imaginary: complex });
-    if (!parsed.ok || !isExpression(parsed.tree))
-      throw new Decline('syntax', `The value given for ${name} is not a number.`);
-    return [name, parsed.tree];
-  });
+export function givenValues({ values }: Task): [name: string, value: Expression][] {
+  return Object.entries(values);
 }
 
 /** Puts values in for variables and works nothing out: 2x at x = -3 is 2(-3). */

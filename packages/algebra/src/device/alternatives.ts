@@ -12,7 +12,8 @@ import { withinBudget } from '../core/limits';
 import { hasComplexRoots, methodsFor, unknownsFor } from '../equations';
 import { polynomialDivisionOf } from '../expressions/longDivision';
 import { solve } from '../solve';
-import type { Method, Outcome, Task } from '../types';
+import type { Outcome } from '../outcome';
+import type { Method, Task } from '../types';
 import { readProblem } from '../wording';
 import { numericValueOf } from './numericAnswer';
 
@@ -22,7 +23,7 @@ export interface Alternative {
   readonly note: string;
 }
 
-const METHODS: Readonly<Record<Method, Alternative>> = {
+const METHODS: Readonly<Partial<Record<Method, Alternative>>> = {
   factoring: { label: 'By factoring', note: 'solve by factoring' },
   'quadratic-formula': { label: 'Quadratic formula', note: 'use the quadratic formula' },
   'completing-the-square': { label: 'Complete the square', note: 'solve by completing the square' },
@@ -55,7 +56,7 @@ function forExpression(tree: Expression, answer: string): Alternative[] {
 function forStatement(tree: Statement, task: Task): Alternative[] {
   try {
     return withinBudget(() => [
-      ...methodsFor(tree, task).map((method) => METHODS[method]),
+      ...methodsFor(tree, task).flatMap((method) => METHODS[method] ?? []),
       ...unknownsFor(tree).map((name) => ({ label: `Solve for ${name}`, note: `solve for ${name}` })),
       ...(!task.complex && hasComplexRoots(tree, task) ? [COMPLEX] : []),
     ]);
@@ -70,7 +71,7 @@ function keeping(
   { values, complex, positiveVariables, radians }: Task,
   { label, note }: Alternative,
 ): Alternative {
-  const given = Object.entries(values).map(([name, value]) => `${name} = ${value}`);
+  const given = Object.entries(values).map(([name, value]) => `${name} = ${print(value)}`);
   const conditions = [
     ...(given.length > 0 ? [`when ${given.join(' and ')}`] : []),
     ...(complex ? [COMPLEX.note] : []),
@@ -109,5 +110,5 @@ export function alternativesFor(problemText: string, note: string): Alternative[
 /** A short name for the kind of problem, or null for one that the built-in solver declines. */
 export function topicOf(problemText: string, note: string): string | null {
   const outcome = solve(problemText, note);
-  return outcome.status === 'solved' ? outcome.topic : null;
+  return outcome.status === 'solved' ? outcome.title : null;
 }

@@ -2,7 +2,7 @@ import { compound, type Expression, type Relation } from '@algebra-photo-solver/
 import { hasVariable } from '../core/shape';
 import { solveSystemMoves } from '../systems/workSystem';
 import type { Step } from '../types';
-import { NO_TASK } from '../wording';
+import { NO_TASK } from '../task';
 import { solveAndCheck } from './conclusion';
 import { contextFor } from './line';
 import { toSteps } from './moves';

@@ -12,7 +12,7 @@ import { substitute } from '../core/substitute';
 import { contextFor, involves } from '../equations/line';
 import { solveEquation } from '../equations/solver';
 import { isZero, toNumber } from '../equations/values';
-import { NO_TASK } from '../wording';
+import { NO_TASK } from '../task';
 import { axisAround } from './axis';
 import { type Plot, plotOf } from './plotter';
 import { runsOf, samplesAcross } from './runs';

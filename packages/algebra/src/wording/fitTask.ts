@@ -1,4 +1,4 @@
-import { isExpression, parse, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import { isExpression, variablesOf, type Statement } from '@algebra-photo-solver/notation';
 import { isLogarithm } from '../core/logarithm';
 import { hasDecimal } from '../core/numbers';
 import { contains, isEquation, isSystem } from '../core/shape';
@@ -10,11 +10,6 @@ function asWritten(typed: string, letters: readonly string[]): string | undefine
   return letters.includes(name)
     ? name
     : letters.find((letter) => letter.toLowerCase() === name.toLowerCase());
-}
-
-function isNumberText(text: string): boolean {
-  const parsed = parse(text);
-  return parsed.ok && isExpression(parsed.tree) && [...variablesOf(parsed.tree)].length === 0;
 }
 
 function fitToExpression(task: Task): Task | string {
@@ -84,7 +79,7 @@ export function fitTask(task: Task, tree: Statement): Task | string {
   if (typeof missing === 'string' && (missing === task.unknown || values.length === 0)) {
     return `The instruction mentions ${missing}, but the problem has no ${missing}.`;
   }
-  const unreadable = values.find(([, value]) => !isNumberText(value));
+  const unreadable = values.find(([, value]) => variablesOf(value).length > 0);
   if (unreadable !== undefined) return `The value given for ${unreadable[0]} is not a number.`;
 
   const fitted: Task = {

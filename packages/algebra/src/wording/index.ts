@@ -1,4 +1,3 @@
-export { NO_TASK } from './instruction';
 export type { Problem } from './problem';
 export { readProblem } from './readProblem';
 export { separateRounding } from './rounding';

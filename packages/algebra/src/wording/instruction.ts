@@ -1,17 +1,7 @@
+import { type Expression, isExpression, parse, variable } from '@algebra-photo-solver/notation';
 import type { Goal, Task } from '../types';
 import { isChatter } from './chatter';
 import { GIVEN_VALUES, PHRASES, type Request } from './phrases';
-
-export const NO_TASK: Task = {
-  goal: null,
-  method: null,
-  unknown: null,
-  values: {},
-  rounding: null,
-  complex: false,
-  positiveVariables: false,
-  radians: false,
-};
 
 export interface Scan {
   readonly requests: readonly Request[];
@@ -66,6 +56,11 @@ function agreed<Value>(values: readonly (Value | undefined)[]): Value | null | '
   return distinct.length > 1 ? 'conflict' : (distinct[0] ?? null);
 }
 
+function valueIn(text: string): Expression {
+  const parsed = parse(text);
+  return parsed.ok && isExpression(parsed.tree) ? parsed.tree : variable('?');
+}
+
 /** The one task that all the requests describe, or null where they disagree. */
 export function taskFrom(requests: readonly Request[]): Task | null {
   const goals = requests.map((request) => request.goal);
@@ -86,7 +81,7 @@ export function taskFrom(requests: readonly Request[]): Task | null {
     goal: exactGoal ?? GENERAL_GOALS.find((goal) => goals.includes(goal)) ?? null,
     method,
     unknown,
-    values,
+    values: Object.fromEntries(Object.entries(values).map(([name, text]) => [name, valueIn(text)])),
     rounding: roundings[0] ?? null,
     complex: requests.some((request) => request.complex),
     positiveVariables: requests.some((request) => request.sign),

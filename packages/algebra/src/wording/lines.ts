@@ -1,13 +1,5 @@
 import { isExpression, variablesOf, type Statement } from '@algebra-photo-solver/notation';
-import { isEquation } from '../core/shape';
-
-/** "x = 4" or "x < 3", alone or in a list: nobody sets that as a problem. */
-export function isSolvedForm(statement: Statement): boolean {
-  if (statement.kind === 'compound') return statement.parts.every(isSolvedForm);
-  if (statement.kind !== 'relation') return false;
-  const lettered = statement.sides.filter((side) => [...variablesOf(side)].length > 0);
-  return lettered.length === 1 && lettered[0]?.kind === 'variable';
-}
+import { isEquation, isSolvedForm } from '../core/shape';
 
 /** "x > 0" */
 function isBound(statement: Statement): boolean {

@@ -1,8 +1,8 @@
 import { compound, isExpression, parse, print, type Statement } from '@algebra-photo-solver/notation';
-import { isEquation } from '../core/shape';
+import { isEquation, isSolvedForm } from '../core/shape';
 import { hasPlainLabel, withoutBlank, withoutLabel } from './cleaning';
 import { fitTask } from './fitTask';
-import { endsInAnswer, formASystem, isConditioned, isSolvedForm, unknownsOf } from './lines';
+import { endsInAnswer, formASystem, isConditioned, unknownsOf } from './lines';
 import { type Problem, type Stated, unsupported } from './problem';
 
 function partsOf(tree: Statement): readonly Statement[] {
@@ -23,7 +23,7 @@ function withListedValues(stated: Stated, parts: readonly Statement[]): Problem 
   for (const part of given) {
     const [letter, value] = isEquation(part) && isSolvedForm(part) ? part.sides : [];
     if (letter?.kind !== 'variable' || value === undefined || letter.name in values) return null;
-    values[letter.name] = print(value);
+    values[letter.name] = value;
   }
   if (!unknownsOf([expression]).some((name) => name in values)) return null;
   const instruction = `${stated.instruction || 'Evaluate'} when ${given.map((part) => print(part)).join(', ')}`;

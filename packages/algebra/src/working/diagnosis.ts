@@ -22,7 +22,7 @@ import {
   without,
 } from '../inequalities/region';
 import { balanceOf } from '../systems/numbered';
-import { isSolvedForm } from '../wording/lines';
+import { isSolvedForm } from '../core/shape';
 import { misreadingsOf, type Slip, slipsFrom } from './slips';
 
 /** A line that does not follow, and what is known around it. */

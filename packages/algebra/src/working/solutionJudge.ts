@@ -20,7 +20,7 @@ import {
 } from '../inequalities/region';
 import { solveInequality } from '../inequalities/solver';
 import type { Step, Task } from '../types';
-import { isSolvedForm } from '../wording/lines';
+import { isSolvedForm } from '../core/shape';
 import { asMeant, isChainOfEquals, isSet } from './asMeant';
 import { diagnose } from './diagnosis';
 import type { Judge } from './judge';

@@ -6,7 +6,7 @@ import { Real } from '../../src/check/numbers/real';
 import { settingOf } from '../../src/check/numbers/samples';
 import { samplesBetween, solutionsOf } from '../../src/check/solutions/region';
 import { verdictOf } from '../../src/check/undecided';
-import { NO_TASK } from '../../src/wording';
+import { NO_TASK } from '../../src/task';
 
 const small = fc.integer({ min: -4, max: 4 });
 const linear = fc.tuple(fc.constantFrom(1, 2, -1, 3), small).map(([a, b]) => `(${a}x + (${b}))`);

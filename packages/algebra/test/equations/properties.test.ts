@@ -70,7 +70,12 @@ describe.each(Object.entries(SYSTEMS))('a %s system', (_, systems) => {
     const holdThroughout = (system, note) => {
       const { finalAnswer } = solved(system, note);
       fc.pre(finalAnswer.startsWith('x ='));
-      const values = Object.fromEntries(finalAnswer.split(', ').map((part) => part.split(' = ')));
+      const values = Object.fromEntries(
+        finalAnswer
+          .split(', ')
+          .map((part) => part.split(' = '))
+          .map(([name, text]) => [name, parse(text).tree]),
+      );
       const task = { ...read(system)[1], values };
       for (const line of linesOf(system, note).flatMap((math) => math.split('; '))) {
         expect(sameSolutions(parse(line).tree, parse('0 = 0').tree, task), `${system} at ${line}`).toBe(

@@ -5,7 +5,7 @@ import { fromPolynomial, toPolynomial } from '../../src/core/convert';
 import { Decline } from '../../src/core/decline';
 import { simplified, simplifySteps } from '../../src/expressions/simplify';
 import { workExpression } from '../../src/expressions/workExpression';
-import { NO_TASK } from '../../src/wording';
+import { NO_TASK } from '../../src/task';
 import { expressions, polynomialFactors } from './arbitraries';
 import { tree, valueAt } from './support';
 

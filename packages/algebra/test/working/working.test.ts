@@ -27,8 +27,8 @@ it.each([
   '2(x+3)-x | =2x+6-x | =6+x',
   '3x+2y=6 | 2y=6-3x | y=(6-3x)/2',
 ])('%s is all correct', (lines) => {
-  const { topic, steps } = marked(lines);
-  expect(topic).toBe('Check my work: all correct');
+  const { title, steps } = marked(lines);
+  expect(title).toBe('Check my work: all correct');
   expect(steps.map(markOf)).toEqual([
     null,
     ...lines
@@ -75,8 +75,8 @@ it('goes on from the line before the slip', () => {
 });
 
 it('finishes working that stops early, and checks against the first line', () => {
-  const { topic, steps } = marked('sqrt(x+2)=x | x+2=x^2');
-  expect(topic).toBe('Check my work: correct so far');
+  const { title, steps } = marked('sqrt(x+2)=x | x+2=x^2');
+  expect(title).toBe('Check my work: correct so far');
   expect(steps.at(-1).math).toBe('√(2 + 2) = 2');
 });
 
@@ -92,7 +92,7 @@ it.each(Object.keys(STATEMENTS))('finds no slip in correct steps: %s', (kind) =>
       .map(({ line }) => lineText(line));
     // Working that ends in the words "No solution" has no last line to drop a false root in.
     fc.pre(lines.length > 0 && typeof moves.at(-1).line !== 'string');
-    expect(marked([problem, ...lines].join(' | ')).topic).not.toContain('slip');
+    expect(marked([problem, ...lines].join(' | ')).title).not.toContain('slip');
   };
   fc.assert(fc.property(STATEMENTS[kind], findsNone), { seed: 11, numRuns: 8 });
 });

@@ -1,5 +1,4 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { parse, isExpression } from '@algebra-photo-solver/notation';
 import type { Task } from '../../types';
 import { Undecided } from '../undecided';
 import { evaluate, withLetter, type Setting } from './evaluate';
@@ -8,9 +7,8 @@ import { Real } from './real';
 /** The task's own values and conventions. */
 export function settingOf(task: Task): Setting {
   let setting: Setting = { letters: {}, complex: task.complex, radians: task.radians };
-  for (const [name, text] of Object.entries(task.values)) {
-    const parsed = parse(text);
-    const value = parsed.ok && isExpression(parsed.tree) ? evaluate(parsed.tree, setting) : 'undefined';
+  for (const [name, tree] of Object.entries(task.values)) {
+    const value = evaluate(tree, setting);
     if (typeof value === 'string') throw new Undecided();
     setting = withLetter(setting, name, value);
   }

@@ -1,0 +1,8 @@
+import { print } from '@algebra-photo-solver/notation';
+import { describe, intervalNotation, isEmpty } from '../inequalities/region';
+import type { AnswerOf } from './answer';
+
+export function printRegion({ region, unknown, asIntervals }: AnswerOf<'region'>): string {
+  const described = asIntervals && !isEmpty(region) ? intervalNotation(region) : describe(region, unknown);
+  return typeof described === 'string' ? described : print(described);
+}

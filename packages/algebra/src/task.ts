@@ -1,0 +1,29 @@
+import type { Expression } from '@algebra-photo-solver/notation';
+import { type Conditions, NO_CONDITIONS } from '@algebra-photo-solver/questions';
+
+export type Goal =
+  | 'solve'
+  | 'simplify'
+  | 'evaluate'
+  | 'expand'
+  | 'factor'
+  | 'divide'
+  | 'rationalize'
+  | 'complete-the-square'
+  | 'to-decimal'
+  | 'to-percent'
+  | 'to-fraction'
+  | 'to-mixed-number'
+  | 'to-scientific'
+  | 'to-slope-intercept'
+  | 'check-work';
+
+/** What to do with one expression or statement. Null fields are left to what a textbook would do. */
+export interface Task extends Conditions {
+  readonly goal: Goal | null;
+  readonly unknown: string | null;
+  /** Values to put in first. */
+  readonly values: Readonly<Record<string, Expression>>;
+}
+
+export const NO_TASK: Task = { ...NO_CONDITIONS, goal: null, unknown: null, values: {} };

@@ -1,0 +1,32 @@
+import type { Phrase } from '@algebra-photo-solver/questions';
+import type { Answer, Worked } from '../answers/answer';
+import type { Figure } from '../figure/types';
+import type { Rulebook } from '../steps/step';
+import type { ProblemType, Verdict } from '../types';
+import type { Givens } from './givens';
+
+/** Another task or method for the same problem: `solve(problemText, note)` works it. */
+export interface Alternative {
+  readonly label: string;
+  readonly note: string;
+}
+
+/** One thing asked, with its givens in hand. */
+export interface Exercise {
+  readonly type: ProblemType;
+  /** Throws `Decline` where it has no exact method. Rounding is added afterwards. */
+  work(): Worked;
+  /** Decides any answer of the same kind, ours or another's, without the steps' method. */
+  check(answer: Answer): Verdict;
+  /** Called on the device only. */
+  draw?(answer: Answer): Figure | null;
+  /** Those that turn out to show nothing new are dropped. */
+  alternatives?(answer: Answer): readonly Alternative[];
+}
+
+export interface Topic {
+  /** For "Why?", which looks a stored step's rule up by its id. */
+  readonly rules: Rulebook;
+  /** Null where the ask is not this topic's. A question is declined if a given is left that no topic took. */
+  take(ask: Phrase, givens: Givens): Exercise | null;
+}

@@ -1,0 +1,69 @@
+import type { Statement } from '@algebra-photo-solver/notation';
+import type { Term } from './vocabulary';
+
+export type Method =
+  | 'factoring'
+  | 'quadratic-formula'
+  | 'completing-the-square'
+  | 'square-roots'
+  | 'substitution'
+  | 'elimination'
+  | 'graphing'
+  | 'long-division'
+  | 'synthetic-division';
+
+export interface Rounding {
+  /** Negative places round to tens, hundreds and so on. */
+  readonly digits: number;
+  /** Decimal places, or significant figures. */
+  readonly counted: 'places' | 'figures';
+  /** The "foot" of "the nearest tenth of a foot". */
+  readonly unit: string | null;
+}
+
+/** What holds for the whole question, whatever is asked. */
+export interface Conditions {
+  readonly method: Method | null;
+  readonly rounding: Rounding | null;
+  /** Complex numbers are asked for, or the problem holds i. */
+  readonly complex: boolean;
+  readonly positiveVariables: boolean;
+  readonly radians: boolean;
+}
+
+export const NO_CONDITIONS: Conditions = {
+  method: null,
+  rounding: null,
+  complex: false,
+  positiveVariables: false,
+  radians: false,
+};
+
+/** A term of the vocabulary, with the maths that it takes: "the fifth term", "a slope of 3", "through (1, 2)". */
+export interface Phrase {
+  readonly term: Term;
+  readonly values: readonly Statement[];
+  /** As it was written, to quote in a decline. */
+  readonly said: string;
+}
+
+export interface Option {
+  /** As it was written: "(2)", "B)". */
+  readonly label: string;
+  readonly text: string;
+}
+
+export interface Question {
+  /** The problem alone, with no number or instruction. */
+  readonly text: string;
+  /** Any instruction that came with it, such as "Factor"; otherwise empty. */
+  readonly instruction: string;
+  /** The maths that stands by itself, in the order written. */
+  readonly givens: readonly Statement[];
+  /** What the words give, in the order written. */
+  readonly facts: readonly Phrase[];
+  /** At least one. Where nothing is asked, it is the term `unasked`. */
+  readonly asks: readonly Phrase[];
+  readonly conditions: Conditions;
+  readonly options: readonly Option[];
+}
