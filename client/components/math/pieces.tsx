@@ -177,6 +177,36 @@ export function bracketPiece(bracket: string, content: Pick<Piece, 'above' | 'be
   return outlinePiece(path, width, content, pen);
 }
 
+export function overlinePiece(content: Piece, pen: Pen): Piece {
+  const bar = { top: pen.size * 0.08, height: Math.round(strokeOf(pen)), backgroundColor: pen.color };
+  return {
+    ...content,
+    element: (
+      <View>
+        {content.element}
+        <View style={[styles.overline, bar]} />
+      </View>
+    ),
+  };
+}
+
+/** Pieces one under another, with the axis through the middle of them all. */
+export function columnPiece(rows: readonly Piece[], alignItems: 'center' | 'flex-start'): Piece {
+  const height = rows.reduce((total, row) => total + row.above + row.below, 0);
+  return {
+    element: (
+      <View style={{ alignItems }}>
+        {rows.map((row, at) => (
+          <Fragment key={at}>{row.element}</Fragment>
+        ))}
+      </View>
+    ),
+    above: height / 2,
+    below: height / 2,
+    width: Math.max(...rows.map((row) => row.width)),
+  };
+}
+
 export function highlightPiece(content: Piece): Piece {
   return { ...content, element: <View style={styles.highlight}>{content.element}</View> };
 }
@@ -188,6 +218,7 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '700' },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   fraction: { alignItems: 'center' },
+  overline: { position: 'absolute', left: 1, right: 0 },
   bar: { alignSelf: 'stretch' },
   highlight: { backgroundColor: colors.highlight, borderRadius: 4 },
 });

@@ -1,6 +1,8 @@
 import { type Box, layout, parse, type TextRole } from '@algebra-photo-solver/notation';
 import {
   bracketPiece,
+  columnPiece,
+  overlinePiece,
   fractionPiece,
   highlightPiece,
   type Pen,
@@ -56,6 +58,20 @@ function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
     case 'brackets': {
       const content = typeset(box.content, pen);
       return rowPiece([bracketPiece(box.open, content, pen), content, bracketPiece(box.close, content, pen)]);
+    }
+    case 'overline':
+      return overlinePiece(typeset(box.content, pen), pen);
+    case 'limits': {
+      const [over, under] = [typeset(box.over, smaller(pen, 0.65)), typeset(box.under, smaller(pen, 0.65))];
+      const sign = textPiece(box.sign, 'name', { ...pen, size: pen.size * 1.4 });
+      return columnPiece([over, sign, under], 'center');
+    }
+    case 'cases': {
+      const rows = columnPiece(
+        box.rows.map((row) => typeset(row, pen)),
+        'flex-start',
+      );
+      return rowPiece([bracketPiece('{', rows, pen), rows]);
     }
     case 'highlight':
       return highlightPiece(typeset(box.content, pen));

@@ -3,7 +3,13 @@ import type {
   ConstantName,
   Expression,
   FunctionName,
+  ExpressionOf,
+  Interval,
   Joiner,
+  List,
+  Piece,
+  Point,
+  Ratio,
   Relation,
   RelationSign,
   Statement,
@@ -63,6 +69,82 @@ export function log(argument: Expression, base: Expression | null = null): Expre
 
 export function call(name: FunctionName, argument: Expression): Expression {
   return { kind: 'call', name, argument };
+}
+
+export function percent(operand: Expression): Expression {
+  return { kind: 'percent', operand };
+}
+
+export function factorial(operand: Expression): Expression {
+  return { kind: 'factorial', operand };
+}
+
+export function degrees(operand: Expression): Expression {
+  return { kind: 'degrees', operand };
+}
+
+export function recurring(digits: string, repeating: string): Expression {
+  return { kind: 'recurring', digits, repeating };
+}
+
+export function subscript(name: string, index: Expression): Expression {
+  return { kind: 'subscript', name, index };
+}
+
+export function apply(name: string, given: readonly Expression[], inverse = false): Expression {
+  return { kind: 'apply', name, arguments: given, ...(inverse && { inverse }) };
+}
+
+export function combination(
+  operator: ExpressionOf<'combination'>['operator'],
+  names: readonly string[],
+  argument: Expression,
+): Expression {
+  return { kind: 'combination', operator, names, argument };
+}
+
+export function choose(
+  counting: ExpressionOf<'choose'>['counting'],
+  n: Expression,
+  r: Expression,
+): Expression {
+  return { kind: 'choose', counting, n, r };
+}
+
+export function summation(index: string, from: Expression, to: Expression, term: Expression): Expression {
+  return { kind: 'summation', index, from, to, term };
+}
+
+export function piecewise(pieces: readonly Piece[]): Expression {
+  return { kind: 'piecewise', pieces };
+}
+
+export function point(coordinates: readonly Expression[]): Point {
+  return { kind: 'point', coordinates };
+}
+
+export function interval(
+  from: Expression,
+  to: Expression,
+  includesFrom = false,
+  includesTo = false,
+): Interval {
+  return { kind: 'interval', from, to, includesFrom, includesTo };
+}
+
+/** An interval as it is, and a point with two coordinates as the open interval that is written the same way. */
+export function asInterval(tree: Statement): Interval | null {
+  if (tree.kind === 'interval') return tree;
+  const [from, to, third] = tree.kind === 'point' ? tree.coordinates : [];
+  return from && to && !third ? interval(from, to) : null;
+}
+
+export function list(items: readonly Statement[], { braces = false, continues = false } = {}): List {
+  return { kind: 'list', items, braces, continues };
+}
+
+export function ratio(terms: readonly Expression[]): Ratio {
+  return { kind: 'ratio', terms };
 }
 
 export function relation(left: Expression, sign: RelationSign, right: Expression): Relation {

@@ -1,9 +1,9 @@
 export const RAISED = '⁰¹²³⁴⁵⁶⁷⁸⁹⁻⁺ᐟ⁽⁾ⁿˣʸᵗ';
-export const LOWERED = '₀₁₂₃₄₅₆₇₈₉';
+export const LOWERED = '₀₁₂₃₄₅₆₇₈₉₊₋ₙₖᵢₓₘₐ';
 export const VULGAR_FRACTIONS = '¼½¾⅐⅑⅒⅓⅔⅕⅖⅗⅘⅙⅚⅛⅜⅝⅞';
 
 const SHIFTED = RAISED + LOWERED;
-const LEVEL = '0123456789-+/()nxyt0123456789';
+const LEVEL = '0123456789-+/()nxyt0123456789+-nkixma';
 
 const LOOK_ALIKES: Readonly<Record<string, string>> = {
   '−': '-',
@@ -24,6 +24,15 @@ const LOOK_ALIKES: Readonly<Record<string, string>> = {
   '⩾': '≥',
   '≧': '≥',
   '∣': '|',
+  '∑': 'Σ',
+  '∶': ':',
+  '◦': '∘',
+  '○': '∘',
+  º: '°',
+  '˚': '°',
+  Ø: '∅',
+  '⌀': '∅',
+  '⋯': '…',
   '\u200b': ' ',
   '\u200e': ' ',
   '\u2060': ' ',

@@ -1,23 +1,24 @@
 import { number } from './build';
 import { FaultSignal, MAX_NESTING, nestedTooDeeply } from './fault';
-import { CLOSER, isCloser, isOpener, type TokenStream } from './tokenStream';
+import type { Letters } from './letters';
+import { COUNTINGS, NamedForms } from './namedForms';
+import { CLOSER, isCloser, isOpener, isWhole, type TokenStream } from './tokenStream';
 import type { Token } from './tokens';
-import type { ConstantName, Expression, FunctionName, Span } from './tree';
+import type { Expression, Piece, Span, Statement } from './tree';
 import { variablesOf } from './walk';
 
-const CONSTANTS: readonly string[] = ['pi', 'e', 'infinity'] satisfies ConstantName[];
+const SUFFIXES: Readonly<Record<string, 'percent' | 'factorial' | 'degrees'>> = {
+  '%': 'percent',
+  '!': 'factorial',
+  '°': 'degrees',
+};
 
-function isWhole(token: Token): boolean {
-  return token.type === 'number' && !token.text.includes('.');
+function isNumeral({ type }: Token): boolean {
+  return type === 'number' || type === 'vulgar' || type === 'recurring';
 }
 
 function spanOver(first: Expression, last: Expression): Span {
   return { start: first.span?.start ?? 0, end: last.span?.end ?? 0 };
-}
-
-function productOf(factors: readonly Expression[], explicit: boolean): Expression {
-  const [first, last] = [factors[0] as Expression, factors[factors.length - 1] as Expression];
-  return factors.length === 1 ? first : { kind: 'product', factors, explicit, span: spanOver(first, last) };
 }
 
 /** Recursive descent, from the loosest level to the tightest: sum, term, run, fraction, power, atom. */
@@ -27,10 +28,16 @@ export class ExpressionParser {
   /** Fractions that were written without brackets around them. */
   private readonly bareFractions = new Set<Expression>();
 
+  private readonly forms: NamedForms;
+
   constructor(
     private readonly tokens: TokenStream,
-    private readonly imaginary: boolean,
-  ) {}
+    readonly letters: Letters,
+    /** Reads the condition of one piece of a piecewise function. */
+    private readonly condition: () => Statement = () => this.sum(),
+  ) {
+    this.forms = new NamedForms(this, tokens);
+  }
 
   sum(): Expression {
     const { start } = this.tokens.peek();
@@ -47,14 +54,14 @@ export class ExpressionParser {
       : { kind: 'sum', terms, span: this.tokens.spanFrom(start) };
   }
 
-  private nested(parse: () => Expression): Expression {
+  nested(parse: () => Expression): Expression {
     if (++this.depth > MAX_NESTING) throw nestedTooDeeply(this.tokens.peek());
     const parsed = parse();
     this.depth--;
     return parsed;
   }
 
-  private signed(parse: () => Expression): Expression {
+  signed(parse: () => Expression): Expression {
     const { start } = this.tokens.peek();
     if (this.tokens.take('+')) return this.nested(() => this.signed(parse));
     const kind = this.tokens.take('-') ? 'negate' : this.tokens.take('±') ? 'plusMinus' : null;
@@ -63,13 +70,13 @@ export class ExpressionParser {
     return { kind, operand, span: this.tokens.spanFrom(start) };
   }
 
-  private term(): Expression {
+  term(): Expression {
     return this.signed(() => {
       let factors = [this.run([this.fraction()])];
       for (;;) {
         if (this.tokens.take('×')) factors.push(this.signed(() => this.run([this.fraction()])));
-        else if (this.tokens.take('÷')) factors = [this.run(this.divide(productOf(factors, true)))];
-        else return productOf(factors, true);
+        else if (this.tokens.take('÷')) factors = [this.run(this.divide(this.productOf(factors, true)))];
+        else return this.productOf(factors, true);
       }
     });
   }
@@ -104,24 +111,21 @@ export class ExpressionParser {
       !this.bareFractions.has(slashed) ||
       this.bareFractions.has(slashed.numerator)
     ) {
-      return productOf(factors, false);
+      return this.productOf(factors, false);
     }
-    const numerator = productOf([...factors.slice(0, at), slashed.numerator], false);
-    return productOf(
+    const numerator = this.productOf([...factors.slice(0, at), slashed.numerator], false);
+    return this.productOf(
       [{ ...slashed, numerator, span: spanOver(numerator, slashed) }, ...factors.slice(at + 1)],
       false,
     );
   }
 
-  private seesFactor(): boolean {
+  seesFactor(): boolean {
     const [previous, token] = [this.tokens.previous, this.tokens.peek()];
     if (token.type === 'symbol') return isOpener(token) || (token.text === '|' && !this.insideBars);
     const both = { start: previous.start, end: token.end };
     const touching = previous.end === token.start;
-    if (
-      (token.type === 'number' || token.type === 'vulgar') &&
-      (previous.type === 'number' || previous.type === 'vulgar')
-    ) {
+    if (isNumeral(token) && isNumeral(previous)) {
       const twoPoints = touching && token.text.startsWith('.');
       throw new FaultSignal(
         'form',
@@ -168,8 +172,8 @@ export class ExpressionParser {
     const [numerator = '', denominator = ''] = spelledOut
       ? [part.text, tokens.peek(3).text]
       : part.text.split('⁄');
-    for (let taken = 0; taken < length; taken++) tokens.next();
-    return this.percent({
+    tokens.skip(length);
+    return this.suffixed({
       kind: 'mixed',
       whole: whole.text,
       numerator,
@@ -178,21 +182,39 @@ export class ExpressionParser {
     });
   }
 
-  private percent(operand: Expression): Expression {
-    if (!this.tokens.take('%')) return operand;
-    return { kind: 'percent', operand, span: this.tokens.spanFrom(operand.span?.start ?? 0) };
+  private suffixed(operand: Expression): Expression {
+    const { tokens } = this;
+    const kind = tokens.peek().type === 'symbol' && SUFFIXES[tokens.peek().text];
+    if (!kind) return operand;
+    // 5!! is a double factorial, not the factorial of 5!.
+    if (tokens.previous.text === tokens.peek().text) throw tokens.unexpected();
+    tokens.next();
+    return this.nested(() =>
+      this.suffixed({ kind, operand, span: tokens.spanFrom(operand.span?.start ?? 0) }),
+    );
   }
 
-  private power(): Expression {
-    const base = this.percent(this.atom());
+  power(): Expression {
+    const base = this.suffixed(this.counted() ?? this.atom());
     if (!this.tokens.take('^')) return base;
     const exponent = this.nested(() => this.signed(() => this.power()));
     return { kind: 'power', base, exponent, span: spanOver(base, exponent) };
   }
 
-  private atom(): Expression {
+  /** 6C2, 6P2 or 6C₂, if that is what comes next. */
+  private counted(): Expression | null {
+    const { tokens } = this;
+    const counting = tokens.peek(1).type === 'letter' && COUNTINGS[tokens.peek(1).text];
+    if (!counting || !isWhole(tokens.peek()) || !isWhole(tokens.peek(2))) return null;
+    const n = this.atom();
+    tokens.next();
+    const r = this.atom();
+    return { kind: 'choose', counting, n, r, span: spanOver(n, r) };
+  }
+
+  atom(): Expression {
     const token = this.tokens.peek();
-    if (isOpener(token) || this.tokens.sees('|')) return this.group();
+    if (isOpener(token) || this.tokens.sees('|')) return this.forms.combination() ?? this.group();
     if (token.type === 'symbol' || token.type === 'stray' || token.type === 'end')
       throw this.tokens.unexpected();
     this.tokens.next();
@@ -202,81 +224,28 @@ export class ExpressionParser {
   private atomFrom(token: Token): Expression {
     const { type, text } = token;
     if (type === 'number') return number(text.replace(/^\./, '0.').replace(/\.$/, ''));
-    if (type === 'letter') return this.letter(text);
-    if (type === 'vulgar') {
-      const [numerator = '', denominator = ''] = text.split('⁄');
-      return { kind: 'fraction', numerator: number(numerator), denominator: number(denominator) };
-    }
-    if (type === 'index') return this.indexedRoot(token);
-    if (CONSTANTS.includes(text)) return { kind: 'constant', name: text as ConstantName };
-    if (text === 'sqrt' || text === 'cbrt') return this.root(text === 'cbrt' ? number('3') : null);
-    if (text === 'exp')
-      return { kind: 'power', base: { kind: 'constant', name: 'e' }, exponent: this.group() };
-    if (text === 'log') return this.logarithm(token);
-    if (text !== 'root') return this.call(text as FunctionName);
-    if (!this.tokens.seesList())
-      throw new FaultSignal('form', 'A root needs its index first: root(3,27)', token);
-    const [index, radicand] = this.pair();
-    return { kind: 'root', index, radicand };
+    if (type === 'letter') return this.forms.letter(text);
+    if (type === 'index') return this.forms.indexedRoot(token);
+    if (type === 'name') return this.forms.named(token);
+    const [first = '', second = ''] = text.split(/[⁄(]/);
+    if (type === 'recurring') return { kind: 'recurring', digits: first, repeating: second };
+    return { kind: 'fraction', numerator: number(first), denominator: number(second) };
   }
 
-  private letter(name: string): Expression {
-    if (name === 'i' && this.imaginary) return { kind: 'constant', name };
-    if (!(this.tokens.sees('_') && isWhole(this.tokens.peek(1)))) return { kind: 'variable', name };
-    this.tokens.next();
-    return { kind: 'variable', name: `${name}_${this.tokens.next().text}` };
+  /** {1 if x ≤ 0; x if x > 0} */
+  private piecewise(): Expression {
+    const { tokens } = this;
+    const pieces: Piece[] = [];
+    do {
+      const value = this.sum();
+      tokens.take(',');
+      if (!tokens.take('if')) throw tokens.unexpected();
+      pieces.push({ value, condition: this.condition() });
+    } while ((tokens.takeAll(',', ';') || tokens.take(';') || tokens.take(',')) && !tokens.sees('}'));
+    return { kind: 'piecewise', pieces };
   }
 
-  private indexedRoot({ text, start, end }: Token): Expression {
-    const span = { start, end };
-    if (!/^\d+$/.test(text))
-      throw new FaultSignal('form', 'The index of a root must be a whole number', span);
-    this.tokens.next();
-    return this.root({ kind: 'number', digits: text, span });
-  }
-
-  private root(index: Expression | null): Expression {
-    return { kind: 'root', index, radicand: this.nested(() => this.signed(() => this.atom())) };
-  }
-
-  private logarithm(name: Token): Expression {
-    if (this.tokens.seesList()) {
-      const [base, argument] = this.pair();
-      return { kind: 'log', base, argument };
-    }
-    const [digits, after] = [this.tokens.peek(), this.tokens.peek(1)];
-    const typedAsLog2 = isWhole(digits) && digits.start === name.end && isOpener(after);
-    const base = this.tokens.take('_') || typedAsLog2 ? this.nested(() => this.atom()) : null;
-    return { kind: 'log', base, argument: this.argument() };
-  }
-
-  /** sin(x), sin x, or sin²(x). */
-  private call(name: FunctionName): Expression {
-    const squared = this.tokens.sees('^') && isWhole(this.tokens.peek(1)) && this.tokens.take('^');
-    const exponent = squared ? this.atom() : null;
-    const call: Expression = { kind: 'call', name, argument: this.argument() };
-    return exponent ? { kind: 'power', base: call, exponent } : call;
-  }
-
-  /** Without brackets, a function takes the monomial after it: log 2x. */
-  private argument(): Expression {
-    if (isOpener(this.tokens.peek())) return this.group();
-    return this.nested(() => {
-      const factors = [this.power()];
-      while (this.seesFactor()) {
-        const token = this.tokens.peek();
-        if (token.type !== 'letter' && !CONSTANTS.includes(token.text)) break;
-        factors.push(this.power());
-      }
-      const next = this.tokens.peek();
-      if (isOpener(next) || (next.text === '/' && this.tokens.peek(1).type !== 'name')) {
-        throw new FaultSignal('form', 'Put brackets around what the function applies to', next);
-      }
-      return productOf(factors, false);
-    });
-  }
-
-  private inside<Parsed>(parse: () => Parsed): Parsed {
+  inside<Parsed>(parse: () => Parsed): Parsed {
     const opener = this.tokens.next();
     const outer = this.insideBars;
     this.insideBars = opener.text === '|';
@@ -290,18 +259,16 @@ export class ExpressionParser {
     throw this.tokens.unexpected();
   }
 
-  private group(): Expression {
+  group(): Expression {
     const { start, text } = this.tokens.peek();
-    const inner = this.inside(() => (text === '|' ? this.nested(() => this.sum()) : this.sum()));
+    const read = this.tokens.seesPiecewise() ? () => this.piecewise() : () => this.sum();
+    const inner = this.inside(() => (text === '|' ? this.nested(read) : read()));
     const span = this.tokens.spanFrom(start);
     return text === '|' ? { kind: 'call', name: 'abs', argument: inner, span } : { ...inner, span };
   }
 
-  private pair(): [Expression, Expression] {
-    return this.inside(() => {
-      const first = this.sum();
-      if (!this.tokens.take(',')) throw this.tokens.unexpected();
-      return [first, this.sum()];
-    });
+  productOf(factors: readonly Expression[], explicit: boolean): Expression {
+    const [first, last] = [factors[0] as Expression, factors[factors.length - 1] as Expression];
+    return factors.length === 1 ? first : { kind: 'product', factors, explicit, span: spanOver(first, last) };
   }
 }

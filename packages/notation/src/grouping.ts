@@ -11,12 +11,20 @@ function isLoose(node: Expression): boolean {
   return node.kind === 'sum' || isSigned(node);
 }
 
+export const SUFFIXES = { percent: '%', factorial: '!', degrees: '°' } as const;
+
+export function hasSuffix(node: Expression): node is ExpressionOf<keyof typeof SUFFIXES> {
+  return node.kind in SUFFIXES;
+}
+
 function startsWithDigit(node: Expression, medium: Medium): boolean {
   if (node.kind === 'power') return !bracketsAsBase(node.base) && startsWithDigit(node.base, medium);
-  if (node.kind === 'percent')
-    return !bracketsBeforePercent(node.operand) && startsWithDigit(node.operand, medium);
+  if (hasSuffix(node)) return !bracketsBeforeSuffix(node.operand) && startsWithDigit(node.operand, medium);
   return (
-    node.kind === 'number' || node.kind === 'mixed' || (medium === 'typeset' && node.kind === 'fraction')
+    node.kind === 'number' ||
+    node.kind === 'mixed' ||
+    node.kind === 'recurring' ||
+    (medium === 'typeset' && node.kind === 'fraction')
   );
 }
 
@@ -33,36 +41,34 @@ export function bracketsAfterSign(operand: Expression): boolean {
   return isLoose(operand);
 }
 
-/** The x of f(x) keeps its brackets, which only its span records: without them, f would pass for a factor. */
-function isArgument(factor: Expression, previous: Expression | undefined): boolean {
-  if (factor.kind !== 'variable' || previous?.kind !== 'variable' || !factor.span) return false;
-  return /^[fghp]$/i.test(previous.name) && factor.span.end - factor.span.start >= factor.name.length + 2;
-}
-
 export function bracketsAsFactor(parent: ExpressionOf<'product'>, position: number, medium: Medium): boolean {
   const factor = parent.factors[position] as Expression;
-  if (isLoose(factor)) return true;
+  if (isLoose(factor) || factor.kind === 'summation') return true;
   if (factor.kind === 'product') return factor.explicit || !parent.explicit;
   if (factor.kind === 'divide') return !parent.explicit || position > 0;
   if (parent.explicit) return false;
-  if (isArgument(factor, parent.factors[position - 1])) return true;
+  if (factor.kind === 'recurring') return true;
   if (medium === 'text' && (factor.kind === 'fraction' || factor.kind === 'mixed')) return true;
   return position > 0 && startsWithDigit(factor, medium);
 }
 
 export function bracketsAsDividend(dividend: Expression): boolean {
-  return isLoose(dividend);
+  return isLoose(dividend) || dividend.kind === 'summation';
 }
 
 export function bracketsAsDivisor(divisor: Expression): boolean {
-  return isLoose(divisor) || divisor.kind === 'product' || divisor.kind === 'divide';
+  return bracketsAsDividend(divisor) || divisor.kind === 'product' || divisor.kind === 'divide';
 }
 
 export function bracketsAsBase(base: Expression): boolean {
   if (base.kind === 'call') return base.name !== 'abs';
-  return base.kind !== 'number' && base.kind !== 'variable' && base.kind !== 'constant';
+  return !['number', 'variable', 'constant', 'subscript'].includes(base.kind);
 }
 
-export function bracketsBeforePercent(operand: Expression): boolean {
-  return operand.kind !== 'mixed' && bracketsAsBase(operand);
+export function bracketsBeforeSuffix(operand: Expression): boolean {
+  return operand.kind !== 'mixed' && operand.kind !== 'recurring' && bracketsAsBase(operand);
+}
+
+export function bracketsAfterSigma(term: Expression): boolean {
+  return isLoose(term);
 }

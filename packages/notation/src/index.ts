@@ -1,7 +1,8 @@
 export * from './build';
 export { type Fault, MAX_CALCULATION_LENGTH, MAX_NESTING, MAX_STATEMENT_LENGTH } from './fault';
 export { type Box, layout, type TextRole } from './layout';
-export { parse, parseCalculation, type Parsed, type ParseOptions } from './parse';
+export { recurringValue } from './recurring';
+export { functionsIn, parse, parseCalculation, type Parsed, type ParseOptions } from './parse';
 export { print } from './print';
 export { type ProsePart, splitProse } from './prose';
 export { speak } from './speak';

@@ -5,8 +5,10 @@ import {
   bracketsAsDivisor,
   bracketsAsFactor,
   bracketsAsTerm,
-  bracketsBeforePercent,
+  bracketsAfterSigma,
+  bracketsBeforeSuffix,
   bringsOwnSign,
+  SUFFIXES,
 } from './grouping';
 import { CONSTANT_SIGNS } from './print';
 import type { Expression, ExpressionOf, Joiner, Statement } from './tree';
@@ -28,6 +30,17 @@ export type Box =
       readonly content: readonly Box[];
       readonly close: string;
     }
+  /** The bar over digits that recur. */
+  | { readonly kind: 'overline'; readonly content: readonly Box[] }
+  /** A large sign with its limits under and over it. */
+  | {
+      readonly kind: 'limits';
+      readonly sign: string;
+      readonly under: readonly Box[];
+      readonly over: readonly Box[];
+    }
+  /** Rows behind one tall brace. */
+  | { readonly kind: 'cases'; readonly rows: readonly (readonly Box[])[] }
   | { readonly kind: 'highlight'; readonly content: readonly Box[] };
 
 function text(content: string, role: TextRole = 'upright'): Box {
@@ -43,6 +56,7 @@ function joined(rows: readonly Box[][], between: (position: number) => Box): Box
 }
 
 const COMMA = text(',', 'comma');
+const INVERSE: Box = { kind: 'raised', content: [text('−1')] };
 const JOINERS: Readonly<Record<Joiner, Box>> = {
   lines: text(';', 'comma'),
   comma: COMMA,
@@ -59,27 +73,57 @@ class Setter {
 
   statement(tree: Statement): Box[] {
     if (isExpression(tree)) return this.row(tree);
-    if (tree.kind === 'compound')
-      return joined(
-        tree.parts.map((part) => this.statement(part)),
-        () => JOINERS[tree.joiner],
-      );
-    if (tree.kind === 'enclosure') {
-      return [
-        brackets(
-          joined(
-            tree.items.map((item) => this.row(item)),
-            () => COMMA,
+    switch (tree.kind) {
+      case 'compound':
+        return this.several(tree.parts, JOINERS[tree.joiner]);
+      case 'point':
+        return [brackets(this.several(tree.coordinates))];
+      case 'interval':
+        return [
+          brackets(
+            this.several([tree.from, tree.to]),
+            tree.includesFrom ? '[' : '(',
+            tree.includesTo ? ']' : ')',
           ),
-          tree.open,
-          tree.close,
-        ),
-      ];
+        ];
+      case 'list': {
+        const items = [...this.several(tree.items), ...(tree.continues ? [COMMA, text('…')] : [])];
+        return items.length === 0 ? [text('∅')] : tree.braces ? [brackets(items, '{', '}')] : items;
+      }
+      case 'ratio':
+        return this.several(tree.terms, text(':', 'operator'));
+      case 'relation':
+        return joined(
+          tree.sides.map((side) => this.row(side)),
+          (at) => text(tree.signs[at] ?? '', 'operator'),
+        );
     }
+  }
+
+  private several(parts: readonly Statement[], between = COMMA): Box[] {
     return joined(
-      tree.sides.map((side) => this.row(side)),
-      (at) => text(tree.signs[at] ?? '', 'operator'),
+      parts.map((part) => this.statement(part)),
+      () => between,
     );
+  }
+
+  /** `raised` is the 2 of sin²(x). */
+  private call({ name, argument }: ExpressionOf<'call'>, raised: Box[] = []): Box[] {
+    if (name === 'abs') return [brackets(this.row(argument), '|', '|')];
+    const written = name.startsWith('a') ? [text(name.slice(1), 'name'), INVERSE] : [text(name, 'name')];
+    return [...written, ...raised, brackets(this.row(argument))];
+  }
+
+  private power({ base, exponent }: ExpressionOf<'power'>): Box[] {
+    const raised: Box = { kind: 'raised', content: this.row(exponent) };
+    if (
+      base.kind === 'call' &&
+      /^[sct]/.test(base.name) &&
+      exponent.kind === 'number' &&
+      !exponent.digits.includes('.')
+    )
+      return this.marked(base, this.call(base, [raised]));
+    return [...this.row(base, bracketsAsBase(base)), raised];
   }
 
   private marked(node: Expression, content: Box[]): Box[] {
@@ -143,10 +187,7 @@ class Setter {
           ...this.row(node.divisor, bracketsAsDivisor(node.divisor)),
         ];
       case 'power':
-        return [
-          ...this.row(node.base, bracketsAsBase(node.base)),
-          { kind: 'raised', content: this.row(node.exponent) },
-        ];
+        return this.power(node);
       case 'root':
         return [
           {
@@ -159,14 +200,47 @@ class Setter {
         const base: Box[] = node.base ? [{ kind: 'lowered', content: this.row(node.base) }] : [];
         return [text('log', 'name'), ...base, brackets(this.row(node.argument))];
       }
-      case 'call': {
-        const argument = this.row(node.argument);
-        return node.name === 'abs'
-          ? [brackets(argument, '|', '|')]
-          : [text(node.name, 'name'), brackets(argument)];
-      }
+      case 'call':
+        return this.call(node);
       case 'percent':
-        return [...this.row(node.operand, bracketsBeforePercent(node.operand)), text('%')];
+      case 'factorial':
+      case 'degrees':
+        return [...this.row(node.operand, bracketsBeforeSuffix(node.operand)), text(SUFFIXES[node.kind])];
+      case 'recurring':
+        return [text(node.digits), { kind: 'overline', content: [text(node.repeating)] }];
+      case 'subscript':
+        return [text(node.name, 'variable'), { kind: 'lowered', content: this.row(node.index) }];
+      case 'apply':
+        return [
+          text(node.name, 'variable'),
+          ...(node.inverse ? [INVERSE] : []),
+          brackets(this.several(node.arguments)),
+        ];
+      case 'combination': {
+        const names = node.names.map((name) => [text(name, 'variable')]);
+        const sign = text(node.operator.replace('-', '−').replace('×', '·'), 'operator');
+        return [brackets(joined(names, () => sign)), brackets(this.row(node.argument))];
+      }
+      case 'choose':
+        return [
+          text(node.counting === 'combinations' ? 'C' : 'P', 'name'),
+          brackets(this.several([node.n, node.r])),
+        ];
+      case 'summation': {
+        const under = [text(node.index, 'variable'), text('='), ...this.row(node.from)];
+        return [
+          { kind: 'limits', sign: 'Σ', under, over: this.row(node.to) },
+          ...this.row(node.term, bracketsAfterSigma(node.term)),
+        ];
+      }
+      case 'piecewise': {
+        const rows = node.pieces.map(({ value, condition }) => [
+          ...this.row(value),
+          text('if', 'joiner'),
+          ...this.statement(condition),
+        ]);
+        return [{ kind: 'cases', rows }];
+      }
     }
   }
 }

@@ -5,10 +5,13 @@ import {
   bracketsAsDivisor,
   bracketsAsFactor,
   bracketsAsTerm,
-  bracketsBeforePercent,
+  bracketsAfterSigma,
+  bracketsBeforeSuffix,
   bringsOwnSign,
+  SUFFIXES,
 } from './grouping';
-import type { ConstantName, Expression, ExpressionOf, Joiner, Statement } from './tree';
+import { printRecurring } from './recurring';
+import type { ConstantName, Expression, ExpressionOf, Joiner, List, Statement } from './tree';
 import { nodesOf } from './walk';
 import { spellsSomething } from './words';
 
@@ -26,6 +29,18 @@ const JOINERS: Readonly<Record<Joiner, string>> = {
   union: ' ∪ ',
 };
 
+const TIGHT_KINDS: readonly Expression['kind'][] = [
+  'power',
+  'root',
+  'log',
+  'call',
+  'apply',
+  'combination',
+  'choose',
+  'subscript',
+  'factorial',
+];
+
 function bracketed(node: Expression, needed: boolean): string {
   return needed ? `(${print(node)})` : print(node);
 }
@@ -35,13 +50,7 @@ function isSingle(node: Expression): boolean {
 }
 
 function isTight(node: Expression): boolean {
-  return (
-    isSingle(node) ||
-    node.kind === 'power' ||
-    node.kind === 'root' ||
-    node.kind === 'log' ||
-    node.kind === 'call'
-  );
+  return isSingle(node) || TIGHT_KINDS.includes(node.kind);
 }
 
 function printTerm(term: Expression, position: number): string {
@@ -86,7 +95,16 @@ function printDivide({ dividend, divisor }: ExpressionOf<'divide'>): string {
 function printCall({ name, argument }: ExpressionOf<'call'>): string {
   const bars =
     name === 'abs' && !nodesOf(argument).some((node) => node.kind === 'call' && node.name === 'abs');
-  return bars ? `|${print(argument)}|` : `${name}(${print(argument)})`;
+  return bars ? `|${print(argument)}|` : `${name.replace(/^a(?=sin|cos|tan)/, 'arc')}(${print(argument)})`;
+}
+
+function combinedNames({ names, operator }: ExpressionOf<'combination'>): string {
+  return names.join({ '+': ' + ', '-': ' - ', '×': ' × ', '÷': '/', '∘': ' ∘ ' }[operator]);
+}
+
+function printList({ items, braces, continues }: List): string {
+  const text = items.map(print).join(', ') + (continues ? ', …' : '');
+  return items.length === 0 ? '∅' : braces ? `{${text}}` : text;
 }
 
 /** Plain text that `parse` reads back as the same tree, with brackets wherever a person could read it two ways. */
@@ -121,11 +139,33 @@ export function print(tree: Statement): string {
     case 'call':
       return printCall(tree);
     case 'percent':
-      return `${bracketed(tree.operand, bracketsBeforePercent(tree.operand))}%`;
+    case 'factorial':
+    case 'degrees':
+      return bracketed(tree.operand, bracketsBeforeSuffix(tree.operand)) + SUFFIXES[tree.kind];
+    case 'recurring':
+      return printRecurring(tree);
+    case 'subscript':
+      return `${tree.name}_${bracketed(tree.index, !isSingle(tree.index))}`;
+    case 'apply':
+      return `${tree.name}${tree.inverse ? '⁻¹' : ''}(${tree.arguments.map(print).join(', ')})`;
+    case 'combination':
+      return `(${combinedNames(tree)})(${print(tree.argument)})`;
+    case 'choose':
+      return `${tree.counting === 'combinations' ? 'C' : 'P'}(${print(tree.n)}, ${print(tree.r)})`;
+    case 'summation':
+      return `Σ_(${tree.index} = ${print(tree.from)})^${bracketed(tree.to, !isSingle(tree.to))} ${bracketed(tree.term, bracketsAfterSigma(tree.term))}`;
+    case 'piecewise':
+      return `{${tree.pieces.map(({ value, condition }) => `${print(value)} if ${print(condition)}`).join('; ')}}`;
     case 'relation':
       return tree.sides.map((side, at) => (at > 0 ? ` ${tree.signs[at - 1]} ` : '') + print(side)).join('');
-    case 'enclosure':
-      return tree.open + tree.items.map(print).join(', ') + tree.close;
+    case 'point':
+      return `(${tree.coordinates.map(print).join(', ')})`;
+    case 'interval':
+      return `${tree.includesFrom ? '[' : '('}${print(tree.from)}, ${print(tree.to)}${tree.includesTo ? ']' : ')'}`;
+    case 'list':
+      return printList(tree);
+    case 'ratio':
+      return tree.terms.map(print).join(' : ');
     case 'compound':
       return tree.parts.map(print).join(JOINERS[tree.joiner]);
   }

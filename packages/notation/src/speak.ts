@@ -5,6 +5,7 @@ import type {
   ExpressionOf,
   FunctionName,
   Joiner,
+  List,
   RelationSign,
   Statement,
 } from './tree';
@@ -15,6 +16,12 @@ const FUNCTIONS: Readonly<Record<FunctionName, string>> = {
   sin: 'sine',
   cos: 'cosine',
   tan: 'tangent',
+  sec: 'secant',
+  csc: 'cosecant',
+  cot: 'cotangent',
+  asin: 'inverse sine',
+  acos: 'inverse cosine',
+  atan: 'inverse tangent',
   ln: 'natural logarithm',
   abs: 'absolute value',
 };
@@ -34,6 +41,8 @@ const JOINERS: Readonly<Record<Joiner, string>> = {
   and: ' and ',
   union: ' union ',
 };
+
+const OPERATORS = { '+': 'plus', '-': 'minus', '×': 'times', '÷': 'over', '∘': 'composed with' };
 
 /** Short enough that a listener needs no word on where it ends. */
 function isBrief(node: Expression): boolean {
@@ -69,6 +78,12 @@ function speakRoot({ index, radicand }: ExpressionOf<'root'>): string {
   const order = index ? speak(index) : '2';
   const name = order === '2' ? 'square root' : order === '3' ? 'cube root' : `root with index ${order}`;
   return `${name} of ${ended(radicand, 'root')}`;
+}
+
+function speakList({ items, braces, continues }: List): string {
+  if (items.length === 0) return 'the empty set';
+  const spoken = items.map(speak).join(', ') + (continues ? ', and so on' : '');
+  return braces ? `the set of ${spoken}, end set` : spoken;
 }
 
 /** Words for a screen reader: "minus 3 over 4", "cube root of 27". */
@@ -111,16 +126,35 @@ export function speak(tree: Statement): string {
     case 'call':
       return `${FUNCTIONS[tree.name]} of ${ended(tree.argument, FUNCTIONS[tree.name])}`;
     case 'percent':
-      return `${bracketed(tree.operand, !isBrief(tree.operand))} percent`;
+    case 'factorial':
+    case 'degrees':
+      return `${bracketed(tree.operand, !isBrief(tree.operand))} ${tree.kind}`;
+    case 'recurring':
+      return `${tree.digits}${tree.repeating} with ${[...tree.repeating].join(' ')} repeating`;
+    case 'subscript':
+      return `${tree.name} sub ${ended(tree.index, 'subscript')}`;
+    case 'apply':
+      return `${tree.name}${tree.inverse ? ' inverse' : ''} of ${tree.arguments.map((argument) => bracketed(argument, !isBrief(argument))).join(' and ')}`;
+    case 'combination':
+      return `${tree.names.join(` ${OPERATORS[tree.operator]} `)}, of ${bracketed(tree.argument, !isBrief(tree.argument))}`;
+    case 'choose':
+      return `${bracketed(tree.n, !isBrief(tree.n))} ${tree.counting === 'combinations' ? 'choose' : 'permute'} ${bracketed(tree.r, !isBrief(tree.r))}`;
+    case 'summation':
+      return `the sum from ${tree.index} equals ${speak(tree.from)} to ${speak(tree.to)} of ${ended(tree.term, 'sum')}`;
+    case 'piecewise':
+      return tree.pieces.map(({ value, condition }) => `${speak(value)} if ${speak(condition)}`).join('; ');
     case 'relation':
       return tree.sides
         .map((side, at) => (at > 0 ? `${RELATIONS[tree.signs[at - 1] ?? '=']} ` : '') + speak(side))
         .join(' ');
-    case 'enclosure': {
-      const shape = (bracket: string): string =>
-        '()'.includes(bracket) ? 'round' : '[]'.includes(bracket) ? 'square' : 'curly';
-      return `open ${shape(tree.open)} bracket ${tree.items.map(speak).join(', ')} close ${shape(tree.close)} bracket`;
-    }
+    case 'point':
+      return `open bracket ${tree.coordinates.map(speak).join(', ')} close bracket`;
+    case 'interval':
+      return `the interval from ${speak(tree.from)}${tree.includesFrom ? ' included' : ''} to ${speak(tree.to)}${tree.includesTo ? ' included' : ''}`;
+    case 'list':
+      return speakList(tree);
+    case 'ratio':
+      return `the ratio ${tree.terms.map(speak).join(' to ')}`;
     case 'compound':
       return tree.parts.map(speak).join(JOINERS[tree.joiner]);
   }

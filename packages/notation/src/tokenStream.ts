@@ -12,11 +12,17 @@ export function isCloser(token: Token): boolean {
   return token.type === 'symbol' && ')]}'.includes(token.text);
 }
 
+export function isWhole(token: Token): boolean {
+  return token.type === 'number' && !token.text.includes('.');
+}
+
 /** The parser's place in the tokens. Making one checks that the brackets pair up, before anything else is. */
 export class TokenStream {
   private at = 0;
   private readonly end: Token;
   private readonly listOpeners = new Set<Token>();
+  private readonly piecewiseOpeners = new Set<Token>();
+  private readonly closedAt = new Map<Token, number>();
 
   constructor(
     private readonly tokens: readonly Token[],
@@ -24,11 +30,13 @@ export class TokenStream {
   ) {
     this.end = { type: 'end', text: '', start: length, end: length };
     const open: Token[] = [];
-    for (const token of tokens) {
+    for (const [at, token] of tokens.entries()) {
       const innermost = open[open.length - 1];
       if (isOpener(token) && open.push(token) > MAX_NESTING) throw nestedTooDeeply(token);
       if (isCloser(token) && !open.pop())
         throw new FaultSignal('brackets', 'This bracket was never opened', token);
+      if (isCloser(token) && innermost) this.closedAt.set(innermost, at);
+      if (token.text === 'if' && innermost?.text === '{') this.piecewiseOpeners.add(innermost);
       if (token.text === ',' && innermost) this.listOpeners.add(innermost);
     }
     const unclosed = open.pop();
@@ -56,6 +64,44 @@ export class TokenStream {
     const seen = this.sees(symbol);
     if (seen) this.at++;
     return seen;
+  }
+
+  skip(count: number): void {
+    this.at += count;
+  }
+
+  /** Whether the next tokens have these texts, whatever their types. */
+  matches(...texts: string[]): boolean {
+    return texts.every((text, ahead) => this.peek(ahead).text === text);
+  }
+
+  takeAll(...texts: string[]): boolean {
+    const seen = this.matches(...texts);
+    if (seen) this.skip(texts.length);
+    return seen;
+  }
+
+  private afterBracket(): Token {
+    return this.tokens[(this.closedAt.get(this.peek()) ?? this.at) + 1] ?? this.end;
+  }
+
+  /** Whether the next bracket is a whole statement, as the set {3} is. */
+  seesLoneBracket(): boolean {
+    const after = this.afterBracket();
+    return after.type === 'end' || isCloser(after) || [';', ',', '∪', 'or', 'and'].includes(after.text);
+  }
+
+  /** The [3] of sqrt[3](8), which a radicand follows. */
+  seesIndexInBrackets(): boolean {
+    const after = this.afterBracket();
+    return (
+      this.matches('[', this.peek(1).text, ']') &&
+      (isOpener(after) || ['number', 'letter'].includes(after.type))
+    );
+  }
+
+  seesPiecewise(): boolean {
+    return this.piecewiseOpeners.has(this.peek());
   }
 
   /** Whether the next token is a bracket with a comma directly inside it. */

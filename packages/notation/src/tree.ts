@@ -5,7 +5,8 @@ export interface Span {
 }
 
 export type ConstantName = 'pi' | 'e' | 'i' | 'infinity';
-export type FunctionName = 'sin' | 'cos' | 'tan' | 'ln' | 'abs';
+export type FunctionName =
+  'sin' | 'cos' | 'tan' | 'sec' | 'csc' | 'cot' | 'asin' | 'acos' | 'atan' | 'ln' | 'abs';
 
 /**
  * Maths as it was written. Brackets have no node: nesting records them, and the printer puts back those that matter.
@@ -37,7 +38,45 @@ export type Expression = { readonly span?: Span } & (
   | { readonly kind: 'log'; readonly base: Expression | null; readonly argument: Expression }
   | { readonly kind: 'call'; readonly name: FunctionName; readonly argument: Expression }
   | { readonly kind: 'percent'; readonly operand: Expression }
+  | { readonly kind: 'factorial'; readonly operand: Expression }
+  | { readonly kind: 'degrees'; readonly operand: Expression }
+  /** 0.4777… has the digits '0.4', and 0.333… has '0.'. */
+  | { readonly kind: 'recurring'; readonly digits: string; readonly repeating: string }
+  | { readonly kind: 'subscript'; readonly name: string; readonly index: Expression }
+  /** f(x), or f⁻¹(x) if `inverse`. */
+  | {
+      readonly kind: 'apply';
+      readonly name: string;
+      readonly arguments: readonly Expression[];
+      readonly inverse?: true;
+    }
+  /** (f + g)(x), (fg)(x), (f∘g)(x). */
+  | {
+      readonly kind: 'combination';
+      readonly operator: '+' | '-' | '×' | '÷' | '∘';
+      readonly names: readonly string[];
+      readonly argument: Expression;
+    }
+  | {
+      readonly kind: 'choose';
+      readonly counting: 'combinations' | 'permutations';
+      readonly n: Expression;
+      readonly r: Expression;
+    }
+  | {
+      readonly kind: 'summation';
+      readonly index: string;
+      readonly from: Expression;
+      readonly to: Expression;
+      readonly term: Expression;
+    }
+  | { readonly kind: 'piecewise'; readonly pieces: readonly Piece[] }
 );
+
+export interface Piece {
+  readonly value: Expression;
+  readonly condition: Statement;
+}
 
 export type ExpressionOf<Kind extends Expression['kind']> = Extract<Expression, { kind: Kind }>;
 
@@ -50,12 +89,31 @@ export interface Relation {
   readonly signs: readonly RelationSign[];
 }
 
-/** An interval or a point, which (1, 2) could be either of, or a set in braces. */
-export interface Enclosure {
-  readonly kind: 'enclosure';
-  readonly open: '(' | '[' | '{';
-  readonly items: readonly Expression[];
-  readonly close: ')' | ']' | '}';
+/** (1, 2) could be an open interval too: `asInterval` gives it as one. */
+export interface Point {
+  readonly kind: 'point';
+  readonly coordinates: readonly Expression[];
+}
+
+export interface Interval {
+  readonly kind: 'interval';
+  readonly from: Expression;
+  readonly to: Expression;
+  readonly includesFrom: boolean;
+  readonly includesTo: boolean;
+}
+
+/** Values or points with commas between them, or a set in `braces`. 2, 5, 8, … `continues`. */
+export interface List {
+  readonly kind: 'list';
+  readonly items: readonly Statement[];
+  readonly braces: boolean;
+  readonly continues: boolean;
+}
+
+export interface Ratio {
+  readonly kind: 'ratio';
+  readonly terms: readonly Expression[];
 }
 
 /** From loosest to tightest: `lines` (a semicolon or new line), `comma`, `or`, `and`, `union`. */
@@ -67,4 +125,4 @@ export interface Compound {
   readonly parts: readonly Statement[];
 }
 
-export type Statement = Expression | Relation | Enclosure | Compound;
+export type Statement = Expression | Relation | Point | Interval | List | Ratio | Compound;

@@ -1,7 +1,20 @@
-import type { Expression, Statement } from './tree';
+import type { Expression, ExpressionOf, Statement } from './tree';
+
+const STATEMENT_KINDS: ReadonlySet<Statement['kind']> = new Set([
+  'relation',
+  'point',
+  'interval',
+  'list',
+  'ratio',
+  'compound',
+]);
 
 export function isExpression(tree: Statement): tree is Expression {
-  return tree.kind !== 'relation' && tree.kind !== 'enclosure' && tree.kind !== 'compound';
+  return !STATEMENT_KINDS.has(tree.kind);
+}
+
+function expressionsIn(tree: Statement): readonly Expression[] {
+  return isExpression(tree) ? [tree] : childrenOf(tree);
 }
 
 /** The outermost expressions inside a tree, in reading order. */
@@ -9,16 +22,20 @@ export function childrenOf(tree: Statement): readonly Expression[] {
   switch (tree.kind) {
     case 'number':
     case 'mixed':
+    case 'recurring':
     case 'variable':
     case 'constant':
       return [];
     case 'sum':
+    case 'ratio':
       return tree.terms;
     case 'product':
       return tree.factors;
     case 'negate':
     case 'plusMinus':
     case 'percent':
+    case 'factorial':
+    case 'degrees':
       return [tree.operand];
     case 'fraction':
       return [tree.numerator, tree.denominator];
@@ -31,30 +48,51 @@ export function childrenOf(tree: Statement): readonly Expression[] {
     case 'log':
       return tree.base ? [tree.base, tree.argument] : [tree.argument];
     case 'call':
+    case 'combination':
       return [tree.argument];
+    case 'subscript':
+      return [tree.index];
+    case 'apply':
+      return tree.arguments;
+    case 'choose':
+      return [tree.n, tree.r];
+    case 'summation':
+      return [tree.from, tree.to, tree.term];
+    case 'piecewise':
+      return tree.pieces.flatMap(({ value, condition }) => [value, ...expressionsIn(condition)]);
     case 'relation':
       return tree.sides;
-    case 'enclosure':
-      return tree.items;
+    case 'point':
+      return tree.coordinates;
+    case 'interval':
+      return [tree.from, tree.to];
+    case 'list':
+      return tree.items.flatMap(expressionsIn);
     case 'compound':
-      return tree.parts.flatMap((part) => (isExpression(part) ? [part] : childrenOf(part)));
+      return tree.parts.flatMap(expressionsIn);
   }
 }
 
 function withChanged(tree: Statement, change: (child: Expression) => Expression): Statement {
+  const changePart = (part: Statement): Statement =>
+    isExpression(part) ? change(part) : withChanged(part, change);
   switch (tree.kind) {
     case 'number':
     case 'mixed':
+    case 'recurring':
     case 'variable':
     case 'constant':
       return tree;
     case 'sum':
+    case 'ratio':
       return { ...tree, terms: tree.terms.map((term) => change(term)) };
     case 'product':
       return { ...tree, factors: tree.factors.map((factor) => change(factor)) };
     case 'negate':
     case 'plusMinus':
     case 'percent':
+    case 'factorial':
+    case 'degrees':
       return { ...tree, operand: change(tree.operand) };
     case 'fraction':
       return { ...tree, numerator: change(tree.numerator), denominator: change(tree.denominator) };
@@ -67,16 +105,34 @@ function withChanged(tree: Statement, change: (child: Expression) => Expression)
     case 'log':
       return { ...tree, base: tree.base && change(tree.base), argument: change(tree.argument) };
     case 'call':
+    case 'combination':
       return { ...tree, argument: change(tree.argument) };
-    case 'relation':
-      return { ...tree, sides: tree.sides.map((side) => change(side)) };
-    case 'enclosure':
-      return { ...tree, items: tree.items.map((item) => change(item)) };
-    case 'compound':
+    case 'subscript':
+      return { ...tree, index: change(tree.index) };
+    case 'apply':
+      return { ...tree, arguments: tree.arguments.map((argument) => change(argument)) };
+    case 'choose':
+      return { ...tree, n: change(tree.n), r: change(tree.r) };
+    case 'summation':
+      return { ...tree, from: change(tree.from), to: change(tree.to), term: change(tree.term) };
+    case 'piecewise':
       return {
         ...tree,
-        parts: tree.parts.map((part) => (isExpression(part) ? change(part) : withChanged(part, change))),
+        pieces: tree.pieces.map(({ value, condition }) => ({
+          value: change(value),
+          condition: changePart(condition),
+        })),
       };
+    case 'relation':
+      return { ...tree, sides: tree.sides.map((side) => change(side)) };
+    case 'point':
+      return { ...tree, coordinates: tree.coordinates.map((coordinate) => change(coordinate)) };
+    case 'interval':
+      return { ...tree, from: change(tree.from), to: change(tree.to) };
+    case 'list':
+      return { ...tree, items: tree.items.map(changePart) };
+    case 'compound':
+      return { ...tree, parts: tree.parts.map(changePart) };
   }
 }
 
@@ -105,11 +161,32 @@ export function nodesOf(tree: Statement): Expression[] {
   return nodes;
 }
 
-/** The names of the variables, sorted, each once. */
+/** The names of the variables, sorted, each once. The index of a Σ is not one, nor the a of a_n. */
 export function variablesOf(tree: Statement): string[] {
   const names = new Set<string>();
-  for (const node of nodesOf(tree)) if (node.kind === 'variable') names.add(node.name);
+  const visit = (node: Statement, bound: string): void => {
+    if (node.kind === 'variable' && !bound.includes(node.name)) names.add(node.name);
+    for (const child of childrenOf(node))
+      visit(child, node.kind === 'summation' && child === node.term ? bound + node.index : bound);
+  };
+  visit(tree, '');
   return [...names].sort();
+}
+
+/** The letters that a tree uses as functions, sorted, each once. */
+export function functionsOf(tree: Statement): string[] {
+  const names = nodesOf(tree).flatMap((node) =>
+    node.kind === 'apply' ? node.name : node.kind === 'combination' ? node.names : [],
+  );
+  return [...new Set(names)].sort();
+}
+
+/** Makes x_1 and v_f variables of those names, for where a subscript only tells two unknowns apart. */
+export function subscriptsAsVariables<Tree extends Statement>(tree: Tree): Tree {
+  if (tree.kind !== 'subscript') return mapChildren(tree, subscriptsAsVariables);
+  const { name, index, span } = tree as ExpressionOf<'subscript'>;
+  const label = index.kind === 'number' ? index.digits : index.kind === 'variable' ? index.name : null;
+  return label === null ? tree : ({ kind: 'variable', name: `${name}_${label}`, span } as Tree);
 }
 
 function sameValue(a: unknown, b: unknown): boolean {
@@ -117,6 +194,7 @@ function sameValue(a: unknown, b: unknown): boolean {
   if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
   if (Array.isArray(a) && Array.isArray(b) && a.length !== b.length) return false;
   const [left, right] = [a as Record<string, unknown>, b as Record<string, unknown>];
+  if (left['inverse'] !== right['inverse']) return false;
   return Object.keys(left).every(
     (key) => key === 'span' || key === 'added' || sameValue(left[key], right[key]),
   );

@@ -1,19 +1,22 @@
 /** Longest first, so that a regular expression made of them takes the longest. */
-export const NAMES = 'infinity|sqrt|cbrt|root|sin|cos|tan|log|abs|exp|inf|ln|pi';
+export const NAMES =
+  'infinity|arcsin|arccos|arctan|cosec|asin|acos|atan|sqrt|cbrt|root|sin|cos|tan|sec|csc|cot|log|abs|exp|inf|ncr|npr|ln|pi';
 
 const NAME = new RegExp(NAMES, 'gi');
 /** A name as maths uses it: before a bracket or one letter, as in 2xsqrt(3) and sinx. */
-const NAME_IN_USE = new RegExp(`(${NAMES})$|(sqrt|sin|cos|tan|log|ln)(?=.$|sin|cos)|pi`, 'gi');
-const WORDS_WITH_NAMES = /^(cost|sine|tank|logs|using|pies?|pints?)$/i;
+const NAME_IN_USE = new RegExp(
+  `(${NAMES})$|(sqrt|(?:arc)?(?:sin|cos|tan)|cosec|sec|csc|cot|log|ln)(?=.$|sin|cos)|pi`,
+  'gi',
+);
+const WORDS_WITH_NAMES = /^(cost|secs|sine|tank|logs|using|pies?|pints?)$/i;
 const SHORT_WORDS = new Set(
   (
     'add all an any are as at be but by can cm did do for ft get had has he her his how if in is it its kg km lb ' +
     'let mph no not now of off old on one out per set she six so sum ten the to try two up use was we why yes you'
   ).split(' '),
 );
-/** Functions that we do not read; as letters, "cot(x)" would pass for c·o·t·x. */
-const UNKNOWN_FUNCTION =
-  /^(a(rc)?(sin|cos|tan)|(sin|cos|tan)h|sec|csc|cot|lim|lg|mod|gcd|gcf|lcm|lcd|max|min)/i;
+/** Functions that we do not read; as letters, "sinh(x)" would pass for sin(h)·x. */
+const UNKNOWN_FUNCTION = /^(arc(sec|csc|cot)|(a|arc)?(sin|cos|tan)h|lim|lg|mod|gcd|gcf|lcm|lcd|max|min)/i;
 
 function isAlphabetical(letters: string): boolean {
   return [...letters].sort().join('') === letters;

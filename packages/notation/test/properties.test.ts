@@ -12,7 +12,7 @@ function expressions(algebra) {
     fc.tuple(whole, whole).map((parts) => notation.number(parts.join('.'))),
     fc.record({ kind: fc.constant('mixed'), whole, numerator: whole, denominator: whole }),
     fc.constantFrom('pi', 'e').map(notation.constant),
-    ...(algebra ? [fc.constantFrom(...'xxyabsplniortE', 'x_1').map(notation.variable)] : []),
+    ...(algebra ? [fc.constantFrom(...'xxyabsplniortE').map(notation.variable)] : []),
   ];
   return fc.letrec((tie) => {
     const node = tie('node');
@@ -45,7 +45,7 @@ it.each([
     fc.property(expressions(algebra), (tree) => {
       const text = print(tree);
       fc.pre(text.length <= notation.MAX_CALCULATION_LENGTH);
-      const parsed = read(text);
+      const parsed = read(text, { imaginary: false });
       expect(parsed.ok && sameTree(parsed.tree, tree), text).toBe(true);
     }),
     RUNS,
