@@ -39,7 +39,7 @@ function withDecimals(answer: Statement, write: (value: Expression) => string): 
   const [letter, value] = isEquation(answer) ? answer.sides : [];
   if (letter && value) return `${print(letter)} = ${write(value)}`;
   const numbers =
-    answer.kind === 'relation' ? answer.sides : answer.kind === 'enclosure' ? answer.items : null;
+    answer.kind === 'relation' ? answer.sides : answer.kind === 'point' ? answer.coordinates : null;
   if (numbers?.every((side) => side.kind === 'variable' || write(side) === print(side))) return print(answer);
   throw new Decline('unsupported', 'Only single values can be rounded. Remove the request for decimals.');
 }

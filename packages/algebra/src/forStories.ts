@@ -14,7 +14,7 @@ export * from './outcome';
 export * from './steps/step';
 export * from './task';
 export * from './toolkit';
-export { isOne } from './expressions/term';
+export { isOne } from './core/term';
 export { fromText } from './steps/fromText';
 export { separateRounding } from './wording';
 export { lookalikeIn } from './wording/lookalikes';

@@ -2,7 +2,7 @@ import { isExpression, print, type Statement } from '@algebra-photo-solver/notat
 import type { Worked } from './answers/answer';
 import { checkAnswer } from './check';
 import { Decline } from './core/decline';
-import { kindOf } from './expressions/topic';
+import { kindOf } from './topics/expressions/kinds';
 import { type Outcome, orDeclined, solved } from './outcome';
 import { fromText } from './steps/fromText';
 import type { ProblemType } from './types';

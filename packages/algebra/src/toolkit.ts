@@ -1,4 +1,4 @@
 // What a topic or a story may use to work its parts.
-export { solveEquation, solveSystem } from './equations';
-export { simplified, simplifySteps } from './expressions/simplify';
+export { solveEquation, solveSystem } from './parts';
+export { simplified, simplifySteps } from './simplifying/simplify';
 export { workTask } from './workTask';

@@ -2,8 +2,8 @@ import { isExpression, type Statement } from '@algebra-photo-solver/notation';
 import type { Worked } from './answers/answer';
 import { inAskedForm } from './askedForm';
 import { withinBudget } from './core/limits';
-import { workStatement } from './equations';
-import { workExpression } from './expressions/workExpression';
+import { workStatement } from './parts';
+import { workExpression } from './topics/expressions/workExpression';
 import { fromText } from './steps/fromText';
 import type { Task } from './task';
 

@@ -1,5 +1,5 @@
 import { print } from '@algebra-photo-solver/notation';
-import { describe, intervalNotation, isEmpty } from '../inequalities/region';
+import { describe, intervalNotation, isEmpty } from '../solving/region';
 import type { AnswerOf } from './answer';
 
 export function printRegion({ region, unknown, asIntervals }: AnswerOf<'region'>): string {

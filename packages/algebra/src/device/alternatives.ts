@@ -9,8 +9,8 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { withinBudget } from '../core/limits';
-import { hasComplexRoots, methodsFor, unknownsFor } from '../equations';
-import { polynomialDivisionOf } from '../expressions/longDivision';
+import { hasComplexRoots, methodsFor, unknownsFor } from '../parts';
+import { polynomialDivisionOf } from '../topics/expressions/longDivision';
 import { solve } from '../solve';
 import type { Outcome } from '../outcome';
 import type { Method, Task } from '../types';

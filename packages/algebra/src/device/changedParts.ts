@@ -59,7 +59,7 @@ function newParts(before: Statement | undefined, after: Statement): readonly Exp
 export function changedParts(previousMath: string, tree: Statement): Set<Expression> {
   const imaginary = nodesOf(tree).some((node) => node.kind === 'constant' && node.name === 'i');
   const previous = parse(previousMath, { imaginary });
-  if (!previous.ok || (previous.tree.kind !== tree.kind && tree.kind === 'enclosure')) return new Set();
+  if (!previous.ok || (previous.tree.kind !== tree.kind && tree.kind === 'interval')) return new Set();
   const parts = new Set(newParts(previous.tree, tree));
   const isCheckLine = !isExpression(tree) && hasVariable(previous.tree) && !hasVariable(tree);
   const isAllNew = (isExpression(tree) ? [tree] : childrenOf(tree)).every((part) => parts.has(part));

@@ -9,9 +9,9 @@ import {
 } from '@algebra-photo-solver/notation';
 import { numberValue } from '../core/numbers';
 import { substitute } from '../core/substitute';
-import { contextFor, involves } from '../equations/line';
-import { solveEquation } from '../equations/solver';
-import { isZero, toNumber } from '../equations/values';
+import { contextFor, involves } from '../solving/line';
+import { solveEquation } from '../solving/solver';
+import { isZero, toNumber } from '../solving/values';
 import { NO_TASK } from '../task';
 import { axisAround } from './axis';
 import { type Plot, plotOf } from './plotter';

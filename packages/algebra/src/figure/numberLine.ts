@@ -1,7 +1,7 @@
 import { print } from '@algebra-photo-solver/notation';
-import { lineText } from '../equations/moves';
-import { toNumber } from '../equations/values';
-import { describe, intervalsOf, isEmpty, type Region } from '../inequalities/region';
+import { lineText } from '../solving/moves';
+import { toNumber } from '../solving/values';
+import { describe, intervalsOf, isEmpty, type Region } from '../solving/region';
 import { axisAround } from './axis';
 import type { NumberLine } from './types';
 

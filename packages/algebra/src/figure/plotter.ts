@@ -1,6 +1,6 @@
 import { type Expression, fraction, number } from '@algebra-photo-solver/notation';
 import { hasVariable } from '../core/shape';
-import { rationalOf, toNumber } from '../equations/values';
+import { rationalOf, toNumber } from '../solving/values';
 
 export type Plot = (x: number) => number;
 

@@ -8,9 +8,9 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { contains } from '../core/shape';
-import { anyOf } from '../equations/moves';
-import { withoutPlusMinus } from '../equations/workStatement';
-import { type End, intervalAsRelation } from '../inequalities/region';
+import { anyOf } from '../solving/moves';
+import { withoutPlusMinus } from '../workStatement';
+import { type End, intervalAsRelation } from '../solving/region';
 
 export function isChainOfEquals(line: Statement): boolean {
   return line.kind === 'relation' && line.signs.every((sign) => sign === '=' || sign === '≈');

@@ -3,13 +3,13 @@ import { fromPolynomial, toPolynomial } from '../core/convert';
 import { Decline } from '../core/decline';
 import { listed } from '../core/listed';
 import { contains, hasVariable, isEquation, opposite } from '../core/shape';
-import type { Context } from '../equations/line';
-import { lineText } from '../equations/moves';
-import { rejection } from '../equations/puttingBack';
-import { insideBars } from '../equations/rules/absolute';
-import { solveEquation } from '../equations/solver';
-import { splitTerm } from '../equations/terms';
-import { isZero } from '../equations/values';
+import type { Context } from '../solving/line';
+import { lineText } from '../solving/moves';
+import { rejection } from '../solving/puttingBack';
+import { insideBars } from '../solving/rules/absolute';
+import { solveEquation } from '../solving/solver';
+import { splitTerm } from '../solving/terms';
+import { isZero } from '../solving/values';
 import {
   describe,
   isEmpty,
@@ -20,8 +20,8 @@ import {
   type Region,
   union,
   without,
-} from '../inequalities/region';
-import { balanceOf } from '../systems/numbered';
+} from '../solving/region';
+import { balanceOf } from '../topics/systems/numbered';
 import { isSolvedForm } from '../core/shape';
 import { misreadingsOf, type Slip, slipsFrom } from './slips';
 

@@ -15,9 +15,9 @@ import {
 import { fromPolynomial, toPolynomial } from '../core/convert';
 import { numberTree } from '../core/numbers';
 import { hasVariable, keyOf, opposite, termsOf } from '../core/shape';
-import { replaceParts } from '../equations/line';
-import { multiplied, splitTerm } from '../equations/terms';
-import { isOrdering, isZero, rationalOf, reversed } from '../equations/values';
+import { replaceParts } from '../solving/line';
+import { multiplied, splitTerm } from '../solving/terms';
+import { isOrdering, isZero, rationalOf, reversed } from '../solving/values';
 
 /** What a line would turn into after a common mistake, and the words for that mistake. */
 export interface Slip {

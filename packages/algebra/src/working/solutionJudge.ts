@@ -2,12 +2,12 @@ import { type Expression, print, type Statement } from '@algebra-photo-solver/no
 import { Decline } from '../core/decline';
 import { numeralValue } from '../core/numbers';
 import { hasImaginary, hasVariable, isEquation } from '../core/shape';
-import { solveAndCheck } from '../equations/conclusion';
-import { type Context, contextFor } from '../equations/line';
-import { toSteps } from '../equations/moves';
-import { solveEquation } from '../equations/solver';
-import { simplest, toNumber } from '../equations/values';
-import { workStatement } from '../equations/workStatement';
+import { solveAndCheck } from '../solving/solveAndCheck';
+import { type Context, contextFor } from '../solving/line';
+import { toSteps } from '../solving/moves';
+import { solveEquation } from '../solving/solver';
+import { simplest, toNumber } from '../solving/values';
+import { workStatement } from '../workStatement';
 import {
   intersection,
   isEmpty,
@@ -17,8 +17,8 @@ import {
   type Region,
   union,
   without,
-} from '../inequalities/region';
-import { solveInequality } from '../inequalities/solver';
+} from '../solving/region';
+import { solveInequality } from '../topics/inequalities/solver';
 import type { Step, Task } from '../types';
 import { isSolvedForm } from '../core/shape';
 import { asMeant, isChainOfEquals, isSet } from './asMeant';

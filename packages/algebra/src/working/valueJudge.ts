@@ -9,9 +9,9 @@ import {
 import { sameSolutions, sameValue } from '../check';
 import { Decline } from '../core/decline';
 import { hasVariable, keyOf } from '../core/shape';
-import { involves } from '../equations/line';
-import { workStatement } from '../equations/workStatement';
-import { workExpression } from '../expressions/workExpression';
+import { involves } from '../solving/line';
+import { workStatement } from '../workStatement';
+import { workExpression } from '../topics/expressions/workExpression';
 import type { Task, Verdict, Worked } from '../types';
 import type { Judge } from './judge';
 import { slipsFrom } from './slips';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { solve } from '../../src';
-import { hasComplexRoots, methodsFor, unknownsFor } from '../../src/equations';
+import { hasComplexRoots, methodsFor, unknownsFor } from '../../src/parts';
 import { answerTo, read, solved } from './support';
 
 const COMPLEX = 'allow complex solutions';

@@ -2,8 +2,8 @@ import { compound, parse, print, splitProse } from '@algebra-photo-solver/notati
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sameSolutions } from '../../src/check';
-import { ALL_REALS, MAY_ADD_ROOTS, toSteps } from '../../src/equations/moves';
-import { solveStatement } from '../../src/equations/workStatement';
+import { ALL_REALS, MAY_ADD_ROOTS, toSteps } from '../../src/solving/moves';
+import { solveStatement } from '../../src/workStatement';
 import { STATEMENTS, SYSTEMS } from './arbitraries';
 import { linesOf, read, solved } from './support';
 

@@ -1,29 +1,25 @@
 import { describe, expect, it } from 'vitest';
-import { contextFor, Line } from '../../src/equations/line';
-import { lineText } from '../../src/equations/moves';
-import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from '../../src/equations/rules/absolute';
-import { condenseLogarithms } from '../../src/equations/rules/condense';
-import {
-  clearDenominators,
-  clearNumberFractions,
-  crossMultiply,
-} from '../../src/equations/rules/denominators';
-import { isolateBlock } from '../../src/equations/rules/isolate';
-import { bringPowerDown, changeBase, removeLogarithm } from '../../src/equations/rules/logarithm';
-import { factorLeft, standardForm, zeroProduct } from '../../src/equations/rules/polynomial';
-import { takeRoot } from '../../src/equations/rules/powers';
+import { contextFor, Line } from '../../src/solving/line';
+import { lineText } from '../../src/solving/moves';
+import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from '../../src/solving/rules/absolute';
+import { condenseLogarithms } from '../../src/solving/rules/condense';
+import { clearDenominators, clearNumberFractions, crossMultiply } from '../../src/solving/rules/denominators';
+import { isolateBlock } from '../../src/solving/rules/isolate';
+import { bringPowerDown, changeBase, removeLogarithm } from '../../src/solving/rules/logarithm';
+import { factorLeft, standardForm, zeroProduct } from '../../src/solving/rules/polynomial';
+import { takeRoot } from '../../src/solving/rules/powers';
 import {
   completeTheSquare,
   perfectSquareOnTheLeft,
   quadraticFormula,
-} from '../../src/equations/rules/quadratic';
-import { exponentsToRoots, negativeEvenRoot, removeRadical } from '../../src/equations/rules/radical';
-import { substituteLetter } from '../../src/equations/rules/substitution';
-import { tidySides, workOutNumbers, workOutRight } from '../../src/equations/rules/tidy';
-import { equatePowers, separatePowers } from '../../src/equations/rules/unknownExponent';
-import { unknownIsGone } from '../../src/equations/rules/verdict';
-import { solveEquation } from '../../src/equations/solver';
-import { asOneFraction } from '../../src/inequalities/oneFraction';
+} from '../../src/solving/rules/quadratic';
+import { exponentsToRoots, negativeEvenRoot, removeRadical } from '../../src/solving/rules/radical';
+import { substituteLetter } from '../../src/solving/rules/substitution';
+import { tidySides, workOutNumbers, workOutRight } from '../../src/solving/rules/tidy';
+import { equatePowers, separatePowers } from '../../src/solving/rules/unknownExponent';
+import { unknownIsGone } from '../../src/solving/rules/verdict';
+import { solveEquation } from '../../src/solving/solver';
+import { asOneFraction } from '../../src/topics/inequalities/oneFraction';
 import { read } from './support';
 
 const substitution = (line) => substituteLetter(line, solveEquation);

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { MAY_ADD_ROOTS } from '../../src/equations/moves';
+import { MAY_ADD_ROOTS } from '../../src/solving/moves';
 import { linesOf, solved, wordsOf } from './support';
 
 it('solves 2x + 3 = 11 in three steps that use its numbers', () => {

@@ -1,12 +1,12 @@
 import { print } from '@algebra-photo-solver/notation';
 import { describe, expect, it } from 'vitest';
-import { SIMPLIFYING } from '../../src/expressions/engine/order';
-import { Signs } from '../../src/expressions/engine/signs';
-import { siteOf } from '../../src/expressions/engine/site';
-import { simplified } from '../../src/expressions/simplify';
+import { SIMPLIFYING } from '../../src/simplifying/engine/order';
+import { Signs } from '../../src/simplifying/engine/signs';
+import { siteOf } from '../../src/simplifying/engine/site';
+import { simplified } from '../../src/simplifying/simplify';
 import { tree } from './support';
 
-const modules = import.meta.glob('../../src/expressions/rules/*.ts', { eager: true });
+const modules = import.meta.glob('../../src/simplifying/rules/*.ts', { eager: true });
 const rules = Object.assign({}, ...Object.values(modules));
 
 /** What one rule writes at the first place where it fits. An empty list means that it left the text alone. */

@@ -1,8 +1,8 @@
 import { print } from '@algebra-photo-solver/notation';
 import { describe, expect, it } from 'vitest';
 import { solve } from '../../src';
-import { factorSteps } from '../../src/expressions/factor/steps';
-import { simplifySides } from '../../src/expressions/simplify';
+import { factorSteps } from '../../src/factoring/steps';
+import { simplifySides } from '../../src/simplifying/simplify';
 import { linesFor, tree } from './support';
 
 const stepsOf = (problem, note = '') => solve(problem, note).steps;

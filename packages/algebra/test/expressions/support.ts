@@ -1,5 +1,5 @@
 import { parse, print } from '@algebra-photo-solver/notation';
-import { simplifySteps } from '../../src/expressions/simplify';
+import { simplifySteps } from '../../src/simplifying/simplify';
 
 export function tree(text, imaginary = false) {
   const parsed = parse(text, { imaginary });

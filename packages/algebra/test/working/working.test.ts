@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { markOf, solve } from '../../src';
-import { lineText } from '../../src/equations/moves';
-import { solveStatement } from '../../src/equations/workStatement';
+import { lineText } from '../../src/solving/moves';
+import { solveStatement } from '../../src/workStatement';
 import { STATEMENTS } from '../equations/arbitraries';
 import { read, solved } from '../equations/support';
 

@@ -1,0 +1,88 @@
+import {
+  call,
+  type Expression,
+  type ExpressionOf,
+  fraction,
+  negate,
+  sum,
+} from '@algebra-photo-solver/notation';
+import { raised } from '../../core/convert';
+import { signOf } from '../../core/constants';
+import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
+import { rootOf } from '../../core/roots';
+import { baseOf, contains, hasVariable, keyOf } from '../../core/shape';
+import { move, type Rule } from '../engine/rule';
+import { fromParts, fromTerm, isImaginaryUnit, partsOf, productOf, termOf } from '../../core/term';
+
+function isAbsolute(node: Expression): node is ExpressionOf<'call'> {
+  return node.kind === 'call' && node.name === 'abs';
+}
+
+/** |3 - 4i| → √(3^2 + (-4)^2) */
+function modulusOf(complex: Expression): Expression {
+  const terms = complex.kind === 'sum' ? complex.terms : [complex];
+  const isImaginary = (term: Expression): boolean => partsOf(term).above.some(isImaginaryUnit);
+  const withoutI = (term: Expression): Expression => {
+    const parts = partsOf(term);
+    return fromParts({ ...parts, above: parts.above.filter((factor) => !isImaginaryUnit(factor)) });
+  };
+  const parts = [terms.filter((term) => !isImaginary(term)), terms.filter(isImaginary).map(withoutI)];
+  return rootOf(sum(parts.map((part) => raised(sum(part), 2))), 2);
+}
+
+/** |-3| → 3, |1 - √2| → -(1 - √2), and |-2x^2y| → 2x^2|y| */
+export const simplifyAbsoluteValue: Rule = ({ node }, { signs, radians }) => {
+  if (!isAbsolute(node)) return null;
+  const { argument } = node;
+  const value = numberValue(argument);
+  if (value) return [move('absoluteValue', numberTree(value.abs(), hasDecimal(node)))];
+  if (contains(argument, isImaginaryUnit)) {
+    const modulus = modulusOf(argument);
+    return hasVariable(argument) || contains(modulus, isImaginaryUnit) ? null : [move('modulus', modulus)];
+  }
+  const sign = signs.isNonNegative(argument) ? 1 : hasVariable(argument) ? null : signOf(argument, radians);
+  if (sign !== null)
+    return [
+      sign < 0
+        ? move('absoluteOfNegative', negate(argument), argument)
+        : move('dropBars', argument, argument),
+    ];
+  const { coefficient, above, below } = termOf(argument);
+  if (coefficient.isOne() && below.length === 0 && !above.some((factor) => signs.isNonNegative(factor)))
+    return null;
+  const side = (factors: readonly Expression[]): Expression[] => {
+    const barred = factors.filter((factor) => !signs.isNonNegative(factor));
+    return [
+      ...factors.filter((factor) => !barred.includes(factor)),
+      ...(barred.length > 0 ? [call('abs', productOf(barred))] : []),
+    ];
+  };
+  return [
+    move(
+      'splitAbsolute',
+      fromTerm({ coefficient: coefficient.abs(), above: side(above), below: side(below) }, hasDecimal(node)),
+    ),
+  ];
+};
+
+/** |x||y| → |xy|, and |x^3|/|x| → |x^3/x| */
+export const mergeAbsoluteValues: Rule = ({ node }) => {
+  if (node.kind !== 'product' && node.kind !== 'fraction') return null;
+  const { negative, above, below } = partsOf(node);
+  const inside = (factors: readonly Expression[]): Expression[] =>
+    factors.filter(isAbsolute).map(({ argument }) => argument);
+  const [tops, bottoms] = [inside(above), inside(below)];
+  const basesOf = (factors: readonly Expression[]): string[] =>
+    partsOf(productOf(factors)).above.map((factor) => keyOf(baseOf(factor)));
+  const divides = basesOf(tops).some((base) => base !== '1' && basesOf(bottoms).includes(base));
+  if (!divides && (tops.length < 2 || tops.some(({ kind }) => kind === 'sum'))) return null;
+  const merged = call('abs', divides ? fraction(productOf(tops), productOf(bottoms)) : productOf(tops));
+  const outside = (factors: readonly Expression[]): Expression[] =>
+    factors.filter((factor) => !isAbsolute(factor));
+  return [
+    move(
+      'mergeAbsolute',
+      fromParts({ negative, above: [...outside(above), merged], below: divides ? outside(below) : below }),
+    ),
+  ];
+};

@@ -1,0 +1,171 @@
+import { type Expression, negate, number, product, sum } from '@algebra-photo-solver/notation';
+import { raised } from '../../core/convert';
+import { MAX_TERMS, tooLarge } from '../../core/limits';
+import { numberValue } from '../../core/numbers';
+import { contains, keyOf, opposite, termsOf, unsigned } from '../../core/shape';
+import { type Context, type Move, move, type Rule } from '../engine/rule';
+import { isWithin, type Site } from '../engine/site';
+import {
+  fromParts,
+  fromTerm,
+  isImaginaryUnit,
+  isNumeral,
+  isOne,
+  partsOf,
+  signed,
+  termOf,
+} from '../../core/term';
+import { mayExpand, mayExpandAtLast } from './bracketPlaces';
+
+const HIGHEST_BINOMIAL_POWER = 20n;
+const HIGHEST_OTHER_POWER = 5n;
+
+/** One product of a distribution, before it is worked out. */
+function timesLine(left: Expression, right: Expression): Expression {
+  if (left.kind === 'negate') return negate(product([left.operand, right], true));
+  return signed(right.kind === 'negate', product([left, unsigned(right)], true));
+}
+
+/** So that the terms of one polynomial match: (1/4)x^2 + (1/3)x, not x^2/4 + (1/3)x. */
+function withCoefficientInFront(tree: Expression): Expression {
+  if (unsigned(tree).kind !== 'fraction') return tree;
+  const term = termOf(tree);
+  return term.below.length > 0 || term.above.some(({ kind }) => kind === 'sum') ? tree : fromTerm(term);
+}
+
+function workedOut(terms: readonly Expression[], { simplify }: Context): Expression {
+  if (terms.length > MAX_TERMS) throw tooLarge('The polynomial is');
+  return sum(terms.flatMap((term) => termsOf(simplify(term))).map(withCoefficientInFront));
+}
+
+/** Where multiplying out is a small part of the work, as in a fraction or in 6(3y - 1) + y, it takes one line. */
+function paceAt(site: Site, context: Context): Context {
+  const { above } = partsOf(site.node);
+  const isByNumber = above.length === 2 && above.some(isNumeral);
+  const isMinor = isWithin(
+    site,
+    ({ node }) => node.kind === 'fraction' || (isByNumber && node.kind === 'sum'),
+  );
+  return isMinor ? { ...context, brief: true } : context;
+}
+
+function linesFor(first: Move, context: Context): Move[] {
+  const result = workedOut(termsOf(first.result), context);
+  if (context.brief) return [{ ...first, result }];
+  const squaresI = termsOf(first.result).some((term) => {
+    const imaginary = partsOf(term).above.filter((factor) => contains(factor, isImaginaryUnit));
+    return imaginary.length > 1 || imaginary.some(({ kind }) => kind === 'power');
+  });
+  return [first, move('multiplyOut', result, squaresI ? ', using i^2 = -1' : '')];
+}
+
+/** The a and b of (a + b)(a - b), in whatever order it is written. */
+function conjugateTerms(
+  left: readonly Expression[],
+  right: readonly Expression[],
+): [Expression, Expression] | null {
+  const shared = left.find((term) => right.some((other) => keyOf(other) === keyOf(term)));
+  const flipped = left.find((term) => right.some((other) => keyOf(other) === keyOf(opposite(term))));
+  return left.length === 2 && right.length === 2 && shared && flipped && shared !== flipped
+    ? [unsigned(shared), unsigned(flipped)]
+    : null;
+}
+
+function multiplySums(left: Expression, right: Expression, context: Context): Move[] {
+  const [firsts, seconds] = [termsOf(left), termsOf(right)];
+  const pair = conjugateTerms(firsts, seconds);
+  if (pair)
+    return linesFor(
+      move('conjugates', sum([raised(pair[0], 2), negate(raised(pair[1], 2))]), ...pair),
+      context,
+    );
+  const products = firsts.flatMap((first) => seconds.map((second) => timesLine(first, second)));
+  return linesFor(
+    move(products.length === 4 ? 'foil' : 'multiplyPolynomials', sum(products), left, right),
+    context,
+  );
+}
+
+function expandProduct(node: Expression, context: Context): Move[] | null {
+  if (unsigned(node).kind !== 'product') return null;
+  const { negative, above, below } = partsOf(node);
+  const first = above.findIndex(({ kind }) => kind === 'sum');
+  const second = above.findIndex(({ kind }, place) => kind === 'sum' && place > first);
+  const [bracket, other] = [above[first], above[second]];
+  if (!bracket) return null;
+  const rest = above.filter((_, place) => place !== first && place !== second);
+  const multiplier = context.simplify(
+    fromParts({ negative: false, above: rest.filter(({ kind }) => kind !== 'sum'), below }),
+  );
+  if (!other) {
+    const factor = negative ? opposite(multiplier) : multiplier;
+    return linesFor(
+      move('distribute', sum(termsOf(bracket).map((term) => timesLine(factor, term))), factor),
+      context,
+    );
+  }
+  const outside = (result: Expression): Expression => {
+    const brackets = [result, ...rest.filter(({ kind }) => kind === 'sum')];
+    return signed(negative, product(isOne(multiplier) ? brackets : [multiplier, ...brackets]));
+  };
+  return multiplySums(bracket, other, context).map((line) => ({ ...line, result: outside(line.result) }));
+}
+
+function binomialTerms(a: Expression, b: Expression, exponent: number): Expression[] {
+  const terms: Expression[] = [];
+  for (let k = 0, choose = 1; k <= exponent; choose = (choose * (exponent - k)) / ++k) {
+    const powers = [
+      k < exponent ? [raised(a, exponent - k)] : [],
+      k > 0 ? [raised(unsigned(b), k)] : [],
+    ].flat();
+    const term = product(choose === 1 ? powers : [number(choose), ...powers], true);
+    terms.push(signed(b.kind === 'negate' && k % 2 === 1, term));
+  }
+  return terms;
+}
+
+function expandPowerOfSum(node: Expression, context: Context): Move[] | null {
+  if (node.kind !== 'power' || node.base.kind !== 'sum') return null;
+  const exponent = numberValue(node.exponent);
+  if (!exponent?.isInteger() || exponent.numerator < 2n) return null;
+  const [a, b, third] = node.base.terms;
+  if (exponent.numerator > (third ? HIGHEST_OTHER_POWER : HIGHEST_BINOMIAL_POWER))
+    throw tooLarge('The exponent is');
+  const times = Number(exponent.numerator);
+  if (!a || !b || third) {
+    const rest = times > 2 ? [raised(node.base, times - 2)] : [];
+    const squared = multiplySums(node.base, node.base, context);
+    return [
+      move('powerAsProduct', product([node.base, node.base, ...rest])),
+      ...squared.map((line) => ({ ...line, result: product([line.result, ...rest]) })),
+    ];
+  }
+  const isDifference = b.kind === 'negate';
+  const square = isDifference ? 'squareOfDifference' : 'squareOfSum';
+  const cube = isDifference ? 'cubeOfDifference' : 'cubeOfSum';
+  const rule = times === 2 ? square : times === 3 ? cube : 'binomialTheorem';
+  return linesFor(move(rule, sum(binomialTerms(a, b, times)), a, unsigned(b), node.exponent), context);
+}
+
+/** 3(x + 4) → 3 × x + 3 × 4 → 3x + 12, and one bracket times another. */
+export const distribute: Rule = (site, context) => {
+  const body = unsigned(site.node);
+  const hasBracket =
+    body.kind === 'product' && body.factors.some((factor) => unsigned(factor).kind === 'sum');
+  return hasBracket && mayExpand(site) ? expandProduct(site.node, paceAt(site, context)) : null;
+};
+
+/** (x + 3)^2 → x^2 + 2 × x × 3 + 3^2 → x^2 + 6x + 9 */
+export const expandPower: Rule = (site, context) =>
+  site.node.kind === 'power' && site.node.base.kind === 'sum' && mayExpand(site)
+    ? expandPowerOfSum(site.node, paceAt(site, context))
+    : null;
+
+/** 3(5 - √5)/20 → (15 - 3√5)/20, once nothing can cancel or come out of a root. Algebraic fractions stay factored. */
+export const expandAtLast: Rule = (site, context) => {
+  const { node } = site;
+  if ((node.kind !== 'product' && node.kind !== 'power') || !mayExpandAtLast(site)) return null;
+  const isWaiting =
+    node.kind === 'product' && node.factors.some((factor) => expandPowerOfSum(factor, context));
+  return isWaiting ? null : (expandPowerOfSum(node, context) ?? expandProduct(node, context));
+};

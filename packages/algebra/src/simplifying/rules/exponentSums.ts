@@ -1,0 +1,36 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, power, sum } from '@algebra-photo-solver/notation';
+import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
+import { keyOf } from '../../core/shape';
+import { type Move, move } from '../engine/rule';
+import { toThe } from '../../core/term';
+
+/** A power whose exponent is first shown as a sum, x^(4 + 1), and then worked out if it can be. */
+export interface ExponentSum {
+  readonly shown: Expression;
+  readonly result: Expression;
+  readonly arithmetic: readonly (readonly Expression[])[];
+}
+
+export function unchanged(factor: Expression): ExponentSum {
+  return { shown: factor, result: factor, arithmetic: [] };
+}
+
+export function exponentSum(base: Expression, exponents: readonly Expression[]): ExponentSum {
+  const written = sum(exponents);
+  const shown = power(base, written);
+  const values = exponents.flatMap((exponent) => numberValue(exponent) ?? []);
+  if (values.length < exponents.length) return unchanged(shown);
+  const total = values.reduce((a, b) => a.add(b), Rational.ZERO);
+  return {
+    shown,
+    result: toThe(base, total),
+    arithmetic: [[written, numberTree(total, hasDecimal(written))]],
+  };
+}
+
+/** `first`, and then the line with its exponents worked out. */
+export function thenWorkedOut(first: Move, result: Expression, sums: readonly ExponentSum[]): Move[] {
+  if (keyOf(first.result) === keyOf(result)) return [first];
+  return [first, move('workOutExponents', result, { all: sums.flatMap(({ arithmetic }) => arithmetic) })];
+}

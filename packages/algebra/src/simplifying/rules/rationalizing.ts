@@ -1,0 +1,72 @@
+import { type Expression, type ExpressionOf, fraction, product, sum } from '@algebra-photo-solver/notation';
+import { rootOf } from '../../core/roots';
+import { baseOf, factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
+import type { RuleId } from '../engine/explanations';
+import { type Context, type Move, move, type Rule } from '../engine/rule';
+import { indexOf } from '../engine/signs';
+import { hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../../core/term';
+import { completing, multiplied, radicandOf } from './radicand';
+
+function multiplyThrough(
+  rule: RuleId,
+  node: ExpressionOf<'fraction'>,
+  multiplier: Expression,
+  { simplify }: Context,
+): Move[] {
+  const times = (side: Expression): Expression =>
+    isOne(side)
+      ? multiplier
+      : product([side, multiplier], multiplier.kind !== 'sum' || side.kind === 'product');
+  const top = times(node.numerator);
+  const factors = factorsOf(node.denominator);
+  // Brackets with no root in them stay factored, in case they cancel.
+  const kept = factors.filter((factor) => baseOf(factor).kind === 'sum' && !hasSurd(factor));
+  const worked = times(productOf(factors.filter((factor) => !kept.includes(factor))));
+  const cleared = simplify(worked);
+  return [
+    move(rule, fraction(top, times(node.denominator)), multiplier),
+    move('clearDenominator', fraction(top, productOf([cleared, ...kept])), [worked, cleared]),
+  ];
+}
+
+/** 2/√3 → (2 × √3)/(√3 × √3) → 2√3/3, and likewise for i. */
+export const rationalizeMonomial: Rule = ({ node }, context) => {
+  if (node.kind !== 'fraction') return null;
+  for (const factor of partsOf(node.denominator).above) {
+    if (isImaginaryUnit(factor)) return multiplyThrough('multiplyByI', node, factor, context);
+    const index = indexOf(factor);
+    const radicand = factor.kind === 'root' && radicandOf(factor.radicand);
+    if (index === null || !radicand) continue;
+    const missing = multiplied(completing(radicand.above, index), radicand.negative);
+    return multiplyThrough('rationalize', node, index === 2 ? factor : rootOf(missing, index), context);
+  }
+  return null;
+};
+
+function clearsWhenSquared(factor: Expression): boolean {
+  return (
+    isImaginaryUnit(factor) || (factor.kind === 'root' && factor.index === null && !hasSurd(factor.radicand))
+  );
+}
+
+/** Null where a conjugate would not do: for cube roots, or for more than three kinds of term. */
+function conjugateOf(terms: readonly Expression[]): Expression | null {
+  const surds = terms.map((term) => partsOf(term).above.filter(hasSurd));
+  const kinds = surds.map((factors) => factors.map(keyOf).join());
+  if (!surds.flat().every(clearsWhenSquared) || new Set(kinds).size > 3 || new Set(kinds).size < 2)
+    return null;
+  const imaginary = surds.map((factors) => factors.some(isImaginaryUnit));
+  const flipped = kinds[kinds.length - 1];
+  const flips =
+    imaginary.includes(true) && imaginary.includes(false) ? imaginary : kinds.map((kind) => kind === flipped);
+  return sum(terms.map((term, place) => (flips[place] ? opposite(term) : term)));
+}
+
+/** 3/(5 + √5) → 3(5 - √5)/((5 + √5)(5 - √5)) → 3(5 - √5)/20 */
+export const multiplyByConjugate: Rule = ({ node }, context) => {
+  const bracket =
+    node.kind === 'fraction' &&
+    factorsOf(node.denominator).find((factor) => factor.kind === 'sum' && hasSurd(factor));
+  const conjugate = bracket && conjugateOf(termsOf(bracket));
+  return conjugate ? multiplyThrough('conjugate', node, conjugate, context) : null;
+};

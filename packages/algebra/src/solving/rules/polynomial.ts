@@ -1,0 +1,99 @@
+import { compound, type Expression, number, print, relation } from '@algebra-photo-solver/notation';
+import { factorize } from '../../core/factorize';
+import { numberTree } from '../../core/numbers';
+import { Polynomial } from '../../core/polynomial';
+import { termsOf } from '../../core/shape';
+import { factorSteps } from '../../factoring/steps';
+import { isRestricted } from '../domain';
+import { distinct, type Line } from '../line';
+import { borrowed, move, type Rewrite, rewrite, widening } from '../moves';
+import { splitTerm } from '../terms';
+import { isZero, rationalOf } from '../values';
+import { scalingMove, subtractTerms, swapSides } from './balance';
+import { clearNumberFractions, factoredForm } from './denominators';
+import { tidySides } from './tidy';
+
+function baseOf(factor: Expression): Expression {
+  const exponent = factor.kind === 'power' ? rationalOf(factor.exponent) : null;
+  return factor.kind === 'power' && exponent?.isInteger() && exponent.sign() > 0 ? factor.base : factor;
+}
+
+/** 2x(x - 3)^2 = 0 becomes x = 0 or x - 3 = 0. */
+export function zeroProduct(line: Line): Rewrite | null {
+  const side = isZero(line.right) ? line.left : isZero(line.left) ? line.right : null;
+  if (!side) return null;
+  const { coefficient, above, below } = splitTerm(side);
+  const lettered = above.filter(line.has);
+  const isProduct =
+    lettered.length > 1 || lettered.some((factor) => factor !== side && baseOf(factor) !== factor);
+  if (!isProduct || below.length > 0 || coefficient.isZero()) return null;
+  const factors = distinct(lettered.map(baseOf));
+  const cases = compound(
+    'or',
+    factors.map((factor) => relation(factor, '=', number(0))),
+  );
+  const which = factors.length > 1 ? 'each factor' : 'the factor';
+  const action = `A product is 0 only when one of its factors is 0, so set ${which}${coefficient.isOne() ? '' : ` with ${line.unknown}`} equal to 0`;
+  return rewrite(isRestricted(side, line.unknown) ? widening(cases, action) : move(cases, action));
+}
+
+/** x^2 = 3x + 4 becomes x^2 - 3x - 4 = 0. */
+export function zeroOnTheRight(line: Line): Rewrite | null {
+  if (isZero(line.right)) return null;
+  const [left = 0, right = 0] = line.sides.map((side) => line.polynomialOf(side)?.degree(line.unknown));
+  if (!line.has(line.left) || right > left)
+    return rewrite(swapSides(line, ' to put the highest power on the left'));
+  const moved = subtractTerms(line, termsOf(line.right), ' so that the right side is 0');
+  return moved && rewrite(moved);
+}
+
+/** -2x^2 + 6x + 8 = 0 becomes x^2 - 3x - 4 = 0. */
+function smallestCoefficients(line: Line, polynomial: Polynomial): Rewrite | null {
+  const lead = polynomial.coefficientsIn(line.unknown).pop() ?? Polynomial.ONE;
+  const size = polynomial.content().abs();
+  const content = lead.leadingCoefficient().isNegative() ? size.negate() : size;
+  if (content.isOne()) return null;
+  const scaled = line.withSides(line.write(polynomial.scale(content.reciprocal())), number(0));
+  const isDivision = content.isInteger() && !size.isOne();
+  const action = isDivision
+    ? `Divide both sides by ${content.toString()}`
+    : `Multiply both sides by ${print(numberTree(content.reciprocal(), line.context.decimals))}`;
+  const purpose = size.isOne()
+    ? ' so that the leading coefficient is positive'
+    : isDivision
+      ? ', a factor of every term'
+      : ' so that every coefficient is a whole number';
+  return rewrite(scalingMove(scaled, content.isNegative(), action, purpose));
+}
+
+/** One step towards a polynomial with small whole coefficients on the left, and 0 on the right. */
+export function standardForm(line: Line): Rewrite | null {
+  const polynomial = line.polynomial();
+  if (!polynomial) return null;
+  const tidied = clearNumberFractions(line, polynomial.degree(line.unknown) > 1) ?? tidySides(line);
+  if (tidied) return tidied;
+  if (polynomial.degree(line.unknown) > 1)
+    return zeroOnTheRight(line) ?? smallestCoefficients(line, polynomial);
+  const higher = termsOf(line.right).filter(
+    (term) => (line.polynomialOf(term)?.degree(line.unknown) ?? 0) > 1,
+  );
+  const moved = higher.length > 0 && subtractTerms(line, higher, ', which leaves a linear equation');
+  return moved ? rewrite(moved) : null;
+}
+
+/** Whether the polynomial breaks into smaller factors that hold the unknown. */
+export function splits(line: Line, polynomial: Polynomial): boolean {
+  const held = factorize(polynomial).factors.filter(({ base }) => line.has(line.write(base)));
+  return held.reduce((count, factor) => count + factor.power, 0) > 1;
+}
+
+/** x^2 - 3x - 4 = 0 becomes (x - 4)(x + 1) = 0, and x(e^x) - 2e^x = 0 becomes (x - 2)e^x = 0. */
+export function factorLeft(line: Line): Rewrite | null {
+  const polynomial = isZero(line.right) && line.left.kind === 'sum' ? line.polynomialOf(line.left) : null;
+  if (!polynomial || !splits(line, polynomial)) return null;
+  const isPlain = polynomial.variables().every((name) => !line.context.atoms.treeOf(name));
+  const steps = isPlain ? factorSteps(line.left, { brief: true }) : [];
+  const moves = steps.map((step) => borrowed(line.withSides(step.expression, line.right), step.explanation));
+  if (moves.length > 0) return rewrite(...moves);
+  return rewrite(move(line.withSides(factoredForm(line, polynomial), line.right), 'Factor the left side'));
+}

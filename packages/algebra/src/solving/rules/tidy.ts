@@ -1,0 +1,137 @@
+import { type Expression, nodesOf, number, print, product } from '@algebra-photo-solver/notation';
+import { fromMonomial, raised, toPolynomial } from '../../core/convert';
+import { listed } from '../../core/listed';
+import { isLogarithm } from '../../core/logarithm';
+import type { Monomial } from '../../core/monomial';
+import { numberValue } from '../../core/numbers';
+import { contains, hasImaginary, hasVariable, keyOf, termsOf } from '../../core/shape';
+import { simplifySides } from '../../simplifying/simplify';
+import type { Line } from '../line';
+import { borrowed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
+import { joinTerms, splitTerm, writeTerm } from '../terms';
+import { rationalOf, simplest } from '../values';
+import { rewriteParts } from './balance';
+
+/** √16 + x = log(2, 8) becomes 4 + x = 3. Logs stay while they can be joined with a log of the unknown. */
+export function workOutNumbers(line: Line): Rewrite | null {
+  const keepsLogs = line.blocks.some(isLogarithm);
+  return rewriteParts(line, 'Simplify the numbers', (node) => {
+    if (hasVariable(node) || !['root', 'log', 'call', 'power'].includes(node.kind)) return null;
+    if (rationalOf(node) || (keepsLogs && isLogarithm(node))) return node;
+    const value = simplest(node, line.context);
+    const isSimpler = numberValue(value) !== null || (node.kind === 'root' && keyOf(value) !== keyOf(node));
+    return isSimpler ? value : node;
+  });
+}
+
+/** Only x = (a + b)/2 - b and the like are worth simplifying; a polynomial is already in order. */
+function workOutFormula({ left, right, context }: Line): Expression | null {
+  if (left.kind !== 'variable' || !contains(right, ({ kind }) => kind === 'fraction' || kind === 'divide'))
+    return null;
+  const value = simplest(right, context);
+  return print(value).length < print(right).length ? value : null;
+}
+
+function workOutConstant(line: Line): Expression | null {
+  const { left, right } = line;
+  // 2^x = 2^5 and 3/x = 6/8 are solved from the form that they are in.
+  const isReady =
+    left.kind === 'fraction' || (left.kind === 'power' && line.has(left.exponent) && right.kind === 'power');
+  if (isReady) return null;
+  const value = simplest(right, line.context);
+  const helps = left.kind === 'variable' || left.kind === 'power' || numberValue(value) !== null;
+  return helps && keyOf(value) !== keyOf(right) ? value : null;
+}
+
+/** |x| = 3 + 4 becomes |x| = 7. */
+export function workOutRight(line: Line): Rewrite | null {
+  const value = line.isolated && (hasVariable(line.right) ? workOutFormula(line) : workOutConstant(line));
+  return value && rewrite(move(line.withSides(line.left, value), 'Simplify the right side'));
+}
+
+/** As `fromMonomial`, but (√x)^3 is x√x. */
+function writeMonomial(line: Line, { coefficient, powers }: Monomial): Expression {
+  const kept: Record<string, number> = {};
+  const freed: Expression[] = [];
+  for (const [name, times] of Object.entries(powers)) {
+    const atom = line.context.atoms.treeOf(name);
+    const index = atom?.kind === 'root' ? rationalOf(atom.index ?? number(2))?.toNumber() : undefined;
+    const rest = index === undefined ? times : times % index;
+    if (atom?.kind === 'root' && index && times >= index)
+      freed.push(raised(atom.radicand, (times - rest) / index));
+    if (rest > 0) kept[name] = rest;
+  }
+  const plain = fromMonomial({ coefficient, powers: kept }, line.context);
+  if (freed.length === 0) return plain;
+  return writeTerm(splitTerm(product([...freed, plain])));
+}
+
+/** Null if the term is already one plain monomial. */
+function multipliedOut(line: Line, term: Expression, held?: Expression): Expression[] | null {
+  const monomials = line.polynomialOf(term, held)?.terms;
+  if (!monomials) return null;
+  const parts = monomials.map((monomial) => writeMonomial(line, monomial));
+  const [only = number(0)] = parts;
+  const hasSum = splitTerm(term).above.some((factor) => factor.kind === 'sum');
+  const hasRootPower = monomials.some(
+    (monomial, at) => keyOf(parts[at] ?? only) !== keyOf(fromMonomial(monomial, line.context)),
+  );
+  const isPlain =
+    parts.length < 2 && !hasSum && !hasRootPower && nodesOf(term).length <= nodesOf(only).length;
+  return isPlain ? null : parts;
+}
+
+function needsExpanding(line: Line, side: Expression, held?: Expression): boolean {
+  return termsOf(side).some((term) => multipliedOut(line, term, held) !== null);
+}
+
+function hasLikeTerms(line: Line, side: Expression, held?: Expression): boolean {
+  return side.kind === 'sum' && (line.polynomialOf(side, held)?.terms.length ?? Infinity) < side.terms.length;
+}
+
+function isUntidy(line: Line, sides: readonly Expression[], held?: Expression): boolean {
+  return sides.some((side) => hasLikeTerms(line, side, held) || needsExpanding(line, side, held));
+}
+
+function simplifierMoves(line: Line): Move[] {
+  const moves: Move[] = [];
+  for (const { sides, explanation } of simplifySides([...line.sides], { ...line.context, brief: true })) {
+    moves.push(borrowed(line.withSides(...sides), explanation));
+    if (!isUntidy(line, sides)) break;
+  }
+  return moves;
+}
+
+function expandMove(line: Line, held?: Expression): Move {
+  const facts = new Set<string>();
+  const expand = (term: Expression): Expression[] => {
+    const parts = multipliedOut(line, term, held);
+    if (!parts) return [term];
+    // (5 - √x)^2 keeps its order: 25 - 10√x + x.
+    const [first] = term.kind === 'power' ? termsOf(term.base) : [];
+    if (first && !line.has(first)) parts.reverse();
+    facts.add(`${print(term)} = ${print(joinTerms(parts))}`);
+    return parts;
+  };
+  const sides = line.sides.map((side) => joinTerms(termsOf(side).flatMap(expand)));
+  const hasMoreTerms = sides.flatMap(termsOf).length > line.sides.flatMap(termsOf).length;
+  const action = `${hasMoreTerms ? 'Multiply out' : 'Simplify'}: ${listed([...facts])}`;
+  const losesRoot = line.blocks.some(
+    (block) => block !== held && block.kind !== 'root' && contains(block, (node) => node.kind === 'root'),
+  );
+  return (losesRoot ? widening : move)(line.withSides(...sides), action);
+}
+
+/** 2(x + 3) - x becomes x + 6 on every side. A `held` block, such as (x - 1)^2, is not opened. */
+export function tidySides(line: Line, held?: Expression): Rewrite | null {
+  if (!isUntidy(line, line.sides, held)) return null;
+  const isPlain = (held?.kind ?? 'variable') === 'variable' && !hasImaginary(line.relation);
+  const moves = isPlain && line.sides.every((side) => toPolynomial(side)) ? simplifierMoves(line) : [];
+  if (moves.length > 0) return rewrite(...moves);
+  if (line.sides.some((side) => needsExpanding(line, side, held))) return rewrite(expandMove(line, held));
+  const sides = line.sides.map((side) => {
+    const polynomial = hasLikeTerms(line, side, held) && line.polynomialOf(side, held);
+    return polynomial ? line.write(polynomial) : side;
+  });
+  return rewrite(move(line.withSides(...sides), 'Combine like terms'));
+}

@@ -1,0 +1,63 @@
+import { type Expression, fraction, number, print } from '@algebra-photo-solver/notation';
+import { type Ratio, toPolynomial, toRatio } from '../../core/convert';
+import { divide, lcm } from '../../core/division';
+import { Polynomial } from '../../core/polynomial';
+import { opposite, termsOf } from '../../core/shape';
+import { restrictionsOf } from '../../solving/domain';
+import type { Line } from '../../solving/line';
+import { move, type Rewrite, rewrite } from '../../solving/moves';
+import { removal, swapSides } from '../../solving/rules/balance';
+import { factoredForm, overCommonDenominator } from '../../solving/rules/denominators';
+import { splits } from '../../solving/rules/polynomial';
+import { joinTerms, splitTerm } from '../../solving/terms';
+import { isZero } from '../../solving/values';
+
+/** With whole coefficients. A factor that cancels still cannot be 0, so it stays in the denominator. */
+function uncancelled(side: Expression, { numerator, denominator }: Ratio): Ratio {
+  const below = restrictionsOf(side)
+    .map(({ part }) => toRatio(part)?.numerator ?? Polynomial.ONE)
+    .reduce(lcm, denominator);
+  const above = numerator.mul(divide(below, denominator).quotient);
+  const whole = above.content().gcd(below.content()).reciprocal();
+  return { numerator: above.scale(whole), denominator: below.scale(whole) };
+}
+
+/** 3x/(x - 3) - 1 becomes (3x - (x - 3))/(x - 3), and then `result`. */
+function joinFractions(line: Line, result: Expression): Rewrite {
+  const single = line.withSides(result, line.right);
+  const isNested = termsOf(line.left)
+    .flatMap((term) => splitTerm(term).below)
+    .some((factor) => !toPolynomial(factor));
+  const joined = line.left.kind === 'sum' && !isNested ? overCommonDenominator(line) : null;
+  if (!joined) return rewrite(move(single, 'Write the left side as one fraction'));
+  const opened = line.withSides(fraction(joined.numerators[0] ?? line.left, joined.denominator), line.right);
+  const action = `Write every term over the least common denominator, ${print(joined.denominator)}`;
+  if (print(opened) === print(single)) return rewrite(move(single, action));
+  return rewrite(move(opened, action), move(single, 'Simplify the numerator'));
+}
+
+/** One step from 3x/(x - 3) < 1 towards one factored fraction against 0: (2x + 3)/(x - 3) < 0. */
+export function asOneFraction(line: Line): Rewrite | null {
+  const ratio = toRatio(line.right) && toRatio(line.left);
+  if (!ratio) return null;
+  if (isZero(line.left)) return rewrite(swapSides(line, ' to put 0 on the right'));
+  if (!isZero(line.right)) {
+    const moved = line.withSides(joinTerms([line.left, ...termsOf(line.right).map(opposite)]), number(0));
+    const why =
+      ' so that the right side is 0. Multiplying by a denominator is not safe here, as it could be negative';
+    return rewrite(move(moved, removal(termsOf(line.right)), why));
+  }
+  const { numerator, denominator } = uncancelled(line.left, ratio);
+  const over = (top: Expression): Expression => fraction(top, factoredForm(line, denominator));
+  const { above, below } = splitTerm(line.left);
+  const factors = [...above, ...below];
+  if (!factors.every((factor) => toPolynomial(factor))) {
+    return joinFractions(line, over(line.write(numerator)));
+  }
+  if (
+    !factors.some((factor) => factor.kind === 'sum' && splits(line, toPolynomial(factor) ?? Polynomial.ONE))
+  )
+    return null;
+  const factored = line.withSides(over(factoredForm(line, numerator)), line.right);
+  return rewrite(move(factored, 'Factor the numerator and the denominator where you can'));
+}

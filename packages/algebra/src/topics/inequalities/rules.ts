@@ -1,0 +1,89 @@
+import { compound, type Expression, print, relation, type Relation } from '@algebra-photo-solver/notation';
+import { isRestricted } from '../../solving/domain';
+import type { Line, Rule } from '../../solving/line';
+import { ALL_REALS, move, NO_SOLUTION, type Rewrite, rewrite } from '../../solving/moves';
+import { insideBars } from '../../solving/rules/absolute';
+import { swapSides } from '../../solving/rules/balance';
+import { isolateBlock } from '../../solving/rules/isolate';
+import { factorLeft, standardForm } from '../../solving/rules/polynomial';
+import { workOutNumbers } from '../../solving/rules/tidy';
+import { unknownIsGone } from '../../solving/rules/verdict';
+import { firstRewrite } from '../../solving/solver';
+import { negateTerms, splitTerm } from '../../solving/terms';
+import { isOrdering, isZero, realSign, reversed } from '../../solving/values';
+import { asOneFraction } from './oneFraction';
+
+/** |x| < -4, |x| ≥ 0 and the other cases in which the right side is not positive. */
+function againstNonPositive(line: Line, inside: Expression, isLess: boolean): Rewrite {
+  const fact = 'An absolute value is never negative';
+  const isStrict = line.sign === '<' || line.sign === '>';
+  if (isZero(line.right) && isLess !== isStrict) {
+    const only = relation(inside, isLess ? '=' : '≠', line.right);
+    return rewrite(
+      move(only, `${fact}, so this is ${isLess ? 'true' : 'false'} only when the expression inside is 0`),
+    );
+  }
+  return rewrite(
+    move(
+      isLess ? NO_SOLUTION : ALL_REALS,
+      `${fact}, so ${print(line.relation)} is ${isLess ? 'never' : 'always'} true`,
+    ),
+  );
+}
+
+/** |2x - 1| ≤ 5 becomes -5 ≤ 2x - 1 ≤ 5, and |x| > 1 becomes x < -1 or x > 1. */
+function splitAbsoluteInequality(line: Line): Rewrite | null {
+  const inside = line.has(line.left) ? insideBars(line.left) : null;
+  const { right, sign } = line;
+  if (!inside || !isOrdering(sign) || line.blocksOf(right).some(insideBars)) return null;
+  const isLess = sign === '<' || sign === '≤';
+  if ((realSign(right) ?? 1) <= 0) return againstNonPositive(line, inside, isLess);
+  const low = negateTerms(right);
+  const distance = `The absolute value is the distance from 0, so ${print(inside)} must lie`;
+  if (isLess) {
+    const chain: Relation = { kind: 'relation', sides: [low, inside, right], signs: [sign, sign] };
+    return rewrite(move(chain, `${distance} between ${print(low)} and ${print(right)}`));
+  }
+  const cases = compound('or', [relation(inside, reversed(sign), low), relation(inside, sign, right)]);
+  return rewrite(move(cases, `${distance} to the left of ${print(low)} or to the right of ${print(right)}`));
+}
+
+/** 5 > |x| becomes |x| < 5. */
+function barsToTheLeft(line: Line): Rewrite | null {
+  const isOnRight =
+    insideBars(line.right) && line.has(line.right) && !line.blocksOf(line.left).some(insideBars);
+  return isOnRight ? rewrite(swapSides(line, ' to put the absolute value on the left')) : null;
+}
+
+function isFactoredAgainstZero(line: Line): boolean {
+  const { above, below } = splitTerm(line.left);
+  const lettered = above.filter(line.has);
+  return isZero(line.right) && below.length === 0 && (lettered.length > 1 || lettered[0]?.kind === 'power');
+}
+
+/** Other blocks are left where they are, since undoing a square or a root can reverse the inequality. */
+function isolateLetterOrBars(line: Line): Rewrite | null {
+  return line.blocks.every((block) => block.kind === 'variable' || insideBars(block))
+    ? isolateBlock(line)
+    : null;
+}
+
+/** x^2 > x + 2 becomes x^2 - x - 2 > 0, and that becomes (x - 2)(x + 1) > 0. */
+function factorAgainstZero(line: Line): Rewrite | null {
+  return line.polynomial() && !isFactoredAgainstZero(line) ? (standardForm(line) ?? factorLeft(line)) : null;
+}
+
+const RULES: readonly Rule[] = [
+  unknownIsGone,
+  workOutNumbers,
+  isolateLetterOrBars,
+  splitAbsoluteInequality,
+  barsToTheLeft,
+  factorAgainstZero,
+];
+
+/** The next line, or null where it is time to test intervals. */
+export function nextInequality(line: Line): Rewrite | null {
+  // The other rules could cancel a root or a denominator, and forget the values that it rules out.
+  return isRestricted(line.relation, line.unknown) ? asOneFraction(line) : firstRewrite(RULES, line);
+}

@@ -1,0 +1,97 @@
+import {
+  type Expression,
+  print,
+  type Relation,
+  relation,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import { hasVariable } from '../../core/shape';
+import { substitute } from '../../core/substitute';
+import { type Context, involves, Line } from '../../solving/line';
+import { aside, introduced, type Move } from '../../solving/moves';
+import { tidySides } from '../../solving/rules/tidy';
+import { solveEquation } from '../../solving/solver';
+import type { Numbered, Reduction } from './numbered';
+
+/** The ways that a letter can stand in an equation, from the easiest to get it alone to the hardest. */
+const EASE = [
+  'alone',
+  'the only letter',
+  'bare',
+  'negated',
+  'divides evenly',
+  'leaves fractions',
+  'beside a curve',
+  'times a letter',
+] as const;
+
+/** Null if getting the letter alone could divide by zero or give two values. */
+function standingOf(line: Line): (typeof EASE)[number] | null {
+  if (line.isolated?.kind === 'variable') return 'alone';
+  const [rest, lead, higher] = line.polynomial()?.coefficientsIn(line.unknown) ?? [];
+  if (!rest || !lead || higher) return null;
+  if (hasVariable(line.write(lead))) return rest.degree() === 0 && !rest.isZero() ? 'times a letter' : null;
+  if (!hasVariable(line.write(rest))) return 'the only letter';
+  if (rest.degree() > 1) return 'beside a curve';
+  const value = lead.constantValue();
+  if (value?.abs().isOne()) return value.isOne() ? 'bare' : 'negated';
+  return value && rest.content().divide(value).isInteger() ? 'divides evenly' : 'leaves fractions';
+}
+
+interface Choice {
+  readonly source: Numbered;
+  readonly unknown: string;
+  readonly rank: number;
+}
+
+function easiest(system: readonly Numbered[], context: Context): Choice | undefined {
+  const choices = system.flatMap((source) =>
+    variablesOf(source.equation).flatMap((unknown): Choice[] => {
+      const standing = standingOf(new Line(source.equation, { ...context, unknown }));
+      const isShared = system.some((other) => other !== source && involves(other.equation, unknown));
+      return standing && isShared ? [{ source, unknown, rank: EASE.indexOf(standing) }] : [];
+    }),
+  );
+  const lettersIn = ({ source }: Choice): number => variablesOf(source.equation).length;
+  return choices.sort((a, b) => a.rank - b.rank || lettersIn(a) - lettersIn(b))[0];
+}
+
+/** An equation that is used again is simplified first, and gets a number of its own. */
+function relabelled(equation: Relation, context: Context, label: number): { step: Move; result: Numbered } {
+  const tidied = tidySides(new Line(equation, context))?.next;
+  const result = { equation: (tidied !== 'always' && tidied?.[0]) || equation, label };
+  return {
+    step: aside(result.equation, `${tidied ? 'Simplify, and call' : 'Call'} this equation ${label}`),
+    result,
+  };
+}
+
+/** Gets one letter alone and puts its expression into the other equations. Null if no letter can be got alone. */
+export function substituteOne(
+  system: readonly Numbered[],
+  context: Context,
+  nextLabel: () => number,
+): Reduction | null {
+  const choice = easiest(system, context);
+  if (!choice) return null;
+  const { source, unknown } = choice;
+  const solved = solveEquation(source.equation, { ...context, unknown });
+  const value: Expression | undefined = solved.roots[0];
+  if (!value) return null;
+  const moves = introduced(`Solve equation ${source.label} for ${unknown}`, solved.moves);
+  const verb =
+    moves.length > 0 ? 'Substitute' : `Equation ${source.label} gives ${unknown} directly, so substitute`;
+  const rest = system
+    .filter((other) => other !== source)
+    .map((other): Numbered => {
+      if (!involves(other.equation, unknown)) return other;
+      const equation = substitute(other.equation, { [unknown]: value });
+      moves.push(aside(equation, `${verb} ${print(value)} for ${unknown} in equation ${other.label}`));
+      if (system.length === 2) return { ...other, equation, isLatest: true };
+      const { step, result } = relabelled(equation, context, nextLabel());
+      moves.push(step);
+      return result;
+    });
+  return { moves, kept: { ...source, equation: relation(variable(unknown), '=', value) }, rest };
+}
