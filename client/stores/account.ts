@@ -1,17 +1,28 @@
-import { quotaSchema, type Premium, type Quota, type Receipt } from '@algebra-photo-solver/api';
+import {
+  NO_FOLLOW_UPS,
+  quotaSchema,
+  type Premium,
+  type Quota,
+  type Receipt,
+} from '@algebra-photo-solver/api';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useNow } from '../components/useNow';
 import { backend, failedWith } from '../services/backend';
 import { secretStorage } from '../services/storage';
 import { planAt, quotaAt, type Plan } from '../utils/plan';
-import { storedValue } from './persistence';
+import { migration, storedValue } from './persistence';
 
 const identitySchema = z.object({ userId: z.string(), token: z.string(), createdAt: z.iso.datetime() });
 type Identity = z.infer<typeof identitySchema>;
 
 const storedIdentity = storedValue({ key: 'identity', version: 1, schema: identitySchema }, secretStorage);
-const storedQuota = storedValue({ key: 'quota', version: 1, schema: quotaSchema });
+const storedQuota = storedValue({
+  key: 'quota',
+  version: 2,
+  schema: quotaSchema,
+  migrations: { 1: migration({}, () => ({ followUps: NO_FOLLOW_UPS })) },
+});
 /** The tokens of forgotten identities whose deletion the server has not yet confirmed. */
 const storedDeletions = storedValue(
   { key: 'deletions', version: 1, schema: z.array(z.string()) },

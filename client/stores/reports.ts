@@ -36,7 +36,9 @@ export const reportQueue = {
   async send(): Promise<boolean> {
     for (const { id, ...report } of await waiting.readAll()) {
       try {
-        await useAccount.getState().withToken((token) => backend.report(token, { reportId: id, ...report }));
+        await useAccount
+          .getState()
+          .withToken((token) => backend.report(token, { reportId: id, note: '', ...report }));
       } catch (error) {
         // A report that the server will never take must not hold up the others.
         if (!failedWith(error, 'bad_request')) return false;

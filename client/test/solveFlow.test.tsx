@@ -300,6 +300,12 @@ test('a report waits while offline, and is sent as text at the next launch', asy
   backend.switches.offline = false;
   await openApp({ backend });
   expect(backend.reports).toEqual([
-    { reportId: expect.any(String), problemText: '2x + 3 = 11', finalAnswer: 'x = 4', source: 'built-in' },
+    {
+      reportId: expect.any(String),
+      problemText: '2x + 3 = 11',
+      note: '',
+      finalAnswer: 'x = 4',
+      source: 'built-in',
+    },
   ]);
 });

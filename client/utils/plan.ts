@@ -1,4 +1,4 @@
-import { FREE_SOLVES_PER_DAY, type Quota } from '@algebra-photo-solver/api';
+import { FREE_SOLVES_PER_DAY, NO_FOLLOW_UPS, type Quota } from '@algebra-photo-solver/api';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -29,6 +29,7 @@ export function quotaAt(quota: Quota | null, now: number): Quota {
   const limit = quota?.limit ?? FREE_SOLVES_PER_DAY;
   return {
     limit,
+    followUps: quota?.followUps ?? NO_FOLLOW_UPS,
     used: limit - freeSolvesLeft,
     resetsAt: new Date(resetsAt).toISOString(),
     isPremium,

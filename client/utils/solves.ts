@@ -1,4 +1,4 @@
-import { FOLLOW_UP_WINDOW_MS, FREE_CORRECTIONS, MAX_NOTE_LENGTH } from '@algebra-photo-solver/api';
+import { CORRECTION_WINDOW_MS, FREE_CORRECTIONS, MAX_NOTE_LENGTH } from '@algebra-photo-solver/api';
 import { parse, print } from '@algebra-photo-solver/notation';
 import type { TypedProblem } from '../stores/draft';
 import type { Solve } from '../stores/history';
@@ -11,7 +11,7 @@ export function fullNote({ instruction, note }: Pick<Solve, 'instruction' | 'not
 }
 
 export function isFreeToCorrect(solve: Solve, now: number): boolean {
-  return solve.corrections < FREE_CORRECTIONS && now - Date.parse(solve.createdAt) < FOLLOW_UP_WINDOW_MS;
+  return solve.corrections < FREE_CORRECTIONS && now - Date.parse(solve.createdAt) < CORRECTION_WINDOW_MS;
 }
 
 /** The solve that already answers a typed problem. A correction can match only the solve that it corrects. */

@@ -37,7 +37,7 @@ describe("the first release's database", () => {
       premiumExpiresAt: '2027-02-06T12:00:00.000Z',
     });
     expect(await listReports(database)).toEqual([
-      { day: '2027-01-06', problemText: '2x = 8', finalAnswer: 'x = 5', source: 'ai' },
+      { day: '2027-01-06', problemText: '2x = 8', note: '', finalAnswer: 'x = 5', source: 'ai' },
     ]);
   });
 
@@ -68,9 +68,23 @@ it('deletes every row of an identity on request', async () => {
   expect(await counts()).toEqual(before);
 });
 
+it("keeps a report's note, and withdraws only the reports that are named", async () => {
+  const student = await signUp(server.url);
+  const report = {
+    reportId: crypto.randomUUID(),
+    problemText: '3x^2-2x',
+    note: 'at x = 2',
+    finalAnswer: '16',
+  };
+  await student.call('POST', '/report', report);
+  expect(await listReports(database)).toContainEqual(expect.objectContaining({ note: 'at x = 2' }));
+  await student.call('POST', '/report/withdraw', { reportIds: [report.reportId] });
+  expect(await listReports(database)).toMatchObject([{ problemText: '2x = 8' }]);
+});
+
 it('prunes each kind of row when its time is up, and not before', async () => {
   const lifetimes: [string, number, number][] = [
-    ["solve_quotas where requests <> '[]'", 15 * MINUTE, 16 * MINUTE],
+    ["solve_quotas where requests <> '[]'", DAY, DAY + MINUTE],
     ['ai_calls', DAY, 2 * DAY],
     ['reports', 89 * DAY, 90 * DAY],
     ["subscriptions where store = 'apple'", 90 * DAY, 92 * DAY],
@@ -82,4 +96,11 @@ it('prunes each kind of row when its time is up, and not before', async () => {
     await prune(database, WRITTEN_AT + goneAt);
     expect(await count(rows), rows).toBe(0);
   }
+});
+
+it('remembers when a stand-in purchase ends, so that it cannot start afresh', async () => {
+  await (await signUp(server.url)).buyTestPlan();
+  const before = await count("subscriptions where store = 'test'");
+  await prune(database, WRITTEN_AT + 1000 * DAY);
+  expect([await count("subscriptions where store = 'test'"), await count('identities')]).toEqual([before, 0]);
 });

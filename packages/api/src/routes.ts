@@ -5,6 +5,7 @@ export const ROUTES = {
   verifySubscription: '/subscription/verify',
   me: '/me',
   report: '/report',
+  withdrawReports: '/report/withdraw',
   config: '/config',
   health: '/health',
 } as const;

@@ -11,20 +11,23 @@ export const problemTextSchema = z
   .min(1, 'The problem is empty.')
   .max(MAX_PROBLEM_LENGTH, `The problem is over ${MAX_PROBLEM_LENGTH} characters.`);
 
-export const photoSolveRequestSchema = z.object({
+const anySolveRequestSchema = z.object({
   requestId: requestIdSchema,
-  /** With no `data:` prefix. */
-  imageBase64: z.string().min(1, 'The image is empty.'),
-  note: noteSchema.default(''),
-});
-export type PhotoSolveRequest = z.infer<typeof photoSolveRequestSchema>;
-
-export const typedSolveRequestSchema = z.object({
-  requestId: requestIdSchema,
-  problemText: problemTextSchema,
   note: noteSchema.default(''),
   /** The original request whose reading this corrects. Past its free corrections, this is an ordinary solve. */
   corrects: requestIdSchema.optional(),
+});
+
+export const photoSolveRequestSchema = anySolveRequestSchema.extend({
+  /** With no `data:` prefix. */
+  imageBase64: z.string().min(1, 'The image is empty.'),
+});
+export type PhotoSolveRequest = z.infer<typeof photoSolveRequestSchema>;
+
+export const typedSolveRequestSchema = anySolveRequestSchema.extend({
+  problemText: problemTextSchema,
+  /** The problem's answer was reported wrong. Past the free redo, this is an ordinary solve. */
+  redo: z.boolean().optional(),
 });
 export type TypedSolveRequest = z.infer<typeof typedSolveRequestSchema>;
 

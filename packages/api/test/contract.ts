@@ -48,6 +48,7 @@ export function describeContract(backend: Backend) {
         resetsAt: new Date(noon + DAY / 2).toISOString(),
         isPremium: false,
         premiumExpiresAt: null,
+        followUps: { repeats: [], corrections: null, redos: 1 },
       });
     });
 
@@ -107,9 +108,9 @@ export function describeContract(backend: Backend) {
       expect(await statusOfSolve()).toBe(200);
     });
 
-    it('repeats a request free, twice', async () => {
+    it('repeats a request free, however often its reply is lost', async () => {
       const again = { requestId: randomUUID() };
-      for (const expected of [200, 200, 200, 402]) expect(await statusOfSolve(again)).toBe(expected);
+      for (let count = 0; count < 8; count++) expect(await statusOfSolve(again)).toBe(200);
       expect((await quota()).used).toBe(1);
     });
 
@@ -122,12 +123,45 @@ export function describeContract(backend: Backend) {
       expect((await quota()).used).toBe(0);
     });
 
-    it('ends free repeats and corrections after 15 minutes', async () => {
+    it('ends free corrections after 15 minutes, and free repeats after 24 hours', async () => {
       const requestId = randomUUID();
       await solve({ requestId });
       backend.setTime(noon + 15 * MINUTE);
-      expect(await statusOfSolve({ requestId })).toBe(402);
       expect(await statusOfSolve({ corrects: requestId })).toBe(402);
+      backend.setTime(noon + DAY - 1);
+      expect(await statusOfSolve({ requestId })).toBe(200);
+      expect(await quota()).toMatchObject({
+        used: 0,
+        followUps: { repeats: [requestId], corrections: null },
+      });
+      backend.setTime(noon + DAY);
+      expect((await quota()).followUps.repeats).toEqual([]);
+      await solve({ requestId });
+      expect((await quota()).used).toBe(1);
+    });
+
+    it('takes a new photo as a correction, and counts only those that are answered', async () => {
+      const corrects = randomUUID();
+      await solve({ requestId: corrects });
+      expect(
+        await statusOfSolve({ problemText: undefined, imageBase64: backend.unreadablePhoto, corrects }),
+      ).toBe(422);
+      await solve({ corrects });
+      expect((await quota()).followUps.corrections).toEqual({
+        requestId: corrects,
+        left: 1,
+        until: new Date(noon + 15 * MINUTE).toISOString(),
+      });
+    });
+
+    it('solves one reported answer again free in 24 hours, and gives it no corrections', async () => {
+      const redone = randomUUID();
+      expect(await statusOfSolve({ requestId: redone, redo: true })).toBe(200);
+      expect(await quota()).toMatchObject({ used: 0, followUps: { redos: 0 } });
+      expect(await statusOfSolve({ corrects: redone })).toBe(200);
+      expect(await statusOfSolve({ redo: true })).toBe(402);
+      backend.setTime(noon + DAY);
+      expect((await quota()).followUps.redos).toBe(1);
     });
 
     it('refuses a known id with other content', async () => {
@@ -204,6 +238,12 @@ export function describeContract(backend: Backend) {
     it('takes a report', async () => {
       expect((await post('/report', { problemText: '2x = 8', finalAnswer: 'x = 5' })).status).toBe(204);
       expect((await post('/report', { problemText: '2x = 8' })).status).toBe(400);
+    });
+
+    it('withdraws reports with no token', async () => {
+      token = '';
+      expect((await post('/report/withdraw', { reportIds: [randomUUID()] })).status).toBe(204);
+      expect((await post('/report/withdraw', { reportIds: ['%'] })).status).toBe(400);
     });
 
     it('forgets a deleted identity', async () => {

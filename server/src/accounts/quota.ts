@@ -3,6 +3,7 @@ import { FREE_SOLVES_PER_DAY, Refusal, type Premium, type Quota } from '@algebra
 import {
   asOf,
   charge,
+  followUpsOf,
   nextUtcMidnight,
   refund,
   release,
@@ -36,8 +37,14 @@ export class Quotas {
 
   describe(student: Student, premium: Premium): Quota {
     const now = this.now();
-    const { used } = asOf(student.ledger, now);
-    return { used, limit: FREE_SOLVES_PER_DAY, resetsAt: nextUtcMidnight(now), ...premium };
+    const ledger = asOf(student.ledger, now, this.lostBefore);
+    return {
+      used: ledger.used,
+      limit: FREE_SOLVES_PER_DAY,
+      resetsAt: nextUtcMidnight(now),
+      followUps: followUpsOf(ledger, now),
+      ...premium,
+    };
   }
 
   async reserve(student: Student, claim: Claim, signal: AbortSignal): Promise<Reservation> {

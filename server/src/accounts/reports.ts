@@ -6,6 +6,7 @@ import type { Database } from '../database/tables';
 export interface StoredReport {
   readonly day: string;
   readonly problemText: string;
+  readonly note: string;
   readonly finalAnswer: string;
   readonly source: string | null;
 }
@@ -22,6 +23,7 @@ export async function saveReport(database: Database, report: Report, now: number
     .values({
       id: report.reportId ?? randomUUID(),
       problem_text: storable(report.problemText),
+      note: storable(report.note),
       final_answer: storable(report.finalAnswer),
       source: report.source ?? null,
       day: utcDay(now),
@@ -30,10 +32,14 @@ export async function saveReport(database: Database, report: Report, now: number
     .execute();
 }
 
+export async function withdrawReports(database: Database, ids: readonly string[]): Promise<void> {
+  await database.deleteFrom('reports').where('id', 'in', ids).execute();
+}
+
 export function listReports(database: Database): Promise<StoredReport[]> {
   return database
     .selectFrom('reports')
-    .select(['day', 'problem_text as problemText', 'final_answer as finalAnswer', 'source'])
+    .select(['day', 'problem_text as problemText', 'note', 'final_answer as finalAnswer', 'source'])
     .orderBy('day', 'desc')
     .orderBy('problem_text')
     .execute();

@@ -13,11 +13,11 @@ export async function reports(options: { json?: true }): Promise<void> {
   const stored = await listReports(database).finally(() => database.destroy());
   if (stored.length === 0) console.error('There are no reports.');
   for (const report of stored) {
-    const { day, source, problemText, finalAnswer } = report;
+    const { day, source, problemText, note, finalAnswer } = report;
     console.log(
       options.json
         ? JSON.stringify(report)
-        : printable(`${day}  ${source ?? '-'}  ${problemText}  →  ${finalAnswer}`),
+        : printable(`${day}  ${source ?? '-'}  ${problemText}${note && `  (${note})`}  →  ${finalAnswer}`),
     );
   }
 }

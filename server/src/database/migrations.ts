@@ -54,6 +54,7 @@ const MIGRATIONS: Record<string, Migration> = {
       day text not null
     )`,
   ),
+  '0002-report-notes': statements(`alter table reports add column note text not null default ''`),
 };
 
 /** Servers that start together take turns, under Kysely's lock. */

@@ -1,4 +1,4 @@
-import { APP_TIMEOUT_MS, FOLLOW_UP_WINDOW_MS } from '@algebra-photo-solver/api';
+import { APP_TIMEOUT_MS, REPEAT_WINDOW_MS } from '@algebra-photo-solver/api';
 import { utcDay } from '@algebra-photo-solver/api/ledger';
 import { sql } from 'kysely';
 import type { Database } from './tables';
@@ -18,7 +18,7 @@ export async function prune(database: Database, now: number): Promise<void> {
     .updateTable('solve_quotas')
     .set({ requests: '[]', revision: sql`revision + 1` })
     .where(sql<boolean>`requests <> '[]'`)
-    .where('updated_at', '<', new Date(now - FOLLOW_UP_WINDOW_MS - APP_TIMEOUT_MS))
+    .where('updated_at', '<', new Date(now - REPEAT_WINDOW_MS - APP_TIMEOUT_MS))
     .execute();
   await database
     .deleteFrom('ai_calls')
@@ -28,9 +28,19 @@ export async function prune(database: Database, now: number): Promise<void> {
     .deleteFrom('reports')
     .where('day', '<=', utcDay(now - REPORT_DAYS * DAY_MS))
     .execute();
+  const lapsedBefore = daysAgo(LAPSED_SUBSCRIPTION_DAYS);
+  // A stand-in purchase has no other record, and would start afresh if it were forgotten. Only its holders go.
   await database
     .deleteFrom('subscriptions')
-    .where('paid_until', '<', daysAgo(LAPSED_SUBSCRIPTION_DAYS))
+    .where('paid_until', '<', lapsedBefore)
+    .where('store', '<>', 'test')
+    .execute();
+  await database
+    .deleteFrom('subscription_holders as held')
+    .using('subscriptions')
+    .whereRef('held.store', '=', 'subscriptions.store')
+    .whereRef('held.reference', '=', 'subscriptions.reference')
+    .where('paid_until', '<', lapsedBefore)
     .execute();
   const idle = database
     .selectFrom('solve_quotas')

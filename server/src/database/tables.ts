@@ -28,7 +28,14 @@ export interface Tables {
     as_of: Date;
   };
   subscription_holders: { store: StoreName; reference: string; user_id: string; verified_at: Date };
-  reports: { id: string; problem_text: string; final_answer: string; source: string | null; day: string };
+  reports: {
+    id: string;
+    problem_text: string;
+    note: string;
+    final_answer: string;
+    source: string | null;
+    day: string;
+  };
 }
 
 export type Database = Kysely<Tables>;

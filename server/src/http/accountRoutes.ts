@@ -1,7 +1,14 @@
-import { parseBody, receiptSchema, reportSchema, ROUTES, type ServerConfig } from '@algebra-photo-solver/api';
+import {
+  parseBody,
+  receiptSchema,
+  reportSchema,
+  ROUTES,
+  withdrawalSchema,
+  type ServerConfig,
+} from '@algebra-photo-solver/api';
 import type { FastifyInstance } from 'fastify';
 import { createIdentity, deleteIdentity } from '../accounts/identities';
-import { saveReport } from '../accounts/reports';
+import { saveReport, withdrawReports } from '../accounts/reports';
 import { rateLimit, signedIn, type Guard } from './guards';
 import type { Services } from './services';
 
@@ -29,6 +36,15 @@ export function accountRoutes(app: FastifyInstance, services: Services): void {
     await saveReport(database, parseBody(reportSchema, body), now());
     return reply.code(204).send();
   });
+
+  app.post(
+    ROUTES.withdrawReports,
+    { onRequest: rateLimit(app, services, 'delete') },
+    async ({ body }, reply) => {
+      await withdrawReports(database, parseBody(withdrawalSchema, body).reportIds);
+      return reply.code(204).send();
+    },
+  );
 
   app.delete(ROUTES.me, guarded('delete'), async ({ student }, reply) => {
     await deleteIdentity(database, student.id);

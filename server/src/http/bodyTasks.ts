@@ -1,10 +1,10 @@
 import { createHmac } from 'node:crypto';
 import { MAX_IMAGE_BYTES, parseSolveRequest, Refusal, type SolveRequest } from '@algebra-photo-solver/api';
-import type { Claim } from '@algebra-photo-solver/api/ledger';
+import { claimedBy, type Claim } from '@algebra-photo-solver/api/ledger';
 import { notJson } from './errors';
 
 interface SolveBody {
-  readonly claim: Pick<Claim, 'id' | 'hash' | 'corrects'>;
+  readonly claim: Omit<Claim, 'isPremium' | 'limit'>;
   readonly note: string;
   /** The typed problem, or the picture's bytes. */
   readonly content: string | Uint8Array;
@@ -17,8 +17,7 @@ function claimFor(request: SolveRequest, token: string): SolveBody['claim'] {
     .update(JSON.stringify([isTyped, request.note]))
     .update(isTyped ? request.problemText : request.imageBase64)
     .digest('base64url');
-  const corrects = (isTyped && request.corrects?.toLowerCase()) || null;
-  return { id: request.requestId.toLowerCase(), hash, corrects };
+  return { ...claimedBy(request), hash };
 }
 
 function imageOf(base64: string): Buffer {

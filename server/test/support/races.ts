@@ -24,7 +24,7 @@ export function describeRaces(urls: () => string[], provider: () => LoopbackProv
       const student = await signUp(...urls());
       const copy = { requestId: randomUUID() };
       const replies = await Promise.all(Array.from({ length: 10 }, () => student.solve(copy)));
-      expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, ...Array(7).fill(402)]);
+      expect(replies.map(({ status }) => status).sort()).toEqual(Array(10).fill(200));
       expect((await student.quota()).used).toBe(1);
     });
 
