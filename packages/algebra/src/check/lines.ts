@@ -1,8 +1,9 @@
 import { variablesOf, type Expression, type Statement } from '@algebra-photo-solver/notation';
 import type { Task, Verdict } from '../types';
 import { bothSigns } from './answers/readAnswer';
+import { holds } from './numbers/evaluate';
 import { sampled, settingOf } from './numbers/samples';
-import { holds, sameRegion, solutionsOf } from './solutions/region';
+import { sameRegion, solutionsOf } from './solutions/region';
 import { rightIf, verdictOf } from './undecided';
 import { keepsValue } from './value';
 

@@ -15,12 +15,11 @@ import {
 import { approximationsFit, roundedFrom, type Answer } from './answers/readAnswer';
 import { checkComplexRoots } from './complexRoots';
 import { hasLooseEnds, isNumberPower, isPlainNumber } from './form';
-import { realValue, withLetter, type Setting } from './numbers/evaluate';
+import { holds, realValue, withLetter, type Setting } from './numbers/evaluate';
 import { Real } from './numbers/real';
 import { sampled, settingOf } from './numbers/samples';
 import {
   boundaryOf,
-  holds,
   isEquality,
   isFinite,
   probesOf,

@@ -11,8 +11,9 @@ import { contains, hasImaginary, hasVariable, isSystem } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import { readProblem } from '../wording';
 import { sameSolutions, sameValue, withChoices } from './lines';
+import { holds } from './numbers/evaluate';
 import { settingOf } from './numbers/samples';
-import { boundaryOf, holds, isEquality, isFinite, sameRegion, solutionsOf } from './solutions/region';
+import { boundaryOf, isEquality, isFinite, sameRegion, solutionsOf } from './solutions/region';
 import { atPoint, solveSystem } from './solutions/system';
 import { allOf, verdictOf } from './undecided';
 

@@ -2,10 +2,10 @@ import { variablesOf, type Expression, type Statement } from '@algebra-photo-sol
 import { statementsOf } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import { approximationsFit, bothSigns, roundedFrom, type Answer } from './answers/readAnswer';
-import { realValue, type Setting } from './numbers/evaluate';
+import { holds, realValue, type Setting } from './numbers/evaluate';
 import type { Real } from './numbers/real';
 import { sampled, settingOf } from './numbers/samples';
-import { holds } from './solutions/region';
+
 import { atPoint, solveSystem } from './solutions/system';
 import { rightIf, Undecided } from './undecided';
 
@@ -16,9 +16,9 @@ type WrittenPoint = readonly Expression[];
 function pointsIn(tree: Statement, unknowns: readonly string[]): WrittenPoint[] {
   const points: WrittenPoint[] = [];
   const named: Map<string, Expression>[] = [];
-  for (const leaf of statementsOf(tree)) {
-    if (leaf.kind === 'enclosure' && leaf.open === '(' && leaf.items.length === unknowns.length) {
-      points.push(...bothSigns(leaf).map((point) => point.items));
+  for (const leaf of tree.kind === 'list' ? tree.items : statementsOf(tree)) {
+    if (leaf.kind === 'point' && leaf.coordinates.length === unknowns.length) {
+      points.push(...bothSigns(leaf).map((point) => point.coordinates));
       continue;
     }
     const [letter, ...values] =
@@ -31,9 +31,7 @@ function pointsIn(tree: Statement, unknowns: readonly string[]): WrittenPoint[] 
   }
   for (const values of named) {
     const items = unknowns.map((name): Expression => values.get(name) ?? { kind: 'variable', name });
-    points.push(
-      ...bothSigns({ kind: 'enclosure', open: '(', items, close: ')' }).map((point) => point.items),
-    );
+    points.push(...bothSigns({ kind: 'point', coordinates: items }).map((point) => point.coordinates));
   }
   return points;
 }

@@ -1,6 +1,7 @@
 import {
   compound,
-  type Enclosure,
+  asInterval,
+  isExpression,
   type Expression,
   relation,
   type Statement,
@@ -18,7 +19,9 @@ export function isChainOfEquals(line: Statement): boolean {
 
 /** An interval, a union of them, or a set in braces. */
 export function isSet(line: Statement): boolean {
-  return line.kind === 'enclosure' || (line.kind === 'compound' && line.parts.every(isSet));
+  return (
+    line.kind === 'list' || asInterval(line) !== null || (line.kind === 'compound' && line.parts.every(isSet))
+  );
 }
 
 function endOf(value: Expression, included: boolean): End | null {
@@ -27,20 +30,22 @@ function endOf(value: Expression, included: boolean): End | null {
     : { value, included };
 }
 
-function asCondition({ open, items, close }: Enclosure, unknown: string): Statement {
+function asCondition(line: Statement, unknown: string): Statement {
   const letter = variable(unknown);
-  const [from, to, extra] = items;
-  if (open === '{') return withoutPlusMinus(anyOf(unknown, items));
-  if (!from || !to || extra) throw new Decline('unsupported', 'An interval has two ends.');
+  if (line.kind === 'list') return withoutPlusMinus(anyOf(unknown, line.items.filter(isExpression)));
+  const ends = asInterval(line);
+  if (!ends) throw new Decline('unsupported', 'An interval has two ends.');
   return (
-    intervalAsRelation({ from: endOf(from, open === '['), to: endOf(to, close === ']') }, unknown) ??
-    relation(letter, '=', letter)
+    intervalAsRelation(
+      { from: endOf(ends.from, ends.includesFrom), to: endOf(ends.to, ends.includesTo) },
+      unknown,
+    ) ?? relation(letter, '=', letter)
   );
 }
 
 /** A line as a condition on the unknown: "x = 1, x = 3" lists roots, ± stands for two, and [1, 3) is 1 ≤ x < 3. */
 export function asMeant(line: Statement, unknown: string): Statement {
-  if (line.kind === 'enclosure') return asCondition(line, unknown);
+  if (line.kind !== 'compound' && isSet(line)) return asCondition(line, unknown);
   if (line.kind !== 'compound') return withoutPlusMinus(line);
   const parts = line.parts.map((part) => asMeant(part, unknown));
   return compound(isSet(line) || line.parts.every(isChainOfEquals) ? 'or' : line.joiner, parts);

@@ -1,7 +1,7 @@
 import {
   isExpression,
   variablesOf,
-  type Enclosure,
+  asInterval,
   type Expression,
   type Relation,
   type RelationSign,
@@ -9,7 +9,8 @@ import {
 } from '@algebra-photo-solver/notation';
 import { contains } from '../../core/shape';
 import type { Real } from '../numbers/real';
-import { probesOf, signFits, sortedDistinct, type Region } from '../solutions/region';
+import { probesOf, sortedDistinct, type Region } from '../solutions/region';
+import { signFits } from '../numbers/evaluate';
 import { Undecided } from '../undecided';
 import { bothSigns } from './readAnswer';
 
@@ -54,13 +55,12 @@ function fromRelation({ sides, signs }: Relation, unknown: string): Claim {
   return { kind: 'every', parts };
 }
 
-function fromEnclosure({ open, items, close }: Enclosure, unknown: string): Claim {
-  if (open === '{') return { kind: 'any', parts: items.map((item) => bound('=', item, unknown)) };
-  const [low, high, extra] = items;
-  if (low === undefined || high === undefined || extra !== undefined) throw new Undecided();
+function fromInterval(tree: Statement, unknown: string): Claim {
+  const ends = asInterval(tree);
+  if (ends === null) throw new Undecided();
   const parts = [
-    bound(open === '(' ? '>' : '≥', low, unknown),
-    bound(close === ')' ? '<' : '≤', high, unknown),
+    bound(ends.includesFrom ? '≥' : '>', ends.from, unknown),
+    bound(ends.includesTo ? '≤' : '<', ends.to, unknown),
   ];
   return { kind: 'every', parts };
 }
@@ -80,7 +80,8 @@ function isExclusion(part: Statement): part is Relation {
 export function claimOf(tree: Statement, unknown: string): Claim {
   if (isExpression(tree)) return bound('=', tree, unknown);
   if (tree.kind === 'relation') return fromRelation(tree, unknown);
-  if (tree.kind === 'enclosure') return fromEnclosure(tree, unknown);
+  if (tree.kind === 'list') return { kind: 'any', parts: tree.items.map((item) => claimOf(item, unknown)) };
+  if (tree.kind !== 'compound') return fromInterval(tree, unknown);
   if (tree.joiner === 'or' || tree.joiner === 'union') {
     return { kind: 'any', parts: tree.parts.map((part) => claimOf(part, unknown)) };
   }

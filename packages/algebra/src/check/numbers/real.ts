@@ -30,6 +30,7 @@ const MAX_SPREAD = 200;
 const MAX_EXPONENT = 10_000;
 const LONG_DENOMINATOR = 1n << 256n;
 const FUNCTION_COST = 50;
+const ANGLE_MARGIN = Rational.TWO.power(-200);
 
 /** An exact fraction, or a number with a guaranteed error bound that is known not to be zero. */
 export class Real {
@@ -170,6 +171,18 @@ export class Real {
 
   cos(): Real {
     return Real.settled(sinCosOfBall(this.moderate(), PRECISION).cos);
+  }
+
+  /** Each correction of the guess triples its right digits. */
+  atan(): Real {
+    if (this.isZero()) return this;
+    let angle = Rational.of(BigInt(Math.round(Math.atan(this.toNumber()) * 2 ** 50)), 1n << 50n);
+    for (let round = 0; round < 2; round++) {
+      const [sin, cos] = [Real.of(angle).sin(), Real.of(angle).cos()];
+      const excess = sin.subtract(cos.multiply(this)).divide(cos.add(sin.multiply(this)));
+      angle = angle.subtract(excess.midpoint());
+    }
+    return Real.between(angle.subtract(ANGLE_MARGIN), angle.add(ANGLE_MARGIN));
   }
 
   /** The number as a fraction, if it is one or cannot be told from a simple one, as √2·√2 cannot. */

@@ -1,6 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import type { Expression, Relation, RelationSign, Statement } from '@algebra-photo-solver/notation';
-import { evaluate, withLetter, type Setting } from '../numbers/evaluate';
+import type { Expression, Relation, Statement } from '@algebra-photo-solver/notation';
+import { holds, withLetter, type Setting } from '../numbers/evaluate';
 import { Real } from '../numbers/real';
 import { Undecided } from '../undecided';
 import { Symbols } from './symbols';
@@ -11,27 +11,6 @@ import { ZeroFinder } from './zeros';
 export interface Region {
   readonly points: readonly Real[];
   readonly has: (x: Real) => boolean;
-}
-
-export function signFits(sign: RelationSign, order: number): boolean {
-  if (sign === '≈') throw new Undecided();
-  return (order < 0 ? '<≤≠' : order > 0 ? '>≥≠' : '=≤≥').includes(sign);
-}
-
-/** Whether the statement is true with these numbers for its letters. Where it is undefined it is not. */
-export function holds(statement: Statement, setting: Setting): boolean {
-  if (statement.kind === 'compound') {
-    const test = (part: Statement): boolean => holds(part, setting);
-    return statement.joiner === 'or' ? statement.parts.some(test) : statement.parts.every(test);
-  }
-  if (statement.kind !== 'relation') throw new Undecided();
-  const values = statement.sides.map((side) => evaluate(side, setting));
-  return statement.signs.every((sign, index) => {
-    const [left, right] = [values[index], values[index + 1]];
-    if (typeof left !== 'object' || typeof right !== 'object') return false;
-    if (left.isReal() && right.isReal()) return signFits(sign, left.re.compare(right.re));
-    return sign === (left.equals(right) ? '=' : '≠');
-  });
 }
 
 export function relationsOf(statement: Statement): Relation[] {

@@ -1,11 +1,10 @@
 import { variablesOf, type Statement } from '@algebra-photo-solver/notation';
 import { substitute } from '../../core/substitute';
-import { realValue, withLetter, type Setting } from '../numbers/evaluate';
+import { holds, realValue, withLetter, type Setting } from '../numbers/evaluate';
 import { Real } from '../numbers/real';
 import { Undecided } from '../undecided';
 import {
   differencesOf,
-  holds,
   isEquality,
   isFinite,
   probesOf,
