@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmDialog } from './components/ConfirmDialog';
+import { TapGuard } from './components/TapGuard';
 import { Toast } from './components/Toast';
 import { Navigation } from './navigation/Navigation';
 import { fetchLaterPages } from './navigation/pageLoader';
@@ -26,19 +27,21 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
   useEffect(() => (loaded && onboarded ? keepInStepWithServer() : undefined), [loaded, onboarded]);
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      <View role="main" style={styles.column}>
-        {loaded && (onboarded ? <Navigation initialState={initialState} /> : <OnboardingPage />)}
-        <Toast />
-        <ConfirmDialog />
-      </View>
+      <TapGuard style={styles.window}>
+        <View role="main" style={styles.column}>
+          {loaded && (onboarded ? <Navigation initialState={initialState} /> : <OnboardingPage />)}
+          <Toast />
+          <ConfirmDialog />
+        </View>
+      </TapGuard>
     </SafeAreaProvider>
   );
 }
 
 const styles = StyleSheet.create({
-  window: { alignItems: 'center', backgroundColor: colors.pale },
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.pale },
   column: {
     flex: 1,
     width: '100%',

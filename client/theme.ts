@@ -32,7 +32,7 @@ export const radii = { card: 10, step: 15, sheet: 20, pill: 999 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const sizes = { target: 44, shutter: 80, thumbnail: 86, column: 480 } as const;
+export const sizes = { target: 44, header: 52, shutter: 80, thumbnail: 86, column: 480 } as const;
 
 /** Line heights are left to the platform, so that they grow with the system's text size. */
 export const type = {

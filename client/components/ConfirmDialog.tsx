@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { colors, radii, space, type } from '../theme';
 import { ButtonRow } from './ButtonRow';
 import { PillButton } from './PillButton';
+import { guardTap, TapGuard } from './TapGuard';
 
 interface Question {
   title: string;
@@ -19,6 +20,7 @@ const useOpenQuestion = create<{ open: (Question & { resolve: (yes: boolean) => 
 
 /** Asks before something that cannot be undone. `Alert.alert` does nothing on the web. */
 export function confirm(question: Question): Promise<boolean> {
+  guardTap();
   return new Promise((resolve) => useOpenQuestion.setState({ open: { ...question, resolve } }));
 }
 
@@ -33,7 +35,7 @@ export function ConfirmDialog(): ReactElement | null {
   if (!open) return null;
   return (
     <Modal transparent statusBarTranslucent aria-label={open.title} onRequestClose={() => answer(false)}>
-      <View style={styles.scrim}>
+      <TapGuard style={styles.scrim}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
             <Text role="heading" aria-level={2} style={type.heading}>
@@ -51,7 +53,7 @@ export function ConfirmDialog(): ReactElement | null {
             />
           </ButtonRow>
         </View>
-      </View>
+      </TapGuard>
     </Modal>
   );
 }

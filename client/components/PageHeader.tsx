@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space, type } from '../theme';
+import { colors, sizes, space, type } from '../theme';
 import { IconButton } from './IconButton';
 import { useZoomRelief } from './useLargeText';
 
@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: 52,
+    minHeight: sizes.header,
     padding: space.xs,
   },
   title: { ...type.title, flex: 1, minWidth: 0 },

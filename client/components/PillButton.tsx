@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, Text, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, disabledLook, pressedLook, sizes, space, type } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { guarded } from './TapGuard';
 import { useZoomRelief } from './useLargeText';
 
 const TONES = {
@@ -40,7 +41,7 @@ export function PillButton(props: Props): ReactElement {
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
-      onPress={busy ? undefined : onPress}
+      onPress={busy ? undefined : guarded(onPress)}
       style={({ pressed }) => [
         styles.pill,
         small && styles.small,

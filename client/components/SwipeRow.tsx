@@ -6,6 +6,7 @@ import { passFocusToNextRow } from '../services/focus';
 import { colors, pressedLook, radii, space } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { guardTap } from './TapGuard';
 
 interface Props {
   /** The entry's id. A list recycles rows, and a swipe must not pass to the next entry. */
@@ -61,6 +62,7 @@ export function SwipeRow({
             label={deleteLabel}
             onPress={() => {
               if (swiping.current) return;
+              guardTap();
               passFocusToNextRow();
               onDelete();
             }}

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Pressable, StyleSheet, Text, View } from 'react-nati
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { colors, pressedLook, radii, sizes, space, type } from '../theme';
+import { guarded } from './TapGuard';
 
 interface ToastAction {
   label: string;
@@ -16,7 +17,9 @@ const TAB_BAR_CLEARANCE = 72;
 /** Any larger, and it would cover much of a small screen. */
 const LARGEST_TEXT = 1.5;
 
-const useToast = create<{ toast: { message: string; action?: ToastAction } | null }>(() => ({ toast: null }));
+const useToast = create<{ toast: { message: string; action?: ToastAction } | null; top: number | null }>(
+  () => ({ toast: null, top: null }),
+);
 
 /** A passing word at the foot of the screen: showToast('Deleted', { label: 'Undo', onPress }). */
 export function showToast(message: string, action?: ToastAction): void {
@@ -24,8 +27,14 @@ export function showToast(message: string, action?: ToastAction): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToast.setState({ toast: null });
+}
+
+/** For a page with a form at its foot: shows toasts this far below the status bar. Returns the way to stop. */
+export function raiseToasts(top: number): () => void {
+  useToast.setState({ top });
+  return () => useToast.setState({ top: null });
 }
 
 /** Says whether a toast with this button was showing. */
@@ -39,9 +48,10 @@ export function pressToastAction(label: string): boolean {
 
 /** Mounted once, by the app. */
 export function Toast(): ReactElement {
-  const toast = useToast((state) => state.toast);
+  const { toast, top } = useToast();
   const action = toast?.action;
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const place = top === null ? { bottom: insets.bottom + TAB_BAR_CLEARANCE } : { top: insets.top + top };
 
   useEffect(() => {
     if (!toast) return;
@@ -53,7 +63,7 @@ export function Toast(): ReactElement {
   }, [toast]);
 
   return (
-    <View role="status" style={[styles.place, { bottom: bottom + TAB_BAR_CLEARANCE }]}>
+    <View role="status" style={[styles.place, place]}>
       {toast && (
         <View style={[styles.toast, !action && styles.untouchable]}>
           <Text maxFontSizeMultiplier={LARGEST_TEXT} style={styles.message}>
@@ -63,7 +73,7 @@ export function Toast(): ReactElement {
             <Pressable
               role="button"
               style={({ pressed }) => [styles.action, pressed && pressedLook]}
-              onPress={() => pressToastAction(action.label)}
+              onPress={guarded(() => pressToastAction(action.label))}
             >
               <Text maxFontSizeMultiplier={LARGEST_TEXT} style={styles.actionLabel}>
                 {action.label}

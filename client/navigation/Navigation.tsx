@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, type ReactElement } from 'react';
+import { guardTap } from '../components/TapGuard';
 import { CropPage } from '../pages/crop/CropPage';
 import { SolvingPage } from '../pages/solving/SolvingPage';
 import { colors } from '../theme';
@@ -21,6 +22,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
   return (
     <NavigationContainer
       ref={navigationRef}
+      onStateChange={guardTap}
       theme={THEME}
       linking={links}
       initialState={initialState}

@@ -11,7 +11,7 @@ import { PillButton } from '../../components/PillButton';
 import type { StackPageProps } from '../../navigation/routes';
 import { retake, solveProblem } from '../../navigation/solveFlow';
 import { useDrafts, type PhotoProblem } from '../../stores/draft';
-import { colors, space } from '../../theme';
+import { colors, sizes, space } from '../../theme';
 import { turn } from '../../utils/crop';
 import { CropStage } from './CropStage';
 
@@ -27,7 +27,7 @@ export function CropPage({ navigation }: StackPageProps<'Crop'>): ReactElement {
   );
 
   return (
-    <KeyboardPage color={colors.black}>
+    <KeyboardPage color={colors.black} toastTop={sizes.header}>
       {focused && <StatusBar style="light" />}
       {problem && <CropForm problem={problem} />}
     </KeyboardPage>

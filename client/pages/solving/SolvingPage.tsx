@@ -1,18 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback, type ReactElement } from 'react';
 import type { StackPageProps } from '../../navigation/routes';
 import { useAttempt } from '../../stores/attempt';
 import { useDrafts } from '../../stores/draft';
 import { FailureView } from './FailureView';
 import { WaitingView } from './WaitingView';
 
-/** The second half of a double tap on Solve would land on this page's buttons. */
-const DOUBLE_TAP_MS = 400;
-
 export function SolvingPage({ navigation }: StackPageProps<'Solving'>): ReactElement {
   const attempt = useAttempt((store) => store.attempt);
-  const [ready, setReady] = useState(false);
 
   // After a reload there is no solve to wait for, but its problem is still there.
   useFocusEffect(
@@ -25,21 +20,6 @@ export function SolvingPage({ navigation }: StackPageProps<'Solving'>): ReactEle
     }, [navigation]),
   );
 
-  useEffect(() => {
-    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  return (
-    <View style={styles.page}>
-      {attempt.phase === 'failed' ? (
-        <FailureView job={attempt.job} failure={attempt.failure} />
-      ) : (
-        <WaitingView />
-      )}
-      {!ready && <View style={StyleSheet.absoluteFill} />}
-    </View>
-  );
+  if (attempt.phase !== 'failed') return <WaitingView />;
+  return <FailureView job={attempt.job} failure={attempt.failure} />;
 }
-
-const styles = StyleSheet.create({ page: { flex: 1 } });
