@@ -1,19 +1,31 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { showToast } from '../components/Toast';
-import { storedValue } from './persistence';
+import { migration, storedValue } from './persistence';
 
 const settingsSchema = z.object({
   defaultAngleMode: z.enum(['deg', 'rad']),
   onboarded: z.boolean(),
   resultFormat: z.enum(['fraction', 'decimal']),
+  /** Every solution starts hidden, in "Try it myself". */
+  tryItFirst: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-const DEFAULTS: Settings = { defaultAngleMode: 'deg', onboarded: false, resultFormat: 'decimal' };
+const DEFAULTS: Settings = {
+  defaultAngleMode: 'deg',
+  onboarded: false,
+  resultFormat: 'decimal',
+  tryItFirst: false,
+};
 
-const stored = storedValue({ key: 'settings', version: 1, schema: settingsSchema });
+const stored = storedValue({
+  key: 'settings',
+  version: 2,
+  schema: settingsSchema,
+  migrations: { 1: migration({}, () => ({ tryItFirst: false })) },
+});
 
 interface SettingsStore extends Settings {
   load(): Promise<void>;

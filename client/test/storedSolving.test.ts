@@ -28,7 +28,7 @@ beforeEach(async () => {
 
 test("the first release's data opens whole", async () => {
   await launch();
-  expect(useSettings.getState()).toMatchObject(storage.settings.data);
+  expect(useSettings.getState()).toMatchObject({ ...storage.settings.data, tryItFirst: false });
   expect(useAccount.getState()).toMatchObject({ identity: secrets.identity.data, quota: storage.quota.data });
   expect(useDrafts.getState()).toMatchObject(storage.drafts.data);
   expect(useHistory.getState().solves).toEqual([storage['solve.b'].data, storage['solve.a'].data]);

@@ -16,8 +16,13 @@ const ANGLE_MODES = [
   { mode: 'rad', name: 'RAD', label: 'RAD, radians' },
 ] as const;
 
+const OPENINGS = [
+  { hidden: false, label: 'Show the answer' },
+  { hidden: true, label: 'Try it myself first' },
+] as const;
+
 export function SettingsPage(): ReactElement {
-  const { defaultAngleMode, update } = useSettings();
+  const { defaultAngleMode, tryItFirst, update } = useSettings();
   return (
     <Page title="Settings">
       <Section title="Your plan">
@@ -33,6 +38,20 @@ export function SettingsPage(): ReactElement {
               onChoose={() => void update({ defaultAngleMode: mode })}
             >
               <Text style={type.label}>{name}</Text>
+            </Choice>
+          ))}
+        </View>
+      </Section>
+      <Section title="When a solution opens">
+        <View role="radiogroup" aria-label="When a solution opens" style={styles.modes}>
+          {OPENINGS.map(({ hidden, label }) => (
+            <Choice
+              key={label}
+              label={label}
+              chosen={hidden === tryItFirst}
+              onChoose={() => void update({ tryItFirst: hidden })}
+            >
+              <Text style={type.label}>{label}</Text>
             </Choice>
           ))}
         </View>
