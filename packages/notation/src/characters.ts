@@ -17,7 +17,21 @@ const LOOK_ALIKES: Readonly<Record<string, string>> = {
   '•': '×',
   '∗': '×',
   '✕': '×',
-  '⁄': '/',
+  '⨯': '×',
+  '✖': '×',
+  '➕': '+',
+  '➖': '-',
+  '➗': '÷',
+  '‒': '-',
+  '―': '-',
+  ˆ: '^',
+  '∧': '^',
+  '〖': '(',
+  '〗': ')',
+  '【': '[',
+  '】': ']',
+  '│': '|',
+  ǀ: '|',
   '∕': '/',
   '⩽': '≤',
   '≦': '≤',
@@ -33,19 +47,26 @@ const LOOK_ALIKES: Readonly<Record<string, string>> = {
   Ø: '∅',
   '⌀': '∅',
   '⋯': '…',
-  '\u200b': ' ',
-  '\u200e': ' ',
-  '\u2060': ' ',
-  '\u2062': ' ',
-  '\ufeff': ' ',
 };
+
+const UNUSUAL = /[^\n -~×÷π√]/gu;
+const CYRILLIC = 'асеорхуАВСЕНКМОРТХУ';
+const LATIN = 'aceopxyABCEHKMOPTXY';
+
+/** Cyrillic that looks Latin, unless it is part of a word that does not. */
+function latinised(run: string): string {
+  const letters = [...run].map((letter) => LATIN[CYRILLIC.indexOf(letter)]);
+  return letters.includes(undefined) ? run : letters.join('');
+}
 
 /** One spelling for each character, in a text of the same length so that spans still point into the original. */
 export function plainCharacters(text: string): string {
-  return text.replace(/[^\n -~×÷π√]/gu, (character) => {
-    if (SHIFTED.includes(character)) return character;
+  if (text.search(UNUSUAL) < 0) return text;
+  return text.replace(/[А-яЁё]+/g, latinised).replace(UNUSUAL, (character) => {
+    // A circled digit is a label, which would join the number after it.
+    if (SHIFTED.includes(character) || /[①-⓿]/.test(character)) return character;
     const plain = LOOK_ALIKES[character] ?? character.normalize('NFKC');
-    return plain.length === 1 ? (LOOK_ALIKES[plain] ?? plain).padEnd(character.length) : character;
+    return plain.length === character.length ? (LOOK_ALIKES[plain] ?? plain) : character;
   });
 }
 

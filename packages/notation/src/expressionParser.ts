@@ -141,6 +141,8 @@ export class ExpressionParser {
         both,
       );
     }
+    if (isNumeral(token) && previous.text === '%')
+      throw new FaultSignal('form', 'Write × after a percent. The % sign does not give a remainder', both);
     if (token.type === 'index' && touching && token.end > token.start) {
       throw new FaultSignal(
         'form',
@@ -155,11 +157,38 @@ export class ExpressionParser {
     const { start } = this.tokens.peek();
     let value = this.mixedNumber() ?? this.power();
     while (this.tokens.take('/')) {
+      if (this.seesDerivative())
+        throw new FaultSignal('form', 'Derivatives are not supported', this.tokens.previous);
       const denominator = this.signed(() => this.power());
       value = { kind: 'fraction', numerator: value, denominator, span: this.tokens.spanFrom(start) };
       this.bareFractions.add(value);
     }
-    return value;
+    return this.percentOfWhole(value);
+  }
+
+  /** After the slash of dy/dx or d/dx. */
+  private seesDerivative(): boolean {
+    const { tokens } = this;
+    const hasDAbove = [-2, -3, -5].some((back) => tokens.peek(back).text === 'd');
+    return hasDAbove && tokens.peek().text === 'd' && /^[txyθ]$/.test(tokens.peek(1).text);
+  }
+
+  /** 1/2% is half a percent. */
+  private percentOfWhole(value: Expression): Expression {
+    if (
+      value.kind !== 'fraction' ||
+      value.denominator.kind !== 'percent' ||
+      this.tokens.previous.text !== '%'
+    )
+      return value;
+    const {
+      numerator,
+      denominator: { operand: denominator },
+    } = value;
+    const isFraction = [numerator, denominator].every(
+      (part) => part.kind === 'number' && !part.digits.includes('.'),
+    );
+    return isFraction ? { kind: 'percent', operand: { ...value, denominator }, span: value.span } : value;
   }
 
   private mixedNumber(): Expression | null {

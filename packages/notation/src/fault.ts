@@ -1,18 +1,22 @@
 import type { Span } from './tree';
 
-/** Why a text is not maths: `brackets` do not pair up, its `form` is wrong, or it is past a `limit`. */
-export interface Fault {
-  readonly code: 'brackets' | 'form' | 'limit';
+type Defect = 'brackets' | 'form' | 'limit';
+
+/**
+ * Why a text was not read: `brackets` do not pair up, its `form` is wrong, it is past a `limit`,
+ * or it is `ambiguous`, and the student is to pick one of its `readings`.
+ */
+export type Fault = {
   /** Names the cause, for the student. */
   readonly message: string;
   readonly span: Span;
-}
+} & ({ readonly code: Defect } | { readonly code: 'ambiguous'; readonly readings: readonly string[] });
 
 /** Unwinds the parser. Not an Error, because a live preview would pay for a stack trace on every key. */
 export class FaultSignal {
   readonly fault: Fault;
 
-  constructor(code: Fault['code'], message: string, { start, end }: Span) {
+  constructor(code: Defect, message: string, { start, end }: Span) {
     this.fault = { code, message, span: { start, end } };
   }
 }

@@ -19,7 +19,7 @@ export function hasSuffix(node: Expression): node is ExpressionOf<keyof typeof S
 
 function startsWithDigit(node: Expression, medium: Medium): boolean {
   if (node.kind === 'power') return !bracketsAsBase(node.base) && startsWithDigit(node.base, medium);
-  if (hasSuffix(node)) return !bracketsBeforeSuffix(node.operand) && startsWithDigit(node.operand, medium);
+  if (hasSuffix(node)) return !bracketsBeforeSuffix(node) && startsWithDigit(node.operand, medium);
   return (
     node.kind === 'number' ||
     node.kind === 'mixed' ||
@@ -65,10 +65,16 @@ export function bracketsAsBase(base: Expression): boolean {
   return !['number', 'variable', 'constant', 'subscript'].includes(base.kind);
 }
 
-export function bracketsBeforeSuffix(operand: Expression): boolean {
-  return operand.kind !== 'mixed' && operand.kind !== 'recurring' && bracketsAsBase(operand);
+export function bracketsBeforeSuffix({ kind, operand }: ExpressionOf<keyof typeof SUFFIXES>): boolean {
+  const isNumeral = operand.kind === 'mixed' || operand.kind === 'recurring';
+  return !(isNumeral && kind !== 'factorial') && bracketsAsBase(operand);
 }
 
 export function bracketsAfterSigma(term: Expression): boolean {
   return isLoose(term);
+}
+
+/** A base after which 2^3x could be meant as 2^(3x). */
+export function isExponential(base: Expression): boolean {
+  return base.kind === 'number' || (base.kind === 'constant' && base.name === 'e');
 }

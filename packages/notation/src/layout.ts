@@ -205,7 +205,7 @@ class Setter {
       case 'percent':
       case 'factorial':
       case 'degrees':
-        return [...this.row(node.operand, bracketsBeforeSuffix(node.operand)), text(SUFFIXES[node.kind])];
+        return [...this.row(node.operand, bracketsBeforeSuffix(node)), text(SUFFIXES[node.kind])];
       case 'recurring':
         return [text(node.digits), { kind: 'overline', content: [text(node.repeating)] }];
       case 'subscript':

@@ -33,7 +33,9 @@ const COMBINED = /\([fgh](?:[-+×÷/∘o]?[fgh])+\)(?=\()|\([A-Za-z](?:∘[A-Za-
 
 /** P is a function where P(x) = … defines it; f, g and h also where they are applied and never stand as plain letters. */
 export function functionsAmong(tokens: readonly Token[]): string[] {
-  if (!tokens.some(({ text }) => text === '(')) return [];
+  const mayName = ({ type, text }: Token, at: number): boolean =>
+    text === '∘' || (type === 'letter' && ('fgh'.includes(text) || tokens[at + 1]?.text === '('));
+  if (!tokens.some(mayName)) return [];
   const outline = outlineOf(tokens);
   const defined = [...outline.matchAll(DEFINED)].map(([, name = '']) => name);
   const combined = (outline.match(COMBINED) ?? []).filter((names) => /[∘f]/.test(names));

@@ -8,12 +8,13 @@ import {
   bracketsAfterSigma,
   bracketsBeforeSuffix,
   bringsOwnSign,
+  isExponential,
   SUFFIXES,
 } from './grouping';
 import { printRecurring } from './recurring';
 import type { ConstantName, Expression, ExpressionOf, Joiner, List, Statement } from './tree';
 import { nodesOf } from './walk';
-import { spellsSomething } from './words';
+import { isUnknownFunction, spellsSomething } from './words';
 
 export const CONSTANT_SIGNS: Readonly<Record<ConstantName, string>> = {
   pi: 'π',
@@ -60,20 +61,47 @@ function printTerm(term: Expression, position: number): string {
   return (position > 0 ? ' + ' : '') + bracketed(term, bracketsAsTerm(term, position));
 }
 
+/** Square brackets, where round ones would make a function of the factor before: f[x + 1], h[2]. */
+function passesForArgument(before: string, factor: string): boolean {
+  if (/^(?:f|[fgh]\^\(-1\)|\([fgh](?:(?: [-+×÷] |\/|o)?[fgh])+\))$/.test(before))
+    return factor.startsWith('(');
+  return /^[gh]$/.test(before) && /^\((?:-?(?:[\d.…]+|[\d.]+\u0305.*|[A-Za-zα-ω])\)|[fgh]\()/.test(factor);
+}
+
 function printProduct(product: ExpressionOf<'product'>): string {
   const factors = product.factors.map((factor, at) =>
     bracketed(factor, bracketsAsFactor(product, at, 'text')),
   );
   if (product.explicit) return factors.join(' × ');
-  // √2x and 2^xy would each leave the reader unsure how far the root or exponent reaches.
-  const closed = factors.map((factor, at) =>
-    (factors[at + 1] ?? '√').startsWith('√') ? factor : factor.replace(/(√|\^(?=\D))([\w.π]+)$/, '$1($2)'),
-  );
+  const closed = factors.map((text, at) => {
+    const [factor, next] = [product.factors[at], product.factors[at + 1]];
+    const own = passesForArgument(factors[at - 1] ?? '', text) ? squared(text) : text;
+    // √2x, 2^xy and 2^3x would each leave the reader unsure how far the root or exponent reaches.
+    if (factor?.kind === 'power' && isExponential(factor.base) && next?.kind === 'variable')
+      return own.replace(/\^([\w.π]+)$/, '^($1)');
+    return (factors[at + 1] ?? '√').startsWith('√') ? own : own.replace(/(√|\^(?=\D))([\w.π]+)$/, '$1($2)');
+  });
   const spaced = closed.reduce(
     (text, factor) => text + (/[A-Za-z]$/.test(text) && /^[A-Za-z]/.test(factor) ? ' ' : '') + factor,
   );
-  const runsOfLetters = spaced.match(/[A-Za-z]+( [A-Za-z]+)+/g) ?? [];
-  return runsOfLetters.some((run) => spellsSomething(run.replace(/ /g, ''))) ? spaced : closed.join('');
+  const isMisread = (run: string): boolean => {
+    const letters = run.replace(/[ (]/g, '');
+    return spellsSomething(letters) || (run.endsWith('(') && isUnknownFunction(letters));
+  };
+  return spaced.match(/[A-Za-z]+( [A-Za-z]+)+\(?/g)?.some(isMisread) ? spaced : closed.join('');
+}
+
+/** The text with its opening pair of brackets made square. */
+function squared(text: string): string {
+  let [depth, at] = [1, 0];
+  while (depth > 0) depth += Number(text[++at] === '(') - Number(text[at] === ')');
+  return `[${text.slice(1, at)}]${text.slice(at + 1)}`;
+}
+
+/** With a fraction slash where 1 200/4 could be read as 1200/4. */
+function printMixed({ whole, numerator, denominator }: ExpressionOf<'mixed'>): string {
+  const looksGrouped = numerator.length === 3 && Number(numerator) >= Number(denominator);
+  return `${whole} ${numerator}${looksGrouped ? '⁄' : '/'}${denominator}`;
 }
 
 function printFraction({ numerator, denominator }: ExpressionOf<'fraction'>): string {
@@ -113,7 +141,7 @@ export function print(tree: Statement): string {
     case 'number':
       return tree.digits;
     case 'mixed':
-      return `${tree.whole} ${tree.numerator}/${tree.denominator}`;
+      return printMixed(tree);
     case 'variable':
       return tree.name;
     case 'constant':
@@ -141,7 +169,7 @@ export function print(tree: Statement): string {
     case 'percent':
     case 'factorial':
     case 'degrees':
-      return bracketed(tree.operand, bracketsBeforeSuffix(tree.operand)) + SUFFIXES[tree.kind];
+      return bracketed(tree.operand, bracketsBeforeSuffix(tree)) + SUFFIXES[tree.kind];
     case 'recurring':
       return printRecurring(tree);
     case 'subscript':

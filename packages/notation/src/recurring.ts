@@ -2,7 +2,7 @@ import type { ExpressionOf } from './tree';
 
 export type Recurring = Pick<ExpressionOf<'recurring'>, 'digits' | 'repeating'>;
 
-export const OVERLINE = '\u0305';
+const OVERLINE = '\u0305';
 const LONGEST_BLOCK = 20;
 
 /** What repeats in 0.4777…: a block seen at least twice, over at least half of the significant decimals. */
@@ -22,12 +22,21 @@ export function recurringFromDots(decimal: string): Recurring | null {
   return repeating === '0' ? null : { digits: `${whole || '0'}.${decimals.slice(0, best.lead)}`, repeating };
 }
 
+export function withBar(digits: string): string {
+  return digits.replace(/\d/g, `$&${OVERLINE}`);
+}
+
+/** 0.1(6) with a bar over its 6. */
+export function withBracketsRecurring(text: string): string {
+  return text.replace(/(\.\d+)\((\d+)\)/g, (_, lead: string, repeating: string) => lead + withBar(repeating));
+}
+
 /** With dots where they say enough, and otherwise with a bar. */
 export function printRecurring({ digits, repeating }: Recurring): string {
   const shown = digits + repeating.repeat(repeating.length > 2 ? 2 : 3);
   const read = recurringFromDots(shown);
   if (read?.digits === digits && read.repeating === repeating) return `${shown}…`;
-  return digits + repeating.replace(/\d/g, `$&${OVERLINE}`);
+  return digits + withBar(repeating);
 }
 
 /** The exact value, not reduced: 0.4777… is 43/90. */

@@ -118,6 +118,10 @@ export class TokenStream {
     const [previous, token] = [this.previous, this.peek()];
     const fault = (message: string, span: Span = token): FaultSignal =>
       new FaultSignal('form', message, span);
+    if (token.type === 'stray' && /^\\?[a-z]{2}/i.test(token.text) && this.sees('(', 1))
+      return fault(`There is no function called “${token.text.replace('\\', '')}”`);
+    if (token.text === '…')
+      return fault('The dots leave the rest unsaid. If digits recur, show it, as in 0.1666…');
     if (token.type === 'stray') return fault(`“${token.text}” has no meaning here`);
     if (token.text === ',') return fault('A comma cannot stand here. For a decimal, use a point: 1.5');
     if (previous.type === 'end')

@@ -1,7 +1,7 @@
 import { levelled, LOWERED, plainCharacters, RAISED, VULGAR_FRACTIONS } from './characters';
-import { recurringFromDots } from './recurring';
+import { execAt, numeralAt } from './numerals';
 import type { Span } from './tree';
-import { isWord, mayBeWord, NAMES } from './words';
+import { isUnknownFunction, isWord, mayBeWord, NAMES, NAMES_ABROAD } from './words';
 
 export interface Token extends Span {
   /** An `index` is the raised part of ³√; `recurring` has the text 0.4(7; a `stray` is anything that has no meaning here. */
@@ -20,6 +20,7 @@ const SPELLINGS: Readonly<Record<string, string>> = {
   '==': '=',
   '+/-': '±',
   '...': '…',
+  '⁄': '/',
   '\n': ';',
 };
 const NAMED_SIGNS: Readonly<Record<string, string>> = {
@@ -37,30 +38,28 @@ const OTHER_NAMES: Readonly<Record<string, string>> = {
   cosec: 'csc',
 };
 const CALCULATOR_NAMES = new Set('sqrt cbrt root sin cos tan asin acos atan log ln abs pi e'.split(' '));
+const TAKE_TWO: ReadonlySet<string | undefined> = new Set(['log', 'root', 'ncr', 'npr', 'C', 'P']);
 const CALCULATOR_SYMBOLS = '+-×÷/^()[]{},_|%!°';
 const ALGEBRA_SYMBOLS = `${CALCULATOR_SYMBOLS}±=≠<≤>≥≈;∪∅∘:…`;
 
-/** 0.(3), 0.16̅ or 0.1̇42857̇: the digits that repeat are in brackets, or run from the first marked one to the last. */
-const MARKED_RECURRING = /(\d*)\.(?:\((\d+)\)|(\d*)(\d[\u0304\u0305\u0307](?:\d+[\u0304\u0305\u0307])*))/y;
-const DOTTED_RECURRING = /(\d*\.\d+) ?(?:…|\.{2,})/y;
-const NUMBER = /\d+(?:\.(?!\.)\d*)?|\.\d+/y;
-const GROUPED_NUMBER = /[1-9]\d{0,2}(?:,\d{3})+(?!\d)(?:\.\d*)?/y;
 const LETTERS = /[A-Za-zα-ορ-ω]+/y;
 const NAME = new RegExp(NAMES, 'iy');
 const RAISED_RUN = new RegExp(`[${RAISED}]+`, 'y');
 const LOWERED_RUN = new RegExp(`[${LOWERED}]+`, 'y');
-const SYMBOL = /\+\/-|\.{3}|\*\*|<=|=<|>=|!=|<>|==|[^]/uy;
+const SYMBOL = /\\[a-zA-Z]+|\+\/-|\.{3}|\*\*|<=|=<|>=|!=|<>|==|[^]/uy;
+
+/** A bracket that is a whole statement, and has no other comma, holds two things: (100,200) is an interval. */
+const BEFORE_LONE_BRACKET = /(?:^|[;,\n∪U∈]|or|and) *$/;
+const LONE_BRACKET = /[([{](?:[^()[\]{},]|,(?=\d{3}))*[)\]}] *(?:$|[;,\n∪U]|or|and)/y;
 
 function matchAt(pattern: RegExp, text: string, at: number): string | undefined {
-  pattern.lastIndex = at;
-  return pattern.exec(text)?.[0];
+  return execAt(pattern, text, at)[0];
 }
 
 class Scanner {
   private readonly tokens: Token[] = [];
-  /** For each open bracket, whether it is that of log( or root(, where a comma separates. */
-  private readonly inArguments: boolean[] = [];
-  private readonly opened: string[] = [];
+  /** The open brackets, and whether a comma in each separates even where it could group digits. */
+  private readonly opened: { readonly sign: string; readonly separates: 'first' | 'all' | null }[] = [];
   private at = 0;
 
   constructor(
@@ -70,8 +69,8 @@ class Scanner {
 
   scan(): Token[] {
     while (this.at < this.text.length) {
-      if (!(this.recurring() || this.number() || this.letters() || this.raised() || this.lowered()))
-        this.symbol();
+      if (this.text[this.at] === ' ') this.at++;
+      else if (!(this.number() || this.letters() || this.raised() || this.lowered())) this.symbol();
     }
     return this.tokens;
   }
@@ -85,30 +84,21 @@ class Scanner {
     return this.tokens[this.tokens.length - 1];
   }
 
-  private recurring(): boolean {
-    MARKED_RECURRING.lastIndex = DOTTED_RECURRING.lastIndex = this.at;
-    const [marked, whole, bracketed, lead = '', barred = ''] = MARKED_RECURRING.exec(this.text) ?? [];
-    if (marked)
-      return this.push(
-        'recurring',
-        `${whole || '0'}.${lead}(${bracketed ?? barred.replace(/\D/g, '')}`,
-        marked.length,
-      );
-    const [dotted, decimal = ''] = DOTTED_RECURRING.exec(this.text) ?? [];
-    const read = dotted && recurringFromDots(decimal);
-    return Boolean(read && this.push('recurring', `${read.digits}(${read.repeating}`, dotted.length));
+  private number(): boolean {
+    if (!'0123456789.'.includes(this.text.charAt(this.at))) return false;
+    const separates = this.opened[this.opened.length - 1]?.separates;
+    const commaSeparates = separates === 'all' || (separates === 'first' && this.last?.text === '(');
+    const numeral = numeralAt(this.text, this.at, { algebra: this.algebra, commaSeparates });
+    return numeral !== null && this.push(numeral.type, numeral.text, numeral.length);
   }
 
-  private number(): boolean {
-    const plain = matchAt(NUMBER, this.text, this.at);
-    if (plain === undefined) return false;
-    const grouped = this.text[this.at + plain.length] === ',' && matchAt(GROUPED_NUMBER, this.text, this.at);
-    // log(2,128) has two arguments, but nobody means 000 by the end of log(10,000).
-    const separates = this.inArguments[this.inArguments.length - 1] && this.last?.text === '(';
-    if (grouped && (!separates || grouped[plain.length + 1] === '0')) {
-      return this.push('number', grouped.replace(/,/g, ''), grouped.length);
-    }
-    return this.push('number', plain, plain.length);
+  private open(sign: string): void {
+    const takesTwo = TAKE_TWO.has(this.last?.text);
+    const isLone =
+      this.algebra &&
+      matchAt(LONE_BRACKET, this.text, this.at) &&
+      BEFORE_LONE_BRACKET.test(this.text.slice(0, this.at));
+    this.opened.push({ sign, separates: takesTwo ? 'first' : isLone ? 'all' : null });
   }
 
   private letters(): boolean {
@@ -116,10 +106,19 @@ class Scanner {
     if (run === undefined) return false;
     const end = this.at + run.length;
     if (this.algebra && /^(and|or)$/i.test(run)) return this.push('symbol', run.toLowerCase(), run.length);
-    if (this.algebra && /^(if|for|when)$/.test(run) && this.opened.includes('{'))
+    if (this.algebra && /^(if|for|when)$/.test(run) && this.opened.some(({ sign }) => sign === '{'))
       return this.push('symbol', 'if', run.length);
     if (this.algebra && run === 'U' && this.joinsIntervals()) return this.push('symbol', '∪', 1);
-    if (isWord(run) || (mayBeWord(run) && this.standsApart(end))) return this.push('stray', run, run.length);
+    const abroad = NAMES_ABROAD.get(run);
+    const rest = this.text.slice(end, end + 2);
+    if (abroad && /^(?:\(| ?\d)/.test(rest) && (run !== 'In' || rest.startsWith('(')))
+      return this.name(abroad, run.length);
+    if (
+      isWord(run) ||
+      (rest.startsWith('(') && isUnknownFunction(run)) ||
+      (mayBeWord(run) && this.standsApart(end))
+    )
+      return this.push('stray', run, run.length);
     while (this.at < end) {
       const name = matchAt(NAME, this.text, this.at)?.toLowerCase();
       const letter = this.text.charAt(this.at);
@@ -142,8 +141,8 @@ class Scanner {
     return /[\w)%] +$/.test(before) || /^ +[\w(√]/.test(after) || (before + after).trim() === '';
   }
 
-  private name(name: string, length: number): void {
-    this.push(this.algebra || CALCULATOR_NAMES.has(name) ? 'name' : 'stray', name, length);
+  private name(name: string, length: number): true {
+    return this.push(this.algebra || CALCULATOR_NAMES.has(name) ? 'name' : 'stray', name, length);
   }
 
   private raised(): boolean {
@@ -174,6 +173,9 @@ class Scanner {
   }
 
   private symbol(): void {
+    // With nothing to add to, +- can only be ±.
+    if (this.algebra && this.text.startsWith('+-', this.at) && /^[=≈(;,]?$/.test(this.last?.text ?? ''))
+      return void this.push('symbol', '±', 2);
     const written = matchAt(SYMBOL, this.text, this.at) ?? '';
     const symbol = SPELLINGS[written] ?? written;
     const name = NAMED_SIGNS[symbol];
@@ -183,10 +185,7 @@ class Scanner {
       this.name('sqrt', 1);
     } else if (VULGAR_FRACTIONS.includes(symbol)) this.push('vulgar', symbol.normalize('NFKC'), 1);
     else if ((this.algebra ? ALGEBRA_SYMBOLS : CALCULATOR_SYMBOLS).includes(symbol)) {
-      if ('([{'.includes(symbol))
-        this.inArguments.push(this.last?.text === 'log' || this.last?.text === 'root');
-      if (')]}'.includes(symbol)) this.inArguments.pop();
-      if ('([{'.includes(symbol)) this.opened.push(symbol);
+      if ('([{'.includes(symbol)) this.open(symbol);
       if (')]}'.includes(symbol)) this.opened.pop();
       this.push('symbol', symbol, written.length);
     } else if (written.trim() === '') this.at++;
@@ -204,5 +203,7 @@ function withLetterTimes(tokens: Token[]): Token[] {
 }
 
 export function tokenize(text: string, algebra: boolean): Token[] {
-  return withLetterTimes(new Scanner(plainCharacters(text), algebra).scan());
+  const plain = plainCharacters(text);
+  const tokens = new Scanner(plain, algebra).scan();
+  return /[\d¼-¾⅐-⅞] *x *[\d.¼-¾⅐-⅞]/i.test(plain) ? withLetterTimes(tokens) : tokens;
 }

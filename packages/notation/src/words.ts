@@ -2,6 +2,11 @@
 export const NAMES =
   'infinity|arcsin|arccos|arctan|cosec|asin|acos|atan|sqrt|cbrt|root|sin|cos|tan|sec|csc|cot|log|abs|exp|inf|ncr|npr|ln|pi';
 
+/** Other countries' names, and the In that a sans-serif ln is copied as. They count only before a bracket or a number. */
+export const NAMES_ABROAD: ReadonlyMap<string, string> = new Map(
+  Object.entries({ tg: 'tan', ctg: 'cot', cotg: 'cot', arctg: 'atan', sen: 'sin', lg: 'log', In: 'ln' }),
+);
+
 const NAME = new RegExp(NAMES, 'gi');
 /** A name as maths uses it: before a bracket or one letter, as in 2xsqrt(3) and sinx. */
 const NAME_IN_USE = new RegExp(
@@ -16,7 +21,9 @@ const SHORT_WORDS = new Set(
   ).split(' '),
 );
 /** Functions that we do not read; as letters, "sinh(x)" would pass for sin(h)·x. */
-const UNKNOWN_FUNCTION = /^(arc(sec|csc|cot)|(a|arc)?(sin|cos|tan)h|lim|lg|mod|gcd|gcf|lcm|lcd|max|min)/i;
+const UNKNOWN_FUNCTION = /^(arc(sec|csc|cot)|(a|arc)?(sin|cos|tan)h|lim|mod|gcd|gcf|lcm|lcd|max|min)/i;
+
+const FORMULAS = /^(?:prt|mgh|lwh|lbh)$/i;
 
 function isAlphabetical(letters: string): boolean {
   return [...letters].sort().join('') === letters;
@@ -30,6 +37,13 @@ export function isWord(letters: string): boolean {
   return rest.length >= 4 && /[aeiou]/.test(rest) && !isAlphabetical(rest);
 }
 
+/** Whether letters before a bracket are a name that we do not know, as in sqr(9), and not a product, as in 3axy(x + 1). */
+export function isUnknownFunction(letters: string): boolean {
+  const rest = letters.replace(NAME_IN_USE, '');
+  if (!/^[A-Z]?[a-z]{2,}$/.test(letters) || rest.length < 3 || FORMULAS.test(rest)) return false;
+  return !isAlphabetical(rest.toLowerCase()) || /(.)\1|^(?:int|div|deg)$/i.test(rest);
+}
+
 /** Words that are also products, as in ax + by and u + at. Only their place tells which. */
 export function mayBeWord(letters: string): boolean {
   return SHORT_WORDS.has(letters.toLowerCase());
@@ -37,5 +51,7 @@ export function mayBeWord(letters: string): boolean {
 
 /** Whether variables written together would be read as something else, as p·i would. */
 export function spellsSomething(letters: string): boolean {
-  return isWord(letters) || letters.search(NAME) >= 0 || /^(and|or)$/i.test(letters);
+  return (
+    isWord(letters) || NAMES_ABROAD.has(letters) || letters.search(NAME) >= 0 || /^(and|or)$/i.test(letters)
+  );
 }

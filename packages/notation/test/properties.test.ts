@@ -5,6 +5,7 @@ import * as notation from '../src';
 const { layout, parse, parseCalculation, print, sameTree, speak, splitProse } = notation;
 const RUNS = { seed: 1, numRuns: 3000 };
 const whole = fc.nat(1200).map(String);
+const letter = fc.constantFrom(...'xxyabsplniortEfghdcC');
 
 function expressions(algebra) {
   const leaves = [
@@ -12,7 +13,10 @@ function expressions(algebra) {
     fc.tuple(whole, whole).map((parts) => notation.number(parts.join('.'))),
     fc.record({ kind: fc.constant('mixed'), whole, numerator: whole, denominator: whole }),
     fc.constantFrom('pi', 'e').map(notation.constant),
-    ...(algebra ? [fc.constantFrom(...'xxyabsplniortE').map(notation.variable)] : []),
+    fc
+      .tuple(fc.constantFrom('0.', '1.4', '0.00', '2.11'), whole.filter(Number))
+      .map((parts) => notation.recurring(...parts)),
+    ...(algebra ? [letter.map(notation.variable), letter.map(notation.variable)] : []),
   ];
   return fc.letrec((tie) => {
     const node = tie('node');
@@ -22,14 +26,29 @@ function expressions(algebra) {
       several.map(notation.sum),
       several.map((factors) => notation.product(factors)),
       several.map((factors) => notation.product(factors, true)),
-      ...[notation.negate, notation.root, notation.log].map((build) => node.map((a) => build(a))),
+      ...[
+        notation.negate,
+        notation.root,
+        notation.log,
+        notation.percent,
+        notation.factorial,
+        notation.degrees,
+      ].map((build) => node.map((a) => build(a))),
       ...[notation.fraction, notation.divide, notation.power, notation.root, notation.log].map(two),
-      node.map((a) => notation.call('sin', a)),
+      fc.tuple(fc.constantFrom('sin', 'atan', 'abs'), node).map((parts) => notation.call(...parts)),
       ...(algebra
         ? [
-            node.map((a) => notation.call('abs', a)),
             node.map(notation.plusMinus),
-            node.map((operand) => ({ kind: 'percent', operand })),
+            node.map((index) => notation.subscript('a', index)),
+            fc.tuple(several, fc.boolean()).map((parts) => notation.apply('F', ...parts)),
+            node.map((a) => notation.combination('∘', ['F', 'G'], a)),
+            two((n, r) => notation.choose('combinations', n, r)),
+            fc.tuple(node, node, node).map((parts) => notation.summation('k', ...parts)),
+            two((value, limit) =>
+              notation.piecewise([
+                { value, condition: notation.relation(notation.variable('x'), '<', limit) },
+              ]),
+            ),
           ]
         : []),
     ];
@@ -45,7 +64,8 @@ it.each([
     fc.property(expressions(algebra), (tree) => {
       const text = print(tree);
       fc.pre(text.length <= notation.MAX_CALCULATION_LENGTH);
-      const parsed = read(text, { imaginary: false });
+      const used = notation.functionsOf(tree);
+      const parsed = read(text, { imaginary: false, functions: used.length > 0 ? used : undefined });
       expect(parsed.ok && sameTree(parsed.tree, tree), text).toBe(true);
     }),
     RUNS,
