@@ -1,5 +1,6 @@
 import { layout, parse } from '@algebra-photo-solver/notation';
-import { clausesOf, termsOf } from '../components/math/typeset';
+import { clausesOf, termsOf } from '../components/math/wrapping';
+import { typeset } from '../components/math/typeset';
 
 function cutsOf(text, cut) {
   const [line] = layout(parse(text).tree);
@@ -26,4 +27,13 @@ test('the letter stays with its value', () => {
 
 test('a short product is not split over two lines', () => {
   expect(cutsOf('3y × 5 + 4 × 5', termsOf)).toHaveLength(2);
+});
+
+test('a numerator wraps to the room that there is', () => {
+  const [line] = layout(parse('((x+2)(x+3) + 2(x+1)(x+3) + 3(x+1)(x+2))/(x+1)').tree);
+  const pen = { size: 18, color: 'black', bold: false };
+  const [whole, wrapped] = [typeset(line, pen), typeset(line, { ...pen, room: 200 })];
+  expect(whole.width).toBeGreaterThan(300);
+  expect(wrapped.width).toBeLessThanOrEqual(200);
+  expect(wrapped.above).toBeGreaterThan(whole.above);
 });

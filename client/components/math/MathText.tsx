@@ -4,8 +4,9 @@ import { type Expression, layout, parse, speak, type Statement } from '@algebra-
 import { colors } from '../../theme';
 import { Prose, type TextLook } from './Prose';
 import { Term } from './Term';
-import { clausesOf, termsOf, typeset } from './typeset';
+import { typeset } from './typeset';
 import { useFit } from './useFit';
+import { clausesOf, termsOf } from './wrapping';
 
 interface Props extends TextLook {
   readonly text: string;
@@ -13,13 +14,13 @@ interface Props extends TextLook {
   readonly highlight?: (tree: Statement) => ReadonlySet<Expression>;
 }
 
-/** Typeset maths, which wraps, then shrinks, then scrolls. Text that is not maths throughout is shown as a sentence. */
+/** Typeset maths, which wraps and shrinks to fit, and only then scrolls. Text that is not maths throughout is shown as a sentence. */
 export const MathText = memo(function MathText({ text, highlight, size = 18, ...look }: Props): ReactElement {
-  const [fittedSize, shrink] = useFit(text, size);
+  const [fit, refit] = useFit(text, size);
   const parsed = parse(text);
   if (!parsed.ok) return <Prose text={text} size={size} {...look} />;
 
-  const pen = { size: fittedSize, color: look.color ?? colors.ink, bold: look.bold ?? false };
+  const pen = { ...fit, color: look.color ?? colors.ink, bold: look.bold ?? false };
   return (
     <View accessible role="img" aria-label={speak(parsed.tree)} testID={look.testID} style={styles.lines}>
       {layout(parsed.tree, highlight?.(parsed.tree)).map((line, lineAt) => {
@@ -31,7 +32,7 @@ export const MathText = memo(function MathText({ text, highlight, size = 18, ...
             {clauses.map((terms, clauseAt) => (
               <View key={clauseAt} style={wrapping}>
                 {terms.map((term, at) => (
-                  <Term key={at} piece={term} above={above} pen={pen} onOverflow={shrink} />
+                  <Term key={at} piece={term} above={above} pen={pen} onOverflow={refit} />
                 ))}
               </View>
             ))}

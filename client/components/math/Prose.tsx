@@ -4,8 +4,9 @@ import { type Box, layout, type ProsePart, speak, splitProse } from '@algebra-ph
 import { colors } from '../../theme';
 import { type Pen, type Piece, rowPiece, textPiece } from './pieces';
 import { Term, widthThatFits } from './Term';
-import { termsOf, typeset } from './typeset';
+import { typeset } from './typeset';
 import { useFit } from './useFit';
+import { termsOf } from './wrapping';
 
 export interface TextLook {
   readonly size?: number;
@@ -77,7 +78,7 @@ function unbreakablePieces(parts: readonly ProsePart[], pen: Pen, widePen: Pen):
 export const Prose = memo(function Prose(props: TextLook & { readonly text: string }): ReactElement {
   const { text, size = 16, color = colors.ink, bold = false, centered = false, testID } = props;
   const { fontScale } = useWindowDimensions();
-  const [mathsSize, shrink] = useFit(text, size);
+  const [fit, refit] = useFit(text, size);
   const parts = splitProse(text);
   const pen = { size: size * fontScale, color, bold };
 
@@ -102,12 +103,12 @@ export const Prose = memo(function Prose(props: TextLook & { readonly text: stri
       testID={testID}
       style={[styles.flow, centered && styles.centeredFlow]}
     >
-      {unbreakablePieces(parts, pen, { ...pen, size: mathsSize }).map((piece, at) => {
+      {unbreakablePieces(parts, pen, { ...pen, ...fit }).map((piece, at) => {
         // Equal room above and below the axis lets flexbox line up each wrapped line by centring it.
         const reach = Math.max(piece.above, piece.below + pen.size * 0.12);
         return (
           <View key={at} style={[styles.word, { height: 2 * reach }]}>
-            <Term piece={piece} above={reach} pen={pen} onOverflow={shrink} />
+            <Term piece={piece} above={reach} pen={{ ...pen, room: fit.room }} onOverflow={refit} />
           </View>
         );
       })}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../useLayout';
 import { textPiece, type Pen, type Piece } from './pieces';
+import type { OnOverflow } from './useFit';
 
 /** Less than the narrowest place that holds maths, also in a zoomed browser. */
 export function widthThatFits(): number {
@@ -13,8 +14,7 @@ interface Props {
   /** How far the line that it stands in reaches above the axis. */
   readonly above: number;
   readonly pen: Pen;
-  /** Told what share of the piece is in view, when that is not all of it. */
-  readonly onOverflow: (share: number) => void;
+  readonly onOverflow: OnOverflow;
 }
 
 /** Takes swipes and the keyboard's focus only while it really overflows. A phone hides scroll bars, so "…" says so. */
@@ -25,7 +25,7 @@ function Scroller({ piece, above, pen, onOverflow }: Props): ReactElement {
   const [isAtEnd, setIsAtEnd] = useState(false);
   const overflows = contentWidth > width + 1;
   const share = overflows ? width / contentWidth : 1;
-  const report = useEffectEvent(() => onOverflow(share));
+  const report = useEffectEvent(() => onOverflow(piece.width, share));
   useEffect(() => void (share < 1 && report()), [share]);
   const more = textPiece('…', 'name', pen);
   return (
@@ -53,9 +53,9 @@ function Scroller({ piece, above, pen, onOverflow }: Props): ReactElement {
 
 /** A part of a line that cannot wrap, and so scrolls if it is wider than the line. */
 export function Term(props: Props): ReactElement {
-  const { piece, above } = props;
+  const { piece, above, pen } = props;
   // Measured afresh for other maths, or a new width would be held against an old one.
-  if (piece.width >= widthThatFits()) return <Scroller key={piece.width} {...props} />;
+  if (piece.width >= widthThatFits()) return <Scroller key={`${piece.width} ${pen.room}`} {...props} />;
   return <View style={{ marginTop: above - piece.above }}>{piece.element}</View>;
 }
 

@@ -9,6 +9,8 @@ export interface Pen {
   readonly size: number;
   readonly color: string;
   readonly bold: boolean;
+  /** The width at which what is inside a fraction, root or bracket wraps. */
+  readonly room?: number;
 }
 
 /**

@@ -1,4 +1,4 @@
-import { type Box, layout, parse, type TextRole } from '@algebra-photo-solver/notation';
+import { type Box, layout, parse } from '@algebra-photo-solver/notation';
 import {
   bracketPiece,
   columnPiece,
@@ -12,9 +12,11 @@ import {
   shiftedPiece,
   textPiece,
 } from './pieces';
+import { termsOf } from './wrapping';
 
 const SMALLEST_SIZE = 10;
-const LONGEST_UNBROKEN_NUMBER = 15;
+/** In font sizes. An exponent or a short bracket stays on one line, however little room is left. */
+const SHORTEST_WRAPPED = 6;
 
 function smaller(pen: Pen, factor: number): Pen {
   return { ...pen, size: Math.min(pen.size, Math.max(SMALLEST_SIZE, pen.size * factor)) };
@@ -34,8 +36,8 @@ export function arrange<Row extends readonly unknown[]>(
 ): Piece {
   switch (box.kind) {
     case 'fraction': {
-      const inner = smaller(pen, 0.9);
-      return fractionPiece(draw(box.numerator, inner), draw(box.denominator, inner), pen);
+      const part = smaller(pen, 0.9);
+      return fractionPiece(draw(box.numerator, part), draw(box.denominator, part), pen);
     }
     case 'raised': {
       const exponent = draw(box.content, smaller(pen, 0.7));
@@ -51,12 +53,34 @@ export function arrange<Row extends readonly unknown[]>(
   }
 }
 
+function narrowed(pen: Pen, taken: number): Pen {
+  return pen.room === undefined ? pen : { ...pen, room: pen.room - taken };
+}
+
+/** A row inside a fraction, root or bracket, on several lines if it is wider than the pen's room. */
+function inner(boxes: readonly Box[], outer: Pen): Piece {
+  const pen = narrowed(outer, outer.size);
+  const { room = Infinity } = pen;
+  const whole = typeset(boxes, { ...pen, room: undefined });
+  if (whole.width <= Math.max(room, pen.size * SHORTEST_WRAPPED)) return whole;
+  const lines: Piece[][] = [];
+  let filled = Infinity;
+  for (const term of termsOf(boxes)) {
+    const piece = typeset(term, pen);
+    if (filled + piece.width > room) filled = 0;
+    if (filled === 0) lines.push([]);
+    lines[lines.length - 1]?.push(piece);
+    filled += piece.width;
+  }
+  return lines.length > 1 ? columnPiece(lines.map(rowPiece), 'center') : rowPiece(lines[0] ?? []);
+}
+
 function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
   switch (box.kind) {
     case 'text':
       return textPiece(box.text, box.role, pen);
     case 'brackets': {
-      const content = typeset(box.content, pen);
+      const content = inner(box.content, pen);
       return rowPiece([bracketPiece(box.open, content, pen), content, bracketPiece(box.close, content, pen)]);
     }
     case 'overline':
@@ -68,7 +92,7 @@ function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
     }
     case 'cases': {
       const rows = columnPiece(
-        box.rows.map((row) => typeset(row, pen)),
+        box.rows.map((row) => inner(row, pen)),
         'flex-start',
       );
       return rowPiece([bracketPiece('{', rows, pen), rows]);
@@ -76,13 +100,18 @@ function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
     case 'highlight':
       return highlightPiece(typeset(box.content, pen));
     default:
-      return arrange(box, previous, pen, typeset);
+      return arrange(box, previous, pen, inner);
   }
 }
 
 export function typeset(boxes: readonly Box[], pen: Pen): Piece {
   const pieces: Piece[] = [];
-  for (const box of boxes) pieces.push(typesetBox(box, pieces[pieces.length - 1], pen));
+  let taken = 0;
+  for (const box of boxes) {
+    const piece = typesetBox(box, pieces[pieces.length - 1], narrowed(pen, taken));
+    pieces.push(piece);
+    taken += piece.width;
+  }
   return rowPiece(pieces);
 }
 
@@ -90,62 +119,4 @@ export function typeset(boxes: readonly Box[], pen: Pen): Piece {
 export function typesetText(text: string, pen: Pen): Piece {
   const parsed = parse(text);
   return parsed.ok ? typeset(layout(parsed.tree).flat(), pen) : textPiece(text, 'upright', pen);
-}
-
-function hasRole(box: Box | undefined, role: TextRole): boolean {
-  return box?.kind === 'text' && box.role === role;
-}
-
-function isDigits(box: Box | undefined): boolean {
-  if (box?.kind === 'highlight') return isDigits(box.content[box.content.length - 1]);
-  return box?.kind === 'text' && /^[\d.]+$/.test(box.text);
-}
-
-function startsClause(box: Box | undefined, before: Box | undefined): boolean {
-  return hasRole(box, 'joiner') || hasRole(before, 'comma');
-}
-
-function startsTerm(box: Box | undefined, before: Box | undefined): boolean {
-  if (box?.kind === 'highlight') return startsTerm(box.content[0], before);
-  if (box?.kind === 'brackets' && before?.kind === 'brackets') return true;
-  // 4 · 5 stays whole; a product of fractions or brackets may be too long to.
-  if (box?.kind === 'text' && box.text === '·')
-    return before?.kind === 'fraction' || before?.kind === 'brackets';
-  return startsClause(box, before) || hasRole(box, 'operator') || (isDigits(box) && isDigits(before));
-}
-
-function cut(boxes: readonly Box[], starts: typeof startsTerm): Box[][] {
-  const runs: Box[][] = [];
-  boxes.forEach((box, at) => {
-    if (at === 0 || starts(box, boxes[at - 1])) runs.push([]);
-    runs[runs.length - 1]?.push(box);
-  });
-  return runs;
-}
-
-/** Cuts a line where it wraps first: before "or" and "and", and after a comma. */
-export function clausesOf(line: readonly Box[]): Box[][] {
-  return cut(line, startsClause);
-}
-
-/** The x of "x = …" or "or x = …", which is not left alone on a line. */
-function isLoneLetter(term: readonly Box[]): boolean {
-  return term.length === (hasRole(term[0], 'joiner') ? 2 : 1) && hasRole(term[term.length - 1], 'variable');
-}
-
-/** Cuts a line wherever it may wrap: also before a sign, between brackets and inside a long number. */
-export function termsOf(line: readonly Box[]): Box[][] {
-  const boxes = line.flatMap((box): Box[] => {
-    if (box.kind === 'highlight')
-      return termsOf(box.content).map((content) => ({ kind: 'highlight', content }));
-    if (box.kind !== 'text' || !isDigits(box) || box.text.length <= LONGEST_UNBROKEN_NUMBER) return [box];
-    return (box.text.match(/.{1,5}/g) ?? []).map((text) => ({ ...box, text }));
-  });
-  const terms: Box[][] = [];
-  for (const term of cut(boxes, startsTerm)) {
-    const last = terms[terms.length - 1];
-    if (last && isLoneLetter(last) && !hasRole(term[0], 'joiner')) last.push(...term);
-    else terms.push(term);
-  }
-  return terms;
 }

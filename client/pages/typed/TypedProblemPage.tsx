@@ -1,8 +1,9 @@
 import { MAX_PROBLEM_LENGTH, problemTextSchema } from '@algebra-photo-solver/api';
-import { useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, Text, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, Text, View, type TextInputKeyPressEvent } from 'react-native';
 import { ButtonRow } from '../../components/ButtonRow';
 import { KeyboardPage } from '../../components/KeyboardPage';
+import { MathInput, MathKeys, useMathInput } from '../../components/math';
 import { NoteField } from '../../components/NoteField';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
@@ -10,9 +11,8 @@ import type { StackPageProps } from '../../navigation/routes';
 import { solveProblem } from '../../navigation/solveFlow';
 import { useDrafts, type TypedProblem } from '../../stores/draft';
 import { colors, radii, space, type } from '../../theme';
-import { insertKey, type MathKey, type Selection } from './insertKey';
+import { CheckWorkHint } from './CheckWorkHint';
 import { LineArtPattern } from './LineArtPattern';
-import { MathKeys } from './MathKeys';
 import { Preview } from './Preview';
 import { ReadingSource } from './ReadingSource';
 
@@ -25,16 +25,9 @@ export function TypedProblemPage({
 }: StackPageProps<'TypedProblem' | 'EditReading'>): ReactElement {
   const draft = route.name === 'EditReading' ? 'reading' : 'typed';
   const problem = useDrafts((drafts) => drafts[draft]) ?? BLANK;
-  const input = useRef<TextInput>(null);
-  const selection = useRef<Selection>({ start: problem.text.length, end: problem.text.length });
-  // Set only to move the caret; a selection that is always controlled fights the phone's keyboard.
-  const [movedCaret, setMovedCaret] = useState<Selection | undefined>({
-    start: problem.text.length,
-    end: problem.text.length,
-  });
-
   const change = (changes: Partial<TypedProblem>): void =>
     useDrafts.getState().update({ [draft]: { ...problem, ...changes } });
+  const input = useMathInput(problem.text, (text) => change({ text }));
   const fault = problemTextSchema.safeParse(problem.text).error?.issues[0];
   const tooLong = problem.text.length > MAX_PROBLEM_LENGTH;
 
@@ -42,17 +35,9 @@ export function TypedProblemPage({
     if (!fault) void solveProblem(problem);
   }
 
-  function pressKey(key: MathKey): void {
-    const { text, caret } = insertKey(problem.text, selection.current, key);
-    selection.current = { start: caret, end: caret };
-    change({ text });
-    setMovedCaret(selection.current);
-    input.current?.focus();
-  }
-
   function clear(): void {
     change({ text: '', note: '' });
-    input.current?.focus();
+    input.focus();
   }
 
   // Enter starts a system's next line, so a hardware keyboard solves with Ctrl or ⌘ and Enter.
@@ -73,27 +58,12 @@ export function TypedProblemPage({
           <LineArtPattern />
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
             <ReadingSource problem={problem} />
-            <TextInput
-              ref={input}
+            <MathInput
+              input={input}
               aria-label="Problem"
-              value={problem.text}
-              selection={movedCaret}
               placeholder={'2x + 3 = 11, or a word problem.\nPut each equation on its own line.'}
-              placeholderTextColor={colors.muted}
               multiline
               autoFocus
-              autoCapitalize="none"
-              autoComplete="off"
-              autoCorrect={false}
-              spellCheck={false}
-              onChangeText={(text) => {
-                setMovedCaret(undefined);
-                change({ text });
-              }}
-              onSelectionChange={({ nativeEvent }) => {
-                selection.current = nativeEvent.selection;
-                setMovedCaret(undefined);
-              }}
               onKeyPress={solveOnShortcut}
               style={[styles.input, problem.text.length > 70 && styles.tallInput]}
             />
@@ -102,15 +72,16 @@ export function TypedProblemPage({
                 {fault.message}
               </Text>
             ) : (
-              <Preview text={problem.text} />
+              <Preview problem={problem} onPick={input.replace} />
             )}
             <View style={styles.note}>
               <NoteField note={problem.note} onChange={(note) => change({ note })} onSubmit={solve} />
             </View>
+            <CheckWorkHint problem={problem} onAsk={(note) => change({ note })} />
           </ScrollView>
         </View>
       </View>
-      <MathKeys onKey={pressKey} />
+      <MathKeys input={input} />
       <View style={styles.buttons}>
         <ButtonRow>
           <PillButton label="Back" tone="white" icon="arrow-left" onPress={() => navigation.goBack()} />
@@ -124,17 +95,7 @@ export function TypedProblemPage({
 const styles = StyleSheet.create({
   paper: { flex: 1, backgroundColor: colors.white },
   form: { padding: space.lg, paddingTop: space.xs, gap: space.md },
-  input: {
-    minHeight: 96,
-    padding: space.md,
-    fontSize: 18,
-    color: colors.ink,
-    textAlignVertical: 'top',
-    borderRadius: radii.step,
-    borderWidth: 1,
-    borderColor: colors.muted,
-    backgroundColor: colors.white,
-  },
+  input: { minHeight: 96 },
   tallInput: { minHeight: 180 },
   fault: { ...type.body, color: colors.redText },
   note: { borderRadius: radii.step, backgroundColor: colors.white },
