@@ -5,7 +5,7 @@ export { smallFractionIn } from './evaluation/smallFraction';
 export { isMalformed, type ErrorText, type Fault } from './faults';
 export * from './numbers/ball';
 export * from './numbers/ballFunctions';
-export { abs, bitLength, exactRoot, floorRoot, gcd, lcm } from './numbers/integers';
+export { abs, bitLength, exactRoot, factorialOf, floorRoot, gcd, lcm } from './numbers/integers';
 export { Rational, RationalError } from './numbers/rational';
 
 export { usesAngles, type Answer } from './editing/answer';

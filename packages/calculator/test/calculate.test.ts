@@ -62,6 +62,9 @@ describe('properties', () => {
     'sin(#)': (x) => x.sin(),
     'cos(#)': (x) => x.cos(),
     'tan(#)': (x) => x.sin().div(x.cos()),
+    'atan(#)': (x) => x.atan(),
+    'asin(#÷(1+#))': (x) => x.div(x.plus(1)).asin(),
+    'acos(-1÷(1+#))': (x) => new Precise(-1).div(x.plus(1)).acos(),
     'ln(#)': (x) => x.ln(),
     'log(#)': (x) => x.log(),
     '√#': (x) => x.sqrt(),
@@ -75,7 +78,7 @@ describe('properties', () => {
   test('ten digits agree with decimal.js at eighty', () => {
     fc.assert(
       fc.property(calls, ([template, x]) => {
-        const shown = calculate(template.replace('#', x.toFixed()), 'rad').decimal.replace('×10^', 'e');
+        const shown = calculate(template.replaceAll('#', x.toFixed()), 'rad').decimal.replace('×10^', 'e');
         expect(new Precise(shown).toString()).toBe(functions[template](x).toSignificantDigits(10).toString());
       }),
       SEEDED,
@@ -87,7 +90,7 @@ describe('properties', () => {
     fc.assert(
       fc.property(calls, scale, fc.integer({ min: -99, max: 99 }), ([template, x], exponent, divisor) => {
         for (const text of [
-          `(${template.replace('#', x.toFixed())})×10^${exponent}`,
+          `(${template.replaceAll('#', x.toFixed())})×10^${exponent}`,
           `${exponent}÷${divisor}`,
         ]) {
           const result = calculate(text, 'rad');

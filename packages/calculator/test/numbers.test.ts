@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   addBalls,
+  atanOfBall,
   ballOf,
   bitLength,
   divideBalls,
@@ -107,6 +108,7 @@ describe('a ball holds the true value at either end of its operand, and stays ti
     ['root', (x, bits) => rootOfBall(x, 3, bits), (x) => x.cbrt()],
     ['exp', expOfBall, (x) => x.exp()],
     ['ln', lnOfBall, (x) => x.ln()],
+    ['atan', atanOfBall, (x) => x.atan()],
     ['sin', (x, bits) => sinCosOfBall(x, bits).sin, (x) => x.sin()],
     ['cos', (x, bits) => sinCosOfBall(x, bits).cos, (x) => x.cos()],
   ];

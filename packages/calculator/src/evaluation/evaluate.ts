@@ -1,12 +1,14 @@
-import type { Expression } from '@algebra-photo-solver/notation';
+import { recurringValue, type Expression, type FunctionName } from '@algebra-photo-solver/notation';
 import { faultOf, NoValue, type Cause, type Fault } from '../faults';
 import { exactExp, exactOf, ONE, PI, ZERO } from '../numbers/exact';
 import { Rational, RationalError } from '../numbers/rational';
+import { factorial } from './factorial';
+import { inverseTrigonometry } from './inverseTrigonometry';
 import { logarithm, logarithmToBase } from './logarithm';
 import { IMPRECISE, PRECISIONS, type AngleMode, type Pass } from './pass';
 import { power, root } from './power';
 import { inRange } from './range';
-import { trigonometry } from './trigonometry';
+import { DEGREE, trigonometry } from './trigonometry';
 import { absolute, add, divide, multiply, negate, type Value } from './value';
 
 const E = exactExp(Rational.ONE);
@@ -41,6 +43,13 @@ function quotient(dividend: Expression, divisor: Expression, pass: Pass): Value 
   return divide(valueOf(dividend, pass), valueOf(divisor, pass), blame(divisor, pass));
 }
 
+function applied(name: FunctionName, argument: Value, pass: Pass): Value {
+  if (name === 'abs') return absolute(argument);
+  if (name === 'ln') return logarithm(name, argument, pass);
+  if (name === 'asin' || name === 'acos' || name === 'atan') return inverseTrigonometry(name, argument, pass);
+  return trigonometry(name, argument, pass);
+}
+
 /** Operands are worked out left to right, and the first fault met is the one reported. */
 function compute(node: Expression, pass: Pass): Value {
   switch (node.kind) {
@@ -58,6 +67,14 @@ function compute(node: Expression, pass: Pass): Value {
       return negate(valueOf(node.operand, pass));
     case 'percent':
       return divide(valueOf(node.operand, pass), HUNDRED, pass);
+    case 'factorial':
+      return factorial(valueOf(node.operand, pass), blame(node, pass));
+    case 'degrees':
+      return multiply(valueOf(node.operand, pass), pass.angle === 'rad' ? DEGREE : ONE, pass);
+    case 'recurring': {
+      const { numerator, denominator } = recurringValue(node);
+      return exactOf(Rational.of(numerator, denominator));
+    }
     case 'fraction':
       return quotient(node.numerator, node.denominator, pass);
     case 'divide':
@@ -74,15 +91,9 @@ function compute(node: Expression, pass: Pass): Value {
       return node.base
         ? logarithmToBase(valueOf(node.base, pass), valueOf(node.argument, pass), blame(node, pass))
         : logarithm('log', valueOf(node.argument, pass), blame(node, pass));
-    case 'call': {
-      const argument = valueOf(node.argument, pass);
-      blame(node, pass);
-      if (node.name === 'abs') return absolute(argument);
-      return node.name === 'ln' ? logarithm('ln', argument, pass) : trigonometry(node.name, argument, pass);
-    }
-    case 'constant':
-    case 'variable':
-    case 'plusMinus':
+    case 'call':
+      return applied(node.name, valueOf(node.argument, pass), blame(node, pass));
+    default:
       if (node.kind === 'constant' && node.name === 'pi') return PI;
       if (node.kind === 'constant' && node.name === 'e') return E;
       blame(node, pass);

@@ -12,7 +12,7 @@ import { exactExp, exactOf, exactSquareRoot, multiplyExact, ONE, ZERO, type Exac
 import { abs, log2 } from '../numbers/integers';
 import { MAX_RATIONAL_BITS, Rational } from '../numbers/rational';
 import { IMPRECISE, spend, type Pass } from './pass';
-import { requireEquality, smallFractionIn } from './smallFraction';
+import { asFraction } from './smallFraction';
 import {
   divide,
   exponential,
@@ -114,19 +114,6 @@ function positivePower(base: Value, exponent: Value, pass: Pass): Value {
   return { ball, irrational: times !== null && isIrrationalPower(base, times) };
 }
 
-/** A negative base needs its exponent as a fraction in lowest terms, however that was reached. */
-function exponentAsFraction(exponent: Value): Rational {
-  if (isExact(exponent) && exponent.factor === null) return exponent.coefficient;
-  if (!isExact(exponent) && !exponent.irrational) {
-    const fraction = smallFractionIn(exponent.ball);
-    if (fraction) {
-      requireEquality(exponent.ball);
-      return fraction;
-    }
-  }
-  throw new NoValue('irrationalPower');
-}
-
 export function power(base: Value, exponent: Value, pass: Pass): Value {
   const baseSign = signOf(base);
   if (baseSign > 0) return positivePower(base, exponent, pass);
@@ -135,7 +122,8 @@ export function power(base: Value, exponent: Value, pass: Pass): Value {
     if (exponentSign > 0) return ZERO;
     throw new NoValue(exponentSign === 0 ? 'zeroToZero' : 'zeroToNegative');
   }
-  const fraction = exponentAsFraction(exponent);
+  const fraction = asFraction(exponent);
+  if (fraction === null) throw new NoValue('irrationalPower');
   if (fraction.denominator % 2n === 0n) throw new NoValue('evenRoot');
   const size = positivePower(negate(base), exactOf(fraction), pass);
   return fraction.numerator % 2n === 0n ? size : negate(size);

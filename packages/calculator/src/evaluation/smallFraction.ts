@@ -2,6 +2,7 @@ import { holds, widthLog2, type Ball } from '../numbers/ball';
 import { shift } from '../numbers/integers';
 import { Rational } from '../numbers/rational';
 import { EQUALITY_LOG2, IMPRECISE } from './pass';
+import { isExact, rationalOf, type Value } from './value';
 
 export const MAX_DENOMINATOR = 10_000;
 const PLACES = 50;
@@ -29,4 +30,12 @@ export function smallFractionIn(ball: Ball): Rational | null {
 /** Asks for more precision until the ball is narrow enough to be taken for the value that it holds. */
 export function requireEquality(ball: Ball): void {
   if (widthLog2(ball) >= EQUALITY_LOG2) throw IMPRECISE;
+}
+
+/** The value as a fraction in lowest terms, however it was reached; null if it is none. */
+export function asFraction(value: Value): Rational | null {
+  if (isExact(value)) return rationalOf(value);
+  const fraction = value.irrational ? null : smallFractionIn(value.ball);
+  if (fraction) requireEquality(value.ball);
+  return fraction;
 }

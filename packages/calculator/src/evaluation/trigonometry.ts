@@ -8,9 +8,9 @@ import { spendOnSeries, type Pass } from './pass';
 import { compareSize } from './range';
 import { divide, isExact, multiply, negate, rationalOf, signOf, toBall, type Value } from './value';
 
-export type TrigName = 'sin' | 'cos' | 'tan';
+export type TrigName = 'sin' | 'cos' | 'tan' | 'sec' | 'csc' | 'cot';
 
-const DEGREE = exactOf(Rational.of(1, 180), PI.factor);
+export const DEGREE = exactOf(Rational.of(1, 180), PI.factor);
 const MAX_RADIANS = Rational.of(powerOfTen(100));
 
 /** By twelfths of π: 0°, 30°, 45°, 60° and 90°. */
@@ -74,9 +74,10 @@ function ratiosAt(angle: Value, pass: Pass): Ratios {
 
 export function trigonometry(name: TrigName, angle: Value, pass: Pass): Value {
   const ratios = ratiosAt(angle, pass);
-  if (name !== 'tan') return ratios[name];
+  if (name === 'sin' || name === 'cos') return ratios[name];
   const { sin, cos } = ratios;
-  if (signOf(cos) === 0) throw new NoValue('tangentPole');
-  const tangent = divide(sin, cos, pass);
-  return isExact(tangent) || isExact(sin) ? tangent : { ball: tangent.ball, irrational: sin.irrational };
+  const below = name === 'tan' || name === 'sec' ? cos : sin;
+  if (signOf(below) === 0) throw new NoValue(name === 'tan' ? 'tangentPole' : 'reciprocalPole');
+  const ratio = divide(name === 'tan' ? sin : name === 'cot' ? cos : ONE, below, pass);
+  return isExact(ratio) || isExact(sin) ? ratio : { ball: ratio.ball, irrational: sin.irrational };
 }

@@ -1,6 +1,7 @@
 import { ballToNumber, ceilingLog2, rescale, type Ball } from './ball';
 import {
   FIXED_POINT_ERROR,
+  fixedAtan,
   fixedExp,
   fixedLn,
   fixedLn10,
@@ -8,7 +9,7 @@ import {
   fixedPi,
   fixedSinCos,
 } from './fixedPoint';
-import { bitLength, shift } from './integers';
+import { abs, bitLength, shift } from './integers';
 
 /** The function's own error, and as much again for reducing its argument. */
 const ERROR = 2n * FIXED_POINT_ERROR;
@@ -66,4 +67,15 @@ export function sinCosOfBall(ball: Ball, bits: number): SineAndCosine {
     sin: { middle: sin, radius: radius + ERROR, exponent: -bits },
     cos: { middle: cos, radius: radius + ERROR, exponent: -bits },
   };
+}
+
+/** In radians. The slope is at most 1, and beyond ±1 the angle is a quarter turn less that of the reciprocal. */
+export function atanOfBall(ball: Ball, bits: number): Ball {
+  const { middle, radius } = rescale(ball, -bits);
+  const one = shift(1n, bits);
+  if (abs(middle) <= one) return { middle: fixedAtan(middle, bits), radius: radius + ERROR, exponent: -bits };
+  const size = fixedPi(bits - 1) - fixedAtan((one * one) / abs(middle), bits);
+  const nearest = abs(middle) - radius;
+  const spread = nearest > one ? (radius * one) / nearest : radius;
+  return { middle: middle < 0n ? -size : size, radius: spread + 2n * ERROR, exponent: -bits };
 }

@@ -16,7 +16,7 @@ interface Series {
 const EXP: Series = { below: (k) => k };
 /** sin(t) / t, in powers of -t². */
 const SINE: Series = { below: (k) => 2 * k * (2 * k + 1) };
-/** atanh(t) / t, in powers of t². */
+/** atanh(t) / t in powers of t², and atan(t) / t in powers of -t². */
 const ATANH: Series = { above: (k) => 2 * k - 1, below: (k) => 2 * k + 1 };
 
 function termsNeeded({ above, below }: Series, x: bigint, bits: number): number {
@@ -91,6 +91,18 @@ export function fixedSinCos(x: bigint, bits: number): { sin: bigint; cos: bigint
   for (let i = 0; i < triplings; i += 1) sin = 3n * sin - ((((sin * sin) >> places) * sin) >> (places - 2n));
   const cos = floorRoot((1n << (2n * places)) - sin * sin, 2);
   return { sin: shift(sin, -extra), cos: shift(cos, -extra) };
+}
+
+/** For |x| ≤ 1: a double's guess, then a short series for the angle between the guess and the truth. */
+export function fixedAtan(x: bigint, bits: number): bigint {
+  const working = bits + GUARD_BITS;
+  const places = BigInt(working);
+  const estimate = Math.atan(Number(shift(x, 50 - bits)) / 2 ** 50);
+  const guess = shift(BigInt(Math.round(estimate * 2 ** 50)), working - 50);
+  const { sin, cos } = fixedSinCos(guess, working);
+  const t = ((shift(x * cos, -bits) - sin) << places) / (cos + shift(x * sin, -bits));
+  const correction = (t * sumSeries(ATANH, -((t * t) >> places), working)) >> places;
+  return shift(guess + correction, -GUARD_BITS);
 }
 
 /** Keeps the most precise value computed so far and cuts it down on request. */

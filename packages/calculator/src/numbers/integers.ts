@@ -64,6 +64,13 @@ export function lcm(first: bigint, second: bigint): bigint {
   return first === 0n || second === 0n ? 0n : abs((first / gcd(first, second)) * second);
 }
 
+/** For a whole number from 0. The caller bounds it: 5,000! is near the largest BigInt that Hermes holds. */
+export function factorialOf(whole: number): bigint {
+  let product = 1n;
+  for (let factor = 2; factor <= whole; factor += 1) product *= BigInt(factor);
+  return product;
+}
+
 /** The largest whole number whose `index`-th power is at most `value`, which must not be negative. */
 export function floorRoot(value: bigint, index: number): bigint {
   if (value < 2n || index === 1) return value;
