@@ -16,5 +16,4 @@ export * from './task';
 export * from './toolkit';
 export { isOne } from './core/term';
 export { fromText } from './steps/fromText';
-export { separateRounding } from './wording';
-export { lookalikeIn } from './wording/lookalikes';
+export { separateRounding } from '@algebra-photo-solver/questions';

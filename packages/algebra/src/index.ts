@@ -1,5 +1,8 @@
 export { check, checkSteps, checkWordProblem } from './check';
-export { type Alternative, alternativesFor, topicOf } from './device/alternatives';
+export { alternativesFor, topicOf } from './device/alternatives';
+export { figureFor } from './device/figureFor';
+export type { Alternative } from './topics/topic';
+export { understand, type Understood } from './understand';
 export { changedParts } from './device/changedParts';
 export { calculatorInput, numericValueOf } from './device/numericAnswer';
 export * from './figure';

@@ -1,4 +1,4 @@
-import type { Rounding } from '@algebra-photo-solver/questions';
+import type { Option, Rounding } from '@algebra-photo-solver/questions';
 import { RationalError } from '@algebra-photo-solver/calculator';
 import type { Answer, Worked } from './answers/answer';
 import { printAnswer } from './answers/printAnswer';
@@ -27,6 +27,10 @@ export interface Solved {
   readonly slipLine?: number;
 }
 
+export interface Offer extends Alternative {
+  readonly problemText: string;
+}
+
 export interface Declined {
   readonly status: 'declined';
   readonly reason: DeclineReason;
@@ -34,7 +38,7 @@ export interface Declined {
   readonly message: string;
   readonly problemText: string;
   /** What can be done with the maths that was understood. */
-  readonly offers?: readonly (Alternative & { readonly problemText: string })[];
+  readonly offers?: readonly Offer[];
 }
 
 /** Words that the questions' grammar does not read. The server gives them to `stories`. */
@@ -42,6 +46,8 @@ export interface Story {
   readonly status: 'story';
   readonly problemText: string;
   readonly rounding: Rounding | null;
+  readonly options: readonly Option[];
+  readonly claimed: string | null;
   /** What to say if it is no story either. */
   readonly otherwise: Declined;
 }
@@ -57,7 +63,7 @@ export type Outcome =
       readonly working: string | null;
     }
   /** Each reading is a whole problem that reads one way only. */
-  | { readonly status: 'ambiguous'; readonly readings: readonly string[]; readonly instruction: string };
+  | { readonly status: 'ambiguous'; readonly readings: readonly string[] };
 
 type Stated = Pick<Solved, 'problemText' | 'instruction' | 'problemType' | 'checked' | 'choice' | 'slipLine'>;
 

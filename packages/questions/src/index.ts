@@ -1,1 +1,6 @@
+export { isOfSort, type Sort, sortOf } from './words/sorts';
 export * from './question';
+export { readQuestion } from './readQuestion';
+export { isTerm, labelOf, mustBeUsed, type Term } from './vocabulary';
+export { formASystem, isConditioned } from './grammar/lines';
+export { separateRounding } from './page/rounding';

@@ -66,4 +66,44 @@ export interface Question {
   readonly asks: readonly Phrase[];
   readonly conditions: Conditions;
   readonly options: readonly Option[];
+  /** The student's own answer, from a note such as "I got x = 7, is that right?". */
+  readonly claimed: string | null;
 }
+
+export type Reading =
+  /** `stem` is all of it as it was written, but for any label and options. */
+  | { readonly kind: 'question'; readonly question: Question; readonly stem: string }
+  /** A student's lines as they were written, under the question that the first of them sets. */
+  | {
+      readonly kind: 'working';
+      readonly text: string;
+      readonly lines: readonly string[];
+      readonly question: Question;
+    }
+  | {
+      readonly kind: 'several';
+      readonly problems: readonly string[];
+      /** The lines together, where they could also be one piece of working. */
+      readonly working: string | null;
+    }
+  /** Each reading is the whole problem, written so that it reads one way only. */
+  | { readonly kind: 'ambiguous'; readonly readings: readonly string[] }
+  /** It has words that are not in the vocabulary, as a story does. */
+  | {
+      readonly kind: 'unread';
+      /** Without any options. */
+      readonly text: string;
+      readonly words: readonly string[];
+      /** The maths among them. */
+      readonly givens: readonly Statement[];
+      readonly rounding: Rounding | null;
+      readonly options: readonly Option[];
+      readonly claimed: string | null;
+    }
+  | {
+      readonly kind: 'declined';
+      readonly reason: 'syntax' | 'unsupported' | 'limit';
+      /** Names the cause, for the student. */
+      readonly message: string;
+      readonly text: string;
+    };

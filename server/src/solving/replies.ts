@@ -31,7 +31,6 @@ export function replyFor(outcome: Exclude<Outcome, Story>): SolveReply {
     return {
       ...NOTHING_READ,
       drafts: [...outcome.readings],
-      instruction: outcome.instruction,
       isAmbiguous: true,
     };
   }

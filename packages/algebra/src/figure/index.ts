@@ -1,2 +1,1 @@
-export { figureFor } from './figureFor';
 export type { Axis, Curve, Figure, Graph, NumberLine, Point, Tick } from './types';

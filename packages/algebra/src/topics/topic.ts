@@ -1,7 +1,9 @@
+import type { Statement } from '@algebra-photo-solver/notation';
 import type { Phrase } from '@algebra-photo-solver/questions';
 import type { Answer, Worked } from '../answers/answer';
 import type { Figure } from '../figure/types';
 import type { Rulebook } from '../steps/step';
+import type { Task } from '../task';
 import type { ProblemType, Verdict } from '../types';
 import type { Givens } from './givens';
 
@@ -11,9 +13,23 @@ export interface Alternative {
   readonly note: string;
 }
 
+/** One expression, equation, inequality or system, and what to do with it. */
+export interface Drill {
+  readonly tree: Statement;
+  readonly task: Task;
+}
+
 /** One thing asked, with its givens in hand. */
 export interface Exercise {
   readonly type: ProblemType;
+  /** Where it is one, so that a student's own lines can be judged. */
+  readonly drill?: Drill;
+  /** For its part of an answer to several asks. By default, the name of the term. */
+  readonly label?: string;
+  /** The option that the answer is, from 1. */
+  readonly choice?: number;
+  /** The task is only our choice, so another answer is not wrong. */
+  readonly isUnasked?: boolean;
   /** Throws `Decline` where it has no exact method. Rounding is added afterwards. */
   work(): Worked;
   /** Decides any answer of the same kind, ours or another's, without the steps' method. */

@@ -1,1 +1,79 @@
-export type Term = string;
+import { CHOICES } from './choices';
+import { COMMON } from './common';
+import { CONDITIONS } from './conditions';
+import { DRILLS } from './drills';
+import type { Entry } from './entry';
+import { FUNCTIONS } from './functions';
+import { LINES } from './lines';
+import { LOGARITHMS } from './logarithms';
+import { NUMBERS } from './numbers';
+import { POLYNOMIALS } from './polynomials';
+import { QUADRATICS } from './quadratics';
+import { REGIONS } from './regions';
+import { SENTENCE } from './sentence';
+import { SEQUENCES } from './sequences';
+import { compiled } from './slots';
+import { TRIGONOMETRY } from './trigonometry';
+
+/** Between matches of one length the earlier wins, so the general words come last. */
+export const AREAS = [
+  LINES,
+  QUADRATICS,
+  FUNCTIONS,
+  POLYNOMIALS,
+  LOGARITHMS,
+  SEQUENCES,
+  NUMBERS,
+  REGIONS,
+  TRIGONOMETRY,
+  CHOICES,
+  CONDITIONS,
+  DRILLS,
+  COMMON,
+  SENTENCE,
+] as const;
+
+type KeysOf<Area> = Area extends unknown ? keyof Area : never;
+export type Term = KeysOf<(typeof AREAS)[number]>;
+
+const ENTRIES = Object.assign({}, ...AREAS) as Readonly<Record<Term, Entry>>;
+
+export function entryOf(term: Term): Entry {
+  return ENTRIES[term];
+}
+
+let patterns: (readonly [Term, RegExp])[] | undefined;
+
+/** The term with the longest match at a place in the words, and where that match ends. */
+export function termAt(words: string, start: number): { term: Term; end: number } | null {
+  patterns ??= Object.entries(ENTRIES).flatMap(([term, { says }]) =>
+    says.map((pattern) => [term as Term, compiled(pattern)] as const),
+  );
+  let found: { term: Term; end: number } | null = null;
+  for (const [term, pattern] of patterns) {
+    pattern.lastIndex = start;
+    if (pattern.test(words) && pattern.lastIndex > (found?.end ?? start))
+      found = { term, end: pattern.lastIndex };
+  }
+  return found;
+}
+
+export function isKnownWord(word: string): boolean {
+  return termAt(word.toLowerCase(), 0) !== null;
+}
+
+export function isTerm(term: Term, ...terms: readonly Term[]): boolean {
+  return terms.includes(term);
+}
+
+/** A noun such as "line" only sets the scene. */
+export function mustBeUsed(term: Term): boolean {
+  return entryOf(term).role !== 'noun';
+}
+
+/** "Common difference" for `commonDifference`. */
+export function labelOf(term: Term): string {
+  const entry = entryOf(term);
+  const words = term.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+  return ('label' in entry ? entry.label : undefined) ?? words.charAt(0).toUpperCase() + words.slice(1);
+}

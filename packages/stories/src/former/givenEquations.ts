@@ -11,7 +11,6 @@ import {
   type Step,
   type Worked,
   NO_TASK,
-  lookalikeIn,
 } from './engine';
 import {
   compound,
@@ -55,11 +54,7 @@ export function workGivenEquations(text: string): Worked | null {
   if (!facts.ok || !asked.ok || !isExpression(asked.tree)) return null;
   const [equations, letters, target] = [statementsOf(facts.tree), variablesOf(facts.tree), asked.tree];
   if (!equations.every(isEquation)) return null;
-  need(
-    equations.length === letters.length &&
-      !/\bor\b/i.test(text) &&
-      lookalikeIn(`${given}; ${wanted}`) === null,
-  );
+  need(equations.length === letters.length && !/\bor\b/i.test(text) && true);
   need(variablesOf(target).length > 0 && variablesOf(target).every((letter) => letters.includes(letter)));
 
   const { steps, points } = solutionsOf(equations, letters);

@@ -1,0 +1,134 @@
+import type { Statement } from '@algebra-photo-solver/notation';
+import { labelOf, type Phrase, type Question } from '@algebra-photo-solver/questions';
+import type { Answer, Worked } from './answers/answer';
+import { allOf } from './check/undecided';
+import { Decline } from './core/decline';
+import { withinBudget } from './core/limits';
+import { type PrintedStep, printStep } from './steps/printStep';
+import { TOPICS } from './topics';
+import { Givens, leftOver } from './topics/givens';
+import type { Exercise } from './topics/topic';
+
+/** No topic takes the question, or none takes all of it. It may still be a story. */
+export class NotTaken extends Decline {
+  constructor(message: string) {
+    super('unsupported', message);
+  }
+}
+
+interface Taken {
+  readonly exercise: Exercise;
+  readonly taken: ReadonlySet<Statement | Phrase>;
+}
+
+/** The topics that take an ask, in order. One that leaves fewer givens over goes before the others. */
+function takersOf(ask: Phrase, question: Question): Taken[] {
+  const takers: Taken[] = [];
+  let objection: Decline | undefined;
+  for (const topic of TOPICS) {
+    const givens = new Givens(question);
+    try {
+      const exercise = withinBudget(() => topic.take(ask, givens));
+      if (exercise) takers.push({ exercise, taken: givens.taken });
+    } catch (error) {
+      if (!(error instanceof Decline)) throw error;
+      objection ??= error;
+    }
+  }
+  if (takers.length === 0 && objection) throw objection;
+  const fewest = Math.min(...takers.map(({ taken }) => leftOver(question, taken).length));
+  return takers.filter(({ taken }) => leftOver(question, taken).length === fewest);
+}
+
+/** Each is tried in turn until one has a method, as a decimal root is where there is no exact one. */
+function firstThatWorks([first, ...others]: readonly [Exercise, ...Exercise[]]): Exercise {
+  const [second, ...rest] = others;
+  let worked: Worked | undefined;
+  const remembering = { ...first, work: () => (worked ??= withinBudget(() => first.work())) };
+  if (!second) return remembering;
+  try {
+    remembering.work();
+    return remembering;
+  } catch (error) {
+    if (!(error instanceof Decline) || error.reason !== 'unsupported') throw error;
+    return firstThatWorks([second, ...rest]);
+  }
+}
+
+function isSameStep(a: PrintedStep, b: PrintedStep): boolean {
+  return a.math === b.math && a.explanation === b.explanation;
+}
+
+function workParts(exercises: readonly Exercise[]): Worked {
+  const worked = exercises.map((exercise) => exercise.work());
+  const steps = worked.flatMap((each) => each.steps);
+  const printed = steps.map(printStep);
+  const titles = [...new Set(worked.map(({ title }) => title))];
+  return {
+    title: titles.length > 2 ? 'Several parts' : titles.join('; '),
+    // Parts often start alike, as when each needs the line solved for y.
+    steps: steps.filter(
+      (_, place) => printed.findIndex((other) => isSameStep(other, printed[place] as PrintedStep)) === place,
+    ),
+    answer: {
+      kind: 'parts',
+      parts: worked.flatMap(({ answer }, place) =>
+        answer.kind === 'parts' ? answer.parts : { label: exercises[place]?.label ?? '', answer },
+      ),
+    },
+  };
+}
+
+/** Each exercise's share of an answer to them all. */
+function sharesOf(exercises: readonly Exercise[], whole: Answer): Answer[] | null {
+  const parts = whole.kind === 'parts' ? [...whole.parts] : [];
+  const shares = exercises.flatMap((exercise): Answer[] => {
+    const own = exercise.work().answer;
+    if (own.kind === 'parts') return [{ kind: 'parts', parts: parts.splice(0, own.parts.length) }];
+    return parts.splice(0, 1).map(({ answer }) => answer);
+  });
+  return shares.length === exercises.length && parts.length === 0 ? shares : null;
+}
+
+function together(exercises: readonly [Exercise, ...Exercise[]]): Exercise {
+  const [first] = exercises;
+  return {
+    type: first.type,
+    work: () => workParts(exercises),
+    check(answer) {
+      const verdicts = sharesOf(exercises, answer)?.map(
+        (share, place) => exercises[place]?.check(share) ?? 'unknown',
+      );
+      return verdicts ? allOf(verdicts) : 'unknown';
+    },
+    draw: () => exercises.map((exercise) => exercise.draw?.(exercise.work().answer)).find(Boolean) ?? null,
+    alternatives: () => first.alternatives?.(first.work().answer) ?? [],
+  };
+}
+
+/** The one exercise that answers all that a question asks, from all that it gives. Throws `Decline`. */
+export function exerciseFor(question: Question): Exercise {
+  const taken = new Set<Statement | Phrase>();
+  const exercises: Exercise[] = [];
+  for (const ask of question.asks) {
+    if (taken.has(ask)) continue;
+    const [first, ...others] = takersOf(ask, question);
+    if (!first)
+      throw new NotTaken(
+        ask.said === ''
+          ? 'It is not clear what to do with this. Add a note, such as "solve for x".'
+          : `"${ask.said}" is not something I can do with what is given.`,
+      );
+    for (const item of first.taken) taken.add(item);
+    const exercise = firstThatWorks([first.exercise, ...others.map((other) => other.exercise)]);
+    exercises.push({
+      ...exercise,
+      label: exercise.label ?? (ask.term === 'value' ? ask.said : labelOf(ask.term)),
+    });
+  }
+  const [spare] = leftOver(question, taken);
+  if (spare !== undefined)
+    throw new NotTaken(`I could not use "${spare}", so I might answer another question.`);
+  const [first, ...others] = exercises as [Exercise, ...Exercise[]];
+  return others.length === 0 ? first : together([first, ...others]);
+}

@@ -1,0 +1,195 @@
+import {
+  compound,
+  type Expression,
+  functionsOf,
+  isExpression,
+  number,
+  print,
+  relation,
+  type Statement,
+  subscriptsAsVariables,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import {
+  formASystem,
+  isConditioned,
+  isOfSort,
+  type Phrase,
+  type Term,
+} from '@algebra-photo-solver/questions';
+import { Decline } from '../../core/decline';
+import { contains, isEquation } from '../../core/shape';
+import type { Goal, Task } from '../../task';
+import type { Givens } from '../givens';
+import type { Drill } from '../topic';
+import { fitTask } from './fitTask';
+
+const GOALS: Readonly<Partial<Record<Term, Goal | null>>> = {
+  unasked: null,
+  value: null,
+  round: null,
+  solveFor: 'solve',
+  solve: 'solve',
+  solutions: 'solve',
+  zeros: 'solve',
+  evaluate: 'evaluate',
+  simplify: 'simplify',
+  combine: 'simplify',
+  expand: 'expand',
+  factor: 'factor',
+  rationalize: 'rationalize',
+  divide: 'divide',
+  toMixedNumber: 'to-mixed-number',
+  toDecimal: 'to-decimal',
+  toPercent: 'to-percent',
+  toFraction: 'to-fraction',
+  toScientific: 'to-scientific',
+  checkWork: null,
+};
+const TERMS = Object.keys(GOALS) as Term[];
+
+function refuse(message: string): never {
+  throw new Decline('unsupported', message);
+}
+
+function nameOf(tree: Statement): string {
+  return print(subscriptsAsVariables(tree));
+}
+
+function goalOf(asks: readonly Phrase[]): Goal | null {
+  const goals = new Set(asks.flatMap(({ term }) => GOALS[term] ?? []));
+  for (const general of ['solve', 'simplify'] as const) if (goals.size > 1) goals.delete(general);
+  // "Divide, and write as a fraction": the form says all.
+  if ([...goals].some((goal) => goal.startsWith('to-')))
+    for (const goal of ['expand', 'divide'] as const) goals.delete(goal);
+  if (goals.size > 1) refuse('The instruction asks for more than one thing. Ask for one at a time.');
+  return [...goals][0] ?? null;
+}
+
+/** The formula of f(x) = … or y = …, for a task that is done to the formula alone. */
+function formulaOf(tree: Statement): Expression | null {
+  const [left, right] = isEquation(tree) ? tree.sides : [];
+  const isY = left?.kind === 'variable' && left.name === 'y' && right && !variablesOf(right).includes('y');
+  return (isY || isOfSort(tree, 'definition') ? right : null) ?? null;
+}
+
+function signsOf({ values, said }: Phrase): Statement[] {
+  const sign = /non/i.test(said) ? '≥' : /negative/i.test(said) ? '<' : '>';
+  return values.filter(isExpression).map((letter) => relation(letter, sign, number(0)));
+}
+
+function isPositive(condition: Statement): boolean {
+  return /^\w+ [>≥] 0$/.test(print(condition));
+}
+
+/** One expression, relation or system, with the conditions on its letters. Null for anything else. */
+function subjectOf(maths: readonly Statement[]): { tree: Statement; limits: readonly Statement[] } | null {
+  const [tree, ...limits] = maths;
+  if (!tree) return null;
+  if (formASystem(maths))
+    return maths.every(isEquation) ? { tree: compound('lines', maths), limits: [] } : null;
+  const isLimited =
+    isConditioned(maths) || (isExpression(tree) && limits.every((limit) => isOfSort(limit, 'inequality')));
+  return limits.length === 0 || isLimited ? { tree, limits } : null;
+}
+
+/** A condition narrows the solutions of an equation in one unknown. Elsewhere it can only say that all is positive. */
+function withLimits({ tree, task }: Drill, given: readonly Statement[]): Drill {
+  const letters = variablesOf(tree).filter((name) => !(name in task.values));
+  const isOneUnknown = !isExpression(tree) && letters.length === 1;
+  // A formula's answer already holds only where its divisors are not 0.
+  const limits = given.filter((limit) => isOneUnknown || !/^\w+ ≠ /.test(print(limit)));
+  if (limits.length === 0) return { tree, task };
+  const limited = variablesOf(compound('and', limits));
+  if (isOneUnknown && limited.join() === letters.join())
+    return { tree: compound('and', [tree, ...limits]), task };
+  if (!limits.every(isPositive) || !letters.every((name) => limited.includes(name) || name === task.unknown))
+    refuse(
+      'Only all the variables together can be taken as positive. Write "assume variables are positive".',
+    );
+  return { tree, task: { ...task, positiveVariables: true } };
+}
+
+/** What to do with a bare expression, equation, inequality or system. Null where the question is not of that kind. */
+export function readDrill(ask: Phrase, givens: Givens): Drill | null {
+  if (!TERMS.includes(ask.term)) return null;
+  const asks = givens.alsoAsks(...TERMS);
+  const has = (term: Term): boolean => asks.some((each) => each.term === term);
+  const wanted = asks.flatMap(({ values }) => values);
+  const targets = wanted.filter((value) => value.kind === 'variable' || value.kind === 'subscript');
+  const [asked, another] = wanted.filter((value) => !targets.some((target) => target === value));
+  const maths = [
+    ...(asked ? [asked] : []),
+    ...givens.takeAll(
+      'number',
+      'letter',
+      'expression',
+      'equation',
+      'inequality',
+      'definition',
+      'assignment',
+      'other',
+    ),
+  ];
+  const isEvaluated = maths.length > 1 && maths.some(isExpression);
+  const listed = maths.filter((given) => isEvaluated && isOfSort(given, 'assignment'));
+  const assigned = [...listed, ...givens.facts('assigned').flatMap(({ values }) => values)];
+  const rest = maths.filter((given) => !listed.includes(given));
+  // In "if x = 3 and x + y = 5", and in "if x = 2 + 3, find x", what looks like a value is an equation.
+  const isEquationToo = rest.length === 0 || (targets.length > 1 && formASystem([...rest, ...assigned]));
+  const subject = subjectOf((isEquationToo ? [...rest, ...assigned] : rest).map(subscriptsAsVariables));
+  if (!subject || another) return null;
+
+  const goal = goalOf(asks);
+  const { conditions } = givens;
+  const rewrites = ['factor', 'expand', 'simplify'].includes(goal ?? '') && targets.length === 0;
+  const tree = ((has('zeros') || rewrites) && formulaOf(subject.tree)) || subject.tree;
+  const [undefinedName] = functionsOf(tree);
+  if (undefinedName !== undefined && !isOfSort(tree, 'definition'))
+    refuse(
+      `${undefinedName}(…) looks like a function. Define it, as in "${undefinedName}(x) = 2x + 3", or write ${undefinedName} × (…) for a product.`,
+    );
+  if (undefinedName !== undefined || contains(tree, ({ kind }) => kind === 'subscript')) return null;
+  if (has('round') && !conditions.rounding)
+    refuse('Say how far to round, as in "round to 2 decimal places".');
+  if (has('combine') && !isExpression(tree))
+    refuse('That instruction is for an expression, but this is an equation or inequality.');
+  if (has('zeros') && variablesOf(tree).length !== 1)
+    refuse(
+      variablesOf(tree).length === 0
+        ? 'That instruction is for a polynomial, but this has no letter in it.'
+        : 'Zeros can be found only where there is one letter.',
+    );
+  if (conditions.radians && contains(tree, ({ kind }) => kind === 'degrees'))
+    refuse('The problem has degrees, but the instruction says radians.');
+
+  const others = givens.facts('inTermsOf').flatMap(({ values }) => values.map(nameOf));
+  const open =
+    others.length > 0 && !isExpression(tree)
+      ? variablesOf(tree).filter((name) => !others.includes(name))
+      : [];
+  const named = [...new Set(targets.length > 0 ? targets.map(nameOf) : open)];
+  const isSystem = tree.kind === 'compound' && tree.joiner === 'lines';
+  if (named.length > 1 && !isSystem) return null;
+  // One letter of a system is asked for by solving it and then reading that letter off.
+  if (isSystem && named.length > 0 && named.length < variablesOf(tree).length) return null;
+  const values = (isEquationToo ? [] : assigned).flatMap((each) =>
+    isEquation(each) ? [[nameOf(each.sides[0] as Expression), each.sides[1]]] : [],
+  );
+  if (new Set(values.map(([name]) => name)).size < values.length) refuse('A letter is given two values.');
+  givens.has('realOnly');
+  const task: Task = {
+    ...conditions,
+    complex: givens.has('allOfThem') || conditions.complex,
+    goal,
+    unknown: isSystem ? null : (named[0] ?? null),
+    values: Object.fromEntries(values),
+  };
+  const problem = has('zeros') && isExpression(tree) ? relation(tree, '=', number(0)) : tree;
+  const limits = [...subject.limits, ...givens.facts('sign').flatMap(signsOf)];
+  const drill = withLimits(
+    { tree: problem, task: { ...task, values: fitTask(task, problem).values } },
+    limits,
+  );
+  return { tree: drill.tree, task: fitTask(drill.task, problem) };
+}

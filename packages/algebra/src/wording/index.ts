@@ -1,3 +1,0 @@
-export type { Problem } from './problem';
-export { readProblem } from './readProblem';
-export { separateRounding } from './rounding';

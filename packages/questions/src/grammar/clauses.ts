@@ -1,0 +1,142 @@
+import type { Statement } from '@algebra-photo-solver/notation';
+import type { Conditions, Phrase } from '../question';
+import { isTerm } from '../vocabulary';
+import type { Slot } from '../vocabulary/entry';
+import { sortsIn } from '../vocabulary/slots';
+import type { Maths } from '../words/tokens';
+import { itemsOf, type Part, type Said } from './scan';
+
+/** What a text says, before it is weighed against the note. */
+export interface Meaning {
+  readonly givens: Maths[];
+  /** The maths of `value` asks. */
+  readonly wanted: Maths[];
+  readonly facts: Phrase[];
+  readonly asks: Phrase[];
+  readonly conditions: Partial<Conditions>[];
+}
+
+/**
+ * Where the sentence stands: after "find" it is `requesting`, and once it has named something it is `asking`.
+ * After "with" or "if" it is `telling`, and after "the domain of" it is `describing` what that is asked of.
+ */
+type Mood = 'plain' | 'requesting' | 'asking' | 'telling' | 'describing';
+
+function hasRole<Role extends Said['entry']['role']>(
+  part: Part | undefined,
+  ...roles: readonly Role[]
+): part is Said & { entry: { role: Role } } {
+  return part?.kind === 'phrase' && roles.some((role) => role === part.entry.role);
+}
+
+/** The value of "a slope of 3", "slope m = 3" or "the zeros of g(x) are 1 and 2", and the parts that hold it. */
+function statedValue(
+  parts: readonly Part[],
+  place: number,
+  slots: readonly Slot[],
+): { values: Statement[]; used: Part[] } | null {
+  const sorts = slots.flatMap(sortsIn);
+  let [isLinked, isInterrupted, isOf] = [false, false, false];
+  let at = place + 1;
+  for (let part; (part = parts[at]); at++) {
+    const isName =
+      part.kind === 'maths' &&
+      (part.sort === 'call' || part.sort === 'letter') &&
+      hasRole(parts[at + 1], 'copula');
+    const isScene =
+      hasRole(part, 'noun') || (hasRole(part, 'fact') && part.values.length === 0) || (isName && isOf);
+    const isAt = hasRole(part, 'telling') && part.words === 'at';
+    const isColon = part.kind === 'stop' && part.text === ':' && at === place + 1;
+    if (hasRole(part, 'filler') && part.words === 'and') return null;
+    if (!(isScene || isAt || isColon || hasRole(part, 'filler', 'of', 'copula'))) break;
+    isOf ||= hasRole(part, 'of');
+    isInterrupted ||= isScene;
+    isLinked ||= hasRole(part, 'copula');
+  }
+  if (isInterrupted && !isLinked) return null;
+  const valueOf = (part: Part | undefined): Statement | null => {
+    if (part?.kind !== 'maths') return null;
+    const named = part.sort === 'assignment' && (isLinked || !isOf) && sorts.includes('number');
+    if (named && part.tree.kind === 'relation' && !sorts.includes('assignment'))
+      return part.tree.sides[1] ?? null;
+    return sorts.includes(part.sort) ? part.tree : null;
+  };
+  const first = valueOf(parts[at]);
+  if (!first) return null;
+  const stated = { values: [...itemsOf(first)], used: parts.slice(at, at + 1) };
+  // Only a property that may be a list goes on past its first value.
+  for (let next = at + 1; sorts.includes('list') && next < parts.length; next++) {
+    const part = parts[next] as Part;
+    const value = valueOf(part);
+    if (value) stated.values.push(...itemsOf(value));
+    if (value) stated.used.push(part);
+    else if (part.kind !== 'comma' && !(hasRole(part, 'filler') && part.words === 'and')) break;
+  }
+  return stated;
+}
+
+function phraseFrom({ term, values, said }: Said): Phrase {
+  return { term, values, said };
+}
+
+/** Sorts a text's phrases and maths into what is given and what is asked. In a note, x = 3 always gives a value. */
+export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
+  const meaning: Meaning = { givens: [], wanted: [], facts: [], asks: [], conditions: [] };
+  const used = new Set<Part>();
+  let mood = 'plain' as Mood;
+
+  const addMaths = (maths: Maths): void => {
+    const isValue = ['number', 'letter', 'call', 'expression'].includes(maths.sort);
+    const isCalls = maths.sort === 'list' && itemsOf(maths.tree).every((item) => item.kind === 'apply');
+    if ((isValue && maths.isWanted) || (mood === 'requesting' && (isValue || isCalls))) {
+      meaning.wanted.push(maths);
+      meaning.asks.push(
+        ...itemsOf(maths.tree).map((tree): Phrase => ({ term: 'value', values: [tree], said: maths.text })),
+      );
+    } else if (maths.sort === 'assignment' && (isNote || mood === 'telling')) {
+      meaning.facts.push({ term: 'assigned', values: [maths.tree], said: maths.text });
+    } else {
+      meaning.givens.push(maths);
+    }
+  };
+
+  const addProperty = (part: Said, place: number, slots: readonly Slot[]): void => {
+    const isAsked = mood === 'requesting' || mood === 'asking';
+    const stated = isAsked ? null : statedValue(parts, place, slots);
+    stated?.used.forEach((each) => used.add(each));
+    if (stated) meaning.facts.push({ ...phraseFrom(part), values: [...part.values, ...stated.values] });
+    else if (mood === 'describing') meaning.facts.push(phraseFrom(part));
+    // "with the given slope" only announces a value that comes elsewhere.
+    else if (mood !== 'telling') meaning.asks.push(phraseFrom(part));
+    if (isAsked) mood = 'asking';
+  };
+
+  parts.forEach((part, place) => {
+    if (used.has(part)) return;
+    if (part.kind === 'maths') return addMaths(part);
+    if (part.kind === 'stop' && !(mood === 'requesting' && /[:\n]/.test(part.text))) mood = 'plain';
+    if (part.kind === 'comma' && mood === 'describing') mood = 'plain';
+    if (part.kind !== 'phrase') return;
+    const { entry } = part;
+    if (entry.role === 'request') mood = 'requesting';
+    else if (entry.role === 'telling')
+      mood = part.words === 'given' && mood === 'requesting' ? mood : 'telling';
+    else if (entry.role === 'of' && mood === 'asking') mood = 'describing';
+    else if (entry.role === 'filler' && part.words === 'then') mood = 'plain';
+    else if (entry.role === 'filler' && part.words === 'and' && mood === 'describing') mood = 'asking';
+    else if (entry.role === 'property') addProperty(part, place, entry.given ?? []);
+    else if (entry.role === 'condition') meaning.conditions.push(entry.sets(part.values, part.words));
+    else if (entry.role === 'fact' || entry.role === 'noun') meaning.facts.push(phraseFrom(part));
+    else if (entry.role === 'task') {
+      meaning.asks.push(phraseFrom(part));
+      mood = isTerm(part.term, 'evaluate')
+        ? 'requesting'
+        : isTerm(part.term, 'whether')
+          ? 'describing'
+          : mood === 'requesting'
+            ? 'asking'
+            : mood;
+    }
+  });
+  return meaning;
+}

@@ -1,0 +1,58 @@
+const BLANK = /[□☐▢]|_+|\?(?=[ )]*[-−+×*/÷=])/g;
+const SUM_WITH_BLANK = /(?<![a-z\d)^])[\d□☐▢_?(][-\d□☐▢_?(). +−×*/÷=]{3,}(?![\w(^])/gi;
+
+/** "7 + □ = 12" as 7 + x = 12. Two blanks may be two numbers, and the blank of "3□" may be a digit. */
+function withUnknownForBlank(text: string): string {
+  if (/(?<![a-z])[b-z](?![a-z])/.test(text)) return text;
+  return text.replace(SUM_WITH_BLANK, (sum) => {
+    const named = sum.replace(BLANK, 'x');
+    const isOperand = /(?:^|[-−+×*/÷(] ?)x(?: ?[-−+×*/÷=)]|\W*$)|= ?x ?[-−+×*/÷]/.test(named);
+    return sum.match(BLANK)?.length === 1 && isOperand && sum.includes('=') ? named : sum;
+  });
+}
+
+/** Much of the world divides with a colon, where nothing speaks of a ratio. 2:3:4 is always one. */
+function withDivisionSigns(text: string, words: string): string {
+  const isArithmetic = /^[^a-z<>≤≥=]*=?\W*$/i.test(text) && !/^[\d.]+(?: ?: ?[\d.]+){2,}$|:0\d/.test(text);
+  return isArithmetic && !/ratio|simpl|lowest/i.test(words)
+    ? text.replace(/(?<=[\d)])(?::(?=\S)| : )/g, ' ÷ ')
+    : text;
+}
+
+/** "20% of x = 15". After ÷, "of" would bind first, and a whole sentence is left to the stories. */
+function withTimesForOf(text: string): string {
+  const multiplied = text.replace(/(?<=\d%|\d\/\d+) of (?=[\d(]|[b-z]\b)/g, ' × ');
+  return /[-+=]/.test(text) && !/[a-z]{2}|[÷:$]/i.test(multiplied) ? multiplied : text;
+}
+
+const ENDS_MATHS = String.raw`(?<=[\d)²³]|(?:^|[^a-z'])[a-z]|\d[a-z])`;
+const STARTS_MATHS = String.raw`(?=[-(√]?(?:\d|\(|[b-z](?![a-z'])))`;
+
+const SPOKEN: readonly (readonly [RegExp, string])[] = [
+  [new RegExp(String.raw`${ENDS_MATHS} squared\b`, 'gi'), '^2'],
+  [new RegExp(String.raw`${ENDS_MATHS} cubed\b`, 'gi'), '^3'],
+  [new RegExp(String.raw`${ENDS_MATHS} (?:raised )?to the power(?: of)? (?=\d+\b)`, 'gi'), '^'],
+  ...(
+    [
+      ['plus', '+'],
+      ['minus', '-'],
+      ['times|multiplied by', '×'],
+      ['equals|is equal to', '='],
+    ] as const
+  ).map(
+    ([words, sign]) => [new RegExp(`${ENDS_MATHS} (?:${words}) ${STARTS_MATHS}`, 'gi'), ` ${sign} `] as const,
+  ),
+];
+
+/** Speech has no brackets: "the square root of 9 plus 16", "-3 squared". */
+const GROUPS_TWO_WAYS =
+  /(?:sum|difference|product|quotient|square|root) of|divided by|subtract|[-−/][\d.]+ (?:squared|cubed|to the)/i;
+
+/** Signs that worksheets use, or that are spelled out between pieces of maths, in the notation's own. */
+export function withPlainSigns(text: string, note: string): string {
+  const spelled =
+    /[a-z]{4}/i.test(text) && !GROUPS_TWO_WAYS.test(text)
+      ? SPOKEN.reduce((rest, [words, sign]) => rest.replace(words, sign), text)
+      : text;
+  return withTimesForOf(withUnknownForBlank(withDivisionSigns(spelled, note)));
+}

@@ -1,0 +1,58 @@
+import { parse, type Statement } from '@algebra-photo-solver/notation';
+import { endsInAnswer, formASystem } from '../grammar/lines';
+import { wordsIn } from '../words/wordsIn';
+import { hasMaths } from './items';
+
+const STEP_LABEL = /^step ?\d+ ?[:.)]? ?/i;
+const CONTINUES = /^(?:=>|[=≈⇒→∴])/;
+const VERDICT =
+  /^(?:so |∴ )?(?:no (?:real )?solutions?|all real numbers|infinitely many(?: solutions)?)\.?$/i;
+/** 2(x + 3) + 4x = 2x + 6 + 4x = 6x + 6 */
+const CHAIN = /^[^=,;<>≤≥]*[a-z][^=,;<>≤≥]*(?:=[^=,;<>≤≥]+){2,}$/i;
+
+function treesOf(line: string): Statement[] {
+  const parsed = parse(line.replace(/^(?:so|therefore) /i, '').replace(/(= ?[^=]*?)(?:,| or) [^=]*$/, '$1'));
+  return parsed.ok ? [parsed.tree] : [];
+}
+
+function isChain(line: string): boolean {
+  const [tree] = CHAIN.test(line) ? treesOf(line) : [];
+  return tree?.kind === 'relation' && tree.sides[0]?.kind !== 'variable' && tree.sides[0]?.kind !== 'apply';
+}
+
+export interface Page {
+  /** The problem, with any instruction before it. */
+  readonly problem: string;
+  /** From the problem's own maths on. */
+  readonly lines: readonly string[];
+}
+
+/** A problem and the lines under it, where they are a student's working or `isAsked` to be taken so. */
+export function workingIn(text: string, isAsked: boolean): Page | null {
+  const written = text.split(/ ?[;\n] ?/).filter(Boolean);
+  const from = written.findIndex(hasMaths);
+  const [opening = '', ...rest] = written.slice(Math.max(0, from));
+  const instruction = opening.slice(
+    0,
+    wordsIn(opening.replace(STEP_LABEL, (label) => ' '.repeat(label.length)).replace(/[=<>≤≥].*/, '')).pop()
+      ?.end ?? 0,
+  );
+  const first = opening.slice(instruction.length).replace(/^[:.] ?| /, (gap, at) => (at === 0 ? '' : gap));
+  const lines = [first, ...rest];
+  const bare = lines.map((line) => line.replace(STEP_LABEL, ''));
+  const trees = bare.map(treesOf);
+  const isWorking =
+    isAsked ||
+    isChain(first) ||
+    rest.some((line) => STEP_LABEL.test(line) || CONTINUES.test(line) || VERDICT.test(line)) ||
+    (trees.every((found) => found.length > 0) && endsInAnswer(trees.flat()));
+  if (from < 0 || !isWorking) return null;
+  const size = [3, 2].find(
+    (count) =>
+      count < lines.length &&
+      formASystem(trees.slice(0, count).flat()) &&
+      trees.slice(0, count).flat().length === count,
+  );
+  const problem = isChain(first) ? [first.replace(/ ?=.*/, '')] : bare.slice(0, size ?? 1);
+  return { problem: [...written.slice(0, from), instruction, ...problem].filter(Boolean).join('\n'), lines };
+}

@@ -1,0 +1,89 @@
+import { cleanText } from '@algebra-photo-solver/notation';
+import { formASystem } from './grammar/lines';
+import { separateClaim, withoutSmallTalk } from './grammar/note';
+import { withoutFurniture } from './page/furniture';
+import { areOptions, hasMaths, type Itemised, itemsIn, sorted } from './page/items';
+import { labelReadings, withoutLabel } from './page/labels';
+import { workingIn } from './page/working';
+import type { Question, Reading } from './question';
+import { declined, readStem } from './readStem';
+
+const MAX_LENGTH = 2000;
+
+function amended(reading: Reading, change: Partial<Pick<Question, 'options' | 'claimed'>>): Reading {
+  if (reading.kind === 'unread') return { ...reading, ...change };
+  if (reading.kind !== 'question') return reading;
+  const { text, instruction } = reading.question;
+  const options = change.options?.map(({ label, text: option }) => `\n${label} ${option}`).join('') ?? '';
+  return { ...reading, question: { ...reading.question, ...change, text: text + options, instruction } };
+}
+
+function readOptions(stem: string, { items }: Itemised, note: string): Reading {
+  const options = sorted(items);
+  const reading = readStem(stem, note);
+  const listed = options.map(({ label, text }) => `\n${label} ${text}`).join('');
+  if (reading.kind === 'ambiguous')
+    return { ...reading, readings: reading.readings.map((each) => each + listed) };
+  if (reading.kind === 'declined') return { ...reading, text: stem + listed };
+  if (reading.kind === 'several')
+    return declined(stem + listed, 'It is not clear what these options answer.');
+  const whole =
+    reading.kind === 'question'
+      ? { ...reading, question: { ...reading.question, text: stem, instruction: '' } }
+      : reading;
+  return amended(whole, { options });
+}
+
+/** Parts that share a given are one question, and so are a system's numbered equations. Other items are problems. */
+function readItems(itemised: Itemised, note: string): Reading {
+  const stem = withoutLabel(itemised.stem);
+  if (areOptions({ ...itemised, stem })) return readOptions(stem, itemised, note);
+  const texts = itemised.items.map(({ text }) => withoutLabel(text));
+  const together = readStem([stem, ...texts].filter(Boolean).join('\n'), note);
+  if (together.kind === 'question') {
+    const { givens, asks } = together.question;
+    const isNumberedSystem =
+      /system|simultaneous/i.test(stem + note) || /^\((?:\d|i)\)$/.test(itemised.items[0]?.label ?? '');
+    if (isNumberedSystem && givens.length === texts.length && formASystem(givens)) return together;
+    if (hasMaths(stem) && asks.length >= texts.length) return together;
+  }
+  const lead = stem === '' ? '' : hasMaths(stem) ? `${stem}\n` : `${stem.replace(/[.:]$/, '')}: `;
+  return { kind: 'several', problems: texts.map((text) => lead + text), working: null };
+}
+
+function asksToCheck(text: string): boolean {
+  const reading = /[a-z]{2}/i.test(text) ? readStem('0', text) : null;
+  return reading?.kind === 'question' && reading.question.asks.some(({ term }) => term === 'checkWork');
+}
+
+function readPage(text: string, note: string): Reading {
+  const isToCheck = asksToCheck(note) || asksToCheck(/^[^\d=]*(?=\n|:)/.exec(text)?.[0] ?? '');
+  const itemised = itemsIn(text);
+  if (itemised && !isToCheck) return readItems(itemised, note);
+  const readings = labelReadings(text);
+  if (readings.length > 0) return { kind: 'ambiguous', readings };
+  const unlabelled = isToCheck ? text.split('\n').map(withoutLabel).join('\n') : withoutLabel(text);
+  const page = workingIn(unlabelled, isToCheck);
+  const problem = page && readStem(page.problem, note);
+  if (page && problem?.kind === 'question')
+    return { kind: 'working', text: page.lines.join('\n'), lines: page.lines, question: problem.question };
+  return readStem(unlabelled, note);
+}
+
+function cleaned(text: string): string {
+  return withoutFurniture(
+    cleanText(text)
+      .replace(/\r\n?/g, '\n')
+      .replace(/[^\S\n]+/g, ' '),
+  );
+}
+
+/** Turns a problem as typed or photographed, and the student's note, into one thing to work on. */
+export function readQuestion(problem: string, note: string): Reading {
+  if (problem.length > MAX_LENGTH || note.length > MAX_LENGTH) {
+    const message = `That is too long: a problem can have up to ${MAX_LENGTH} characters.`;
+    return declined(problem.slice(0, MAX_LENGTH), message, 'limit');
+  }
+  const { claimed, rest } = separateClaim(cleaned(note));
+  return amended(readPage(cleaned(problem), withoutSmallTalk(rest)), { claimed });
+}

@@ -1,0 +1,34 @@
+import { fact, noun, property, task, type Vocabulary } from './entry';
+
+/** Terms that several topics share. */
+export const COMMON = {
+  equation: noun('equations?|formulas?|rule'),
+  function: noun('functions?'),
+  point: noun('points?|ordered pairs?|coordinates'),
+  graph: task('graph|sketch|plot|draw'),
+  graphOf: noun('(?<=the |a |its |their )graphs?|curves?'),
+  /** "Find the equation of", "write a formula for". */
+  equationOf: property(
+    [
+      '(?<=(?:find|write|determine|give|is|state|obtain|down|of) (?:an?|the|its) )(?:equation|formula)',
+      '(?<=which )equation',
+    ],
+    [],
+    'Equation',
+  ),
+  /** "Determine whether", "is …?": the facts are a claim to test. */
+  whether: task(
+    '(?:determine|state|decide|tell|check|find|show|verify) (?:whether|if)|whether|(?<=^|\\. )(?:is|are|does)',
+  ),
+  standardForm: fact('standard form'),
+  through: fact(
+    '(?:pass(?:es|ing)? |go(?:es|ing) )?through (?:the )?(?:points? )?{points}',
+    'contain(?:s|ing)? (?:the )?(?:points? )?{points}',
+  ),
+  onInterval: fact(
+    '(?:on|over|in|for) (?:the )?(?:interval|domain) (?:{interval}|{inequality})|(?:on|over) {interval}',
+  ),
+  fromTo: fact(
+    'from (?:{assignment}|{number}) to (?:{assignment}|{number})|between {assignment} and {assignment}',
+  ),
+} satisfies Vocabulary;

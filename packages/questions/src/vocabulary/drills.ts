@@ -1,0 +1,94 @@
+import {
+  divide,
+  type Expression,
+  negate,
+  number,
+  power,
+  product,
+  root,
+  sum,
+} from '@algebra-photo-solver/notation';
+import { type Entry, fact, filler, property, task, type Vocabulary } from './entry';
+
+const AS = '(?:as|to|into|in) (?:an? |its )?';
+const BOTH = '{expression} and {expression}';
+
+function operation(make: (first: Expression, second: Expression) => Expression, ...says: string[]): Entry {
+  return { role: 'operation', says, make: ([first = number(0), second = first]) => make(first, second) };
+}
+
+/** What is asked of a bare expression, equation, inequality or system. */
+export const DRILLS = {
+  /** Nothing is asked. */
+  unasked: task(),
+  /** Maths that is itself asked for: "find x", "what is f(3)?". */
+  value: task(),
+  /** Its value is the equation x = 3, given by words such as "when". */
+  assigned: fact(),
+  solve: task('solve|solving|solved|rearrange'),
+  solveFor: task(
+    '(?:solve|solving|solved|rearrange) for {letters}|(?:solve|solved) for {call}|isolate {letter}',
+    '(?:make|making|with) {letter} (?:as )?the subject(?: of)?|{letter}(?= in terms of)',
+  ),
+  /** "for y", away from its "solve". */
+  forLetter: task(String.raw`for (?:{letters}|{call})(?= \.| ,|$| [a-z])`),
+  inTermsOf: fact('in terms of {letters}'),
+  solutions: property('solutions?(?: sets?)?(?: to)?', ['number', 'list'], 'Solutions'),
+  zeros: property('(?:zeros?|zeroes|roots?)', ['number', 'list'], 'Zeros'),
+  allOfThem: fact('all(?= (?:the |of the )?(?:zeros|zeroes|roots))'),
+  realOnly: fact('(?:all )?(?:the )?real(?= zeros| zeroes| roots)'),
+  evaluate: task('evaluate|calculate|compute|substitute|plug in'),
+  simplify: task(
+    'simplif(?:y|ied|ying)|reduce|(?:lowest|simplest) (?:terms|(?:radical |surd )?forms?)|equivalent(?: to)?',
+    '(?:combine|combining|collect) (?:the )?like terms|combine|(?:by|using|use|with) (?:the )?distributive (?:property|law)',
+    `${AS}single (?:fraction|power)|${AS}surds?|surd form`,
+  ),
+  /** These need an expression: "add the solutions" is not "solve". */
+  combine: task('add|subtract|add or subtract|sums?(?! of)|differences?(?! of| between)'),
+  expand: task(
+    'expand(?:ed)?(?: the brackets)?|multiply(?: out)?|distribute|foil|distributive (?:property|law)',
+    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the )square(?= \\.|$)',
+  ),
+  factor: task(
+    'factor(?:ing|ed|i[sz]ed?|i[sz]ation)?(?: out)?(?: form)?(?: the (?:gcf|(?:greatest )?common factor))?(?: by grouping)?',
+    'difference of (?:{spelled} )?squares|prime factor(?:s|i[sz]ation)|product of (?:its )?prime(?:s| factors)',
+  ),
+  rationalize: task('rationali[sz]e(?: the denominators?)?|with a rational denominator'),
+  divide: task('divide|quotients?(?: and (?:the )?remainder)?(?! of)'),
+  toMixedNumber: task(`(?:${AS})?mixed (?:number|fraction)`),
+  toDecimal: task(
+    `${AS}decimals?|decimal (?:form|answers?)|(?:use|with) decimals|decimals?(?= \\.|$)`,
+    '(?:standard|decimal) notation|ordinary number',
+  ),
+  toPercent: task(`${AS}percent(?:age)?s?|percent form`),
+  toFraction: task(`${AS}(?:improper |simplified |reduced )?fractions?|fraction form`),
+  toScientific: task('scientific (?:notation|form)|standard index form'),
+  round: task('round(?: off)?'),
+  checkWork: task(
+    '(?:check|mark|grade|verify) (?:my |this |the )?(?:work(?:ing)?s?|steps|solution)',
+    "(?:find|spot|where(?: is|'s)) (?:my|the) (?:mistake|error)|(?:where|what) did (?:i|{number}|{letter}) (?:go|do) wrong",
+    'did i do (?:this|it) (?:right|correctly)|is (?:this|my work) (?:right|correct)',
+  ),
+  intervalNotation: { role: 'noun', says: ['interval notation'] },
+  /** Its words say which sign: "x is negative". */
+  sign: fact('{letters} (?:is|are) (?:an? )?(?:positive|negative|non ?negative)'),
+  numberKind: filler('(?:recurring|repeating)(?: decimals?)?|the decimal|restrictions'),
+  sumOf: operation((a, b) => sum([a, b]), `(?:sum of|add) ${BOTH}|add {expression} to {expression}`),
+  differenceOf: operation((a, b) => sum([a, negate(b)]), `difference of ${BOTH}`),
+  subtractedFrom: operation(
+    (a, b) => sum([b, negate(a)]),
+    'subtract {expression} from {expression}|{expression} (?:is )?subtracted from {expression}',
+  ),
+  addedTo: operation((a, b) => sum([b, a]), '{expression} (?:is )?added to {expression}'),
+  productOf: operation(
+    (a, b) => product([a, b]),
+    `(?:product of|multiply) ${BOTH}|multiply {expression} by {expression}|{expression} is multiplied by {expression}`,
+  ),
+  quotientOf: operation(
+    divide,
+    `quotient of ${BOTH}|divide {expression} by {expression}|{expression} (?:is )?divided by {expression}`,
+  ),
+  squareOf: operation((base) => power(base, number(2)), 'square of {expression}'),
+  squareRootOf: operation((radicand) => root(radicand), 'square root of {expression}'),
+  cubeRootOf: operation((radicand) => root(radicand, number(3)), 'cube root of {expression}'),
+} satisfies Vocabulary;

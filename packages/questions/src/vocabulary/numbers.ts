@@ -1,0 +1,3 @@
+import type { Vocabulary } from './entry';
+
+export const NUMBERS = {} satisfies Vocabulary;
