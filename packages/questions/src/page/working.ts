@@ -1,6 +1,7 @@
 import { parse, type Statement } from '@algebra-photo-solver/notation';
 import { endsInAnswer, formASystem } from '../grammar/lines';
 import { wordsIn } from '../words/wordsIn';
+import { cautionFor } from './cautions';
 import { hasMaths } from './items';
 
 const STEP_LABEL = /^step ?\d+ ?[:.)]? ?/i;
@@ -16,7 +17,7 @@ function treesOf(line: string): Statement[] {
 }
 
 function isChain(line: string): boolean {
-  const [tree] = CHAIN.test(line) ? treesOf(line) : [];
+  const [tree] = CHAIN.test(line) && cautionFor(line) === null ? treesOf(line) : [];
   return tree?.kind === 'relation' && tree.sides[0]?.kind !== 'variable' && tree.sides[0]?.kind !== 'apply';
 }
 

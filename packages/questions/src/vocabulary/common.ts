@@ -21,6 +21,8 @@ export const COMMON = {
     '(?:determine|state|decide|tell|check|find|show|verify) (?:whether|if)|whether|(?<=^|\\. )(?:is|are|does)',
   ),
   standardForm: fact('standard form'),
+  /** Its value is the pattern: "in the form a(x + b)^2 + c". */
+  inForm: fact('(?:in|of) (?:the )?form {maths}|in (?:the )?{maths} form'),
   through: fact(
     '(?:pass(?:es|ing)? |go(?:es|ing) )?through (?:the )?(?:points? )?{points}',
     'contain(?:s|ing)? (?:the )?(?:points? )?{points}',

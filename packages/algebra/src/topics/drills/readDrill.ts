@@ -178,6 +178,9 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   );
   if (new Set(values.map(([name]) => name)).size < values.length) refuse('A letter is given two values.');
   givens.has('realOnly');
+  // A complex number is given in its standard form anyway.
+  const forms = conditions.complex ? givens.facts('inForm', 'standardForm') : [];
+  if (forms.some(({ values: [form] }) => form && !/^a \+ (?:bi|ib)$/.test(print(form)))) return null;
   const task: Task = {
     ...conditions,
     complex: givens.has('allOfThem') || conditions.complex,
