@@ -88,7 +88,10 @@ function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
     case 'limits': {
       const [over, under] = [typeset(box.over, smaller(pen, 0.65)), typeset(box.under, smaller(pen, 0.65))];
       const sign = textPiece(box.sign, 'name', { ...pen, size: pen.size * 1.4 });
-      return columnPiece([over, sign, under], 'center');
+      return rowPiece([
+        columnPiece([over, sign, under], 'center'),
+        textPiece('', 'comma', smaller(pen, 0.5)),
+      ]);
     }
     case 'cases': {
       const rows = columnPiece(

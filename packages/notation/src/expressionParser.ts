@@ -230,13 +230,16 @@ export class ExpressionParser {
     return { kind: 'power', base, exponent, span: spanOver(base, exponent) };
   }
 
-  /** 6C2, 6P2 or 6C₂, if that is what comes next. */
+  /** 6C2, 6P2 or ⁶C₂, if that is what comes next. */
   private counted(): Expression | null {
     const { tokens } = this;
-    const counting = tokens.peek(1).type === 'letter' && COUNTINGS[tokens.peek(1).text];
-    if (!counting || !isWhole(tokens.peek()) || !isWhole(tokens.peek(2))) return null;
+    const raised = Number(tokens.sees('^') && tokens.sees('_', 3));
+    const letter = tokens.peek(1 + raised);
+    const counting = letter.type === 'letter' && COUNTINGS[letter.text];
+    if (!counting || !isWhole(tokens.peek(raised)) || !isWhole(tokens.peek(2 + 2 * raised))) return null;
+    tokens.skip(raised);
     const n = this.atom();
-    tokens.next();
+    tokens.skip(1 + raised);
     const r = this.atom();
     return { kind: 'choose', counting, n, r, span: spanOver(n, r) };
   }

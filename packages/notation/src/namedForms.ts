@@ -43,7 +43,7 @@ export class NamedForms {
     if (text === 'sqrt') return this.root(tokens.seesIndexInBrackets() ? parser.group() : null);
     if (text === 'cbrt') return this.root(number(3));
     if (text === 'exp')
-      return { kind: 'power', base: { kind: 'constant', name: 'e' }, exponent: parser.group() };
+      return { kind: 'power', base: { kind: 'constant', name: 'e' }, exponent: this.argument() };
     if (text === 'log') return this.logarithm(token);
     if (text === 'Σ') return this.summation(token);
     if (text !== 'root' && !(text in COUNTINGS)) return this.call(text as FunctionName);

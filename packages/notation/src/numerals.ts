@@ -47,7 +47,7 @@ export function numeralAt(
   const [next, afterNext] = [text[at + plain.length], text[at + plain.length + 1]];
   // log(2,128) has two arguments, but nobody means 000 by the end of log(10,000).
   const byComma = next === ',' && (!where.commaSeparates || afterNext === '0');
-  const bySpace = next === ' ' && !/[\^_]/.test(text.charAt(at - 1));
+  const bySpace = next === ' ' && !/[\^_a-z]/.test(text.charAt(at - 1));
   const groups = byComma ? COMMA_GROUPS : bySpace && (where.algebra ? SPACE_GROUPS : ROUND_SPACE_GROUPS);
   const [written = plain] = groups ? execAt(groups, text, at) : [];
   return { type: 'number', text: written.replace(/[, ]/g, ''), length: written.length };

@@ -122,7 +122,10 @@ class Scanner {
     while (this.at < end) {
       const name = matchAt(NAME, this.text, this.at)?.toLowerCase();
       const letter = this.text.charAt(this.at);
-      if (name && (!/abs|exp/.test(name) || /^ *[([{]/.test(this.text.slice(this.at + name.length)))) {
+      if (
+        name &&
+        (!/abs|exp/.test(name) || name === run || /^ *[([{]/.test(this.text.slice(this.at + name.length)))
+      ) {
         this.name(OTHER_NAMES[name] ?? name, name.length);
       } else if (letter === 'e') this.name('e', 1);
       else this.push(this.algebra ? 'letter' : 'stray', letter, 1);

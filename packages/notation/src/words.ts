@@ -41,7 +41,7 @@ export function isWord(letters: string): boolean {
 export function isUnknownFunction(letters: string): boolean {
   const rest = letters.replace(NAME_IN_USE, '');
   if (!/^[A-Z]?[a-z]{2,}$/.test(letters) || rest.length < 3 || FORMULAS.test(rest)) return false;
-  return !isAlphabetical(rest.toLowerCase()) || /(.)\1|^(?:int|div|deg)$/i.test(rest);
+  return !isAlphabetical(rest.toLowerCase()) || /[eiou]/i.test(rest);
 }
 
 /** Words that are also products, as in ax + by and u + at. Only their place tells which. */

@@ -30,6 +30,10 @@ describe('one reading', () => {
     ['-2x+3=>7', '-2x + 3 ≥ 7'],
     ['x=>3 and x<7', 'x ≥ 3 and x < 7'],
     ['2x=8 => x=4', '2x = 8; x = 4'],
+    ['2x=8 -> x=4', '2x = 8; x = 4'],
+    ['⁶C₂ + abs x', 'C(6, 2) + |x|'],
+    ['\\\\frac{1}{2}', '1/2'],
+    [tex`\left\{\begin{array}{l}x+y=1\\x-y=3\end{array}\right.`, 'x + y = 1; x - y = 3'],
     ['⇒ x=4', 'x = 4'],
     ['2×=8', '2x = 8'],
     ['2 × -3 = -6', '2 × (-3) = -6'],
@@ -111,6 +115,7 @@ describe('two readings', () => {
     ['2e-3', '2 × 10^(-3)', '2e - 3'],
     ['2x2-8=0', '2x^2 - 8 = 0', '2 × 2 - 8 = 0'],
     ['2 x (3 + 4)', '2 × (3 + 4)', '2x(3 + 4)'],
+    ['n!=120', 'n! = 120', 'n ≠ 120'],
     ['x=1+-√2', 'x = 1 ± √2', 'x = 1 - √2'],
   ])('%s is %s or %s', (text, ...expected) => {
     expect(parse(text).fault.code).toBe('ambiguous');
@@ -124,6 +129,9 @@ describe('two readings', () => {
 
 it.each([
   ['floor(2.5)', 'no function called “floor”'],
+  ['ceil(2.5)', 'no function called “ceil”'],
+  ['log2 128', 'Two numbers'],
+  [tex`\begin{pmatrix}a&b\end{pmatrix}`, 'pmatrix'],
   ['sqr(9)', 'no function called “sqr”'],
   [tex`\int x`, tex`“\int”`],
   ['3.14159...', 'dots leave'],

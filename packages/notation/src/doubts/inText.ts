@@ -69,6 +69,11 @@ const IN_ALGEBRA: readonly Pattern[] = [
     only: (text) => hasRelation(text) && !hasLetters(text) && !/ × -\d/.test(text),
   },
   {
+    cause: 'The != could be a factorial, or mean ≠',
+    pattern: /(^ *(?:\d+|n)|\))!=/g,
+    spell: () => ['! = ', ' ≠ '],
+  },
+  {
     cause: 'The +- could be ±, or add a negative',
     pattern: /([\w)] ?)\+-(?= ?\d*(?:√|sqrt))/g,
     spell: () => ['±', '-'],

@@ -43,7 +43,7 @@ function withGroupsJoined(text: string, pattern: RegExp): string {
 
 /** Between two whole relations an arrow means "so". Anywhere else, => is a mistyped ≥. */
 function withoutArrows(line: string): string {
-  const parts = line.split(/ *(=>|[⇒⟹⇔⟺∴]) */);
+  const parts = line.split(/( *(?:[-=]>|[→⇒⟹⇔⟺∴]) *)/);
   const relates = (part = ''): boolean => /[=<>≤≥≠≈]/.test(part);
   const clauses = (part = ''): string[] => part.split(/;|, |\b(?:and|or)\b/);
   return parts
@@ -55,14 +55,14 @@ function withoutArrows(line: string): string {
           ?.trim(),
         clauses(parts[at + 1])[0],
       ];
-      if (part === '=>' && !(relates(after) && (!before || relates(before)))) return ' ≥ ';
-      return before ? '\n' : '';
+      if (relates(after) && (!before || relates(before))) return before ? '\n' : '';
+      return part.includes('=>') ? ' ≥ ' : part;
     })
     .join('');
 }
 
 const WRAPPING =
-  /[\\$`#&\u00ad\u2009\u200b-\u200f\u202a-\u202f\u2060-\u2069\ufe0f\ufeff\ud835⇒⟹⇔⟺∴]|=>|<su|(?:^|[\s:])\*[^\s]/;
+  /[\\$`#&\u00ad\u2009\u200b-\u200f\u202a-\u202f\u2060-\u2069\ufe0f\ufeff\ud835→⇒⟹⇔⟺∴]|[-=]>|<su|(?:^|[\s:])\*[^\s]/;
 
 /** The maths inside LaTeX, Markdown or a word processor's marks. Text with none of them comes back as it is. */
 export function unwrapped(text: string): string {
@@ -70,7 +70,7 @@ export function unwrapped(text: string): string {
   const upright = text.replace(/[\u{1d400}-\u{1d7ff}]/gu, (letter) => letter.normalize('NFKC'));
   const bare = rewritten(upright, [...INVISIBLES, ...MARKUP]);
   const plain = withGroupsJoined(bare.includes('\\') ? fromLatex(bare) : bare, NARROW_GROUPS);
-  return plain.replace(/^.*(?:=>|[⇒⟹⇔⟺∴]).*$/gm, withoutArrows);
+  return plain.split('\n').map(withoutArrows).join('\n');
 }
 
 const PUNCTUATION: readonly Rewrite[] = [

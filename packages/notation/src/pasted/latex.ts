@@ -14,6 +14,7 @@ type Node =
 const NEW_LINE = '\u0001';
 /** These two stand for a fraction's brackets, which are needed only if something touches it. */
 const [OPEN, CLOSE] = ['\u0002', '\u0003'];
+const LINES_OF_MATHS = /^(?:d?cases|array|split|(?:align|gather)(?:ed|\*)?|equation\*?)$/;
 const SINGLE = /^(?:\d+(?:\.\d+)?|[A-Za-zα-ω∞])$/;
 
 function grouped(text: string): string {
@@ -35,6 +36,7 @@ function withNeededBrackets(text: string): string {
 
 /** Rows of equations become lines, and rows of a value and its condition a piecewise function. */
 function environment(name: string, content: readonly Node[]): string {
+  if (!LINES_OF_MATHS.test(name)) return `\\${name}`;
   const body =
     name === 'array' ? content.slice(content.findIndex(({ type }) => type === 'group') + 1) : content;
   const rows = plain(body)
@@ -43,8 +45,9 @@ function environment(name: string, content: readonly Node[]): string {
     .map((row) => row.split('&').map((cell) => cell.trim()))
     .filter((cells) => cells.join('') !== '');
   const isPiece = ([value = '', condition]: string[]): boolean =>
-    Boolean(value && condition) && !/[=<≤>≥]/.test(value);
-  if (name !== 'cases' || !rows.every(isPiece)) return rows.map((cells) => cells.join(' ').trim()).join('\n');
+    /^[^=<≤>≥+].*[=<≤>≥≠]/.test(condition ?? '') && /^[^=<≤>≥]+$/.test(value);
+  if (!/cases|array/.test(name) || !rows.every(isPiece))
+    return rows.map((cells) => cells.join(' ').trim()).join('\n');
   const pieces = rows.map(
     ([value = '', condition = '']) =>
       `${value.replace(/,$/, '')} if ${condition.replace(/^(?:if|for|when)\b ?|[,.]$/g, '')}`,
@@ -144,11 +147,17 @@ function plain(nodes: readonly Node[]): string {
   return new Reader(nodes).read();
 }
 
+/** Backslashes that were all doubled on the way, and the brace that is drawn beside a system. */
+function withoutDecoration(text: string): string {
+  const single = text.replace(/\\\\/g, '').includes('\\') ? text : text.replace(/\\\\/g, '\\');
+  return single.replace(/\\left\\\{(?=\s*\\begin)/g, '');
+}
+
 /** Plain text for LaTeX, with or without words around it. A command that we do not know stays, to be named in a fault. */
 export function fromLatex(text: string): string {
   if (text.split(/\{|\\begin/).length > 2 * MAX_NESTING) return text;
   // In pasted homework, % and $ are percent and dollars, and do not start a comment or a formula.
-  const source = text.replace(/\\[^]|[%$\n]/g, (found) => {
+  const source = withoutDecoration(text).replace(/\\[^]|[%$\n]/g, (found) => {
     if (/^\\[()[\]]$/.test(found)) return '';
     return found === '\n' ? NEW_LINE : found.length === 1 ? `\\${found}` : found;
   });
