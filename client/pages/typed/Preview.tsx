@@ -1,5 +1,4 @@
-import { readProblem } from '@algebra-photo-solver/algebra';
-import { readingsOf } from '@algebra-photo-solver/notation';
+import { type Reading, readQuestion } from '@algebra-photo-solver/questions';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { MathText, Readings } from '../../components/math';
@@ -11,34 +10,53 @@ interface Props {
   readonly onPick: (reading: string) => void;
 }
 
-/** The problem as it will be read, typeset, or what stops it from being read. */
-export function Preview({ problem: { text }, onPick }: Props): ReactElement | null {
-  const settled = useDeferredValue(text);
-  const problem = useMemo(() => readProblem(settled, ''), [settled]);
-  const readings = readingsOf(settled);
-  if (readings.length > 0)
-    return (
-      <View style={styles.preview}>
-        <Readings readings={readings} onPick={onPick} />
-      </View>
-    );
-  if (settled.trim() === '' || problem.kind === 'words') return null;
-  if (problem.kind === 'declined' && problem.reason !== 'unsupported') {
-    return (
-      <View style={styles.preview}>
-        <Text style={type.caption}>{problem.message}</Text>
-      </View>
-    );
-  }
-  const lines = problem.kind === 'several' ? problem.problems : [problem.text];
+function typesetLines(caption: string, lines: readonly string[]): ReactElement {
   return (
     <View testID="preview" style={styles.preview}>
-      <Text style={type.caption}>{('instruction' in problem && problem.instruction) || 'Reads as'}</Text>
+      <Text style={type.caption}>{caption || 'Reads as'}</Text>
       {lines.map((line, index) => (
         <MathText key={index} text={line} size={22} />
       ))}
     </View>
   );
+}
+
+function shown(reading: Reading, onPick: Props['onPick']): ReactElement | null {
+  switch (reading.kind) {
+    case 'question':
+      return typesetLines(reading.question.instruction, reading.question.text.split('\n'));
+    case 'working':
+      return typesetLines('Your working', reading.lines);
+    case 'several':
+      return typesetLines('', reading.problems);
+    case 'ambiguous':
+      return (
+        <View style={styles.preview}>
+          <Readings readings={reading.readings} onPick={onPick} />
+        </View>
+      );
+    case 'declined':
+      // What the built-in solver cannot do, an AI provider may.
+      if (reading.reason === 'unsupported') return typesetLines('', reading.text.split('\n'));
+      return (
+        <View style={styles.preview}>
+          <Text style={type.caption}>{reading.message}</Text>
+        </View>
+      );
+    case 'unread':
+      return null;
+  }
+}
+
+/** The problem as it will be read, typeset; or its readings, to pick from; or what stops it from being read. */
+export function Preview({ problem, onPick }: Props): ReactElement | null {
+  const [text, note] = [useDeferredValue(problem.text), useDeferredValue(problem.note)];
+  const reading = useMemo(() => {
+    const noted = readQuestion(text, note);
+    // A note that is half typed is not understood yet.
+    return noted.kind === 'unread' || noted.kind === 'declined' ? readQuestion(text, '') : noted;
+  }, [text, note]);
+  return text.trim() === '' ? null : shown(reading, onPick);
 }
 
 const styles = StyleSheet.create({
