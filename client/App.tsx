@@ -8,6 +8,7 @@ import { TapGuard } from './components/TapGuard';
 import { Toast } from './components/Toast';
 import { Navigation } from './navigation/Navigation';
 import { fetchLaterPages } from './navigation/pageLoader';
+import { announceSolve } from './navigation/solveFlow';
 import { OnboardingPage } from './pages/OnboardingPage';
 import { keepInStepWithServer, loadStores } from './stores/launch';
 import { useSettings } from './stores/settings';
@@ -24,7 +25,10 @@ export function App({ initialState }: { initialState?: InitialState }): ReactEle
   useEffect(() => (loaded ? fetchLaterPages() : undefined), [loaded]);
 
   // Nothing reaches the server before the student has seen the notice and continued.
-  useEffect(() => (loaded && onboarded ? keepInStepWithServer() : undefined), [loaded, onboarded]);
+  useEffect(
+    () => (loaded && onboarded ? keepInStepWithServer(announceSolve) : undefined),
+    [loaded, onboarded],
+  );
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

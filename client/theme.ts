@@ -28,7 +28,7 @@ export const colors = {
 
 export const gradient = [colors.sky, colors.azure] as const;
 
-export const radii = { card: 10, step: 15, sheet: 20, pill: 999 } as const;
+export const radii = { box: 5, card: 10, step: 15, sheet: 20, pill: 999 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 

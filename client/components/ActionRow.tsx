@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { card, colors, pressedLook, space, type } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { guarded } from './TapGuard';
 
 interface Props {
   title: string;
@@ -30,7 +31,7 @@ export function ActionRow({ title, detail, icon, onPress, label, tone = 'plain' 
     <Pressable
       role="button"
       aria-label={label ?? `${title}, ${detail}`}
-      onPress={onPress}
+      onPress={guarded(onPress)}
       style={({ pressed }) => [styles.row, look.surface, pressed && pressedLook]}
     >
       <View style={styles.words}>

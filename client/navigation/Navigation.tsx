@@ -47,6 +47,7 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
           getComponent={later('TypedProblem')}
           options={{ title: 'Edit the problem' }}
         />
+        <Stack.Screen name="Problems" getComponent={later('Problems')} options={{ title: 'Tap a problem' }} />
         <Stack.Screen name="Solving" getComponent={() => SolvingPage} />
         <Stack.Screen name="Solution" getComponent={later('Solution')} />
         <Stack.Screen name="Paywall" getComponent={later('Paywall')} options={{ title: 'Premium' }} />

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { CalculatorPage } from '../pages/calculator/CalculatorPage';
 import { HistoryPage } from '../pages/history/HistoryPage';
 import { PaywallPage } from '../pages/paywall/PaywallPage';
+import { ProblemsPage } from '../pages/problems/ProblemsPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
 import { SolutionPage } from '../pages/solution/SolutionPage';
 import { CheatSheetPage } from '../pages/study/CheatSheetPage';
@@ -19,6 +20,7 @@ export const LATER_PAGES = {
   Solution: () => SolutionPage,
   Paywall: () => PaywallPage,
   Settings: () => SettingsPage,
+  Problems: () => ProblemsPage,
   Quiz: () => QuizPage,
   Deck: () => DeckPage,
   CheatSheet: () => CheatSheetPage,

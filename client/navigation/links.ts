@@ -17,6 +17,7 @@ export const links: LinkingOptions<StackRoutes> = {
     screens: {
       Tabs: { screens: { Solve: '', Calculator: 'calculator', Study: 'study', History: 'history' } },
       Crop: 'crop',
+      Problems: 'problems',
       TypedProblem: 'type',
       EditReading: 'edit',
       Solving: 'solving',

@@ -12,6 +12,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Crop: undefined;
+  Problems: undefined;
   TypedProblem: undefined;
   EditReading: undefined;
   Solving: undefined;

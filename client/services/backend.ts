@@ -17,7 +17,7 @@ import {
   type SolveReply,
   type SolveRequest,
 } from '@algebra-photo-solver/api';
-import axios from 'axios';
+import axios, { type AxiosResponse } from 'axios';
 import { z, type ZodType } from 'zod';
 
 /** Empty on the web, where the server that sent the app also answers it. */
@@ -31,6 +31,8 @@ export class BackendError extends Error {
   constructor(
     readonly code: string,
     message: string = FAILED_MESSAGE,
+    /** How long the server asked to be left alone. */
+    readonly retryAfterMs?: number,
   ) {
     super(message);
     this.name = 'BackendError';
@@ -47,13 +49,21 @@ interface Call {
   token?: string;
   data?: unknown;
   signal?: AbortSignal;
+  timeoutMs?: number;
 }
 
-async function send({ method, url, token, data, signal }: Call): Promise<{ status: number; data: unknown }> {
+async function send({
+  method,
+  url,
+  token,
+  data,
+  signal,
+  timeoutMs = APP_TIMEOUT_MS,
+}: Call): Promise<AxiosResponse<unknown>> {
   // Not axios's own timeout: Android reports that as a network error, which would be retried.
   const timeLimit = new AbortController();
   const abort = (): void => timeLimit.abort();
-  const timer = setTimeout(abort, APP_TIMEOUT_MS);
+  const timer = setTimeout(abort, timeoutMs);
   signal?.addEventListener('abort', abort);
   if (signal?.aborted) abort();
   try {
@@ -69,14 +79,23 @@ async function send({ method, url, token, data, signal }: Call): Promise<{ statu
   }
 }
 
+/** `Retry-After` is in seconds, or a date. */
+function waitAskedBy({ status, headers }: AxiosResponse): number | undefined {
+  const asked = String(headers['retry-after']);
+  const wait = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.now();
+  return (status === 503 || status === 429) && !Number.isNaN(wait) ? wait : undefined;
+}
+
 async function call<Reply>(schema: ZodType<Reply>, request: Call): Promise<Reply> {
-  const { status, data } = await send(request);
+  const response = await send(request);
+  const { status, data } = response;
+  const wait = waitAskedBy(response);
   const refusal = apiErrorSchema.safeParse(data);
-  if (status >= 400 && refusal.success) throw new BackendError(refusal.data.code, refusal.data.message);
+  if (status >= 400 && refusal.success) throw new BackendError(refusal.data.code, refusal.data.message, wait);
   const reply = schema.safeParse(data ?? '');
   // A failed solve has a body of its own, whatever its status.
   const isAnswer = status < 300 || request.url === ROUTES.solve;
-  if (!isAnswer || !reply.success) throw new BackendError('malformed');
+  if (!isAnswer || !reply.success) throw new BackendError('malformed', FAILED_MESSAGE, wait);
   return reply.data;
 }
 
@@ -88,8 +107,8 @@ export const backend = {
   createIdentity: (): Promise<Identity> =>
     call(identitySchema, { method: 'POST', url: ROUTES.identity, data: {} }),
   quota: (token: string): Promise<Quota> => call(quotaSchema, { method: 'GET', url: ROUTES.quota, token }),
-  solve: (token: string, data: SolveRequest, signal: AbortSignal): Promise<SolveReply> =>
-    call(solveReplySchema, { method: 'POST', url: ROUTES.solve, token, data, signal }),
+  solve: (token: string, data: SolveRequest, signal: AbortSignal, timeoutMs?: number): Promise<SolveReply> =>
+    call(solveReplySchema, { method: 'POST', url: ROUTES.solve, token, data, signal, timeoutMs }),
   verifyReceipt: (token: string, data: Receipt): Promise<Premium> =>
     call(premiumSchema, { method: 'POST', url: ROUTES.verifySubscription, token, data }),
   async report(token: string, data: Report): Promise<void> {

@@ -1,6 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { AppState, Linking, StyleSheet } from 'react-native';
+import { AppState, Linking, Platform, StyleSheet } from 'react-native';
+import { turnsToPreview } from '../utils/crop';
 import type { CameraPreviewProps } from './camera.types';
 
 /** A refusal is asked about only once a launch; after that the page offers the system's settings. */
@@ -30,7 +31,15 @@ export function CameraPreview({ ref, torch, onState }: CameraPreviewProps): Reac
   }, [onState]);
 
   useImperativeHandle(ref, () => ({
-    shoot: async () => (await camera.current!.takePictureAsync({ quality: 0.95, exif: false })).uri,
+    async shoot() {
+      // Android's processing turns the pixels and then copies the orientation too, so the photo would be turned twice.
+      const { uri, exif } = await camera.current!.takePictureAsync({
+        quality: 0.95,
+        exif: true,
+        skipProcessing: Platform.OS === 'android',
+      });
+      return { uri, turnsFor: (size) => turnsToPreview(size, Number(exif?.Orientation)) };
+    },
   }));
 
   if (!allowed) return null;

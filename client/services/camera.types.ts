@@ -6,9 +6,15 @@ export type CameraState =
   /** `picture` is given by a camera that may lie sideways, as a webcam does. */
   | { readonly kind: 'live'; readonly hasTorch: boolean; readonly picture?: Size };
 
+export interface Picture {
+  readonly uri: string;
+  /** The quarter turns that make the photo, of this upright size, lie as the preview did. None if it is left out. */
+  turnsFor?(size: Size): number;
+}
+
 export interface Shutter {
-  /** The address of a photo whose centre is what the preview shows. */
-  shoot(): Promise<string>;
+  /** A photo whose centre is what the preview shows. */
+  shoot(): Promise<Picture>;
 }
 
 export interface CameraPreviewProps {

@@ -74,7 +74,7 @@ export function CameraPreview({ ref, torch, onState }: CameraPreviewProps): Reac
       const source = video.current!;
       const canvas = Object.assign(document.createElement('canvas'), pictureOf(source));
       canvas.getContext('2d')!.drawImage(source, 0, 0);
-      return canvas.toDataURL('image/jpeg', 0.95);
+      return { uri: canvas.toDataURL('image/jpeg', 0.95) };
     },
   }));
 

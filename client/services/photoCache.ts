@@ -4,11 +4,16 @@ import { Image } from 'expo-image';
 /** Where Expo's modules leave the photos that they take, pick and crop. */
 const FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator'];
 
-/** Deletes the copies of photos that lie outside History. */
-export async function clearPhotoCache(): Promise<void> {
-  for (const name of FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
+/** Deletes the uncropped photos, but for the one at `keptUri`. */
+export function deleteShots(keptUri = ''): void {
+  const folders = FOLDERS.map((name) => new Directory(Paths.cache, name)).filter(({ exists }) => exists);
+  for (const file of folders.flatMap((folder) => folder.list())) {
+    if (!keptUri.endsWith(`/${file.name}`)) file.delete();
   }
+}
+
+/** Deletes every copy of a photo that lies outside History. */
+export async function clearPhotoCache(): Promise<void> {
+  deleteShots();
   await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
 }

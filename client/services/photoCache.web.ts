@@ -1,4 +1,6 @@
 /** A browser holds such photos in memory only. */
+export function deleteShots(_keptUri?: string): void {}
+
 export function clearPhotoCache(): Promise<void> {
   return Promise.resolve();
 }

@@ -13,6 +13,10 @@ export const solveImages: SolveImages = {
     const file = new File(folder(), name);
     return file.exists ? file.uri : null;
   },
+  async read(name) {
+    const file = new File(folder(), name);
+    return file.exists ? file.base64() : null;
+  },
   async remove(name) {
     const file = new File(folder(), name);
     if (file.exists) file.delete();

@@ -19,6 +19,12 @@ export const solveImages: SolveImages = {
     if (blob && !addresses.has(name)) addresses.set(name, URL.createObjectURL(blob));
     return addresses.get(name) ?? null;
   },
+  async read(name) {
+    const blob = await get<Blob>(name, images);
+    if (!blob) return null;
+    const bytes = new Uint8Array(await blob.arrayBuffer());
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  },
   remove(name) {
     forgetAddress(name);
     return del(name, images);

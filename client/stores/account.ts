@@ -10,7 +10,9 @@ import { create } from 'zustand';
 import { useNow } from '../components/useNow';
 import { backend, failedWith } from '../services/backend';
 import { secretStorage } from '../services/storage';
-import { planAt, quotaAt, type Plan } from '../utils/plan';
+import { afterSolve, freeCorrections, planAt, quotaAt, type Plan } from '../utils/plan';
+import { useHistory } from './history';
+import type { Job } from './jobs';
 import { migration, storedValue } from './persistence';
 
 const identitySchema = z.object({ userId: z.string(), token: z.string(), createdAt: z.iso.datetime() });
@@ -36,10 +38,10 @@ interface AccountStore {
   load(): Promise<void>;
   /** Makes a backend call with the token. A missing identity is made first, and one unknown to the server is replaced, once. */
   withToken<Reply>(call: (token: string) => Promise<Reply>): Promise<Reply>;
-  /** Never rejects: without an answer, the last word stands. */
-  refreshQuota(): Promise<void>;
-  /** Counts a charged solve at once, ahead of the server's next word. */
-  countSolve(): void;
+  /** Never rejects: without an answer it gives null, and the last word stands. */
+  refreshQuota(): Promise<Quota | null>;
+  /** Counts an answered job at once, ahead of the server's next word. */
+  countSolve(job: Job): void;
   /** Has the server verify a store receipt, and applies the result. Rejects with a `BackendError`. */
   verifyReceipt(receipt: Receipt): Promise<Premium>;
   /** Forgets the identity on this device. Follow it with `finishDeletions`. */
@@ -98,11 +100,9 @@ export const useAccount = create<AccountStore>((set, get) => {
         .withToken(backend.quota)
         .catch(() => null);
       if (quota && asked === quotaChanges) setQuota(quota);
+      return quota;
     },
-    countSolve() {
-      const quota = quotaAt(get().quota, Date.now());
-      if (!quota.isPremium) setQuota({ ...quota, used: quota.used + 1 });
-    },
+    countSolve: (job) => setQuota(afterSolve(quotaAt(get().quota, Date.now()), job, Date.now())),
     async verifyReceipt(receipt) {
       const premium = await get().withToken((bearer) => backend.verifyReceipt(bearer, receipt));
       setQuota({ ...quotaAt(get().quota, Date.now()), ...premium });
@@ -141,4 +141,10 @@ export function currentPlan(): Plan {
 export function usePlan(): Plan {
   const quota = useAccount((state) => state.quota);
   return planAt(quota, useNow());
+}
+
+export function useFreeCorrections(solveId: string | undefined): Plan['corrections'] {
+  const plan = usePlan();
+  const solve = useHistory(({ solves }) => solves.find(({ id }) => id === solveId));
+  return solve ? freeCorrections(plan, solve) : null;
 }

@@ -1,147 +1,138 @@
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { isOffline } from '../services/connection';
-import { encodeCrop } from '../services/encodeCrop';
-import { findSolved, isFreeToCorrect } from '../utils/solves';
+import { isSameCrop } from '../utils/shot';
+import { findSolved } from '../utils/solves';
 import { currentPlan, useAccount } from './account';
-import { useDrafts, type Problem } from './draft';
-import { useHistory, type Solve } from './history';
+import type { Problem } from './draft';
+import { solveWithId, useHistory } from './history';
+import { hasSameMaths, isJobFor, unsettled, type Job } from './jobs';
 import { keepSolve } from './keepSolve';
+import { newJob, withImage } from './newJob';
 import { ERROR, OFFLINE, sendJob, TOO_LARGE, type Failure, type Result } from './sendJob';
+import { useShot } from './shot';
 
-/** A problem on its way to the server. Every try of it has the same id, so it is charged at most once. */
-export interface Job {
-  readonly problem: Problem;
-  readonly requestId: string;
-  /** The crop, once it is encoded. */
-  readonly imageBase64?: string;
-  readonly freeCorrectionOf?: Solve;
-  /** It has left the device, so it may have been charged even if no reply came. */
-  readonly wasSent?: boolean;
-}
+type Phase =
+  | { readonly phase: 'waiting'; readonly request: AbortController; readonly isBusy?: boolean }
+  | { readonly phase: 'failed'; readonly failure: Failure }
+  | { readonly phase: 'cancelled' | 'quota-used' | 'solved' };
 
-export type Attempt =
-  | { readonly phase: 'idle' }
-  | { readonly phase: 'waiting'; readonly job: Job; readonly request: AbortController }
-  | { readonly phase: 'failed'; readonly job: Job; readonly failure: Failure }
-  | { readonly phase: 'cancelled'; readonly job: Job }
-  | { readonly phase: 'quota-used'; readonly job: Job }
-  | { readonly phase: 'solved'; readonly job: Job; readonly solveId: string };
+export type Attempt = { readonly problem: Problem; readonly job: Job } & Phase;
 
-/** Where the student goes after tapping Solve. */
-export type Next = { page: 'Solving' | 'Paywall' } | { page: 'Solution'; id: string };
+/** Where the student goes after tapping Solve. Null after the second half of a double tap. */
+export type Next = { page: 'Solving' | 'Paywall' } | { page: 'Solution'; id: string } | null;
 
 interface AttemptStore {
-  attempt: Attempt;
+  /** The latest few, by their jobs' ids. A list of readings stays while one of them is tried. */
+  attempts: Readonly<Record<string, Attempt>>;
+  /** The one that the student is looking at. */
+  watched: string | null;
   submit(problem: Problem): Promise<Next>;
   /** Skips the quota test: if the lost try was charged, the server repeats it free. */
-  retry(): void;
-  cancel(): void;
-  /** Stops every running solve and drops the drafts. */
+  retry(id: string): void;
+  cancel(id: string): void;
+  /** Stops every running solve. */
   discard(): void;
 }
 
-/** More than one only when the student has left a solve running and begun another. */
-const running = new Set<AbortController>();
+/** Each holds a photo. */
+const KEPT_ATTEMPTS = 8;
 
-function isSameProblem(a: Problem, b: Problem): boolean {
-  if (a.note !== b.note) return false;
-  if ('text' in a && 'text' in b) return a.text === b.text && a.corrects === b.corrects;
-  return 'crop' in a && 'crop' in b && a.crop === b.crop;
+function solvedAlready(problem: Problem): string | undefined {
+  if ('text' in problem)
+    return problem.redoes ? undefined : findSolved(useHistory.getState().solves, problem)?.id;
+  const isMatch = (id: string): boolean => solveWithId(id)?.note === problem.note.trim();
+  return useShot
+    .getState()
+    .shot?.solves.find(({ id, origin }) => isSameCrop(origin, problem.origin) && isMatch(id))?.id;
 }
 
-function newJob(problem: Problem): Job {
-  if ('crop' in problem) return { problem, requestId: randomUUID() };
-  const corrected = useHistory.getState().solves.find(({ id }) => id === problem.corrects);
-  const freeCorrectionOf = corrected && isFreeToCorrect(corrected, Date.now()) ? corrected : undefined;
-  return { problem, requestId: randomUUID(), imageBase64: problem.imageBase64, freeCorrectionOf };
-}
-
-function isAffordable(job: Job): boolean {
+function isAffordable({ id, corrects, redo }: Job): boolean {
   const { isPremium, freeSolvesLeft } = currentPlan();
-  return isPremium || freeSolvesLeft > 0 || job.freeCorrectionOf !== undefined;
+  return isPremium || freeSolvesLeft > 0 || unsettled.has(id) || Boolean(corrects ?? redo);
 }
 
 export const useAttempt = create<AttemptStore>((set, get) => {
-  async function run(unsent: Job): Promise<void> {
+  const all = (): Attempt[] => Object.values(get().attempts);
+
+  function put(attempt: Attempt): void {
+    const others = all().filter(({ job }) => job.id !== attempt.job.id);
+    const kept = others.filter(({ phase }, at) => phase === 'waiting' || at > others.length - KEPT_ATTEMPTS);
+    set({ attempts: Object.fromEntries([...kept, attempt].map((each) => [each.job.id, each])) });
+  }
+
+  /** A request whose answer the student has not seen, though it may have been collected since. */
+  function lostBefore(problem: Problem): Job | undefined {
+    const collected = all().find(
+      ({ phase, job }) => phase !== 'solved' && solveWithId(job.id) && hasSameMaths(job, problem),
+    );
+    return collected?.job ?? unsettled.all()[0];
+  }
+
+  async function run(problem: Problem, unsent: Job): Promise<void> {
     const request = new AbortController();
-    const show = (attempt: Attempt): void => {
-      const shown = get().attempt;
-      if (shown.phase === 'waiting' && shown.request === request) set({ attempt });
-    };
     let job = unsent;
+    const enter = (phase: Phase): void => void (request.signal.aborted || put({ problem, job, ...phase }));
 
     async function send(): Promise<Result> {
       if (await isOffline()) return OFFLINE;
-      if ('crop' in job.problem && !job.imageBase64) {
-        const imageBase64 = await encodeCrop(job.problem.crop);
-        if (!imageBase64) return TOO_LARGE;
-        job = { ...job, imageBase64 };
-      }
-      job = { ...job, wasSent: true };
-      show({ phase: 'waiting', job, request });
-      return sendJob(job, request.signal);
+      const whole = await withImage(job, problem);
+      if (!whole) return TOO_LARGE;
+      if (request.signal.aborted) return { status: 'cancelled' };
+      job = whole;
+      return sendJob(job, request.signal, () => enter({ phase: 'waiting', request, isBusy: true }));
     }
 
-    running.add(request);
-    set({ attempt: { phase: 'waiting', job, request } });
+    if (solveWithId(job.id)) return enter({ phase: 'solved' });
+    enter({ phase: 'waiting', request });
     const result = await send().catch(() => ERROR);
-    running.delete(request);
     if (result.status === 'cancelled' || request.signal.aborted) return;
 
     const account = useAccount.getState();
     if (result.status === 'done') {
-      if (!job.freeCorrectionOf) account.countSolve();
-      show({ phase: 'solved', job, solveId: (await keepSolve(job, result)).id });
-      useDrafts.getState().drop(job.problem);
+      account.countSolve(job);
+      await keepSolve(job, result);
+      enter({ phase: 'solved' });
     } else {
-      show(
-        result.status === 'quota-used'
-          ? { phase: 'quota-used', job }
-          : { phase: 'failed', job, failure: result },
-      );
+      enter(result.status === 'quota-used' ? { phase: 'quota-used' } : { phase: 'failed', failure: result });
     }
     if (result.status !== 'offline') void account.refreshQuota();
   }
 
   return {
-    attempt: { phase: 'idle' },
+    attempts: {},
+    watched: null,
 
     async submit(problem) {
-      const solved = 'text' in problem ? findSolved(useHistory.getState().solves, problem) : undefined;
-      if (solved) {
-        useDrafts.getState().drop(problem);
-        return { page: 'Solution', id: solved.id };
-      }
       const offline = await isOffline();
-      const { attempt } = get();
-      const isAgain = attempt.phase !== 'idle' && isSameProblem(attempt.job.problem, problem);
-      // A double tap.
-      if (isAgain && attempt.phase === 'waiting') return { page: 'Solving' };
-      const mayBeCharged =
-        isAgain && attempt.job.wasSent && (attempt.phase === 'cancelled' || attempt.phase === 'failed');
-      const job = mayBeCharged ? { ...attempt.job, problem } : newJob(problem);
-      if (!offline && !mayBeCharged && !isAffordable(job)) return { page: 'Paywall' };
-      void run(job);
+      const id = solvedAlready(problem);
+      if (id) return { page: 'Solution', id };
+      const running = all().find(({ phase, job }) => phase === 'waiting' && isJobFor(job, problem))?.job;
+      if (running && running.id === get().watched) return null;
+      const job =
+        running ??
+        unsettled.all().find((sent) => isJobFor(sent, problem)) ??
+        newJob(problem, lostBefore(problem));
+      if (!running && !offline && !isAffordable(job)) return { page: 'Paywall' };
+      set({ watched: job.id });
+      if (!running) void run(problem, job);
       return { page: 'Solving' };
     },
 
-    retry() {
-      const { attempt } = get();
-      if (attempt.phase === 'failed') void run(attempt.job);
+    retry(id) {
+      const attempt = get().attempts[id];
+      if (attempt?.phase === 'failed') void run(attempt.problem, attempt.job);
     },
 
-    cancel() {
-      const { attempt } = get();
-      if (attempt.phase !== 'waiting') return;
+    cancel(id) {
+      const attempt = get().attempts[id];
+      if (attempt?.phase !== 'waiting') return;
       attempt.request.abort();
-      set({ attempt: { phase: 'cancelled', job: attempt.job } });
+      put({ problem: attempt.problem, job: attempt.job, phase: 'cancelled' });
     },
 
     discard() {
-      running.forEach((request) => request.abort());
-      set({ attempt: { phase: 'idle' } });
-      useDrafts.getState().clear();
+      all().forEach(({ job }) => get().cancel(job.id));
+      set({ attempts: {} });
     },
   };
 });

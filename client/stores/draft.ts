@@ -1,13 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
-import { keepCropOverReload } from '../services/reloadedCrop';
-import type { Crop } from '../utils/crop';
+import type { Photo } from '../services/photos.types';
+import type { Origin } from '../utils/shot';
 import { storedValue } from './persistence';
-
-export interface PhotoProblem {
-  readonly crop: Crop;
-  readonly note: string;
-}
 
 const typedSchema = z.object({
   text: z.string(),
@@ -17,14 +12,21 @@ const typedSchema = z.object({
 });
 
 export interface TypedProblem extends z.infer<typeof typedSchema> {
-  /** The crop that the text was read from, which History keeps with the solve. */
+  /** The crop that the text was read from, which History keeps with the solve, and where it lies. */
   readonly imageBase64?: string;
+  readonly origin?: Origin;
+  /** The id of a solve of this very problem, whose answer is wanted afresh. */
+  readonly redoes?: string;
+}
+
+export interface PhotoProblem extends Pick<TypedProblem, 'note' | 'corrects'> {
+  readonly photo: Photo;
+  readonly origin: Origin;
 }
 
 export type Problem = PhotoProblem | TypedProblem;
 
 export interface Drafts {
-  photo: PhotoProblem | null;
   /** On the keyboard page. */
   typed: TypedProblem | null;
   /** A reading that is being edited. It has its own place, so that it overwrites nothing typed. */
@@ -37,35 +39,23 @@ const stored = storedValue({ key: 'drafts', version: 1, schema: storedSchema });
 interface DraftStore extends Drafts {
   load(): Promise<void>;
   update(changes: Partial<Drafts>): void;
-  /** A retake keeps the note of the photo that it replaces. */
-  startCrop(crop: Crop): void;
-  /** Forgets a problem that is solved, unless the student has changed it since. */
-  drop(problem: Problem): void;
-  clear(): void;
+  drop(isDone: (draft: TypedProblem) => boolean): void;
 }
 
-const EMPTY: Drafts = { photo: null, typed: null, reading: null };
-
-/** Problems that are not solved yet. They outlast every failure and Paywall; their text outlasts a restart too. */
+/** Typed problems that are not solved yet. They outlast every failure, Paywall and a restart. */
 export const useDrafts = create<DraftStore>((set, get) => ({
-  ...EMPTY,
-  async load() {
-    const [texts, photo] = await Promise.all([stored.read(), keepCropOverReload(() => get().photo)]);
-    set({ ...texts, photo });
-  },
+  typed: null,
+  reading: null,
+  load: async () => set({ ...(await stored.read()) }),
   update(changes) {
     set(changes);
-    if (!('typed' in changes || 'reading' in changes)) return;
     const { typed, reading } = storedSchema.parse(get());
     // If the disk is full, the draft is still on the screen.
     (typed || reading ? stored.write({ typed, reading }) : stored.remove()).catch(() => undefined);
   },
-  startCrop: (crop) => set({ photo: { crop, note: get().photo?.note ?? '' } }),
-  drop(problem) {
-    const { photo, typed, reading, update } = get();
-    if (photo === problem) update({ photo: null });
-    if (typed === problem) update({ typed: null });
-    if (reading === problem) update({ reading: null });
+  drop(isDone) {
+    const { typed, reading, update } = get();
+    if (typed && isDone(typed)) update({ typed: null });
+    if (reading && isDone(reading)) update({ reading: null });
   },
-  clear: () => get().update(EMPTY),
 }));

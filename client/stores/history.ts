@@ -1,35 +1,45 @@
+import { solvedSchema } from '@algebra-photo-solver/api';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { solveImages } from '../services/solveImages';
-import { storedCollection } from './persistence';
+import { migration, storedCollection } from './persistence';
 
-// Declared apart from the server's reply, so that a change there cannot make old entries unreadable.
-const solveSchema = z.object({
+// The whole reply is kept. A change there that old entries would fail needs a version here, as the samples test.
+const solveSchema = solvedSchema.omit({ status: true }).extend({
+  /** That of the request which brought it, so that an answer which arrives twice is kept once. */
   id: z.string(),
-  /** The request that was charged, which a corrected reading names. */
+  /** The request that it corrects, or else its own. */
   requestId: z.string(),
-  problemText: z.string(),
   /** What the student typed, before the server tidied it. */
   typedText: z.string().optional(),
-  /** The student's note, and any instruction that came with the problem, such as "Factor". */
   note: z.string(),
-  instruction: z.string(),
-  problemType: z.enum(['equation', 'expression', 'fraction', 'power', 'root', 'word', 'other']),
-  steps: z.array(z.object({ index: z.number(), math: z.string(), explanation: z.string() })),
-  finalAnswer: z.string(),
-  numericValue: z.number().nullable(),
-  source: z.enum(['ai', 'built-in']),
-  checked: z.enum(['answer', 'algebra', 'no']),
   /** For `useSolveImage`. Null for a typed problem. */
   imageName: z.string().nullable(),
-  corrections: z.number(),
   reportedWrong: z.boolean(),
   createdAt: z.iso.datetime(),
 });
 
 export type Solve = z.infer<typeof solveSchema>;
 
-const stored = storedCollection({ key: 'solve', version: 1, schema: solveSchema });
+/** Version 1 gave its verdicts on a student's working only in the steps' English. */
+const withMarks = migration({ steps: z.array(z.looseObject({ explanation: z.string() })) }, ({ steps }) => {
+  let slipLine: number | undefined;
+  const marked = steps.map((step) => {
+    const [, line, verdict] = /^Line (\d+) (is correct|does not follow)/.exec(step.explanation) ?? [];
+    if (!verdict) return step;
+    const isRight = verdict === 'is correct';
+    slipLine ||= isRight ? 0 : Number(line);
+    return { ...step, mark: isRight ? 'right' : 'slip' };
+  });
+  return { steps: marked, slipLine };
+});
+
+const stored = storedCollection({
+  key: 'solve',
+  version: 2,
+  schema: solveSchema,
+  migrations: { 1: withMarks },
+});
 
 interface HistoryStore {
   /** Newest first. */
@@ -71,3 +81,7 @@ export const useHistory = create<HistoryStore>((set, get) => ({
     await Promise.all([stored.clear(), solveImages.clear()]);
   },
 }));
+
+export function solveWithId(id: string | undefined): Solve | undefined {
+  return useHistory.getState().solves.find((solve) => solve.id === id);
+}

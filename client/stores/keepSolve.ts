@@ -1,40 +1,42 @@
 import type { Solved } from '@algebra-photo-solver/api';
-import { randomUUID } from 'expo-crypto';
 import { showToast } from '../components/Toast';
 import { solveImages } from '../services/solveImages';
-import type { Job } from './attempt';
-import { useHistory, type Solve } from './history';
+import { deleteWithUndo } from './deleteSolves';
+import { solveWithId, useHistory, type Solve } from './history';
+import { unsettled, type Job } from './jobs';
+import { useShot } from './shot';
 
-async function keepImage(id: string, base64: string | undefined): Promise<string | null> {
-  if (!base64) return null;
+async function keepImage({ id, imageBase64 }: Job): Promise<string | null> {
+  if (!imageBase64) return null;
   const name = `${id}.jpg`;
-  return solveImages.save(name, base64).then(
+  return solveImages.save(name, imageBase64).then(
     () => name,
     () => null,
   );
 }
 
-/** Puts a reply in History, in place of the solve that it corrects. A full disk costs the saving, never the answer. */
-export async function keepSolve(job: Job, reply: Solved): Promise<Solve> {
-  const { problem, requestId, freeCorrectionOf } = job;
-  const typed = 'text' in problem ? problem : null;
-  const { solves, save } = useHistory.getState();
-  const replaced = solves.find(({ id }) => id === typed?.corrects);
-  const id = replaced?.id ?? randomUUID();
+/** Puts a reply in History, in place of any reading that it corrects. A full disk costs the saving, never the answer. */
+export async function keepSolve(job: Job, reply: Solved): Promise<void> {
+  const { id, note, text, origin } = job;
+  const replaced = solveWithId(job.replaces);
   const { status: _status, ...solution } = reply;
   const solve: Solve = {
     ...solution,
     id,
-    note: problem.note.trim(),
-    typedText: typed?.text.trim(),
-    imageName: replaced ? replaced.imageName : await keepImage(id, job.imageBase64),
+    note,
+    typedText: text,
+    imageName: await keepImage(job),
     reportedWrong: false,
-    requestId: freeCorrectionOf?.requestId ?? requestId,
-    corrections: freeCorrectionOf ? freeCorrectionOf.corrections + 1 : 0,
-    createdAt: freeCorrectionOf?.createdAt ?? new Date().toISOString(),
+    requestId: job.corrects ?? id,
+    createdAt: replaced?.createdAt ?? new Date().toISOString(),
   };
-  await save(solve).catch(() =>
-    showToast("Couldn't save this solve to History. Free up some space on this device."),
-  );
-  return solve;
+  if (origin) useShot.getState().addSolve(id, origin);
+  try {
+    await useHistory.getState().save(solve);
+  } catch {
+    unsettled.putOff(id);
+    return showToast("Couldn't save this solve to History. Free up some space on this device.");
+  }
+  await unsettled.remove(id);
+  if (replaced) await deleteWithUndo(replaced, 'This replaced the misread solve in History.');
 }

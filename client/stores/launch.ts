@@ -2,10 +2,13 @@ import { AppState } from 'react-native';
 import { billingPlatform } from '../services/billing';
 import { onReconnect } from '../services/connection';
 import { useAccount } from './account';
+import { startCollector } from './collect';
 import { useDrafts } from './draft';
 import { useHistory } from './history';
+import { unsettled, type Job } from './jobs';
 import { reportQueue } from './reports';
 import { useSettings } from './settings';
+import { useShot } from './shot';
 import { syncSubscription } from './subscription';
 
 /** Resolves when the first page can be drawn. History, which may be long, follows in its own time. */
@@ -14,22 +17,26 @@ export async function loadStores(): Promise<void> {
     useSettings.getState().load(),
     useAccount.getState().load(),
     useDrafts.getState().load(),
+    useShot.getState().load(),
+    unsettled.load(),
   ]);
   void useHistory.getState().load();
 }
 
-function catchUp(): void {
-  const { finishDeletions, refreshQuota } = useAccount.getState();
-  void Promise.allSettled([finishDeletions(), refreshQuota().then(syncSubscription), reportQueue.send()]);
-}
-
 /** Catches up with the server now, on each return to the app and on each reconnection. Returns the way to stop. */
-export function keepInStepWithServer(): () => void {
+export function keepInStepWithServer(onCollected: (job: Job) => void): () => void {
+  const collector = startCollector(onCollected);
+  function catchUp(): void {
+    const { finishDeletions, refreshQuota } = useAccount.getState();
+    void Promise.allSettled([finishDeletions(), refreshQuota().then(syncSubscription), reportQueue.send()]);
+    collector.collect();
+  }
   catchUp();
   const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stopWatchingConnection = onReconnect(catchUp);
   const stopWatchingStore = billingPlatform.onPurchasesChanged(() => void syncSubscription());
   return () => {
+    collector.stop();
     stopWatchingStore();
     appState.remove();
     stopWatchingConnection();

@@ -1,21 +1,23 @@
 import {
+  APP_TIMEOUT_MS,
   FAILED_MESSAGE,
   TIMEOUT_MESSAGE,
+  type Failed,
   type SolveReply,
   type SolveRequest,
   type Solved,
   type Unreadable,
 } from '@algebra-photo-solver/api';
-import { backend, BackendError, failedWith } from '../services/backend';
+import { backend, BackendError } from '../services/backend';
 import { reportFailedSolve } from '../services/crashReports';
 import { useAccount } from './account';
-import type { Job } from './attempt';
+import { unsettled, type Job } from './jobs';
 
 export type Failure =
   | Unreadable
-  | { readonly status: 'unsupported'; readonly message: string; readonly problemText: string | null }
+  | ({ readonly status: 'unsupported' } & Pick<Failed, 'message' | 'problemText' | 'offers'>)
   | {
-      readonly status: 'offline' | 'unreachable' | 'timeout' | 'too-large' | 'error';
+      readonly status: 'offline' | 'unreachable' | 'timeout' | 'busy' | 'too-large' | 'error';
       readonly message: string;
     };
 
@@ -30,36 +32,71 @@ export const ERROR: Failure = { status: 'error', message: FAILED_MESSAGE };
 const UNREACHABLE: Failure = { status: 'unreachable', message: "Couldn't reach the solver." };
 const TIMEOUT: Failure = { status: 'timeout', message: TIMEOUT_MESSAGE };
 
-function requestFor({ problem, requestId, imageBase64 = '', freeCorrectionOf }: Job): SolveRequest {
-  const note = problem.note.trim();
-  return 'text' in problem
-    ? { requestId, problemText: problem.text.trim(), note, corrects: freeCorrectionOf?.requestId }
-    : { requestId, imageBase64, note };
+const BUSY: Failure = { status: 'busy', message: 'The solver is busy.' };
+
+/** After these, the server may have charged for an answer that never came. */
+const IN_DOUBT = ['network', 'timeout', 'cancelled', 'malformed', 'internal'];
+const LEAST_WAIT_MS = 1000;
+/** A wait must leave this much of the time limit for the solve itself. */
+const SOLVING_MS = 5000;
+
+function requestFor({ id: requestId, text, imageBase64 = '', note, corrects, redo }: Job): SolveRequest {
+  return text === undefined
+    ? { requestId, imageBase64, note, corrects }
+    : { requestId, problemText: text, note, corrects, redo };
 }
 
 function fromReply(reply: SolveReply): Result {
   if (reply.status !== 'failed') return reply;
-  const { reason, message, problemText } = reply;
-  if (reason === 'unsupported') return { status: 'unsupported', message, problemText };
+  const { reason, message, problemText, offers } = reply;
+  if (reason === 'unsupported') return { status: 'unsupported', message, problemText, offers };
   reportFailedSolve(reason);
   return reason === 'timeout' ? TIMEOUT : ERROR;
 }
 
-function fromError(error: unknown): Result {
-  const { code, message } = error instanceof BackendError ? error : new BackendError('app');
+function fromError({ code, message, retryAfterMs }: BackendError): Result {
   if (code === 'cancelled') return { status: 'cancelled' };
   if (code === 'quota_used') return { status: 'quota-used' };
   reportFailedSolve(code);
   if (code === 'network') return UNREACHABLE;
   if (code === 'timeout') return TIMEOUT;
+  if (retryAfterMs !== undefined) return BUSY;
   return code === 'too_large' ? TOO_LARGE : { status: 'error', message };
 }
 
-/** Asks the server, and once more after a network error only. The request's id makes the second try free. */
-export function sendJob(job: Job, signal: AbortSignal): Promise<Result> {
-  const send = (): Promise<SolveReply> =>
-    useAccount.getState().withToken((token) => backend.solve(token, requestFor(job), signal));
-  return send()
-    .catch((error: unknown) => (failedWith(error, 'network') ? send() : Promise.reject(error)))
-    .then(fromReply, fromError);
+/**
+ * Asks the server: once more after a network error, and again whenever it says how long to wait, all within the time
+ * limit. The job stays unsettled unless it is certain that no try was charged.
+ */
+export async function sendJob(job: Job, signal: AbortSignal, onBusy?: () => void): Promise<Result> {
+  const deadline = Date.now() + APP_TIMEOUT_MS;
+  let mayBeCharged = unsettled.has(job.id);
+  let hasRetried = false;
+
+  async function send(): Promise<Result> {
+    if (signal.aborted) return { status: 'cancelled' };
+    try {
+      const { withToken } = useAccount.getState();
+      return fromReply(
+        await withToken((token) => backend.solve(token, requestFor(job), signal, deadline - Date.now())),
+      );
+    } catch (caught) {
+      const error = caught instanceof BackendError ? caught : new BackendError('app');
+      mayBeCharged ||= IN_DOUBT.includes(error.code);
+      if (error.code === 'network' && !hasRetried) {
+        hasRetried = true;
+        return send();
+      }
+      const wait = Math.max(LEAST_WAIT_MS, error.retryAfterMs ?? Infinity);
+      if (Date.now() + wait + SOLVING_MS > deadline) return fromError(error);
+      onBusy?.();
+      await new Promise<void>((resume) => setTimeout(resume, wait));
+      return send();
+    }
+  }
+
+  await unsettled.add(job);
+  const result = await send();
+  if (result.status !== 'done' && !mayBeCharged) await unsettled.remove(job.id);
+  return result;
 }

@@ -9,7 +9,7 @@ import { device } from './support/device';
 import { solveRequests } from './support/solving';
 
 const account = () => useAccount.getState();
-const job = { requestId: '11111111-1111-4111-8111-111111111111', problem: { text: '2x = 8', note: '' } };
+const job = { id: '11111111-1111-4111-8111-111111111111', text: '2x = 8', note: '' };
 
 beforeEach(() => useAccount.setState(useAccount.getInitialState()));
 

@@ -248,7 +248,7 @@ describe('with no solve left', () => {
   test('a reading is corrected free twice, in place and with its photo', async () => {
     const backend = await openCrop();
     await press('Solve');
-    const [{ id, imageName, requestId }] = solves();
+    const [{ requestId }] = solves();
     for (const problemText of ['2x + 3 = 17', '2x + 8 = 17', '2x + 9 = 17']) {
       backend.switches.reply = { ...SAMPLE_SOLUTION, problemText };
       await press('Misread? Edit');
@@ -257,7 +257,10 @@ describe('with no solve left', () => {
     }
     expect(page()).toBe('Paywall');
     expect(solveRequests(backend).map(({ corrects }) => corrects)).toEqual([undefined, requestId, requestId]);
-    expect(solves()).toMatchObject([{ id, imageName, problemText: '2x + 8 = 17' }]);
+    expect(solves()).toMatchObject([{ problemText: '2x + 8 = 17' }]);
+    expect([...device.files].filter(([uri]) => uri.includes('/solves/'))).toEqual([
+      [`file:///documents/solves/${solves()[0].imageName}`, 'AAAAAAAA'],
+    ]);
   });
 });
 

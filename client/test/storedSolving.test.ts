@@ -31,13 +31,48 @@ test("the first release's data opens whole", async () => {
   expect(useSettings.getState()).toMatchObject({ ...storage.settings.data, tryItFirst: false });
   expect(useAccount.getState()).toMatchObject({ identity: secrets.identity.data, quota: storage.quota.data });
   expect(useDrafts.getState()).toMatchObject(storage.drafts.data);
-  expect(useHistory.getState().solves).toEqual([storage['solve.b'].data, storage['solve.a'].data]);
+  expect(useHistory.getState().solves).toEqual(
+    ['solve.b', 'solve.a'].map((key) => ({ ...storage[key].data, corrections: undefined })),
+  );
 
   const backend = connectFakeBackend();
   await useAccount.getState().finishDeletions();
   await reportQueue.send();
   expect(backend.requests[0]).toMatchObject({ method: 'DELETE', token: 'earlier-token' });
   expect(backend.reports).toMatchObject([{ problemText: 'x^2 - 1', source: 'ai' }]);
+});
+
+test.each([
+  [['is the problem', 'is correct', 'does not follow. Multiply both terms'], [undefined, 'right', 'slip'], 3],
+  [['is the problem', 'is correct', 'is correct'], [undefined, 'right', 'right'], 0],
+])("the first release's verdicts %j become marks", async (verdicts, marks, slipLine) => {
+  const steps = verdicts.map((verdict, at) => ({
+    index: at + 1,
+    math: 'x = 1',
+    explanation: `Line ${at + 1} ${verdict}.`,
+  }));
+  await AsyncStorage.setItem(
+    'solve.b',
+    JSON.stringify({ version: 1, data: { ...storage['solve.b'].data, steps } }),
+  );
+  await launch();
+  expect(useHistory.getState().solves[0]).toMatchObject({ slipLine, steps });
+  expect(useHistory.getState().solves[0].steps.map(({ mark }) => mark)).toEqual(marks);
+});
+
+test('all of a reply is kept', async () => {
+  const inner = {
+    math: '6',
+    explanation: 'Multiply.',
+    rule: 'multiply',
+    layout: { kind: 'table', rows: [['x', 'y']] },
+  };
+  const steps = [{ index: 1, ...inner, mark: 'unsure', substeps: [{ ...inner, substeps: [inner] }] }];
+  const { corrections: _corrections, ...typed } = storage['solve.b'].data;
+  const solve = { ...typed, steps, title: 'Product', choice: 2, slipLine: 0 };
+  await useHistory.getState().save(solve);
+  await launch();
+  expect(useHistory.getState().solves[0]).toEqual(solve);
 });
 
 test.each([

@@ -1,5 +1,5 @@
 import type { Photo } from '../services/photos.types';
-import { around, clamp, scaled, shareOf, within, type Rect, type Size } from './geometry';
+import { around, clamp, enclosing, scaled, shareOf, within, type Rect, type Size } from './geometry';
 
 export interface Crop {
   readonly photo: Photo;
@@ -40,6 +40,20 @@ export function frameOnPhoto(frame: Rect, preview: Rect, photo: Size): Rect {
   return shareOf(frame, around(scaled(photo, cover), preview));
 }
 
+/** The quarter turns by which each EXIF orientation stands a picture up. */
+const EXIF_TURNS: Readonly<Record<number, number>> = { 1: 0, 6: 1, 3: 2, 8: 3 };
+
+/**
+ * A phone stands its photo up by gravity, or by its last guess when it is held flat, while the preview stays in
+ * portrait. This turns the photo back to match. The sensor itself lies one quarter turn from the preview.
+ */
+export function turnsToPreview({ width, height }: Size, exifOrientation: number): number {
+  const turns = (5 - (EXIF_TURNS[exifOrientation] ?? 0)) % 4;
+  const isSideways = width > height;
+  // Some cameras turn the pixels and leave no orientation, and then only the shape tells.
+  return turns % 2 === Number(isSideways) ? turns : Number(isSideways);
+}
+
 /** Room around the photo for a thumb on the frame's corner. */
 const MARGIN = 24;
 const FRAME_SHARE = { width: 0.8, height: 0.6 };
@@ -67,5 +81,25 @@ export function placePhoto(photo: Size, frame: Rect, stage: Size): Rect {
     y: start(height, stage.height, frame.y + frame.height / 2),
     width,
     height,
+  };
+}
+
+/** Of the stage's width. A narrow column of problems is not enlarged to more than a screenful or so. */
+const TALLEST_PAGE = 1.4;
+
+/** Where to draw the photo so that its boxes fill a stage of this width, and how high that stage is. */
+export function placePage(
+  photo: Size,
+  boxes: readonly Rect[],
+  width: number,
+): { place: Rect; height: number } {
+  const area = within(enclosing(boxes), { ...photo, x: 0, y: 0 });
+  const room = width - 2 * MARGIN;
+  const upTo = Math.max(room / photo.width, (TALLEST_PAGE * width) / area.height);
+  const scale = Math.min(room / area.width, upTo, CLOSEST);
+  const x = (width - area.width * scale) / 2 - area.x * scale;
+  return {
+    place: { ...scaled(photo, scale), x, y: MARGIN - area.y * scale },
+    height: area.height * scale + 2 * MARGIN,
   };
 }

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface Size {
   readonly width: number;
   readonly height: number;
@@ -7,6 +9,8 @@ export interface Rect extends Size {
   readonly x: number;
   readonly y: number;
 }
+
+export const rectSchema = z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() });
 
 /** The whole of a picture, as shares of its width and height. */
 export const WHOLE: Rect = { x: 0, y: 0, width: 1, height: 1 };
@@ -79,4 +83,26 @@ export function positioned({
   height,
 }: Rect): Size & { position: 'absolute'; left: number; top: number } {
   return { position: 'absolute', left: x, top: y, width, height };
+}
+
+/** Whether two rectangles are mostly the same: they share more than half of each. */
+export function coincide(a: Rect, b: Rect): boolean {
+  const { width, height } = overlap(a, b);
+  return width > 0 && height > 0 && 2 * width * height > Math.max(a.width * a.height, b.width * b.height);
+}
+
+export function grown({ x, y, width, height }: Rect, margin: number): Rect {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+/** The smallest rectangle that holds them all. */
+export function enclosing(rects: readonly Rect[]): Rect {
+  const x = Math.min(...rects.map((rect) => rect.x));
+  const y = Math.min(...rects.map((rect) => rect.y));
+  return {
+    x,
+    y,
+    width: Math.max(...rects.map((rect) => rect.x + rect.width)) - x,
+    height: Math.max(...rects.map((rect) => rect.y + rect.height)) - y,
+  };
 }

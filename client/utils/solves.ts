@@ -1,4 +1,4 @@
-import { CORRECTION_WINDOW_MS, FREE_CORRECTIONS, MAX_NOTE_LENGTH } from '@algebra-photo-solver/api';
+import { MAX_NOTE_LENGTH } from '@algebra-photo-solver/api';
 import { parse, print } from '@algebra-photo-solver/notation';
 import type { TypedProblem } from '../stores/draft';
 import type { Solve } from '../stores/history';
@@ -10,22 +10,23 @@ export function fullNote({ instruction, note }: Pick<Solve, 'instruction' | 'not
   return both.length <= MAX_NOTE_LENGTH ? both : note.trim() || both.slice(0, MAX_NOTE_LENGTH);
 }
 
-export function isFreeToCorrect(solve: Solve, now: number): boolean {
-  return solve.corrections < FREE_CORRECTIONS && now - Date.parse(solve.createdAt) < CORRECTION_WINDOW_MS;
+/** The text as it was typed, and as the server would print it. */
+function formsOf(text: string): string[] {
+  const parsed = parse(text);
+  return [text.trim(), ...(parsed.ok ? [print(parsed.tree)] : [])];
 }
 
-/** The solve that already answers a typed problem. A correction can match only the solve that it corrects. */
-export function findSolved(
-  solves: readonly Solve[],
-  { text, note, corrects }: TypedProblem,
-): Solve | undefined {
-  const parsed = parse(text);
-  const forms = [text.trim(), ...(parsed.ok ? [print(parsed.tree)] : [])];
+export function isSameText({ problemText }: Solve, text: string): boolean {
+  return formsOf(text).includes(problemText);
+}
+
+/** The solve that already answers a typed problem. */
+export function findSolved(solves: readonly Solve[], { text, note }: TypedProblem): Solve | undefined {
+  const forms = formsOf(text);
   const asked = note.trim().toLowerCase();
   return solves.find(
     (solve) =>
-      (corrects === undefined || solve.id === corrects) &&
-      ((solve.typedText === text.trim() && solve.note.toLowerCase() === asked) ||
-        (forms.includes(solve.problemText) && fullNote(solve).toLowerCase() === asked)),
+      (solve.typedText === text.trim() && solve.note.toLowerCase() === asked) ||
+      (forms.includes(solve.problemText) && fullNote(solve).toLowerCase() === asked),
   );
 }

@@ -2,6 +2,7 @@ import { useRef, type KeyboardEvent, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { colors, radii, webOnly } from '../../theme';
 import { positioned, type Rect } from '../../utils/geometry';
+import { Corners } from './Corners';
 import { gripAt, moveFrame, NUDGES, type Grip, type Limits } from './moveFrame';
 
 interface Props extends Limits {
@@ -10,9 +11,6 @@ interface Props extends Limits {
   /** A drag or a key press has ended. */
   onRelease?: () => void;
 }
-
-const BRACKET = 30;
-const BRACKET_WIDTH = 4;
 
 /** Four white corners, with everything outside them dimmed. It fills its parent, to catch touches near the frame. */
 export function CornerFrame({ frame, bounds, symmetric, onChange, onRelease }: Props): ReactElement {
@@ -47,7 +45,6 @@ export function CornerFrame({ frame, bounds, symmetric, onChange, onRelease }: P
     onKeyUp: onRelease,
   };
 
-  const side = Math.min(BRACKET, frame.width / 2, frame.height / 2);
   return (
     <View style={styles.surface}>
       <View style={[positioned(frame), styles.dimming]} />
@@ -65,9 +62,7 @@ export function CornerFrame({ frame, bounds, symmetric, onChange, onRelease }: P
         style={[positioned(frame), styles.frame]}
         {...keyboard}
       >
-        {[styles.topLeft, styles.topRight, styles.bottomLeft, styles.bottomRight].map((corner, index) => (
-          <View key={index} style={[styles.corner, corner, { width: side, height: side }]} />
-        ))}
+        <Corners size={frame} look="frame" />
       </View>
       <View
         testID="frame-touch-area"
@@ -83,43 +78,10 @@ export function CornerFrame({ frame, bounds, symmetric, onChange, onRelease }: P
   );
 }
 
-/** With a gap, or the corners would merge with white paper. */
-const OUTSET = -(BRACKET_WIDTH + 3);
-const RADIUS = radii.card - OUTSET;
-
 const styles = StyleSheet.create({
   surface: { ...StyleSheet.absoluteFill },
   // Without these a drag in a browser would scroll the page or select text.
   touchArea: { ...StyleSheet.absoluteFill, ...webOnly({ touchAction: 'none', userSelect: 'none' }) },
   dimming: { borderRadius: radii.card, boxShadow: `0 0 0 1200px ${colors.scrim}`, pointerEvents: 'none' },
   frame: { borderRadius: radii.card },
-  corner: { position: 'absolute', borderColor: colors.white },
-  topLeft: {
-    top: OUTSET,
-    left: OUTSET,
-    borderTopWidth: BRACKET_WIDTH,
-    borderLeftWidth: BRACKET_WIDTH,
-    borderTopLeftRadius: RADIUS,
-  },
-  topRight: {
-    top: OUTSET,
-    right: OUTSET,
-    borderTopWidth: BRACKET_WIDTH,
-    borderRightWidth: BRACKET_WIDTH,
-    borderTopRightRadius: RADIUS,
-  },
-  bottomLeft: {
-    bottom: OUTSET,
-    left: OUTSET,
-    borderBottomWidth: BRACKET_WIDTH,
-    borderLeftWidth: BRACKET_WIDTH,
-    borderBottomLeftRadius: RADIUS,
-  },
-  bottomRight: {
-    bottom: OUTSET,
-    right: OUTSET,
-    borderBottomWidth: BRACKET_WIDTH,
-    borderRightWidth: BRACKET_WIDTH,
-    borderBottomRightRadius: RADIUS,
-  },
 });

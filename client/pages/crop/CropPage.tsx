@@ -1,6 +1,6 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
@@ -8,37 +8,29 @@ import { KeyboardPage } from '../../components/KeyboardPage';
 import { NoteField } from '../../components/NoteField';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
-import type { StackPageProps } from '../../navigation/routes';
-import { retake, solveProblem } from '../../navigation/solveFlow';
-import { useDrafts, type PhotoProblem } from '../../stores/draft';
+import { useBackWithout } from '../../components/useBackWithout';
+import { openCamera, solveProblem } from '../../navigation/solveFlow';
+import { problemIn, useShot } from '../../stores/shot';
 import { colors, sizes, space } from '../../theme';
 import { turn } from '../../utils/crop';
+import type { Shot } from '../../utils/shot';
 import { CropStage } from './CropStage';
 
-export function CropPage({ navigation }: StackPageProps<'Crop'>): ReactElement {
-  const problem = useDrafts((drafts) => drafts.photo);
+export function CropPage(): ReactElement {
+  const shot = useShot((store) => store.shot);
   const focused = useIsFocused();
-
-  // Its address was opened with no photo to crop.
-  useFocusEffect(
-    useCallback(() => {
-      if (!useDrafts.getState().photo) navigation.goBack();
-    }, [navigation]),
-  );
-
+  useBackWithout(shot);
   return (
     <KeyboardPage color={colors.black} toastTop={sizes.header}>
       {focused && <StatusBar style="light" />}
-      {problem && <CropForm problem={problem} />}
+      {shot && <CropForm shot={shot} />}
     </KeyboardPage>
   );
 }
 
-function CropForm({ problem }: { problem: PhotoProblem }): ReactElement {
-  const { crop, note } = problem;
-  const change = (changes: Partial<PhotoProblem>): void =>
-    useDrafts.getState().update({ photo: { ...problem, ...changes } });
-  const solve = (): void => void solveProblem(problem);
+function CropForm({ shot }: { shot: Shot }): ReactElement {
+  const { change } = useShot.getState();
+  const solve = (): void => void solveProblem(problemIn(shot));
   return (
     <>
       <PageHeader
@@ -49,15 +41,20 @@ function CropForm({ problem }: { problem: PhotoProblem }): ReactElement {
             icon="rotate-right"
             label="Rotate"
             color={colors.white}
-            onPress={() => change({ crop: turn(crop) })}
+            onPress={() => change(turn(shot))}
           />
         }
       />
-      <CropStage key={crop.turns} crop={crop} onFrame={(frame) => change({ crop: { ...crop, frame } })} />
+      <CropStage key={shot.turns} crop={shot} onFrame={(frame) => change({ frame })} />
       <View style={styles.form}>
-        <NoteField dark note={note} onChange={(text) => change({ note: text })} onSubmit={solve} />
+        <NoteField dark note={shot.note} onChange={(note) => change({ note })} onSubmit={solve} />
         <ButtonRow>
-          <PillButton label="Retake" tone="charcoal" icon="camera-retake-outline" onPress={retake} />
+          <PillButton
+            label="Retake"
+            tone="charcoal"
+            icon="camera-retake-outline"
+            onPress={() => openCamera(shot)}
+          />
           <PillButton label="Solve" tone="white" grow onPress={solve} />
         </ButtonRow>
       </View>

@@ -1,20 +1,11 @@
-import { Image } from 'expo-image';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CornerFrame } from '../../components/frame/CornerFrame';
+import { TurnedPhoto } from '../../components/TurnedPhoto';
 import { useLayout } from '../../components/useLayout';
-import { colors, space } from '../../theme';
+import { space } from '../../theme';
 import { placePhoto, turnedSize, type Crop } from '../../utils/crop';
-import {
-  between,
-  centred,
-  overlap,
-  positioned,
-  shareOf,
-  within,
-  type Rect,
-  type Size,
-} from '../../utils/geometry';
+import { between, centred, overlap, shareOf, within, type Rect, type Size } from '../../utils/geometry';
 
 interface Props {
   crop: Crop;
@@ -60,20 +51,9 @@ function FramedPhoto({
   const [zoomedTo, zoomTo] = useGlide(frame);
   const shown = placePhoto(turnedSize(photo, turns), zoomedTo, stage);
   const inView = centred({ width: stage.width - space.lg, height: stage.height - space.lg }, stage);
-  const unturned = centred(turnedSize(shown, turns), shown);
   return (
     <>
-      <View style={positioned(shown)}>
-        <Image
-          source={photo.uri}
-          alt="Your photo"
-          accessibilityLabel="Your photo"
-          contentFit="fill"
-          cachePolicy="memory"
-          allowDownscaling={false}
-          style={[positioned(unturned), styles.photo, { transform: [{ rotate: `${turns * 90}deg` }] }]}
-        />
-      </View>
+      <TurnedPhoto photo={photo} turns={turns} place={shown} />
       <CornerFrame
         symmetric={false}
         frame={within(frame, shown)}
@@ -87,5 +67,4 @@ function FramedPhoto({
 
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  photo: { backgroundColor: colors.white },
 });

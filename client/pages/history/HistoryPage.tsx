@@ -9,6 +9,7 @@ import { Page } from '../../components/Page';
 import { PillButton } from '../../components/PillButton';
 import { showToast } from '../../components/Toast';
 import type { TabPageProps } from '../../navigation/routes';
+import { deleteAllSolves } from '../../stores/deleteSolves';
 import { useHistory } from '../../stores/history';
 import { colors, space, type } from '../../theme';
 import { countOfSolves, groupByDay, nameOfDay, type HistoryRow } from './days';
@@ -20,7 +21,7 @@ async function clearAll(): Promise<void> {
     message: 'This deletes every solve and its photo from this device. It cannot be undone.',
     confirmLabel: 'Clear all',
   });
-  if (sure) await useHistory.getState().clear();
+  if (sure) await deleteAllSolves();
 }
 
 export function HistoryPage({ navigation }: TabPageProps<'History'>): ReactElement {

@@ -6,11 +6,12 @@ import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { MathText } from '../../components/math';
 import { SwipeRow } from '../../components/SwipeRow';
-import { showToast } from '../../components/Toast';
 import { useSolveImage } from '../../components/useSolveImage';
 import { useLargeText } from '../../components/useLargeText';
-import { useHistory, type Solve } from '../../stores/history';
+import { deleteWithUndo } from '../../stores/deleteSolves';
+import type { Solve } from '../../stores/history';
 import { card, colors, sizes, space, type } from '../../theme';
+import { fullNote } from '../../utils/solves';
 import { spoken } from '../../utils/spoken';
 import { dateAndTime } from './days';
 
@@ -21,17 +22,11 @@ const THUMBNAIL_TEXT = 11;
 /** In a browser, a formula that overflows the thumbnail would otherwise be a tab stop. */
 const NO_FOCUS = { inert: true };
 
-function remove({ id }: Solve): void {
-  useHistory
-    .getState()
-    .remove(id)
-    .catch(() => showToast("Couldn't delete this solve from the device."));
-}
-
 export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): ReactElement {
   const navigation = useNavigation();
   const stacked = useLargeText();
-  const problem = spoken(solve.problemText);
+  const note = fullNote(solve);
+  const problem = [spoken(solve.problemText), note].filter(Boolean).join(', ');
   const date = dateAndTime(solve);
   const typeset = solve.problemText.length <= LONGEST_TYPESET && parse(solve.problemText).ok;
   return (
@@ -41,7 +36,7 @@ export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): Rea
         label={`${problem}, solved ${date}`}
         deleteLabel={`Delete ${problem}`}
         onPress={() => navigation.navigate('Solution', { id: solve.id })}
-        onDelete={() => remove(solve)}
+        onDelete={() => void deleteWithUndo(solve, 'Solve deleted.')}
         style={card}
       >
         <View style={[styles.entry, !stacked && styles.sideBySide]}>
@@ -52,6 +47,11 @@ export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): Rea
             ) : (
               <Text numberOfLines={3} style={type.body}>
                 {solve.problemText}
+              </Text>
+            )}
+            {note !== '' && (
+              <Text numberOfLines={2} style={styles.note}>
+                {note}
               </Text>
             )}
             <Text style={type.caption}>{date}</Text>
@@ -93,6 +93,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   entry: { gap: space.md, padding: space.sm, paddingRight: 0 },
   words: { gap: space.xs },
+  note: { ...type.caption, color: colors.deep },
   beside: { flex: 1 },
   thumbnail: {
     width: sizes.thumbnail,

@@ -7,15 +7,17 @@ import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
 import type { StackPageProps } from '../../navigation/routes';
-import { retake } from '../../navigation/solveFlow';
+import { openCamera, retake } from '../../navigation/solveFlow';
 import { useHistory, type Solve } from '../../stores/history';
 import { colors, type } from '../../theme';
 import { AnswerCard } from './AnswerCard';
 import { FigureView } from './figure/FigureView';
+import { FollowUps } from './FollowUps';
 import { MethodChips } from './MethodChips';
 import { ProblemView } from './ProblemView';
 import { ReportWrong } from './ReportWrong';
 import { Sheet } from './Sheet';
+import { SolveAgain } from './SolveAgain';
 import { StepCard } from './StepCard';
 import { useMethods } from './useMethods';
 import { WorkVerdict } from './WorkVerdict';
@@ -28,7 +30,7 @@ export function SolutionPage({ route }: StackPageProps<'Solution'>): ReactElemen
     <Page title="Solution">
       {loaded && (
         <EmptyState icon="history" message="This solve isn't in History on this device.">
-          <PillButton label="Snap a problem" onPress={retake} />
+          <PillButton label="Snap a problem" onPress={() => openCamera()} />
         </EmptyState>
       )}
     </Page>
@@ -38,12 +40,12 @@ export function SolutionPage({ route }: StackPageProps<'Solution'>): ReactElemen
 function Solution({ solve }: { solve: Solve }): ReactElement {
   const { problemText } = solve;
   const { labels, chosen, choose, shown } = useMethods(solve);
-  const figure = useMemo(() => figureFor(problemText, shown.note, shown.finalAnswer), [problemText, shown]);
+  const figure = useMemo(() => figureFor(problemText, shown.note), [problemText, shown]);
   return (
     <View style={styles.page}>
       <PageHeader
         title="Problem"
-        actions={<HeaderAction label="Retake" icon="camera-retake-outline" onPress={retake} />}
+        actions={<HeaderAction label="Retake" icon="camera-retake-outline" onPress={() => retake(solve)} />}
       />
       <Sheet
         title="Solution"
@@ -60,6 +62,7 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
           </>
         }
       >
+        <FollowUps solve={solve} />
         {labels.length > 1 && <MethodChips labels={labels} chosen={chosen} onChoose={choose} />}
         <Text role="heading" aria-level={3} style={type.overline}>
           Steps
@@ -75,6 +78,7 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
           ))}
         </View>
         <ReportWrong solve={solve} worked={shown} />
+        <SolveAgain solve={solve} />
       </Sheet>
     </View>
   );

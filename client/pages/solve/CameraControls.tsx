@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { openShot } from '../../navigation/solveFlow';
+import { useShot } from '../../stores/shot';
 import { colors, disabledLook, radii, sizes, space } from '../../theme';
 
 interface Props {
@@ -27,6 +29,16 @@ export function CameraControls(props: Props): ReactElement {
       color={colors.white}
       style={[styles.button, !compact && styles.beside]}
       onPress={() => navigation.navigate('TypedProblem')}
+    />
+  );
+  const lastPhoto = useShot(({ shot }) => shot !== null) && (
+    <IconButton
+      icon="file-document-outline"
+      label="Last photo"
+      size={compact ? 24 : 30}
+      color={colors.white}
+      style={[styles.button, !compact && styles.beside]}
+      onPress={openShot}
     />
   );
   const shutter = (
@@ -67,6 +79,7 @@ export function CameraControls(props: Props): ReactElement {
   if (compact) {
     return (
       <View style={styles.oneRow}>
+        {lastPhoto}
         {keyboardButton}
         {shutter}
         {lesserButtons}
@@ -78,7 +91,7 @@ export function CameraControls(props: Props): ReactElement {
       <View style={styles.row}>
         {keyboardButton}
         {shutter}
-        <View style={styles.beside} />
+        {lastPhoto || <View style={styles.beside} />}
       </View>
       <View style={styles.row}>{lesserButtons}</View>
     </View>

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PillButton } from '../../components/PillButton';
+import { openShot } from '../../navigation/solveFlow';
 import { openCameraSettings } from '../../services/camera';
 import { photos } from '../../services/photos';
+import { useShot } from '../../stores/shot';
 import { colors, space, type } from '../../theme';
 
 const WORDS = {
@@ -27,6 +29,7 @@ export function NoCamera({
 }): ReactElement {
   const navigation = useNavigation();
   const denied = reason === 'denied';
+  const hasShot = useShot(({ shot }) => shot !== null);
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <Icon name="camera-off-outline" size={44} color={colors.pale} />
@@ -60,6 +63,15 @@ export function NoCamera({
         style={styles.button}
         onPress={() => navigation.navigate('TypedProblem')}
       />
+      {hasShot && (
+        <PillButton
+          label="Last photo"
+          tone="charcoal"
+          icon="file-document-outline"
+          style={styles.button}
+          onPress={openShot}
+        />
+      )}
     </ScrollView>
   );
 }

@@ -13,6 +13,7 @@ import { arrange } from './arrange';
 import { CameraControls } from './CameraControls';
 import { NoCamera } from './NoCamera';
 import { QuotaBadge } from './QuotaBadge';
+import { RetakeNotice } from './RetakeNotice';
 import { usePhotoIntake } from './usePhotoIntake';
 
 /** Wide and low, like a line of algebra. */
@@ -66,15 +67,19 @@ function Viewfinder({
         <QuotaBadge />
       </View>
       {unusable ? (
-        <NoCamera reason={unusable} onGallery={chooseFromGallery} />
+        <>
+          <RetakeNotice floating={false} />
+          <NoCamera reason={unusable} onGallery={chooseFromGallery} />
+        </>
       ) : (
         <>
           <View testID="stage" style={styles.stage} onLayout={measureStage}>
             {layout && (
               <CornerFrame symmetric frame={layout.frame} bounds={layout.bounds} onChange={onFrameSize} />
             )}
+            <RetakeNotice floating />
           </View>
-          {!compact && <Text style={styles.hint}>Fit one problem inside the corners</Text>}
+          {!compact && <Text style={styles.hint}>Fit one problem, or a page, inside the corners</Text>}
           <CameraControls
             compact={compact}
             canShoot={camera.kind === 'live'}

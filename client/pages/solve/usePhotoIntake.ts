@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { showToast } from '../../components/Toast';
+import type { Picture } from '../../services/camera.types';
 import { photos } from '../../services/photos';
-import type { Photo } from '../../services/photos.types';
-import { useDrafts } from '../../stores/draft';
-import { WHOLE, type Rect } from '../../utils/geometry';
+import { useShot } from '../../stores/shot';
+import { turnedSize } from '../../utils/crop';
+import { WHOLE, type Rect, type Size } from '../../utils/geometry';
 
 const NOT_A_PICTURE = "That file isn't a picture that the app can open. Try a JPEG or PNG.";
 const NO_PHOTO = "Couldn't take the photo. Try again.";
@@ -13,13 +14,13 @@ const NO_PHOTO = "Couldn't take the photo. Try again.";
 interface PhotoIntake {
   busy: boolean;
   /** Opens Crop on the picture that `source` gives, if any. A camera shot says where its frame was. */
-  takeIn(source: () => Promise<string | null>, frameOn?: (photo: Photo) => Rect): Promise<void>;
+  takeIn(source: () => Promise<Picture | null>, frameOn?: (photo: Size) => Rect): Promise<void>;
   chooseFromGallery(): void;
 }
 
-async function pick(): Promise<string | null> {
+async function pick(): Promise<Picture | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
-  return assets?.[0]?.uri ?? null;
+  return assets?.[0] ?? null;
 }
 
 /** Every way from a picture to Crop: the shutter, the gallery, and dropping or pasting a file. */
@@ -35,10 +36,11 @@ export function usePhotoIntake(): PhotoIntake {
       working.current = true;
       setBusy(true);
       try {
-        const uri = await source();
-        if (!uri) return;
-        const photo = await photos.open(uri);
-        useDrafts.getState().startCrop({ photo, turns: 0, frame: frameOn?.(photo) ?? WHOLE });
+        const picture = await source();
+        if (!picture) return;
+        const photo = await photos.open(picture.uri);
+        const turns = picture.turnsFor?.(photo) ?? 0;
+        useShot.getState().start({ photo, turns, frame: frameOn?.(turnedSize(photo, turns)) ?? WHOLE });
         navigation.navigate('Crop');
       } catch {
         showToast(frameOn ? NO_PHOTO : NOT_A_PICTURE);
@@ -50,7 +52,7 @@ export function usePhotoIntake(): PhotoIntake {
     [navigation],
   );
 
-  useEffect(() => photos.onFileGiven((uri) => void takeIn(async () => uri)), [takeIn]);
+  useEffect(() => photos.onFileGiven((uri) => void takeIn(async () => ({ uri }))), [takeIn]);
 
   return { busy, takeIn, chooseFromGallery: () => void takeIn(pick) };
 }

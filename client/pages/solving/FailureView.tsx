@@ -1,81 +1,69 @@
-import { CHECK_WORK_NOTE, UNREADABLE_MESSAGE } from '@algebra-photo-solver/api';
+import { CHECK_WORK_NOTE } from '@algebra-photo-solver/api';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { ActionRow } from '../../components/ActionRow';
 import { Backdrop } from '../../components/Backdrop';
 import { ButtonRow } from '../../components/ButtonRow';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
 import { PillButton } from '../../components/PillButton';
 import { useLargeText } from '../../components/useLargeText';
-import { editReading, retake, solveProblem } from '../../navigation/solveFlow';
+import { cropByHand, editReading, openCamera, openShot, solveProblem } from '../../navigation/solveFlow';
 import { moveFocus } from '../../services/focus';
 import { usePlan } from '../../stores/account';
-import { useAttempt, type Job } from '../../stores/attempt';
-import type { TypedProblem } from '../../stores/draft';
+import { useAttempt } from '../../stores/attempt';
+import type { Problem } from '../../stores/draft';
+import type { Job } from '../../stores/jobs';
 import type { Failure } from '../../stores/sendJob';
+import { tappedBox } from '../../stores/shot';
 import { colors, space, type } from '../../theme';
 import { fullNote } from '../../utils/solves';
+import { spoken } from '../../utils/spoken';
+import type { PageProblem } from '../../utils/worksheet';
 import { Face } from './Face';
+import { wordsFor } from './failureWords';
 import { ReadingCard } from './ReadingCard';
 
-const ADVICE = {
-  offline: 'Nothing was sent. Connect to the internet, then retry.',
-  unreachable: 'Check your connection, then retry.',
-  timeout: 'Your problem is still here.',
-  error: 'Your problem is still here.',
-  'too-large': 'Crop it closer to the problem.',
-} as const;
-
-function wordsFor(failure: Failure, isPhoto: boolean): { title: string; text: string } {
-  if (failure.status === 'unsupported') return { title: "Can't solve this one.", text: failure.message };
-  if (failure.status !== 'unreadable') return { title: failure.message, text: ADVICE[failure.status] };
-  const { drafts, working } = failure;
-  if (drafts.length === 0) {
-    return isPhoto
-      ? {
-          title: UNREADABLE_MESSAGE,
-          text: 'Hold the phone flat, in good light, with one problem in the frame.',
-        }
-      : { title: "Couldn't find a math problem in that.", text: 'Check what you typed.' };
-  }
-  const choose = working
-    ? 'Check these lines as your own working, or solve just one.'
-    : 'Solve one, or edit it first.';
-  if (!isPhoto) return { title: 'That looks like more than one problem.', text: choose };
-  if (working) return { title: 'Is this your working?', text: choose };
-  return {
-    title: UNREADABLE_MESSAGE,
-    text: `Or is it ${drafts.length > 1 ? 'one of these' : 'this'}? ${choose}`,
-  };
+interface Props {
+  problem: Problem;
+  job: Job;
+  failure: Failure;
 }
 
 /** What the server did make out, for the student to pick or correct. */
-function readingsIn(failure: Failure, { problem, imageBase64 }: Job): TypedProblem[] {
-  const corrects = 'text' in problem ? problem.corrects : undefined;
-  const instruction = failure.status === 'unreadable' ? failure.instruction : '';
-  const note = fullNote({ instruction, note: problem.note });
-  const texts =
-    failure.status === 'unreadable'
-      ? failure.drafts
-      : failure.status === 'unsupported'
-        ? [failure.problemText]
-        : [];
-  return texts.flatMap((text) => (text ? { text, note, corrects, imageBase64 } : []));
+function textsIn(failure: Failure): string[] {
+  if (failure.status === 'unreadable') return failure.drafts;
+  return failure.status === 'unsupported' && failure.problemText ? [failure.problemText] : [];
 }
 
-export function FailureView({ job, failure }: { job: Job; failure: Failure }): ReactElement {
+/** A box that could not be read by itself may have been read with its page. */
+function withPageReading(failure: Failure, box: PageProblem | undefined): Failure {
+  const isBlank = failure.status === 'unreadable' && failure.drafts.length === 0;
+  return isBlank && box?.text ? { ...failure, drafts: [box.text] } : failure;
+}
+
+export function FailureView({ problem, job, failure: asReplied }: Props): ReactElement {
   const navigation = useNavigation();
   const { isPremium } = usePlan();
   const largeText = useLargeText();
-  const isPhoto = 'crop' in job.problem;
+  const isPhoto = 'photo' in problem;
+  const box = isPhoto ? tappedBox(problem) : undefined;
+  const failure = withPageReading(asReplied, box);
   const { title, text } = wordsFor(failure, isPhoto);
-  const readings = readingsIn(failure, job);
-  const working = failure.status === 'unreadable' ? failure.working : null;
+  const unread = failure.status === 'unreadable' ? failure : null;
+  /** Whatever the student makes of it keeps the photo, its place on the page, and what it corrects. */
+  const source = {
+    note: fullNote({ instruction: unread?.instruction ?? '', note: problem.note }),
+    corrects: problem.corrects,
+    origin: problem.origin,
+    imageBase64: job.imageBase64,
+  };
+  const readings = textsIn(failure).map((reading) => ({ ...source, text: reading }));
+  const working = unread?.working;
   const unsupported = failure.status === 'unsupported';
-  const canRetry = !unsupported && failure.status !== 'unreadable' && failure.status !== 'too-large';
+  const canRetry = !unsupported && !unread && failure.status !== 'too-large';
   // A typed problem is mended on the page that it came from, with all that was typed.
-  const mendsBehind =
-    unsupported && navigation.getState()?.routes.some(({ name }) => name === 'Crop') === false;
+  const mendsBehind = unsupported && !isPhoto && !problem.origin;
   const goBack = (): void => navigation.goBack();
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
@@ -84,12 +72,31 @@ export function FailureView({ job, failure }: { job: Job; failure: Failure }): R
     <>
       {!isPremium && !canRetry && <Text style={styles.assurance}>{"This didn't use a free solve."}</Text>}
       <ButtonRow>
-        <PillButton label={isPhoto ? 'Back to crop' : 'Back'} tone="white" grow onPress={goBack} />
-        {canRetry && (
-          <PillButton label="Retry" tone="black" icon="refresh" grow onPress={useAttempt.getState().retry} />
+        {box ? (
+          <PillButton label="All problems" tone="white" grow onPress={openShot} />
+        ) : (
+          <PillButton label={isPhoto ? 'Back to crop' : 'Back'} tone="white" grow onPress={goBack} />
         )}
-        {!canRetry && isPhoto && (
-          <PillButton label="Retake" tone="black" icon="camera-retake-outline" grow onPress={retake} />
+        {canRetry && (
+          <PillButton
+            label="Retry"
+            tone="black"
+            icon="refresh"
+            grow
+            onPress={() => useAttempt.getState().retry(job.id)}
+          />
+        )}
+        {!canRetry && box && (
+          <PillButton label="Crop by hand" tone="black" grow onPress={() => cropByHand(box)} />
+        )}
+        {!canRetry && isPhoto && !box && (
+          <PillButton
+            label="Retake"
+            tone="black"
+            icon="camera-retake-outline"
+            grow
+            onPress={() => openCamera(problem)}
+          />
         )}
       </ButtonRow>
     </>
@@ -120,17 +127,30 @@ export function FailureView({ job, failure }: { job: Job; failure: Failure }): R
           label="Check my work"
           tone="black"
           icon="check-all"
-          onPress={() => void solveProblem({ ...readings[0], text: working, note: CHECK_WORK_NOTE })}
+          onPress={() => void solveProblem({ ...source, text: working, note: CHECK_WORK_NOTE })}
         />
       )}
       {readings.map((reading, index) => (
         <ReadingCard
           key={index}
           text={reading.text}
+          doubt={index === 0 ? unread?.doubt : undefined}
           onEdit={mendsBehind ? goBack : () => editReading(reading)}
           onSolve={unsupported ? undefined : () => void solveProblem(reading)}
         />
       ))}
+      {unsupported &&
+        failure.offers?.map(({ label, problemText, note }, index) => (
+          <ActionRow
+            key={index}
+            title={label}
+            detail={problemText}
+            label={`${label}, ${spoken(problemText)}`}
+            icon="chevron-right"
+            tone="blue"
+            onPress={() => void solveProblem({ ...source, text: problemText, note })}
+          />
+        ))}
       {isPhoto && !canRetry && readings.length === 0 && (
         <PillButton
           label="Type it instead"
@@ -138,7 +158,7 @@ export function FailureView({ job, failure }: { job: Job; failure: Failure }): R
           small
           icon="keyboard-outline"
           style={styles.aside}
-          onPress={() => editReading({ text: '', note: job.problem.note, imageBase64: job.imageBase64 })}
+          onPress={() => editReading({ ...source, text: '' })}
         />
       )}
     </Backdrop>

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
-import { MathText } from '../../components/math';
 import { PillButton } from '../../components/PillButton';
 import { colors, radii, space } from '../../theme';
+import { Reading, type Doubt } from './Reading';
 
 interface Props {
   text: string;
+  doubt?: Doubt;
   onEdit: () => void;
   /** Left out for a reading that cannot be solved as it is. */
   onSolve?: () => void;
 }
 
-export function ReadingCard({ text, onEdit, onSolve }: Props): ReactElement {
+export function ReadingCard({ text, doubt, onEdit, onSolve }: Props): ReactElement {
   return (
     <View role="group" aria-label={text} style={styles.card}>
       <View style={styles.reading}>
-        <MathText text={text} size={20} />
+        <Reading text={text} doubt={doubt} />
       </View>
       <View style={styles.buttons}>
         <IconButton icon="pencil-outline" label="Edit" color={colors.deep} onPress={onEdit} />

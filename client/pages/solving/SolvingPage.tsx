@@ -1,25 +1,37 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import type { StackPageProps } from '../../navigation/routes';
 import { useAttempt } from '../../stores/attempt';
 import { useDrafts } from '../../stores/draft';
+import { useShot } from '../../stores/shot';
 import { FailureView } from './FailureView';
 import { WaitingView } from './WaitingView';
 
-export function SolvingPage({ navigation }: StackPageProps<'Solving'>): ReactElement {
-  const attempt = useAttempt((store) => store.attempt);
+/** After a reload there is no solve to wait for, but its problem is still there. */
+function pageOfUnsolved(): 'Problems' | 'Crop' | 'TypedProblem' | null {
+  const { shot } = useShot.getState();
+  const isTyped = Boolean(useDrafts.getState().typed?.text);
+  if (shot && !(isTyped && shot.solves.length > 0)) return shot.page ? 'Problems' : 'Crop';
+  return isTyped ? 'TypedProblem' : null;
+}
 
-  // After a reload there is no solve to wait for, but its problem is still there.
+/** Shows the attempt that it was opened for, even after another has been made from it. */
+export function SolvingPage({ navigation }: StackPageProps<'Solving'>): ReactElement {
+  const [id] = useState(useAttempt.getState().watched ?? '');
+  const attempt = useAttempt(({ attempts }) => attempts[id]);
+
   useFocusEffect(
     useCallback(() => {
-      const { phase } = useAttempt.getState().attempt;
-      if (phase === 'waiting' || phase === 'failed') return;
-      const { photo, typed } = useDrafts.getState();
-      if (phase === 'idle' && (photo || typed?.text)) navigation.replace(photo ? 'Crop' : 'TypedProblem');
+      const { attempts } = useAttempt.getState();
+      const phase = attempts[id]?.phase;
+      const unsolved = Object.keys(attempts).length === 0 && pageOfUnsolved();
+      if (phase === 'waiting' || phase === 'failed') useAttempt.setState({ watched: id });
+      else if (unsolved) navigation.replace(unsolved);
       else navigation.goBack();
-    }, [navigation]),
+      return () => useAttempt.setState(({ watched }) => ({ watched: watched === id ? null : watched }));
+    }, [id, navigation]),
   );
 
-  if (attempt.phase !== 'failed') return <WaitingView />;
-  return <FailureView job={attempt.job} failure={attempt.failure} />;
+  if (attempt?.phase === 'failed') return <FailureView {...attempt} />;
+  return <WaitingView id={id} isBusy={attempt?.phase === 'waiting' && attempt.isBusy === true} />;
 }

@@ -10,7 +10,7 @@ import { DrawingParabola } from './DrawingParabola';
 
 const SLOW_MS = 10_000;
 
-export function WaitingView(): ReactElement {
+export function WaitingView({ id, isBusy }: { id: string; isBusy: boolean }): ReactElement {
   const navigation = useNavigation();
   const [slow, setSlow] = useState(false);
 
@@ -20,10 +20,13 @@ export function WaitingView(): ReactElement {
   }, []);
 
   function cancel(): void {
-    useAttempt.getState().cancel();
+    useAttempt.getState().cancel(id);
     navigation.goBack();
   }
 
+  const progress = slow
+    ? 'This one is taking longer than usual.'
+    : 'Working out the steps and checking the answer.';
   return (
     <Backdrop footer={<PillButton label="Cancel" tone="white" onPress={cancel} />}>
       <View ref={moveFocus} tabIndex={-1} role="status" aria-live="polite" style={styles.middle}>
@@ -32,7 +35,7 @@ export function WaitingView(): ReactElement {
           Solving…
         </Text>
         <Text style={[type.body, styles.centred]}>
-          {slow ? 'This one is taking longer than usual.' : 'Working out the steps and checking the answer.'}
+          {isBusy ? 'The solver is busy. Waiting a moment, then trying again.' : progress}
         </Text>
       </View>
     </Backdrop>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
-import { useNow } from '../../components/useNow';
 import { useSolveImage } from '../../components/useSolveImage';
-import { usePlan } from '../../stores/account';
+import { useFreeCorrections, usePlan } from '../../stores/account';
 import type { TypedProblem } from '../../stores/draft';
 import { useHistory } from '../../stores/history';
 import { colors, type } from '../../theme';
-import { isFreeToCorrect } from '../../utils/solves';
+import { describeCorrections } from '../../utils/resetTime';
 
 /** The photo that a reading came from, to compare it with, and what correcting it costs. */
 export function ReadingSource({ problem }: { problem: TypedProblem }): ReactElement {
@@ -15,13 +14,15 @@ export function ReadingSource({ problem }: { problem: TypedProblem }): ReactElem
   const keptPhoto = useSolveImage(corrected?.imageName ?? null);
   const photo = problem.imageBase64 ? `data:image/jpeg;base64,${problem.imageBase64}` : keptPhoto;
   const { isPremium } = usePlan();
-  const now = useNow();
+  const corrections = useFreeCorrections(problem.corrects);
   return (
     <>
       {photo && <CroppedPhoto uri={photo} maxHeight={80} />}
       {corrected && !isPremium && (
         <Text style={styles.cost}>
-          {isFreeToCorrect(corrected, now) ? 'This correction is free.' : 'This counts as a new solve.'}
+          {corrections
+            ? `This correction is free. ${describeCorrections(corrections)}.`
+            : 'This counts as a new solve.'}
         </Text>
       )}
     </>

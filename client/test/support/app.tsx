@@ -7,19 +7,24 @@ import { useAttempt } from '../../stores/attempt';
 import { useDrafts } from '../../stores/draft';
 import { useHistory } from '../../stores/history';
 import { useSettings } from '../../stores/settings';
+import { useShot } from '../../stores/shot';
 
 /** Sends the app's requests to a new in-memory backend, and returns it. */
 export function connectFakeBackend() {
   const fake = new FakeBackend();
   axios.defaults.adapter = async (config) => {
-    const { status, body } = await fake.handle({
+    const {
+      status,
+      body,
+      headers = {},
+    } = await fake.handle({
       method: config.method.toUpperCase(),
       path: config.url,
       token: config.headers.Authorization?.replace('Bearer ', ''),
       body: config.data ? JSON.parse(config.data) : undefined,
       signal: config.signal,
     });
-    return { status, data: body ?? '', headers: {}, config };
+    return { status, data: body ?? '', headers, config };
   };
   return fake;
 }
@@ -41,7 +46,7 @@ export async function openApp({
   onboarded = true,
   backend = connectFakeBackend(),
 } = {}) {
-  for (const store of [useSettings, useAccount, useHistory, useAttempt, useDrafts])
+  for (const store of [useSettings, useAccount, useHistory, useAttempt, useDrafts, useShot])
     store.setState(store.getInitialState());
   await useSettings.getState().load();
   if (onboarded) await useSettings.getState().update({ onboarded });

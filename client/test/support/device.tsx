@@ -8,7 +8,8 @@ export const device = {
   /** By address, such as file:///documents/solves/a.jpg. */
   files: new Map<string, string>(),
   cameraPermission: { granted: true, canAskAgain: true, status: 'granted' },
-  photo: { uri: 'file:///cache/photo.jpg', width: 3000, height: 4000 },
+  /** The EXIF orientation of the camera's photos. */
+  orientation: 6,
 };
 
 export function setOffline(offline: boolean) {
@@ -19,6 +20,7 @@ export async function resetDevice() {
   device.secrets.clear();
   device.files.clear();
   device.cameraPermission = { granted: true, canAskAgain: true, status: 'granted' };
+  device.orientation = 6;
   setOffline(false);
   await AsyncStorage.clear();
 }
@@ -39,7 +41,16 @@ class Entry {
   get exists() {
     return this.contents.length > 0;
   }
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+  list() {
+    return this.contents.map((uri) => new Entry(uri));
+  }
   create() {}
+  async base64() {
+    return device.files.get(this.uri);
+  }
   async arrayBuffer() {
     return device.files.get(this.uri);
   }
@@ -58,13 +69,19 @@ export const fileSystem = {
   Paths: { document: 'file:///documents', cache: 'file:///cache' },
 };
 
+async function takePictureAsync({ exif }) {
+  const uri = `file:///cache/Camera/${Math.random()}.jpg`;
+  device.files.set(uri, '');
+  return { uri, exif: exif ? { Orientation: device.orientation } : undefined };
+}
+
 export const cameraModule = {
   Camera: {
     getCameraPermissionsAsync: async () => device.cameraPermission,
     requestCameraPermissionsAsync: async () => device.cameraPermission,
   },
   CameraView({ ref, onCameraReady }) {
-    useImperativeHandle(ref, () => ({ takePictureAsync: async () => device.photo }));
+    useImperativeHandle(ref, () => ({ takePictureAsync }));
     const becomeReady = useEffectEvent(() => onCameraReady?.());
     useEffect(() => becomeReady(), []);
     return null;
