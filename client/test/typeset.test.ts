@@ -1,5 +1,5 @@
 import { layout, parse } from '@algebra-photo-solver/notation';
-import { clausesOf, termsOf } from '../components/math/wrapping';
+import { clausesOf, summandsOf, termsOf } from '../components/math/wrapping';
 import { typeset } from '../components/math/typeset';
 
 function cutsOf(text, cut) {
@@ -27,6 +27,10 @@ test('the letter stays with its value', () => {
 
 test('a short product is not split over two lines', () => {
   expect(cutsOf('3y × 5 + 4 × 5', termsOf)).toHaveLength(2);
+});
+
+test('a product of brackets is one summand', () => {
+  expect(cutsOf('(x+2)(x+3) + 2(x+1)(x+3)', summandsOf)).toHaveLength(2);
 });
 
 test('a numerator wraps to the room that there is', () => {

@@ -12,7 +12,7 @@ import {
   shiftedPiece,
   textPiece,
 } from './pieces';
-import { termsOf } from './wrapping';
+import { summandsOf, termsOf } from './wrapping';
 
 const SMALLEST_SIZE = 10;
 /** In font sizes. An exponent or a short bracket stays on one line, however little room is left. */
@@ -61,11 +61,15 @@ function narrowed(pen: Pen, taken: number): Pen {
 function inner(boxes: readonly Box[], outer: Pen): Piece {
   const pen = narrowed(outer, outer.size);
   const { room = Infinity } = pen;
-  const whole = typeset(boxes, { ...pen, room: undefined });
+  const unwrapped = { ...pen, room: undefined };
+  const whole = typeset(boxes, unwrapped);
   if (whole.width <= Math.max(room, pen.size * SHORTEST_WRAPPED)) return whole;
   const lines: Piece[][] = [];
   let filled = Infinity;
-  for (const term of termsOf(boxes)) {
+  const terms = summandsOf(boxes).flatMap((term) =>
+    typeset(term, unwrapped).width > room ? termsOf(term) : [term],
+  );
+  for (const term of terms) {
     const piece = typeset(term, pen);
     if (filled + piece.width > room) filled = 0;
     if (filled === 0) lines.push([]);

@@ -59,3 +59,15 @@ export function termsOf(line: readonly Box[]): Box[][] {
   }
   return terms;
 }
+
+/** As `termsOf`, but brackets side by side stay together: at the start of a line, one could pass for a new term. */
+export function summandsOf(line: readonly Box[]): Box[][] {
+  const summands: Box[][] = [];
+  for (const term of termsOf(line)) {
+    const first = term[0]?.kind === 'highlight' ? term[0].content[0] : term[0];
+    const last = summands[summands.length - 1];
+    if (last && first?.kind === 'brackets') last.push(...term);
+    else summands.push(term);
+  }
+  return summands;
+}
