@@ -29,7 +29,7 @@ async function postgresDialect(connectionString: string, log: Log): Promise<Dial
 async function dialectFor({ url, dataDir }: DatabaseSettings, use: Use, log: Log): Promise<Dialect> {
   if (url !== null) return postgresDialect(url, log);
   const { embeddedDialect, embeddedCopyDialect } = await import('./embedded');
-  return use === 'serve' ? embeddedDialect(dataDir) : embeddedCopyDialect(dataDir);
+  return use === 'serve' ? embeddedDialect(dataDir, log) : embeddedCopyDialect(dataDir);
 }
 
 export async function openDatabase(settings: DatabaseSettings, use: Use, log: Log): Promise<Database> {

@@ -1,4 +1,4 @@
-import { APP_TIMEOUT_MS, ROUTES } from '@algebra-photo-solver/api';
+import { APP_TIMEOUT_MS, Refusal, ROUTES } from '@algebra-photo-solver/api';
 import cors from '@fastify/cors';
 import rateLimits from '@fastify/rate-limit';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -33,7 +33,7 @@ async function api(app: FastifyInstance, services: Services): Promise<void> {
       await sql`select 1`.execute(services.database);
       return { status: 'ok' };
     } catch (err) {
-      request.log.error({ err }, 'the database does not answer');
+      if (!(err instanceof Refusal)) request.log.error({ err }, 'the database does not answer');
       return reply.code(503).send({ status: 'no database' });
     }
   });
