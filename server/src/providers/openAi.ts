@@ -4,6 +4,13 @@ import { dataFor, instructionsFor } from './prompt';
 import { MAX_OUTPUT_TOKENS, type Provider, type ProviderSettings } from './provider';
 import { PHOTO_URL, transportFor } from './transport';
 
+/** `output_text` would join any commentary to it. Null for a refusal, which is a message with no text. */
+function finalText({ output }: OpenAI.Responses.Response): string | null {
+  const messages = output.filter((item) => item.type === 'message');
+  const parts = messages.findLast(({ phase }) => phase !== 'commentary')?.content ?? [];
+  return parts.map((part) => (part.type === 'output_text' ? part.text : '')).join('') || null;
+}
+
 export function openAi({ apiKey, baseUrl, model, effort }: ProviderSettings): Provider {
   return {
     name: `OpenAI (${model})`,
@@ -32,8 +39,7 @@ export function openAi({ apiKey, baseUrl, model, effort }: ProviderSettings): Pr
       );
       if (response.status === 'incomplete') return null;
       if (response.status !== 'completed') throw new OpenAI.OpenAIError('The response did not complete.');
-      // A refusal is a completed response with no text.
-      return response.output_text || null;
+      return finalText(response);
     },
   };
 }

@@ -39,6 +39,13 @@ const WIRE: Record<string, (text: string, ending: Ending) => unknown> = {
       {
         type: 'message',
         role: 'assistant',
+        phase: 'commentary',
+        content: [{ type: 'output_text', text: 'I will read the problem first.', annotations: [] }],
+      },
+      {
+        type: 'message',
+        role: 'assistant',
+        phase: 'final_answer',
         content: [
           ending === 'refusal'
             ? { type: 'refusal', refusal: 'No.' }
