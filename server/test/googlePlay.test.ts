@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { signUp } from './support/client';
 import { startGooglePlay, type GooglePurchase } from './support/googlePlay';
 import { startTestServer } from './support/server';
@@ -33,6 +33,17 @@ describe('a Google Play subscription', () => {
     expect(await student.quota()).toMatchObject(premium);
     expect(purchase.acknowledgementState).toBe('ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED');
     expect(store.grants).toBe(1);
+  });
+
+  it('is acknowledged later, with no further request, where Google first fails', async () => {
+    const { student, receipt, purchase, premium } = await buy();
+    store.acknowledgementsToFail = 2;
+    expect((await student.verify(receipt)).body).toEqual(premium);
+    await vi.waitFor(() => expect(purchase.acknowledgementState).toMatch(/_ACKNOWLEDGED/), {
+      timeout: 30_000,
+    });
+    expect(server.logged.filter((line) => line.includes('not acknowledged'))).toHaveLength(2);
+    expect(server.logged.join()).not.toContain('AO-J1');
   });
 
   it.each([

@@ -2,6 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import { productIdSchema } from '@algebra-photo-solver/api';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
+import type { Log } from '../support/log';
 import { refused, StoreError, type Standing, type Store } from './store';
 
 export interface GooglePlaySettings {
@@ -16,6 +17,11 @@ export interface GooglePlaySettings {
 const PAID_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'].map((state) => `SUBSCRIPTION_STATE_${state}`);
 /** A malformed token, another app's, or one that expired over 60 days ago. */
 const DISOWNED = [400, 404, 410];
+
+const FIRST_RETRY_MS = 1000;
+const LONGEST_PAUSE_MS = 3_600_000;
+const RETRY_TIMEOUT_MS = 30_000;
+const REFUNDED_AFTER_MS = 3 * 86_400_000;
 
 const purchaseSchema = z.object({
   subscriptionState: z.string(),
@@ -34,10 +40,13 @@ const grantSchema = z.object({ access_token: z.string(), expires_in: z.number() 
 
 export class GooglePlay implements Store {
   private access = { token: '', until: 0 };
+  /** Of acknowledgements that failed, by path. */
+  private readonly retries = new Map<string, NodeJS.Timeout>();
 
   constructor(
     private readonly settings: GooglePlaySettings,
     private readonly now: () => number,
+    private readonly log: Log,
   ) {}
 
   async verify(receipt: string, signal: AbortSignal): Promise<Standing> {
@@ -59,12 +68,8 @@ export class GooglePlay implements Store {
     if (item === undefined) throw refused("it is not for this app's subscription");
 
     const isPaid = PAID_STATES.includes(purchase.subscriptionState);
-    if (isPaid && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
-      // Google refunds what is not acknowledged within three days. If this fails, the next check tries again.
-      await this.call('POST', `subscriptions/${item.productId}/tokens/${token}:acknowledge`, signal).catch(
-        () => null,
-      );
-    }
+    if (isPaid && purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING')
+      await this.acknowledge(`subscriptions/${item.productId}/tokens/${token}:acknowledge`, signal);
     const end = item.expiryTime ?? asOf;
     // A change of plan that was never paid for leaves the old subscription standing.
     const hasBegun = !purchase.subscriptionState.includes('PENDING');
@@ -76,6 +81,28 @@ export class GooglePlay implements Store {
       asOf: new Date(asOf),
       replaces: hasBegun ? purchase.linkedPurchaseToken : undefined,
     };
+  }
+
+  /** Never rejects: the student has paid, and has premium meanwhile. A check of the subscription also comes here. */
+  private async acknowledge(path: string, signal: AbortSignal, waitedMs = 0): Promise<void> {
+    try {
+      const { status } = await this.call('POST', path, signal);
+      if (status >= 300) throw new StoreError(status);
+      clearTimeout(this.retries.get(path));
+      this.retries.delete(path);
+    } catch (err) {
+      this.log.error(
+        { store: 'google', err },
+        'a purchase was not acknowledged, and Google refunds it after 3 days',
+      );
+      if (waitedMs === 0 && this.retries.has(path)) return;
+      this.retries.delete(path);
+      if (waitedMs >= REFUNDED_AFTER_MS) return;
+      const pause = Math.min(waitedMs + FIRST_RETRY_MS, LONGEST_PAUSE_MS);
+      const again = (): void =>
+        void this.acknowledge(path, AbortSignal.timeout(RETRY_TIMEOUT_MS), waitedMs + pause);
+      this.retries.set(path, setTimeout(again, pause).unref());
+    }
   }
 
   private async call(

@@ -22,7 +22,10 @@ export class Subscriptions {
     private readonly log: Log,
   ) {
     const { apple, google } = settings;
-    this.stores = { apple: apple && new AppStore(apple, now), google: google && new GooglePlay(google, now) };
+    this.stores = {
+      apple: apple && new AppStore(apple, now),
+      google: google && new GooglePlay(google, now, log),
+    };
   }
 
   async verify(student: Student, receipt: Receipt): Promise<Premium> {

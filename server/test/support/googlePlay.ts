@@ -18,7 +18,12 @@ export interface GooglePurchase {
 /** Google's token endpoint and the Play Developer API. A number in place of a purchase is an HTTP status. */
 export async function startGooglePlay(now: () => number) {
   const key = generateKeyPairSync('rsa', { modulusLength: 2048 });
-  const state = { purchases: new Map<string, GooglePurchase | number>(), isDown: false, grants: 0 };
+  const state = {
+    purchases: new Map<string, GooglePurchase | number>(),
+    isDown: false,
+    grants: 0,
+    acknowledgementsToFail: 0,
+  };
   const error = (code: number) => ({ error: { code, message: 'Refused.' } });
 
   const server = await listenOnLoopback(async ({ method, path, headers, body }, response) => {
@@ -46,6 +51,7 @@ export async function startGooglePlay(now: () => number) {
     if (method !== 'POST' || !action || resource !== `subscriptions/${purchase.lineItems[0].productId}`) {
       return sendJson(response, 404, error(404));
     }
+    if (state.acknowledgementsToFail-- > 0) return sendJson(response, 500, error(500));
     purchase.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
     response.writeHead(204).end();
   });
