@@ -16,6 +16,8 @@ function withoutMessage({ type, mechanism, stacktrace }: Exception): Exception {
 /** Names what may be sent, so that whatever a later SDK adds stays out. */
 export function withoutStudentData(event: ErrorEvent): ErrorEvent {
   const { type, event_id, timestamp, level, platform, release, environment, sdk, fingerprint, tags } = event;
+  // With the release, these find the source maps.
+  const { dist, debug_meta } = event;
   return {
     type,
     event_id,
@@ -23,6 +25,8 @@ export function withoutStudentData(event: ErrorEvent): ErrorEvent {
     level,
     platform,
     release,
+    dist,
+    debug_meta,
     environment,
     sdk,
     fingerprint,

@@ -9,7 +9,7 @@ let reporter: Promise<Reporter | null> = Promise.resolve(null);
 
 async function loadReporter(dsn: string): Promise<Reporter> {
   const sentry = await import('./crashReports.sentry');
-  sentry.start(dsn, Constants.expoConfig?.version);
+  sentry.start(dsn, Constants.expoConfig);
   return sentry;
 }
 

@@ -8,7 +8,14 @@ import { withoutStudentData } from '../services/crashReports.scrub';
 import { settle } from './support/app';
 import { press } from './support/press';
 
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0', extra: { sentryDsn: '' } } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: {
+    version: '1.0.0',
+    ios: { bundleIdentifier: 'org.example.app', buildNumber: '7' },
+    android: { package: 'org.example.app', versionCode: 7 },
+    extra: { sentryDsn: '' },
+  },
+}));
 
 test('with no DSN the SDK is not started, and nothing is reported', async () => {
   startCrashReports();
@@ -33,11 +40,19 @@ test('a screen that throws is reported, and shows a way back', async () => {
     </CrashBoundary>,
   );
   await settle();
-  expect(Sentry.init).toHaveBeenCalledWith(expect.objectContaining({ enableNative: false }));
+  expect(Sentry.init).toHaveBeenCalledWith(
+    expect.objectContaining({ enableNative: false, release: 'org.example.app@1.0.0+7', dist: '7' }),
+  );
   expect(Sentry.captureException).toHaveBeenCalledWith(fault);
   fault = null;
   await press('Try again');
   expect(screen.getByText('Working')).toBeVisible();
+});
+
+test('a report keeps what finds its source maps', () => {
+  const images = [{ type: 'sourcemap', code_file: 'app:///index.bundle', debug_id: 'id' }];
+  const names = { release: 'org.example.app@1.0.0+7', dist: '7', debug_meta: { images } };
+  expect(withoutStudentData(names)).toMatchObject(names);
 });
 
 test('a report keeps the class and stack of an error, and nothing that could quote the student', () => {
