@@ -1,4 +1,4 @@
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /app
 COPY . .
 RUN npm ci --ignore-scripts
@@ -7,7 +7,7 @@ RUN npm run build
 # Only what the built server imports, at the lockfile's versions.
 RUN npm ci --ignore-scripts --omit=dev --workspaces=false
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 WORKDIR /app
 ARG EXPO_PUBLIC_SENTRY_DSN=""
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=8080 DATA_DIR=/data EXPO_PUBLIC_SENTRY_DSN=$EXPO_PUBLIC_SENTRY_DSN
