@@ -40,12 +40,8 @@ export async function startServer(
   now = Date.now,
 ): Promise<RunningServer> {
   const database = await openDatabase(settings.database, 'serve', log);
-  const solver = await Solver.create(settings.solver, log, WorkerPool);
-  const bodies = new WorkerPool('body', {
-    threads: 1,
-    queue: settings.maxSolvesAtOnce,
-    taskMs: READING_A_BODY_MS,
-  });
+  const solver = await Solver.create(settings.solver, log);
+  const bodies = new WorkerPool('body', { threads: 1, taskMs: READING_A_BODY_MS });
   const quotas = new Quotas(database, now, settings.database.url === null ? now() : 0);
   const subscriptions = new Subscriptions(settings.stores, database, now, log);
   const services = { settings, database, quotas, subscriptions, solver, bodies, log, now };

@@ -11,6 +11,7 @@ import { ROOT } from '../../scripts/run';
 import { startServer } from '../../scripts/startServer';
 import { signUp, studentOf } from './support/client';
 import { EQUATION_FILE, newFolder } from './support/files';
+import { pageOf } from './support/page';
 import { startProvider } from './support/providers';
 
 // Laid out as an installed package is: the bundle beside third-party packages, away from the source.
@@ -63,6 +64,17 @@ describe('solve', () => {
     );
   });
 
+  it('lists the problems on a page, and solves the one that is chosen', async () => {
+    const file = join(newFolder(), 'page.jpg');
+    writeFileSync(file, await pageOf(['2x + 3 = 11', '5y - 7 = 18']));
+    const [listed, second, third] = await Promise.all(
+      [[], ['--problem', '2'], ['--problem', '3']].map((choice) => cli('solve', file, ...choice)),
+    );
+    expect(listed).toMatchObject({ code: 1, stderr: expect.stringMatching(/--problem 2 .*5y - 7 = 18\n$/) });
+    expect(second).toMatchObject({ code: 0, stdout: expect.stringContaining('Answer: y = 5 (checked)') });
+    expect(third).toMatchObject({ code: 2, stderr: 'There is no problem 3: 2 were found.\n' });
+  });
+
   it('uses a configured provider', async () => {
     const { stdout } = await runCommand(
       ['solve', '--text', '2x + 3 = 11', '--json'],
@@ -75,6 +87,7 @@ describe('solve', () => {
     [['missing.jpg'], 'there is no such file'],
     [[main], 'not a JPEG'],
     [['--txet', 'x = 1'], 'unknown option'],
+    [['--text', 'x = 1', '--problem', '0'], 'whole number from 1'],
     [[], 'either a photo or a problem'],
   ])('%j names what is wrong', async (args, cause) => {
     expect(await cli('solve', ...args)).toMatchObject({ code: 2, stderr: expect.stringContaining(cause) });
@@ -115,7 +128,7 @@ describe('batch', () => {
       { problem: '(' },
     ];
     const done = { status: 'done', problemText: '2x + 3 = 11', finalAnswer: 'x = 4', checked: 'answer' };
-    const failed = { status: 'failed', finalAnswer: null, steps: [] };
+    const failed = { status: 'failed', finalAnswer: null, steps: [], drafts: [], problems: [] };
     const answers = await batch('solve', lines.map((line) => JSON.stringify(line)).join('\n'), folder);
     expect(answers).toMatchObject([done, done, done, failed, failed]);
   });
@@ -140,7 +153,7 @@ describe('serve', () => {
     return server;
   }
 
-  it('says who solves, keeps a second server off its folder, and lets the operator read reports meanwhile', async () => {
+  it('says who solves, keeps a second server off its folder even while paused, and lets the operator read reports meanwhile', async () => {
     const server = await serve();
     expect(server.output).toContain(
       'Solving with Anthropic (claude-sonnet-5-5), then the built-in reader and solver.',
@@ -151,9 +164,11 @@ describe('serve', () => {
       finalAnswer: 'x = 5',
       source: 'ai',
     });
+    process.kill(server.pid, 'SIGSTOP');
     const [second, reports] = await Promise.all(
       ['serve', 'reports'].map((command) => runCommand([command], { ...settings, PORT: '0' })),
     );
+    process.kill(server.pid, 'SIGCONT');
     expect(second).toMatchObject({
       code: 2,
       stderr: expect.stringContaining('Another server is using the database'),

@@ -33,13 +33,9 @@ async function calc(): Promise<Answerer> {
   };
 }
 
-/** Loaded ahead, so that no line's time includes it. On threads, so that no line can bring the batch down. */
+/** Loaded ahead, so that no line's time includes it. */
 async function loadedSolver(photos: boolean): Promise<Solver> {
-  const [{ openSolver }, { WorkerPool }] = await Promise.all([
-    import('./solving'),
-    import('../workers/pool'),
-  ]);
-  const solver = await openSolver(WorkerPool);
+  const solver = await (await import('./solving')).openSolver();
   await solver.warmUp({ photos });
   return solver;
 }
@@ -47,7 +43,15 @@ async function loadedSolver(photos: boolean): Promise<Solver> {
 async function solve(folder: string, hasPhotos: boolean): Promise<Answerer> {
   const { problemFrom } = await import('./solving');
   const solver = await loadedSolver(hasPhotos);
-  const blank = { status: 'failed', problemText: null, steps: [], finalAnswer: null, checked: 'no' };
+  const blank = {
+    status: 'failed',
+    problemText: null,
+    steps: [],
+    finalAnswer: null,
+    checked: 'no',
+    drafts: [],
+    problems: [],
+  };
   return {
     blank,
     async answer(line) {

@@ -1,9 +1,14 @@
 #!/usr/bin/env node
-import { Argument, Command } from 'commander';
+import { Argument, Command, InvalidArgumentError } from 'commander';
 import manifest from '../../../package.json';
 import { OperatorError } from '../support/operatorError';
 
 const BAD_INPUT = 2;
+
+function place(text: string): number {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('It must be a whole number from 1.');
+  return Number(text);
+}
 
 // Each command loads its own modules, so that a calculation does not wait for the server's.
 const program = new Command('algebra-photo-solver')
@@ -26,6 +31,7 @@ program
   .argument('[photo]', 'a JPEG, PNG or WebP file')
   .option('--text <problem>', 'the problem as text, in place of a photo')
   .option('--note <note>', 'what to do with it, such as "solve for y"', '')
+  .option('--problem <number>', 'which one to solve, where several are listed', place)
   .option('--json', 'print the reply as JSON')
   .action(async (photo, options) => (await import('./solve')).solve(photo, options));
 

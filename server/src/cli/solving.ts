@@ -1,19 +1,19 @@
 import { noteSchema, problemTextSchema, Refusal } from '@algebra-photo-solver/api';
 import { readSolverSettings } from '../settings/solver';
+import type { Box } from '../solving/photo';
 import type { Problem } from '../solving/problem';
 import { Solver } from '../solving/solver';
 import { createLog } from '../support/log';
 import { OperatorError } from '../support/operatorError';
-import type { RunnerClass } from '../workers/runner';
 import { readInput } from './files';
 
-export function openSolver(runner: RunnerClass): Promise<Solver> {
-  return Solver.create(readSolverSettings(process.env), createLog('warn', process.stderr), runner);
+export function openSolver(): Promise<Solver> {
+  return Solver.create(readSolverSettings(process.env), createLog('warn', process.stderr));
 }
 
-async function photoAt(path: string): Promise<Buffer> {
+export async function photoAt(path: string, box?: Box): Promise<Buffer> {
   const { photoFromFile } = await import('../solving/photo');
-  return photoFromFile(await readInput(path)).catch((error: unknown) => {
+  return photoFromFile(await readInput(path), box).catch((error: unknown) => {
     throw error instanceof Refusal ? new OperatorError(`${path}: ${error.message}`) : error;
   });
 }

@@ -3,7 +3,7 @@ import { MAX_IMAGE_BYTES, parseSolveRequest, Refusal, type SolveRequest } from '
 import { claimedBy, type Claim } from '@algebra-photo-solver/api/ledger';
 import { notJson } from './errors';
 
-interface SolveBody {
+export interface SolveBody {
   readonly claim: Omit<Claim, 'isPremium' | 'limit'>;
   readonly note: string;
   /** The typed problem, or the picture's bytes. */

@@ -20,7 +20,9 @@ function refusalFor(error: FastifyError): Refusal {
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message } = refusalFor(error);
-  if (code === 'internal' && !reply.raw.destroyed) request.log.error({ err: error }, 'request failed');
+  // Whoever throws a Refusal has logged what needs it.
+  if (code === 'internal' && !(error instanceof Refusal) && !reply.raw.destroyed)
+    request.log.error({ err: error }, 'request failed');
   if (ERROR_STATUS[code] === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   if (code === 'unknown_token') reply.header('www-authenticate', 'Bearer');
   reply.code(ERROR_STATUS[code]).send({ code, message } satisfies ApiError);

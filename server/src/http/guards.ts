@@ -3,6 +3,7 @@ import { Refusal } from '@algebra-photo-solver/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
 import { findStudent, unknownToken, type Student } from '../accounts/identities';
+import { busy } from '../support/turns';
 import type { Services } from './services';
 
 declare module 'fastify' {
@@ -61,8 +62,7 @@ export function signedIn({ database }: Services): Guard {
 export function atMostAtOnce(limit: number): Guard {
   let open = 0;
   return (_request, reply) => {
-    if (open >= limit)
-      return Promise.reject(new Refusal('busy', 'The server is busy. Try again in a moment.'));
+    if (open >= limit) return Promise.reject(busy());
     if (!reply.raw.destroyed) {
       open += 1;
       reply.raw.once('close', () => (open -= 1));

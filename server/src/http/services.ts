@@ -4,7 +4,7 @@ import type { ServerSettings } from '../settings/server';
 import type { Solver } from '../solving/solver';
 import type { Subscriptions } from '../subscriptions/subscriptions';
 import type { Log } from '../support/log';
-import type { Runner } from '../workers/runner';
+import type { WorkerPool } from '../workers/pool';
 
 /** What the routes work with. */
 export interface Services {
@@ -13,7 +13,7 @@ export interface Services {
   readonly quotas: Quotas;
   readonly subscriptions: Subscriptions;
   readonly solver: Solver;
-  readonly bodies: Runner<'body'>;
+  readonly bodies: WorkerPool<'body'>;
   readonly log: Log;
   /** Epoch milliseconds. */
   readonly now: () => number;

@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  APP_TIMEOUT_MS,
   FREE_SOLVES_PER_DAY,
   httpStatusOf,
   Refusal,
@@ -7,9 +9,11 @@ import {
 } from '@algebra-photo-solver/api';
 import type { Claim } from '@algebra-photo-solver/api/ledger';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Reservation } from '../accounts/quota';
 import { photoFromUpload } from '../solving/photo';
-import type { Problem } from '../solving/problem';
 import { TIMED_OUT } from '../solving/replies';
+import type { Caller } from '../support/turns';
+import type { SolveBody } from './bodyTasks';
 import { atMostAtOnce, paced, rateLimit, signedIn } from './guards';
 import type { Services } from './services';
 
@@ -17,22 +21,34 @@ import type { Services } from './services';
 const BODY_LIMIT = 1_500_000;
 /** A solve does not wait for the store when a check has just asked it. */
 const STORE_WORD_LASTS_MS = 60_000;
+const RELEASE_AGAIN_MS = 500;
 
 async function readRequest(
   request: FastifyRequest,
   { bodies, subscriptions }: Services,
-  signal: AbortSignal,
-): Promise<{ problem: Problem; claim: Claim }> {
+  caller: Caller,
+): Promise<Omit<SolveBody, 'claim'> & { claim: Claim }> {
   const { student } = request;
-  const body = await bodies.run('readSolveBody', [request.body as Buffer, student.token], signal);
+  const body = await bodies.run('readSolveBody', [request.body as Buffer, student.token], caller);
   // Or the base64 would stay in memory for as long as the solve takes.
   request.body = null;
   if ('code' in body) throw new Refusal(body.code, body.message);
-  const { note, content } = body;
-  const problem =
-    typeof content === 'string' ? { text: content, note } : { photo: await photoFromUpload(content), note };
   const { isPremium } = await subscriptions.premiumOf(student, STORE_WORD_LASTS_MS);
-  return { problem, claim: { ...body.claim, isPremium, limit: FREE_SOLVES_PER_DAY } };
+  return { ...body, claim: { ...body.claim, isPremium, limit: FREE_SOLVES_PER_DAY } };
+}
+
+/** A reservation that a database outage left standing would turn the student away until it lapsed. */
+async function keepReleasing(reservation: Reservation): Promise<void> {
+  for (let waited = 0; waited < APP_TIMEOUT_MS; waited += RELEASE_AGAIN_MS) {
+    await sleep(RELEASE_AGAIN_MS, null, { ref: false });
+    if (
+      await reservation.release().then(
+        () => true,
+        () => false,
+      )
+    )
+      return;
+  }
 }
 
 function whenClientLeaves({ raw }: FastifyReply): AbortSignal {
@@ -47,20 +63,25 @@ async function solve(request: FastifyRequest, reply: FastifyReply, services: Ser
   const { quotas, solver, settings } = services;
   const since = performance.now() - reply.elapsedTime;
   const signal = whenClientLeaves(reply);
-  const { problem, claim } = await readRequest(request, services, signal);
+  const who = request.student.id;
+  const caller = { who, signal, due: since + settings.solver.timeoutMs };
+  const { content, note, claim } = await readRequest(request, services, caller);
   const mayAskAi = async (): Promise<boolean> =>
     claim.isPremium || quotas.countAiCall(settings.freeAiCallsPerDay);
 
   const reservation = await quotas.reserve(request.student, claim, signal);
   let isCharged = false;
   try {
-    const solved = await solver.solve(problem, { signal, since, mayAskAi });
+    // Only now, so that a student with no solve left costs no decoding.
+    const given =
+      typeof content === 'string' ? { text: content } : { photo: await photoFromUpload(content, caller) };
+    const solved = await solver.solve({ ...given, note }, { who, signal, since, mayAskAi });
     if (solved.status !== 'done') return solved;
     isCharged = await reservation.charge();
     if (isCharged && signal.aborted) await reservation.refund();
     return isCharged ? solved : TIMED_OUT;
   } finally {
-    if (!isCharged) await reservation.release();
+    if (!isCharged) await reservation.release().catch(() => void keepReleasing(reservation));
   }
 }
 

@@ -14,7 +14,7 @@ export interface SolverSettings {
   readonly providers: readonly Configured[];
   readonly timeoutMs: number;
   readonly readerThreads: number;
-  readonly readerQueue: number;
+  readonly readerQueue: number | undefined;
 }
 
 const KINDS = ['self-hosted', 'openai', 'anthropic'] as const;
@@ -32,8 +32,8 @@ const schema = z.object({
   AI_PROVIDERS: list.pipe(z.array(z.enum([...KINDS, 'none']))).default([...KINDS]),
   AI_EFFORT: z.enum(['low', 'medium', 'high', 'default']).default('low'),
   SOLVE_TIMEOUT_MS: wholeNumber(100, SERVER_TIMEOUT_MS).default(SERVER_TIMEOUT_MS),
-  READER_THREADS: wholeNumber(1, 64).default(availableParallelism() > 2 ? 2 : 1),
-  READER_QUEUE: wholeNumber(0).default(64),
+  READER_THREADS: wholeNumber(1, 64).default(Math.min(Math.max(availableParallelism() - 1, 1), 4)),
+  READER_QUEUE: wholeNumber(0).optional(),
 });
 
 function configuredProviders(set: z.infer<typeof schema>): Configured[] {

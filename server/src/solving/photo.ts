@@ -1,5 +1,8 @@
-import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE, Refusal } from '@algebra-photo-solver/api';
-import sharp, { type Metadata } from 'sharp';
+import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE, Refusal, type FoundProblem } from '@algebra-photo-solver/api';
+import sharp, { type Metadata, type Region } from 'sharp';
+import { Turns, type Caller } from '../support/turns';
+
+export type Box = FoundProblem['box'];
 
 /** An upload can be no bigger than a phone's usual photo; a file on the operator's own disk can. */
 const MAX_UPLOAD_PIXELS = 17_000_000;
@@ -7,6 +10,9 @@ const MAX_FILE_PIXELS = 250_000_000;
 const FORMATS = ['jpeg', 'png', 'webp'];
 const QUALITIES = [90, 75, 55, 35];
 const END_OF_JPEG = Buffer.from([0xff, 0xd9]);
+
+/** Decoding runs on the four threads that Node also reads files with, and must leave some for the web app. */
+const decoding = new Turns(2);
 
 // The cache would keep students' photos in memory after their replies.
 sharp.cache(false);
@@ -29,8 +35,19 @@ function isFitToSend(bytes: Buffer, { format, width, height, exif, xmp, iptc, sp
   );
 }
 
-async function reencoded(bytes: Buffer): Promise<Buffer> {
-  const upright = sharp(bytes, { failOn: 'error', autoOrient: true })
+function regionOf({ x, y, width, height }: Box, size: Metadata['autoOrient']): Region {
+  const [left, top] = [Math.floor(x * size.width), Math.floor(y * size.height)];
+  return {
+    left,
+    top,
+    width: Math.min(Math.ceil(width * size.width), size.width - left),
+    height: Math.min(Math.ceil(height * size.height), size.height - top),
+  };
+}
+
+async function reencoded(bytes: Buffer, region?: Region): Promise<Buffer> {
+  const whole = sharp(bytes, { failOn: 'error', autoOrient: true });
+  const upright = (region ? whole.extract(region) : whole)
     .resize(MAX_IMAGE_SIDE, MAX_IMAGE_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' });
   for (const quality of QUALITIES) {
@@ -46,7 +63,7 @@ async function reencoded(bytes: Buffer): Promise<Buffer> {
 }
 
 /** An upright JPEG within the app's limits, with no location or other tags to pass on to a provider. */
-async function prepared(bytes: Buffer, maxPixels: number): Promise<Buffer> {
+async function prepared(bytes: Buffer, maxPixels: number, caller: Caller, box?: Box): Promise<Buffer> {
   if (bytes.length === 0) throw notAPicture();
   const metadata = await sharp(bytes, { limitInputPixels: false })
     .metadata()
@@ -59,15 +76,17 @@ async function prepared(bytes: Buffer, maxPixels: number): Promise<Buffer> {
       `The picture has ${width}×${height} pixels; the limit is ${maxPixels / 1e6} million.`,
     );
   }
-  return isFitToSend(bytes, metadata) ? bytes : reencoded(bytes);
+  if (box !== undefined) return reencoded(bytes, regionOf(box, metadata.autoOrient));
+  return isFitToSend(bytes, metadata) ? bytes : decoding.take(caller, () => reencoded(bytes));
 }
 
-export function photoFromUpload({ buffer, byteOffset, length }: Uint8Array): Promise<Buffer> {
-  return prepared(Buffer.from(buffer, byteOffset, length), MAX_UPLOAD_PIXELS);
+export function photoFromUpload({ buffer, byteOffset, length }: Uint8Array, caller: Caller): Promise<Buffer> {
+  return prepared(Buffer.from(buffer, byteOffset, length), MAX_UPLOAD_PIXELS, caller);
 }
 
-export function photoFromFile(bytes: Buffer): Promise<Buffer> {
-  return prepared(bytes, MAX_FILE_PIXELS);
+/** The whole picture, or the part of it in `box`. */
+export function photoFromFile(bytes: Buffer, box?: Box): Promise<Buffer> {
+  return prepared(bytes, MAX_FILE_PIXELS, {}, box);
 }
 
 /** A photo that is fit to send has only had its header read, so damage further in shows when it is decoded. */

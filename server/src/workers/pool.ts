@@ -1,85 +1,82 @@
-import { Refusal } from '@algebra-photo-solver/api';
-import pLimit from 'p-limit';
+import { Piscina } from 'piscina';
+import { DeadlinePassed } from '../support/deadline';
+import { Turns, type Caller } from '../support/turns';
 import type { Args, Call, Result, Role, TaskName } from './roles';
-import type { Limits, Runner } from './runner';
-import { Thread } from './thread';
 
-/** Threads for one role's tasks. Any beyond the first start only under load, and take tasks once they have loaded. */
-export class WorkerPool<R extends Role> implements Runner<R> {
-  private readonly threads = new Set<Thread>();
-  private readonly idle: Thread[] = [];
-  private readonly inTurn = pLimit(1);
-  private first: Promise<void> | null = null;
-  private unfinished = 0;
+export interface Limits {
+  readonly threads: number;
+  /** How many students may wait for a thread. */
+  readonly queue?: number;
+  /** A task that runs for longer has its thread killed, and rejects with DeadlinePassed. */
+  readonly taskMs: number;
+}
+
+const HEAP_MB = 512;
+const SPARE_THREAD_IDLE_MS = 5 * 60_000;
+
+/** Threads for one role's tasks, which students get in turn. Any beyond the first run only under load. */
+export class WorkerPool<R extends Role> {
+  private readonly turns: Turns;
+  /** By call. A thread says when it begins one, so that its own loading does not count against the limit. */
+  private readonly clockStarters = new Map<number, () => void>();
+  private calls = 0;
+  private piscina: Piscina<Call> | null = null;
 
   constructor(
     private readonly role: R,
     private readonly limits: Limits,
-  ) {}
-
-  async run<Name extends TaskName<R>>(
-    name: Name,
-    args: Args<R, Name>,
-    signal: AbortSignal | null,
-  ): Promise<Result<R, Name>> {
-    if (this.unfinished >= this.limits.threads + this.limits.queue) {
-      throw new Refusal('busy', 'The server is busy. Try again in a moment.');
-    }
-    this.unfinished += 1;
-    try {
-      await this.warmUp();
-      this.growIfBusy();
-      return (await this.inTurn(() => this.onIdleThread({ name, args }, signal))) as Result<R, Name>;
-    } finally {
-      this.unfinished -= 1;
-    }
+  ) {
+    this.turns = new Turns(limits.threads, limits.queue);
   }
 
-  /** Loads the first thread. */
+  /** A task whose caller has left is skipped. One that is running goes on, unless it was given a stop flag. */
+  run<Name extends TaskName<R>>(
+    name: Name,
+    args: Args<R, Name>,
+    caller: Caller = {},
+  ): Promise<Result<R, Name>> {
+    return this.turns.take(caller, () => this.call(name, args)) as Promise<Result<R, Name>>;
+  }
+
+  /** Loads the first thread ahead of its first task. */
   async warmUp(): Promise<void> {
-    try {
-      await (this.first ??= this.addThread());
-    } catch (error) {
-      this.first = null;
-      throw error;
-    }
+    await this.turns.take({}, () => this.call(null, []));
   }
 
   async close(): Promise<void> {
-    this.inTurn.clearQueue();
-    await Promise.all([...this.threads].map((thread) => thread.close()));
+    await this.piscina?.destroy();
   }
 
-  private growIfBusy(): void {
-    if (this.threads.size >= Math.min(this.unfinished, this.limits.threads)) return;
-    // If it fails to load, the threads that there are carry on.
-    this.addThread().then(
-      () => (this.inTurn.concurrency += 1),
-      () => null,
-    );
-  }
-
-  private async addThread(): Promise<void> {
-    const thread = new Thread(this.role);
-    this.threads.add(thread);
+  private async call(name: string | null, args: readonly unknown[]): Promise<unknown> {
+    const id = ++this.calls;
+    const kill = new AbortController();
+    let clock: NodeJS.Timeout | undefined;
+    this.clockStarters.set(id, () => (clock = setTimeout(() => kill.abort(), this.limits.taskMs)));
     try {
-      await thread.load();
-      this.idle.push(thread);
+      return await (this.piscina ??= this.start()).run({ id, name, args }, { signal: kill.signal });
     } catch (error) {
-      this.threads.delete(thread);
-      await thread.close();
-      throw error;
+      throw kill.signal.aborted ? new DeadlinePassed() : error;
+    } finally {
+      clearTimeout(clock);
+      this.clockStarters.delete(id);
     }
   }
 
-  private async onIdleThread(call: Call, signal: AbortSignal | null): Promise<unknown> {
-    signal?.throwIfAborted();
-    // There is one: no more tasks are let through than threads have loaded.
-    const thread = this.idle.pop() as Thread;
-    try {
-      return await thread.run(call, this.limits.taskMs);
-    } finally {
-      this.idle.push(thread);
-    }
+  private start(): Piscina<Call> {
+    return (
+      new Piscina<Call>({
+        filename: new URL('./worker.js', import.meta.url).href,
+        workerData: this.role,
+        execArgv: [],
+        minThreads: 1,
+        maxThreads: this.limits.threads,
+        idleTimeout: SPARE_THREAD_IDLE_MS,
+        resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
+        recordTiming: false,
+      })
+        .on('message', (id: number) => this.clockStarters.get(id)?.())
+        // A thread that dies between tasks is replaced, and nothing is lost.
+        .on('error', () => {})
+    );
   }
 }

@@ -16,11 +16,8 @@ export type Result<R extends Role, Name extends TaskName<R>> = Awaited<
 >;
 
 export interface Call {
+  readonly id: number;
   /** Null asks for nothing, and so returns once the role has loaded. */
   readonly name: string | null;
   readonly args: readonly unknown[];
-}
-
-export function perform(tasks: object, { name, args }: Call): unknown {
-  return name === null ? null : Reflect.apply(Reflect.get(tasks, name), undefined, args);
 }
