@@ -1,4 +1,5 @@
-export { check, checkSteps, checkWordProblem } from './check';
+export { checkWordProblem } from './check';
+export { checkSteps } from './check/steps';
 export { alternativesFor, topicOf } from './device/alternatives';
 export { figureFor } from './device/figureFor';
 export type { Alternative } from './topics/topic';
@@ -6,7 +7,7 @@ export { understand, type Understood } from './understand';
 export { changedParts } from './device/changedParts';
 export { calculatorInput, numericValueOf } from './device/numericAnswer';
 export * from './figure';
-export { solve } from './solve';
+export { check, solve } from './solve';
 export type * from './outcome';
 export type { Layout } from './steps/layout';
 export type { PrintedStep } from './steps/printStep';

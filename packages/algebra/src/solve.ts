@@ -1,7 +1,9 @@
 import type { Worked } from './answers/answer';
+import { checkWritten } from './checkWritten';
 import { Decline } from './core/decline';
 import { type Outcome, orDeclined, type Solved, solved } from './outcome';
 import type { Exercise } from './topics/topic';
+import type { Verdict } from './types';
 import { understand, type Understood } from './understand';
 import { readProblem } from './wording';
 import { markWorking } from './working';
@@ -42,4 +44,11 @@ export function solve(problem: string, note: string): Outcome {
   const read = understand(problem, note);
   if (read.status === 'question') return orDeclined(read.question.text, () => solveQuestion(read));
   return read.status === 'working' ? orDeclined(read.text, () => solveWorking(read)) : read;
+}
+
+/** The verdict on a written answer. A student's working is judged by its problem, and a story gets none here. */
+export function check(problem: string, note: string, text: string): Verdict {
+  const read = understand(problem, note);
+  if (read.status !== 'question' && read.status !== 'working') return 'unknown';
+  return checkWritten(read.exercise, text, read.question.conditions.rounding).verdict;
 }

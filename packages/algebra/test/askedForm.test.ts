@@ -53,7 +53,7 @@ describe('the form that is asked for', () => {
     ['3x=1', 'round to 2 decimal places', 'x ≈ 0.33', 'right'],
     ['3x=1', 'round to 2 decimal places', 'x ≈ 0.34', 'wrong'],
     ['3x=1', 'round to 2 decimal places', 'x = 0.3', 'unknown'],
-    ['3x=10', 'nearest whole number', 'x = 3', 'unknown'],
+    ['3x=10', 'nearest whole number', 'x = 3', 'right'],
     ['4500', 'scientific notation', '45 × 10^2', 'wrong'],
     ['2x+4y=12', 'slope-intercept form', 'y = (6 - x)/2', 'wrong'],
     ['2x+4y=12', 'slope-intercept form', 'y = -0.5x + 3', 'right'],

@@ -1,44 +1,43 @@
-import { isExpression, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import {
+  isExpression,
+  type Statement,
+  subscriptsAsVariables,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import type { Answer } from '../answers/answer';
-import { printAnswer } from '../answers/printAnswer';
 import { isSystem } from '../core/shape';
-import type { Task, Verdict } from '../types';
-import { readProblem } from '../wording';
-import { readAnswer } from './answers/readAnswer';
+import type { Task } from '../task';
+import type { Verdict } from '../types';
 import { checkExpression } from './expression';
+import { answerIn } from './reading/readAnswer';
 import { checkStatement } from './statement';
 import { checkSystem } from './system';
 import { verdictOf } from './undecided';
 
-const MAX_ANSWER_LENGTH = 4000;
+export function unknownsOf(problem: Statement, task: Task): string[] {
+  return variablesOf(problem).filter((name) => !(name in task.values));
+}
 
-/** Whether the answer is right and complete for a problem that has already been read. */
-export function checkAnswer(problem: Statement, task: Task, given: Answer | string): Verdict {
-  const answer = typeof given === 'string' ? given : printAnswer(given);
-  if (answer.length > MAX_ANSWER_LENGTH) return 'unknown';
+/** A text as an answer to this problem, which need not have been solved. Throws as `answerIn` does. */
+export function answerTo(given: Statement, task: Task, text: string): Answer {
+  const problem = subscriptsAsVariables(given);
+  const letters = unknownsOf(problem, task);
+  const unknown = task.unknown ?? (letters.length === 1 ? letters.join() : '');
+  const like: Answer = isExpression(problem)
+    ? { kind: 'value', value: { exact: problem } }
+    : isSystem(problem)
+      ? { kind: 'points', points: [], letters }
+      : { kind: 'roots', unknown, roots: [] };
+  return answerIn(text, like, variablesOf(problem));
+}
+
+/** Whether the answer is right and complete for one expression, equation, inequality or system. */
+export function checkAnswer(given: Statement, task: Task, answer: Answer | string): Verdict {
   return verdictOf(() => {
-    const read = readAnswer(answer, variablesOf(problem));
-    if (isExpression(problem)) return checkExpression(problem, task, read);
-    return isSystem(problem) ? checkSystem(problem, task, read) : checkStatement(problem, task, read);
+    if (typeof answer === 'string') return checkAnswer(given, task, answerTo(given, task, answer));
+    if (answer.kind === 'sentence') return checkAnswer(given, task, answerTo(given, task, answer.text));
+    const problem = subscriptsAsVariables(given);
+    if (isExpression(problem)) return checkExpression(problem, task, answer);
+    return isSystem(problem) ? checkSystem(problem, task, answer) : checkStatement(problem, task, answer);
   });
-}
-
-/** Without the places asked for, a whole number could be rounded or exact, and neither verdict is safe. */
-function isRoundedAsAsked(answer: string, { rounding }: Task): boolean {
-  if (rounding === null) return true;
-  const places = (answer.match(/\.\d+/g) ?? []).map((decimals) => decimals.length - 1);
-  return (
-    rounding.counted === 'places' &&
-    places.includes(rounding.digits) &&
-    Math.min(...places) === rounding.digits
-  );
-}
-
-/** A student's working is judged by its first line. Word problems get no verdict here: see `checkWordProblem`. */
-export function check(problem: string, note: string, answer: string): Verdict {
-  const read = readProblem(problem, note);
-  if (read.kind !== 'maths' && read.kind !== 'working') return 'unknown';
-  if (read.kind === 'maths' && read.isUnasked) return 'unknown';
-  const tree = read.kind === 'maths' ? read.tree : read.lines[0];
-  return tree && isRoundedAsAsked(answer, read.task) ? checkAnswer(tree, read.task, answer) : 'unknown';
 }

@@ -1,18 +1,22 @@
 import {
   fraction,
-  isExpression,
   nodesOf,
+  type Relation,
   sum,
   variablesOf,
   type Expression,
-  type Statement,
+  subscriptsAsVariables,
 } from '@algebra-photo-solver/notation';
+import type { Answer, AnswerOf, Value } from '../answers/answer';
+import { treeOf } from '../answers/values';
+import { hasPi } from '../core/constants';
 import { toPolynomial, toRatio } from '../core/convert';
 import { divide } from '../core/division';
 import { contains, hasImaginary, keyOf, termsOf, unsigned } from '../core/shape';
 import type { Task, Verdict } from '../types';
-import { approximationsFit, roundedFrom, type Answer } from './answers/readAnswer';
+import { isExcludedBy } from './exclusions';
 import { isFullyFactored, isPrime } from './factoring';
+import { fitsOwnValue, fitsValue } from './fitting';
 import {
   flatFactors,
   hasBrackets,
@@ -23,35 +27,33 @@ import {
   isPlainNumber,
 } from './form';
 import { evaluate, type Setting } from './numbers/evaluate';
-import { decimalOf } from './numbers/rounding';
+import { digitsOf } from './numbers/rounding';
 import { sampled, settingOf } from './numbers/samples';
 import { allOf, rightIf, Undecided } from './undecided';
 import { keepsValue } from './value';
-
-/** Each form that the answer passes through, as in 6/8 = 3/4, without any remarks such as "x ≠ 2". */
-function formsOf(tree: Statement): readonly Expression[] {
-  if (isExpression(tree)) return [tree];
-  if (tree.kind === 'relation' && tree.signs.every((sign) => sign === '=')) return tree.sides;
-  const [first, second] = tree.kind === 'compound' && tree.joiner !== 'or' ? tree.parts : [];
-  const remark = second?.kind === 'compound' ? second.parts[0] : second;
-  if (first === undefined || remark?.kind !== 'relation' || remark.signs.includes('=')) throw new Undecided();
-  return formsOf(first);
-}
 
 function divisionOf(tree: Expression): readonly [Expression, Expression] | null {
   if (tree.kind === 'fraction') return [tree.numerator, tree.denominator];
   return tree.kind === 'divide' ? [tree.dividend, tree.divisor] : null;
 }
 
-function judgeWords(problem: Expression, answer: Answer, setting: Setting): Verdict {
-  if (answer.said === 'prime') return rightIf(isPrime(problem));
+function judgeWord(
+  problem: Expression,
+  answer: AnswerOf<'word'> & { complex?: Value },
+  setting: Setting,
+): Verdict {
+  if (answer.word === 'prime') return rightIf(isPrime(problem));
   const letters = variablesOf(problem).filter((name) => !(name in setting.letters));
   const values = [0, 1].map((round) => evaluate(problem, sampled(setting, letters, round, -round)));
   if (values.some((value) => typeof value !== 'string')) return 'wrong';
   // With letters, only a division by zero is sure to happen everywhere.
   if (letters.length > 0 && contains(problem, (node) => ['root', 'log', 'call'].includes(node.kind)))
     return 'unknown';
-  return answer.said === values[0] ? 'right' : 'unknown';
+  if (answer.word !== (values[0] === 'undefined' ? 'undefined' : 'notReal')) return 'unknown';
+  const inComplex = { ...setting, complex: true };
+  const value = answer.complex && evaluate(problem, inComplex);
+  if (!answer.complex || !value) return 'right';
+  return typeof value === 'string' ? 'wrong' : fitsValue(answer.complex, value, inComplex);
 }
 
 /** Every term left over the divisor must be too small to divide again, unless a factor has cancelled. */
@@ -66,14 +68,14 @@ function isDividedOut(divisor: Expression, result: Expression): boolean {
   });
 }
 
-function isInAskedForm(result: Expression, answer: Answer, task: Task): boolean {
+function isInAskedForm(result: Expression, value: Value, task: Task): boolean {
   const { kind } = unsigned(result);
-  const isWhole = kind === 'number' && decimalOf(result, false) === null;
+  const isWhole = kind === 'number' && !digitsOf(result)?.places;
   switch (task.goal) {
     case 'to-decimal':
-      return kind === 'number' || answer.approximations.length > 0;
+      return kind === 'number' || kind === 'recurring' || value.decimal !== undefined;
     case 'to-percent':
-      return kind === 'percent';
+      return unsigned(value.decimal?.tree ?? result).kind === 'percent';
     case 'to-fraction':
       return isWhole || ((kind === 'fraction' || kind === 'mixed') && isPlainNumber(result));
     case 'to-mixed-number':
@@ -121,34 +123,42 @@ function judgeForm(problem: Expression, result: Expression, task: Task, isRation
   return keyOf(result) === keyOf(problem) || (isRational && !isNumberPower(result)) ? 'wrong' : 'unknown';
 }
 
+function isInverseAngle(node: Expression): boolean {
+  return node.kind === 'call' && ['asin', 'acos', 'atan'].includes(node.name);
+}
+
+function resultOf(problem: Expression, { value, remainder }: AnswerOf<'value'>): Expression {
+  const quotient = subscriptsAsVariables(treeOf(value));
+  if (!remainder || (remainder.kind === 'number' && remainder.digits === '0')) return quotient;
+  const [, divisor] = divisionOf(problem) ?? [];
+  if (!divisor || value.decimal) throw new Undecided();
+  return sum([...termsOf(quotient), fraction(remainder, divisor)]);
+}
+
 export function checkExpression(problem: Expression, task: Task, answer: Answer): Verdict {
-  const setting = settingOf(task);
-  if (answer.tree === null) return judgeWords(problem, answer, setting);
-  if (answer.said !== null || (hasImaginary(answer.tree) && !task.complex)) return 'unknown';
+  if (answer.kind === 'word') return judgeWord(problem, answer, settingOf(task));
+  if (answer.kind !== 'value') return 'unknown';
+  const result = resultOf(problem, answer);
+  if (hasImaginary(result) && !task.complex) return 'unknown';
+  const radians = task.radians || (hasPi(result) && contains(problem, isInverseAngle));
+  const setting = settingOf({ ...task, radians });
+  if (variablesOf(result).some((name) => name in setting.letters)) return 'wrong';
 
-  const forms = [...formsOf(answer.tree)];
-  let result = forms.pop() ?? problem;
-  if (answer.remainder !== null) {
-    const [, divisor] = divisionOf(problem) ?? [];
-    if (divisor === undefined) return 'unknown';
-    const isExact = answer.remainder.kind === 'number' && answer.remainder.digits === '0';
-    if (!isExact) result = sum([...termsOf(result), fraction(answer.remainder, divisor)]);
-  }
-
-  const isConstant = variablesOf(problem).every((name) => name in setting.letters);
+  const isConstant = [problem, result].flatMap(variablesOf).every((name) => name in setting.letters);
   const value = isConstant ? evaluate(problem, setting) : null;
   if (typeof value === 'string') return 'wrong';
-  const exact = value?.isReal() ? [value.re] : [];
-  if (exact.length > 0 && !approximationsFit(answer, exact)) return 'wrong';
-  const hasValue = (form: Expression): Verdict =>
-    roundedFrom(form, exact, answer) === undefined
-      ? keepsValue(problem, form, setting, task.positiveVariables)
-      : 'right';
-  const verdict = allOf([...forms, result].map(hasValue));
-  if (verdict !== 'right') return verdict;
-
-  if (!isInAskedForm(result, answer, task) || variablesOf(result).some((name) => name in setting.letters))
-    return 'wrong';
-  const isRational = answer.remainder === null && exact.some((number) => number.asFraction() !== null);
+  const isTrue = (exclusion: Relation): boolean =>
+    isExcludedBy(subscriptsAsVariables(exclusion), [problem, result], setting);
+  const verdict = allOf([
+    value === null
+      ? keepsValue(problem, result, setting, task.positiveVariables)
+      : fitsValue(answer.remainder ? { exact: result } : answer.value, value, setting),
+    // Where the letters cancel, as in √2·x/x, a decimal may still stand beside the result.
+    value === null && answer.value.decimal ? fitsOwnValue(answer.value, setting) : 'right',
+    rightIf(answer.excluded?.every(isTrue) ?? true),
+  ]);
+  if (verdict === 'wrong' || !isInAskedForm(result, answer.value, task)) return 'wrong';
+  if (verdict === 'unknown') return verdict;
+  const isRational = !answer.remainder && Boolean(value?.isReal() && value.re.asFraction());
   return judgeForm(problem, result, task, isRational);
 }

@@ -4,7 +4,7 @@ import { Atoms, toPolynomial } from '../core/convert';
 import { gcd } from '../core/division';
 import { numberValue, numeralValue } from '../core/numbers';
 import { baseOf, contains, hasVariable, keyOf, termsOf, unsigned } from '../core/shape';
-import { decimalOf } from './numbers/rounding';
+import { digitsOf } from './numbers/rounding';
 
 const MAX_TRIAL_FACTOR = 1000n;
 
@@ -21,10 +21,11 @@ function isLowestTerms(top: Rational | null, bottom: Rational | null): boolean {
 /** A number with nothing left to work out: 7, -0.25, 3/4, 2 1/2, 15% or 1.2 × 10^5. */
 export function isPlainNumber(node: Expression): boolean {
   const bare = unsigned(node);
-  if (bare.kind === 'percent') return isPlainNumber(bare.operand);
+  if (bare.kind === 'percent' || bare.kind === 'degrees') return isPlainNumber(bare.operand);
   if (bare.kind === 'fraction')
     return isLowestTerms(numeralValue(bare.numerator), numeralValue(bare.denominator));
-  if (bare.kind !== 'mixed') return bare.kind !== 'negate' && decimalOf(bare, true) !== null;
+  if (bare.kind !== 'mixed')
+    return bare.kind !== 'negate' && (bare.kind === 'recurring' || digitsOf(bare) !== null);
   const [top, bottom] = [Rational.fromDigits(bare.numerator), Rational.fromDigits(bare.denominator)];
   return top.compare(bottom) < 0 && isLowestTerms(top, bottom);
 }

@@ -1,4 +1,4 @@
-export { check, checkAnswer } from './answer';
+export { checkAnswer } from './answer';
 export { sameSolutions, sameValue } from './lines';
-export { checkSteps } from './steps';
+export { readAnswer } from './reading/readAnswer';
 export { checkWordProblem } from './wordProblem';

@@ -1,6 +1,6 @@
 import { variablesOf, type Expression, type Statement } from '@algebra-photo-solver/notation';
 import type { Task, Verdict } from '../types';
-import { bothSigns } from './answers/readAnswer';
+import { bothSigns } from './signs';
 import { holds } from './numbers/evaluate';
 import { sampled, settingOf } from './numbers/samples';
 import { sameRegion, solutionsOf } from './solutions/region';

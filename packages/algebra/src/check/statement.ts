@@ -1,41 +1,38 @@
-import { variablesOf, type Expression, type Statement } from '@algebra-photo-solver/notation';
+import { compound, type Expression, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import type { Answer, AnswerOf, Value } from '../answers/answer';
+import { treeOf } from '../answers/values';
 import { isTrigonometric } from '../core/constants';
 import { hasDecimal } from '../core/numbers';
 import { contains, hasImaginary, hasSum, termsOf } from '../core/shape';
-import type { Task, Verdict } from '../types';
-import {
-  claimOf,
-  EVERYTHING,
-  isListOfValues,
-  leavesOf,
-  NOTHING,
-  regionOf,
-  type Claim,
-} from './answers/claim';
-import { approximationsFit, roundedFrom, type Answer } from './answers/readAnswer';
+import type { Task } from '../task';
+import type { Verdict } from '../types';
+import { boundsOf, type Claim, claimOfRegion, oneOf, regionOf } from './claim';
 import { checkComplexRoots } from './complexRoots';
+import { fitsOwnValue, fitsValue, fitsValues } from './fitting';
 import { hasLooseEnds, isNumberPower, isPlainNumber } from './form';
-import { holds, realValue, withLetter, type Setting } from './numbers/evaluate';
+import { Complex } from './numbers/complex';
+import { holds, realValue, type Setting, withLetter } from './numbers/evaluate';
 import { Real } from './numbers/real';
 import { sampled, settingOf } from './numbers/samples';
+import { solutionsIn } from './reading/solutions';
 import {
   boundaryOf,
   isEquality,
   isFinite,
   probesOf,
+  type Region,
   sameRegion,
   samplesBetween,
   solutionsOf,
   sortedDistinct,
-  type Region,
 } from './solutions/region';
-import { rightIf, Undecided, verdictOf } from './undecided';
+import { allOf, rightIf, verdictOf } from './undecided';
 
 const FORMULA_ROUNDS = 7;
 const FORMULA_AGREEMENTS = 2;
 
-function endsOf(claim: Claim): Expression[] {
-  return leavesOf(claim).flatMap((leaf) => (leaf.kind === 'bound' ? [leaf.end] : []));
+function endsOf(claim: Claim): Value[] {
+  return [...new Set(boundsOf(claim).map(({ end }) => end))];
 }
 
 function positivePart({ points, has }: Region): Region {
@@ -47,52 +44,47 @@ function regionsFor(
   unknown: string,
   claim: Claim,
   setting: Setting,
-): { truth: Region; values: Map<Expression, Real | null> } {
-  const values = new Map(endsOf(claim).map((end) => [end, realValue(end, setting)]));
+): { truth: Region; valueOf: (end: Value) => Real | null } {
+  const values = new Map(endsOf(claim).map((end) => [end, realValue(treeOf(end), setting)]));
   const likely = [...values.values()].filter((value) => value !== null);
-  return { truth: solutionsOf(problem, unknown, setting, likely), values };
-}
-
-function isMultipliedOut(end: Expression): boolean {
-  return !termsOf(end).some(hasSum);
+  return { truth: solutionsOf(problem, unknown, setting, likely), valueOf: (end) => values.get(end) ?? null };
 }
 
 /** A root is not found while it is still 8/2. */
 function isWorkedOut(end: Expression, value: Real | null): boolean {
-  if (value?.asFraction()) return isPlainNumber(end) || (isNumberPower(end) && !hasLooseEnds(end));
-  return true;
+  return !value?.asFraction() || isPlainNumber(end) || (isNumberPower(end) && !hasLooseEnds(end));
 }
 
-function checkOneUnknown(
+/** Whether the claim takes in the real solutions and nothing else. */
+export function checkClaim(
   problem: Statement,
   unknown: string,
   claim: Claim,
-  answer: Answer,
-  task: Task,
+  setting: Setting,
+  onlyPositive = false,
 ): Verdict {
-  const setting = settingOf(task);
-  if (endsOf(claim).some((end) => variablesOf(end).length > 0)) return 'wrong';
-  const { truth, values } = regionsFor(problem, unknown, claim, setting);
-  if ([...values.values()].includes(null)) return 'wrong';
-  if (answer.said === 'infinite') {
-    if (isFinite(truth)) return 'wrong';
-    return samplesBetween(truth.points).every(truth.has) ? 'right' : 'unknown';
-  }
-  const boundary = answer.approximations.length > 0 ? boundaryOf(truth) : [];
-  if (!approximationsFit(answer, boundary)) return 'wrong';
-
+  const ends = endsOf(claim);
+  if (ends.some((end) => variablesOf(treeOf(end)).length > 0)) return 'wrong';
+  const { truth, valueOf } = regionsFor(problem, unknown, claim, setting);
+  if (ends.map(valueOf).includes(null)) return 'wrong';
   const fits = (claimed: Region): boolean =>
-    sameRegion(truth, claimed) || (task.positiveVariables && sameRegion(positivePart(truth), claimed));
-  if (!fits(regionOf(claim, (end) => values.get(end) ?? null))) {
-    const exact = boundaryOf(truth);
-    return rightIf(
-      fits(regionOf(claim, (end) => roundedFrom(end, exact, answer) ?? values.get(end) ?? null)),
-    );
+    sameRegion(truth, claimed) || (onlyPositive && sameRegion(positivePart(truth), claimed));
+  const fitsEnd = (end: Value, value: Real | null): Verdict =>
+    fitsValue(end, new Complex(value ?? Real.ZERO), setting);
+  if (fits(regionOf(claim, valueOf))) {
+    const isDone = ends.every((end) => isWorkedOut(treeOf(end), valueOf(end)));
+    return allOf([...ends.map((end) => fitsEnd(end, valueOf(end))), isDone ? 'right' : 'unknown']);
   }
-  const isDone = leavesOf(claim).every(
-    (leaf) => leaf.kind !== 'bound' || !leaf.isFinal || isWorkedOut(leaf.end, values.get(leaf.end) ?? null),
+  const boundary = boundaryOf(truth);
+  const unrounded = (end: Value): Real | null =>
+    boundary.find((point) => fitsEnd(end, point) !== 'wrong') ?? null;
+  if (!fits(regionOf(claim, (end) => unrounded(end) ?? valueOf(end)))) return 'wrong';
+  const meant = sortedDistinct(ends.flatMap((end) => unrounded(end) ?? []));
+  return fitsValues(
+    ends.filter(unrounded),
+    meant.map((point) => new Complex(point)),
+    setting,
   );
-  return isDone ? 'right' : 'unknown';
 }
 
 /**
@@ -106,7 +98,9 @@ function checkFormula(
   claim: Claim,
   task: Task,
 ): Verdict {
-  if (endsOf(claim).some((end) => variablesOf(end).some((name) => !others.includes(name)))) return 'wrong';
+  const ends = endsOf(claim).map(treeOf);
+  if (ends.some(hasImaginary) || endsOf(claim).some((end) => end.decimal && !end.exact)) return 'unknown';
+  if (ends.some((end) => variablesOf(end).some((name) => !others.includes(name)))) return 'wrong';
   const isEquation = isEquality(problem);
   const signs = isEquation || task.positiveVariables ? [0] : [0, -1, 1];
   let agreements = 0;
@@ -114,10 +108,11 @@ function checkFormula(
   for (let round = 0; round < FORMULA_ROUNDS && agreements < FORMULA_AGREEMENTS * signs.length; round++) {
     for (const sign of signs) {
       const setting = sampled(settingOf(task), others, round, sign);
-      const { truth, values } = regionsFor(problem, unknown, claim, setting);
+      const { truth, valueOf } = regionsFor(problem, unknown, claim, setting);
       if (!probesOf(truth).some(truth.has)) continue;
-      const claimed = regionOf(claim, (end) => values.get(end) ?? null);
+      const claimed = regionOf(claim, valueOf);
       agreements++;
+      if (endsOf(claim).some((end) => end.decimal && fitsOwnValue(end, setting) !== 'right')) return 'wrong';
       if (sameRegion(truth, claimed)) continue;
       if (!isEquation || !sameRegion(positivePart(truth), positivePart(claimed))) return 'wrong';
       if (probesOf(claimed).some((x) => claimed.has(x) && !truth.has(x))) return 'wrong';
@@ -128,60 +123,65 @@ function checkFormula(
 }
 
 /** Even where not all the roots can be found, a claimed one can be put back in. Angles are left alone: their unit is unsure. */
-function hasFalseRoot(
-  problem: Statement,
-  unknown: string,
-  claim: Claim,
-  answer: Answer,
-  task: Task,
-): boolean {
-  if (!isListOfValues(claim) || answer.isApproximate || contains(problem, isTrigonometric)) return false;
-  const setting = settingOf(task);
-  return endsOf(claim).some((end) => {
-    const value = hasDecimal(end) ? null : realValue(end, setting);
+function hasFalseRoot(problem: Statement, { unknown, roots }: AnswerOf<'roots'>, setting: Setting): boolean {
+  if (contains(problem, isTrigonometric) || setting.rounding) return false;
+  return roots.some(({ exact }) => {
+    const value = exact === null || hasDecimal(exact) ? null : realValue(exact, setting);
     return value !== null && !holds(problem, withLetter(setting, unknown, value));
   });
 }
 
-function firstLetter(tree: Statement | null): string | undefined {
-  if (tree?.kind === 'compound') return firstLetter(tree.parts[0] ?? null);
-  const side = tree?.kind === 'relation' ? tree.sides.find((each) => each.kind === 'variable') : undefined;
-  return side?.name;
+function checkRoots(problem: Statement, answer: AnswerOf<'roots'>, task: Task): Verdict {
+  const { unknown, roots, complex = [] } = answer;
+  const setting = settingOf(task);
+  const all = [...roots, ...complex];
+  const real = all.filter((root) => !hasImaginary(treeOf(root)));
+  const checkReal = (): Verdict =>
+    verdictOf(() => checkClaim(problem, unknown, oneOf(real), setting, task.positiveVariables));
+  if (real.length < all.length || task.complex) {
+    const verdict = checkComplexRoots(problem, unknown, all.map(treeOf), setting);
+    if (verdict === 'wrong' || hasImaginary(problem)) return verdict ?? 'unknown';
+    if (real.length < all.length) return allOf([verdict ?? 'unknown', checkReal()]);
+  }
+  const verdict = checkReal();
+  return verdict === 'unknown' && hasFalseRoot(problem, answer, setting) ? 'wrong' : verdict;
 }
 
-function claimIn({ said, tree }: Answer, unknown: string): Claim {
-  if (tree === null) return said === 'none' ? NOTHING : EVERYTHING;
-  if (said !== null && said !== 'all') throw new Undecided();
-  return claimOf(tree, unknown);
+function checkWord(
+  problem: Statement,
+  { word }: AnswerOf<'word'>,
+  letters: readonly string[],
+  task: Task,
+): Verdict {
+  const [unknown, other] = letters;
+  if (unknown === undefined) {
+    const isClaimed = word === 'true' || word === 'false';
+    return isClaimed ? rightIf(holds(problem, settingOf(task)) === (word === 'true')) : 'unknown';
+  }
+  if (word !== 'infinitelyMany' || other !== undefined) return 'unknown';
+  const truth = solutionsOf(problem, unknown, settingOf(task));
+  if (isFinite(truth)) return 'wrong';
+  return samplesBetween(truth.points).every(truth.has) ? 'right' : 'unknown';
 }
 
 /** An equation or inequality, or several joined by "and" or "or", to be solved for one letter. */
 export function checkStatement(problem: Statement, task: Task, answer: Answer): Verdict {
   const letters = variablesOf(problem).filter((name) => !(name in task.values));
-  if (letters.length === 0) {
-    const isClaimed = answer.said === 'true' || answer.said === 'false';
-    return isClaimed ? rightIf(holds(problem, settingOf(task)) === (answer.said === 'true')) : 'unknown';
-  }
-  if (answer.said !== null && !['none', 'all', 'infinite'].includes(answer.said)) return 'unknown';
-  const unknown = task.unknown ?? (letters.length === 1 ? letters[0] : firstLetter(answer.tree));
-  if (unknown === undefined || !letters.includes(unknown)) return 'unknown';
+  if (answer.kind === 'word') return checkWord(problem, answer, letters, task);
+  if (answer.kind === 'equation')
+    return checkStatement(problem, task, solutionsIn(compound('or', answer.equations), task.unknown ?? ''));
+  if (answer.kind !== 'roots' && answer.kind !== 'region') return 'unknown';
+  const { unknown } = answer;
+  if (!letters.includes(unknown)) return 'unknown';
+  if (unknown !== (task.unknown ?? unknown)) return 'wrong';
   const others = letters.filter((name) => name !== unknown);
-
-  const isImaginary = answer.tree !== null && hasImaginary(answer.tree);
-  const claim = isImaginary && answer.tree ? claimOf(answer.tree, unknown) : claimIn(answer, unknown);
-  if (leavesOf(claim).some((leaf) => leaf.kind === 'unsolved')) return 'wrong';
-  if (task.goal === 'to-slope-intercept' && !endsOf(claim).every(isMultipliedOut)) return 'wrong';
-  if (others.length > 0) return isImaginary ? 'unknown' : checkFormula(problem, unknown, others, claim, task);
-  if (isImaginary && !isListOfValues(claim)) return 'unknown';
-  if ((isImaginary || task.complex) && isListOfValues(claim) && (answer.said ?? 'none') === 'none') {
-    const verdict = checkComplexRoots(problem, unknown, endsOf(claim), settingOf(task));
-    // Complex roots that nobody asked for are no mistake, but neither are they the answer.
-    if (isImaginary)
-      return task.complex || answer.said === 'none' || verdict === 'wrong'
-        ? (verdict ?? 'unknown')
-        : 'unknown';
-    if (verdict === 'wrong' || hasImaginary(problem)) return verdict ?? 'unknown';
-  }
-  const verdict = verdictOf(() => checkOneUnknown(problem, unknown, claim, answer, task));
-  return verdict === 'unknown' && hasFalseRoot(problem, unknown, claim, answer, task) ? 'wrong' : verdict;
+  const claim =
+    answer.kind === 'roots'
+      ? oneOf([...answer.roots, ...(answer.complex ?? [])])
+      : claimOfRegion(answer.region);
+  const isUnexpanded = (end: Value): boolean => termsOf(treeOf(end)).some(hasSum);
+  if (task.goal === 'to-slope-intercept' && endsOf(claim).some(isUnexpanded)) return 'wrong';
+  if (others.length > 0) return checkFormula(problem, unknown, others, claim, task);
+  if (answer.kind === 'roots') return checkRoots(problem, answer, task);
+  return checkClaim(problem, unknown, claim, settingOf(task), task.positiveVariables);
 }

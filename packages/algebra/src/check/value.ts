@@ -15,7 +15,9 @@ function isPiecewise(tree: Expression): boolean {
       const exponent = node.exponent.kind === 'negate' ? node.exponent.operand : node.exponent;
       return (exponent.kind !== 'number' || exponent.digits.includes('.')) && hasVariable(node.base);
     }
-    return (node.kind === 'root' || node.kind === 'log' || node.kind === 'call') && hasVariable(node);
+    return (
+      ['root', 'log', 'call', 'piecewise', 'apply', 'combination'].includes(node.kind) && hasVariable(node)
+    );
   });
 }
 

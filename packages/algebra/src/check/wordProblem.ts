@@ -10,10 +10,10 @@ import {
 import { hasVariable } from '../core/shape';
 import type { Verdict } from '../types';
 import { NO_TASK } from '../task';
-import { treeOf } from './answers/readAnswer';
+import { treeIn } from './reading/text';
 import { realValue } from './numbers/evaluate';
 import { Real } from './numbers/real';
-import { decimalOf, roundsTo } from './numbers/rounding';
+import { digitsOf, roundsTo } from './numbers/rounding';
 import { settingOf } from './numbers/samples';
 import { boundaryOf, isEquality, solutionsOf } from './solutions/region';
 import { atPoint, solveSystem } from './solutions/system';
@@ -37,10 +37,11 @@ function pointsOf(system: Statement, unknowns: readonly string[]): readonly (rea
 
 /** Whether the number as written is the value: exactly, rounded, or as a percentage. */
 function states(written: Expression, value: Real, mayRound: boolean): boolean {
-  const decimal = decimalOf(written, mayRound);
+  const decimal = digitsOf(written);
   return [value, value.multiply(HUNDRED)].some(
     (each) =>
-      realValue(written, SETTING)?.equals(each) || (decimal !== null && roundsTo(each, decimal, false)),
+      realValue(written, SETTING)?.equals(each) ||
+      (decimal !== null && (mayRound || decimal.places > 0) && roundsTo(each, decimal)),
   );
 }
 
@@ -53,13 +54,13 @@ export function checkWordProblem(equations: readonly string[], answer: string): 
   return verdictOf(() => {
     const system = compound(
       'lines',
-      equations.map((equation) => treeOf(equation)),
+      equations.map((equation) => treeIn(equation, ['i'])),
     );
     if (!isEquality(system)) return 'unknown';
     const unknowns = variablesOf(system);
     const points = pointsOf(system, unknowns);
     const numbers = [...answer.matchAll(NUMBER)]
-      .map(([, , sign, digits]) => treeOf(`${sign}${digits}`))
+      .map(([, , sign, digits]) => treeIn(`${sign}${digits}`, []))
       .filter(isExpression);
     if (numbers.length === 0 || numbers.length > MAX_NUMBERS || points.length === 0) return 'unknown';
 

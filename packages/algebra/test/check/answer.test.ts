@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { check } from '../../src/check';
+import { check } from '../../src';
 
 /** Each row is a problem, its note, and answers separated by "¦": the right, the wrong, then those with no verdict. */
 function table(rows) {
@@ -30,10 +30,11 @@ describe('equations', () => {
     [
       'x(x-1)=1',
       '',
-      'x = (1 ± √5)/2 ¦ x = (1 ± √5)/2 ≈ -0.618 or 1.618 ¦ x ≈ 1.618, x ≈ -0.618 ¦ x₁ = (1+√5)/2, x₂ = (1-√5)/2 ¦ x = 1/2 + √5/2 (≈ 1.62) and x = 1/2 - √5/2 (≈ -0.62)',
+      'x = (1 ± √5)/2 ¦ x = (1 ± √5)/2 ≈ -0.618 or 1.618 ¦ x₁ = (1+√5)/2, x₂ = (1-√5)/2 ¦ x = 1/2 + √5/2 (≈ 1.62) and x = 1/2 - √5/2 (≈ -0.62)',
       'x = 1 or x = 2 ¦ x = (1+√5)/2 ¦ x ≈ 1.619 or x ≈ -0.618 ¦ x = (1 ± √5)/2 ≈ 1.7 or -0.6',
+      'x ≈ 1.618, x ≈ -0.618',
     ],
-    ['x-(-2/3)=0', '', 'x = -2/3 ¦ x = -0.67 ¦ x = -0.666… ¦ x = −⅔', 'x = 2/3 ¦ x = -0.66 ¦ x = -1'],
+    ['x-(-2/3)=0', '', 'x = -2/3 ¦ x = -0.666… ¦ x = −⅔', 'x = 2/3 ¦ x = -0.66 ¦ x = -1', 'x = -0.67'],
     ['sqrt(x)+sqrt(2x+1)=5', '', 'x = 4 ¦ x = 4 (x = 144 is extraneous)', 'x = 4 or x = 144 ¦ x = 144'],
     ['abs(x)+1=0', '', 'No solution ¦ ∅ ¦ There are no real solutions.', 'x = ±1 ¦ x = -1'],
     ['abs(x)=x', '', 'x ≥ 0 ¦ [0, ∞)', 'x = 0 ¦ All real numbers'],
@@ -53,7 +54,23 @@ describe('equations', () => {
     ],
     ['x^2/(x-2)=4/(x-2)', '', 'x = -2 ¦ x = -2, x ≠ 2', 'x = ±2'],
     ['x^3=2', '', 'x = root(3,2) ¦ x = ∛2 ≈ 1.26 ¦ x = 2^(1/3)', 'x = ±root(3,2)'],
-    ['x^5-x-1=0', '', 'x ≈ 1.1673', 'x ≈ 1.1674 ¦ No solution'],
+    ['x^5-x-1=0', '', '', 'x ≈ 1.1674 ¦ No solution'],
+    ['x^2=2', 'to 2 decimal places', 'x = ±1.41 ¦ x = ±√2 ≈ ±1.41', 'x = ±1.42', 'x = ±1.4 ¦ x = ±√2'],
+    ['4x=1', '', 'x = 0.25 ¦ x = 1/4 = 0.25 ¦ x = 1/4 ≈ 0.3', 'x = 0.3 ¦ x = 1/4 = 0.3', 'x ≈ 0.3'],
+    [
+      'x^2-5x+6=0',
+      '',
+      'x = 2, 3 ¦ 2 and 3, only ¦ x_1 = 2, x_2 = 3',
+      'x = 2 or x = 3, x = 3 is extraneous ¦ x = 2 or x = 3 (rejected) ¦ x = 2 or 3, x ≠ 3',
+      'x = 2 or x = 3 (double root) ¦ x = 2 or x = 3 or maybe more',
+    ],
+    ['x^2-2x-1=0', '', 'x=(2+-sqrt(8))/2'],
+    [
+      'x^3=1',
+      '',
+      'x = 1 ¦ x = 1; complex: x = (-1 ± i√3)/2',
+      'x = 1; complex: x = (1 ± i√3)/2 ¦ x = 1; complex: x = (-1 + i√3)/2',
+    ],
     ['(x-1)(x-1.000001)(x-2)(x^2-3)=0', '', '{1, 1.000001, 2, √3, -√3}', '{1, 2, √3, -√3}'],
     ['(x^2-2)^3=0', '', 'x = ±√2', 'x = √2'],
     ['sqrt(2)x^2=pi', '', 'x = ±sqrt(pi/sqrt(2))', 'x = ±sqrt(pi/2)'],
@@ -81,7 +98,7 @@ describe('equations', () => {
     ['sin(x)=0', '', '', '', 'x = 0'],
     ['x^2+4=0', 'allow complex solutions', 'x = ±2i ¦ x = 2i or x = -2i', 'x = 2i ¦ No solution ¦ x = ±2'],
     ['x^3=1', 'allow complex solutions', 'x = 1 or x = (-1 ± i√3)/2', 'x = 1'],
-    ['x^2+4=0', '', 'No real solution ¦ No real solutions; x = ±2i', 'x = ±3i', 'x = ±2i'],
+    ['x^2+4=0', '', 'No real solution ¦ No real solutions; x = ±2i ¦ x = ±2i', 'x = ±3i'],
     ['3+4=7', '', 'True', 'False'],
     ['x^2=4', 'find the vertex', '', '', 'x = ±2'],
     ['9^9^9x=1', '', '', '', 'x = 0'],
@@ -99,7 +116,7 @@ describe('inequalities', () => {
     ['-2x>6', '', 'x < -3 ¦ -3 > x ¦ {x | x < -3} ¦ x < -3, (-inf, -3)', 'x > -3 ¦ x ≤ -3 ¦ x = -3 ¦ -x > 3'],
     ['(x-2)^2>0', '', 'x ≠ 2 ¦ x < 2 or x > 2', 'All real numbers'],
     ['(x-2)^2<=0', '', 'x = 2 ¦ {2}', 'No solution'],
-    ['x^2<2', '', '-√2 < x < √2 ¦ -1.41 < x < 1.41 ¦ x > -√2 and x < √2', 'x < √2 ¦ x > -√2 or x < √2'],
+    ['x^2<2', '', '-√2 < x < √2 ¦ x > -√2 and x < √2', 'x < √2 ¦ x > -√2 or x < √2'],
     ['sqrt(x-1)<2', '', '[1, 5)', 'x < 5'],
     ['2x-3y<6', 'solve for y', 'y > (2x-6)/3', 'y < (2x-6)/3'],
     ['ax<1', 'solve for x', '', 'x < 1/a'],
@@ -128,8 +145,8 @@ describe('systems', () => {
     [
       'x+y=3; x-y=1',
       '',
-      'x = 2, y = 1 ¦ (2, 1) ¦ y = 1 and x = 2 ¦ (x, y) = (2, 1) ¦ {(2, 1)}',
-      '(1, 2) ¦ x = 2 ¦ No solution ¦ Infinitely many solutions ¦ x = 3 - y',
+      'x = 2, y = 1 ¦ (2, 1) ¦ y = 1 and x = 2 ¦ (x, y) = (2, 1) ¦ (y, x) = (1, 2) ¦ {(2, 1)}',
+      '(1, 2) ¦ (y, x) = (2, 1) ¦ x = 2 ¦ No solution ¦ Infinitely many solutions ¦ x = 3 - y',
     ],
     [
       'x+y=3; 2x+2y=6',
@@ -137,7 +154,7 @@ describe('systems', () => {
       'Infinitely many solutions ¦ (t, 3 - t) ¦ Infinitely many solutions: y = 3 - x',
       '(2, 1) ¦ (t, 3 + t) ¦ No solution',
     ],
-    ['x+y=3; x+y=4', '', 'No solution (the lines are parallel)', '(0, 3)'],
+    ['x+y=3; x+y=4', '', 'No solution', '(0, 3)', 'No solution, except (0, 3)'],
     ['x+y+z=6; x-y=0; x+z=5', '', '(1, 1, 4)', '(1, 1, 5)'],
     ['y=x^2; y=x+2', '', '(2, 4) or (-1, 1) ¦ x = 2, y = 4; x = -1, y = 1', '(2, 4)'],
     ['x^2+y^2=25; x^2-y^2=7', '', '(4, ±3), (-4, ±3)', '(4, 3) or (-4, -3)'],
@@ -148,8 +165,9 @@ describe('systems', () => {
 
 describe('expressions', () => {
   table([
-    ['-5^(1/2)', '', '-√5 ¦ -√5 ≈ -2.236 ¦ -2.24', '√5 ¦ Not a real number ¦ -√5 ≈ -2.3'],
+    ['-5^(1/2)', '', '-√5 ¦ -√5 ≈ -2.236', '√5 ¦ Not a real number ¦ -√5 ≈ -2.3'],
     ['1/2+1/4', '', '3/4 ¦ 0.75 ¦ 6/8 = 3/4 ¦ ¾', '2/6 ¦ 6/8 ¦ 1/2+1/4 ¦ 2/4 + 1/4 ¦ 1'],
+    ['0.5*0.5', '', '0.25 ¦ 1/4', '0.3'],
     ['1/0', '', 'Undefined', '0'],
     ['sqrt(-4)', '', 'Not a real number', '-2', '2i'],
     ['sqrt(-4)*sqrt(-9)', 'allow complex numbers', '-6', '6'],
@@ -163,7 +181,7 @@ describe('expressions', () => {
       '(x^2-4)/(x-2)',
       'simplify',
       'x+2 ¦ x + 2, x ≠ 2 ¦ x + 2 (x ≠ 2) ¦ x + 2 for x ≠ 2',
-      'x-2 ¦ (x^2-4)/(x-2)',
+      'x-2 ¦ (x^2-4)/(x-2) ¦ x + 2, x ≠ -2 ¦ x + 2, x ≠ 2, 5',
     ],
     ['sqrt(x^2)', 'simplify', '|x|', 'x'],
     ['sqrt((x-500)^2)', 'simplify', '|x-500|', '500-x'],
@@ -187,7 +205,7 @@ describe('expressions', () => {
       'x-1 ¦ x - 1 remainder 3 ¦ (x^2+1)/(x+1)',
     ],
     ['x^2+1', 'at x = -3', '10', '-8 ¦ x^2+1 ¦ 9+1'],
-    ['1/3', 'write as a percent', '33 1/3% ¦ 33.3%', '1/3 ¦ 33.4% ¦ 0.33'],
+    ['1/3', 'write as a percent', '33 1/3%', '1/3 ¦ 33.4% ¦ 0.33', '33.3%'],
     ['0.75', 'write as a fraction', '3/4', '75/100 ¦ 0.75'],
     ['7/2', 'as a mixed number', '3 1/2', '7/2'],
     ['(x+1)^9999', 'expand', '', '', 'x^9999+1'],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { check } from '../../src/check';
+import { check } from '../../src';
 
 const RUNS = { seed: 11, numRuns: 100 };
 const small = fc.integer({ min: -12, max: 12 });

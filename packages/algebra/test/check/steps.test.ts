@@ -1,6 +1,7 @@
 import { parse } from '@algebra-photo-solver/notation';
 import { describe, expect, it } from 'vitest';
-import { checkSteps, checkWordProblem, sameSolutions, sameValue } from '../../src/check';
+import { checkSteps } from '../../src';
+import { checkWordProblem, sameSolutions, sameValue } from '../../src/check';
 import { NO_TASK } from '../../src/task';
 
 const tree = (text) => parse(text).tree;

@@ -13,6 +13,7 @@ import {
   type Statement,
   sum,
 } from '@algebra-photo-solver/notation';
+import type { Rounding } from '@algebra-photo-solver/questions';
 import { spend } from '../../core/limits';
 import { Undecided } from '../undecided';
 import { Complex } from './complex';
@@ -42,6 +43,8 @@ export interface Setting {
   /** Whether a negative number has a square root. */
   readonly complex: boolean;
   readonly radians: boolean;
+  /** The rounding that lets a decimal stand alone as the answer. */
+  readonly rounding?: Rounding | 'any' | null;
 }
 
 const HUNDREDTH = new Complex(Real.of(Rational.of(1, 100)));

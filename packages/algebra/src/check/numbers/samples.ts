@@ -1,13 +1,26 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import type { Task } from '../../types';
+import type { Expression } from '@algebra-photo-solver/notation';
 import { Undecided } from '../undecided';
 import { evaluate, withLetter, type Setting } from './evaluate';
 import { Real } from './real';
 
-/** The task's own values and conventions. */
-export function settingOf(task: Task): Setting {
-  let setting: Setting = { letters: {}, complex: task.complex, radians: task.radians };
-  for (const [name, tree] of Object.entries(task.values)) {
+/** What a check may take for granted. A question's `Conditions` and a `Task` are each one. */
+export interface Given extends Partial<Omit<Setting, 'letters'>> {
+  readonly values?: Readonly<Record<string, Expression>>;
+  readonly positiveVariables?: boolean;
+}
+
+export const PLAIN: Setting = { letters: {}, complex: false, radians: false };
+
+export function settingOf({
+  values = {},
+  complex = false,
+  radians = false,
+  functions,
+  rounding,
+}: Given): Setting {
+  let setting: Setting = { letters: {}, complex, radians, functions, rounding };
+  for (const [name, tree] of Object.entries(values)) {
     const value = evaluate(tree, setting);
     if (typeof value === 'string') throw new Undecided();
     setting = withLetter(setting, name, value);

@@ -1,6 +1,7 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { childrenOf, type Expression } from '@algebra-photo-solver/notation';
-import { evaluate, type Setting } from '../numbers/evaluate';
+import { childrenOf, type Expression, functionsOf } from '@algebra-photo-solver/notation';
+import { substitute } from '../../core/substitute';
+import { evaluate, type Setting, spelledOut } from '../numbers/evaluate';
 import { Real } from '../numbers/real';
 import { Undecided } from '../undecided';
 import { plus, raised, Terms, times, whole, type Quotient } from './terms';
@@ -72,6 +73,14 @@ export class Symbols {
           index: 2,
           inside: raised(this.edge(this.convert(node.argument)), 2),
         });
+      case 'combination':
+        return this.convert(spelledOut(node));
+      case 'apply': {
+        const { parameters = [], formula } = this.setting.functions?.[node.name] ?? {};
+        if (!formula || node.inverse || functionsOf(formula).length > 0) throw new Undecided();
+        const values = parameters.map((name, place) => [name, node.arguments[place] ?? formula] as const);
+        return this.convert(substitute(formula, Object.fromEntries(values)));
+      }
       default:
         throw new Undecided();
     }
