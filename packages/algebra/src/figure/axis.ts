@@ -1,4 +1,4 @@
-import type { Axis } from './types';
+import type { Axis, Stretch } from './types';
 
 const TICKS_WANTED = 8;
 
@@ -25,6 +25,10 @@ export function axisAround(name: string, values: readonly number[], margin: numb
   const isNearZero = Math.abs(middle) < 3 * spread;
   const min = Math.min(middle - half, isNearZero ? -0.25 * spread : Infinity);
   const max = Math.max(middle + half, isNearZero ? 0.25 * spread : -Infinity);
+  return axisOver(name, { min, max });
+}
+
+export function axisOver(name: string, { min, max }: Stretch): Axis {
   const step = roundStep((max - min) / TICKS_WANTED);
   const first = Math.ceil(min / step);
   const ticks = Array.from({ length: Math.floor(max / step) - first + 1 }, (_, count) => {

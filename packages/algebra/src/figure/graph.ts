@@ -7,92 +7,98 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
+import type { Region } from '../answers/answer';
+import { listed } from '../core/listed';
 import { numberValue } from '../core/numbers';
-import { substitute } from '../core/substitute';
-import { contextFor, involves } from '../solving/line';
-import { solveEquation } from '../solving/solver';
 import { isZero, toNumber } from '../solving/values';
-import { NO_TASK } from '../task';
-import { axisAround } from './axis';
-import { type Plot, plotOf } from './plotter';
-import { runsOf, samplesAcross } from './runs';
-import type { Graph, Point } from './types';
+import { plotOf } from './plotter';
+import { cutTo, type Shape, shapeOf } from './shapes';
+import type { Graph, MarkedPoint } from './types';
+import { viewOf } from './view';
 
-/** A curve before it is sampled: its branches as functions, and any upright lines. */
-interface Shape {
-  readonly label: string;
-  readonly plots: readonly Plot[];
-  readonly uprights: readonly number[];
+type Pair = readonly [Expression, Expression];
+
+export interface Drawing {
+  /** In two letters. An inequality is shaded, and `where` keeps only the part over a region. */
+  readonly curves: readonly (Relation | { readonly relation: Relation; readonly where: Region })[];
+  /** The name says what a point is: "vertex", "x-intercept". */
+  readonly marks?: readonly { readonly at: Pair; readonly name: string }[];
+  readonly asymptotes?: readonly Relation[];
+  readonly holes?: readonly Pair[];
+  /** By default x and y, or the curves' own two letters. */
+  readonly letters?: readonly [across: string, up: string];
+  readonly radians?: boolean;
 }
-
-type Mark = Graph['marks'][number];
-
-const USUAL_VIEW = [-3, 3];
 
 /** An irrational value is rounded, since its exact form would cover the curve. */
 function shortLabel(value: Expression): string {
-  return numberValue(value) ? print(value) : String(Number(toNumber(value).toPrecision(3)));
+  return numberValue(value) && print(value).length < 8
+    ? print(value)
+    : String(Number(toNumber(value).toPrecision(3)));
 }
 
-/** With no solution to show, the view goes to where two curves come closest. */
-function closestApproach([first, second]: readonly Plot[]): number[] {
-  const gap = (x: number): number => Math.abs((first?.(x) ?? 0) - (second?.(x) ?? 0)) + Math.abs(x) / 1000;
-  const xs = samplesAcross({ min: -30, max: 30 }).filter((x) => Number.isFinite(gap(x)));
-  const best = xs.reduce((found, x) => (gap(x) < gap(found) ? x : found), xs[0] ?? 0);
-  return USUAL_VIEW.map((offset) => offset + (Math.abs(best) < 25 ? best : 0));
+function markAt([x, y]: Pair, name: string, isOpen = false): MarkedPoint {
+  return { x: toNumber(x), y: toNumber(y), label: `(${shortLabel(x)}, ${shortLabel(y)})`, name, isOpen };
 }
 
-/** The heights worth showing: all but the extremes, which run away beside asymptotes and at the ends. */
-function usualHeights(plots: readonly Plot[], xs: readonly number[]): number[] {
-  return plots.flatMap((plot) => {
-    const ys = xs
-      .map(plot)
-      .filter(Number.isFinite)
-      .sort((a, b) => a - b);
-    const [low, high] = [ys[Math.floor(ys.length * 0.15)], ys[Math.floor(ys.length * 0.85)]];
-    if (low === undefined || high === undefined) return [];
-    return ys.filter((y) => y >= low - (high - low) / 10 && y <= high + (high - low) / 10);
+function lettersOf(relations: readonly Relation[]): readonly [string, string] {
+  const letters = variablesOf(compound('lines', relations));
+  const [first = 'x', second = 'y'] = letters;
+  return letters.includes('y') ? [letters.find((name) => name !== 'y') ?? 'x', 'y'] : [first, second];
+}
+
+/** One mark for a point that is two things, as a vertex on an axis is. */
+function merged(marks: readonly MarkedPoint[]): MarkedPoint[] {
+  return marks.flatMap((mark) => {
+    const same = marks.filter(({ label }) => label === mark.label);
+    return same[0] === mark ? { ...mark, name: listed([...new Set(same.map(({ name }) => name))]) } : [];
   });
 }
 
-function graphOf(
-  names: readonly [string, string],
+function describe(
   shapes: readonly Shape[],
-  marks: readonly Mark[],
-  description: string,
-): Graph | null {
-  const plots = shapes.flatMap((shape) => shape.plots);
-  const fixed = [...marks.map(({ x }) => x), ...shapes.flatMap(({ uprights }) => uprights)];
-  if (![...fixed, ...marks.map(({ y }) => y)].every(Number.isFinite)) return null;
-  const xAxis = axisAround(names[0], marks.length > 0 ? fixed : [...fixed, ...closestApproach(plots)], 0.45);
-  // Between several roots, the dips would look flat beside the steep ends.
-  const isWavy = marks.length > 1 && shapes.length === 1;
-  const sampled = samplesAcross(isWavy ? { min: Math.min(...fixed), max: Math.max(...fixed) } : xAxis);
-  const heights = [
-    ...(shapes.length === 1 ? [0] : []),
-    ...marks.map(({ y }) => y),
-    ...usualHeights(plots, sampled),
-  ];
-  const yAxis = axisAround(names[1], heights.length > 0 ? heights : USUAL_VIEW, isWavy ? 0.6 : 0.2);
-  if (xAxis.ticks.length === 0 || yAxis.ticks.length === 0) return null;
-  const curves = shapes.map(({ label, plots: branches, uprights }) => ({
-    label,
-    runs: [
-      ...branches.flatMap((plot) => runsOf(plot, xAxis, yAxis, fixed)),
-      ...uprights.map((x): Point[] => [
-        { x, y: yAxis.min },
-        { x, y: yAxis.max },
-      ]),
-    ],
-  }));
-  return curves.some(({ runs }) => runs.length > 0)
-    ? { kind: 'graph', xAxis, yAxis, curves, marks, description }
-    : null;
+  asymptotes: readonly Shape[],
+  marks: readonly MarkedPoint[],
+): string {
+  const labels = (of: readonly Shape[]): string => listed(of.map(({ label }) => label));
+  const dashed = shapes.filter(({ isDashed }) => isDashed);
+  return [
+    shapes.length > 0 && `The graph of ${labels(shapes)}.`,
+    shapes.some(({ holds }) => holds) &&
+      `The points that fit are shaded, and ${dashed.length > 0 ? `the edge of ${labels(dashed)} is dashed` : 'the edge is solid'}.`,
+    asymptotes.length > 0 && `It approaches ${labels(asymptotes)}.`,
+    marks.length > 0 && `Marked: ${listed(marks.map(({ name, label }) => `${name} ${label}`.trim()))}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-function meetingAt(marks: readonly Mark[]): string {
-  if (marks.length === 0) return 'They never meet, so there is no real solution';
-  return `They meet at the solution${marks.length > 1 ? 's' : ''}`;
+export function graphOf(drawing: Drawing, description?: string): Graph | null {
+  const { curves, radians } = drawing;
+  const names =
+    drawing.letters ?? lettersOf(curves.map((curve) => ('where' in curve ? curve.relation : curve)));
+  const shaped = (written: Relation): Shape => shapeOf(written, names[0], { up: names[1], radians });
+  const shapes = curves.map((curve) =>
+    'where' in curve ? cutTo(shaped(curve.relation), curve.where) : shaped(curve),
+  );
+  const asymptotes = (drawing.asymptotes ?? []).map(shaped);
+  const marks = merged([
+    ...(drawing.marks ?? []).map(({ at, name }) => markAt(at, name)),
+    ...(drawing.holes ?? []).map((at) => markAt(at, 'hole', true)),
+  ]);
+  return viewOf({
+    names,
+    shapes,
+    asymptotes,
+    marks,
+    description: description ?? describe(shapes, asymptotes, marks),
+  });
+}
+
+function meetingAt(count: number): string {
+  return count === 0
+    ? 'They never meet, so there is no real solution'
+    : `They meet at the solution${count > 1 ? 's' : ''}`;
 }
 
 /** Each side of an equation as a curve. They meet at the solutions. */
@@ -101,69 +107,43 @@ export function graphOfSides(
   unknown: string,
   roots: readonly Expression[],
   isIdentity: boolean,
+  radians = false,
 ): Graph | null {
-  const height = unknown === 'y' ? 'z' : 'y';
+  const up = unknown === 'y' ? 'z' : 'y';
   // A side that is 0 is the horizontal axis itself.
   const drawn = equation.sides.filter((side) => !isZero(side));
-  const shapes = drawn.map((side) => ({
-    label: print(relation(variable(height), '=', side)),
-    plots: [plotOf(side)],
-    uprights: [],
-  }));
-  const [left] = equation.sides as [Expression];
-  const marks = roots.map((root) => ({
-    x: toNumber(root),
-    y: toNumber(substitute(left, { [unknown]: root })),
-    label: `${unknown} ${numberValue(root) ? '=' : '≈'} ${shortLabel(root)}`,
-  }));
+  const shapes = drawn.map((side) => shapeOf(relation(variable(up), '=', side), unknown, { up, radians }));
+  const height = plotOf(equation.sides.find(isZero) ?? (equation.sides[0] as Expression), { radians });
+  const marks = roots.map((root): MarkedPoint => {
+    const label = `${unknown} ${shortLabel(root) === print(root) ? '=' : '≈'} ${shortLabel(root)}`;
+    return { x: toNumber(root), y: height(toNumber(root)), label, name: '', isOpen: false };
+  });
   const opening =
     drawn.length > 1
       ? 'The graphs of the two sides'
       : `The graph of ${shapes[0]?.label} and the ${unknown}-axis`;
-  const meeting = isIdentity ? 'They coincide wherever the equation is true' : meetingAt(marks);
-  return graphOf([unknown, height], shapes, marks, `${opening}. ${meeting}.`);
-}
-
-function shapeOf(equation: Relation, [across, up]: readonly [string, string]): Shape {
-  const unknown = involves(equation, up) ? up : across;
-  const { roots } = solveEquation(equation, contextFor(equation, unknown, NO_TASK));
-  const [left, right] = equation.sides as [Expression, Expression];
-  const isOnCurve = (root: Expression): Plot => {
-    const [height, first, second] = [
-      root,
-      substitute(left, { [up]: root }),
-      substitute(right, { [up]: root }),
-    ].map(plotOf) as [Plot, Plot, Plot];
-    // Squaring, on the way to the height, may have added a branch that the equation does not have.
-    return (x) =>
-      Math.abs(first(x) - second(x)) <= 1e-6 * (1 + Math.abs(first(x)) + Math.abs(x)) ? height(x) : NaN;
-  };
-  return {
-    label: print(equation),
-    plots: unknown === up ? roots.map(isOnCurve) : [],
-    uprights: unknown === up ? [] : roots.map(toNumber),
-  };
+  const meeting = isIdentity ? 'They coincide wherever the equation is true' : meetingAt(marks.length);
+  return viewOf({
+    names: [unknown, up],
+    shapes,
+    asymptotes: [],
+    marks,
+    description: `${opening}. ${meeting}.`,
+  });
 }
 
 /** One or two equations in two letters, each as a curve, with the points that they share. */
 export function graphOfEquations(
   equations: readonly Relation[],
-  points: readonly (readonly [Expression, Expression])[],
+  points: readonly Pair[],
   isEndless: boolean,
 ): Graph | null {
   const [across = 'x', up = 'y'] = variablesOf(compound('lines', equations));
-  const marks = points.map(([x, y]) => ({
-    x: toNumber(x),
-    y: toNumber(y),
-    label: `(${shortLabel(x)}, ${shortLabel(y)})`,
-  }));
-  const meeting = isEndless ? 'They are the same, so every point on them is a solution' : meetingAt(marks);
-  const description =
-    equations.length === 1 ? 'The graph of the equation.' : `The graphs of the equations. ${meeting}.`;
+  const meeting = isEndless
+    ? 'They are the same, so every point on them is a solution'
+    : meetingAt(points.length);
   return graphOf(
-    [across, up],
-    equations.map((equation) => shapeOf(equation, [across, up])),
-    marks,
-    description,
+    { curves: equations, marks: points.map((at) => ({ at, name: '' })), letters: [across, up] },
+    equations.length === 1 ? undefined : `The graphs of the equations. ${meeting}.`,
   );
 }

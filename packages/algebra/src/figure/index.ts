@@ -1,1 +1,1 @@
-export type { Axis, Curve, Figure, Graph, NumberLine, Point, Tick } from './types';
+export type { Axis, Curve, Figure, Graph, MarkedPoint, NumberLine, Point, Stretch, Tick } from './types';

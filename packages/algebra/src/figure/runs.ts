@@ -65,3 +65,39 @@ export function runsOf(plot: Plot, xAxis: Axis, yAxis: Axis, through: readonly n
   });
   return runs;
 }
+
+/** The region where `holds`, as narrow upright strips between the curves that bound it. */
+export function stripsOf(
+  holds: (x: number, y: number) => boolean,
+  edges: readonly Plot[],
+  xAxis: Axis,
+  yAxis: Axis,
+  through: readonly number[],
+): Point[][] {
+  const xs = [...samplesAcross(xAxis), ...through.filter((x) => x > xAxis.min && x < xAxis.max)].sort(
+    (a, b) => a - b,
+  );
+  const frame: Plot[] = [() => yAxis.min, () => yAxis.max];
+  return xs.slice(1).flatMap((right, place) => {
+    const left = xs[place] ?? right;
+    const middle = (left + right) / 2;
+    const heightOf = (edge: Plot, x: number): number =>
+      Math.max(yAxis.min, Math.min(yAxis.max, Number.isFinite(edge(x)) ? edge(x) : edge(middle)));
+    const rising = [...edges.filter((edge) => Number.isFinite(edge(middle))), ...frame].sort(
+      (a, b) => heightOf(a, middle) - heightOf(b, middle),
+    );
+    return rising.slice(1).flatMap((top, level): Point[][] => {
+      const bottom = rising[level] ?? top;
+      const [low, high] = [heightOf(bottom, middle), heightOf(top, middle)];
+      const corners = [
+        [left, bottom],
+        [right, bottom],
+        [right, top],
+        [left, top],
+      ] as const;
+      return low < high && holds(middle, (low + high) / 2)
+        ? [corners.map(([x, edge]) => ({ x, y: heightOf(edge, x) }))]
+        : [];
+    });
+  });
+}

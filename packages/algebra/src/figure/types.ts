@@ -9,10 +9,13 @@ export interface Tick {
   readonly label: string;
 }
 
-export interface Axis {
-  readonly name: string;
+export interface Stretch {
   readonly min: number;
   readonly max: number;
+}
+
+export interface Axis extends Stretch {
+  readonly name: string;
   readonly ticks: readonly Tick[];
 }
 
@@ -21,6 +24,19 @@ export interface Curve {
   readonly label: string;
   /** Unbroken runs of points, all inside the axes. A gap or an asymptote starts a new run. */
   readonly runs: readonly (readonly Point[])[];
+  /** The edge of a strict inequality, which is no part of the region. */
+  readonly isDashed: boolean;
+  /** For tracing and a table of values: none where it has no point, and two for a circle. */
+  heightsAt(x: number): number[];
+}
+
+export interface MarkedPoint extends Point {
+  /** Maths text: "(2, -1)". */
+  readonly label: string;
+  /** What it is, "vertex", or '' for a solution. */
+  readonly name: string;
+  /** A hole, or an end that is left out. */
+  readonly isOpen: boolean;
 }
 
 export interface Graph {
@@ -28,8 +44,14 @@ export interface Graph {
   readonly xAxis: Axis;
   readonly yAxis: Axis;
   readonly curves: readonly Curve[];
-  /** The solutions. */
-  readonly marks: readonly (Point & { readonly label: string })[];
+  readonly asymptotes: readonly Curve[];
+  readonly marks: readonly MarkedPoint[];
+  /** Polygons that together cover the shaded region. */
+  readonly shade: readonly (readonly Point[])[];
+  /** A circle looks round only where both axes have one scale. */
+  readonly needsEqualScales: boolean;
+  /** The same graph over other stretches of its axes, for panning and zooming. */
+  over(across: Stretch, up: Stretch): Graph;
   /** What the figure shows, for a caption and a screen reader. */
   readonly description: string;
 }

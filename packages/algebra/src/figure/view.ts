@@ -1,0 +1,119 @@
+import { axisAround, axisOver } from './axis';
+import type { Plot } from './plotter';
+import { runsOf, samplesAcross, stripsOf } from './runs';
+import type { Shape } from './shapes';
+import type { Axis, Curve, Graph, MarkedPoint, Point } from './types';
+
+/** What a graph shows, before its axes are chosen. */
+export interface Scene {
+  readonly names: readonly [across: string, up: string];
+  readonly shapes: readonly Shape[];
+  readonly asymptotes: readonly Shape[];
+  readonly marks: readonly MarkedPoint[];
+  readonly description: string;
+}
+
+const USUAL_VIEW = [-3, 3];
+
+/** With no solution to show, the view goes to where two curves come closest. */
+function closestApproach([first, second]: readonly Plot[]): number[] {
+  const gap = (x: number): number => Math.abs((first?.(x) ?? 0) - (second?.(x) ?? 0)) + Math.abs(x) / 1000;
+  const xs = samplesAcross({ min: -30, max: 30 }).filter((x) => Number.isFinite(gap(x)));
+  const best = xs.reduce((found, x) => (gap(x) < gap(found) ? x : found), xs[0] ?? 0);
+  return USUAL_VIEW.map((offset) => offset + (Math.abs(best) < 25 ? best : 0));
+}
+
+/** The heights worth showing: all but the extremes, which run away beside asymptotes and at the ends. */
+function usualHeights(plots: readonly Plot[], xs: readonly number[]): number[] {
+  return plots.flatMap((plot) => {
+    const ys = xs
+      .map((x) => plot(x))
+      .filter(Number.isFinite)
+      .sort((a, b) => a - b);
+    const [low, high] = [ys[Math.floor(ys.length * 0.15)], ys[Math.floor(ys.length * 0.85)]];
+    if (low === undefined || high === undefined) return [];
+    return ys.filter((y) => y >= low - (high - low) / 10 && y <= high + (high - low) / 10);
+  });
+}
+
+function placesOf({ marks, shapes, asymptotes }: Scene): number[] {
+  return [...marks.map(({ x }) => x), ...[...shapes, ...asymptotes].flatMap(({ uprights }) => uprights)];
+}
+
+function drawn(scene: Scene, xAxis: Axis, yAxis: Axis): Graph {
+  const { shapes, marks, description } = scene;
+  const places = placesOf(scene);
+  const curveOf = ({ label, plots, uprights, isDashed }: Shape): Curve => ({
+    label,
+    isDashed,
+    runs: [
+      ...plots.flatMap((plot) =>
+        runsOf(
+          plot,
+          xAxis,
+          yAxis,
+          places.filter((x) => x > xAxis.min && x < xAxis.max),
+        ),
+      ),
+      ...uprights
+        .filter((x) => x >= xAxis.min && x <= xAxis.max)
+        .map((x): Point[] => [
+          { x, y: yAxis.min },
+          { x, y: yAxis.max },
+        ]),
+    ],
+    heightsAt: (x) => plots.map((plot) => plot(x)).filter(Number.isFinite),
+  });
+  const tests = shapes.flatMap(({ holds }) => holds ?? []);
+  const isInside = (x: number, y: number): boolean => tests.every((holds) => holds(x, y));
+  return {
+    kind: 'graph',
+    xAxis,
+    yAxis,
+    curves: shapes.map(curveOf),
+    asymptotes: scene.asymptotes.map(curveOf),
+    marks,
+    shade:
+      tests.length > 0
+        ? stripsOf(
+            isInside,
+            shapes.flatMap(({ plots }) => plots),
+            xAxis,
+            yAxis,
+            places,
+          )
+        : [],
+    needsEqualScales: shapes.some(({ plots }) => plots.length > 1),
+    description,
+    over: (across, up) => drawn(scene, axisOver(xAxis.name, across), axisOver(yAxis.name, up)),
+  };
+}
+
+/** The ends of a closed curve, which its marks may not reach. */
+function extentOf({ plots: [first, second] }: Shape, around: number): number[] {
+  if (!first || !second) return [];
+  const xs = samplesAcross({ min: around - 30, max: around + 30 }).filter((x) => Number.isFinite(first(x)));
+  return xs.length > 0 && xs.length < 60 ? [Math.min(...xs), Math.max(...xs)] : [];
+}
+
+/** The scene on axes that show its marks, or null where nothing of it can be drawn. */
+export function viewOf(scene: Scene): Graph | null {
+  const { names, shapes, marks } = scene;
+  const plots = shapes.flatMap((shape) => shape.plots);
+  const places = placesOf(scene);
+  if (![...places, ...marks.map(({ y }) => y)].every(Number.isFinite)) return null;
+  const fixed = [...places, ...shapes.flatMap((shape) => extentOf(shape, places[0] ?? 0))];
+  const xAxis = axisAround(names[0], marks.length > 0 ? fixed : [...fixed, ...closestApproach(plots)], 0.45);
+  // Between several roots, the dips would look flat beside the steep ends.
+  const isWavy = marks.length > 1 && shapes.length === 1 && scene.asymptotes.length === 0;
+  const sampled = samplesAcross(isWavy ? { min: Math.min(...fixed), max: Math.max(...fixed) } : xAxis);
+  const heights = [
+    ...(shapes.length === 1 ? [0] : []),
+    ...marks.map(({ y }) => y),
+    ...usualHeights(plots, sampled),
+  ];
+  const yAxis = axisAround(names[1], heights.length > 0 ? heights : USUAL_VIEW, isWavy ? 0.6 : 0.2);
+  if (xAxis.ticks.length === 0 || yAxis.ticks.length === 0) return null;
+  const graph = drawn(scene, xAxis, yAxis);
+  return shapes.length === 0 || graph.curves.some(({ runs }) => runs.length > 0) ? graph : null;
+}
