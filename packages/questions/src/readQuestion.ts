@@ -3,7 +3,7 @@ import { formASystem } from './grammar/lines';
 import { separateClaim, withoutSmallTalk } from './grammar/note';
 import { withoutFurniture } from './page/furniture';
 import { areOptions, hasMaths, type Itemised, itemsIn, sorted } from './page/items';
-import { labelReadings, withoutLabel } from './page/labels';
+import { labelReadings, withoutLabel, withoutLabels } from './page/labels';
 import { workingIn } from './page/working';
 import type { Question, Reading } from './question';
 import { declined, readStem } from './readStem';
@@ -62,7 +62,7 @@ function readPage(text: string, note: string): Reading {
   if (itemised && !isToCheck) return readItems(itemised, note);
   const readings = labelReadings(text);
   if (readings.length > 0) return { kind: 'ambiguous', readings };
-  const unlabelled = isToCheck ? text.split('\n').map(withoutLabel).join('\n') : withoutLabel(text);
+  const unlabelled = isToCheck ? text.split('\n').map(withoutLabel).join('\n') : withoutLabels(text);
   const page = workingIn(unlabelled, isToCheck);
   const problem = page && readStem(page.problem, note);
   if (page && problem?.kind === 'question')

@@ -73,7 +73,7 @@ export function areOptions({ stem, items }: Itemised): boolean {
     items.some(({ text }) => new RegExp(`^(?:${VERB})\\b`, 'i').test(text)) ||
     items.every(({ text }) => /^\(?[fgh][^=]*\)$/.test(text));
   if (
-    items.length < 3 ||
+    items.length < (/\bwhich\b|\?$/i.test(stem) ? 2 : 3) ||
     items.length > 5 ||
     isTasks ||
     !/^\(?[1aA①ⓐ]\b|^[①ⓐ]/.test(sorted(items)[0]?.label ?? '')

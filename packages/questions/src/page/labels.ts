@@ -18,6 +18,13 @@ export function withoutLabel(line: string): string {
   return label === '' ? line : withoutLabel(line.slice(label.length));
 }
 
+/** Also where the label stands after the instruction: "Simplify: (iii) (√5 + √2)²". */
+export function withoutLabels(text: string): string {
+  const [, instruction = '', rest = ''] =
+    /^([^\d=()]*[a-z]{2}(?:[.:] ?\n?|\n))([^]*)$/i.exec(withoutLabel(text)) ?? [];
+  return instruction === '' ? withoutLabel(text) : instruction + withoutLabel(rest);
+}
+
 /** "(4) (x + 1)" with the 4 as a label, and as a factor. Empty for any other text. */
 export function labelReadings(text: string): string[] {
   const [, factor, rest = ''] = /^\((\d+)\) (\([^\n]*)$/.exec(text) ?? [];

@@ -6,6 +6,7 @@ import {
   number,
   parse,
   type ParseOptions,
+  print,
   type Statement,
   variable,
 } from '@algebra-photo-solver/notation';
@@ -146,7 +147,9 @@ export function tokensOf(texts: readonly (readonly Piece[])[], all: string): Tok
     const read = parsed.ok
       ? { tree: parsed.tree, sort: sortOf(parsed.tree) }
       : { tree: number(0), sort: 'other' as const, fault: parsed.fault };
-    return [{ ...piece, kind: 'maths', text, ...read }];
+    // 0.1(6) recurs only by the words beside it, so its text must say so itself.
+    const shown = options.recurring && parsed.ok ? print(parsed.tree) : text;
+    return [{ ...piece, kind: 'maths', text: shown, ...read }];
   };
   return texts.map((pieces) => withJoinedCases(pieces.flatMap(tokensFor)));
 }
