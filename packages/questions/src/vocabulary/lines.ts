@@ -1,3 +1,102 @@
-import type { Vocabulary } from './entry';
+import { fact, noun, property, task, type Vocabulary } from './entry';
 
-export const LINES = {} satisfies Vocabulary;
+const SLOPE = '(?:slopes?|gradients?)';
+const CENTRE = 'cent(?:er|re)';
+const MIDPOINT = 'mid ?points?';
+const CROSSES = '(?:cross(?:es|ing)?|cuts?|cutting|meets?|intersects?|intersecting)';
+const SEGMENT = '(?:the |a )?(?:straight )?(?:line segment|line|segment|join|interval)';
+const JOINING =
+  '(?:joining|connecting|between|from|of|(?:passing |that passes )?through|with end ?points|whose end ?points are)';
+/** Two points, and the words that make a segment of them. */
+const ENDS = `(?:${SEGMENT} ${JOINING} )?(?:the )?(?:points? )?{point} (?:and|to|,) {point}`;
+const OR = '(?:, or|,|or)';
+
+/** Points, lines and circles in the coordinate plane. */
+export const LINES = {
+  line: noun(
+    '(?:straight )?lines?(?: {letter}(?! [,.] {point})| {call}| {number}(?= \\.))?',
+    '(?:line )?segments?|join(?:s|ing)?(?= of| the| {point})|connecting|end ?points?|between(?= (?:the|each|{spelled}|{point}))',
+    `from(?= (?:the )?(?:point )?{point})|${SLOPE} formula|point ${SLOPE} formula|(?:distance|${MIDPOINT}|section) formula`,
+  ),
+  plane: noun(
+    '(?:on |in )?(?:the |a )?(?:same )?(?:(?:rectangular|cartesian|coordinate|xy|{expression}) (?:coordinate )?(?:plane|system|grid)|set of axes|axes|grid)',
+    '(?:is|are|when) (?:graphed|drawn|plotted)|without (?:graphing|drawing|plotting)|by plotting points|(?:a )?table of values',
+  ),
+  /** A point or a number belongs to a graph or an equation. */
+  liesOn: noun(
+    'l(?:ies?|ying) on|on(?= (?:the |a |this |its )?(?:straight )?(?:graph|line|curve|circle|parabola))|satisf(?:y|ies|ying)',
+  ),
+  /** Its value is the point, the number or the x = 3 that fits. */
+  isRoot: fact(
+    '(?:{point}|{assignment}|{number}) (?:is|be) (?:an?|{spelled}(?: of the)?) (?:solution|root|zero)e?s?(?: of| to| for)?',
+  ),
+  slope: property(SLOPE, ['number'], 'Slope'),
+  /** Two points, then the slope between them. */
+  slopeIs: fact(`${SLOPE} of ${ENDS} (?:is|equals|be) {expression}`),
+  verticalLine: fact(
+    `vertical(?= line)|(?:is|be) vertical|(?:undefined|no) ${SLOPE}|(?:${SLOPE}|{letter}) (?:is )?undefined`,
+  ),
+  horizontalLine: fact(`horizontal(?= line)|(?:is|be) horizontal|zero ${SLOPE}`),
+  xIntercept: property('(?:[xt]|horizontal) intercepts?', ['number', 'point', 'list'], 'x-intercept'),
+  yIntercept: property('(?:y|vertical) intercepts?', ['number', 'point'], 'y-intercept'),
+  intercepts: property('intercepts?'),
+  /** Its words say which axis, or that both are meant. */
+  crossesAxis: task(`${CROSSES} the (?:[xy] axis|(?:coordinate )?axes)`),
+  crossesAxisAt: fact(`${CROSSES} the [xy] axis at (?:the point )?(?:{point}|{number})`),
+  xAxis: fact('x axis'),
+  yAxis: fact('y axis'),
+  origin: fact('(?:(?:pass(?:es|ing)? |go(?:es|ing) )?through (?:the )?)?origin'),
+  slopeInterceptForm: task(`${SLOPE} (?:y )?intercept (?:form|equation)`),
+  pointSlopeForm: task(`point ${SLOPE} (?:form|equation)`),
+  generalForm: fact('general form'),
+  /** "where a, b and c are integers" */
+  wholeCoefficients: noun('(?:with )?(?:integer|integral|whole number) coefficients'),
+  parallel: fact('parallel'),
+  perpendicular: fact('perpendicular|at right angles'),
+  parallelOrPerpendicular: task(
+    `(?:parallel ${OR} perpendicular|perpendicular ${OR} parallel)(?: ${OR} neither(?: parallel nor perpendicular)?)?`,
+  ),
+  perpendicularBisector: property('(?:perpendicular|right) bisector'),
+  tangentLine: fact('tangent(?: line)?(?= to| at)|touch(?:es|ing)?'),
+  intersection: property('(?:points? of )?intersections?(?: points?)?', [], 'Intersection'),
+  linesMeet: task('intersects?|meets?|cross(?:es)?(?! multipl)'),
+  quadrant: property('quadrants?(?: or (?:on which )?axis)?(?: in which)?'),
+  located: noun('located|lies?(?: in(?= \\.|$))?'),
+  /** Its value is an ordinal, a digit, or a Roman numeral read as letters. */
+  inQuadrant: fact('in quadrant (?:{expression}|i)|in the {ordinal} quadrant'),
+  distance: property(
+    ['distance(?: between)?|how far apart', `length(?= of (?:${SEGMENT}|{expression}))`],
+    ['number'],
+  ),
+  /** Two points, then the distance between them. */
+  distanceIs: fact(`(?:distance (?:between|from)|length of) ${ENDS} (?:is|equals|be) {number}`),
+  units: noun('(?<={number} )units?(?= \\.|$| ,| and)'),
+  equidistant: fact('equidistant(?: from)?'),
+  collinear: fact('coll?inear|(?:lie )?on (?:the same|a) (?:straight )?line(?= \\.|$)'),
+  midpoint: property(MIDPOINT, [], 'Midpoint'),
+  /** The midpoint is the last of its values. */
+  midpointIs: fact(
+    `${MIDPOINT}(?: of (?:${SEGMENT} )?{expression}| of ${SEGMENT}| of ${ENDS})?(?: is| at| is at| has coordinates)? {point}`,
+    `{point} is the ${MIDPOINT}`,
+  ),
+  otherEndpoint: task('(?:other|missing|second) end(?: ?point)?'),
+  oneEndpoint: noun('{spelled} end(?: ?point)?'),
+  /** Two points and a ratio. */
+  section: task(
+    `divid(?:es|ing) ${ENDS} (?:internally )?in (?:the |a )?ratio (?:of )?{ratio}(?: internally)?`,
+  ),
+  /** The dividing point if it is no axis, then the two ends. */
+  sectionRatio: task(
+    `(?:ratio in which|in what ratio does) (?:the )?(?:(?:point )?{point}|[xy] axis) divides? ${ENDS}`,
+    `ratio in which ${ENDS} is divided by (?:the )?[xy] axis`,
+  ),
+  trisection: task('points of trisection'),
+  circle: noun('circles?'),
+  centre: property(`${CENTRE}(?:d|ed)?`, ['point'], 'Center'),
+  centreAtOrigin: fact(`${CENTRE}(?:d|ed)? (?:is )?(?:at )?(?:the )?origin`),
+  radius: property('radius', ['number']),
+  diameter: property('diameter', ['number']),
+  diameterEnds: fact(
+    '(?:end ?points|ends|extremities) of (?:a|the|its|whose) diameter|diameter (?:has |with |having )(?:the )?(?:given )?end ?points',
+  ),
+} satisfies Vocabulary;

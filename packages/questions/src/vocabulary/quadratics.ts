@@ -1,3 +1,83 @@
-import type { Vocabulary } from './entry';
+import { fact, noun, property, task, type Vocabulary } from './entry';
 
-export const QUADRATICS = {} satisfies Vocabulary;
+const ROOTS = '(?:roots?|solutions?|zeros?|zeroes)';
+const OF_ROOTS = `of (?:the |its |whose )?(?:two )?${ROOTS}`;
+const HAS = '(?<=(?:has|have|having|with) )';
+const MOST = 'max(?:imum)?';
+const LEAST = 'min(?:imum)?';
+const UP = 'up(?:wards?)?';
+const DOWN = 'down(?:wards?)?';
+
+/** "The roots of … are equal" */
+function rootsAre(kind: string): string {
+  return `(?:are|be) (?:${kind})(?! to)(?<=${ROOTS} [^.]*)`;
+}
+
+/** Parabolas, and what the coefficients of a quadratic say about its roots. */
+export const QUADRATICS = {
+  parabola: noun('parabolas?'),
+  vertex: property(
+    `vertex|(?:(?:${MOST}|${LEAST}) )?(?:turning|stationary) point|(?:${MOST}|${LEAST}|highest|lowest) point`,
+    ['point'],
+    'Vertex',
+  ),
+  axisOfSymmetry: property('(?:axis|line) of symmetry', ['assignment'], 'Axis of symmetry'),
+  opening: {
+    role: 'task',
+    label: 'Direction',
+    says: [
+      `(?:opens?|opening|concave|faces?) (?:${UP} or (?:concave )?${DOWN}|${DOWN} or ${UP})`,
+      'direction (?:of opening|in which)|(?:which|what) (?:way|direction)(?: does)?|concavity',
+    ],
+  },
+  opensUp: fact(`(?:opens?|opening|concave) ${UP}`),
+  opensDown: fact(`(?:opens?|opening|concave) ${DOWN}`),
+  opens: noun('opens?'),
+  vertexForm: task('vertex form|completed square form'),
+  maximum: property(`${MOST}(?: values?)?|(?:greatest|largest) (?:possible )?value`, ['number']),
+  minimum: property(`${LEAST}(?: values?)?|(?:least|smallest) (?:possible )?value`, ['number']),
+  extremum: task(`(?:${MOST} or (?:an? |the )?${LEAST}|${LEAST} or (?:an? |the )?${MOST})(?: values?)?`),
+  /** "and the value of x at which it occurs" */
+  whereItOccurs: task('(?:where|(?:value of {letter} )?(?:at|for) which) (?:it|this) occurs'),
+  focus: property('focus', ['point']),
+  directrix: property('directrix', ['assignment']),
+  discriminant: property('discriminant', ['number']),
+  natureOfRoots: {
+    role: 'task',
+    label: 'Roots',
+    says: [
+      `(?:(?:number|nature|types?|kinds?)(?: and (?:the )?(?:nature|types?|kinds?))?) of (?:the |its )?(?:distinct )?(?:real )?${ROOTS}`,
+      `how many (?:distinct )?(?:real )?${ROOTS}|(?:describe|classify) the ${ROOTS}`,
+    ],
+  },
+  withoutSolving: noun(
+    "(?:do not|don't) solve|without (?:actually )?solving|comment(?: on)?|discuss|predict",
+  ),
+  sumOfRoots: property(`sum ${OF_ROOTS}`, ['number'], 'Sum'),
+  productOfRoots: property(`product ${OF_ROOTS}`, ['number'], 'Product'),
+  sumAndProduct: property(`sum and (?:the )?product ${OF_ROOTS}`, ['number', 'list']),
+  /** "α and β are the zeros of": its values are the two letters. */
+  namedRoots: fact(
+    `{letter} (?:and|,) {letter} (?:are|be) (?:the )?${ROOTS}`,
+    `${HAS}${ROOTS} {letter} and {letter}`,
+  ),
+  equalRoots: fact(
+    `(?:{spelled} )?(?:real (?:and )?)?(?:equal|repeated|double|coincident) (?:real )?${ROOTS}`,
+    rootsAre('(?:real and )?equal'),
+  ),
+  distinctRoots: fact(
+    `${HAS}(?:{spelled} )?(?:real (?:and |, )?)?(?:distinct|different|unequal) (?:(?:and |, )?real )?${ROOTS}`,
+    rootsAre('real and (?:distinct|different|unequal)'),
+  ),
+  /** Its value is how many. */
+  rootCount: fact(`${HAS}(?:exactly |only |just )?{count} (?:real )?${ROOTS}(?! of| at| is)`),
+  realRoots: fact(`${HAS}real ${ROOTS}`, rootsAre('real')),
+  noRoots: fact(`no (?:real )?${ROOTS}|(?:is|are|be) inconsistent`, rootsAre('imaginary|not real|non real')),
+  uniqueSolution: fact('unique solution'),
+  infinitelyMany: fact('(?:infinitely many|infinite(?: number of)?) solutions|coincident(?: lines)?'),
+  /** "where k is a constant" */
+  constant: noun(
+    '(?:where )?{letters} (?:is|are) (?:an? )?(?:real )?constants?(?: to be (?:found|determined))?|constant(?= {letter})',
+    '(?:range|set) of (?:possible )?values(?= of {letter}| for {letter})',
+  ),
+} satisfies Vocabulary;
