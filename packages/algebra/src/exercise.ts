@@ -1,12 +1,11 @@
 import type { Statement } from '@algebra-photo-solver/notation';
 import { labelOf, type Phrase, type Question } from '@algebra-photo-solver/questions';
-import type { Answer, Worked } from './answers/answer';
-import { allOf } from './check/undecided';
+import type { Worked } from './answers/answer';
 import { Decline } from './core/decline';
 import { withinBudget } from './core/limits';
-import { type PrintedStep, printStep } from './steps/printStep';
 import { TOPICS } from './topics';
 import { Givens, leftOver } from './topics/givens';
+import { together } from './topics/together';
 import type { Exercise } from './topics/topic';
 
 /** No topic takes the question, or none takes all of it. It may still be a story. */
@@ -53,57 +52,6 @@ function firstThatWorks([first, ...others]: readonly [Exercise, ...Exercise[]]):
     if (!(error instanceof Decline) || error.reason !== 'unsupported') throw error;
     return firstThatWorks([second, ...rest]);
   }
-}
-
-function isSameStep(a: PrintedStep, b: PrintedStep): boolean {
-  return a.math === b.math && a.explanation === b.explanation;
-}
-
-function workParts(exercises: readonly Exercise[]): Worked {
-  const worked = exercises.map((exercise) => exercise.work());
-  const steps = worked.flatMap((each) => each.steps);
-  const printed = steps.map(printStep);
-  const titles = [...new Set(worked.map(({ title }) => title))];
-  return {
-    title: titles.length > 2 ? 'Several parts' : titles.join('; '),
-    // Parts often start alike, as when each needs the line solved for y.
-    steps: steps.filter(
-      (_, place) => printed.findIndex((other) => isSameStep(other, printed[place] as PrintedStep)) === place,
-    ),
-    answer: {
-      kind: 'parts',
-      parts: worked.flatMap(({ answer }, place) =>
-        answer.kind === 'parts' ? answer.parts : { label: exercises[place]?.label ?? '', answer },
-      ),
-    },
-  };
-}
-
-/** Each exercise's share of an answer to them all. */
-function sharesOf(exercises: readonly Exercise[], whole: Answer): Answer[] | null {
-  const parts = whole.kind === 'parts' ? [...whole.parts] : [];
-  const shares = exercises.flatMap((exercise): Answer[] => {
-    const own = exercise.work().answer;
-    if (own.kind === 'parts') return [{ kind: 'parts', parts: parts.splice(0, own.parts.length) }];
-    return parts.splice(0, 1).map(({ answer }) => answer);
-  });
-  return shares.length === exercises.length && parts.length === 0 ? shares : null;
-}
-
-function together(exercises: readonly [Exercise, ...Exercise[]]): Exercise {
-  const [first] = exercises;
-  return {
-    type: first.type,
-    work: () => workParts(exercises),
-    check(answer) {
-      const verdicts = sharesOf(exercises, answer)?.map(
-        (share, place) => exercises[place]?.check(share) ?? 'unknown',
-      );
-      return verdicts ? allOf(verdicts) : 'unknown';
-    },
-    draw: () => exercises.map((exercise) => exercise.draw?.(exercise.work().answer)).find(Boolean) ?? null,
-    alternatives: () => first.alternatives?.(first.work().answer) ?? [],
-  };
 }
 
 /** The one exercise that answers all that a question asks, from all that it gives. Throws `Decline`. */

@@ -19,8 +19,9 @@ export interface Meaning {
 /**
  * Where the sentence stands: after "find" it is `requesting`, and once it has named something it is `asking`.
  * After "with" or "if" it is `telling`, and after "the domain of" it is `describing` what that is asked of.
+ * After "given" or "use" it is `announcing`: a property may be named whose value comes elsewhere.
  */
-type Mood = 'plain' | 'requesting' | 'asking' | 'telling' | 'describing';
+type Mood = 'plain' | 'requesting' | 'asking' | 'telling' | 'announcing' | 'describing';
 
 function hasRole<Role extends Said['entry']['role']>(
   part: Part | undefined,
@@ -75,6 +76,15 @@ function statedValue(
   return stated;
 }
 
+function toldBy(words: string, mood: Mood, rest: readonly Part[]): Mood {
+  if (words === 'given' && mood === 'requesting') return mood;
+  // "where the first term and the common ratio are given"
+  const end = rest.findIndex(({ kind }) => kind === 'stop');
+  const last = rest[(end < 0 ? rest.length : end) - 1];
+  const isPromised = last?.kind === 'phrase' && last.words === 'given';
+  return isPromised || /^(?:given|use|using)$/.test(words) ? 'announcing' : 'telling';
+}
+
 function phraseFrom({ term, values, said }: Said): Phrase {
   return { term, values, said };
 }
@@ -93,7 +103,7 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
       meaning.asks.push(
         ...itemsOf(maths.tree).map((tree): Phrase => ({ term: 'value', values: [tree], said: maths.text })),
       );
-    } else if (maths.sort === 'assignment' && (isNote || mood === 'telling')) {
+    } else if (maths.sort === 'assignment' && (isNote || mood === 'telling' || mood === 'announcing')) {
       meaning.facts.push({ term: 'assigned', values: [maths.tree], said: maths.text });
     } else {
       meaning.givens.push(maths);
@@ -105,9 +115,8 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
     const stated = isAsked ? null : statedValue(parts, place, slots);
     stated?.used.forEach((each) => used.add(each));
     if (stated) meaning.facts.push({ ...phraseFrom(part), values: [...part.values, ...stated.values] });
-    else if (mood === 'describing') meaning.facts.push(phraseFrom(part));
-    // "with the given slope" only announces a value that comes elsewhere.
-    else if (mood !== 'telling') meaning.asks.push(phraseFrom(part));
+    else if (mood === 'describing' || mood === 'telling') meaning.facts.push(phraseFrom(part));
+    else if (mood !== 'announcing') meaning.asks.push(phraseFrom(part));
     if (isAsked) mood = 'asking';
   };
 
@@ -119,8 +128,7 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
     if (part.kind !== 'phrase') return;
     const { entry } = part;
     if (entry.role === 'request') mood = 'requesting';
-    else if (entry.role === 'telling')
-      mood = part.words === 'given' && mood === 'requesting' ? mood : 'telling';
+    else if (entry.role === 'telling') mood = toldBy(part.words, mood, parts.slice(place + 1));
     else if (entry.role === 'of' && mood === 'asking') mood = 'describing';
     else if (entry.role === 'filler' && part.words === 'then') mood = 'plain';
     else if (entry.role === 'filler' && part.words === 'and' && mood === 'describing') mood = 'asking';

@@ -10,7 +10,7 @@ export const COMMON = {
   /** "Find the equation of", "write a formula for". */
   equationOf: property(
     [
-      '(?<=(?:find|write|determine|give|is|state|obtain|down|of) (?:an?|the|its) )(?:equation|formula)',
+      '(?<=(?:find|write|determine|give|is|what.s|state|obtain|down|of) (?:an?|the|its) (?:linear |quadratic |polynomial |standard )?)(?:equation|formula)',
       '(?<=which )equation',
     ],
     [],

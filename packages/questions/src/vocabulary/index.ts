@@ -6,13 +6,13 @@ import type { Entry } from './entry';
 import { FUNCTIONS } from './functions';
 import { LINES } from './lines';
 import { LOGARITHMS } from './logarithms';
+import { Matcher } from './matcher';
 import { NUMBERS } from './numbers';
 import { POLYNOMIALS } from './polynomials';
 import { QUADRATICS } from './quadratics';
 import { REGIONS } from './regions';
 import { SENTENCE } from './sentence';
 import { SEQUENCES } from './sequences';
-import { compiled } from './slots';
 import { TRIGONOMETRY } from './trigonometry';
 
 /** Between matches of one length the earlier wins, so the general words come last. */
@@ -42,20 +42,11 @@ export function entryOf(term: Term): Entry {
   return ENTRIES[term];
 }
 
-let patterns: (readonly [Term, RegExp])[] | undefined;
+const matcher = new Matcher(ENTRIES);
 
 /** The term with the longest match at a place in the words, and where that match ends. */
 export function termAt(words: string, start: number): { term: Term; end: number } | null {
-  patterns ??= Object.entries(ENTRIES).flatMap(([term, { says }]) =>
-    says.map((pattern) => [term as Term, compiled(pattern)] as const),
-  );
-  let found: { term: Term; end: number } | null = null;
-  for (const [term, pattern] of patterns) {
-    pattern.lastIndex = start;
-    if (pattern.test(words) && pattern.lastIndex > (found?.end ?? start))
-      found = { term, end: pattern.lastIndex };
-  }
-  return found;
+  return matcher.longestAt(words, start);
 }
 
 export function isKnownWord(word: string): boolean {

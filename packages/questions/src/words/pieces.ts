@@ -105,7 +105,7 @@ function split(
 function clausePieces(clause: string, from: number, endsAside: boolean): Piece[] {
   const isList =
     /(?:\.\.|…)/.test(clause) ||
-    !(RELATION.test(clause) || /\([^()]*,[^()]*\) ?,/.test(clause.replace(/[a-zC]\(/g, '[')));
+    !(RELATION.test(clause) || /\([^()]*,[^()]*\) ?,/.test(clause.replace(/[a-z]\(/g, '[')));
   const commas = cutsIn(clause, (at) => {
     const [before, after] = [clause.slice(0, at), clause.slice(at + 1)];
     if (clause[at] !== ',') return false;

@@ -93,9 +93,17 @@ function optionsFor(all: string, maths: readonly string[]): ParseOptions {
   };
 }
 
-/** The name of a listed sequence, and a currency sign, say nothing about the numbers. */
-function parsable(text: string): string {
-  return text.replace(/^[a-z](?:_n)? ?= ?(?=\{[^=<>≤≥]*,)/i, '').replace(/[$£€₹]/g, '');
+const POINT_NAME =
+  /^(?:[A-Z] ?=?|\([a-z], ?[a-z]\) ?=) ?(?=\((?:[^(),]|\([^()]*\))*,(?:[^()]|\([^()]*\))*\)$)/;
+/** Where these are spoken of, C(6, 2) is a point and no count of choices. */
+const OF_POINTS = /point|line|distance|slope|gradient|cent(?:er|re)|circle|segment|vert/i;
+
+/** The name of a point or a listed sequence, and a currency sign, say nothing about the numbers. */
+function parsable(text: string, all: string): string {
+  const isCount = /^[CP]\(\w+, ?\w+\)$/.test(text) && !OF_POINTS.test(all);
+  return (isCount ? text : text.replace(POINT_NAME, ''))
+    .replace(/^[a-z](?:_n)? ?= ?(?=\{[^=<>≤≥]*,)/i, '')
+    .replace(/[$£€₹]/g, '');
 }
 
 /** "x < 1 or x > 3" is one statement, where "x = 1 and y = 3" is two. */
@@ -137,13 +145,13 @@ export function tokensOf(texts: readonly (readonly Piece[])[], all: string): Tok
   const fold = caseFolder(maths.map(({ text }) => text).join(';'));
   const options = optionsFor(
     all,
-    maths.map((piece) => parsable(fold(piece))),
+    maths.map((piece) => parsable(fold(piece), all)),
   );
   const tokensFor = (piece: Piece): Token[] => {
     if (piece.kind !== 'maths')
       return piece.kind === 'word' ? wordTokens(piece) : [{ ...piece, kind: piece.kind }];
     const text = fold(piece);
-    const parsed = parse(parsable(text), options);
+    const parsed = parse(parsable(text, all), options);
     const read = parsed.ok
       ? { tree: parsed.tree, sort: sortOf(parsed.tree) }
       : { tree: number(0), sort: 'other' as const, fault: parsed.fault };
