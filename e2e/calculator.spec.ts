@@ -65,7 +65,7 @@ test('an error keeps the entry, marks the place and says why; a malformed entry 
 }) => {
   await press(page, '(1+2=');
   await expect(result(page)).toHaveText('Check parentheses');
-  await expect(page.getByTestId('at-fault')).toHaveCount(1);
+  await expect(page.getByTestId('at-fault')).toHaveCount(2);
   await press(page, ')÷0=');
   await expect(page.getByText('Division by zero', { exact: true })).toBeVisible();
   await expect(page.getByTestId('at-fault')).toHaveText('0');
@@ -88,6 +88,36 @@ test('taps and arrows move the cursor, and held keys clear and start a mixed num
   await button(page, 'fraction').click({ delay: 900 });
   await press(page, '1/4=');
   await expect(result(page)).toHaveText('2.25');
+});
+
+test('each box of the quadratic formula is mended by a tap and by the arrows', async ({ page }) => {
+  await press(page, '(-1+√(8^3-4×2×6))/9');
+  for (const [wrong, right] of ['17', '87', '32', '65', '94']) {
+    const digit = expression(page).getByText(wrong, { exact: true });
+    const { width, height } = (await digit.boundingBox())!;
+    await digit.click({ position: { x: width - 2, y: height / 2 } });
+    await press(page, `⌫${right}`);
+  }
+  await expect(result(page)).toHaveAccessibleName('Live result: minus 1');
+  await press(page, '⌫2 ←←←⌫6 ←←←←←←⌫2 ←←⌫8 ←←←⌫8 =');
+  await expect(result(page)).toHaveAccessibleName('Result: minus 2');
+});
+
+test('"2nd" lasts for one key, and an exact form stands beside the digits', async ({ page }) => {
+  await press(page, '⇧ asin .5)=');
+  await expect(result(page)).toHaveAccessibleName('Result: 30');
+  await press(page, '√8=');
+  await expect(result(page)).toHaveAccessibleName(/^Result: 2.828427125, exactly 2 times square root of 2/);
+  await press(page, '⇧');
+  await expectAccessible(page);
+  await press(page, '²=');
+  await expect(result(page)).toHaveAccessibleName('Result: 8');
+});
+
+test('a double tap on a bin deletes one row', async ({ page }) => {
+  await press(page, '1=2=3=');
+  await button(page, 'Delete 3').dblclick({ delay: 60 });
+  await expectTape(page, ['2 equals 2', '1 equals 1']);
 });
 
 test('a keyboard types, and a copied result pastes back exact', async ({ page }) => {
@@ -134,6 +164,11 @@ test('on a small screen the keypad stays put, with the cursor and the newest row
   expect(Math.min(before.width, before.height)).toBeGreaterThanOrEqual(44);
   await page.keyboard.type('123456789*987654321+1/(2+1/3)+2^3^2-55555');
   await expect(page.getByTestId('cursor')).toBeInViewport();
+  await press(page, 'C');
+  await page.keyboard.type('5÷0+123456+234567+345678+456789+567890=');
+  await expect(page.getByTestId('at-fault')).toBeInViewport({ ratio: 1 });
+  await press(page, 'C sin 179.9)=');
+  await expect(result(page)).toBeInViewport({ ratio: 1 });
   await press(page, 'C 1/2+1/3=');
   expect(await button(page, '7').boundingBox()).toEqual(before);
   await expect(button(page, /^1 over 2 plus 1 over 3/)).toBeInViewport({ ratio: 1 });

@@ -37,6 +37,10 @@ export function raiseToasts(top: number): () => void {
   return () => useToast.setState({ top: null });
 }
 
+export function isToastShowing(action: ToastAction): boolean {
+  return useToast.getState().toast?.action === action;
+}
+
 /** Says whether a toast with this button was showing. */
 export function pressToastAction(label: string): boolean {
   const action = useToast.getState().toast?.action;

@@ -1,26 +1,52 @@
-import type { Outcome } from '@algebra-photo-solver/calculator';
+import { rowOf, SLOTS, type Outcome, type Row, type StructureKind } from '@algebra-photo-solver/calculator';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { create } from 'zustand';
 import { showToast } from '../components/Toast';
-import { storedCollection } from './persistence';
+import { migration, storedCollection } from './persistence';
 
 const MAX_ROWS = 200;
 
+const angleSchema = z.enum(['deg', 'rad']);
+const rowSchema: z.ZodType<Row> = z.lazy(() =>
+  z.array(
+    z.union([
+      z.string(),
+      z.object({ decimal: z.string(), fraction: z.string(), input: z.string(), angle: angleSchema }),
+      z
+        .object({ kind: z.enum(Object.keys(SLOTS) as StructureKind[]), slots: z.array(rowSchema) })
+        .refine(({ kind, slots }) => slots.length === SLOTS[kind].length),
+    ]),
+  ),
+);
+
 const calcEntrySchema = z.object({
   id: z.string(),
+  /** The boxes as they were keyed, so that the row edits as it did then. */
+  entry: rowSchema,
   /** Earlier answers are written out in it, so it needs no other row. */
   expression: z.string(),
   /** As shown in decimal mode, or the error's text. */
   result: z.string(),
   fractionResult: z.string(),
-  angleMode: z.enum(['deg', 'rad']),
+  angleMode: angleSchema,
   createdAt: z.iso.datetime(),
 });
 
 export type CalcEntry = z.infer<typeof calcEntrySchema>;
 
-const stored = storedCollection({ key: 'tape', version: 1, schema: calcEntrySchema });
+export function hasValue({ result }: CalcEntry): boolean {
+  return /\d/.test(result);
+}
+
+const stored = storedCollection({
+  key: 'tape',
+  version: 2,
+  schema: calcEntrySchema,
+  migrations: {
+    1: migration({ expression: z.string() }, ({ expression }) => ({ entry: rowOf(expression) })),
+  },
+});
 
 interface TapeStore {
   /** Newest first. */
@@ -58,12 +84,13 @@ export const useTape = create<TapeStore>((set, get) => {
       await merge(await stored.readAll()).catch(warnUnsaved);
       set({ loaded: true });
     },
-    add({ expression, angle, calculation }) {
+    add({ row, expression, angle, calculation }) {
       // Later than the newest row even if the clock was put back, since the time is what orders the tape.
       const newest = get().rows[0];
       const time = Math.max(Date.now(), newest ? Date.parse(newest.createdAt) + 1 : 0);
       return save({
         id: randomUUID(),
+        entry: row,
         expression,
         result: calculation.decimal,
         fractionResult: calculation.fraction,

@@ -1,11 +1,13 @@
-import { calculate } from '@algebra-photo-solver/calculator';
+import { outcomeOf, rowOf } from '@algebra-photo-solver/calculator';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
+import { hideToast } from '../components/Toast';
 import { useCalculator } from '../stores/calculator';
 import { useSettings } from '../stores/settings';
 import { useTape } from '../stores/tape';
+import TAPE_V1 from './samples/tape-v1.json';
 import { openApp, settle } from './support/app';
 
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(async () => {}), ImpactFeedbackStyle: {} }));
@@ -26,7 +28,7 @@ async function press(...names: string[]) {
 }
 
 function addToTape(expression: string) {
-  return useTape.getState().add({ expression, angle: 'deg', calculation: calculate(expression, 'deg') });
+  return useTape.getState().add(outcomeOf(rowOf(expression), 'deg'));
 }
 
 test('keys buzz, and "=" announces the result and tapes it once', async () => {
@@ -68,6 +70,53 @@ test('a stored row opens, and a damaged one costs only itself', async () => {
   expect(useTape.getState().rows).toHaveLength(1);
   await press('sine of pi over 6, end sine, in radians, equals 0.5');
   expect(screen.getByLabelText('Live result: 0.5')).toBeOnTheScreen();
+});
+
+test('a tape stored by the first release opens whole, and each row gives its result again', async () => {
+  await AsyncStorage.multiSet(Object.entries(TAPE_V1));
+  await openCalculator();
+  const { rows } = useTape.getState();
+  const stored = Object.values(TAPE_V1).map((text) => JSON.parse(text).data);
+  expect(rows).toMatchObject(stored.sort((a, b) => b.createdAt.localeCompare(a.createdAt)));
+  for (const { entry, angleMode, result } of rows) {
+    expect(outcomeOf(entry, angleMode).calculation.decimal).toBe(result);
+  }
+});
+
+test('a row comes back from the device as it was keyed, and its result is Ans', async () => {
+  await openCalculator();
+  await press('1', 'fraction', '3', 'equals', 'times', '6', 'equals');
+  const { rows } = useTape.getState();
+  await act(async () => {
+    useTape.setState(useTape.getInitialState());
+    useCalculator.getState().reset();
+    await useTape.getState().load();
+  });
+  expect(useTape.getState().rows).toEqual(rows);
+  await press('second functions', 'previous answer', 'second functions', 'squared', 'equals');
+  expect(screen.getByLabelText('Result: 4')).toBeOnTheScreen();
+});
+
+test('Undo restores every row deleted while it shows, and no earlier one', async () => {
+  await openCalculator();
+  await press('1', 'equals', '2', 'equals', '3', 'equals');
+  await press('Delete 1');
+  act(hideToast);
+  await press('Delete 2', 'Delete 3');
+  fireEvent.press(screen.getByText('Undo'));
+  await settle();
+  expect(useTape.getState().rows.map(({ result }) => result)).toEqual(['3', '2']);
+});
+
+test('a tap on a row leaves the mode alone unless it needs one, and Undo brings back the entry', async () => {
+  await openCalculator();
+  await press('degrees, switch to radians', '1', 'equals', '2', 'equals', 'radians, switch to degrees');
+  await press('4', 'plus', '5');
+  await press('1 equals 1', '2 equals 2');
+  expect(screen.getByLabelText('Expression: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('degrees, switch to radians')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Undo'));
+  expect(screen.getByLabelText('Expression: 4 plus 5')).toBeOnTheScreen();
 });
 
 test('a failed save is shown, and the result stays', async () => {

@@ -18,14 +18,18 @@ const NAMES: Record<string, string> = {
   ln: 'natural logarithm',
   π: 'pi',
   '←': 'move left',
+  '→': 'move right',
   '⌫': 'backspace',
   C: 'clear',
   '=': 'equals',
+  '⇧': 'second functions',
+  asin: 'inverse sine',
+  '²': 'squared',
 };
 
 /** The keys for "sin 30)=", found by their spoken names. */
 export function keyButtons(page: Page, sequence: string) {
-  const keys = sequence.match(/sin|tan|ln|ⁿ√|\S/g) ?? [];
+  const keys = sequence.match(/a?sin|tan|ln|ⁿ√|\S/g) ?? [];
   return keys.map((key) => button(page, NAMES[key] ?? key));
 }
 

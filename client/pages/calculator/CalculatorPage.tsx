@@ -1,3 +1,4 @@
+import { rowOf } from '@algebra-photo-solver/calculator';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -5,11 +6,12 @@ import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/Page';
 import { useZoomRelief } from '../../components/useLargeText';
 import type { TabPageProps } from '../../navigation/routes';
-import { copyResult, openExpression, pasteFromClipboard } from './actions';
+import { copyResult, pasteFromClipboard } from './actions';
 import { Display } from './Display';
 import { HardwareKeyboard } from './HardwareKeyboard';
 import { Keypad } from './Keypad';
 import { Tape } from './Tape';
+import { openEntry } from './undoable';
 
 const ACTIONS = (
   <>
@@ -25,7 +27,7 @@ export function CalculatorPage({ route, navigation }: TabPageProps<'Calculator'>
 
   useEffect(() => {
     if (expression === undefined) return;
-    openExpression(expression);
+    openEntry(rowOf(expression));
     // Taken once, so that the same answer can be opened again.
     navigation.setParams({ expression: undefined });
   }, [expression, navigation]);

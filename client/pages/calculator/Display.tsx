@@ -7,7 +7,7 @@ import { ResultLine } from './ResultLine';
 
 const ROOMY_SCREEN = 700;
 const LEAST_HEIGHT = 112;
-const COMPACT = { entry: 26, result: 28, resultHeight: 48 };
+const COMPACT = { entry: 26, result: 28, resultHeight: 42 };
 const ROOMY = { entry: 32, result: 38, resultHeight: 72 };
 
 /** Browsers announce a status region; phones are told by the store. */

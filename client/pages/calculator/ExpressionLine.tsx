@@ -5,8 +5,9 @@ import { useCalculator } from '../../stores/calculator';
 import { useSettings } from '../../stores/settings';
 import { colors, radii, space } from '../../theme';
 import { moveCursor } from './actions';
+import { claimsTouch, CursorRef } from './entryPieces';
 import { fitted, type Room } from './fitted';
-import { claimsTouch, CursorRef, typesetEntry } from './typesetEntry';
+import { typesetEntry } from './typesetEntry';
 
 /** The id of the part that takes a keyboard's focus. */
 export const ENTRY_ID = 'calculator-entry';
@@ -20,8 +21,8 @@ function offsetShowing(start: number, end: number, offset: number, extent: numbe
 }
 
 function Spoken(props: ViewProps): ReactElement {
-  const tokens = useCalculator((state) => state.session.entry.tokens);
-  return <View accessible role="group" aria-label={`Expression: ${speakEntry(tokens)}`} {...props} />;
+  const row = useCalculator((state) => state.session.entry.row);
+  return <View accessible role="group" aria-label={`Expression: ${speakEntry(row)}`} {...props} />;
 }
 
 interface TypedProps {
@@ -36,7 +37,7 @@ function Typed({ size, room, onCursorAt }: TypedProps): ReactElement {
   const content = useRef<View>(null);
   const cursor = useRef<View>(null);
 
-  const row = layoutEntry(session);
+  const row = layoutEntry(session, format);
   const line = fitted(size, { ...room, width: room.width - 2 * space.md }, (fittedSize) =>
     typesetEntry(row, { size: fittedSize, color: colors.ink, bold: false }, format),
   );

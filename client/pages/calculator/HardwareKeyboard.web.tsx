@@ -11,6 +11,8 @@ const COMMANDS: Readonly<Partial<Record<string, Key>>> = {
   Delete: 'clear',
   ArrowLeft: 'left',
   ArrowRight: 'right',
+  ArrowUp: 'up',
+  ArrowDown: 'down',
 };
 
 /** False if the key is the browser's to handle. */

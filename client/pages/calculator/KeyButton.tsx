@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { typesetText } from '../../components/math/typeset';
+import { typeset, typesetText } from '../../components/math/typeset';
 import { useZoomRelief } from '../../components/useLargeText';
 import { colors, pressedLook, radii } from '../../theme';
 import { pressKey } from './actions';
@@ -20,6 +20,7 @@ const TONES: Readonly<Record<KeyTone, { fill: string; color: string; size: numbe
   digit: { fill: colors.white, color: colors.ink, size: 24 },
   operator: { fill: colors.mist, color: colors.deep, size: 28 },
   function: { fill: colors.pale, color: colors.ink, size: 17 },
+  second: { fill: colors.highlight, color: colors.ink, size: 16 },
   control: { fill: colors.deep, color: colors.white, size: 18 },
   equals: { fill: colors.ink, color: colors.white, size: 28 },
 };
@@ -34,7 +35,7 @@ function KeyLabel({ face: { label, tone } }: Pick<Props, 'face'>): ReactElement 
   const { color } = TONES[tone];
   const size = TONES[tone].size * relief;
   if (typeof label === 'string') {
-    const isWord = tone === 'control' && label.length > 1;
+    const isWord = /^(?:[A-Z]{3,}|2nd)$/.test(label);
     return (
       <Text
         maxFontSizeMultiplier={1.2}
@@ -45,7 +46,8 @@ function KeyLabel({ face: { label, tone } }: Pick<Props, 'face'>): ReactElement 
     );
   }
   if ('icon' in label) return <Icon name={label.icon} size={24 * relief} color={color} />;
-  return typesetText(label.maths, { size, color, bold: false }).element;
+  const pen = { size, color, bold: false };
+  return ('maths' in label ? typesetText(label.maths, pen) : typeset(label.boxes, pen)).element;
 }
 
 /** The gaps between keys belong to them, so the whole keypad takes touches. */
@@ -69,7 +71,7 @@ export function KeyButton({ face, onPress }: Props): ReactElement {
         buzz(Haptics.ImpactFeedbackStyle.Light);
         onPress();
       }}
-      style={({ pressed }) => [styles.target, tone === 'equals' && styles.wide, pressed && pressedLook]}
+      style={({ pressed }) => [styles.target, pressed && pressedLook]}
     >
       <View aria-hidden style={[styles.cap, { backgroundColor: TONES[tone].fill }]}>
         <KeyLabel face={face} />
@@ -80,7 +82,6 @@ export function KeyButton({ face, onPress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   target: { flex: 1, userSelect: 'none' },
-  wide: { flex: 2 },
   cap: { flex: 1, margin: 2.5, borderRadius: radii.card, alignItems: 'center', justifyContent: 'center' },
   label: { fontWeight: '500' },
   word: { fontWeight: '800' },

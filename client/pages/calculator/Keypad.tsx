@@ -7,7 +7,7 @@ import { useSettings } from '../../stores/settings';
 import { gradient, radii, sizes, space } from '../../theme';
 import { pressKey, toggleFormat } from './actions';
 import { KeyButton } from './KeyButton';
-import { FACES, ROWS, type KeyFace } from './keys';
+import { FACES, ROWS, SECOND, type FixedKey, type KeyFace } from './keys';
 
 const TALLEST_KEY = 60;
 
@@ -17,6 +17,8 @@ const MODES = {
   rad: { name: 'radians, switch to degrees', tone: 'control', label: 'RAD' },
   decimal: { name: 'decimals, switch to fractions', tone: 'control', label: 'DEC' },
   fraction: { name: 'fractions, switch to decimals', tone: 'control', label: 'FRAC' },
+  first: { name: 'second functions', tone: 'control', label: '2nd' },
+  second: { name: 'second functions on, switch back', tone: 'second', label: '2nd' },
 } as const satisfies Record<string, KeyFace>;
 
 function AngleKey(): ReactElement {
@@ -29,6 +31,18 @@ function FormatKey(): ReactElement {
   return <KeyButton face={MODES[format]} onPress={toggleFormat} />;
 }
 
+function SecondKey(): ReactElement {
+  const isSecond = useCalculator((state) => state.isSecond);
+  return (
+    <KeyButton face={isSecond ? MODES.second : MODES.first} onPress={useCalculator.getState().toggleSecond} />
+  );
+}
+
+function InputKey({ first }: { first: FixedKey }): ReactElement {
+  const key = useCalculator((state) => (state.isSecond && SECOND[first]) || first);
+  return <KeyButton face={FACES[key]} onPress={() => pressKey(key)} />;
+}
+
 /** Its size depends on the screen alone, so it never moves under the thumb. */
 export const Keypad = memo(function Keypad(): ReactElement {
   const flexBasis = ROWS.length * sizes.target * useZoomRelief() + 2 * space.xs;
@@ -39,7 +53,7 @@ export const Keypad = memo(function Keypad(): ReactElement {
           {row.map((key) => {
             if (key === 'angle') return <AngleKey key={key} />;
             if (key === 'format') return <FormatKey key={key} />;
-            return <KeyButton key={key} face={FACES[key]} onPress={() => pressKey(key)} />;
+            return key === 'second' ? <SecondKey key={key} /> : <InputKey key={key} first={key} />;
           })}
         </View>
       ))}

@@ -1,12 +1,15 @@
 import {
+  dependsOnAngle,
+  exactForm,
   preview,
+  shownText,
   speakText,
-  usesAngles,
   type Calculation,
   type Session,
 } from '@algebra-photo-solver/calculator';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { rowPiece, textPiece, type Pen, type Piece } from '../../components/math/pieces';
 import { typesetText } from '../../components/math/typeset';
 import { useZoomRelief } from '../../components/useLargeText';
 import { useCalculator } from '../../stores/calculator';
@@ -14,17 +17,32 @@ import { useSettings } from '../../stores/settings';
 import { colors, space, type } from '../../theme';
 import { copyResult } from './actions';
 import { fitted, type Room } from './fitted';
+import { ANGLE_NAMES } from './keys';
 
 interface Props {
   size: number;
   room: Room;
 }
 
+/** Room for "degrees" on a line of its own. */
+const NOTE_WIDTH = 60;
+
 /** The wrong angle mode is the commonest slip, so a result that depends on it says so. */
 function angleNote({ entry, outcome, angle }: Session, result: Calculation | null): string | null {
-  const hasAngles = entry.tokens.some((token) => typeof token === 'string' && usesAngles(token));
-  if (!result || !hasAngles) return null;
-  return (outcome?.angle ?? angle) === 'deg' ? 'in degrees' : 'in radians';
+  return result && dependsOnAngle(entry.row) ? `in ${ANGLE_NAMES[outcome?.angle ?? angle]}` : null;
+}
+
+/** Not where it would only repeat the entry. */
+function exactBeside({ entry }: Session, result: Calculation): string | null {
+  const exact = exactForm(result);
+  return exact === null || exact === shownText(entry.row, 'decimal') ? null : exact;
+}
+
+function valuePiece(digits: string, exact: string | null, pen: Pen): Piece {
+  const value = typesetText(digits, pen);
+  if (exact === null) return value;
+  const small = { size: pen.size * 0.7, color: colors.deep, bold: false };
+  return rowPiece([typesetText(exact, small), textPiece('≈', 'operator', small), value]);
 }
 
 /** Faint while it is live, and bold after "=". Beside it, one line says what is wrong. */
@@ -33,9 +51,11 @@ export function ResultLine({ size, room }: Props): ReactElement {
   const format = useSettings((state) => state.resultFormat);
   const relief = useZoomRelief();
   const { entry, angle, outcome, refusal } = session;
-  const result = outcome?.calculation ?? preview(entry.tokens, angle, format);
+  const result = outcome?.calculation ?? preview(entry.row, angle, format);
   const problem = refusal ?? outcome?.calculation.fault?.reason;
   const note = problem ?? angleNote(session, result);
+  const exact = result && exactBeside(session, result);
+  const width = room.width - (note ? NOTE_WIDTH : 0);
   const color = !outcome ? colors.muted : result?.fault ? colors.redText : colors.ink;
 
   return (
@@ -51,7 +71,7 @@ export function ResultLine({ size, room }: Props): ReactElement {
         <Pressable
           role="img"
           focusable={false}
-          aria-label={`${outcome ? 'Result' : 'Live result'}: ${speakText(result[format])}`}
+          aria-label={`${outcome ? 'Result' : 'Live result'}: ${speakText(result[format])}${exact ? `, exactly ${speakText(exact)}` : ''}`}
           testID="result"
           onLongPress={copyResult}
           style={styles.result}
@@ -64,8 +84,8 @@ export function ResultLine({ size, room }: Props): ReactElement {
               {result.fault.error}
             </Text>
           ) : (
-            fitted(size, room, (fittedSize) =>
-              typesetText(result[format], { size: fittedSize, color, bold: outcome !== null }),
+            fitted(size, { ...room, width }, (fittedSize) =>
+              valuePiece(result[format], exact, { size: fittedSize, color, bold: outcome !== null }),
             ).element
           )}
         </Pressable>

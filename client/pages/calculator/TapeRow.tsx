@@ -1,40 +1,32 @@
-import { speakText, usesAngles, type ResultFormat } from '@algebra-photo-solver/calculator';
+import { dependsOnAngle, shownText, speakText, type ResultFormat } from '@algebra-photo-solver/calculator';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { MathText } from '../../components/math';
 import { SwipeRow } from '../../components/SwipeRow';
-import { showToast } from '../../components/Toast';
-import { useTape, type CalcEntry } from '../../stores/tape';
+import { hasValue, type CalcEntry } from '../../stores/tape';
 import { card, colors, sizes, space } from '../../theme';
-import { openExpression } from './actions';
+import { ANGLE_NAMES } from './keys';
+import { deleteRow, openEntry } from './undoable';
 
 interface Props {
   row: CalcEntry;
   format: ResultFormat;
 }
 
-const MODE_NAMES = { deg: 'degrees', rad: 'radians' } as const;
-
-function deleteWithUndo(row: CalcEntry): void {
-  const { remove, restore } = useTape.getState();
-  void remove(row);
-  showToast('Calculation deleted', { label: 'Undo', onPress: () => void restore(row) });
-}
-
 export const TapeRow = memo(function TapeRow({ row, format }: Props): ReactElement {
-  const { id, expression, angleMode } = row;
+  const { id, entry, angleMode } = row;
+  const expression = shownText(entry, format);
   const result = format === 'fraction' ? row.fractionResult : row.result;
-  const hasValue = /\d/.test(result);
-  const hasAngles = usesAngles(expression);
-  const spoken = speakText(expression) + (hasAngles ? `, in ${MODE_NAMES[angleMode]},` : '');
+  const hasAngles = dependsOnAngle(entry);
+  const spoken = speakText(expression) + (hasAngles ? `, in ${ANGLE_NAMES[angleMode]},` : '');
   return (
     <View testID="tape-row" style={styles.place}>
       <SwipeRow
         id={id}
-        label={`${spoken} ${hasValue ? 'equals' : 'is'} ${speakText(result)}`}
+        label={`${spoken} ${hasValue(row) ? 'equals' : 'is'} ${speakText(result)}`}
         deleteLabel={`Delete ${speakText(expression)}`}
-        onPress={() => openExpression(expression, angleMode)}
-        onDelete={() => deleteWithUndo(row)}
+        onPress={() => openEntry(entry, angleMode)}
+        onDelete={() => deleteRow(row)}
         style={card}
       >
         <View aria-hidden style={styles.content}>
@@ -43,8 +35,8 @@ export const TapeRow = memo(function TapeRow({ row, format }: Props): ReactEleme
             {hasAngles && <Text style={styles.mode}>{angleMode.toUpperCase()}</Text>}
           </View>
           <View style={[styles.side, styles.result]}>
-            {hasValue && <Text style={styles.equals}>=</Text>}
-            <MathText text={result} size={16} bold color={hasValue ? colors.ink : colors.redText} />
+            {hasValue(row) && <Text style={styles.equals}>=</Text>}
+            <MathText text={result} size={16} bold color={hasValue(row) ? colors.ink : colors.redText} />
           </View>
         </View>
       </SwipeRow>

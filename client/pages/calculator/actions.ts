@@ -1,11 +1,9 @@
 import {
   answerOnDisplay,
-  loadExpression,
   paste,
   placeCursor,
   press,
   typeCharacter,
-  type AngleMode,
   type Answer,
   type Key,
 } from '@algebra-photo-solver/calculator';
@@ -38,10 +36,6 @@ export function moveCursor(place: number): void {
 export function toggleFormat(): void {
   const { resultFormat, update } = useSettings.getState();
   void update({ resultFormat: resultFormat === 'decimal' ? 'fraction' : 'decimal' });
-}
-
-export function openExpression(expression: string, angle?: AngleMode): void {
-  change((session) => loadExpression(expression, angle ?? session.angle));
 }
 
 export async function copyResult(): Promise<void> {

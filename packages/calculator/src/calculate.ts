@@ -24,7 +24,7 @@ export interface Calculation extends Display {
   readonly exact: Exact | null;
 }
 
-function failed(fault: Fault): Calculation {
+export function failed(fault: Fault): Calculation {
   return { decimal: fault.error, fraction: fault.error, fault, exact: null };
 }
 

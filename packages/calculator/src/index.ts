@@ -2,14 +2,19 @@ export { approximate, calculate, type Approximation, type Calculation } from './
 export type { Display, ResultFormat } from './display';
 export type { AngleMode } from './evaluation/pass';
 export { smallFractionIn } from './evaluation/smallFraction';
+export { exactForm } from './exactForm';
 export { isMalformed, type ErrorText, type Fault } from './faults';
 export * from './numbers/ball';
 export * from './numbers/ballFunctions';
 export { abs, bitLength, exactRoot, factorialOf, floorRoot, gcd, lcm } from './numbers/integers';
 export { Rational, RationalError } from './numbers/rational';
 
-export { usesAngles, type Answer } from './editing/answer';
-export { layoutEntry, type EntryBox, type EntryRow, type Mark } from './editing/entryLayout';
+export type { Answer } from './editing/answer';
+export type { Bracket, EntryBox, EntryBoxOf, EntryRow, Mark, Stops } from './editing/boxes';
+export { SLOTS, type Item, type Row, type StructureKind } from './editing/entry';
+export { answerIn, dependsOnAngle, outcomeOf, type Outcome } from './editing/outcome';
+export { rowOf } from './editing/pasted';
 export { preview } from './editing/preview';
 export * from './editing/session';
 export { speakEntry, speakText } from './editing/speech';
+export { shownText } from './editing/written';

@@ -25,7 +25,7 @@ const TO_RADIANS = fraction(constant('pi'), number(180));
 const TO_DEGREES = fraction(number(180), constant('pi'));
 
 export function usesAngles(expression: string): boolean {
-  return /sin|cos|tan/i.test(expression);
+  return /sin|cos|tan|°/i.test(expression);
 }
 
 export function answerOf(expression: string, angle: AngleMode, calculation: Calculation): Answer {
@@ -36,17 +36,19 @@ export function answerOf(expression: string, angle: AngleMode, calculation: Calc
   return { decimal, fraction, angle, input: isShort ? simplest : expression };
 }
 
-function convertAngles(node: Expression, factor: Expression): Expression {
-  const converted = mapChildren(node, (child) => convertAngles(child, factor));
+function convertAngles(node: Expression, from: AngleMode): Expression {
+  const converted = mapChildren(node, (child) => convertAngles(child, from));
+  const [there, back] = from === 'deg' ? [TO_RADIANS, TO_DEGREES] : [TO_DEGREES, TO_RADIANS];
+  if (converted.kind === 'degrees')
+    return from === 'deg' ? converted.operand : product([converted.operand, TO_RADIANS], true);
   if (converted.kind !== 'call' || !usesAngles(converted.name)) return converted;
-  return { ...converted, argument: product([converted.argument, factor], true) };
+  if (converted.name.startsWith('a')) return product([converted, back], true);
+  return { ...converted, argument: product([converted.argument, there], true) };
 }
 
 /** Input that gives the answer's value in this mode: sin(1) from degrees is sin(1 × π/180) in radians. */
 export function answerInput(answer: Answer, angle: AngleMode): string {
   if (answer.angle === angle || !usesAngles(answer.input)) return answer.input;
   const parsed = parseCalculation(answer.input);
-  return parsed.ok
-    ? print(convertAngles(parsed.tree, angle === 'rad' ? TO_RADIANS : TO_DEGREES))
-    : answer.input;
+  return parsed.ok ? print(convertAngles(parsed.tree, answer.angle)) : answer.input;
 }
