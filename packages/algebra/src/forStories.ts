@@ -15,5 +15,5 @@ export * from './steps/step';
 export * from './task';
 export * from './toolkit';
 export { isOne } from './core/term';
-export { fromText } from './steps/fromText';
+export { fromText, toSteps } from './steps/fromText';
 export { separateRounding } from '@algebra-photo-solver/questions';

@@ -1,4 +1,4 @@
-import type { Expression } from '@algebra-photo-solver/notation';
+import type { Expression, Statement } from '@algebra-photo-solver/notation';
 import { type Conditions, NO_CONDITIONS } from '@algebra-photo-solver/questions';
 
 export type Goal =
@@ -24,6 +24,8 @@ export interface Task extends Conditions {
   readonly unknown: string | null;
   /** Values to put in first. */
   readonly values: Readonly<Record<string, Expression>>;
+  /** What is known of the letters, such as x < 0. Only solutions that agree with it are kept. */
+  readonly given?: Statement | null;
 }
 
 export const NO_TASK: Task = { ...NO_CONDITIONS, goal: null, unknown: null, values: {} };

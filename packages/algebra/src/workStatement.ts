@@ -1,30 +1,62 @@
+import { solveInequality } from './topics/inequalities/solver';
 import {
   compound,
   type Expression,
   nodesOf,
-  print,
   type Relation,
   relation,
+  sameTree,
   type Statement,
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { isTrigonometric } from './core/constants';
+import type { Worked } from './answers/answer';
+import { wordAnswer } from './answers/values';
+import { isTrigonometric, markedRadians } from './core/constants';
 import { Decline } from './core/decline';
+import { FAULTS } from './core/faults';
 import { withinBudget } from './core/limits';
-import { listed } from './core/listed';
 import { hasDecimal } from './core/numbers';
 import { contains, hasVariable, isEquation } from './core/shape';
 import { givenValues, substitute } from './core/substitute';
 import { simplifySides } from './simplifying/simplify';
+import { domainFault } from './solving/domain';
+import { type Context, contextFor, involves, replaceParts } from './solving/line';
+import { letterInWords } from './solving/rewrite';
+import { truthOf } from './solving/truth';
+import { sentenceOf } from './steps/sentence';
+import { aside, remark, rulebook, type Step, step, teaching } from './steps/step';
+import type { Task } from './task';
+import { workEquation } from './topics/equations/workEquation';
 import { workInequality } from './topics/inequalities/workInequality';
 import { workSystem } from './topics/systems/workSystem';
-import type { Task, Worked } from './types';
-import { domainFault } from './solving/domain';
-import { contextFor, involves, replaceParts } from './solving/line';
-import { aside, borrowed, letterInWords, move, type Move, toSteps } from './solving/moves';
-import { truthOf } from './solving/truth';
-import { type Solution, workEquation } from './topics/equations/workEquation';
+
+export const STATEMENTS = rulebook('statement', {
+  ...teaching(
+    {
+      why: 'To solve for a letter is to get it alone on one side, treating every other letter as a known number.',
+      example: 'd = rt; t = d/r',
+      sheet: 'linear-equations',
+    },
+    {
+      alreadySolved: 'This is already solved for {0}.',
+      chooseLetter: 'There is more than one letter, so solve for {0} in terms of the rest.',
+      putIn: 'Put in {0}.',
+    },
+  ),
+  plusMinus: {
+    says: 'The sign ± stands for two cases, so write both.',
+    why: 'The sign ± is short for two statements, one with a plus and one with a minus.',
+    example: 'x = ±3',
+    sheet: 'quadratics',
+  },
+  compare: {
+    says: 'There is no unknown, so just compare the sides: the statement is {0?true}{0!false}.',
+    why: 'A statement about numbers alone is either true or false. Working out each side shows which.',
+    example: '2 + 3 = 5',
+    sheet: 'order-of-operations',
+  },
+});
 
 /** The equations of a system, or null if the statement is not one. */
 export function equationsOf(statement: Statement): readonly Relation[] | null {
@@ -67,60 +99,61 @@ function refuseWhatCannotBeSolved(statement: Statement): void {
     throw new Decline('unsupported', 'Infinity is not a number that an equation can hold.');
   }
   const fault = domainFault(statement, {});
-  if (fault !== null) throw new Decline('unsupported', `This has no value as it is written: it ${fault}.`);
+  if (fault !== null) throw new Decline('unsupported', sentenceOf(remark(FAULTS.undefined, null, fault)));
 }
 
-function workTruth(statement: Statement, task: Task): Solution {
+function workTruth(statement: Statement, task: Task): Worked {
   if (statement.kind !== 'relation') throw new Decline('unsupported', 'There is no unknown to solve for.');
-  const moves = simplifySides([...statement.sides], task).map(({ sides, explanation }) =>
-    borrowed({ ...statement, sides }, explanation),
-  );
-  const last = moves[moves.length - 1]?.line ?? statement;
+  const steps = simplifySides(statement, task);
   const isTrue = truthOf(statement, { ...task, decimals: hasDecimal(statement) });
-  const action = `There is no unknown, so just compare the sides: the statement is ${isTrue ? 'true' : 'false'}`;
+  const compared = aside(STATEMENTS.compare, steps[steps.length - 1]?.shown ?? statement, isTrue);
   return {
-    topic: 'True or false',
-    moves: [...moves, aside(last, action)],
-    answer: isTrue ? 'True' : 'False',
+    title: 'True or false',
+    steps: [...steps, compared],
+    answer: wordAnswer(isTrue ? 'true' : 'false'),
   };
 }
 
-function solveByKind(statement: Statement, task: Task): Solution {
+/** An equation may come with conditions on its unknown: x^2 = 9 and x < 0. */
+function workRelations(statement: Statement, context: Context): Worked {
+  const [first, ...others] =
+    statement.kind === 'compound' && statement.joiner !== 'or' ? statement.parts : [statement];
+  const isConditioned =
+    others.length === 0 || (variablesOf(statement).length === 1 && !others.some(isEquation));
+  if (!first || !isEquation(first) || !isConditioned) return workInequality(statement, context);
+  if (others.length === 0) return workEquation(first, context);
+  const condition = compound('and', others);
+  return workEquation(first, context, {
+    statement: condition,
+    region: solveInequality(condition, context).region,
+  });
+}
+
+function after(first: readonly Step[], worked: Worked): Worked {
+  return { ...worked, steps: [...first, ...worked.steps] };
+}
+
+function workByKind(statement: Statement, task: Task): Worked {
   const unknown = task.unknown ?? unknownsFor(statement)[0];
   if (unknown === undefined) return workTruth(statement, task);
   const context = contextFor(statement, unknown, task);
   const equations = equationsOf(statement);
   if (equations) return workSystem(equations, context);
-  const solution = isEquation(statement)
-    ? workEquation(statement, context)
-    : workInequality(statement, context);
-  const opened = (action: string): Solution => ({
-    ...solution,
-    moves: [aside(statement, action), ...solution.moves],
-  });
-  if (solution.moves.length === 0) return opened(`This is already solved for ${letterInWords(unknown)}`);
+  const worked = workRelations(statement, context);
   const wasChosen = task.unknown === null && variablesOf(statement).length > 1;
-  return wasChosen
-    ? opened(`There is more than one letter, so solve for ${letterInWords(unknown)} in terms of the rest`)
-    : solution;
-}
-
-/** Any statement's solution, with its lines as trees. */
-export function solveStatement(given: Statement, task: Task): Solution {
-  const values = givenValues(task);
-  const filled = substitute(given, Object.fromEntries(values));
-  const statement = withoutPlusMinus(filled);
-  refuseWhatCannotBeSolved(statement);
-  const stated = listed(values.map(([name, value]) => relation(variable(name), '=', value)));
-  const opening: Move[] = values.length > 0 ? [aside(filled, `Put in ${stated}`)] : [];
-  if (print(statement) !== print(filled))
-    opening.push(move(statement, 'The sign ± stands for two cases, so write both'));
-  const solution = solveByKind(statement, task);
-  return { ...solution, moves: [...opening, ...solution.moves] };
+  const rule = worked.steps.length === 0 ? STATEMENTS.alreadySolved : wasChosen && STATEMENTS.chooseLetter;
+  return rule ? after([aside(rule, statement, letterInWords(unknown))], worked) : worked;
 }
 
 /** Solves an equation, an inequality or a system. Throws `Decline` where it has no exact method. */
-export function workStatement(statement: Statement, task: Task): Worked {
-  const { topic, moves, answer, warning } = withinBudget(() => solveStatement(statement, task));
-  return { topic, steps: toSteps(moves, warning), finalAnswer: answer };
+export function workStatement(given: Statement, task: Task): Worked {
+  const filled = substitute(task.radians ? markedRadians(given) : given, task.values);
+  const statement = withoutPlusMinus(filled);
+  const all = givenValues(task).map(([name, value]) => relation(variable(name), '=', value));
+  const first = all.length > 0 ? [aside(STATEMENTS.putIn, filled, { all })] : [];
+  if (!sameTree(statement, filled)) first.push(step(STATEMENTS.plusMinus, statement));
+  return withinBudget(() => {
+    refuseWhatCannotBeSolved(statement);
+    return after(first, workByKind(statement, task));
+  });
 }

@@ -100,7 +100,8 @@ export type Answer =
   | { readonly kind: 'list'; readonly items: readonly Value[]; readonly isOrdered: boolean }
   | { readonly kind: 'ratio'; readonly terms: readonly Expression[] }
   | { readonly kind: 'yesNo'; readonly isYes: boolean }
-  | { readonly kind: 'word'; readonly word: Word }
+  /** What is not a real number may have a `complex` value. */
+  | { readonly kind: 'word'; readonly word: Word; readonly complex?: Value }
   /** A story's answer: what was asked, and the sentence that says it. */
   | { readonly kind: 'sentence'; readonly text: string; readonly values: readonly NamedValue[] }
   | { readonly kind: 'parts'; readonly parts: readonly Part[] };

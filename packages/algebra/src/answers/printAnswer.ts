@@ -64,7 +64,7 @@ export function printAnswer(answer: Answer): string {
     case 'yesNo':
       return answer.isYes ? 'Yes' : 'No';
     case 'word':
-      return WORDS[answer.word];
+      return WORDS[answer.word] + (answer.complex ? COMPLEX_PART + printValue(answer.complex) : '');
     case 'sentence':
       return answer.text;
     case 'parts':

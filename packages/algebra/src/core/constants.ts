@@ -3,11 +3,14 @@ import {
   constant,
   type Expression,
   fraction,
+  type FunctionName,
+  isExpression,
   mapChildren,
   nodesOf,
   number,
   print,
   product,
+  type Statement,
 } from '@algebra-photo-solver/notation';
 import { spend } from './limits';
 import { numberValue } from './numbers';
@@ -15,6 +18,7 @@ import { contains, hasVariable } from './shape';
 
 /** Roots, logarithms and sines are worked to many digits. */
 const WORK_PER_FUNCTION = 32;
+const INVERSES: readonly FunctionName[] = ['asin', 'acos', 'atan'];
 
 export function isTrigonometric(node: Expression): boolean {
   return node.kind === 'call' && node.name !== 'ln' && node.name !== 'abs';
@@ -24,10 +28,18 @@ export function hasPi(tree: Expression): boolean {
   return contains(tree, (node) => node.kind === 'constant' && node.name === 'pi');
 }
 
+/** The tree with each angle marked as being in radians, which then holds wherever its parts are worked out. */
+export function markedRadians<Tree extends Statement>(tree: Tree): Tree {
+  const node = mapChildren(tree, markedRadians);
+  return isExpression(node) && isTrigonometric(node) ? { ...node, isInRadians: true } : node;
+}
+
 /** An angle is in degrees unless it holds π. */
 function inRadians(tree: Expression): Expression {
   const node = mapChildren(tree, inRadians);
-  if (node.kind !== 'call' || !isTrigonometric(node) || hasPi(node.argument)) return node;
+  if (node.kind !== 'call' || !isTrigonometric(node) || 'isInRadians' in node) return node;
+  if (INVERSES.includes(node.name)) return fraction(product([node, number(180)]), constant('pi'));
+  if (hasPi(tree) || contains(tree, ({ kind }) => kind === 'degrees')) return node;
   return { ...node, argument: fraction(product([node.argument, constant('pi')]), number(180)) };
 }
 

@@ -7,17 +7,18 @@ import {
   number,
   power,
   product,
+  recurringValue,
   sum,
   variable,
 } from '@algebra-photo-solver/notation';
-import { NoValue } from './decline';
 import { divide, gcd } from './division';
 import type { Factorization } from './factorize';
+import { FAULTS, NoValue } from './faults';
 import { MAX_DEGREE, tooLarge } from './limits';
 import type { Monomial } from './monomial';
-import { numberTree } from './numbers';
+import { numberTree, numberValue } from './numbers';
 import { Polynomial } from './polynomial';
-import { keyOf } from './shape';
+import { hasVariable, keyOf } from './shape';
 
 /** Lets parts that are no polynomial, such as √2, π or 2^x, stand in one as variables of their own. */
 export class Atoms {
@@ -54,7 +55,7 @@ function whole(numerator: Polynomial): Ratio {
 
 function over(numerator: Polynomial, denominator: Polynomial): Ratio {
   const divisor = denominator.constantValue();
-  if (divisor?.isZero()) throw new NoValue('Undefined', 'Division by zero is undefined.');
+  if (divisor?.isZero()) throw new NoValue(null, FAULTS.zeroDenominator);
   return divisor ? whole(numerator.scale(divisor.reciprocal())) : { numerator, denominator };
 }
 
@@ -70,7 +71,7 @@ function multiply(a: Ratio, b: Ratio): Ratio {
 
 function raise({ numerator, denominator }: Ratio, exponent: Rational): Ratio {
   const times = exponent.abs().toNumber();
-  if (times === 0 && numerator.isZero()) throw new NoValue('Undefined', '0^0 is undefined.');
+  if (times === 0 && numerator.isZero()) throw new NoValue(power(number(0), number(0)), FAULTS.powerOfZero);
   if (times > MAX_DEGREE && numerator.degree() + denominator.degree() > 0) throw tooLarge('The degree is');
   if (!Number.isSafeInteger(times)) throw tooLarge('The exponent is');
   const [top, bottom] = [numerator.pow(times), denominator.pow(times)];
@@ -89,6 +90,10 @@ function readRatio(tree: Expression, atoms: Atoms | undefined): Ratio | null {
       return read(sum([number(tree.whole), fraction(number(tree.numerator), number(tree.denominator))]));
     case 'percent':
       return read(fraction(tree.operand, number(100)));
+    case 'recurring': {
+      const { numerator, denominator } = recurringValue(tree);
+      return whole(Polynomial.constant(Rational.of(numerator, denominator)));
+    }
     case 'variable':
       return whole(Polynomial.variable(tree.name));
     case 'negate': {
@@ -119,6 +124,11 @@ function readRatio(tree: Expression, atoms: Atoms | undefined): Ratio | null {
 export function toPolynomial(tree: Expression, atoms?: Atoms): Polynomial | null {
   const ratio = readRatio(tree, atoms);
   return ratio?.denominator.degree() === 0 ? ratio.numerator : null;
+}
+
+/** The value of arithmetic on fractions and whole powers. */
+export function rationalOf(tree: Expression): Rational | null {
+  return numberValue(tree) ?? (hasVariable(tree) ? null : (toPolynomial(tree)?.constantValue() ?? null));
 }
 
 /** One polynomial over another, in lowest terms and with a primitive denominator. */

@@ -10,12 +10,14 @@ export class Decline extends Error {
   }
 }
 
-/** An expression that divides by zero, or takes an even root of a negative number. */
-export class NoValue extends Decline {
-  readonly answer: 'Undefined' | 'Not a real number';
 
-  constructor(answer: NoValue['answer'], message: string) {
-    super('unsupported', message);
-    this.answer = answer;
+
+/** Null where the job has no exact method. A limit is still thrown, since the budget is spent. */
+export function unlessDeclined<Result>(job: () => Result): Result | null {
+  try {
+    return job();
+  } catch (error) {
+    if (error instanceof Decline && error.reason === 'unsupported') return null;
+    throw error;
   }
 }

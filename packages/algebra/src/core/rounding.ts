@@ -1,6 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import type { Expression } from '@algebra-photo-solver/notation';
-import type { Rounding } from '../types';
+import type { Rounding } from '@algebra-photo-solver/questions';
 import { approximationOf } from './constants';
 import { Decline } from './decline';
 import { TEN } from './numbers';
@@ -18,8 +18,8 @@ export function magnitudeOf(value: Rational): number {
 /** Halves go away from zero, as in school, and the last zeros are kept: 1.50. */
 export function toPlaces(value: Rational, places: number): string {
   const units = value.abs().multiply(TEN.power(places)).add(Rational.HALF).floor();
-  const digits = `${units}`.padStart(places + 1, '0');
-  const text = places === 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
+  const digits = places < 0 && units > 0n ? `${units}${'0'.repeat(-places)}` : `${units}`.padStart(places + 1, '0');
+  const text = places <= 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
   return value.isNegative() && units > 0n ? `-${text}` : text;
 }
 
@@ -43,7 +43,7 @@ export function rounded(
   const places = rounding.counted === 'places' ? rounding.digits : rounding.digits - 1 - magnitudeOf(value);
   const exact = rational?.multiply(TEN.power(places)).isInteger() && rational.toDecimalText();
   if (exact) return { text: exact, isExact: true };
-  if (places < 0 || (!rational && places + magnitudeOf(value) >= MOST_FIGURES)) throw cannot;
+  if (!rational && places + magnitudeOf(value) >= MOST_FIGURES) throw cannot;
   const text = toPlaces(value, places);
   // 0.9996 to three figures is 1.00, with one place fewer.
   const hasGrown = rounding.counted === 'figures' && text.replace(/^[-0.]+|\./g, '').length > rounding.digits;
@@ -52,6 +52,6 @@ export function rounded(
 
 /** "2 decimal places" */
 export function precisionInWords({ digits, counted }: Rounding): string {
-  if (digits === 0) return 'the nearest whole number';
+  if (digits <= 0) return `the nearest ${digits === 0 ? 'whole number' : 10 ** -digits}`;
   return `${digits} ${counted === 'places' ? 'decimal place' : 'significant figure'}${digits === 1 ? '' : 's'}`;
 }

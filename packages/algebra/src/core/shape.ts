@@ -79,7 +79,8 @@ function makeKey(tree: Expression): string {
   const parts = childrenOf(tree).map(keyOf);
   if (parts.length === 0) return tree.kind === 'constant' ? `#${tree.name}` : print(tree);
   if (tree.kind === 'sum' || tree.kind === 'product') parts.sort();
-  return `${tree.kind === 'call' ? tree.name : tree.kind}(${parts.join(',')})`;
+  const name = tree.kind === 'choose' ? tree.counting : 'name' in tree ? tree.name : tree.kind;
+return `${name}${'inverse' in tree ? '⁻¹' : ''}(${parts.join(',')})`;
 }
 
 /** The same text for trees that differ only in the order of their terms and factors. */

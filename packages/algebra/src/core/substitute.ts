@@ -1,5 +1,5 @@
 import { type Expression, isExpression, mapChildren, type Statement } from '@algebra-photo-solver/notation';
-import type { Task } from '../types';
+import type { Task } from '../task';
 
 type Values = Readonly<Record<string, Expression>>;
 

@@ -1,9 +1,9 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, number, power, product } from '@algebra-photo-solver/notation';
-import { scaled } from './convert';
-import { NoValue } from './decline';
+import { rationalOf, scaled } from './convert';
+import { FAULTS, NoValue } from './faults';
 import { spend } from './limits';
-import { numberTree, numberValue } from './numbers';
+import { numberTree, numberValue, numeralValue } from './numbers';
 import { baseOf, contains, keyOf } from './shape';
 
 /** A term's sign, and its factors above and below the bar, as written. */
@@ -26,7 +26,8 @@ export function isOne(node: Expression): boolean {
   return node.kind === 'number' && node.digits === '1';
 }
 
-export function partsOf(node: Expression): Parts {
+/** A ÷ sign is a factor like any other, unless `opensDivide`. */
+export function partsOf(node: Expression, opensDivide = false): Parts {
   const parts = { negative: false, above: [] as Expression[], below: [] as Expression[] };
   const gather = (piece: Expression, side: Expression[], otherSide: Expression[]): void => {
     if (piece.kind === 'negate') {
@@ -36,6 +37,9 @@ export function partsOf(node: Expression): Parts {
     else if (piece.kind === 'fraction') {
       gather(piece.numerator, side, otherSide);
       gather(piece.denominator, otherSide, side);
+    } else if (opensDivide && piece.kind === 'divide') {
+      gather(piece.dividend, side, otherSide);
+      gather(piece.divisor, otherSide, side);
     } else side.push(piece);
   };
   gather(node, parts.above, parts.below);
@@ -47,24 +51,27 @@ export function isNumeral(node: Expression): boolean {
   return node.kind === 'number';
 }
 
-function productOfNumerals(factors: readonly Expression[]): Rational {
-  return factors.reduce(
-    (total, factor) =>
-      factor.kind === 'number' ? total.multiply(Rational.fromDigits(factor.digits)) : total,
-    Rational.ONE,
-  );
+function termFrom(parts: Parts, read: (factor: Expression) => Rational | null): Term {
+  let coefficient = parts.negative ? Rational.MINUS_ONE : Rational.ONE;
+  const others = (factors: readonly Expression[], isBelow: boolean): Expression[] =>
+    factors.filter((factor) => {
+      const value = read(factor);
+      if (isBelow && value?.isZero()) throw new NoValue(null, FAULTS.zeroDenominator);
+      if (value) coefficient = isBelow ? coefficient.divide(value) : coefficient.multiply(value);
+      return !value;
+    });
+  const [above, below] = [others(parts.above, false), others(parts.below, true)];
+  return { coefficient, above, below };
 }
 
+/** Only numerals go into the coefficient, so that 2^3x keeps its power to be worked out in a step. */
 export function termOf(node: Expression): Term {
-  const { negative, above, below } = partsOf(node);
-  const divisor = productOfNumerals(below);
-  if (divisor.isZero()) throw new NoValue('Undefined', 'Division by zero is undefined.');
-  const size = productOfNumerals(above).divide(divisor);
-  return {
-    coefficient: negative ? size.negate() : size,
-    above: above.filter((factor) => !isNumeral(factor)),
-    below: below.filter((factor) => !isNumeral(factor)),
-  };
+  return termFrom(partsOf(node), numeralValue);
+}
+
+/** Every rational factor goes into the coefficient: -3x ÷ (2^2(x + 1)) is -3/4, [x] and [x + 1]. */
+export function splitTerm(node: Expression): Term {
+  return termFrom(partsOf(node, true), rationalOf);
 }
 
 export function exponentOf(factor: Expression): Expression {

@@ -1,10 +1,10 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, print, sum } from '@algebra-photo-solver/notation';
+import { type Expression, sum } from '@algebra-photo-solver/notation';
 import { fromMonomial } from '../core/convert';
 import { commonMonomial } from '../core/division';
 import { divideMonomials, type Monomial } from '../core/monomial';
 import { Polynomial } from '../core/polynomial';
-import type { Line } from '../simplifying/simplify';
+import type { ExpressionStep, Remark, Step } from '../steps/step';
 
 /** A polynomial with its terms in the order that the student sees. */
 export type Terms = readonly Monomial[];
@@ -12,8 +12,9 @@ export type Terms = readonly Monomial[];
 /** How one technique splits a polynomial. */
 export interface Split {
   /** Lines on the way, each equal to the polynomial. */
-  readonly working: readonly Line[];
-  readonly explanation: string;
+  readonly working: readonly ExpressionStep[];
+  readonly said: Remark;
+  readonly details?: readonly Step[];
   readonly factors: readonly Terms[];
 }
 
@@ -28,10 +29,6 @@ export class Writer {
 
   tree(...terms: Terms): Expression {
     return sum(terms.map((term) => fromMonomial(term, { decimals: this.decimals })));
-  }
-
-  text(...terms: Terms): string {
-    return print(this.tree(...terms));
   }
 }
 

@@ -1,17 +1,18 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, print, product, sum } from '@algebra-photo-solver/notation';
+import { type Expression, product, sum } from '@algebra-photo-solver/notation';
 import { baseOf, keyOf, termsOf } from '../core/shape';
-import type { Line } from '../simplifying/simplify';
 import { exponentValue, fromParts, partsOf, toThe } from '../core/term';
+import { becomes, type ExpressionStep } from '../steps/step';
+import { FACTORING } from './rulebook';
 
 function isUnusual(exponent: Rational): boolean {
   return !exponent.isInteger() || exponent.isNegative();
 }
 
 /** x(x + 1) + 3(x + 1) → (x + 1)(x + 3), and x^(3/2) + x^(1/2) → x^(1/2)(x + 1) */
-export function takeOutCommonBase(expression: Expression): Line | null {
+export function takeOutCommonBase(expression: Expression): ExpressionStep | null {
   if (expression.kind !== 'sum') return null;
-  const terms = expression.terms.map(partsOf);
+  const terms = expression.terms.map((term) => partsOf(term));
   for (const base of (terms[0]?.above ?? []).map(baseOf)) {
     const found = terms.flatMap((parts) => {
       const place = parts.above.findIndex((factor) => keyOf(baseOf(factor)) === keyOf(base));
@@ -29,10 +30,7 @@ export function takeOutCommonBase(expression: Expression): Line | null {
       return termsOf(fromParts({ ...parts, above }));
     });
     const common = toThe(base, lowest);
-    return {
-      expression: product([common, sum(rest)]),
-      explanation: `Every term has the factor ${print(common)}, so factor it out.`,
-    };
+    return becomes(FACTORING.commonBase, product([common, sum(rest)]), common);
   }
   return null;
 }

@@ -1,11 +1,12 @@
 import { type Expression, product, sum } from '@algebra-photo-solver/notation';
 import { divide, gcd } from '../core/division';
-import { listed } from '../core/listed';
 import { comparePowers, type Monomial, totalDegree } from '../core/monomial';
 import { Polynomial } from '../core/polynomial';
 import { factorsOf } from '../core/shape';
 import { groupBy, signed } from '../core/term';
-import { commonFactorOf, dividedBy, negated, type Technique, type Terms, type Writer } from './bracket';
+import { becomes, remark } from '../steps/step';
+import { commonFactorOf, dividedBy, negated, type Technique, type Terms, Writer } from './bracket';
+import { FACTORING } from './rulebook';
 
 const PAIRINGS = [
   [0, 1, 2, 3],
@@ -36,10 +37,10 @@ export const grouping: Technique = (terms, writer) => {
     )
       continue;
     const expression = sum([timesBracket(first, bracket, writer), timesBracket(second, bracket, writer)]);
-    const explanation = `Group the terms in pairs. Factor ${writer.text(first)} out of ${writer.text(...left)}, and ${writer.text(second)} out of ${writer.text(...right)}.`;
+    const about = [writer.tree(first), writer.tree(...left), writer.tree(second), writer.tree(...right)];
     return {
-      working: [{ expression, explanation }],
-      explanation: `Both groups have the factor ${writer.text(...bracket)}, so factor it out.`,
+      working: [becomes(FACTORING.pairs, expression, ...about)],
+      said: remark(FACTORING.sharedBracket, writer.tree(...bracket), true),
       factors: [[first, second], bracket],
     };
   }
@@ -68,10 +69,11 @@ export const widerGrouping: Technique = (terms, writer) => {
         ? timesBracket(other[0], common.terms, writer)
         : product([writer.tree(...other), writer.tree(...common.terms)]),
     );
-    const explanation = `Group the terms as ${listed(groups.map((group) => writer.text(...group.terms)))}, and factor each group.`;
     return {
-      working: [{ expression: sum(parts), explanation }],
-      explanation: `Every group has the factor ${writer.text(...common.terms)}, so factor it out.`,
+      working: [
+        becomes(FACTORING.groups, sum(parts), { all: groups.map((group) => writer.tree(...group.terms)) }),
+      ],
+      said: remark(FACTORING.sharedBracket, writer.tree(...common.terms)),
       factors: [others.flat(), common.terms],
     };
   }

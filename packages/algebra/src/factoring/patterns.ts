@@ -1,17 +1,26 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, negate, sum } from '@algebra-photo-solver/notation';
+import { type Expression, negate, number, product, sum } from '@algebra-photo-solver/notation';
 import { raised } from '../core/convert';
 import { type Monomial, monomialRoot, multiplyMonomials } from '../core/monomial';
 import { Polynomial } from '../core/polynomial';
 import { signed } from '../core/term';
-import { negated, type Technique, type Terms, times } from './bracket';
+import { changedFacts } from '../simplifying/details/factors';
+import { becomes, fact, remark, type Step } from '../steps/step';
+import { negated, type Technique, type Terms, times, Writer } from './bracket';
+import { FACTORING } from './rulebook';
 
 function squareMinusSquare(first: Expression, second: Expression): Expression {
   return sum([raised(first, 2), negate(raised(second, 2))]);
 }
 
-function squaresPattern(first: string, second: string): string {
-  return `Use the pattern for a difference of squares, A^2 - B^2 = (A - B)(A + B), with A = ${first} and B = ${second}.`;
+/** 4x^2 = (2x)^2, for each root. */
+function asPowers(roots: Terms, index: 2 | 3, writer: Writer): Step[] {
+  const sizes = roots.map((term) => (term.coefficient.isNegative() ? negated(term) : term));
+  return changedFacts(
+    index === 2 ? FACTORING.asSquare : FACTORING.asCube,
+    sizes.map((size) => writer.tree(...Polynomial.of([size]).pow(index).terms)),
+    sizes.map((size) => raised(writer.tree(size), index)),
+  );
 }
 
 /** 4x^2 - 9 → (2x)^2 - 3^2 → (2x - 3)(2x + 3) */
@@ -20,8 +29,9 @@ export const differenceOfSquares: Technique = ([first, second, third], writer) =
   if (!a || !b || third) return null;
   const expression = squareMinusSquare(writer.tree(a), writer.tree(b));
   return {
-    working: [{ expression, explanation: 'Both terms are perfect squares, so write them as squares.' }],
-    explanation: squaresPattern(writer.text(a), writer.text(b)),
+    working: [becomes(FACTORING.asSquares, expression)],
+    said: remark(FACTORING.squares, writer.tree(a), writer.tree(b)),
+    details: asPowers([a, b], 2, writer),
     factors: [
       [a, negated(b)],
       [a, b],
@@ -36,12 +46,14 @@ export const sumOrDifferenceOfCubes: Technique = ([first, second, third], writer
   const isDifference = b.coefficient.isNegative();
   const size = isDifference ? negated(b) : b;
   const expression = sum([raised(writer.tree(a), 3), signed(isDifference, raised(writer.tree(size), 3))]);
-  const pattern = isDifference
-    ? 'difference of cubes, A^3 - B^3 = (A - B)(A^2 + AB + B^2)'
-    : 'sum of cubes, A^3 + B^3 = (A + B)(A^2 - AB + B^2)';
   return {
-    working: [{ expression, explanation: 'Both terms are perfect cubes, so write them as cubes.' }],
-    explanation: `Use the pattern for a ${pattern}, with A = ${writer.text(a)} and B = ${writer.text(size)}.`,
+    working: [becomes(FACTORING.asCubes, expression)],
+    said: remark(
+      isDifference ? FACTORING.differenceOfCubes : FACTORING.sumOfCubes,
+      writer.tree(a),
+      writer.tree(size),
+    ),
+    details: asPowers([a, b], 3, writer),
     factors: [
       [a, b],
       [multiplyMonomials(a, a), negated(multiplyMonomials(a, b)), multiplyMonomials(b, b)],
@@ -68,9 +80,15 @@ export const perfectSquareTrinomial: Technique = (terms, writer) => {
   if (!root) return null;
   const [a, b] = root;
   const size = b.coefficient.isNegative() ? negated(b) : b;
+  const outer = [writer.tree(a), writer.tree(size)];
+  const middle = writer.tree(times(multiplyMonomials(a, size), Rational.TWO));
   return {
     working: [],
-    explanation: `This is a perfect square trinomial: the outer terms are the squares of ${writer.text(a)} and ${writer.text(size)}, and ${writer.text(times(multiplyMonomials(a, size), Rational.TWO))} is twice their product.`,
+    said: remark(FACTORING.perfectSquare, ...outer, middle),
+    details: [
+      ...asPowers(root, 2, writer),
+      fact(FACTORING.twiceProduct, middle, product([number(2), ...outer], true), ...outer),
+    ],
     factors: [root, root],
   };
 };
@@ -86,13 +104,8 @@ export const squareMinusLoneSquare: Technique = (terms, writer) => {
     const [a, b] = isLoneFirst ? [[single], binomial] : [binomial, [single]];
     const expression = squareMinusSquare(writer.tree(...a), writer.tree(...b));
     return {
-      working: [
-        {
-          expression,
-          explanation: `Group ${writer.text(...three)}: these three terms make a perfect square. The other term is a square too.`,
-        },
-      ],
-      explanation: squaresPattern(writer.text(...a), writer.text(...b)),
+      working: [becomes(FACTORING.groupSquare, expression, writer.tree(...three))],
+      said: remark(FACTORING.squares, writer.tree(...a), writer.tree(...b)),
       factors: [
         [...a, ...b.map(negated)],
         [...a, ...b],

@@ -1,5 +1,5 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, mapChildren, print } from '@algebra-photo-solver/notation';
+import { type Expression, mapChildren, sameTree } from '@algebra-photo-solver/notation';
 import { raised, scaled, toPolynomial } from '../core/convert';
 import { Decline } from '../core/decline';
 import { factorize } from '../core/factorize';
@@ -8,8 +8,10 @@ import { type Monomial, multiplyMonomials } from '../core/monomial';
 import { hasDecimal } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
 import { baseOf, factorsOf, hasSum, termsOf } from '../core/shape';
-import { type Line, simplified, simplifySteps } from '../simplifying/simplify';
 import { exponentValue, isOne, termOf } from '../core/term';
+import { SIMPLIFY } from '../simplifying/rulebook';
+import { simplified, simplifySteps } from '../simplifying/simplify';
+import { becomes, type ExpressionStep, opening, remark } from '../steps/step';
 import { type Split, type Technique, type Terms, Writer } from './bracket';
 import { takeOutCommonBase } from './commonBase';
 import { grouping, widerGrouping } from './grouping';
@@ -19,6 +21,7 @@ import {
   squareMinusLoneSquare,
   sumOrDifferenceOfCubes,
 } from './patterns';
+import { FACTORING } from './rulebook';
 import {
   commonFraction,
   greatestCommonFactor,
@@ -118,7 +121,7 @@ function reorder(terms: Terms): Split | null {
   if (terms.length < 3 || polynomial.terms.length < terms.length || !isPatternFree || isInOrder) return null;
   return {
     working: [],
-    explanation: 'Write the terms in order, from the highest power down.',
+    said: remark(SIMPLIFY.standardForm),
     factors: [polynomial.terms],
   };
 }
@@ -140,23 +143,22 @@ function splitOf(terms: Terms, writer: Writer, isWholeProblem: boolean): Split |
 }
 
 /** The lines that lead to a product of plain polynomials. */
-function prepare(expression: Expression): Line[] {
+function prepare(expression: Expression): ExpressionStep[] {
   if (readFactored(expression)) return [];
   const common = takeOutCommonBase(expression);
-  const start = common?.expression ?? expression;
+  const start = common?.shown ?? expression;
   const lines = common ? [common] : [];
   if (readFactored(start)) return lines;
   const tidied =
     start.kind === 'product' &&
     mapChildren(start, (factor) => (factor.kind === 'sum' ? simplified(factor) : factor));
-  if (tidied && readFactored(tidied))
-    return [...lines, { expression: tidied, explanation: 'Simplify inside the parentheses.' }];
+  if (tidied && readFactored(tidied)) return [...lines, becomes(FACTORING.simplifyInside, tidied)];
   return [...lines, ...simplifySteps(start, { brief: true })];
 }
 
-function factorCompletely(expression: Expression, brief: boolean): Line[] {
+function factorCompletely(expression: Expression, brief: boolean): ExpressionStep[] {
   const lines = prepare(expression);
-  const start = lines[lines.length - 1]?.expression ?? expression;
+  const start = lines[lines.length - 1]?.shown ?? expression;
   if (toPolynomial(start)?.isZero()) return lines;
   const read = readFactored(start);
   if (!read) throw new Decline('unsupported', 'Only polynomials can be factored.');
@@ -170,8 +172,8 @@ function factorCompletely(expression: Expression, brief: boolean): Line[] {
     }
     // Writing a binomial as squares or cubes is the only line that can go unsaid.
     for (const line of brief && bracket.terms.length === 2 ? [] : split.working) {
-      const shown = write(factored, writer, { of: bracket, is: line.expression });
-      if (print(shown) !== print(write(factored, writer))) lines.push({ ...line, expression: shown });
+      const shown = write(factored, writer, { of: bracket, is: line.shown });
+      if (!sameTree(shown, write(factored, writer))) lines.push({ ...line, shown });
     }
     const { power } = bracket;
     const [before, after] = [factored.brackets.slice(0, place), factored.brackets.slice(place + 1)];
@@ -179,7 +181,9 @@ function factorCompletely(expression: Expression, brief: boolean): Line[] {
       ...factored,
       brackets: before,
     });
-    lines.push({ expression: write(factored, writer), explanation: split.explanation });
+    lines.push(
+      opening({ ...split.said, shown: write(factored, writer), effect: 'same' }, split.details ?? []),
+    );
   }
   return lines;
 }
@@ -188,6 +192,6 @@ function factorCompletely(expression: Expression, brief: boolean): Line[] {
 export function factorSteps(
   expression: Expression,
   { brief = false }: { readonly brief?: boolean } = {},
-): Line[] {
+): ExpressionStep[] {
   return withinBudget(() => factorCompletely(expression, brief));
 }

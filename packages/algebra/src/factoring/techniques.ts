@@ -1,36 +1,50 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { print, product } from '@algebra-photo-solver/notation';
+import { number, product } from '@algebra-photo-solver/notation';
 import { divide } from '../core/division';
 import { factorize } from '../core/factorize';
-import { comparePowers, type Monomial, monomialRoot, multiplyMonomials } from '../core/monomial';
+import { comparePowers, type Monomial, monomialRoot, multiplyMonomials, totalDegree } from '../core/monomial';
 import { numberTree } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
-
-import { commonFactorOf, dividedBy, type Split, type Technique, type Terms, times } from './bracket';
+import { substitute } from '../core/substitute';
+import { asides, becomes, fact, opening, remark, type StepRule } from '../steps/step';
+import { commonFactorOf, dividedBy, type Split, type Technique, type Terms, times, Writer } from './bracket';
+import { longDivision, syntheticDivision } from './division';
 import { grouping } from './grouping';
+import { tryingPairs } from './pairs';
+import { FACTORING } from './rulebook';
 
-function takeOut(terms: Terms, common: Monomial, explanation: string): Split {
-  return { working: [], explanation, factors: [[common], dividedBy(terms, common)] };
+function takeOut(terms: Terms, common: Monomial, rule: StepRule, writer: Writer): Split {
+  const [outside, inside] = [writer.tree(common), dividedBy(terms, common)];
+  const details = terms.map((term, at) =>
+    fact(
+      FACTORING.asMultiple,
+      writer.tree(term),
+      product([outside, writer.tree(...inside.slice(at, at + 1))], true),
+      outside,
+    ),
+  );
+  return {
+    working: [],
+    said: remark(rule, outside, common.coefficient.isNegative()),
+    details,
+    factors: [[common], inside],
+  };
 }
 
 /** 6x^2 + 9x → 3x(2x + 3). Fractions stay inside for now, in case they make a pattern. */
 export const greatestCommonFactor: Technique = (terms, writer) => {
   const { coefficient, powers } = commonFactorOf(terms);
   const common = { coefficient: Rational.of(coefficient.numerator), powers };
-  const text = writer.text(common);
-  if (text === '1') return null;
-  if (text === '-1') return takeOut(terms, common, 'Factor out -1, so that the first term is positive.');
-  const sign = coefficient.isNegative()
-    ? ', with a minus sign so that the first term inside is positive'
-    : '';
-  return takeOut(terms, common, `Factor out the greatest common factor, ${text}${sign}.`);
+  const isUnit = common.coefficient.abs().isOne() && totalDegree(powers) === 0;
+  if (isUnit && !coefficient.isNegative()) return null;
+  return takeOut(terms, common, isUnit ? FACTORING.minusOne : FACTORING.greatestCommonFactor, writer);
 };
 
 /** (1/2)x + 2 → (1/2)(x + 4) */
 export const commonFraction: Technique = (terms, writer) => {
   const common = commonFactorOf(terms);
   if (common.coefficient.isInteger()) return null;
-  return takeOut(terms, common, `Factor out ${writer.text(common)}, to leave whole numbers inside.`);
+  return takeOut(terms, common, FACTORING.commonFraction, writer);
 };
 
 /** x^2 + 5x + 6 → (x + 2)(x + 3); with a leading coefficient, by splitting the middle term and grouping. */
@@ -45,13 +59,12 @@ export const trinomial: Technique = ([first, middle, last, fourth], writer) => {
     .root(2);
   if (!gap) return null;
   const [m, n] = [total.subtract(gap).divide(Rational.TWO), total.add(gap).divide(Rational.TWO)];
-  const found = `and add to ${total.toString()}: they are ${m.toString()} and ${n.toString()}`;
+  const details = tryingPairs(target, total);
   if (first.coefficient.isOne()) {
-    const lead = writer.text(u).length > 1 ? `Treat ${writer.text(u)} as the unknown. ` : '';
-    const explanation = `${lead}Find two numbers that multiply to ${target.toString()} ${found}.`;
     return {
       working: [],
-      explanation,
+      said: remark(FACTORING.twoNumbers, target, total, m, n, totalDegree(u.powers) > 1 && writer.tree(u)),
+      details,
       factors: [
         [u, times(v, m)],
         [u, times(v, n)],
@@ -60,20 +73,18 @@ export const trinomial: Technique = ([first, middle, last, fourth], writer) => {
   }
   const four = [first, { ...middle, coefficient: m }, { ...middle, coefficient: n }, last];
   const grouped = grouping(four, writer);
-  const outer = print(product([numberTree(first.coefficient), numberTree(last.coefficient)], true));
-  const explanation = `Find two numbers that multiply to ${outer} = ${target.toString()} ${found}. Use them to split the middle term.`;
-  return (
-    grouped && {
-      ...grouped,
-      working: [{ expression: writer.tree(...four), explanation }, ...grouped.working],
-    }
-  );
+  const outer = [
+    product([numberTree(first.coefficient), numberTree(last.coefficient)], true),
+    numberTree(target),
+  ];
+  const split = opening(becomes(FACTORING.splitMiddle, writer.tree(...four), outer, total, m, n), details);
+  return grouped && { ...grouped, working: [split, ...grouped.working] };
 };
 
 /** x^3 - 7x + 6 → (x - 1)(x^2 + x - 6) */
 export const rationalRoot: Technique = (terms, writer) => {
   const polynomial = Polynomial.of(terms);
-  const [name, other] = polynomial.variables();
+  const [name = '', other] = polynomial.variables();
   if (other !== undefined) return null;
   const [smallest] = factorize(polynomial)
     .factors.filter(({ base }) => base.degree() === 1)
@@ -86,12 +97,22 @@ export const rationalRoot: Technique = (terms, writer) => {
     );
   if (!smallest) return null;
   const { quotient } = divide(polynomial, smallest.base);
-  const candidates = polynomial.leadingCoefficient().abs().isOne()
-    ? 'the factors of the constant term'
-    : 'factors of the constant term over factors of the leading coefficient';
+  const [whole, root] = [writer.tree(...terms), numberTree(smallest.root)];
+  const isWhole = smallest.base.leadingCoefficient().isOne();
+  const division = (isWhole ? syntheticDivision : longDivision)(polynomial, smallest.base, writer);
   return {
     working: [],
-    explanation: `Look for a root among ${candidates}. The polynomial is zero at ${name} = ${smallest.root.toString()}, so ${writer.text(...smallest.base.terms)} is a factor. Divide by it to find the other.`,
+    said: remark(
+      FACTORING.rationalRoot,
+      polynomial.leadingCoefficient().abs().isOne(),
+      name,
+      root,
+      writer.tree(...smallest.base.terms),
+    ),
+    details: [
+      fact(FACTORING.tryRoot, substitute(whole, { [name]: root }), number(0), name, root),
+      ...asides(division),
+    ],
     factors: [smallest.base.terms, quotient.terms],
   };
 };
@@ -103,8 +124,7 @@ export const matchCoefficients: Technique = (terms) => {
   if (!first) return null;
   return {
     working: [],
-    explanation:
-      'No pattern fits, so write a product of two smaller polynomials and choose their coefficients to match. Multiply them out to confirm it.',
+    said: remark(FACTORING.matchCoefficients),
     factors: [first.base.terms, divide(polynomial, first.base).quotient.terms],
   };
 };

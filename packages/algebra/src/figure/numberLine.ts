@@ -1,7 +1,7 @@
 import { print } from '@algebra-photo-solver/notation';
-import { lineText } from '../solving/moves';
+import { printRegion } from '../answers/printRegion';
 import { toNumber } from '../solving/values';
-import { describe, intervalsOf, isEmpty, type Region } from '../solving/region';
+import { intervalsOf, isEmpty, type Region } from '../solving/region';
 import { axisAround } from './axis';
 import type { NumberLine } from './types';
 
@@ -17,7 +17,7 @@ export function numberLineOf(region: Region, unknown: string): NumberLine | null
     .map(({ from, to }) => ({ from: from && toNumber(from.value), to: to && toNumber(to.value) }));
   const shaded =
     ends.length > 0
-      ? `where ${lineText(describe(region, unknown))}`
+      ? `where ${printRegion({ kind: 'region', region, unknown })}`
       : 'everywhere, as every number is a solution';
   return {
     kind: 'numberLine',

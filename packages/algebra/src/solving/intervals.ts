@@ -3,28 +3,30 @@ import {
   type Expression,
   nodesOf,
   number,
-  print,
-  type Relation,
   relation,
+  type Relation,
+  type Statement,
   variable,
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
-import { listed } from '../core/listed';
 import { numberTree } from '../core/numbers';
+import { restrictionsOf } from '../core/restrictions';
 import { substitute } from '../core/substitute';
-import { domainFault, edgesOf, restrictionsOf } from './domain';
+import { splitTerm } from '../core/term';
+import type { Layout } from '../steps/layout';
+import { aside, opening, type Step, step } from '../steps/step';
+import { domainFault, edgesOf } from './domain';
 import { type Context, distinct, involves } from './line';
-import { ALL_REALS, anyOf, aside, move, type Move } from './moves';
-import { insideBars } from './rules/absolute';
-import { type Solved, solveEquation } from './solver';
-import { linearParts } from './terms';
-import { isTrueAt } from './truth';
-import { compare, isZero, rationalOf, realSign, simplest, toNumber } from './values';
 import { describe, intervalAsRelation, isScattered, ordered, type Region, trimmed } from './region';
+import { insideBars } from './rules/absolute';
+import { CHECKING } from './sentences/checking';
+import { solveEquation } from './solver';
+import { isTrueAt, truthOf } from './truth';
+import { compare, difference, realSign, simplest, toNumber } from './values';
 
-/** Moves that end in a set of real numbers. */
+/** Steps that end in a set of real numbers. */
 export interface Charted {
-  readonly moves: readonly Move[];
+  readonly steps: readonly Step[];
   readonly region: Region;
 }
 
@@ -41,7 +43,7 @@ function zerosOf(parts: readonly Expression[], context: Context): Expression[] {
 
 /** The values that make a denominator zero. */
 export function excludedValues(statement: Relation, context: Context): Expression[] {
-  const denominators = restrictionsOf(statement).filter(({ kind }) => kind === 'denominator');
+  const denominators = restrictionsOf(statement).filter(({ needs }) => needs === 'nonZero');
   return zerosOf(
     denominators.map(({ part }) => part),
     context,
@@ -79,39 +81,65 @@ function testValue(low: Expression | undefined, high: Expression | undefined): E
   throw new Decline('limit', 'The boundary points are too large or too close together to test between.');
 }
 
-function testMove(statement: Relation, value: Expression, stretch: Relation | null, context: Context): Move {
+function testStep(statement: Relation, value: Expression, stretch: Relation | null, context: Context): Step {
   const point = { [context.unknown]: value };
-  const tried = `${context.unknown} = ${print(value)}`;
-  const opening = stretch
-    ? `Test ${tried} for the interval ${print(stretch)}`
-    : `With no boundary point, one number decides for all, so test ${tried}`;
+  const tried = relation(variable(context.unknown), '=', value);
   const fault = domainFault(statement, point);
   const shown = substitute(statement, point);
-  if (fault !== null) return aside(shown, `${opening}. It ${fault}, so this interval is left out`);
+  if (fault) return aside(CHECKING.testUndefined, shown, tried, stretch, fault);
   const worked = { ...shown, sides: shown.sides.map((side) => simplest(side, context)) };
-  const isTrue = isTrueAt(statement, point, context);
-  const outcome = stretch
-    ? isTrue
-      ? 'this interval is part of the solution'
-      : 'this interval is left out'
-    : `${isTrue ? 'every' : 'no'} number works`;
   return aside(
+    stretch ? CHECKING.testInterval : CHECKING.testAll,
     shown,
-    `${opening}. That gives ${print(worked)}, which is ${isTrue ? 'true' : 'false'}, so ${outcome}`,
+    tried,
+    stretch,
+    worked,
+    truthOf(worked, context),
   );
 }
 
-function gatheringMove(region: Region, unknown: string): Move {
+interface Trial {
+  readonly value: Expression;
+  readonly stretch: Relation | null;
+}
+
+/** The sign of each factor, and of left minus right, at the number tried in each interval. */
+function signChartOf(
+  statement: Relation,
+  trials: readonly Trial[],
+  unknown: string,
+): Layout<Statement | string> {
+  const whole = difference(...(statement.sides as [Expression, Expression]));
+  const { coefficient, above, below } = splitTerm(whole);
+  const factors = [
+    ...(coefficient.isNegative() ? [numberTree(coefficient)] : []),
+    ...distinct([...above, ...below]),
+  ];
+  const signsOf = (part: Expression): (Statement | string)[] => [
+    part,
+    ...trials.map(({ value }) => {
+      const sign = domainFault(part, { [unknown]: value })
+        ? null
+        : realSign(substitute(part, { [unknown]: value }));
+      return sign === null ? '' : (['-', '0', '+'][sign + 1] ?? '');
+    }),
+  ];
+  const rows = [...(factors.length > 1 ? factors : []), whole].map(signsOf);
+  return { kind: 'signChart', rows: [['', ...trials.map(({ stretch }) => stretch ?? '')], ...rows] };
+}
+
+function gatheringStep(region: Region, unknown: string): Step {
   const ends = (included: boolean): Relation[] =>
     region.points
       .filter((_, place) => region.at[place] === included)
       .map((point) => relation(variable(unknown), '=', point));
-  const sentences = [
-    isScattered(region) ? 'No interval works' : 'Put together the intervals that work',
-    ...(ends(true).length > 0 ? [`Include ${listed(ends(true))}, where the statement is true`] : []),
-    ...(ends(false).length > 0 ? [`Leave out ${listed(ends(false))}, where the statement is not true`] : []),
-  ];
-  return move(describe(region, unknown), sentences.join('. '));
+  return step(
+    CHECKING.gather,
+    describe(region, unknown),
+    isScattered(region),
+    { all: ends(true) },
+    { all: ends(false) },
+  );
 }
 
 /** Tests one value in each interval between the boundary points, and the points themselves. */
@@ -127,58 +155,12 @@ export function testIntervals(
     const high = points[place];
     const value = testValue(low, high);
     const [from = null, to = null] = [low, high].map((end) => (end ? { value: end, included: false } : null));
-    return { value, step: testMove(statement, value, intervalAsRelation({ from, to }, unknown), context) };
+    return { value, stretch: intervalAsRelation({ from, to }, unknown) };
   });
   const region = { points, at: points.map(isTrue), between: tests.map(({ value }) => isTrue(value)) };
   const solution = trimmed(region);
-  const moves = [
-    ...tests.map(({ step }) => step),
-    ...(points.length > 0 ? [gatheringMove(solution, unknown)] : []),
-  ];
-  return { moves, region: solution };
-}
-
-/** Finds where the two sides of `related` are equal. `where` says that in words. */
-function meetingMoves(related: Relation, solved: Solved, where: string, unknown: string): Move[] {
-  const [left, right] = related.sides as [Expression, Expression];
-  const zeros = ordered(solved.roots);
-  const isLinear = zeros.length === 1 && linearParts(left, unknown) !== null;
-  const isEvident =
-    isZero(right) && zeros.length > 0 && (isLinear || left.kind !== 'sum') && zeros.every(rationalOf);
-  if (isEvident)
-    return [
-      aside(anyOf(unknown, zeros), `Find the boundary point${zeros.length > 1 ? 's' : ''}, where ${where}`),
-    ];
-  // "No solution" here would be taken for the answer to the inequality.
-  const neverEqual = relation(left, '≠', right);
-  return [
-    aside(related, `To find the boundary points, solve for where ${where}`),
-    ...solved.moves.map(({ line, action, purpose }) =>
-      aside(typeof line === 'string' && line !== ALL_REALS ? neverEqual : line, action + purpose),
-    ),
-  ];
-}
-
-/** Solves any inequality in one unknown from the points where its sides meet or stop being defined. */
-export function signChart(statement: Relation, context: Context): Charted {
-  const { unknown } = context;
-  const [left, right] = statement.sides as [Expression, Expression];
-  const bare = left.kind === 'negate' ? left.operand : left;
-  const numerator = isZero(right) && bare.kind === 'fraction' ? bare.numerator : null;
-  const related = relation(numerator ?? left, '=', right);
-  const solved = involves(related, unknown) ? solveEquation(related, context) : null;
-  const where = isZero(right)
-    ? `the ${numerator ? 'numerator' : 'left side'} is 0`
-    : 'the two sides are equal';
-  const moves = solved ? meetingMoves(related, solved, where, unknown) : [];
-  const edges = ordered([
-    ...domainEdges(statement, context),
-    ...(solved?.isIdentity ? corners(statement, context) : []),
-  ]);
-  if (edges.length > 0) {
-    const cause = numerator ? 'the denominator is 0' : 'an expression stops being defined';
-    moves.push(aside(anyOf(unknown, edges), `There is ${solved ? 'also ' : ''}a boundary wherever ${cause}`));
-  }
-  const tested = testIntervals(statement, [...(solved?.roots ?? []), ...edges], context);
-  return { moves: [...moves, ...tested.moves], region: tested.region };
+  const tried = tests.map(({ value, stretch }) => testStep(statement, value, stretch, context));
+  if (points.length === 0) return { steps: tried, region: solution };
+  const chart = { ...aside(CHECKING.signChart, statement), layout: signChartOf(statement, tests, unknown) };
+  return { steps: [opening(chart, tried), gatheringStep(solution, unknown)], region: solution };
 }

@@ -8,12 +8,13 @@ import {
   type Statement,
   variable,
 } from '@algebra-photo-solver/notation';
+import type { Method } from '@algebra-photo-solver/questions';
 import { Atoms, fromMonomial, toPolynomial } from '../core/convert';
 import { hasDecimal } from '../core/numbers';
 import type { Polynomial } from '../core/polynomial';
 import { contains, divisorOf, keyOf } from '../core/shape';
-import type { Method, Task } from '../types';
-import type { Rewrite } from './moves';
+import type { Task } from '../task';
+import type { Rewrite } from './rewrite';
 import { inReadingOrder, joinTerms } from './terms';
 import { rationalOf, type Style } from './values';
 
@@ -24,7 +25,7 @@ export interface Context extends Style {
   readonly atoms: Atoms;
 }
 
-export type Rule = (line: Line) => Rewrite | null;
+export type Tactic = (line: Line) => Rewrite | null;
 
 export function contextFor(problem: Statement, unknown: string, task: Task): Context {
   return { ...task, unknown, decimals: hasDecimal(problem), atoms: new Atoms() };
@@ -85,9 +86,8 @@ export class Line {
     return this.context.unknown;
   }
 
-  /** The words for everything that an operation is done to. */
-  get bothSides(): string {
-    return this.sides.length > 2 ? 'all three parts' : 'both sides';
+  get isChain(): boolean {
+    return this.sides.length > 2;
   }
 
   /** The block that stands alone on the left, with no unknown on the right. */

@@ -3,17 +3,16 @@ import {
   type Expression,
   nodesOf,
   number,
-  print,
   type Relation,
   relation,
   variable,
 } from '@algebra-photo-solver/notation';
-import { listed } from '../core/listed';
 import { numberValue } from '../core/numbers';
 import { substitute } from '../core/substitute';
+import { aside, type Mention, remark, type Step } from '../steps/step';
 import { domainFault } from './domain';
 import type { Context } from './line';
-import { aside, type Move } from './moves';
+import { CHECKING } from './sentences/checking';
 import { truthOf } from './truth';
 import { simplest, toNumber } from './values';
 
@@ -28,33 +27,30 @@ function decimalFor(value: Expression): Expression | null {
   return /^-?[\d.]+$/.test(digits) ? number(digits) : null;
 }
 
-function described(side: Expression, context: Context): string {
+function described(side: Expression, context: Context): Mention {
   const value = simplest(side, context);
   const decimal = decimalFor(value);
-  return decimal ? `about ${print(decimal)}` : print(value);
+  return decimal ? remark(CHECKING.about, decimal) : value;
 }
 
-/** The move that rejects a candidate, or null if it solves the equation. */
-export function rejection(equation: Relation, value: Expression, context: Context): Move | null {
+/** The step that rejects a candidate, or null if it solves the equation. */
+export function rejection(equation: Relation, value: Expression, context: Context): Step | null {
   const point = { [context.unknown]: value };
-  const tried = `${context.unknown} = ${print(value)}`;
+  const tried = relation(variable(context.unknown), '=', value);
   const fault = domainFault(equation, point);
-  if (fault !== null) {
-    const line = relation(variable(context.unknown), '≠', value);
-    return aside(
-      line,
-      `In the original equation, ${tried} ${fault}. It is an extraneous solution, so reject it`,
-    );
-  }
+  if (fault) return aside(CHECKING.noValue, { ...tried, signs: ['≠'] }, tried, fault);
   const shown = substitute(equation, point);
   if (truthOf(shown, context)) return null;
-  const [left, right] = shown.sides.map((side) => described(side, context));
-  const action = `Put ${tried} into the original equation. The left side is ${left} but the right side is ${right}, so it is an extraneous solution. Reject it`;
-  return aside({ ...shown, signs: ['≠'] }, action);
+  return aside(
+    CHECKING.unequal,
+    { ...shown, signs: ['≠'] },
+    tried,
+    ...shown.sides.map((side) => described(side, context)),
+  );
 }
 
 /** Shows the roots put back in: exactly, or as decimals that a calculator can confirm. */
-export function checkMove(equation: Relation, roots: readonly Expression[], context: Context): Move {
+export function checkStep(equation: Relation, roots: readonly Expression[], context: Context): Step {
   const tries = roots.map((root) => {
     const decimal = decimalFor(root);
     const sign = decimal ? '≈' : '=';
@@ -70,10 +66,9 @@ export function checkMove(equation: Relation, roots: readonly Expression[], cont
     'lines',
     tries.map(({ line }) => line),
   );
-  const opening = `Check: put ${listed(tries.map(({ given }) => given))} back into the original equation`;
-  if (tries.some(({ isRounded }) => isRounded))
-    return aside(lines, `${opening}. On a calculator, the two sides agree apart from rounding`);
-  if (lines.kind === 'compound') return aside(lines, `${opening}. The two sides are equal each time`);
+  const given = { all: tries.map((tried) => tried.given) };
+  if (tries.some(({ isRounded }) => isRounded)) return aside(CHECKING.putBackRounded, lines, given);
+  if (lines.kind === 'compound') return aside(CHECKING.putBack, lines, given);
   const [plainer = number(0)] = [...lines.sides].sort((a, b) => nodesOf(a).length - nodesOf(b).length);
-  return aside(lines, `${opening}. Both sides equal ${described(plainer, context)}`);
+  return aside(CHECKING.putBack, lines, given, described(plainer, context));
 }

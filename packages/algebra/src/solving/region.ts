@@ -1,9 +1,9 @@
 import {
   compound,
   constant,
+  type Expression,
   interval,
   list,
-  type Expression,
   negate,
   type Relation,
   relation,
@@ -11,16 +11,13 @@ import {
   type Statement,
   variable,
 } from '@algebra-photo-solver/notation';
-import { ALL_REALS, type Conclusion, NO_SOLUTION } from './moves';
+import type { Region } from '../answers/answer';
+import type { Step } from '../steps/step';
+import { ALL_REALS, NO_SOLUTION } from './rewrite';
 import { compare, holds } from './values';
 
 /** A set of real numbers: rising boundary points, whether each belongs, and whether each gap around them does. */
-export interface Region {
-  readonly points: readonly Expression[];
-  readonly at: readonly boolean[];
-  /** One more than the points: before the first, between each two, and after the last. */
-  readonly between: readonly boolean[];
-}
+export type { Region };
 
 export interface End {
   readonly value: Expression;
@@ -138,7 +135,7 @@ export function intervalAsRelation({ from, to }: Interval, unknown: string): Rel
 }
 
 /** x < -3 or 0 < x < 1; x ≠ 2 where only single points are missing. */
-export function describe(region: Region, unknown: string): Statement | Conclusion {
+export function describe(region: Region, unknown: string): Step['shown'] {
   const { points, between } = trimmed(region);
   if (points.length === 0) return between[0] ? ALL_REALS : NO_SOLUTION;
   if (!between.includes(false))

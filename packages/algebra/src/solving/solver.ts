@@ -1,12 +1,13 @@
 import { type Expression, type Relation, sameTree } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { MAX_STEPS, spend, tooLarge } from '../core/limits';
+import type { Step } from '../steps/step';
 import { sideBySide } from './cases';
-import { type Context, distinct, Line, type Rule } from './line';
-import type { Move, Rewrite } from './moves';
+import { type Context, distinct, Line, type Tactic } from './line';
+import type { Rewrite } from './rewrite';
 import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from './rules/absolute';
 import { condenseLogarithms } from './rules/condense';
-import { clearDenominators, crossMultiply } from './rules/denominators';
+import { clearDenominators, crossMultiply, crossMultiplyNumbers } from './rules/denominators';
 import { isolateBlock } from './rules/isolate';
 import { bringPowerDown, changeBase, removeLogarithm } from './rules/logarithm';
 import { factorLeft, standardForm, zeroOnTheRight, zeroProduct } from './rules/polynomial';
@@ -25,9 +26,9 @@ import { equatePowers, separatePowers } from './rules/unknownExponent';
 import { unknownIsGone } from './rules/verdict';
 import { isZero, rationalOf } from './values';
 
-/** Moves, and the values that they end in. Those are candidates: they have not been put back in. */
-export interface Solved {
-  readonly moves: readonly Move[];
+/** Steps, and the values that they end in. Those are candidates: they have not been put back in. */
+export interface Candidates {
+  readonly steps: readonly Step[];
   readonly roots: readonly Expression[];
   /** Some case ended in a line that is always true. */
   readonly isIdentity: boolean;
@@ -70,8 +71,8 @@ function factorOrUseFormula(line: Line): Rewrite | null {
   return line.polynomial() && (factorLeft(line) ?? quadraticFormula(line));
 }
 
-/** In teaching order: the first rule that applies makes the next line. */
-const RULES: readonly Rule[] = [
+/** In teaching order: the first tactic that applies makes the next line. */
+const TACTICS: readonly Tactic[] = [
   unknownIsGone,
   askedMethod,
   zeroProduct,
@@ -83,6 +84,7 @@ const RULES: readonly Rule[] = [
   condenseLogarithms,
   // The unknown in one block: get that alone, then undo it.
   workOutNumbers,
+  crossMultiplyNumbers,
   isolateBlock,
   takeRoot,
   negativeEvenRoot,
@@ -107,9 +109,9 @@ const RULES: readonly Rule[] = [
   zeroOnTheRight,
 ];
 
-export function firstRewrite(rules: readonly Rule[], line: Line): Rewrite | null {
-  for (const rule of rules) {
-    const result = rule(line);
+export function firstRewrite(tactics: readonly Tactic[], line: Line): Rewrite | null {
+  for (const tactic of tactics) {
+    const result = tactic(line);
     if (result) return result;
   }
   return null;
@@ -127,23 +129,23 @@ function stuck(line: Line): Decline {
 const WORK_PER_LINE = 400;
 
 /** `path` holds the lines that led here, so that rules which undo each other end in a refusal. */
-function solveFrom(equation: Relation, context: Context, path: readonly Relation[]): Solved {
+function solveFrom(equation: Relation, context: Context, path: readonly Relation[]): Candidates {
   if (path.length > MAX_STEPS / 2) throw tooLarge('This equation is');
   spend(WORK_PER_LINE);
   const line = new Line(equation, context);
   const evaluated = workOutRight(line);
   if (line.isolated?.kind === 'variable') {
     const root = evaluated && evaluated.next !== 'always' ? evaluated.next[0]?.sides[1] : undefined;
-    return { moves: evaluated?.moves ?? [], roots: [root ?? line.right], isIdentity: false };
+    return { steps: evaluated?.steps ?? [], roots: [root ?? line.right], isIdentity: false };
   }
   const isRepeat = path.some((earlier) => sameTree(earlier, equation));
-  const result = isRepeat ? null : (evaluated ?? firstRewrite(RULES, line));
+  const result = isRepeat ? null : (evaluated ?? firstRewrite(TACTICS, line));
   if (!result) throw stuck(line);
-  if (result.next === 'always') return { moves: result.moves, roots: [], isIdentity: true };
+  if (result.next === 'always') return { steps: result.steps, roots: [], isIdentity: true };
   const rest = solveCases(result.next, context, [...path, equation]);
-  const moves = [...result.moves, ...rest.moves];
-  if (moves.length > MAX_STEPS) throw tooLarge('This equation is');
-  return { ...rest, moves };
+  const steps = [...result.steps, ...rest.steps];
+  if (steps.length > MAX_STEPS) throw tooLarge('This equation is');
+  return { ...rest, steps };
 }
 
 /** Solves equations that are joined by "or". */
@@ -151,15 +153,15 @@ export function solveCases(
   equations: readonly Relation[],
   context: Context,
   path: readonly Relation[] = [],
-): Solved {
+): Candidates {
   const cases = equations.map((start) => ({ start, ...solveFrom(start, context, path) }));
   return {
-    moves: sideBySide('or', cases),
+    steps: sideBySide('or', cases),
     roots: distinct(cases.flatMap(({ roots }) => roots)),
     isIdentity: cases.some(({ isIdentity }) => isIdentity),
   };
 }
 
-export function solveEquation(equation: Relation, context: Context): Solved {
+export function solveEquation(equation: Relation, context: Context): Candidates {
   return solveFrom(equation, context, []);
 }

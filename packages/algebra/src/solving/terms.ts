@@ -2,45 +2,7 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, print, product, sum } from '@algebra-photo-solver/notation';
 import { scaled, toPolynomial } from '../core/convert';
 import { contains, hasImaginary, hasVariable, opposite, termsOf } from '../core/shape';
-import { rationalOf } from './values';
-
-/** A term as written, apart from its numbers: -3x/(2(x + 1)) is -3/2, [x] and [x + 1]. */
-export interface Term {
-  readonly coefficient: Rational;
-  readonly above: readonly Expression[];
-  readonly below: readonly Expression[];
-}
-
-function times(a: Term, b: Term): Term {
-  return {
-    coefficient: a.coefficient.multiply(b.coefficient),
-    above: [...a.above, ...b.above],
-    below: [...a.below, ...b.below],
-  };
-}
-
-function over(a: Term, b: Term): Term {
-  return times(a, { coefficient: b.coefficient.reciprocal(), above: b.below, below: b.above });
-}
-
-export function splitTerm(tree: Expression): Term {
-  switch (tree.kind) {
-    case 'negate': {
-      const term = splitTerm(tree.operand);
-      return { ...term, coefficient: term.coefficient.negate() };
-    }
-    case 'product':
-      return tree.factors.map(splitTerm).reduce(times);
-    case 'fraction':
-      return over(splitTerm(tree.numerator), splitTerm(tree.denominator));
-    case 'divide':
-      return over(splitTerm(tree.dividend), splitTerm(tree.divisor));
-    default: {
-      const value = rationalOf(tree);
-      return { coefficient: value ?? Rational.ONE, above: value ? [] : [tree], below: [] };
-    }
-  }
-}
+import { splitTerm, type Term } from '../core/term';
 
 export function writeTerm({ coefficient, above, below }: Term, decimals = false): Expression {
   if (below.length === 0) return scaled(coefficient, above, decimals);

@@ -1,12 +1,14 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, negate, print, type RelationSign, sum } from '@algebra-photo-solver/notation';
 import { approximationOf, signOf } from '../core/constants';
-import { toPolynomial } from '../core/convert';
+import { rationalOf } from '../core/convert';
 import { Decline } from '../core/decline';
 import { isLogarithm } from '../core/logarithm';
 import { numberTree, numberValue } from '../core/numbers';
 import { contains, hasImaginary, hasVariable } from '../core/shape';
 import { simplified } from '../simplifying/simplify';
+
+export { rationalOf };
 
 export type Sign = -1 | 0 | 1;
 
@@ -38,11 +40,6 @@ export function holds(difference: Sign, sign: RelationSign): boolean {
 
 export function isZero(tree: Expression): boolean {
   return numberValue(tree)?.isZero() ?? false;
-}
-
-/** The value of arithmetic on fractions and whole powers. */
-export function rationalOf(tree: Expression): Rational | null {
-  return numberValue(tree) ?? (hasVariable(tree) ? null : (toPolynomial(tree)?.constantValue() ?? null));
 }
 
 /** Null where there is a letter or no real value. */

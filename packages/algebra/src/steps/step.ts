@@ -1,11 +1,13 @@
-import type { Expression, Statement } from '@algebra-photo-solver/notation';
+import type { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, relation, type Statement } from '@algebra-photo-solver/notation';
 import type { Answer } from '../answers/answer';
 import type { Layout } from './layout';
 
 export interface RuleText {
   /**
    * The step's sentence. `{0}` is the first thing that the step mentions, `{0|is|are}` agrees with it in number,
-   * and a part in square brackets is left out when it would be empty or too long to read.
+   * `{0?words}` and `{0!words}` stand only with and only without it, and a part in square brackets is left out when
+   * it would be empty or too long to read, or when another sentence quotes this one.
    */
   readonly says: string;
   /** The rule itself, in a sentence or two, for "Why?". */
@@ -23,6 +25,18 @@ export interface StepRule extends RuleText {
 
 export type Rulebook<Name extends string = string> = Readonly<Record<Name, StepRule>>;
 
+/** The "Why?" that several rules can share. */
+export type Lesson = Omit<RuleText, 'says'>;
+
+/** Rules that teach one lesson, each by its sentence. */
+export function teaching<Name extends string>(
+  lesson: Lesson,
+  sentences: Readonly<Record<Name, string>>,
+): Record<Name, RuleText> {
+  const texts = Object.entries<string>(sentences).map(([name, says]) => [name, { ...lesson, says }]);
+  return Object.fromEntries(texts) as Record<Name, RuleText>;
+}
+
 export function rulebook<Name extends string>(
   book: string,
   texts: Readonly<Record<Name, RuleText>>,
@@ -34,12 +48,28 @@ export function rulebook<Name extends string>(
   return Object.fromEntries(rules) as Rulebook<Name>;
 }
 
-/** Maths or a name for a sentence. A list of expressions is read as "a = b = c", and `all` as "a, b and c". */
+/** A sentence, not yet put into words. */
+export interface Remark {
+  readonly rule: StepRule;
+  readonly about: readonly Mention[];
+}
+
+/**
+ * Maths or a name for a sentence. A list of expressions is read as "a = b = c", and `all` as "a, b and c".
+ * A remark is quoted whole, or as a `clause` with no capital or full stop.
+ */
 export type Mention =
   | Statement
+  | Rational
   | string
+  | number
+  | bigint
+  | boolean
+  | null
   | readonly Expression[]
-  | { readonly all: readonly Mention[]; readonly joiner?: 'and' | 'or' };
+  | { readonly all: readonly Mention[]; readonly joiner?: 'and' | 'or' }
+  | Remark
+  | { readonly clause: Remark };
 
 /**
  * How a line relates to the one before: it has the `same` value or solutions, it `widens` them (it may add some),
@@ -49,11 +79,12 @@ export type Effect = 'same' | 'widens' | 'aside';
 
 export type Mark = 'right' | 'slip' | 'unsure';
 
-export interface Step {
-  readonly rule: StepRule;
+export interface Step extends Remark {
   readonly shown: Statement | { readonly answer: Answer };
-  readonly about: readonly Mention[];
   readonly effect: Effect;
+  /** Said before and after the rule's own sentence. */
+  readonly before?: Remark;
+  readonly after?: Remark;
   /** The smaller steps that it opens into. */
   readonly substeps?: readonly Step[];
   readonly layout?: Layout<Statement | string>;
@@ -70,7 +101,40 @@ export function aside(rule: StepRule, shown: Step['shown'], ...about: Mention[])
   return { rule, shown, about, effect: 'aside' };
 }
 
+/** A line that may have more solutions than the one before it. */
+export function widening(rule: StepRule, shown: Step['shown'], ...about: Mention[]): Step {
+  return { rule, shown, about, effect: 'widens' };
+}
+
+export interface ExpressionStep extends Step {
+  readonly shown: Expression;
+}
+
+/** What an expression is equal to next. */
+export function becomes(rule: StepRule, shown: Expression, ...about: Mention[]): ExpressionStep {
+  return { rule, shown, about, effect: 'same' };
+}
+
+/** Side work that says `left` equals `right`. */
+export function fact(rule: StepRule, left: Expression, right: Expression, ...about: Mention[]): Step {
+  return aside(rule, relation(left, '=', right), ...about);
+}
+
+export function remark(rule: StepRule, ...about: Mention[]): Remark {
+  return { rule, about };
+}
+
 /** The step, opening into these. */
-export function opening(outer: Step, substeps: readonly Step[]): Step {
+export function opening<Outer extends Step>(outer: Outer, substeps: readonly Step[]): Outer {
   return substeps.length > 0 ? { ...outer, substeps } : outer;
+}
+
+/** The same steps as side work, whose lines are not the problem's. */
+export function asides(steps: readonly Step[]): Step[] {
+  return steps.map((each) => opening({ ...each, effect: 'aside' }, asides(each.substeps ?? [])));
+}
+
+/** The line of a step that shows maths, and null for one that shows an answer. */
+export function lineOf({ shown }: Step): Statement | null {
+  return 'answer' in shown ? null : shown;
 }

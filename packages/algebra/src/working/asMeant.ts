@@ -9,7 +9,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { contains } from '../core/shape';
-import { anyOf } from '../solving/moves';
+import { anyOf } from '../solving/rewrite';
 import { withoutPlusMinus } from '../workStatement';
 import { type End, intervalAsRelation } from '../solving/region';
 

@@ -1,17 +1,17 @@
+import { splitTerm } from '../core/term';
 import { type Expression, print, relation, type Statement, variable } from '@algebra-photo-solver/notation';
 import { fromPolynomial, toPolynomial } from '../core/convert';
 import { Decline } from '../core/decline';
 import { listed } from '../core/listed';
 import { contains, hasVariable, isEquation, opposite } from '../core/shape';
 import type { Context } from '../solving/line';
-import { lineText } from '../solving/moves';
+import { printRegion } from '../answers/printRegion';
+import { sentenceOf } from '../steps/sentence';
 import { rejection } from '../solving/puttingBack';
 import { insideBars } from '../solving/rules/absolute';
 import { solveEquation } from '../solving/solver';
-import { splitTerm } from '../solving/terms';
 import { isZero } from '../solving/values';
 import {
-  describe,
   isEmpty,
   isSameRegion,
   isScattered,
@@ -48,8 +48,8 @@ function keptExtraneous({ problem, before, line, context, regionOf, candidatesOf
   const [value] = gained.points;
   if (!value || !isEquation(problem) || !isWithin(gained, union(regionOf(before), candidatesOf(problem))))
     return null;
-  const reason = rejection(problem, value, context)?.action;
-  return reason === undefined ? null : `A value was kept that fails the check. ${reason}`;
+  const reason = rejection(problem, value, context);
+  return reason && `A value was kept that fails the check. ${sentenceOf(reason).slice(0, -1)}`;
 }
 
 /** The left side, if the line is an equation with 0 on the right. */
@@ -76,10 +76,10 @@ function signsOfFactors({ before, line, regionOf }: Evidence): string | null {
 }
 
 function commonSlip({ before, line, context, regionOf }: Evidence): string | null {
-  const ahead = isEquation(before) ? solveEquation(before, context).moves.slice(0, STEPS_AHEAD) : [];
+  const ahead = isEquation(before) ? solveEquation(before, context).steps.slice(0, STEPS_AHEAD) : [];
   const slips = [
     ...slipsFrom(before),
-    ...ahead.flatMap((step) => (typeof step.line === 'string' ? [] : misreadingsOf(step.line))),
+    ...ahead.flatMap(({ shown }) => ('answer' in shown ? [] : misreadingsOf(shown))),
   ];
   const hasSameSolutions = ({ result }: Slip): boolean => {
     try {
@@ -123,7 +123,7 @@ function lostRoots(evidence: Evidence): string | null {
 function mismatch({ before, line, context, regionOf }: Evidence): string {
   const when = (region: Region): string =>
     region.points.length > 0
-      ? `is true when ${lineText(describe(region, context.unknown))}`
+      ? `is true when ${printRegion({ kind: 'region', region, unknown: context.unknown })}`
       : `is ${isEmpty(region) ? 'never' : 'always'} true`;
   const contrast = isSolvedForm(line) ? '' : `, but this one ${when(regionOf(line))}`;
   return `The line before ${when(regionOf(before))}${contrast}. Check the arithmetic`;

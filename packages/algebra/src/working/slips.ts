@@ -1,3 +1,4 @@
+import { splitTerm } from '../core/term';
 import { lcm, Rational } from '@algebra-photo-solver/calculator';
 import {
   type Expression,
@@ -16,7 +17,7 @@ import { fromPolynomial, toPolynomial } from '../core/convert';
 import { numberTree } from '../core/numbers';
 import { hasVariable, keyOf, opposite, termsOf } from '../core/shape';
 import { replaceParts } from '../solving/line';
-import { multiplied, splitTerm } from '../solving/terms';
+import { multiplied } from '../solving/terms';
 import { isOrdering, isZero, rationalOf, reversed } from '../solving/values';
 
 /** What a line would turn into after a common mistake, and the words for that mistake. */

@@ -4,7 +4,7 @@ import { numeralValue } from '../core/numbers';
 import { hasImaginary, hasVariable, isEquation } from '../core/shape';
 import { solveAndCheck } from '../solving/solveAndCheck';
 import { type Context, contextFor } from '../solving/line';
-import { toSteps } from '../solving/moves';
+import { toSteps, toText } from '../steps/fromText';
 import { solveEquation } from '../solving/solver';
 import { simplest, toNumber } from '../solving/values';
 import { workStatement } from '../workStatement';
@@ -59,7 +59,7 @@ export class SolutionJudge implements Judge {
     }
     this.problem = asMeant(first, unknown);
     this.context = contextFor(first, unknown, task);
-    this.finalAnswer = workStatement(first, task).finalAnswer;
+    this.finalAnswer = toText(workStatement(first, task)).finalAnswer;
     this.truth = this.regionOf(this.problem);
     this.lines = [this.problem, ...later.map((line) => this.unrounded(asMeant(line, unknown)))];
     this.endsInSet = later.slice(-1).some(isSet);
@@ -93,8 +93,8 @@ export class SolutionJudge implements Judge {
         .pop() ?? problem;
     const cases = from.kind === 'compound' ? from.parts : [from];
     if (from === problem || !isEquation(problem) || !cases.every(isEquation))
-      return workStatement(from, this.task).steps;
-    return toSteps(solveAndCheck(problem, this.context, { showsChecks: true, from: cases }).moves);
+      return toSteps(workStatement(from, this.task).steps);
+    return toSteps(solveAndCheck(problem, this.context, { showsChecks: true, from: cases }).steps);
   }
 
   private lineAt(place: number): Statement {

@@ -1,3 +1,4 @@
+import { toText } from '../steps/fromText';
 import {
   type Expression,
   isExpression,
@@ -45,7 +46,7 @@ function judgeBy({ agree, work, isFinished, mismatch }: Kind, lines: readonly St
 
 /** Marks an expression that is rewritten line by line. */
 export function expressionJudge(lines: readonly Expression[], task: Task): Judge {
-  const work = (line: Statement): Worked => workExpression(line as Expression, task);
+  const work = (line: Statement): Worked => toText(workExpression(line as Expression, task));
   const answer = parse(work(lines[0] as Expression).finalAnswer, { imaginary: task.complex });
   // Any decimal or excluded value comes after the exact answer.
   const [exact] = answer.ok ? nodesOf(answer.tree) : [];
@@ -76,7 +77,7 @@ export function formulaJudge(lines: readonly Statement[], given: Task): Judge {
   return judgeBy(
     {
       agree: (a, b) => sameSolutions(a, b, task),
-      work: (line) => workStatement(line, task),
+      work: (line) => toText(workStatement(line, task)),
       isFinished: () => isSolved && alone.name === unknown,
       mismatch: `It does not give the same ${unknown} as the line before`,
     },

@@ -1,6 +1,6 @@
-import { listed } from '../../core/listed';
-import { EXPLANATIONS, type RuleId } from './explanations';
-import { type Mention, type Move, phrasesOf } from './rule';
+import { type Mention, type Remark, remark } from '../../steps/step';
+import { type RuleName, SIMPLIFY } from '../rulebook';
+import type { Move } from './rule';
 import type { Site } from './site';
 
 export interface Match {
@@ -8,55 +8,37 @@ export interface Match {
   readonly moves: readonly Move[];
 }
 
-const LONGEST_DETAIL = 130;
-
 const ARITHMETIC: readonly string[] = [
   'add',
   'subtract',
   'addInTurn',
   'multiply',
   'divide',
-] satisfies RuleId[];
+] satisfies RuleName[];
 
 /** Where the order of operations is the reason for doing this part now, the sentence that says so. */
-export function reasonForOrder({ site, moves }: Match): string {
-  if (!ARITHMETIC.includes(moves[0]?.rule ?? '')) return '';
+export function reasonForOrder({ site, moves }: Match): Remark | null {
+  if (!ARITHMETIC.includes(moves[0]?.rule ?? '')) return null;
   let group = site;
   while (group.parent?.depth === site.depth) group = group.parent;
   const holder = group.parent?.node;
-  if (!holder)
-    return group !== site && group.node.kind === 'sum'
-      ? 'Multiplying and dividing come before adding and subtracting. '
-      : '';
-  if (holder.kind === 'fraction')
-    return 'The fraction bar groups like parentheses, so work above and below it first. ';
-  if (holder.kind === 'root') return 'Work under the root first. ';
-  if (holder.kind === 'power' && holder.exponent === group.node) return 'Work in the exponent first. ';
-  return `Work inside the ${holder.kind === 'call' && holder.name === 'abs' ? 'bars' : 'parentheses'} first. `;
+  if (!holder) return group !== site && group.node.kind === 'sum' ? remark(SIMPLIFY.productsFirst) : null;
+  if (holder.kind === 'fraction') return remark(SIMPLIFY.barFirst);
+  if (holder.kind === 'root') return remark(SIMPLIFY.rootFirst);
+  if (holder.kind === 'power' && holder.exponent === group.node) return remark(SIMPLIFY.exponentFirst);
+  return remark(SIMPLIFY.insideFirst, holder.kind === 'call' && holder.name === 'abs');
 }
 
-/** The explanation of one line of a rule's working, naming the numbers of every place where it was applied. */
-export function explain(matches: readonly Match[], line: number, brief: boolean): string {
-  const [first] = matches;
-  const rule = first?.moves[line]?.rule;
-  if (!first || !rule) return '';
-  const mention = ({ site, moves }: Match, name: string): Mention | undefined => {
-    const after = moves[brief ? moves.length - 1 : line]?.result ?? site.node;
-    return name === 'changes'
-      ? [moves[line - 1]?.result ?? site.node, after]
-      : moves[line]?.about[Number(name)];
-  };
-  const filled = (text: string): string =>
-    text.replace(/\{(\w+)\}/g, (_, name: string) =>
-      listed(
-        [...new Set(matches.flatMap((match) => phrasesOf(mention(match, name) ?? { all: [] })))].filter(
-          Boolean,
-        ),
-      ),
-    );
-  const sentence = EXPLANATIONS[rule].replace(/\[(.*?)\]/g, (_, detail: string) => {
-    const text = filled(detail);
-    return text.length > LONGEST_DETAIL ? '' : text;
-  });
-  return filled(sentence);
+/** What the lines `from` and up to `to` of a rule's working say, naming the numbers of every place where it was applied. */
+export function explain(matches: readonly Match[], from: number, to: number): Remark {
+  const mentions = matches.map(({ site, moves }): Mention[] => [
+    ...(moves[from]?.about ?? []),
+    [moves[from - 1]?.result ?? site.node, moves[to]?.result ?? site.node],
+  ]);
+  const [first = []] = mentions;
+  const about =
+    mentions.length > 1
+      ? first.map((_, place) => ({ all: mentions.map((each) => each[place] ?? null) }))
+      : first;
+  return { rule: SIMPLIFY[matches[0]?.moves[from]?.rule ?? 'rearrange'], about };
 }

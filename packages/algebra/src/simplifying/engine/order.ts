@@ -7,6 +7,7 @@ import {
   readMixedNumber,
   readPercent,
 } from '../rules/arithmetic';
+import { cancelFactorials, chooseAsFactorials, evaluateFactorial } from '../rules/counting';
 import { distribute, expandAtLast, expandPower } from '../rules/expanding';
 import {
   combineNumberPowers,
@@ -16,7 +17,6 @@ import {
   powerOfProduct,
   showFirstPower,
 } from '../rules/exponents';
-import { addLikeFractions, addUnlikeFractions } from '../rules/fractionSums';
 import {
   factorToCancel,
   invertDivisor,
@@ -24,6 +24,7 @@ import {
   reduceFraction,
   signIntoNumerator,
 } from '../rules/fractions';
+import { addLikeFractions, addUnlikeFractions } from '../rules/fractionSums';
 import { combineNumberLogs, evaluateLog, undoLog } from '../rules/logarithms';
 import { findNoValue, findNoValueInConstant } from '../rules/noValue';
 import {
@@ -51,6 +52,7 @@ import {
   simplifyRoot,
 } from '../rules/radicals';
 import { multiplyByConjugate, rationalizeMonomial } from '../rules/rationalizing';
+import { readRecurring } from '../rules/recurring';
 import { combineScientific, toStandardNotation } from '../rules/scientific';
 import {
   addNegative,
@@ -69,7 +71,9 @@ const PREPARING: Stage = {
   rules: [
     findNoValue,
     readMixedNumber,
+    readRecurring,
     readPercent,
+    cancelFactorials,
     undoLog,
     combineScientific,
     showFirstPower,
@@ -84,6 +88,8 @@ const WORKING: Stage = {
   innermostFirst: true,
   rules: [
     simplifyAbsoluteValue,
+    chooseAsFactorials,
+    evaluateFactorial,
     evaluateLog,
     evaluateTrigonometry,
     imaginaryRoot,

@@ -1,12 +1,15 @@
-import type { Expression } from '@algebra-photo-solver/notation';
+import type { Expression, Statement } from '@algebra-photo-solver/notation';
 import { MAX_STEPS, spend, tooLarge } from '../../core/limits';
 import { opposite } from '../../core/shape';
+import { gathered } from '../../steps/fold';
+import { opening, type Remark, type Step } from '../../steps/step';
+import { SIMPLIFY } from '../rulebook';
 import { explain, type Match, reasonForOrder } from './explain';
-import type { RuleId } from './explanations';
-import type { Context, Move, Rule } from './rule';
+import type { Move, Rule, Setting } from './rule';
 import { isWithin, rebuilt, type Site, siteOf } from './site';
 
 const WORK_PER_SITE = 5;
+const MOST_PLACES_DETAILED = 4;
 
 export interface Stage {
   /** In teaching order. */
@@ -15,11 +18,11 @@ export interface Stage {
   readonly innermostFirst: boolean;
 }
 
-/** One rule, applied everywhere that it fits. */
-export interface Pass {
-  readonly sides: readonly Expression[];
-  readonly explanation: string;
-  readonly rule: RuleId;
+/** Collects the steps, each one rule applied everywhere that it fits. */
+export interface Transcript {
+  readonly steps: Step[];
+  /** The line that these sides make. */
+  readonly show: (sides: readonly Expression[]) => Statement;
 }
 
 /** The minus of -5(-3) belongs to the product, so it becomes 15 and not -(-15). */
@@ -37,14 +40,14 @@ function isSameWork(a: readonly Move[], b: readonly Move[]): boolean {
 }
 
 /** Every place where the first rule that fits does the same work. */
-function firstMatches(rules: readonly Rule[], sites: readonly Site[], context: Context): Match[] {
+function firstMatches(rules: readonly Rule[], sites: readonly Site[], setting: Setting): Match[] {
   const matches: Match[] = [];
   const taken = new Set<Site>();
   for (const rule of rules) {
     for (const site of sites) {
       const [first] = matches;
       if (first && isWithin(site, (ancestor) => taken.has(ancestor))) continue;
-      const moves = rule(site, context);
+      const moves = rule(site, setting);
       if (!moves || (first && !isSameWork(first.moves, moves))) continue;
       const match = withOwnSign({ site, moves });
       matches.push(match);
@@ -55,13 +58,13 @@ function firstMatches(rules: readonly Rule[], sites: readonly Site[], context: C
   return matches;
 }
 
-function nextMatches(stages: readonly Stage[], sites: readonly Site[], context: Context): Match[] {
+function nextMatches(stages: readonly Stage[], sites: readonly Site[], setting: Setting): Match[] {
   const levels: Site[][] = [];
   for (const site of sites) (levels[site.depth] ??= []).push(site);
   const innermostFirst = levels.filter(Boolean).reverse();
   for (const stage of stages) {
     for (const level of stage.innermostFirst ? innermostFirst : [sites]) {
-      const matches = firstMatches(stage.rules, level, context);
+      const matches = firstMatches(stage.rules, level, setting);
       if (matches.length > 0) return matches;
     }
   }
@@ -73,52 +76,58 @@ function sidesAfter(roots: readonly Site[], matches: readonly Match[], line: num
   return roots.map((root) => rebuilt(root, replacements));
 }
 
-/** Adds a rule's lines to the working, the first of them after `leadIn`. */
+/** Adds a rule's lines to the transcript. If `brief`, they are one step that opens into them. */
 function record(
-  passes: Pass[],
+  { steps, show }: Transcript,
   roots: readonly Site[],
   matches: readonly Match[],
-  leadIn: string,
+  before: Remark | null,
   brief: boolean,
 ): void {
-  const moves = matches[0]?.moves ?? [];
-  for (const [line, { rule }] of (brief ? moves.slice(0, 1) : moves).entries()) {
-    const sides = sidesAfter(roots, matches, brief ? moves.length - 1 : line);
-    // Writing x × 3 as 3x is no step of its own: the line before is simply written that way.
-    const pass =
-      rule === 'rearrange'
-        ? passes.pop()
-        : { rule, explanation: (line === 0 ? leadIn : '') + explain(matches, line, brief) };
-    if (pass) passes.push({ ...pass, sides });
-  }
+  const lines = (matches[0]?.moves ?? []).map((_, line): Step => {
+    const details = matches
+      .slice(0, MOST_PLACES_DETAILED)
+      .flatMap(({ moves }) => moves[line]?.details?.() ?? []);
+    const shown = show(sidesAfter(roots, matches, line));
+    return opening(
+      { ...explain(matches, line, line), shown, effect: 'same', ...(line === 0 && before && { before }) },
+      details,
+    );
+  });
+  const [first] = lines;
+  // Writing x × 3 as 3x is no step of its own: the line before is simply written that way.
+  const rewritten = first?.rule === SIMPLIFY.rearrange && steps.pop();
+  if (rewritten) steps.push({ ...rewritten, shown: first.shown });
+  else if (first?.rule === SIMPLIFY.rearrange) return;
+  else steps.push(...(brief ? gathered(lines, explain(matches, 0, lines.length - 1)) : lines));
 }
 
 /**
- * Applies rules until none fits. Each line of working is added to `passes`, which therefore holds the working so
+ * Applies rules until none fits. Each line of working is added to `transcript`, which therefore holds the working so
  * far if a rule finds that there is no value.
  */
 export function applyRules(
   stages: readonly Stage[],
   start: readonly Expression[],
-  context: Context,
-  passes?: Pass[],
+  setting: Setting,
+  transcript?: Transcript,
 ): readonly Expression[] {
-  const brief = context.brief ?? false;
+  const brief = setting.brief ?? false;
   let sides = start;
-  let lastReason = '';
+  let lastReason: Remark | null = null;
   for (let round = 0; round < MAX_STEPS; round++) {
     const sites: Site[] = [];
     const roots = sides.map((side) => siteOf(side, sites));
     spend(sites.reduce((work, site) => work + WORK_PER_SITE + site.children.length + site.depth / 2, 0));
-    for (const { node } of sites) context.signs.learnFrom(node);
-    const matches = nextMatches(stages, sites, context);
+    for (const { node } of sites) setting.signs.learnFrom(node);
+    const matches = nextMatches(stages, sites, setting);
     const [first] = matches;
     if (!first) return sides;
     sides = sidesAfter(roots, matches, first.moves.length - 1);
-    if (!passes) continue;
-    const reason = brief ? '' : reasonForOrder(first);
-    record(passes, roots, matches, reason === lastReason ? '' : reason, brief);
-    lastReason = reason || lastReason;
+    if (!transcript) continue;
+    const reason = brief ? null : reasonForOrder(first);
+    record(transcript, roots, matches, reason?.rule === lastReason?.rule ? null : reason, brief);
+    lastReason = reason ?? lastReason;
   }
   throw tooLarge('This problem is');
 }

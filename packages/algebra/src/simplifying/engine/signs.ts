@@ -1,6 +1,8 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
-import type { Expression } from '@algebra-photo-solver/notation';
+import { type Expression, negate, type Statement } from '@algebra-photo-solver/notation';
+import { toPolynomial } from '../../core/convert';
 import { numberValue } from '../../core/numbers';
+import type { Polynomial } from '../../core/polynomial';
 import { baseOf, keyOf } from '../../core/shape';
 import { exponentValue, partsOf } from '../../core/term';
 
@@ -22,13 +24,42 @@ function keepsSign(exponent: Rational | null): boolean {
   return exponent !== null && !isEven(exponent.numerator) && !isEven(exponent.denominator);
 }
 
+/** 1 < x ≤ 3 gives x - 1 and 3 - x. */
+function atLeastZeroIn(given: Statement): Polynomial[] {
+  if (given.kind === 'compound') return given.joiner === 'or' ? [] : given.parts.flatMap(atLeastZeroIn);
+  if (given.kind !== 'relation') return [];
+  return given.signs.flatMap((sign, at) => {
+    const [left, right] = given.sides.slice(at).map((side) => toPolynomial(side));
+    const gap =
+      left && right && ('<≤'.includes(sign) ? right.sub(left) : '>≥'.includes(sign) && left.sub(right));
+    return gap && gap.degree() > 0 ? [gap] : [];
+  });
+}
+
 /** What is known not to be negative: from the task, and from the problem having a real value at all. */
 export class Signs {
   private readonly known = new Set<string>();
   private readonly positiveVariables: boolean;
+  private readonly atLeastZero: readonly Polynomial[];
 
-  constructor(positiveVariables: boolean) {
+  constructor(positiveVariables: boolean, given?: Statement | null) {
     this.positiveVariables = positiveVariables;
+    this.atLeastZero = given ? atLeastZeroIn(given) : [];
+  }
+
+  /** x < 2 tells that 5 - 2x is not negative: it is a positive multiple of 2 - x, and something more. */
+  private followsFromGiven(node: Expression): boolean {
+    const polynomial = this.atLeastZero.length > 0 ? toPolynomial(node) : null;
+    if (!polynomial || polynomial.degree() === 0) return false;
+    return this.atLeastZero.some((known) => {
+      const times = polynomial.leadingCoefficient().divide(known.leadingCoefficient());
+      return times.sign() > 0 && polynomial.sub(known.scale(times)).constantValue()?.isNegative() === false;
+    });
+  }
+
+  isNonPositive(node: Expression): boolean {
+    if (node.kind === 'power' && keepsSign(exponentValue(node))) return this.isNonPositive(node.base);
+    return this.followsFromGiven(negate(node));
   }
 
   /** An even root is real only if what is under it is not negative, so √(3x^5) tells that x ≥ 0. */
@@ -48,7 +79,7 @@ export class Signs {
   }
 
   isNonNegative(node: Expression): boolean {
-    if (this.known.has(keyOf(node))) return true;
+    if (this.known.has(keyOf(node)) || this.followsFromGiven(node)) return true;
     switch (node.kind) {
       case 'number':
         return true;

@@ -23,7 +23,7 @@ export function siteOf(node: Expression, found: Site[], parent: Site | null = nu
   const depth = parent ? parent.depth + Number(isGrouped(node, parent.node)) : 0;
   const site: Site = { node, parent, depth, children: [] };
   const children = childrenOf(node);
-  if (children.length > 0 || node.kind === 'mixed') found.push(site);
+  if (children.length > 0 || node.kind === 'mixed' || node.kind === 'recurring') found.push(site);
   for (const child of children) site.children.push(siteOf(child, found, site));
   return site;
 }

@@ -6,13 +6,13 @@ import {
   negate,
   sum,
 } from '@algebra-photo-solver/notation';
-import { raised } from '../../core/convert';
 import { signOf } from '../../core/constants';
+import { raised } from '../../core/convert';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { rootOf } from '../../core/roots';
 import { baseOf, contains, hasVariable, keyOf } from '../../core/shape';
+import { fromParts, fromTerm, isImaginaryUnit, partsOf, productOf, signed, termOf } from '../../core/term';
 import { move, type Rule } from '../engine/rule';
-import { fromParts, fromTerm, isImaginaryUnit, partsOf, productOf, termOf } from '../../core/term';
 
 function isAbsolute(node: Expression): node is ExpressionOf<'call'> {
   return node.kind === 'call' && node.name === 'abs';
@@ -40,7 +40,13 @@ export const simplifyAbsoluteValue: Rule = ({ node }, { signs, radians }) => {
     const modulus = modulusOf(argument);
     return hasVariable(argument) || contains(modulus, isImaginaryUnit) ? null : [move('modulus', modulus)];
   }
-  const sign = signs.isNonNegative(argument) ? 1 : hasVariable(argument) ? null : signOf(argument, radians);
+  const sign = signs.isNonNegative(argument)
+    ? 1
+    : signs.isNonPositive(argument)
+      ? -1
+      : hasVariable(argument)
+        ? null
+        : signOf(argument, radians);
   if (sign !== null)
     return [
       sign < 0
@@ -48,12 +54,13 @@ export const simplifyAbsoluteValue: Rule = ({ node }, { signs, radians }) => {
         : move('dropBars', argument, argument),
     ];
   const { coefficient, above, below } = termOf(argument);
-  if (coefficient.isOne() && below.length === 0 && !above.some((factor) => signs.isNonNegative(factor)))
-    return null;
+  const hasKnownSign = (factor: Expression): boolean =>
+    signs.isNonNegative(factor) || signs.isNonPositive(factor);
+  if (coefficient.isOne() && below.length === 0 && !above.some(hasKnownSign)) return null;
   const side = (factors: readonly Expression[]): Expression[] => {
-    const barred = factors.filter((factor) => !signs.isNonNegative(factor));
+    const barred = factors.filter((factor) => !hasKnownSign(factor));
     return [
-      ...factors.filter((factor) => !barred.includes(factor)),
+      ...factors.filter(hasKnownSign).map((factor) => signed(!signs.isNonNegative(factor), factor)),
       ...(barred.length > 0 ? [call('abs', productOf(barred))] : []),
     ];
   };

@@ -5,12 +5,16 @@ import {
   fraction,
   mapChildren,
   number,
+  product,
   sum,
 } from '@algebra-photo-solver/notation';
 import { hasDecimal, HUNDRED, numberTree, numberValue, numeralValue, TEN } from '../../core/numbers';
 import { unsigned } from '../../core/shape';
-import { type Mention, move, type Rule } from '../engine/rule';
 import { isOne, partsOf, productOf, signed } from '../../core/term';
+import { fact, type Mention } from '../../steps/step';
+import { dividing, inPairs } from '../details/arithmetic';
+import { detailed, move, type Rule } from '../engine/rule';
+import { SIMPLIFY } from '../rulebook';
 
 /** The value of each node, or null unless `read` finds one for all. */
 export function valuesOf(nodes: readonly Expression[], read = numberValue): Rational[] | null {
@@ -23,16 +27,20 @@ export function valuesOf(nodes: readonly Expression[], read = numberValue): Rati
   return values;
 }
 
-function signRuleFor(values: readonly Rational[]): string[] {
-  const isWorthSaying = values.some((value) => value.isNegative()) && !values.some((value) => value.isZero());
-  return isWorthSaying ? [' Like signs give a positive, and unlike signs a negative.'] : [];
+function needsSignRule(values: readonly Rational[]): boolean {
+  return values.some((value) => value.isNegative()) && !values.some((value) => value.isZero());
 }
 
 /** 2 1/3 → 7/3 */
 export const readMixedNumber: Rule = ({ node }) => {
   if (node.kind !== 'mixed') return null;
   const top = BigInt(node.whole) * BigInt(node.denominator) + BigInt(node.numerator);
-  return [move('mixedToImproper', fraction(number(top), number(node.denominator)))];
+  const parts = sum([product([number(node.whole), number(node.denominator)], true), number(node.numerator)]);
+  return [
+    detailed(move('mixedToImproper', fraction(number(top), number(node.denominator))), () => [
+      fact(SIMPLIFY.countParts, parts, number(top)),
+    ]),
+  ];
 };
 
 /** 15% → 0.15 */
@@ -56,7 +64,11 @@ export const divideNumbers: Rule = ({ node }) => {
   const decimals = hasDecimal(node);
   const comesOut = quotient.isInteger() || (decimals && quotient.toDecimalText() !== null);
   if (comesOut && bottom.isInteger())
-    return [move('divide', numberTree(quotient, decimals), ...signRuleFor([top, bottom]))];
+    return [
+      detailed(move('divide', numberTree(quotient, decimals), needsSignRule([top, bottom])), () =>
+        dividing(top, bottom),
+      ),
+    ];
   if (!decimals)
     return node.kind === 'divide'
       ? [move('divisionAsFraction', fraction(node.dividend, node.divisor))]
@@ -67,7 +79,7 @@ export const divideNumbers: Rule = ({ node }) => {
   const shifted = fraction(numberTree(top.multiply(scale), true), numberTree(bottom.multiply(scale)));
   if (scale.isOne()) return [move('rearrange', shifted)];
   const shift = move('shiftDecimals', shifted, numberTree(scale));
-  return comesOut ? [shift, move('divide', numberTree(quotient, true))] : [shift];
+  return comesOut ? [shift, move('divide', numberTree(quotient, true), false)] : [shift];
 };
 
 /** 1/4 + 0.3 → 0.25 + 0.3, but 1/3 + 0.5 → 1/3 + 1/2 */
@@ -95,7 +107,8 @@ export const multiplyNumbers: Rule = ({ node }, { brief }) => {
   const total = values.reduce((a, b) => a.multiply(b));
   const { negative, above, below } = partsOf(node);
   const isPlain = below.length === 0 || brief || total.isZero() || node.factors.some(isOne);
-  if (isPlain) return [move('multiply', numberTree(total, hasDecimal(node)), ...signRuleFor(values))];
+  const plain = move('multiply', numberTree(total, hasDecimal(node)), needsSignRule(values));
+  if (isPlain) return [below.length > 0 ? plain : detailed(plain, () => inPairs(values, 'multiply'))];
   const across = (numerals: readonly Expression[]): Expression =>
     numberTree((valuesOf(numerals) ?? []).reduce((a, b) => a.multiply(b)));
   const [top, bottom] = [productOf(above), productOf(below)];
@@ -120,5 +133,14 @@ export const addNumbers: Rule = ({ node }) => {
   const [, last] = node.terms;
   const isSubtraction = last?.kind === 'negate' && !last.added;
   const rule = values.length > 2 ? 'addInTurn' : isSubtraction ? 'subtract' : 'add';
-  return [move(rule, numberTree(total, true), { all: running })];
+  return [
+    detailed(
+      move(
+        rule,
+        numberTree(total, true),
+        rule === 'addInTurn' ? { all: running } : [node, numberTree(total, true)],
+      ),
+      () => inPairs(values, 'add'),
+    ),
+  ];
 };

@@ -3,8 +3,6 @@ import { raised } from '../../core/convert';
 import { MAX_TERMS, tooLarge } from '../../core/limits';
 import { numberValue } from '../../core/numbers';
 import { contains, keyOf, opposite, termsOf, unsigned } from '../../core/shape';
-import { type Context, type Move, move, type Rule } from '../engine/rule';
-import { isWithin, type Site } from '../engine/site';
 import {
   fromParts,
   fromTerm,
@@ -15,6 +13,11 @@ import {
   signed,
   termOf,
 } from '../../core/term';
+import type { Step } from '../../steps/step';
+import { changedFacts } from '../details/factors';
+import { detailed, type Move, move, type Rule, type Setting } from '../engine/rule';
+import { isWithin, type Site } from '../engine/site';
+import { SIMPLIFY } from '../rulebook';
 import { mayExpand, mayExpandAtLast } from './bracketPlaces';
 
 const HIGHEST_BINOMIAL_POWER = 20n;
@@ -33,30 +36,29 @@ function withCoefficientInFront(tree: Expression): Expression {
   return term.below.length > 0 || term.above.some(({ kind }) => kind === 'sum') ? tree : fromTerm(term);
 }
 
-function workedOut(terms: readonly Expression[], { simplify }: Context): Expression {
-  if (terms.length > MAX_TERMS) throw tooLarge('The polynomial is');
-  return sum(terms.flatMap((term) => termsOf(simplify(term))).map(withCoefficientInFront));
-}
-
 /** Where multiplying out is a small part of the work, as in a fraction or in 6(3y - 1) + y, it takes one line. */
-function paceAt(site: Site, context: Context): Context {
+function paceAt(site: Site, setting: Setting): Setting {
   const { above } = partsOf(site.node);
   const isByNumber = above.length === 2 && above.some(isNumeral);
   const isMinor = isWithin(
     site,
     ({ node }) => node.kind === 'fraction' || (isByNumber && node.kind === 'sum'),
   );
-  return isMinor ? { ...context, brief: true } : context;
+  return isMinor ? { ...setting, brief: true } : setting;
 }
 
-function linesFor(first: Move, context: Context): Move[] {
-  const result = workedOut(termsOf(first.result), context);
-  if (context.brief) return [{ ...first, result }];
-  const squaresI = termsOf(first.result).some((term) => {
+function linesFor(first: Move, setting: Setting): Move[] {
+  const terms = termsOf(first.result);
+  if (terms.length > MAX_TERMS) throw tooLarge('The polynomial is');
+  const worked = terms.map((term) => setting.simplify(term));
+  const result = sum(worked.flatMap(termsOf).map(withCoefficientInFront));
+  const details = (): Step[] => changedFacts(SIMPLIFY.workOutTerm, terms, worked);
+  if (setting.brief) return [{ ...first, result, details }];
+  const squaresI = terms.some((term) => {
     const imaginary = partsOf(term).above.filter((factor) => contains(factor, isImaginaryUnit));
     return imaginary.length > 1 || imaginary.some(({ kind }) => kind === 'power');
   });
-  return [first, move('multiplyOut', result, squaresI ? ', using i^2 = -1' : '')];
+  return [first, detailed(move('multiplyOut', result, squaresI), details)];
 }
 
 /** The a and b of (a + b)(a - b), in whatever order it is written. */
@@ -71,22 +73,22 @@ function conjugateTerms(
     : null;
 }
 
-function multiplySums(left: Expression, right: Expression, context: Context): Move[] {
+function multiplySums(left: Expression, right: Expression, setting: Setting): Move[] {
   const [firsts, seconds] = [termsOf(left), termsOf(right)];
   const pair = conjugateTerms(firsts, seconds);
   if (pair)
     return linesFor(
       move('conjugates', sum([raised(pair[0], 2), negate(raised(pair[1], 2))]), ...pair),
-      context,
+      setting,
     );
   const products = firsts.flatMap((first) => seconds.map((second) => timesLine(first, second)));
   return linesFor(
     move(products.length === 4 ? 'foil' : 'multiplyPolynomials', sum(products), left, right),
-    context,
+    setting,
   );
 }
 
-function expandProduct(node: Expression, context: Context): Move[] | null {
+function expandProduct(node: Expression, setting: Setting): Move[] | null {
   if (unsigned(node).kind !== 'product') return null;
   const { negative, above, below } = partsOf(node);
   const first = above.findIndex(({ kind }) => kind === 'sum');
@@ -94,21 +96,21 @@ function expandProduct(node: Expression, context: Context): Move[] | null {
   const [bracket, other] = [above[first], above[second]];
   if (!bracket) return null;
   const rest = above.filter((_, place) => place !== first && place !== second);
-  const multiplier = context.simplify(
+  const multiplier = setting.simplify(
     fromParts({ negative: false, above: rest.filter(({ kind }) => kind !== 'sum'), below }),
   );
   if (!other) {
     const factor = negative ? opposite(multiplier) : multiplier;
     return linesFor(
       move('distribute', sum(termsOf(bracket).map((term) => timesLine(factor, term))), factor),
-      context,
+      setting,
     );
   }
   const outside = (result: Expression): Expression => {
     const brackets = [result, ...rest.filter(({ kind }) => kind === 'sum')];
     return signed(negative, product(isOne(multiplier) ? brackets : [multiplier, ...brackets]));
   };
-  return multiplySums(bracket, other, context).map((line) => ({ ...line, result: outside(line.result) }));
+  return multiplySums(bracket, other, setting).map((line) => ({ ...line, result: outside(line.result) }));
 }
 
 function binomialTerms(a: Expression, b: Expression, exponent: number): Expression[] {
@@ -124,7 +126,7 @@ function binomialTerms(a: Expression, b: Expression, exponent: number): Expressi
   return terms;
 }
 
-function expandPowerOfSum(node: Expression, context: Context): Move[] | null {
+function expandPowerOfSum(node: Expression, setting: Setting): Move[] | null {
   if (node.kind !== 'power' || node.base.kind !== 'sum') return null;
   const exponent = numberValue(node.exponent);
   if (!exponent?.isInteger() || exponent.numerator < 2n) return null;
@@ -134,7 +136,7 @@ function expandPowerOfSum(node: Expression, context: Context): Move[] | null {
   const times = Number(exponent.numerator);
   if (!a || !b || third) {
     const rest = times > 2 ? [raised(node.base, times - 2)] : [];
-    const squared = multiplySums(node.base, node.base, context);
+    const squared = multiplySums(node.base, node.base, setting);
     return [
       move('powerAsProduct', product([node.base, node.base, ...rest])),
       ...squared.map((line) => ({ ...line, result: product([line.result, ...rest]) })),
@@ -144,28 +146,28 @@ function expandPowerOfSum(node: Expression, context: Context): Move[] | null {
   const square = isDifference ? 'squareOfDifference' : 'squareOfSum';
   const cube = isDifference ? 'cubeOfDifference' : 'cubeOfSum';
   const rule = times === 2 ? square : times === 3 ? cube : 'binomialTheorem';
-  return linesFor(move(rule, sum(binomialTerms(a, b, times)), a, unsigned(b), node.exponent), context);
+  return linesFor(move(rule, sum(binomialTerms(a, b, times)), a, unsigned(b), node.exponent), setting);
 }
 
 /** 3(x + 4) → 3 × x + 3 × 4 → 3x + 12, and one bracket times another. */
-export const distribute: Rule = (site, context) => {
+export const distribute: Rule = (site, setting) => {
   const body = unsigned(site.node);
   const hasBracket =
     body.kind === 'product' && body.factors.some((factor) => unsigned(factor).kind === 'sum');
-  return hasBracket && mayExpand(site) ? expandProduct(site.node, paceAt(site, context)) : null;
+  return hasBracket && mayExpand(site) ? expandProduct(site.node, paceAt(site, setting)) : null;
 };
 
 /** (x + 3)^2 → x^2 + 2 × x × 3 + 3^2 → x^2 + 6x + 9 */
-export const expandPower: Rule = (site, context) =>
+export const expandPower: Rule = (site, setting) =>
   site.node.kind === 'power' && site.node.base.kind === 'sum' && mayExpand(site)
-    ? expandPowerOfSum(site.node, paceAt(site, context))
+    ? expandPowerOfSum(site.node, paceAt(site, setting))
     : null;
 
 /** 3(5 - √5)/20 → (15 - 3√5)/20, once nothing can cancel or come out of a root. Algebraic fractions stay factored. */
-export const expandAtLast: Rule = (site, context) => {
+export const expandAtLast: Rule = (site, setting) => {
   const { node } = site;
   if ((node.kind !== 'product' && node.kind !== 'power') || !mayExpandAtLast(site)) return null;
   const isWaiting =
-    node.kind === 'product' && node.factors.some((factor) => expandPowerOfSum(factor, context));
-  return isWaiting ? null : (expandPowerOfSum(node, context) ?? expandProduct(node, context));
+    node.kind === 'product' && node.factors.some((factor) => expandPowerOfSum(factor, setting));
+  return isWaiting ? null : (expandPowerOfSum(node, setting) ?? expandProduct(node, setting));
 };

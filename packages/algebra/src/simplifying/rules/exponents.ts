@@ -2,6 +2,7 @@ import {
   call,
   childrenOf,
   type Expression,
+  fraction,
   mapChildren,
   negate,
   number,
@@ -10,9 +11,12 @@ import {
 } from '@algebra-photo-solver/notation';
 import { numberTree, numberValue, numeralValue } from '../../core/numbers';
 import { baseOf, factorsOf, keyOf, unsigned } from '../../core/shape';
-import { move, type Rule } from '../engine/rule';
+import { exponentValue, fromParts, isNumeral, isOne, ONE, partsOf, toThe } from '../../core/term';
+import type { Step } from '../../steps/step';
+import { changedFacts } from '../details/factors';
+import { detailed, move, type Rule } from '../engine/rule';
 import { isEven } from '../engine/signs';
-import { exponentValue, fromParts, isNumeral, isOne, partsOf, toThe } from '../../core/term';
+import { SIMPLIFY } from '../rulebook';
 import { reduceFraction } from './fractions';
 import { multiplyTerms } from './products';
 
@@ -82,7 +86,7 @@ export const showFirstPower: Rule = ({ node }) => {
 };
 
 /** 3^5 × 3^(-3) → 3^2, without working out 3^5. */
-export const combineNumberPowers: Rule = (site, context) => {
+export const combineNumberPowers: Rule = (site, setting) => {
   const { node } = site;
   if (node.kind === 'power') {
     const isSafe =
@@ -90,18 +94,18 @@ export const combineNumberPowers: Rule = (site, context) => {
       isNumeral(baseOf(node.base)) &&
       exponentValue(node.base) &&
       exponentValue(node);
-    return isSafe ? powerOfPower(site, context) : null;
+    return isSafe ? powerOfPower(site, setting) : null;
   }
   if (node.kind === 'product') {
     const bases = numberBases(node.factors);
-    return new Set(bases).size < bases.length ? multiplyTerms(site, context) : null;
+    return new Set(bases).size < bases.length ? multiplyTerms(site, setting) : null;
   }
   if (node.kind !== 'fraction') return null;
   const [above = [], below = []] = [node.numerator, node.denominator].map((side) =>
     numberBases(partsOf(side).above),
   );
   const isReady = [above, below].every((bases) => new Set(bases).size === bases.length);
-  return isReady && above.some((base) => below.includes(base)) ? reduceFraction(site, context) : null;
+  return isReady && above.some((base) => below.includes(base)) ? reduceFraction(site, setting) : null;
 };
 
 function movingNegativeExponents(applies: (base: Expression) => boolean): Rule {
@@ -124,7 +128,13 @@ function movingNegativeExponents(applies: (base: Expression) => boolean): Rule {
       ...other.filter(isNegative).map(positive),
     ];
     const result = fromParts({ negative, above: side(above, below), below: side(below, above) });
-    return [move('negativeExponent', result, { all: moved })];
+    const details = (): Step[] =>
+      changedFacts(
+        SIMPLIFY.reciprocalPower,
+        moved,
+        moved.map((factor) => fraction(ONE, positive(factor))),
+      );
+    return [detailed(move('negativeExponent', result, { all: moved }), details)];
   };
 }
 

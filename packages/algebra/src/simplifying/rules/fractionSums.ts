@@ -5,8 +5,6 @@ import { type Factorization, factorize } from '../../core/factorize';
 import { hasDecimal, numberValue } from '../../core/numbers';
 import type { Polynomial } from '../../core/polynomial';
 import { baseOf, factorsOf, hasVariable, keyOf, termsOf, unsigned } from '../../core/shape';
-import { type Move, move, type Rule } from '../engine/rule';
-import type { Site } from '../engine/site';
 import {
   hasSurd,
   inBookOrder,
@@ -17,6 +15,10 @@ import {
   productOf,
   signed,
 } from '../../core/term';
+import { fact, type Step } from '../../steps/step';
+import { detailed, type Move, move, type Rule } from '../engine/rule';
+import type { Site } from '../engine/site';
+import { SIMPLIFY } from '../rulebook';
 
 interface Numerator {
   readonly negative: boolean;
@@ -100,7 +102,7 @@ function missingFrom(denominator: Factorization, common: Factorization): Factori
 /** 1/x + 2/(x^2 - x) → 1/x + 2/(x(x - 1)) → (x - 1)/(x(x - 1)) + 2/(x(x - 1)) → (x - 1 + 2)/(x(x - 1)) */
 export const addUnlikeFractions: Rule = (site) => {
   if (site.node.kind !== 'sum') return null;
-  const terms = site.node.terms.map(partsOf);
+  const terms = site.node.terms.map((term) => partsOf(term));
   if (!needsOneDenominator(site, terms)) return null;
   const writing = { atoms: new Atoms(), decimals: hasDecimal(site.node) };
   const fractions = terms.flatMap((parts) => {
@@ -115,6 +117,7 @@ export const addUnlikeFractions: Rule = (site) => {
     const [numbers, others] = [missing.filter(isNumeral), missing.filter((factor) => !isNumeral(factor))];
     return {
       negative: negative !== denominator.content.isNegative(),
+      multiplier: productOf(missing),
       top: productOf([
         ...numbers,
         ...above.filter(isNumeral),
@@ -131,11 +134,24 @@ export const addUnlikeFractions: Rule = (site) => {
     };
   });
   const rewritten = sum(numerators.map(({ negative, top }) => signed(negative, fraction(top, bottom))));
+  const scalings = (): Step[] =>
+    numerators.flatMap(({ negative, top, multiplier }, at) =>
+      isOne(multiplier)
+        ? []
+        : fact(
+            SIMPLIFY.scaleFraction,
+            factored[at]?.term ?? top,
+            signed(negative, fraction(top, bottom)),
+            multiplier,
+          ),
+    );
   const isFactored = factored.some(({ isNew }) => isNew);
   const before = isFactored ? sum(factored.map(({ term }) => term)) : site.node;
   return [
     ...(isFactored ? [move('factorDenominators', before)] : []),
-    ...(keyOf(before) === keyOf(rewritten) ? [] : [move('commonDenominator', rewritten, bottom)]),
+    ...(keyOf(before) === keyOf(rewritten)
+      ? []
+      : [detailed(move('commonDenominator', rewritten, bottom), scalings)]),
     joinedOver(numerators, bottom),
   ];
 };

@@ -1,21 +1,19 @@
 import { gcd as wholeGcd } from '@algebra-photo-solver/calculator';
 import {
+  childrenOf,
   type Expression,
   fraction,
   negate,
   number,
-  print,
   product,
   sum,
 } from '@algebra-photo-solver/notation';
 import { Atoms, fromFactors, fromPolynomial, toPolynomial } from '../../core/convert';
 import { gcd } from '../../core/division';
 import { factorize } from '../../core/factorize';
-import { listed } from '../../core/listed';
 import { hasDecimal, numberValue } from '../../core/numbers';
 import type { Polynomial } from '../../core/polynomial';
 import { baseOf, hasVariable, keyOf, opposite, unsigned } from '../../core/shape';
-import { move, type Rule } from '../engine/rule';
 import {
   asOneFraction,
   exponentOf,
@@ -31,6 +29,10 @@ import {
   type Term,
   termOf,
 } from '../../core/term';
+import { fact } from '../../steps/step';
+import { changedFacts } from '../details/factors';
+import { detailed, move, type Rule } from '../engine/rule';
+import { SIMPLIFY } from '../rulebook';
 import { type ExponentSum, exponentSum, thenWorkedOut, unchanged } from './exponentSums';
 
 function hasBar(node: Expression): boolean {
@@ -47,14 +49,13 @@ export const invertDivisor: Rule = ({ node }) => {
   }
   const { negative, above, below } = partsOf(bottom);
   const reciprocal = fromParts({ negative, above: below, below: above });
-  return [
-    move(
-      'multiplyByReciprocal',
-      isOne(top) ? reciprocal : product([top, reciprocal], true),
-      bottom,
-      reciprocal,
-    ),
-  ];
+  const turned = move(
+    'multiplyByReciprocal',
+    isOne(top) ? reciprocal : product([top, reciprocal], true),
+    bottom,
+    reciprocal,
+  );
+  return [detailed(turned, () => [fact(SIMPLIFY.turnOver, product([bottom, reciprocal], true), ONE)])];
 };
 
 /** 2x/3 × y/x → (2x × y)/(3 × x). A number's fraction in front, as in (2/3)x, is left alone. */
@@ -67,7 +68,7 @@ export const joinFractions: Rule = ({ node }) => {
       : body.kind === 'fraction' && !numberValue(body);
   };
   if (!node.factors.some(isAlgebraic)) return null;
-  const parts = node.factors.map(partsOf);
+  const parts = node.factors.map((factor) => partsOf(factor));
   const across = (sides: readonly (readonly Expression[])[]): Expression => productOf(sides.map(productOf));
   const joined = fraction(across(parts.map(({ above }) => above)), across(parts.map(({ below }) => below)));
   const hasOneBar = parts.filter(({ below }) => below.length > 0).length === 1;
@@ -137,15 +138,16 @@ export const reduceFraction: Rule = ({ node, parent }) => {
     quotients.filter((part) => part.subtracts === subtracts).map(({ shared }) => shared);
   const [bases, cancelled] = [sharedWhere(true), sharedWhere(false)];
   if (bases.length > 0) {
-    const remarks = [
-      cancelled.length > 0 ? ` Cancel ${listed(cancelled.map(print))}.` : '',
-      quotients.some(({ isAbove }) => !isAbove)
-        ? ' A power stays on the side that has the larger exponent.'
-        : '',
-    ];
     const rule = common > 1n ? 'quotientRuleWithNumbers' : 'quotientRule';
     return thenWorkedOut(
-      move(rule, written('shown'), { all: bases }, number(common), remarks.join('')),
+      move(
+        rule,
+        written('shown'),
+        { all: bases },
+        number(common),
+        { all: cancelled },
+        quotients.some(({ isAbove }) => !isAbove),
+      ),
       written('result'),
       quotients,
     );
@@ -187,8 +189,11 @@ export const factorToCancel: Rule = ({ node }) => {
     const rest = fromPolynomial(side.scale(common.reciprocal()), writing);
     return fromTerm({ coefficient: common, above: [rest], below: [] }, writing.decimals);
   };
+  const sides = [factored(top, node.numerator), factored(bottom, node.denominator)] as const;
   return [
-    move('factorFraction', fraction(factored(top, node.numerator), factored(bottom, node.denominator))),
+    detailed(move('factorFraction', fraction(...sides)), () =>
+      changedFacts(SIMPLIFY.factorPart, childrenOf(node), sides),
+    ),
   ];
 };
 

@@ -1,9 +1,13 @@
-import { gcd, lcm } from '@algebra-photo-solver/calculator';
+import { abs, gcd, lcm, Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, number, product, sum } from '@algebra-photo-solver/notation';
 import { numberTree, numberValue, numeralValue } from '../../core/numbers';
 import { unsigned } from '../../core/shape';
-import { type Move, move, type Rule } from '../engine/rule';
 import { signed } from '../../core/term';
+import { fact } from '../../steps/step';
+import { inPairs } from '../details/arithmetic';
+import { findingMultiple } from '../details/factors';
+import { detailed, type Move, move, type Rule } from '../engine/rule';
+import { SIMPLIFY } from '../rulebook';
 
 /** A whole number or a fraction of whole numbers as written, not yet reduced. */
 interface Written {
@@ -38,7 +42,12 @@ function addOver(tops: readonly bigint[], bottom: bigint, brief = false): Move[]
   const value = brief ? numberValue(result) : null;
   return [
     move('joinNumerators', fraction(numerators, number(bottom)), number(bottom)),
-    move('addNumerators', value ? numberTree(value) : result, [numerators, number(total)]),
+    detailed(move('addNumerators', value ? numberTree(value) : result, [numerators, number(total)]), () =>
+      inPairs(
+        tops.map((top) => Rational.of(top)),
+        'add',
+      ),
+    ),
   ];
 }
 
@@ -51,7 +60,17 @@ export const reduceNumberFraction: Rule = ({ node }) => {
   const minuses = [node.numerator, node.denominator].filter((part) => part.kind === 'negate').length;
   const rule = minuses === 2 ? 'signsCancel' : 'signInFront';
   const signs = minuses > 0 ? [move(rule, over(written.top, written.bottom))] : [];
-  const moves = common > 1n ? [...signs, move('reduce', numberTree(value), number(common))] : signs;
+  const multiple = (whole: bigint): Expression =>
+    product([number(common), number(abs(whole) / common)], true);
+  const reduced = detailed(move('reduce', numberTree(value), common), () => [
+    fact(
+      SIMPLIFY.showCommonFactor,
+      over(abs(written.top), written.bottom),
+      fraction(multiple(written.top), multiple(written.bottom)),
+      common,
+    ),
+  ]);
+  const moves = common > 1n ? [...signs, reduced] : signs;
   return moves.length > 0 ? moves : null;
 };
 
@@ -75,7 +94,7 @@ export const addUnlikeNumberFractions: Rule = ({ node }, { brief }) => {
   const tops = terms.map(({ top, bottom }) => (top * common) / bottom);
   const changes = terms
     .filter(({ bottom }) => bottom !== common)
-    .map(({ top, bottom }) => {
+    .map(({ top, bottom }): [Expression, Expression] => {
       const size = unsigned(bottom === 1n ? number(top) : over(top, bottom));
       return [
         product([size, over(common / bottom, common / bottom)], true),
@@ -84,7 +103,10 @@ export const addUnlikeNumberFractions: Rule = ({ node }, { brief }) => {
     });
   const rewritten = sum(tops.map((top) => over(top, common)));
   return [
-    move('commonNumberDenominator', rewritten, number(common), { all: changes }),
+    detailed(move('commonNumberDenominator', rewritten, number(common), { all: changes }), () => [
+      ...findingMultiple(terms.map(({ bottom }) => bottom)),
+      ...changes.map(([before, after]) => fact(SIMPLIFY.multiplyFractions, before, after)),
+    ]),
     ...addOver(tops, common, brief),
   ];
 };

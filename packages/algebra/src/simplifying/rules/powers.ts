@@ -2,11 +2,12 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, negate, number, power, product } from '@algebra-photo-solver/notation';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { unsigned } from '../../core/shape';
-import { move, type Rule } from '../engine/rule';
-import { isEven } from '../engine/signs';
 import { exponentValue, fromParts, isImaginaryUnit, ONE, partsOf, toThe } from '../../core/term';
+import { raising } from '../details/arithmetic';
+import { detailed, move, type Rule } from '../engine/rule';
+import { isEven } from '../engine/signs';
 
-const MOST_FACTORS_WRITTEN_OUT = 4n;
+const MOST_FACTORS_WRITTEN_OUT = 4;
 
 /** x^0 → 1, x^1 → x, 1^x → 1 and |x|^2 → x^2 */
 export const trivialPower: Rule = ({ node }, { complex }) => {
@@ -49,7 +50,12 @@ export const evaluatePower: Rule = ({ node }) => {
   const [base, exponent] = [numberValue(node.base), exponentValue(node)];
   if (!base || !exponent?.isInteger() || exponent.isNegative()) return null;
   const result = numberTree(base.power(exponent.numerator), hasDecimal(node.base));
-  if (exponent.numerator > MOST_FACTORS_WRITTEN_OUT) return [move('evaluatePower', result, [node, result])];
-  const factors = product(new Array<Expression>(Number(exponent.numerator)).fill(node.base), true);
-  return [move('evaluatePower', result, [node, factors, result])];
+  const times = exponent.toNumber();
+  const factors =
+    times > MOST_FACTORS_WRITTEN_OUT ? [] : [product(new Array<Expression>(times).fill(node.base), true)];
+  return [
+    detailed(move('evaluatePower', result, [node, ...factors, result]), () =>
+      times > 2 ? raising(base, times, hasDecimal(node.base)) : [],
+    ),
+  ];
 };

@@ -5,18 +5,22 @@ import {
   type Expression,
   fraction,
   nodesOf,
-  print,
+  number,
   product,
+  sum,
 } from '@algebra-photo-solver/notation';
-import { fromFactors, raised, toPolynomial } from '../../core/convert';
+import { fromFactors, fromPolynomial, raised, scaled, toPolynomial } from '../../core/convert';
 import { Decline } from '../../core/decline';
-import { factorize } from '../../core/factorize';
+import { type Factorization, factorize } from '../../core/factorize';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { rootOf } from '../../core/roots';
-import { contains, hasVariable, opposite, unsigned } from '../../core/shape';
-import { type Context, type Move, move, type Rule } from '../engine/rule';
-import { indexOf, Signs } from '../engine/signs';
+import { contains, hasVariable, opposite, termsOf, unsigned } from '../../core/shape';
 import { exponentValue, fromTerm, isOne, partsOf, signed, termOf } from '../../core/term';
+import { fact, type Step } from '../../steps/step';
+import { primeProduct } from '../details/factors';
+import { detailed, move, type Move, type Rule } from '../engine/rule';
+import { indexOf, Signs } from '../engine/signs';
+import { SIMPLIFY } from '../rulebook';
 import { completing, multiplied, powerName, type Radicand, radicandOf, withTimes } from './radicand';
 
 interface Radical extends Radicand {
@@ -68,7 +72,7 @@ export const nestedRoot: Rule = ({ node }) => {
   const [outer, inner] = [indexOf(node), indexOf(node.radicand)];
   if (!outer || !inner) return null;
   const result = rootOf(node.radicand.radicand, outer * inner);
-  return [move('nestedRoot', result, `${outer} × ${inner} = ${outer * inner}`)];
+  return [move('nestedRoot', result, [product([number(outer), number(inner)], true), number(outer * inner)])];
 };
 
 function takenOut({ above, index }: Radical, signs: Signs, negative = false): Expression {
@@ -79,13 +83,18 @@ function takenOut({ above, index }: Radical, signs: Signs, negative = false): Ex
   );
 }
 
-/** Says why bars that a student would expect are missing. */
-function barsRemark(radical: Radical, { positiveVariables }: Context): string {
+/** What a student would expect to see between bars, had its sign not been known. */
+function sparedBars(radical: Radical): Expression | null {
   const [barred] = nodesOf(takenOut(radical, new Signs(false))).filter(isBars);
-  if (!barred || !hasVariable(barred)) return '';
-  return positiveVariables
-    ? ' No absolute value is needed, because the variables are positive.'
-    : ` No absolute value is needed: the problem is a real number only where ${childrenOf(barred).map(print).join()} is not negative.`;
+  return barred && hasVariable(barred) ? (childrenOf(barred)[0] ?? null) : null;
+}
+
+function showingPrimes(radicand: Expression, index: number): Step[] {
+  const whole = termOf(radicand).coefficient.abs().numerator;
+  const primes = primeProduct(whole);
+  return primes.kind === 'number'
+    ? []
+    : [fact(SIMPLIFY.groupPrimes, number(whole), primes, whole, index, powerName(index))];
 }
 
 /** √(3/5) → √(15/25) → √15/√25 → √15/5 */
@@ -99,10 +108,12 @@ export const rootOfFraction: Rule = ({ node }, { signs }) => {
   const denominator = takenOut({ ...radical, above: perfect }, signs);
   const moves = [
     move('splitRoot', fraction(rootOf(top, index), rootOf(bottom, index))),
-    move(hasBars(denominator) ? 'takeRootWithBars' : 'takeRoot', fraction(rootOf(top, index), denominator), [
-      rootOf(bottom, index),
-      denominator,
-    ]),
+    move(
+      hasBars(denominator) ? 'takeRootWithBars' : 'takeRoot',
+      fraction(rootOf(top, index), denominator),
+      [rootOf(bottom, index), denominator],
+      null,
+    ),
   ];
   if (missing.length === 0) return moves;
   const completed = rootOf(signed(negative, fraction(unsigned(top), bottom)), index);
@@ -122,10 +133,9 @@ function lowerIndex({ index, negative, above }: Radical, signs: Signs): Move[] |
 }
 
 /** √(50x^2) → √(25x^2 × 2) → 5|x|√2 */
-export const simplifyRoot: Rule = ({ node }, context) => {
-  const { signs } = context;
+export const simplifyRoot: Rule = ({ node }, { signs }) => {
   const radical = radicalOf(node);
-  if (!radical || radical.below.length > 0) return null;
+  if (node.kind !== 'root' || !radical || radical.below.length > 0) return null;
   const { index, negative, above } = radical;
   const signComesOut = negative && index % 2 === 1;
   const perfect = withTimes(above, (times) => times - (times % index));
@@ -140,26 +150,51 @@ export const simplifyRoot: Rule = ({ node }, context) => {
   }
   const [inside, outside] = [multiplied(perfect, signComesOut), takenOut(radical, signs, signComesOut)];
   const rule = hasBars(outside) ? 'takeRootWithBars' : 'takeRoot';
-  const remark = barsRemark(radical, context);
-  if (isOne(rest)) return [move(rule, outside, [node, outside], remark)];
+  const spared = sparedBars(radical);
+  if (isOne(rest)) return [move(rule, outside, [node, outside], spared)];
   const term = termOf(outside);
   return [
-    move('findPerfectFactor', rootOf(product([inside, rest], true), index), inside, powerName(index)),
+    detailed(
+      move('findPerfectFactor', rootOf(product([inside, rest], true), index), inside, powerName(index)),
+      () => showingPrimes(node.radicand, index),
+    ),
     move(
       rule,
       fromTerm({ ...term, above: [...term.above, rootOf(rest, index)] }),
       [rootOf(inside, index), outside],
-      remark,
+      spared,
     ),
   ];
 };
+
+/** 8 - 4x is 4(2 - x) under a root, and not -4(x - 2). */
+function withSignInside({ content, factors }: Factorization): Expression {
+  const turned =
+    content.isNegative() &&
+    factors.find(
+      ({ base, power }) => power % 2 === 1 && base.terms.some(({ coefficient }) => coefficient.isNegative()),
+    );
+  if (!turned) return fromFactors({ content, factors });
+  const brackets = factors.map((factor) => {
+    const tree = fromPolynomial(factor.base);
+    const terms = termsOf(tree).map(opposite);
+    const isPositive = (term: Expression): boolean => term.kind !== 'negate';
+    return raised(
+      factor === turned
+        ? sum([...terms.filter(isPositive), ...terms.filter((term) => !isPositive(term))])
+        : tree,
+      factor.power,
+    );
+  });
+  return scaled(content.negate(), brackets);
+}
 
 /** √(x^2 + 2x + 1) → √((x + 1)^2), where a factor can then come out. */
 export const factorRadicand: Rule = ({ node }, { brief }) => {
   if (brief || node.kind !== 'root' || node.radicand.kind !== 'sum' || !hasVariable(node.radicand))
     return null;
   const polynomial = hasDecimal(node) ? null : toPolynomial(node.radicand);
-  const factored = polynomial && { ...node, radicand: fromFactors(factorize(polynomial)) };
+  const factored = polynomial && { ...node, radicand: withSignInside(factorize(polynomial)) };
   const radical = factored && radicalOf(factored);
   return radical?.above.some(({ times }) => times >= radical.index) && factored
     ? [move('factorRadicand', factored)]

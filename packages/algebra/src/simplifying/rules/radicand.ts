@@ -2,10 +2,10 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import { call, type Expression } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
-import { baseOf } from '../../core/shape';
-import type { Signs } from '../engine/signs';
 import { primePowers } from '../../core/primes';
+import { baseOf } from '../../core/shape';
 import { exponentValue, fromTerm, ONE, termOf } from '../../core/term';
+import { Signs } from '../engine/signs';
 
 /** A prime, or any other factor, and how many times it occurs. */
 export interface Repeated {

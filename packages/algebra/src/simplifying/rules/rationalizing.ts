@@ -1,17 +1,17 @@
 import { type Expression, type ExpressionOf, fraction, product, sum } from '@algebra-photo-solver/notation';
 import { rootOf } from '../../core/roots';
 import { baseOf, factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
-import type { RuleId } from '../engine/explanations';
-import { type Context, type Move, move, type Rule } from '../engine/rule';
-import { indexOf } from '../engine/signs';
 import { hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../../core/term';
+import { type Move, move, type Rule, type Setting } from '../engine/rule';
+import { indexOf } from '../engine/signs';
+import type { RuleName } from '../rulebook';
 import { completing, multiplied, radicandOf } from './radicand';
 
 function multiplyThrough(
-  rule: RuleId,
+  rule: RuleName,
   node: ExpressionOf<'fraction'>,
   multiplier: Expression,
-  { simplify }: Context,
+  { simplify }: Setting,
 ): Move[] {
   const times = (side: Expression): Expression =>
     isOne(side)
@@ -30,15 +30,15 @@ function multiplyThrough(
 }
 
 /** 2/√3 → (2 × √3)/(√3 × √3) → 2√3/3, and likewise for i. */
-export const rationalizeMonomial: Rule = ({ node }, context) => {
+export const rationalizeMonomial: Rule = ({ node }, setting) => {
   if (node.kind !== 'fraction') return null;
   for (const factor of partsOf(node.denominator).above) {
-    if (isImaginaryUnit(factor)) return multiplyThrough('multiplyByI', node, factor, context);
+    if (isImaginaryUnit(factor)) return multiplyThrough('multiplyByI', node, factor, setting);
     const index = indexOf(factor);
     const radicand = factor.kind === 'root' && radicandOf(factor.radicand);
     if (index === null || !radicand) continue;
     const missing = multiplied(completing(radicand.above, index), radicand.negative);
-    return multiplyThrough('rationalize', node, index === 2 ? factor : rootOf(missing, index), context);
+    return multiplyThrough('rationalize', node, index === 2 ? factor : rootOf(missing, index), setting);
   }
   return null;
 };
@@ -63,10 +63,10 @@ function conjugateOf(terms: readonly Expression[]): Expression | null {
 }
 
 /** 3/(5 + √5) → 3(5 - √5)/((5 + √5)(5 - √5)) → 3(5 - √5)/20 */
-export const multiplyByConjugate: Rule = ({ node }, context) => {
+export const multiplyByConjugate: Rule = ({ node }, setting) => {
   const bracket =
     node.kind === 'fraction' &&
     factorsOf(node.denominator).find((factor) => factor.kind === 'sum' && hasSurd(factor));
   const conjugate = bracket && conjugateOf(termsOf(bracket));
-  return conjugate ? multiplyThrough('conjugate', node, conjugate, context) : null;
+  return conjugate ? multiplyThrough('conjugate', node, conjugate, setting) : null;
 };

@@ -71,9 +71,9 @@ export const toStandardNotation: Rule = ({ node }) => {
   if (!value || !exponent || exponent.isZero()) return null;
   // 3 × 10^2 is more likely an exercise in the order of operations.
   if (!hasDecimal(node) && exponent.numerator > 0n && exponent.numerator < 4n) return null;
-  const places = `${exponent.abs().toString()} ${exponent.abs().isOne() ? 'place' : 'places'}`;
+  
   const result = numberTree(value.multiply(TEN.power(exponent.numerator)), true);
   return [
-    move('standardNotation', result, ten, `${places} to the ${exponent.isNegative() ? 'left' : 'right'}`),
+    move('standardNotation', result, ten, exponent.abs().toNumber(), exponent.isNegative()),
   ];
 };

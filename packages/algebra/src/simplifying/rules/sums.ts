@@ -1,9 +1,21 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, negate, number, sum, variablesOf } from '@algebra-photo-solver/notation';
-import { hasDecimal, numberValue } from '../../core/numbers';
-import { baseOf, contains, hasVariable, keyOf, opposite, termsOf, unsigned } from '../../core/shape';
-import { move, type Rule } from '../engine/rule';
-import { exponentValue, fromTerm, groupBy, isImaginaryUnit, type Term, termOf } from '../../core/term';
+import { type Expression, negate, number, product, sum, variablesOf } from '@algebra-photo-solver/notation';
+import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
+import {
+  baseOf,
+  contains,
+  factorsOf,
+  hasVariable,
+  keyOf,
+  opposite,
+  termsOf,
+  unsigned,
+} from '../../core/shape';
+import { exponentValue, fromTerm, groupBy, isImaginaryUnit, isOne, type Term, termOf } from '../../core/term';
+import { fact, type Step } from '../../steps/step';
+import { inPairs } from '../details/arithmetic';
+import { detailed, move, type Rule } from '../engine/rule';
+import { SIMPLIFY } from '../rulebook';
 import { mayExpand } from './bracketPlaces';
 
 /** -(-3) → 3 */
@@ -61,6 +73,16 @@ function rankOf(term: Term): number {
   return factors.some(isImaginaryUnit) ? -2 : -Math.sign(factors.length);
 }
 
+/** 7y + y is (7 + 1)y. */
+function addingCoefficients(alike: readonly [Term, ...Term[]], written: Expression): Step[] {
+  const [values, decimals] = [alike.map(({ coefficient }) => coefficient), hasDecimal(written)];
+  const counted = fromTerm({ ...alike[0], coefficient: Rational.ONE });
+  if (isOne(counted))
+    return decimals || values.every((value) => value.isInteger()) ? inPairs(values, 'add') : [];
+  const numbers = sum(values.map((value) => numberTree(value, decimals)));
+  return [fact(SIMPLIFY.addCoefficients, written, product([numbers, ...factorsOf(counted)]), counted)];
+}
+
 /** 7y + 2 + y + 13 → 7y + y + 2 + 13 → 8y + 15 */
 export const combineLikeTerms: Rule = ({ node }) => {
   if (node.kind !== 'sum') return null;
@@ -78,7 +100,7 @@ export const combineLikeTerms: Rule = ({ node }) => {
       const written = sum(group.map(({ tree }) => tree));
       const coefficient = group.reduce((total, term) => total.add(term.coefficient), Rational.ZERO);
       const result = group.length > 1 ? fromTerm({ ...group[0], coefficient }, hasDecimal(written)) : written;
-      return { written, result, isZero: coefficient.isZero() };
+      return { group, written, result, isZero: coefficient.isZero() };
     });
   const changes = combined
     .filter(({ written, result }) => written !== result)
@@ -87,7 +109,14 @@ export const combineLikeTerms: Rule = ({ node }) => {
   const areRadicals = groups.every(
     (group) => group.length === 1 || group[0].above.some(({ kind }) => kind === 'root'),
   );
-  return [move(areRadicals ? 'combineLikeRadicals' : 'combineLikeTerms', result, { all: changes })];
+  const details = (): Step[] =>
+    combined.flatMap(({ group, written }) => (group.length > 1 ? addingCoefficients(group, written) : []));
+  return [
+    detailed(
+      move(areRadicals ? 'combineLikeRadicals' : 'combineLikeTerms', result, { all: changes }),
+      details,
+    ),
+  ];
 };
 
 /** y^3 - 9y + 7y^2 → y^3 + 7y^2 - 9y. A polynomial in rising powers, such as 81 - 4y^2, is left alone. */

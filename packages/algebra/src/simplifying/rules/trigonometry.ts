@@ -1,8 +1,16 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, number, print, root } from '@algebra-photo-solver/notation';
-import { NoValue } from '../../core/decline';
+import {
+  call,
+  type Expression,
+  fraction,
+  type FunctionName,
+  negate,
+  number,
+  root,
+} from '@algebra-photo-solver/notation';
+import { FAULTS, NoValue } from '../../core/faults';
+import { ONE, signed, termOf } from '../../core/term';
 import { move, type Rule } from '../engine/rule';
-import { signed, termOf } from '../../core/term';
 
 const half = (numerator: Expression): Expression => fraction(numerator, number(2));
 const ROOT_THREE = root(number(3));
@@ -20,30 +28,39 @@ const TANGENTS: Readonly<Record<number, Expression>> = {
   60: ROOT_THREE,
 };
 
-/** The angle in whole degrees from 0 up to 360, and whether it was written with π. */
-function angleOf(argument: Expression, radians: boolean): { degrees: number; hasPi: boolean } | null {
+const RECIPROCALS: Partial<Record<FunctionName, FunctionName>> = { sec: 'cos', csc: 'sin', cot: 'tan' };
+
+/** The angle in whole degrees from 0 up to 360, and whether it was written in radians. */
+function angleOf(argument: Expression, radians: boolean): { degrees: number; inRadians: boolean } | null {
+  if (argument.kind === 'degrees') return angleOf(argument.operand, false);
+  if (argument.kind === 'negate' && argument.operand.kind === 'degrees')
+    return angleOf(negate(argument.operand.operand), false);
   const { coefficient, above, below } = termOf(argument);
   const hasPi = above.length === 1 && above[0]?.kind === 'constant' && above[0].name === 'pi';
   if (below.length > 0 || (!hasPi && (above.length > 0 || (radians && !coefficient.isZero())))) return null;
   const degrees = hasPi ? coefficient.multiply(Rational.of(180)) : coefficient;
-  return degrees.isInteger() ? { degrees: Number(((degrees.numerator % 360n) + 360n) % 360n), hasPi } : null;
+  return degrees.isInteger()
+    ? { degrees: Number(((degrees.numerator % 360n) + 360n) % 360n), inRadians: hasPi || radians }
+    : null;
 }
 
 /** sin(30) → 1/2, and cos(3π/4) → -√2/2 */
 export const evaluateTrigonometry: Rule = ({ node }, { radians = false }) => {
-  if (node.kind !== 'call' || node.name === 'ln' || node.name === 'abs') return null;
+  const ratio = node.kind === 'call' && (RECIPROCALS[node.name] ?? node.name);
+  if (ratio !== 'sin' && ratio !== 'cos' && ratio !== 'tan') return null;
+  if (node.kind !== 'call') return null;
   const angle = angleOf(node.argument, radians);
   if (!angle) return null;
-  const turned = (angle.degrees + (node.name === 'cos' ? 90 : 0)) % 360;
+  const turned = (angle.degrees + (ratio === 'cos' ? 90 : 0)) % 360;
   const reference = Math.min(turned % 180, 180 - (turned % 180));
-  const unit = angle.hasPi || radians ? 'radians' : 'degrees';
-  if (node.name === 'tan' && reference === 90) {
-    throw new NoValue(
-      'Undefined',
-      `In ${unit}, ${print(node)} is undefined, because the cosine that it divides by is zero.`,
-    );
-  }
-  const size = (node.name === 'tan' ? TANGENTS : SINES)[reference];
-  const negative = reference > 0 && (node.name === 'tan' ? turned % 180 > 90 : turned > 180);
-  return size ? [move('specialAngle', signed(negative, size), unit)] : null;
+  const isPole = ratio === node.name ? ratio === 'tan' && reference === 90 : reference === 0;
+  if (isPole)
+    throw new NoValue(node, FAULTS.tangent, angle.inRadians, node.name === 'csc' || node.name === 'cot');
+  if (!(reference in SINES)) return null;
+  if (node.name === 'cot')
+    return [move('reciprocalRatio', fraction(call('cos', node.argument), call('sin', node.argument)))];
+  if (ratio !== node.name) return [move('reciprocalRatio', fraction(ONE, call(ratio, node.argument)))];
+  const size = (ratio === 'tan' ? TANGENTS : SINES)[reference];
+  const negative = reference > 0 && (ratio === 'tan' ? turned % 180 > 90 : turned > 180);
+  return size ? [move('specialAngle', signed(negative, size), angle.inRadians)] : null;
 };

@@ -1,12 +1,15 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
-import { compound, type Expression, negate, print, type Relation } from '@algebra-photo-solver/notation';
-import { listed } from '../../core/listed';
+import { compound, type Expression, negate, type Relation, variable } from '@algebra-photo-solver/notation';
+import { numberTree } from '../../core/numbers';
 import { keyOf, opposite, termsOf } from '../../core/shape';
+import { remark, step, widening } from '../../steps/step';
 import { type Line, replaceParts } from '../line';
-import { move, NO_SOLUTION, rewrite, type Rewrite, widening } from '../moves';
+import { NO_SOLUTION, purpose, type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
+import { SOLVE } from '../sentences/equations';
 import { linearParts } from '../terms';
 import { realSign } from '../values';
-import { subtractTerms, swapSides } from './balance';
+import { subtractTerms, swapToLeft } from './balance';
 
 /** What stands between the bars, if the tree is an absolute value. */
 export function insideBars(tree: Expression | null): Expression | null {
@@ -18,16 +21,13 @@ export function splitAbsoluteValue(line: Line): Rewrite | null {
   const inside = line.has(line.left) ? insideBars(line.left) : null;
   if (!inside) return null;
   const sign = realSign(line.right);
-  const value = print(line.right);
-  if (sign === -1)
-    return rewrite(move(NO_SOLUTION, `An absolute value is never negative, so it cannot equal ${value}`));
-  if (sign === 0) return rewrite(move(line.withSides(inside, line.right), 'Only 0 has the absolute value 0'));
+  if (sign === -1) return rewrite(step(SOLVE.negativeAbsolute, NO_SOLUTION, line.right));
+  if (sign === 0) return rewrite(step(SOLVE.zeroAbsolute, line.withSides(inside, line.right)));
   const twin = insideBars(line.right);
   const other = twin ?? line.right;
   const cases = compound('or', [line.withSides(inside, other), line.withSides(inside, opposite(other))]);
-  if (twin) return rewrite(move(cases, 'Two numbers with the same absolute value are equal or opposite'));
-  const action = `The expression inside the bars must equal ${value} or its opposite, so write two equations`;
-  return rewrite((sign === null ? widening : move)(cases, action));
+  if (twin) return rewrite(step(SOLVE.equalAbsolutes, cases));
+  return rewrite((sign === null ? widening : step)(SOLVE.splitAbsolute, cases, line.right));
 }
 
 /** |x - 1| + |x + 2| = 5 becomes one equation with no bars for each of x < -2, -2 < x < 1 and x > 1. */
@@ -50,9 +50,8 @@ export function splitAtCorners(line: Line): Rewrite | null {
       const isPast = bar && passed !== null && passed.compare(bar.corner) >= 0;
       return bar ? (isPast === bar.slope.isNegative() ? negate(bar.inside) : bar.inside) : null;
     });
-  const places = listed(corners.map((corner) => `${line.unknown} = ${corner.toString()}`));
-  const action = `The expressions in the bars change sign at ${places}. For each stretch of the number line, from left to right, remove the bars and put a minus sign before whatever is negative there`;
-  return rewrite(widening(compound('or', [null, ...corners].map(openedPast)), action));
+  const all = corners.map((corner) => [variable(line.unknown), numberTree(corner)]);
+  return rewrite(widening(SOLVE.splitAtCorners, compound('or', [null, ...corners].map(openedPast)), { all }));
 }
 
 /** |x - 1| + 2x = 5 becomes |x - 1| = 5 - 2x; with several absolute values, one is opened both ways. */
@@ -61,15 +60,14 @@ export function openAbsoluteValue(line: Line): Rewrite | null {
   const inside = insideBars(bars ?? null);
   if (!bars || !inside) return null;
   const isBars = (node: Expression): boolean => keyOf(node) === keyOf(bars);
-  if (!another && isBars(line.right))
-    return rewrite(swapSides(line, ' to put the absolute value on the left'));
+  if (!another && isBars(line.right)) return rewrite(swapToLeft(line, remark(BALANCE.theBars)));
   const others = termsOf(line.left).filter((term) => !isBars(term));
   const canStandAlone = others.length === termsOf(line.left).length - 1 && (!another || others.length === 1);
-  const moved = canStandAlone && subtractTerms(line, others, ' to get the absolute value alone');
+  const moved =
+    canStandAlone && subtractTerms(line, others, purpose(BALANCE.toGetAlone, remark(BALANCE.theBars)));
   if (moved) return rewrite(moved);
   const opened = [inside, negate(inside)].map((value) =>
     replaceParts(line.relation, (node) => (isBars(node) ? value : null)),
   );
-  const action = `The value of ${print(bars)} is either ${print(inside)} or its opposite, so try both`;
-  return rewrite(widening(compound('or', opened), action));
+  return rewrite(widening(SOLVE.openBars, compound('or', opened), bars, inside));
 }

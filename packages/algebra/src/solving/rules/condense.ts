@@ -1,26 +1,29 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, power, print, product } from '@algebra-photo-solver/notation';
+import { type Expression, fraction, power, product } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
-import { listed } from '../../core/listed';
 import { logarithmOf } from '../../core/logarithm';
 import { numberTree } from '../../core/numbers';
 import { keyOf, opposite, termsOf } from '../../core/shape';
+import { splitTerm } from '../../core/term';
+import { type Mention, remark, widening } from '../../steps/step';
 import type { Line } from '../line';
-import { move, type Rewrite, rewrite, widening } from '../moves';
-import { joinTerms, positiveFirst, splitTerm } from '../terms';
+import { purpose, type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
+import { SOLVE } from '../sentences/equations';
+import { joinTerms, positiveFirst } from '../terms';
 import { isZero } from '../values';
-import { removal, swapSides } from './balance';
+import { removal, swapToLeft } from './balance';
 import { workingBase, writeLog } from './logarithm';
 
 /** A term, which has a `log` if it is a number times one logarithm in the working base. */
-interface Term {
+interface Addend {
   readonly written: Expression;
   readonly log: { readonly coefficient: Rational; readonly argument: Expression } | null;
 }
 
-type Sides = readonly [left: readonly Term[], right: readonly Term[]];
+type Sides = readonly [left: readonly Addend[], right: readonly Addend[]];
 
-function readSide(side: Expression, base: Expression): Term[] {
+function readSide(side: Expression, base: Expression): Addend[] {
   return termsOf(side)
     .filter((written) => !isZero(written))
     .map((written) => {
@@ -33,11 +36,11 @@ function readSide(side: Expression, base: Expression): Term[] {
     });
 }
 
-function logsIn(side: readonly Term[]): Expression[] {
+function logsIn(side: readonly Addend[]): Expression[] {
   return side.filter(({ log }) => log).map(({ written }) => written);
 }
 
-function numbersIn(side: readonly Term[]): Expression[] {
+function numbersIn(side: readonly Addend[]): Expression[] {
   return side.filter(({ log }) => !log).map(({ written }) => written);
 }
 
@@ -45,45 +48,45 @@ function numbersIn(side: readonly Term[]): Expression[] {
 function gatherLogs(line: Line, [left, right]: Sides): Rewrite | null {
   const strays = [...numbersIn(left), ...logsIn(right)];
   if (numbersIn([...left, ...right]).length === 0 || strays.length === 0) return null;
-  if (logsIn(left).length === 0) return rewrite(swapSides(line, ' to put the logarithms on the left'));
+  if (logsIn(left).length === 0) return rewrite(swapToLeft(line, remark(BALANCE.theLogarithms)));
   const gathered = line.withSides(
     positiveFirst([...logsIn(left), ...logsIn(right).map(opposite)]),
     positiveFirst([...numbersIn(right), ...numbersIn(left).map(opposite)]),
   );
-  return rewrite(move(gathered, removal(strays), ' to get the logarithms alone on one side'));
+  return rewrite(removal(line, strays, gathered, purpose(BALANCE.toCollect, remark(BALANCE.theLogarithms))));
 }
 
 /** 2log(x) becomes log(x^2). In a sum, a minus sign stays outside, to become a division. */
 function liftCoefficients(line: Line, sides: Sides, base: Expression): Rewrite | null {
-  const facts: string[] = [];
-  const lift = ({ written, log }: Term, isInSum: boolean): Expression => {
+  const facts: Mention[] = [];
+  const lift = ({ written, log }: Addend, isInSum: boolean): Expression => {
     const times = isInSum ? log?.coefficient.abs() : log?.coefficient;
     if (!log || !times || times.isOne()) return written;
     const lifted = writeLog(base, power(log.argument, numberTree(times)));
-    facts.push(`${print(scaled(times, [writeLog(base, log.argument)]))} = ${print(lifted)}`);
+    facts.push([scaled(times, [writeLog(base, log.argument)]), lifted]);
     return times.equals(log.coefficient) ? lifted : opposite(lifted);
   };
   const lifted = sides.map((side) => joinTerms(side.map((term) => lift(term, side.length > 1))));
   return facts.length > 0
-    ? rewrite(widening(line.withSides(...lifted), `Use the power property: ${listed(facts)}`))
+    ? rewrite(widening(SOLVE.powerProperty, line.withSides(...lifted), { all: facts }))
     : null;
 }
 
 /** log(a) + log(b) - log(c) becomes log(ab/c). */
 function joinLogs(line: Line, sides: Sides, base: Expression): Rewrite | null {
-  const rules = new Set<string>();
-  const join = (side: readonly Term[]): Expression => {
+  let [multiplies, divides] = [false, false];
+  const join = (side: readonly Addend[]): Expression => {
     const withSign = (sign: number): Expression[] =>
       side.flatMap(({ log }) => (log?.coefficient.sign() === sign ? [log.argument] : []));
     const [above, below] = [withSign(1), withSign(-1)];
     if (above.length + below.length < 2) return joinTerms(side.map(({ written }) => written));
-    if (above.length > 1) rules.add('a sum of logarithms is the logarithm of the product');
+    multiplies ||= above.length > 1;
     if (below.length === 0) return writeLog(base, product(above));
-    rules.add('a difference of logarithms is the logarithm of the quotient');
+    divides = true;
     return writeLog(base, fraction(product(above), product(below)));
   };
   const joined = line.withSides(...sides.map(join));
-  return rules.size > 0 ? rewrite(widening(joined, `Combine the logarithms: ${listed([...rules])}`)) : null;
+  return multiplies || divides ? rewrite(widening(SOLVE.joinLogs, joined, multiplies, divides)) : null;
 }
 
 /** One step from log(x) + 2log(3) = 1 + log(x - 1) towards one logarithm a side. */

@@ -3,22 +3,25 @@ import {
   childrenOf,
   type Expression,
   negate,
-  number,
-  print,
   product,
   type Relation,
   sum,
+  variablesOf,
 } from '@algebra-photo-solver/notation';
 import { fromFactors, type Ratio, scaled, toPolynomial, toRatio } from '../../core/convert';
 import { divide, gcd, lcm } from '../../core/division';
 import { factorize } from '../../core/factorize';
-import { listed } from '../../core/listed';
-import { numberTree } from '../../core/numbers';
+import { numberTree, numeralValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
-import { contains, keyOf, termsOf } from '../../core/shape';
+import { contains, hasVariable, keyOf, termsOf, unsigned } from '../../core/shape';
+import { isOne, signed, splitTerm, type Term } from '../../core/term';
+import { findingMultiple } from '../../simplifying/details/factors';
+import { gathered } from '../../steps/fold';
+import { type Mention, opening, remark, step, type Step, widening } from '../../steps/step';
 import type { Line } from '../line';
-import { type Move, move, type Rewrite, rewrite, widening } from '../moves';
-import { joinTerms, lettersFirst, multiplied, splitTerm, type Term, writeTerm } from '../terms';
+import { type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
+import { joinTerms, lettersFirst, multiplied, writeTerm } from '../terms';
 import { isZero } from '../values';
 
 function isWrittenAsFraction(term: Expression): boolean {
@@ -47,13 +50,20 @@ export function clearNumberFractions(line: Line, always = false): Rewrite | null
     const term = splitTerm(written);
     return writeTerm({ ...term, coefficient: term.coefficient.multiply(multiplier) }, line.context.decimals);
   });
-  const by = `by ${multiplier.toString()}${denominators.length > 1 ? ', the least common denominator,' : ''}`;
-  const goal = `to clear the fraction${fractional.length > 1 ? 's' : ''}`;
-  if (all.length === line.sides.length)
-    return rewrite(move(cleared, `Multiply ${line.bothSides} ${by} ${goal}`));
+  const about = [
+    line.isChain,
+    multiplier,
+    denominators.length > 1,
+    fractional.length,
+    all.length > line.sides.length,
+  ];
+  const shown = opening(
+    step(BALANCE.clearFractions, onEachTerm(times), ...about),
+    findingMultiple(denominators),
+  );
+  const steps = [shown, step(BALANCE.clearedFractions, cleared, multiplier)];
   return rewrite(
-    move(onEachTerm(times), `Multiply every term on ${line.bothSides} ${by} ${goal}`),
-    move(cleared, `Work out each product. Every denominator divides into ${multiplier.toString()}`),
+    ...(all.length === line.sides.length ? gathered(steps, remark(BALANCE.clearFractions, ...about)) : steps),
   );
 }
 
@@ -83,23 +93,21 @@ export function factoredForm(line: Line, polynomial: Polynomial): Expression {
   return fromFactors(factorize(polynomial), line.context);
 }
 
-function factorDenominators(line: Line): Move[] {
-  const facts: string[] = [];
+function factorDenominators(line: Line): Step[] {
+  const facts: Mention[] = [];
   const factorBelow = (written: Expression): Expression => {
     const term = splitTerm(written);
     const below = term.below.map((factor) => {
       const polynomial = factor.kind === 'sum' ? toPolynomial(factor) : null;
       const factored = polynomial ? factoredForm(line, polynomial) : factor;
       if (factored.kind === 'sum' || keyOf(factored) === keyOf(factor)) return factor;
-      facts.push(`${print(factor)} = ${print(factored)}`);
+      facts.push([factor, factored]);
       return factored;
     });
     return below.every((factor, at) => factor === term.below[at]) ? written : writeTerm({ ...term, below });
   };
   const sides = line.sides.map((side) => joinTerms(termsOf(side).map(factorBelow)));
-  const unique = [...new Set(facts)];
-  const action = `Factor the denominator${unique.length > 1 ? 's' : ''}: ${listed(unique)}`;
-  return unique.length > 0 ? [move(line.withSides(...sides), action)] : [];
+  return facts.length > 0 ? [step(BALANCE.factorDenominators, line.withSides(...sides), { all: facts })] : [];
 }
 
 /** A side that is one plain fraction, with its sign on top. */
@@ -114,16 +122,35 @@ function ratioIn(side: Expression): { top: Expression; bottom: Expression; divis
 /** 39/c = 13/8 becomes 312 = 13c. Denominators that share a letter factor are left to their least common multiple. */
 export function crossMultiply(line: Line): Rewrite | null {
   const [first, second] = line.sides.map(ratioIn);
-  if (!first || !second || ![first.bottom, second.bottom].some(line.has)) return null;
+  if (!first || !second) return null;
   if (gcd(first.divisor, second.divisor).degree() > 0) return null;
   const { decimals } = line.context;
   const crossed = line.withSides(
     multiplied(second.bottom, first.top, decimals),
     multiplied(second.top, first.bottom, decimals),
   );
-  const action =
-    'This is a proportion, so cross-multiply: each numerator times the whole of the other denominator.';
-  return rewrite(widening(crossed, action));
+  const follows = [first.bottom, second.bottom].some(hasVariable) ? widening : step;
+  const products = line.withSides(
+    product([first.top, second.bottom], true),
+    product([second.top, first.bottom], true),
+  );
+  return rewrite(
+    opening(follows(BALANCE.crossMultiply, crossed), [
+      follows(BALANCE.crossProducts, products),
+      step(BALANCE.workOut, crossed),
+    ]),
+  );
+}
+
+/** x/4 = 6/8 is a proportion too, though its denominators are numbers. */
+export function crossMultiplyNumbers(line: Line): Rewrite | null {
+  const isOverNumber = (side: Expression): boolean => {
+    const size = unsigned(side);
+    return size.kind === 'fraction' && numeralValue(size.denominator) !== null;
+  };
+  return line.sides.every(isOverNumber) && variablesOf(line.relation).length === 1
+    ? crossMultiply(line)
+    : null;
 }
 
 /** The least common denominator of a line's terms, and each side's numerator over it, with nothing multiplied out. */
@@ -157,13 +184,18 @@ export function clearDenominators(line: Line): Rewrite | null {
   const cleared = line.sides.every((side) => line.polynomialOf(side)) ? null : overCommonDenominator(line);
   if (!cleared) return null;
   const terms = line.sides.flatMap(termsOf);
-  const target = terms.length > 2 ? 'every term on both sides' : 'both sides';
-  const which = terms.filter(isWrittenAsFraction).length > 1 ? ', the least common denominator,' : '';
-  const action =
-    keyOf(cleared.denominator) === keyOf(number(1))
-      ? 'Simplify the fraction'
-      : `Multiply ${target} by ${print(cleared.denominator)}${which} and cancel`;
+  const { denominator } = cleared;
+  const about = [denominator, terms.length > 2, terms.filter(isWrittenAsFraction).length > 1];
   const result = line.withSides(...cleared.numerators);
-  const mayBeZero = line.blocks.some((block) => line.polynomialOf(block) === null);
-  return rewrite(...factorDenominators(line), mayBeZero ? widening(result, action) : move(result, action));
+  const follows = line.blocks.some((block) => line.polynomialOf(block) === null) ? widening : step;
+  if (isOne(denominator))
+    return rewrite(...factorDenominators(line), follows(BALANCE.simplifyFraction, result));
+  const times = (term: Expression): Expression =>
+    signed(term.kind === 'negate', product([denominator, unsigned(term)], true));
+  const written = line.withSides(...line.sides.map((side) => sum(termsOf(side).map(times))));
+  const inner = [follows(BALANCE.onEachSide, written), follows(BALANCE.workOut, result)];
+  return rewrite(
+    ...factorDenominators(line),
+    opening(follows(BALANCE.clearDenominators, result, ...about), inner),
+  );
 }

@@ -1,4 +1,4 @@
-import { lcm, Rational } from '@algebra-photo-solver/calculator';
+import { Rational } from '@algebra-photo-solver/calculator';
 import {
   type Expression,
   fraction,
@@ -7,16 +7,18 @@ import {
   product,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { divide, gcd } from '../../core/division';
 import { Decline } from '../../core/decline';
+import { divide, gcd } from '../../core/division';
 import { numberTree, numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
-import { hasVariable, keyOf, termsOf } from '../../core/shape';
+import { hasVariable, keyOf, termsOf, unsigned } from '../../core/shape';
+import { splitTerm } from '../../core/term';
+import { type Mention, remark, type Step, step } from '../../steps/step';
 import type { Line } from '../line';
-import { letterInWords, move, type Move, type Rewrite, rewrite } from '../moves';
-import { splitTerm } from '../terms';
+import { letterInWords, purpose, type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
 import { isOrdering, rationalOf, realSign } from '../values';
-import { scalingMove, subtractTerms, swapSides } from './balance';
+import { scaling, subtractTerms, swapToLeft } from './balance';
 import { clearNumberFractions } from './denominators';
 import { tidySides } from './tidy';
 
@@ -25,10 +27,11 @@ function homeOf(line: Line): number {
   return line.sides.length > 2 ? 1 : 0;
 }
 
-function nameFor(block: Expression): string {
-  if (block.kind === 'call' && block.name === 'abs') return 'the absolute value';
-  if (block.kind === 'call' || block.kind === 'log') return 'the logarithm';
-  return block.kind === 'root' ? 'the radical' : letterInWords(print(block));
+function nameFor(block: Expression): Mention {
+  if (block.kind === 'call' && block.name === 'abs') return remark(BALANCE.theBars);
+  if (block.kind === 'call' || block.kind === 'log') return remark(BALANCE.theLogarithm);
+  if (block.kind === 'root') return remark(BALANCE.theRadical);
+  return block.kind === 'variable' ? letterInWords(block.name) : block;
 }
 
 function isAllNegative({ terms }: Polynomial): boolean {
@@ -56,17 +59,25 @@ function quotientOf(line: Line, top: Polynomial, bottom: Polynomial): Expression
     : fraction(line.write(numerator), line.write(denominator));
 }
 
-function scalingAction(line: Line, coefficient: Rational): string {
-  const written = numberTree(coefficient, line.context.decimals);
-  if (coefficient.equals(Rational.MINUS_ONE)) return `Multiply ${line.bothSides} by -1`;
-  if (!print(written).includes('/')) return `Divide ${line.bothSides} by ${print(written)}`;
-  const reciprocal = coefficient.reciprocal();
-  const why = reciprocal.isInteger() ? '' : `, the reciprocal of ${print(written)}`;
-  return `Multiply ${line.bothSides} by ${reciprocal.toString()}${why}`;
+/** Undoes a coefficient: by dividing, or for -1 and a fraction by multiplying. */
+function undoing(line: Line, written: Expression, sides: readonly Expression[], why: Mention): Step {
+  if (hasVariable(written)) return scaling(line, BALANCE.divideByLetters, written, sides);
+  const value = numberValue(written);
+  const multiplies = value && (value.equals(Rational.MINUS_ONE) || unsigned(written).kind === 'fraction');
+  if (!multiplies) return scaling(line, BALANCE.divide, written, sides, why);
+  const reciprocal = value.reciprocal();
+  return scaling(
+    line,
+    reciprocal.isInteger() ? BALANCE.multiply : BALANCE.reciprocal,
+    numberTree(reciprocal),
+    sides,
+    why,
+    written,
+  );
 }
 
 /** 3x = 12 becomes x = 4, and ax + bx = c becomes x(a + b) = c and then x = c/(a + b). */
-function divideByCoefficient(line: Line, block: Expression, sides: readonly Polynomial[]): Move[] {
+function divideByCoefficient(line: Line, block: Expression, sides: readonly Polynomial[]): Step[] {
   const home = homeOf(line);
   const coefficient = sides[home]?.coefficientsIn(line.nameOf(block))[1] ?? Polynomial.ONE;
   const value = coefficient.constantValue();
@@ -81,18 +92,13 @@ function divideByCoefficient(line: Line, block: Expression, sides: readonly Poly
   if (sign === 0 || (sign === null && isOrdering(line.sign))) {
     throw new Decline('unsupported', `The answer depends on the sign of ${print(written)}.`);
   }
-  const action = value ? scalingAction(line, value) : `Divide ${line.bothSides} by ${print(written)}`;
-  const alone = `${action.includes('reciprocal') ? ',' : ''} to get ${nameFor(block)} alone`;
-  const isFlipped =
-    coefficient.terms.length > 1 && readsBetterFlipped(line, sides[1 - home] ?? Polynomial.ONE, coefficient);
-  const flipping = isFlipped ? '. Changing every sign above and below the bar keeps the value' : '';
-  const purpose = (hasVariable(written) ? ', which must not be 0' : alone) + flipping;
-  const division = scalingMove(line.withSides(...divided), sign === -1, action, purpose);
+  const division = undoing(line, written, divided, purpose(BALANCE.toGetAlone, nameFor(block)));
   if (coefficient.terms.length === 1) return [division];
   const factored = line.sides.map((side, at) => (at === home ? product([block, written]) : side));
+  const isFlipped = readsBetterFlipped(line, sides[1 - home] ?? Polynomial.ONE, coefficient);
   return [
-    move(line.withSides(...factored), `Factor out ${nameFor(block)}`, ' so that it appears only once'),
-    division,
+    step(BALANCE.factorOut, line.withSides(...factored), nameFor(block)),
+    isFlipped ? { ...division, after: remark(BALANCE.changeSigns) } : division,
   ];
 }
 
@@ -104,35 +110,21 @@ function canStandAlone(line: Line, block: Expression): boolean {
   );
 }
 
-/** The working for 5/6 - 2/3, which few students do in their heads. Empty unless the denominators differ. */
-function overCommonDenominator(sides: readonly Expression[], taken: readonly Expression[]): string {
-  const [side, term, ...more] = [...sides, ...taken].map(numberValue);
-  if (!side || !term || more.length > 0 || sides.length > 1 || side.isZero()) return '';
-  if (side.denominator === term.denominator) return '';
-  const common = lcm(side.denominator, term.denominator);
-  const over = (value: Rational): string => `${(value.numerator * common) / value.denominator}/${common}`;
-  const sign = term.isNegative() ? '+' : '-';
-  return `. Over a common denominator, ${over(side)} ${sign} ${over(term.abs())} = ${side.subtract(term).toString()}`;
-}
-
 /** Brings the block's terms to its side, or else takes the other terms away from there. */
 function moveTerms(
   line: Line,
   block: Expression,
   own: Expression,
   others: readonly Expression[],
-): Move | null {
+): Step | null {
   const name = nameFor(block);
-  const termsOfIt = (noun: string): string =>
-    name === line.unknown ? `the ${name} ${noun}` : `the ${noun} with ${name}`;
+  const termsOfIt = (count: number): Mention => remark(BALANCE.theTerms, name, count, name === line.unknown);
   const strays = others.flatMap(termsOf).filter(line.has);
-  if (strays.length > 0)
-    return subtractTerms(line, strays, ` to collect ${termsOfIt('terms')} on one side`, block);
+  if (strays.length > 0) return subtractTerms(line, strays, purpose(BALANCE.toCollect, termsOfIt(2)), block);
   const extras = termsOf(own).filter((term) => !line.has(term));
   const isScaled = termsOf(own).some((term) => line.has(term) && keyOf(term) !== keyOf(block));
-  const goal = isScaled ? termsOfIt('term') : name;
-  const purpose = ` to get ${goal} alone${line.context.decimals ? '' : overCommonDenominator(others, extras)}`;
-  return extras.length > 0 ? subtractTerms(line, extras, purpose, block) : null;
+  const why = purpose(BALANCE.toGetAlone, isScaled ? termsOfIt(1) : name);
+  return extras.length > 0 ? subtractTerms(line, extras, why, block) : null;
 }
 
 /** One step towards a line's only block standing alone: 2|x - 1| + 3 = 9 becomes 2|x - 1| = 6. */
@@ -154,8 +146,6 @@ export function isolateBlock(line: Line): Rewrite | null {
     );
   const tidied = clearNumberFractions(line, hasLetterCoefficient) ?? tidySides(line, block);
   if (tidied) return tidied;
-  const moved = line.has(own)
-    ? moveTerms(line, block, own, others)
-    : swapSides(line, ` to put ${nameFor(block)} on the left`);
+  const moved = line.has(own) ? moveTerms(line, block, own, others) : swapToLeft(line, nameFor(block));
   return moved ? rewrite(moved) : rewrite(...divideByCoefficient(line, block, sides));
 }

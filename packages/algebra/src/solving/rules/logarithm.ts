@@ -1,9 +1,11 @@
-import { call, type Expression, log, power, print } from '@algebra-photo-solver/notation';
+import { call, type Expression, log, power } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
 import { logarithmOf } from '../../core/logarithm';
 import { contains, keyOf } from '../../core/shape';
+import { step, widening } from '../../steps/step';
 import type { Line } from '../line';
-import { move, type Rewrite, rewrite, widening } from '../moves';
+import { type Rewrite, rewrite } from '../rewrite';
+import { SOLVE } from '../sentences/equations';
 import { multiplied } from '../terms';
 import { rationalOf } from '../values';
 import { rewriteParts } from './balance';
@@ -33,7 +35,7 @@ export function changeBase(line: Line): Rewrite | null {
   const base = workingBase(line);
   const own = base && powerFormOf(base);
   if (!base || !own) return null;
-  return rewriteParts(line, 'Change to one base', (node) => {
+  return rewriteParts(line, SOLVE.changeBase, (node) => {
     const parts = logarithmOf(node);
     if (!parts) return line.has(node) ? null : invertedLog(node, base);
     const form = keyOf(parts.base) === keyOf(base) ? null : powerFormOf(parts.base);
@@ -48,7 +50,7 @@ export function bringPowerDown(line: Line): Rewrite | null {
     block.kind === 'power' && logarithmOf(block.base) ? [keyOf(block.base)] : [],
   );
   if (raised.length === 0) return null;
-  return rewriteParts(line, 'Use the power property', (node) => {
+  return rewriteParts(line, SOLVE.powerProperty, (node) => {
     const parts = logarithmOf(node);
     if (parts?.argument.kind !== 'power') return null;
     const plain = writeLog(parts.base, parts.argument.base);
@@ -60,8 +62,7 @@ export function bringPowerDown(line: Line): Rewrite | null {
 export function removeLogarithm(line: Line): Rewrite | null {
   const [left, right] = [logarithmOf(line.left), logarithmOf(line.right)];
   if (left && right && keyOf(left.base) === keyOf(right.base)) {
-    const action = 'Two logarithms with the same base are equal only when their arguments are equal';
-    return rewrite(widening(line.withSides(left.argument, right.argument), action));
+    return rewrite(widening(SOLVE.equalLogs, line.withSides(left.argument, right.argument)));
   }
   if (!left || !line.has(line.left)) return null;
   const canBeJoined = (node: Expression): boolean => {
@@ -70,7 +71,8 @@ export function removeLogarithm(line: Line): Rewrite | null {
   };
   if (contains(line.right, canBeJoined)) return null;
   const raised = power(left.base, line.right);
-  const action = `Rewrite in exponential form. The equation says that ${print(left.base)} to the power ${print(line.right)} is ${print(left.argument)}`;
-  if (line.has(left.base)) return rewrite(widening(line.withSides(raised, left.argument), action));
-  return rewrite(move(line.withSides(left.argument, raised), action));
+  const about = [left.base, line.right, left.argument];
+  if (line.has(left.base))
+    return rewrite(widening(SOLVE.exponentialForm, line.withSides(raised, left.argument), ...about));
+  return rewrite(step(SOLVE.exponentialForm, line.withSides(left.argument, raised), ...about));
 }

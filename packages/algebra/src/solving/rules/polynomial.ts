@@ -1,15 +1,18 @@
-import { compound, type Expression, number, print, relation } from '@algebra-photo-solver/notation';
+import { compound, type Expression, number, relation } from '@algebra-photo-solver/notation';
 import { factorize } from '../../core/factorize';
 import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { termsOf } from '../../core/shape';
+import { splitTerm } from '../../core/term';
 import { factorSteps } from '../../factoring/steps';
+import { asides, opening, remark, step, widening } from '../../steps/step';
 import { isRestricted } from '../domain';
 import { distinct, type Line } from '../line';
-import { borrowed, move, type Rewrite, rewrite, widening } from '../moves';
-import { splitTerm } from '../terms';
+import { purpose, type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
+import { SOLVE } from '../sentences/equations';
 import { isZero, rationalOf } from '../values';
-import { scalingMove, subtractTerms, swapSides } from './balance';
+import { scaling, subtractTerms, swapToLeft } from './balance';
 import { clearNumberFractions, factoredForm } from './denominators';
 import { tidySides } from './tidy';
 
@@ -32,18 +35,16 @@ export function zeroProduct(line: Line): Rewrite | null {
     'or',
     factors.map((factor) => relation(factor, '=', number(0))),
   );
-  const which = factors.length > 1 ? 'each factor' : 'the factor';
-  const action = `A product is 0 only when one of its factors is 0, so set ${which}${coefficient.isOne() ? '' : ` with ${line.unknown}`} equal to 0`;
-  return rewrite(isRestricted(side, line.unknown) ? widening(cases, action) : move(cases, action));
+  const follows = isRestricted(side, line.unknown) ? widening : step;
+  return rewrite(follows(SOLVE.zeroProduct, cases, factors.length, !coefficient.isOne() && line.unknown));
 }
 
 /** x^2 = 3x + 4 becomes x^2 - 3x - 4 = 0. */
 export function zeroOnTheRight(line: Line): Rewrite | null {
   if (isZero(line.right)) return null;
   const [left = 0, right = 0] = line.sides.map((side) => line.polynomialOf(side)?.degree(line.unknown));
-  if (!line.has(line.left) || right > left)
-    return rewrite(swapSides(line, ' to put the highest power on the left'));
-  const moved = subtractTerms(line, termsOf(line.right), ' so that the right side is 0');
+  if (!line.has(line.left) || right > left) return rewrite(swapToLeft(line, remark(BALANCE.theHighestPower)));
+  const moved = subtractTerms(line, termsOf(line.right), purpose(BALANCE.toLeaveZero));
   return moved && rewrite(moved);
 }
 
@@ -53,17 +54,13 @@ function smallestCoefficients(line: Line, polynomial: Polynomial): Rewrite | nul
   const size = polynomial.content().abs();
   const content = lead.leadingCoefficient().isNegative() ? size.negate() : size;
   if (content.isOne()) return null;
-  const scaled = line.withSides(line.write(polynomial.scale(content.reciprocal())), number(0));
-  const isDivision = content.isInteger() && !size.isOne();
-  const action = isDivision
-    ? `Divide both sides by ${content.toString()}`
-    : `Multiply both sides by ${print(numberTree(content.reciprocal(), line.context.decimals))}`;
-  const purpose = size.isOne()
-    ? ' so that the leading coefficient is positive'
-    : isDivision
-      ? ', a factor of every term'
-      : ' so that every coefficient is a whole number';
-  return rewrite(scalingMove(scaled, content.isNegative(), action, purpose));
+  const sides = [line.write(polynomial.scale(content.reciprocal())), number(0)];
+  if (content.isInteger() && !size.isOne())
+    return rewrite(scaling(line, BALANCE.divide, numberTree(content), sides, purpose(BALANCE.toShrink)));
+  const why = purpose(size.isOne() ? BALANCE.toLeadWithPositive : BALANCE.toMakeWhole);
+  return rewrite(
+    scaling(line, BALANCE.multiply, numberTree(content.reciprocal(), line.context.decimals), sides, why),
+  );
 }
 
 /** One step towards a polynomial with small whole coefficients on the left, and 0 on the right. */
@@ -77,7 +74,7 @@ export function standardForm(line: Line): Rewrite | null {
   const higher = termsOf(line.right).filter(
     (term) => (line.polynomialOf(term)?.degree(line.unknown) ?? 0) > 1,
   );
-  const moved = higher.length > 0 && subtractTerms(line, higher, ', which leaves a linear equation');
+  const moved = higher.length > 0 && subtractTerms(line, higher, purpose(BALANCE.toLeaveLinear));
   return moved ? rewrite(moved) : null;
 }
 
@@ -93,7 +90,11 @@ export function factorLeft(line: Line): Rewrite | null {
   if (!polynomial || !splits(line, polynomial)) return null;
   const isPlain = polynomial.variables().every((name) => !line.context.atoms.treeOf(name));
   const steps = isPlain ? factorSteps(line.left, { brief: true }) : [];
-  const moves = steps.map((step) => borrowed(line.withSides(step.expression, line.right), step.explanation));
-  if (moves.length > 0) return rewrite(...moves);
-  return rewrite(move(line.withSides(factoredForm(line, polynomial), line.right), 'Factor the left side'));
+  if (steps.length === 0)
+    return rewrite(step(SOLVE.factorLeft, line.withSides(factoredForm(line, polynomial), line.right)));
+  return rewrite(
+    ...steps.map((each) =>
+      opening({ ...each, shown: line.withSides(each.shown, line.right) }, asides(each.substeps ?? [])),
+    ),
+  );
 }

@@ -1,7 +1,8 @@
 import type { Expression, ExpressionOf } from '@algebra-photo-solver/notation';
 import { numberTree } from '../../core/numbers';
+import { splitTerm } from '../../core/term';
 import type { Line } from '../line';
-import { multiplied, splitTerm } from '../terms';
+import { multiplied } from '../terms';
 
 /** A power with the unknown only in its exponent. (2^x)^3 counts as 2^(3x). */
 export function exponentialOf(line: Line, tree: Expression): ExpressionOf<'power'> | null {

@@ -5,7 +5,6 @@ import {
   negate,
   number,
   plusMinus,
-  print,
   product,
   type Relation,
   root,
@@ -14,8 +13,11 @@ import { Decline } from '../../core/decline';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
 import { rootName, rootOf } from '../../core/roots';
 import { hasImaginary, hasVariable, keyOf } from '../../core/shape';
+import { simplifySteps } from '../../simplifying/simplify';
+import { asides, opening, type Step, step } from '../../steps/step';
 import type { Line } from '../line';
-import { move, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../moves';
+import { NO_REAL_SOLUTION, type Rewrite, rewrite } from '../rewrite';
+import { SOLVE } from '../sentences/equations';
 import { negateTerms } from '../terms';
 import { rationalOf, realSign, simplest, type Style } from '../values';
 
@@ -25,6 +27,11 @@ export function simplestRoot(radicand: Expression, index: number, style: Style):
   if (hasImaginary(radicand)) throw new Decline('unsupported', 'This needs the root of a complex number.');
   if (index !== 2 || realSign(radicand) !== -1) return simplest(rootOf(radicand, index), style);
   return simplest(product([constant('i'), root(simplest(negate(radicand), style))]), style);
+}
+
+/** How a root of a number is simplified, as side work. */
+export function rootSteps(radical: Expression, style: Style): Step[] {
+  return hasVariable(radical) ? [] : asides(simplifySteps(radical, style));
 }
 
 /** (x - 4)^2 = 28 becomes x - 4 = 2√7 or x - 4 = -2√7, and x^3 = 8 becomes x = 2. */
@@ -37,29 +44,22 @@ export function takeRoot(line: Line): Rewrite | null {
   const { right, context } = line;
   const sign = realSign(right);
   const equals = (value: Expression): Relation => line.withSides(block.base, value);
-  if (sign === 0) return rewrite(move(equals(number(0)), 'A power is 0 only when its base is 0'));
+  if (sign === 0) return rewrite(step(SOLVE.zeroPower, equals(number(0))));
   if (context.complex && index > 2) return null;
   const isEven = index % 2 === 0;
   if (isEven && sign === -1 && !context.complex) {
-    const reason = `${index === 2 ? 'The square' : 'An even power'} of a real number is never negative`;
-    return rewrite(move(NO_REAL_SOLUTION, `${reason}, so ${print(block)} cannot equal ${print(right)}`));
+    return rewrite(step(SOLVE.negativePower, NO_REAL_SOLUTION, block, right, index === 2));
   }
   const radical = rootOf(right, index);
   const value = simplestRoot(right, index, context);
-  const action = `Take the ${rootName(index)} of both sides`;
-  const isUnchanged = keyOf(value) === keyOf(radical);
-  const fact = `Simplify the root: ${print(radical)} = ${print(value)}`;
+  const change = keyOf(value) !== keyOf(radical) && [radical, value];
   if (!isEven || (context.positiveVariables && block.base.kind === 'variable')) {
-    const purpose = isEven ? ', keeping the positive root since the variables are positive' : '';
-    const taken = move(equals(radical), action, purpose);
-    return isUnchanged ? rewrite(taken) : rewrite(taken, move(equals(value), fact));
+    const taken = step(SOLVE.takeRoot, equals(radical), rootName(index), isEven);
+    return change ? rewrite(taken, step(SOLVE.simplifyRoot, equals(value), change)) : rewrite(taken);
   }
   const cases = compound('or', [equals(value), equals(negateTerms(value))]);
   return rewrite(
-    move(equals(plusMinus(radical)), action, '. Both the positive and the negative root work'),
-    move(
-      cases,
-      isUnchanged ? 'Write the two cases separately' : `${fact}. Then write the two cases separately`,
-    ),
+    step(SOLVE.takeBothRoots, equals(plusMinus(radical)), rootName(index)),
+    opening(step(SOLVE.twoCases, cases, change), change ? rootSteps(radical, context) : []),
   );
 }

@@ -1,10 +1,10 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, negate, power, print, product } from '@algebra-photo-solver/notation';
-import { listed } from '../../core/listed';
+import { type Expression, fraction, negate, power, product } from '@algebra-photo-solver/notation';
 import { numberTree } from '../../core/numbers';
 import { keyOf } from '../../core/shape';
+import { type Step, step } from '../../steps/step';
 import type { Line } from '../line';
-import { type Move, move } from '../moves';
+import { SOLVE } from '../sentences/equations';
 import { joinTerms, multiplied } from '../terms';
 import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
 import type { Factor } from './powerFactors';
@@ -31,7 +31,7 @@ function below(side: readonly Formed[]): Formed[] {
 }
 
 /** 4^x = 8 becomes 2^(2x) = 2^3, and that becomes 2x = 3. Null if the numbers are not powers of one base. */
-export function sameBaseMoves(line: Line, written: readonly (readonly Factor[])[]): Move[] | null {
+export function sameBaseSteps(line: Line, written: readonly (readonly Factor[])[]): Step[] | null {
   const sides = written.map((side) =>
     side.flatMap((factor): Formed[] => {
       const form = powerFormOf(factor.base);
@@ -50,40 +50,23 @@ export function sameBaseMoves(line: Line, written: readonly (readonly Factor[])[
       some.map((factor) => power(base, exponentOf(factor))),
       true,
     );
-  const moves: Move[] = [];
+  const steps: Step[] = [];
 
   const facts = factors
     .filter((factor) => keyOf(factor.base) !== keyOf(factor.exponent ? base : power(base, timesOf(factor))))
-    .map((factor) => `${print(factor.base)} = ${print(power(base, timesOf(factor)))}`);
+    .map((factor) => [factor.base, power(base, timesOf(factor))]);
   if (facts.length > 0) {
     const rewritten = sides.map((side) =>
       below(side).length > 0 ? fraction(powers(above(side)), powers(below(side))) : powers(side),
     );
-    moves.push(
-      move(
-        line.withSides(...rewritten),
-        `Write both sides as powers of ${print(base)}, using ${listed([...new Set(facts)])}`,
-      ),
-    );
+    steps.push(step(SOLVE.sameBase, line.withSides(...rewritten), base, { all: facts }));
   }
 
   const exponents = sides.map((side) =>
     joinTerms([...above(side).map(exponentOf), ...below(side).map(exponentOf).map(negate)]),
   );
-  const rules = [
-    ...(sides.some((side) => above(side).length > 1) ? ['add the exponents to multiply powers'] : []),
-    ...(below(factors).length > 0 ? ['subtract the exponents to divide powers'] : []),
-  ];
-  if (rules.length > 0) {
-    moves.push(
-      move(
-        line.withSides(...exponents.map((exponent) => power(base, exponent))),
-        `With the same base, ${listed(rules)}`,
-      ),
-    );
-  }
-  return [
-    ...moves,
-    move(line.withSides(...exponents), 'The bases are the same, so the exponents must be equal'),
-  ];
+  const [multiplies, divides] = [sides.some((side) => above(side).length > 1), below(factors).length > 0];
+  const joined = line.withSides(...exponents.map((exponent) => power(base, exponent)));
+  if (multiplies || divides) steps.push(step(SOLVE.joinPowers, joined, multiplies, divides));
+  return [...steps, step(SOLVE.equalExponents, line.withSides(...exponents))];
 }

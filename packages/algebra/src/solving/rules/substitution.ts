@@ -6,21 +6,23 @@ import {
   nodesOf,
   number,
   power,
-  print,
-  relation,
   type Relation,
+  relation,
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import { raised, scaled } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
-import { listed } from '../../core/listed';
 import { numberTree } from '../../core/numbers';
 import { hasImaginary, keyOf, termsOf } from '../../core/shape';
+import { splitTerm } from '../../core/term';
+import { gathered } from '../../steps/fold';
+import { aside, asides, type Mention, remark, step } from '../../steps/step';
 import { type Context, distinct, involves, type Line, replaceParts } from '../line';
-import { aside, asides, move, NO_REAL_SOLUTION, rewrite, type Rewrite } from '../moves';
-import type { Solved } from '../solver';
-import { joinTerms, linearParts, multiplied, splitTerm, writeTerm } from '../terms';
+import { NO_REAL_SOLUTION, type Rewrite, rewrite } from '../rewrite';
+import { SOLVE } from '../sentences/equations';
+import type { Candidates } from '../solver';
+import { joinTerms, linearParts, multiplied, writeTerm } from '../terms';
 import { rationalOf, simplest } from '../values';
 import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
 import { exponentialOf } from './powerFactors';
@@ -47,10 +49,10 @@ function asPower(node: Expression): { base: Expression; exponent: Rational } | n
   return node.kind === 'root' && index ? { base: node.radicand, exponent: index.reciprocal() } : null;
 }
 
-/** The largest step that goes into every exponent; negative where they all are. */
+/** The largest unit that goes into every exponent; negative where they all are. */
 function commonStep(exponents: readonly Rational[]): Rational {
-  const step = exponents.reduce((found, exponent) => found.gcd(exponent), Rational.ZERO);
-  return exponents.every((exponent) => exponent.isNegative()) ? step.negate() : step;
+  const unit = exponents.reduce((found, exponent) => found.gcd(exponent), Rational.ZERO);
+  return exponents.every((exponent) => exponent.isNegative()) ? unit.negate() : unit;
 }
 
 /** x^4 and x^2, (x - 1)^2 and (x - 1), x and √x, (ln x)^2 and ln x. */
@@ -66,18 +68,18 @@ function powersOfOneBase(line: Line, base: Expression): Substitution | null {
     if (exponent) found.push({ node, exponent });
     return exponent && number(1);
   });
-  const step = commonStep(found.map(({ exponent }) => exponent));
+  const unit = commonStep(found.map(({ exponent }) => exponent));
   const isVaried =
-    found.some(({ exponent }) => !exponent.equals(step)) &&
+    found.some(({ exponent }) => !exponent.equals(unit)) &&
     distinct(found.map(({ node }) => node)).length > 1;
-  if (involves(rest, line.unknown) || !isVaried || (base.kind === 'variable' && step.isOne())) return null;
+  if (involves(rest, line.unknown) || !isVaried || (base.kind === 'variable' && unit.isOne())) return null;
   return {
     part:
-      found.find(({ exponent }) => exponent.equals(step))?.node ??
-      (step.isOne() ? base : power(base, numberTree(step))),
+      found.find(({ exponent }) => exponent.equals(unit))?.node ??
+      (unit.isOne() ? base : power(base, numberTree(unit))),
     replace: (node, letter) => {
       const exponent = exponentOf(node);
-      return exponent && powerOfLetter(letter, exponent.divide(step));
+      return exponent && powerOfLetter(letter, exponent.divide(unit));
     },
   };
 }
@@ -108,17 +110,17 @@ function exponentialsOfOneBase(line: Line): Substitution | null {
   const [first] = found;
   if (!first || involves(rest, line.unknown) || !shareBase(found.map(({ form }) => form))) return null;
   if (distinct(found.map(({ node }) => node)).length < 2) return null;
-  const step = commonStep(found.map(({ rate }) => rate));
+  const unit = commonStep(found.map(({ rate }) => rate));
   const base = writePowerForm({ base: first.form.base, exponent: Rational.ONE });
   return {
     part:
-      found.find(({ rate, isPure }) => isPure && rate.equals(step))?.node ??
-      power(base, scaled(step, [variable(line.unknown)])),
+      found.find(({ rate, isPure }) => isPure && rate.equals(unit))?.node ??
+      power(base, scaled(unit, [variable(line.unknown)])),
     replace: (node, letter) => {
       const parts = read(node);
       return (
         parts &&
-        multiplied(simplest(parts.scale, line.context), powerOfLetter(letter, parts.rate.divide(step)))
+        multiplied(simplest(parts.scale, line.context), powerOfLetter(letter, parts.rate.divide(unit)))
       );
     },
   };
@@ -145,7 +147,7 @@ function findSubstitution(line: Line): Substitution | null {
 /** x^4 - 5x^2 + 4 = 0 is solved as u^2 - 5u + 4 = 0, and becomes x^2 = 1 or x^2 = 4. */
 export function substituteLetter(
   line: Line,
-  solve: (equation: Relation, context: Context) => Solved,
+  solve: (equation: Relation, context: Context) => Candidates,
 ): Rewrite | null {
   const substitution = findSubstitution(line);
   const taken = variablesOf(line.relation);
@@ -153,10 +155,10 @@ export function substituteLetter(
   if (!substitution || !name) return null;
   const { part, replace } = substitution;
   const letter = variable(name);
-  const facts = new Set<string>();
+  const facts: Mention[] = [];
   const replaced = replaceParts(line.relation, (node) => {
     const result = replace(node, letter);
-    if (result && keyOf(node) !== keyOf(part)) facts.add(`${print(node)} = ${print(result)}`);
+    if (result && keyOf(node) !== keyOf(part)) facts.push([node, result]);
     return result;
   });
   const tidy = (side: Expression): Expression =>
@@ -168,13 +170,10 @@ export function substituteLetter(
   if (solved.isIdentity || solved.roots.some(hasImaginary)) return null;
   const cases = solved.roots.map((value) => relation(part, '=', value));
   return rewrite(
-    aside(
-      equation,
-      `Let ${name} = ${print(part)}. Then ${listed([...facts])}, so the equation becomes simpler`,
-    ),
-    ...asides(solved.moves),
+    aside(SOLVE.newLetter, equation, name, part, { all: facts }),
+    ...gathered(asides(solved.steps), remark(SOLVE.solveFor, name)),
     cases.length > 0
-      ? move(compound('or', cases), `Put ${print(part)} back in place of ${name}`)
-      : move(NO_REAL_SOLUTION, `No real value of ${name} works, so no value of ${line.unknown} does`),
+      ? step(SOLVE.letterBack, compound('or', cases), part, name)
+      : step(SOLVE.noLetter, NO_REAL_SOLUTION, name, line.unknown),
   );
 }

@@ -1,21 +1,26 @@
 import { type Expression, nodesOf, number, print, product } from '@algebra-photo-solver/notation';
 import { fromMonomial, raised, toPolynomial } from '../../core/convert';
-import { listed } from '../../core/listed';
 import { isLogarithm } from '../../core/logarithm';
 import type { Monomial } from '../../core/monomial';
 import { numberValue } from '../../core/numbers';
 import { contains, hasImaginary, hasVariable, keyOf, termsOf } from '../../core/shape';
+import { splitTerm } from '../../core/term';
 import { simplifySides } from '../../simplifying/simplify';
+import { gathered } from '../../steps/fold';
+import { type Mention, remark, step, type Step, widening } from '../../steps/step';
 import type { Line } from '../line';
-import { borrowed, type Move, move, type Rewrite, rewrite, widening } from '../moves';
-import { joinTerms, splitTerm, writeTerm } from '../terms';
+import { type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
+import { joinTerms, writeTerm } from '../terms';
 import { rationalOf, simplest } from '../values';
 import { rewriteParts } from './balance';
+
+const MOST_TIDYING_STEPS = 3;
 
 /** √16 + x = log(2, 8) becomes 4 + x = 3. Logs stay while they can be joined with a log of the unknown. */
 export function workOutNumbers(line: Line): Rewrite | null {
   const keepsLogs = line.blocks.some(isLogarithm);
-  return rewriteParts(line, 'Simplify the numbers', (node) => {
+  return rewriteParts(line, BALANCE.simplifyNumbers, (node) => {
     if (hasVariable(node) || !['root', 'log', 'call', 'power'].includes(node.kind)) return null;
     if (rationalOf(node) || (keepsLogs && isLogarithm(node))) return node;
     const value = simplest(node, line.context);
@@ -46,7 +51,7 @@ function workOutConstant(line: Line): Expression | null {
 /** |x| = 3 + 4 becomes |x| = 7. */
 export function workOutRight(line: Line): Rewrite | null {
   const value = line.isolated && (hasVariable(line.right) ? workOutFormula(line) : workOutConstant(line));
-  return value && rewrite(move(line.withSides(line.left, value), 'Simplify the right side'));
+  return value && rewrite(step(BALANCE.simplifyRight, line.withSides(line.left, value)));
 }
 
 /** As `fromMonomial`, but (√x)^3 is x√x. */
@@ -93,45 +98,49 @@ function isUntidy(line: Line, sides: readonly Expression[], held?: Expression): 
   return sides.some((side) => hasLikeTerms(line, side, held) || needsExpanding(line, side, held));
 }
 
-function simplifierMoves(line: Line): Move[] {
-  const moves: Move[] = [];
-  for (const { sides, explanation } of simplifySides([...line.sides], { ...line.context, brief: true })) {
-    moves.push(borrowed(line.withSides(...sides), explanation));
-    if (!isUntidy(line, sides)) break;
-  }
-  return moves;
+/** A long tidying is one step that opens. */
+function simplifierSteps(line: Line): Step[] {
+  const all = simplifySides(line.relation, { ...line.context, brief: true });
+  const last = all.findIndex(({ shown }) => 'sides' in shown && !isUntidy(line, shown.sides));
+  const steps = last < 0 ? all : all.slice(0, last + 1);
+  return steps.length > MOST_TIDYING_STEPS ? gathered(steps, remark(BALANCE.simplifySides)) : steps;
 }
 
-function expandMove(line: Line, held?: Expression): Move {
-  const facts = new Set<string>();
+function expandStep(line: Line, held?: Expression): Step {
+  const facts: Mention[] = [];
   const expand = (term: Expression): Expression[] => {
     const parts = multipliedOut(line, term, held);
     if (!parts) return [term];
     // (5 - √x)^2 keeps its order: 25 - 10√x + x.
     const [first] = term.kind === 'power' ? termsOf(term.base) : [];
     if (first && !line.has(first)) parts.reverse();
-    facts.add(`${print(term)} = ${print(joinTerms(parts))}`);
+    facts.push([term, joinTerms(parts)]);
     return parts;
   };
   const sides = line.sides.map((side) => joinTerms(termsOf(side).flatMap(expand)));
   const hasMoreTerms = sides.flatMap(termsOf).length > line.sides.flatMap(termsOf).length;
-  const action = `${hasMoreTerms ? 'Multiply out' : 'Simplify'}: ${listed([...facts])}`;
+
   const losesRoot = line.blocks.some(
     (block) => block !== held && block.kind !== 'root' && contains(block, (node) => node.kind === 'root'),
   );
-  return (losesRoot ? widening : move)(line.withSides(...sides), action);
+  return (losesRoot ? widening : step)(
+    BALANCE.multiplyOut,
+    line.withSides(...sides),
+    { all: facts },
+    hasMoreTerms,
+  );
 }
 
 /** 2(x + 3) - x becomes x + 6 on every side. A `held` block, such as (x - 1)^2, is not opened. */
 export function tidySides(line: Line, held?: Expression): Rewrite | null {
   if (!isUntidy(line, line.sides, held)) return null;
   const isPlain = (held?.kind ?? 'variable') === 'variable' && !hasImaginary(line.relation);
-  const moves = isPlain && line.sides.every((side) => toPolynomial(side)) ? simplifierMoves(line) : [];
-  if (moves.length > 0) return rewrite(...moves);
-  if (line.sides.some((side) => needsExpanding(line, side, held))) return rewrite(expandMove(line, held));
+  const steps = isPlain && line.sides.every((side) => toPolynomial(side)) ? simplifierSteps(line) : [];
+  if (steps.length > 0) return rewrite(...steps);
+  if (line.sides.some((side) => needsExpanding(line, side, held))) return rewrite(expandStep(line, held));
   const sides = line.sides.map((side) => {
     const polynomial = hasLikeTerms(line, side, held) && line.polynomialOf(side, held);
     return polynomial ? line.write(polynomial) : side;
   });
-  return rewrite(move(line.withSides(...sides), 'Combine like terms'));
+  return rewrite(step(BALANCE.combine, line.withSides(...sides)));
 }

@@ -1,28 +1,24 @@
-import {
-  constant,
-  type Expression,
-  fraction,
-  negate,
-  number,
-  print,
-  product,
-} from '@algebra-photo-solver/notation';
+import { constant, type Expression, fraction, negate, number, product } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
+import { SIMPLIFY } from '../../simplifying/rulebook';
+import { type Step, step } from '../../steps/step';
 import { type Line, replaceParts } from '../line';
-import { type Move, move, NO_SOLUTION, type Rewrite, rewrite } from '../moves';
+import { NO_SOLUTION, purpose, type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
+import { SOLVE } from '../sentences/equations';
 import { joinTerms, multiplied } from '../terms';
 import { compare, isZero, realSign, type Sign } from '../values';
-import { subtractTerms } from './balance';
+import { scaling, subtractTerms } from './balance';
 import { writeLog } from './logarithm';
 import { type Factor, factorsIn } from './powerFactors';
-import { sameBaseMoves } from './sameBase';
+import { sameBaseSteps } from './sameBase';
 
 /** 2^x = 3^(x + 1) becomes x ln 2 = (x + 1) ln 3. Powers of 10 take the common logarithm. */
-function logarithmMoves(line: Line, sides: readonly (readonly Factor[])[]): Move[] {
+function logarithmSteps(line: Line, sides: readonly (readonly Factor[])[]): Step[] {
   const powers = sides.flat().filter((factor) => factor.exponent);
   const isCommon = powers.every(({ base }) => keyOf(base) === keyOf(number(10)));
-  const [ownBase, kind] = isCommon ? [number(10), 'common'] : [constant('e'), 'natural'];
+  const ownBase = isCommon ? number(10) : constant('e');
   const logOf = (argument: Expression): Expression => writeLog(ownBase, argument);
   const isOwn = ({ base }: Factor): boolean => keyOf(base) === keyOf(ownBase);
   const sizeOf = (factor: Factor): Expression => {
@@ -34,26 +30,14 @@ function logarithmMoves(line: Line, sides: readonly (readonly Factor[])[]): Move
       joinTerms(side.map((factor) => (factor.isBelow ? negate(sizeOf(factor)) : sizeOf(factor)))),
     ),
   );
-  const taken = move(
-    line.withSides(...line.sides.map(logOf)),
-    `Take the ${kind} logarithm of both sides`,
-    ' to reach the exponent',
-  );
-  const lowering = `${powers.length > 1 ? 'each' : 'the'} exponent down in front, by the power property of logarithms`;
-  if (sides.some((side) => side.length > 1)) {
-    return [taken, move(expanded, `Split the logarithm of a product into a sum, and bring ${lowering}`)];
-  }
-  if (powers.every(isOwn)) {
-    return [
-      taken,
-      move(expanded, `The ${kind} logarithm undoes a power of ${print(ownBase)}, leaving the exponent`),
-    ];
-  }
-  const moves = [taken, move(expanded, `Bring ${lowering}`)];
+  const taken = step(SOLVE.takeLogs, line.withSides(...line.sides.map(logOf)), isCommon);
+  if (sides.some((side) => side.length > 1)) return [taken, step(SOLVE.splitLogs, expanded, powers.length)];
+  if (powers.every(isOwn)) return [taken, step(SOLVE.logUndoes, expanded, isCommon, ownBase)];
+  const steps = [taken, step(SOLVE.lowerExponents, expanded, powers.length)];
   const [only] = powers;
-  if (!line.isolated || !only?.exponent) return moves;
+  if (!line.isolated || !only?.exponent) return steps;
   const divided = line.withSides(only.exponent, fraction(logOf(line.right), logOf(only.base)));
-  return [...moves, move(divided, `Divide both sides by ${print(logOf(only.base))}`)];
+  return [...steps, step(BALANCE.divide, divided, false, logOf(only.base))];
 }
 
 /** 1^x becomes 1, and a base that is not positive is refused. */
@@ -68,7 +52,7 @@ function oddBase(line: Line, factors: readonly Factor[]): Rewrite | null {
   const dropped = replaceParts(line.relation, (node) =>
     node.kind === 'power' && node.base === one ? one : null,
   );
-  return rewrite(move(dropped, 'Every power of 1 is 1'));
+  return rewrite(step(SIMPLIFY.powerOfOne, dropped));
 }
 
 /** Exponentials are positive, so the constants decide. Null where a letter does. */
@@ -92,14 +76,13 @@ export function equatePowers(line: Line): Rewrite | null {
   const [first, second] = [signOf(left), signOf(right)];
   if (first === 0) return null;
   if (first !== null && second !== null && first !== second) {
-    const reason = `A power of a positive number is always positive, so ${print(line.left)} cannot equal ${print(line.right)}`;
-    return rewrite(move(NO_SOLUTION, reason));
+    return rewrite(step(SOLVE.positivePower, NO_SOLUTION, line.left, line.right));
   }
   if (first === -1) {
     const positive = line.sides.map((side) => multiplied(number(-1), side, line.context.decimals));
-    return rewrite(move(line.withSides(...positive), 'Multiply both sides by -1'));
+    return rewrite(scaling(line, BALANCE.multiply, number(-1), positive));
   }
-  return rewrite(...(sameBaseMoves(line, [left, right]) ?? logarithmMoves(line, [left, right])));
+  return rewrite(...(sameBaseSteps(line, [left, right]) ?? logarithmSteps(line, [left, right])));
 }
 
 /** 2^x - 4^(x - 1) = 0 becomes 2^x = 4^(x - 1). */
@@ -110,7 +93,7 @@ export function separatePowers(line: Line): Rewrite | null {
   const moved = subtractTerms(
     line,
     [first.kind === 'negate' ? first : second],
-    ' to get one power on each side',
+    purpose(BALANCE.toSeparatePowers),
   );
   return moved && rewrite(moved);
 }

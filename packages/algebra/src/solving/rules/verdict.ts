@@ -1,8 +1,9 @@
-import { print } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { hasVariable } from '../../core/shape';
+import { step } from '../../steps/step';
 import type { Line } from '../line';
-import { ALL_REALS, move, NO_SOLUTION, type Rewrite, rewrite } from '../moves';
+import { ALL_REALS, NO_SOLUTION, type Rewrite, rewrite } from '../rewrite';
+import { BALANCE } from '../sentences/balance';
 import { truthOf } from '../truth';
 
 /** 3 = 5 has no solution, and 3 = 3 is true of every number. */
@@ -16,6 +17,5 @@ export function unknownIsGone(line: Line): Rewrite | null {
     );
   }
   const isTrue = isSame || truthOf(line.relation, line.context);
-  const action = `The variable is gone, and ${print(line.relation)} is ${isTrue ? 'true' : 'false'} whatever its value`;
-  return rewrite(move(isTrue ? ALL_REALS : NO_SOLUTION, action));
+  return rewrite(step(BALANCE.unknownIsGone, isTrue ? ALL_REALS : NO_SOLUTION, line.relation, isTrue));
 }

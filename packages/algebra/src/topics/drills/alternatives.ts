@@ -3,7 +3,7 @@ import type { Method } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { treeOf } from '../../answers/values';
 import { contains, hasVariable } from '../../core/shape';
-import { methodsFor, unknownsFor } from '../../parts';
+import { methodsFor, unknownsFor } from '../../toolkit';
 import { polynomialDivisionOf } from '../expressions/longDivision';
 import type { Alternative, Drill } from '../topic';
 

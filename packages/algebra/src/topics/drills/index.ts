@@ -1,7 +1,7 @@
 import { isExpression, type Statement } from '@algebra-photo-solver/notation';
 import { checkAnswer } from '../../check';
 import type { ProblemType } from '../../types';
-import { workTask } from '../../workTask';
+import { BASE_RULES, workTask } from "../../toolkit";
 import { kindOf } from '../expressions/kinds';
 import type { Drill, Exercise, Topic } from '../topic';
 import { drillAlternatives } from './alternatives';
@@ -30,7 +30,7 @@ export function drillExercise(drill: Drill): Exercise {
 
 /** Bare expressions, equations, inequalities and systems. */
 export const drills: Topic = {
-  rules: {},
+  rules: BASE_RULES,
   take(ask, givens) {
     const drill = readDrill(ask, givens);
     return drill && drillExercise(drill);

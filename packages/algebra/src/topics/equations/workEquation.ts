@@ -1,50 +1,45 @@
-import { type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
-import { withApproximation } from '../../core/constants';
+import { type Expression, type Relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import type { AnswerOf, Region, Worked } from '../../answers/answer';
+import { valueOf } from '../../answers/values';
 import { Decline } from '../../core/decline';
-import { hasImaginary } from '../../core/shape';
-import { describe } from '../../solving/region';
-import { type Checked, solveAndCheck } from '../../solving/solveAndCheck';
-import { type Context, Line } from '../../solving/line';
-import { ALL_REALS, lineText, type Move, NO_REAL_SOLUTION, NO_SOLUTION } from '../../solving/moves';
-import { solveEquation } from '../../solving/solver';
 import { familyOf } from '../../solving/family';
+import { type Context, Line } from '../../solving/line';
+import { describe, intersection, isEmpty, isScattered } from '../../solving/region';
+import { NO_REAL_SOLUTION, warned } from '../../solving/rewrite';
+import { CHECKING } from '../../solving/sentences/checking';
+import { type Checked, solveAndCheck } from '../../solving/solveAndCheck';
+import { solveEquation } from '../../solving/solver';
+import { type Step, step } from '../../steps/step';
+import { complexRootsOf } from './complexRoots';
+import { EQUATIONS } from './rulebook';
 
-/** Worked, but with its lines still as trees. */
-export interface Solution {
-  readonly topic: string;
-  readonly moves: readonly Move[];
-  readonly answer: string;
-  /** What to say in place of the usual warning, where a step may add solutions. */
-  readonly warning?: string;
+function rootsAnswer(
+  unknown: string,
+  roots: readonly Expression[],
+  steps: readonly Step[],
+): AnswerOf<'roots'> {
+  const isRealOnly = roots.length === 0 && steps[steps.length - 1]?.shown === NO_REAL_SOLUTION;
+  return {
+    kind: 'roots',
+    unknown,
+    roots: roots.map((root) => valueOf(root)),
+    ...(isRealOnly && { isRealOnly }),
+  };
 }
 
-/** "√2 ≈ 1.414213562" for an irrational number. A decimal that needs a power of ten is no easier to read, so it is left off. */
-export function valueText(value: Expression): string {
-  const text = hasImaginary(value) ? print(value) : withApproximation(value);
-  return /≈.*\^/.test(text) ? print(value) : text;
-}
-
-function rootsText(roots: readonly Expression[], moves: readonly Move[], unknown: string): string {
-  if (roots.length > 0) return roots.map((root) => `${unknown} = ${valueText(root)}`).join(' or ');
-  return moves[moves.length - 1]?.line === NO_REAL_SOLUTION ? NO_REAL_SOLUTION : NO_SOLUTION;
-}
-
-function answerOf({ roots, moves, region }: Checked, unknown: string): string {
-  if (roots) return rootsText(roots, moves, unknown);
-  const text = lineText(describe(region, unknown));
-  return region.points.length > 0 && !region.between.includes(false) ? `${ALL_REALS}, ${text}` : text;
-}
-
-function workFormula(equation: Relation, context: Context): Solution {
-  const { moves, roots, isIdentity } = solveEquation(equation, context);
+function workFormula(equation: Relation, context: Context): Worked {
+  const { steps, roots, isIdentity } = solveEquation(equation, context);
   if (isIdentity)
     throw new Decline(
       'unsupported',
       `This is true for all values, so it cannot be solved for ${context.unknown}.`,
     );
   // With other letters in them, the roots cannot be tried, so there is no check to wait for.
-  const warning = 'This assumes values for which the formula is defined.';
-  return { topic: 'Formula', moves, warning, answer: rootsText(roots, moves, context.unknown) };
+  return {
+    title: 'Formula',
+    steps: warned(steps, CHECKING.assumesDefined),
+    answer: rootsAnswer(context.unknown, roots, steps),
+  };
 }
 
 /** Complex roots are sought only where both sides are polynomials or fractions of them. */
@@ -55,13 +50,33 @@ function overItsNumbers(equation: Relation, context: Context): Context {
   return isAlgebraic ? context : { ...context, complex: false };
 }
 
-export function workEquation(equation: Relation, given: Context): Solution {
+/** Only the solutions that lie in the region where a condition, such as x < 0, holds. */
+function within(checked: Checked, { statement, region: allowed }: Condition, unknown: string): Checked {
+  const region = intersection(checked.region, allowed);
+  const kept = step(EQUATIONS.keepFitting, describe(region, unknown), statement, !isEmpty(region));
+  return { steps: [...checked.steps, kept], region, roots: isScattered(region) ? region.points : null };
+}
+
+export interface Condition {
+  readonly statement: Statement;
+  readonly region: Region;
+}
+
+export function workEquation(equation: Relation, given: Context, condition?: Condition): Worked {
   if (variablesOf(equation).length > 1) return workFormula(equation, given);
   const context = overItsNumbers(equation, { ...given, positiveVariables: false });
+  const { unknown } = context;
   const checked = solveAndCheck(equation, context, { showsChecks: true });
+  const { steps, roots, region } = condition ? within(checked, condition, unknown) : checked;
+  const family = familyOf(new Line(equation, context));
+  const title = `${family} equation`;
+  if (!roots) return { title, steps, answer: { kind: 'region', unknown, region } };
+  const answer = rootsAnswer(unknown, roots, steps);
+  const more = context.complex || condition || family === 'Linear' ? null : complexRootsOf(equation, context);
+  if (!more || more.roots.length === 0) return { title, steps, answer };
   return {
-    topic: `${familyOf(new Line(equation, context))} equation`,
-    moves: checked.moves,
-    answer: answerOf(checked, context.unknown),
+    title,
+    steps: [...steps, ...more.steps],
+    answer: { ...answer, complex: more.roots.map((exact) => ({ exact })) },
   };
 }

@@ -1,12 +1,13 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, print, sum, variable } from '@algebra-photo-solver/notation';
+import { type Expression, sum, variable } from '@algebra-photo-solver/notation';
 import { raised, scaled, toPolynomial } from '../../core/convert';
 import { Decline } from '../../core/decline';
 import { hasDecimal, numberTree } from '../../core/numbers';
-import type { Line } from '../../simplifying/simplify';
+import { becomes, type ExpressionStep } from '../../steps/step';
+import { EXPRESSIONS } from './rulebook';
 
 /** 2x^2 + 12x + 5 → 2(x^2 + 6x) + 5 → 2(x^2 + 6x + 9) - 18 + 5 → 2(x + 3)^2 - 13 */
-export function completedSquare(tree: Expression): Line[] {
+export function completedSquare(tree: Expression): ExpressionStep[] {
   const polynomial = toPolynomial(tree);
   const [name = '', other] = polynomial?.variables() ?? [];
   const [c, b, a, higher] = polynomial?.coefficientsIn(name).map((part) => part.leadingCoefficient()) ?? [];
@@ -26,20 +27,15 @@ export function completedSquare(tree: Expression): Line[] {
   const start = [raised(x, 2), scaled(middle, [x], decimals)];
   const rest = c.subtract(taken);
   const squared = timesLead(raised(sum([x, write(half)]), 2));
-  const factored = {
-    expression: sum([timesLead(sum(start)), write(c)]),
-    explanation: `Factor ${print(write(a))} out of the terms with ${name}.`,
-  };
+  const factored = becomes(EXPRESSIONS.factorLead, sum([timesLead(sum(start)), write(c)]), write(a), name);
   const correction = write(taken.negate());
   return [
     ...(a.isOne() ? [] : [factored]),
-    {
-      expression: sum([timesLead(sum([...start, write(square)])), correction, write(c)]),
-      explanation: `Half of ${print(write(middle))} is ${print(write(half))}, and its square is ${print(write(square))}. Add that inside the parentheses. This changes the value by ${print(write(taken))}, so undo it outside.`,
-    },
-    {
-      expression: rest.isZero() ? squared : sum([squared, write(rest)]),
-      explanation: 'Write the perfect square trinomial as a square, and combine the numbers.',
-    },
+    becomes(
+      EXPRESSIONS.addAndTake,
+      sum([timesLead(sum([...start, write(square)])), correction, write(c)]),
+      ...[middle, half, square, taken].map(write),
+    ),
+    becomes(EXPRESSIONS.asSquare, rest.isZero() ? squared : sum([squared, write(rest)])),
   ];
 }

@@ -1,114 +1,112 @@
-import { type Expression, print } from '@algebra-photo-solver/notation';
-import { approximationOf, hasPi, isTrigonometric, withApproximation } from '../../core/constants';
+import { type Expression, number, percent, type Relation, relation } from '@algebra-photo-solver/notation';
+import type { Answer } from '../../answers/answer';
+import { decimalTree, valueOf } from '../../answers/values';
+import { approximationOf, hasPi, isTrigonometric } from '../../core/constants';
 import { fromPolynomial, toPolynomial } from '../../core/convert';
-import { listed } from '../../core/listed';
-import { numberValue } from '../../core/numbers';
+import { HUNDRED, numberValue } from '../../core/numbers';
+import { toPlaces } from '../../core/rounding';
 import { baseOf, contains, hasVariable, unsigned } from '../../core/shape';
-import type { Task } from '../../types';
-import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
-import { partsOf } from '../../core/term';
+import { partsOf, signed } from '../../core/term';
+import { tryingPairs } from '../../factoring/pairs';
+import { FACTORING } from '../../factoring/rulebook';
+import { type Mention, opening, type Remark, remark, type Step, step } from '../../steps/step';
+import type { Task } from '../../task';
 import { callsForDecimal } from './conversions';
-import type { Working } from './working';
+import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
+import { EXPRESSIONS } from './rulebook';
+import { Working } from './working';
 
-function whySimplest(expression: Expression): string {
-  if (numberValue(expression)) {
-    return unsigned(expression).kind === 'fraction'
-      ? 'This fraction is already in lowest terms: its top and bottom have no common factor.'
-      : 'This number is already as simple as it can be.';
-  }
-  if (expression.kind === 'sum') return 'This is already in simplest form: it has no like terms to combine.';
-  if (unsigned(expression).kind === 'fraction')
-    return 'This is already in simplest form: no factor is common to the top and the bottom.';
-  return 'This is already in simplest form.';
+const PERCENT_PLACES = 2;
+
+function whySimplest(expression: Expression): Step {
+  const isFraction = unsigned(expression).kind === 'fraction';
+  if (numberValue(expression))
+    return step(isFraction ? EXPRESSIONS.lowestTerms : EXPRESSIONS.simplestNumber, expression);
+  return step(EXPRESSIONS.simplest, expression, expression.kind === 'sum', isFraction);
 }
 
-/** Why a polynomial does not factor. */
-export function whyPrime(expression: Expression): string {
+/** Why a polynomial or a number does not factor. */
+export function whyPrime(expression: Expression): Step {
   const polynomial = toPolynomial(expression);
-  if (!polynomial || polynomial.degree() === 0)
-    return `No smaller prime divides ${print(expression)}, so it is prime.`;
-  const [a, b, c, fourth] = polynomial.terms.map(({ coefficient }) => coefficient);
-  const isQuadratic = polynomial.degree() === 2 && polynomial.variables().length === 1;
-  if (isQuadratic && a && b && c && !fourth) {
-    return `The terms have no common factor, and no two integers multiply to ${a.multiply(c).toString()} and add to ${b.toString()}. So the polynomial is prime.`;
-  }
-  const isSumOfSquares = polynomial.degree() === 2 && !c && a?.root(2) && b?.root(2);
-  const reason = isSumOfSquares
-    ? 'a sum of squares does not factor'
-    : 'it cannot be written as a product of smaller polynomials with integer coefficients';
-  return `The terms have no common factor, and ${reason}. So the polynomial is prime.`;
+  if (polynomial?.degree() === 0) return step(FACTORING.primeNumber, expression, expression);
+  const [a, b, c, fourth] = polynomial?.terms.map(({ coefficient }) => coefficient) ?? [];
+  const isQuadratic = polynomial?.degree() === 2;
+  if (isQuadratic && polynomial.variables().length === 1 && a && b && c && !fourth)
+    return opening(
+      step(FACTORING.primeTrinomial, expression, a.multiply(c), b),
+      tryingPairs(a.multiply(c), b),
+    );
+  return step(FACTORING.prime, expression, Boolean(isQuadratic && !c && a?.root(2) && b?.root(2)));
 }
 
 /** Names the factors that look as if they might split again. */
-export function whyFinished(factored: Expression): string {
+export function whyFinished(factored: Expression): Remark | null {
   const curved = partsOf(factored)
     .above.map(baseOf)
     .filter((base) => base.kind === 'sum' && (toPolynomial(base)?.degree() ?? 0) > 1);
-  if (curved.length === 0) return '';
-  return ` The ${curved.length > 1 ? 'factors' : 'factor'} ${listed(curved.map(print))} cannot be factored further.`;
+  return curved.length > 0 ? remark(FACTORING.finished, { all: curved }) : null;
 }
 
-/** The answer with the values that the problem excludes, where a student needs to be told of them. */
-function withExclusions(working: Working, problem: Expression, task: Task): string {
-  const answer = print(working.current);
+/** The values that the problem excludes, where a student needs to be told of them. */
+function exclusions(working: Working, problem: Expression, task: Task): Relation[] {
   // A conjugate can add a denominator that the problem did not have.
-  const all = nonZeroFactorsOf(problem, working.current);
-  const factors = all.filter(
+  const [own, visible] = [nonZeroFactorsOf(problem), nonZeroFactorsOf(working.current)];
+  const gained = visible.filter((factor) => !own.some((other) => other.equals(factor)));
+  const factors = [...own, ...gained].filter(
     ({ terms }) => !task.positiveVariables || terms.some(({ coefficient }) => coefficient.isNegative()),
   );
-  if (factors.length === 0) return answer;
-  const visible = nonZeroFactorsOf(working.current);
-  if (factors.every((factor) => factor.terms.length === 1 && visible.some((other) => other.equals(factor))))
-    return answer;
+  const areLetters = factors.every(({ terms }) => terms.length === 1);
+  if (areLetters && factors.every((factor) => visible.some((other) => other.equals(factor)))) return [];
   const found = factors
-    .map((factor) => ({ zero: print(fromPolynomial(factor)), exclusions: exclusionsFor(factor) }))
-    .filter(({ exclusions }) => exclusions?.length !== 0);
-  if (found.length === 0) return answer;
-  const subject =
-    all.length > nonZeroFactorsOf(problem).length ? 'the working is' : 'the original expression is';
-  const conditions = found.flatMap(({ zero, exclusions }) => exclusions ?? `${zero} ≠ 0`);
-  const zeros = listed(
-    found.map(({ zero }) => zero),
-    'or',
-  );
-  working.remark(
-    [answer, ...conditions].join(', '),
-    `Note the excluded ${conditions.length > 1 ? 'values' : 'value'}: ${subject} undefined where ${zeros} is zero.`,
-  );
-  return [answer, ...found.flatMap(({ exclusions }) => exclusions ?? [])].join(', ');
+    .map((factor) => ({ zero: fromPolynomial(factor), excluded: exclusionsFor(factor) }))
+    .filter(({ excluded }) => excluded?.length !== 0);
+  if (found.length === 0) return [];
+  const conditions = found.flatMap(({ zero, excluded }) => excluded ?? relation(zero, '≠', number(0)));
+  const answer: Answer = { kind: 'value', value: { exact: working.current }, excluded: conditions };
+  const zeros: Mention = { all: found.map(({ zero }) => zero), joiner: 'or' };
+  working.note(step(EXPRESSIONS.excluded, { answer }, conditions.length, zeros, gained.length > 0));
+  // An exercise on exponents is answered 8n, and the step alone says n ≠ 0.
+  return areLetters ? [] : found.flatMap(({ excluded }) => excluded ?? []);
 }
 
-function angleNote(expression: Expression, { radians }: Task): string {
-  if (!contains(expression, isTrigonometric)) return '';
-  const hasDegrees = !radians && contains(expression, (node) => isTrigonometric(node) && !hasPi(node));
-  return hasDegrees ? ', with the angle in degrees' : ', with the angle in radians';
+function hasDegrees(expression: Expression, { radians }: Task): boolean {
+  return contains(
+    expression,
+    (node) => node.kind === 'degrees' || (!radians && isTrigonometric(node) && !hasPi(node)),
+  );
 }
 
-/** Adds any closing step, and gives the final answer. */
-export function conclude(working: Working, problem: Expression, task: Task): string {
-  const { current } = working;
-  const [exact, approximate] = [print(current), withApproximation(current, task.radians)];
-  if (approximate !== exact) {
-    const angles = angleNote(current, task);
-    if (!working.hasStarted || angles !== '') {
-      working.remark(
-        approximate,
-        `This has no simpler exact form. A calculator gives its decimal value${angles}.`,
-      );
-    }
-    return approximate;
-  }
-  const wantsDecimal =
-    task.goal === 'to-decimal' || (callsForDecimal(problem) && !task.goal?.startsWith('to-'));
-  const neverEnds = wantsDecimal && unsigned(current).kind === 'fraction' && approximationOf(current);
-  if (neverEnds && numberValue(current)?.toDecimalText() === null) {
-    const rounded = `${exact} ≈ ${neverEnds.decimal}`;
-    working.remark(
-      rounded,
-      'Divide the top by the bottom. The digits repeat forever, so the decimal is rounded.',
+/** The rounded decimal or percent of a fraction whose digits never end, if one is wanted. */
+function endlessDecimal(current: Expression, problem: Expression, { goal }: Task): Expression | null {
+  const value = unsigned(current).kind === 'fraction' ? numberValue(current) : null;
+  if (!value || value.toDecimalText() !== null) return null;
+  if (goal === 'to-percent')
+    return signed(
+      value.isNegative(),
+      percent(number(toPlaces(value.abs().multiply(HUNDRED), PERCENT_PLACES))),
     );
-    return rounded;
-  }
-  if (!working.hasStarted) working.remark(exact, whySimplest(current));
-  return hasVariable(problem) ? withExclusions(working, problem, task) : exact;
+  const isWanted = goal === 'to-decimal' || (callsForDecimal(problem) && !goal?.startsWith('to-'));
+  const digits = isWanted && approximationOf(current)?.decimal;
+  return digits ? decimalTree(digits) : null;
+}
+
+/** Adds any closing step, and gives the answer. */
+export function conclude(working: Working, problem: Expression, task: Task): Answer {
+  const { current } = working;
+  const value = hasVariable(current) ? { exact: current } : valueOf(current, task.radians);
+  const endless = endlessDecimal(current, problem, task);
+  const answer: Answer = {
+    kind: 'value',
+    value: endless ? { exact: current, decimal: { tree: endless, isRounded: true } } : value,
+  };
+  if (endless)
+    working.note(
+      step(task.goal === 'to-percent' ? EXPRESSIONS.toRoundedPercent : EXPRESSIONS.neverEnds, { answer }),
+    );
+  const hasAngle = value.decimal !== undefined && contains(current, isTrigonometric);
+  if (value.decimal && (hasAngle || !working.hasStarted))
+    working.note(step(EXPRESSIONS.irrational, { answer }, hasAngle, hasDegrees(current, task)));
+  if (!working.hasStarted) working.note(whySimplest(current));
+  const excluded = hasVariable(problem) ? exclusions(working, problem, task) : [];
+  return excluded.length > 0 ? { ...answer, excluded } : answer;
 }

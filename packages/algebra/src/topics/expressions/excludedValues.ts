@@ -5,22 +5,20 @@ import {
   negate,
   nodesOf,
   number,
-  print,
+  type Relation,
+  relation,
   root,
   sum,
+  variable,
 } from '@algebra-photo-solver/notation';
 import { Atoms, fromPolynomial, toRatio } from '../../core/convert';
 import { factorize } from '../../core/factorize';
-import { numberTree } from '../../core/numbers';
+import { numberTree, numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
-import { divisorOf, hasVariable } from '../../core/shape';
+import { restrictionsAt } from '../../core/restrictions';
+import { hasVariable } from '../../core/shape';
 import { indexOf } from '../../simplifying/engine/signs';
 import { simplified } from '../../simplifying/simplify';
-import { exponentValue } from '../../core/term';
-
-function nonZeroPartOf(node: Expression): Expression | null {
-  return node.kind === 'power' && (exponentValue(node)?.sign() ?? 1) <= 0 ? node.base : divisorOf(node);
-}
 
 /** Irreducible polynomials whose zeros are those of `tree`. That of √x - 2 is x - 4; harder roots are left out. */
 function zeroFactorsOf(tree: Expression): Polynomial[] {
@@ -43,8 +41,8 @@ function zeroFactorsOf(tree: Expression): Polynomial[] {
 export function nonZeroFactorsOf(...expressions: Expression[]): Polynomial[] {
   const factors = expressions
     .flatMap(nodesOf)
-    .flatMap((node) => nonZeroPartOf(node) ?? [])
-    .flatMap(zeroFactorsOf);
+    .flatMap((node) => restrictionsAt(node, numberValue))
+    .flatMap(({ needs, part }) => (needs === 'nonZero' ? zeroFactorsOf(part) : []));
   return factors.filter((factor, place) => factors.findIndex((other) => other.equals(factor)) === place);
 }
 
@@ -58,17 +56,18 @@ function quadraticZeros([c, b, a]: readonly Rational[]): Expression[] {
   );
 }
 
-/** Such as "x ≠ 3" and "m ≠ -n". Null where the zeros have no such form. */
-export function exclusionsFor(factor: Polynomial): string[] | null {
+/** Such as x ≠ 3 and m ≠ -n. Null where the zeros have no such form. */
+export function exclusionsFor(factor: Polynomial): Relation[] | null {
   const names = factor.variables();
+  const isNot = (name: string, value: Expression): Relation => relation(variable(name), '≠', value);
   for (const name of names) {
     const coefficients = factor.coefficientsIn(name);
     const [rest = Polynomial.ZERO, lead] = coefficients;
     const slope = coefficients.length === 2 && lead?.constantValue();
-    if (slope) return [`${name} ≠ ${print(fromPolynomial(rest.scale(slope.reciprocal().negate())))}`];
+    if (slope) return [isNot(name, fromPolynomial(rest.scale(slope.reciprocal().negate())))];
     if (names.length === 1 && coefficients.length === 3) {
-      return quadraticZeros(coefficients.map((part) => part.leadingCoefficient())).map(
-        (zero) => `${name} ≠ ${print(zero)}`,
+      return quadraticZeros(coefficients.map((part) => part.leadingCoefficient())).map((zero) =>
+        isNot(name, zero),
       );
     }
   }
@@ -77,7 +76,7 @@ export function exclusionsFor(factor: Polynomial): string[] | null {
     const value = constant.coefficient.divide(lead.coefficient).negate();
     const [index, zero] = [factor.degree(), root(numberTree(value), number(factor.degree()))];
     const zeros = index % 2 === 1 ? [zero] : value.isNegative() ? [] : [negate(zero), zero];
-    return zeros.map((tree) => `${names.join()} ≠ ${print(simplified(tree))}`);
+    return zeros.map((tree) => isNot(names.join(), simplified(tree)));
   }
   const isAlwaysPositive =
     factor.terms.some(({ powers }) => Object.keys(powers).length === 0) &&

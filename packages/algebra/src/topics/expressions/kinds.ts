@@ -3,8 +3,8 @@ import { isTrigonometric } from '../../core/constants';
 import { isLogarithm } from '../../core/logarithm';
 import { hasDecimal, numberValue, numeralValue } from '../../core/numbers';
 import { baseOf, contains, hasSum, hasVariable, unsigned } from '../../core/shape';
-import type { ProblemType } from '../../types';
 import { exponentValue, isImaginaryUnit, partsOf } from '../../core/term';
+import type { ProblemType } from '../../types';
 
 interface Kind {
   readonly topic: string;

@@ -1,14 +1,22 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
+import type { Answer, Worked } from '../../answers/answer';
+import { wordAnswer } from '../../answers/values';
 import { toPolynomial } from '../../core/convert';
-import { Decline, NoValue } from '../../core/decline';
+import { Decline, unlessDeclined } from '../../core/decline';
 import { divide } from '../../core/division';
+import { NoValue } from '../../core/faults';
 import { withinBudget } from '../../core/limits';
-import { listed } from '../../core/listed';
 import { hasDecimal, numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { contains, hasSum, hasVariable, unsigned } from '../../core/shape';
 import { givenValues, substitute } from '../../core/substitute';
-import type { Goal, Task, Worked } from '../../types';
+import { partsOf } from '../../core/term';
+import { FACTORING } from '../../factoring/rulebook';
+import { factorSteps, isFactorable } from '../../factoring/steps';
+import { primeFactorization } from '../../factoring/wholeNumbers';
+import { SIMPLIFY } from '../../simplifying/rulebook';
+import { aside, asides, becomes, opening, remark, step } from '../../steps/step';
+import type { Goal, Task } from '../../task';
 import { completedSquare } from './completedSquare';
 import { conclude, whyFinished, whyPrime } from './conclusion';
 import {
@@ -20,25 +28,23 @@ import {
   toPercent,
   toScientific,
 } from './conversions';
-import { factorSteps, isFactorable } from '../../factoring/steps';
-import { divisionSteps, polynomialDivisionOf } from './longDivision';
 import {
   asRadicals,
   asRealPlusImaginary,
   asSingleFraction,
   condenseLogarithms,
   expandLogarithm,
-  primeFactorization,
-} from './otherTasks';
+} from './forms';
 import { kindOf } from './kinds';
-import { partsOf } from '../../core/term';
+import { divisionSteps, polynomialDivisionOf } from './longDivision';
+import { EXPRESSIONS } from './rulebook';
 import { Working } from './working';
 
-/** Does a task. It may give the topic that it turned out to be, or an answer in words. */
-type Work = (working: Working, task: Task) => { readonly topic?: string; readonly answer?: string };
+/** Does a task. It may give the title that it turned out to have, or an answer in words. */
+type Work = (working: Working, task: Task) => { readonly title?: string; readonly answer?: Answer };
 
-const FACTORING = { topic: 'Factoring' };
-const DIVIDING = { topic: 'Dividing polynomials' };
+const FACTORED = { title: 'Factoring' };
+const DIVIDING = { title: 'Dividing polynomials' };
 
 /** Gives the result in the kind of numbers that the problem was written in. */
 const simplify: Work = (working, task) => {
@@ -76,17 +82,17 @@ const factor: Work = (working, task) => {
   }
   working.add(hasVariable(current) ? factorSteps(current) : primeFactorization(current));
   if (working.current.kind === (hasVariable(current) ? 'sum' : 'number')) {
-    working.remark(print(working.current), whyPrime(working.current));
-    return { ...FACTORING, answer: 'Prime' };
+    working.note(whyPrime(working.current));
+    return { ...FACTORED, answer: wordAnswer('prime') };
   }
-  if (!working.hasStarted) working.remark(print(current), 'This is already factored completely.');
+  if (!working.hasStarted) working.note(step(FACTORING.alreadyFactored, current));
   working.append(whyFinished(working.current));
-  return FACTORING;
+  return FACTORED;
 };
 
 const dividePolynomials: Work = (working, task) => {
   const division = polynomialDivisionOf(working.current);
-  return division && working.add(divisionSteps(division)) ? DIVIDING : simplify(working, task);
+  return division && working.add(divisionSteps(division, task.method)) ? DIVIDING : simplify(working, task);
 };
 
 /** A ÷ sign, or one term below the bar that goes into the first above, marks an exercise in dividing. */
@@ -101,7 +107,8 @@ function isDivisionExercise(expression: Expression): boolean {
 /** With no instruction: simplify, or do what a book would ask of something that is already simple. */
 const chooseTask: Work = (working, task) => {
   const problem = working.current;
-  if (isDivisionExercise(problem)) return dividePolynomials(working, task);
+  if (isDivisionExercise(problem) || task.method?.endsWith('division'))
+    return dividePolynomials(working, task);
   const polynomial = problem.kind === 'sum' && toPolynomial(problem);
   const isPlain =
     polynomial && polynomial.terms.length === problem.terms.length && !problem.terms.some(hasSum);
@@ -121,7 +128,7 @@ const chooseTask: Work = (working, task) => {
   return {};
 };
 
-function converting(topic: string, convert: (working: Working) => unknown): Work {
+function converting(title: string, convert: (working: Working) => unknown): Work {
   return (working, task) => {
     const isFraction = task.goal === 'to-fraction' || task.goal === 'to-mixed-number';
     if (!(isFraction && working.add(percentAsFraction(working.current)))) working.simplify(task);
@@ -131,7 +138,7 @@ function converting(topic: string, convert: (working: Working) => unknown): Work
       throw new Decline('unsupported', `${print(working.current)} cannot be written exactly in that form.`);
     }
     convert(working);
-    return { topic };
+    return { title };
   };
 }
 
@@ -143,7 +150,7 @@ const WORK: Readonly<Partial<Record<Goal, Work>>> = {
   factor,
   'complete-the-square': (working) => {
     working.add(completedSquare(working.current));
-    return { topic: 'Completing the square' };
+    return { title: 'Completing the square' };
   },
   divide: dividePolynomials,
   'to-decimal': converting('Decimals', (working) => working.add(toDecimal(working.current))),
@@ -158,8 +165,23 @@ const WORK: Readonly<Partial<Record<Goal, Work>>> = {
 function putInValues(working: Working, task: Task): boolean {
   const entries = givenValues(task);
   if (entries.length === 0) return false;
-  const explanation = `Substitute ${listed(entries.map(([name, value]) => `${print(value)} for ${name}`))}.`;
-  return working.add([{ expression: substitute(working.current, Object.fromEntries(entries)), explanation }]);
+  const all = entries.map(([name, value]) => remark(EXPRESSIONS.valueFor, value, name));
+  return working.add([
+    {
+      ...becomes(EXPRESSIONS.substitute, substitute(working.current, task.values), { all }),
+      effect: 'aside',
+    },
+  ]);
+}
+
+/** √(-72) is not a real number, and 6i√2 follows that answer. */
+function withComplexValue(real: Worked, problem: Expression, task: Task): Worked {
+  const found = unlessDeclined(() => workExpression(problem, { ...task, values: {}, complex: true }));
+  if (found?.answer.kind !== 'value' || found.steps.every(({ rule }) => rule !== SIMPLIFY.imaginaryRoot))
+    return real;
+  const shown = { answer: found.answer };
+  const steps = [...real.steps, opening(aside(EXPRESSIONS.withComplex, shown), asides(found.steps))];
+  return { ...real, steps, answer: { kind: 'word', word: 'notReal', complex: found.answer.value } };
 }
 
 /** The steps and answer for an expression, which the checker has not yet seen. */
@@ -178,15 +200,17 @@ export function workExpression(expression: Expression, task: Task): Worked {
   const working = new Working(expression);
   const isEvaluating = putInValues(working, task);
   const start = working.current;
-  const usualTopic = (): string => (isEvaluating ? 'Evaluating expressions' : kindOf(expression).topic);
+  const usualTitle = (): string => (isEvaluating ? 'Evaluating expressions' : kindOf(expression).topic);
   return withinBudget(() => {
     try {
-      const { topic = usualTopic(), answer } = ((task.goal && WORK[task.goal]) ?? chooseTask)(working, task);
-      return { topic, finalAnswer: answer ?? conclude(working, start, task), steps: working.steps };
+      const { title = usualTitle(), answer } = ((task.goal && WORK[task.goal]) ?? chooseTask)(working, task);
+      return { title, answer: answer ?? conclude(working, start, task), steps: working.steps };
     } catch (error) {
       if (!(error instanceof NoValue)) throw error;
-      working.remark(error.answer, error.message);
-      return { topic: usualTopic(), finalAnswer: error.answer, steps: working.steps };
+      const answer = wordAnswer(error.word);
+      working.note({ ...error.said, shown: { answer }, effect: 'same' });
+      const worked = { title: usualTitle(), answer, steps: working.steps };
+      return error.word === 'notReal' && !task.complex ? withComplexValue(worked, start, task) : worked;
     }
   });
 }

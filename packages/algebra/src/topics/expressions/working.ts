@@ -1,7 +1,9 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
 import { MAX_STEPS, tooLarge } from '../../core/limits';
-import type { Step } from '../../types';
-import { type Line, linesOf, type Pass, simplified, type SimplifyOptions } from '../../simplifying/simplify';
+import type { SimplifyOptions } from '../../simplifying/engine/rule';
+import { SIMPLIFY } from '../../simplifying/rulebook';
+import { simplified } from '../../simplifying/simplify';
+import { type ExpressionStep, type Remark, type Step, step } from '../../steps/step';
 
 /** The lines written so far for one expression. */
 export class Working {
@@ -21,36 +23,34 @@ export class Working {
   }
 
   /** Whether there were any lines to add. */
-  add(lines: readonly Line[]): boolean {
-    for (const { expression, explanation } of lines) {
-      this.latest = expression;
-      this.remark(print(expression), explanation);
+  add(lines: readonly ExpressionStep[]): boolean {
+    for (const line of lines) {
+      this.latest = line.shown;
+      this.note(line);
     }
     return lines.length > 0;
   }
 
   /** A step that says something about the latest line, and does not change it. */
-  remark(math: string, explanation: string): void {
-    if (this.steps.push({ math, explanation }) > MAX_STEPS) throw tooLarge('This problem is');
+  note(said: Step): void {
+    if (this.steps.push(said) > MAX_STEPS) throw tooLarge('This problem is');
   }
 
-  append(sentence: string): void {
-    const last = this.steps.pop();
-    if (last) this.remark(last.math, last.explanation + sentence);
+  append(after: Remark | null): void {
+    const last = after && this.steps.pop();
+    if (last) this.note({ ...last, after });
   }
 
   /** Keeps the steps up to the point where `NoValue` is thrown. */
   simplify(options: SimplifyOptions): void {
-    const passes: Pass[] = [];
+    const lines: ExpressionStep[] = [];
     let result: Expression;
     try {
-      result = simplified(this.latest, options, passes);
+      result = simplified(this.latest, options, lines);
     } finally {
-      this.add(linesOf(passes));
+      this.add(lines);
     }
-    if (print(result) === print(this.latest)) return;
-    const explanation =
-      this.steps.pop()?.explanation ?? 'Write it in the usual way, with the number in front.';
-    this.add([{ expression: result, explanation }]);
+    if (lines.length > 0 || print(result) === print(this.latest)) return;
+    this.add([{ ...(this.steps.pop() ?? step(SIMPLIFY.rearrange, result)), shown: result }]);
   }
 }

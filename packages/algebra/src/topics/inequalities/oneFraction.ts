@@ -1,16 +1,20 @@
-import { type Expression, fraction, number, print } from '@algebra-photo-solver/notation';
+import { type Expression, fraction, number, sameTree } from '@algebra-photo-solver/notation';
 import { type Ratio, toPolynomial, toRatio } from '../../core/convert';
 import { divide, lcm } from '../../core/division';
 import { Polynomial } from '../../core/polynomial';
+import { restrictionsOf } from '../../core/restrictions';
 import { opposite, termsOf } from '../../core/shape';
-import { restrictionsOf } from '../../solving/domain';
+import { splitTerm } from '../../core/term';
 import type { Line } from '../../solving/line';
-import { move, type Rewrite, rewrite } from '../../solving/moves';
+import { purpose, type Rewrite, rewrite } from '../../solving/rewrite';
 import { removal, swapSides } from '../../solving/rules/balance';
 import { factoredForm, overCommonDenominator } from '../../solving/rules/denominators';
 import { splits } from '../../solving/rules/polynomial';
-import { joinTerms, splitTerm } from '../../solving/terms';
+import { BALANCE } from '../../solving/sentences/balance';
+import { joinTerms } from '../../solving/terms';
 import { isZero } from '../../solving/values';
+import { remark, step } from '../../steps/step';
+import { INEQUALITIES } from './rulebook';
 
 /** With whole coefficients. A factor that cancels still cannot be 0, so it stays in the denominator. */
 function uncancelled(side: Expression, { numerator, denominator }: Ratio): Ratio {
@@ -29,23 +33,21 @@ function joinFractions(line: Line, result: Expression): Rewrite {
     .flatMap((term) => splitTerm(term).below)
     .some((factor) => !toPolynomial(factor));
   const joined = line.left.kind === 'sum' && !isNested ? overCommonDenominator(line) : null;
-  if (!joined) return rewrite(move(single, 'Write the left side as one fraction'));
+  if (!joined) return rewrite(step(INEQUALITIES.oneFraction, single));
   const opened = line.withSides(fraction(joined.numerators[0] ?? line.left, joined.denominator), line.right);
-  const action = `Write every term over the least common denominator, ${print(joined.denominator)}`;
-  if (print(opened) === print(single)) return rewrite(move(single, action));
-  return rewrite(move(opened, action), move(single, 'Simplify the numerator'));
+  const common = step(INEQUALITIES.overDenominator, opened, joined.denominator);
+  return sameTree(opened, single) ? rewrite(common) : rewrite(common, step(INEQUALITIES.simplifyTop, single));
 }
 
 /** One step from 3x/(x - 3) < 1 towards one factored fraction against 0: (2x + 3)/(x - 3) < 0. */
 export function asOneFraction(line: Line): Rewrite | null {
   const ratio = toRatio(line.right) && toRatio(line.left);
   if (!ratio) return null;
-  if (isZero(line.left)) return rewrite(swapSides(line, ' to put 0 on the right'));
+  if (isZero(line.left)) return rewrite(swapSides(line, purpose(BALANCE.toLeaveZero)));
   if (!isZero(line.right)) {
     const moved = line.withSides(joinTerms([line.left, ...termsOf(line.right).map(opposite)]), number(0));
-    const why =
-      ' so that the right side is 0. Multiplying by a denominator is not safe here, as it could be negative';
-    return rewrite(move(moved, removal(termsOf(line.right)), why));
+    const removed = removal(line, termsOf(line.right), moved, purpose(BALANCE.toLeaveZero));
+    return rewrite({ ...removed, after: remark(INEQUALITIES.notSafe) });
   }
   const { numerator, denominator } = uncancelled(line.left, ratio);
   const over = (top: Expression): Expression => fraction(top, factoredForm(line, denominator));
@@ -59,5 +61,5 @@ export function asOneFraction(line: Line): Rewrite | null {
   )
     return null;
   const factored = line.withSides(over(factoredForm(line, numerator)), line.right);
-  return rewrite(move(factored, 'Factor the numerator and the denominator where you can'));
+  return rewrite(step(INEQUALITIES.factorFraction, factored));
 }

@@ -1,34 +1,28 @@
-import { compound, type Expression, print, relation, type Relation } from '@algebra-photo-solver/notation';
+import { compound, type Expression, relation, type Relation } from '@algebra-photo-solver/notation';
+import { splitTerm } from '../../core/term';
 import { isRestricted } from '../../solving/domain';
-import type { Line, Rule } from '../../solving/line';
-import { ALL_REALS, move, NO_SOLUTION, type Rewrite, rewrite } from '../../solving/moves';
+import type { Line, Tactic } from '../../solving/line';
+import { ALL_REALS, NO_SOLUTION, type Rewrite, rewrite } from '../../solving/rewrite';
 import { insideBars } from '../../solving/rules/absolute';
-import { swapSides } from '../../solving/rules/balance';
+import { swapToLeft } from '../../solving/rules/balance';
 import { isolateBlock } from '../../solving/rules/isolate';
 import { factorLeft, standardForm } from '../../solving/rules/polynomial';
 import { workOutNumbers } from '../../solving/rules/tidy';
 import { unknownIsGone } from '../../solving/rules/verdict';
+import { BALANCE } from '../../solving/sentences/balance';
 import { firstRewrite } from '../../solving/solver';
-import { negateTerms, splitTerm } from '../../solving/terms';
+import { negateTerms } from '../../solving/terms';
 import { isOrdering, isZero, realSign, reversed } from '../../solving/values';
+import { remark, step } from '../../steps/step';
 import { asOneFraction } from './oneFraction';
+import { INEQUALITIES } from './rulebook';
 
 /** |x| < -4, |x| ≥ 0 and the other cases in which the right side is not positive. */
 function againstNonPositive(line: Line, inside: Expression, isLess: boolean): Rewrite {
-  const fact = 'An absolute value is never negative';
   const isStrict = line.sign === '<' || line.sign === '>';
-  if (isZero(line.right) && isLess !== isStrict) {
-    const only = relation(inside, isLess ? '=' : '≠', line.right);
-    return rewrite(
-      move(only, `${fact}, so this is ${isLess ? 'true' : 'false'} only when the expression inside is 0`),
-    );
-  }
-  return rewrite(
-    move(
-      isLess ? NO_SOLUTION : ALL_REALS,
-      `${fact}, so ${print(line.relation)} is ${isLess ? 'never' : 'always'} true`,
-    ),
-  );
+  if (isZero(line.right) && isLess !== isStrict)
+    return rewrite(step(INEQUALITIES.onlyAtZero, relation(inside, isLess ? '=' : '≠', line.right), isLess));
+  return rewrite(step(INEQUALITIES.neverNegative, isLess ? NO_SOLUTION : ALL_REALS, line.relation, isLess));
 }
 
 /** |2x - 1| ≤ 5 becomes -5 ≤ 2x - 1 ≤ 5, and |x| > 1 becomes x < -1 or x > 1. */
@@ -39,20 +33,20 @@ function splitAbsoluteInequality(line: Line): Rewrite | null {
   const isLess = sign === '<' || sign === '≤';
   if ((realSign(right) ?? 1) <= 0) return againstNonPositive(line, inside, isLess);
   const low = negateTerms(right);
-  const distance = `The absolute value is the distance from 0, so ${print(inside)} must lie`;
+
   if (isLess) {
     const chain: Relation = { kind: 'relation', sides: [low, inside, right], signs: [sign, sign] };
-    return rewrite(move(chain, `${distance} between ${print(low)} and ${print(right)}`));
+    return rewrite(step(INEQUALITIES.between, chain, inside, low, right));
   }
   const cases = compound('or', [relation(inside, reversed(sign), low), relation(inside, sign, right)]);
-  return rewrite(move(cases, `${distance} to the left of ${print(low)} or to the right of ${print(right)}`));
+  return rewrite(step(INEQUALITIES.outside, cases, inside, low, right));
 }
 
 /** 5 > |x| becomes |x| < 5. */
 function barsToTheLeft(line: Line): Rewrite | null {
   const isOnRight =
     insideBars(line.right) && line.has(line.right) && !line.blocksOf(line.left).some(insideBars);
-  return isOnRight ? rewrite(swapSides(line, ' to put the absolute value on the left')) : null;
+  return isOnRight ? rewrite(swapToLeft(line, remark(BALANCE.theBars))) : null;
 }
 
 function isFactoredAgainstZero(line: Line): boolean {
@@ -73,7 +67,7 @@ function factorAgainstZero(line: Line): Rewrite | null {
   return line.polynomial() && !isFactoredAgainstZero(line) ? (standardForm(line) ?? factorLeft(line)) : null;
 }
 
-const RULES: readonly Rule[] = [
+const TACTICS: readonly Tactic[] = [
   unknownIsGone,
   workOutNumbers,
   isolateLetterOrBars,
@@ -85,5 +79,5 @@ const RULES: readonly Rule[] = [
 /** The next line, or null where it is time to test intervals. */
 export function nextInequality(line: Line): Rewrite | null {
   // The other rules could cancel a root or a denominator, and forget the values that it rules out.
-  return isRestricted(line.relation, line.unknown) ? asOneFraction(line) : firstRewrite(RULES, line);
+  return isRestricted(line.relation, line.unknown) ? asOneFraction(line) : firstRewrite(TACTICS, line);
 }

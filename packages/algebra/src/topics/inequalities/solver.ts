@@ -9,13 +9,8 @@ import {
 import { Decline } from '../../core/decline';
 import { MAX_STEPS, tooLarge } from '../../core/limits';
 import { sideBySide } from '../../solving/cases';
-import { solveAndCheck } from '../../solving/solveAndCheck';
+import type { Charted } from '../../solving/intervals';
 import { type Context, Line } from '../../solving/line';
-import { lineText, type Move, move, type Rewrite, rewrite } from '../../solving/moves';
-import { mirrored } from '../../solving/rules/balance';
-import { isolateBlock } from '../../solving/rules/isolate';
-import { workOutNumbers, workOutRight } from '../../solving/rules/tidy';
-import { reversed } from '../../solving/values';
 import {
   describe,
   EVERYWHERE,
@@ -26,24 +21,36 @@ import {
   type Region,
   union,
 } from '../../solving/region';
+import { type Rewrite, rewrite } from '../../solving/rewrite';
+import { mirrored } from '../../solving/rules/balance';
+import { isolateBlock } from '../../solving/rules/isolate';
+import { workOutNumbers, workOutRight } from '../../solving/rules/tidy';
+import { solveAndCheck } from '../../solving/solveAndCheck';
+import { reversed } from '../../solving/values';
+import { type Remark, remark, type Step, step } from '../../steps/step';
+import { INEQUALITIES } from './rulebook';
 import { nextInequality } from './rules';
-import { type Charted, signChart } from '../../solving/intervals';
+import { signChart } from './signChart';
 
 function pairsOf({ sides, signs }: Relation): Relation[] {
   return signs.map((sign, at) => relation(sides[at] as Expression, sign, sides[at + 1] as Expression));
 }
 
-/** Adds a last line for the region, unless the moves end in it already. */
+function isSameLine(a: Step['shown'], b: Step['shown']): boolean {
+  return a === b || ('kind' in a && 'kind' in b && print(a) === print(b));
+}
+
+/** Adds a last line for the region, unless the steps end in it already. */
 function ending(
   start: Statement,
-  moves: readonly Move[],
+  steps: readonly Step[],
   region: Region,
   context: Context,
-  action: string,
+  said: Remark,
 ): Charted {
-  const line = describe(region, context.unknown);
-  const last = moves.filter(({ effect }) => effect !== 'aside').pop()?.line ?? start;
-  return { moves: lineText(last) === lineText(line) ? moves : [...moves, move(line, action)], region };
+  const shown = describe(region, context.unknown);
+  const last = steps.filter(({ effect }) => effect !== 'aside').pop()?.shown ?? start;
+  return { steps: isSameLine(last, shown) ? steps : [...steps, { ...said, shown, effect: 'same' }], region };
 }
 
 function solveParts(
@@ -55,21 +62,16 @@ function solveParts(
 ): Charted {
   const cases = parts.map((start) => ({ start, ...solveFrom(start, context, depth + 1) }));
   const region = cases.map((each) => each.region).reduce(joiner === 'or' ? union : intersection);
-  const action =
-    joiner === 'or'
-      ? 'A number only has to make one part true, so put the solutions of the parts together'
-      : isEmpty(region)
-        ? 'A solution has to make both parts true, and no number does'
-        : 'A solution has to make both parts true, so keep only the numbers that they share';
-  return ending(whole, sideBySide(joiner, cases), region, context, action);
+  const said = joiner === 'or' ? remark(INEQUALITIES.either) : remark(INEQUALITIES.both, isEmpty(region));
+  return ending(whole, sideBySide(joiner, cases), region, context, said);
 }
 
-function follow({ moves, next }: Rewrite, context: Context, depth: number): Charted {
+function follow({ steps, next }: Rewrite, context: Context, depth: number): Charted {
   if (next === 'always' || next.length === 0)
-    return { moves, region: next === 'always' ? EVERYWHERE : NOWHERE };
-  const last = moves[moves.length - 1]?.line;
-  const rest = solveFrom(typeof last === 'object' ? last : compound('or', next), context, depth + 1);
-  return { moves: [...moves, ...rest.moves], region: rest.region };
+    return { steps, region: next === 'always' ? EVERYWHERE : NOWHERE };
+  const last = steps[steps.length - 1]?.shown;
+  const rest = solveFrom(last && 'kind' in last ? last : compound('or', next), context, depth + 1);
+  return { steps: [...steps, ...rest.steps], region: rest.region };
 }
 
 /** -3 < 2x - 5 ≤ 1 is worked on all three parts at once, where the unknown is only in the middle. */
@@ -79,20 +81,15 @@ function solveChain(line: Line, depth: number): Charted {
   const [first = '=', second = '='] = chain.signs;
   const isCentred = low && middle && high && !extra && line.has(middle) && !line.has(low) && !line.has(high);
   const isLinear = isCentred && line.blocks.every((block) => block.kind === 'variable');
-  const step = isLinear ? (workOutNumbers(line) ?? isolateBlock(line)) : null;
-  if (step) return follow(step, context, depth);
+  const next = isLinear ? (workOutNumbers(line) ?? isolateBlock(line)) : null;
+  if (next) return follow(next, context, depth);
   if (isCentred && middle.kind === 'variable') {
     const region = intersection(ray(reversed(first), low), ray(second, high));
-    const action = isEmpty(region)
-      ? 'No number makes both of these comparisons true'
-      : print(mirrored(chain)) === lineText(describe(region, context.unknown))
-        ? 'Write it with the smaller number first'
-        : 'Keep the numbers that make both comparisons true';
-    return ending(chain, [], region, context, action);
+    const isMirrored = isSameLine(mirrored(chain), describe(region, context.unknown));
+    const said = remark(isMirrored ? INEQUALITIES.smallerFirst : INEQUALITIES.both, isEmpty(region));
+    return ending(chain, [], region, context, said);
   }
-  const split = rewrite(
-    move(compound('and', pairsOf(chain)), 'Split this into its separate comparisons, which must all be true'),
-  );
+  const split = rewrite(step(INEQUALITIES.splitChain, compound('and', pairsOf(chain))));
   return follow(split, context, depth);
 }
 
@@ -107,10 +104,10 @@ function solveFrom(statement: Statement, context: Context, depth: number): Chart
   const line = new Line(statement, context);
   if (statement.signs.length > 1) return solveChain(line, depth);
   if (line.sign === '=') return solveAndCheck(statement, context, { showsChecks: false });
-  const step = workOutRight(line) ?? (line.isolated?.kind === 'variable' ? null : nextInequality(line));
-  if (step) return follow(step, context, depth);
+  const next = workOutRight(line) ?? (line.isolated?.kind === 'variable' ? null : nextInequality(line));
+  if (next) return follow(next, context, depth);
   return line.isolated?.kind === 'variable'
-    ? { moves: [], region: ray(line.sign, line.right) }
+    ? { steps: [], region: ray(line.sign, line.right) }
     : signChart(statement, context);
 }
 

@@ -1,11 +1,22 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { compound, print } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  mapChildren,
+  number,
+  product,
+  type Statement,
+  sum,
+} from '@algebra-photo-solver/notation';
 import { fromMonomial } from '../../core/convert';
-import { listed } from '../../core/listed';
 import { comparePowers, type Powers, totalDegree } from '../../core/monomial';
+import { numberTree } from '../../core/numbers';
 import type { Polynomial } from '../../core/polynomial';
-import { aside, type Move } from '../../solving/moves';
+import { signed } from '../../core/term';
+import type { Layout } from '../../steps/layout';
+import { aside, opening, remark, type Step, type StepRule } from '../../steps/step';
 import { balanceOf, type Numbered, type Reduction } from './numbered';
+import { SYSTEMS } from './rulebook';
 import { inStandardForm } from './standardForm';
 
 interface Row extends Numbered {
@@ -76,29 +87,59 @@ function effortOf({ pivot, pairings }: Plan): number {
   return [...multiplying, ...adding].reduce((sum, effort) => sum + effort, pivot.balance.terms.length / 10);
 }
 
-function pairingMoves({ scaled, total }: Pairing, name: string, naming: string): Move[] {
-  const [first, second] = scaled.map(({ row }) => row.label);
+/** Equations one above another, with like terms in a column. */
+function stacked(balances: readonly Polynomial[], isSubtracted: boolean): Layout<Statement | string> {
+  const columns = balances
+    .flatMap(({ terms }) => terms.map(({ powers }) => powers))
+    .filter(
+      (powers, at, all) =>
+        totalDegree(powers) > 0 && all.findIndex((other) => comparePowers(other, powers) === 0) === at,
+    )
+    .sort(comparePowers);
+  const rows = balances.map((balance, at) => {
+    const terms = columns.map((column) =>
+      balance.terms.find(({ powers }) => comparePowers(powers, column) === 0),
+    );
+    const cells = terms.map((term, place) =>
+      term ? fromMonomial(term) : place === 0 && !terms.some(Boolean) ? number(0) : '',
+    );
+    return [
+      at === 1 ? (isSubtracted ? '-' : '+') : '',
+      ...cells,
+      '=',
+      inStandardForm(balance).sides[1] ?? '',
+    ];
+  });
+  return { kind: 'stacked', rows };
+}
+
+function pairingSteps({ scaled, total }: Pairing, name: Expression, label: number | null): Step[] {
+  const about = [...scaled.map(({ row }) => row.label), name];
   const changed = scaled.filter(({ times }) => !times.isOne());
-  const result = (action: string): Move => aside(inStandardForm(total), action + naming);
-  if (changed.length === 0)
-    return [
-      result(`Add equations ${first} and ${second}. Their ${name} terms are opposites, so they cancel`),
-    ];
-  if (changed.every(({ times }) => times.equals(Rational.MINUS_ONE))) {
-    return [
-      result(
-        `Subtract equation ${second} from equation ${first}. Their ${name} terms are the same, so they cancel`,
-      ),
-    ];
-  }
-  const lines = scaled.map(({ row, times }) => inStandardForm(row.balance.scale(times)));
-  const scalings = listed(changed.map(({ row, times }) => `equation ${row.label} by ${times.toString()}`));
-  return [
+  const isSubtracted = changed.length > 0 && changed.every(({ times }) => times.equals(Rational.MINUS_ONE));
+  const balances = scaled.map(({ row, times }) => (isSubtracted ? row.balance : row.balance.scale(times)));
+  const lines = balances.map(inStandardForm);
+  const joined = [0, 1].map((side) =>
+    sum(lines.map(({ sides }, at) => signed(isSubtracted && at === 1, sides[side] as Expression))),
+  );
+  const result = (rule: StepRule): Step => ({
+    ...aside(rule, inStandardForm(total), ...about, label),
+    layout: stacked([...balances, total], isSubtracted),
+    substeps: [aside(SYSTEMS.joinSides, { kind: 'relation', sides: joined, signs: ['='] }, isSubtracted)],
+  });
+  if (changed.length === 0 || isSubtracted) return [result(isSubtracted ? SYSTEMS.subtract : SYSTEMS.add)];
+  const all = changed.map(({ row, times }) => remark(SYSTEMS.equationBy, row.label, times));
+  const products = changed.map(({ row, times }) =>
     aside(
-      compound('lines', lines),
-      `To eliminate ${name} from equations ${first} and ${second}, multiply ${scalings} so that the ${name} terms are opposites`,
+      SYSTEMS.scaleOne,
+      mapChildren(row.equation, (side) => product([numberTree(times), side])),
+      row.label,
+      times,
     ),
-    result(`Add these two equations. The ${name} terms cancel`),
+  );
+  return [
+    opening(aside(SYSTEMS.scale, compound('lines', lines), ...about, { all }), products),
+    result(SYSTEMS.addScaled),
   ];
 }
 
@@ -114,8 +155,8 @@ export function eliminate(system: readonly Numbered[], nextLabel: () => number):
     .filter((each) => isLinear || helpsWithCurves(each))
     .sort((a, b) => effortOf(a) - effortOf(b));
   if (!plan) return null;
-  const name = print(fromMonomial({ coefficient: Rational.ONE, powers: plan.term }));
-  const moves: Move[] = [];
+  const name = fromMonomial({ coefficient: Rational.ONE, powers: plan.term });
+  const steps: Step[] = [];
   const rest = rows
     .filter((row) => row !== plan.pivot)
     .map((row): Numbered => {
@@ -123,8 +164,8 @@ export function eliminate(system: readonly Numbered[], nextLabel: () => number):
       if (!pairing) return row;
       const label = nextLabel();
       const isUsedAgain = system.length > 2 || pairing.total.variables().length > 1;
-      moves.push(...pairingMoves(pairing, name, isUsedAgain ? `. Call this equation ${label}` : ''));
+      steps.push(...pairingSteps(pairing, name, isUsedAgain ? label : null));
       return { equation: inStandardForm(pairing.total), label, isLatest: !isUsedAgain };
     });
-  return { moves, kept: plan.pivot, rest };
+  return { steps, kept: plan.pivot, rest };
 }

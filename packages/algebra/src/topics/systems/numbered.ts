@@ -1,7 +1,7 @@
 import type { Relation } from '@algebra-photo-solver/notation';
 import { toPolynomial } from '../../core/convert';
 import type { Polynomial } from '../../core/polynomial';
-import type { Move } from '../../solving/moves';
+import type { Step } from '../../steps/step';
 
 /** An equation with the number that the steps call it by. */
 export interface Numbered {
@@ -13,7 +13,7 @@ export interface Numbered {
 
 /** One equation set aside to find a letter from later, and the smaller system that is left. */
 export interface Reduction {
-  readonly moves: readonly Move[];
+  readonly steps: readonly Step[];
   readonly kept: Numbered;
   readonly rest: readonly Numbered[];
 }

@@ -8,25 +8,26 @@ import {
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
-import { listed } from '../../core/listed';
 import { hasVariable } from '../../core/shape';
 import { substitute } from '../../core/substitute';
-import { solveAndCheck } from '../../solving/solveAndCheck';
 import { domainFault } from '../../solving/domain';
 import type { Context } from '../../solving/line';
-import { aside, asides, introduced, type Move } from '../../solving/moves';
+import { solveAndCheck } from '../../solving/solveAndCheck';
 import { solveEquation } from '../../solving/solver';
 import { type Point, truthOf } from '../../solving/truth';
 import { simplest } from '../../solving/values';
+import { gathered } from '../../steps/fold';
+import { aside, asides, type Remark, remark, type Step } from '../../steps/step';
 import { balanceOf, type Numbered } from './numbered';
+import { SYSTEMS } from './rulebook';
 
 /** A value that holds a letter, or a letter with no value, means that there are infinitely many solutions. */
 export interface Points {
-  readonly moves: readonly Move[];
+  readonly steps: readonly Step[];
   readonly points: readonly Point[];
 }
 
-export const UNCONSTRAINED: Points = { moves: [], points: [{}] };
+export const UNCONSTRAINED: Points = { steps: [], points: [{}] };
 
 export function equalities(point: Point): Relation[] {
   return Object.keys(point)
@@ -34,18 +35,30 @@ export function equalities(point: Point): Relation[] {
     .map((name) => relation(variable(name), '=', point[name] as Expression));
 }
 
+/** The solving of one equation, as a step that opens. */
+export function solving(steps: readonly Step[], said: Remark): Step[] {
+  const [only, second] = asides(steps);
+  return only && !second ? [{ ...only, before: said }] : gathered(asides(steps), said);
+}
+
 /** An equation whose letters all cancel is true everywhere or nowhere. Null if some letter stays. */
 export function settle(equation: Relation, context: Context): Points | null {
-  if (!hasVariable(equation)) return { moves: [], points: truthOf(equation, context) ? [{}] : [] };
+  if (!hasVariable(equation)) return { steps: [], points: truthOf(equation, context) ? [{}] : [] };
   const balance = balanceOf(equation);
   if (!balance || balance.degree() > 0) return null;
   const points = balance.isZero() ? [{}] : [];
   const [unknown = '', another] = variablesOf(equation);
-  // The last move, "All real numbers" or "No solution", is about one letter, so the system's conclusion replaces it.
+  // The last step, "All real numbers" or "No solution", is about one letter, so the system's conclusion replaces it.
   if (another === undefined)
-    return { moves: asides(solveEquation(equation, { ...context, unknown }).moves.slice(0, -1)), points };
+    return {
+      steps: gathered(
+        asides(solveEquation(equation, { ...context, unknown }).steps.slice(0, -1)),
+        remark(SYSTEMS.allCancel),
+      ),
+      points,
+    };
   const bare = mapChildren(equation, (side) => simplest(side, context));
-  return { moves: [aside(bare, 'Simplify each side. All the variable terms cancel')], points };
+  return { steps: [aside(SYSTEMS.allCancel, bare)], points };
 }
 
 /** Solves one equation for one letter, one of `preferred` if it can. Any other letters stay free. */
@@ -61,13 +74,18 @@ export function solveOne(
   const unknown = letters.find((name) => preferred.includes(name)) ?? letters[0] ?? '';
   const pointsFrom = (roots: readonly Expression[]): Point[] => roots.map((root) => ({ [unknown]: root }));
   if (variablesOf(equation).length === 1) {
-    const { moves, roots } = solveAndCheck(equation, { ...context, unknown }, { showsChecks: false });
-    const shown = isLatest ? asides(moves) : introduced(`Solve equation ${label} for ${unknown}`, moves);
-    if (roots) return { moves: shown, points: pointsFrom(roots) };
+    const { steps, roots } = solveAndCheck(equation, { ...context, unknown }, { showsChecks: false });
+    const shown =
+      isLatest && steps.length < 2
+        ? asides(steps)
+        : solving(steps, remark(SYSTEMS.solveFor, unknown, !isLatest && label));
+    if (roots) return { steps: shown, points: pointsFrom(roots) };
   } else if (balance?.degree() === 1) {
-    const { moves, roots } = solveEquation(equation, { ...context, unknown });
-    const opening = `${isLatest ? 'This' : `Equation ${label}`} has more than one variable, so get ${unknown} in terms of the rest`;
-    return { moves: introduced(opening, moves), points: pointsFrom(roots) };
+    const { steps, roots } = solveEquation(equation, { ...context, unknown });
+    return {
+      steps: solving(steps, remark(SYSTEMS.inTermsOfRest, unknown, !isLatest && label)),
+      points: pointsFrom(roots),
+    };
   }
   throw new Decline('unsupported', 'There are too few different equations for these unknowns.');
 }
@@ -80,16 +98,16 @@ export function backSubstitute(
   seenSince: readonly string[],
 ): Points {
   const letters = variablesOf(kept);
-  const given = listed(
-    equalities(Object.fromEntries(Object.entries(point).filter(([name]) => letters.includes(name)))),
-  );
+  const all = equalities(point).filter(({ sides: [letter] }) => letter && letters.includes(print(letter)));
   const equation = substitute(kept, point);
   if (domainFault(equation, {}) !== null)
-    return { moves: [aside(kept, `This has no value at ${given}, so reject that`)], points: [] };
+    return { steps: [aside(SYSTEMS.noValue, kept, { all })], points: [] };
   const missing = letters.filter((name) => !(name in point) && !seenSince.includes(name));
-  const found = solveOne({ equation, label, isLatest: given !== '' }, context, missing);
-  const goal = missing.length === 1 ? ` to find ${missing.join('')}` : '';
-  const opening = given === '' ? [] : [aside(equation, `Put ${given} into ${print(kept)}${goal}`)];
+  const found = solveOne({ equation, label, isLatest: all.length > 0 }, context, missing);
+  const putIn =
+    all.length > 0
+      ? [aside(SYSTEMS.putBack, equation, { all }, kept, missing.length === 1 && missing.join(''))]
+      : [];
   const extended = (next: Point): Point => {
     const updated = (value: Expression): Expression =>
       hasVariable(value) ? simplest(substitute(value, next), context) : value;
@@ -98,5 +116,5 @@ export function backSubstitute(
       ...next,
     };
   };
-  return { moves: [...opening, ...found.moves], points: found.points.map(extended) };
+  return { steps: [...putIn, ...found.steps], points: found.points.map(extended) };
 }

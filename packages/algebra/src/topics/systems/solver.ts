@@ -1,14 +1,14 @@
 import { variablesOf } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import type { Context } from '../../solving/line';
-import type { Move } from '../../solving/moves';
+import type { Step } from '../../steps/step';
 import { eliminate } from './elimination';
 import { balanceOf, type Numbered, type Reduction } from './numbered';
 import { backSubstitute, type Points, settle, solveOne, UNCONSTRAINED } from './oneEquation';
 import { substituteOne } from './substitution';
 
-function after(moves: readonly Move[], rest: Points): Points {
-  return { ...rest, moves: [...moves, ...rest.moves] };
+function after(steps: readonly Step[], rest: Points): Points {
+  return { ...rest, steps: [...steps, ...rest.steps] };
 }
 
 /** Two curves have given a line, which must now meet one of them. */
@@ -22,8 +22,8 @@ function workBack({ kept, rest }: Reduction, context: Context, nextLabel: () => 
   const inner = reduce(rest, context, nextLabel);
   const seenSince = rest.flatMap(({ equation }) => variablesOf(equation));
   const outer = inner.points.map((point) => backSubstitute(kept, point, context, seenSince));
-  return after(inner.moves, {
-    moves: outer.flatMap(({ moves }) => moves),
+  return after(inner.steps, {
+    steps: outer.flatMap(({ steps }) => steps),
     points: outer.flatMap(({ points }) => points),
   });
 }
@@ -40,14 +40,14 @@ function reduceLive(system: readonly Numbered[], context: Context, nextLabel: ()
   const rest = leavesLineAndCurve(reduction)
     ? reduce([reduction.kept, ...reduction.rest], { ...context, method: 'substitution' }, nextLabel)
     : workBack(reduction, context, nextLabel);
-  return after(reduction.moves, rest);
+  return after(reduction.steps, rest);
 }
 
 /** Removes one letter at a time by the context's method, solves what is left, and works back. */
 export function reduce(system: readonly Numbered[], context: Context, nextLabel: () => number): Points {
   const verdicts = system.map(({ equation }) => settle(equation, context));
-  const moves = verdicts.flatMap((verdict) => verdict?.moves ?? []);
-  if (verdicts.some((verdict) => verdict?.points.length === 0)) return { moves, points: [] };
+  const steps = verdicts.flatMap((verdict) => verdict?.steps ?? []);
+  if (verdicts.some((verdict) => verdict?.points.length === 0)) return { steps, points: [] };
   const live = system.filter((_, at) => verdicts[at] === null);
-  return after(moves, reduceLive(live, context, nextLabel));
+  return after(steps, reduceLive(live, context, nextLabel));
 }

@@ -3,8 +3,9 @@ import { compound, print, type Relation, relation } from '@algebra-photo-solver/
 import { fromPolynomial } from '../../core/convert';
 import { Polynomial } from '../../core/polynomial';
 import { contains, hasVariable, termsOf } from '../../core/shape';
-import { type Move, move } from '../../solving/moves';
+import { type Step, step } from '../../steps/step';
 import { balanceOf, type Numbered } from './numbered';
+import { SYSTEMS } from './rulebook';
 
 /** `balance = 0`, with the letters in order on the left and the number on the right. */
 export function inStandardForm(balance: Polynomial): Relation {
@@ -18,16 +19,9 @@ function isLinedUp({ sides: [left, right] }: Relation): boolean {
   return Boolean(isPlain && right && !hasVariable(right));
 }
 
-function actionFor({ equation, label }: Numbered, multiplier: Rational): string {
-  const ordering = 'with the variables in order on the left and the number on the right';
-  if (multiplier.isOne()) return `Rewrite equation ${label} ${ordering}`;
-  const clearing = `Multiply equation ${label} by ${multiplier.toString()} so that its numbers are whole`;
-  return isLinedUp(equation) ? clearing : `${clearing}, and write it ${ordering}`;
-}
-
-/** Clears fractions and decimals, and lines the terms up, one equation a move. */
-export function standardize(given: readonly Numbered[]): { moves: Move[]; system: Numbered[] } {
-  const moves: Move[] = [];
+/** Clears fractions and decimals, and lines the terms up, one equation a step. */
+export function standardize(given: readonly Numbered[]): { steps: Step[]; system: Numbered[] } {
+  const steps: Step[] = [];
   const system = [...given];
   for (const [at, numbered] of given.entries()) {
     const balance = balanceOf(numbered.equation);
@@ -37,7 +31,10 @@ export function standardize(given: readonly Numbered[]): { moves: Move[]; system
     if (print(equation) === print(numbered.equation)) continue;
     system[at] = { ...numbered, equation };
     const lines = system.map((each) => each.equation);
-    moves.push(move(compound('lines', lines), actionFor(numbered, multiplier)));
+    const rule = multiplier.isOne() ? SYSTEMS.standardForm : SYSTEMS.wholeNumbers;
+    steps.push(
+      step(rule, compound('lines', lines), numbered.label, multiplier, !isLinedUp(numbered.equation)),
+    );
   }
-  return { moves, system };
+  return { steps, system };
 }

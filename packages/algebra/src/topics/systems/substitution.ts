@@ -1,6 +1,5 @@
 import {
   type Expression,
-  print,
   type Relation,
   relation,
   variable,
@@ -9,10 +8,12 @@ import {
 import { hasVariable } from '../../core/shape';
 import { substitute } from '../../core/substitute';
 import { type Context, involves, Line } from '../../solving/line';
-import { aside, introduced, type Move } from '../../solving/moves';
 import { tidySides } from '../../solving/rules/tidy';
 import { solveEquation } from '../../solving/solver';
+import { aside, remark, type Step } from '../../steps/step';
 import type { Numbered, Reduction } from './numbered';
+import { solving } from './oneEquation';
+import { SYSTEMS } from './rulebook';
 
 /** The ways that a letter can stand in an equation, from the easiest to get it alone to the hardest. */
 const EASE = [
@@ -58,11 +59,11 @@ function easiest(system: readonly Numbered[], context: Context): Choice | undefi
 }
 
 /** An equation that is used again is simplified first, and gets a number of its own. */
-function relabelled(equation: Relation, context: Context, label: number): { step: Move; result: Numbered } {
+function relabelled(equation: Relation, context: Context, label: number): { step: Step; result: Numbered } {
   const tidied = tidySides(new Line(equation, context))?.next;
   const result = { equation: (tidied !== 'always' && tidied?.[0]) || equation, label };
   return {
-    step: aside(result.equation, `${tidied ? 'Simplify, and call' : 'Call'} this equation ${label}`),
+    step: aside(SYSTEMS.relabel, result.equation, label, tidied !== undefined),
     result,
   };
 }
@@ -79,19 +80,18 @@ export function substituteOne(
   const solved = solveEquation(source.equation, { ...context, unknown });
   const value: Expression | undefined = solved.roots[0];
   if (!value) return null;
-  const moves = introduced(`Solve equation ${source.label} for ${unknown}`, solved.moves);
-  const verb =
-    moves.length > 0 ? 'Substitute' : `Equation ${source.label} gives ${unknown} directly, so substitute`;
+  const steps = solving(solved.steps, remark(SYSTEMS.solveFor, unknown, source.label));
+  const givenBy = steps.length === 0 && source.label;
   const rest = system
     .filter((other) => other !== source)
     .map((other): Numbered => {
       if (!involves(other.equation, unknown)) return other;
       const equation = substitute(other.equation, { [unknown]: value });
-      moves.push(aside(equation, `${verb} ${print(value)} for ${unknown} in equation ${other.label}`));
+      steps.push(aside(SYSTEMS.substitute, equation, value, unknown, other.label, givenBy));
       if (system.length === 2) return { ...other, equation, isLatest: true };
       const { step, result } = relabelled(equation, context, nextLabel());
-      moves.push(step);
+      steps.push(step);
       return result;
     });
-  return { moves, kept: { ...source, equation: relation(variable(unknown), '=', value) }, rest };
+  return { steps, kept: { ...source, equation: relation(variable(unknown), '=', value) }, rest };
 }

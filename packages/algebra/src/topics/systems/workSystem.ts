@@ -1,16 +1,19 @@
-import { compound, type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
+import { compound, type Expression, type Relation, variablesOf } from '@algebra-photo-solver/notation';
+import type { Method } from '@algebra-photo-solver/questions';
+import type { Value, Worked } from '../../answers/answer';
+import { valueOf, wordAnswer } from '../../answers/values';
 import { Decline } from '../../core/decline';
 import { tooLarge } from '../../core/limits';
-import { listed } from '../../core/listed';
 import { hasVariable } from '../../core/shape';
 import { substitute } from '../../core/substitute';
 import type { Context } from '../../solving/line';
-import { aside, INFINITELY_MANY, type Move, move, NO_REAL_SOLUTION, NO_SOLUTION } from '../../solving/moves';
+import { NO_REAL_SOLUTION, NO_SOLUTION } from '../../solving/rewrite';
 import { isTrueAt, type Point } from '../../solving/truth';
-import { type Solution, valueText } from '../equations/workEquation';
-import type { Method } from '../../types';
+import { aside, type Step, step } from '../../steps/step';
+import { byGraphing } from './graphing';
 import { balanceOf } from './numbered';
 import { equalities, type Points } from './oneEquation';
+import { SYSTEMS } from './rulebook';
 import { reduce } from './solver';
 import { standardize } from './standardForm';
 
@@ -30,10 +33,12 @@ function givesALetter({ sides }: Relation): boolean {
 export function systemMethods(equations: readonly Relation[]): Method[] {
   if (!isLinear(equations)) return [];
   const isReady = equations.length === 2 && equations.some(givesALetter);
-  return isReady ? ['substitution', 'elimination'] : ['elimination', 'substitution'];
+  const drawn: Method[] =
+    equations.length === 2 && variablesOf(compound('lines', equations)).length === 2 ? ['graphing'] : [];
+  return isReady ? ['substitution', 'elimination', ...drawn] : ['elimination', 'substitution', ...drawn];
 }
 
-export function solveSystemMoves(equations: readonly Relation[], given: Context): Points {
+function reduceSystem(equations: readonly Relation[], given: Context): Points {
   const letters = variablesOf(compound('lines', equations));
   if (Math.max(letters.length, equations.length) > MAX_UNKNOWNS) throw tooLarge('This system is');
   const isAsked = given.method === 'substitution' || given.method === 'elimination';
@@ -45,90 +50,80 @@ export function solveSystemMoves(equations: readonly Relation[], given: Context)
     : (systemMethods(equations)[0] ?? (isBetweenCurves ? 'elimination' : 'substitution'));
   const context = { ...given, method, positiveVariables: false };
   const numbered = equations.map((equation, at) => ({ equation, label: at + 1 }));
-  const { moves, system } =
-    method === 'elimination' ? standardize(numbered) : { moves: [], system: numbered };
+  const { steps, system } =
+    method === 'elimination' ? standardize(numbered) : { steps: [], system: numbered };
   let label = equations.length;
   const solved = reduce(system, context, () => ++label);
-  return { moves: [...moves, ...solved.moves], points: solved.points };
+  return { steps: [...steps, ...solved.steps], points: solved.points };
 }
 
-function noSolution(
+/** A system's solutions, put back in. `free` is the general one where there are infinitely many. */
+export function findPoints(
   equations: readonly Relation[],
-  moves: readonly Move[],
-): Pick<Solution, 'moves' | 'answer'> {
-  const isUnreal = moves.some(({ line }) => line === NO_REAL_SOLUTION);
-  const answer = isUnreal ? NO_REAL_SOLUTION : NO_SOLUTION;
-  const picture =
-    variablesOf(compound('lines', equations)).length === 2 && equations.length === 2
-      ? '. The two lines are parallel and never meet'
-      : '';
-  const action = isLinear(equations)
-    ? `That is false whatever the variables are, so the system is inconsistent${picture}`
-    : 'No values make every equation true, so the graphs never meet';
-  return { moves: [...moves, move(answer, action)], answer };
+  context: Context,
+): Points & { readonly free?: Point } {
+  const letters = variablesOf(compound('lines', equations));
+  const solved = reduceSystem(equations, context);
+  const steps = (context.method === 'graphing' && byGraphing(equations, solved, context)) || solved.steps;
+  const free = solved.points.find((point) =>
+    letters.some((name) => !point[name] || hasVariable(point[name])),
+  );
+  if (free && !isLinear(equations))
+    throw new Decline('unsupported', 'There are too few different equations for these unknowns.');
+  if (free) return { steps, points: [], free };
+  const points = solved.points.filter((point) =>
+    equations.every((equation) => isTrueAt(equation, point, context)),
+  );
+  const rejections = solved.points
+    .filter((point) => !points.includes(point))
+    .map((point) => aside(SYSTEMS.reject, compound('comma', equalities(point))));
+  return { steps: [...steps, ...rejections], points };
 }
 
-function endlessSolutions(
-  letters: readonly string[],
-  point: Point,
-  moves: readonly Move[],
-): Pick<Solution, 'moves' | 'answer'> {
-  const free = letters.filter((name) => !(name in point));
-  const general = equalities(point);
-  const picture =
-    letters.length === 2 ? 'The equations describe the same graph' : 'The equations are dependent';
-  const formula = general.length > 0 ? `, with ${listed(general)}` : '';
-  const action = `${picture}, so there are infinitely many solutions: ${listed(free)} can be any number${formula}`;
-  return { moves: [...moves, move(INFINITELY_MANY, action)], answer: INFINITELY_MANY };
-}
-
-function pointsText(points: readonly Point[]): string {
-  const [only, another] = points;
-  if (only && !another)
-    return Object.keys(only)
-      .sort()
-      .map((name) => `${name} = ${valueText(only[name] as Expression)}`)
-      .join(', ');
-  return points
-    .map(
-      (point) =>
-        `(${equalities(point)
-          .map(({ sides }) => print(sides[1] as Expression))
-          .join(', ')})`,
-    )
-    .join(' or ');
+function noSolution(equations: readonly Relation[], steps: readonly Step[]): Step {
+  const shown = steps.some((each) => each.shown === NO_REAL_SOLUTION) ? NO_REAL_SOLUTION : NO_SOLUTION;
+  if (!isLinear(equations)) return step(SYSTEMS.neverMeet, shown);
+  if (steps.some(({ rule }) => rule === SYSTEMS.table)) return step(SYSTEMS.parallel, shown);
+  return step(
+    SYSTEMS.inconsistent,
+    shown,
+    equations.length === 2 && variablesOf(compound('lines', equations)).length === 2,
+  );
 }
 
 /** Solves equations in several unknowns together. */
-export function workSystem(equations: readonly Relation[], context: Context): Solution {
+export function workSystem(equations: readonly Relation[], context: Context): Worked {
   const letters = variablesOf(compound('lines', equations));
-  const topic = isLinear(equations) ? 'System of linear equations' : 'System of nonlinear equations';
-  const solved = solveSystemMoves(equations, context);
-  const isOpen = (point: Point): boolean => letters.some((name) => !point[name] || hasVariable(point[name]));
-  const open = solved.points.find(isOpen);
-  if (open && !isLinear(equations))
-    throw new Decline('unsupported', 'There are too few different equations for these unknowns.');
-  if (open) return { topic, ...endlessSolutions(letters, open, solved.moves) };
-  const works = (point: Point): boolean => equations.every((equation) => isTrueAt(equation, point, context));
-  const points = solved.points.filter(works);
-  const rejections = solved.points
-    .filter((point) => !points.includes(point))
-    .map((point) =>
-      aside(
-        compound('comma', equalities(point)),
-        'These values do not work in the original equations, so reject them',
-      ),
-    );
-  const moves = [...solved.moves, ...rejections];
-  if (points.length === 0) return { topic, ...noSolution(equations, moves) };
+  const title = isLinear(equations) ? 'System of linear equations' : 'System of nonlinear equations';
+  const { steps, points, free } = findPoints(equations, context);
+  if (free) {
+    const answer = wordAnswer('infinitelyMany');
+    const about = [
+      letters.length === 2,
+      { all: letters.filter((name) => !(name in free)) },
+      { all: equalities(free) },
+    ];
+    return { title, steps: [...steps, step(SYSTEMS.dependent, { answer }, ...about)], answer };
+  }
   const checks = points.map((point) =>
     aside(
+      SYSTEMS.check,
       compound(
         'lines',
         equations.map((equation) => substitute(equation, point)),
       ),
-      `Check: put ${listed(equalities(point))} into ${equations.length === 2 ? 'both' : 'all the'} original equations. Each one is true`,
+      { all: equalities(point) },
+      equations.length === 2,
     ),
   );
-  return { topic, moves: [...moves, ...checks], answer: pointsText(points) };
+  const write = (exact: Expression): Value => (points.length > 1 ? { exact } : valueOf(exact));
+  return {
+    title,
+    steps: [...steps, ...(points.length > 0 ? checks : [noSolution(equations, steps)])],
+    answer: {
+      kind: 'points',
+      letters,
+      points: points.map((point) => letters.map((name) => write(point[name] as Expression))),
+    },
+  };
 }

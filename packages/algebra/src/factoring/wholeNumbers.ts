@@ -1,0 +1,44 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, number, product } from '@algebra-photo-solver/notation';
+import { tooLarge } from '../core/limits';
+import { numberValue } from '../core/numbers';
+import { primePowers } from '../core/primes';
+import { unsigned } from '../core/shape';
+import { signed } from '../core/term';
+import { primeProduct } from '../simplifying/details/factors';
+import { becomes, type ExpressionStep, fact, opening } from '../steps/step';
+import { FACTORING } from './rulebook';
+
+/** Above this, trial division no longer proves that what is left is prime. */
+const LARGEST_FACTORED = 10n ** 8n;
+
+/** 12 → 2 × 2 × 3 → 2^2 × 3, with its factor tree. Empty for a prime. */
+export function primeFactorization(tree: Expression): ExpressionStep[] {
+  const value = numberValue(unsigned(tree));
+  if (!value?.isInteger() || value.compare(Rational.TWO) < 0) return [];
+  if (value.numerator > LARGEST_FACTORED) throw tooLarge('The number is');
+  const powers = primePowers(value.numerator);
+  const primes = [...powers].flatMap(([prime, times]) => new Array<bigint>(times).fill(prime));
+  if (primes.length < 2) return [];
+  let rest = value.numerator;
+  const rows = primes
+    .slice(0, -1)
+    .map((prime) => [number(rest), number(prime), number((rest /= prime))] as const);
+  const splits = rows.map(([whole, ...parts]) =>
+    fact(FACTORING.divideByPrime, whole, product(parts, true), whole, parts[0]),
+  );
+  const withSign = (size: Expression): Expression => signed(tree.kind === 'negate', size);
+  const written = becomes(
+    FACTORING.factorTree,
+    withSign(
+      product(
+        primes.map((prime) => number(prime)),
+        true,
+      ),
+    ),
+  );
+  const grown = opening({ ...written, layout: { kind: 'factorTree' as const, rows } }, splits);
+  return powers.size < primes.length
+    ? [grown, becomes(FACTORING.primePowers, withSign(primeProduct(value.numerator)))]
+    : [grown];
+}
