@@ -18,24 +18,23 @@ import { colors, sizes } from './theme';
 export function App({ initialState }: { initialState?: InitialState }): ReactElement {
   const [loaded, setLoaded] = useState(false);
   const onboarded = useSettings((settings) => settings.onboarded);
+  // Deleting all data takes consent back, but leaves the student where they are.
+  const [entered, setEntered] = useState(false);
+  if (loaded && onboarded && !entered) setEntered(true);
 
   useEffect(() => {
     void loadStores().then(() => setLoaded(true));
   }, []);
   useEffect(() => (loaded ? fetchLaterPages() : undefined), [loaded]);
 
-  // Nothing reaches the server before the student has seen the notice and continued.
-  useEffect(
-    () => (loaded && onboarded ? keepInStepWithServer(announceSolve) : undefined),
-    [loaded, onboarded],
-  );
+  useEffect(() => (loaded ? keepInStepWithServer(announceSolve) : undefined), [loaded]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <TapGuard style={styles.window}>
         <View role="main" style={styles.column}>
-          {loaded && (onboarded ? <Navigation initialState={initialState} /> : <OnboardingPage />)}
+          {loaded && (entered ? <Navigation initialState={initialState} /> : <OnboardingPage />)}
           <Toast />
           <ConfirmDialog />
         </View>

@@ -8,7 +8,7 @@ const PARAGRAPHS = [
   'The providers normally keep what they are sent for up to 30 days. Nothing goes to them unless you tap Solve, ' +
     'and the calculator and Study work without it.',
   'You have no account. Our server keeps a random id with its count of solves and any subscription, and never ' +
-    'keeps a photo. A reported answer is kept for 90 days, without that id.',
+    'keeps a photo. A report holds the problem, your note and the answer, and is kept for 90 days without that id.',
   'History, calculations and study progress stay on this device. Crash reports hold no photo, problem or note.',
 ];
 

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { showToast } from '../components/Toast';
 import { currentPlan } from '../stores/account';
 import { useAttempt, type Attempt } from '../stores/attempt';
+import { hasConsent } from '../stores/consent';
 import { useDrafts, type Problem, type TypedProblem } from '../stores/draft';
 import type { Solve } from '../stores/history';
 import { isJobFor, type Job } from '../stores/jobs';
@@ -40,6 +41,7 @@ function showPage(): void {
 
 export async function solveProblem(problem: Problem): Promise<void> {
   Keyboard.dismiss();
+  if (!(await hasConsent())) return;
   const next = await useAttempt.getState().submit(problem);
   if (next?.page === 'Solution') {
     useDrafts.getState().drop((draft) => draft === problem);

@@ -114,6 +114,9 @@ export const backend = {
   async report(token: string, data: Report): Promise<void> {
     await call(emptySchema, { method: 'POST', url: ROUTES.report, token, data });
   },
+  async withdrawReports(reportIds: readonly string[]): Promise<void> {
+    await call(emptySchema, { method: 'POST', url: ROUTES.withdrawReports, data: { reportIds } });
+  },
   async deleteIdentity(token: string): Promise<void> {
     await call(emptySchema, { method: 'DELETE', url: ROUTES.me, token });
   },

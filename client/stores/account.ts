@@ -8,12 +8,13 @@ import {
 import { z } from 'zod';
 import { create } from 'zustand';
 import { useNow } from '../components/useNow';
-import { backend, failedWith } from '../services/backend';
+import { backend, BackendError, failedWith } from '../services/backend';
 import { secretStorage } from '../services/storage';
 import { afterSolve, freeCorrections, planAt, quotaAt, type Plan } from '../utils/plan';
 import { useHistory } from './history';
 import type { Job } from './jobs';
 import { migration, storedValue } from './persistence';
+import { useSettings } from './settings';
 
 const identitySchema = z.object({ userId: z.string(), token: z.string(), createdAt: z.iso.datetime() });
 type Identity = z.infer<typeof identitySchema>;
@@ -64,6 +65,11 @@ export const useAccount = create<AccountStore>((set, get) => {
 
   async function createIdentity(): Promise<Identity> {
     const identity = { ...(await backend.createIdentity()), createdAt: new Date().toISOString() };
+    if (!useSettings.getState().onboarded) {
+      // Everything was deleted while this was on its way.
+      await queueDeletion(identity);
+      throw new BackendError('no_consent');
+    }
     set({ identity });
     // On a full disk the identity still serves this launch.
     await storedIdentity.write(identity).catch(() => undefined);
@@ -73,6 +79,7 @@ export const useAccount = create<AccountStore>((set, get) => {
   async function token(): Promise<string> {
     const { identity } = get();
     if (identity) return identity.token;
+    if (!useSettings.getState().onboarded) throw new BackendError('no_consent');
     creatingIdentity ??= createIdentity().finally(() => (creatingIdentity = null));
     return (await creatingIdentity).token;
   }
@@ -112,7 +119,7 @@ export const useAccount = create<AccountStore>((set, get) => {
       const { identity } = get();
       quotaChanges += 1;
       set({ identity: null, quota: null });
-      if (identity) await storedDeletions.write([...((await storedDeletions.read()) ?? []), identity.token]);
+      if (identity) await queueDeletion(identity);
       await Promise.all([storedIdentity.remove(), storedQuota.remove()]);
     },
     async finishDeletions() {
@@ -125,6 +132,10 @@ export const useAccount = create<AccountStore>((set, get) => {
     },
   };
 });
+
+async function queueDeletion({ token }: Identity): Promise<void> {
+  await storedDeletions.write([...((await storedDeletions.read()) ?? []), token]);
+}
 
 function deleteOnServer(token: string): Promise<boolean> {
   return backend.deleteIdentity(token).then(

@@ -7,7 +7,6 @@ import { unsettled } from './jobs';
 import { reportQueue } from './reports';
 import { useSettings } from './settings';
 import { useStudyProgress } from './studyProgress';
-import { syncSubscription } from './subscription';
 import { useTape } from './tape';
 
 /** Says whether all of it went. A part that fails does not stop the others. */
@@ -28,12 +27,9 @@ export async function deleteDeviceData(): Promise<boolean> {
 }
 
 /** Says whether the server confirmed. If not, it is asked again at each launch. */
-export async function deleteServerData(): Promise<boolean> {
-  const confirmed = await useAccount
-    .getState()
-    .finishDeletions()
-    .catch(() => false);
-  // A subscription lives in the store, and passes to a new identity.
-  void syncSubscription();
-  return confirmed;
+export function deleteServerData(): Promise<boolean> {
+  return Promise.all([useAccount.getState().finishDeletions(), reportQueue.finishWithdrawals()]).then(
+    ([confirmed]) => confirmed,
+    () => false,
+  );
 }

@@ -3,6 +3,7 @@ import { billingPlatform } from '../services/billing';
 import { onReconnect } from '../services/connection';
 import { useAccount } from './account';
 import { startCollector } from './collect';
+import { deleteServerData } from './deleteAllData';
 import { useDrafts } from './draft';
 import { useHistory } from './history';
 import { unsettled, type Job } from './jobs';
@@ -23,20 +24,31 @@ export async function loadStores(): Promise<void> {
   void useHistory.getState().load();
 }
 
-/** Catches up with the server now, on each return to the app and on each reconnection. Returns the way to stop. */
+/**
+ * Catches up with the server now, on each return to the app and on each reconnection. Without the student's consent
+ * it only finishes deletions. Returns the way to stop.
+ */
 export function keepInStepWithServer(onCollected: (job: Job) => void): () => void {
   const collector = startCollector(onCollected);
   function catchUp(): void {
-    const { finishDeletions, refreshQuota } = useAccount.getState();
-    void Promise.allSettled([finishDeletions(), refreshQuota().then(syncSubscription), reportQueue.send()]);
+    void deleteServerData();
+    if (!useSettings.getState().onboarded) return;
+    void Promise.allSettled([
+      useAccount.getState().refreshQuota().then(syncSubscription),
+      reportQueue.send(),
+    ]);
     collector.collect();
   }
   catchUp();
   const appState = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   const stopWatchingConnection = onReconnect(catchUp);
+  const stopWatchingConsent = useSettings.subscribe(
+    (now, before) => now.onboarded && !before.onboarded && catchUp(),
+  );
   const stopWatchingStore = billingPlatform.onPurchasesChanged(() => void syncSubscription());
   return () => {
     collector.stop();
+    stopWatchingConsent();
     stopWatchingStore();
     appState.remove();
     stopWatchingConnection();

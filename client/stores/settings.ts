@@ -5,6 +5,7 @@ import { migration, storedValue } from './persistence';
 
 const settingsSchema = z.object({
   defaultAngleMode: z.enum(['deg', 'rad']),
+  /** The student has agreed to the privacy notice. Until then the app makes no identity. */
   onboarded: z.boolean(),
   resultFormat: z.enum(['fraction', 'decimal']),
   /** Every solution starts hidden, in "Try it myself". */
@@ -31,7 +32,7 @@ interface SettingsStore extends Settings {
   load(): Promise<void>;
   /** Applies at once, and tells the student if it could not be saved. */
   update(changes: Partial<Settings>): Promise<void>;
-  /** Back to the defaults, without a second onboarding. */
+  /** Back to the defaults, which takes back consent too. */
   reset(): Promise<void>;
 }
 
@@ -44,5 +45,5 @@ export const useSettings = create<SettingsStore>((set, get) => ({
       .write(settingsSchema.parse(get()))
       .catch(() => showToast("Couldn't save this setting. Free up some space on this device."));
   },
-  reset: () => get().update({ ...DEFAULTS, onboarded: true }),
+  reset: () => get().update(DEFAULTS),
 }));

@@ -8,7 +8,8 @@ import { useAccount } from './account';
 /** What the server made of a receipt. `unconfirmed`: it, or the store behind it, could not be reached. */
 type Verdict = 'premium' | 'ended' | 'refused' | 'unconfirmed';
 
-export type BillingOutcome = Verdict | 'cancelled' | 'pending' | 'none' | 'offline' | 'failed';
+export type BillingOutcome =
+  Verdict | 'cancelled' | 'pending' | 'none' | 'offline' | 'unreachable' | 'failed';
 
 async function verify(billing: Billing, receipt: Receipt): Promise<Verdict> {
   try {
@@ -30,6 +31,7 @@ export function subscribe(billing: Billing, id: ProductId): Promise<BillingOutco
     // Google Play would sell the second plan beside the first, so a subscription already held is tried first.
     const held = await billing.currentReceipt();
     const verdict = held ? await verify(billing, held) : 'ended';
+    if (verdict === 'unconfirmed') return 'unreachable';
     if (verdict !== 'ended') return verdict;
     const purchase = await billing.purchase(id);
     return purchase.status === 'purchased' ? verify(billing, purchase.receipt) : purchase.status;
@@ -39,7 +41,8 @@ export function subscribe(billing: Billing, id: ProductId): Promise<BillingOutco
 export function restorePurchases(billing: Billing): Promise<BillingOutcome> {
   return askStore(async () => {
     const receipt = await billing.restore();
-    return receipt ? verify(billing, receipt) : 'none';
+    const verdict = receipt ? await verify(billing, receipt) : 'none';
+    return verdict === 'unconfirmed' ? 'unreachable' : verdict;
   });
 }
 

@@ -11,6 +11,7 @@ import { openApp, settle } from './support/app';
 import { device } from './support/device';
 import { press } from './support/press';
 import { solveOf } from './support/solves';
+import { solveTyped } from './support/solving';
 
 async function leaveTraces() {
   const solve = solveOf('a');
@@ -86,6 +87,24 @@ describe('Delete all my data', () => {
     expect([...device.secrets.values()].join()).not.toContain(token);
   });
 
+  test('withdraws the reports that were sent, at the next launch if need be, and makes no identity', async () => {
+    const { backend, unmount } = await openApp({ page: 'Settings' });
+    await reportQueue.add(solveOf('a', { note: 'factor' }));
+    await reportQueue.send();
+    expect(backend.reports).toMatchObject([{ note: 'factor' }]);
+    backend.switches.offline = true;
+    await deleteAll();
+    unmount();
+
+    backend.switches.offline = false;
+    backend.requests.length = 0;
+    await openApp({ backend, onboarded: false });
+    expect(screen.getByText(/outside AI providers/)).toBeVisible();
+    expect(backend.reports).toEqual([]);
+    expect(backend.requests.map(({ path }) => path).sort()).toEqual(['/me', '/report/withdraw']);
+    expect(await AsyncStorage.getAllKeys()).toEqual(['settings']);
+  });
+
   test('says so when a part fails, and still deletes the rest', async () => {
     await openApp({ page: 'Settings' });
     await leaveTraces();
@@ -95,13 +114,19 @@ describe('Delete all my data', () => {
     expect(device.files.size).toBe(0);
   });
 
-  test('keeps a subscription, under a new identity', async () => {
+  test('keeps a subscription, under a new identity, once the notice is accepted again', async () => {
     const { backend, unmount } = await openApp({ page: 'Paywall' });
     await press('Subscribe');
     const { userId } = useAccount.getState().identity;
     unmount();
     await openApp({ page: 'Settings', backend });
     await deleteAll();
+    expect(useAccount.getState().identity).toBeNull();
+    await press('Back');
+    await solveTyped('2x = 8');
+    expect(screen.getByText(/outside AI providers/)).toBeVisible();
+    await press('Continue');
+    expect(screen.getByTestId('answer')).toBeVisible();
     expect(currentPlan().isPremium).toBe(true);
     expect(useAccount.getState().identity.userId).not.toBe(userId);
   });

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, Text } from 'react-native';
 import { PillButton } from '../../components/PillButton';
 import type { Billing, Product } from '../../services/billing.types';
+import { hasConsent } from '../../stores/consent';
 import { restorePurchases, subscribe, type BillingOutcome } from '../../stores/subscription';
 import { colors, type } from '../../theme';
 import { Note, NoPrices } from './Note';
@@ -15,6 +16,7 @@ const WHY: Record<Setback, string> = {
   pending: 'Your purchase is waiting for approval. Premium starts by itself once it goes through.',
   failed: "The store couldn't complete that. Please try again.",
   offline: 'No connection. Try again when you are online.',
+  unreachable: "Couldn't check your subscription just now, so nothing was bought. Try again in a moment.",
   unconfirmed:
     "We couldn't confirm your purchase yet. It is safe with the store: tap Restore purchases in a moment.",
   refused: "The store's receipt was not accepted. If you were charged, ask the store for a refund.",
@@ -37,9 +39,9 @@ export function Checkout({ billing, products, onReload, onPremium }: Props): Rea
   const why = stage in WHY ? WHY[stage as Setback] : null;
   useEffect(() => void (why && AccessibilityInfo.announceForAccessibility(why)), [why]);
 
-  async function run(doing: Stage, ask: Promise<BillingOutcome>): Promise<void> {
+  async function run(doing: Stage, ask: () => Promise<BillingOutcome>): Promise<void> {
     setStage(doing);
-    const outcome = await ask;
+    const outcome = (await hasConsent()) ? await ask() : 'choosing';
     if (outcome === 'premium') onPremium();
     else setStage(outcome);
   }
@@ -57,7 +59,7 @@ export function Checkout({ billing, products, onReload, onPremium }: Props): Rea
           label="Subscribe"
           busy={stage === 'subscribing'}
           disabled={stage === 'restoring'}
-          onPress={() => void run('subscribing', subscribe(billing, chosen))}
+          onPress={() => void run('subscribing', () => subscribe(billing, chosen))}
         />
       )}
       {billing.isTest && <Text style={styles.test}>Test purchase: no money is charged.</Text>}
@@ -66,7 +68,7 @@ export function Checkout({ billing, products, onReload, onPremium }: Props): Rea
         tone="outline"
         busy={stage === 'restoring'}
         disabled={stage === 'subscribing'}
-        onPress={() => void run('restoring', restorePurchases(billing))}
+        onPress={() => void run('restoring', () => restorePurchases(billing))}
       />
     </>
   );

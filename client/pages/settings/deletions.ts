@@ -23,8 +23,8 @@ export async function askToDeleteAllData(): Promise<void> {
   const sure = await confirm({
     title: 'Delete all my data?',
     message:
-      'This deletes your solves, photos, calculations, study progress and settings, and your records on our server. ' +
-      `It cannot be undone.${currentPlan().isPremium ? ' It does not cancel your subscription.' : ''}`,
+      'This deletes your solves, photos, calculations, study progress and settings, and your records and reports on our server. ' +
+      `It cannot be undone.${currentPlan().isPremium ? ' It does not cancel your subscription, which comes back when you next accept the privacy notice.' : ''}`,
     confirmLabel: 'Delete',
   });
   if (!sure) return;

@@ -8,22 +8,24 @@ import { reportQueue } from '../../stores/reports';
 import { space } from '../../theme';
 import type { Worked } from './useMethods';
 
-async function report(solve: Solve, { finalAnswer, source }: Worked): Promise<void> {
+const THANKS = {
+  sent: 'Reported. Thank you.',
+  offline: "Thank you. It will be sent when you're back online.",
+  refused: "Thank you. Our server couldn't take it just now, so it will be sent again later.",
+} as const;
+
+async function report(solve: Solve, { finalAnswer, note, source }: Worked): Promise<void> {
   const agreed = await confirm({
     title: 'Report this solution?',
     message:
-      'The problem and its answer are sent to us as text, without your photo or anything that identifies you.',
+      'The problem, your note and the answer are sent to us as text, without your photo or anything that identifies you.',
     confirmLabel: 'Send report',
     destructive: false,
   });
   if (!agreed) return;
-  await reportQueue.add({ problemText: solve.problemText, finalAnswer, source });
+  await reportQueue.add({ problemText: solve.problemText, note, finalAnswer, source });
   await useHistory.getState().save({ ...solve, reportedWrong: true });
-  showToast(
-    (await reportQueue.send())
-      ? 'Reported. Thank you.'
-      : "Thank you. It will be sent when you're back online.",
-  );
+  showToast(THANKS[await reportQueue.send()]);
 }
 
 export function ReportWrong({ solve, worked }: { solve: Solve; worked: Worked }): ReactElement {
