@@ -14,6 +14,15 @@ const withRoomForHistory: ConfigPlugin = (app) =>
     return gradle;
   });
 
+// Xcode and Gradle bundle a release with this command. Unlike the web build, it has no server of its own to fall back on.
+if (
+  process.argv.includes('export:embed') &&
+  process.env.NODE_ENV === 'production' &&
+  !process.env.EXPO_PUBLIC_API_URL
+) {
+  throw new Error("A release needs the server's address. Set EXPO_PUBLIC_API_URL in client/.env.");
+}
+
 const config: ExpoConfig = {
   name: 'Algebra Photo Solver',
   slug: 'algebra-photo-solver',
@@ -56,6 +65,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // Without scenes, an app built with the current Xcode crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: BLUE }],
     // It uploads source maps, and fails a native build that has no token.

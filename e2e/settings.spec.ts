@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, openApp, test } from './support';
 import { button, tab } from './support/controls';
-import { solvePhoto } from './support/solveFlow';
+import { expectAnswer, solvePhoto, solveTyped } from './support/solveFlow';
 import { storedKeys } from './support/storage';
 
 const EMPTY_TAPE = 'Your tape is empty.';
@@ -57,6 +57,9 @@ test('Acceptance 12: Delete all data', async ({ page, request }) => {
   await button(page, 'Back').click();
   await expectEveryListEmpty(page);
   await page.reload();
+  await expect(page.getByText('outside AI providers')).toBeVisible();
+  expect(await storedKeys(page)).toEqual(['settings']);
+  await button(page, 'Continue').click();
   await expectEveryListEmpty(page);
 });
 
@@ -71,6 +74,27 @@ test('a deletion that the server missed is sent again at the next launch', async
   await page.reload();
   expect((await wipe).status()).toBe(204);
   await expect.poll(() => storedKeys(page)).not.toContain('deletions');
+});
+
+test('deletion withdraws reports, and the next solve shows the notice first', async ({ page }) => {
+  await openApp(page);
+  await solveTyped(page, '7x = 21');
+  const report = page.waitForResponse('**/report');
+  await button(page, 'Report wrong').click();
+  await button(page, 'Send report').click();
+  const { reportId } = (await report).request().postDataJSON();
+  await button(page, 'Back').click();
+
+  const withdrawal = page.waitForRequest('**/report/withdraw');
+  await chooseInSettings(page, /^Delete all my data/, 'Delete');
+  expect((await withdrawal).postDataJSON()).toEqual({ reportIds: [reportId] });
+  await expect(page.getByText('All your data is deleted.')).toBeVisible();
+  await button(page, 'Back').click();
+  await solveTyped(page, '7x = 21');
+  await expect(page.getByRole('dialog')).toContainText('outside AI providers');
+  expect(await storedKeys(page)).not.toContain('identity');
+  await button(page, 'Continue').click();
+  await expectAnswer(page, 'x equals 3');
 });
 
 test('Settings clears the tape, sets the default angle mode and shows the version', async ({ page }) => {

@@ -28,6 +28,10 @@ process.env.LOG_LEVEL ??= 'warn';
 // A server that cannot start has said why, and no QR code should hide that.
 const serving = runCommandLine('serve').then(() => process.exitCode && process.exit());
 await untilHealthy(apiUrl);
+console.log(
+  'Each Expo Go runs one SDK, and this app needs 57: get that build from https://expo.dev/go.\n' +
+    'For an iPhone, run `npx expo login` here first, and sign in to Expo Go with the same account.',
+);
 try {
   await expo('start --go', { EXPO_PUBLIC_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: forPhone });
 } finally {

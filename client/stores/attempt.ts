@@ -60,12 +60,10 @@ export const useAttempt = create<AttemptStore>((set, get) => {
     set({ attempts: Object.fromEntries([...kept, attempt].map((each) => [each.job.id, each])) });
   }
 
-  /** A request whose answer the student has not seen, though it may have been collected since. */
-  function lostBefore(problem: Problem): Job | undefined {
-    const collected = all().find(
-      ({ phase, job }) => phase !== 'solved' && solveWithId(job.id) && hasSameMaths(job, problem),
-    );
-    return collected?.job ?? unsettled.all()[0];
+  /** Requests whose answers the student has not seen, though one for this problem may have been collected since. */
+  function lostBefore(problem: Problem): Job[] {
+    const unseen = all().flatMap(({ phase, job }) => (phase === 'solved' ? [] : [job]));
+    return [...unseen.filter((job) => solveWithId(job.id) && hasSameMaths(job, problem)), ...unsettled.all()];
   }
 
   async function run(problem: Problem, unsent: Job): Promise<void> {

@@ -18,6 +18,7 @@ function isLeftBehind({ id }: Job): boolean {
 
 /** The server is asked first, since sending a cancelled request again would spend a solve on it. */
 async function collectOnce(signal: AbortSignal, onCollected: (job: Job) => void): Promise<void> {
+  if (signal.aborted) return;
   const askedAt = Date.now();
   const quota = await useAccount.getState().refreshQuota();
   for (const job of quota ? unsettled.all() : []) {

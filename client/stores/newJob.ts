@@ -2,7 +2,7 @@ import { CORRECTION_WINDOW_MS } from '@algebra-photo-solver/api';
 import { randomUUID } from 'expo-crypto';
 import { encodeCrop } from '../services/encodeCrop';
 import { solveImages } from '../services/solveImages';
-import { freeCorrections } from '../utils/plan';
+import { freeCorrections, type Plan } from '../utils/plan';
 import { isSameText } from '../utils/solves';
 import { currentPlan } from './account';
 import type { Problem } from './draft';
@@ -23,8 +23,16 @@ function replacedBy(problem: Problem): Solve | undefined {
   return solve && !('text' in problem && isSameText(solve, problem.text)) ? solve : undefined;
 }
 
-/** `lost` is an earlier request whose answer the student never saw. If it was charged, this one corrects it. */
-export function newJob(problem: Problem, lost: Job | undefined): Job {
+/** The one of these requests that is known to be charged, or else the likeliest. */
+function chargedAmong(lost: readonly Job[], { corrections }: Plan): string | undefined {
+  const isKnown = lost.some(
+    ({ id, corrects }) => corrections && [id, corrects].includes(corrections.requestId),
+  );
+  return isKnown ? corrections?.requestId : lost[0]?.id;
+}
+
+/** `lost` are earlier requests whose answers the student never saw. If one was charged, this corrects it. */
+export function newJob(problem: Problem, lost: readonly Job[]): Job {
   const plan = currentPlan();
   const corrected = solveWithId(problem.corrects);
   const free = corrected && freeCorrections(plan, corrected);
@@ -35,7 +43,7 @@ export function newJob(problem: Problem, lost: Job | undefined): Job {
     imageBase64: typed?.imageBase64,
     origin: problem.origin,
     note: problem.note.trim(),
-    corrects: free?.requestId ?? lost?.corrects ?? lost?.id,
+    corrects: free?.requestId ?? chargedAmong(lost, plan),
     redo: (plan.freeRedos > 0 && solveWithId(typed?.redoes)?.reportedWrong) || undefined,
     replaces: replacedBy(problem)?.id,
   };

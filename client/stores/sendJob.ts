@@ -1,6 +1,7 @@
 import {
   APP_TIMEOUT_MS,
   FAILED_MESSAGE,
+  pause,
   TIMEOUT_MESSAGE,
   type Failed,
   type SolveReply,
@@ -90,7 +91,7 @@ export async function sendJob(job: Job, signal: AbortSignal, onBusy?: () => void
       const wait = Math.max(LEAST_WAIT_MS, error.retryAfterMs ?? Infinity);
       if (Date.now() + wait + SOLVING_MS > deadline) return fromError(error);
       onBusy?.();
-      await new Promise<void>((resume) => setTimeout(resume, wait));
+      await pause(wait, signal);
       return send();
     }
   }

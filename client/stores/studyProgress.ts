@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { create } from 'zustand';
+import type { Card, Topic } from '../assets/study/schema';
 import { showToast } from '../components/Toast';
 import { storedCollection } from './persistence';
 
@@ -17,6 +18,7 @@ const cardProgressSchema = z.object({
   id: z.string(),
   deckId: z.string(),
   cardId: z.string(),
+  /** How many times running it was known. "Again" sets it back to 0. */
   knownCount: z.int().nonnegative(),
   lastSeen: z.iso.datetime(),
 });
@@ -64,7 +66,7 @@ export const useStudyProgress = create<StudyProgressStore>((set, get) => ({
       id,
       deckId,
       cardId,
-      knownCount: knownBefore + Number(known),
+      knownCount: known ? knownBefore + 1 : 0,
       lastSeen: new Date().toISOString(),
     };
     set({ cards: [...get().cards.filter((card) => card.id !== id), marked] });
@@ -75,3 +77,8 @@ export const useStudyProgress = create<StudyProgressStore>((set, get) => ({
     await Promise.all([storedAttempts.clear(), storedCards.clear()]);
   },
 }));
+
+export function cardsToLearn({ id, cards }: Topic, progress: StudyProgress): Card[] {
+  const known = progress.cards.filter(({ deckId, knownCount }) => deckId === id && knownCount > 0);
+  return cards.filter((card) => !known.some(({ cardId }) => cardId === card.id));
+}

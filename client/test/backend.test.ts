@@ -2,6 +2,7 @@ import axios from 'axios';
 import { backend } from '../services/backend';
 import { useAccount } from '../stores/account';
 import { sendJob } from '../stores/sendJob';
+import { useSettings } from '../stores/settings';
 import { planAt } from '../utils/plan';
 import { describeReset } from '../utils/resetTime';
 import { connectFakeBackend } from './support/app';
@@ -11,7 +12,10 @@ import { solveRequests } from './support/solving';
 const account = () => useAccount.getState();
 const job = { id: '11111111-1111-4111-8111-111111111111', text: '2x = 8', note: '' };
 
-beforeEach(() => useAccount.setState(useAccount.getInitialState()));
+beforeEach(() => {
+  useAccount.setState(useAccount.getInitialState());
+  useSettings.setState({ onboarded: true });
+});
 
 test('a solve times out at 45 s and is not retried', async () => {
   const fake = connectFakeBackend();
@@ -23,6 +27,24 @@ test('a solve times out at 45 s and is not retried', async () => {
   await jest.advanceTimersByTimeAsync(200);
   expect(ended).toHaveBeenCalledWith(expect.objectContaining({ status: 'timeout' }));
   expect(solveRequests(fake)).toHaveLength(1);
+});
+
+test.each([
+  ['2', 21, 'busy'],
+  ['30', 2, 'busy'],
+  ['60', 1, 'busy'],
+  [undefined, 1, 'error'],
+])('told to retry after %s s, a solve makes %i tries within its 45 s', async (wait, tries, status) => {
+  const fake = connectFakeBackend();
+  await account().refreshQuota();
+  const handle = jest
+    .spyOn(fake, 'handle')
+    .mockResolvedValue({ status: 503, body: '<html>', headers: { 'retry-after': wait } });
+  const ended = jest.fn();
+  void sendJob(job, new AbortController().signal).then(ended);
+  await jest.advanceTimersByTimeAsync(45_000);
+  expect(ended).toHaveBeenCalledWith(expect.objectContaining({ status }));
+  expect(handle).toHaveBeenCalledTimes(tries);
 });
 
 test('calls made together share one new identity', async () => {

@@ -86,6 +86,15 @@ test('a deck ends only when every card is known, and each mark is saved', async 
   expect((await savedProgress()).cards.map(({ knownCount }) => knownCount)).toEqual(Array(12).fill(1));
 });
 
+test('a deck opens where it was left, and a card marked Again is no longer known', async () => {
+  for (const { id } of FREE.cards.slice(0, 6)) await useStudyProgress.getState().markCard(FREE.id, id, true);
+  await useStudyProgress.getState().markCard(FREE.id, FREE.cards[0].id, false);
+  await openApp({ page: 'Study' });
+  await press(/flashcards, 5 of 12 known/);
+  expect(screen.getByText('5 of 12 known')).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Question: What does PEMDAS/ })).toBeVisible();
+});
+
 test('progress that cannot be saved is reported, and the deck goes on', async () => {
   await openApp({ page: 'Deck', params: { id: FREE.id } });
   await press(/^Question/);

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { button } from './controls';
 
 export const noteField = (page: Page) => page.getByRole('textbox', { name: 'Note (optional)' });
@@ -54,4 +54,27 @@ export async function expectAnswer(page: Page, spoken: string | RegExp) {
 export async function expectSolvesLeft(page: Page, count: number) {
   await page.goto('/');
   await expect(page.getByText(`Free solves left today: ${count}`)).toBeVisible();
+}
+
+export const historyRows = (page: Page) => page.getByRole('button', { name: /^Delete/ });
+
+export async function expectHistory(page: Page, problems: (string | RegExp)[]) {
+  await page.goto('/history');
+  await expect(historyRows(page)).toHaveCount(problems.length);
+  for (const problem of problems)
+    await expect(historyRows(page).and(page.getByLabel(problem))).toHaveCount(1);
+}
+
+/** From the Solve tab, and back to it. */
+export async function subscribe(page: Page) {
+  await button(page, /^Free solves left/).click();
+  await button(page, 'Subscribe').click();
+  await expect(page.getByText('Premium is on.')).toBeVisible();
+}
+
+/** Two taps on one spot, as far apart as a thumb's. */
+export async function doubleTap(page: Page, control: Locator) {
+  await control.click({ trial: true });
+  const { x, y, width, height } = await control.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 60 });
 }

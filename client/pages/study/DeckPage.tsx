@@ -1,17 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import type { Card, Topic } from '../../assets/study/schema';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Page } from '../../components/Page';
 import { PillButton } from '../../components/PillButton';
 import type { StackPageProps } from '../../navigation/routes';
-import { useStudyProgress } from '../../stores/studyProgress';
+import { cardsToLearn, useStudyProgress } from '../../stores/studyProgress';
 import { Finish } from './Finish';
 import { Flashcard } from './Flashcard';
 import { Progress } from './Progress';
 import { TopicGate } from './TopicGate';
 
-export function DeckPage({ route }: StackPageProps<'Deck'>): ReactElement {
+export function DeckPage({ route }: StackPageProps<'Deck'>): ReactElement | null {
+  const loaded = useStudyProgress((progress) => progress.loaded);
+  useEffect(() => void useStudyProgress.getState().load(), []);
+  if (!loaded) return null;
   return <TopicGate id={route.params.id}>{(topic) => <Deck key={topic.id} topic={topic} />}</TopicGate>;
 }
 
@@ -25,9 +28,12 @@ interface Sitting {
 
 const deal = (left: readonly Card[]): Sitting => ({ left, side: 'front', turned: false });
 
+/** It goes on from where the student left it. */
 function Deck({ topic }: { topic: Topic }): ReactElement {
   const navigation = useNavigation();
-  const [{ left, side, turned }, setSitting] = useState(deal(topic.cards));
+  const [{ left, side, turned }, setSitting] = useState(() =>
+    deal(cardsToLearn(topic, useStudyProgress.getState())),
+  );
   const [shown, ...rest] = left;
   const total = topic.cards.length;
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { Topic } from '../../assets/study/schema';
 import { TOPICS } from '../../assets/study/topics';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,8 +17,11 @@ export function TopicGate({ id, children }: Props): ReactElement {
   const navigation = useNavigation();
   const { isPremium } = usePlan();
   const topic = TOPICS.find((candidate) => candidate.id === id);
+  // Once open it stays open, so that a quiz under way outlasts Premium.
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  if (isPremium && openedId !== id) setOpenedId(id);
 
-  if (topic && (topic.free || isPremium)) return children(topic);
+  if (topic && (topic.free || openedId === id)) return children(topic);
   return (
     <Page title={topic?.title ?? 'Study'} scroll={false}>
       {topic ? (

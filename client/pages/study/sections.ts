@@ -1,6 +1,6 @@
 import type { Topic } from '../../assets/study/schema';
 import type { IconName } from '../../components/Icon';
-import type { StudyProgress } from '../../stores/studyProgress';
+import { cardsToLearn, type StudyProgress } from '../../stores/studyProgress';
 
 interface Section {
   title: string;
@@ -18,13 +18,10 @@ function describeQuiz({ id, questions }: Topic, { attempts }: StudyProgress): st
   return `Best ${Math.max(...scores)}/${questions.length} · ${scores.length} ${scores.length === 1 ? 'attempt' : 'attempts'}`;
 }
 
-function describeDeck({ id, cards }: Topic, progress: StudyProgress): string {
-  const seen = progress.cards.filter(({ deckId }) => deckId === id);
-  if (seen.length === 0) return `${cards.length} cards`;
-  const known = cards.filter((card) =>
-    seen.some(({ cardId, knownCount }) => cardId === card.id && knownCount > 0),
-  );
-  return `${known.length} of ${cards.length} known`;
+function describeDeck(topic: Topic, progress: StudyProgress): string {
+  const total = topic.cards.length;
+  if (!progress.cards.some(({ deckId }) => deckId === topic.id)) return `${total} cards`;
+  return `${total - cardsToLearn(topic, progress).length} of ${total} known`;
 }
 
 function describeSheet({ sections }: Topic): string {

@@ -46,6 +46,8 @@ export async function openApp({
   onboarded = true,
   backend = connectFakeBackend(),
 } = {}) {
+  // A real restart ends all that was running.
+  useAttempt.getState().discard();
   for (const store of [useSettings, useAccount, useHistory, useAttempt, useDrafts, useShot])
     store.setState(store.getInitialState());
   await useSettings.getState().load();

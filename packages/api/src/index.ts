@@ -2,6 +2,7 @@ export * from './account';
 export * from './errors';
 export * from './limits';
 export * from './messages';
+export * from './pause';
 export * from './receipt';
 export * from './report';
 export * from './requests';
