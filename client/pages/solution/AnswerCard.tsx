@@ -1,4 +1,3 @@
-import { calculatorInput } from '@algebra-photo-solver/algebra';
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect, type ReactElement } from 'react';
@@ -64,7 +63,7 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
   );
 
   function openInCalculator(): void {
-    const expression = calculatorInput(finalAnswer) ?? String(numericValue);
+    const expression = worked.exactValue ?? String(numericValue);
     navigation.navigate('Tabs', { screen: 'Calculator', params: { expression } }, { pop: true });
   }
 

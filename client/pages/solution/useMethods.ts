@@ -5,7 +5,10 @@ import type { Solve } from '../../stores/history';
 import { fullNote } from '../../utils/solves';
 
 /** One way of working the problem. */
-export interface Worked extends Pick<Solve, 'finalAnswer' | 'numericValue' | 'checked' | 'source' | 'note'> {
+export interface Worked extends Pick<
+  Solve,
+  'finalAnswer' | 'numericValue' | 'exactValue' | 'checked' | 'source' | 'note'
+> {
   readonly steps: readonly PrintedStep[];
 }
 

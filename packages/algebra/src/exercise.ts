@@ -1,8 +1,9 @@
 import type { Statement } from '@algebra-photo-solver/notation';
-import { labelOf, type Phrase, type Question } from '@algebra-photo-solver/questions';
+import { type Conditions, labelOf, type Phrase, type Question } from '@algebra-photo-solver/questions';
 import type { Worked } from './answers/answer';
 import { Decline } from './core/decline';
 import { withinBudget } from './core/limits';
+import { folded, withRounding } from './toolkit';
 import { TOPICS } from './topics';
 import { Givens, leftOver } from './topics/givens';
 import { together } from './topics/together';
@@ -39,11 +40,21 @@ function takersOf(ask: Phrase, question: Question): Taken[] {
   return takers.filter(({ taken }) => leftOver(question, taken).length === fewest);
 }
 
+function once(work: () => Worked): () => Worked {
+  let worked: Worked | undefined;
+  return () => (worked ??= withinBudget(work));
+}
+
+/** Rounded as asked, and as short at the top level as a teacher's working. */
+function finished(worked: Worked, conditions: Conditions): Worked {
+  const { steps, ...rounded } = withRounding(worked, conditions);
+  return { ...rounded, steps: folded(steps) };
+}
+
 /** Each is tried in turn until one has a method, as a decimal root is where there is no exact one. */
 function firstThatWorks([first, ...others]: readonly [Exercise, ...Exercise[]]): Exercise {
   const [second, ...rest] = others;
-  let worked: Worked | undefined;
-  const remembering = { ...first, work: () => (worked ??= withinBudget(() => first.work())) };
+  const remembering = { ...first, work: once(() => first.work()) };
   if (!second) return remembering;
   try {
     remembering.work();
@@ -78,5 +89,6 @@ export function exerciseFor(question: Question): Exercise {
   if (spare !== undefined)
     throw new NotTaken(`I could not use "${spare}", so I might answer another question.`);
   const [first, ...others] = exercises as [Exercise, ...Exercise[]];
-  return others.length === 0 ? first : together([first, ...others]);
+  const whole = others.length === 0 ? first : together([first, ...others]);
+  return { ...whole, work: once(() => finished(whole.work(), question.conditions)) };
 }

@@ -1,10 +1,10 @@
 import type { Option, Rounding } from '@algebra-photo-solver/questions';
 import { RationalError } from '@algebra-photo-solver/calculator';
 import type { Answer, Worked } from './answers/answer';
+import { numberIn } from './answers/numericValue';
 import { printAnswer } from './answers/printAnswer';
 import { Decline, type DeclineReason } from './core/decline';
 import { tooLarge } from './core/limits';
-import { numericValueOf } from './device/numericAnswer';
 import { type PrintedStep, printStep } from './steps/printStep';
 import type { Alternative } from './topics/topic';
 import type { ProblemType } from './types';
@@ -20,6 +20,8 @@ export interface Solved {
   readonly answer: Answer;
   readonly finalAnswer: string;
   readonly numericValue: number | null;
+  /** That number exactly, for the calculator. */
+  readonly exactValue?: string;
   readonly checked: 'answer' | 'algebra';
   /** The option's place from 1, for multiple choice. */
   readonly choice?: number;
@@ -77,7 +79,7 @@ export function solved({ title, steps, answer }: Worked, stated: Stated): Solved
     steps: steps.map(printStep),
     answer,
     finalAnswer,
-    numericValue: numericValueOf(finalAnswer),
+    ...numberIn(answer),
   };
 }
 

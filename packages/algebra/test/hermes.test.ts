@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { hasHermes, runOnHermes } from '../../calculator/test/support/hermes';
-import { alternativesFor, calculatorInput, check, figureFor, solve } from '../src';
+import { alternativesFor, check, figureFor, solve } from '../src';
 
 const PROBLEMS = [
   ['2x + 3 = 11', '', 'x = 4'],
@@ -19,13 +19,12 @@ function workAll(problems, algebra) {
     outcome: algebra.solve(problem, note),
     verdict: algebra.check(problem, note, answer),
     alternatives: algebra.alternativesFor(problem, note),
-    hasFigure: algebra.figureFor(problem, note, answer) !== null,
-    forCalculator: algebra.calculatorInput(answer),
+    hasFigure: algebra.figureFor(problem, note) !== null,
   }));
 }
 
 test.runIf(hasHermes)('solving and checking give the same on Hermes', () => {
-  const onNode = workAll(PROBLEMS, { alternativesFor, calculatorInput, check, figureFor, solve });
+  const onNode = workAll(PROBLEMS, { alternativesFor, check, figureFor, solve });
   const source = `import * as algebra from '../src'; export default (${workAll})(${JSON.stringify(PROBLEMS)}, algebra);`;
   expect(onNode.map(({ verdict }) => verdict)).toEqual(PROBLEMS.map(() => 'right'));
   expect(runOnHermes(source, import.meta.dirname)).toEqual(JSON.parse(JSON.stringify(onNode)));

@@ -44,6 +44,8 @@ export const solvedSchema = z.object({
   steps: z.array(stepSchema).min(1),
   finalAnswer: z.string().min(1),
   numericValue: z.number().nullable(),
+  /** That number exactly, as the calculator reads it. */
+  exactValue: z.string().optional(),
   source: z.enum(['ai', 'built-in']),
   /** `answer`: proved for the problem as shown. `algebra`: a word problem whose equations were checked. */
   checked: z.enum(['answer', 'algebra', 'no']),

@@ -54,6 +54,7 @@ export function replyFor(outcome: Exclude<Outcome, Story>): SolveReply {
     steps: numbered(outcome.steps),
     finalAnswer: outcome.finalAnswer,
     numericValue: outcome.numericValue,
+    exactValue: outcome.exactValue,
     source: 'built-in',
     checked: outcome.checked,
     title: outcome.title,

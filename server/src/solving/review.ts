@@ -1,10 +1,4 @@
-import {
-  check,
-  checkSteps,
-  checkWordProblem,
-  numericValueOf,
-  readProblem,
-} from '@algebra-photo-solver/algebra';
+import { check, checkSteps, checkWordProblem, readProblem } from '@algebra-photo-solver/algebra';
 import { CHECK_WORK_NOTE, type SolveReply, type Solved } from '@algebra-photo-solver/api';
 import type { Analysis } from '../providers/analysis';
 import { solve } from './engine';
@@ -43,7 +37,7 @@ function reviewSolution(analysis: Analysis, typed: string | null, note: string):
     problemType: analysis.problemType,
     steps: numbered(analysis.steps),
     finalAnswer: analysis.finalAnswer,
-    numericValue: numericValueOf(analysis.finalAnswer),
+    numericValue: null,
     source: 'ai',
     checked,
   };

@@ -2,7 +2,6 @@ import { fact, noun, property, task, type Vocabulary } from './entry';
 
 /** Terms that several topics share. */
 export const COMMON = {
-  equation: noun('equations?|formulas?|rule'),
   function: noun('functions?'),
   point: noun('points?|ordered pairs?|coordinates'),
   graph: task('graph|sketch|plot|draw'),
@@ -16,6 +15,7 @@ export const COMMON = {
     [],
     'Equation',
   ),
+  equation: noun('equations?|formulas?|rule'),
   /** "Determine whether", "is …?": the facts are a claim to test. */
   whether: task(
     '(?:determine|state|decide|tell|check|find|show|verify) (?:whether|if)|whether|(?<=^|\\. )(?:is|are|does)',

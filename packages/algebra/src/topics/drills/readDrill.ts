@@ -93,7 +93,7 @@ function subjectOf(maths: readonly Statement[]): { tree: Statement; limits: read
   return limits.length === 0 || isLimited ? { tree, limits } : null;
 }
 
-/** A condition narrows the solutions of an equation in one unknown. Elsewhere it can only say that all is positive. */
+/** A condition narrows the solutions of an equation in one unknown. Elsewhere it settles signs, as that of √(x²). */
 function withLimits({ tree, task }: Drill, given: readonly Statement[]): Drill {
   const letters = variablesOf(tree).filter((name) => !(name in task.values));
   const isOneUnknown = !isExpression(tree) && letters.length === 1;
@@ -103,11 +103,11 @@ function withLimits({ tree, task }: Drill, given: readonly Statement[]): Drill {
   const limited = variablesOf(compound('and', limits));
   if (isOneUnknown && limited.join() === letters.join())
     return { tree: compound('and', [tree, ...limits]), task };
-  if (!limits.every(isPositive) || !letters.every((name) => limited.includes(name) || name === task.unknown))
-    refuse(
-      'Only all the variables together can be taken as positive. Write "assume variables are positive".',
-    );
-  return { tree, task: { ...task, positiveVariables: true } };
+  const isAllPositive =
+    limits.every(isPositive) && letters.every((name) => limited.includes(name) || name === task.unknown);
+  if (isAllPositive) return { tree, task: { ...task, positiveVariables: true } };
+  if (!isExpression(tree)) refuse('Only all the variables of a formula together can be taken as positive.');
+  return { tree, task: { ...task, given: compound('and', limits) } };
 }
 
 /** What to do with a bare expression, equation, inequality or system. Null where the question is not of that kind. */

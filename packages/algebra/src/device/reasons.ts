@@ -1,0 +1,17 @@
+import type { Rulebook, StepRule } from '../steps/step';
+import { TOPICS } from '../topics';
+
+export type Reason = Pick<StepRule, 'why' | 'example' | 'sheet'>;
+
+let reasons: ReadonlyMap<string, Reason> | undefined;
+
+export function allRules(): StepRule[] {
+  const books: readonly Rulebook[] = TOPICS.map(({ rules }) => rules);
+  return books.flatMap((book) => Object.values(book));
+}
+
+/** "Why?" for a step's rule. Null for a rule that only a later release knows. */
+export function reasonFor(ruleId: string): Reason | null {
+  reasons ??= new Map(allRules().map((rule) => [rule.id, rule]));
+  return reasons.get(ruleId) ?? null;
+}
