@@ -30,10 +30,10 @@ describe('alternativesFor', () => {
     ['x^2-5x+6=0', '', ['Quadratic formula', 'Complete the square']],
     ['3/4+1/2', '', ['As a decimal', 'As a mixed number']],
     ['x^2-9', 'simplify', ['Factor']],
-    ['(x^3-2x^2+4)/(x-3)', '', []],
-    ['(x^3+4)÷(x-3)', '', []],
+    ['(x^3-2x^2+4)/(x-3)', '', ['Synthetic division']],
+    ['(x^3+4)÷(x-3)', '', ['Synthetic division']],
     ['sqrt(49x^2)', '', ['Positive variables']],
-    ['sqrt(-4)', '', ['Complex numbers']],
+    ['sqrt(-4)', '', []],
     ['2x+3=11', '', []],
     ['(1+2', '', []],
   ])('%s (%s)', (problem, note, labels) => {

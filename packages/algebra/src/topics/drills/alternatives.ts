@@ -26,6 +26,7 @@ const FOR_NUMBERS: readonly Alternative[] = [
 ];
 
 function forExpression(tree: Expression, answer: Answer): Alternative[] {
+  if (answer.kind !== 'value' && !hasVariable(tree)) return [];
   const result = answer.kind === 'value' ? treeOf(answer.value) : tree;
   if (!hasVariable(result)) {
     const isLoneNumber = tree.kind === 'number' || tree.kind === 'fraction';
