@@ -164,8 +164,8 @@ test('on a small screen the keypad stays put, with the cursor and the newest row
   expect(Math.min(before.width, before.height)).toBeGreaterThanOrEqual(44);
   await page.keyboard.type('123456789*987654321+1/(2+1/3)+2^3^2-55555');
   await expect(page.getByTestId('cursor')).toBeInViewport();
-  await press(page, 'C');
-  await page.keyboard.type('5÷0+123456+234567+345678+456789+567890=');
+  await press(page, 'C 5÷0');
+  await page.keyboard.type('+123456+234567+345678+456789+567890=');
   await expect(page.getByTestId('at-fault')).toBeInViewport({ ratio: 1 });
   await press(page, 'C sin 179.9)=');
   await expect(result(page)).toBeInViewport({ ratio: 1 });

@@ -2,7 +2,7 @@ import { parse, parseCalculation, type Expression } from '@algebra-photo-solver/
 import Decimal from 'decimal.js';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { approximate, calculate } from '../src';
+import { approximate, calculate, exactForm } from '../src';
 import { CASES } from './support/cases';
 
 const SEEDED = { seed: 3, numRuns: 400 };
@@ -127,4 +127,17 @@ describe('approximate', () => {
   ])('takes the algebra of %s', (text, expected) => {
     expect(approximate((parse(text) as { tree: Expression }).tree, 'deg')).toMatchObject(expected);
   });
+});
+
+test.each([
+  ['√8', 'deg', '2√2'],
+  ['cos(30)', 'deg', '√3/2'],
+  ['-3÷√12', 'deg', '-√3/2'],
+  ['asin(1)', 'rad', 'π/2'],
+  ['π×2.5^2', 'deg', '25π/4'],
+  ['3.14159π', 'deg', null],
+  ['1+√2', 'deg', null],
+  ['3/4', 'deg', null],
+] as const)('the exact form of %s in %s is %s', (text, angle, form) => {
+  expect(exactForm(calculate(text, angle))).toBe(form);
 });

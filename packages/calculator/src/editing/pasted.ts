@@ -21,7 +21,7 @@ export function rowOf(pasted: string): Row {
   // What starts with an operator goes on from the entry.
   const [, lead = '', rest = ''] = /^([+*×÷]?)(.*)$/.exec(text) ?? [];
   const parsed = parseCalculation(rest);
-  return parsed.ok ? [...plainItems(lead), ...itemsOf(parsed.tree)] : plainItems(text);
+  return parsed.ok ? [...plainItems(lead), ...itemsOf(parsed.tree, rest)] : plainItems(text);
 }
 
 /** Other programs write 1.5×10^-9 as 1.5e-9, which typed here would be 1.5 × e - 9. */

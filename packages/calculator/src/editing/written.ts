@@ -49,7 +49,7 @@ export class Written {
 
   private put(text: string, stops?: Stops): void {
     // Letters that follow e could spell something else with it.
-    if (this.text.endsWith('e') && /^[a-z]/.test(text)) this.text += ' ';
+    if (/^[a-z]/.test(text) && this.text.endsWith('e')) this.text += ' ';
     const start = this.text.length;
     this.text += text;
     if (stops) this.places.push({ start, end: this.text.length, before: stops.before, after: stops.after });
