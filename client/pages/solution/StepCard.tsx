@@ -1,4 +1,4 @@
-import { changedParts, markOf, type PrintedStep } from '@algebra-photo-solver/algebra';
+import { changedParts, type PrintedStep } from '@algebra-photo-solver/algebra';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -19,7 +19,7 @@ export const WORK_MARKS = {
 } as const;
 
 export const StepCard = memo(function StepCard({ number, step, previous }: Props): ReactElement {
-  const verdict = markOf(step);
+  const verdict = step.mark === 'unsure' ? null : step.mark;
   const mark = verdict && WORK_MARKS[verdict];
   return (
     <View role="listitem" style={styles.card}>

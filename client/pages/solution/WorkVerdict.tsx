@@ -1,4 +1,4 @@
-import { markOf, type PrintedStep } from '@algebra-photo-solver/algebra';
+import type { PrintedStep } from '@algebra-photo-solver/algebra';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
@@ -7,9 +7,9 @@ import { WORK_MARKS } from './StepCard';
 
 /** For "Check my work". It comes before the answer, whose "Checked" mark could pass for a verdict on the student's lines. */
 export function WorkVerdict({ steps }: { steps: readonly PrintedStep[] }): ReactElement | null {
-  const marks = steps.map(markOf);
+  const marks = steps.map(({ mark }) => mark);
   const slip = marks.indexOf('slip');
-  if (slip < 0 && !marks.includes('right')) return null;
+  if (slip < 0 && (!marks.includes('right') || marks.includes('unsure'))) return null;
   const { icon, color, fill } = WORK_MARKS[slip < 0 ? 'right' : 'slip'];
   return (
     <View style={[styles.verdict, { backgroundColor: fill }]}>

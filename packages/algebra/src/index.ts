@@ -14,4 +14,3 @@ export type { Layout } from './steps/layout';
 export type { PrintedStep } from './steps/printStep';
 export type { ProblemType, Verdict } from './types';
 export { type Problem, readProblem } from './wording';
-export { markOf } from './working/marks';

@@ -5,8 +5,7 @@ import { type Outcome, orDeclined, type Solved, solved } from './outcome';
 import type { Exercise } from './topics/topic';
 import type { Verdict } from './types';
 import { understand, type Understood } from './understand';
-import { readProblem } from './wording';
-import { markWorking } from './working';
+import { markAnswer, markWorking } from './working';
 
 /** An exercise's own work, once the checker has confirmed it. Throws `Decline`. */
 export function confirmed(exercise: Exercise, worked: Worked = exercise.work()): Worked {
@@ -15,8 +14,12 @@ export function confirmed(exercise: Exercise, worked: Worked = exercise.work()):
 }
 
 function solveQuestion({ question, exercise }: Extract<Understood, { status: 'question' }>): Solved {
-  const { text: problemText, instruction } = question;
-  const worked = confirmed(exercise);
+  const { text: problemText, instruction, claimed, conditions } = question;
+  const own = confirmed(exercise);
+  const worked =
+    claimed === null
+      ? own
+      : markAnswer(claimed, checkWritten(exercise, claimed, conditions.rounding).verdict, own);
   return solved(worked, {
     problemText,
     instruction,
@@ -31,12 +34,11 @@ function solveWorking({
   exercise,
   drill,
   text,
+  lines,
 }: Extract<Understood, { status: 'working' }>): Solved {
-  const read = readProblem(text, 'check my work');
-  if (read.kind !== 'working') throw new Decline('syntax', 'A line cannot be read.');
-  const { slipLine, ...worked } = markWorking(read.lines, drill.task);
+  const { slipLine, ...worked } = markWorking(drill, lines, confirmed(exercise));
   const stated = { problemText: text, instruction: question.instruction, problemType: exercise.type };
-  return solved(confirmed(exercise, worked), { ...stated, checked: 'answer', slipLine });
+  return solved(worked, { ...stated, checked: 'answer', slipLine });
 }
 
 /** Steps and an answer that the checker has confirmed, or why there are none. */

@@ -1,9 +1,9 @@
 import { variablesOf, type Expression } from '@algebra-photo-solver/notation';
 import { contains, hasVariable } from '../core/shape';
 import type { Verdict } from '../types';
-import { evaluate, withLetter, type Setting } from './numbers/evaluate';
+import { evaluate, holds, withLetter, type Setting } from './numbers/evaluate';
 import { sampled } from './numbers/samples';
-import { edgesOf, samplesBetween } from './solutions/region';
+import { edgesOf, samplesBetween, solutionsOf, sortedDistinct } from './solutions/region';
 import { Undecided } from './undecided';
 
 const MAX_SIGNED_LETTERS = 4;
@@ -24,7 +24,8 @@ function isPiecewise(tree: Expression): boolean {
 function oneInEachStretch(expressions: readonly Expression[], letter: string, setting: Setting): Setting[] {
   try {
     const edges = edgesOf(expressions, letter, { ...setting, complex: false });
-    return samplesBetween(edges).map((x) => withLetter(setting, letter, x));
+    const limits = setting.given ? solutionsOf(setting.given, letter, setting).points : [];
+    return samplesBetween(sortedDistinct([...edges, ...limits])).map((x) => withLetter(setting, letter, x));
   } catch (error) {
     if (error instanceof Undecided) return [];
     throw error;
@@ -39,7 +40,8 @@ function placesToCompare(
   const letters = [...new Set(expressions.flatMap(variablesOf))].filter((name) => !(name in setting.letters));
   const [letter] = letters;
   if (letter === undefined) return [setting];
-  if (!expressions.some(isPiecewise)) return [0, 1].map((round) => sampled(setting, letters, round));
+  if (!setting.given && !expressions.some(isPiecewise))
+    return [0, 1].map((round) => sampled(setting, letters, round));
   const patterns = onlyPositive ? 1 : 2 ** Math.min(letters.length, MAX_SIGNED_LETTERS);
   const rounds = letters.length === 1 ? [0, 1] : [0, 1, 2];
   const places = rounds.flatMap((round) =>
@@ -62,6 +64,7 @@ export function keepsValue(
 ): Verdict {
   let compared = false;
   for (const place of placesToCompare([original, rewritten], setting, onlyPositive)) {
+    if (setting.given && !holds(setting.given, place)) continue;
     const wanted = evaluate(original, place);
     if (typeof wanted === 'string') continue;
     const got = evaluate(rewritten, place);

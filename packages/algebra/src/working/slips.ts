@@ -102,7 +102,7 @@ function mismultiplied(node: Expression): Misreading[] {
   ];
 }
 
-function replaced(line: Statement, old: Expression, fresh: Expression): Statement {
+export function replaced(line: Statement, old: Expression, fresh: Expression): Statement {
   return line === old ? fresh : replaceParts(line, (node) => (node === old ? fresh : null));
 }
 
@@ -184,12 +184,17 @@ export function misreadingsOf(line: Statement): Slip[] {
   );
 }
 
+/** The mistakes that change a line's terms, as against how it is scaled. */
+export function carelessSlips(line: Statement): Slip[] {
+  return [...misreadingsOf(line), ...signSlips(line)];
+}
+
 /** The common mistakes that could be made from a line, the more particular ones first. */
 export function slipsFrom(line: Statement): Slip[] {
   if (line.kind === 'relation') {
     return [...misreadingsOf(line), ...directionSlips(line), ...signSlips(line), ...scalingSlips(line)];
   }
-  if (line.kind !== 'compound') return [...misreadingsOf(line), ...signSlips(line)];
+  if (line.kind !== 'compound') return carelessSlips(line);
   return line.parts.flatMap((part) =>
     slipsFrom(part).map(({ result, message }) => ({
       result: { ...line, parts: line.parts.map((each) => (each === part ? result : each)) },

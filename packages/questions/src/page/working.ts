@@ -1,4 +1,4 @@
-import { parse, type Statement } from '@algebra-photo-solver/notation';
+import { parse, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { endsInAnswer, formASystem } from '../grammar/lines';
 import { wordsIn } from '../words/wordsIn';
 import { cautionFor } from './cautions';
@@ -19,6 +19,17 @@ function treesOf(line: string): Statement[] {
 function isChain(line: string): boolean {
   const [tree] = CHAIN.test(line) && cautionFor(line) === null ? treesOf(line) : [];
   return tree?.kind === 'relation' && tree.sides[0]?.kind !== 'variable' && tree.sides[0]?.kind !== 'apply';
+}
+
+/** The letter that a formula is being solved for: no line drops a letter, and the last gives this one. */
+function formulaLetterIn(lines: readonly Statement[]): string | null {
+  const [first, last] = [lines[0], lines[lines.length - 1]];
+  const [alone, value] = last?.kind === 'relation' && last !== first ? last.sides : [];
+  if (!first || alone?.kind !== 'variable' || !value || variablesOf(value).includes(alone.name)) return null;
+  const letters = variablesOf(first);
+  return letters.length > 1 && lines.every((line) => variablesOf(line).join() === letters.join())
+    ? alone.name
+    : null;
 }
 
 export interface Page {
@@ -48,12 +59,23 @@ export function workingIn(text: string, isAsked: boolean): Page | null {
     rest.some((line) => STEP_LABEL.test(line) || CONTINUES.test(line) || VERDICT.test(line)) ||
     (trees.every((found) => found.length > 0) && endsInAnswer(trees.flat()));
   if (from < 0 || !isWorking) return null;
+  const letter = /;/.test(text) ? null : formulaLetterIn(trees.flat());
   const size = [3, 2].find(
     (count) =>
+      letter === null &&
       count < lines.length &&
       formASystem(trees.slice(0, count).flat()) &&
       trees.slice(0, count).flat().length === count,
   );
   const problem = isChain(first) ? [first.replace(/ ?=.*/, '')] : bare.slice(0, size ?? 1);
-  return { problem: [...written.slice(0, from), instruction, ...problem].filter(Boolean).join('\n'), lines };
+  return {
+    problem: [
+      ...written.slice(0, from),
+      instruction || (from === 0 && letter && `Solve for ${letter}`),
+      ...problem,
+    ]
+      .filter(Boolean)
+      .join('\n'),
+    lines,
+  };
 }

@@ -43,6 +43,8 @@ export interface Setting {
   /** Whether a negative number has a square root. */
   readonly complex: boolean;
   readonly radians: boolean;
+  /** Values are compared only where this holds. */
+  readonly given?: Statement | null;
   /** The rounding that lets a decimal stand alone as the answer. */
   readonly rounding?: Rounding | 'any' | null;
 }

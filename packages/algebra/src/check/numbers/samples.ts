@@ -18,8 +18,9 @@ export function settingOf({
   radians = false,
   functions,
   rounding,
+  given,
 }: Given): Setting {
-  let setting: Setting = { letters: {}, complex, radians, functions, rounding };
+  let setting: Setting = { letters: {}, complex, radians, functions, rounding, given };
   for (const [name, tree] of Object.entries(values)) {
     const value = evaluate(tree, setting);
     if (typeof value === 'string') throw new Undecided();

@@ -137,3 +137,25 @@ export function solveSystem(
     points: solutions.points.filter((point) => holds(system, atPoint(setting, unknowns, point))),
   };
 }
+
+/** Whether a line is a sum of multiples of a system's equations. Null unless all of them are linear. */
+export function followsLinearly(
+  system: Statement,
+  line: Statement,
+  unknowns: readonly string[],
+  setting: Setting,
+): boolean | null {
+  const symbols = new Symbols(unknowns, setting);
+  const [given, added] = [differencesOf(system, symbols), differencesOf(line, symbols)];
+  const rows = [...given, ...added].map((terms) => rowOf(terms, unknowns.length));
+  if (symbols.meanings.length > unknowns.length || !rows.every((row) => row !== null)) return null;
+  // With the constant as one more unknown, even a system with no solution has a rank.
+  const freedomOf = (count: number): number => {
+    const solutions = solveLinear(
+      rows.slice(0, count).map((row) => [...row, Real.ZERO]),
+      unknowns.length + 1,
+    );
+    return solutions.kind === 'infinite' ? solutions.freedom : 0;
+  };
+  return freedomOf(given.length) === freedomOf(rows.length);
+}
