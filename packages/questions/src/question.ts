@@ -47,10 +47,21 @@ export interface Phrase {
   readonly said: string;
 }
 
+/** What an option says: maths that stands by itself, and facts about it or about the stem. */
+export interface Claim {
+  readonly text: string;
+  readonly givens: readonly Statement[];
+  readonly facts: readonly Phrase[];
+  /** "I and II" says that statement III is false. */
+  readonly isDenied?: boolean;
+}
+
 export interface Option {
   /** As it was written: "(2)", "B)". */
   readonly label: string;
   readonly text: string;
+  /** Empty where the grammar does not read it, as with a bare answer in words. */
+  readonly claims: readonly Claim[];
 }
 
 export interface Question {

@@ -2,42 +2,24 @@ import { cleanText } from '@algebra-photo-solver/notation';
 import { formASystem } from './grammar/lines';
 import { separateClaim, withoutSmallTalk } from './grammar/note';
 import { withoutFurniture } from './page/furniture';
-import { areOptions, hasMaths, type Itemised, itemsIn, sorted } from './page/items';
+import { areOptions, hasMaths, type Itemised, itemsIn } from './page/items';
 import { labelReadings, withoutLabel, withoutLabels } from './page/labels';
 import { workingIn } from './page/working';
-import type { Question, Reading } from './question';
+import type { Reading } from './question';
+import { readOptions } from './readOptions';
 import { declined, readStem } from './readStem';
 
 const MAX_LENGTH = 2000;
 
-function amended(reading: Reading, change: Partial<Pick<Question, 'options' | 'claimed'>>): Reading {
-  if (reading.kind === 'unread') return { ...reading, ...change };
-  if (reading.kind !== 'question') return reading;
-  const { text, instruction } = reading.question;
-  const options = change.options?.map(({ label, text: option }) => `\n${label} ${option}`).join('') ?? '';
-  return { ...reading, question: { ...reading.question, ...change, text: text + options, instruction } };
-}
-
-function readOptions(stem: string, { items }: Itemised, note: string): Reading {
-  const options = sorted(items);
-  const reading = readStem(stem, note);
-  const listed = options.map(({ label, text }) => `\n${label} ${text}`).join('');
-  if (reading.kind === 'ambiguous')
-    return { ...reading, readings: reading.readings.map((each) => each + listed) };
-  if (reading.kind === 'declined') return { ...reading, text: stem + listed };
-  if (reading.kind === 'several')
-    return declined(stem + listed, 'It is not clear what these options answer.');
-  const whole =
-    reading.kind === 'question'
-      ? { ...reading, question: { ...reading.question, text: stem, instruction: '' } }
-      : reading;
-  return amended(whole, { options });
+function withClaim(reading: Reading, claimed: string | null): Reading {
+  if (reading.kind === 'unread') return { ...reading, claimed };
+  return reading.kind === 'question' ? { ...reading, question: { ...reading.question, claimed } } : reading;
 }
 
 /** Parts that share a given are one question, and so are a system's numbered equations. Other items are problems. */
 function readItems(itemised: Itemised, note: string): Reading {
   const stem = withoutLabel(itemised.stem);
-  if (areOptions({ ...itemised, stem })) return readOptions(stem, itemised, note);
+  if (areOptions({ ...itemised, stem })) return readOptions(stem, itemised.items, note);
   const texts = itemised.items.map(({ text }) => withoutLabel(text));
   const together = readStem([stem, ...texts].filter(Boolean).join('\n'), note);
   if (together.kind === 'question') {
@@ -85,5 +67,5 @@ export function readQuestion(problem: string, note: string): Reading {
     return declined(problem.slice(0, MAX_LENGTH), message, 'limit');
   }
   const { claimed, rest } = separateClaim(cleaned(note));
-  return amended(readPage(cleaned(problem), withoutSmallTalk(rest)), { claimed });
+  return withClaim(readPage(cleaned(problem), withoutSmallTalk(rest)), claimed);
 }

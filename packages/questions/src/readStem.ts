@@ -6,6 +6,7 @@ import { scan, unreadIn } from './grammar/scan';
 import { cautionFor } from './page/cautions';
 import { withPlainSigns } from './page/signs';
 import type { Question, Reading } from './question';
+import { mustBeUsed } from './vocabulary';
 import { DRILLS } from './vocabulary/drills';
 import { piecesOf } from './words/pieces';
 import { isOfSort } from './words/sorts';
@@ -106,6 +107,7 @@ export function readStem(stem: string, note: string): Reading {
   if (!conditions)
     return declined(text, 'The instruction asks for more than one thing. Ask for one at a time.');
   const question = questionOf(text, printed, noted, conditions);
-  if (mathsOf(tokens).length === 0) return declined(text, 'There is no math problem here.', 'syntax');
+  const isEmpty = mathsOf(tokens).length === 0 && question.facts.every(({ term }) => !mustBeUsed(term));
+  if (isEmpty) return declined(text, 'There is no math problem here.', 'syntax');
   return severalIn(question, printed.givens) ?? { kind: 'question', question, stem };
 }

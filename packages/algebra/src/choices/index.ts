@@ -1,8 +1,107 @@
-import type { Question } from '@algebra-photo-solver/questions';
+import type { Option, Question } from '@algebra-photo-solver/questions';
+import type { Answer } from '../answers/answer';
+import { printAnswer } from '../answers/printAnswer';
 import { Decline } from '../core/decline';
+import { listed } from '../core/listed';
+import { exerciseFor, NotTaken } from '../exercise';
+import { aside, opening, type Step } from '../steps/step';
 import type { Exercise } from '../topics/topic';
+import {
+  amongRoots,
+  asAnswers,
+  asEquivalentEquations,
+  asEquivalents,
+  asRoundedAnswers,
+  bySubstituting,
+} from './answers';
+import { asClaims } from './claims';
+import { CHOICE_RULES as RULES } from './rules';
+import { answered, nameOf, shownOf, type Stem, type Tested, type Trial } from './trial';
 
-/** The exercise of a question that has options. */
-export function choiceExercise(question: Question): Exercise {
-  throw new Decline('unsupported', `None of the ${question.options.length} options could be chosen.`);
+/** The first that decides every option, and leaves exactly one, is believed. */
+const TRIALS: readonly Trial[] = [
+  bySubstituting,
+  asEquivalentEquations,
+  asEquivalents,
+  asAnswers,
+  amongRoots,
+  asRoundedAnswers,
+  asClaims,
+];
+/** These test the options themselves, so the stem's own working would be beside the point. */
+const DIRECT: readonly Trial[] = [bySubstituting, asClaims];
+
+function exerciseOf(
+  { question, own }: Stem,
+  tested: readonly Tested[],
+  place: number,
+  trial: Trial,
+  isException: boolean,
+): Exercise {
+  const option = question.options[place] as Option;
+  const answer: Answer = { kind: 'sentence', text: `Option ${nameOf(option)}: ${option.text}`, values: [] };
+  const others = question.options.filter((other) => other !== option);
+  const each = tested.map(({ step }) => step);
+  const steps: Step[] =
+    DIRECT.includes(trial) || isException || !own
+      ? [...each, ...(isException ? [aside(RULES.exception, shownOf(option), nameOf(option))] : [])]
+      : [
+          ...own.worked.steps,
+          each[place] as Step,
+          opening(
+            aside(RULES.others, { answer }, { all: others.map(nameOf) }),
+            each.filter((_, at) => at !== place),
+          ),
+        ];
+  return {
+    type: own?.exercise.type ?? 'other',
+    choice: place + 1,
+    work: () => ({ title: own?.worked.title ?? 'Multiple choice', steps, answer }),
+    // Every option has been decided by the checker already. Another's answer is judged by its `choice`.
+    check: (other) => (other === answer ? 'right' : 'unknown'),
+    draw: () => own?.exercise.draw?.(own.worked.answer) ?? null,
+  };
+}
+
+/** The exercise of a question that has options. It picks none unless exactly one fits. */
+export function choiceExercise(whole: Question): Exercise {
+  const isException = whole.facts.some(({ term }) => term === 'exception');
+  const question = { ...whole, facts: whole.facts.filter(({ term }) => term !== 'exception') };
+  const stem: Stem = { question, own: answered(question) };
+  let fitting: readonly Option[] | null = null;
+  for (const trial of TRIALS) {
+    const test = trial(stem);
+    const tested = test ? question.options.map(test) : [];
+    if (tested.length === 0 || tested.some(({ verdict }) => verdict === 'unknown')) continue;
+    const chosen = question.options.filter(
+      (_, place) => (tested[place]?.verdict === 'right') !== isException,
+    );
+    const [only, another] = chosen;
+    // Among several that have the right value, only a form that was asked for may choose.
+    const isAllowed =
+      !fitting?.length ||
+      (only &&
+        fitting.includes(only) &&
+        question.asks.some(({ term, said }) => term !== 'unasked' && !/equivalent/i.test(said)));
+    if (only && !another && isAllowed)
+      return exerciseOf(stem, tested, question.options.indexOf(only), trial, isException);
+    if (!fitting?.length) fitting = chosen;
+  }
+  if (fitting?.length)
+    throw new Decline(
+      'unsupported',
+      `Options ${listed(fitting.map(nameOf))} all fit, so I picked none. Check how they were read.`,
+    );
+  if (stem.own) {
+    const why = fitting ? 'which is none of the options' : 'but I could not compare it with every option';
+    throw new Decline(
+      'unsupported',
+      `The answer is ${printAnswer(stem.own.worked.answer)}, ${why}, so I picked none.`,
+    );
+  }
+  if (fitting)
+    throw new Decline('unsupported', 'None of the options fits, so I picked none. Check how they were read.');
+  // Declines with the stem's own cause.
+  exerciseFor(question).work();
+  throw new NotTaken('The options could not all be tested, so I picked none.');
 }

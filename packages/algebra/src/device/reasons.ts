@@ -1,4 +1,5 @@
 import type { Rulebook, StepRule } from '../steps/step';
+import { CHOICE_RULES } from '../choices/rules';
 import { TOPICS } from '../topics';
 
 export type Reason = Pick<StepRule, 'why' | 'example' | 'sheet'>;
@@ -6,7 +7,7 @@ export type Reason = Pick<StepRule, 'why' | 'example' | 'sheet'>;
 let reasons: ReadonlyMap<string, Reason> | undefined;
 
 export function allRules(): StepRule[] {
-  const books: readonly Rulebook[] = TOPICS.map(({ rules }) => rules);
+  const books: readonly Rulebook[] = [...TOPICS.map(({ rules }) => rules), CHOICE_RULES];
   return books.flatMap((book) => Object.values(book));
 }
 

@@ -76,6 +76,17 @@ function statedValue(
   return stated;
 }
 
+/** "When it is solved, the solution is": a clause that ends open, for an option or an answer to finish it. */
+function startsMainClause(rest: readonly Part[]): boolean {
+  const end = rest.findIndex(({ kind }) => kind === 'stop');
+  const sentence = end < 0 ? rest : rest.slice(0, end);
+  return (
+    hasRole(sentence[0], 'filler') &&
+    sentence[0].words === 'the' &&
+    hasRole(sentence[sentence.length - 1], 'copula')
+  );
+}
+
 function toldBy(words: string, mood: Mood, rest: readonly Part[]): Mood {
   if (words === 'given' && mood === 'requesting') return mood;
   // "where the first term and the common ratio are given"
@@ -124,7 +135,8 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
     if (used.has(part)) return;
     if (part.kind === 'maths') return addMaths(part);
     if (part.kind === 'stop' && !(mood === 'requesting' && /[:\n]/.test(part.text))) mood = 'plain';
-    if (part.kind === 'comma' && mood === 'describing') mood = 'plain';
+    if (part.kind === 'comma' && (mood === 'describing' || startsMainClause(parts.slice(place + 1))))
+      mood = 'plain';
     if (part.kind !== 'phrase') return;
     const { entry } = part;
     if (entry.role === 'request') mood = 'requesting';

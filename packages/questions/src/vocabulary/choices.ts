@@ -1,3 +1,22 @@
-import type { Vocabulary } from './entry';
+import { fact, filler, noun, type Vocabulary } from './entry';
 
-export const CHOICES = {} satisfies Vocabulary;
+/** The words of multiple choice, where each option is tested. */
+export const CHOICES = {
+  /** Any one solution will do, as in "which value is a solution?". It is set from the whole stem. */
+  anyOne: noun(),
+  /** The option that fails is wanted. */
+  exception: fact('(?:is|are|does|do|could|can) not(?: be)?|(?:isn|doesn).t|cannot(?: be)?|except'),
+  alwaysTrue: fact(
+    'always true|true for (?:all|every|any)(?: real)? (?:values?|numbers?)(?: of {letters})?|(?:an )?identity(?! [a-z])',
+  ),
+  sameSolutions: fact(
+    '(?:the )?same (?:solutions?|solution set|roots)(?: as)?',
+    '(?:a )?(?:correct|possible|valid) step(?: in (?:this|the) process)?',
+  ),
+  statement: noun('statements?(?: (?:is|are|must be) (?:true|correct))?|must be true'),
+  stem: filler(
+    '(?<=which )(?:{spelled} )?of (?:the following|these)|options?|choices?|could(?: be| represent(?: {call})?)?|can be|would be',
+    'results? in|yields?|produces?|best|approximate(?:ly)?|approximation|closest to|is represented by',
+    'for all (?:defined |real )?values(?: of {letter})?(?: for which (?:it|the expression) is defined)?',
+  ),
+} satisfies Vocabulary;

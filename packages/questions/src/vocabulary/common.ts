@@ -4,8 +4,8 @@ import { fact, noun, property, task, type Vocabulary } from './entry';
 export const COMMON = {
   function: noun('functions?'),
   point: noun('points?|ordered pairs?|coordinates'),
-  graph: task('graph|sketch|plot|draw'),
   graphOf: noun('(?<=the |a |its |their )graphs?|curves?'),
+  graph: task('graph|sketch|plot|draw'),
   /** "Find the equation of", "write a formula for". */
   equationOf: property(
     [

@@ -41,11 +41,14 @@ function countIn(word: string, units: readonly string[], ending: string): number
   return rest < 0 ? null : (tens < 2 ? 0 : 10 * tens) + rest;
 }
 
-function wordTokens(piece: Piece): Token[] {
+const NUMERALS: Readonly<Record<string, number>> = { I: 1, II: 2, III: 3, IV: 4 };
+
+function wordTokens(piece: Piece, isNumeral = false): Token[] {
   const text = piece.text.toLowerCase().replace('’', "'");
   const as = (sort: Maths['sort'], tree: Statement): Token[] => [{ ...piece, kind: 'maths', sort, tree }];
   const place = /^\d+[a-z]{2}$/.test(text) ? parseInt(text, 10) : countIn(text, ORDINALS, 'ieth');
   const count = countIn(text, CARDINALS, 'y');
+  if (isNumeral && /^(?:I+|IV)$/.test(piece.text)) return as('number', number(NUMERALS[piece.text] ?? 0));
   if (/^n-?th$/.test(text)) return as('ordinal', variable('n'));
   if (place !== null) return as('ordinal', number(place));
   // "zero" is far more often a root than a count.
@@ -147,9 +150,11 @@ export function tokensOf(texts: readonly (readonly Piece[])[], all: string): Tok
     all,
     maths.map((piece) => parsable(fold(piece), all)),
   );
-  const tokensFor = (piece: Piece): Token[] => {
+  const tokensFor = (piece: Piece, place: number, pieces: readonly Piece[]): Token[] => {
     if (piece.kind !== 'maths')
-      return piece.kind === 'word' ? wordTokens(piece) : [{ ...piece, kind: piece.kind }];
+      return piece.kind === 'word'
+        ? wordTokens(piece, /^quadrant$/i.test(pieces[place - 1]?.text ?? ''))
+        : [{ ...piece, kind: piece.kind }];
     const text = fold(piece);
     const parsed = parse(parsable(text, all), options);
     const read = parsed.ok

@@ -43,7 +43,7 @@ function isArticle(letter: string, before: string, after: string): boolean {
 
 /** Whether letters are a word, going by what stands on each side of them and by the letters that the maths has. */
 function isWord(letters: string, before: string, after: string, variables: string): boolean {
-  if (/^\d|['’. ]/.test(letters)) return true;
+  if (/^\d|['’. ]/.test(letters) || (/^(?:I+|IV)$/.test(letters) && /quadrant $/i.test(before))) return true;
   if (letters.length === 1) return isArticle(letters, before, after);
   const isLogWord =
     /^log$/i.test(letters) && /^ (?!(?:of|base) )[a-z]{3}/i.test(after) && !/^ (?:sqrt|abs)/.test(after);

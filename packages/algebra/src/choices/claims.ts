@@ -1,0 +1,131 @@
+import {
+  type Expression,
+  isExpression,
+  list,
+  print,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import {
+  type Claim,
+  isOfSort,
+  isTerm,
+  mustBeUsed,
+  type Option,
+  type Phrase,
+  type Question,
+} from '@algebra-photo-solver/questions';
+import { allOf, type Given, holdsAt, rightIf, sameValue } from '../check/kit';
+import { checkWritten } from '../checkWritten';
+import { isEquation } from '../core/shape';
+import { aside, opening, type Step } from '../steps/step';
+import type { Verdict } from '../types';
+import { CHOICE_RULES as RULES } from './rules';
+import { answered, nameOf, type Own, shownOf, type Tested, type Trial } from './trial';
+
+/** A verdict, and the working that it rests on. */
+interface Found {
+  readonly verdict: Verdict;
+  readonly own?: Own;
+}
+
+const UNKNOWN: Found = { verdict: 'unknown' };
+
+function flipped(verdict: Verdict): Verdict {
+  return verdict === 'unknown' ? verdict : rightIf(verdict === 'wrong');
+}
+
+function functionsIn(givens: readonly Statement[]): Given['functions'] {
+  const defined = givens.filter((given) => isOfSort(given, 'definition')).filter(isEquation);
+  return Object.fromEntries(
+    defined.flatMap(({ sides: [left, formula] }) =>
+      left?.kind === 'apply' && formula
+        ? [[left.name, { parameters: left.arguments.flatMap(variablesOf), formula }]]
+        : [],
+    ),
+  );
+}
+
+function asked(about: Question, term: Phrase['term'], facts: readonly Phrase[]): Own | null {
+  return answered({ ...about, asks: [{ term, values: [], said: '' }], facts });
+}
+
+function whether(about: Question, facts: readonly Phrase[]): Found {
+  const own = asked(about, 'whether', facts);
+  return own?.worked.answer.kind === 'yesNo' ? { verdict: rightIf(own.worked.answer.isYes), own } : UNKNOWN;
+}
+
+/** "Has a slope of 3": ask for the slope, and check 3 as the answer. */
+function hasValue(about: Question, { term, values }: Phrase, scene: readonly Phrase[]): Found {
+  const own = values.length > 0 ? asked(about, term, scene) : null;
+  const text = print(values.length === 1 ? (values[0] as Statement) : list(values));
+  return own
+    ? { verdict: checkWritten(own.exercise, text, about.conditions.rounding).verdict, own }
+    : UNKNOWN;
+}
+
+function holdsOf(about: Question, fact: Phrase, scene: readonly Phrase[]): Found {
+  const [only, another] = about.givens;
+  if (fact.term === 'alwaysTrue')
+    return only && !another && isEquation(only)
+      ? { verdict: sameValue(...(only.sides as [Expression, Expression]), about.conditions) }
+      : UNKNOWN;
+  const byValue = hasValue(about, fact, scene);
+  return byValue.verdict === 'unknown' ? whether(about, [...scene, fact]) : byValue;
+}
+
+/** Whether the facts are true of the givens. */
+function holds(about: Question): Found {
+  const [facts, scene] = [true, false].map((isUsed) =>
+    about.facts.filter(({ term }) => mustBeUsed(term) === isUsed),
+  ) as [Phrase[], Phrase[]];
+  const together = facts.length === 1 ? UNKNOWN : whether(about, about.facts);
+  if (together.verdict !== 'unknown' || facts.length === 0) return together;
+  const found = facts.map((fact) => holdsOf(about, fact, scene));
+  return {
+    ...(found.find(({ verdict }) => verdict === 'wrong') ?? found[0]),
+    verdict: allOf(found.map(({ verdict }) => verdict)),
+  };
+}
+
+function testClaim(stem: Question, claim: Claim): Found {
+  const [statement, another] = claim.givens;
+  const isBare = claim.facts.length === 0 && stem.facts.every(({ term }) => !mustBeUsed(term));
+  // "k(0) = 9"
+  if (isBare && statement?.kind === 'relation' && !another && variablesOf(statement).length === 0) {
+    const isDefined = stem.givens.every((given) => isOfSort(given, 'definition'));
+    if (isDefined)
+      return { verdict: holdsAt(statement, {}, { ...stem.conditions, functions: functionsIn(stem.givens) }) };
+  }
+  // "The zeros of g(x) are 1 and 2" names the function that each option defines.
+  const givens = stem.givens.filter((given) => !(isExpression(given) && given.kind === 'apply'));
+  return holds({ ...stem, givens: [...givens, ...claim.givens], facts: [...stem.facts, ...claim.facts] });
+}
+
+function stepFor(option: Option, verdict: Verdict, [{ own } = UNKNOWN, another]: readonly Found[]): Step {
+  const steps = own && !another ? own.worked.steps : [];
+  const isTelling = verdict !== 'right' && own && !another && own.worked.answer.kind !== 'yesNo';
+  const rule = verdict === 'right' ? RULES.fits : isTelling ? RULES.hasInstead : RULES.fails;
+  return opening(
+    aside(rule, isTelling ? { answer: own.worked.answer } : shownOf(option), nameOf(option)),
+    steps,
+  );
+}
+
+/** "Which of these has …?" and "Which statement is true?": what the stem and the option say together is tested. */
+export const asClaims: Trial = ({ question }) => {
+  if (
+    !question.asks.every(({ term }) => isTerm(term, 'unasked', 'equationOf', 'combine', 'expand', 'whether'))
+  )
+    return null;
+  const known = new Map<string, Found>();
+  return (option): Tested => {
+    const found = option.claims.map((claim) => {
+      const result = known.get(claim.text) ?? testClaim(question, claim);
+      known.set(claim.text, result);
+      return claim.isDenied ? { ...result, verdict: flipped(result.verdict) } : result;
+    });
+    const verdict = found.length > 0 ? allOf(found.map((each) => each.verdict)) : 'unknown';
+    return { verdict, step: stepFor(option, verdict, found) };
+  };
+};

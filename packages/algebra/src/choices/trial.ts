@@ -1,0 +1,55 @@
+import type { Statement } from '@algebra-photo-solver/notation';
+import type { Option, Question } from '@algebra-photo-solver/questions';
+import type { Worked } from '../answers/answer';
+import { Decline } from '../core/decline';
+import { exerciseFor } from '../exercise';
+import type { Step } from '../steps/step';
+import type { Exercise } from '../topics/topic';
+import type { Verdict } from '../types';
+
+/** One option's verdict, and the step that says why. */
+export interface Tested {
+  readonly verdict: Verdict;
+  readonly step: Step;
+}
+
+/** A question, with its own confirmed answer where it has one without the options. */
+export interface Stem {
+  readonly question: Question;
+  readonly own: Own | null;
+}
+
+export interface Own {
+  readonly exercise: Exercise;
+  readonly worked: Worked;
+}
+
+/** One way to test the options. Null where it does not suit the question. */
+export type Trial = (stem: Stem) => ((option: Option) => Tested) | null;
+
+/** "2" for "(2)". */
+export function nameOf({ label }: Option): string {
+  return `(${label.replace(/[().]/g, '')})`;
+}
+
+/** The option as one piece of maths, if that is all it is. */
+export function mathsOf({ claims: [claim, another] }: Option): Statement | null {
+  const [tree, second] = claim?.givens ?? [];
+  return tree && !second && !another && claim?.facts.length === 0 ? tree : null;
+}
+
+export function shownOf(option: Option): Step['shown'] {
+  return mathsOf(option) ?? { answer: { kind: 'sentence', text: option.text, values: [] } };
+}
+
+/** Null where the engine declines the question, or cannot confirm its answer. */
+export function answered(question: Question): Own | null {
+  try {
+    const exercise = exerciseFor(question);
+    const worked = exercise.work();
+    return exercise.check(worked.answer) === 'right' ? { exercise, worked } : null;
+  } catch (error) {
+    if (error instanceof Decline) return null;
+    throw error;
+  }
+}

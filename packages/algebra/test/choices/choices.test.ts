@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { solve } from '../../src';
+
+const LAYOUTS = [
+  (options) => options.map((text, at) => `\n(${at + 1}) ${text}`).join(''),
+  (options) => options.map((text, at) => `\n${'ABCD'[at]}) ${text}`).join(''),
+  (options) => options.map((text, at) => ` (${'abcd'[at]}) ${text}`).join(''),
+  (options) => options.map((text, at) => `\n${'abcd'[at]}. ${text}`).join(''),
+  ([a, b, c, d]) => `\n(1) ${a}   (3) ${c}\n(2) ${b}   (4) ${d}`,
+];
+
+/** Model-written. The first option is the right one. */
+const QUESTIONS = [
+  ['What value of x satisfies 3x - 4 = 11?', '5', '-5', '7/3', '15'],
+  ['Which expression is equivalent to (x + 2)(x - 3)?', 'x^2 - x - 6', 'x^2 - 6', 'x^2 + x - 6', '2x - 1'],
+  ['The expression 3^(2n + 1) is equivalent to', '3 × 9^n', '9^(n + 1)', '3 + 9^n', '6^n × 3'],
+  [
+    'When factored completely, 2x^2 - 18 is',
+    '2(x - 3)(x + 3)',
+    '2(x^2 - 9)',
+    '2(x - 3)^2',
+    '(2x - 9)(x + 2)',
+  ],
+  ['When x + 4 is subtracted from 3x - 1, the result is', '2x - 5', '2x + 3', '-2x + 5', '4x + 3'],
+  ['The solution to 5 - 2x > 11 is', 'x < -3', 'x > -3', 'x < 3', 'x > 8'],
+  ['The solutions to x^2 = 5x are', '0 and 5', '5, only', '0 and -5', '0, only'],
+  ['Which point is a solution to y = x^2 + 1?', '(-2, 5)', '(2, 3)', '(0, 0)', '(1, 1)'],
+  ['Which point is not a solution to y > 2x?', '(1, 1)', '(0, 1)', '(-1, 0)', '(2, 5)'],
+  [
+    'Which equation has the same solutions as x^2 - 4x = 1?',
+    '(x - 2)^2 = 5',
+    '(x - 2)^2 = 3',
+    '(x + 2)^2 = 5',
+    '(x - 4)^2 = 17',
+  ],
+  [
+    'Which equation is always true?',
+    '(2x)^2 = 4x^2',
+    '(x + 1)^2 = x^2 + 1',
+    'x^2 + x^2 = x^4',
+    '2(x + 1) = 2x + 1',
+  ],
+  [
+    'Which function has the zeros -2 and 5?',
+    'f(x) = (x + 2)(x - 5)',
+    'f(x) = (x - 2)(x + 5)',
+    'f(x) = x(x + 2)(x - 5)',
+    'f(x) = x + 2',
+  ],
+  ['The value of √2 + 1 is approximately', '2.41', '1.73', '2.42', '3.00'],
+  [
+    'The cost of a ride is C = 3 + 2m, where m is the distance in miles. When this is solved for m, the result is',
+    'm = (C - 3)/2',
+    'm = C/2 - 3',
+    'm = 2C - 3',
+    'm = (C + 3)/2',
+  ],
+];
+
+describe('multiple choice', () => {
+  it.each(QUESTIONS)('%s', (stem, ...options) => {
+    const anyOrder = fc.shuffledSubarray(options, { minLength: 4 });
+    const isChosen = (shuffled, layout) =>
+      expect(solve(stem + layout(shuffled), '')).toMatchObject({ choice: shuffled.indexOf(options[0]) + 1 });
+    fc.assert(
+      fc.property(anyOrder, fc.constantFrom(...LAYOUTS), (...given) => void isChosen(...given)),
+      { seed: 17, numRuns: 8 },
+    );
+  });
+
+  it('names the option, and says why each other one fails', () => {
+    const { finalAnswer, steps } = solve(
+      'Which is equivalent to (x + 1)^2? A) x^2 + 1 B) x^2 + 2x + 1 C) 2x + 2',
+      '',
+    );
+    expect(finalAnswer).toBe('Option (B): x^2 + 2x + 1');
+    expect(steps.at(-1).substeps[0].explanation).toBe(
+      'Option (A) is not equivalent: at x = 2, it gives 5 where the expression gives 9.',
+    );
+  });
+
+  it.each([
+    ['Solve 2x = 8.', ['1', '2', '3', '5'], 'x = 4, which is none of the options'],
+    [
+      'Which is equivalent to 2(x + 1)?',
+      ['2x + 2', '2 + 2x', '2x + 1', 'x + 2'],
+      'Options (1) and (2) all fit',
+    ],
+    ['The solution to x^2 = 9 is', ['3', '9', '81', '4.5'], 'none of the options'],
+  ])('picks none for %s', (stem, options, cause) => {
+    expect(solve(stem + LAYOUTS[0](options), '')).toMatchObject({
+      status: 'declined',
+      message: expect.stringContaining(cause),
+    });
+  });
+
+  it('passes over no sentence that could rule an answer out', () => {
+    const stem = 'A length x obeys x^2 = 9, and it is never negative. The solution is';
+    expect(solve(stem + LAYOUTS[0](['3', '-3 and 3', '9', '-3']), '').status).not.toBe('solved');
+  });
+
+  it('takes lettered exercises for separate problems', () => {
+    expect(solve('Simplify: (a) 2x + 3x (b) x × x (c) 4x - x', '').problems).toHaveLength(3);
+  });
+});

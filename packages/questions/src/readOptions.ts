@@ -1,0 +1,73 @@
+import { type Item, sorted } from './page/items';
+import { separateStatements, withoutScene } from './page/scene';
+import type { Claim, Option, Phrase, Reading } from './question';
+import { declined, readStem } from './readStem';
+
+const SEEKS_ONE =
+  /\bwhich (?:value|number|point|ordered pair|integer)\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value)/i;
+const NUMERALS = ['I', 'II', 'III', 'IV'];
+
+function listed(options: readonly Item[]): string {
+  return options.map(({ label, text }) => `\n${label} ${text}`).join('');
+}
+
+/** The stem's definitions stand before the text, so that k(0) is read as a call. */
+function claimIn(text: string, definitions: readonly string[]): Claim | null {
+  const reading = readStem(
+    [...definitions, `Determine whether ${text.replace(/,? only\.?$/i, '')}`].join('. '),
+    '',
+  );
+  if (reading.kind !== 'question') return null;
+  const { givens, facts, asks } = reading.question;
+  return asks.every(({ term }) => term === 'whether')
+    ? { text, givens: givens.slice(definitions.length), facts }
+    : null;
+}
+
+function optionOf(
+  { label, text }: Item,
+  statements: readonly string[],
+  definitions: readonly string[],
+): Option {
+  const names = text.match(/\b(?:I{1,3}|IV)\b/g) ?? [];
+  const isOfStatements = statements.length > 0 && /^(?:I{1,3}|IV|and|only|[, .])+$/.test(text);
+  const claims = isOfStatements
+    ? statements.map((statement, place) => {
+        const claim = claimIn(statement, definitions);
+        return claim && { ...claim, isDenied: !names.includes(NUMERALS[place] as never) };
+      })
+    : [claimIn(text, definitions)];
+  return { label, text, claims: claims.every((claim) => claim !== null) ? claims : [] };
+}
+
+/** A stem and the answers to choose from. */
+export function readOptions(stem: string, items: readonly Item[], note: string): Reading {
+  const text = stem + listed(sorted(items));
+  const { statements, rest } = separateStatements(stem);
+  const whole = readStem(rest, note);
+  const bare = whole.kind === 'unread' ? withoutScene(rest) : null;
+  const retried = bare === null ? whole : readStem(bare, note);
+  const reading = retried.kind === 'question' ? retried : whole;
+  const definitions =
+    rest.match(/\b[a-zA-Z]\([a-z]\) ?= ?[a-z\d]/g)?.map((start) => `${start.replace(/ ?=.*/, '')} = 0`) ?? [];
+  const options = sorted(items).map((item) => optionOf(item, statements, definitions));
+  switch (reading.kind) {
+    case 'question': {
+      const anyOne: Phrase[] = SEEKS_ONE.test(rest) ? [{ term: 'anyOne', values: [], said: '' }] : [];
+      const facts = [...reading.question.facts, ...anyOne];
+      return {
+        kind: 'question',
+        stem,
+        question: { ...reading.question, text, instruction: '', facts, options },
+      };
+    }
+    case 'unread':
+      return { ...reading, text: stem, options };
+    case 'ambiguous':
+      return { ...reading, readings: reading.readings.map((each) => each + listed(options)) };
+    case 'declined':
+      return { ...reading, text };
+    default:
+      return declined(text, 'It is not clear what these options answer.');
+  }
+}
