@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
@@ -29,6 +30,27 @@ function mayImport(folder, allowed, alsoBanned = []) {
   };
 }
 
+const ENGINE = 'packages/algebra/src';
+const ENGINE_USES = ['notation', 'calculator', 'questions'];
+const TOPICS = readdirSync(new URL(`${ENGINE}/topics`, import.meta.url)).filter(
+  (name) => !name.includes('.'),
+);
+/** What the toolkit is made of. */
+const BASE_TOPICS = ['expressions', 'equations', 'inequalities', 'systems'];
+
+/** Topics do not import each other. Any may hand a question on as a drill, and drills stand on the base topics. */
+function topicImports(topic) {
+  const isBase = BASE_TOPICS.includes(topic);
+  const open = isBase ? [] : topic === 'drills' ? BASE_TOPICS : ['drills'];
+  const closed = TOPICS.filter((other) => other !== topic && !open.includes(other));
+  const banned = closed.flatMap((other) => [`../${other}`, `../../topics/${other}`]);
+  return mayImport(`${ENGINE}/topics/${topic}`, ENGINE_USES, [
+    ...IMPURE,
+    ...banned,
+    ...(isBase ? ['**/toolkit'] : []),
+  ]);
+}
+
 const IMPURE = ['node:*', 'react', 'react-*', 'expo', 'expo-*', '@expo/*'];
 
 export default defineConfig(
@@ -54,7 +76,10 @@ export default defineConfig(
   mayImport('packages/notation/src', [], IMPURE),
   mayImport('packages/calculator/src', ['notation'], IMPURE),
   mayImport('packages/questions/src', ['notation'], IMPURE),
-  mayImport('packages/algebra/src', ['notation', 'calculator', 'questions'], IMPURE),
+  mayImport(ENGINE, ENGINE_USES, IMPURE),
+  mayImport(`${ENGINE}/{core,simplifying,factoring,solving}`, ENGINE_USES, [...IMPURE, '**/topics/**']),
+  mayImport(`${ENGINE}/check`, ENGINE_USES, [...IMPURE, '**/topics/**', '**/simplifying/**', '**/toolkit']),
+  TOPICS.map(topicImports),
   mayImport('packages/stories/src', ['notation', 'calculator', 'questions', 'algebra']),
   mayImport('packages/reader/src', ['notation']),
   mayImport('packages/api/src', []),

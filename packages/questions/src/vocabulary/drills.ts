@@ -72,6 +72,14 @@ export const DRILLS = {
   intervalNotation: { role: 'noun', says: ['interval notation'] },
   /** Its words say which sign: "x is negative". */
   sign: fact('{letters} (?:is|are) (?:an? )?(?:positive|negative|non ?negative)'),
+  /** Names what the exercise is, or a way that the steps take anyway. */
+  heading: filler(
+    '(?:product of )?(?:complex )?conjugates?(?: pattern)?|(?:binomial squares?|special products?|sum and difference|difference of squares) (?:pattern|formula)s?',
+    '(?:product|quotient|power|zero exponent|negative exponent)(?: to a power)? (?:property|properties|rules?)(?: (?:for|of) (?:exponents|indices|(?:square )?roots|radicals))?',
+    'factorials?|binomial coefficients?|(?:indicated|given) place(?: value)?|(?:suitable|appropriate|algebraic) identit(?:y|ies)',
+    '(?:addition|subtraction|multiplication|division)(?: and (?:addition|subtraction|multiplication|division))? propert(?:y|ies) of (?:equality|inequality)',
+    'trial and error|ac method|general strategy|clearing (?:the )?(?:fractions|decimals)|any method|method of your choice',
+  ),
   numberKind: filler('(?:recurring|repeating)(?: decimals?)?|the decimal|restrictions'),
   sumOf: operation((a, b) => sum([a, b]), `(?:sum of|add) ${BOTH}|add {expression} to {expression}`),
   differenceOf: operation((a, b) => sum([a, negate(b)]), `difference of ${BOTH}`),
