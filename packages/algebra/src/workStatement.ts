@@ -1,4 +1,3 @@
-import { solveInequality } from './topics/inequalities/solver';
 import {
   compound,
   type Expression,
@@ -28,7 +27,9 @@ import { sentenceOf } from './steps/sentence';
 import { aside, remark, rulebook, type Step, step, teaching } from './steps/step';
 import type { Task } from './task';
 import { workEquation } from './topics/equations/workEquation';
+import { solveInequality } from './topics/inequalities/solver';
 import { workInequality } from './topics/inequalities/workInequality';
+import { balanceOf } from './topics/systems/numbered';
 import { workSystem } from './topics/systems/workSystem';
 
 export const STATEMENTS = rulebook('statement', {
@@ -75,7 +76,9 @@ export function unknownsFor(statement: Statement): string[] {
   const isPlain = (name: string): boolean =>
     !contains(statement, (node) => node.kind === 'power' && involves(node, name));
   const rank = (name: string): number => (name === 'y' && isPlain(name) ? 0 : name === 'x' ? 1 : 2);
-  const open = letters.filter((name) => !isAlone(name));
+  // In y + 3x = 12 + y there is no y to solve for.
+  const lasting = (isEquation(statement) && balanceOf(statement)?.variables()) || letters;
+  const open = lasting.filter((name) => !isAlone(name));
   return (open.length > 0 ? open : letters).sort((a, b) => rank(a) - rank(b));
 }
 

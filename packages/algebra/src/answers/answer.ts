@@ -86,6 +86,7 @@ export type Answer =
       readonly kind: 'points';
       readonly points: readonly (readonly Value[])[];
       readonly letters?: readonly string[];
+      readonly isRealOnly?: boolean;
     }
   /** A curve, a formula, an identity or a region of the plane; several are joined by commas. */
   | { readonly kind: 'equation'; readonly equations: readonly Statement[] }

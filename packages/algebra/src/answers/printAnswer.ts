@@ -4,6 +4,7 @@ import { printRegion } from './printRegion';
 import { treeOf } from './values';
 
 export const NO_SOLUTION = 'No solution';
+const NO_REAL_SOLUTION = 'No real solution';
 /** Stands between the real answer and what complex numbers add to it. */
 export const COMPLEX_PART = '; complex: ';
 
@@ -22,7 +23,7 @@ function named(letter: string, value: Value): string {
 function printRoots({ unknown, roots, complex = [], isRealOnly }: AnswerOf<'roots'>): string {
   const either = (values: readonly Value[]): string =>
     values.map((value) => named(unknown, value)).join(' or ');
-  const real = either(roots) || (isRealOnly || complex.length > 0 ? 'No real solution' : NO_SOLUTION);
+  const real = either(roots) || (isRealOnly || complex.length > 0 ? NO_REAL_SOLUTION : NO_SOLUTION);
   return complex.length > 0 ? real + COMPLEX_PART + either(complex) : real;
 }
 
@@ -33,9 +34,9 @@ function printPoint(point: readonly Value[]): string {
   return point.every((value) => value.exact) ? `${exact} ${rounded}` : rounded;
 }
 
-function printPoints({ points, letters }: AnswerOf<'points'>): string {
+function printPoints({ points, letters, isRealOnly }: AnswerOf<'points'>): string {
   const [only, another] = points;
-  if (!only) return letters ? NO_SOLUTION : WORDS.none;
+  if (!only) return isRealOnly ? NO_REAL_SOLUTION : letters ? NO_SOLUTION : WORDS.none;
   if (letters && !another) return only.map((value, place) => named(letters[place] ?? '', value)).join(', ');
   return points.map(printPoint).join(letters ? ' or ' : ', ');
 }

@@ -37,9 +37,10 @@ export function markedRadians<Tree extends Statement>(tree: Tree): Tree {
 /** An angle is in degrees unless it holds π. */
 function inRadians(tree: Expression): Expression {
   const node = mapChildren(tree, inRadians);
+  if (node.kind === 'degrees') return node.operand;
   if (node.kind !== 'call' || !isTrigonometric(node) || 'isInRadians' in node) return node;
   if (INVERSES.includes(node.name)) return fraction(product([node, number(180)]), constant('pi'));
-  if (hasPi(tree) || contains(tree, ({ kind }) => kind === 'degrees')) return node;
+  if (hasPi(tree)) return node;
   return { ...node, argument: fraction(product([node.argument, constant('pi')]), number(180)) };
 }
 

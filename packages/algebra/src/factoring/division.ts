@@ -1,7 +1,8 @@
-import { divide } from '../core/division';
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, number, product, sum } from '@algebra-photo-solver/notation';
 import { fromMonomial, fromPolynomial, type Writing } from '../core/convert';
+import { divide } from '../core/division';
+import { MAX_STEPS, tooLarge } from '../core/limits';
 import { comparePowers, type Monomial, multiplyMonomials, type Powers, totalDegree } from '../core/monomial';
 import { numberTree } from '../core/numbers';
 import { Polynomial } from '../core/polynomial';
@@ -82,6 +83,7 @@ export function longDivision(
 ): ExpressionStep[] {
   const tree = (polynomial: Polynomial): Expression => fromPolynomial(polynomial, writing);
   const quotient = divide(dividend, divisor).quotient.terms;
+  if (quotient.length > MAX_STEPS) throw tooLarge('This division is');
   const lines: Polynomial[] = [];
   let left = dividend;
   const rounds = quotient.map((term, at) => {

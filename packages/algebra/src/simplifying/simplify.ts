@@ -16,6 +16,7 @@ function run(
     positiveVariables: options.positiveVariables,
     radians: options.radians,
     brief: options.brief,
+    joinsRoots: options.joinsRoots,
     signs: new Signs(options.positiveVariables ?? false, options.given),
     simplify: (part) => applyRules(SIMPLIFYING, [part], setting)[0] ?? part,
   };

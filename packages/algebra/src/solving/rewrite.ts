@@ -6,18 +6,19 @@ import {
   type Statement,
   variable,
 } from '@algebra-photo-solver/notation';
+import type { Answer } from '../answers/answer';
 import { type Mention, remark, type Step, type StepRule } from '../steps/step';
 import { BALANCE } from './sentences/balance';
 import { CHECKING } from './sentences/checking';
 
-type Shown = Step['shown'];
+type Ending = { readonly answer: Answer };
 
 // A line that ends the working names no letter, so these are the same for every unknown.
-export const NO_SOLUTION: Shown = { answer: { kind: 'roots', unknown: '', roots: [] } };
-export const NO_REAL_SOLUTION: Shown = {
+export const NO_SOLUTION: Ending = { answer: { kind: 'roots', unknown: '', roots: [] } };
+export const NO_REAL_SOLUTION: Ending = {
   answer: { kind: 'roots', unknown: '', roots: [], isRealOnly: true },
 };
-export const ALL_REALS: Shown = {
+export const ALL_REALS: Ending = {
   answer: { kind: 'region', unknown: '', region: { points: [], at: [], between: [true] } },
 };
 

@@ -9,9 +9,10 @@ import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from './rules/a
 import { condenseLogarithms } from './rules/condense';
 import { clearDenominators, crossMultiply, crossMultiplyNumbers } from './rules/denominators';
 import { isolateBlock } from './rules/isolate';
+import { equateLetterPowers } from './rules/letterBase';
 import { bringPowerDown, changeBase, removeLogarithm } from './rules/logarithm';
 import { factorLeft, standardForm, zeroOnTheRight, zeroProduct } from './rules/polynomial';
-import { takeRoot } from './rules/powers';
+import { takeEveryRoot, takeRoot } from './rules/powers';
 import {
   completeTheSquare,
   explainNoFactors,
@@ -42,6 +43,7 @@ function askedMethod(line: Line): Rewrite | null {
   if (method === 'factoring') {
     return (
       zeroProduct(line) ??
+      (isZero(line.right) ? takeRoot(line) : null) ??
       standardForm(line) ??
       factorLeft(line) ??
       explainNoFactors(line, quadraticFormula(line))
@@ -80,6 +82,7 @@ const TACTICS: readonly Tactic[] = [
   changeBase,
   bringPowerDown,
   removeLogarithm,
+  equateLetterPowers,
   equatePowers,
   condenseLogarithms,
   // The unknown in one block: get that alone, then undo it.
@@ -95,6 +98,7 @@ const TACTICS: readonly Tactic[] = [
   perfectSquareOnTheLeft,
   standardForm,
   factorOrUseFormula,
+  takeEveryRoot,
   substitutionForExponents,
   exponentsToRoots,
   crossMultiply,

@@ -2,8 +2,9 @@ import { compound, parse, print, splitProse } from '@algebra-photo-solver/notati
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sameSolutions } from '../../src/check';
-import { ALL_REALS, MAY_ADD_ROOTS, toSteps } from '../../src/solving/moves';
-import { solveStatement } from '../../src/workStatement';
+import { ALL_REALS } from '../../src/solving/rewrite';
+import { printStep } from '../../src/steps/printStep';
+import { workTask } from '../../src/toolkit';
 import { STATEMENTS, SYSTEMS } from './arbitraries';
 import { linesOf, read, solved } from './support';
 
@@ -11,25 +12,28 @@ const RUNS = { seed: 4, numRuns: 25 };
 const METHODS = ['by factoring', 'use the quadratic formula', 'by completing the square'];
 
 const asStatement = (line) =>
-  typeof line === 'string' ? parse(line === ALL_REALS ? 'x = x' : 'x = x + 1').tree : line;
+  'answer' in line ? parse(line === ALL_REALS ? 'x = x' : 'x = x + 1').tree : line;
 
 /** Judged by the checker, which shares no rule with the steps. */
 function expectSoundSteps(problem, note = '') {
   const [tree, task] = read(problem, note);
-  const { moves } = solveStatement(tree, task);
-  const steps = toSteps(moves);
-  let hasWarned = false;
-  moves.forEach(({ line, effect }, at) => {
-    hasWarned ||= steps[at].explanation.includes(MAY_ADD_ROOTS);
-    if (effect === 'aside') return;
-    // After the warning a line may gain solutions, but it must still hold every true one.
-    const expected = hasWarned ? compound('or', [tree, asStatement(line)]) : tree;
-    expect(sameSolutions(expected, asStatement(line), task), `${problem} at ${steps[at].math}`).toBe('right');
-  });
+  let hasWidened = false;
+  const expectSound = (step) => {
+    step.substeps?.forEach(expectSound);
+    hasWidened ||= step.effect === 'widens';
+    if (step.effect === 'aside') return;
+    // From then on a line may gain solutions, but it must still hold every true one.
+    const line = asStatement(step.shown);
+    const expected = hasWidened ? compound('or', [tree, line]) : tree;
+    expect(sameSolutions(expected, line, task), `${problem} at ${printStep(step).math}`).toBe('right');
+  };
+  const { steps } = workTask(tree, task);
+  steps.forEach(expectSound);
+  expect(JSON.stringify(steps.map(printStep)).includes('may add false solutions')).toBe(hasWidened);
 }
 
 describe.each(Object.entries(STATEMENTS))('%s', (_, problems) => {
-  it('keeps the solutions at each step, unless it says that it may add some', () => {
+  it('keeps the solutions at each step and smaller step, unless it says that it may add some', () => {
     fc.assert(
       fc.property(problems, (problem) => expectSoundSteps(problem)),
       RUNS,

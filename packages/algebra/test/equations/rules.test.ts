@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { contextFor, Line } from '../../src/solving/line';
-import { lineText } from '../../src/solving/moves';
+import { printStep } from '../../src/steps/printStep';
 import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from '../../src/solving/rules/absolute';
 import { condenseLogarithms } from '../../src/solving/rules/condense';
 import { clearDenominators, clearNumberFractions, crossMultiply } from '../../src/solving/rules/denominators';
@@ -131,7 +131,7 @@ const TABLES = [
 describe.each(TABLES.map(([rule, rows]) => [rule.name, rule, rows]))('%s', (_, rule, rows) => {
   it.each(Object.entries(rows))('%s becomes %s', (text, expected) => {
     const [tree, task] = read(text);
-    const moves = rule(new Line(tree, contextFor(tree, 'x', task)))?.moves;
-    expect(moves ? lineText(moves.at(-1).line) : null).toBe(expected);
+    const steps = rule(new Line(tree, contextFor(tree, 'x', task)))?.steps;
+    expect(steps ? printStep(steps.at(-1)).math : null).toBe(expected);
   });
 });

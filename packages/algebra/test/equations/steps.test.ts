@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { MAY_ADD_ROOTS } from '../../src/solving/moves';
+import { CHECKING } from '../../src/solving/sentences/checking';
 import { linesOf, solved, wordsOf } from './support';
 
 it('solves 2x + 3 = 11 in three steps that use its numbers', () => {
@@ -36,9 +36,9 @@ it.each([
 it.each([
   ['x^2+x-1=0', 'by factoring', 'factoring cannot solve this'],
   ['a^2+a-1=0', '', 'with A = 1, B = 1 and C = -1'],
-  ['x/(x-3)=3/(x-3)', '', 'x = 3 makes the denominator x - 3 zero'],
+  ['x/(x-3)=3/(x-3)', '', 'no value at x = 3, because no number can be divided by zero'],
   ['sqrt(x+2)=x', '', 'The left side is 1 but the right side is -1'],
-  ['log(x)+log(x-3)=1', '', 'x = -2 needs the logarithm of a negative number'],
+  ['log(x)+log(x-3)=1', '', 'no value at x = -2, because only positive numbers have logarithms'],
   ['ax=b', 'solve for x', 'Divide both sides by a, which must not be 0'],
   ['2a+1=5', '', 'to get the variable a alone'],
   ['1/a+1/b=c', 'solve for a', 'Changing every sign'],
@@ -58,8 +58,8 @@ it('names the excluded values before clearing denominators', () => {
 });
 
 it('warns of false solutions once, and only where there may be some', () => {
-  expect(wordsOf('sqrt(x)+sqrt(2x+1)=5').split(MAY_ADD_ROOTS)).toHaveLength(2);
-  expect(wordsOf('sqrt(x+1)=3')).not.toContain(MAY_ADD_ROOTS);
+  expect(wordsOf('sqrt(x)+sqrt(2x+1)=5').split(CHECKING.mayAddRoots.says)).toHaveLength(2);
+  expect(wordsOf('sqrt(x+1)=3')).not.toContain(CHECKING.mayAddRoots.says);
 });
 
 it('goes on with the other cases beside one that is always true', () => {

@@ -5,6 +5,7 @@ import { fromPolynomial, toPolynomial } from '../../src/core/convert';
 import { Decline } from '../../src/core/decline';
 import { simplified, simplifySteps } from '../../src/simplifying/simplify';
 import { workExpression } from '../../src/topics/expressions/workExpression';
+import { printStep } from '../../src/steps/printStep';
 import { NO_TASK } from '../../src/task';
 import { expressions, polynomialFactors } from './arbitraries';
 import { tree, valueAt } from './support';
@@ -16,7 +17,6 @@ const POINTS = [
   { x: -7.77, y: -1.21 },
   { x: 11.3, y: 9.7 },
 ];
-const REMARKS = / ≈.*|, (?![^()]*\))[^,]* ≠.*/;
 
 function expectValueKept(text, goal) {
   const problem = tree(text);
@@ -28,15 +28,16 @@ function expectValueKept(text, goal) {
     fc.pre(!(error instanceof Decline));
     throw error;
   }
-  if (['Undefined', 'Not a real number'].includes(worked.finalAnswer)) {
+  if (worked.answer.kind === 'word' && worked.answer.word !== 'prime') {
     expect(real).toEqual([]);
     return;
   }
   expect(worked.steps).not.toEqual([]);
-  for (const { math, explanation } of worked.steps) {
+  for (const step of worked.steps) {
+    const { math, explanation } = printStep(step);
     expect(explanation).toMatch(/^[A-Z][^{}[\]]*\.$/);
     expect(splitProse(explanation)).not.toEqual([]);
-    const line = tree(math.replace(REMARKS, ''));
+    const line = tree(print(step.shown.answer?.value.exact ?? step.shown));
     for (const point of real) {
       const wanted = valueAt(problem, point);
       expect(Math.abs(valueAt(line, point) - wanted), math).toBeLessThan(1e-6 * (1 + Math.abs(wanted)));

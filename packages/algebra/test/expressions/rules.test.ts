@@ -24,6 +24,16 @@ function linesBy(name, text) {
 /** For each rule: rows of an input and the lines that it gives, joined by arrows. A lone input is left alone. */
 const TABLES = {
   readMixedNumber: ['2 1/3 → 7/3', '7/3'],
+  readRecurring: ['0.4777... → 43/90', '0.47'],
+  evaluateFactorial: ['5! → 120', '0! → 1', 'n!'],
+  chooseAsFactorials: ['C(5,2) → 5!/(2! × 3!)', 'P(5,2) → 5!/3!'],
+  cancelFactorials: ['10!/8! → 10 × 9', '(n+1)!/n! → n + 1', '40!/3!'],
+  evaluateInverse: ['asin(-1/2) → -30°', 'atan(1) → 45°', 'atan(2)'],
+  gatherDegrees: ['180°-70° → (180 - 70)°', '2*35° → (2 × 35)°', '30°+x'],
+  completeCubes: [
+    '1/(cbrt(2)+1) → (root(3, 4) - root(3, 2) + 1)/((root(3, 2) + 1)(root(3, 4) - root(3, 2) + 1)) → (root(3, 4) - root(3, 2) + 1)/3',
+    '1/(√2+1)',
+  ],
   readPercent: ['15% → 0.15', '(1/2)% → (1/2)/100', '33 1/3%'],
   divideNumbers: ['20/4 → 5', '6/0.03 → 600/3 → 200', '1/0.3 → 10/3', '7÷2 → 7/2', '7/2', 'x/2'],
   matchNumberStyles: ['1/4+0.3 → 0.25 + 0.3', '1/3+0.5 → 1/3 + 1/2', '1/3+2'],

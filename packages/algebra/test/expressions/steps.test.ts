@@ -18,10 +18,10 @@ describe('the order of the working', () => {
   ])('%s', (text, lines) => expect(linesFor(text)).toEqual(lines));
 
   it('works on both sides of a relation at once, a line for each rule', () => {
-    const passes = simplifySides([tree('2(x+1)'), tree('3(x-2)+x')], { brief: true });
-    expect(passes.map(({ rule, sides }) => [rule, ...sides.map(print)])).toEqual([
-      ['distribute', '2x + 2', '3x - 6 + x'],
-      ['combineLikeTerms', '2x + 2', '4x - 6'],
+    const steps = simplifySides(tree('2(x+1)=3(x-2)+x'), { brief: true });
+    expect(steps.map(({ rule, shown }) => [rule.id, print(shown)])).toEqual([
+      ['simplify.distribute', '2x + 2 = 3x - 6 + x'],
+      ['simplify.combineLikeTerms', '2x + 2 = 4x - 6'],
     ]);
   });
 });
@@ -41,15 +41,14 @@ describe('factoring', () => {
     ['x^2+x+1', []],
     ['(x+1)(x+2)', []],
   ])('%s', (text, lines) => {
-    expect(factorSteps(tree(text)).map(({ expression }) => print(expression))).toEqual(lines);
+    expect(factorSteps(tree(text)).map(({ shown }) => print(shown))).toEqual(lines);
   });
 });
 
 it('shows long division as the quotient so far plus what is left', () => {
-  expect(stepsOf('(x^2+2x+18)/(x+5)', 'divide').map(({ math }) => math)).toEqual([
+  expect(stepsOf('(x^2+2x+18)/(x+5)', 'divide')[0].substeps.map(({ math }) => math)).toEqual([
     'x + (-3x + 18)/(x + 5)',
     'x - 3 + 33/(x + 5)',
-    'x - 3 + 33/(x + 5), x ≠ -5',
   ]);
 });
 
@@ -60,7 +59,7 @@ describe('an explanation names the numbers and the reason', () => {
     ['x^2+13x+42', 'multiply to 42 and add to 13: they are 6 and 7'],
     ['3x^3+3x', 'x^2 + 1 cannot be factored further'],
     ['sqrt(49x^2)', 'absolute value bars are needed'],
-    ['sqrt(72x^3)', 'only where x is not negative'],
+    ['sqrt(72x^3)', 'x is not negative here'],
     ['Use complex numbers: (1+i)(2+i)', 'using i^2 = -1'],
     ['sin(17)', 'in degrees'],
     ['cos(pi/3)', 'in radians'],

@@ -9,7 +9,7 @@ export function tree(text, imaginary = false) {
 
 /** The lines of working for an expression, as text. */
 export function linesFor(text, options = {}) {
-  return simplifySteps(tree(text, options.complex), options).map(({ expression }) => print(expression));
+  return simplifySteps(tree(text, options.complex), options).map(({ shown }) => print(shown));
 }
 
 function realPower(base, exponent) {

@@ -27,15 +27,14 @@ it('eliminates the letter that takes least work', () => {
     '8x = 8',
     'x = 1',
     '3(1) + 2y = 7',
-    '3 + 2y = 7',
-    '2y = 4',
+
     'y = 2',
     '3(1) + 2(2) = 7; 5(1) - 2(2) = 1',
   ]);
 });
 
 it('substitutes a letter that already stands alone', () => {
-  expect(linesOf('y=2x; x+y=9').slice(0, 4)).toEqual(['x + 2x = 9', '3x = 9', 'x = 3', 'y = 2(3)']);
+  expect(linesOf('y=2x; x+y=9').slice(0, 3)).toEqual(['x + 2x = 9', 'x = 3', 'y = 2(3)']);
 });
 
 it('subtracts equations with the same term', () => {

@@ -51,7 +51,7 @@ import {
   rootOfFraction,
   simplifyRoot,
 } from '../rules/radicals';
-import { multiplyByConjugate, rationalizeMonomial } from '../rules/rationalizing';
+import { completeCubes, multiplyByConjugate, rationalizeMonomial } from '../rules/rationalizing';
 import { readRecurring } from '../rules/recurring';
 import { combineScientific, toStandardNotation } from '../rules/scientific';
 import {
@@ -62,7 +62,7 @@ import {
   removeBrackets,
   standardForm,
 } from '../rules/sums';
-import { evaluateTrigonometry } from '../rules/trigonometry';
+import { evaluateInverse, evaluateTrigonometry, gatherDegrees } from '../rules/trigonometry';
 import type { Stage } from './run';
 
 /** Before the order of operations starts: ways of writing a number, and shortcuts that spare large numbers. */
@@ -92,6 +92,8 @@ const WORKING: Stage = {
     evaluateFactorial,
     evaluateLog,
     evaluateTrigonometry,
+    evaluateInverse,
+    gatherDegrees,
     imaginaryRoot,
     perfectRoot,
     trivialPower,
@@ -146,6 +148,7 @@ const FINISHING: Stage = {
     expandAtLast,
     rationalizeMonomial,
     multiplyByConjugate,
+    completeCubes,
     signIntoNumerator,
     realPartFirst,
     standardForm,

@@ -10,6 +10,8 @@ export interface SimplifyOptions {
   readonly radians?: boolean;
   /** What is known of the letters, such as x < 0. */
   readonly given?: Statement | null;
+  /** Joins roots of different indexes even where they share no factor, for an exercise that is only that. */
+  readonly joinsRoots?: boolean;
   /** One line for each rule, for where simplifying is only a part of the work, as in an equation. */
   readonly brief?: boolean;
 }

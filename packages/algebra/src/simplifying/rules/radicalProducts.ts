@@ -164,25 +164,26 @@ export const divideRadicals: Rule = ({ node }) => {
   return null;
 };
 
-/** √2 × root(3, 2) → root(6, 2^3 × 2^2), for numbers with a common factor. */
-export const multiplyUnlikeRadicals: Rule = ({ node }) => {
-  if (node.kind !== 'product') return null;
-  const term = termOf(node);
-  const roots = term.above.filter(isRoot).filter(({ radicand }) => isNumeral(radicand));
-  const first = roots.find((a) => roots.some((b) => a !== b && sharesFactor(a.radicand, b.radicand)));
-  if (!first) return null;
-  const joined = roots.filter((other) => sharesFactor(first.radicand, other.radicand));
-  const index = Number(joined.map((factor) => BigInt(indexOf(factor) ?? 2)).reduce(lcm));
-  const radicand = product(
-    joined.map((factor) => raised(factor.radicand, index / (indexOf(factor) ?? 2))),
-    true,
-  );
-  const others = term.above.filter((factor) => !joined.some((other) => other === factor));
-  return [
-    move(
-      'commonIndex',
-      fromTerm({ ...term, above: [...others, rootOf(radicand, index)] }, hasDecimal(node)),
-      `${index}`,
-    ),
-  ];
+/**
+ * √2 × root(3, 2) → root(6, 2^3 × 2^2), and likewise for a quotient. Roots are joined only if they share a factor,
+ * and nothing that could be negative goes from an odd root under an even one.
+ */
+export const multiplyUnlikeRadicals: Rule = ({ node }, { signs, joinsRoots }) => {
+  if (node.kind !== 'product' && node.kind !== 'fraction') return null;
+  const { negative, above, below } = partsOf(node);
+  const roots = [...above, ...below].filter(isRoot);
+  const fit = (a: ExpressionOf<'root'>, b: ExpressionOf<'root'>): boolean =>
+    indexOf(a) !== indexOf(b) && (joinsRoots || sharesFactor(a.radicand, b.radicand));
+  const first = roots.find((a) => roots.some((b) => fit(a, b)));
+  const second = first && roots.find((other) => fit(first, other));
+  if (!first || !second || !above.includes(first)) return null;
+  const index = Number(lcm(BigInt(indexOf(first) ?? 2), BigInt(indexOf(second) ?? 2)));
+  if (index % 2 === 0 && ![first, second].every((factor) => signs.isNonNegative(factor))) return null;
+  const [one, other] = [first, second].map((factor) =>
+    raised(factor.radicand, index / (indexOf(factor) ?? 2)),
+  ) as [Expression, Expression];
+  const joined = rootOf(above.includes(second) ? product([one, other], true) : fraction(one, other), index);
+  const rest = (factors: readonly Expression[]): Expression[] =>
+    factors.flatMap((factor) => (factor === first ? joined : factor === second ? [] : factor));
+  return [move('commonIndex', fromParts({ negative, above: rest(above), below: rest(below) }), index)];
 };

@@ -1,4 +1,13 @@
-import { type Expression, type ExpressionOf, fraction, product, sum } from '@algebra-photo-solver/notation';
+import {
+  childrenOf,
+  type Expression,
+  type ExpressionOf,
+  fraction,
+  negate,
+  product,
+  sum,
+} from '@algebra-photo-solver/notation';
+import { raised } from '../../core/convert';
 import { rootOf } from '../../core/roots';
 import { baseOf, factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
 import { hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../../core/term';
@@ -69,4 +78,16 @@ export const multiplyByConjugate: Rule = ({ node }, setting) => {
     factorsOf(node.denominator).find((factor) => factor.kind === 'sum' && hasSurd(factor));
   const conjugate = bracket && conjugateOf(termsOf(bracket));
   return conjugate ? multiplyThrough('conjugate', node, conjugate, setting) : null;
+};
+
+/** 1/(root(3, 2) + 1) is cleared by (A + B)(A^2 - AB + B^2) = A^3 + B^3. */
+export const completeCubes: Rule = ({ node }, setting) => {
+  const bracket = node.kind === 'fraction' && factorsOf(node.denominator).find(({ kind }) => kind === 'sum');
+  const [a, b, third] = bracket ? termsOf(bracket) : [];
+  if (node.kind !== 'fraction' || !a || !b || third) return null;
+  const surds = [a, b].flatMap((term) => partsOf(term).above.filter(hasSurd));
+  if (surds.length === 0 || !surds.every((surd) => indexOf(surd) === 3 && !childrenOf(surd).some(hasSurd)))
+    return null;
+  const terms = [raised(a, 2), negate(product([a, b], true)), raised(b, 2)];
+  return multiplyThrough('completeCubes', node, sum(terms.map((term) => setting.simplify(term))), setting);
 };

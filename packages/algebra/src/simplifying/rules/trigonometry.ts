@@ -1,14 +1,23 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import {
   call,
+  childrenOf,
+  constant,
+  degrees,
   type Expression,
   fraction,
   type FunctionName,
+  mapChildren,
   negate,
   number,
   root,
+  sum,
 } from '@algebra-photo-solver/notation';
+import { approximationOf, signOf } from '../../core/constants';
+import { scaled } from '../../core/convert';
 import { FAULTS, NoValue } from '../../core/faults';
+import { numberValue } from '../../core/numbers';
+import { divisorOf, hasVariable, unsigned } from '../../core/shape';
 import { ONE, signed, termOf } from '../../core/term';
 import { move, type Rule } from '../engine/rule';
 
@@ -63,4 +72,39 @@ export const evaluateTrigonometry: Rule = ({ node }, { radians = false }) => {
   const size = (ratio === 'tan' ? TANGENTS : SINES)[reference];
   const negative = reference > 0 && (ratio === 'tan' ? turned % 180 > 90 : turned > 180);
   return size ? [move('specialAngle', signed(negative, size), angle.inRadians)] : null;
+};
+
+const INVERTED: Partial<Record<FunctionName, FunctionName>> = { asin: 'sin', acos: 'cos', atan: 'tan' };
+
+/** asin(1/2) → 30°, or π/6 in radians. */
+export const evaluateInverse: Rule = ({ node }, { radians = false }) => {
+  const ratio = node.kind === 'call' && INVERTED[node.name];
+  if (!ratio || hasVariable(node)) return null;
+  const measured = approximationOf(call(node.name, node.argument));
+  if (!measured) return null;
+  const size = Math.round(measured.value);
+  const isSpecial = Math.abs(size) % 90 in SINES && Math.abs(measured.value - size) < 1e-9;
+  if (!isSpecial || signOf(sum([call(ratio, number(size)), negate(node.argument)])) !== 0) return null;
+  const angle = radians
+    ? scaled(Rational.of(size, 180), [constant('pi')])
+    : signed(size < 0, degrees(number(Math.abs(size))));
+  return [move('inverseAngle', angle, radians)];
+};
+
+/** 180° - 2 × 35° → 180° - (2 × 35)°, and 180° - 70° → (180 - 70)° */
+export const gatherDegrees: Rule = ({ node }) => {
+  if (node.kind === 'degrees' && node.operand.kind === 'negate')
+    return [move('rearrange', negate(degrees(node.operand.operand)))];
+  if (node.kind !== 'sum' && node.kind !== 'product' && node.kind !== 'fraction' && node.kind !== 'divide')
+    return null;
+  const parts = childrenOf(node);
+  const angles = parts.filter((part) => unsigned(part).kind === 'degrees');
+  const scalesOne =
+    angles.length === 1 &&
+    angles[0] !== divisorOf(node) &&
+    parts.every((part) => part === angles[0] || numberValue(part));
+  if (!(node.kind === 'sum' ? angles.length === parts.length : scalesOne)) return null;
+  const bare = (part: Expression): Expression =>
+    part.kind === 'degrees' ? part.operand : part.kind === 'negate' ? mapChildren(part, bare) : part;
+  return [move('gatherDegrees', degrees(mapChildren(node, bare)))];
 };

@@ -160,6 +160,9 @@ export const ABOUT_NUMBERS = {
     {
       specialAngle:
         'Use the exact value from the unit circle, with the angle in {0?radians}{0!degrees}[: {1}].',
+      inverseAngle:
+        'Find the angle on the unit circle, in {0?radians}{0!degrees}, that has this value[: {1}].',
+      gatherDegrees: 'All the angles are in degrees, so work with their numbers.',
       reciprocalRatio: 'Write it with the sine and the cosine[: {0}].',
     },
   ),

@@ -138,6 +138,8 @@ export const ABOUT_POWERS = {
         'Under the root, multiply the top and the bottom by {0} to make the denominator a perfect {1}.',
       rationalize: 'To clear the root from the denominator, multiply the top and the bottom by {0}.',
       conjugate: 'To clear the denominator, multiply the top and the bottom by its conjugate, {0}.',
+      completeCubes:
+        'To make the denominator a sum or difference of cubes, multiply the top and the bottom by {0}.',
       clearDenominator: 'Multiply out the denominator[: {0}].',
     },
   ),

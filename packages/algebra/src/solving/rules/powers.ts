@@ -1,22 +1,28 @@
+import { Rational } from '@algebra-photo-solver/calculator';
 import {
   compound,
   constant,
   type Expression,
+  fraction,
   negate,
   number,
   plusMinus,
   product,
   type Relation,
   root,
+  sum,
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
+import { totalDegree } from '../../core/monomial';
+import { numberTree } from '../../core/numbers';
 import { rootName, rootOf } from '../../core/roots';
 import { hasImaginary, hasVariable, keyOf } from '../../core/shape';
+import { ONE } from '../../core/term';
 import { simplifySteps } from '../../simplifying/simplify';
 import { asides, opening, type Step, step } from '../../steps/step';
 import type { Line } from '../line';
-import { NO_REAL_SOLUTION, type Rewrite, rewrite } from '../rewrite';
+import { anyOf, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../rewrite';
 import { SOLVE } from '../sentences/equations';
 import { negateTerms } from '../terms';
 import { rationalOf, realSign, simplest, type Style } from '../values';
@@ -62,4 +68,31 @@ export function takeRoot(line: Line): Rewrite | null {
     step(SOLVE.takeBothRoots, equals(plusMinus(radical)), rootName(index)),
     opening(step(SOLVE.twoCases, cases, change), change ? rootSteps(radical, context) : []),
   );
+}
+
+const I = constant('i');
+const I_ROOT_THREE = product([I, root(number(3))]);
+const ROOTS_OF_ONE: Readonly<Record<number, readonly Expression[]>> = {
+  3: [
+    ONE,
+    ...[I_ROOT_THREE, negate(I_ROOT_THREE)].map((part) => fraction(sum([number(-1), part]), number(2))),
+  ],
+  4: [ONE, negate(ONE), I, negate(I)],
+};
+
+/** x^3 - 2 = 0 and x^4 + 1 = 0, which do not factor, over the complex numbers. */
+export function takeEveryRoot(line: Line): Rewrite | null {
+  const [lead, last, third] = (line.context.complex && line.polynomial()?.terms) || [];
+  const index = lead?.powers[line.unknown] ?? 0;
+  const turns = ROOTS_OF_ONE[index];
+  if (!lead || !last || third || !turns || totalDegree(lead.powers) > index || totalDegree(last.powers) > 0)
+    return null;
+  const value = last.coefficient.divide(lead.coefficient).negate();
+  // (1 + i)^4 is -4.
+  const one =
+    index === 4 && value.isNegative()
+      ? product([rootOf(numberTree(value.divide(Rational.of(-4))), 4), sum([ONE, I])])
+      : rootOf(numberTree(value), index);
+  const roots = turns.map((turn) => simplest(product([one, turn], true), line.context));
+  return rewrite(step(SOLVE.allRoots, anyOf(line.unknown, roots), rootName(index), value, { all: turns }));
 }

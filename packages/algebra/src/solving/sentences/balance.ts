@@ -2,8 +2,7 @@ import { rulebook, teaching } from '../../steps/step';
 
 /** The first mention of such a rule says whether the line is a chain. */
 const SIDES = '{0?all three parts}{0!both sides}';
-const REVERSING =
-  '{2? and reverse {0?both inequality signs}{0!the inequality sign}, because the number is negative}';
+const REVERSING = '{2? The number is negative, so reverse {0?both inequality signs}{0!the inequality sign}.}';
 
 export const BALANCE = rulebook('balance', {
   ...teaching(
@@ -16,7 +15,7 @@ export const BALANCE = rulebook('balance', {
       add: `Add {2} to ${SIDES}[ {3}].`,
       subtract: `Subtract {1} from ${SIDES}{2? and add {2}}[ {3}].`,
       onEachSide: `Write the same change on ${SIDES}.`,
-      workOut: 'Work out each side[. What was to go cancels: {0}].',
+      workOut: 'Work out each side[, using {0}].',
     },
   ),
   ...teaching(
@@ -26,9 +25,9 @@ export const BALANCE = rulebook('balance', {
       sheet: 'linear-equations',
     },
     {
-      multiply: `Multiply ${SIDES} by {1}${REVERSING}[ {3}].`,
-      reciprocal: `Multiply ${SIDES} by {1}[, the reciprocal of {4},]${REVERSING}[ {3}].`,
-      divide: `Divide ${SIDES} by {1}${REVERSING}[ {3}].`,
+      multiply: `Multiply ${SIDES} by {1}[ {3}].${REVERSING}`,
+      reciprocal: `Multiply ${SIDES} by {1}[, the reciprocal of {4},][ {3}].${REVERSING}`,
+      divide: `Divide ${SIDES} by {1}[ {3}].${REVERSING}`,
       divideByLetters: `Divide ${SIDES} by {1}, which must not be 0.`,
       changeSigns: 'Changing every sign above and below the bar keeps the value.',
     },

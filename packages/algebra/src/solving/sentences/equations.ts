@@ -32,13 +32,20 @@ export const SOLVE = rulebook('solve', {
   ),
   ...teaching(
     {
+      why: 'Among the complex numbers, a number has three cube roots and four fourth roots, evenly spaced around a circle.',
+      example: 'i^4 = 1',
+    },
+    { allRoots: 'Multiply one {0} of {1} by each {0} of 1: {2}.' },
+  ),
+  ...teaching(
+    {
       why: 'The quadratic formula solves any quadratic from its three coefficients. The sign of the part under the root, the discriminant, tells how many real solutions there are.',
       example: 'x = (-b ± √(b^2 - 4ac))/(2a)',
       sheet: 'quadratics',
     },
     {
       quadraticFormula: 'Use the quadratic formula, {0}, with {1}.',
-      coefficients: 'Read the coefficients, each with its sign.',
+
       discriminant: 'Simplify. Under the root, the discriminant is {0}.',
       partOfFormula: 'Work out {0}.',
       negativeDiscriminant: 'The discriminant is negative, and no real number has a negative square.',
@@ -99,7 +106,9 @@ export const SOLVE = rulebook('solve', {
       sameBase: 'Write both sides as powers of {0}[, using {1}].',
       joinPowers:
         'With the same base, {0?add the exponents to multiply powers}{0?{1? and }}{1?subtract the exponents to divide powers}.',
-      equalExponents: 'The bases are the same, so the exponents must be equal.',
+      equalExponents:
+        'The bases are the same, so the exponents must be equal{0? for this to hold whatever {0} is}.',
+      onePower: 'Write each side as one power of {0}, by the exponent rules.',
       positivePower: 'A power of a positive number is always positive, so {0} cannot equal {1}.',
     },
   ),

@@ -9,14 +9,19 @@ import { baseOf, contains, hasVariable, unsigned } from '../../core/shape';
 import { partsOf, signed } from '../../core/term';
 import { tryingPairs } from '../../factoring/pairs';
 import { FACTORING } from '../../factoring/rulebook';
-import { type Mention, opening, type Remark, remark, type Step, step } from '../../steps/step';
-import type { Task } from '../../task';
-import { callsForDecimal } from './conversions';
+import { type Mention, opening, type Remark, remark, type Step, step, type StepRule } from '../../steps/step';
+import type { Goal, Task } from '../../task';
+import { callsForDecimal, roundedScientific } from './conversions';
 import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
 import { EXPRESSIONS } from './rulebook';
 import { Working } from './working';
 
 const PERCENT_PLACES = 2;
+const SCIENTIFIC_FIGURES = 4;
+const ROUNDING_RULES: Partial<Record<Goal, StepRule>> = {
+  'to-percent': EXPRESSIONS.toRoundedPercent,
+  'to-scientific': EXPRESSIONS.toRoundedScientific,
+};
 
 function whySimplest(expression: Expression): Step {
   const isFraction = unsigned(expression).kind === 'fraction';
@@ -80,6 +85,7 @@ function hasDegrees(expression: Expression, { radians }: Task): boolean {
 function endlessDecimal(current: Expression, problem: Expression, { goal }: Task): Expression | null {
   const value = unsigned(current).kind === 'fraction' ? numberValue(current) : null;
   if (!value || value.toDecimalText() !== null) return null;
+  if (goal === 'to-scientific') return roundedScientific(value, SCIENTIFIC_FIGURES);
   if (goal === 'to-percent')
     return signed(
       value.isNegative(),
@@ -100,9 +106,7 @@ export function conclude(working: Working, problem: Expression, task: Task): Ans
     value: endless ? { exact: current, decimal: { tree: endless, isRounded: true } } : value,
   };
   if (endless)
-    working.note(
-      step(task.goal === 'to-percent' ? EXPRESSIONS.toRoundedPercent : EXPRESSIONS.neverEnds, { answer }),
-    );
+    working.note(step(ROUNDING_RULES[task.goal ?? 'to-decimal'] ?? EXPRESSIONS.neverEnds, { answer }));
   const hasAngle = value.decimal !== undefined && contains(current, isTrigonometric);
   if (value.decimal && (hasAngle || !working.hasStarted))
     working.note(step(EXPRESSIONS.irrational, { answer }, hasAngle, hasDegrees(current, task)));

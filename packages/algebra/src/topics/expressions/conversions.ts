@@ -11,7 +11,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { hasDecimal, HUNDRED, numberTree, numberValue, TEN } from '../../core/numbers';
-import { magnitudeOf } from '../../core/rounding';
+import { magnitudeOf, toPlaces } from '../../core/rounding';
 import { unsigned } from '../../core/shape';
 import { signed } from '../../core/term';
 import { simplifySteps } from '../../simplifying/simplify';
@@ -107,11 +107,12 @@ export function toPercent(tree: Expression): ExpressionStep[] {
   ];
 }
 
-/** 0.00045 → 4.5 × 10^(-4) */
+/** 0.00045 → 4.5 × 10^(-4); nothing where the decimal would never end. */
 export function toScientific(tree: Expression): ExpressionStep[] {
   const value = numberValue(tree);
-  if (!value || value.isZero() || value.toDecimalText() === null)
-    throw new Decline('unsupported', `${print(tree)} cannot be written exactly in scientific notation.`);
+  if (!value || value.isZero())
+    throw new Decline('unsupported', `${print(tree)} cannot be written in scientific notation.`);
+  if (value.toDecimalText() === null) return [];
   const exponent = magnitudeOf(value);
   const leading = numberTree(value.abs().divide(TEN.power(exponent)), true);
   const scaled = product([leading, power(number(10), numberTree(Rational.of(exponent)))], true);
@@ -120,4 +121,13 @@ export function toScientific(tree: Expression): ExpressionStep[] {
     ...toDecimal(tree),
     becomes(rule, signed(value.isNegative(), scaled), Math.abs(exponent), exponent < 0, exponent),
   ];
+}
+
+/** 7/3 as 2.333 × 10^0. */
+export function roundedScientific(value: Rational, figures: number): Expression {
+  const size = value.abs();
+  const halfUnit = TEN.power(magnitudeOf(size) + 1 - figures).multiply(Rational.HALF);
+  const exponent = magnitudeOf(size.add(halfUnit));
+  const leading = number(toPlaces(size.divide(TEN.power(exponent)), figures - 1));
+  return signed(value.isNegative(), product([leading, power(number(10), number(exponent))], true));
 }

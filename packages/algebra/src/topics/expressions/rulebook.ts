@@ -74,6 +74,8 @@ export const EXPRESSIONS = rulebook('expression', {
       sheet: 'exponents',
     },
     {
+      toRoundedScientific:
+        'Divide, and move the decimal point so that one digit stands before it. The digits never end, so they are rounded.',
       alreadyScientific: 'The number is already between 1 and 10, so the power of 10 is 0.',
       toScientific:
         'Move the decimal point {0} {0|place|places} to the {1?right}{1!left} to get a number between 1 and 10. The exponent {2} moves it back.',

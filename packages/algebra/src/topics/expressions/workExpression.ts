@@ -10,7 +10,7 @@ import { hasDecimal, numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { contains, hasSum, hasVariable, unsigned } from '../../core/shape';
 import { givenValues, substitute } from '../../core/substitute';
-import { partsOf } from '../../core/term';
+import { exponentValue, partsOf } from '../../core/term';
 import { FACTORING } from '../../factoring/rulebook';
 import { factorSteps, isFactorable } from '../../factoring/steps';
 import { primeFactorization } from '../../factoring/wholeNumbers';
@@ -49,7 +49,16 @@ const DIVIDING = { title: 'Dividing polynomials' };
 /** Gives the result in the kind of numbers that the problem was written in. */
 const simplify: Work = (working, task) => {
   const problem = working.current;
-  working.simplify(task);
+  if (task.goal === 'expand' && hasVariable(problem) && working.add(expandLogarithm(problem))) return {};
+  const { above, below } = partsOf(problem);
+  const isOfRoots = [...above, ...below].every(({ kind }) => kind === 'root');
+  working.simplify({ ...task, joinsRoots: isOfRoots });
+  if (
+    isOfRoots &&
+    !contains(problem, (node) => exponentValue(node)?.isInteger() === false) &&
+    working.add(asRadicals(working.current))
+  )
+    working.simplify(task);
   working.add(asRealPlusImaginary(working.current));
   if (
     callsForDecimal(problem) &&

@@ -8,6 +8,7 @@ import {
 import type { Answer, Worked } from '../../answers/answer';
 import { valueOf } from '../../answers/values';
 import { Decline } from '../../core/decline';
+import { isEquation, statementsOf } from '../../core/shape';
 import { familyOf } from '../../solving/family';
 import { type Context, Line } from '../../solving/line';
 import { intervalNotation, isScattered, type Region } from '../../solving/region';
@@ -18,6 +19,7 @@ import { INEQUALITIES } from './rulebook';
 import { solveInequality } from './solver';
 
 function titleOf(statement: Statement, context: Context): string {
+  if (statementsOf(statement).every(isEquation)) return 'Equations';
   if (nodesOf(statement).some(insideBars)) return 'Absolute value inequality';
   if (statement.kind !== 'relation' || statement.signs.length > 1) return 'Compound inequality';
   return `${familyOf(new Line(statement, context))} inequality`;
@@ -59,7 +61,11 @@ function rearranged(statement: Statement, context: Context): Worked {
 export function workInequality(statement: Statement, context: Context): Worked {
   if (variablesOf(statement).length > 1) return rearranged(statement, context);
   const { steps, region } = solveInequality(statement, context);
-  const answer: Answer = { kind: 'region', unknown: context.unknown, region };
+  const { unknown } = context;
+  const areRoots = isScattered(region) && statementsOf(statement).every(isEquation);
+  const answer: Answer = areRoots
+    ? { kind: 'roots', unknown, roots: region.points.map((point) => valueOf(point)) }
+    : { kind: 'region', unknown, region };
   const shown = isScattered(region) || steps.length === 0 ? steps : [...steps, intervalStep(region)];
   return { title: titleOf(statement, context), steps: shown, answer };
 }

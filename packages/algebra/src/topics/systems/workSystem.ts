@@ -1,6 +1,6 @@
 import { compound, type Expression, type Relation, variablesOf } from '@algebra-photo-solver/notation';
 import type { Method } from '@algebra-photo-solver/questions';
-import type { Value, Worked } from '../../answers/answer';
+import type { Answer, Value, Worked } from '../../answers/answer';
 import { valueOf, wordAnswer } from '../../answers/values';
 import { Decline } from '../../core/decline';
 import { tooLarge } from '../../core/limits';
@@ -116,10 +116,20 @@ export function workSystem(equations: readonly Relation[], context: Context): Wo
       equations.length === 2,
     ),
   );
+  if (points.length === 0) {
+    const last = noSolution(equations, steps);
+    const answer: Answer = {
+      kind: 'points',
+      letters,
+      points: [],
+      isRealOnly: last.shown === NO_REAL_SOLUTION,
+    };
+    return { title, steps: [...steps, last], answer };
+  }
   const write = (exact: Expression): Value => (points.length > 1 ? { exact } : valueOf(exact));
   return {
     title,
-    steps: [...steps, ...(points.length > 0 ? checks : [noSolution(equations, steps)])],
+    steps: [...steps, ...checks],
     answer: {
       kind: 'points',
       letters,
