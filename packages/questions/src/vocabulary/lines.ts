@@ -14,9 +14,14 @@ const OR = '(?:, or|,|or)';
 /** Points, lines and circles in the coordinate plane. */
 export const LINES = {
   line: noun(
-    '(?:straight )?lines?(?: {letter}(?! [,.] {point})| {call}| {number}(?= \\.))?',
+    '(?:straight )?lines?(?: {number}(?= \\.))?',
     '(?:line )?segments?|join(?:s|ing)?(?= of| the| {point})|connecting|end ?points?|between(?= (?:the|each|{spelled}|{point}))',
     `from(?= (?:the )?(?:point )?{point})|${SLOPE} formula|point ${SLOPE} formula|(?:distance|${MIDPOINT}|section) formula`,
+  ),
+  triple: noun('ordered triples?'),
+  /** Its points come later, under a heading. */
+  throughGiven: noun(
+    '(?:contain(?:s|ing)?|pass(?:es|ing)? through)(?= (?:the |a |each )(?:given |following |pairs? |{spelled} )+)',
   ),
   plane: noun(
     '(?:on |in )?(?:the |a )?(?:same )?(?:(?:rectangular|cartesian|coordinate|xy|{expression}) (?:coordinate )?(?:plane|system|grid)|set of axes|axes|grid)',
@@ -24,6 +29,7 @@ export const LINES = {
   ),
   /** A point or a number belongs to a graph or an equation. */
   liesOn: noun(
+    '(?:is|are) (?:an? )?solutions?(?<=given (?:[a-z]+ ){1,3}(?:is|are) (?:an? )?solutions?)',
     'l(?:ies?|ying) on|on(?= (?:the |a |this |its )?(?:straight )?(?:graph|line|curve|circle|parabola))|satisf(?:y|ies|ying)',
   ),
   /** Its value is the point, the number or the x = 3 that fits. */
@@ -58,20 +64,23 @@ export const LINES = {
   ),
   perpendicularBisector: property('(?:perpendicular|right) bisector'),
   tangentLine: fact('tangent(?: line)?(?= to| at)|touch(?:es|ing)?'),
+  consistency: task('consistent or inconsistent|classify the system'),
+  numeral: noun('(?<=^|quadrant )(?:ii|iii|iv)'),
   intersection: property('(?:points? of )?intersections?(?: points?)?', [], 'Intersection'),
   linesMeet: task('intersects?|meets?|cross(?:es)?(?! multipl)'),
   quadrant: property('quadrants?(?: or (?:on which )?axis)?(?: in which)?'),
   located: noun('located|lies?(?: in(?= \\.|$))?'),
   /** Its value is an ordinal, a digit, or a Roman numeral read as letters. */
-  inQuadrant: fact('in quadrant (?:{expression}|i)|in the {ordinal} quadrant'),
+  inQuadrant: fact('in quadrant (?:{expression}|i|ii|iii|iv)|in the {ordinal} quadrant'),
   distance: property(
     ['distance(?: between)?|how far apart', `length(?= of (?:${SEGMENT}|{expression}))`],
     ['number'],
   ),
   /** Two points, then the distance between them. */
   distanceIs: fact(`(?:distance (?:between|from)|length of) ${ENDS} (?:is|equals|be) {number}`),
+  alsoRounded: noun('(?:and )?(?:then )?find (?:the|a) decimal approximation'),
   units: noun('(?<={number} )units?(?= \\.|$| ,| and)'),
-  equidistant: fact('equidistant(?: from)?'),
+  equidistant: fact('{point} (?:is|be) equidistant from (?:the )?(?:points )?{point} and {point}'),
   collinear: fact('coll?inear|(?:lie )?on (?:the same|a) (?:straight )?line(?= \\.|$)'),
   midpoint: property(MIDPOINT, [], 'Midpoint'),
   /** The midpoint is the last of its values. */

@@ -73,6 +73,9 @@ export const QUADRATICS = {
   rootCount: fact(`${HAS}(?:exactly |only |just )?{count} (?:real )?${ROOTS}(?! of| at| is)`),
   realRoots: fact(`${HAS}real ${ROOTS}`, rootsAre('real')),
   noRoots: fact(`no (?:real )?${ROOTS}|(?:is|are|be) inconsistent`, rootsAre('imaginary|not real|non real')),
+  perfectSquare: fact(
+    'perfect square trinomial|(?<=(?:is|be|becomes|makes?) (?:{expression} )?a )perfect square|binomial squared',
+  ),
   uniqueSolution: fact('unique solution'),
   infinitelyMany: fact('(?:infinitely many|infinite(?: number of)?) solutions|coincident(?: lines)?'),
   /** "where k is a constant" */

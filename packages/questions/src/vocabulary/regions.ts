@@ -1,4 +1,4 @@
-import { noun, task, type Vocabulary } from './entry';
+import { fact, noun, task, type Vocabulary } from './entry';
 
 const INTEGER =
   '(?:possible )?(?:positive |negative )?(?:integers?|integral|whole numbers?|natural numbers?)(?: (?:values?|solutions?))?(?: (?:of|for) {letter})?';
@@ -11,7 +11,9 @@ export const REGIONS = {
   ),
   integerSolutions: task(
     `(?<=(?:all|the|which|what|list|find) )${INTEGER}(?= that| which| for which| satisf| such| so| of| to| in| if| when| \\.)`,
-    '(?:where |when |if |and )?{letter} is (?:an? )(?:positive |negative )?(?:integer|whole number|natural number)',
+  ),
+  isInteger: fact(
+    '(?:where |when |if |and )?{letters} (?:is an?|are) (?:positive |negative )?(?:integer|whole number|natural number)s?',
   ),
   leastInteger: task(`(?:least|smallest|lowest|minimum) ${INTEGER}`),
   greatestInteger: task(`(?:greatest|largest|biggest|highest|maximum) ${INTEGER}`),
