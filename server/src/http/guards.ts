@@ -74,6 +74,7 @@ export function atMostAtOnce(limit: number): Guard {
 /**
  * Lets a crowd in one request for each turn of the event loop, so that other routes are answered in between.
  * Node accepts only one connection a turn, so those that are waiting go first, in turns that cost next to nothing.
+ * Without it, the server benchmark's 200 large photos can keep a new connection waiting until it times out.
  */
 export function paced({ server }: FastifyInstance): Guard {
   const inTurn = pLimit(1);
