@@ -27,7 +27,7 @@ import {
 } from '../toolkit';
 import type { Givens } from '../topics/givens';
 import type { Exercise } from '../topics/topic';
-import { type Found, known, summary, type Values, isMet } from './maths';
+import { type Found, known, summary, isMet } from './maths';
 import { PLANE } from './rules';
 
 /** What "find k so that …" demands of its letters. */
@@ -112,11 +112,14 @@ export function requirementExercise(requirement: Requirement | null, givens: Giv
   if (!requirement) return null;
   const letters = variablesOf(compound('and', requirement.conditions));
   const asks = givens.alsoAsks('value', 'solveFor', 'unasked');
-  const asked = [...new Set(asks.flatMap(({ values }) => values.map((value) => print(value))))].sort();
+  const named = [...new Set(asks.flatMap(({ values }) => values.map((value) => print(value))))].sort();
+  // A heading may ask for "the value of x or y", whichever is missing.
+  const asked =
+    named.join() === 'x,y' && letters.length === 1 ? named.filter((name) => letters.includes(name)) : named;
   const limits = takeLimits(givens);
   const [letter, another] = letters;
   const isOther = (name: string): boolean => !letters.includes(name);
-  if (letter === undefined || (asked.length > 0 && asked.join() !== letters.join())) return null;
+  if (letter === undefined || (named.length > 0 && asked.join() !== letters.join())) return null;
   if (limits.flatMap(variablesOf).some(isOther)) return null;
   const [conditions, truths] = [
     [...requirement.conditions, ...limits],

@@ -14,7 +14,7 @@ const OR = '(?:, or|,|or)';
 /** Points, lines and circles in the coordinate plane. */
 export const LINES = {
   line: noun(
-    '(?:straight )?lines?(?: {number}(?= \\.))?',
+    '(?:straight )?lines?(?: {number}(?= \\.| and line))?',
     '(?:line )?segments?|join(?:s|ing)?(?= of| the| {point})|connecting|end ?points?|between(?= (?:the|each|{spelled}|{point}))',
     `from(?= (?:the )?(?:point )?{point})|${SLOPE} formula|point ${SLOPE} formula|(?:distance|${MIDPOINT}|section) formula`,
   ),
@@ -42,7 +42,9 @@ export const LINES = {
   verticalLine: fact(
     `vertical(?= line)|(?:is|be) vertical|(?:undefined|no) ${SLOPE}|(?:${SLOPE}|{letter}) (?:is )?undefined`,
   ),
-  horizontalLine: fact(`horizontal(?= line)|(?:is|be) horizontal|zero ${SLOPE}`),
+  horizontalLine: fact(
+    `horizontal(?= line)|(?:is|be) horizontal|zero ${SLOPE}|${SLOPE} (?:is|of|equals) zero`,
+  ),
   xIntercept: property('(?:[xt]|horizontal) intercepts?', ['number', 'point', 'list'], 'x-intercept'),
   yIntercept: property('(?:y|vertical) intercepts?', ['number', 'point'], 'y-intercept'),
   intercepts: property('intercepts?'),
@@ -78,9 +80,13 @@ export const LINES = {
   ),
   /** Two points, then the distance between them. */
   distanceIs: fact(`(?:distance (?:between|from)|length of) ${ENDS} (?:is|equals|be) {number}`),
+  giving: noun('(?:giving|leaving|writing) (?:your|the) (?:answers?|equation)'),
+  heading: noun('described|conditions|each set of information|for irrational answers'),
   alsoRounded: noun('(?:and )?(?:then )?find (?:the|a) decimal approximation'),
   units: noun('(?<={number} )units?(?= \\.|$| ,| and)'),
   equidistant: fact('{point} (?:is|be) equidistant from (?:the )?(?:points )?{point} and {point}'),
+  /** Its words say which axis. */
+  equidistantPoint: task('point on (?:the )?[xy] axis (?:(?:which|that) is )?equidistant from'),
   collinear: fact('coll?inear|(?:lie )?on (?:the same|a) (?:straight )?line(?= \\.|$)'),
   midpoint: property(MIDPOINT, [], 'Midpoint'),
   /** The midpoint is the last of its values. */

@@ -21,6 +21,8 @@ export const QUADRATICS = {
     ['point'],
     'Vertex',
   ),
+  /** Its words say which. */
+  vertexCoordinate: task('[xy] (?:coordinate|value) of (?:the |its )?(?:vertex|turning point)'),
   axisOfSymmetry: property('(?:axis|line) of symmetry', ['assignment'], 'Axis of symmetry'),
   opening: {
     role: 'task',
@@ -61,6 +63,8 @@ export const QUADRATICS = {
     `{letter} (?:and|,) {letter} (?:are|be) (?:the )?${ROOTS}`,
     `${HAS}${ROOTS} {letter} and {letter}`,
   ),
+  /** "If one root of … is 2": the number comes as a given. */
+  oneRoot: fact(`(?<=^|if |that |\\. ){spelled} (?:of the )?${ROOTS}(?= of| is)`),
   equalRoots: fact(
     `(?:{spelled} )?(?:real (?:and )?)?(?:equal|repeated|double|coincident) (?:real )?${ROOTS}`,
     rootsAre('(?:real and )?equal'),
@@ -80,7 +84,7 @@ export const QUADRATICS = {
   infinitelyMany: fact('(?:infinitely many|infinite(?: number of)?) solutions|coincident(?: lines)?'),
   /** "where k is a constant" */
   constant: noun(
-    '(?:where )?{letters} (?:is|are) (?:an? )?(?:real )?constants?(?: to be (?:found|determined))?|constant(?= {letter})',
+    '(?:where )?(?:{list} (?:, )?and )?(?:{letters}|{list}) (?:is|are) (?:an? )?(?:real )?constants?(?: to be (?:found|determined))?|constant(?= {letter})',
     '(?:range|set) of (?:possible )?values(?= of {letter}| for {letter})',
   ),
 } satisfies Vocabulary;

@@ -13,7 +13,7 @@ export const REGIONS = {
     `(?<=(?:all|the|which|what|list|find) )${INTEGER}(?= that| which| for which| satisf| such| so| of| to| in| if| when| \\.)`,
   ),
   isInteger: fact(
-    '(?:where |when |if |and )?{letters} (?:is an?|are) (?:positive |negative )?(?:integer|whole number|natural number)s?',
+    '(?:where |when |if |and )?(?:{list} (?:, )?and )?(?:{letters}|{list}) (?:is an?|are) (?:positive |negative )?(?:integer|whole number|natural number)s?',
   ),
   leastInteger: task(`(?:least|smallest|lowest|minimum) ${INTEGER}`),
   greatestInteger: task(`(?:greatest|largest|biggest|highest|maximum) ${INTEGER}`),

@@ -156,7 +156,7 @@ function takeContacts(givens: Givens, [h, k]: Pair): Pair[] {
 /** The one circle that all the givens describe. */
 export function readCircle(givens: Givens): Circle | null {
   givens.takeWhere(isName);
-  takeMentions(givens, 'centre', 'radius', 'equationOf');
+  takeMentions(givens, 'centre', 'radius');
   const [curve, another] = takeCurves(givens);
   if (curve) return another ? null : circleOf(curve);
   const points = takePoints(givens);

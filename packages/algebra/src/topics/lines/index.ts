@@ -1,12 +1,12 @@
 import { print } from '@algebra-photo-solver/notation';
-import type { Phrase } from '@algebra-photo-solver/questions';
-import { either, firstRead, isAbout, type Reader, type Readers } from '../../plane/readers';
+import { isTerm, type Phrase } from '@algebra-photo-solver/questions';
+import { either, firstRead, isAbout, type Reader, type Readers, topicOf } from '../../plane/readers';
 import { titled } from '../../plane/features';
 import { isName } from '../../plane/points';
 import { asksForLetters, requirementExercise } from '../../plane/requirement';
 import { PLANE } from '../../plane/rules';
 import type { Givens } from '../givens';
-import type { Exercise, Topic } from '../topic';
+import type { Exercise } from '../topic';
 import { readCircle } from './circle';
 import { centreExercise, circleEquationExercise, widthExercise } from './circleTasks';
 import { graphExercise } from './graph';
@@ -14,7 +14,15 @@ import { intersectionExercise } from './intersections';
 import { claim, interceptsAsked, lineEquation, lineSlope, position, solutionCount } from './lineTasks';
 import { membershipExercise } from './membership';
 import { REQUIREMENTS } from './missing';
-import { distance, midpoint, otherEnd, quadrants, section, sectionRatio } from './pointTasks';
+import {
+  distance,
+  equidistantPoint,
+  midpoint,
+  otherEnd,
+  quadrants,
+  section,
+  sectionRatio,
+} from './pointTasks';
 import { LINES } from './rules';
 
 function circleEquation(givens: Givens): Exercise | null {
@@ -64,6 +72,13 @@ function named(givens: Givens, ask: Phrase): Exercise | null {
   if (!name || !isName(name)) return null;
   const other = givens.question.asks.find(({ term }) => term !== 'value');
   if (!other) return print(name).length === 2 ? distance(givens) : otherEnd(givens);
+  if (
+    givens.question.asks.length > 2 ||
+    print(name).length > 1 ||
+    !isTerm(other.term, 'midpoint', 'section', 'intersection', 'linesMeet', 'crossesAxis', 'centre')
+  )
+    return null;
+  givens.taken.add(ask);
   givens.taken.add(other);
   return READERS[other.term]?.(givens, other) ?? null;
 }
@@ -117,22 +132,10 @@ const READERS: Readers = {
   diameter: ofCircle,
   graph,
   value: either(missingLetters, named),
+  equidistantPoint,
   solveFor: missingLetters,
   unasked: either(unnamed, missingLetters, graph),
 };
 
 /** Points, lines and circles in the coordinate plane. */
-export const lines: Topic = {
-  rules: { ...PLANE, ...LINES },
-  take(ask, givens) {
-    const exercise = READERS[ask.term]?.(givens, ask) ?? null;
-    // The figure comes with any of these, and a name only says which point is meant.
-    for (const other of exercise ? givens.question.asks : [])
-      if (
-        other.term === 'graph' ||
-        (other.term === 'value' && other.values.every((value) => isName(value) && print(value).length === 1))
-      )
-        givens.taken.add(other);
-    return exercise;
-  },
-};
+export const lines = topicOf({ ...PLANE, ...LINES }, READERS);

@@ -95,7 +95,7 @@ export function readMembership(givens: Givens, unknowns: readonly string[] = [])
     ['isRoot', 'through', 'solutions', 'zeros'],
     ({ values }) => values.length > 0,
   );
-  const isNamed = takeMentions(givens, 'solutions', 'zeros') || givens.has('liesOn');
+  const isNamed = takeMentions(givens, 'solutions', 'zeros') || givens.has('liesOn', 'oneRoot');
   const isAsked = givens.question.asks.some(({ term }) => term === 'solutions');
   if (stated.length === 0 && !isNamed && !isAsked) return null;
   givens.takeWhere(isName);

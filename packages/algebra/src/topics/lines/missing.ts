@@ -1,14 +1,33 @@
-import { isExpression, point, print, type Statement } from '@algebra-photo-solver/notation';
-import { formula, type Values } from '../../plane/maths';
-import { numbered, pairsIn, takePoints, takeStated } from '../../plane/points';
+import {
+  type Expression,
+  isExpression,
+  point,
+  print,
+  type Relation,
+  type Statement,
+  variable,
+} from '@algebra-photo-solver/notation';
+import type { Axis } from '../../plane/intercepts';
+import { formula, isNil, maths, summary, type Values, ZERO } from '../../plane/maths';
+import {
+  arePoints,
+  numbered,
+  type Pair,
+  pairsIn,
+  pointsAnswer,
+  takePoints,
+  takeStated,
+} from '../../plane/points';
 import type { Requirement } from '../../plane/requirement';
+import { PLANE } from '../../plane/rules';
 import { aside, type Mention, type StepRule } from '../../steps/step';
-import { realSign } from '../../toolkit';
+import { realSign, solveEquation } from '../../toolkit';
 import type { Givens } from '../givens';
+import type { Exercise } from '../topic';
 import { membershipRequirement } from './membership';
 import { readTwoLines, takeSlope } from './readLine';
 import { LINES } from './rules';
-import { squaredDistance } from './segments';
+import { type Ends, squaredDistance } from './segments';
 import { type Count, countRequirement, positionRequirement } from './twoLines';
 
 function demand(
@@ -97,7 +116,37 @@ export function collinearity(givens: Givens): Requirement | null {
 
 function equidistance(givens: Givens): Requirement | null {
   const [from, first, second] = pairsIn(givens.fact('equidistant')?.values ?? []);
-  if (!from || !first || !second) return null;
+  return from && first && second ? equallyFar(from, first, second) : null;
+}
+
+/** The point on an axis that is as far from one end as from the other. */
+export function equidistantExercise(ends: Ends, axis: Axis, givens: Givens): Exercise | null {
+  const letter = 'xy'.charAt(axis);
+  const on = (place: Expression): Pair => (axis === 0 ? [place, ZERO] : [ZERO, place]);
+  const {
+    steps,
+    conditions: [condition],
+  } = equallyFar(on(variable(letter)), ...ends);
+  if (isNil(maths('p - q', { p: ends[0][axis], q: ends[1][axis] }))) return null;
+  // Where the perpendicular bisector meets the axis.
+  const reach = { ...numbered(...ends), p: ends[0][axis], q: ends[1][axis] };
+  const truth = on(maths('(x_2^2 + y_2^2 - x_1^2 - y_1^2)/(2(q - p))', reach));
+  return {
+    type: 'other',
+    work() {
+      const solved = solveEquation(condition as Relation, letter);
+      const answer = pointsAnswer(solved.roots.map(on));
+      return {
+        title: 'Distance',
+        steps: [...steps, summary(PLANE.solveFor, { answer }, solved.steps, letter)],
+        answer,
+      };
+    },
+    check: (answer) => arePoints(answer, [truth], givens),
+  };
+}
+
+function equallyFar(from: Pair, first: Pair, second: Pair): Requirement {
   const values = {
     ...numbered(from, first, second),
     p: squaredDistance(from, first),

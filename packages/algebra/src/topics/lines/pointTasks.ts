@@ -5,6 +5,7 @@ import { ZERO } from '../../plane/maths';
 import { isFixed, isName, type Pair, pairsIn, takePoints } from '../../plane/points';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
+import { equidistantExercise } from './missing';
 import { quadrantExercise } from './quadrants';
 import {
   distanceExercise,
@@ -68,6 +69,11 @@ export function sectionRatio(givens: Givens, { values, said }: Phrase): Exercise
   const place =
     points.length === 3 ? (points[0] as Pair) : /\bx.axis/i.test(said) ? [null, ZERO] : [ZERO, null];
   return ends && isFixed(points) ? ratioExercise(ends, place) : null;
+}
+
+export function equidistantPoint(givens: Givens, { values, said }: Phrase): Exercise | null {
+  const ends = endsOf([...pairsIn(values), ...takeNamedPoints(givens)]);
+  return ends && isFixed(ends) ? equidistantExercise(ends, /\bx.axis/i.test(said) ? 0 : 1, givens) : null;
 }
 
 export function quadrants(givens: Givens): Exercise | null {

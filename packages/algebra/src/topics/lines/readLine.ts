@@ -9,6 +9,7 @@ import {
   numbered,
   type Pair,
   pairOf,
+  pairsIn,
   takeMentions,
   takePointGroups,
   takeStated,
@@ -78,9 +79,14 @@ function onAxis(value: Statement | null | undefined, isUpright: boolean): Pair[]
 }
 
 function takeIntercepts(givens: Givens): Pair[] {
+  // A line has one x-intercept, so any point listed after it is just another of its points.
+  const stated = givens.question.facts.find(({ term, values }) => term === 'xIntercept' && values.length > 0);
+  const [across, ...rest] = stated?.values ?? [];
+  if (stated && pairsIn(rest).length === rest.length) givens.taken.add(stated);
   return [
     ...onAxis(takeStated(givens, 'yIntercept') ?? givens.assigned('b') ?? givens.assigned('c'), true),
-    ...onAxis(takeStated(givens, 'xIntercept'), false),
+    ...onAxis(across, false),
+    ...pairsIn(rest),
     ...givens.facts('crossesAxisAt').flatMap(({ values, said }) => onAxis(values[0], /\by.axis/i.test(said))),
   ];
 }
@@ -149,7 +155,7 @@ export function readLine(givens: Givens): Line | null {
   const ways = takeDirections(givens);
   const groups = [...takeIntercepts(givens).map((at) => [at]), ...takePointGroups(givens)];
   const [points, curves] = [groups.flat(), takeCurves(givens)];
-  takeMentions(givens, 'slope', 'yIntercept', 'xIntercept', 'equationOf');
+  takeMentions(givens, 'slope', 'yIntercept', 'xIntercept');
   if (curves.some(({ parameters }) => parameters.length > 0)) return null;
   const isPlain = ways.length === 0 && isFixed(points);
   if (givens.has('perpendicularBisector') || givens.alsoAsks('perpendicularBisector').length > 0)

@@ -1,23 +1,26 @@
-import { isExpression, print } from '@algebra-photo-solver/notation';
+import { isExpression, print, variable } from '@algebra-photo-solver/notation';
 import type { Phrase } from '@algebra-photo-solver/questions';
 import { Decline } from '../../core/decline';
-import { either, firstRead, isAbout, type Reader, type Readers } from '../../plane/readers';
+import { either, firstRead, isAbout, type Reader, type Readers, topicOf } from '../../plane/readers';
+import { takeCurves } from '../../plane/curve';
 import { features, isToBeGraphed, titled } from '../../plane/features';
 import { AXES, interceptExercise } from '../../plane/intercepts';
 import { takeMentions } from '../../plane/points';
 import { asksForLetters, requirementExercise } from '../../plane/requirement';
 import type { Givens } from '../givens';
-import type { Exercise, Topic } from '../topic';
+import type { Exercise } from '../topic';
+import { patternExercise, turnRequirement } from './missing';
 import { discriminantExercise, discriminantRequirement, natureExercise, takeDemand } from './discriminant';
 import { directrixExercise, focusExercise } from './focus';
 import { fromPointsExercise } from './fromPoints';
 import { fromRootsExercise } from './fromRoots';
-import { type Parabola, readParabola } from './parabola';
+import { type Parabola, parabolaOf, readParabola } from './parabola';
 import { type Quadratic, readMeeting, readQuadratic } from './quadratic';
 import { QUADRATICS } from './rules';
 import {
   axisExercise,
   CHIPS,
+  coordinateExercise,
   drawParabola,
   extremeExercise,
   extremeFor,
@@ -25,20 +28,13 @@ import {
   vertexExercise,
   wayOf,
 } from './vertex';
-import {
-  type Form,
-  formShownBy,
-  perfectSquareExercise,
-  rewritingExercise,
-  standardFormFor,
-} from './vertexForm';
+import { perfectSquareExercise, rewritingExercise, standardFormFor, takePattern } from './vertexForm';
 import { combinationExercise, combinationRequirement, symmetricExercise } from './vieta';
 
 function ofParabola(make: (parabola: Parabola, givens: Givens, ask: Phrase) => Exercise | null): Reader {
   return (givens, ask) => {
     const parabola = readParabola(givens);
-    takeMentions(givens, 'equationOf');
-    givens.alsoAsks('graph');
+
     return parabola && make(parabola, givens, ask);
   };
 }
@@ -53,9 +49,7 @@ function ofQuadratic(make: (quadratic: Quadratic, givens: Givens) => Exercise | 
 
 /** The parabola in the form that the question names, if it names one. */
 function rewriting(parabola: Parabola, givens: Givens): Exercise | null {
-  const [pattern] = givens.question.facts.flatMap(({ term, values }) => (term === 'inForm' ? values : []));
-  const shown = pattern && formShownBy(pattern, parabola);
-  if (shown) givens.has('inForm', 'isInteger');
+  const shown = takePattern(givens, parabola);
   const isStandard = givens.has('standardForm');
   const isVertex = givens.alsoAsks('vertexForm').length > 0;
   const form =
@@ -92,6 +86,12 @@ function vertex(parabola: Parabola, givens: Givens, { said }: Phrase): Exercise 
       `This parabola has no ${claimed.toLowerCase()} point. Ask for its vertex.`,
     );
   return vertexExercise(parabola, givens);
+}
+
+/** "The equation of the axis of symmetry" */
+function lineOfParabola(parabola: Parabola, givens: Givens): Exercise | null {
+  if (takeMentions(givens, 'axisOfSymmetry')) return axisExercise(parabola);
+  return takeMentions(givens, 'directrix') ? directrixExercise(parabola) : null;
 }
 
 function extreme(parabola: Parabola, givens: Givens, { term }: Phrase): Exercise | null {
@@ -139,9 +139,11 @@ function nature(quadratic: Quadratic, givens: Givens): Exercise | null {
 function equation(givens: Givens): Exercise | null {
   if (!isAbout(givens, 'quadratic', 'parabola', 'vertex', 'focus')) return null;
   const isVertex = givens.alsoAsks('vertexForm').length > 0;
-  const form: Form | null = isVertex ? 'vertex' : givens.has('generalForm') ? 'expanded' : null;
+  const form =
+    takePattern(givens, { a: variable('a'), letter: 'x' }) ??
+    (isVertex ? 'vertex' : givens.has('generalForm') ? 'expanded' : null);
   const isFunction = isAbout(givens, 'function');
-  takeMentions(givens, 'equationOf');
+
   givens.alsoAsks('equationOf');
   const written =
     isFunction || isAbout(givens, 'parabola')
@@ -151,7 +153,7 @@ function equation(givens: Givens): Exercise | null {
         : 'equation';
   return firstRead(givens, [
     (trial) => fromPointsExercise(trial, form, isFunction),
-    (trial) => (isVertex ? null : fromRootsExercise(trial, written)),
+    (trial) => (form === 'vertex' ? null : fromRootsExercise(trial, written)),
   ]);
 }
 
@@ -166,6 +168,19 @@ function missingLetters(givens: Givens, ask: Phrase): Exercise | null {
     demand ? discriminantRequirement(quadratic, demand) : combinationRequirement(quadratic, givens),
     givens,
   );
+}
+
+function fromTurn(givens: Givens, ask: Phrase): Exercise | null {
+  const [curve, another] = asksForLetters(ask) ? takeCurves(givens) : [];
+  const parabola = curve && !another ? parabolaOf(curve) : null;
+  return parabola && requirementExercise(turnRequirement(parabola, givens), givens);
+}
+
+/** "… can be written in the form (x + a)^2 + b. Find a and b." */
+function lettersOfForm(parabola: Parabola, givens: Givens, ask: Phrase): Exercise | null {
+  const [pattern] = givens.fact('inForm')?.values ?? [];
+  givens.has('isInteger');
+  return pattern && asksForLetters(ask) ? patternExercise(parabola, pattern, givens) : null;
 }
 
 function symmetric(givens: Givens, { values: [wanted], said }: Phrase): Exercise | null {
@@ -209,16 +224,16 @@ const READERS: Readers = {
     ),
     ofQuadratic(nature),
   ),
-  equationOf: either(equation, ofParabola(rewriting)),
+  equationOf: either(ofParabola(lineOfParabola), equation, ofParabola(rewriting)),
+  vertexCoordinate: ofParabola((parabola, givens, { said }) =>
+    coordinateExercise(parabola, /^x/i.test(said) ? 0 : 1, givens),
+  ),
   zeros: equation,
   solutions: equation,
-  value: either(symmetric, missingLetters),
+  value: either(symmetric, missingLetters, fromTurn, ofParabola(lettersOfForm)),
   solveFor: missingLetters,
   unasked: either(equation, ofParabola(rewriting), ofParabola(completing), missingLetters, ofParabola(graph)),
 };
 
 /** Parabolas, and what a quadratic's coefficients say about its roots. */
-export const quadratics: Topic = {
-  rules: QUADRATICS,
-  take: (ask, givens) => READERS[ask.term]?.(givens, ask) ?? null,
-};
+export const quadratics = topicOf(QUADRATICS, READERS);

@@ -26,7 +26,7 @@ export const QUADRATICS = rulebook('parabola', {
       height: 'The vertex is on the axis. Put {0} into the equation.',
       vertex: 'These are the coordinates of the vertex.',
       axisIs: 'The axis of symmetry is at -b/(2a), which must be {0}.',
-      heightIs: 'There the height must be {0}.',
+      heightIs: 'The height of the vertex must be {0}.',
     },
   ),
   ...teaching(
@@ -40,6 +40,7 @@ export const QUADRATICS = rulebook('parabola', {
       vertexForm: 'Put a = {0} and the vertex {1} into vertex form.',
       fromVertex: 'Start from vertex form, with the vertex {0}.',
       findLead: 'Put in the point {0}, and solve for a.',
+      compare: 'Compare with {0}.',
       putLead: 'Put a back into the equation.',
     },
   ),

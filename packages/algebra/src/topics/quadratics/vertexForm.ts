@@ -85,6 +85,13 @@ export function formShownBy(pattern: Statement, { a, letter }: Pick<Parabola, 'a
   return /[a-z]/i.test(digits) || digits === print(a) ? 'vertex' : null;
 }
 
+export function takePattern(givens: Givens, quadratic: Pick<Parabola, 'a' | 'letter'>): Form | null {
+  const [pattern] = givens.question.facts.flatMap(({ term, values }) => (term === 'inForm' ? values : []));
+  const form = pattern ? formShownBy(pattern, quadratic) : null;
+  if (form) givens.has('inForm', 'isInteger');
+  return form;
+}
+
 export function rewritingExercise(parabola: Parabola, form: Form, label: string): Exercise {
   const { letter, other, curve, written, isSideways } = parabola;
   const named = isSideways ? variable(other) : curve.named;

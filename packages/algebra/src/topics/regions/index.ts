@@ -1,28 +1,23 @@
-import { isTerm } from '@algebra-photo-solver/questions';
-import { either } from '../../plane/readers';
-import type { Topic } from '../topic';
+import { either, topicOf } from '../../plane/readers';
 import { integerExercise } from './integers';
 import { REGIONS } from './rules';
 import { shadingExercise } from './shading';
 
+const solving = either(integerExercise, shadingExercise);
+
 /** Shaded regions of the plane, and the integers that satisfy an inequality. */
-export const regions: Topic = {
-  rules: REGIONS,
-  take(ask, givens) {
-    if (isTerm(ask.term, 'graph', 'shade')) return shadingExercise(givens);
-    if (isTerm(ask.term, 'unasked', 'solve', 'solutions'))
-      return either(integerExercise, shadingExercise)(givens, ask);
-    const isOfIntegers = isTerm(
-      ask.term,
-      'integerSolutions',
-      'leastInteger',
-      'greatestInteger',
-      'integerCount',
-      'minimum',
-      'maximum',
-      'value',
-      'solveFor',
-    );
-    return isOfIntegers ? integerExercise(givens, ask) : null;
-  },
-};
+export const regions = topicOf(REGIONS, {
+  graph: shadingExercise,
+  shade: shadingExercise,
+  unasked: solving,
+  solve: solving,
+  solutions: solving,
+  integerSolutions: integerExercise,
+  leastInteger: integerExercise,
+  greatestInteger: integerExercise,
+  integerCount: integerExercise,
+  minimum: integerExercise,
+  maximum: integerExercise,
+  value: integerExercise,
+  solveFor: integerExercise,
+});
