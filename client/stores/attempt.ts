@@ -88,7 +88,7 @@ export const useAttempt = create<AttemptStore>((set, get) => {
     const account = useAccount.getState();
     if (result.status === 'done') {
       account.countSolve(job);
-      await keepSolve(job, result);
+      await keepSolve(job, result, get().watched === job.id);
       enter({ phase: 'solved' });
     } else {
       enter(result.status === 'quota-used' ? { phase: 'quota-used' } : { phase: 'failed', failure: result });

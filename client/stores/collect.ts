@@ -27,7 +27,7 @@ async function collectOnce(signal: AbortSignal, onCollected: (job: Job) => void)
       const result = await sendJob(job, signal);
       // The student may have fetched it, or deleted everything, in the meantime.
       if (result.status !== 'done' || !isLeftBehind(job)) continue;
-      await keepSolve(job, result);
+      await keepSolve(job, result, false);
       onCollected(job);
     } else if (askedAt - Date.parse(job.sentAt) > SETTLED_MS) {
       await unsettled.remove(job.id);

@@ -15,10 +15,13 @@ async function keepImage({ id, imageBase64 }: Job): Promise<string | null> {
   );
 }
 
-/** Puts a reply in History, in place of any reading that it corrects. A full disk costs the saving, never the answer. */
-export async function keepSolve(job: Job, reply: Solved): Promise<void> {
+/**
+ * Puts a reply in History. It takes the place of the reading that it corrects only if the student is there to see the
+ * Undo. A full disk costs the saving, never the answer.
+ */
+export async function keepSolve(job: Job, reply: Solved, isWatched: boolean): Promise<void> {
   const { id, note, text, origin } = job;
-  const replaced = solveWithId(job.replaces);
+  const replaced = isWatched ? solveWithId(job.replaces) : undefined;
   const { status: _status, ...solution } = reply;
   const solve: Solve = {
     ...solution,

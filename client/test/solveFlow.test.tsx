@@ -264,6 +264,43 @@ describe('with no solve left', () => {
   });
 });
 
+test('a retake that arrives while the student is elsewhere replaces nothing', async () => {
+  const backend = await openCrop();
+  await press('Solve');
+  await press('Retake');
+  await photograph();
+  backend.switches.delayMs = 1500;
+  await press('Solve');
+  act(() => navigationRef.navigate('Tabs', { screen: 'History' }, { pop: true }));
+  await screen.findByText('Solved, and saved to History.', {}, { timeout: 10_000 });
+  expect(solves()).toHaveLength(2);
+});
+
+test('a tapped problem is cut from the full-size photo, and solved with its instruction', async () => {
+  const problemAt = (y, label) => ({
+    box: { x: 0.1, y, width: 0.2, height: 0.05 },
+    label,
+    instruction: 'Factor.',
+    text: null,
+  });
+  const backend = connectFakeBackend();
+  backend.switches.reply = { status: 'unreadable', problems: [problemAt(0.1, '(a)'), problemAt(0.5, '(b)')] };
+  await openApp({ backend });
+  await press('Choose from gallery');
+  await press('Rotate');
+  await press('Solve');
+  layOut('page-stage', { x: 0, y: 0, width: 390, height: 0 });
+  backend.switches.reply = SAMPLE_SOLUTION;
+  await press(/^Problem b, Factor/);
+  expect(manipulator.saved[1]).toMatchObject({
+    crop: { originX: 1500, originY: 2800, width: 150, height: 800 },
+    rotate: 90,
+  });
+  expect(solveRequests(backend)[1].note).toBe('Factor');
+  await press('Another from this photo');
+  expect(screen.getByRole('button', { name: /^Problem b.*solved$/ })).toBeOnTheScreen();
+});
+
 test('with the camera denied, settings open and the gallery works', async () => {
   device.cameraPermission = { granted: false, canAskAgain: false, status: 'denied' };
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();

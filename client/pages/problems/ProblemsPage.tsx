@@ -40,7 +40,7 @@ export function ProblemsPage(): ReactElement {
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + space.lg }]}>
         <Text style={styles.count}>
           {solved > 0 ? `${solved} of ${problems.length} solved.` : `${problems.length} problems found.`}
-          {!isPremium && ' Each one that you solve uses a solve.'}
+          {!isPremium && ' Each counts as one solve.'}
         </Text>
         {shot?.page && <BoxedPhoto photo={shot.photo} turns={shot.page.turns} problems={problems} />}
         <View role="list" aria-label="Problems in the photo" style={styles.list}>

@@ -28,8 +28,7 @@ export function FollowUps({ solve }: { solve: Solve }): ReactElement {
       )}
       {corrections && (
         <Text style={styles.corrections}>
-          {solve.imageName ? 'Misread? Edit or retake it' : 'Mistyped? Edit it'}:{' '}
-          {describeCorrections(corrections)}.
+          {solve.imageName ? 'Misread?' : 'Mistyped?'} {describeCorrections(corrections)}.
         </Text>
       )}
     </>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useFreeCorrections } from '../../stores/account';
@@ -21,12 +21,12 @@ function endRetake(): void {
 }
 
 /** Says that the next photo corrects a solve. */
-export function RetakeNotice({ floating }: { floating: boolean }): ReactElement | null {
+export function RetakeNotice({ otherwise }: { otherwise?: ReactNode }): ReactNode {
   const corrections = useFreeCorrections(useShot(({ retake }) => retake.corrects));
   useFocusEffect(resumeRetake);
-  if (!corrections) return null;
+  if (!corrections) return otherwise;
   return (
-    <View style={[styles.notice, floating && styles.floating]}>
+    <View style={styles.notice}>
       <Text maxFontSizeMultiplier={1.3} style={styles.words}>
         This retake replaces the last solve. {describeCorrections(corrections)}.
       </Text>
@@ -39,12 +39,10 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    margin: space.sm,
+    marginHorizontal: space.sm,
     paddingLeft: space.md,
     borderRadius: radii.step,
     backgroundColor: colors.pale,
   },
-  // Over the preview, so that the frame stays where it was.
-  floating: { position: 'absolute', top: 0, left: 0, right: 0 },
   words: { ...type.caption, flex: 1, fontSize: 13, color: colors.ink },
 });

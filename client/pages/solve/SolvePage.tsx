@@ -68,7 +68,7 @@ function Viewfinder({
       </View>
       {unusable ? (
         <>
-          <RetakeNotice floating={false} />
+          <RetakeNotice />
           <NoCamera reason={unusable} onGallery={chooseFromGallery} />
         </>
       ) : (
@@ -77,9 +77,10 @@ function Viewfinder({
             {layout && (
               <CornerFrame symmetric frame={layout.frame} bounds={layout.bounds} onChange={onFrameSize} />
             )}
-            <RetakeNotice floating />
           </View>
-          {!compact && <Text style={styles.hint}>Fit one problem, or a page, inside the corners</Text>}
+          <RetakeNotice
+            otherwise={!compact && <Text style={styles.hint}>Fit one problem or a whole page</Text>}
+          />
           <CameraControls
             compact={compact}
             canShoot={camera.kind === 'live'}

@@ -2,7 +2,6 @@ import { CHECK_WORK_NOTE } from '@algebra-photo-solver/api';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
-import { ActionRow } from '../../components/ActionRow';
 import { Backdrop } from '../../components/Backdrop';
 import { ButtonRow } from '../../components/ButtonRow';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
@@ -18,7 +17,6 @@ import type { Failure } from '../../stores/sendJob';
 import { tappedBox } from '../../stores/shot';
 import { colors, space, type } from '../../theme';
 import { fullNote } from '../../utils/solves';
-import { spoken } from '../../utils/spoken';
 import type { PageProblem } from '../../utils/worksheet';
 import { Face } from './Face';
 import { wordsFor } from './failureWords';
@@ -61,6 +59,7 @@ export function FailureView({ problem, job, failure: asReplied }: Props): ReactE
   const readings = textsIn(failure).map((reading) => ({ ...source, text: reading }));
   const working = unread?.working;
   const unsupported = failure.status === 'unsupported';
+  const offers = (unsupported && failure.offers) || [];
   const canRetry = !unsupported && !unread && failure.status !== 'too-large';
   // A typed problem is mended on the page that it came from, with all that was typed.
   const mendsBehind = unsupported && !isPhoto && !problem.origin;
@@ -139,18 +138,17 @@ export function FailureView({ problem, job, failure: asReplied }: Props): ReactE
           onSolve={unsupported ? undefined : () => void solveProblem(reading)}
         />
       ))}
-      {unsupported &&
-        failure.offers?.map(({ label, problemText, note }, index) => (
-          <ActionRow
+      {offers.map(({ label, problemText, note }, index) => {
+        const offered = { ...source, text: problemText, note };
+        return (
+          <ReadingCard
             key={index}
-            title={label}
-            detail={problemText}
-            label={`${label}, ${spoken(problemText)}`}
-            icon="chevron-right"
-            tone="blue"
-            onPress={() => void solveProblem({ ...source, text: problemText, note })}
+            text={problemText}
+            action={label}
+            onSolve={() => void solveProblem(offered)}
           />
-        ))}
+        );
+      })}
       {isPhoto && !canRetry && readings.length === 0 && (
         <PillButton
           label="Type it instead"

@@ -8,20 +8,22 @@ import { Reading, type Doubt } from './Reading';
 interface Props {
   text: string;
   doubt?: Doubt;
-  onEdit: () => void;
+  /** The words on the button. */
+  action?: string;
+  onEdit?: () => void;
   /** Left out for a reading that cannot be solved as it is. */
   onSolve?: () => void;
 }
 
-export function ReadingCard({ text, doubt, onEdit, onSolve }: Props): ReactElement {
+export function ReadingCard({ text, doubt, action = 'Solve', onEdit, onSolve }: Props): ReactElement {
   return (
     <View role="group" aria-label={text} style={styles.card}>
       <View style={styles.reading}>
         <Reading text={text} doubt={doubt} />
       </View>
       <View style={styles.buttons}>
-        <IconButton icon="pencil-outline" label="Edit" color={colors.deep} onPress={onEdit} />
-        {onSolve && <PillButton label="Solve" small onPress={onSolve} />}
+        {onEdit && <IconButton icon="pencil-outline" label="Edit" color={colors.deep} onPress={onEdit} />}
+        {onSolve && <PillButton label={action} small onPress={onSolve} />}
       </View>
     </View>
   );
@@ -38,5 +40,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   reading: { flexGrow: 1, maxWidth: '100%', padding: space.sm },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  buttons: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });
