@@ -16,7 +16,7 @@ import type { Factorization } from './factorize';
 import { FAULTS, NoValue } from './faults';
 import { MAX_DEGREE, tooLarge } from './limits';
 import type { Monomial } from './monomial';
-import { numberTree, numberValue } from './numbers';
+import { numberTree, numberValue, numeralValue } from './numbers';
 import { Polynomial } from './polynomial';
 import { hasVariable, keyOf } from './shape';
 
@@ -74,6 +74,7 @@ function raise({ numerator, denominator }: Ratio, exponent: Rational): Ratio {
   if (times === 0 && numerator.isZero()) throw new NoValue(power(number(0), number(0)), FAULTS.powerOfZero);
   if (times > MAX_DEGREE && numerator.degree() + denominator.degree() > 0) throw tooLarge('The degree is');
   if (!Number.isSafeInteger(times)) throw tooLarge('The exponent is');
+  if (denominator === Polynomial.ONE && !exponent.isNegative()) return whole(numerator.pow(times));
   const [top, bottom] = [numerator.pow(times), denominator.pow(times)];
   return exponent.isNegative() ? over(bottom, top) : over(top, bottom);
 }
@@ -100,8 +101,12 @@ function readRatio(tree: Expression, atoms: Atoms | undefined): Ratio | null {
       const operand = read(tree.operand);
       return operand && { ...operand, numerator: operand.numerator.neg() };
     }
-    case 'sum':
-      return fold(tree.terms, add);
+    case 'sum': {
+      const terms = tree.terms.map(read);
+      if (terms.some((term) => term?.denominator !== Polynomial.ONE))
+        return terms.reduce((a, b) => a && b && add(a, b));
+      return whole(Polynomial.of(terms.flatMap((term) => term?.numerator.terms ?? [])));
+    }
     case 'product':
       return fold(tree.factors, multiply);
     case 'fraction':
@@ -111,7 +116,7 @@ function readRatio(tree: Expression, atoms: Atoms | undefined): Ratio | null {
     case 'plusMinus':
       return null;
     case 'power': {
-      const exponent = toPolynomial(tree.exponent)?.constantValue();
+      const exponent = numeralValue(tree.exponent) ?? toPolynomial(tree.exponent)?.constantValue();
       if (!exponent?.isInteger()) break;
       const base = read(tree.base);
       return base && raise(base, exponent);

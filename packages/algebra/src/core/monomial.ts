@@ -35,10 +35,10 @@ export function comparePowers(a: Powers, b: Powers): number {
 }
 
 export function multiplyMonomials(a: Monomial, b: Monomial): Monomial {
-  return {
-    coefficient: a.coefficient.multiply(b.coefficient),
-    powers: joinPowers(a.powers, b.powers, (first, second) => first + second),
-  };
+  const coefficient = a.coefficient.multiply(b.coefficient);
+  if (totalDegree(a.powers) === 0) return { coefficient, powers: b.powers };
+  if (totalDegree(b.powers) === 0) return { coefficient, powers: a.powers };
+  return { coefficient, powers: joinPowers(a.powers, b.powers, (first, second) => first + second) };
 }
 
 /** Null where a variable would be left with a negative exponent. */

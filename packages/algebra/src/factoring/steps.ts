@@ -128,6 +128,8 @@ function reorder(terms: Terms): Split | null {
 
 function splitOf(terms: Terms, writer: Writer, isWholeProblem: boolean): Split | null {
   const polynomial = Polynomial.of(terms);
+  if (polynomial.degree() === 1 && polynomial.content().isOne() && terms[0]?.coefficient.sign() === 1)
+    return null;
   if (!isFactorable(polynomial)) {
     const common = greatestCommonFactor(terms, writer);
     const isOnlyASign =
@@ -144,7 +146,6 @@ function splitOf(terms: Terms, writer: Writer, isWholeProblem: boolean): Split |
 
 /** The lines that lead to a product of plain polynomials. */
 function prepare(expression: Expression): ExpressionStep[] {
-  if (readFactored(expression)) return [];
   const common = takeOutCommonBase(expression);
   const start = common?.shown ?? expression;
   const lines = common ? [common] : [];
@@ -157,10 +158,11 @@ function prepare(expression: Expression): ExpressionStep[] {
 }
 
 function factorCompletely(expression: Expression, brief: boolean): ExpressionStep[] {
-  const lines = prepare(expression);
+  const ready = readFactored(expression);
+  const lines = ready ? [] : prepare(expression);
   const start = lines[lines.length - 1]?.shown ?? expression;
-  if (toPolynomial(start)?.isZero()) return lines;
-  const read = readFactored(start);
+  const read = ready ?? readFactored(start);
+  if (!read && toPolynomial(start)?.isZero()) return lines;
   if (!read) throw new Decline('unsupported', 'Only polynomials can be factored.');
   const writer = new Writer(hasDecimal(expression));
   let factored = read;

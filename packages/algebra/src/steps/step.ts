@@ -131,7 +131,9 @@ export function opening<Outer extends Step>(outer: Outer, substeps: readonly Ste
 
 /** The same steps as side work, whose lines are not the problem's. */
 export function asides(steps: readonly Step[]): Step[] {
-  return steps.map((each) => opening({ ...each, effect: 'aside' }, asides(each.substeps ?? [])));
+  return steps.map((each) =>
+    each.effect === 'aside' ? each : opening({ ...each, effect: 'aside' }, asides(each.substeps ?? [])),
+  );
 }
 
 /** The line of a step that shows maths, and null for one that shows an answer. */

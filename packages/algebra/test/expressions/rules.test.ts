@@ -154,5 +154,9 @@ describe.each([
 
 it('has a table for every rule in use', () => {
   const tested = [...Object.keys(TABLES), 'findNoValue', 'findNoValueInConstant'].map((name) => rules[name]);
-  expect(SIMPLIFYING.flatMap((stage) => stage.rules).filter((rule) => !tested.includes(rule))).toEqual([]);
+  expect(
+    SIMPLIFYING.flatMap((stage) => stage.rules.map(([rule]) => rule)).filter(
+      (rule) => !tested.includes(rule),
+    ),
+  ).toEqual([]);
 });

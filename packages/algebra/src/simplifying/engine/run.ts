@@ -12,8 +12,8 @@ const WORK_PER_SITE = 5;
 const MOST_PLACES_DETAILED = 4;
 
 export interface Stage {
-  /** In teaching order. */
-  readonly rules: readonly Rule[];
+  /** In teaching order. A rule with kinds of node after it is tried only on a line that holds one of them. */
+  readonly rules: readonly (readonly [Rule, ...Expression['kind'][]])[];
   /** Whether brackets come before the order of the rules. */
   readonly innermostFirst: boolean;
 }
@@ -42,29 +42,36 @@ function isSameWork(a: readonly Move[], b: readonly Move[]): boolean {
 /** Every place where the first rule that fits does the same work. */
 function firstMatches(rules: readonly Rule[], sites: readonly Site[], setting: Setting): Match[] {
   const matches: Match[] = [];
-  const taken = new Set<Site>();
+
   for (const rule of rules) {
     for (const site of sites) {
-      const [first] = matches;
-      if (first && isWithin(site, (ancestor) => taken.has(ancestor))) continue;
+      const first = matches[0];
+      if (first && isWithin(site, (ancestor) => matches.some((match) => match.site === ancestor))) continue;
       const moves = rule(site, setting);
       if (!moves || (first && !isSameWork(first.moves, moves))) continue;
-      const match = withOwnSign({ site, moves });
-      matches.push(match);
-      taken.add(match.site);
+      matches.push(withOwnSign({ site, moves }));
     }
     if (matches.length > 0) break;
   }
   return matches;
 }
 
+function rulesFor({ rules }: Stage, kinds: ReadonlySet<unknown>): Rule[] {
+  const fitting: Rule[] = [];
+  for (const entry of rules)
+    if (entry.length === 1 || entry.some((kind) => kinds.has(kind))) fitting.push(entry[0]);
+  return fitting;
+}
+
 function nextMatches(stages: readonly Stage[], sites: readonly Site[], setting: Setting): Match[] {
   const levels: Site[][] = [];
   for (const site of sites) (levels[site.depth] ??= []).push(site);
   const innermostFirst = levels.filter(Boolean).reverse();
+  const kinds = new Set(sites.map(({ node }) => node.kind));
   for (const stage of stages) {
+    const rules = rulesFor(stage, kinds);
     for (const level of stage.innermostFirst ? innermostFirst : [sites]) {
-      const matches = firstMatches(stage.rules, level, setting);
+      const matches = firstMatches(rules, level, setting);
       if (matches.length > 0) return matches;
     }
   }
@@ -81,14 +88,15 @@ function record(
   { steps, show }: Transcript,
   roots: readonly Site[],
   matches: readonly Match[],
+  result: readonly Expression[],
   before: Remark | null,
   brief: boolean,
 ): void {
-  const lines = (matches[0]?.moves ?? []).map((_, line): Step => {
+  const lines = (matches[0]?.moves ?? []).map((_, line, all): Step => {
     const details = matches
       .slice(0, MOST_PLACES_DETAILED)
       .flatMap(({ moves }) => moves[line]?.details?.() ?? []);
-    const shown = show(sidesAfter(roots, matches, line));
+    const shown = show(line === all.length - 1 ? result : sidesAfter(roots, matches, line));
     return opening(
       { ...explain(matches, line, line), shown, effect: 'same', ...(line === 0 && before && { before }) },
       details,
@@ -126,7 +134,7 @@ export function applyRules(
     sides = sidesAfter(roots, matches, first.moves.length - 1);
     if (!transcript) continue;
     const reason = brief ? null : reasonForOrder(first);
-    record(transcript, roots, matches, reason?.rule === lastReason?.rule ? null : reason, brief);
+    record(transcript, roots, matches, sides, reason?.rule === lastReason?.rule ? null : reason, brief);
     lastReason = reason ?? lastReason;
   }
   throw tooLarge('This problem is');

@@ -55,7 +55,8 @@ export function whyFinished(factored: Expression): Remark | null {
 /** The values that the problem excludes, where a student needs to be told of them. */
 function exclusions(working: Working, problem: Expression, task: Task): Relation[] {
   // A conjugate can add a denominator that the problem did not have.
-  const [own, visible] = [nonZeroFactorsOf(problem), nonZeroFactorsOf(working.current)];
+  const own = nonZeroFactorsOf(problem);
+  const visible = nonZeroFactorsOf(working.current);
   const gained = visible.filter((factor) => !own.some((other) => other.equals(factor)));
   const factors = [...own, ...gained].filter(
     ({ terms }) => !task.positiveVariables || terms.some(({ coefficient }) => coefficient.isNegative()),
