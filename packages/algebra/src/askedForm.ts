@@ -1,23 +1,12 @@
-import {
-  degrees,
-  type Expression,
-  isExpression,
-  print,
-  relation,
-  type Statement,
-  variable,
-} from '@algebra-photo-solver/notation';
+import { degrees, isExpression, print, type Statement } from '@algebra-photo-solver/notation';
 import type { Conditions, Rounding } from '@algebra-photo-solver/questions';
 import type { Answer, Value, Worked } from './answers/answer';
 import { printValue } from './answers/printAnswer';
 import { decimalTree, mapValues, treeOf } from './answers/values';
-import { fromPolynomial, toPolynomial } from './core/convert';
-import { Decline } from './core/decline';
-import { hasDecimal, numeralValue } from './core/numbers';
-import { Polynomial } from './core/polynomial';
+import { numeralValue } from './core/numbers';
 import { precisionInWords, rounded } from './core/rounding';
 import { contains, hasImaginary, hasVariable, unsigned } from './core/shape';
-import { aside, rulebook, type Step, step, type StepRule, teaching } from './steps/step';
+import { aside, rulebook, type Step, type StepRule, teaching } from './steps/step';
 import type { Task } from './task';
 import { EXPRESSIONS } from './topics/expressions/rulebook';
 import { STATEMENTS } from './workStatement';
@@ -35,12 +24,6 @@ export const FORMS = rulebook('form', {
     why: 'A fraction bar means dividing.',
     example: '3/4 = 0.75',
     sheet: 'fractions',
-  },
-  slopeIntercept: {
-    says: 'In the form y = mx + b, the slope is m = {0} and the y-intercept is b = {1}.',
-    why: 'With y alone, the number in front of x is how far the line rises for each step across, and the other number is where it meets the y-axis.',
-    example: 'y = 2x + 3',
-    sheet: 'linear-equations',
   },
 });
 
@@ -121,35 +104,8 @@ export function withRounding(worked: Worked, { rounding, radians }: Conditions):
   return rounding ? inDecimals(worked, rounding, radians) : worked;
 }
 
-function inSlopeInterceptForm({ steps, answer }: Worked): Worked {
-  const side = answer.kind === 'roots' && answer.roots.length === 1 ? answer.roots[0]?.exact : null;
-  const line = side && toPolynomial(side);
-  if (!line || line.degree() > 1 || line.variables().some((name) => name !== 'x'))
-    throw new Decline(
-      'unsupported',
-      'Only a line in x and y that is not vertical has a slope-intercept form.',
-    );
-  const written = (part = Polynomial.ZERO): Expression =>
-    fromPolynomial(part, { decimals: hasDecimal(side) });
-  const [intercept, slope] = line.coefficientsIn('x');
-  return {
-    title: 'Slope-intercept form',
-    steps: [
-      ...steps,
-      step(
-        FORMS.slopeIntercept,
-        relation(variable('y'), '=', written(line)),
-        written(slope),
-        written(intercept),
-      ),
-    ],
-    answer: { kind: 'roots', unknown: 'y', roots: [{ exact: written(line) }] },
-  };
-}
-
-/** Adds the last step where the task asks for the answer rounded, as a decimal, or as y = mx + b. */
+/** Adds the last step where the task asks for the answer rounded, or as a decimal. */
 export function inAskedForm(worked: Worked, problem: Statement, task: Task): Worked {
-  if (task.goal === 'to-slope-intercept') return inSlopeInterceptForm(worked);
   const wantsDecimals = task.rounding !== null || (task.goal === 'to-decimal' && !isExpression(problem));
   return wantsDecimals ? inDecimals(worked, task.rounding, task.radians) : worked;
 }

@@ -15,7 +15,6 @@ export type Goal =
   | 'to-fraction'
   | 'to-mixed-number'
   | 'to-scientific'
-  | 'to-slope-intercept'
   | 'check-work';
 
 /** What to do with one expression or statement. Null fields are left to what a textbook would do. */

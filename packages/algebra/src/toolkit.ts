@@ -18,9 +18,22 @@ export { compare, rationalOf, realSign, toNumber } from './solving/values';
 export { isTrueAt } from './solving/truth';
 
 // Sets of real numbers.
-export { EVERYWHERE, intersection, intervalsOf, isEmpty, isSameRegion, isWithin, NOWHERE, onlyAt, ordered, ray, union, without } from './solving/region';
+export {
+  EVERYWHERE,
+  intersection,
+  intervalsOf,
+  isEmpty,
+  isSameRegion,
+  isWithin,
+  NOWHERE,
+  onlyAt,
+  ordered,
+  ray,
+  union,
+  without,
+} from './solving/region';
 
 // What can be asked of a problem.
 export { methodsFor } from './methods';
 export { kindOf } from './topics/expressions/kinds';
-export { unknownsFor } from './workStatement';
+export { lastingLetters, unknownsFor } from './workStatement';

@@ -66,6 +66,11 @@ export function equationsOf(statement: Statement): readonly Relation[] | null {
   return statement.parts.every(isEquation) ? statement.parts : null;
 }
 
+/** The letters that do not cancel: in y + 3x = 12 + y there is only x. */
+export function lastingLetters(statement: Statement): string[] {
+  return (isEquation(statement) && balanceOf(statement)?.variables()) || variablesOf(statement);
+}
+
 /** The letters that a statement could be solved for, the one that a textbook would choose first. */
 export function unknownsFor(statement: Statement): string[] {
   const letters = variablesOf(statement);
@@ -76,9 +81,7 @@ export function unknownsFor(statement: Statement): string[] {
   const isPlain = (name: string): boolean =>
     !contains(statement, (node) => node.kind === 'power' && involves(node, name));
   const rank = (name: string): number => (name === 'y' && isPlain(name) ? 0 : name === 'x' ? 1 : 2);
-  // In y + 3x = 12 + y there is no y to solve for.
-  const lasting = (isEquation(statement) && balanceOf(statement)?.variables()) || letters;
-  const open = lasting.filter((name) => !isAlone(name));
+  const open = lastingLetters(statement).filter((name) => !isAlone(name));
   return (open.length > 0 ? open : letters).sort((a, b) => rank(a) - rank(b));
 }
 

@@ -3,7 +3,7 @@ import type { Answer, AnswerOf, Value } from '../answers/answer';
 import { treeOf } from '../answers/values';
 import { isTrigonometric } from '../core/constants';
 import { hasDecimal } from '../core/numbers';
-import { contains, hasImaginary, hasSum, termsOf } from '../core/shape';
+import { contains, hasImaginary } from '../core/shape';
 import type { Task } from '../task';
 import type { Verdict } from '../types';
 import { boundsOf, type Claim, claimOfRegion, oneOf, regionOf } from './claim';
@@ -179,8 +179,6 @@ export function checkStatement(problem: Statement, task: Task, answer: Answer): 
     answer.kind === 'roots'
       ? oneOf([...answer.roots, ...(answer.complex ?? [])])
       : claimOfRegion(answer.region);
-  const isUnexpanded = (end: Value): boolean => termsOf(treeOf(end)).some(hasSum);
-  if (task.goal === 'to-slope-intercept' && endsOf(claim).some(isUnexpanded)) return 'wrong';
   if (others.length > 0) return checkFormula(problem, unknown, others, claim, task);
   if (answer.kind === 'roots') return checkRoots(problem, answer, task);
   return checkClaim(problem, unknown, claim, settingOf(task), task.positiveVariables);

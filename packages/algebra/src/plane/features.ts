@@ -1,6 +1,6 @@
-import { variablesOf } from '@algebra-photo-solver/notation';
 import type { Phrase } from '@algebra-photo-solver/questions';
 import type { Figure } from '../figure/types';
+import { lastingLetters } from '../toolkit';
 import type { Givens } from '../topics/givens';
 import { together } from '../topics/together';
 import type { Alternative, Exercise } from '../topics/topic';
@@ -25,7 +25,7 @@ export function isToBeGraphed(
   if (term === 'graph') return true;
   const hasBoth =
     named?.kind === 'apply' ||
-    (named !== null && letters.join('') === 'xy' && variablesOf(equation).length === 2);
+    (named !== null && letters.join('') === 'xy' && lastingLetters(equation).length === 2);
   return term === 'unasked' && hasBoth && (conditions.method ?? 'graphing') === 'graphing';
 }
 

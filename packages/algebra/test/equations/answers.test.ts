@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { solve } from '../../src';
 import { methodsFor, unknownsFor } from '../../src/toolkit';
+import { tree } from '../expressions/support';
 import { answerTo, read, solved } from './support';
 
 const COMPLEX = 'allow complex solutions';
@@ -42,7 +43,7 @@ describe('formulas', () =>
     ['ax+b=cx+d', 'x = (d - b)/(a - c)', 'solve for x'],
     ['1/f=1/p+1/q', 'f = pq/(p + q)', 'solve for f'],
     ['k=(h+1)/(g-5)', 'g = (h + 5k + 1)/k', 'solve for g'],
-    ['4x-3y=12', 'y = (4x - 12)/3'],
+    ['4x-3y=12', 'y = (4x - 12)/3', 'solve for y'],
     ['E=mc^2', 'c = √(E/m) or c = -√(E/m)', 'solve for c'],
     ['A=Pe^(rt)', 't = ln(A/P)/r', 'solve for t'],
   ]));
@@ -171,5 +172,5 @@ describe('choices', () => {
   it.each([
     ['2x+3y=6', ['y', 'x']],
     ['y=2x+1', ['x']],
-  ])('%s is solved for %j', (problem, letters) => expect(unknownsFor(read(problem)[0])).toEqual(letters));
+  ])('%s is solved for %j', (problem, letters) => expect(unknownsFor(tree(problem))).toEqual(letters));
 });

@@ -42,7 +42,7 @@ it.each([
   ['ax=b', 'solve for x', 'Divide both sides by a, which must not be 0'],
   ['2a+1=5', '', 'to get the variable a alone'],
   ['1/a+1/b=c', 'solve for a', 'Changing every sign'],
-  ['2x+3y=6', '', 'solve for y in terms of the rest'],
+  ['2x+3y=6', 'solve', 'solve for y in terms of the rest'],
 ])('%s (%s) says "%s"', (problem, note, words) => expect(wordsOf(problem, note)).toContain(words));
 
 it('checks a long irrational root with decimals', () => {

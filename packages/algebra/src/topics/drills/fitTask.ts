@@ -1,7 +1,7 @@
 import { isExpression, variablesOf, type Statement } from '@algebra-photo-solver/notation';
 import { isLogarithm } from '../../core/logarithm';
 import { hasDecimal } from '../../core/numbers';
-import { contains, isEquation, isSystem } from '../../core/shape';
+import { contains, isSystem } from '../../core/shape';
 import { Decline } from '../../core/decline';
 import type { Task } from '../../task';
 
@@ -18,7 +18,6 @@ function fitToExpression(task: Task): Task | string {
   const hasValues = Object.keys(task.values).length > 0;
   // Students say "solve" of any exercise.
   const goal = task.goal === 'solve' ? null : task.goal;
-  if (goal === 'to-slope-intercept') return 'Slope-intercept form needs an equation in x and y.';
   if (task.rounding !== null) {
     if (![null, 'simplify', 'evaluate', 'expand', 'divide', 'to-decimal', 'to-percent'].includes(goal))
       return 'Only a decimal or a percent can be rounded.';
@@ -51,10 +50,6 @@ function fitToRelations(task: Task, tree: Statement, letters: readonly string[])
     case 'simplify':
     case 'evaluate':
       return { ...task, goal: 'solve' };
-    case 'to-slope-intercept':
-      return letters.includes('y') && isEquation(tree)
-        ? { ...task, unknown: 'y' }
-        : 'Slope-intercept form needs one equation with y in it.';
     case null:
     case 'to-decimal':
     case 'solve':
