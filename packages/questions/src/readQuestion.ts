@@ -1,6 +1,7 @@
 import { cleanText } from '@algebra-photo-solver/notation';
 import { formASystem } from './grammar/lines';
 import { separateClaim, withoutSmallTalk } from './grammar/note';
+import { withFunctionSigns } from './page/functionSigns';
 import { withoutFurniture } from './page/furniture';
 import { areOptions, hasMaths, type Itemised, itemsIn } from './page/items';
 import { labelReadings, withoutLabel, withoutLabels } from './page/labels';
@@ -67,5 +68,8 @@ export function readQuestion(problem: string, note: string): Reading {
     return declined(problem.slice(0, MAX_LENGTH), message, 'limit');
   }
   const { claimed, rest } = separateClaim(cleaned(note));
-  return withClaim(readPage(cleaned(problem), withoutSmallTalk(rest)), claimed);
+  const [text = '', asked = ''] = [cleaned(problem), withoutSmallTalk(rest)].map((each) =>
+    withFunctionSigns(each, problem),
+  );
+  return withClaim(readPage(text, asked), claimed);
 }

@@ -1,4 +1,4 @@
-import { type Expression, print, type Statement } from '@algebra-photo-solver/notation';
+import { type Expression, functionsOf, print, type Statement } from '@algebra-photo-solver/notation';
 import {
   type Conditions,
   isOfSort,
@@ -96,10 +96,14 @@ export class Givens {
 /** What no topic took, as it was written. One heading often defines more functions than an exercise needs. */
 export function leftOver({ givens, facts }: Question, taken: ReadonlySet<Statement | Phrase>): string[] {
   const usesFunctions = givens.some((given) => taken.has(given) && isOfSort(given, 'definition'));
+  // A function that is named twice is in an equation, or another is built from it.
+  const named = givens.filter((given) => isOfSort(given, 'definition')).flatMap(functionsOf);
+  const isSpare = (given: Statement): boolean =>
+    usesFunctions &&
+    isOfSort(given, 'definition') &&
+    functionsOf(given).every((name) => named.indexOf(name) === named.lastIndexOf(name));
   return [
-    ...givens
-      .filter((given) => !taken.has(given) && !(usesFunctions && isOfSort(given, 'definition')))
-      .map((given) => print(given)),
+    ...givens.filter((given) => !taken.has(given) && !isSpare(given)).map((given) => print(given)),
     ...facts.filter((fact) => !taken.has(fact) && mustBeUsed(fact.term)).map(({ said }) => said),
   ];
 }

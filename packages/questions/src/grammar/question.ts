@@ -20,6 +20,9 @@ function keyOf({ term, values }: Phrase): string {
 function distinctAsks(asks: readonly Phrase[]): Phrase[] {
   const isSolved = asks.some(({ term }) => isTerm(term, 'solve', 'solutions'));
   const named = asks
+    .map((ask): Phrase =>
+      ask.term === 'forLetter' && ask.values[0]?.kind === 'apply' ? { ...ask, term: 'value' } : ask,
+    )
     .filter(({ term }) => term !== 'forLetter' || isSolved || asks.length === 1)
     .map((ask): Phrase => (ask.term === 'forLetter' ? { ...ask, term: 'solveFor' } : ask));
   const isDrill = named.every(({ term }) => term in DRILLS);

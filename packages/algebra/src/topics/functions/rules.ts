@@ -1,0 +1,43 @@
+import { rulebook, teaching } from '../../steps/step';
+
+export const FUNCTIONS = rulebook('function', {
+  ...teaching(
+    {
+      why: 'A function is a rule, and what stands in its brackets is the input. The input takes the place of the letter everywhere in the formula, in brackets of its own.',
+      example: 'f(4) = 2(4) + 3',
+    },
+    {
+      putIn: 'Put {0} in for {1}{2? in {2}}.',
+      formulaFor: 'Replace {0} with its formula.',
+      valueFor: 'Replace {0} with its value, {1}.',
+      eachCall: 'Replace {0} with what each equals.',
+      intoEquation: 'Write {0} out[, using {1}].',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'Two functions are added, subtracted, multiplied or divided by doing that to their outputs for the same input.',
+      example: '(f + g)(x) = f(x) + g(x)',
+    },
+    {
+      sum: 'A sum of functions adds their outputs.',
+      difference: 'A difference of functions subtracts the output of {1} from that of {0}.',
+      product: 'A product of functions multiplies their outputs.',
+      quotient: 'A quotient of functions divides the output of {0} by that of {1}.',
+    },
+  ),
+  composition: {
+    says: 'This is a composition: apply {1} first, and give its output to {0}.',
+    why: 'In a composition the output of one function is the input of the next. The one nearest the input acts first, so the order matters.',
+    example: '(f∘g)(x) = f(g(x))',
+  },
+  ...teaching(
+    {
+      why: 'A piecewise function has a formula for each part of its domain. The input decides which one applies.',
+    },
+    {
+      piece: 'The input {0} fits {1}, so use the piece {2}.',
+      noPiece: 'The input {0} fits none of the conditions, so the function has no value there.',
+    },
+  ),
+});
