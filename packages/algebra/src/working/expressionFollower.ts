@@ -2,6 +2,7 @@ import { type Expression, isExpression, type Relation, variablesOf } from '@alge
 import type { Value } from '../answers/answer';
 import { isExclusion } from '../check/claim';
 import { isExcludedBy } from '../check/exclusions';
+import { hasBrackets } from '../check/form';
 import { realValue, type Setting } from '../check/numbers/evaluate';
 import type { Real } from '../check/numbers/real';
 import { digitsOf } from '../check/numbers/rounding';
@@ -9,9 +10,9 @@ import { settingOf } from '../check/numbers/samples';
 import { valueIn } from '../check/reading/amounts';
 import { isChain } from '../check/reading/chain';
 import { itemsOf } from '../check/reading/text';
-import { verdictOf } from '../check/undecided';
+import { allOf, verdictOf } from '../check/undecided';
 import { keepsValue } from '../check/value';
-import { isEquation } from '../core/shape';
+import { contains, hasVariable, isEquation, keyOf } from '../core/shape';
 import type { Task } from '../task';
 import type { Verdict } from '../types';
 import { BAD_ARITHMETIC, type Follower, inTurn, type Judgement, right, slip, UNSURE } from './follower';
@@ -63,7 +64,14 @@ function judgeAside(state: Rewriting, line: Relation): Judgement {
     return isTrue ? same : slip('That value need not be excluded: it makes no denominator 0');
   }
   if (isConstant(state, line)) return holdsNearly(line, state.setting) ? same : slip(BAD_ARITHMETIC);
-  return isChain(line) && rest.every((side) => agree(state, first, side) === 'right') ? same : UNSURE;
+  const verdict = isChain(line) ? allOf(rest.map((side) => agree(state, first, side))) : 'unknown';
+  if (verdict === 'right') return same;
+  // Anything else may be an equation that is being solved on the side.
+  const isRewriting =
+    line.sides.every(hasVariable) &&
+    hasBrackets(first) &&
+    contains(state.exact, (node) => keyOf(node) === keyOf(first));
+  return verdict === 'wrong' && isRewriting ? slip(BAD_ARITHMETIC) : UNSURE;
 }
 
 function judgeItem(state: Rewriting, item: Expression | Relation, continues: string | null): Judgement {

@@ -20,6 +20,8 @@ export type Judgement =
 export interface LooseEnd {
   readonly place: number;
   readonly remark: string;
+  /** What to say instead to a student who has not stopped. */
+  readonly advice: string;
 }
 
 /** Working that has been right so far. It never changes, so a line can be tried again. */

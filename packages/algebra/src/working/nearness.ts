@@ -3,13 +3,15 @@ import {
   type Expression,
   isExpression,
   mapChildren,
+  negate,
   nodesOf,
+  sum,
   number,
   type Relation,
   type Statement,
 } from '@algebra-photo-solver/notation';
 import { holds, realValue, type Setting } from '../check/numbers/evaluate';
-import type { Real } from '../check/numbers/real';
+import { Real } from '../check/numbers/real';
 import { digitsOf, mayStandFor } from '../check/numbers/rounding';
 import { hasDecimal } from '../core/numbers';
 
@@ -105,12 +107,19 @@ export function isNear(
   return targets.some((target) => isWithin(spread, value, target));
 }
 
+/** For a check with a rounded root put in. */
+function isNearZero(difference: Expression, setting: Setting): boolean {
+  return isNear(difference, [Real.ZERO], number(0), true, setting);
+}
+
 /** Whether a line of numbers alone is true, allowing for rounding: √8 = 2.83. */
 export function holdsNearly({ sides, signs }: Relation, setting: Setting): boolean {
   return signs.every((sign, place) => {
     const [left, next] = [sides[place] as Expression, sides[place + 1] as Expression];
     if (holds({ kind: 'relation', sides: [left, next], signs: [sign === '≈' ? '=' : sign] }, setting))
       return true;
+    if (sign === '≈' && hasDecimal(left) && !digitsOf(next)?.places)
+      return isNearZero(sum([left, negate(next)]), setting);
     const value = sign === '=' || sign === '≈' ? realValue(left, setting) : null;
     return value !== null && isNear(next, [value], left, sign === '≈', setting);
   });

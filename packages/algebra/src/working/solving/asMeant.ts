@@ -20,10 +20,10 @@ function isEndless(end: Expression): boolean {
 
 function fromInterval(tree: Statement, letter: Expression): Statement {
   const ends = asInterval(tree);
-  if (!ends) throw new Undecided();
+  // The whole line is left to the reader of answers.
+  if (!ends || (isEndless(ends.from) && isEndless(ends.to))) throw new Undecided();
   const [low, high] = [ends.includesFrom ? '≤' : '<', ends.includesTo ? '≤' : '<'] as const;
-  if (isEndless(ends.from))
-    return isEndless(ends.to) ? relation(letter, '=', letter) : relation(letter, high, ends.to);
+  if (isEndless(ends.from)) return relation(letter, high, ends.to);
   if (isEndless(ends.to)) return relation(ends.from, low, letter);
   return { kind: 'relation', sides: [ends.from, letter, ends.to], signs: [low, high] };
 }

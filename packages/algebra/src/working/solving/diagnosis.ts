@@ -14,7 +14,7 @@ import { isEmpty, lastWhole, regionOf, type Solving } from './state';
 const STEPS_AHEAD = 2;
 
 /** The left side, if the line is an equation with 0 on the right. */
-function againstZero(line: Statement): Expression | null {
+export function againstZero(line: Statement): Expression | null {
   const [left, right] = isEquation(line) ? line.sides : [];
   return left && right?.kind === 'number' && right.digits === '0' ? left : null;
 }

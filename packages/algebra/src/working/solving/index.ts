@@ -56,6 +56,8 @@ import { judgeStep } from './steps';
 const FORMULA_ROUNDS = [0, 1, 2, 3, 4, 5, 6];
 const KEPT =
   'A value was kept that fails the check, so it is extraneous. Put each value back into the first line';
+const PUT_BACK = 'Now check that all of it works in the problem itself';
+const ANOTHER_CASE = 'That is part of the answer. There is another case';
 
 function judgeMeant(state: Solving, written: Statement, place: number, isAside: boolean): Result {
   const meant = withChoices(written);
@@ -124,10 +126,22 @@ function looseEndOf(state: Solving): LooseEnd | null {
     probesOf(region).some((x) => region.has(x) && said.has(x) && !state.truth.has(x)),
   );
   if (state.isEquation && stray)
-    return { place: stray === lastWhole(state) ? state.last.place : stray.place, remark: KEPT };
+    return {
+      place: stray === lastWhole(state) ? state.last.place : stray.place,
+      remark: KEPT,
+      advice: PUT_BACK,
+    };
   if (!state.isEquation && isInside(state.truth, said) && !isInside(said, state.domain))
-    return { place: state.last.place, remark: 'This keeps values for which the first line is not defined' };
-  return { place: Math.min(...leaves.map(({ place }) => place)), remark: causeOfLoss(state, said) };
+    return {
+      place: state.last.place,
+      remark: 'This keeps values for which the first line is not defined',
+      advice: PUT_BACK,
+    };
+  return {
+    place: Math.min(...leaves.map(({ place }) => place)),
+    remark: causeOfLoss(state, said),
+    advice: ANOTHER_CASE,
+  };
 }
 
 function resultOf(state: Solving): ReturnType<Follower['result']> {

@@ -1,7 +1,7 @@
-import type { Expression, Relation, Statement } from '@algebra-photo-solver/notation';
+import { type Expression, type Relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { factorBetween, isPolynomial, multipleOf } from '../../check/curves';
 import { Real } from '../../check/numbers/real';
-import { differencesOf } from '../../check/solutions/region';
+import { differencesOf, isEquality } from '../../check/solutions/region';
 import { Symbols } from '../../check/solutions/symbols';
 import type { Terms } from '../../check/solutions/terms';
 import { carelessSlips } from '../slips';
@@ -40,6 +40,7 @@ export function isLuck(state: Solving, before: Statement, line: Statement): bool
     isSolved(line, unknown)
   )
     return false;
+  if (isEquality(before) !== isEquality(line) && variablesOf(line).length > 0) return false;
   const [from, to] = [before, line].map(
     (each) => differencesOf(each, new Symbols([unknown], setting))[0],
   ) as [Terms, Terms];

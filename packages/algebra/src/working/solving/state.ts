@@ -34,7 +34,7 @@ export interface Solving {
   readonly last: Entry;
   /** Values ruled out on the side, by a domain line or a failed check. */
   readonly notes: readonly Region[];
-  /** Values being tried in an inequality. */
+  /** Values being tried in an inequality, or found on the side to make a denominator 0. */
   readonly tried: readonly Real[];
   /** What a rounded line gave, and the exact number that it stands for. */
   readonly standIns: readonly (readonly [near: Real, exact: Real])[];

@@ -14,7 +14,7 @@ import {
 } from '../../check/solutions/region';
 import { judgeNote, type Result } from './asides';
 import { isCase, isOneSide } from './cases';
-import { diagnose } from './diagnosis';
+import { againstZero, diagnose } from './diagnosis';
 import { isLuck } from './luck';
 import { type Entry, isAmong, isEmpty, isInside, isSolved, lastWhole, type Solving } from './state';
 
@@ -44,6 +44,13 @@ function gainsFairly({ truth, candidates }: Solving, region: Region): boolean {
   return probesOf(region, truth).every((x) => !region.has(x) || truth.has(x) || isAmong(candidates, x));
 }
 
+/** "x - 2 = 0", and then "x = 2", beside an equation that divides by x - 2. */
+function findsExcluded({ domain, tried, unknown }: Solving, { line, region }: Entry): boolean {
+  const roots = isFinite(region) ? boundaryOf(region) : [];
+  if (roots.length === 0 || roots.some(domain.has)) return false;
+  return isSolved(line, unknown) ? roots.every((x) => isAmong(tried, x)) : againstZero(line) !== null;
+}
+
 function inEquation(state: Solving, entry: Entry): Result {
   const { line, region } = entry;
   const { truth, cases, problem } = state;
@@ -61,6 +68,7 @@ function inEquation(state: Solving, entry: Entry): Result {
     if (isPart || probesOf(region).some((x) => region.has(x) && truth.has(x))) return asCase(state, entry);
   }
   if (isCase(state, line, region)) return asCase(state, entry);
+  if (findsExcluded(state, entry)) return { ...state, tried: [...state.tried, ...boundaryOf(region)] };
   const mayBeCase =
     isEmpty(region) &&
     (cases.length > 0 || state.candidates.length > 1) &&
@@ -106,7 +114,8 @@ function inInequality(state: Solving, entry: Entry): Result {
   );
   const ends = boundaryOf(region);
   const isDomain = isInside(truth, region) && ends.length > 0 && ends.every((x) => isAmong(edges, x));
-  if (isDomain && (isExclusion(line) || !isSolved(state.last.line, unknown)) && state.wholes.length === 1)
+  const isNote = isExclusion(line) && isInside(truth, region) && !isSolved(line, unknown);
+  if (isNote || (isDomain && (isExclusion(line) || (state.wholes.length === 1 && state.cases.length === 0))))
     return { ...state, notes: [...state.notes, region] };
   if (isOneSide(state, region) || isCase(state, line, region)) return asCase(state, entry);
   // Squaring, or dropping a logarithm, forgets the domain until the end.
