@@ -1,13 +1,14 @@
 import type { Rulebook, StepRule } from '../steps/step';
 import { CHOICE_RULES } from '../choices/rules';
 import { TOPICS } from '../topics';
+import { WORKING_RULES } from '../working/rules';
 
 export type Reason = Pick<StepRule, 'why' | 'example' | 'sheet'>;
 
 let reasons: ReadonlyMap<string, Reason> | undefined;
 
 export function allRules(): StepRule[] {
-  const books: readonly Rulebook[] = [...TOPICS.map(({ rules }) => rules), CHOICE_RULES];
+  const books: readonly Rulebook[] = [...TOPICS.map(({ rules }) => rules), CHOICE_RULES, WORKING_RULES];
   return books.flatMap((book) => Object.values(book));
 }
 
