@@ -1,11 +1,12 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { parseAnalysis, type Analysis } from '../src/providers/analysis';
 import { review } from '../src/solving/review';
+import { analysisOf } from './support/analyses';
 import { RIGHT, startProvider } from './support/providers';
 import { startSolver } from './support/solver';
 
 const step = (math: string) => ({ math, explanation: 'Because.' });
-const ofPhoto = (fields: Partial<Analysis>, note = '') => review({ ...RIGHT, ...fields }, null, note);
+const ofPhoto = (fields: Partial<Analysis>, note = '') => review(analysisOf(fields), null, note);
 const BUILT_IN = { status: 'done', source: 'built-in', finalAnswer: 'x = 4' };
 
 /** A word problem that the engine cannot model by itself. */
@@ -14,6 +15,7 @@ const STORY: Partial<Analysis> = {
     'A baker sells rolls all morning. By noon she has sold a third of them, gives away 4, and is left with 20. How many did she bake?',
   problemType: 'word',
   equations: ['r - r/3 - 4 = 20'],
+  asked: [{ name: 'baked', expression: 'r', unit: 'rolls' }],
   steps: [step('r - r/3 - 4 = 20'), step('r = 36')],
   finalAnswer: '36 rolls',
 };
@@ -52,17 +54,32 @@ describe("the review of a provider's solution", () => {
 
   it('checks a typed problem as typed, not as the provider retold it', () => {
     const retold = { ...RIGHT, problemText: '2x + 3 = 13', steps: [step('x = 5')], finalAnswer: 'x = 5' };
-    expect(review(retold, '2x + 3 = 11', '')).toMatchObject({ ...BUILT_IN, problemText: '2x + 3 = 11' });
+    expect(review(analysisOf(retold), '2x + 3 = 11', '')).toMatchObject({
+      ...BUILT_IN,
+      problemText: '2x + 3 = 11',
+    });
   });
 
   it('solves a typed problem that the provider took for no maths', () => {
-    expect(review({ ...RIGHT, status: 'not_math' }, '2x + 3 = 11', '')).toMatchObject(BUILT_IN);
+    expect(review(analysisOf({ status: 'not_math' }), '2x + 3 = 11', '')).toMatchObject(BUILT_IN);
   });
 
   it('marks a word problem as checked only in its algebra', () => {
     expect(ofPhoto(STORY)).toMatchObject({ source: 'ai', checked: 'algebra', finalAnswer: '36 rolls' });
     expect(ofPhoto({ ...STORY, equations: [] })).toMatchObject({ source: 'ai', checked: 'no' });
     expect(ofPhoto(WRONG_STORY)).toBe('refuted');
+  });
+
+  it('gives no mark where the provider and the built-in grammar read a story differently', () => {
+    const reply = ofPhoto({
+      problemText:
+        'The length of a rectangle is 3 cm more than its width. The perimeter is 26 cm. Find the length.',
+      equations: ['2l + 2(l + 3) = 26'],
+      asked: [{ name: 'length', expression: 'l', unit: 'cm' }],
+      steps: [step('l = 5')],
+      finalAnswer: '5 cm',
+    });
+    expect(reply).toMatchObject({ source: 'ai', checked: 'no' });
   });
 
   it('marks what is beyond the engine as not checked', () => {
@@ -119,15 +136,21 @@ describe('a refuted answer that the engine cannot replace', async () => {
 });
 
 describe("a provider's text", () => {
-  it.each(['\\frac{1}{2}', '\\\\frac{1}{2}', '2 \\times 3', 'x \\neq 2', '\\sqrt{2}', '\\u001b[2J', ''])(
-    'is unusable with the answer %s',
-    (answer) =>
-      expect(
-        parseAnalysis(
-          JSON.stringify(RIGHT).replace('"finalAnswer":"x = 4"', () => `"finalAnswer":"${answer}"`),
-        ),
-      ).toBeNull(),
-  );
+  const withAnswer = (answer) =>
+    parseAnalysis(JSON.stringify(RIGHT).replace('"finalAnswer":"x = 4"', () => `"finalAnswer":"${answer}"`));
+
+  it.each(['\\sqrt{2}', '\\u001b[2J', '\\\\oint x', ''])('is unusable with the answer %s', (answer) => {
+    expect(withAnswer(answer)).toBeNull();
+  });
+
+  it.each([
+    ['\\\\frac{1}{2}', /^\(?1\)?\/\(?2\)?$/],
+    ['\\frac{1}{2}', /^\(?1\)?\/\(?2\)?$/],
+    ['2 \\times 3', /^2 ?× ?3$/],
+    ['x \\neq 2', /^x ?≠ ?2$/],
+  ])('has the LaTeX in %s read as plain text', (answer, plain) => {
+    expect(withAnswer(answer).finalAnswer).toMatch(plain);
+  });
 
   it('may change the capitals of an enum, and put a system on two lines', () => {
     const text = JSON.stringify({
@@ -136,6 +159,6 @@ describe("a provider's text", () => {
       problemType: 'EQUATION',
       problemText: 'x = 1\ny = 2',
     });
-    expect(parseAnalysis(text)).toEqual({ ...RIGHT, problemText: 'x = 1\ny = 2' });
+    expect(parseAnalysis(text)).toEqual(analysisOf({ problemText: 'x = 1\ny = 2' }));
   });
 });

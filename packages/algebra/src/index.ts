@@ -1,5 +1,8 @@
-export { checkWordProblem } from './check';
-export { checkSteps } from './check/steps';
+export type { Answer } from './answers/answer';
+export { printAnswer } from './answers/printAnswer';
+export { checkWritten } from './checkWritten';
+export * from './coaching';
+export * from './reviewing';
 export { alternativesFor, topicOf } from './device/alternatives';
 export { figureFor } from './device/figureFor';
 export type { Alternative } from './topics/topic';

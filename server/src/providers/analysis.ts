@@ -1,4 +1,5 @@
 import { MAX_ANSWER_LENGTH, MAX_PROBLEM_LENGTH, problemTypeSchema } from '@algebra-photo-solver/api';
+import { cleanText } from '@algebra-photo-solver/notation';
 import * as z from 'zod';
 
 const MAX_STEPS = 60;
@@ -16,10 +17,16 @@ const shape = z.object({
   equations: z
     .array(z.string())
     .describe('For a word problem: the equations that model it. Otherwise empty.'),
+  asked: z
+    .array(z.object({ name: z.string(), expression: z.string(), unit: z.string() }))
+    .describe(
+      "For a word problem: each quantity that it asks for, as an expression in the equations' letters.",
+    ),
   steps: z
     .array(z.object({ math: z.string(), explanation: z.string() }))
     .describe('A worked solution for a student, as a textbook would print it.'),
   finalAnswer: z.string(),
+  choice: z.number().describe("For multiple choice: the chosen option's place, from 1. Otherwise 0."),
 });
 
 /** What a provider makes of a problem, before the engine has checked it. */
@@ -27,14 +34,18 @@ export type Analysis = z.infer<typeof shape>;
 
 export const ANALYSIS_JSON_SCHEMA: Record<string, unknown> = { ...z.toJSONSchema(shape), $schema: undefined };
 
-// LaTeX arrives as a backslash, or as the control character that JSON makes of \frac, \times or \beta.
-const LATEX = /\\[a-zA-Z([]|(?!\n)\p{Cc}|\neq\b/u;
+/** JSON makes a control character of the backslash and first letter of \frac, \times, \beta, \right and \neq. */
+const MANGLED = /[\f\b]|\t(?=imes|ext|an|heta|frac)|\r(?=ight)|\n(?=eq?\b(?! ?[-+=^]))/g;
+const LEFT_OVER = /\\[a-zA-Z([]|(?!\n)\p{Cc}/u;
 
+/** Models write LaTeX even when told not to. What `cleanText` cannot turn into plain text is unusable. */
 function plainText(maxLength: number): z.ZodType<string> {
   return z
     .string()
+    .max(2 * maxLength)
+    .overwrite((text) => cleanText(text.replace(MANGLED, (control) => JSON.stringify(control).slice(1, -1))))
     .max(maxLength)
-    .refine((text) => !LATEX.test(text))
+    .refine((text) => !LEFT_OVER.test(text))
     .trim();
 }
 
@@ -50,8 +61,13 @@ const bounded = z
     problemType: folded.pipe(problemTypeSchema),
     lines: z.array(line).max(MAX_LINES),
     equations: z.array(line).max(MAX_LINES),
+    asked: z
+      .array(z.object({ name: line, expression: line, unit: line }))
+      .max(MAX_LINES)
+      .default([]),
     steps: z.array(z.object({ math: line, explanation: line })).max(MAX_STEPS),
     finalAnswer: plainText(MAX_ANSWER_LENGTH),
+    choice: z.int().min(0).max(MAX_LINES).default(0),
   })
   .refine(({ status, lines }) => status !== 'working' || lines.length > 0)
   .refine(

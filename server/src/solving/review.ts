@@ -1,61 +1,114 @@
-import { check, checkSteps, checkWordProblem, readProblem } from '@algebra-photo-solver/algebra';
+import {
+  type Answer,
+  check as checkQuestion,
+  checkStepsOf,
+  checkStory,
+  checkWritten,
+  numberIn,
+  printAnswer,
+  sameStoryAnswer,
+  type Story,
+  understand,
+  type Understood,
+  type Verdict,
+} from '@algebra-photo-solver/algebra';
 import { CHECK_WORK_NOTE, type SolveReply, type Solved } from '@algebra-photo-solver/api';
+import { solveStory } from '@algebra-photo-solver/stories';
 import type { Analysis } from '../providers/analysis';
 import { solve } from './engine';
-import { NOTHING_READ, numbered, underInstruction } from './replies';
+import { NOTHING_READ, numbered, replyFor, underInstruction } from './replies';
 
-/** How far the engine bears out a provider's solution. */
-function judge(analysis: Analysis, problem: string, note: string): Solved['checked'] | 'refuted' {
-  const { finalAnswer, equations, steps } = analysis;
-  const verdict = check(problem, note, finalAnswer);
-  const lines = steps.map((step) => step.math);
-  if (verdict === 'wrong' || checkSteps(problem, note, lines) === 'wrong') return 'refuted';
-  if (readProblem(problem, note).kind !== 'words') return verdict === 'right' ? 'answer' : 'no';
+type Review = SolveReply | 'refuted';
+type Stated = Pick<Solved, 'problemText' | 'instruction'>;
 
-  const modelled = equations.length > 0 ? checkWordProblem(equations, finalAnswer) : 'unknown';
-  if (verdict !== 'right' && modelled === 'wrong') return 'refuted';
-  return verdict === 'right' || modelled === 'right' ? 'algebra' : 'no';
-}
-
-function reviewSolution(analysis: Analysis, typed: string | null, note: string): SolveReply | 'refuted' {
-  const problem = typed ?? underInstruction(analysis.instruction, analysis.problemText);
-  const read = readProblem(problem, note);
-  if (read.kind === 'working' || read.kind === 'several') return solve(problem, note);
-
-  const checked = judge(analysis, problem, note);
-  if (checked === 'refuted' || checked === 'no') {
-    // An answer that cannot be checked may be wrong, so a proved one goes before it too.
-    const own = solve(problem, note);
-    if (own.status === 'done') return own;
-    if (checked === 'refuted') return checked;
-  }
-  const isUnderstood = read.kind === 'maths';
+/** The provider's own solution. A checked answer is printed from what was checked, so nothing else can ride along. */
+function shown(
+  analysis: Analysis,
+  stated: Stated,
+  checked: Solved['checked'],
+  answer: Answer | null = null,
+): Solved {
   return {
     status: 'done',
-    problemText: isUnderstood ? read.text : (typed ?? analysis.problemText),
-    instruction: isUnderstood ? read.instruction : typed === null ? analysis.instruction : '',
+    ...stated,
     problemType: analysis.problemType,
     steps: numbered(analysis.steps),
-    finalAnswer: analysis.finalAnswer,
-    numericValue: null,
+    finalAnswer: answer ? printAnswer(answer) : analysis.finalAnswer,
+    ...(answer ? numberIn(answer) : { numericValue: null }),
     source: 'ai',
     checked,
+    ...(analysis.choice > 0 && { choice: analysis.choice }),
   };
+}
+
+function reviewQuestion(
+  analysis: Analysis,
+  { question, exercise }: Extract<Understood, { status: 'question' }>,
+  solveOurselves: () => SolveReply,
+): Review {
+  const { verdict, answer } = checkWritten(exercise, analysis.finalAnswer, question.conditions.rounding);
+  const steps = checkStepsOf(exercise.drill, analysis.steps);
+  const isOurChoice = analysis.choice === (exercise.choice ?? 0);
+  const stated = { problemText: question.text, instruction: question.instruction };
+  if (verdict === 'right' && steps === 'right' && isOurChoice && question.claimed === null)
+    return shown(analysis, stated, 'answer', answer);
+  // What cannot be checked may be wrong, so a proved solution goes before it too.
+  const own = solveOurselves();
+  if (own.status === 'done') return own;
+  return verdict === 'wrong' || steps === 'wrong' ? 'refuted' : shown(analysis, stated, 'no');
+}
+
+/** Either side may have misread a story, so where they disagree neither has a mark. */
+function reviewStory(analysis: Analysis, story: Story, stated: Stated): Review {
+  const outcome = solveStory(story);
+  const own = outcome.status === 'solved' ? outcome : null;
+  const { answer, steps, hasOurValues } = checkStory(story, analysis, own?.answer ?? null);
+  const isRefuted = answer === 'wrong' || steps === 'wrong';
+  // An option is only ever confirmed by our own reading.
+  const isOurChoice = analysis.choice === (own?.choice ?? 0) && (own !== null || story.options.length === 0);
+  const isConfirmed = answer === 'right' && steps === 'right' && isOurChoice;
+  if (!own) return isRefuted ? 'refuted' : shown(analysis, stated, isConfirmed ? 'algebra' : 'no');
+
+  const sameAnswer = sameStoryAnswer(analysis.finalAnswer, own.answer, story.rounding);
+  if (isConfirmed && hasOurValues && sameAnswer !== 'wrong' && story.claimed === null)
+    return shown(analysis, stated, 'algebra');
+  if (hasOurValues || sameAnswer === 'right') return replyFor(own);
+  return isRefuted ? { ...(replyFor(own) as Solved), checked: 'no' } : shown(analysis, stated, 'no');
+}
+
+function reviewSolution(analysis: Analysis, typed: string | null, note: string): Review {
+  const problem = typed ?? underInstruction(analysis.instruction, analysis.problemText);
+  const read = understand(problem, note);
+  if (read.status === 'question') return reviewQuestion(analysis, read, () => solve(problem, note));
+  const stated = {
+    problemText: typed ?? analysis.problemText,
+    instruction: typed === null ? analysis.instruction : '',
+  };
+  if (read.status === 'story') return reviewStory(analysis, read, stated);
+  return read.status === 'declined' ? shown(analysis, stated, 'no') : solve(problem, note);
 }
 
 /**
  * What the student gets for a provider's analysis, or 'refuted' where it is wrong and the engine has nothing better.
  * A typed problem is checked as the student typed it, never as the provider retold it.
  */
-export function review(analysis: Analysis, typed: string | null, note: string): SolveReply | 'refuted' {
+export function review(analysis: Analysis, typed: string | null, note: string): Review {
   const { status, instruction, lines, problemText } = analysis;
   if (status === 'solved') return reviewSolution(analysis, typed, note);
   if (typed !== null) {
     const own = solve(typed, note);
     return own.status === 'failed' && status === 'not_math' ? NOTHING_READ : own;
   }
-  if (status === 'working') return solve(lines.join('\n'), CHECK_WORK_NOTE);
+  if (status === 'working') return solve(underInstruction(instruction, lines.join('\n')), CHECK_WORK_NOTE);
   if (status === 'not_math') return NOTHING_READ;
   const drafts = lines.length > 0 || problemText === '' ? lines : [problemText];
   return { ...NOTHING_READ, drafts, instruction };
+}
+
+/** The verdict on a written answer. That on a story rests on the built-in reading of it. */
+export function check(problem: string, note: string, answer: string): Verdict {
+  const read = understand(problem, note);
+  if (read.status !== 'story') return checkQuestion(problem, note, answer);
+  const own = solveStory(read);
+  return own.status === 'solved' ? sameStoryAnswer(answer, own.answer, read.rounding) : 'unknown';
 }

@@ -81,7 +81,7 @@ function isInAskedForm(result: Expression, value: Value, task: Task): boolean {
     case 'to-mixed-number':
       return isWhole || (isPlainNumber(result) && (kind === 'mixed' || isProper(result)));
     case 'to-scientific':
-      return isScientific(result);
+      return isScientific(value.decimal?.tree ?? result) || isScientific(result);
     case 'complete-the-square':
       return nodesOf(result).filter((node) => node.kind === 'variable').length === 1;
     case 'rationalize':

@@ -1,4 +1,3 @@
 export { checkAnswer } from './answer';
 export { sameSolutions, sameValue } from './lines';
 export { readAnswer } from './reading/readAnswer';
-export { checkWordProblem } from './wordProblem';

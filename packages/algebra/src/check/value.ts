@@ -1,12 +1,23 @@
+import { Rational } from '@algebra-photo-solver/calculator';
 import { variablesOf, type Expression } from '@algebra-photo-solver/notation';
 import { contains, hasVariable } from '../core/shape';
 import type { Verdict } from '../types';
 import { evaluate, holds, withLetter, type Setting } from './numbers/evaluate';
+import { Real } from './numbers/real';
 import { sampled } from './numbers/samples';
 import { edgesOf, samplesBetween, solutionsOf, sortedDistinct } from './solutions/region';
 import { Undecided } from './undecided';
 
 const MAX_SIGNED_LETTERS = 4;
+const WHOLE_SAMPLES = [11, 14, 19, 26];
+
+/** In (n + 1)!, a letter stands for a whole number. */
+function countsWithLetters(tree: Expression): boolean {
+  return contains(
+    tree,
+    (node) => ['factorial', 'choose', 'summation'].includes(node.kind) && variablesOf(node).length > 0,
+  );
+}
 
 /** Without roots, logs and absolute values, formulas that agree near one point agree everywhere. */
 function isPiecewise(tree: Expression): boolean {
@@ -40,6 +51,13 @@ function placesToCompare(
   const letters = [...new Set(expressions.flatMap(variablesOf))].filter((name) => !(name in setting.letters));
   const [letter] = letters;
   if (letter === undefined) return [setting];
+  if (expressions.some(countsWithLetters))
+    return WHOLE_SAMPLES.map((start) =>
+      letters.reduce(
+        (place, name, index) => withLetter(place, name, Real.of(Rational.of(start - 3 * index))),
+        setting,
+      ),
+    );
   if (!setting.given && !expressions.some(isPiecewise))
     return [0, 1].map((round) => sampled(setting, letters, round));
   const patterns = onlyPositive ? 1 : 2 ** Math.min(letters.length, MAX_SIGNED_LETTERS);

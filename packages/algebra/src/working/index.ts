@@ -84,21 +84,6 @@ function markLines(start: Progress, lines: readonly string[]): Marked {
   return end ? slipAt(end.place, end.remark) : { steps, slipLine: 0, progress };
 }
 
-/** The verdict on someone else's steps: `right` only if every line is confirmed in its place. */
-export function checkLines(drill: Drill, lines: readonly string[], mayStopAtOneCase = false): Verdict {
-  const start = lines.length > 2 * MAX_LINES ? null : begin(drill);
-  if (!start) return 'unknown';
-  let progress = start;
-  const marks = lines.map((text, at) => {
-    const judged = judgeLine(progress, text, at + 2);
-    progress = judged.progress;
-    return judged.mark;
-  });
-  if (marks.includes('slip')) return 'wrong';
-  const isLoose = !mayStopAtOneCase && orNull(() => progress.follower.looseEnd());
-  return marks.includes('unsure') || isLoose ? 'unknown' : 'right';
-}
-
 /** Our solution, after the verdict on an answer that the student gave. */
 export function markAnswer(claimed: string, verdict: Verdict, own: Worked): Worked {
   const rule = { right: RULES.answerRight, wrong: RULES.answerWrong, unknown: RULES.answerUnsure }[verdict];

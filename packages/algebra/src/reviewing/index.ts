@@ -1,0 +1,2 @@
+export { checkSteps, checkStepsOf } from './steps';
+export { checkStory, sameStoryAnswer } from './story';

@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { review } from '../src/solving/review';
+import { analysisOf, stepsOf } from './support/analyses';
+
+const signed = (value) => (value < 0 ? `- ${-value}` : `+ ${value}`);
+
+/** Right solutions, each built from its answer, so that no part of the engine vouches for them. */
+const KINDS = {
+  linear: (a, b, c) => ({
+    problemText: `${a}x ${signed(b)} = ${a * c + b}`,
+    lines: [`${a}x = ${a * c}`, `x = ${c}`],
+    finalAnswer: `x = ${c}`,
+  }),
+  quarters: (a) => ({
+    problemText: `4x = ${2 * a + 1}`,
+    lines: [`x = ${2 * a + 1}/4`],
+    finalAnswer: `x = ${(2 * a + 1) / 4}`,
+  }),
+  quadratic: (a, b) => ({
+    problemText: `x^2 ${signed(-a - b)}x ${signed(a * b)} = 0`,
+    lines: [`(x - ${a})(x ${signed(-b)}) = 0`],
+    finalAnswer: `x = ${a} or x = ${b}`,
+  }),
+  surds: (a) => ({
+    problemText: `x^2 = ${4 * a + 2}`,
+    lines: [`x = ±√${4 * a + 2}`],
+    finalAnswer: `x = ±√${4 * a + 2} ≈ ±${Math.sqrt(4 * a + 2).toFixed(2)}`,
+  }),
+  inequality: (a, b, c) => ({
+    problemText: `-${a}x ${signed(b)} < ${b - a * c}`,
+    lines: [`-${a}x < ${-a * c}`, `x > ${c}`],
+    finalAnswer: `x > ${c}`,
+  }),
+  system: (a, b) => ({
+    problemText: `x + y = ${a + b}; x - y = ${a - b}`,
+    lines: [`2x = ${2 * a}`, `y = ${b}`],
+    finalAnswer: `(x, y) = (${a}, ${b})`,
+  }),
+  cancelling: (a, b) => ({
+    problemText: `(x^2 ${signed(a + b)}x ${signed(a * b)})/(x + ${a})`,
+    lines: [`((x + ${a})(x ${signed(b)}))/(x + ${a})`],
+    finalAnswer: `x ${signed(b)}, x ≠ -${a}`,
+  }),
+  fractions: (a) => ({
+    problemText: `1/${a} + 1/${a + 1}`,
+    lines: [`(${a + 1} + ${a})/${a * (a + 1)}`],
+    finalAnswer: `${2 * a + 1}/${a * (a + 1)}`,
+  }),
+  story: (a, b) => ({
+    problemText: `A vine that was ${a} cm tall, give or take nothing, shot up until thrice its gain made ${3 * b * b} cm. How tall is it?`,
+    equations: [`3g = ${3 * b * b}`],
+    asked: [{ name: 'height', expression: `g + ${a}`, unit: 'cm' }],
+    lines: [`g = ${b * b}`],
+    finalAnswer: `${a + b * b} cm`,
+  }),
+};
+
+/** Changes one of a text's numbers, chosen by `pick`. */
+function changeNumber(text, pick, change) {
+  const numbers = [...text.matchAll(/\d+(?:\.\d+)?/g)];
+  const { 0: digits, index } = numbers[pick % numbers.length];
+  return text.slice(0, index) + change(Number(digits)) + text.slice(index + digits.length);
+}
+
+const ANSWERS = [
+  (text, pick) => changeNumber(text, pick, (value) => value + 1),
+  (text, pick) => changeNumber(text, pick, (value) => value * 100),
+  (text) =>
+    text.replace(/\d+\.\d\d$/, (digits) =>
+      text.includes('≈') ? Number(digits) + 0.02 : Number(digits).toFixed(1),
+    ),
+  (text) => text.replace(/^x = ±√\d+ ≈/, 'x ='),
+  (text) => text.replace(/(^|[=>≠] )(-?)(?=\d)/, (_, before, sign) => before + (sign ? '' : '-')),
+  (text) => text.split(' or ')[0].replaceAll('±', ''),
+  (text) => text.replace(/or (x = .*)/, 'or $1, $1 is extraneous'),
+  (text) => text.replace('(x, y)', '(y, x)'),
+  (text) => text.replace('>', '≥'),
+  (text) => text.replace('>', '<'),
+  (text) => text.replace(' cm', ' km'),
+  (text) => `${text} or x = 1000`,
+  (text) => `not ${text}`,
+  (text) => `${text}, or no solution`,
+  (text) => `${text} (but only if x is even)`,
+  () => 'No solution',
+];
+
+const spoilsOf = (right, pick) => [
+  ...ANSWERS.map((spoil) => ({ finalAnswer: spoil(right.finalAnswer, pick) })).filter(
+    ({ finalAnswer }) => finalAnswer !== right.finalAnswer,
+  ),
+  ...right.lines.map((line, at) => ({
+    lines: right.lines.with(
+      at,
+      changeNumber(line, pick, (value) => value + 1),
+    ),
+  })),
+  { lines: [...right.lines, '2 + 2 = 5'] },
+  { lines: ['z = banana', ...right.lines] },
+  { steps: right.lines.map((math) => ({ math, explanation: 'Note that 6 × 7 = 41.' })) },
+  { choice: 2 },
+];
+
+const isMarked = ({ lines, ...fields }) => {
+  const reply = review(analysisOf({ steps: stepsOf(...lines), ...fields }), null, '');
+  return reply.source === 'ai' && reply.checked !== 'no';
+};
+
+it.each(Object.entries(KINDS))(
+  'a right solution has its mark, and no spoiled one keeps it: %s',
+  (_, build) => {
+    const other = fc.integer({ min: -12, max: 12 }).filter((value) => Math.abs(value) > 1);
+    const numbers = fc
+      .tuple(fc.integer({ min: 2, max: 12 }), other, other)
+      .filter(([a, b]) => a !== Math.abs(b));
+    fc.assert(
+      fc.property(numbers, fc.nat(20), ([a, b, c], pick) => {
+        const right = build(a, b, c);
+        expect(isMarked(right)).toBe(true);
+        expect(spoilsOf(right, pick).filter((spoil) => isMarked({ ...right, ...spoil }))).toEqual([]);
+      }),
+      { seed: 14, numRuns: 30 },
+    );
+  },
+  60_000,
+);
