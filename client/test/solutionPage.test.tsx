@@ -1,19 +1,8 @@
-import { solve } from '@algebra-photo-solver/algebra';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { useHistory } from '../stores/history';
-import { openApp } from './support/app';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { answerLines } from '../pages/solution/answer/answerLines';
 import { press } from './support/press';
-import { solveOf } from './support/solves';
+import { openSolution } from './support/solution';
 import { layOut, solveRequests } from './support/solving';
-
-async function openSolution(problem: string, note = '', changes = {}) {
-  const { steps, problemText, problemType, finalAnswer, numericValue } = solve(problem, note);
-  const numbered = steps.map((step, index) => ({ ...step, index: index + 1 }));
-  const worked = { problemText, problemType, finalAnswer, numericValue, steps: numbered };
-  await useHistory.getState().save(solveOf('shown', { note, imageName: null, ...worked, ...changes }));
-  const { backend } = await openApp({ page: 'Solution', params: { id: 'shown' } });
-  return backend;
-}
 
 test.each([
   ['2x + 3 = 11', 'Linear equation', 'x = 4'],
@@ -29,9 +18,10 @@ test.each([
 test('another method replaces the steps, with no request', async () => {
   const backend = await openSolution('x^2 - 5x + 6 = 0');
   await press('Complete the square');
-  expect(screen.getByRole('button', { name: 'Complete the square', selected: true })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Steps: Complete the square' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Complete the square' })).toBeNull();
   expect(screen.queryByText(/Find two numbers/)).toBeNull();
-  await press('Standard');
+  await press('Back to the first way');
   expect(screen.getByText(/Find two numbers/)).toBeOnTheScreen();
   expect(solveRequests(backend)).toEqual([]);
 });
@@ -71,4 +61,49 @@ test('an unfinished correction is still there after going back', async () => {
   await press('Back');
   await press('Edit');
   expect(screen.getByLabelText('Problem')).toHaveDisplayValue('2x + 8');
+});
+
+test("a bare function's other tasks are chips, the first few at once", async () => {
+  await openSolution('y = x^2 - 4x + 3');
+  expect(screen.queryByRole('button', { name: 'Discriminant' })).toBeNull();
+  await press(/more…/);
+  await press('Discriminant');
+  expect(screen.getByTestId('answer')).toHaveAccessibleName('4');
+});
+
+test('the complex answer stands under the real one', async () => {
+  await openSolution('x^2 + 4 = 0');
+  expect(screen.getByTestId('answer')).toHaveTextContent('No real solution');
+  expect(screen.getByText('With complex numbers:')).toBeOnTheScreen();
+});
+
+test('multiple choice lists the options, and marks and names the one that fits', async () => {
+  await openSolution('Solve 2x + 3 = 11\nA) 3\nB) 4\nC) 5\nD) 7');
+  expect(within(screen.getByTestId('problem')).getByText('D)')).toBeOnTheScreen();
+  expect(screen.getAllByRole('img', { name: 'This is the answer' })).toHaveLength(1);
+  expect(screen.getByText('Option (B)')).toBeOnTheScreen();
+  expect(screen.getByTestId('answer')).toHaveAccessibleName('4');
+});
+
+test.each([
+  ['x = 4', [['', 'x = 4', '']]],
+  ['3:4', [['', '3:4', '']]],
+  ['x = 1; y = 2', [['', 'x = 1; y = 2', '']]],
+  ['x = 2; complex: x = i', [['', 'x = 2', 'x = i']]],
+  [
+    'Slope: 2; y-intercept: (0, 1)',
+    [
+      ['Slope', '2', ''],
+      ['y-intercept', '(0, 1)', ''],
+    ],
+  ],
+  [
+    'Zeros: None; complex: x = i; Degree: 2',
+    [
+      ['Zeros', 'None', 'x = i'],
+      ['Degree', '2', ''],
+    ],
+  ],
+])('the answer %j is taken apart', (answer, lines) => {
+  expect(answerLines(answer).map(Object.values)).toEqual(lines);
 });

@@ -1,7 +1,14 @@
-import { parse, speak } from '@algebra-photo-solver/notation';
+import { parse, speak, splitProse } from '@algebra-photo-solver/notation';
 
 /** For the label of a control that shows maths. Words are left as they are. */
 export function spoken(text: string): string {
   const parsed = parse(text);
   return parsed.ok ? speak(parsed.tree) : text;
+}
+
+/** Words with maths among them, as a screen reader should say them. */
+export function spokenSentence(text: string): string {
+  return splitProse(text)
+    .map((part) => (part.kind === 'words' ? part.text : speak(part.tree)))
+    .join('');
 }

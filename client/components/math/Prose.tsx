@@ -1,7 +1,8 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { type Box, layout, type ProsePart, speak, splitProse } from '@algebra-photo-solver/notation';
+import { type Box, layout, type ProsePart, splitProse } from '@algebra-photo-solver/notation';
 import { colors } from '../../theme';
+import { spokenSentence } from '../../utils/spoken';
 import { type Pen, type Piece, rowPiece, textPiece } from './pieces';
 import { Term, widthThatFits } from './Term';
 import { typeset } from './typeset';
@@ -94,12 +95,11 @@ export const Prose = memo(function Prose(props: TextLook & { readonly text: stri
     );
   }
 
-  const spoken = parts.map((part) => (part.kind === 'words' ? part.text : speak(part.tree))).join('');
   return (
     <View
       accessible
       role="img"
-      aria-label={spoken}
+      aria-label={spokenSentence(text)}
       testID={testID}
       style={[styles.flow, centered && styles.centeredFlow]}
     >

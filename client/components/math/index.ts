@@ -1,3 +1,4 @@
+export { LayoutView } from './layouts/LayoutView';
 export { MathText } from './MathText';
 export { Prose } from './Prose';
 export { Readings } from './Readings';

@@ -57,8 +57,8 @@ function narrowed(pen: Pen, taken: number): Pen {
   return pen.room === undefined ? pen : { ...pen, room: pen.room - taken };
 }
 
-/** A row inside a fraction, root or bracket, on several lines if it is wider than the pen's room. */
-function inner(boxes: readonly Box[], outer: Pen): Piece {
+/** A row inside a fraction, root, bracket or cell, on several lines if it is wider than the pen's room. */
+export function inner(boxes: readonly Box[], outer: Pen): Piece {
   const pen = narrowed(outer, outer.size);
   const { room = Infinity } = pen;
   const unwrapped = { ...pen, room: undefined };

@@ -17,7 +17,7 @@ export interface Fit {
 export type OnOverflow = (width: number, share: number) => void;
 
 /** How to draw maths so that its widest term fits, and the way for a term to say that it does not. */
-export function useFit(text: string, size: number): [Fit, OnOverflow] {
+export function useFit(text: string, size: number, { wraps = true } = {}): [Fit, OnOverflow] {
   const { width, fontScale } = useWindowDimensions();
   const drawing = [text, size, width, fontScale].join();
   const fresh = { drawing, scale: 1, room: Infinity };
@@ -26,10 +26,11 @@ export function useFit(text: string, size: number): [Fit, OnOverflow] {
 
   function refit(termWidth: number, share: number): void {
     const needed = scale * share;
-    if (needed < SMALLEST_UNWRAPPED && room === Infinity)
+    if (wraps && needed < SMALLEST_UNWRAPPED && room === Infinity)
       return setFit({ drawing, scale, room: termWidth * share * SLACK });
-    // What must scroll anyway gives up only some of the system's enlargement.
-    const next = needed >= SMALLEST_SCALE ? needed * SLACK : Math.max(SMALLEST_SCALE, 1 / fontScale);
+    // What must scroll anyway gives up only some of the system's enlargement, but a grid is best seen at once.
+    const least = wraps ? Math.max(SMALLEST_SCALE, 1 / fontScale) : SMALLEST_SCALE;
+    const next = needed >= SMALLEST_SCALE ? needed * SLACK : least;
     if (next < scale) setFit({ drawing, scale: next, room: (room * next) / scale });
   }
   return [{ size: size * fontScale * scale, room }, refit];

@@ -3,13 +3,14 @@ import { CHECK_WORK_NOTE } from '@algebra-photo-solver/api';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
-import { MathText, Prose } from '../../components/math';
+import { Prose } from '../../components/math';
 import { PillButton } from '../../components/PillButton';
 import { useSolveImage } from '../../components/useSolveImage';
 import { editReading } from '../../navigation/solveFlow';
 import type { Solve } from '../../stores/history';
 import { colors, radii, space, type } from '../../theme';
 import { fullNote } from '../../utils/solves';
+import { ProblemText } from './ProblemText';
 
 /** For a problem that only the AI understood. */
 const TYPE_NAMES: Record<Solve['problemType'], string> = {
@@ -23,11 +24,11 @@ const TYPE_NAMES: Record<Solve['problemType'], string> = {
 };
 
 /** The photo beside what was read from it, so that a misreading is seen and put right. */
-export function ProblemView({ solve }: { solve: Solve }): ReactElement {
-  const { id, problemText, problemType, imageName } = solve;
+export function ProblemView({ solve, hidesAnswer }: { solve: Solve; hidesAnswer?: boolean }): ReactElement {
+  const { id, problemText, problemType, imageName, title, choice } = solve;
   const photo = useSolveImage(imageName);
   const note = fullNote(solve);
-  const topic = useMemo(() => topicOf(problemText, note), [problemText, note]);
+  const topic = useMemo(() => title ?? topicOf(problemText, note), [title, problemText, note]);
   return (
     <>
       {imageName && <CroppedPhoto uri={photo} maxHeight={84} />}
@@ -46,11 +47,7 @@ export function ProblemView({ solve }: { solve: Solve }): ReactElement {
           />
         </View>
         {note !== '' && note !== CHECK_WORK_NOTE && <Prose text={note} size={14} color={colors.muted} />}
-        {problemType === 'word' ? (
-          <Prose testID="problem" text={problemText} />
-        ) : (
-          <MathText testID="problem" text={problemText} size={22} />
-        )}
+        <ProblemText text={problemText} choice={hidesAnswer ? undefined : choice} />
       </View>
     </>
   );

@@ -1,6 +1,6 @@
 import { figureFor } from '@algebra-photo-solver/algebra';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderAction } from '../../components/HeaderAction';
 import { Page } from '../../components/Page';
@@ -9,8 +9,8 @@ import { PillButton } from '../../components/PillButton';
 import type { StackPageProps } from '../../navigation/routes';
 import { openCamera, retake } from '../../navigation/solveFlow';
 import { useHistory, type Solve } from '../../stores/history';
-import { colors, type } from '../../theme';
-import { AnswerCard } from './AnswerCard';
+import { colors } from '../../theme';
+import { AnswerCard } from './answer/AnswerCard';
 import { FigureView } from './figure/FigureView';
 import { FollowUps } from './FollowUps';
 import { MethodChips } from './MethodChips';
@@ -18,7 +18,7 @@ import { ProblemView } from './ProblemView';
 import { ReportWrong } from './ReportWrong';
 import { Sheet } from './Sheet';
 import { SolveAgain } from './SolveAgain';
-import { StepCard } from './StepCard';
+import { StepList } from './steps/StepList';
 import { useMethods } from './useMethods';
 import { WorkVerdict } from './WorkVerdict';
 
@@ -63,20 +63,12 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
         }
       >
         <FollowUps solve={solve} />
-        {labels.length > 1 && <MethodChips labels={labels} chosen={chosen} onChoose={choose} />}
-        <Text role="heading" aria-level={3} style={type.overline}>
-          Steps
-        </Text>
-        <View role="list" style={styles.steps}>
-          {shown.steps.map((step, index) => (
-            <StepCard
-              key={`${chosen}-${index}`}
-              number={index + 1}
-              step={step}
-              previous={shown.steps[index - 1]?.math ?? problemText}
-            />
-          ))}
-        </View>
+        {labels.length > 0 && <MethodChips labels={labels} chosen={chosen} onChoose={choose} />}
+        <StepList
+          title={chosen === null ? 'Steps' : `Steps: ${labels[chosen]}`}
+          problem={problemText}
+          steps={shown.steps}
+        />
         <ReportWrong solve={solve} worked={shown} />
         <SolveAgain solve={solve} />
       </Sheet>
@@ -86,5 +78,4 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.white },
-  steps: { gap: 10 },
 });

@@ -13,10 +13,10 @@ export interface Worked extends Pick<
 }
 
 interface Methods {
-  /** The first is the solve as it came from the server. */
   labels: readonly string[];
-  chosen: number;
-  choose(index: number): void;
+  /** Null for the solve as it came from the server. */
+  chosen: number | null;
+  choose(index: number | null): void;
   shown: Worked;
 }
 
@@ -31,17 +31,17 @@ export function useMethods(solve: Solve): Methods {
   );
   const [other, setOther] = useState<{ index: number; worked: Worked } | null>(null);
 
-  function choose(index: number): void {
-    const note = others[index - 1]?.note;
-    if (note === undefined) return setOther(null);
+  function choose(index: number | null): void {
+    const note = index === null ? undefined : others[index]?.note;
+    if (index === null || note === undefined) return setOther(null);
     const outcome = solveOnDevice(solve.problemText, note);
     if (outcome.status === 'solved') setOther({ index, worked: { ...outcome, note, source: 'built-in' } });
     else showToast("That way doesn't work for this problem.");
   }
 
   return {
-    labels: [first.note ? 'As asked' : 'Standard', ...others.map(({ label }) => label)],
-    chosen: other?.index ?? 0,
+    labels: others.map(({ label }) => label),
+    chosen: other?.index ?? null,
     choose,
     shown: other?.worked ?? first,
   };

@@ -8,6 +8,7 @@ export { figureFor } from './device/figureFor';
 export type { Alternative } from './topics/topic';
 export { understand, type Understood } from './understand';
 export { changedParts } from './device/changedParts';
+export { COMPLEX_PART } from './answers/printAnswer';
 export { numberIn } from './answers/numericValue';
 export { type Reason, reasonFor } from './device/reasons';
 export * from './figure';

@@ -1,22 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import { useEffect, type ReactElement } from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  Text,
-  useWindowDimensions,
-  View,
-  type ScaledSize,
-} from 'react-native';
-import { Icon } from '../../components/Icon';
-import { MathText } from '../../components/math';
-import { PillButton } from '../../components/PillButton';
-import { showToast } from '../../components/Toast';
-import { colors, radii, sizes, space, type } from '../../theme';
-import { clamp } from '../../utils/geometry';
-import { spoken } from '../../utils/spoken';
-import type { Worked } from './useMethods';
+import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { PillButton } from '../../../components/PillButton';
+import { showToast } from '../../../components/Toast';
+import { colors, radii, space, type } from '../../../theme';
+import { spokenSentence } from '../../../utils/spoken';
+import type { Worked } from '../useMethods';
+import { AnswerText } from './AnswerText';
 
 const MARKS = {
   answer: { icon: 'check-decagram', color: colors.green, label: 'Checked', detail: null },
@@ -34,18 +26,6 @@ const MARKS = {
   },
 } as const;
 
-/** The margins of the sheet, the card and the highlight, on both sides. */
-const MARGINS = 6 * space.md;
-const LETTER_WIDTH = 0.52;
-
-/** As large as fits on a line, or failing that, as keeps each of its alternatives on one. */
-function sizeFor(answer: string, { width, fontScale }: ScaledSize): number {
-  const room = (Math.min(width, sizes.column) - MARGINS) / fontScale;
-  const fitting = (text: string): number => Math.floor(room / (LETTER_WIDTH * text.length));
-  const ofEachPart = Math.min(...answer.split(' or ').map(fitting));
-  return fitting(answer) >= 20 ? Math.min(28, fitting(answer)) : clamp(ofEachPart, 16, 22);
-}
-
 async function copy(answer: string): Promise<void> {
   const copied = await setStringAsync(answer).catch(() => false);
   showToast(copied ? 'Answer copied.' : "Couldn't copy the answer.");
@@ -55,10 +35,9 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
   const navigation = useNavigation();
   const { finalAnswer, numericValue, checked, source } = worked;
   const mark = MARKS[checked];
-  const dimensions = useWindowDimensions();
 
   useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`Answer: ${spoken(finalAnswer)}`),
+    () => AccessibilityInfo.announceForAccessibility(`Answer: ${spokenSentence(finalAnswer)}`),
     [finalAnswer],
   );
 
@@ -78,9 +57,7 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
           <Text style={[styles.markLabel, { color: mark.color }]}>{mark.label}</Text>
         </View>
       </View>
-      <View style={styles.answer}>
-        <MathText testID="answer" text={finalAnswer} size={sizeFor(finalAnswer, dimensions)} bold centered />
-      </View>
+      <AnswerText finalAnswer={finalAnswer} />
       {mark.detail && <Text style={styles.detail}>{mark.detail}</Text>}
       <View style={styles.actions}>
         <PillButton
@@ -116,12 +93,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   markLabel: { ...type.label, fontSize: 14 },
-  answer: {
-    marginTop: space.sm,
-    padding: space.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.highlight,
-  },
   detail: { ...type.caption, marginTop: space.sm, textAlign: 'center' },
   actions: {
     flexDirection: 'row',
