@@ -1,0 +1,96 @@
+import { createRequire } from 'node:module';
+import type winkNlp from 'wink-nlp';
+import { isIn, isPlural, type Token, wordSet, type Words } from './token';
+import { PAST_FORMS, STORY_VERBS } from './vocabulary';
+
+/** wink-nlp remembers every word that it has not met, so it is started afresh after this many. */
+const MOST_NEW_WORDS = 50_000;
+const DETERMINERS = wordSet("a an the their my your our its his every 's");
+const SUBJECTS = wordSet('he she they we i you');
+const HELPERS = wordSet('do will would can could should must');
+
+let tagger: ReturnType<typeof winkNlp> | undefined;
+let newWords = 0;
+
+/** The model takes about 150 ms to load, so it waits for the first story. */
+function loaded(): ReturnType<typeof winkNlp> {
+  if (!tagger || newWords > MOST_NEW_WORDS) {
+    const require = createRequire(import.meta.url);
+    tagger = (require('wink-nlp') as typeof winkNlp)(require('wink-eng-lite-web-model'), ['pos']);
+    newWords = 0;
+  }
+  return tagger;
+}
+
+export function isEnglish(word: string): boolean {
+  const lexicon = loaded().readDoc('');
+  return [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some((form) => !lexicon.isOOV(form));
+}
+
+/** The tagger learnt from newspapers, where "costs" is a noun and "jack" a verb. A word's neighbours overrule it. */
+function betterTag(words: Words, place: number): string {
+  const [token, previous, next] = [words[place] as Token, words[place - 1], words[place + 1]];
+  const { word, tag } = token;
+  const isStoryVerb =
+    STORY_VERBS.has(PAST_FORMS.get(word) ?? token.lemma.replace(/e?d$/, '')) || isIn(STORY_VERBS, token);
+  const isParticiple = /(ing|ed)$/.test(word);
+  const opensClause = !previous || /PUNCT|CONJ/.test(previous.tag) || isIn(HELPERS, previous);
+  const precedesVerb = /VERB|AUX/.test(next?.tag ?? '') && !next?.word.endsWith('ing');
+  if (token.isName || token.unit) return 'NOUN';
+  if (word === 'total') return next?.value && previous?.tag === 'NOUN' ? 'VERB' : 'ADJ';
+  if (tag === 'ADJ' && isIn(DETERMINERS, previous) && next?.lemma === 'cost' && words[place + 2]?.value)
+    return 'NOUN';
+  if (word.endsWith('ing') && previous?.tag === 'NOUN' && next?.tag === 'ADP') return 'VERB';
+  if (
+    tag === 'AUX' ||
+    word === 'times' ||
+    (/^(first|last|total|more|left)$/.test(word) && !isIn(SUBJECTS, previous))
+  )
+    return tag;
+  if (opensClause && precedesVerb && !isStoryVerb && !isParticiple) return 'NOUN';
+  if (isIn(DETERMINERS, previous) && !(isParticiple && next?.value))
+    return tag !== 'VERB' ? tag : isParticiple ? 'ADJ' : 'NOUN';
+  if (isIn(SUBJECTS, previous) && !/^(first|last|total|more)$/.test(word)) return 'VERB';
+  if (word === 'stop' && previous?.tag === 'NOUN' && !isPlural(previous)) return 'NOUN';
+  if (!isStoryVerb) return tag;
+  const isPast = (PAST_FORMS.has(word) && PAST_FORMS.get(word) !== word) || word.endsWith('ed');
+  const takesObject = next?.value !== undefined || /^(an?|the|for|some)$/.test(next?.word ?? '');
+  if (previous?.value && !word.endsWith('s') && /^(away|to|off|out|in|home)$/.test(next?.word ?? ''))
+    return 'VERB';
+  const followsSubject =
+    previous?.tag === 'NOUN' && (isPast || takesObject || (isPlural(previous) && !word.endsWith('s')));
+  return followsSubject || (isPast && takesObject) ? 'VERB' : tag;
+}
+
+/** Sets each token's part of speech and lemma. "T-shirts" is tagged by its last part. */
+export function tag(tokens: Words): void {
+  const nlp = loaded();
+  const shown = tokens.map(({ word, value }) => (value ? '5' : word.replace(/^.+[- ](?=\w)/, '')));
+  const read = nlp.readDoc(shown.join(' ')).tokens();
+  const [texts, tags, lemmas] = [
+    read.out(),
+    read.out(nlp.its.pos),
+    read.out(nlp.its.lemma as never) as string[],
+  ];
+  let next = 0;
+  tokens.forEach((token, place) => {
+    const [first, word = ''] = [next, shown[place]];
+    for (let text = ''; text.length < word.length && next < texts.length;) text += texts[next++];
+    token.tag = token.value ? 'NUM' : (tags[first] ?? 'X').replace('PROPN', 'NOUN');
+    const isInflected =
+      /NOUN|VERB|AUX/.test(token.tag) && next === first + 1 && word !== "'s" && !token.isName;
+    if (isInflected) token.lemma = token.word.slice(0, -word.length) + lemmas[first]?.toLowerCase();
+  });
+  tokens.forEach((token, place) => {
+    if (token.tag === 'ADV' && /er$/.test(token.word) && isIn(DETERMINERS, tokens[place - 1]))
+      token.tag = 'ADJ';
+    if (/NOUN|VERB|ADJ|AUX|INTJ|X/.test(token.tag)) token.tag = betterTag(tokens, place);
+    if (token.lemma !== token.word) return;
+    const stems = [token.word.replace(/e?d$|s$/, ''), token.word.replace(/d$/, '')];
+    if (token.tag === 'VERB')
+      token.lemma = PAST_FORMS.get(token.word) ?? stems.find((stem) => STORY_VERBS.has(stem)) ?? token.word;
+    else if (token.tag === 'NOUN' && (!token.isName || tokens[place - 1]?.value))
+      token.lemma = token.word.replace(/(?<=\w[^sui'])s$/, '');
+  });
+  newWords += shown.filter((word) => !isEnglish(word)).length;
+}

@@ -1,0 +1,160 @@
+import { substitute } from '@algebra-photo-solver/algebra/toolkit';
+import { call, type Expression, negate, power, root, variable } from '@algebra-photo-solver/notation';
+import { minus, ONE, over, plus, square, times, whole } from '../trees';
+
+/** A pattern, and what its captured values make. With no maker they are passed on as they are. */
+export type Rule<Made> = readonly [pattern: string, make?: (...values: Expression[]) => Made | null];
+
+export const MORE =
+  'more|greater|larger|bigger|higher|older|elder|longer|taller|wider|heavier|faster|farther|further|large';
+export const LESS = 'less|lesser|fewer|smaller|lower|younger|shorter|narrower|lighter|slower|cheaper';
+
+/** Stands for "it" in "double it and add 3". */
+const IT = variable('it');
+
+function inTurn(start: Expression, ...changes: Expression[]): Expression {
+  return changes.reduce((value, change) => substitute(change, { it: value }), start);
+}
+
+const mean = (...items: Expression[]): Expression => over(plus(...items), whole(items.length));
+const ofTwo =
+  (make: (a: Expression, b: Expression) => Expression) =>
+  (...items: Expression[]) =>
+    items.length === 2 ? make(...(items as [Expression, Expression])) : null;
+/** "Their difference" does not say which is larger. */
+const gap = ofTwo((a, b) => call('abs', minus(a, b)));
+const OWN = 'their|whose|the';
+
+/**
+ * The phrases that stand for a number, from the loosest to the tightest. The scene supplies `name` (one quantity),
+ * `names` (several), and `all` and `one`, which take no words and are what "their" and "its" point to.
+ * `step` is a number and `plain` a term that is no percentage, and `part` is a fraction.
+ */
+export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonly Expression[]>[]>> = {
+  value: [
+    ['<compared>'],
+    ['<term> <added>*', plus],
+    ['<term> ,? subtracted|taken from <term> ,?', (a, b) => minus(b, a)],
+    ['<term> and <term> added to <term>', plus],
+  ],
+  compared: [
+    [`<step> ${MORE} than <value>`, (a, b) => plus(b, a)],
+    [`<step> ${LESS} than <value>`, (a, b) => minus(b, a)],
+    [`#percent ${MORE} than <term>`, (a, b) => plus(b, times(a, b))],
+    [`#percent ( ${LESS} than / off of? ) <term>`, (a, b) => minus(b, times(a, b))],
+  ],
+  added: [
+    ['( ,? ( plus|+ / increased by / added to|by|with ) ) <plain> ,?'],
+    ['plus <compared>'],
+    ['( ,? ( minus|less|- / decreased|diminished|reduced by ) ) <plain> ,?', negate],
+  ],
+  term: [
+    ['<factor>'],
+    ['<multiplier> <term>', times],
+    ['<multiplier> as ADJ|ADV as <term>', times],
+    ['<noun> times <term>', times],
+    ['# squared times <term>', (a, b) => times(square(a), b)],
+    ['<simple> multiplied by <factor>', times],
+    ['<simple> ( divided by <factor> )+', (...parts) => parts.reduce(over)],
+    [
+      '<simple> divided by <multiplier> <simple>',
+      (a, b, c) => (b.kind === 'fraction' ? over(a, times(b, c)) : null),
+    ],
+  ],
+  multiplier: [
+    ['the? # times of?'],
+    ['<part> of?'],
+    ['the? # of'],
+    ['double', () => whole(2)],
+    ['triple', () => whole(3)],
+  ],
+  factor: [
+    ['<simple>'],
+    ['the|a? sum|total of <list>', plus],
+    ['the? sum of <term> plus <term>', plus],
+    ['the? product of <list>', times],
+    ['the? ( average|mean / arithmetic mean ) of <list>', mean],
+    ['the? difference of|between|in <listed>', ofTwo(minus)],
+    ['the? difference of|between|in <set>', gap],
+    ['the? quotient of <list>', ofTwo(over)],
+    ['the? quotient of <simple> divided by <simple>', over],
+    ['the? square of <operand>', square],
+    ['the? cube of <operand>', (a) => power(a, whole(3))],
+    ['the? square root of <operand>', (a) => root(a)],
+    ['the? reciprocal of <operand>', (a) => over(ONE, a)],
+    ['the? opposite of <operand>', negate],
+    [`${OWN} sum|total <all>`, plus],
+    [`${OWN} product <all>`, times],
+    [`${OWN} average|mean <all>`, mean],
+    [`${OWN} difference <all>`, gap],
+    [`${OWN} quotient <all>`, ofTwo(over)],
+    ['its <one> square', square],
+    ['its <one> reciprocal', (a) => over(ONE, a)],
+  ],
+  operand: [['<factor>'], ['<multiplier> <simple>', times]],
+  simple: [
+    ['the? number? #'],
+    ['# squared', (a) => (a.kind === 'negate' ? null : square(a))],
+    ['# cubed', (a) => power(a, whole(3))],
+    ['<noun>'],
+  ],
+  noun: [['<name>'], ['<name> squared', square]],
+  item: [['<term>'], ['<compared>']],
+  listed: [['<item> ( , <item> )* ,? and <item>']],
+  set: [
+    ['<names>'],
+    ['the? square of <set>', (...items) => items.map(square)],
+    ['the? reciprocal of <set>', (...items) => items.map((item) => over(ONE, item))],
+    ['their|whose square <all>', (...items) => items.map(square)],
+    ['their reciprocal <all>', (...items) => items.map((item) => over(ONE, item))],
+  ],
+  list: [['<listed>'], ['<set>'], ['the? squares of <listed>', (...items) => items.map(square)]],
+  /** What is done to a number, as an expression in `IT`. */
+  change: [
+    [
+      '( add on? <plain> ( to it|that )? / <plain> is added ( to it )? / ( increase it? by / added to ) <plain> )',
+      (a) => plus(IT, a),
+    ],
+    [
+      '( ( subtract / take away ) <plain> ( from it )? / <plain> is subtracted ( from it )? )',
+      (a) => minus(IT, a),
+    ],
+    ['decrease|diminish|reduce it? by <plain>', (a) => minus(IT, a)],
+    ['increase it? by #percent', (a) => plus(IT, times(a, IT))],
+    ['decrease|reduce it? by #percent', (a) => minus(IT, times(a, IT))],
+    ['multiply <it>? by <term>', (a) => times(a, IT)],
+    ['divide <it>? by <term>', (a) => over(IT, a)],
+    ['double|doubled <it>?', () => times(whole(2), IT)],
+    ['triple|tripled <it>?', () => times(whole(3), IT)],
+    ['halve|halved <it>?', () => over(IT, whole(2))],
+    ['( square <it> / squared )', () => square(IT)],
+  ],
+  it: [['( it / the answer|result|sum|total )']],
+  further: [['( ,|.|and|then|if|when )+ ( <who> / <it>? be )? then? <change>']],
+  who: [['i|you|we|he|she']],
+  /** A clause that works something out: "3 is added to a number". */
+  worked: [
+    ['<value> be added to <value> <further>*', (a, b, ...changes) => inTurn(plus(b, a), ...changes)],
+    [
+      '<value> be subtracted|taken from <value> <further>*',
+      (a, b, ...changes) => inTurn(minus(b, a), ...changes),
+    ],
+    ['<list> be added together?', plus],
+    ['<value> when added to <value>', plus],
+    ['<value> be <change> <further>*', inTurn],
+    [
+      '( <who> / NOUN )? add <value> to|and <value> <further>*',
+      (a, b, ...changes) => inTurn(plus(b, a), ...changes),
+    ],
+    [
+      '<who>? subtract <value> from <value> <further>*',
+      (a, b, ...changes) => inTurn(minus(b, a), ...changes),
+    ],
+    ['<who>? multiply <value> by <term> <further>*', (a, b, ...changes) => inTurn(times(b, a), ...changes)],
+    ['<who>? divide <value> by <term> <further>*', (a, b, ...changes) => inTurn(over(a, b), ...changes)],
+    ['<who>? double <term> <further>*', (a, ...changes) => inTurn(times(whole(2), a), ...changes)],
+    ['increase <term> by #percent', (a, b) => plus(a, times(b, a))],
+    ['decrease|reduce <term> by #percent', (a, b) => minus(a, times(b, a))],
+    ['( <who> / NOUN ) be? think of <name> <further>+', inTurn],
+  ],
+};

@@ -1,0 +1,72 @@
+import { call, type Expression, type Relation, relation } from '@algebra-photo-solver/notation';
+import { minus, over, plus, times } from '../trees';
+import type { Rule } from './phrases';
+
+const equal = (left: Expression, right: Expression): Relation[] => [relation(left, '=', right)];
+/** For rules whose last value is what the others make. */
+const making =
+  (make: (...items: Expression[]) => Expression) =>
+  (...values: Expression[]) =>
+    equal(make(...values.slice(0, -1)), values.at(-1) as Expression);
+
+/** a : b : c = 2 : 3 : 4 */
+export function inRatio(...values: Expression[]): Relation[] | null {
+  const size = values.length / 2;
+  const [[first, ...others], [unit, ...terms]] = [values.slice(0, size), values.slice(size)];
+  if (
+    !first ||
+    !unit ||
+    others.length !== terms.length ||
+    ![unit, ...terms].every(({ kind }) => kind === 'number')
+  )
+    return null;
+  return others.flatMap((other, place) => equal(other, times(over(terms[place] as Expression, unit), first)));
+}
+
+const ALSO = '( also|now|then|only|still|exactly|just )?';
+export const IS = `( ( will|would|must|should )? ${ALSO} ( be|become ${ALSO} ( equal|equivalent to / the same as )? / equal to? / make|give|yield|total / amount|come to ) / = )`;
+const RESULT = `( ,|.|and|then|if )* ( ( the|their final|new? result|answer|sum|difference|product|quotient|total / it ) ${IS} / <who> get / for|give a result|sum of / find that the result be )`;
+const RATIO = 'the? ratio of? # ( to|: # )+';
+const HAVE = '( have|with / that|which have ) a|the';
+
+export const STATEMENTS: readonly Rule<readonly Relation[]>[] = [
+  [`<value> ,? together? ${IS} <value>`, equal],
+  ['<value> give a sum|result|total of #', equal],
+  ['<value> exceed <value> by <value>', (a, b, c) => equal(a, plus(b, c))],
+  [`<worked> ${RESULT} <value>`, equal],
+  ['<worked> ,? the result exceed <value> by <value>', (a, b, c) => equal(a, plus(b, c))],
+  ['<worked> ( to get|give|make / give|yield ) <value>', equal],
+  ['the sum|difference|result when <worked> be <value>', equal],
+  [
+    '( <list> / that|which|they <all> ) ( add|sum up? to / together? total / together equal|make|be ) <value>',
+    making(plus),
+  ],
+  [`( <set> / <all> ) ( ${HAVE} / and a ) sum|total of <value>`, making(plus)],
+  [`( <set> / <all> ) ( ${HAVE} / and a ) product of <value>`, making(times)],
+  [`( <set> / <all> ) ( ${HAVE} / and a ) difference of <value>`, making((a, b) => call('abs', minus(a, b)))],
+  [
+    '( <set> / that|which|they <all> ) ( differ by <value> / be # apart )',
+    making((a, b) => call('abs', minus(a, b))),
+  ],
+  [
+    'whose sum and product be <all> #',
+    (...values) => [...making(plus)(...values), ...making(times)(...values)],
+  ],
+  [`( <list> / that|which|they <all> ) ( ${IS} )? in a? ${RATIO}`, inRatio],
+  [
+    `( the ratio of <set> / the ratio of <term> ( to <term> )+ / their|whose ratio <all> ) ${IS} # ( to|: # )+`,
+    inRatio,
+  ],
+  [
+    '<value> be divided by <value> ,? the quotient be # ,? and the remainder be #',
+    (a, b, quotient, remainder) => equal(a, plus(times(quotient, b), remainder)),
+  ],
+  [
+    'divide <value> by <value> yield|give # with a remainder of #',
+    (a, b, quotient, remainder) => equal(a, plus(times(quotient, b), remainder)),
+  ],
+  ['<value> be ( at least / no|not less than ) <value>', (a, b) => [relation(a, '≥', b)]],
+  ['<value> be ( at most / no|not more|greater than ) <value>', (a, b) => [relation(a, '≤', b)]],
+  ['<value> be more|greater than <value>', (a, b) => [relation(a, '>', b)]],
+  ['<value> be less than <value>', (a, b) => [relation(a, '<', b)]],
+];

@@ -1,0 +1,147 @@
+import { type Expression, type Relation, relation, variable } from '@algebra-photo-solver/notation';
+import { type Amount, amountsIn, isAmount, isIn, type Token, type Words } from './english/token';
+import type { Unit } from './english/units';
+import { IDLE_VERBS, WEIGHTY } from './english/vocabulary';
+import type { Clause, Story } from './grammar/clauses';
+import { findAll, has } from './grammar/pattern';
+import { misread } from './misread';
+
+/** Which values make sense in the story. */
+export type Range = 'any' | 'integer' | 'even' | 'odd' | 'digit' | 'positive' | 'amount' | 'count';
+
+export interface Unknown {
+  readonly range: Range;
+  /** The letters that it would like, best first. */
+  readonly letters: string;
+}
+
+export interface Fact {
+  readonly relation: Relation;
+  /** The words that say so, or a formula or reason as a sentence with no full stop. */
+  readonly source: Words | string;
+}
+
+export interface Asked {
+  readonly tree: Expression;
+  /** Fits "… is 5". */
+  readonly label: string;
+  /** A unit of measure, or the singular and plural of a thing. */
+  readonly unit?: Unit | { readonly one: string; readonly many: string };
+  readonly per?: Unit;
+  /** Whole boxes: enough of them, or only the full ones. */
+  readonly whole?: 'up' | 'down';
+}
+
+const PAIR =
+  '( two|2 ADJ|student* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price / the two|2 / two|2 of )';
+
+/** A story as unknowns, facts about them, and what is asked. An unknown's name is its label: "the width". */
+export class Model {
+  readonly unknowns = new Map<string, Unknown>();
+  readonly facts: Fact[] = [];
+  /** What a solution must also satisfy, such as that the larger number is the larger. */
+  readonly conditions: Relation[] = [];
+  readonly asked: Asked[] = [];
+  /** The heads, then the rows, of the table that a book would draw. */
+  table: readonly (readonly (Expression | string)[])[] = [];
+  /** Names all that is asked at once, where order does not matter: "the numbers". */
+  together: string | null = null;
+  /** Whether each reading that works gives an answer of its own, as with "one number" and "the larger". */
+  hasCases = false;
+  /** Whether the answer can be said by turning the question round. */
+  echoesQuestion = true;
+  /** Whether hours and days may both appear, as they do in "2 hours a day". */
+  mixesTimes = false;
+  readonly amounts = new Set<Amount>();
+  private readonly placed = new Set<Token>();
+  private readonly spare = new Set<Token>();
+
+  constructor(
+    readonly story: Story,
+    public title: string,
+  ) {}
+
+  unknown(label: string, range: Range, letters = ''): Expression {
+    if (!this.unknowns.has(label)) this.unknowns.set(label, { range, letters });
+    return variable(label);
+  }
+
+  equate(left: Expression, right: Expression, source: Fact['source']): void {
+    this.facts.push({ relation: relation(left, '=', right), source });
+  }
+
+  /** The number, which now has its place. */
+  take(amount: Amount): Expression {
+    this.placed.add(amount);
+    this.amounts.add(amount);
+    return amount.tree;
+  }
+
+  place(words: Words): void {
+    for (const token of words) {
+      if (isAmount(token)) this.take(token);
+      else this.placed.add(token);
+    }
+  }
+
+  /** Gives a place to each run of words that fits, and says whether there was one. */
+  accept(pattern: string, words = this.story.words): boolean {
+    const found = findAll(words, pattern).flat();
+    this.place(found);
+    return found.length > 0;
+  }
+
+  /** Words that were understood, and have no bearing on the question. */
+  setAside(words: Words): void {
+    for (const token of words) this.spare.add(token);
+  }
+
+  isPlaced(token: Token): boolean {
+    return this.placed.has(token);
+  }
+
+  /** The numbers that still need a place, once dates and the "two" of "two kinds" have theirs. */
+  openAmounts(dimension?: Unit['dimension']): Amount[] {
+    const { words } = this.story;
+    this.accept(PAIR);
+    const dates = findAll(words, '( in|during|since|year / class of ) #').filter(
+      (date) => /^(19|20)\d\d$/.test(date.at(-1)?.word ?? '') && !date.at(-1)?.unit,
+    );
+    this.place(dates.flat());
+    return amountsIn(words, dimension).filter((amount) => !this.placed.has(amount));
+  }
+
+  /** The clauses that were passed over. Gives up if a number or a weighty word has no place. */
+  passedOver(): Clause[] {
+    const { clauses, words } = this.story;
+    const units = [...this.amounts].flatMap(({ unit, per }) => [unit, per].flatMap((each) => each ?? []));
+    const clash = units.find((unit) =>
+      units.some(({ dimension, family }) => dimension === unit.dimension && family !== unit.family),
+    );
+    if (clash && !(this.mixesTimes && clash.dimension === 'time')) misread();
+    const firstNumber = words.find(isAmount)?.start ?? 0;
+    return clauses.filter((clause) => {
+      const hasNumber = clause.words.some(isAmount);
+      const isUsed =
+        clause.isQuestion ||
+        clause.words.some((token) => this.placed.has(token) && (!hasNumber || isAmount(token)));
+      if (!isUsed && !hasNumber && (clause.words[0]?.start ?? 0) < firstNumber) return true;
+      const isLoose = (token: Token): boolean => !this.placed.has(token) && !this.spare.has(token);
+      if (
+        clause.words.some(
+          (token) =>
+            isLoose(token) &&
+            (isAmount(token) || (isIn(WEIGHTY, token) && token.word !== 'time' && !token.isName)),
+        )
+      )
+        misread(clause.words);
+      const isIdle =
+        !clause.verb || isIn(IDLE_VERBS, clause.verb) || has(clause.words, 'want|wish|decide|plan to');
+      if (!isUsed && !isIdle && clause.words.every(isLoose)) misread(clause.words);
+      return !isUsed;
+    });
+  }
+}
+
+/** Reads a story as one kind of problem: no model if it is not of that kind, and several if it reads in several ways. */
+export type Scene = (story: Story) => Model | readonly Model[] | null;

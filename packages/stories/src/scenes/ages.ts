@@ -1,0 +1,213 @@
+import { type Expression, negate, type Relation } from '@algebra-photo-solver/notation';
+import {
+  after,
+  amountsIn,
+  isAmount,
+  isIn,
+  isPlural,
+  type Token,
+  wordSet,
+  type Words,
+} from '../english/token';
+import { unit } from '../english/units';
+import type { Clause, Story } from '../grammar/clauses';
+import { keyOf, textOf } from '../grammar/nouns';
+import { Parser } from '../grammar/parser';
+import { find, findAll, has, isAll, without } from '../grammar/pattern';
+import { misread, need, only } from '../misread';
+import { Model } from '../model';
+import { plus } from '../trees';
+
+const WOMEN = wordSet('mother mom woman daughter sister wife aunt niece grandma grandmother girl');
+const MEN = wordSet('father dad man son brother husband uncle nephew grandpa grandfather boy');
+const NO_PERSON =
+  wordSet(`age old year time sum difference product ratio present current total combined more less greater
+  equal same many next last today half double triple find exceed elder`);
+const GROUP =
+  '( they|them|both|each / ( the|both|each|all )? ( of the|them? )? NUM? NOUN? / each one|person|boy|girl|child )';
+const SHIFT = `( in|after|within #time ( 's time / from now )? / #time ( ago|earlier|back|later|hence / from now ) / a|last|next year ago? )`;
+const NOW = '( now|today|currently|presently / at present )';
+
+/** The words of each person's name: "his son James" is later "the son", or "James". */
+function peopleIn({ words }: Story): Token[][] {
+  const people: Token[][] = [];
+  const isNamePart = (token: Token): boolean =>
+    /NOUN|ADJ/.test(token.tag) && !isIn(NO_PERSON, token) && !token.unit;
+  const plain = without(words, '( older|younger than / as older )');
+  const runs = findAll(plain, 'NOUN|ADJ+').flatMap((run) =>
+    run.some(isNamePart) ? [run.filter(isNamePart)] : [],
+  );
+  for (const run of runs) {
+    const isOwner = has(after(plain, run.at(-1)), "^ 's? ADJ? age");
+    if (run.some((token) => isPlural(token) && !token.isName) && !isOwner) continue;
+    const [known] = matching(people, run);
+    if (known) known.push(...run.filter((token) => !known.some((other) => keyOf(other) === keyOf(token))));
+    else people.push(run);
+  }
+  return people.filter(
+    (name) => !isAll(name, 'person|one|boy|girl|child') || !has(words, `each ${name[0]?.word}`),
+  );
+}
+
+function matching(people: readonly Token[][], words: Words): Token[][] {
+  const keys = (name: Words): string[] =>
+    name.map((token) =>
+      keyOf(token)
+        .replace(/^(woman|mom)$/, 'mother')
+        .replace(/^(man|dad)$/, 'father'),
+    );
+  const holds = (a: Words, b: Words): boolean => keys(b).every((key) => keys(a).includes(key));
+  return people.filter((name) => holds(name, words) || holds(words, name));
+}
+
+function labelOf(name: Words): string {
+  const isKin = name.some((token) => isIn(WOMEN, token) || isIn(MEN, token) || token.tag === 'ADJ');
+  const text = textOf(
+    name.map((token) => ({
+      ...token,
+      word: token.word.replace(/(?<=er)s$/, ''),
+      isName: token.isName || (!isKin && name.length === 1),
+    })),
+  );
+  return `${name.some(({ isName }) => isName) || (!isKin && name.length === 1) ? '' : 'the '}${text}'s age`;
+}
+
+function shiftOf(phrase: Words, model: Model): Expression {
+  model.place(phrase);
+  const years = amountsIn(phrase)[0]?.tree ?? { kind: 'number', digits: '1' };
+  return has(phrase, 'ago|earlier|back|last') ? negate(years) : years;
+}
+
+export function ageProblem(story: Story): Model | null {
+  if (!has(story.words, '( age|ages|older|younger / how|as old / #time old )')) return null;
+  const model = new Model(story, 'Age problem');
+  const people = peopleIn(story);
+  need(
+    people.length > 0 &&
+      people.length <= 4 &&
+      amountsIn(story.words).every((amount) => !amount.unit || amount.unit.one === 'year'),
+  );
+  const ageOf = (name: Words): Expression => model.unknown(labelOf(name), 'positive', name[0]?.word[0]);
+  const ages = people.map(ageOf);
+
+  /** A pronoun is someone whom its clause does not name, and whom the story does not show to be of the other sex. */
+  function pronounFor(word: Token, clause: Words): Words | undefined {
+    const [same, opposite] = /^(she|her)$/.test(word.word) ? [WOMEN, MEN] : [MEN, WOMEN];
+    const fitting = people.filter((name) => !name.some((token) => isIn(opposite, token)));
+    const unnamed = fitting.filter(
+      (name) => !without(clause, "NOUN 's NOUN").some((token) => matching([name], [token]).length > 0),
+    );
+    const [first, second] = unnamed.length > 0 ? unnamed : fitting;
+    const isKin = (name: Words | undefined): boolean => name?.some((token) => isIn(same, token)) === true;
+    return !second || isKin(first) || isKin(second) ? first : undefined;
+  }
+
+  function whoIs(words: Words, clause: Words): Expression[] | null {
+    const name = without(words, `( ^ the? present|current? age|ages of / 's? present|current? age|ages $ )`);
+    if ((name.length < words.length && isAll(name, '( their|the|these )?')) || name.length === 0) return ages;
+    if (isAll(name, 'he|she|his|her') || (isAll(name, 'it|its') && people.length === 1)) {
+      const person = pronounFor(name[0] as Token, clause);
+      return person ? [ageOf(person)] : null;
+    }
+    const own = without(name, "( ^ ( the|a|an|his|her / NOUN+ 's ) / of NUM NOUN $ )");
+    const [person, rival] =
+      isAll(own, 'NOUN|ADJ+') && !own.some((token) => isIn(NO_PERSON, token)) ? matching(people, own) : [];
+    if (person && !rival) return [ageOf(person)];
+    return isAll(name, GROUP) &&
+      (name.some(isPlural) || has(name, 'they|them|both|each')) &&
+      !name.some((token) => isIn(NO_PERSON, token))
+      ? ages
+      : null;
+  }
+
+  /** A time that follows the last name is that name's alone, unless the verb shows that the whole clause is at that time. */
+  function parserFor(clause: Words, given?: Expression): Parser {
+    const shifts = findAll(clause, SHIFT);
+    const isPresent = /^(is|are|equals)$/.test(
+      clause.find(({ lemma }) => /^(be|will|would|equal)$/.test(lemma))?.word ?? '',
+    );
+    const own = given || (isPresent && shifts[0]?.[0] !== clause[0]) ? undefined : shifts[0];
+    const common = given ?? (own && shiftOf(own, model));
+    need(
+      common || !has(clause, '( was|were / will be )') || shifts.length > 0 || !has(story.words, 'is|are'),
+      clause,
+    );
+    const words = without(
+      clause.filter((token) => !own?.includes(token)),
+      `( ^ , / ( of age / back? then / years? old ) ,? $ / , $ )`,
+    );
+    const named = (phrase: Words): Expression[] | null => {
+      const time = find(phrase, `( be / will be )? ( ${SHIFT} / ${NOW} / be ) $`) ?? [];
+      const name = phrase.slice(0, phrase.length - time.length);
+      const shift = has(time, SHIFT)
+        ? shiftOf(time, model)
+        : has(time, `( ${NOW} / is|are|am )`)
+          ? undefined
+          : common;
+      if (name.length === 0 || (isAll(time, 'was') && !common)) return null;
+      return (
+        whoIs(without(name, '^ that of'), clause)?.map((age) => (shift ? plus(age, shift) : age)) ?? null
+      );
+    };
+    return new Parser(words, { named, all: common ? ages.map((age) => plus(age, common)) : ages });
+  }
+
+  function state(clause: Words, relations: readonly Relation[] | null): void {
+    for (const relation of relations ?? misread(clause)) model.facts.push({ relation, source: clause });
+    model.place(clause);
+  }
+
+  /** "In how many years will Al be twice as old as Bo?" */
+  function askWhen({ words }: Clause, opening: Words): void {
+    const years = model.unknown('the number of years', 'amount', 't');
+    const [verb, ...rest] = without(after(words, opening.at(-1)), '^ will it take|be until|before');
+    const orders =
+      verb?.word === 'was'
+        ? rest.map((_, at) => rest.toSpliced(at, 0, verb))
+        : [verb?.word === 'will' ? rest : [verb as Token, ...rest]];
+    const read = orders.flatMap(
+      (order) => parserFor(order, has(opening, 'ago') ? negate(years) : years).statement() ?? [],
+    );
+    state(words, [only(read, words)]);
+    model.asked.push({
+      tree: years,
+      label: `the time ${has(opening, 'ago') ? 'since' : 'until'} then`,
+      unit: unit('year'),
+    });
+  }
+
+  function askAges({ words }: Clause): void {
+    const phrase = without(
+      words,
+      `( ^ _* ( how old / what age ) be|will / ^ ( ,|then|and )* ( find|determine|calculate / what be ) / be $ )`,
+    );
+    const shift = find(phrase, SHIFT);
+    const parser = parserFor(
+      without(phrase, `( be / ${SHIFT} / ${NOW} / present|current )`),
+      shift && shiftOf(shift, model),
+    );
+    const reading = ['list', 'value']
+      .flatMap((name) => parser.phrasesAt(name, 0))
+      .find(({ end }) => end === parser.words.length);
+    for (const tree of reading?.value ?? misread(words)) {
+      const label = tree.kind === 'variable' ? tree.name : textOf(phrase);
+      if (!model.asked.some((asked) => asked.label === label))
+        model.asked.push({ tree, label, unit: unit('year') });
+    }
+    model.place(words);
+  }
+
+  for (const clause of story.clauses) {
+    const words = without(clause.words, '^ ( ,|and|if|but|then|when )+');
+    const when = find(words, '^ in|after? how many years ( ago / from now )?');
+    if (when) askWhen(clause, when);
+    else if (has(words, 'be $') && clause === story.clauses.at(-1)) askAges({ ...clause, words });
+    else if (clause.isQuestion) askAges(clause);
+    else if (has(words, 'have a combined|total age of #')) {
+      model.equate(plus(...ages), only(amountsIn(words)).tree, words);
+      model.place(words);
+    } else if (words.some(isAmount)) state(words, parserFor(words).statement());
+    else if (has(words, 'be cousin|brother|sister|sibling|friend')) model.setAside(words);
+  }
+  return model;
+}

@@ -1,0 +1,208 @@
+import type { Expression } from '@algebra-photo-solver/notation';
+import { after, type Amount, amountsIn, before, isAmount, isPlural, type Words } from '../../english/token';
+import { unit } from '../../english/units';
+import { type Clause, clauseOf, type Story } from '../../grammar/clauses';
+import { type Comparison, comparisonsIn } from '../../grammar/comparisons';
+import { askedPhrase, keysOf, namedIn, nounPhrase, pluralOf } from '../../grammar/nouns';
+import { find, has, without } from '../../grammar/pattern';
+import { need, only } from '../../misread';
+import { type Asked, Model } from '../../model';
+import { over, plus, times } from '../../trees';
+import { type Blend, blendIn, MIXING } from './rows';
+
+const WORTH = 'interest|profit|value|worth|income|cost|price|earn|receipt|money';
+const ITEMS = 'ticket|stamp|bill|coin|question|problem|seat|book|share|pass';
+
+/** The rows that these words name, by their rates or else by their names. The mixture is one past the last row. */
+function rowsIn(words: Words, { rows, rates, mixedRate }: Blend): number[] {
+  const values = [...rows, ...(mixedRate ? [mixedRate] : [])].map(({ value }) => value);
+  const said = amountsIn(words).filter((amount) => rates.includes(amount));
+  const byRate = said.map(({ value }) => values.findIndex((other) => other.equals(value)));
+  return [
+    ...new Set(
+      said.length > 0
+        ? byRate
+        : namedIn(
+            words,
+            rows.map(({ name }) => name),
+          ),
+    ),
+  ];
+}
+
+/** The row that a number is the amount of: "10 liters | of a solution that is 50% acid". None for the total. */
+function rowOf(story: Story, amount: Amount, blend: Blend): number | undefined {
+  const rest = after(clauseOf(story, amount).words, amount);
+  const described = find(
+    rest,
+    '^ of? DET? ( NOUN|ADJ|VERB )* ( that|which VERB|AUX+ of|for? / at|worth|of|for )? #',
+  );
+  const isSplit =
+    has(before(story.words, amount), 'some|part of _? $') ||
+    has(rest, '^ ( NOUN|ADJ|of )* ( and|between / to? VERB part|some )');
+  const phrase = nounPhrase(without(rest, '^ of DET?')).filter((token) => !has([token], ITEMS));
+  const [row, other] = isSplit
+    ? []
+    : rowsIn(described && (amount.unit || described.length === 1) ? described : phrase, blend);
+  return other === undefined && row !== blend.rows.length ? row : undefined;
+}
+
+function labelsFor(
+  { words, questions }: Story,
+  blend: Blend,
+  measure: Amount['unit'],
+): Pick<Asked, 'label' | 'unit'>[] {
+  const item = [...questions.flatMap(askedPhrase), ...words].find(
+    (token) => isPlural(token) && has([token], ITEMS),
+  )?.lemma;
+  return blend.rows.map(({ label }) => {
+    if (blend.title === 'Interest') return { label: `the amount at ${label.split(' ')[0]}`, unit: measure };
+    if (measure || blend.mixedRate)
+      return { label: `the amount of ${label.replace(/ kind$/, ' mixture')}`, unit: measure };
+    const one =
+      item && blend.rates.length > 0 && !label.includes(item)
+        ? `${label.replace(/ kind$/, '')} ${item}`
+        : label;
+    return { label: `the number of ${pluralOf(one)}`, unit: { one, many: pluralOf(one) } };
+  });
+}
+
+function compare(
+  { clause, left, inner, right, step, of }: Comparison,
+  blend: Blend,
+  columns: readonly Expression[][],
+  model: Model,
+): void {
+  const mine = [...left, ...inner];
+  const row = only(
+    [inner, left].map((words) => rowsIn(words, blend)).find(({ length }) => length > 0) ?? [],
+    clause.words,
+  );
+  const other = only(rowsIn(right, blend), clause.words);
+  const isMoney = step?.unit?.dimension === 'money' && blend.title !== 'Interest';
+  const isWorth = isMoney || (has(without(mine, 'money'), WORTH) && !has(mine, 'number|many|invest'));
+  const [first, second] = [row, other].map((place) => columns[Number(isWorth)]?.[place]);
+  need(
+    row !== other &&
+      first &&
+      second &&
+      !(isWorth && has(left, 'cost|price')) &&
+      !has(left, '^ his|her NOUN have'),
+    clause.words,
+  );
+  model.equate(first, of(second), clause.words);
+}
+
+/** The rows that a question asks for. It must ask for amounts, and not for what they are worth. */
+function rowsAsked(question: Clause, blend: Blend, { clauses }: Story): number[] {
+  const phrase = askedPhrase(question);
+  const rest = without(
+    after(question.words, phrase.at(-1) ?? find(question.words, 'how _')?.at(-1)),
+    '( if|so / to get|make|earn|obtain|produce|form|create ) _*',
+  );
+  const isPriced =
+    has(phrase, '#|each') || (blend.title === 'Interest' && !has(phrase, 'interest|profit|income'));
+  need(
+    has(question.words, '( how many|much / number|amount )') && (isPriced || !has(phrase, WORTH)),
+    question.words,
+  );
+  need(!has(question.words, 'much AUX _* cost|spend|earn $'), question.words);
+  const all = blend.rows.map((_, row) => row);
+  const named = [phrase, rest]
+    .map((words) => (has(words, 'each') ? all : rowsIn(words, blend)))
+    .find(({ length }) => length > 0);
+  const told = clauses.flatMap((clause) => (clause.isQuestion ? [] : keysOf(clause.words)));
+  need(named ?? keysOf(phrase).every((key) => told.includes(key)), question.words);
+  return has(question.words, '( altogether|total / in all )') ? [all.length] : (named ?? all);
+}
+
+/** Tickets, coins, mixtures and investments: in each row, amount × rate = worth, and both columns add up. */
+export function blendProblem(story: Story): Model | null {
+  const model = Object.assign(new Model(story, ''), { echoesQuestion: false });
+  const comparisons = comparisonsIn(model);
+  const blend = blendIn(model);
+  if (!blend) return null;
+  const { rows, mixedRate, totalWorth } = blend;
+  model.title = blend.title;
+  const isRepeat = ({ value, unit: named }: Amount): boolean =>
+    named === totalWorth?.unit && totalWorth?.value.equals(value) === true;
+  const isSingle = ({ value, unit: named }: Amount): boolean =>
+    value.isOne() && (!named || named.dimension === 'time');
+  model.place([
+    ...blend.rates,
+    ...model.openAmounts().filter((amount) => isRepeat(amount) || isSingle(amount)),
+  ]);
+
+  const amounts = model.openAmounts();
+  const asking = story.questions.flatMap(({ words }) => words);
+  const askedUnit = asking.find((token) => token.unit && !token.value)?.unit;
+  const measure =
+    amounts[0]?.unit ?? blend.rates[0]?.per ?? (blend.title === 'Interest' ? totalWorth?.unit : askedUnit);
+  const labels = labelsFor(story, blend, measure);
+  const range = measure || mixedRate || blend.title === 'Interest' ? 'positive' : 'count';
+  const cells = labels.map(({ label }, row) =>
+    model.unknown(label, range, range === 'count' ? rows[row]?.label[0] : ''),
+  );
+  let total: Amount | undefined;
+  for (const amount of amounts) {
+    const { words, verb } = clauseOf(story, amount);
+    const row = rowOf(story, amount, blend);
+    need(
+      amount.unit === amounts[0]?.unit && (amount.unit?.dimension !== 'money' || blend.title === 'Interest'),
+      words,
+    );
+    // What a theater has room for is not what it sold.
+    need(
+      !(verb?.lemma === 'have' && has(words, '# seats')) &&
+        (row === undefined ? (total ??= amount).value.equals(amount.value) : cells[row]?.kind === 'variable'),
+      words,
+    );
+    if (row !== undefined) cells[row] = amount.tree;
+    model.take(amount);
+  }
+  const worths = rows.map(({ rate }, row) => times(rate, cells[row] as Expression));
+  const all = total?.tree ?? plus(...cells);
+  const worth = totalWorth?.tree ?? (mixedRate && times(mixedRate.tree, all));
+  const said = totalWorth && clauseOf(story, totalWorth).words;
+  if (total) model.equate(plus(...cells), total.tree, clauseOf(story, total).words);
+  for (const comparison of comparisons) compare(comparison, blend, [cells, worths], model);
+  // "The adult tickets brought in $100" is the worth of one row.
+  need(
+    !said || rowsIn(said, blend).length !== 1 || amountsIn(said).length > 1 || has(said, 'total|and'),
+    said,
+  );
+  if (worth) model.equate(plus(...worths), worth, said ?? 'What is in the parts is all in the mixture');
+  const lines = rows.map(({ label, rate }, row) => [label, cells[row] ?? '', rate, worths[row] ?? '']);
+  model.table = [
+    ['', ...blend.heads.split(',')],
+    ...lines,
+    ['Total', all, mixedRate?.tree ?? '', worth ?? ''],
+  ];
+
+  if (!worth && model.accept('what _ _? concentration|strength|percent|percentage', asking)) {
+    model.asked.push({
+      tree: over(plus(...worths), all),
+      label: 'the strength of the mixture',
+      unit: unit('percent'),
+    });
+  } else {
+    for (const row of new Set(story.questions.flatMap((question) => rowsAsked(question, blend, story)))) {
+      const tree = cells[row] ?? all;
+      if (tree.kind !== 'number')
+        model.asked.push({ tree, ...(labels[row] ?? { label: 'the total', unit: measure }) });
+    }
+  }
+  const telling = story.clauses.filter(
+    ({ words }) => !words.some(isAmount) && rowsIn(words, blend).length > 0,
+  );
+  model.accept(
+    'be|contain|have|consist|collect|save|sell|buy|put|use',
+    telling.flatMap(({ words }) => words),
+  );
+  model.accept(
+    `${MIXING}|answer|invest|each|per|every|rest|remainder|remaining|average|daily|sum|pair|increase|reduce`,
+  );
+  model.accept('discount NOUN');
+  if (has(story.words, 'worth either')) model.accept('or');
+  return model;
+}

@@ -1,0 +1,29 @@
+import type { Scene } from '../model';
+import { ageProblem } from './ages';
+import { blendProblem } from './blends';
+import { bundleProblem } from './bundles';
+import { chargeProblem } from './charges';
+import { figureProblem } from './figures';
+import { formulaProblem } from './formulas';
+import { interestProblem } from './interest';
+import { motionProblem } from './motion';
+import { multipleProblem } from './multiples';
+import { numberProblem } from './numbers';
+import { percentProblem } from './percents';
+import { workProblem } from './work';
+
+/** The kinds of problem that have formulas of their own. */
+export const SCENES: readonly Scene[] = [
+  numberProblem,
+  ageProblem,
+  figureProblem,
+  blendProblem,
+  bundleProblem,
+  workProblem,
+  motionProblem,
+  percentProblem,
+  interestProblem,
+  chargeProblem,
+  multipleProblem,
+  formulaProblem,
+];

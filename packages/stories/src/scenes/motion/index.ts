@@ -1,0 +1,241 @@
+import type { Expression } from '@algebra-photo-solver/notation';
+import { after, amountsIn, isAmount } from '../../english/token';
+import { unit } from '../../english/units';
+import { type Clause, clauseOf, type Story } from '../../grammar/clauses';
+import { type Comparison, comparisonsIn } from '../../grammar/comparisons';
+import { textOf } from '../../grammar/nouns';
+import { findAll, has, keyFor, without } from '../../grammar/pattern';
+import { misread, need, only } from '../../misread';
+import { Model } from '../../model';
+import { minus, over, plus, times } from '../../trees';
+import { type Column, COLUMNS, Journeys, SAME_TIME, STILL } from './journeys';
+
+type Pair = [Expression, Expression];
+type Table = Record<Column, Pair> & { readonly flow?: Pair };
+
+const QUESTIONS = {
+  time: '( how long / how many @time / much|what time )',
+  distance: '( how far / how many @length / the|what distance )',
+  speed: '( how fast / speed|rate )',
+};
+const MOVING =
+  'leave|travel|go|drive|fly|head|start|return|walk|ride|run|turn|meet|arrive|follow|paddle|continue|begin|be|jog';
+const pair = (cell: (row: number) => Expression): Pair => [cell(0), cell(1)];
+
+function columnAsked({ words }: Clause): Column {
+  return keyFor(without(words, 'if|before|until _*'), QUESTIONS) ?? misread(words);
+}
+
+function ask(model: Model, tree: Expression, label: string, column: Column): void {
+  const { words } = model.story;
+  const length = amountsIn(words, 'length')[0]?.unit ?? misread();
+  const time =
+    amountsIn(words).find(({ per }) => per)?.per ?? amountsIn(words, 'time')[0]?.unit ?? unit('hour');
+  need(amountsIn(words, 'clock').length < 2 || time.one === 'hour');
+  const units =
+    column === 'time' ? { unit: time } : { unit: length, per: column === 'speed' ? time : undefined };
+  if (!model.asked.some((asked) => asked.label === label)) model.asked.push({ tree, label, ...units });
+}
+
+function oneJourney(model: Model, journeys: Journeys): void {
+  const { words, clauses, questions } = model.story;
+  const [first] = journeys.amounts;
+  const isAside = (clause: Clause): boolean =>
+    !clause.isQuestion &&
+    !clause.words.some(isAmount) &&
+    after(words, first).includes(clause.words[0] ?? misread());
+  need(
+    !has(
+      words,
+      '( each way / round trip / return|back|again|faster|slower|opposite|more / #time a|per|each )',
+    ) && !clauses.some(isAside),
+  );
+  const cell = (column: Column): Expression =>
+    journeys.inColumn(column).map((amount) => journeys.treeOf(amount))[0] ??
+    model.unknown(`the ${column}`, 'positive', column === 'speed' ? 'r' : column[0]);
+  const column = columnAsked(only(questions));
+  need(
+    journeys.inColumn(column).length === 0 && !has(questions[0]?.words ?? [], 'left|remain|home'),
+    questions[0]?.words,
+  );
+  model.equate(cell('distance'), times(cell('speed'), cell('time')), 'Distance is speed times time');
+  ask(model, cell(column), `the ${column}`, column);
+}
+
+/** "Ann's speed", "the walking time", "the faster speed" */
+function labeller(
+  { plot, names }: Journeys,
+  comparison: Comparison | undefined,
+  fasterRow: number,
+): (column: Column | '', row: number) => string {
+  return (column, row) => {
+    const name = without(names[row] ?? [], 'one|other|another|VERB+ $').slice(-1);
+    const plain =
+      comparison && column !== 'time'
+        ? row === fasterRow
+          ? 'faster'
+          : 'slower'
+        : row === 0
+          ? 'first'
+          : 'second';
+    if (plot === 'current') return `the ${column} ${row === 0 ? 'with' : 'against'} the flow`;
+    return name[0]?.isName ? `${textOf(name)}'s ${column}` : `the ${textOf(name) || plain} ${column}`;
+  };
+}
+
+function flowLabels({ words }: Story): string[] {
+  return has(words, 'wind|air')
+    ? ['the speed in still air', 'the speed of the wind']
+    : ['the speed in still water', 'the speed of the current'];
+}
+
+/** Fills the gaps of the table with letters, and ties its rows together. */
+function tableOf(model: Model, journeys: Journeys, labelOf: (column: Column, row: number) => string): Table {
+  const { plot, given, delay, totals } = journeys;
+  const { story } = model;
+  const unknown = (label: string, letters: string): Expression => model.unknown(label, 'positive', letters);
+  const flow =
+    plot === 'current'
+      ? pair((part) => journeys.flow[part] ?? unknown(flowLabels(story)[part] ?? '', part === 0 ? 'r' : 'cw'))
+      : undefined;
+  const speed = pair((row) => {
+    const carried = flow && (row === 0 ? plus : minus)(...flow);
+    if (carried && given.speed[row])
+      model.equate(carried, given.speed[row], `The flow ${row === 0 ? 'adds to' : 'takes from'} the speed`);
+    return given.speed[row] ?? carried ?? unknown(labelOf('speed', row), 'rs');
+  });
+  if (flow && journeys.amounts.every(({ per }) => per)) return { speed, time: speed, distance: speed, flow };
+  if (given.time.length === 0 && (delay || plot === 'apart'))
+    given.time = pair(() => unknown(delay ? 'the time for the later one' : 'the time', 't'));
+  if (delay) {
+    const named = journeys.rowNamed(clauseOf(story, delay).subject);
+    const early = has(after(story.words, delay), '^ in advance') ? (named ?? 0) : 1 - (named ?? 1);
+    need(given.time[0] === given.time[1] || journeys.inColumn('time').length === 0);
+    given.time[early] = plus(given.time[early] ?? misread(), journeys.treeOf(delay));
+  }
+  need(
+    (delay || (plot !== 'chase' && !has(story.words, 'later|earlier'))) &&
+      !(has(story.words, 'north|south') && has(story.words, 'east|west')),
+  );
+  const time = pair(
+    (row) =>
+      given.time[row] ??
+      (given.distance[row]
+        ? over(given.distance[row], speed[row] as Expression)
+        : unknown(labelOf('time', row), 'tu')),
+  );
+  const distance = pair((row) => {
+    const covered = times(speed[row] as Expression, time[row] as Expression);
+    if (given.distance[row] && given.time[row])
+      model.equate(covered, given.distance[row], 'Speed times time is distance');
+    return given.distance[row] ?? covered;
+  });
+  const table = { speed, time, distance, flow };
+  const lines = [0, 1].map((row) => [
+    labelOf('' as Column, row).replace(/^the +|'s $| $/g, ''),
+    ...COLUMNS.map((column) => table[column][row] ?? ''),
+  ]);
+  model.table = [['', 'Speed', 'Time', 'Distance'], ...lines];
+  for (const [column, total] of totals)
+    model.equate(plus(...table[column]), journeys.treeOf(total), `The two ${column}s add up`);
+  if (/chase|return|current/.test(plot) && given.distance.length === 0)
+    model.equate(...distance, 'The two distances are the same');
+  if (has(story.words, SAME_TIME) && given.time.length === 0)
+    model.equate(...time, 'The two times are the same');
+  return table;
+}
+
+function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | undefined): void {
+  const { story } = model;
+  const { plot, delay } = journeys;
+  journeys.fill();
+  const [left, right] = comparison
+    ? [[...comparison.left, ...comparison.inner], comparison.right].map((words) => journeys.rowNamed(words))
+    : [];
+  const row = left ?? 1 - (right ?? 1);
+  const fasterRow = comparison && has(comparison.words, 'slower|less') ? 1 - row : row;
+  const labelOf = labeller(journeys, comparison, fasterRow);
+  const table = tableOf(model, journeys, labelOf);
+  if (comparison) {
+    const isOfSpeed =
+      comparison.step?.per ?? has([...comparison.left, ...comparison.words], 'speed|rate|fast');
+    need(
+      isOfSpeed && right !== row && ((left ?? right) !== undefined || plot === 'apart') && plot !== 'current',
+      comparison.clause.words,
+    );
+    model.equate(
+      table.speed[row] as Expression,
+      comparison.of(table.speed[1 - row] as Expression),
+      comparison.clause.words,
+    );
+  }
+  for (const question of story.questions) {
+    const [column, { words }] = [columnAsked(question), question];
+    const byPace =
+      comparison && has(words, 'faster') !== has(words, 'slower')
+        ? has(words, 'faster')
+          ? fasterRow
+          : 1 - fasterRow
+        : undefined;
+    const named = has(words, 'each|both|and') ? undefined : (byPace ?? journeys.rowNamed(words));
+    need(!has(words, '( total|altogether / in all / round|whole|entire trip / gas|fuel )'), words);
+    if (table.flow && column === 'speed' && named === undefined) {
+      const isDrift = has(words, 'current|wind|stream');
+      flowLabels(story).forEach(
+        (label, part) =>
+          (part === 0 ? has(words, STILL) || !isDrift : isDrift) &&
+          ask(model, table.flow?.[part] as Expression, label, column),
+      );
+    } else if (column === 'time' && (delay || plot === 'apart')) {
+      const [later, earlier] = table.time.toSorted(
+        (a, b) => Number(a.kind === 'sum') - Number(b.kind === 'sum'),
+      ) as Pair;
+      const [start] = amountsIn(story.words, 'clock');
+      need(!delay || (plot === 'chase' && !has(words, 'after _* first')), words);
+      if (has(words, 'what time'))
+        model.asked.push({
+          tree: plus(start?.tree ?? misread(words), earlier),
+          label: 'the time',
+          unit: start?.unit,
+        });
+      else ask(model, later, 'the time', column);
+    } else if (column === 'distance' && /chase|return|current/.test(plot))
+      ask(model, table.distance[0], 'the distance', column);
+    else {
+      need(named !== undefined || has(words, 'each|both|their|speeds|rates|and|two'), words);
+      for (const each of named === undefined ? [0, 1] : [named])
+        ask(model, table[column][each] as Expression, labelOf(column, each), column);
+    }
+  }
+  const moving = story.clauses.filter(
+    ({ words }) => !words.some(isAmount) && !has(words, 'stop|rest|wait|break|cancel|change'),
+  );
+  model.accept(
+    MOVING,
+    moving.flatMap(({ words }) => words),
+  );
+  model.accept('each|rest|faster|slower|every');
+}
+
+/** Distance = speed × time, for one journey or two. */
+export function motionProblem(story: Story): Model | null {
+  const { words, questions } = story;
+  const hasSpeed =
+    has(words, 'speed|fast|rate') || amountsIn(words, 'length').some(({ per }) => per?.dimension === 'time');
+  if (!hasSpeed || !has(words, '#length') || questions.length === 0) return null;
+  const model = new Model(story, 'Distance, speed and time');
+  const [comparison, extra] = comparisonsIn(model);
+  need(!extra, extra?.clause.words);
+  model.place(
+    findAll(words, 'two|2 ADJ|NOUN').flatMap((found) => found.slice(0, 1).filter(({ unit }) => !unit)),
+  );
+  const journeys = new Journeys(model, comparison);
+  const isSingle =
+    !comparison &&
+    journeys.amounts.length === 2 &&
+    COLUMNS.every((column) => journeys.inColumn(column).length < 2);
+  if (isSingle) oneJourney(model, journeys);
+  else twoJourneys(model, journeys, comparison);
+  model.accept('average|per');
+  return model;
+}

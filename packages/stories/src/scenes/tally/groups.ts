@@ -1,0 +1,140 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import { numberTree, rationalOf } from '@algebra-photo-solver/algebra/toolkit';
+import type { Expression } from '@algebra-photo-solver/notation';
+import { has } from '../../grammar/pattern';
+import { misread, need, only } from '../../misread';
+import type { Asked } from '../../model';
+import { minus, ONE, over, times } from '../../trees';
+import type { Accounts } from './accounts';
+import { totalOf } from './amounts';
+import { type Description, effectOf, isMeasure, isOf, isSameAct, type Thing, TOTAL } from './description';
+import type { Entry } from './entries';
+import { ledgerOf } from './ledger';
+
+export type Answer = Pick<Asked, 'tree' | 'whole'> & { readonly reason: string };
+
+export const SHARING =
+  '( equal|equally|evenly|identical / same number|amount / split|divide|share|distribute|organize|arrange )';
+const isTime = ({ kinds }: Thing): boolean => /^(hours|days|years)$/.test(kinds[0] ?? '');
+
+/** All there is to share out, after any changes. */
+function supplyOf(thing: Thing, wanted: Description, accounts: Accounts): Expression {
+  const told = accounts.counts.filter((entry) => entry.tree && isOf(entry, thing));
+  const asked = told.filter(({ clause }) => clause.isQuestion);
+  const traits = wanted.traits.filter((trait) => told.some((entry) => entry.traits.includes(trait)));
+  const pool = (asked.length > 0 ? asked : told).filter((entry) =>
+    traits.every((trait) => entry.traits.includes(trait)),
+  );
+  const [first = misread(wanted.words)] = pool;
+  need(
+    (asked.length === 0 || asked.length === told.length) &&
+      !accounts.entries.some(({ mark, tree }) => mark === 'rest' && !tree),
+    wanted.words,
+  );
+  if (pool.every((entry) => entry === first || (isSameAct(entry, first) && entry.mark !== 'part')))
+    return totalOf(pool, first, accounts);
+  need(
+    pool.every(({ when }) => when !== 'end'),
+    wanted.words,
+  );
+  return ledgerOf(first.who, pool, true, accounts).end;
+}
+
+/** The one other thing that the story counts, as in "6 friends share 24 plums". */
+function sharersOf(wanted: Description, named: Thing | undefined, accounts: Accounts): Expression {
+  const others = accounts.counts.filter((entry) => entry.tree && !isOf(entry, wanted));
+  const isVague = !named || /^(person|one)$/.test(named.kinds[0] ?? '');
+  const sharers = isVague ? [only(others, wanted.words)] : others.filter((entry) => isOf(entry, named));
+  const isWithSelf = has(accounts.model.story.words, 'share _* with');
+  need(
+    sharers.length > 0 &&
+      !isWithSelf &&
+      !sharers.some(({ clause }) => clause.isQuestion && sharers.length > 1),
+    wanted.words,
+  );
+  return accounts.sumOf(sharers);
+}
+
+export function shareOfEach(wanted: Description, sharer: Thing | undefined, accounts: Accounts): Answer {
+  const inner = accounts.rates.find(
+    (rate) => sharer && isOf(rate.per as Thing, sharer) && !isOf(rate, wanted),
+  );
+  if (inner) {
+    // "Each bus has 9 rows, and each row seats 4": how many in one bus?
+    const outer = only(
+      accounts.rates.filter((rate) => isOf(rate, wanted) && isOf(inner, rate.per as Thing)),
+      wanted.words,
+    );
+    return {
+      tree: times(accounts.treeOf(inner), accounts.treeOf(outer)),
+      reason: 'Multiply the groups by the amount in each',
+    };
+  }
+  const tree = over(supplyOf(wanted, wanted, accounts), sharersOf(wanted, sharer, accounts));
+  const isRounded =
+    !isMeasure(wanted) && has(accounts.model.story.words, SHARING) && !(sharer && isTime(sharer));
+  return { tree, whole: isRounded ? 'down' : undefined, reason: 'Divide the total into equal shares' };
+}
+
+/** What is left over when things are put in equal groups, or how many more would fill the last. */
+export function leftOver(wanted: Description, accounts: Accounts, isShort: boolean): Answer | null {
+  const { counts, rates, model } = accounts;
+  const rate = rates.find(
+    (each) => isOf(each, wanted) && !accounts.poolOf(each.per as Thing).some(({ tree }) => tree),
+  );
+  const isShared =
+    rates.length === 0 && has(model.story.words, SHARING) && counts.some((entry) => !isOf(entry, wanted));
+  const [supply, extra] = counts.filter((entry) => isOf(entry, wanted) && entry.tree);
+  if (!supply || extra || (!rate && !isShared)) return null;
+  need(effectOf(supply) !== 'loss' || has(supply.words, SHARING) || isShort, wanted.words);
+  need(!rate || (rate.per?.size === ONE && !isTime(rate.per) && !has(rate.words, 'to each')), wanted.words);
+  const [total, size] = [
+    accounts.treeOf(supply),
+    rate ? accounts.treeOf(rate) : sharersOf(wanted, undefined, accounts),
+  ];
+  const groups = rationalOf(over(total, size)) ?? misread();
+  const filled = times(numberTree(Rational.of(isShort ? groups.ceil() : groups.floor())), size);
+  if (isShort)
+    return {
+      tree: minus(filled, total),
+      reason: 'Take what there is from the next whole number of equal groups',
+    };
+  return { tree: minus(total, filled), reason: 'Make as many full groups as possible, and take them away' };
+}
+
+export function howManyGroups(wanted: Description, rate: Entry, accounts: Accounts): Answer {
+  const supply = supplyOf(rate, { ...wanted, traits: [...wanted.traits, ...rate.traits] }, accounts);
+  const [isUp, isDown] = ['( need|require|take / have to )', 'can|could|full|able|fill|complete'].map((cue) =>
+    has(wanted.words, cue),
+  );
+  const isCounted = !isMeasure(wanted) || (wanted.kinds[0] === 'days' && has(wanted.words, 'finish'));
+  const whole = !isCounted || isUp === isDown ? undefined : isUp ? 'up' : 'down';
+  return {
+    tree: over(supply, over(accounts.treeOf(rate), rate.per?.size ?? ONE)),
+    whole,
+    reason: 'Divide the total by the amount in one',
+  };
+}
+
+/** "3 pens cost $6" gives a rate, when the story goes on to another number of pens and asks for the dollars. */
+export function inProportion(wanted: Description, accounts: Accounts): Answer | null {
+  const told = accounts.entries.filter(({ tree }) => tree);
+  const mine = told.find((entry) => isOf(entry, wanted));
+  const base = told.find((entry) => entry.clause === mine?.clause && !isOf(entry, wanted));
+  const target = told.find((entry) => entry.clause !== base?.clause && entry.kinds[0] === base?.kinds[0]);
+  if (!mine || !base || !target || told.length !== 3 || accounts.rates.length > 0) return null;
+  // More workers take less time, and a second purchase is no second case of the first.
+  need(
+    !told.some(isTime) ||
+      !has(accounts.model.story.words, 'man|worker|people|pipe|machines|pump|dry|boil|bake'),
+    wanted.words,
+  );
+  need((target.clause.isQuestion || has(target.clause.words, '^ if')) && !target.mark, wanted.words);
+  need(
+    !has(wanted.words, `( ${TOTAL} / left|more )`) &&
+      target.traits.every((trait) => [...base.traits, ...base.tags].includes(trait)),
+    wanted.words,
+  );
+  const tree = times(accounts.treeOf(target), over(accounts.treeOf(mine), accounts.treeOf(base)));
+  return { tree, reason: 'Find the amount for one, and multiply' };
+}

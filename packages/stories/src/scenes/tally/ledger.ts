@@ -1,0 +1,148 @@
+import { type Expression, negate } from '@algebra-photo-solver/notation';
+import { has } from '../../grammar/pattern';
+import { misread, need } from '../../misread';
+import { plus } from '../../trees';
+import type { Accounts } from './accounts';
+import { effectOf, isSameAct } from './description';
+import type { Entry } from './entries';
+import { involves, type Who } from './people';
+
+/** What an entry tells of one holder's stock. */
+interface Line {
+  readonly entry: Entry;
+  readonly effect: 'state' | 'gain' | 'loss';
+}
+
+const TAKING = /^(take|eat|drink|borrow|use|remove|cut|break|sell|throw|pick|read)/;
+
+/** "Took 3 out of the box" says nothing of the drawer. */
+function isSamePlace(entry: Entry, first: Entry): boolean {
+  const isPlaced =
+    has(entry.words, '( from|into|in / out of ) the|his|her|a NOUN $') && entry.mark !== 'more';
+  return !isPlaced || entry.tags.some((tag) => first.tags.includes(tag));
+}
+
+/** What someone else's act does to the holder's stock; null if it is their own affair. */
+function effectFromOutside(
+  holder: Who,
+  entry: Entry,
+  pool: readonly Entry[],
+  asksLeft: boolean,
+): Line['effect'] | null {
+  const [first = entry] = pool;
+  if (effectOf(entry) === 'state') return holder.length === 0 ? 'state' : null;
+  if (involves(entry.partner, holder) && has(entry.words, 'from'))
+    return effectOf(entry) === 'loss' && entry.verb !== 'take_out' ? misread(entry.words) : 'loss';
+  if (involves(entry.partner, holder))
+    return /^(give|lend|pay|send|bring|buy)/.test(entry.verb) ? 'gain' : misread(entry.words);
+  const hasOwnStock = pool.some((other) => involves(other.who, entry.who) && effectOf(other) === 'state');
+  if (hasOwnStock && holder.length > 0 && entry.partner.length === 0) return null;
+  need(isSamePlace(entry, first), entry.words);
+  if (
+    entry.verb === 'add' ||
+    (holder.length === 0 && /^(put|place|plant)/.test(entry.verb) && entry.tags.length > 0)
+  )
+    return 'gain';
+  return TAKING.test(entry.verb) && (entry.mark === 'part' || asksLeft || entry.verb === 'take_out')
+    ? 'loss'
+    : misread(entry.words);
+}
+
+function effectOn(
+  holder: Who,
+  entry: Entry,
+  pool: readonly Entry[],
+  asksLeft: boolean,
+): Line['effect'] | null {
+  const [first = entry] = pool;
+  const isIntended =
+    has(entry.clause.words, '( want|wish|plan|hope|need|can|could|will )') && effectOf(entry) !== 'state';
+  need(!entry.isNegated && (entry === first || !isIntended), entry.words);
+  if (entry.who.length > 0 && !involves(entry.who, holder))
+    return effectFromOutside(holder, entry, pool, asksLeft);
+  const own = effectOf(entry);
+  if (entry === first || own === 'state') return own ?? 'state';
+  need(entry.who.length > 0 || isSamePlace(entry, first), entry.words);
+  // "Picks 5 of them", "saves $3" and "buys 5 for Bo" add nothing for certain.
+  need(own !== 'gain' || !(entry.mark === 'part' || has(entry.words, 'buy # for')), entry.words);
+  if (own && !(asksLeft && /^(pick|save)/.test(entry.verb) && entry.mark !== 'more')) return own;
+  if (entry.mark === 'more' && (isSameAct(entry, first) || !asksLeft)) return 'gain';
+  return asksLeft && !isSameAct(entry, first) && !/^(save|see|count)/.test(entry.verb)
+    ? 'loss'
+    : misread(entry.words);
+}
+
+/** The start comes first and "now" last, wherever they are said. */
+function linesOf(holder: Who, pool: readonly Entry[], asksLeft: boolean): Line[] {
+  const told = pool.toSorted((a, b) => Number(b.when === 'start') - Number(a.when === 'start'));
+  const lines = told.map((entry) => ({ entry, effect: effectOn(holder, entry, told, asksLeft) }));
+  const isFinal = ({ entry, effect }: Line): boolean =>
+    effect === 'state' && entry.when === 'end' && (entry === told[0] || has(entry.clause.lead, 'now'));
+  return lines
+    .filter((line): line is Line => line.effect !== null)
+    .sort((a, b) => Number(isFinal(a)) - Number(isFinal(b)));
+}
+
+export interface Ledger {
+  readonly start: Expression;
+  readonly end: Expression;
+  /** What the changes must come to, wherever the story tells how much there was afterwards. */
+  readonly checks: readonly (readonly [running: Expression, told: Expression])[];
+}
+
+/** One holder's stock through the story: what there was, plus the gains, minus the losses. */
+export function ledgerOf(holder: Who, pool: readonly Entry[], asksLeft: boolean, accounts: Accounts): Ledger {
+  const lines = linesOf(holder, pool, asksLeft);
+  const isRecount = ({ entry, effect }: Line, place: number): boolean =>
+    effect === 'state' &&
+    !has(entry.words, 'already|also') &&
+    (entry.when === 'end' || lines.slice(0, place).some((line) => line.effect !== 'state'));
+  const [opening = misread(pool[0]?.words)] = lines;
+  const isOpen =
+    opening.effect === 'loss' ||
+    isRecount(opening, 0) ||
+    (opening.effect === 'gain' && opening.entry.mark === 'more');
+  let terms = isOpen ? [accounts.unknown(opening.entry, 'at the start')] : [];
+  let start: Expression | undefined;
+  const checks: [Expression, Expression][] = [];
+  lines.forEach((line, place) => {
+    const { entry, effect } = line;
+    const tree = accounts.treeOf(entry);
+    const isBeside =
+      place > 0 && effect === 'state' && lines[place - 1]?.entry.clause.lead === entry.clause.lead;
+    if (effect !== 'state' || isRecount(line, place)) start ??= terms.length > 0 ? plus(...terms) : tree;
+    need(
+      effect !== 'state' ||
+        place === 0 ||
+        (entry.mark !== 'part' &&
+          !isRepeat(
+            entry,
+            lines.slice(0, place).map((each) => each.entry),
+          )) ||
+        isRecount(line, place),
+      entry.words,
+    );
+    if (!isRecount(line, place)) return terms.push(effect === 'loss' ? negate(tree) : tree);
+    const [running = plus(...terms)] = (isBeside && checks.pop()) || [];
+    terms = isBeside ? [...terms, tree] : [tree];
+    return checks.push([running, plus(...terms)]);
+  });
+  return { start: start ?? plus(...terms), end: plus(...terms), checks };
+}
+
+/** Whether an entry may tell an earlier amount again, or a part of it, rather than add to it. */
+export function isRepeat(entry: Entry, earlier: readonly Entry[]): boolean {
+  const isAlike = (other: Entry): boolean =>
+    other.clause.lead !== entry.clause.lead &&
+    other.kinds[0] === entry.kinds[0] &&
+    String(other.who) === String(entry.who) &&
+    isSameAct(other, entry);
+  const isWithin = (other: Entry): boolean =>
+    other.traits.every((trait) => entry.traits.includes(trait)) &&
+    entry.tags.every((tag) => other.tags.includes(tag));
+  return (
+    effectOf(entry) === 'state' &&
+    !has(entry.words, 'also|extra|more|another|already') &&
+    earlier.some((other) => isAlike(other) && isWithin(other))
+  );
+}

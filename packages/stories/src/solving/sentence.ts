@@ -1,0 +1,197 @@
+import { Rational } from '@algebra-photo-solver/calculator';
+import {
+  decimalTree,
+  listed,
+  type NamedValue,
+  numberTree,
+  numberValue,
+  rounded,
+} from '@algebra-photo-solver/algebra/toolkit';
+import { print } from '@algebra-photo-solver/notation';
+import type { Rounding } from '@algebra-photo-solver/questions';
+import { after, before, isPlural, type Token, type Words } from '../english/token';
+import { PAST_OF } from '../english/vocabulary';
+import type { Story } from '../grammar/clauses';
+import { find, has, without } from '../grammar/pattern';
+import type { Model } from '../model';
+import { measureOf, type Result } from './results';
+import { capitalised } from './setUp';
+
+const TURNED: Readonly<Record<string, string>> = {
+  i: 'you',
+  my: 'your',
+  me: 'you',
+  we: 'you',
+  our: 'your',
+  am: 'are',
+};
+
+const places = (digits: number): Rounding => ({ digits, counted: 'places', unit: null });
+
+function mixed(value: Rational): string {
+  const units = value.floor();
+  return units > 0n ? `${units} ${value.subtract(Rational.of(units))}` : `${value}`;
+}
+
+function clockTime(hours: Rational): string {
+  const minutes = Math.round(hours.toNumber() * 60);
+  const hour = Math.floor(minutes / 60) % 24;
+  return `${hour % 12 || 12}:${`${minutes % 60}`.padStart(2, '0')} ${hour < 12 ? 'a.m.' : 'p.m.'}`;
+}
+
+/** "$2.50", "1 5/7 hours (about 1.71)", "2 + √3 ≈ 3.732" */
+function amountText(result: Result, rounding: Rounding | null, story: Story): string {
+  const { tree, unit, per, bound } = result;
+  const [value, measure] = [numberValue(tree), measureOf(result)];
+  if (value && measure?.dimension === 'clock') return clockTime(value);
+  const dressed = (digits: string): string => {
+    const grouped = digits.replace(/^-?\d{5,}/, (run) => run.replace(/\B(?=(\d{3})+$)/g, ','));
+    const name =
+      measure?.dimension === 'percent' ? '%' : unit ? ` ${digits === '1' ? unit.one : unit.many}` : '';
+    return (
+      (measure?.symbol ? measure.symbol + grouped.replace(/\.\d$/, '$&0') : grouped + name) +
+      (per ? ` per ${per.one}` : '')
+    );
+  };
+  const asFraction =
+    !unit &&
+    !story.text.match(/\d\.\d|%/) &&
+    has(story.words, 'fraction|reciprocal|/|#') &&
+    /fraction|\d\/\d/.test(story.text);
+  const exact = value && (asFraction ? null : value.toDecimalText());
+  const near = rounded(tree, rounding ?? places(measure?.symbol || value ? 2 : 3));
+  const prefix = bound ? `${bound} ` : '';
+  if (!rounding && exact && /^-?\d+(\.\d{1,6})?$/.test(exact)) return prefix + dressed(exact);
+  if (rounding || measure?.symbol || (unit && !value))
+    return `${prefix}${near.isExact ? '' : 'about '}${dressed(near.text)}`;
+  if (!value) return `${print(tree)} ≈ ${near.text}`;
+  return prefix + (unit ? `${dressed(mixed(value))} (about ${near.text})` : `${value}`);
+}
+
+function written(story: Story, words: Words): string {
+  const parts = words.map((token, place) => {
+    const text = token.start === words[place - 1]?.start ? '' : story.text.slice(token.start, token.end);
+    const word =
+      TURNED[token.word] ??
+      (token.isName ||
+      token.value ||
+      /^.[^A-Z]*[A-Z].*[a-z]/.test(text) ||
+      (text.length === 1 && token.word !== 'a')
+        ? text
+        : text.toLowerCase());
+    return place === 0 || words[place - 1]?.end === token.start
+      ? word
+      : `${story.text[token.start - 1] === '-' ? '-' : ' '}${word}`;
+  });
+  return parts.join('').replace(/\s+/g, ' ');
+}
+
+/** "does … have" becomes "has", and "did … eat" becomes "ate". */
+function verbAfter(helper: Token, verb: Token): string {
+  const { lemma } = verb;
+  if (helper.word === 'do') return lemma;
+  if (helper.word === 'does')
+    return lemma === 'have'
+      ? 'has'
+      : lemma.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?<=s|h|o|x)$/, 'e') + 's';
+  if (helper.word !== 'did') return `${helper.word} ${verb.word}`;
+  return (
+    PAST_OF.get(lemma) ??
+    lemma
+      .replace(/(?<=[^aeiou])y$/, 'i')
+      .replace(/(?<=^[^aeiou]+[aeiou])[bgmnpt]$/, '$&$&')
+      .replace(/e?$/, 'ed')
+  );
+}
+
+/** The question turned into its answer: "How many pens did Al buy?" into "Al bought 4 pens". */
+function echo(story: Story, amount: string, isCounted: boolean): string | null {
+  const [question, another] = story.questions;
+  if (!question || another) return null;
+  const words = without(
+    question.words,
+    '( ^ ( ,|and|then|so )+ / ,? in @money|@length|@time|@mass|@volume ,? / , $ )',
+  );
+  const say = (part: Words): string => written(story, part);
+  const described = find(words, '^ ( what be / find|calculate|determine )');
+  if (described) {
+    const rest = words.slice(described.length);
+    return rest.some(({ tag }) => /VERB|AUX/.test(tag)) && described.length === 1
+      ? null
+      : `${say(rest)} ${described[1]?.word === 'was' ? 'was' : 'is'} ${amount}`;
+  }
+  const asking = find(words, '^ how _');
+  const helper = words.find(({ tag, lemma }, place) => place > 1 && (/AUX|VERB/.test(tag) || lemma === 'do'));
+  if (!asking || !helper) return null;
+  const [thing, rest] = [before(words, helper).slice(2), after(words, helper)];
+  const extra = find(thing, '^ more|less|fewer|longer|farther|taller|shorter') ?? [];
+  const adjective =
+    has(asking, 'old|long|wide|tall|high') && helper.lemma === 'be' && !question.subject.length
+      ? asking.slice(1)
+      : [];
+  const counted =
+    isCounted && thing.some(isPlural) && !amount.match(/^1 /)
+      ? `${amount.replace(/ [a-z].*/, '')} ${say(thing)}`
+      : `${amount} ${say([...extra, ...adjective, ...(find(thing, 'of _+') ?? [])])}`;
+  const { subject, verb } = question;
+  if (subject.length > 0 && verb) {
+    const [first, ...more] = after(rest, subject.at(-1));
+    const group = [
+      ...before(more, verb),
+      ...(first === verb ? [] : [verb]),
+      ...(find(after(words, verb), '^ ( away|up|out / it|them|him|her|you|me )') ?? []),
+    ];
+    if (!first || (first.tag === 'ADV' && helper.lemma === 'do')) return null;
+    return `${say(subject)} ${verbAfter(helper, first)} ${say(group)} ${counted} ${say(more.slice(group.length))}`;
+  }
+  if (rest[0]?.word === 'there') return `there ${helper.word} ${counted} ${say(rest.slice(1))}`;
+  if (helper.lemma === 'be' && has(rest, '^ DET|PRON|NOUN'))
+    return `${say(rest)} ${TURNED[helper.word] ?? helper.word} ${counted}`;
+  return amount.startsWith('1 ') ? null : `${counted} ${say([helper, ...rest])}`;
+}
+
+function clauseFor(model: Model, results: readonly Result[], rounding: Rounding | null): string {
+  const amounts = results.map((result) => amountText(result, rounding, model.story));
+  const [first, second] = results;
+  const isCounted = results.every((result) => result.unit && !measureOf(result) && !result.per);
+  const echoed =
+    first &&
+    !second &&
+    model.echoesQuestion &&
+    echo(model.story, amounts[0] ?? '', isCounted && !first.bound);
+  if (echoed) return echoed.replace(/\s+/g, ' ').trim();
+  if (model.together && second) return `${model.together} are ${listed(amounts)}`;
+  if (isCounted && second) return `there are ${listed(amounts)}`;
+  return listed(
+    results.map(({ label }, place) =>
+      `${label} is ${amounts[place]}`.replace(/'s age is (.*)/, ' is $1 old'),
+    ),
+  );
+}
+
+/** Each case is one set of values for all that was asked. */
+export function sentenceFor(
+  model: Model,
+  cases: readonly (readonly Result[])[],
+  rounding: Rounding | null,
+): string {
+  const clauses = cases.map((results) => clauseFor(model, results, rounding));
+  const opening = /^.*? (?:is|are) /.exec(clauses[0] ?? '')?.[0] ?? '';
+  const isShared = model.together !== null || cases[0]?.length === 1;
+  const text = clauses
+    .map((clause, place) => (place > 0 && isShared ? clause.replace(opening, '') : clause))
+    .join(cases[0]?.length === 1 ? ' or ' : ', or ');
+  return `${capitalised(text)}.`.replace(/\.\.$/, '.');
+}
+
+export function namedValue(result: Result, rounding: Rounding | null): NamedValue {
+  const { label, tree, unit, per } = result;
+  const exact = numberValue(tree);
+  const near = rounded(tree, rounding ?? places(measureOf(result)?.symbol ? 2 : 3));
+  const decimal = near.isExact ? undefined : { tree: decimalTree(near.text), isRounded: true };
+  return {
+    name: label,
+    value: { exact: exact ? numberTree(exact, true) : tree, ...(decimal && { decimal }) },
+    unit: unit ? unit.many + (per ? ` per ${per.one}` : '') : '',
+  };
+}
