@@ -1,21 +1,19 @@
 import {
   type Declined,
-  fromText,
   orDeclined,
   type Solved,
   solved,
   type Story,
 } from '@algebra-photo-solver/algebra/toolkit';
-import { workWordProblem } from './former';
+import { withChoice, withClaim } from './solving/verdicts';
+import { workStory } from './workStory';
 
 /** Steps and an answer whose algebra the checker has confirmed, or why there are none. */
-export function solveStory({ problemText, rounding }: Story): Solved | Declined {
-  return orDeclined(problemText, () =>
-    solved(fromText(workWordProblem(problemText, rounding)), {
-      problemText,
-      instruction: '',
-      problemType: 'word',
-      checked: 'algebra',
-    }),
-  );
+export function solveStory({ problemText, rounding, options, claimed, otherwise }: Story): Solved | Declined {
+  return orDeclined(problemText, () => {
+    const own = workStory(problemText, rounding);
+    if (!own) return otherwise;
+    const { choice, ...worked } = withChoice(claimed === null ? own : withClaim(own, claimed), options);
+    return solved(worked, { problemText, instruction: '', problemType: 'word', checked: 'algebra', choice });
+  });
 }

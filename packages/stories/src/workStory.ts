@@ -1,11 +1,12 @@
 import { Decline, separateRounding, withinBudget, type Worked } from '@algebra-photo-solver/algebra/toolkit';
 import type { Rounding } from '@algebra-photo-solver/questions';
+import { isAmount } from './english/token';
 import { clauseOf, quoted, readStory, type Story } from './grammar/clauses';
 import { attempt, Misreading } from './misread';
 import { SCENES } from './scenes';
 import type { Scene } from './model';
 import { tallyProblem } from './scenes/tally';
-import { type Reading, readingsOf, workedFrom } from './solving/work';
+import { type Reading, readingsOf, workedFrom } from './solving/readings';
 
 /** Several times the longest story in any book. */
 export const MAX_STORY_LENGTH = 1500;
@@ -23,7 +24,16 @@ function declineFor(story: Story, misreadings: readonly Misreading[]): Decline {
   );
 }
 
-export function workStory(text: string, noted: Rounding | null): Worked {
+/** Words of some length that hold a number, and no more symbols than a formula or two would bring. */
+function isStory({ words, text }: Story): boolean {
+  const isDrill =
+    /[a-z)] ?[\^=<>≤≥+]|\d[xy]\b|√/.test(text) &&
+    words.filter(({ word }) => /^[a-z]{3}/.test(word)).length < 16;
+  return words.length >= 8 && words.some(isAmount) && !isDrill;
+}
+
+/** Null for text that is no story. */
+export function workStory(text: string, noted: Rounding | null): Worked | null {
   if (text.length > MAX_STORY_LENGTH)
     throw new Decline('limit', `A word problem can have up to ${MAX_STORY_LENGTH} characters.`);
   const { story: told, rounding } = separateRounding(text);
@@ -38,6 +48,7 @@ export function workStory(text: string, noted: Rounding | null): Worked {
   const read = outcomes.flatMap((outcome) => (outcome instanceof Misreading ? [] : outcome));
   if (read.length > 0 && read.flat().length === 0) throw new Decline('unsupported', NO_SENSE);
   const worked = attempt(() => workedFrom(read.flat(), noted ?? rounding));
+  if (worked instanceof Misreading && !isStory(story)) return null;
   if (worked instanceof Misreading)
     throw declineFor(
       story,

@@ -1,5 +1,6 @@
 import type { Rulebook, StepRule } from '../steps/step';
 import { CHOICE_RULES } from '../choices/rules';
+import { STORY_RULES } from '../steps/storyRules';
 import { TOPICS } from '../topics';
 import { WORKING_RULES } from '../working/rules';
 
@@ -8,7 +9,7 @@ export type Reason = Pick<StepRule, 'why' | 'example' | 'sheet'>;
 let reasons: ReadonlyMap<string, Reason> | undefined;
 
 export function allRules(): StepRule[] {
-  const books: readonly Rulebook[] = [...TOPICS.map(({ rules }) => rules), CHOICE_RULES, WORKING_RULES];
+  const books: readonly Rulebook[] = [...TOPICS.map(({ rules }) => rules), CHOICE_RULES, WORKING_RULES, STORY_RULES];
   return books.flatMap((book) => Object.values(book));
 }
 

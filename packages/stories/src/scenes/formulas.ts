@@ -1,5 +1,5 @@
 import { substitute } from '@algebra-photo-solver/algebra/toolkit';
-import { parse, type Relation, splitProse, variablesOf } from '@algebra-photo-solver/notation';
+import { parse, type Relation, variablesOf } from '@algebra-photo-solver/notation';
 import { after, amountsIn, before, type Token, type Words } from '../english/token';
 import { type Unit, unitNamed } from '../english/units';
 import type { Story } from '../grammar/clauses';
@@ -16,6 +16,7 @@ interface Letter {
   readonly unit: Unit | undefined;
 }
 
+const FORMULA = /\b[a-z](?:\([a-z]\))? ?=(?:[^a-z,?\n]|(?<![a-z]|\. )[a-z](?![a-z]))+/i;
 const BY_DIMENSION: Readonly<Record<string, string>> = {
   time: '( when / how long )',
   length: 'how high|far',
@@ -35,9 +36,7 @@ function letterIn(words: Words, name: string): Letter {
 
 /** A story that gives its own formula, and values for all of its letters but one. */
 export function formulaProblem(story: Story): Model | null {
-  const written = splitProse(story.text).find(
-    ({ kind, text }) => kind === 'math' && text.includes('='),
-  )?.text;
+  const written = FORMULA.exec(story.text)?.[0].replace(/[.,\s]+$/, '');
   const parsed = written ? parse(written.replace(/^(\w)\(\w\)(?= *=)/, '$1')) : undefined;
   if (!written || !parsed?.ok || parsed.tree.kind !== 'relation') return null;
   const start = story.text.indexOf(written);

@@ -9,6 +9,7 @@ import {
   opening,
   simplify,
   type Step,
+  STORY_RULES,
 } from '@algebra-photo-solver/algebra/toolkit';
 import { type Expression, print, relation, type Relation } from '@algebra-photo-solver/notation';
 import { factorBetween } from '../english/measures';
@@ -16,7 +17,6 @@ import type { Unit } from '../english/units';
 import { find } from '../grammar/pattern';
 import { need } from '../misread';
 import type { Asked, Model } from '../model';
-import { STORY_RULES } from '../rules';
 import { times } from '../trees';
 import type { SetUp } from './setUp';
 import { type Point, type Solutions, valueAt, workedOut } from './solutions';

@@ -1,4 +1,4 @@
-import { aside, contains, type Step, substitute } from '@algebra-photo-solver/algebra/toolkit';
+import { aside, contains, type Step, STORY_RULES, substitute } from '@algebra-photo-solver/algebra/toolkit';
 import {
   compound,
   type Expression,
@@ -15,7 +15,6 @@ import type { Words } from '../english/token';
 import { quoted } from '../grammar/clauses';
 import { need } from '../misread';
 import type { Asked, Fact, Model, Unknown } from '../model';
-import { STORY_RULES } from '../rules';
 import { minus, NOTHING, ZERO } from '../trees';
 
 /** e, i and f would be read as a constant or a function, and l and o as digits. */

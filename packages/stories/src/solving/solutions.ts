@@ -12,6 +12,7 @@ import {
   solveInequality,
   solveSystem,
   type Step,
+  STORY_RULES,
   substitute,
 } from '@algebra-photo-solver/algebra/toolkit';
 import {
@@ -26,7 +27,6 @@ import {
 } from '@algebra-photo-solver/notation';
 import { need, only } from '../misread';
 import type { Range } from '../model';
-import { STORY_RULES } from '../rules';
 import { estimate, minus, whole } from '../trees';
 import type { SetUp } from './setUp';
 

@@ -3,13 +3,13 @@ import {
   aside,
   precisionInWords,
   type Step,
+  STORY_RULES,
   type Worked,
 } from '@algebra-photo-solver/algebra/toolkit';
 import { compound } from '@algebra-photo-solver/notation';
 import type { Rounding } from '@algebra-photo-solver/questions';
 import { attempt, Misreading, need } from '../misread';
 import type { Model } from '../model';
-import { STORY_RULES } from '../rules';
 import { NOTHING } from '../trees';
 import { type Result, resultsAt } from './results';
 import { namedValue, sentenceFor } from './sentence';

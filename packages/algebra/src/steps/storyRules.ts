@@ -1,4 +1,4 @@
-import { rulebook } from '@algebra-photo-solver/algebra/toolkit';
+import { rulebook } from './step';
 
 export const STORY_RULES = rulebook('story', {
   notUsed: {
