@@ -122,7 +122,7 @@ export function describe(
   const { kinds, traits } = thingIn(thing, unit);
   const who = clause.subject.some((token) => thing.includes(token))
     ? []
-    : (people.subjects.get(clause) ?? []);
+    : (people.subjects.get(clause.words) ?? []);
   const link =
     who.length === 0 && !has(words, 'there be') ? find(words, 'be not? ADJ|NOUN')?.at(-2) : undefined;
   const role = nounPhrase(after(words, link));
@@ -136,7 +136,7 @@ export function describe(
     traits: [...traits, ...keysOf(role), ...others.filter((token) => isIn(TIMES, token)).map(keyOf)],
     tags: others.filter((token) => !isIn(TIMES, token)).map(keyOf),
     who,
-    partner: people.partners.get(clause) ?? [],
+    partner: people.partners.get(clause.words) ?? [],
     verb: verbOf(clause),
     when: keyFor(without([...clause.lead, ...words], '( left side / the left )'), WHEN),
     isNegated: has(without(words, 'that|who|which _*'), 'not'),

@@ -33,9 +33,9 @@ export function isGroup(who: Who): boolean {
 
 /** Follows who "he" and "she" are, clause by clause. */
 export class People {
-  readonly subjects = new Map<Clause, Who>();
+  readonly subjects = new Map<Words, Who>();
   /** The other party, as in "gave Tom 5" or "from her aunt". */
-  readonly partners = new Map<Clause, Who>();
+  readonly partners = new Map<Words, Who>();
   private readonly bound = new Map<string, string>();
   private latest: string | undefined;
   private thing = 'it';
@@ -51,7 +51,7 @@ export class People {
       if (who.length === 1 && !isBystander && isLeading) this.latest = who[0];
       if (who.length === 1 && has(subject, '^ a|an|the')) this.thing = who[0] ?? '';
       this.latest ??= this.named(words.filter(({ isName }) => isName).slice(0, 1))[0];
-      this.subjects.set(clause, who);
+      this.subjects.set(words, who);
       const rest = verb && words.includes(verb) ? after(words, verb) : words;
       const object = find(rest, '^ ( him|her|me|you|them|us / his|her|my|the? NOUN ) #|some|a')?.slice(0, -1);
       const other =
@@ -59,7 +59,7 @@ export class People {
       const isPronoun = has(other, '^ him|her $');
       if (isPronoun)
         this.latest = [...this.subjects.values(), [this.latest]].flat().findLast((name) => name !== who[0]);
-      this.partners.set(clause, isPronoun ? [this.latest ?? NOBODY] : this.named(other));
+      this.partners.set(words, isPronoun ? [this.latest ?? NOBODY] : this.named(other));
       this.isContested = other.some(({ isName }) => isName) && !has(words, 'his|her|he|she');
     }
   }
