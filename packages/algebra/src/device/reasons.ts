@@ -9,7 +9,12 @@ export type Reason = Pick<StepRule, 'why' | 'example' | 'sheet'>;
 let reasons: ReadonlyMap<string, Reason> | undefined;
 
 export function allRules(): StepRule[] {
-  const books: readonly Rulebook[] = [...TOPICS.map(({ rules }) => rules), CHOICE_RULES, WORKING_RULES, STORY_RULES];
+  const books: readonly Rulebook[] = [
+    ...TOPICS.map(({ rules }) => rules),
+    CHOICE_RULES,
+    WORKING_RULES,
+    STORY_RULES,
+  ];
   return books.flatMap((book) => Object.values(book));
 }
 

@@ -1,4 +1,4 @@
-import { after, before, isAmount, isIn, splitAt, type Token, wordSet, type Words } from '../english/token';
+import { after, before, isIn, splitAt, type Token, wordSet, type Words } from '../english/token';
 import { tokensOf } from '../english/tokens';
 import { STORY_VERBS } from '../english/vocabulary';
 import { find, has, isAll, matchesAt, without } from './pattern';

@@ -52,7 +52,7 @@ export function withChoice(own: Worked, options: readonly Option[]): Worked & { 
       'unsupported',
       `${printAnswer(own.answer)} ${rival ? 'Several options fit' : 'No option says so'}, so I picked none.`,
     );
-  const answer = { kind: 'sentence', text: `Option ${nameOf(option)}: ${option.text}`, values: [] } as const;
+  const answer = { ...own.answer, text: `Option ${nameOf(option)}: ${option.text}` };
   const steps = [...own.steps, aside(CHOICE_RULES.matches, { answer }, nameOf(option))];
   return { ...own, steps, answer, choice: options.indexOf(option) + 1 };
 }
