@@ -5,6 +5,13 @@ import { printValue } from './answers/printAnswer';
 import { decimalTree, mapValues, treeOf } from './answers/values';
 import { numeralValue } from './core/numbers';
 import { precisionInWords, rounded } from './core/rounding';
+import {
+  isPowerOfTen,
+  normalized,
+  readScientific,
+  roundedScientific,
+  type Scientific,
+} from './core/scientific';
 import { contains, hasImaginary, hasVariable, unsigned } from './core/shape';
 import { aside, rulebook, type Step, type StepRule, teaching } from './steps/step';
 import type { Task } from './task';
@@ -33,6 +40,7 @@ const IDLE: readonly StepRule[] = [
   EXPRESSIONS.simplestNumber,
   EXPRESSIONS.simplest,
   EXPRESSIONS.toRoundedPercent,
+  EXPRESSIONS.toRoundedScientific,
   STATEMENTS.alreadySolved,
 ];
 /** As many digits as the calculator shows. */
@@ -45,6 +53,13 @@ function asPercent(decimal: string): string {
   return `${digits.replace(/^(-?)0+(?=\d)/, '$1').replace(/\.$/, '')}%`;
 }
 
+/** In scientific notation, decimal places are those of the number in front. */
+function withScientificDecimal(value: Value, exact: Scientific, { digits, counted }: Rounding): Value {
+  const tree = roundedScientific(exact, counted === 'places' ? digits + 1 : digits);
+  const isExact = readScientific(tree)?.leading.equals(normalized(exact).leading);
+  return isExact && value.exact ? { exact: value.exact } : { ...value, decimal: { tree, isRounded: true } };
+}
+
 /** A value with letters or i in it has no decimal, and is left as it is. */
 function withDecimal(value: Value, rounding: Rounding, radians: boolean): Value {
   const tree = treeOf(value);
@@ -54,6 +69,9 @@ function withDecimal(value: Value, rounding: Rounding, radians: boolean): Value 
     contains(tree, (node) => node.kind === 'constant' && node.name === 'infinity')
   )
     return value;
+  const scientific =
+    rounding.digits > 0 && contains(value.decimal?.tree ?? tree, isPowerOfTen) && readScientific(tree);
+  if (scientific) return withScientificDecimal(value, scientific, rounding);
   const isPercent = [tree, value.decimal?.tree].some((each) => each && unsigned(each).kind === 'percent');
   const size = tree.kind === 'degrees' ? tree.operand : tree;
   const digits = rounding.digits + (isPercent && rounding.counted === 'places' ? 2 : 0);

@@ -158,7 +158,7 @@ export function checkExpression(problem: Expression, task: Task, answer: Answer)
     rightIf(answer.excluded?.every(isTrue) ?? true),
   ]);
   if (verdict === 'wrong' || !isInAskedForm(result, answer.value, task)) return 'wrong';
-  if (verdict === 'unknown') return verdict;
+  if (verdict === 'unknown' || task.goal === 'to-scientific') return verdict;
   const isRational = !answer.remainder && Boolean(value?.isReal() && value.re.asFraction());
   return judgeForm(problem, result, task, isRational);
 }

@@ -80,7 +80,7 @@ function makeKey(tree: Expression): string {
   if (parts.length === 0) return tree.kind === 'constant' ? `#${tree.name}` : print(tree);
   if (tree.kind === 'sum' || tree.kind === 'product') parts.sort();
   const name = tree.kind === 'choose' ? tree.counting : 'name' in tree ? tree.name : tree.kind;
-return `${name}${'inverse' in tree ? '⁻¹' : ''}(${parts.join(',')})`;
+  return `${name}${'inverse' in tree ? '⁻¹' : ''}(${parts.join(',')})`;
 }
 
 /** The same text for trees that differ only in the order of their terms and factors. */
@@ -88,4 +88,13 @@ export function keyOf(tree: Expression): string {
   let key = keys.get(tree);
   if (key === undefined) keys.set(tree, (key = makeKey(tree)));
   return key;
+}
+
+/** What stands between the bars, if the tree is an absolute value. */
+export function insideBars(tree: Expression | null): Expression | null {
+  return tree?.kind === 'call' && tree.name === 'abs' ? tree.argument : null;
+}
+
+export function hasBars(tree: Statement): boolean {
+  return contains(tree, (node) => insideBars(node) !== null);
 }

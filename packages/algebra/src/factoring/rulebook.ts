@@ -94,7 +94,7 @@ export const FACTORING = rulebook('factor', {
     },
     {
       rationalRoot:
-        'Look for a root among {0?the factors of the constant term}{0!factors of the constant term over factors of the leading coefficient}. The polynomial is zero at {1} = {2}, so {3} is a factor. Divide by it to find the other.',
+        'Look for a root: try each factor of the constant term{0!, and each divided by a factor of the leading coefficient}. The polynomial is zero at {1} = {2}, so {3} is a factor. Divide by it to find the other.',
       tryRoot: 'Put in {0} = {1}.',
     },
   ),

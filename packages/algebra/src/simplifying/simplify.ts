@@ -1,7 +1,7 @@
 import { type Expression, type Relation, sum } from '@algebra-photo-solver/notation';
 import { withinBudget } from '../core/limits';
 import type { ExpressionStep, Step } from '../steps/step';
-import { SIMPLIFYING } from './engine/order';
+import { SCIENTIFIC, SIMPLIFYING } from './engine/order';
 import type { Setting, SimplifyOptions } from './engine/rule';
 import { applyRules, type Transcript } from './engine/run';
 import { Signs } from './engine/signs';
@@ -10,6 +10,7 @@ function run(
   sides: readonly Expression[],
   options: SimplifyOptions,
   transcript?: Transcript,
+  stages = SIMPLIFYING,
 ): readonly Expression[] {
   const setting: Setting = {
     complex: options.complex,
@@ -20,7 +21,7 @@ function run(
     signs: new Signs(options.positiveVariables ?? false, options.given),
     simplify: (part) => applyRules(SIMPLIFYING, [part], setting)[0] ?? part,
   };
-  return withinBudget(() => applyRules(SIMPLIFYING, sides, setting, transcript));
+  return withinBudget(() => applyRules(stages, sides, setting, transcript));
 }
 
 /** The simplest form. Its working is added to `steps`, and stays there if `NoValue` is thrown. */
@@ -43,5 +44,12 @@ export function simplifySteps(expression: Expression, options: SimplifyOptions =
 export function simplifySides(line: Relation, options: SimplifyOptions = {}): Step[] {
   const steps: Step[] = [];
   run(line.sides, options, { steps, show: (sides) => ({ ...line, sides }) });
+  return steps;
+}
+
+/** Arithmetic on numbers in scientific notation, for as long as they can stay in it. */
+export function scientificSteps(expression: Expression): ExpressionStep[] {
+  const steps: ExpressionStep[] = [];
+  run([expression], {}, { steps, show: sum }, SCIENTIFIC);
   return steps;
 }

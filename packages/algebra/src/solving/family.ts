@@ -1,7 +1,7 @@
 import { type Expression, nodesOf } from '@algebra-photo-solver/notation';
 import { isLogarithm } from '../core/logarithm';
+import { insideBars } from '../core/shape';
 import type { Line } from './line';
-import { insideBars } from './rules/absolute';
 import { rationalOf } from './values';
 
 /** The kind of equation or inequality, as a textbook's chapter would name it: "Quadratic". */

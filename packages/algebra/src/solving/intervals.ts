@@ -11,6 +11,7 @@ import {
 import { Decline } from '../core/decline';
 import { numberTree } from '../core/numbers';
 import { restrictionsOf } from '../core/restrictions';
+import { insideBars } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { splitTerm } from '../core/term';
 import type { Layout } from '../steps/layout';
@@ -18,7 +19,6 @@ import { aside, opening, type Step, step } from '../steps/step';
 import { domainFault, edgesOf } from './domain';
 import { type Context, distinct, involves } from './line';
 import { describe, intervalAsRelation, isScattered, ordered, type Region, trimmed } from './region';
-import { insideBars } from './rules/absolute';
 import { CHECKING } from './sentences/checking';
 import { solveEquation } from './solver';
 import { isTrueAt, truthOf } from './truth';

@@ -8,7 +8,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { unlessDeclined } from '../core/decline';
 import { restrictionsOf } from '../core/restrictions';
-import { hasImaginary } from '../core/shape';
+import { hasImaginary, insideBars } from '../core/shape';
 import { aside, type Step, step } from '../steps/step';
 import { isRestricted } from './domain';
 import { type Charted, corners, domainEdges, excludedValues, testIntervals } from './intervals';
@@ -16,7 +16,6 @@ import { type Context, involves, Line } from './line';
 import { checkStep, rejection } from './puttingBack';
 import { describe, EVERYWHERE, onlyAt, type Region } from './region';
 import { anyOf, NO_SOLUTION, warned } from './rewrite';
-import { insideBars } from './rules/absolute';
 import { CHECKING } from './sentences/checking';
 import { type Candidates, solveCases } from './solver';
 import { compare } from './values';

@@ -7,7 +7,12 @@ import { type Context, distinct, Line, type Tactic } from './line';
 import type { Rewrite } from './rewrite';
 import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from './rules/absolute';
 import { condenseLogarithms } from './rules/condense';
-import { clearDenominators, crossMultiply, crossMultiplyNumbers } from './rules/denominators';
+import {
+  clearDenominators,
+  clearOnlyDenominator,
+  crossMultiply,
+  crossMultiplyNumbers,
+} from './rules/denominators';
 import { isolateBlock } from './rules/isolate';
 import { equateLetterPowers } from './rules/letterBase';
 import { bringPowerDown, changeBase, removeLogarithm } from './rules/logarithm';
@@ -102,6 +107,7 @@ const TACTICS: readonly Tactic[] = [
   substitutionForExponents,
   exponentsToRoots,
   crossMultiply,
+  clearOnlyDenominator,
   clearDenominators,
   tidySides,
   removeRadical,

@@ -1,8 +1,8 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, print, product, sum } from '@algebra-photo-solver/notation';
 import { scaled, toPolynomial } from '../core/convert';
-import { contains, hasImaginary, hasVariable, opposite, termsOf } from '../core/shape';
-import { splitTerm, type Term } from '../core/term';
+import { baseOf, hasVariable, opposite, termsOf } from '../core/shape';
+import { hasSurd, splitTerm, type Term } from '../core/term';
 
 export function writeTerm({ coefficient, above, below }: Term, decimals = false): Expression {
   if (below.length === 0) return scaled(coefficient, above, decimals);
@@ -31,10 +31,8 @@ export function positiveFirst(terms: readonly Expression[]): Expression {
 
 /** As `positiveFirst`, but books write -3 + 2√5 and -1 + 4i with the plain number first. */
 export function inReadingOrder(terms: readonly Expression[]): Expression {
-  const isSurd = (term: Expression): boolean =>
-    hasImaginary(term) || contains(term, ({ kind }) => kind === 'root');
-  if (terms.some(hasVariable) || !terms.some(isSurd)) return positiveFirst(terms);
-  return joinTerms([...terms.filter((term) => !isSurd(term)), ...terms.filter(isSurd)]);
+  if (terms.some(hasVariable) || !terms.some(hasSurd)) return positiveFirst(terms);
+  return joinTerms([...terms.filter((term) => !hasSurd(term)), ...terms.filter(hasSurd)]);
 }
 
 export function negateTerms(tree: Expression): Expression {
@@ -43,8 +41,7 @@ export function negateTerms(tree: Expression): Expression {
 
 /** Single letters go first among factors, in order: abx(x + 1). */
 export function lettersFirst(factors: readonly Expression[]): Expression[] {
-  const isLetter = (factor: Expression): boolean =>
-    (factor.kind === 'power' ? factor.base : factor).kind === 'variable';
+  const isLetter = (factor: Expression): boolean => baseOf(factor).kind === 'variable';
   const letters = factors.filter(isLetter).sort((a, b) => (print(a) < print(b) ? -1 : 1));
   return [...letters, ...factors.filter((factor) => !isLetter(factor))];
 }

@@ -1,6 +1,6 @@
 import { print } from '@algebra-photo-solver/notation';
 import { describe, expect, it } from 'vitest';
-import { SIMPLIFYING } from '../../src/simplifying/engine/order';
+import { SCIENTIFIC, SIMPLIFYING } from '../../src/simplifying/engine/order';
 import { Signs } from '../../src/simplifying/engine/signs';
 import { siteOf } from '../../src/simplifying/engine/site';
 import { simplified } from '../../src/simplifying/simplify';
@@ -44,8 +44,11 @@ const TABLES = {
   addUnlikeNumberFractions: ['1/2+1/3 → 3/6 + 2/6 → (3 + 2)/6 → 5/6', '1+2'],
   combineScientific: [
     '(3*10^6)(4*10^(-8)) → (3 × 4) × 10^(6 + (-8)) → 12 × 10^(-2) → 1.2 × 10^(-1)',
-    '10^2*10^3',
+    '3*10^2',
+    '3*2^4',
   ],
+  raiseScientific: ['(4*10^3)^2 → 4^2 × 10^(3 × 2) → 16 × 10^6 → 1.6 × 10^7', '4^2'],
+  addScientific: ['2*10^5+3*10^4 → (2 + 0.3) × 10^5 → 2.3 × 10^5', '2*10^5+3', '2*10^50+3*10^4'],
   toStandardNotation: ['2.5*10^(-3) → 0.0025', '3*10^2'],
   trivialPower: ['x^0 → 1', 'x^1 → x', '1^x → 1', '|x|^2 → x^2', '|x|^3', '0^x'],
   powerOfI: ['i^2 → -1', 'i^7 → -i', 'i^(-1) → -i', 'i^x'],
@@ -155,8 +158,8 @@ describe.each([
 it('has a table for every rule in use', () => {
   const tested = [...Object.keys(TABLES), 'findNoValue', 'findNoValueInConstant'].map((name) => rules[name]);
   expect(
-    SIMPLIFYING.flatMap((stage) => stage.rules.map(([rule]) => rule)).filter(
-      (rule) => !tested.includes(rule),
-    ),
+    [...SIMPLIFYING, ...SCIENTIFIC]
+      .flatMap((stage) => stage.rules.map(([rule]) => rule))
+      .filter((rule) => !tested.includes(rule)),
   ).toEqual([]);
 });

@@ -41,7 +41,7 @@ export const DRILLS = {
   simplify: task(
     'simplif(?:y|ied|ying)|reduce|(?:lowest|simplest) (?:terms|(?:radical |surd )?forms?)|equivalent(?: to)?',
     '(?:combine|combining|collect) (?:the )?like terms|combine|(?:by|using|use|with) (?:the )?distributive (?:property|law)',
-    `${AS}single (?:fraction|power)|${AS}surds?|surd form`,
+    `${AS}(?:single|one) (?:fraction|power|radical|root|surd)|${AS}surds?|surd form`,
   ),
   /** These need an expression: "add the solutions" is not "solve". */
   combine: task('add|subtract|add or subtract|sums?(?! of)|differences?(?! of| between)'),

@@ -41,10 +41,18 @@ export function adding(a: Rational, b: Rational): Step[] {
     isAlike ? SIMPLIFY.addSizes : SIMPLIFY.subtractSizes,
     sum([write(larger), write(other)]),
     write(total.abs()),
+    write(a),
+    write(b),
   );
   return [
     opening(sizes, decimalSum(larger, other)),
-    fact(SIMPLIFY.signOfSum, sum([write(a), write(b)]), write(total), isAlike, total.isNegative()),
+    fact(
+      SIMPLIFY.signOfSum,
+      sum([write(a), write(b)]),
+      write(total),
+      isAlike,
+      write(a.sign() === total.sign() ? a : b),
+    ),
   ];
 }
 
@@ -93,7 +101,7 @@ function withSigns(a: Rational, b: Rational, join: typeof times, result: Rationa
 
 /** The smaller steps of 23.4 × 1.7 or (-3)(4). Both numbers are whole or decimals. */
 export function multiplying(a: Rational, b: Rational): Step[] {
-  return a.isZero() || b.isZero()
+  return a.isZero() || b.isZero() || a.isOne() || b.isOne()
     ? []
     : withSigns(a, b, times, a.multiply(b), multiplyingSizes(a.abs(), b.abs()));
 }

@@ -53,7 +53,7 @@ import {
 } from '../rules/radicals';
 import { completeCubes, multiplyByConjugate, rationalizeMonomial } from '../rules/rationalizing';
 import { readRecurring } from '../rules/recurring';
-import { combineScientific, toStandardNotation } from '../rules/scientific';
+import { addScientific, combineScientific, raiseScientific, toStandardNotation } from '../rules/scientific';
 import {
   addNegative,
   combineLikeTerms,
@@ -75,7 +75,7 @@ const PREPARING: Stage = {
     [readPercent, 'percent'],
     [cancelFactorials, 'factorial'],
     [undoLog, 'log', 'call'],
-    [combineScientific, 'power'],
+
     [showFirstPower, 'power'],
     [combineNumberPowers, 'power'],
     [toStandardNotation, 'power'],
@@ -156,3 +156,8 @@ const FINISHING: Stage = {
 };
 
 export const SIMPLIFYING: readonly Stage[] = [PREPARING, WORKING, FINISHING];
+
+/** Arithmetic that keeps its numbers in scientific notation. */
+export const SCIENTIFIC: readonly Stage[] = [
+  { innermostFirst: true, rules: [[raiseScientific], [combineScientific], [addScientific]] },
+];

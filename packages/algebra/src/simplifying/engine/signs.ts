@@ -1,23 +1,13 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, negate, type Statement } from '@algebra-photo-solver/notation';
 import { toPolynomial } from '../../core/convert';
-import { numberValue } from '../../core/numbers';
 import type { Polynomial } from '../../core/polynomial';
+import { indexOf } from '../../core/roots';
 import { baseOf, keyOf } from '../../core/shape';
 import { exponentValue, partsOf } from '../../core/term';
 
 export function isEven(whole: bigint): boolean {
   return whole % 2n === 0n;
-}
-
-/** The index of a root, or null if it is not a small whole number. */
-export function indexOf(node: Expression): number | null {
-  if (node.kind !== 'root') return null;
-  if (node.index === null) return 2;
-  const index = numberValue(node.index);
-  return index?.isInteger() && index.numerator > 0n && index.numerator <= 1000n
-    ? Number(index.numerator)
-    : null;
 }
 
 function keepsSign(exponent: Rational | null): boolean {

@@ -1,22 +1,11 @@
-import {
-  call,
-  type Expression,
-  type ExpressionOf,
-  fraction,
-  negate,
-  sum,
-} from '@algebra-photo-solver/notation';
+import { call, type Expression, fraction, negate, sum } from '@algebra-photo-solver/notation';
 import { signOf } from '../../core/constants';
 import { raised } from '../../core/convert';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { rootOf } from '../../core/roots';
-import { baseOf, contains, hasVariable, keyOf } from '../../core/shape';
+import { baseOf, contains, hasVariable, insideBars, keyOf } from '../../core/shape';
 import { fromParts, fromTerm, isImaginaryUnit, partsOf, productOf, signed, termOf } from '../../core/term';
 import { move, type Rule } from '../engine/rule';
-
-function isAbsolute(node: Expression): node is ExpressionOf<'call'> {
-  return node.kind === 'call' && node.name === 'abs';
-}
 
 /** |3 - 4i| → √(3^2 + (-4)^2) */
 function modulusOf(complex: Expression): Expression {
@@ -32,8 +21,8 @@ function modulusOf(complex: Expression): Expression {
 
 /** |-3| → 3, |1 - √2| → -(1 - √2), and |-2x^2y| → 2x^2|y| */
 export const simplifyAbsoluteValue: Rule = ({ node }, { signs, radians }) => {
-  if (!isAbsolute(node)) return null;
-  const { argument } = node;
+  const argument = insideBars(node);
+  if (!argument) return null;
   const value = numberValue(argument);
   if (value) return [move('absoluteValue', numberTree(value.abs(), hasDecimal(node)))];
   if (contains(argument, isImaginaryUnit)) {
@@ -77,7 +66,7 @@ export const mergeAbsoluteValues: Rule = ({ node }) => {
   if (node.kind !== 'product' && node.kind !== 'fraction') return null;
   const { negative, above, below } = partsOf(node);
   const inside = (factors: readonly Expression[]): Expression[] =>
-    factors.filter(isAbsolute).map(({ argument }) => argument);
+    factors.flatMap((factor) => insideBars(factor) ?? []);
   const [tops, bottoms] = [inside(above), inside(below)];
   const basesOf = (factors: readonly Expression[]): string[] =>
     partsOf(productOf(factors)).above.map((factor) => keyOf(baseOf(factor)));
@@ -85,7 +74,7 @@ export const mergeAbsoluteValues: Rule = ({ node }) => {
   if (!divides && (tops.length < 2 || tops.some(({ kind }) => kind === 'sum'))) return null;
   const merged = call('abs', divides ? fraction(productOf(tops), productOf(bottoms)) : productOf(tops));
   const outside = (factors: readonly Expression[]): Expression[] =>
-    factors.filter((factor) => !isAbsolute(factor));
+    factors.filter((factor) => !insideBars(factor));
   return [
     move(
       'mergeAbsolute',

@@ -13,7 +13,7 @@ import {
   signed,
   termOf,
 } from '../../core/term';
-import type { Step } from '../../steps/step';
+import { fact, type Step } from '../../steps/step';
 import { changedFacts } from '../details/factors';
 import { detailed, type Move, move, type Rule, type Setting } from '../engine/rule';
 import { isWithin, type Site } from '../engine/site';
@@ -47,13 +47,17 @@ function paceAt(site: Site, setting: Setting): Setting {
   return isMinor ? { ...setting, brief: true } : setting;
 }
 
-function linesFor(first: Move, setting: Setting): Move[] {
+function linesFor(start: Expression, first: Move, setting: Setting): Move[] {
   const terms = termsOf(first.result);
   if (terms.length > MAX_TERMS) throw tooLarge('The polynomial is');
   const worked = terms.map((term) => setting.simplify(term));
   const result = sum(worked.flatMap(termsOf).map(withCoefficientInFront));
   const details = (): Step[] => changedFacts(SIMPLIFY.workOutTerm, terms, worked);
-  if (setting.brief) return [{ ...first, result, details }];
+  const inFull = (): Step[] => [
+    fact(SIMPLIFY.writeProducts, start, first.result),
+    fact(SIMPLIFY.multiplyOut, first.result, result),
+  ];
+  if (setting.brief) return [{ ...first, result, details: inFull }];
   const squaresI = terms.some((term) => {
     const imaginary = partsOf(term).above.filter((factor) => contains(factor, isImaginaryUnit));
     return imaginary.length > 1 || imaginary.some(({ kind }) => kind === 'power');
@@ -78,11 +82,13 @@ function multiplySums(left: Expression, right: Expression, setting: Setting): Mo
   const pair = conjugateTerms(firsts, seconds);
   if (pair)
     return linesFor(
+      product([left, right]),
       move('conjugates', sum([raised(pair[0], 2), negate(raised(pair[1], 2))]), ...pair),
       setting,
     );
   const products = firsts.flatMap((first) => seconds.map((second) => timesLine(first, second)));
   return linesFor(
+    product([left, right]),
     move(products.length === 4 ? 'foil' : 'multiplyPolynomials', sum(products), left, right),
     setting,
   );
@@ -102,6 +108,7 @@ function expandProduct(node: Expression, setting: Setting): Move[] | null {
   if (!other) {
     const factor = negative ? opposite(multiplier) : multiplier;
     return linesFor(
+      node,
       move('distribute', sum(termsOf(bracket).map((term) => timesLine(factor, term))), factor),
       setting,
     );
@@ -146,7 +153,7 @@ function expandPowerOfSum(node: Expression, setting: Setting): Move[] | null {
   const square = isDifference ? 'squareOfDifference' : 'squareOfSum';
   const cube = isDifference ? 'cubeOfDifference' : 'cubeOfSum';
   const rule = times === 2 ? square : times === 3 ? cube : 'binomialTheorem';
-  return linesFor(move(rule, sum(binomialTerms(a, b, times)), a, unsigned(b), node.exponent), setting);
+  return linesFor(node, move(rule, sum(binomialTerms(a, b, times)), a, unsigned(b), node.exponent), setting);
 }
 
 /** 3(x + 4) → 3 × x + 3 × 4 → 3x + 12, and one bracket times another. */

@@ -16,6 +16,7 @@ import type { Step } from '../../steps/step';
 import { changedFacts } from '../details/factors';
 import { detailed, move, type Rule } from '../engine/rule';
 import { isEven } from '../engine/signs';
+import { isWithin } from '../engine/site';
 import { SIMPLIFY } from '../rulebook';
 import { reduceFraction } from './fractions';
 import { multiplyTerms } from './products';
@@ -69,8 +70,11 @@ function numberBases(factors: readonly Expression[]): string[] {
 }
 
 /** 8^10 × 8 → 8^10 × 8^1, ready for the exponent rules. */
-export const showFirstPower: Rule = ({ node }) => {
+export const showFirstPower: Rule = (site) => {
+  const { node } = site;
   if (node.kind !== 'product' && node.kind !== 'fraction') return null;
+  // In 6^2 - 5^3/5 the powers are simply worked out.
+  if (isWithin(site, (holder) => holder.node.kind === 'sum')) return null;
   const factors = childrenOf(node);
   const [bare, ...others] = factors.filter(isNumeral);
   if (!bare || others.length > 0 || isOne(bare) || numeralValue(bare)?.isZero()) return null;

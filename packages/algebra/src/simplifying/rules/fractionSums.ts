@@ -145,13 +145,21 @@ export const addUnlikeFractions: Rule = (site) => {
             multiplier,
           ),
     );
+  const isOnlySigns =
+    numerators.every(({ multiplier }) => isOne(multiplier)) &&
+    fractions.some(({ denominator }) => denominator.content.isNegative());
   const isFactored = factored.some(({ isNew }) => isNew);
   const before = isFactored ? sum(factored.map(({ term }) => term)) : site.node;
   return [
     ...(isFactored ? [move('factorDenominators', before)] : []),
     ...(keyOf(before) === keyOf(rewritten)
       ? []
-      : [detailed(move('commonDenominator', rewritten, bottom), scalings)]),
+      : [
+          detailed(
+            move(isOnlySigns ? 'oppositeDenominator' : 'commonDenominator', rewritten, bottom),
+            scalings,
+          ),
+        ]),
     joinedOver(numerators, bottom),
   ];
 };

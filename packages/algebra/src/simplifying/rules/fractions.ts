@@ -191,9 +191,20 @@ export const factorToCancel: Rule = ({ node }) => {
   };
   const sides = [factored(top, node.numerator), factored(bottom, node.denominator)] as const;
   return [
-    detailed(move('factorFraction', fraction(...sides)), () =>
-      changedFacts(SIMPLIFY.factorPart, childrenOf(node), sides),
-    ),
+    detailed(move('factorFraction', fraction(...sides)), () => {
+      const brackets = childrenOf(node).flatMap((side) =>
+        partsOf(side)
+          .above.map(baseOf)
+          .filter(({ kind }) => kind === 'sum'),
+      );
+      const split = (bracket: Expression): Expression => {
+        const polynomial = toPolynomial(bracket, atoms);
+        return polynomial ? fromFactors(factorize(polynomial), writing) : bracket;
+      };
+      return sharesFactor
+        ? changedFacts(SIMPLIFY.factorPart, brackets, brackets.map(split))
+        : changedFacts(SIMPLIFY.factorPart, childrenOf(node), sides);
+    }),
   ];
 };
 

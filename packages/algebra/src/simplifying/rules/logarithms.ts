@@ -2,9 +2,9 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, power, sum } from '@algebra-photo-solver/notation';
 import { type Logarithm, logarithmOf } from '../../core/logarithm';
 import { numberTree, numberValue } from '../../core/numbers';
+import { indexOf } from '../../core/roots';
 import { keyOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
-import { indexOf } from '../engine/signs';
 import { primePowers } from '../../core/primes';
 import { exponentValue, fromParts, groupBy, ONE, partsOf, termOf, toThe } from '../../core/term';
 

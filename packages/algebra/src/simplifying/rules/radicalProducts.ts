@@ -2,10 +2,10 @@ import { gcd, lcm, Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, type ExpressionOf, fraction, power, product } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
-import { rootName, rootOf } from '../../core/roots';
-import { baseOf, contains, hasVariable, keyOf } from '../../core/shape';
+import { indexOf, rootName, rootOf } from '../../core/roots';
+import { baseOf, contains, hasSum, hasVariable, keyOf } from '../../core/shape';
 import { move, type Rule } from '../engine/rule';
-import { indexOf, isEven } from '../engine/signs';
+import { isEven } from '../engine/signs';
 import type { Site } from '../engine/site';
 import {
   exponentValue,
@@ -168,7 +168,7 @@ export const divideRadicals: Rule = ({ node }) => {
  * √2 × root(3, 2) → root(6, 2^3 × 2^2), and likewise for a quotient. Roots are joined only if they share a factor,
  * and nothing that could be negative goes from an odd root under an even one.
  */
-export const multiplyUnlikeRadicals: Rule = ({ node }, { signs, joinsRoots }) => {
+export const multiplyUnlikeRadicals: Rule = ({ node }, { signs, joinsRoots, simplify }) => {
   if (node.kind !== 'product' && node.kind !== 'fraction') return null;
   const { negative, above, below } = partsOf(node);
   const roots = [...above, ...below].filter(isRoot);
@@ -182,8 +182,18 @@ export const multiplyUnlikeRadicals: Rule = ({ node }, { signs, joinsRoots }) =>
   const [one, other] = [first, second].map((factor) =>
     raised(factor.radicand, index / (indexOf(factor) ?? 2)),
   ) as [Expression, Expression];
-  const joined = rootOf(above.includes(second) ? product([one, other], true) : fraction(one, other), index);
-  const rest = (factors: readonly Expression[]): Expression[] =>
-    factors.flatMap((factor) => (factor === first ? joined : factor === second ? [] : factor));
-  return [move('commonIndex', fromParts({ negative, above: rest(above), below: rest(below) }), index)];
+  const radicand = above.includes(second) ? product([one, other], true) : fraction(one, other);
+  const withRoot = (under: Expression): Expression => {
+    const rest = (factors: readonly Expression[]): Expression[] =>
+      factors.flatMap((factor) =>
+        factor === first ? rootOf(under, index) : factor === second ? [] : factor,
+      );
+    return fromParts({ negative, above: rest(above), below: rest(below) });
+  };
+  const shown = move('commonIndex', withRoot(radicand), index);
+  if (hasSum(radicand) || !hasVariable(radicand)) return [shown];
+  const worked = simplify(radicand);
+  return keyOf(worked) === keyOf(radicand)
+    ? [shown]
+    : [shown, move('simplifyUnderRoot', withRoot(worked), [radicand, worked])];
 };

@@ -1,6 +1,5 @@
 import { gcd } from '@algebra-photo-solver/calculator';
 import {
-  childrenOf,
   constant,
   type Expression,
   fraction,
@@ -13,13 +12,13 @@ import { fromFactors, fromPolynomial, raised, scaled, toPolynomial } from '../..
 import { Decline } from '../../core/decline';
 import { type Factorization, factorize } from '../../core/factorize';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
-import { rootOf } from '../../core/roots';
-import { contains, hasVariable, opposite, termsOf, unsigned } from '../../core/shape';
+import { indexOf, rootOf } from '../../core/roots';
+import { hasBars, hasVariable, insideBars, opposite, termsOf, unsigned } from '../../core/shape';
 import { exponentValue, fromTerm, isOne, partsOf, signed, termOf } from '../../core/term';
 import { fact, type Step } from '../../steps/step';
 import { primeProduct } from '../details/factors';
 import { detailed, move, type Move, type Rule } from '../engine/rule';
-import { indexOf, Signs } from '../engine/signs';
+import { Signs } from '../engine/signs';
 import { SIMPLIFY } from '../rulebook';
 import { completing, multiplied, powerName, type Radicand, radicandOf, withTimes } from './radicand';
 
@@ -35,14 +34,6 @@ function radicalOf(node: Expression): Radical | null {
   if ([...above, ...below].some((factor) => exponentValue(factor)?.isNegative())) return null;
   const radicand = radicandOf(node.radicand);
   return radicand && { ...radicand, index };
-}
-
-function isBars(node: Expression): boolean {
-  return node.kind === 'call' && node.name === 'abs';
-}
-
-function hasBars(node: Expression): boolean {
-  return contains(node, isBars);
 }
 
 /** √(-12) → i√12 */
@@ -85,8 +76,10 @@ function takenOut({ above, index }: Radical, signs: Signs, negative = false): Ex
 
 /** What a student would expect to see between bars, had its sign not been known. */
 function sparedBars(radical: Radical): Expression | null {
-  const [barred] = nodesOf(takenOut(radical, new Signs(false))).filter(isBars);
-  return barred && hasVariable(barred) ? (childrenOf(barred)[0] ?? null) : null;
+  const barred = nodesOf(takenOut(radical, new Signs(false)))
+    .map(insideBars)
+    .find(Boolean);
+  return barred && hasVariable(barred) ? barred : null;
 }
 
 function showingPrimes(radicand: Expression, index: number): Step[] {

@@ -8,11 +8,10 @@ import {
   sum,
 } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
-import { rootOf } from '../../core/roots';
+import { indexOf, rootOf } from '../../core/roots';
 import { baseOf, factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
 import { hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../../core/term';
 import { type Move, move, type Rule, type Setting } from '../engine/rule';
-import { indexOf } from '../engine/signs';
 import type { RuleName } from '../rulebook';
 import { completing, multiplied, radicandOf } from './radicand';
 

@@ -53,6 +53,8 @@ export const ABOUT_FRACTIONS = {
       factorDenominators: 'Factor the denominators, to see what they have in common.',
       commonDenominator:
         'The least common denominator is {0}. Multiply the top and bottom of each term by the factors that its denominator lacks.',
+      oppositeDenominator:
+        'A minus sign in a denominator can stand in front of its fraction. That makes the denominators the same.',
       scaleFraction: 'Multiply the top and the bottom by {0}.',
     },
   ),
@@ -107,6 +109,7 @@ export const ABOUT_TERMS = {
       distributeMinus:
         'Remove the parentheses. The minus sign in front changes the sign of every term[ in {0}].',
       multiplyOut: 'Work out each term{0?, using i^2 = -1}.',
+      writeProducts: 'Write out each product first.',
       workOutTerm: 'Work out this term.',
     },
   ),

@@ -30,10 +30,10 @@ export const ABOUT_NUMBERS = {
       doubleNegative: 'The opposite of a negative is positive[: {0}].',
       subtractNegative: 'Subtracting a negative is the same as adding its opposite.',
       addNegative: 'Adding a negative is the same as subtracting.',
-      addSizes: 'Both numbers move to the left, so add their sizes.',
-      subtractSizes: 'The numbers move in opposite ways, so take the smaller size from the larger.',
+      addSizes: 'Both {0} and {1} are negative, so add their sizes.',
+      subtractSizes: 'This adds {0} and {1}. Their signs differ, so take the smaller size from the larger.',
       signOfSum:
-        '{0?Both moves are to the left}{0!The larger move is to the {1?left}{1!right}}, so the result is {1?negative}{1!positive}.',
+        '{0?Two negatives add up to a negative}{0!The result takes the sign of {1}, whose size is larger}.',
     },
   ),
   ...teaching(
@@ -132,6 +132,9 @@ export const ABOUT_NUMBERS = {
     {
       groupPowersOfTen:
         'Group the numbers, and combine the powers of ten: add exponents to multiply and subtract them to divide.',
+      raiseScientific: 'The exponent outside applies to the number, and multiplies the exponent of 10.',
+      matchPowersOfTen:
+        'To add or subtract, the powers of ten must match. Move each decimal point so that the exponent is {0}.',
       workOutScientific: 'Work out the number and the exponent.',
       scientificForm:
         'Move the decimal point so that one digit stands before it, and adjust the exponent to match.',

@@ -12,7 +12,7 @@ export const ABOUT_POWERS = {
     },
     {
       evaluatePower: 'Work out the exponent[: {0}].',
-      oneMoreFactor: 'Multiply by {0} {1?itself}{1!again}.',
+      oneMoreFactor: 'Multiply {1?{0} by itself}{1!by {0} again}.',
       asFirstPower: 'A number is its own first power[: {0}].',
       firstPower: 'An exponent of 1 changes nothing[: {0}].',
       powerOfOne: 'Every power of 1 is 1.',
@@ -98,12 +98,13 @@ export const ABOUT_POWERS = {
     },
     {
       findPerfectFactor: 'Under the root, split off the largest factor that is a perfect {1}: {0}.',
-      groupPrimes: 'Write {0} as a product of primes. Every {1} equal primes make a perfect {2}.',
+      groupPrimes: 'Write {0} as a product of primes. Each group of {1} equal primes is a perfect {2}.',
       factorRadicand: 'Factor under the root, to find what can come out.',
       splitRoot: 'The root of a fraction is the root of the top over the root of the bottom.',
       multiplyRadicals: 'Roots with the same index multiply under one root.',
       multiplyRadicalsAndNumbers: 'Multiply the numbers in front, and multiply the roots under one root.',
       multiplyUnderRoot: 'Multiply under the root[: {0}].',
+      simplifyUnderRoot: 'Use the exponent rules under the root[: {0}].',
       divideRadicals: 'Roots with the same index divide under one root.',
       powerUnderRoot: 'A power of a root is the root of the power.',
     },

@@ -1,7 +1,7 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import { compound, type Expression, negate, type Relation, variable } from '@algebra-photo-solver/notation';
 import { numberTree } from '../../core/numbers';
-import { keyOf, opposite, termsOf } from '../../core/shape';
+import { insideBars, keyOf, opposite, termsOf } from '../../core/shape';
 import { remark, step, widening } from '../../steps/step';
 import { type Line, replaceParts } from '../line';
 import { NO_SOLUTION, purpose, type Rewrite, rewrite } from '../rewrite';
@@ -10,11 +10,6 @@ import { SOLVE } from '../sentences/equations';
 import { linearParts } from '../terms';
 import { realSign } from '../values';
 import { subtractTerms, swapToLeft } from './balance';
-
-/** What stands between the bars, if the tree is an absolute value. */
-export function insideBars(tree: Expression | null): Expression | null {
-  return tree?.kind === 'call' && tree.name === 'abs' ? tree.argument : null;
-}
 
 /** |2x - 1| = 5 becomes 2x - 1 = 5 or 2x - 1 = -5. */
 export function splitAbsoluteValue(line: Line): Rewrite | null {

@@ -42,10 +42,12 @@ export function clearNumberFractions(line: Line, always = false): Rewrite | null
   if (fractional.length === 0 || !(always || holdsSum || isTangled)) return null;
   const denominators = [...new Set(fractional.map((term) => splitTerm(term).coefficient.denominator))];
   const multiplier = Rational.of(denominators.reduce(lcmOfIntegers));
-  const onEachTerm = (change: (term: Expression) => Expression): Relation =>
+  const onEachTerm = (change: (term: Expression, at: number) => Expression): Relation =>
     line.withSides(...line.sides.map((side) => (isZero(side) ? side : sum(termsOf(side).map(change)))));
-  const times = (term: Expression): Expression =>
-    term.kind === 'negate' ? negate(times(term.operand)) : product([numberTree(multiplier), term]);
+  const times = (term: Expression, at: number): Expression =>
+    term.kind === 'negate' && at > 0
+      ? negate(times(term.operand, 0))
+      : product([numberTree(multiplier), term]);
   const cleared = onEachTerm((written) => {
     const term = splitTerm(written);
     return writeTerm({ ...term, coefficient: term.coefficient.multiply(multiplier) }, line.context.decimals);
@@ -112,7 +114,7 @@ function factorDenominators(line: Line): Step[] {
 
 /** A side that is one plain fraction, with its sign on top. */
 function ratioIn(side: Expression): { top: Expression; bottom: Expression; divisor: Polynomial } | null {
-  const size = side.kind === 'negate' ? side.operand : side;
+  const size = unsigned(side);
   if (size.kind !== 'fraction' || childrenOf(size).some(isWrittenAsFraction)) return null;
   const top = size === side ? size.numerator : negate(size.numerator);
   const divisor = toPolynomial(size.denominator);
@@ -179,23 +181,42 @@ export function overCommonDenominator(
   };
 }
 
+/** 3/(3 - 3x) = 4 becomes 3 = 4(3 - 3x), with nothing factored first. */
+export function clearOnlyDenominator(line: Line): Rewrite | null {
+  const at = line.sides.findIndex(isWrittenAsFraction);
+  const [own, other] = [line.sides[at], line.sides[1 - at]];
+  const ratio = own && ratioIn(own);
+  if (!ratio || ratio.bottom.kind !== 'sum' || !line.has(ratio.bottom)) return null;
+  if (gcd(toPolynomial(ratio.top) ?? Polynomial.ONE, ratio.divisor).degree() > 0) return null;
+  if (!other || isZero(other) || isWrittenAsFraction(other) || !toPolynomial(other)) return null;
+  const cleared = multiplied(other, ratio.bottom, line.context.decimals);
+  const result = at === 0 ? line.withSides(ratio.top, cleared) : line.withSides(cleared, ratio.top);
+  return rewrite(clearing(line, ratio.bottom, result, widening));
+}
+
+/** The step that multiplies every term by `denominator`, which opens into the line with that written. */
+function clearing(line: Line, denominator: Expression, result: Relation, follows: typeof step): Step {
+  const terms = line.sides.flatMap(termsOf);
+  const about = [denominator, terms.length > 2, terms.filter(isWrittenAsFraction).length > 1];
+  const times = (term: Expression): Expression =>
+    signed(term.kind === 'negate', product([denominator, unsigned(term)], true));
+  const written = line.withSides(...line.sides.map((side) => sum(termsOf(side).map(times))));
+  return opening(follows(BALANCE.clearDenominators, result, ...about), [
+    follows(BALANCE.onEachSide, written),
+    follows(BALANCE.workOut, result),
+  ]);
+}
+
 /** 2/x + 1/3 = 1/(x + 1) becomes 6(x + 1) + x(x + 1) = 3x. */
 export function clearDenominators(line: Line): Rewrite | null {
   const cleared = line.sides.every((side) => line.polynomialOf(side)) ? null : overCommonDenominator(line);
   if (!cleared) return null;
-  const terms = line.sides.flatMap(termsOf);
-  const { denominator } = cleared;
-  const about = [denominator, terms.length > 2, terms.filter(isWrittenAsFraction).length > 1];
   const result = line.withSides(...cleared.numerators);
   const follows = line.blocks.some((block) => line.polynomialOf(block) === null) ? widening : step;
-  if (isOne(denominator))
-    return rewrite(...factorDenominators(line), follows(BALANCE.simplifyFraction, result));
-  const times = (term: Expression): Expression =>
-    signed(term.kind === 'negate', product([denominator, unsigned(term)], true));
-  const written = line.withSides(...line.sides.map((side) => sum(termsOf(side).map(times))));
-  const inner = [follows(BALANCE.onEachSide, written), follows(BALANCE.workOut, result)];
   return rewrite(
     ...factorDenominators(line),
-    opening(follows(BALANCE.clearDenominators, result, ...about), inner),
+    isOne(cleared.denominator)
+      ? follows(BALANCE.simplifyFraction, result)
+      : clearing(line, cleared.denominator, result, follows),
   );
 }

@@ -16,7 +16,8 @@ import { scaling, subtractTerms, swapToLeft } from './balance';
 import { clearNumberFractions, factoredForm } from './denominators';
 import { tidySides } from './tidy';
 
-function baseOf(factor: Expression): Expression {
+/** The x - 3 of (x - 3)^2; any other factor as it is. */
+function repeatedIn(factor: Expression): Expression {
   const exponent = factor.kind === 'power' ? rationalOf(factor.exponent) : null;
   return factor.kind === 'power' && exponent?.isInteger() && exponent.sign() > 0 ? factor.base : factor;
 }
@@ -28,9 +29,9 @@ export function zeroProduct(line: Line): Rewrite | null {
   const { coefficient, above, below } = splitTerm(side);
   const lettered = above.filter(line.has);
   const isProduct =
-    lettered.length > 1 || lettered.some((factor) => factor !== side && baseOf(factor) !== factor);
+    lettered.length > 1 || lettered.some((factor) => factor !== side && repeatedIn(factor) !== factor);
   if (!isProduct || below.length > 0 || coefficient.isZero()) return null;
-  const factors = distinct(lettered.map(baseOf));
+  const factors = distinct(lettered.map(repeatedIn));
   const cases = compound(
     'or',
     factors.map((factor) => relation(factor, '=', number(0))),

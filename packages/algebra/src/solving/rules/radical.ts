@@ -2,7 +2,7 @@ import { lcm } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, nodesOf, number, power, sum } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
-import { rootName, rootOf } from '../../core/roots';
+import { indexOf, rootName, rootOf } from '../../core/roots';
 import { hasVariable, opposite, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { type Mention, remark, step, widening } from '../../steps/step';
@@ -28,16 +28,12 @@ export function exponentsToRoots(line: Line): Rewrite | null {
   });
 }
 
-function indexOf(radical: Expression): bigint | null {
-  const index = radical.kind === 'root' ? rationalOf(radical.index ?? number(2)) : null;
-  return index?.isInteger() && index.numerator > 1n ? index.numerator : null;
-}
-
 function indicesIn(line: Line, term: Expression): bigint[] {
   const { above, below } = splitTerm(term);
   return [...above, ...below].filter(line.has).flatMap((factor) => {
     const isPower = factor.kind === 'power' && rationalOf(factor.exponent)?.isInteger();
-    return indexOf(isPower ? factor.base : factor) ?? [];
+    const index = indexOf(isPower ? factor.base : factor);
+    return index !== null && index > 1 ? BigInt(index) : [];
   });
 }
 
@@ -46,7 +42,7 @@ function raiseFactor(factor: Expression, times: number): Expression {
   if (factor.kind === 'power' && exponent?.isInteger() && exponent.sign() > 0) {
     return raiseFactor(factor.base, times * exponent.toNumber());
   }
-  const index = Number(indexOf(factor) ?? 0);
+  const index = indexOf(factor) ?? 0;
   return factor.kind === 'root' && times % index === 0
     ? raised(factor.radicand, times / index)
     : raised(factor, times);
@@ -79,7 +75,7 @@ function raiseBothSides(line: Line, indices: readonly bigint[]): Rewrite {
 
 /** √(2x - 3) = -2 has no solution. */
 export function negativeEvenRoot(line: Line): Rewrite | null {
-  const index = Number((line.isolated && indexOf(line.isolated)) ?? 1);
+  const index = (line.isolated && indexOf(line.isolated)) ?? 1;
   if (index % 2 !== 0 || realSign(line.right) !== -1) return null;
   return rewrite(step(SOLVE.negativeRoot, NO_SOLUTION, rootName(index), line.right));
 }

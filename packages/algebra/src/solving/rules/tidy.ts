@@ -3,6 +3,7 @@ import { fromMonomial, raised, toPolynomial } from '../../core/convert';
 import { isLogarithm } from '../../core/logarithm';
 import type { Monomial } from '../../core/monomial';
 import { numberValue } from '../../core/numbers';
+import { indexOf } from '../../core/roots';
 import { contains, hasImaginary, hasVariable, keyOf, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { simplifySides } from '../../simplifying/simplify';
@@ -60,8 +61,8 @@ function writeMonomial(line: Line, { coefficient, powers }: Monomial): Expressio
   const freed: Expression[] = [];
   for (const [name, times] of Object.entries(powers)) {
     const atom = line.context.atoms.treeOf(name);
-    const index = atom?.kind === 'root' ? rationalOf(atom.index ?? number(2))?.toNumber() : undefined;
-    const rest = index === undefined ? times : times % index;
+    const index = atom && indexOf(atom);
+    const rest = index ? times % index : times;
     if (atom?.kind === 'root' && index && times >= index)
       freed.push(raised(atom.radicand, (times - rest) / index));
     if (rest > 0) kept[name] = rest;

@@ -18,7 +18,7 @@ function fitToExpression(task: Task): Task | string {
   const hasValues = Object.keys(task.values).length > 0;
   // Students say "solve" of any exercise.
   const goal = task.goal === 'solve' ? null : task.goal;
-  if (task.rounding !== null) {
+  if (task.rounding !== null && goal !== 'to-scientific') {
     if (![null, 'simplify', 'evaluate', 'expand', 'divide', 'to-decimal', 'to-percent'].includes(goal))
       return 'Only a decimal or a percent can be rounded.';
     const isPercent = goal === 'to-percent' || task.rounding.unit === 'percent';

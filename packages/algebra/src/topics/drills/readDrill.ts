@@ -18,6 +18,7 @@ import {
   type Term,
 } from '@algebra-photo-solver/questions';
 import { Decline } from '../../core/decline';
+import { hasMixedIndexes } from '../../core/roots';
 import { contains, isEquation } from '../../core/shape';
 import type { Goal, Task } from '../../task';
 import type { Givens } from '../givens';
@@ -184,6 +185,12 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   const task: Task = {
     ...conditions,
     complex: givens.has('allOfThem') || conditions.complex,
+    // Roots with different indexes join only where their letters are positive, which the steps then say.
+    positiveVariables:
+      conditions.positiveVariables ||
+      (isExpression(tree) &&
+        hasMixedIndexes(tree) &&
+        asks.some(({ said }) => /combine|single|one/i.test(said))),
     goal,
     unknown: isSystem ? null : (named[0] ?? null),
     values: Object.fromEntries(values),

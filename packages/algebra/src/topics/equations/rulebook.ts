@@ -7,7 +7,7 @@ export const EQUATIONS = rulebook('equation', {
       example: '(2i)^2 = -4',
       sheet: 'quadratics',
     },
-    { complexRoots: 'With complex numbers, {0} has {1|this solution|these solutions} too.' },
+    { complexRoots: 'With complex numbers, {0} has {1|this solution|these solutions}.' },
   ),
   ...teaching(
     {

@@ -5,13 +5,14 @@ import { approximationOf, hasPi, isTrigonometric } from '../../core/constants';
 import { fromPolynomial, toPolynomial } from '../../core/convert';
 import { HUNDRED, numberValue } from '../../core/numbers';
 import { toPlaces } from '../../core/rounding';
+import { readScientific, roundedScientific } from '../../core/scientific';
 import { baseOf, contains, hasVariable, unsigned } from '../../core/shape';
 import { partsOf, signed } from '../../core/term';
 import { tryingPairs } from '../../factoring/pairs';
 import { FACTORING } from '../../factoring/rulebook';
 import { type Mention, opening, type Remark, remark, type Step, step, type StepRule } from '../../steps/step';
 import type { Goal, Task } from '../../task';
-import { callsForDecimal, roundedScientific } from './conversions';
+import { callsForDecimal } from './conversions';
 import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
 import { EXPRESSIONS } from './rulebook';
 import { Working } from './working';
@@ -52,6 +53,12 @@ export function whyFinished(factored: Expression): Remark | null {
   return curved.length > 0 ? remark(FACTORING.finished, { all: curved }) : null;
 }
 
+/** For listing excluded values in rising order. NaN where one is no number. */
+function firstValue(excluded: readonly Relation[] | null): number {
+  const value = excluded?.[0]?.sides[1];
+  return (value && numberValue(value)?.toNumber()) ?? NaN;
+}
+
 /** The values that the problem excludes, where a student needs to be told of them. */
 function exclusions(working: Working, problem: Expression, task: Task): Relation[] {
   // A conjugate can add a denominator that the problem did not have.
@@ -67,6 +74,7 @@ function exclusions(working: Working, problem: Expression, task: Task): Relation
     .map((factor) => ({ zero: fromPolynomial(factor), excluded: exclusionsFor(factor) }))
     .filter(({ excluded }) => excluded?.length !== 0);
   if (found.length === 0) return [];
+  found.sort((a, b) => firstValue(a.excluded) - firstValue(b.excluded) || 0);
   const conditions = found.flatMap(({ zero, excluded }) => excluded ?? relation(zero, '≠', number(0)));
   const answer: Answer = { kind: 'value', value: { exact: working.current }, excluded: conditions };
   const zeros: Mention = { all: found.map(({ zero }) => zero), joiner: 'or' };
@@ -84,9 +92,12 @@ function hasDegrees(expression: Expression, { radians }: Task): boolean {
 
 /** The rounded decimal or percent of a fraction whose digits never end, if one is wanted. */
 function endlessDecimal(current: Expression, problem: Expression, { goal }: Task): Expression | null {
+  const scientific = goal === 'to-scientific' && readScientific(current);
+  if (scientific && scientific.leading.toDecimalText() === null)
+    return roundedScientific(scientific, SCIENTIFIC_FIGURES);
   const value = unsigned(current).kind === 'fraction' ? numberValue(current) : null;
   if (!value || value.toDecimalText() !== null) return null;
-  if (goal === 'to-scientific') return roundedScientific(value, SCIENTIFIC_FIGURES);
+
   if (goal === 'to-percent')
     return signed(
       value.isNegative(),

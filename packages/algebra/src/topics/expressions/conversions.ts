@@ -1,19 +1,11 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import {
-  type Expression,
-  fraction,
-  nodesOf,
-  number,
-  percent,
-  power,
-  print,
-  product,
-} from '@algebra-photo-solver/notation';
+import { type Expression, fraction, nodesOf, number, percent, print } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
-import { hasDecimal, HUNDRED, numberTree, numberValue, TEN } from '../../core/numbers';
-import { magnitudeOf, toPlaces } from '../../core/rounding';
+import { hasDecimal, HUNDRED, numberTree, numberValue } from '../../core/numbers';
+import { normalized, readScientific, scientificTree } from '../../core/scientific';
 import { unsigned } from '../../core/shape';
 import { signed } from '../../core/term';
+import { SIMPLIFY } from '../../simplifying/rulebook';
 import { simplifySteps } from '../../simplifying/simplify';
 import { becomes, type ExpressionStep } from '../../steps/step';
 import { EXPRESSIONS } from './rulebook';
@@ -109,25 +101,14 @@ export function toPercent(tree: Expression): ExpressionStep[] {
 
 /** 0.00045 → 4.5 × 10^(-4); nothing where the decimal would never end. */
 export function toScientific(tree: Expression): ExpressionStep[] {
-  const value = numberValue(tree);
-  if (!value || value.isZero())
+  const read = readScientific(tree);
+  if (!read || read.leading.isZero())
     throw new Decline('unsupported', `${print(tree)} cannot be written in scientific notation.`);
-  if (value.toDecimalText() === null) return [];
-  const exponent = magnitudeOf(value);
-  const leading = numberTree(value.abs().divide(TEN.power(exponent)), true);
-  const scaled = product([leading, power(number(10), numberTree(Rational.of(exponent)))], true);
+  if (read.leading.toDecimalText() === null) return [];
+  const normal = normalized(read);
+  const [shown, { exponent }] = [scientificTree(normal), normal];
+  if (!numberValue(tree))
+    return print(shown) === print(tree) ? [] : [becomes(SIMPLIFY.scientificForm, shown)];
   const rule = exponent === 0 ? EXPRESSIONS.alreadyScientific : EXPRESSIONS.toScientific;
-  return [
-    ...toDecimal(tree),
-    becomes(rule, signed(value.isNegative(), scaled), Math.abs(exponent), exponent < 0, exponent),
-  ];
-}
-
-/** 7/3 as 2.333 × 10^0. */
-export function roundedScientific(value: Rational, figures: number): Expression {
-  const size = value.abs();
-  const halfUnit = TEN.power(magnitudeOf(size) + 1 - figures).multiply(Rational.HALF);
-  const exponent = magnitudeOf(size.add(halfUnit));
-  const leading = number(toPlaces(size.divide(TEN.power(exponent)), figures - 1));
-  return signed(value.isNegative(), product([leading, power(number(10), number(exponent))], true));
+  return [...toDecimal(tree), becomes(rule, shown, Math.abs(exponent), exponent < 0, exponent)];
 }

@@ -16,8 +16,8 @@ import { factorize } from '../../core/factorize';
 import { numberTree, numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { restrictionsAt } from '../../core/restrictions';
+import { indexOf } from '../../core/roots';
 import { hasVariable } from '../../core/shape';
-import { indexOf } from '../../simplifying/engine/signs';
 import { simplified } from '../../simplifying/simplify';
 
 /** Irreducible polynomials whose zeros are those of `tree`. That of √x - 2 is x - 4; harder roots are left out. */

@@ -94,6 +94,12 @@ export const EXPRESSIONS = rulebook('expression', {
       asSquare: 'Write the perfect square trinomial as a square, and combine the numbers.',
     },
   ),
+  positiveLetters: {
+    says: 'Take every letter to be positive, so that roots with different indexes can be joined.',
+    why: 'An odd root can be negative, but an even root cannot. So the two fit under one even root only for positive numbers.',
+    example: 'root(3, 8) = root(6, 64)',
+    sheet: 'radicals',
+  },
   ...teaching(
     {
       why: 'A complex number is a real part plus a multiple of i, the number whose square is -1.',

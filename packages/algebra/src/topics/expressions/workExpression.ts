@@ -8,6 +8,8 @@ import { NoValue } from '../../core/faults';
 import { withinBudget } from '../../core/limits';
 import { hasDecimal, numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
+import { hasMixedIndexes } from '../../core/roots';
+import { readScientific, type Scientific } from '../../core/scientific';
 import { contains, hasSum, hasVariable, unsigned } from '../../core/shape';
 import { givenValues, substitute } from '../../core/substitute';
 import { exponentValue, partsOf } from '../../core/term';
@@ -15,6 +17,8 @@ import { FACTORING } from '../../factoring/rulebook';
 import { factorSteps, isFactorable } from '../../factoring/steps';
 import { primeFactorization } from '../../factoring/wholeNumbers';
 import { SIMPLIFY } from '../../simplifying/rulebook';
+import { looksScientific } from '../../simplifying/rules/scientific';
+import { scientificSteps } from '../../simplifying/simplify';
 import { aside, asides, becomes, opening, remark, step } from '../../steps/step';
 import type { Goal, Task } from '../../task';
 import { completedSquare } from './completedSquare';
@@ -46,12 +50,29 @@ type Work = (working: Working, task: Task) => { readonly title?: string; readonl
 const FACTORED = { title: 'Factoring' };
 const DIVIDING = { title: 'Dividing polynomials' };
 
+/** A decimal with more zeros than this is hard to read, so a result stays in scientific notation. */
+const MOST_ZEROS = 9;
+
+/** Does any arithmetic in scientific notation, and gives its result if that is one number. */
+function inScientific(working: Working, { goal }: Task): Scientific | null {
+  const { current } = working;
+  if (hasVariable(current) || (goal !== 'to-scientific' && !contains(current, looksScientific))) return null;
+  return working.add(scientificSteps(current)) || goal === 'to-scientific'
+    ? readScientific(working.current)
+    : null;
+}
+
 /** Gives the result in the kind of numbers that the problem was written in. */
 const simplify: Work = (working, task) => {
   const problem = working.current;
   if (task.goal === 'expand' && hasVariable(problem) && working.add(expandLogarithm(problem))) return {};
+  const scientific = inScientific(working, task);
+  if (scientific?.leading.toDecimalText() && Math.abs(scientific.exponent) > MOST_ZEROS)
+    return { title: 'Scientific notation' };
   const { above, below } = partsOf(problem);
   const isOfRoots = [...above, ...below].every(({ kind }) => kind === 'root');
+  if (task.positiveVariables && hasVariable(problem) && hasMixedIndexes(problem))
+    working.note(aside(EXPRESSIONS.positiveLetters, problem));
   working.simplify({ ...task, joinsRoots: isOfRoots });
   if (
     isOfRoots &&
@@ -140,10 +161,12 @@ const chooseTask: Work = (working, task) => {
 function converting(title: string, convert: (working: Working) => unknown): Work {
   return (working, task) => {
     const isFraction = task.goal === 'to-fraction' || task.goal === 'to-mixed-number';
-    if (!(isFraction && working.add(percentAsFraction(working.current)))) working.simplify(task);
+    const isScientific = inScientific(working, task) !== null && task.goal === 'to-scientific';
+    if (!isScientific && !(isFraction && working.add(percentAsFraction(working.current))))
+      working.simplify(task);
     if (hasVariable(working.current))
       throw new Decline('unsupported', 'Only a number can be converted, and this has a letter in it.');
-    if (task.goal !== 'to-decimal' && !numberValue(working.current)) {
+    if (task.goal !== 'to-decimal' && !isScientific && !numberValue(working.current)) {
       throw new Decline('unsupported', `${print(working.current)} cannot be written exactly in that form.`);
     }
     convert(working);

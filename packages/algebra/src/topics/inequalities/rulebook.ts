@@ -37,7 +37,7 @@ export const INEQUALITIES = rulebook('inequality', {
     },
     {
       boundaries: 'Find the boundary {0|point|points}, where {1}.',
-      solveBoundaries: 'To find the boundary points, solve {0} for where {1}.',
+      solveBoundaries: 'The boundary points are where {1}, so solve {0}.{2? That has no real solution.}',
       where: '{0?the {1?numerator}{1!left side} is 0}{0!the two sides are equal}',
       edges:
         'There is {0?also }a boundary wherever {1?the denominator is 0}{1!an expression stops being defined}.',

@@ -1,9 +1,9 @@
 import { compound, type Expression, relation, type Relation } from '@algebra-photo-solver/notation';
+import { insideBars } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { isRestricted } from '../../solving/domain';
 import type { Line, Tactic } from '../../solving/line';
 import { ALL_REALS, NO_SOLUTION, type Rewrite, rewrite } from '../../solving/rewrite';
-import { insideBars } from '../../solving/rules/absolute';
 import { swapToLeft } from '../../solving/rules/balance';
 import { isolateBlock } from '../../solving/rules/isolate';
 import { factorLeft, standardForm } from '../../solving/rules/polynomial';

@@ -1,5 +1,6 @@
 import { type Expression, type Relation, relation } from '@algebra-photo-solver/notation';
 import { rationalOf } from '../../core/convert';
+import { unsigned } from '../../core/shape';
 import { type Charted, corners, domainEdges, testIntervals } from '../../solving/intervals';
 import { type Context, involves } from '../../solving/line';
 import { ordered } from '../../solving/region';
@@ -24,14 +25,14 @@ function meetingSteps(related: Relation, solved: Candidates, where: Mention, unk
     lineOf(each) || each.shown === ALL_REALS ? each : { ...each, shown: neverEqual },
   );
   const found = zeros.length > 0 ? anyOf(unknown, zeros) : solved.isIdentity ? related : neverEqual;
-  return [opening(aside(INEQUALITIES.solveBoundaries, found, related, where), steps)];
+  return [opening(aside(INEQUALITIES.solveBoundaries, found, related, where, found === neverEqual), steps)];
 }
 
 /** Solves any inequality in one unknown from the points where its sides meet or stop being defined. */
 export function signChart(statement: Relation, context: Context): Charted {
   const { unknown } = context;
   const [left, right] = statement.sides as [Expression, Expression];
-  const bare = left.kind === 'negate' ? left.operand : left;
+  const bare = unsigned(left);
   const numerator = isZero(right) && bare.kind === 'fraction' ? bare.numerator : null;
   const related = relation(numerator ?? left, '=', right);
   const solved = involves(related, unknown) ? solveEquation(related, context) : null;

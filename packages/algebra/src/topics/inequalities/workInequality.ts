@@ -8,11 +8,10 @@ import {
 import type { Answer, Worked } from '../../answers/answer';
 import { valueOf } from '../../answers/values';
 import { Decline } from '../../core/decline';
-import { isEquation, statementsOf } from '../../core/shape';
+import { insideBars, isEquation, statementsOf } from '../../core/shape';
 import { familyOf } from '../../solving/family';
 import { type Context, Line } from '../../solving/line';
 import { intervalNotation, isScattered, type Region } from '../../solving/region';
-import { insideBars } from '../../solving/rules/absolute';
 import { isolateBlock } from '../../solving/rules/isolate';
 import { aside, type Step } from '../../steps/step';
 import { INEQUALITIES } from './rulebook';
