@@ -126,6 +126,7 @@ describe('Delete all my data', () => {
     await solveTyped('2x = 8');
     expect(screen.getByText(/outside AI providers/)).toBeVisible();
     await press('Continue');
+    await settle();
     expect(screen.getByTestId('answer')).toBeVisible();
     expect(currentPlan().isPremium).toBe(true);
     expect(useAccount.getState().identity.userId).not.toBe(userId);

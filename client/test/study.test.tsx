@@ -91,6 +91,7 @@ test('a deck opens where it was left, and a card marked Again is no longer known
   await useStudyProgress.getState().markCard(FREE.id, FREE.cards[0].id, false);
   await openApp({ page: 'Study' });
   await press(/flashcards, 5 of 12 known/);
+  await settle();
   expect(screen.getByText('5 of 12 known')).toBeVisible();
   expect(screen.getByRole('button', { name: /^Question: What does PEMDAS/ })).toBeVisible();
 });

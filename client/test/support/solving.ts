@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { press } from './press';
 
 export function layOut(testID: string, layout: object) {
-  fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout } });
+  fireEvent(screen.getByTestId(testID, { includeHiddenElements: true }), 'layout', {
+    nativeEvent: { layout },
+  });
 }
 
 /** From the Solve tab to Crop, on a 390 × 780 page. */

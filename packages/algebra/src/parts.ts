@@ -53,12 +53,12 @@ export function solveEquation(
   equation: Relation,
   unknown: string,
   task: Partial<Task> = {},
-): Stepped & { roots: readonly Expression[]; isIdentity: boolean } {
+): Stepped & { roots: readonly Expression[]; isIdentity: boolean; extraneous?: readonly Expression[] } {
   const context = contextOf(equation, unknown, task);
   return withinBudget(() => {
     if (variablesOf(equation).some((name) => name !== unknown)) return findCandidates(equation, context);
-    const { steps, roots } = solveAndCheck(equation, context, { showsChecks: false });
-    return { steps, roots: roots ?? [], isIdentity: roots === null };
+    const { steps, roots, extraneous } = solveAndCheck(equation, context, { showsChecks: false });
+    return { steps, roots: roots ?? [], isIdentity: roots === null, extraneous };
   });
 }
 

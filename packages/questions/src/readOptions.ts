@@ -1,7 +1,7 @@
 import { type Item, sorted } from './page/items';
-import { separateStatements, withoutScene } from './page/scene';
+import { separateResponses, separateStatements } from './page/references';
 import type { Claim, Option, Phrase, Reading } from './question';
-import { declined, readStem } from './readStem';
+import { declined, readInScene, readStem } from './readStem';
 
 const SEEKS_ONE =
   /\bwhich (?:value|number|point|ordered pair|integer)\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value)/i;
@@ -43,14 +43,12 @@ function optionOf(
 /** A stem and the answers to choose from. */
 export function readOptions(stem: string, items: readonly Item[], note: string): Reading {
   const text = stem + listed(sorted(items));
-  const { statements, rest } = separateStatements(stem);
-  const whole = readStem(rest, note);
-  const bare = whole.kind === 'unread' ? withoutScene(rest) : null;
-  const retried = bare === null ? whole : readStem(bare, note);
-  const reading = retried.kind === 'question' ? retried : whole;
+  const responses = separateResponses(stem, sorted(items));
+  const { statements, rest } = separateStatements(responses.rest);
+  const reading = readInScene(rest, note);
   const definitions =
     rest.match(/\b[a-zA-Z]\([a-z]\) ?= ?[a-z\d]/g)?.map((start) => `${start.replace(/ ?=.*/, '')} = 0`) ?? [];
-  const options = sorted(items).map((item) => optionOf(item, statements, definitions));
+  const options = responses.items.map((item) => optionOf(item, statements, definitions));
   switch (reading.kind) {
     case 'question': {
       const anyOne: Phrase[] = SEEKS_ONE.test(rest) ? [{ term: 'anyOne', values: [], said: '' }] : [];

@@ -8,7 +8,7 @@ import { labelReadings, withoutLabel, withoutLabels } from './page/labels';
 import { workingIn } from './page/working';
 import type { Reading } from './question';
 import { readOptions } from './readOptions';
-import { declined, readStem } from './readStem';
+import { declined, readInScene, readStem } from './readStem';
 
 const MAX_LENGTH = 2000;
 
@@ -19,7 +19,7 @@ function withClaim(reading: Reading, claimed: string | null): Reading {
 
 /** Parts that share a given are one question, and so are a system's numbered equations. Other items are problems. */
 function readItems(itemised: Itemised, note: string): Reading {
-  const stem = withoutLabel(itemised.stem);
+  const stem = /^I\. .*\nII\. /.test(itemised.stem) ? itemised.stem : withoutLabel(itemised.stem);
   if (areOptions({ ...itemised, stem })) return readOptions(stem, itemised.items, note);
   const texts = itemised.items.map(({ text }) => withoutLabel(text));
   const together = readStem([stem, ...texts].filter(Boolean).join('\n'), note);
@@ -28,7 +28,9 @@ function readItems(itemised: Itemised, note: string): Reading {
     const isNumberedSystem =
       /system|simultaneous/i.test(stem + note) || /^\((?:\d|i)\)$/.test(itemised.items[0]?.label ?? '');
     if (isNumberedSystem && givens.length === texts.length && formASystem(givens)) return together;
-    if (hasMaths(stem) && asks.length >= texts.length) return together;
+    // "Find (a) the vertex and (b) the axis." has what the parts share under the last of them.
+    const isShared = hasMaths(stem) || (givens.length < texts.length && /\n.*=/.test(texts.at(-1) ?? ''));
+    if (isShared && asks.length >= texts.length) return together;
   }
   const lead = stem === '' ? '' : hasMaths(stem) ? `${stem}\n` : `${stem.replace(/[.:]$/, '')}: `;
   return { kind: 'several', problems: texts.map((text) => lead + text), working: null };
@@ -50,7 +52,7 @@ function readPage(text: string, note: string): Reading {
   const problem = page && readStem(page.problem, note);
   if (page && problem?.kind === 'question')
     return { kind: 'working', text: page.lines.join('\n'), lines: page.lines, question: problem.question };
-  return readStem(unlabelled, note);
+  return readInScene(unlabelled, note);
 }
 
 function cleaned(text: string): string {

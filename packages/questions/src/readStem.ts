@@ -4,6 +4,7 @@ import { formASystem, isConditioned, unknownsOf } from './grammar/lines';
 import { conditionsOf, isGeneral, questionOf } from './grammar/question';
 import { scan, unreadIn } from './grammar/scan';
 import { cautionFor } from './page/cautions';
+import { withoutScene } from './page/scene';
 import { withPlainSigns } from './page/signs';
 import type { Question, Reading } from './question';
 import { mustBeUsed } from './vocabulary';
@@ -110,4 +111,13 @@ export function readStem(stem: string, note: string): Reading {
   const isEmpty = mathsOf(tokens).length === 0 && question.facts.every(({ term }) => !mustBeUsed(term));
   if (isEmpty) return declined(text, 'There is no math problem here.', 'syntax');
   return severalIn(question, printed.givens) ?? { kind: 'question', question, stem };
+}
+
+/** As `readStem`, but sentences that only say what a formula is about are passed over. */
+export function readInScene(stem: string, note: string): Reading {
+  const whole = readStem(stem, note);
+  const bare = whole.kind === 'unread' ? withoutScene(stem) : null;
+  const retried = bare === null ? null : readStem(bare, note);
+  if (retried?.kind !== 'question') return whole;
+  return { ...retried, stem, question: { ...retried.question, text: stem, instruction: '' } };
 }

@@ -14,6 +14,7 @@ import {
   type Option,
   type Phrase,
   type Question,
+  type Term,
 } from '@algebra-photo-solver/questions';
 import { allOf, type Given, holdsAt, rightIf, sameValue } from '../check/kit';
 import { checkWritten } from '../checkWritten';
@@ -89,8 +90,26 @@ function holds(about: Question): Found {
 }
 
 function testClaim(stem: Question, claim: Claim): Found {
-  const [statement, another] = claim.givens;
+  const [[statement, another], [subject, second]] = [claim.givens, stem.givens];
   const isBare = claim.facts.length === 0 && stem.facts.every(({ term }) => !mustBeUsed(term));
+  const asks = (...terms: Term[]): boolean => stem.asks.some(({ term }) => terms.includes(term));
+  // "Which factorization is correct?"
+  if (isBare && statement && !another && !subject && asks('factor', 'expand', 'simplify'))
+    return holdsOf({ ...stem, givens: [statement] }, { term: 'alwaysTrue', values: [], said: '' }, []);
+  // Statements I, II and III that may each be equivalent to the stem's expression.
+  if (
+    isBare &&
+    statement &&
+    !another &&
+    subject &&
+    !second &&
+    asks('simplify') &&
+    claim.isDenied !== undefined
+  )
+    return isExpression(statement) && isExpression(subject)
+      ? { verdict: sameValue(subject, statement, stem.conditions) }
+      : UNKNOWN;
+  if (asks('factor', 'simplify')) return UNKNOWN;
   // "k(0) = 9"
   if (isBare && statement?.kind === 'relation' && !another && variablesOf(statement).length === 0) {
     const isDefined = stem.givens.every((given) => isOfSort(given, 'definition'));
@@ -115,7 +134,9 @@ function stepFor(option: Option, verdict: Verdict, [{ own } = UNKNOWN, another]:
 /** "Which of these has …?" and "Which statement is true?": what the stem and the option say together is tested. */
 export const asClaims: Trial = ({ question }) => {
   if (
-    !question.asks.every(({ term }) => isTerm(term, 'unasked', 'equationOf', 'combine', 'expand', 'whether'))
+    !question.asks.every(({ term }) =>
+      isTerm(term, 'unasked', 'equationOf', 'combine', 'expand', 'factor', 'simplify', 'whether'),
+    )
   )
     return null;
   const known = new Map<string, Found>();

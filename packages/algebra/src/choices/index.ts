@@ -15,12 +15,15 @@ import {
   bySubstituting,
 } from './answers';
 import { asClaims } from './claims';
+import { asEquivalentSystems, byComparing } from './comparing';
 import { CHOICE_RULES as RULES } from './rules';
 import { answered, nameOf, shownOf, type Stem, type Tested, type Trial } from './trial';
 
 /** The first that decides every option, and leaves exactly one, is believed. */
 const TRIALS: readonly Trial[] = [
   bySubstituting,
+  byComparing,
+  asEquivalentSystems,
   asEquivalentEquations,
   asEquivalents,
   asAnswers,
@@ -29,7 +32,9 @@ const TRIALS: readonly Trial[] = [
   asClaims,
 ];
 /** These test the options themselves, so the stem's own working would be beside the point. */
-const DIRECT: readonly Trial[] = [bySubstituting, asClaims];
+const DIRECT: readonly Trial[] = [bySubstituting, byComparing, asClaims];
+/** These prove an option to be the whole answer, so it stands even beside one whose words were not read. */
+const CONCLUSIVE: readonly Trial[] = [asAnswers, asClaims];
 
 function exerciseOf(
   { question, own }: Stem,
@@ -40,8 +45,14 @@ function exerciseOf(
 ): Exercise {
   const option = question.options[place] as Option;
   const answer: Answer = { kind: 'sentence', text: `Option ${nameOf(option)}: ${option.text}`, values: [] };
-  const others = question.options.filter((other) => other !== option);
-  const each = tested.map(({ step }) => step);
+  const others = question.options.filter(
+    (other, at) => other !== option && tested[at]?.verdict !== 'unknown',
+  );
+  const each = question.options.map((other, at) =>
+    tested[at]?.verdict === 'unknown'
+      ? aside(RULES.untested, shownOf(other), nameOf(other))
+      : (tested[at]?.step as Step),
+  );
   const steps: Step[] =
     DIRECT.includes(trial) || isException || !own
       ? [...each, ...(isException ? [aside(RULES.exception, shownOf(option), nameOf(option))] : [])]
@@ -69,14 +80,19 @@ export function choiceExercise(whole: Question): Exercise {
   const question = { ...whole, facts: whole.facts.filter(({ term }) => term !== 'exception') };
   const stem: Stem = { question, own: answered(question) };
   let fitting: readonly Option[] | null = null;
+  let proved: Exercise | undefined;
   for (const trial of TRIALS) {
     const test = trial(stem);
     const tested = test ? question.options.map(test) : [];
-    if (tested.length === 0 || tested.some(({ verdict }) => verdict === 'unknown')) continue;
+    if (tested.length === 0) continue;
     const chosen = question.options.filter(
-      (_, place) => (tested[place]?.verdict === 'right') !== isException,
+      (_, place) => tested[place]?.verdict === (isException ? 'wrong' : 'right'),
     );
     const [only, another] = chosen;
+    const untested = tested.filter(({ verdict }) => verdict === 'unknown').length;
+    if (untested === 1 && only && !another && CONCLUSIVE.includes(trial))
+      proved ??= exerciseOf(stem, tested, question.options.indexOf(only), trial, isException);
+    if (untested > 0) continue;
     // Among several that have the right value, only a form that was asked for may choose.
     const isAllowed =
       !fitting?.length ||
@@ -87,6 +103,7 @@ export function choiceExercise(whole: Question): Exercise {
       return exerciseOf(stem, tested, question.options.indexOf(only), trial, isException);
     if (!fitting?.length) fitting = chosen;
   }
+  if (proved && !fitting?.length) return proved;
   if (fitting?.length)
     throw new Decline(
       'unsupported',

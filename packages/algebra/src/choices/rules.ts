@@ -12,8 +12,13 @@ export const CHOICE_RULES = rulebook('choice', {
       differs: 'Option {0} is not this answer.',
       others: 'Test the other options: {0} {0|does|do} not fit.',
       exception: 'Option {0} is the only one that does not fit.',
+      untested: 'Option {0} could not be tested, but only one option can be the answer.',
       hasInstead: 'Option {0} does not fit: this is what it gives.',
     },
+  ),
+  ...teaching(
+    { why: 'To compare things by one feature, find that feature for each of them.' },
+    { isFurthest: 'Option {0} has the {1} {2}.', isBeaten: 'Find the {2} of option {0}.' },
   ),
   equivalent: {
     says: 'Option {0} has the same value as {1}, whatever the letters stand for.',

@@ -1,9 +1,7 @@
 import {
   compound,
   type Expression,
-  number,
   print,
-  relation,
   type Statement,
   variablesOf,
 } from '@algebra-photo-solver/notation';
@@ -93,12 +91,8 @@ function solveForSeveral(conditions: readonly Statement[], letters: readonly str
 
 /** "k > 0", or "k is positive". */
 function takeLimits(givens: Givens): Statement[] {
-  const signs = givens.facts('sign').flatMap(({ values, said }) => {
-    const sign = /non/i.test(said) ? '≥' : /negative/i.test(said) ? '<' : '>';
-    return values.map((letter) => relation(letter as Expression, sign, number(0)));
-  });
   return [
-    ...signs,
+    ...givens.signs(),
     ...givens.takeWhere((given) => isOfSort(given, 'inequality') && variablesOf(given).length === 1),
   ];
 }

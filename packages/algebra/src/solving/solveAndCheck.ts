@@ -24,6 +24,8 @@ import { compare } from './values';
 export interface Checked extends Charted {
   /** Real roots in rising order, then complex ones. Null if whole intervals are solutions. */
   readonly roots: readonly Expression[] | null;
+  /** Those that the steps gave, and that failed when put back. */
+  readonly extraneous?: readonly Expression[];
 }
 
 /** Says before starting which values would divide by zero, where they are easy to find. */
@@ -86,5 +88,10 @@ export function solveAndCheck(equation: Relation, context: Context, { showsCheck
   if (kept.length < candidates.length) steps.push(keepingStep(kept, context));
   if (showsChecks && kept.length > 0) steps.push(checkStep(equation, kept, context));
   const region = onlyAt(kept.filter((root) => !hasImaginary(root)));
-  return { steps: warned(steps), region, roots: [...region.points, ...kept.filter(hasImaginary)] };
+  return {
+    steps: warned(steps),
+    region,
+    roots: [...region.points, ...kept.filter(hasImaginary)],
+    extraneous: candidates.filter((root) => !kept.includes(root)),
+  };
 }

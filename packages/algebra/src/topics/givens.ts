@@ -1,4 +1,12 @@
-import { type Expression, functionsOf, print, type Statement } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  functionsOf,
+  isExpression,
+  number,
+  print,
+  relation,
+  type Statement,
+} from '@algebra-photo-solver/notation';
 import {
   type Conditions,
   isOfSort,
@@ -72,6 +80,14 @@ export class Givens {
       this.first(this.question.facts, ({ term, values }) => term === 'assigned' && gives(values[0]))
         ?.values[0] ?? this.first(this.question.givens, gives);
     return found?.kind === 'relation' ? (found.sides[1] ?? null) : null;
+  }
+
+  /** "x is negative" as x < 0. */
+  signs(): Statement[] {
+    return this.facts('sign').flatMap(({ values, said }) => {
+      const sign = /non/i.test(said) ? '≥' : /negative/i.test(said) ? '<' : '>';
+      return values.filter(isExpression).map((letter) => relation(letter, sign, number(0)));
+    });
   }
 
   private first<Item extends Statement | Phrase>(

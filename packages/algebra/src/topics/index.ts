@@ -1,5 +1,6 @@
 import { approximations } from './approximations';
 import { drills } from './drills';
+import { forms } from './forms';
 import { functions } from './functions';
 import { givenEquations } from './givenEquations';
 import { lines } from './lines';
@@ -9,6 +10,7 @@ import { polynomials } from './polynomials';
 import { quadratics } from './quadratics';
 import { regions } from './regions';
 import { sequences } from './sequences';
+import { solutionSets } from './solutionSets';
 import { trigonometry } from './trigonometry';
 import type { Topic } from './topic';
 
@@ -25,5 +27,7 @@ export const TOPICS: readonly Topic[] = [
   numbers,
   drills,
   givenEquations,
+  solutionSets,
+  forms,
   approximations,
 ];

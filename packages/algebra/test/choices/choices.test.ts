@@ -56,6 +56,31 @@ const QUESTIONS = [
     'm = 2C - 3',
     'm = (C + 3)/2',
   ],
+  [
+    'A cone has V = bh/3, where h is its height. Which gives the height in terms of V and b?',
+    '3V/b',
+    'V/(3b)',
+    '3Vb',
+    'V - b',
+  ],
+  ['Which has the greatest slope?', 'y = 3x - 9', 'y = x + 20', '4x + y = 1', '5x - 2y = 0'],
+  [
+    'Which factorization is incorrect?',
+    'x^2 + 4 = (x + 2)^2',
+    'x^2 - 1 = (x - 1)(x + 1)',
+    'x^2 + x = x(x + 1)',
+    '2x + 6 = 2(x + 3)',
+  ],
+  ['Which is twice the difference of 3x and x - 1?', '4x + 2', '4x - 2', '2x + 1', '5x + 1'],
+  ['What are the x-intercepts of y = x^2 - 3x?', '0 and 3', '0 and -3', '3', '1 and 2'],
+  ['How many real solutions does x^2 + 2x + 1 = 0 have?', '1', '2', '0', '3'],
+  [
+    'Which system has the same solution as x + y = 5 and x - y = 1?',
+    '2x = 6; x + 2y = 7',
+    'x = 3; x + y = 6',
+    'x + y = 5; 2x + 2y = 10',
+    'x - y = 5; x + y = 1',
+  ],
 ];
 
 describe('multiple choice', () => {
@@ -98,6 +123,29 @@ describe('multiple choice', () => {
   it('passes over no sentence that could rule an answer out', () => {
     const stem = 'A length x obeys x^2 = 9, and it is never negative. The solution is';
     expect(solve(stem + LAYOUTS[0](['3', '-3 and 3', '9', '-3']), '').status).not.toBe('solved');
+  });
+
+  it('leaves the domain to the scene', () => {
+    const stem = 'A stone falls d(t) = 5t^2 metres, where t is the time. What is the domain?';
+    expect(solve(stem + LAYOUTS[0](['all real numbers', 't ≥ 0', 't < 0', 't > 5']), '').status).not.toBe(
+      'solved',
+    );
+  });
+
+  it('tests statements that options combine, and the responses of students that they name', () => {
+    const statements = 'I. 2(x + 2)\nII. 2x + 2\nIII. x + x + 4\nThe expression 2x + 4 is equivalent to';
+    expect(solve(statements + LAYOUTS[0](['I, only', 'I and II', 'I and III', 'III, only']), '').choice).toBe(
+      3,
+    );
+    const responses =
+      'A class was asked to expand 3(x - 1).\nAda: 3x - 1\nBen: 3x - 3\nCy: 3x + 3\nWhose answer is correct?';
+    expect(solve(responses + LAYOUTS[0](['Ada', 'Ben', 'Cy']), '').choice).toBe(2);
+  });
+
+  it('says so where it proves one option and cannot read another', () => {
+    const options = ['a vertex at (1, 0)', 'a vertex at (0, 1)', 'a y-intercept of 5', 'a cheerful look'];
+    const { choice, steps } = solve(`The parabola y = (x - 1)^2 has${LAYOUTS[0](options)}`, '');
+    expect([choice, steps.at(-1).rule]).toEqual([1, 'choice.untested']);
   });
 
   it('takes lettered exercises for separate problems', () => {

@@ -14,7 +14,6 @@ describe('notation that only looks like algebra', () => {
     ['?+?=8', '', 'question mark'],
     ['3□+5=42', '', '□'],
     ['x+5=12 x=7', '', 'line of its own'],
-    ['x^2+6x', 'complete the square', 'three terms'],
     ['2x+3=11 (4)', '', 'label'],
     ['sin(30°)', 'in radians', 'degrees'],
     ['Find the roots of 16', '', 'no letter'],
@@ -57,8 +56,9 @@ describe('notation that only looks like algebra', () => {
     ['f(x) = 2x + 1\nf(3) =', '', '7'],
     ['y=x^2+6x+5', 'factor', '(x + 1)(x + 5)'],
     ['2x^2+12x+5', 'complete the square', '2(x + 3)^2 - 13'],
-    ['y=-x^2+3x+1', 'write in vertex form', '-(x - 3/2)^2 + 13/4'],
-    ['2x^2+3x-2', 'find the x-intercepts', 'x = -2 or x = 1/2'],
+    ['y=-x^2+3x+1', 'write in vertex form', 'y = -(x - 3/2)^2 + 13/4'],
+    ['2x^2+3x-2', 'find the x-intercepts', '(-2, 0), (1/2, 0)'],
+    ['x^2+6x', 'complete the square', 'Add: 9; Square: (x + 3)^2'],
     ['Which value of x makes 2x+3=7 true?', '', 'x = 2'],
   ])('reads %j (%s) as it is meant', (problem, note, finalAnswer) => {
     expect(solve(problem, note)).toMatchObject({ finalAnswer });

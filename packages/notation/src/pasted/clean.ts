@@ -32,6 +32,8 @@ const INVISIBLES: readonly Rewrite[] = [
 const NARROW_GROUPS = /(^|[^\d.])([1-9]\d{0,2}(?:[\u2009\u202f]\d{3})+)(?!\d)/g;
 /** Nothing else starts with a zero, so the space in 2 000 can only group digits. */
 const ROUND_GROUPS = /(^|[^\d.])([1-9]\d{0,2}(?: \d{3})* 0\d\d(?: \d{3})*)(?!\d)/g;
+/** Places after the point are grouped in threes too: 0.000 045. */
+const PLACE_GROUPS = /(\d)(\.(?:\d{3} )+\d{1,3})(?![\d./])/g;
 
 function rewritten(text: string, rewrites: readonly Rewrite[]): string {
   return rewrites.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
@@ -87,5 +89,5 @@ const SPACES: readonly Rewrite[] = [
 export function cleanText(text: string): string {
   const bare = rewritten(unwrapped(text.replace(/\r\n?|[\u2028\u2029]/g, '\n')), PUNCTUATION);
   const plain = plainCharacters(bare);
-  return withGroupsJoined(rewritten(plain, SPACES), ROUND_GROUPS).trim();
+  return [ROUND_GROUPS, PLACE_GROUPS].reduce(withGroupsJoined, rewritten(plain, SPACES)).trim();
 }

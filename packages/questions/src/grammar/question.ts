@@ -23,6 +23,8 @@ function distinctAsks(asks: readonly Phrase[]): Phrase[] {
     .map((ask): Phrase =>
       ask.term === 'forLetter' && ask.values[0]?.kind === 'apply' ? { ...ask, term: 'value' } : ask,
     )
+    // "Which equation is solved for w?"
+    .filter(({ term }) => term !== 'equationOf' || !asks.some((other) => other.term === 'solveFor'))
     .filter(({ term }) => term !== 'forLetter' || isSolved || asks.length === 1)
     .map((ask): Phrase => (ask.term === 'forLetter' ? { ...ask, term: 'solveFor' } : ask));
   const isDrill = named.every(({ term }) => term in DRILLS);

@@ -1,10 +1,9 @@
-import { isExpression, type Statement } from '@algebra-photo-solver/notation';
+import { isExpression, print, type Statement } from '@algebra-photo-solver/notation';
 import type { Phrase } from '../question';
 import { entryOf, termAt } from '../vocabulary';
 import type { Entry } from '../vocabulary/entry';
 import { standIn } from '../vocabulary/slots';
 import { sortOf } from '../words/sorts';
-import { print } from '@algebra-photo-solver/notation';
 import type { Maths, Token } from '../words/tokens';
 
 export interface Said extends Phrase {
@@ -27,33 +26,63 @@ export function itemsOf(tree: Statement): readonly Statement[] {
   return tree.kind === 'list' && !tree.continues ? tree.items : [tree];
 }
 
-function phraseOf(term: Phrase['term'], tokens: readonly Token[], text: string): Part {
-  const entry = entryOf(term);
-  const [start, end] = [tokens[0]?.start ?? 0, tokens[tokens.length - 1]?.end ?? 0];
-  const maths = tokens.filter((token): token is Maths => token.kind === 'maths');
-  const values = maths.map(({ tree }) => tree);
-  if (entry.role === 'operation') {
-    const tree = entry.make(values.filter(isExpression));
-    return { kind: 'maths', text: print(tree), start, end, tree, sort: sortOf(tree) };
-  }
-  const words = tokens.map((token) => token.text.toLowerCase()).join(' ');
-  return { kind: 'phrase', term, entry, values, said: text.slice(start, end), words };
+/** Tokens that say one term together, or a token that says none. */
+interface Run {
+  readonly term: Phrase['term'] | null;
+  readonly tokens: readonly Token[];
 }
 
-/** Finds the vocabulary's phrases among a text's tokens, from left to right. */
-export function scan(tokens: readonly Token[], text: string): Part[] {
-  if (!tokens.some(({ kind }) => kind === 'word')) return [...tokens];
+function runsIn(tokens: readonly Token[]): Run[] {
   const masks = tokens.map(maskOf);
   const masked = masks.join(' ');
-  const parts: Part[] = [];
+  const runs: Run[] = [];
   for (let place = 0, offset = 0; place < tokens.length;) {
     const found = termAt(masked, offset);
     const first = place;
     do offset += (masks[place++]?.length ?? 0) + 1;
     while (found && offset < found.end);
-    parts.push(found ? phraseOf(found.term, tokens.slice(first, place), text) : (tokens[first] as Token));
+    runs.push({ term: found?.term ?? null, tokens: tokens.slice(first, place) });
   }
-  return parts;
+  return runs;
+}
+
+function valuesOf({ tokens }: Run): Statement[] {
+  return tokens.flatMap((token) => (token.kind === 'maths' ? token.tree : []));
+}
+
+function spanOf({ tokens }: Run): { start: number; end: number } {
+  return { start: tokens[0]?.start ?? 0, end: tokens[tokens.length - 1]?.end ?? 0 };
+}
+
+/** "The sum of A and B" as one piece of maths. Null for any other run. */
+function resultOf(run: Run): Maths | null {
+  const entry = run.term && entryOf(run.term);
+  if (entry?.role !== 'operation') return null;
+  const tree = entry.make(valuesOf(run).filter(isExpression));
+  return { kind: 'maths', text: print(tree), ...spanOf(run), tree, sort: sortOf(tree) };
+}
+
+function partOf(run: Run, text: string): Part {
+  const { term, tokens } = run;
+  if (term === null) return tokens[0] as Token;
+  const { start, end } = spanOf(run);
+  const words = tokens.map((token) => token.text.toLowerCase()).join(' ');
+  return {
+    kind: 'phrase',
+    term,
+    entry: entryOf(term),
+    values: valuesOf(run),
+    said: text.slice(start, end),
+    words,
+  };
+}
+
+/** Finds the vocabulary's phrases among a text's tokens. Operations are made first, innermost first. */
+export function scan(tokens: readonly Token[], text: string): Part[] {
+  if (!tokens.some(({ kind }) => kind === 'word')) return [...tokens];
+  const runs = runsIn(tokens);
+  const made = runs.flatMap((run) => resultOf(run) ?? run.tokens);
+  return made.length < tokens.length ? scan(made, text) : runs.map((run) => partOf(run, text));
 }
 
 function isUnread(part: Part | undefined): part is Token {

@@ -1,30 +1,58 @@
-import { piecesOf } from '../words/pieces';
 import { isKnownWord } from '../vocabulary';
+import { piecesOf } from '../words/pieces';
 
-const STATEMENT = /^(?:I{1,3}|IV)\. (.+)$/gm;
+/** Words that ask, that could rule an answer out, or that tell of a mistake. */
+const NARROWS =
+  /\b(?:not?|never|only|unless|except|than|least|most|half|twice|double|positive|negative|integers?|whole|quadrant|between|greater|less|must|assum\w+|restrict\w+|which|what|(?<!used to )find|how|incorrect\w*|wrong\w*|error|mistake)\b|n't|\?/i;
+/** The scene itself decides these: a time cannot be negative, nor a count a fraction. */
+const DEPENDS_ON_SCENE =
+  /\b(?:domain|range|appropriate|reasonable|realistic|viable|represents? in|meaning)\b/i;
+const SENTENCE_END = /(?<=[.?])(?<!\b(?:Mr|Mrs|Ms|Dr)\.) (?=[A-Z])|\n/;
+const TASK_SET =
+  /^\D*? to (?=(?:solve|simplify|factor\w*|expand|write|evaluate|add|subtract|multiply|divide)\b)/;
 
-/** The statements I, II and III that options choose among, and the stem without them. */
-export function separateStatements(stem: string): { statements: string[]; rest: string } {
-  const statements = [...stem.matchAll(STATEMENT)].map(([, text = '']) => text);
-  return statements.length < 2
-    ? { statements: [], rest: stem }
-    : { statements, rest: stem.replace(STATEMENT, '').trim() };
+/** "where h is the height of the box" and "the height, h,". */
+const MEANINGS = [
+  /\b(?<letter>[A-Za-z]) (?:is|represents|stands for) (?:the|its) (?<name>[a-z]+(?: [a-z]+)*?)(?= of (?:the|an?) |,|\.|$| and)/g,
+  /\b[Tt]he (?<name>[a-z]+(?: [a-z]+){0,3}), (?<letter>[A-Za-z])(?=[,.?])/g,
+];
+
+function isAllKnown(text: string): boolean {
+  return piecesOf(text).every(({ kind, text: word }) => kind !== 'word' || isKnownWord(word));
 }
 
-/** Words that ask, or that could rule an answer out. */
-const NARROWS =
-  /\b(?:not?|never|only|unless|except|than|least|most|half|twice|double|positive|negative|integers?|whole|quadrant|between|greater|less|must|assum\w+|restrict\w+|which|what|find|how)\b|n't|\?/i;
-
-/** The formulas of a sentence that only says what they are about. Null where it may say more. */
-function formulasIn(sentence: string): string[] | null {
-  const pieces = piecesOf(sentence);
-  if (pieces.every(({ kind, text }) => kind !== 'word' || isKnownWord(text))) return [sentence];
-  const maths = pieces.filter(({ kind }) => kind === 'maths').map(({ text }) => text);
+/** The formulas of a sentence that only says what they are about, or the task that it sets. Null where it may say more. */
+function mathsIn(sentence: string): string[] | null {
+  if (isAllKnown(sentence)) return [sentence];
+  if (NARROWS.test(sentence)) return null;
+  const task = sentence.replace(TASK_SET, '');
+  if (isAllKnown(task)) return [task];
+  const maths = piecesOf(sentence).flatMap(({ kind, text }) => (kind === 'maths' ? text : []));
   const formulas = maths.filter((text) => /[=<>≤≥]/.test(text));
   const isOnlyLetters = maths.every(
     (text) => formulas.includes(text) || /^[a-zθ](?:\([a-z]\))?$/i.test(text),
   );
-  return isOnlyLetters && !NARROWS.test(sentence) ? formulas : null;
+  return isOnlyLetters ? formulas : null;
+}
+
+/** The sentence that asks, with its letter in place of each quantity that the stem names. */
+function inLetters(asking: string, stem: string): string {
+  const meanings = MEANINGS.flatMap((pattern) =>
+    [...stem.matchAll(pattern)].map(({ groups }) => groups ?? {}),
+  );
+  return meanings
+    .reduce(
+      (rest, { name, letter }) =>
+        rest.replace(
+          new RegExp(String.raw`\b[Tt]he ${name}(?:, ${letter},?)?(?: of (?:the|an?|this) [a-z]+)?(?![a-z])`),
+          `${letter}`,
+        ),
+      asking,
+    )
+    .replace(
+      /\b(?:her|his|[A-Z][a-z]+['’]s)(?= (?:equation|formula|function|expression|process|work|system))/g,
+      'the',
+    );
 }
 
 /**
@@ -32,8 +60,9 @@ function formulasIn(sentence: string): string[] | null {
  * sentence, which asks, is kept whole.
  */
 export function withoutScene(stem: string): string | null {
-  const sentences = stem.split(/(?<=[.?]) (?=[A-Z])|\n/);
+  const sentences = stem.split(SENTENCE_END);
   const asking = sentences.pop() ?? '';
-  const kept = sentences.map(formulasIn);
-  return kept.length === 0 || kept.includes(null) ? null : [...kept.flat(), asking].join('\n');
+  const kept = sentences.map(mathsIn);
+  if (kept.includes(null) || kept.flat().length === 0 || DEPENDS_ON_SCENE.test(asking)) return null;
+  return [...kept.flat(), inLetters(asking, stem)].join('\n');
 }

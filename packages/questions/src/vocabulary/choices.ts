@@ -5,18 +5,22 @@ export const CHOICES = {
   /** Any one solution will do, as in "which value is a solution?". It is set from the whole stem. */
   anyOne: noun(),
   /** The option that fails is wanted. */
-  exception: fact('(?:is|are|does|do|could|can) not(?: be)?|(?:isn|doesn).t|cannot(?: be)?|except'),
+  exception: fact(
+    '(?:is|are|does|do|could|can) not(?: be)?|(?:isn|doesn).t|cannot(?: be)?|except|(?:is|are) (?:incorrect|false)',
+  ),
   alwaysTrue: fact(
-    'always true|true for (?:all|every|any)(?: real)? (?:values?|numbers?)(?: of {letters})?|(?:an )?identity(?! [a-z])',
+    'always true|true for (?:all|every|any)(?: real)? (?:values?|numbers?)(?: of {letters})?|(?:an )?identity(?! [a-z])|(?<=are |represent )identities',
   ),
   sameSolutions: fact(
     '(?:the )?same (?:solutions?|solution set|roots)(?: as)?',
-    '(?:a )?(?:correct|possible|valid) step(?: in (?:this|the) process)?',
+    '(?:a )?(?:correct|possible|valid) step(?: in (?:this|the) process)?|a step in (?:this|the) (?:process|work|solution)',
   ),
+  /** "Which has the largest slope?" Its words say which end. */
+  superlative: fact('(?<=(?:has|have|with) the )(?:largest|greatest|highest|smallest|least|lowest)'),
   statement: noun('statements?(?: (?:is|are|must be) (?:true|correct))?|must be true'),
   stem: filler(
     '(?<=which )(?:{spelled} )?of (?:the following|these)|options?|choices?|could(?: be| represent(?: {call})?)?|can be|would be',
-    'results? in|yields?|produces?|best|approximate(?:ly)?|approximation|closest to|is represented by',
+    'results? in|(?<=which (?:[a-z]+ )?)(?:gives|shows)|yields?|produces?|best|approximate(?:ly)?|approximation|closest to|is represented by',
     'for all (?:defined |real )?values(?: of {letter})?(?: for which (?:it|the expression) is defined)?',
   ),
 } satisfies Vocabulary;

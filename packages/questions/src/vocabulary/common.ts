@@ -9,7 +9,7 @@ export const COMMON = {
   /** "Find the equation of", "write a formula for". */
   equationOf: property(
     [
-      '(?<=(?:find|write|determine|give|is|what.s|state|obtain|down|of) (?:an?|the|its) (?:linear |quadratic |polynomial |standard )?)(?:equation|formula)',
+      '(?<=(?:find|write|determine|give|is|what.s|state|obtain|down|form of) (?:an?|the|its) (?:linear |quadratic |polynomial |standard )?)(?:equation|formula)',
       '(?<=which )equation',
     ],
     [],
@@ -20,9 +20,11 @@ export const COMMON = {
   whether: task(
     '(?:determine|state|decide|tell|check|find|show|verify) (?:whether|if)|whether|(?<=^|\\. )(?:is|are|does)',
   ),
+  /** An identity is to be shown true. */
+  prove: task('prove|(?:show|verify) (?:algebraically )?that|verify the identity'),
   standardForm: fact('standard form'),
   /** Its value is the pattern: "in the form a(x + b)^2 + c". */
-  inForm: fact('(?:in|of) (?:the )?form {maths}|in (?:the )?{maths} form'),
+  inForm: fact('(?:in|of) (?:the )?form {maths}|in (?:the |simplest )?{maths} form'),
   through: fact(
     '(?:pass(?:es|ing)? |go(?:es|ing) )?through (?:the )?(?:points? )?{points}',
     'contain(?:s|ing)? (?:the )?(?:points? )?{points}',

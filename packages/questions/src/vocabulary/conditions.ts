@@ -66,7 +66,7 @@ export const CONDITIONS = {
   positive: condition(
     { positiveVariables: true },
     '(?:variables?|letters) (?:are|is|represents?) (?:all )?(?:positive|non ?negative|greater than (?:or equal to )?zero)(?: real)?(?: numbers?| values)?',
-    'positive variables',
+    'positive variables|for (?:all )?positive (?:real )?(?:values|numbers)(?: of {letters})?',
   ),
   radians: condition({ radians: true }, 'radians?'),
   byCompletingTheSquare: condition({ method: 'completing-the-square' }, 'complet(?:e|ing) the square'),

@@ -11,7 +11,9 @@ import {
 import { type Entry, fact, filler, property, task, type Vocabulary } from './entry';
 
 const AS = '(?:as|to|into|in) (?:an? |its )?';
-const BOTH = '{expression} and {expression}';
+/** It may be another operation's result: "the sum of x and the square of y". */
+const ONE = '(?:the )?{expression}';
+const BOTH = `${ONE} and ${ONE}`;
 
 function operation(make: (first: Expression, second: Expression) => Expression, ...says: string[]): Entry {
   return { role: 'operation', says, make: ([first = number(0), second = first]) => make(first, second) };
@@ -27,8 +29,8 @@ export const DRILLS = {
   assigned: fact(),
   solve: task('solve|solving|solved|rearrange'),
   solveFor: task(
-    '(?:solve|solving|solved|rearrange) for {letters}|(?:solve|solved) for {call}|isolate {letter}',
-    '(?:make|making|with) {letter} (?:as )?the subject(?: of)?|{letter}(?= in terms of)',
+    '(?:solves?|solving|solved|rearrange) for {letters}|(?:solve|solved) for {call}|isolate {letter}',
+    '(?:make|making|with) {letter} (?:as )?the subject(?: of)?|{letter}(?= in terms of| (?:may|can|could) be (?:expressed|written|represented))',
   ),
   /** "for y", away from its "solve". */
   forLetter: task(String.raw`for (?:{letters}|{call})(?= \.| ,|$| [a-z])`),
@@ -37,6 +39,16 @@ export const DRILLS = {
   zeros: property('(?:zeros?|zeroes|roots?)', ['number', 'list'], 'Zeros'),
   allOfThem: fact('all(?= (?:the |of the )?(?:zeros|zeroes|roots))'),
   realOnly: fact('(?:all )?(?:the )?real(?= zeros| zeroes| roots)'),
+  /** The values at which an expression has none. */
+  excludedValues: task(
+    '(?:excluded|restricted|non permissible) values?(?: for)?|restrictions on (?:the variables?|{letter})',
+    '(?<=(?:which|what|where|when|makes?) [^.]*)(?:is |be )?(?:undefined|not defined)(?= \\.|$)',
+  ),
+  extraneous: property('extraneous (?:solutions?|roots?)(?: to)?', ['number', 'list'], 'Extraneous'),
+  /** Its values are said to be extraneous. With none, no root is. */
+  areExtraneous: fact(
+    '(?:{numbers}|{assignment}) (?:is an|is the|are) extraneous(?: solutions?| roots?)?|no extraneous (?:solutions?|roots?)',
+  ),
   evaluate: task('evaluate|calculate|compute|substitute|plug in'),
   simplify: task(
     'simplif(?:y|ied|ying)|reduce|(?:lowest|simplest) (?:terms|(?:radical |surd )?forms?)|equivalent(?: to)?',
@@ -85,9 +97,9 @@ export const DRILLS = {
   differenceOf: operation((a, b) => sum([a, negate(b)]), `difference of ${BOTH}`),
   subtractedFrom: operation(
     (a, b) => sum([b, negate(a)]),
-    'subtract {expression} from {expression}|{expression} (?:is )?subtracted from {expression}',
+    `subtract ${ONE} from ${ONE}|{expression} (?:is )?subtracted from ${ONE}`,
   ),
-  addedTo: operation((a, b) => sum([b, a]), '{expression} (?:is )?added to {expression}'),
+  addedTo: operation((a, b) => sum([b, a]), `{expression} (?:is )?added to ${ONE}`),
   productOf: operation(
     (a, b) => product([a, b]),
     `(?:product of|multiply) ${BOTH}|multiply {expression} by {expression}|{expression} is multiplied by {expression}`,
@@ -96,7 +108,11 @@ export const DRILLS = {
     divide,
     `quotient of ${BOTH}|divide {expression} by {expression}|{expression} (?:is )?divided by {expression}`,
   ),
-  squareOf: operation((base) => power(base, number(2)), 'square of {expression}'),
-  squareRootOf: operation((radicand) => root(radicand), 'square root of {expression}'),
-  cubeRootOf: operation((radicand) => root(radicand, number(3)), 'cube root of {expression}'),
+  squareOf: operation((base) => power(base, number(2)), `square of ${ONE}`),
+  cubeOf: operation((base) => power(base, number(3)), `cube of ${ONE}`),
+  // "Twice x + 3" could be either way.
+  twiceOf: operation((once) => product([number(2), once]), 'twice the {expression}'),
+  halfOf: operation((whole) => divide(whole, number(2)), 'half (?:of )?the {expression}'),
+  squareRootOf: operation((radicand) => root(radicand), `square root of ${ONE}`),
+  cubeRootOf: operation((radicand) => root(radicand, number(3)), `cube root of ${ONE}`),
 } satisfies Vocabulary;

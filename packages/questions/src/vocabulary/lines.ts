@@ -81,7 +81,7 @@ export const LINES = {
   /** Two points, then the distance between them. */
   distanceIs: fact(`(?:distance (?:between|from)|length of) ${ENDS} (?:is|equals|be) {number}`),
   giving: noun('(?:giving|leaving|writing) (?:your|the) (?:answers?|equation)'),
-  heading: noun('described|conditions|each set of information|for irrational answers'),
+  asDescribed: noun('described|conditions|each set of information|for irrational answers'),
   alsoRounded: noun('(?:and )?(?:then )?find (?:the|a) decimal approximation'),
   units: noun('(?<={number} )units?(?= \\.|$| ,| and)'),
   equidistant: fact('{point} (?:is|be) equidistant from (?:the )?(?:points )?{point} and {point}'),

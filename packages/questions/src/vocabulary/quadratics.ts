@@ -80,6 +80,7 @@ export const QUADRATICS = {
   perfectSquare: fact(
     'perfect square trinomial|(?<=(?:is|be|becomes|makes?) (?:{expression} )?a )perfect square|binomial squared',
   ),
+  addedToComplete: noun('(?:must|should|can|needs to) be added to'),
   uniqueSolution: fact('unique solution'),
   infinitelyMany: fact('(?:infinitely many|infinite(?: number of)?) solutions|coincident(?: lines)?'),
   /** "where k is a constant" */

@@ -9,7 +9,7 @@ difficult directions do does doing done due each easy entire evening everything 
 exercise exercises explain explained explaining explanation expression expressions fast figure final following for
 form fraction fractions friend friends from fully go going gonna got guide hard hate hello help helping helps hence
 here hey hi homework how hw i i'd i'm i've idk im image in indicated information instructions into it it's its just
-kindly know learn like listed lmao lol look lost love math mathematics maths me method mom morning mum must my
+kindly know learn like listed lmao lol look lost love math mathematics maths may me method mom morning mum must my
 myself necessary need needed now ok omg on operation operations or otherwise paper perform photo picture please pls
 plss plz possible practice problem problems provided put question questions quick quickly quiz quizzes radical
 radicals respectively review revision rn said school see should show showing shown simple simply simultaneously sir
@@ -31,6 +31,7 @@ export const SENTENCE = {
     role: 'telling',
     says: [
       'given(?: that)?|with|where|whose|if|when|let|suppose|us(?:e|ing)|by|that|ha(?:s|ve|ving)|at|such that',
+      '(?<={letter} )(?:will |would )?makes?',
     ],
   },
   copula: { role: 'copula', says: ['(?:is|are|was|be)(?: equal to)?|equals?|will be'] },
@@ -52,7 +53,7 @@ export const SENTENCE = {
     'proportions?|(?:unknown|missing)(?: numbers?| values?)?|satisf(?:y|ies)|makes?|true(?= \\.|$)',
     'show(?: (?:clear|your|all|the|full))*(?: algebraic)? (?:work(?:ing)?s?|steps)|you must|give your answers?',
     'in (?:exact|simplest exact) form|exact (?:values?|forms?)|convert|change|express|rewrite|leave|assuming',
-    'real(?= solutions?| roots| zero| numbers?| values)|numbers?|in degrees|expressed|written|represents?|defined(?: by| as)?',
+    'real(?= solutions?| roots| zero| numbers?| values)|numbers?|in degrees|expressed|(?:re)?written|represents?|defined(?: by| as)?',
   ),
   linear: noun('linear'),
   quadratic: noun('quadratics?'),

@@ -121,6 +121,10 @@ function clausePieces(clause: string, from: number, endsAside: boolean): Piece[]
 /** A text as its words, its pieces of maths and the punctuation between them. */
 export function piecesOf(text: string): Piece[] {
   const gap = (from: number, to: number): Piece[] => {
+    // "slope = -4"
+    const [is] = (from > 0 && /^ ?=(?= ?[-−(√.]?[\d(√])/.exec(text.slice(from, to))) || [];
+    if (is)
+      return [{ kind: 'word', text: 'is', start: from, end: from + is.length }, ...gap(from + is.length, to)];
     const written = text.slice(from, to);
     const isAside = /\([^()]*$/.test(text.slice(0, from));
     const stops = cutsIn(written, (at) => isStop(written, at));

@@ -1,11 +1,12 @@
 import {
   compound,
   isExpression,
+  number,
   sameTree,
   type Statement,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import type { Answer, AnswerOf } from '../../answers/answer';
+import type { Answer, AnswerOf, Value } from '../../answers/answer';
 import { treeOf, wordAnswer } from '../../answers/values';
 import { orNull, Undecided } from '../undecided';
 import { expressionIn, readList, readRatio, readValue } from './amounts';
@@ -63,6 +64,12 @@ function readFunction(text: string, like: AnswerOf<'function'>, letters: readonl
   return { kind: 'function', named: like.named, formula, ...(where && { where }) };
 }
 
+/** Intercepts are often given by their one coordinate. */
+function areOnAnAxis({ points, letters }: AnswerOf<'points'>): boolean {
+  const isZero = (value?: Value): boolean => value !== undefined && sameTree(treeOf(value), number(0));
+  return !letters && [0, 1].some((axis) => points.every((point) => isZero(point[axis])));
+}
+
 function readWord(text: string, like: Answer, letters: readonly string[]): Answer | null {
   const [, said = text, complex] = /^(.*); complex: (.*)$/.exec(text) ?? [];
   const word = wordIn(said);
@@ -95,7 +102,9 @@ export function answerIn(
     case 'region':
       return readSolutions(text, like.unknown, letters);
     case 'points':
-      return readPoints(text, like, letters);
+      return areOnAnAxis(like) && /^[^(=]*\d[^(=]*$/.test(text)
+        ? { kind: 'list', isOrdered: false, items: readList(text, false, letters) }
+        : readPoints(text, like, letters);
     case 'equation':
       return readEquations(text, like, letters);
     case 'function':

@@ -74,11 +74,6 @@ function formulaOf(tree: Statement): Expression | null {
   return (isY || isOfSort(tree, 'definition') ? right : null) ?? null;
 }
 
-function signsOf({ values, said }: Phrase): Statement[] {
-  const sign = /non/i.test(said) ? '≥' : /negative/i.test(said) ? '<' : '>';
-  return values.filter(isExpression).map((letter) => relation(letter, sign, number(0)));
-}
-
 function isPositive(condition: Statement): boolean {
   return /^\w+ [>≥] 0$/.test(print(condition));
 }
@@ -196,7 +191,7 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
     values: Object.fromEntries(values),
   };
   const problem = has('zeros') && isExpression(tree) ? relation(tree, '=', number(0)) : tree;
-  const limits = [...subject.limits, ...givens.facts('sign').flatMap(signsOf)];
+  const limits = [...subject.limits, ...givens.signs()];
   const drill = withLimits(
     { tree: problem, task: { ...task, values: fitTask(task, problem).values } },
     limits,

@@ -1,4 +1,4 @@
-import { type Expression, print, relation, type RelationSign } from '@algebra-photo-solver/notation';
+import { type Expression, number, print, relation, type RelationSign } from '@algebra-photo-solver/notation';
 import type { Term } from '@algebra-photo-solver/questions';
 import type { Word } from '../../answers/answer';
 import { valueAnswer, wordAnswer } from '../../answers/values';
@@ -101,6 +101,7 @@ export function natureExercise(quadratic: Quadratic, claimed: Demand | null): Ex
     check(answer) {
       const sign = signOf(trueDiscriminant(quadratic)) as -1 | 0 | 1 | null;
       if (sign === null) return 'unknown';
+      if (answer.kind === 'value' && !claimed) return isValue(answer.value, number(sign + 1));
       return claimed
         ? ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === holds(sign, claimed.sign)))
         : isWord(answer, NATURES[sign + 1] as Word);

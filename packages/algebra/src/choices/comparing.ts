@@ -1,0 +1,71 @@
+import { compound, type Expression, isExpression } from '@algebra-photo-solver/notation';
+import { formASystem, mustBeUsed, type Option, type Question } from '@algebra-photo-solver/questions';
+import type { Answer } from '../answers/answer';
+import { treeOf } from '../answers/values';
+import { checkAnswer, rightIf, signOf } from '../check/kit';
+import { hasVariable } from '../core/shape';
+import { isNil, maths } from '../plane/maths';
+import { aside, opening } from '../steps/step';
+import { NO_TASK } from '../task';
+import { CHOICE_RULES as RULES } from './rules';
+import { answered, nameOf, type Own, shownOf, type Trial } from './trial';
+
+const SOLVE: Question['asks'] = [{ term: 'solve', values: [], said: '' }];
+
+/** A slope is a number, and a y-intercept is a point on its axis. */
+function sizeOf(answer: Answer): Expression | null {
+  const [point, another] = answer.kind === 'points' ? answer.points : [];
+  const [across, up] = point && !another ? point.map(treeOf) : [];
+  const size =
+    answer.kind === 'value'
+      ? treeOf(answer.value)
+      : across && up && (isNil(across) ? up : isNil(up) && across);
+  return size && !hasVariable(size) ? size : null;
+}
+
+/** "Which function has the largest y-intercept?": it is found for each. */
+export const byComparing: Trial = ({ question }) => {
+  const [superlative, property, another] = question.facts.filter(({ term }) => mustBeUsed(term));
+  if (superlative?.term !== 'superlative' || !property || another || question.givens.length > 0) return null;
+  const found = new Map<Option, Own | null>(
+    question.options.map((option) => {
+      const givens = option.claims.length === 1 ? (option.claims[0]?.givens ?? []) : [];
+      return [option, answered({ ...question, givens, facts: [], asks: [property] })];
+    }),
+  );
+  const sizes = [...found.values()].flatMap((own) => (own && sizeOf(own.worked.answer)) ?? []);
+  if (sizes.length < found.size) return null;
+  const beaten = /large|great|high/i.test(superlative.said) ? -1 : 1;
+  return (option) => {
+    const { worked } = found.get(option) as Own;
+    const signs = sizes.map((b) => signOf(maths('a - b', { a: sizeOf(worked.answer) as Expression, b })));
+    const verdict = signs.includes(null) ? 'unknown' : rightIf(!signs.includes(beaten));
+    const rule = verdict === 'right' ? RULES.isFurthest : RULES.isBeaten;
+    return {
+      verdict,
+      step: opening(
+        aside(rule, { answer: worked.answer }, nameOf(option), superlative.said, property.said),
+        worked.steps,
+      ),
+    };
+  };
+};
+
+/** "Which system has the same solution?" */
+export const asEquivalentSystems: Trial = ({ question }) => {
+  const isAsked = question.facts.some(({ term }) => term === 'sameSolutions') && formASystem(question.givens);
+  const own = isAsked ? answered({ ...question, asks: SOLVE, facts: [] }) : null;
+  return (
+    own &&
+    ((option) => {
+      const lines = option.claims.flatMap(({ givens }) => givens);
+      const verdict =
+        formASystem(lines) && !lines.some(isExpression)
+          ? checkAnswer(compound('lines', lines), NO_TASK, own.worked.answer)
+          : 'unknown';
+      const rule = verdict === 'right' ? RULES.sameSolutions : RULES.otherSolutions;
+      const step = aside(rule, shownOf(option), nameOf(option));
+      return { verdict, step: verdict === 'right' ? opening(step, own.worked.steps) : step };
+    })
+  );
+};
