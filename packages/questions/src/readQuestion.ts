@@ -36,8 +36,11 @@ function readItems(itemised: Itemised, note: string): Reading {
   return { kind: 'several', problems: texts.map((text) => lead + text), working: null };
 }
 
+/** Spares most notes a second reading. */
+const MAY_ASK_TO_CHECK = /check|mark|grade|verify|mistake|error|wrong|right|correct/i;
+
 function asksToCheck(text: string): boolean {
-  const reading = /[a-z]{2}/i.test(text) ? readStem('0', text) : null;
+  const reading = MAY_ASK_TO_CHECK.test(text) ? readStem('0', text) : null;
   return reading?.kind === 'question' && reading.question.asks.some(({ term }) => term === 'checkWork');
 }
 

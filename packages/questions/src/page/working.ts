@@ -42,6 +42,7 @@ export interface Page {
 /** A problem and the lines under it, where they are a student's working or `isAsked` to be taken so. */
 export function workingIn(text: string, isAsked: boolean): Page | null {
   const written = text.split(/ ?[;\n] ?/).filter(Boolean);
+  if (written.length < 2 && !isAsked && !/=.*=/.test(text)) return null;
   const from = written.findIndex(hasMaths);
   const [opening = '', ...rest] = written.slice(Math.max(0, from));
   const instruction = opening.slice(

@@ -49,8 +49,15 @@ export function termAt(words: string, start: number): { term: Term; end: number 
   return matcher.longestAt(words, start);
 }
 
-export function isKnownWord(word: string): boolean {
-  return termAt(word.toLowerCase(), 0) !== null;
+/** Only words of the vocabulary are kept, so this cannot grow past it. */
+const known = new Set<string>();
+
+export function isKnownWord(written: string): boolean {
+  const word = written.toLowerCase();
+  if (known.has(word)) return true;
+  const found = termAt(word, 0);
+  if (found?.end === word.length) known.add(word);
+  return found !== null;
 }
 
 export function isTerm(term: Term, ...terms: readonly Term[]): boolean {

@@ -73,12 +73,16 @@ function caseFolder(maths: string): (piece: Piece) => string {
     isAutoCapital && start === 0 ? text.charAt(0).toLowerCase() + text.slice(1) : text;
 }
 
+function asUnknown(letter: string): RegExp {
+  return new RegExp(
+    String.raw`(?:[Ss]olve.* for|[Mm]ake|[Ff]ind|alue of) ${letter}(?![\w^(])|(?:^|[^\w+*/^ (-]|[a-z]{2} |, )${letter} ?= ?[^?]`,
+  );
+}
+
+const [UNKNOWN_E, UNKNOWN_I] = [asUnknown('e'), asUnknown('i')];
+
 /** What e, i and f stand for is settled once, by the words and all the maths together. */
 function optionsFor(all: string, maths: readonly string[]): ParseOptions {
-  const isUnknown = (letter: string): boolean =>
-    new RegExp(
-      String.raw`(?:[Ss]olve.* for|[Mm]ake|[Ff]ind|alue of) ${letter}(?![\w^(])|(?:^|[^\w+*/^ (-]|[a-z]{2} |, )${letter} ?= ?[^?]`,
-    ).test(all);
   const isFormula = /subject|rearrang/i.test(all) && !/e ?\^/.test(all);
   const [longest] = maths
     .filter((text) => /(?<!s|p)i(?!f|nf)/.test(text))
@@ -88,10 +92,10 @@ function optionsFor(all: string, maths: readonly string[]): ParseOptions {
     parsed?.ok && nodesOf(parsed.tree).some((node) => node.kind === 'constant' && node.name === 'i');
   return {
     functions: functionsIn(maths.join(';')),
-    euler: !isUnknown('e') && !isFormula,
+    euler: !UNKNOWN_E.test(all) && !isFormula,
     imaginary:
       /complex (?!frac|rational)|imaginary|terms of i\b/i.test(all) ||
-      (Boolean(isImaginary) && !isUnknown('i') && !isFormula),
+      (Boolean(isImaginary) && !UNKNOWN_I.test(all) && !isFormula),
     recurring: /recurring|repeating/i.test(all),
   };
 }
