@@ -3,7 +3,7 @@ import { commonMonomial, contentIn, divide, exactQuotient, gcd, leadIn, primitiv
 import { liftedFactors } from './hensel';
 import { spend } from './limits';
 import { type Dense, leadOf, multiply } from './modular';
-import type { Monomial } from './monomial';
+import { joinPowers, type Monomial, totalDegree } from './monomial';
 import { Polynomial } from './polynomial';
 
 export interface Factorization {
@@ -116,6 +116,18 @@ function splitByEvaluation(polynomial: Polynomial, name: string, other: string):
   });
 }
 
+/** Where every term has one degree, as in x^12 - y^12, the factors are those at y = 1 with y put back. */
+function splitHomogeneous(polynomial: Polynomial, other: string): Polynomial[] {
+  return irreduciblesOf(polynomial.substitute(other, Polynomial.ONE).primitive()).map((factor) =>
+    Polynomial.of(
+      factor.terms.map(({ coefficient, powers }) => ({
+        coefficient,
+        powers: joinPowers(powers, { [other]: factor.degree() - totalDegree(powers) }, (a, b) => a + b),
+      })),
+    ).primitive(),
+  );
+}
+
 /** The different irreducible factors of a primitive polynomial. */
 function irreduciblesOf(polynomial: Polynomial): Polynomial[] {
   if (polynomial.degree() === 1) return [polynomial];
@@ -125,7 +137,8 @@ function irreduciblesOf(polynomial: Polynomial): Polynomial[] {
   const content = other === undefined ? Polynomial.ONE : contentIn(polynomial, name);
   if (content.degree() > 0) return [content, divide(polynomial, content).quotient].flatMap(irreduciblesOf);
   if (polynomial.degree(name) === 1) return [polynomial];
-  const repeated = gcd(polynomial, polynomial.derivative(name));
+  if (other !== undefined && polynomial.terms.every(({ powers }) => totalDegree(powers) === polynomial.degree())) return splitHomogeneous(polynomial, other);
+const repeated = gcd(polynomial, polynomial.derivative(name));
   if (repeated.degree() > 0) return irreduciblesOf(divide(polynomial, repeated).quotient);
   return other === undefined
     ? splitInOneVariable(polynomial, name)

@@ -130,8 +130,9 @@ function splitOf(terms: Terms, writer: Writer, isWholeProblem: boolean): Split |
   const polynomial = Polynomial.of(terms);
   if (polynomial.degree() === 1 && polynomial.content().isOne() && terms[0]?.coefficient.sign() === 1)
     return null;
-  if (!isFactorable(polynomial)) {
-    const common = greatestCommonFactor(terms, writer);
+  // Proving that a polynomial of high degree factors is slow, and needless where a pattern fits.
+const isPattern = terms.length === 2 && (differenceOfSquares(terms, writer) ?? sumOrDifferenceOfCubes(terms, writer));
+if (!isPattern && !isFactorable(polynomial)) { const common = greatestCommonFactor(terms, writer);
     const isOnlyASign =
       polynomial.content().abs().numerator === 1n &&
       terms.some(({ coefficient }) => !coefficient.isNegative());
