@@ -4,7 +4,7 @@ import type { Worked } from './answers/answer';
 import { withinBudget } from './core/limits';
 import { isEquation } from './core/shape';
 import { FACTORING } from './factoring/rulebook';
-import { contextFor, Line } from './solving/line';
+import { contextFor, RelationLine } from './solving/line';
 import { SOLVE } from './solving/sentences/equations';
 import { aside, rulebook, type Step, type StepRule } from './steps/step';
 import type { Task } from './task';
@@ -53,7 +53,7 @@ export function methodsFor(statement: Statement, task: Task): Method[] {
     if (equations) return systemMethods(equations);
     const [unknown, another] = variablesOf(statement);
     return isEquation(statement) && unknown && !another
-      ? quadraticMethods(new Line(statement, contextFor(statement, unknown, task)))
+      ? quadraticMethods(new RelationLine(statement, contextFor(statement, unknown, task)))
       : [];
   });
 }

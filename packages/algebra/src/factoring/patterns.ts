@@ -1,6 +1,7 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, negate, number, product, sum } from '@algebra-photo-solver/notation';
 import { raised } from '../core/convert';
+import { factorize } from '../core/factorize';
 import { type Monomial, monomialRoot, multiplyMonomials } from '../core/monomial';
 import { Polynomial } from '../core/polynomial';
 import { signed } from '../core/term';
@@ -90,6 +91,26 @@ export const perfectSquareTrinomial: Technique = (terms, writer) => {
       fact(FACTORING.twiceProduct, middle, product([number(2), ...outer], true), ...outer),
     ],
     factors: [root, root],
+  };
+};
+
+/** 8a^3 + 12a^2b + 6ab^2 + b^3 → (2a + b)^3, and the square of three terms. */
+export const perfectPower: Technique = (terms, writer) => {
+  if (terms.length !== 4 && terms.length !== 6) return null;
+  const { content, factors } = factorize(Polynomial.of(terms));
+  const [only, another] = factors;
+  const isCube = only?.power === 3 && only.base.terms.length === 2;
+  if (!only || another || !content.isOne() || !(isCube || (only.power === 2 && only.base.terms.length === 3)))
+    return null;
+  const root = only.base.terms;
+  return {
+    working: [],
+    said: remark(
+      isCube ? FACTORING.perfectCube : FACTORING.squareOfThree,
+      ...root.map((term) => writer.tree(term)),
+    ),
+    details: asPowers(root, isCube ? 3 : 2, writer),
+    factors: new Array<Terms>(only.power).fill(root),
   };
 };
 

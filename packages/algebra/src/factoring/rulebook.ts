@@ -88,6 +88,18 @@ export const FACTORING = rulebook('factor', {
   ),
   ...teaching(
     {
+      why: 'Multiplying out a power of a sum always gives the same pattern of terms. Where the terms fit it, read it backwards.',
+      example: 'x^3 + 3x^2 + 3x + 1 = (x + 1)^3',
+      sheet: 'polynomials',
+    },
+    {
+      perfectCube: 'Use the pattern A^3 + 3A^2B + 3AB^2 + B^3 = (A + B)^3, with A = {0} and B = {1}.',
+      squareOfThree:
+        'Use the pattern A^2 + B^2 + C^2 + 2AB + 2BC + 2CA = (A + B + C)^2, with A = {0}, B = {1} and C = {2}.',
+    },
+  ),
+  ...teaching(
+    {
       why: 'If a polynomial is 0 at a number, then the letter minus that number divides it exactly. This is the factor theorem.',
       example: 'x^3 - 1 = (x - 1)(x^2 + x + 1)',
       sheet: 'polynomials',

@@ -17,6 +17,7 @@ import { takeOutCommonBase } from './commonBase';
 import { grouping, widerGrouping } from './grouping';
 import {
   differenceOfSquares,
+  perfectPower,
   perfectSquareTrinomial,
   squareMinusLoneSquare,
   sumOrDifferenceOfCubes,
@@ -37,6 +38,7 @@ const TECHNIQUES: readonly Technique[] = [
   perfectSquareTrinomial,
   commonFraction,
   trinomial,
+  perfectPower,
   grouping,
   squareMinusLoneSquare,
   widerGrouping,
@@ -131,8 +133,10 @@ function splitOf(terms: Terms, writer: Writer, isWholeProblem: boolean): Split |
   if (polynomial.degree() === 1 && polynomial.content().isOne() && terms[0]?.coefficient.sign() === 1)
     return null;
   // Proving that a polynomial of high degree factors is slow, and needless where a pattern fits.
-const isPattern = terms.length === 2 && (differenceOfSquares(terms, writer) ?? sumOrDifferenceOfCubes(terms, writer));
-if (!isPattern && !isFactorable(polynomial)) { const common = greatestCommonFactor(terms, writer);
+  const isPattern =
+    terms.length === 2 && (differenceOfSquares(terms, writer) ?? sumOrDifferenceOfCubes(terms, writer));
+  if (!isPattern && !isFactorable(polynomial)) {
+    const common = greatestCommonFactor(terms, writer);
     const isOnlyASign =
       polynomial.content().abs().numerator === 1n &&
       terms.some(({ coefficient }) => !coefficient.isNegative());

@@ -2,7 +2,7 @@ import { type Expression, type Relation, sum } from '@algebra-photo-solver/notat
 import { withinBudget } from '../core/limits';
 import type { ExpressionStep, Step } from '../steps/step';
 import { SCIENTIFIC, SIMPLIFYING } from './engine/order';
-import type { Setting, SimplifyOptions } from './engine/rule';
+import type { SimplifySetting, SimplifyOptions } from './engine/rule';
 import { applyRules, type Transcript } from './engine/run';
 import { Signs } from './engine/signs';
 
@@ -12,7 +12,7 @@ function run(
   transcript?: Transcript,
   stages = SIMPLIFYING,
 ): readonly Expression[] {
-  const setting: Setting = {
+  const setting: SimplifySetting = {
     complex: options.complex,
     positiveVariables: options.positiveVariables,
     radians: options.radians,

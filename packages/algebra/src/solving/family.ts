@@ -1,11 +1,11 @@
 import { type Expression, nodesOf } from '@algebra-photo-solver/notation';
 import { isLogarithm } from '../core/logarithm';
 import { insideBars } from '../core/shape';
-import type { Line } from './line';
+import type { RelationLine } from './line';
 import { rationalOf } from './values';
 
 /** The kind of equation or inequality, as a textbook's chapter would name it: "Quadratic". */
-export function familyOf(line: Line): string {
+export function familyOf(line: RelationLine): string {
   const polynomial = line.polynomial();
   if (polynomial) return ['Linear', 'Linear', 'Quadratic'][polynomial.degree(line.unknown)] ?? 'Polynomial';
   const parts = nodesOf(line.relation).filter(line.has);

@@ -25,7 +25,7 @@ export interface Context extends Style {
   readonly atoms: Atoms;
 }
 
-export type Tactic = (line: Line) => Rewrite | null;
+export type Tactic = (line: RelationLine) => Rewrite | null;
 
 export function contextFor(problem: Statement, unknown: string, task: Task): Context {
   return { ...task, unknown, decimals: hasDecimal(problem), atoms: new Atoms() };
@@ -58,7 +58,7 @@ function dividesBySymbol(tree: Expression): boolean {
 }
 
 /** An equation or inequality, or a chain such as 1 < 2x < 5, as the rules see it. */
-export class Line {
+export class RelationLine {
   readonly left: Expression;
   readonly right: Expression;
   readonly sign: RelationSign;

@@ -12,7 +12,7 @@ import { hasImaginary, insideBars } from '../core/shape';
 import { aside, type Step, step } from '../steps/step';
 import { isRestricted } from './domain';
 import { type Charted, corners, domainEdges, excludedValues, testIntervals } from './intervals';
-import { type Context, involves, Line } from './line';
+import { type Context, involves, RelationLine } from './line';
 import { checkStep, rejection } from './puttingBack';
 import { describe, EVERYWHERE, onlyAt, type Region } from './region';
 import { anyOf, NO_SOLUTION, warned } from './rewrite';
@@ -81,7 +81,7 @@ export function solveAndCheck(equation: Relation, context: Context, { showsCheck
   );
   // No step on a polynomial adds a root, and proving an irrational one exact is the slowest thing here.
   const isPolynomial =
-    !isRestricted(equation, context.unknown) && new Line(equation, context).polynomial() !== null;
+    !isRestricted(equation, context.unknown) && new RelationLine(equation, context).polynomial() !== null;
   const rejections = candidates.map((value) => (isPolynomial ? null : rejection(equation, value, context)));
   const kept = candidates.filter((_, at) => rejections[at] === null);
   steps.push(...rejections.filter((rejected) => rejected !== null));

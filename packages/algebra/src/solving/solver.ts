@@ -3,7 +3,7 @@ import { Decline } from '../core/decline';
 import { MAX_STEPS, spend, tooLarge } from '../core/limits';
 import type { Step } from '../steps/step';
 import { sideBySide } from './cases';
-import { type Context, distinct, Line, type Tactic } from './line';
+import { type Context, distinct, RelationLine, type Tactic } from './line';
 import type { Rewrite } from './rewrite';
 import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from './rules/absolute';
 import { condenseLogarithms } from './rules/condense';
@@ -41,7 +41,7 @@ export interface Candidates {
 }
 
 /** A quadratic is solved the way the student asked, even where another way is shorter. */
-function askedMethod(line: Line): Rewrite | null {
+function askedMethod(line: RelationLine): Rewrite | null {
   const { method } = line.context;
   if (method === null || !quadraticOf(line)) return null;
   if (method === 'quadratic-formula') return standardForm(line) ?? quadraticFormula(line);
@@ -58,23 +58,23 @@ function askedMethod(line: Line): Rewrite | null {
   return isolateBlock(line) ?? takeRoot(line) ?? perfectSquareOnTheLeft(line) ?? completeTheSquare(line);
 }
 
-function substitution(line: Line): Rewrite | null {
+function substitution(line: RelationLine): Rewrite | null {
   return substituteLetter(line, solveEquation);
 }
 
 /** x - 6√x + 8 = 0 is set as a quadratic in √x, but √x + 6 = x as an equation to square. */
-function substitutionInStandardForm(line: Line): Rewrite | null {
+function substitutionInStandardForm(line: RelationLine): Rewrite | null {
   return isZero(line.right) ? substitution(line) : null;
 }
 
 /** Fractional, negative and unknown exponents. A whole power of a sum, as squaring leaves, is multiplied out. */
-function substitutionForExponents(line: Line): Rewrite | null {
+function substitutionForExponents(line: RelationLine): Rewrite | null {
   const hasOddExponent = (block: Expression): boolean =>
     block.kind === 'power' && !(block.exponent.kind === 'number' && rationalOf(block.exponent)?.isInteger());
   return line.blocks.some(hasOddExponent) ? substitution(line) : null;
 }
 
-function factorOrUseFormula(line: Line): Rewrite | null {
+function factorOrUseFormula(line: RelationLine): Rewrite | null {
   return line.polynomial() && (factorLeft(line) ?? quadraticFormula(line));
 }
 
@@ -119,7 +119,7 @@ const TACTICS: readonly Tactic[] = [
   zeroOnTheRight,
 ];
 
-export function firstRewrite(tactics: readonly Tactic[], line: Line): Rewrite | null {
+export function firstRewrite(tactics: readonly Tactic[], line: RelationLine): Rewrite | null {
   for (const tactic of tactics) {
     const result = tactic(line);
     if (result) return result;
@@ -127,7 +127,7 @@ export function firstRewrite(tactics: readonly Tactic[], line: Line): Rewrite | 
   return null;
 }
 
-function stuck(line: Line): Decline {
+function stuck(line: RelationLine): Decline {
   const degree = line.polynomial()?.degree(line.unknown) ?? 0;
   const message =
     degree > 2
@@ -142,7 +142,7 @@ const WORK_PER_LINE = 400;
 function solveFrom(equation: Relation, context: Context, path: readonly Relation[]): Candidates {
   if (path.length > MAX_STEPS / 2) throw tooLarge('This equation is');
   spend(WORK_PER_LINE);
-  const line = new Line(equation, context);
+  const line = new RelationLine(equation, context);
   const evaluated = workOutRight(line);
   if (line.isolated?.kind === 'variable') {
     const root = evaluated && evaluated.next !== 'always' ? evaluated.next[0]?.sides[1] : undefined;

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { contextFor, Line } from '../../src/solving/line';
+import { contextFor, RelationLine } from '../../src/solving/line';
 import { printStep } from '../../src/steps/printStep';
 import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from '../../src/solving/rules/absolute';
 import { condenseLogarithms } from '../../src/solving/rules/condense';
@@ -131,7 +131,7 @@ const TABLES = [
 describe.each(TABLES.map(([rule, rows]) => [rule.name, rule, rows]))('%s', (_, rule, rows) => {
   it.each(Object.entries(rows))('%s becomes %s', (text, expected) => {
     const [tree, task] = read(text);
-    const steps = rule(new Line(tree, contextFor(tree, 'x', task)))?.steps;
+    const steps = rule(new RelationLine(tree, contextFor(tree, 'x', task)))?.steps;
     expect(steps ? printStep(steps.at(-1)).math : null).toBe(expected);
   });
 });

@@ -16,6 +16,9 @@ it.each([
   ['x^2+y^2=25; x+y=10', 'No real solution'],
   ['x^2+y^2=25; x^2-y^2=7', '(-4, -3) or (-4, 3) or (4, -3) or (4, 3)'],
   ['xy=6; x+y=5', '(3, 2) or (2, 3)'],
+  ['3/x+1/y=9; 1/x-2/y=-4', 'x = 1/2, y = 1/3'],
+  ['6/(x+y)+1/(x-y)=2; 12/(x+y)-3/(x-y)=-1', 'x = 7/2, y = 5/2'],
+  ['1/x+1/y=2; 1/x-1/y=2', 'No solution'],
 ])('%s gives %s by either method', (system, answer) => {
   const sorted = (text) => text.split(' or ').sort();
   for (const note of ['use substitution', 'use elimination'])

@@ -25,6 +25,7 @@ import {
   signIntoNumerator,
 } from '../rules/fractions';
 import { addLikeFractions, addUnlikeFractions } from '../rules/fractionSums';
+import { cancelExponential, matchBases } from '../rules/letterExponents';
 import { combineNumberLogs, evaluateLog, undoLog } from '../rules/logarithms';
 import { findNoValue, findNoValueInConstant } from '../rules/noValue';
 import {
@@ -76,6 +77,8 @@ const PREPARING: Stage = {
     [cancelFactorials, 'factorial'],
     [undoLog, 'log', 'call'],
 
+    [matchBases, 'power'],
+    [cancelExponential, 'fraction'],
     [showFirstPower, 'power'],
     [combineNumberPowers, 'power'],
     [toStandardNotation, 'power'],

@@ -16,7 +16,7 @@ export interface SimplifyOptions {
   readonly brief?: boolean;
 }
 
-export interface Setting extends SimplifyOptions {
+export interface SimplifySetting extends SimplifyOptions {
   readonly signs: Signs;
   /** Works out a small part, such as one product of a distribution, within a single step. */
   readonly simplify: (expression: Expression) => Expression;
@@ -32,7 +32,7 @@ export interface Move {
 }
 
 /** The lines that follow one another where a rule applies, or null where it does not. */
-export type Rule = (site: Site, setting: Setting) => readonly Move[] | null;
+export type Simplifier = (site: Site, setting: SimplifySetting) => readonly Move[] | null;
 
 export function move(rule: RuleName, result: Expression, ...about: Mention[]): Move {
   return { rule, result, about };

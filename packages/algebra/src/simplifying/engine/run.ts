@@ -5,7 +5,7 @@ import { gathered } from '../../steps/fold';
 import { opening, type Remark, type Step } from '../../steps/step';
 import { SIMPLIFY } from '../rulebook';
 import { explain, type Match, reasonForOrder } from './explain';
-import type { Move, Rule, Setting } from './rule';
+import type { Move, Simplifier, SimplifySetting } from './rule';
 import { isWithin, rebuilt, type Site, siteOf } from './site';
 
 const WORK_PER_SITE = 5;
@@ -13,7 +13,7 @@ const MOST_PLACES_DETAILED = 4;
 
 export interface Stage {
   /** In teaching order. A rule with kinds of node after it is tried only on a line that holds one of them. */
-  readonly rules: readonly (readonly [Rule, ...Expression['kind'][]])[];
+  readonly rules: readonly (readonly [Simplifier, ...Expression['kind'][]])[];
   /** Whether brackets come before the order of the rules. */
   readonly innermostFirst: boolean;
 }
@@ -40,7 +40,11 @@ function isSameWork(a: readonly Move[], b: readonly Move[]): boolean {
 }
 
 /** Every place where the first rule that fits does the same work. */
-function firstMatches(rules: readonly Rule[], sites: readonly Site[], setting: Setting): Match[] {
+function firstMatches(
+  rules: readonly Simplifier[],
+  sites: readonly Site[],
+  setting: SimplifySetting,
+): Match[] {
   const matches: Match[] = [];
 
   for (const rule of rules) {
@@ -56,14 +60,14 @@ function firstMatches(rules: readonly Rule[], sites: readonly Site[], setting: S
   return matches;
 }
 
-function rulesFor({ rules }: Stage, kinds: ReadonlySet<unknown>): Rule[] {
-  const fitting: Rule[] = [];
+function rulesFor({ rules }: Stage, kinds: ReadonlySet<unknown>): Simplifier[] {
+  const fitting: Simplifier[] = [];
   for (const entry of rules)
     if (entry.length === 1 || entry.some((kind) => kinds.has(kind))) fitting.push(entry[0]);
   return fitting;
 }
 
-function nextMatches(stages: readonly Stage[], sites: readonly Site[], setting: Setting): Match[] {
+function nextMatches(stages: readonly Stage[], sites: readonly Site[], setting: SimplifySetting): Match[] {
   const levels: Site[][] = [];
   for (const site of sites) (levels[site.depth] ??= []).push(site);
   const innermostFirst = levels.filter(Boolean).reverse();
@@ -117,7 +121,7 @@ function record(
 export function applyRules(
   stages: readonly Stage[],
   start: readonly Expression[],
-  setting: Setting,
+  setting: SimplifySetting,
   transcript?: Transcript,
 ): readonly Expression[] {
   const brief = setting.brief ?? false;

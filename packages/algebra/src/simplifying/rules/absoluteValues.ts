@@ -5,7 +5,7 @@ import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { rootOf } from '../../core/roots';
 import { baseOf, contains, hasVariable, insideBars, keyOf } from '../../core/shape';
 import { fromParts, fromTerm, isImaginaryUnit, partsOf, productOf, signed, termOf } from '../../core/term';
-import { move, type Rule } from '../engine/rule';
+import { move, type Simplifier } from '../engine/rule';
 
 /** |3 - 4i| → √(3^2 + (-4)^2) */
 function modulusOf(complex: Expression): Expression {
@@ -20,7 +20,7 @@ function modulusOf(complex: Expression): Expression {
 }
 
 /** |-3| → 3, |1 - √2| → -(1 - √2), and |-2x^2y| → 2x^2|y| */
-export const simplifyAbsoluteValue: Rule = ({ node }, { signs, radians }) => {
+export const simplifyAbsoluteValue: Simplifier = ({ node }, { signs, radians }) => {
   const argument = insideBars(node);
   if (!argument) return null;
   const value = numberValue(argument);
@@ -62,7 +62,7 @@ export const simplifyAbsoluteValue: Rule = ({ node }, { signs, radians }) => {
 };
 
 /** |x||y| → |xy|, and |x^3|/|x| → |x^3/x| */
-export const mergeAbsoluteValues: Rule = ({ node }) => {
+export const mergeAbsoluteValues: Simplifier = ({ node }) => {
   if (node.kind !== 'product' && node.kind !== 'fraction') return null;
   const { negative, above, below } = partsOf(node);
   const inside = (factors: readonly Expression[]): Expression[] =>

@@ -13,7 +13,7 @@ import { unsigned } from '../../core/shape';
 import { isOne, partsOf, productOf, signed } from '../../core/term';
 import { fact, type Mention } from '../../steps/step';
 import { dividing, inPairs } from '../details/arithmetic';
-import { detailed, move, type Rule } from '../engine/rule';
+import { detailed, move, type Simplifier } from '../engine/rule';
 import { SIMPLIFY } from '../rulebook';
 
 /** The value of each node, or null unless `read` finds one for all. */
@@ -32,7 +32,7 @@ function needsSignRule(values: readonly Rational[]): boolean {
 }
 
 /** 2 1/3 → 7/3 */
-export const readMixedNumber: Rule = ({ node }) => {
+export const readMixedNumber: Simplifier = ({ node }) => {
   if (node.kind !== 'mixed') return null;
   const top = BigInt(node.whole) * BigInt(node.denominator) + BigInt(node.numerator);
   const parts = sum([product([number(node.whole), number(node.denominator)], true), number(node.numerator)]);
@@ -44,7 +44,7 @@ export const readMixedNumber: Rule = ({ node }) => {
 };
 
 /** 15% → 0.15 */
-export const readPercent: Rule = ({ node }) => {
+export const readPercent: Simplifier = ({ node }) => {
   if (node.kind !== 'percent' || node.operand.kind === 'mixed') return null;
   const value = numeralValue(node.operand);
   return [
@@ -56,7 +56,7 @@ export const readPercent: Rule = ({ node }) => {
 };
 
 /** 20/4 → 5, and 6/0.03 → 600/3 → 200 */
-export const divideNumbers: Rule = ({ node }) => {
+export const divideNumbers: Simplifier = ({ node }) => {
   if (node.kind !== 'fraction' && node.kind !== 'divide') return null;
   const [top, bottom] = valuesOf(childrenOf(node), numeralValue) ?? [];
   if (!top || !bottom) return null;
@@ -83,7 +83,7 @@ export const divideNumbers: Rule = ({ node }) => {
 };
 
 /** 1/4 + 0.3 → 0.25 + 0.3, but 1/3 + 0.5 → 1/3 + 1/2 */
-export const matchNumberStyles: Rule = ({ node }) => {
+export const matchNumberStyles: Simplifier = ({ node }) => {
   if (node.kind !== 'sum' && node.kind !== 'product' && node.kind !== 'divide' && node.kind !== 'fraction')
     return null;
   const numbers = childrenOf(node);
@@ -101,7 +101,7 @@ export const matchNumberStyles: Rule = ({ node }) => {
 };
 
 /** 3 × 4 → 12, and 2/3 × 4/5 → (2 × 4)/(3 × 5) → 8/15 */
-export const multiplyNumbers: Rule = ({ node }, { brief }) => {
+export const multiplyNumbers: Simplifier = ({ node }, { brief }) => {
   const values = node.kind === 'product' && valuesOf(node.factors);
   if (!values) return null;
   const total = values.reduce((a, b) => a.multiply(b));
@@ -118,7 +118,7 @@ export const multiplyNumbers: Rule = ({ node }, { brief }) => {
 };
 
 /** 5 + 5 - 7 → 3 */
-export const addNumbers: Rule = ({ node }) => {
+export const addNumbers: Simplifier = ({ node }) => {
   const values = node.kind === 'sum' && valuesOf(node.terms, numeralValue);
   if (!values) return null;
   const running: Mention[] = [];

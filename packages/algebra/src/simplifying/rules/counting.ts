@@ -8,7 +8,7 @@ import { numberValue } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { contains } from '../../core/shape';
 import { fromParts, partsOf } from '../../core/term';
-import { move, type Rule } from '../engine/rule';
+import { move, type Simplifier } from '../engine/rule';
 
 const LARGEST_FACTORIAL = 170;
 const MOST_WRITTEN_OUT = 12;
@@ -21,7 +21,7 @@ function countIn(part: Expression, node: Expression): number | null {
 }
 
 /** 5! → 120 */
-export const evaluateFactorial: Rule = ({ node }) => {
+export const evaluateFactorial: Simplifier = ({ node }) => {
   const count = node.kind === 'factorial' ? countIn(node.operand, node) : null;
   if (count === null) return null;
   if (count > LARGEST_FACTORIAL) throw tooLarge('The factorial is');
@@ -40,7 +40,7 @@ export const evaluateFactorial: Rule = ({ node }) => {
 };
 
 /** C(5, 2) → 5!/(2! × 3!) */
-export const chooseAsFactorials: Rule = ({ node }) => {
+export const chooseAsFactorials: Simplifier = ({ node }) => {
   if (node.kind !== 'choose') return null;
   const [all, chosen] = [countIn(node.n, node), countIn(node.r, node)];
   if (all === null || chosen === null) return null;
@@ -56,7 +56,7 @@ export const chooseAsFactorials: Rule = ({ node }) => {
 };
 
 /** 10!/(3! × 7!) → (10 × 9 × 8)/3!, and (n + 1)!/n! → n + 1 */
-export const cancelFactorials: Rule = ({ node }) => {
+export const cancelFactorials: Simplifier = ({ node }) => {
   if (node.kind !== 'fraction' || !contains(node.denominator, ({ kind }) => kind === 'factorial'))
     return null;
   const { negative, above, below } = partsOf(node);

@@ -15,7 +15,7 @@ import {
 } from '../../core/term';
 import { fact, type Step } from '../../steps/step';
 import { changedFacts } from '../details/factors';
-import { detailed, type Move, move, type Rule, type Setting } from '../engine/rule';
+import { detailed, type Move, move, type Simplifier, type SimplifySetting } from '../engine/rule';
 import { isWithin, type Site } from '../engine/site';
 import { SIMPLIFY } from '../rulebook';
 import { mayExpand, mayExpandAtLast } from './bracketPlaces';
@@ -37,7 +37,7 @@ function withCoefficientInFront(tree: Expression): Expression {
 }
 
 /** Where multiplying out is a small part of the work, as in a fraction or in 6(3y - 1) + y, it takes one line. */
-function paceAt(site: Site, setting: Setting): Setting {
+function paceAt(site: Site, setting: SimplifySetting): SimplifySetting {
   const { above } = partsOf(site.node);
   const isByNumber = above.length === 2 && above.some(isNumeral);
   const isMinor = isWithin(
@@ -47,7 +47,7 @@ function paceAt(site: Site, setting: Setting): Setting {
   return isMinor ? { ...setting, brief: true } : setting;
 }
 
-function linesFor(start: Expression, first: Move, setting: Setting): Move[] {
+function linesFor(start: Expression, first: Move, setting: SimplifySetting): Move[] {
   const terms = termsOf(first.result);
   if (terms.length > MAX_TERMS) throw tooLarge('The polynomial is');
   const worked = terms.map((term) => setting.simplify(term));
@@ -77,7 +77,7 @@ function conjugateTerms(
     : null;
 }
 
-function multiplySums(left: Expression, right: Expression, setting: Setting): Move[] {
+function multiplySums(left: Expression, right: Expression, setting: SimplifySetting): Move[] {
   const [firsts, seconds] = [termsOf(left), termsOf(right)];
   const pair = conjugateTerms(firsts, seconds);
   if (pair)
@@ -94,7 +94,7 @@ function multiplySums(left: Expression, right: Expression, setting: Setting): Mo
   );
 }
 
-function expandProduct(node: Expression, setting: Setting): Move[] | null {
+function expandProduct(node: Expression, setting: SimplifySetting): Move[] | null {
   if (unsigned(node).kind !== 'product') return null;
   const { negative, above, below } = partsOf(node);
   const first = above.findIndex(({ kind }) => kind === 'sum');
@@ -133,7 +133,7 @@ function binomialTerms(a: Expression, b: Expression, exponent: number): Expressi
   return terms;
 }
 
-function expandPowerOfSum(node: Expression, setting: Setting): Move[] | null {
+function expandPowerOfSum(node: Expression, setting: SimplifySetting): Move[] | null {
   if (node.kind !== 'power' || node.base.kind !== 'sum') return null;
   const exponent = numberValue(node.exponent);
   if (!exponent?.isInteger() || exponent.numerator < 2n) return null;
@@ -157,7 +157,7 @@ function expandPowerOfSum(node: Expression, setting: Setting): Move[] | null {
 }
 
 /** 3(x + 4) → 3 × x + 3 × 4 → 3x + 12, and one bracket times another. */
-export const distribute: Rule = (site, setting) => {
+export const distribute: Simplifier = (site, setting) => {
   const body = unsigned(site.node);
   const hasBracket =
     body.kind === 'product' && body.factors.some((factor) => unsigned(factor).kind === 'sum');
@@ -165,13 +165,13 @@ export const distribute: Rule = (site, setting) => {
 };
 
 /** (x + 3)^2 → x^2 + 2 × x × 3 + 3^2 → x^2 + 6x + 9 */
-export const expandPower: Rule = (site, setting) =>
+export const expandPower: Simplifier = (site, setting) =>
   site.node.kind === 'power' && site.node.base.kind === 'sum' && mayExpand(site)
     ? expandPowerOfSum(site.node, paceAt(site, setting))
     : null;
 
 /** 3(5 - √5)/20 → (15 - 3√5)/20, once nothing can cancel or come out of a root. Algebraic fractions stay factored. */
-export const expandAtLast: Rule = (site, setting) => {
+export const expandAtLast: Simplifier = (site, setting) => {
   const { node } = site;
   if ((node.kind !== 'product' && node.kind !== 'power') || !mayExpandAtLast(site)) return null;
   const isWaiting =

@@ -14,7 +14,7 @@ import { baseOf, factorsOf, keyOf, unsigned } from '../../core/shape';
 import { exponentValue, fromParts, isNumeral, isOne, ONE, partsOf, toThe } from '../../core/term';
 import type { Step } from '../../steps/step';
 import { changedFacts } from '../details/factors';
-import { detailed, move, type Rule } from '../engine/rule';
+import { detailed, move, type Simplifier } from '../engine/rule';
 import { isEven } from '../engine/signs';
 import { isWithin } from '../engine/site';
 import { SIMPLIFY } from '../rulebook';
@@ -22,7 +22,7 @@ import { reduceFraction } from './fractions';
 import { multiplyTerms } from './products';
 
 /** (x^2)^3 → x^(2 × 3) → x^6, but (x^2)^(1/2) → |x| */
-export const powerOfPower: Rule = ({ node }, { signs }) => {
+export const powerOfPower: Simplifier = ({ node }, { signs }) => {
   if (node.kind !== 'power' || node.base.kind !== 'power') return null;
   const [inner, outer] = [exponentValue(node.base), exponentValue(node)];
   const total = inner && outer && inner.multiply(outer);
@@ -39,7 +39,7 @@ export const powerOfPower: Rule = ({ node }, { signs }) => {
 };
 
 /** (-5ab)^3 → (-5)^3a^3b^3, and (m/6)^3 → m^3/6^3 */
-export const powerOfProduct: Rule = ({ node }, { signs }) => {
+export const powerOfProduct: Simplifier = ({ node }, { signs }) => {
   if (node.kind !== 'power' || numberValue(node.base)) return null;
   const { negative, above, below } = partsOf(node.base);
   if (!negative && above.length + below.length === 1) return null;
@@ -70,7 +70,7 @@ function numberBases(factors: readonly Expression[]): string[] {
 }
 
 /** 8^10 × 8 → 8^10 × 8^1, ready for the exponent rules. */
-export const showFirstPower: Rule = (site) => {
+export const showFirstPower: Simplifier = (site) => {
   const { node } = site;
   if (node.kind !== 'product' && node.kind !== 'fraction') return null;
   // In 6^2 - 5^3/5 the powers are simply worked out.
@@ -90,7 +90,7 @@ export const showFirstPower: Rule = (site) => {
 };
 
 /** 3^5 × 3^(-3) → 3^2, without working out 3^5. */
-export const combineNumberPowers: Rule = (site, setting) => {
+export const combineNumberPowers: Simplifier = (site, setting) => {
   const { node } = site;
   if (node.kind === 'power') {
     const isSafe =
@@ -112,7 +112,7 @@ export const combineNumberPowers: Rule = (site, setting) => {
   return isReady && above.some((base) => below.includes(base)) ? reduceFraction(site, setting) : null;
 };
 
-function movingNegativeExponents(applies: (base: Expression) => boolean): Rule {
+function movingNegativeExponents(applies: (base: Expression) => boolean): Simplifier {
   const isNegative = (factor: Expression): boolean =>
     factor.kind === 'power' &&
     factor.exponent.kind === 'negate' &&

@@ -16,7 +16,7 @@ import {
   signed,
 } from '../../core/term';
 import { fact, type Step } from '../../steps/step';
-import { detailed, type Move, move, type Rule } from '../engine/rule';
+import { detailed, type Move, move, type Simplifier } from '../engine/rule';
 import type { Site } from '../engine/site';
 import { SIMPLIFY } from '../rulebook';
 
@@ -31,7 +31,7 @@ function joinedOver(numerators: readonly Numerator[], denominator: Expression): 
 }
 
 /** x/(x + 1) - 2/(x + 1) → (x - 2)/(x + 1) */
-export const addLikeFractions: Rule = ({ node }) => {
+export const addLikeFractions: Simplifier = ({ node }) => {
   if (node.kind !== 'sum') return null;
   const numerators: Numerator[] = [];
   let denominator: Expression | undefined;
@@ -100,7 +100,7 @@ function missingFrom(denominator: Factorization, common: Factorization): Factori
 }
 
 /** 1/x + 2/(x^2 - x) → 1/x + 2/(x(x - 1)) → (x - 1)/(x(x - 1)) + 2/(x(x - 1)) → (x - 1 + 2)/(x(x - 1)) */
-export const addUnlikeFractions: Rule = (site) => {
+export const addUnlikeFractions: Simplifier = (site) => {
   if (site.node.kind !== 'sum') return null;
   const terms = site.node.terms.map((term) => partsOf(term));
   if (!needsOneDenominator(site, terms)) return null;

@@ -31,7 +31,7 @@ import {
 } from '../../core/term';
 import { fact } from '../../steps/step';
 import { changedFacts } from '../details/factors';
-import { detailed, move, type Rule } from '../engine/rule';
+import { detailed, move, type Simplifier } from '../engine/rule';
 import { SIMPLIFY } from '../rulebook';
 import { type ExponentSum, exponentSum, thenWorkedOut, unchanged } from './exponentSums';
 
@@ -40,7 +40,7 @@ function hasBar(node: Expression): boolean {
 }
 
 /** (a/b) ÷ (c/d) → a/b × d/c, and 6x ÷ 2y → 6x/(2y) */
-export const invertDivisor: Rule = ({ node }) => {
+export const invertDivisor: Simplifier = ({ node }) => {
   if (node.kind !== 'fraction' && node.kind !== 'divide') return null;
   const [top, bottom] =
     node.kind === 'fraction' ? [node.numerator, node.denominator] : [node.dividend, node.divisor];
@@ -59,7 +59,7 @@ export const invertDivisor: Rule = ({ node }) => {
 };
 
 /** 2x/3 × y/x → (2x × y)/(3 × x). A number's fraction in front, as in (2/3)x, is left alone. */
-export const joinFractions: Rule = ({ node }) => {
+export const joinFractions: Simplifier = ({ node }) => {
   if (node.kind !== 'product') return null;
   const isAlgebraic = (factor: Expression): boolean => {
     const body = unsigned(factor);
@@ -118,7 +118,7 @@ function pairUp(
 }
 
 /** 8mn^10/(64mn^4) → n^(10 - 4)/8 → n^6/8 */
-export const reduceFraction: Rule = ({ node, parent }) => {
+export const reduceFraction: Simplifier = ({ node, parent }) => {
   if (node.kind !== 'fraction' || numberValue(node) || hasBar(node.numerator) || hasBar(node.denominator))
     return null;
   const [top, bottom] = [termOf(node.numerator), termOf(node.denominator)];
@@ -172,7 +172,7 @@ function hasSumFactor(node: Expression): boolean {
 }
 
 /** (x^2 - 9)/(2x + 6) → (x - 3)(x + 3)/(2(x + 3)), only where something will then cancel. */
-export const factorToCancel: Rule = ({ node }) => {
+export const factorToCancel: Simplifier = ({ node }) => {
   if (node.kind !== 'fraction' || !(hasSumFactor(node.numerator) || hasSumFactor(node.denominator)))
     return null;
   const atoms = new Atoms();
@@ -209,7 +209,7 @@ export const factorToCancel: Rule = ({ node }) => {
 };
 
 /** -(1 + √5)/2 → (-1 - √5)/2. An algebraic fraction keeps its sign in front. */
-export const signIntoNumerator: Rule = ({ node }, { brief }) => {
+export const signIntoNumerator: Simplifier = ({ node }, { brief }) => {
   if (brief || node.kind !== 'negate' || node.operand.kind !== 'fraction') return null;
   const { numerator, denominator } = node.operand;
   if (numerator.kind !== 'sum' || hasVariable(denominator)) return null;

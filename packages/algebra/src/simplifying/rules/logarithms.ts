@@ -4,7 +4,7 @@ import { type Logarithm, logarithmOf } from '../../core/logarithm';
 import { numberTree, numberValue } from '../../core/numbers';
 import { indexOf } from '../../core/roots';
 import { keyOf } from '../../core/shape';
-import { move, type Rule } from '../engine/rule';
+import { move, type Simplifier } from '../engine/rule';
 import { primePowers } from '../../core/primes';
 import { exponentValue, fromParts, groupBy, ONE, partsOf, termOf, toThe } from '../../core/term';
 
@@ -47,7 +47,7 @@ function rationalLog(base: Expression, argument: Expression): Rational | null {
 }
 
 /** log(2, 2^x) → x, and e^(ln(5)) → 5 */
-export const undoLog: Rule = ({ node }) => {
+export const undoLog: Simplifier = ({ node }) => {
   const outer = logarithmOf(node);
   if (outer?.argument.kind === 'power' && keyOf(outer.argument.base) === keyOf(outer.base)) {
     return [move('logUndoesPower', outer.argument.exponent)];
@@ -68,7 +68,7 @@ export const undoLog: Rule = ({ node }) => {
 };
 
 /** log(2, 8) → 3, and ln(8)/ln(2) → 3 */
-export const evaluateLog: Rule = ({ node }) => {
+export const evaluateLog: Simplifier = ({ node }) => {
   if (node.kind === 'fraction') {
     const [top, bottom] = [logarithmOf(node.numerator), logarithmOf(node.denominator)];
     const ratio =
@@ -110,7 +110,7 @@ export function condensed(
 }
 
 /** log(2) + log(50) → log(2 × 50), where that comes out exactly. */
-export const combineNumberLogs: Rule = ({ node }) => {
+export const combineNumberLogs: Simplifier = ({ node }) => {
   const joined = node.kind === 'sum' && condensed(node.terms);
   if (!joined || !rationalLog(joined.logarithm.base, joined.argument)) return null;
   return [move('condenseLogs', sum([joined.logarithm.of(joined.argument), ...joined.rest]))];

@@ -4,12 +4,12 @@ import { NoValue } from '../../core/faults';
 import { numberValue } from '../../core/numbers';
 import { breaks, restrictionsAt } from '../../core/restrictions';
 import { hasImaginary, hasVariable } from '../../core/shape';
-import type { Rule, Setting } from '../engine/rule';
+import type { Simplifier, SimplifySetting } from '../engine/rule';
 
 function throwAnyFault(
   node: Expression,
   sign: (part: Expression) => number | null,
-  { complex }: Setting,
+  { complex }: SimplifySetting,
 ): null {
   for (const restriction of restrictionsAt(node, numberValue)) {
     const applies = !complex || restriction.needs !== 'nonNegative';
@@ -19,11 +19,11 @@ function throwAnyFault(
 }
 
 /** 5/0 and √(-4) end the working. */
-export const findNoValue: Rule = ({ node }, setting) =>
+export const findNoValue: Simplifier = ({ node }, setting) =>
   throwAnyFault(node, (part) => numberValue(part)?.sign() ?? null, setting);
 
 /** So does √(1 - √2), whose sign is worth finding only once nothing else can be done. */
-export const findNoValueInConstant: Rule = ({ node }, setting) =>
+export const findNoValueInConstant: Simplifier = ({ node }, setting) =>
   throwAnyFault(
     node,
     (part) =>

@@ -6,7 +6,7 @@ import { signed } from '../../core/term';
 import { fact } from '../../steps/step';
 import { inPairs } from '../details/arithmetic';
 import { findingMultiple } from '../details/factors';
-import { detailed, type Move, move, type Rule } from '../engine/rule';
+import { detailed, type Move, move, type Simplifier } from '../engine/rule';
 import { SIMPLIFY } from '../rulebook';
 
 /** A whole number or a fraction of whole numbers as written, not yet reduced. */
@@ -52,7 +52,7 @@ function addOver(tops: readonly bigint[], bottom: bigint, brief = false): Move[]
 }
 
 /** 12/16 → 3/4, and (-3)/(-5) → 3/5 */
-export const reduceNumberFraction: Rule = ({ node }) => {
+export const reduceNumberFraction: Simplifier = ({ node }) => {
   const written = node.kind === 'fraction' && writtenFraction(node);
   const value = written && numberValue(node);
   if (!written || !value) return null;
@@ -75,7 +75,7 @@ export const reduceNumberFraction: Rule = ({ node }) => {
 };
 
 /** 2/7 + 3/7 → (2 + 3)/7 → 5/7 */
-export const addLikeNumberFractions: Rule = ({ node }, { brief }) => {
+export const addLikeNumberFractions: Simplifier = ({ node }, { brief }) => {
   const terms = writtenTerms(node);
   const bottom = terms?.[0]?.bottom;
   if (!terms || bottom === undefined || terms.some((term) => term.bottom !== bottom)) return null;
@@ -87,7 +87,7 @@ export const addLikeNumberFractions: Rule = ({ node }, { brief }) => {
 };
 
 /** 1/2 + 1/3 → 3/6 + 2/6 → (3 + 2)/6 → 5/6 */
-export const addUnlikeNumberFractions: Rule = ({ node }, { brief }) => {
+export const addUnlikeNumberFractions: Simplifier = ({ node }, { brief }) => {
   const terms = writtenTerms(node);
   if (!terms) return null;
   const common = terms.map(({ bottom }) => bottom).reduce(lcm);

@@ -4,13 +4,13 @@ import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { unsigned } from '../../core/shape';
 import { exponentValue, fromParts, isImaginaryUnit, ONE, partsOf, toThe } from '../../core/term';
 import { raising } from '../details/arithmetic';
-import { detailed, move, type Rule } from '../engine/rule';
+import { detailed, move, type Simplifier } from '../engine/rule';
 import { isEven } from '../engine/signs';
 
 const MOST_FACTORS_WRITTEN_OUT = 4;
 
 /** x^0 → 1, x^1 → x, 1^x → 1 and |x|^2 → x^2 */
-export const trivialPower: Rule = ({ node }, { complex }) => {
+export const trivialPower: Simplifier = ({ node }, { complex }) => {
   if (node.kind !== 'power') return null;
   const exponent = exponentValue(node);
   if (exponent?.isZero()) return [move('zeroExponent', ONE)];
@@ -26,7 +26,7 @@ export const trivialPower: Rule = ({ node }, { complex }) => {
 };
 
 /** i^2 → -1, and i^7 → -i */
-export const powerOfI: Rule = ({ node }) => {
+export const powerOfI: Simplifier = ({ node }) => {
   const exponent = node.kind === 'power' && isImaginaryUnit(node.base) && exponentValue(node);
   if (!exponent || !exponent.isInteger()) return null;
   const left = ((exponent.numerator % 4n) + 4n) % 4n;
@@ -35,7 +35,7 @@ export const powerOfI: Rule = ({ node }) => {
 };
 
 /** (2/3)^(-2) → (3/2)^2 */
-export const flipFraction: Rule = ({ node }) => {
+export const flipFraction: Simplifier = ({ node }) => {
   const exponent = node.kind === 'power' && unsigned(node.base).kind === 'fraction' && exponentValue(node);
   if (!exponent || !exponent.isNegative()) return null;
   const { negative, above, below } = partsOf(node.base);
@@ -45,7 +45,7 @@ export const flipFraction: Rule = ({ node }) => {
 };
 
 /** 2^3 → 8 */
-export const evaluatePower: Rule = ({ node }) => {
+export const evaluatePower: Simplifier = ({ node }) => {
   if (node.kind !== 'power') return null;
   const [base, exponent] = [numberValue(node.base), exponentValue(node)];
   if (!base || !exponent?.isInteger() || exponent.isNegative()) return null;

@@ -1,7 +1,7 @@
 import { type Expression, negate, number, print } from '@algebra-photo-solver/notation';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { baseOf, keyOf } from '../../core/shape';
-import { type Move, move, type Rule } from '../engine/rule';
+import { type Move, move, type Simplifier } from '../engine/rule';
 import type { Site } from '../engine/site';
 import {
   added,
@@ -18,7 +18,7 @@ import { mayExpand } from './bracketPlaces';
 import { exponentSum, thenWorkedOut, unchanged } from './exponentSums';
 
 /** 0x → 0, and 0/x → 0 */
-export const zeroTerm: Rule = ({ node }) => {
+export const zeroTerm: Simplifier = ({ node }) => {
   if (node.kind === 'product') {
     return node.factors.some((factor) => numberValue(factor)?.isZero())
       ? [move('timesZero', number(0))]
@@ -61,7 +61,7 @@ function tidyProduct({ node, parent }: Site, result: Expression): Move[] | null 
 }
 
 /** (-6c^4)(-12c) → 72c^(4 + 1) → 72c^5 */
-export const multiplyTerms: Rule = (site) => {
+export const multiplyTerms: Simplifier = (site) => {
   const { node } = site;
   if (node.kind !== 'product' || !partsOf(node).below.every(isNumeral)) return null;
   const { coefficient, above } = termOf(node);

@@ -4,7 +4,7 @@ import { raised } from '../../core/convert';
 import { hasDecimal, numberTree, numberValue } from '../../core/numbers';
 import { indexOf, rootName, rootOf } from '../../core/roots';
 import { baseOf, contains, hasSum, hasVariable, keyOf } from '../../core/shape';
-import { move, type Rule } from '../engine/rule';
+import { move, type Simplifier } from '../engine/rule';
 import { isEven } from '../engine/signs';
 import type { Site } from '../engine/site';
 import {
@@ -30,7 +30,7 @@ function hasFractionalExponent(node: Expression): boolean {
 }
 
 /** (√x)^2 → x, and (√2)^3 → √(2^3) */
-export const powerOfRoot: Rule = ({ node }) => {
+export const powerOfRoot: Simplifier = ({ node }) => {
   if (node.kind !== 'power' || !isRoot(node.base)) return null;
   const [index, exponent] = [indexOf(node.base) ?? 2, exponentValue(node)];
   if (!exponent || exponent.isNegative()) return null;
@@ -41,7 +41,7 @@ export const powerOfRoot: Rule = ({ node }) => {
 };
 
 /** 8^(2/3) → (root(3, 8))^2, and (xy)^(1/2) → √(xy). A letter's power, such as x^(3/4), is left alone. */
-export const powerToRoot: Rule = ({ node }) => {
+export const powerToRoot: Simplifier = ({ node }) => {
   if (node.kind !== 'power' || !hasFractionalExponent(node)) return null;
   const [exponent, value] = [exponentValue(node), numberValue(node.base)];
   if (!exponent || exponent.isNegative() || exponent.denominator > 1000n) return null;
@@ -76,7 +76,7 @@ function termAround(site: Site): Expression {
 }
 
 /** √x × root(3, x) → x^(1/2) × x^(1/3): roots of one base with different indexes combine only as exponents. */
-export const rootToPower: Rule = (site, { signs }) => {
+export const rootToPower: Simplifier = (site, { signs }) => {
   const { node } = site;
   if (!isRoot(node)) return null;
   const [index, base, exponent] = [indexOf(node) ?? 2, baseOf(node.radicand), exponentValue(node.radicand)];
@@ -93,7 +93,7 @@ export const rootToPower: Rule = (site, { signs }) => {
 };
 
 /** √(x√x) → (x × x^(1/2))^(1/2) */
-export const nestedRootToPower: Rule = ({ node }, { signs }) => {
+export const nestedRootToPower: Simplifier = ({ node }, { signs }) => {
   if (!isRoot(node) || node.radicand.kind !== 'product') return null;
   const { factors } = node.radicand;
   const holdsRoot = factors.some((factor) =>
@@ -108,7 +108,7 @@ export const nestedRootToPower: Rule = ({ node }, { signs }) => {
 };
 
 /** (6√3)(5√6) → 30√(3 × 6) → 30√18 */
-export const multiplyRadicals: Rule = ({ node }, { simplify }) => {
+export const multiplyRadicals: Simplifier = ({ node }, { simplify }) => {
   if (node.kind !== 'product') return null;
   const term = termOf(node);
   const roots = groupBy(term.above.filter(isRoot), (factor) => `${indexOf(factor)}`).find(
@@ -145,7 +145,7 @@ function sharesFactor(a: Expression, b: Expression): boolean {
 }
 
 /** √50/√2 → √(50/2) */
-export const divideRadicals: Rule = ({ node }) => {
+export const divideRadicals: Simplifier = ({ node }) => {
   if (node.kind !== 'fraction') return null;
   const { negative, above, below } = partsOf(node);
   for (const top of above.filter(isRoot)) {
@@ -168,7 +168,7 @@ export const divideRadicals: Rule = ({ node }) => {
  * √2 × root(3, 2) → root(6, 2^3 × 2^2), and likewise for a quotient. Roots are joined only if they share a factor,
  * and nothing that could be negative goes from an odd root under an even one.
  */
-export const multiplyUnlikeRadicals: Rule = ({ node }, { signs, joinsRoots, simplify }) => {
+export const multiplyUnlikeRadicals: Simplifier = ({ node }, { signs, joinsRoots, simplify }) => {
   if (node.kind !== 'product' && node.kind !== 'fraction') return null;
   const { negative, above, below } = partsOf(node);
   const roots = [...above, ...below].filter(isRoot);

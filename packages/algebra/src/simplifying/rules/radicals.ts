@@ -17,7 +17,7 @@ import { hasBars, hasVariable, insideBars, opposite, termsOf, unsigned } from '.
 import { exponentValue, fromTerm, isOne, partsOf, signed, termOf } from '../../core/term';
 import { fact, type Step } from '../../steps/step';
 import { primeProduct } from '../details/factors';
-import { detailed, move, type Move, type Rule } from '../engine/rule';
+import { detailed, move, type Move, type Simplifier } from '../engine/rule';
 import { Signs } from '../engine/signs';
 import { SIMPLIFY } from '../rulebook';
 import { completing, multiplied, powerName, type Radicand, radicandOf, withTimes } from './radicand';
@@ -37,7 +37,7 @@ function radicalOf(node: Expression): Radical | null {
 }
 
 /** √(-12) → i√12 */
-export const imaginaryRoot: Rule = ({ node }, { complex, signs }) => {
+export const imaginaryRoot: Simplifier = ({ node }, { complex, signs }) => {
   if (!complex || node.kind !== 'root' || node.radicand.kind !== 'negate') return null;
   const index = indexOf(node);
   if (index === null || index % 2 === 1 || !signs.isNonNegative(node.radicand.operand)) return null;
@@ -47,7 +47,7 @@ export const imaginaryRoot: Rule = ({ node }, { complex, signs }) => {
 };
 
 /** √49 → 7, and root(3, -8/27) → -2/3 */
-export const perfectRoot: Rule = ({ node }) => {
+export const perfectRoot: Simplifier = ({ node }) => {
   const index = indexOf(node);
   if (node.kind !== 'root' || index === null) return null;
   if (index === 1 || (index === 2 && node.index)) return [move('rearrange', rootOf(node.radicand, index))];
@@ -58,7 +58,7 @@ export const perfectRoot: Rule = ({ node }) => {
 };
 
 /** √(√x) → root(4, x) */
-export const nestedRoot: Rule = ({ node }) => {
+export const nestedRoot: Simplifier = ({ node }) => {
   if (node.kind !== 'root' || node.radicand.kind !== 'root') return null;
   const [outer, inner] = [indexOf(node), indexOf(node.radicand)];
   if (!outer || !inner) return null;
@@ -91,7 +91,7 @@ function showingPrimes(radicand: Expression, index: number): Step[] {
 }
 
 /** √(3/5) → √(15/25) → √15/√25 → √15/5 */
-export const rootOfFraction: Rule = ({ node }, { signs }) => {
+export const rootOfFraction: Simplifier = ({ node }, { signs }) => {
   const radical = radicalOf(node);
   if (!radical || radical.below.length === 0) return null;
   const { index, negative, above, below } = radical;
@@ -126,7 +126,7 @@ function lowerIndex({ index, negative, above }: Radical, signs: Signs): Move[] |
 }
 
 /** √(50x^2) → √(25x^2 × 2) → 5|x|√2 */
-export const simplifyRoot: Rule = ({ node }, { signs }) => {
+export const simplifyRoot: Simplifier = ({ node }, { signs }) => {
   const radical = radicalOf(node);
   if (node.kind !== 'root' || !radical || radical.below.length > 0) return null;
   const { index, negative, above } = radical;
@@ -183,7 +183,7 @@ function withSignInside({ content, factors }: Factorization): Expression {
 }
 
 /** √(x^2 + 2x + 1) → √((x + 1)^2), where a factor can then come out. */
-export const factorRadicand: Rule = ({ node }, { brief }) => {
+export const factorRadicand: Simplifier = ({ node }, { brief }) => {
   if (brief || node.kind !== 'root' || node.radicand.kind !== 'sum' || !hasVariable(node.radicand))
     return null;
   const polynomial = hasDecimal(node) ? null : toPolynomial(node.radicand);

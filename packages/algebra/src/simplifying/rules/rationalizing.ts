@@ -11,7 +11,7 @@ import { raised } from '../../core/convert';
 import { indexOf, rootOf } from '../../core/roots';
 import { baseOf, factorsOf, keyOf, opposite, termsOf } from '../../core/shape';
 import { hasSurd, isImaginaryUnit, isOne, partsOf, productOf } from '../../core/term';
-import { type Move, move, type Rule, type Setting } from '../engine/rule';
+import { type Move, move, type Simplifier, type SimplifySetting } from '../engine/rule';
 import type { RuleName } from '../rulebook';
 import { completing, multiplied, radicandOf } from './radicand';
 
@@ -19,7 +19,7 @@ function multiplyThrough(
   rule: RuleName,
   node: ExpressionOf<'fraction'>,
   multiplier: Expression,
-  { simplify }: Setting,
+  { simplify }: SimplifySetting,
 ): Move[] {
   const times = (side: Expression): Expression =>
     isOne(side)
@@ -38,7 +38,7 @@ function multiplyThrough(
 }
 
 /** 2/√3 → (2 × √3)/(√3 × √3) → 2√3/3, and likewise for i. */
-export const rationalizeMonomial: Rule = ({ node }, setting) => {
+export const rationalizeMonomial: Simplifier = ({ node }, setting) => {
   if (node.kind !== 'fraction') return null;
   for (const factor of partsOf(node.denominator).above) {
     if (isImaginaryUnit(factor)) return multiplyThrough('multiplyByI', node, factor, setting);
@@ -71,7 +71,7 @@ function conjugateOf(terms: readonly Expression[]): Expression | null {
 }
 
 /** 3/(5 + √5) → 3(5 - √5)/((5 + √5)(5 - √5)) → 3(5 - √5)/20 */
-export const multiplyByConjugate: Rule = ({ node }, setting) => {
+export const multiplyByConjugate: Simplifier = ({ node }, setting) => {
   const bracket =
     node.kind === 'fraction' &&
     factorsOf(node.denominator).find((factor) => factor.kind === 'sum' && hasSurd(factor));
@@ -80,7 +80,7 @@ export const multiplyByConjugate: Rule = ({ node }, setting) => {
 };
 
 /** 1/(root(3, 2) + 1) is cleared by (A + B)(A^2 - AB + B^2) = A^3 + B^3. */
-export const completeCubes: Rule = ({ node }, setting) => {
+export const completeCubes: Simplifier = ({ node }, setting) => {
   const bracket = node.kind === 'fraction' && factorsOf(node.denominator).find(({ kind }) => kind === 'sum');
   const [a, b, third] = bracket ? termsOf(bracket) : [];
   if (node.kind !== 'fraction' || !a || !b || third) return null;

@@ -12,7 +12,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
 import { fact, type Step } from '../../steps/step';
-import { detailed, move, type Rule } from '../engine/rule';
+import { detailed, move, type Simplifier } from '../engine/rule';
 import { SIMPLIFY } from '../rulebook';
 
 /** x = 0.4777…, so 100x - 10x = 47.777… - 4.777…, and x = 43/90. */
@@ -41,7 +41,7 @@ export function recurringSteps(decimal: ExpressionOf<'recurring'>, name = 'x'): 
 }
 
 /** 0.333… → 3/9 */
-export const readRecurring: Rule = (site) => {
+export const readRecurring: Simplifier = (site) => {
   const { node } = site;
   if (node.kind !== 'recurring') return null;
   const { numerator, denominator } = recurringValue(node);

@@ -18,7 +18,7 @@ import {
   timesTenToThe,
 } from '../../core/scientific';
 import { added, exponentOf, exponentValue, isNumeral, partsOf, productOf, signed } from '../../core/term';
-import { type Move, move, type Rule } from '../engine/rule';
+import { type Move, move, type Simplifier } from '../engine/rule';
 
 /** Beyond this gap, matching two powers of ten writes more zeros than it spares. */
 const WIDEST_GAP = 12;
@@ -39,7 +39,7 @@ function allScientific(nodes: readonly Expression[]): Scientific[] | null {
 }
 
 /** (3 × 10^6)(4 × 10^(-8)) → 3 × 4 × 10^(6 + (-8)) → 12 × 10^(-2) → 1.2 × 10^(-1) */
-export const combineScientific: Rule = ({ node }) => {
+export const combineScientific: Simplifier = ({ node }) => {
   if ((node.kind !== 'product' && node.kind !== 'fraction' && node.kind !== 'divide') || readScientific(node))
     return null;
   const { negative, above, below } = partsOf(node, true);
@@ -68,7 +68,7 @@ export const combineScientific: Rule = ({ node }) => {
 };
 
 /** (3 × 10^4)^2 → 3^2 × 10^(4 × 2) → 9 × 10^8 */
-export const raiseScientific: Rule = ({ node }) => {
+export const raiseScientific: Simplifier = ({ node }) => {
   if (node.kind !== 'power' || numberValue(node.base)) return null;
   const [base, times] = [readScientific(node.base), exponentValue(node)];
   if (!base || base.leading.isZero() || !times?.isInteger()) return null;
@@ -83,7 +83,7 @@ export const raiseScientific: Rule = ({ node }) => {
 };
 
 /** 3.2 × 10^5 + 4.1 × 10^4 → (3.2 + 0.41) × 10^5 → 3.61 × 10^5 */
-export const addScientific: Rule = ({ node }) => {
+export const addScientific: Simplifier = ({ node }) => {
   const terms = node.kind === 'sum' && !node.terms.some(numberValue) && allScientific(node.terms);
   if (!terms) return null;
   const exponent = Math.max(...terms.map((term) => term.exponent));
@@ -106,7 +106,7 @@ export function looksScientific(node: Expression): boolean {
 }
 
 /** 2.5 × 10^(-3) → 0.0025 */
-export const toStandardNotation: Rule = ({ node }) => {
+export const toStandardNotation: Simplifier = ({ node }) => {
   const read = looksScientific(node) && readScientific(node);
   if (!read || read.leading.toDecimalText() === null) return null;
   const result = numberTree(read.leading.multiply(TEN.power(read.exponent)), true);

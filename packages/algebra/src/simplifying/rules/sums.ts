@@ -14,12 +14,12 @@ import {
 import { exponentValue, fromTerm, groupBy, isImaginaryUnit, isOne, type Term, termOf } from '../../core/term';
 import { fact, type Step } from '../../steps/step';
 import { inPairs } from '../details/arithmetic';
-import { detailed, move, type Rule } from '../engine/rule';
+import { detailed, move, type Simplifier } from '../engine/rule';
 import { SIMPLIFY } from '../rulebook';
 import { mayExpand } from './bracketPlaces';
 
 /** -(-3) → 3 */
-export const doubleNegative: Rule = ({ node, parent }) => {
+export const doubleNegative: Simplifier = ({ node, parent }) => {
   if (node.kind !== 'negate') return null;
   if (node.operand.kind === 'negate') {
     const isSubtraction = parent?.node.kind === 'sum' && parent.node.terms[0] !== node;
@@ -30,7 +30,7 @@ export const doubleNegative: Rule = ({ node, parent }) => {
 };
 
 /** x + (-3) → x - 3 */
-export const addNegative: Rule = ({ node, parent }) => {
+export const addNegative: Simplifier = ({ node, parent }) => {
   const isLaterTerm = parent?.node.kind === 'sum' && parent.node.terms[0] !== node;
   return isLaterTerm && node.kind === 'negate' && node.added
     ? [move('addNegative', negate(node.operand))]
@@ -44,7 +44,7 @@ function withoutBrackets(term: Expression): readonly Expression[] {
 }
 
 /** (a + b) - (c - d) → a + b - c + d */
-export const removeBrackets: Rule = (site) => {
+export const removeBrackets: Simplifier = (site) => {
   const { node } = site;
   if (node.kind !== 'sum' && node.kind !== 'negate') return null;
   const bracketed = termsOf(node).filter((term) => unsigned(term).kind === 'sum');
@@ -84,7 +84,7 @@ function addingCoefficients(alike: readonly [Term, ...Term[]], written: Expressi
 }
 
 /** 7y + 2 + y + 13 → 7y + y + 2 + 13 → 8y + 15 */
-export const combineLikeTerms: Rule = ({ node }) => {
+export const combineLikeTerms: Simplifier = ({ node }) => {
   if (node.kind !== 'sum') return null;
   const terms = node.terms.map((tree) => ({ tree, ...termOf(tree) }));
   const kept = terms.filter(({ coefficient }) => !coefficient.isZero());
@@ -120,7 +120,7 @@ export const combineLikeTerms: Rule = ({ node }) => {
 };
 
 /** y^3 - 9y + 7y^2 → y^3 + 7y^2 - 9y. A polynomial in rising powers, such as 81 - 4y^2, is left alone. */
-export const standardForm: Rule = ({ node }, { brief }) => {
+export const standardForm: Simplifier = ({ node }, { brief }) => {
   if (node.kind !== 'sum' || node.terms.length < 3 || brief || variablesOf(node).length !== 1) return null;
   const terms = node.terms.map((tree) => ({ tree, ...termOf(tree) }));
   const isPolynomial = terms.every(
@@ -134,7 +134,7 @@ export const standardForm: Rule = ({ node }, { brief }) => {
 };
 
 /** 2i + 1 → 1 + 2i */
-export const realPartFirst: Rule = ({ node }) => {
+export const realPartFirst: Simplifier = ({ node }) => {
   if (node.kind !== 'sum' || !contains(node, isImaginaryUnit) || hasVariable(node)) return null;
   const isImaginary = (term: Expression): boolean => contains(term, isImaginaryUnit);
   const terms = [...node.terms.filter((term) => !isImaginary(term)), ...node.terms.filter(isImaginary)];

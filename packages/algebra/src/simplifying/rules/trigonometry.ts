@@ -19,7 +19,7 @@ import { FAULTS, NoValue } from '../../core/faults';
 import { numberValue } from '../../core/numbers';
 import { divisorOf, hasVariable, unsigned } from '../../core/shape';
 import { ONE, signed, termOf } from '../../core/term';
-import { move, type Rule } from '../engine/rule';
+import { move, type Simplifier } from '../engine/rule';
 
 const half = (numerator: Expression): Expression => fraction(numerator, number(2));
 const ROOT_THREE = root(number(3));
@@ -54,7 +54,7 @@ function angleOf(argument: Expression, radians: boolean): { degrees: number; inR
 }
 
 /** sin(30) → 1/2, and cos(3π/4) → -√2/2 */
-export const evaluateTrigonometry: Rule = ({ node }, { radians = false }) => {
+export const evaluateTrigonometry: Simplifier = ({ node }, { radians = false }) => {
   const ratio = node.kind === 'call' && (RECIPROCALS[node.name] ?? node.name);
   if (ratio !== 'sin' && ratio !== 'cos' && ratio !== 'tan') return null;
   if (node.kind !== 'call') return null;
@@ -77,7 +77,7 @@ export const evaluateTrigonometry: Rule = ({ node }, { radians = false }) => {
 const INVERTED: Partial<Record<FunctionName, FunctionName>> = { asin: 'sin', acos: 'cos', atan: 'tan' };
 
 /** asin(1/2) → 30°, or π/6 in radians. */
-export const evaluateInverse: Rule = ({ node }, { radians = false }) => {
+export const evaluateInverse: Simplifier = ({ node }, { radians = false }) => {
   const ratio = node.kind === 'call' && INVERTED[node.name];
   if (!ratio || hasVariable(node)) return null;
   const measured = approximationOf(call(node.name, node.argument));
@@ -92,7 +92,7 @@ export const evaluateInverse: Rule = ({ node }, { radians = false }) => {
 };
 
 /** 180° - 2 × 35° → 180° - (2 × 35)°, and 180° - 70° → (180 - 70)° */
-export const gatherDegrees: Rule = ({ node }) => {
+export const gatherDegrees: Simplifier = ({ node }) => {
   if (node.kind === 'degrees' && node.operand.kind === 'negate')
     return [move('rearrange', negate(degrees(node.operand.operand)))];
   if (node.kind !== 'sum' && node.kind !== 'product' && node.kind !== 'fraction' && node.kind !== 'divide')

@@ -61,6 +61,9 @@ export const ABOUT_POWERS = {
     {
       productRule: 'Add the exponents of {0}, because powers of the same base are multiplied.',
       multiplyMonomials: 'Multiply the numbers[, {0},] and add the exponents of {1}.',
+      matchBases: 'Write every base as a power of {0}[, using {1}].',
+      factorExponential:
+        'A sum in an exponent is a product of powers, so every term has the factor {0}. Factor it out.',
       oneBase: 'Take the powers of {0} by themselves.',
     },
   ),

@@ -3,7 +3,7 @@ import { compound, type Expression, negate, type Relation, variable } from '@alg
 import { numberTree } from '../../core/numbers';
 import { insideBars, keyOf, opposite, termsOf } from '../../core/shape';
 import { remark, step, widening } from '../../steps/step';
-import { type Line, replaceParts } from '../line';
+import { type RelationLine, replaceParts } from '../line';
 import { NO_SOLUTION, purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { SOLVE } from '../sentences/equations';
@@ -12,7 +12,7 @@ import { realSign } from '../values';
 import { subtractTerms, swapToLeft } from './balance';
 
 /** |2x - 1| = 5 becomes 2x - 1 = 5 or 2x - 1 = -5. */
-export function splitAbsoluteValue(line: Line): Rewrite | null {
+export function splitAbsoluteValue(line: RelationLine): Rewrite | null {
   const inside = line.has(line.left) ? insideBars(line.left) : null;
   if (!inside) return null;
   const sign = realSign(line.right);
@@ -26,7 +26,7 @@ export function splitAbsoluteValue(line: Line): Rewrite | null {
 }
 
 /** |x - 1| + |x + 2| = 5 becomes one equation with no bars for each of x < -2, -2 < x < 1 and x > 1. */
-export function splitAtCorners(line: Line): Rewrite | null {
+export function splitAtCorners(line: RelationLine): Rewrite | null {
   const bars = line.blocks.flatMap((block) => {
     const inside = insideBars(block);
     const linear = inside && linearParts(inside, line.unknown);
@@ -50,7 +50,7 @@ export function splitAtCorners(line: Line): Rewrite | null {
 }
 
 /** |x - 1| + 2x = 5 becomes |x - 1| = 5 - 2x; with several absolute values, one is opened both ways. */
-export function openAbsoluteValue(line: Line): Rewrite | null {
+export function openAbsoluteValue(line: RelationLine): Rewrite | null {
   const [bars, another] = line.blocks.filter(insideBars);
   const inside = insideBars(bars ?? null);
   if (!bars || !inside) return null;

@@ -13,13 +13,13 @@ import { adding } from '../../simplifying/details/arithmetic';
 import { valuesOf } from '../../simplifying/rules/arithmetic';
 import { simplifySteps } from '../../simplifying/simplify';
 import { asides, type Mention, opening, type Step, step, type StepRule } from '../../steps/step';
-import { type Line, replaceParts } from '../line';
+import { type RelationLine, replaceParts } from '../line';
 import { purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { joinTerms } from '../terms';
 import { isOrdering, realSign, reversed } from '../values';
 
-function onEachSide(line: Line, change: (side: Expression) => Expression, result: Relation): Step {
+function onEachSide(line: RelationLine, change: (side: Expression) => Expression, result: Relation): Step {
   return step(BALANCE.onEachSide, { ...result, sides: line.sides.map(change) }, line.isChain);
 }
 
@@ -33,7 +33,12 @@ function arithmeticOf(side: Expression): Step[] {
 }
 
 /** "Subtract 3 from both sides" for the term 3, and "Add 2x to both sides" for -2x. It opens into 2x + 3 - 3 = 11 - 3. */
-export function removal(line: Line, terms: readonly Expression[], result: Relation, why: Mention): Step {
+export function removal(
+  line: RelationLine,
+  terms: readonly Expression[],
+  result: Relation,
+  why: Mention,
+): Step {
   const added = terms.filter((term) => term.kind === 'negate').map(opposite);
   const subtracted = terms.filter((term) => term.kind !== 'negate');
   const rule = subtracted.length > 0 ? BALANCE.subtract : BALANCE.add;
@@ -53,7 +58,7 @@ export function removal(line: Line, terms: readonly Expression[], result: Relati
 
 /** Takes the terms away from every side. Null if a side is no polynomial in the line's atoms. */
 export function subtractTerms(
-  line: Line,
+  line: RelationLine,
   terms: readonly Expression[],
   why: Mention,
   held?: Expression,
@@ -72,11 +77,11 @@ export function mirrored({ sides, signs }: Relation): Relation {
   return { kind: 'relation', sides: [...sides].reverse(), signs: signs.map(reversed).reverse() };
 }
 
-export function swapSides(line: Line, why: Mention): Step {
+export function swapSides(line: RelationLine, why: Mention): Step {
   return step(BALANCE.swap, mirrored(line.relation), why, isOrdering(line.sign));
 }
 
-export function swapToLeft(line: Line, what: Mention): Step {
+export function swapToLeft(line: RelationLine, what: Mention): Step {
   return swapSides(line, purpose(BALANCE.toPutLeft, what));
 }
 
@@ -85,7 +90,7 @@ export function swapToLeft(line: Line, what: Mention): Step {
  * negative. It opens into 2x/2 = 8/2.
  */
 export function scaling(
-  line: Line,
+  line: RelationLine,
   rule: StepRule,
   amount: Expression,
   sides: readonly Expression[],
@@ -110,7 +115,7 @@ export function scaling(
 
 /** Replaces the outermost parts that `change` gives something new for, and mentions each change. */
 export function rewriteParts(
-  line: Line,
+  line: RelationLine,
   rule: StepRule,
   change: (node: Expression) => Expression | null,
 ): Rewrite | null {

@@ -6,7 +6,7 @@ import { numberTree } from '../../core/numbers';
 import { keyOf, opposite, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { type Mention, remark, widening } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { SOLVE } from '../sentences/equations';
@@ -45,7 +45,7 @@ function numbersIn(side: readonly Addend[]): Expression[] {
 }
 
 /** log(x) = 1 - log(x - 3) becomes log(x) + log(x - 3) = 1. With no plain number, each side may keep its logarithms. */
-function gatherLogs(line: Line, [left, right]: Sides): Rewrite | null {
+function gatherLogs(line: RelationLine, [left, right]: Sides): Rewrite | null {
   const strays = [...numbersIn(left), ...logsIn(right)];
   if (numbersIn([...left, ...right]).length === 0 || strays.length === 0) return null;
   if (logsIn(left).length === 0) return rewrite(swapToLeft(line, remark(BALANCE.theLogarithms)));
@@ -57,7 +57,7 @@ function gatherLogs(line: Line, [left, right]: Sides): Rewrite | null {
 }
 
 /** 2log(x) becomes log(x^2). In a sum, a minus sign stays outside, to become a division. */
-function liftCoefficients(line: Line, sides: Sides, base: Expression): Rewrite | null {
+function liftCoefficients(line: RelationLine, sides: Sides, base: Expression): Rewrite | null {
   const facts: Mention[] = [];
   const lift = ({ written, log }: Addend, isInSum: boolean): Expression => {
     const times = isInSum ? log?.coefficient.abs() : log?.coefficient;
@@ -73,7 +73,7 @@ function liftCoefficients(line: Line, sides: Sides, base: Expression): Rewrite |
 }
 
 /** log(a) + log(b) - log(c) becomes log(ab/c). */
-function joinLogs(line: Line, sides: Sides, base: Expression): Rewrite | null {
+function joinLogs(line: RelationLine, sides: Sides, base: Expression): Rewrite | null {
   let [multiplies, divides] = [false, false];
   const join = (side: readonly Addend[]): Expression => {
     const withSign = (sign: number): Expression[] =>
@@ -90,7 +90,7 @@ function joinLogs(line: Line, sides: Sides, base: Expression): Rewrite | null {
 }
 
 /** One step from log(x) + 2log(3) = 1 + log(x - 1) towards one logarithm a side. */
-export function condenseLogarithms(line: Line): Rewrite | null {
+export function condenseLogarithms(line: RelationLine): Rewrite | null {
   const base = workingBase(line);
   if (!base) return null;
   const sides: Sides = [readSide(line.left, base), readSide(line.right, base)];

@@ -18,7 +18,7 @@ import { isOne, signed, splitTerm, type Term } from '../../core/term';
 import { findingMultiple } from '../../simplifying/details/factors';
 import { gathered } from '../../steps/fold';
 import { type Mention, opening, remark, step, type Step, widening } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { joinTerms, lettersFirst, multiplied, writeTerm } from '../terms';
@@ -29,7 +29,7 @@ function isWrittenAsFraction(term: Expression): boolean {
 }
 
 /** x/2 + x/3 = 5 becomes 3x + 2x = 30. Lines that are as easily solved with their fractions are left alone. */
-export function clearNumberFractions(line: Line, always = false): Rewrite | null {
+export function clearNumberFractions(line: RelationLine, always = false): Rewrite | null {
   const all = line.sides.flatMap(termsOf);
   const fractional = all.filter(
     (term) => isWrittenAsFraction(term) && !splitTerm(term).coefficient.isInteger(),
@@ -74,7 +74,7 @@ interface Part extends Pick<Term, 'coefficient' | 'above'> {
   readonly denominator: Polynomial;
 }
 
-function partOf(line: Line, written: Expression): Part | null {
+function partOf(line: RelationLine, written: Expression): Part | null {
   const { atoms } = line.context;
   const { coefficient, above, below } = splitTerm(written);
   const denominator = toPolynomial(product(below), atoms);
@@ -91,11 +91,11 @@ function partOf(line: Line, written: Expression): Part | null {
   return { ...top, denominator: ratio.denominator };
 }
 
-export function factoredForm(line: Line, polynomial: Polynomial): Expression {
+export function factoredForm(line: RelationLine, polynomial: Polynomial): Expression {
   return fromFactors(factorize(polynomial), line.context);
 }
 
-function factorDenominators(line: Line): Step[] {
+function factorDenominators(line: RelationLine): Step[] {
   const facts: Mention[] = [];
   const factorBelow = (written: Expression): Expression => {
     const term = splitTerm(written);
@@ -122,7 +122,7 @@ function ratioIn(side: Expression): { top: Expression; bottom: Expression; divis
 }
 
 /** 39/c = 13/8 becomes 312 = 13c. Denominators that share a letter factor are left to their least common multiple. */
-export function crossMultiply(line: Line): Rewrite | null {
+export function crossMultiply(line: RelationLine): Rewrite | null {
   const [first, second] = line.sides.map(ratioIn);
   if (!first || !second) return null;
   if (gcd(first.divisor, second.divisor).degree() > 0) return null;
@@ -145,7 +145,7 @@ export function crossMultiply(line: Line): Rewrite | null {
 }
 
 /** x/4 = 6/8 is a proportion too, though its denominators are numbers. */
-export function crossMultiplyNumbers(line: Line): Rewrite | null {
+export function crossMultiplyNumbers(line: RelationLine): Rewrite | null {
   const isOverNumber = (side: Expression): boolean => {
     const size = unsigned(side);
     return size.kind === 'fraction' && numeralValue(size.denominator) !== null;
@@ -157,7 +157,7 @@ export function crossMultiplyNumbers(line: Line): Rewrite | null {
 
 /** The least common denominator of a line's terms, and each side's numerator over it, with nothing multiplied out. */
 export function overCommonDenominator(
-  line: Line,
+  line: RelationLine,
 ): { numerators: Expression[]; denominator: Expression } | null {
   const { decimals } = line.context;
   const sides = line.sides.map((side) => termsOf(side).flatMap((term) => partOf(line, term) ?? []));
@@ -182,7 +182,7 @@ export function overCommonDenominator(
 }
 
 /** 3/(3 - 3x) = 4 becomes 3 = 4(3 - 3x), with nothing factored first. */
-export function clearOnlyDenominator(line: Line): Rewrite | null {
+export function clearOnlyDenominator(line: RelationLine): Rewrite | null {
   const at = line.sides.findIndex(isWrittenAsFraction);
   const [own, other] = [line.sides[at], line.sides[1 - at]];
   const ratio = own && ratioIn(own);
@@ -195,7 +195,7 @@ export function clearOnlyDenominator(line: Line): Rewrite | null {
 }
 
 /** The step that multiplies every term by `denominator`, which opens into the line with that written. */
-function clearing(line: Line, denominator: Expression, result: Relation, follows: typeof step): Step {
+function clearing(line: RelationLine, denominator: Expression, result: Relation, follows: typeof step): Step {
   const terms = line.sides.flatMap(termsOf);
   const about = [denominator, terms.length > 2, terms.filter(isWrittenAsFraction).length > 1];
   const times = (term: Expression): Expression =>
@@ -208,7 +208,7 @@ function clearing(line: Line, denominator: Expression, result: Relation, follows
 }
 
 /** 2/x + 1/3 = 1/(x + 1) becomes 6(x + 1) + x(x + 1) = 3x. */
-export function clearDenominators(line: Line): Rewrite | null {
+export function clearDenominators(line: RelationLine): Rewrite | null {
   const cleared = line.sides.every((side) => line.polynomialOf(side)) ? null : overCommonDenominator(line);
   if (!cleared) return null;
   const result = line.withSides(...cleared.numerators);

@@ -14,7 +14,7 @@ import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf, termsOf, unsigned } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { type Mention, remark, type Step, step } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { letterInWords, purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { isOrdering, rationalOf, realSign } from '../values';
@@ -23,7 +23,7 @@ import { clearNumberFractions } from './denominators';
 import { tidySides } from './tidy';
 
 /** The side that the block is to stand alone on: the left, or the middle of a chain. */
-function homeOf(line: Line): number {
+function homeOf(line: RelationLine): number {
   return line.sides.length > 2 ? 1 : 0;
 }
 
@@ -39,14 +39,14 @@ function isAllNegative({ terms }: Polynomial): boolean {
 }
 
 /** Whether a quotient reads better with the signs changed above and below. */
-function readsBetterFlipped(line: Line, above: Polynomial, below: Polynomial): boolean {
+function readsBetterFlipped(line: RelationLine, above: Polynomial, below: Polynomial): boolean {
   const sign = realSign(line.write(below));
   if (sign !== null) return sign < 0;
   return isAllNegative(below) || (isAllNegative(above) && !isAllNegative(below.neg()));
 }
 
 /** One polynomial over another in lowest terms, with whole coefficients and as few minus signs as may be. */
-function quotientOf(line: Line, top: Polynomial, bottom: Polynomial): Expression {
+function quotientOf(line: RelationLine, top: Polynomial, bottom: Polynomial): Expression {
   if (top.isZero()) return line.write(top);
   const common = gcd(top, bottom);
   const [above, below] = [divide(top, common).quotient, divide(bottom, common).quotient];
@@ -60,7 +60,7 @@ function quotientOf(line: Line, top: Polynomial, bottom: Polynomial): Expression
 }
 
 /** Undoes a coefficient: by dividing, or for -1 and a fraction by multiplying. */
-function undoing(line: Line, written: Expression, sides: readonly Expression[], why: Mention): Step {
+function undoing(line: RelationLine, written: Expression, sides: readonly Expression[], why: Mention): Step {
   if (hasVariable(written)) return scaling(line, BALANCE.divideByLetters, written, sides);
   const value = numberValue(written);
   const multiplies = value && (value.equals(Rational.MINUS_ONE) || unsigned(written).kind === 'fraction');
@@ -77,7 +77,7 @@ function undoing(line: Line, written: Expression, sides: readonly Expression[], 
 }
 
 /** 3x = 12 becomes x = 4, and ax + bx = c becomes x(a + b) = c and then x = c/(a + b). */
-function divideByCoefficient(line: Line, block: Expression, sides: readonly Polynomial[]): Step[] {
+function divideByCoefficient(line: RelationLine, block: Expression, sides: readonly Polynomial[]): Step[] {
   const home = homeOf(line);
   const coefficient = sides[home]?.coefficientsIn(line.nameOf(block))[1] ?? Polynomial.ONE;
   const value = coefficient.constantValue();
@@ -103,7 +103,7 @@ function divideByCoefficient(line: Line, block: Expression, sides: readonly Poly
 }
 
 /** A fraction is cleared instead, and a higher power is factored so that its complex roots are found too. */
-function canStandAlone(line: Line, block: Expression): boolean {
+function canStandAlone(line: RelationLine, block: Expression): boolean {
   const exponent = block.kind === 'power' ? rationalOf(block.exponent)?.toNumber() : undefined;
   return (
     block.kind !== 'fraction' && block.kind !== 'divide' && !(line.context.complex && (exponent ?? 0) > 2)
@@ -112,7 +112,7 @@ function canStandAlone(line: Line, block: Expression): boolean {
 
 /** Brings the block's terms to its side, or else takes the other terms away from there. */
 function moveTerms(
-  line: Line,
+  line: RelationLine,
   block: Expression,
   own: Expression,
   others: readonly Expression[],
@@ -128,7 +128,7 @@ function moveTerms(
 }
 
 /** One step towards a line's only block standing alone: 2|x - 1| + 3 = 9 becomes 2|x - 1| = 6. */
-export function isolateBlock(line: Line): Rewrite | null {
+export function isolateBlock(line: RelationLine): Rewrite | null {
   const [block, another] = line.blocks;
   if (!block || another || !canStandAlone(line, block)) return null;
   const own = line.sides[homeOf(line)] ?? line.left;

@@ -12,7 +12,7 @@ import {
 import { contains, keyOf } from '../../core/shape';
 import { isOne, ONE, partsOf, signed } from '../../core/term';
 import { step } from '../../steps/step';
-import { involves, type Line } from '../line';
+import { involves, type RelationLine } from '../line';
 import { type Rewrite, rewrite } from '../rewrite';
 import { SOLVE } from '../sentences/equations';
 import { simplest } from '../values';
@@ -40,7 +40,7 @@ function exponentIn(tree: Expression, base: Expression): Expression | null {
 }
 
 /** x^5 × x^7 = x^m becomes x^12 = x^m, and that becomes 12 = m. */
-export function equateLetterPowers(line: Line): Rewrite | null {
+export function equateLetterPowers(line: RelationLine): Rewrite | null {
   const [block] = line.blocks;
   const isExponential = block && contains(block, (node) => node.kind === 'power' && line.has(node.exponent));
   const [name, another] = isExponential

@@ -1,15 +1,15 @@
 import { call, type Expression, log, power } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
 import { logarithmOf } from '../../core/logarithm';
+import { powerFormOf, shareBase } from '../../core/powerForm';
 import { contains, keyOf } from '../../core/shape';
 import { step, widening } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { type Rewrite, rewrite } from '../rewrite';
 import { SOLVE } from '../sentences/equations';
 import { multiplied } from '../terms';
 import { rationalOf } from '../values';
 import { rewriteParts } from './balance';
-import { powerFormOf, shareBase } from './commonBase';
 
 export function writeLog(base: Expression, argument: Expression): Expression {
   if (base.kind === 'constant' && base.name === 'e') return call('ln', argument);
@@ -17,7 +17,7 @@ export function writeLog(base: Expression, argument: Expression): Expression {
 }
 
 /** The base of the first logarithm that holds the unknown. */
-export function workingBase(line: Line): Expression | null {
+export function workingBase(line: RelationLine): Expression | null {
   return line.blocks.flatMap((block) => logarithmOf(block) ?? [])[0]?.base ?? null;
 }
 
@@ -31,7 +31,7 @@ function invertedLog(node: Expression, base: Expression): Expression | null {
 }
 
 /** log(2, x) + log(4, x) becomes log(2, x) + (1/2)log(2, x). */
-export function changeBase(line: Line): Rewrite | null {
+export function changeBase(line: RelationLine): Rewrite | null {
   const base = workingBase(line);
   const own = base && powerFormOf(base);
   if (!base || !own) return null;
@@ -45,7 +45,7 @@ export function changeBase(line: Line): Rewrite | null {
 }
 
 /** (log x)^2 = log(x^2) becomes (log x)^2 = 2 log x, which is safe because log x already needs x > 0. */
-export function bringPowerDown(line: Line): Rewrite | null {
+export function bringPowerDown(line: RelationLine): Rewrite | null {
   const raised = line.blocks.flatMap((block) =>
     block.kind === 'power' && logarithmOf(block.base) ? [keyOf(block.base)] : [],
   );
@@ -59,7 +59,7 @@ export function bringPowerDown(line: Line): Rewrite | null {
 }
 
 /** log(2, x - 1) = 3 becomes x - 1 = 2^3, and log(x + 1) = log(7) becomes x + 1 = 7. */
-export function removeLogarithm(line: Line): Rewrite | null {
+export function removeLogarithm(line: RelationLine): Rewrite | null {
   const [left, right] = [logarithmOf(line.left), logarithmOf(line.right)];
   if (left && right && keyOf(left.base) === keyOf(right.base)) {
     return rewrite(widening(SOLVE.equalLogs, line.withSides(left.argument, right.argument)));

@@ -7,7 +7,7 @@ import { splitTerm } from '../../core/term';
 import { factorSteps } from '../../factoring/steps';
 import { asides, opening, remark, step, widening } from '../../steps/step';
 import { isRestricted } from '../domain';
-import { distinct, type Line } from '../line';
+import { distinct, type RelationLine } from '../line';
 import { purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { SOLVE } from '../sentences/equations';
@@ -23,7 +23,7 @@ function repeatedIn(factor: Expression): Expression {
 }
 
 /** 2x(x - 3)^2 = 0 becomes x = 0 or x - 3 = 0. */
-export function zeroProduct(line: Line): Rewrite | null {
+export function zeroProduct(line: RelationLine): Rewrite | null {
   const side = isZero(line.right) ? line.left : isZero(line.left) ? line.right : null;
   if (!side) return null;
   const { coefficient, above, below } = splitTerm(side);
@@ -41,7 +41,7 @@ export function zeroProduct(line: Line): Rewrite | null {
 }
 
 /** x^2 = 3x + 4 becomes x^2 - 3x - 4 = 0. */
-export function zeroOnTheRight(line: Line): Rewrite | null {
+export function zeroOnTheRight(line: RelationLine): Rewrite | null {
   if (isZero(line.right)) return null;
   const [left = 0, right = 0] = line.sides.map((side) => line.polynomialOf(side)?.degree(line.unknown));
   if (!line.has(line.left) || right > left) return rewrite(swapToLeft(line, remark(BALANCE.theHighestPower)));
@@ -50,7 +50,7 @@ export function zeroOnTheRight(line: Line): Rewrite | null {
 }
 
 /** -2x^2 + 6x + 8 = 0 becomes x^2 - 3x - 4 = 0. */
-function smallestCoefficients(line: Line, polynomial: Polynomial): Rewrite | null {
+function smallestCoefficients(line: RelationLine, polynomial: Polynomial): Rewrite | null {
   const lead = polynomial.coefficientsIn(line.unknown).pop() ?? Polynomial.ONE;
   const size = polynomial.content().abs();
   const content = lead.leadingCoefficient().isNegative() ? size.negate() : size;
@@ -65,7 +65,7 @@ function smallestCoefficients(line: Line, polynomial: Polynomial): Rewrite | nul
 }
 
 /** One step towards a polynomial with small whole coefficients on the left, and 0 on the right. */
-export function standardForm(line: Line): Rewrite | null {
+export function standardForm(line: RelationLine): Rewrite | null {
   const polynomial = line.polynomial();
   if (!polynomial) return null;
   const tidied = clearNumberFractions(line, polynomial.degree(line.unknown) > 1) ?? tidySides(line);
@@ -80,13 +80,13 @@ export function standardForm(line: Line): Rewrite | null {
 }
 
 /** Whether the polynomial breaks into smaller factors that hold the unknown. */
-export function splits(line: Line, polynomial: Polynomial): boolean {
+export function splits(line: RelationLine, polynomial: Polynomial): boolean {
   const held = factorize(polynomial).factors.filter(({ base }) => line.has(line.write(base)));
   return held.reduce((count, factor) => count + factor.power, 0) > 1;
 }
 
 /** x^2 - 3x - 4 = 0 becomes (x - 4)(x + 1) = 0, and x(e^x) - 2e^x = 0 becomes (x - 2)e^x = 0. */
-export function factorLeft(line: Line): Rewrite | null {
+export function factorLeft(line: RelationLine): Rewrite | null {
   const polynomial = isZero(line.right) && line.left.kind === 'sum' ? line.polynomialOf(line.left) : null;
   if (!polynomial || !splits(line, polynomial)) return null;
   const isPlain = polynomial.variables().every((name) => !line.context.atoms.treeOf(name));

@@ -1,11 +1,11 @@
 import type { Expression, ExpressionOf } from '@algebra-photo-solver/notation';
 import { numberTree } from '../../core/numbers';
 import { splitTerm } from '../../core/term';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { multiplied } from '../terms';
 
 /** A power with the unknown only in its exponent. (2^x)^3 counts as 2^(3x). */
-export function exponentialOf(line: Line, tree: Expression): ExpressionOf<'power'> | null {
+export function exponentialOf(line: RelationLine, tree: Expression): ExpressionOf<'power'> | null {
   if (tree.kind !== 'power') return null;
   if (!line.has(tree.base)) return line.has(tree.exponent) ? tree : null;
   const inner = exponentialOf(line, tree.base);
@@ -20,7 +20,7 @@ export interface Factor {
 }
 
 /** Null unless the side is a product or quotient of exponentials and constants. */
-export function factorsIn(line: Line, side: Expression): Factor[] | null {
+export function factorsIn(line: RelationLine, side: Expression): Factor[] | null {
   if (!line.has(side)) return [{ base: side, exponent: null, isBelow: false }];
   const { coefficient, above, below } = splitTerm(side);
   const written = coefficient.isOne() ? above : [numberTree(coefficient, line.context.decimals), ...above];

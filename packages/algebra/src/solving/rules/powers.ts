@@ -21,7 +21,7 @@ import { hasImaginary, hasVariable, keyOf } from '../../core/shape';
 import { ONE } from '../../core/term';
 import { simplifySteps } from '../../simplifying/simplify';
 import { asides, opening, type Step, step } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { anyOf, NO_REAL_SOLUTION, type Rewrite, rewrite } from '../rewrite';
 import { SOLVE } from '../sentences/equations';
 import { negateTerms } from '../terms';
@@ -41,7 +41,7 @@ export function rootSteps(radical: Expression, style: Style): Step[] {
 }
 
 /** (x - 4)^2 = 28 becomes x - 4 = 2√7 or x - 4 = -2√7, and x^3 = 8 becomes x = 2. */
-export function takeRoot(line: Line): Rewrite | null {
+export function takeRoot(line: RelationLine): Rewrite | null {
   const block = line.isolated;
   const exponent = block?.kind === 'power' ? rationalOf(block.exponent) : null;
   if (block?.kind !== 'power' || !exponent?.isInteger() || exponent.numerator < 2n) return null;
@@ -81,7 +81,7 @@ const ROOTS_OF_ONE: Readonly<Record<number, readonly Expression[]>> = {
 };
 
 /** x^3 - 2 = 0 and x^4 + 1 = 0, which do not factor, over the complex numbers. */
-export function takeEveryRoot(line: Line): Rewrite | null {
+export function takeEveryRoot(line: RelationLine): Rewrite | null {
   const [lead, last, third] = (line.context.complex && line.polynomial()?.terms) || [];
   const index = lead?.powers[line.unknown] ?? 0;
   const turns = ROOTS_OF_ONE[index];

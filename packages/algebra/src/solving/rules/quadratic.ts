@@ -21,7 +21,7 @@ import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import { changedFacts } from '../../simplifying/details/factors';
 import { aside, fact, opening, remark, step, type Step } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { letterInWords, NO_REAL_SOLUTION, purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { SOLVE } from '../sentences/equations';
@@ -35,7 +35,7 @@ const TWO = number(2);
 const FOUR = Rational.of(4);
 
 /** The coefficients a, b and c of left - right, if that is a quadratic in the unknown. */
-export function quadraticOf(line: Line): readonly [Polynomial, Polynomial, Polynomial] | null {
+export function quadraticOf(line: RelationLine): readonly [Polynomial, Polynomial, Polynomial] | null {
   const [c, b, a, higher] = line.polynomial()?.coefficientsIn(line.unknown) ?? [];
   return a && b && c && !higher ? [a, b, c] : null;
 }
@@ -46,7 +46,7 @@ function formulaWith(a: Expression, b: Expression, c: Expression): Expression {
 }
 
 /** 2x^2 - 3x - 1 = 0 becomes x = (3 + √17)/4 or x = (3 - √17)/4. */
-export function quadraticFormula(line: Line): Rewrite | null {
+export function quadraticFormula(line: RelationLine): Rewrite | null {
   const coefficients = isZero(line.right) ? quadraticOf(line) : null;
   if (!coefficients) return null;
   const { context } = line;
@@ -106,7 +106,7 @@ export function quadraticFormula(line: Line): Rewrite | null {
   );
 }
 
-function squareSteps(line: Line, middle: Rational, right: Expression): Step[] {
+function squareSteps(line: RelationLine, middle: Rational, right: Expression): Step[] {
   const write = (value: Rational): Expression => numberTree(value, line.context.decimals);
   const half = middle.multiply(Rational.HALF);
   const square = write(half.multiply(half));
@@ -119,7 +119,7 @@ function squareSteps(line: Line, middle: Rational, right: Expression): Step[] {
 }
 
 /** One step from 2x^2 + 12x - 4 = 0 towards (x + 3)^2 = 11. */
-export function completeTheSquare(line: Line): Rewrite | null {
+export function completeTheSquare(line: RelationLine): Rewrite | null {
   const [a, b] = quadraticOf(line)?.map((coefficient) => coefficient.constantValue()) ?? [];
   if (!a || !b || b.isZero()) return null;
   const tidied = tidySides(line);
@@ -142,7 +142,7 @@ export function completeTheSquare(line: Line): Rewrite | null {
 }
 
 /** 9x^2 - 12x + 4 = 25 becomes (3x - 2)^2 = 25. */
-export function perfectSquareOnTheLeft(line: Line): Rewrite | null {
+export function perfectSquareOnTheLeft(line: RelationLine): Rewrite | null {
   const isCandidate = termsOf(line.left).length === 3 && !line.has(line.right) && !isZero(line.right);
   const [c, b, a, higher] = (isCandidate && line.polynomialOf(line.left)?.coefficientsIn(line.unknown)) || [];
   const [lead, last, middle] = [a?.constantValue()?.root(2), c?.constantValue()?.root(2), b?.constantValue()];
@@ -154,6 +154,6 @@ export function perfectSquareOnTheLeft(line: Line): Rewrite | null {
 }
 
 /** Says why the method asked for is not the one used. */
-export function explainNoFactors(line: Line, next: Rewrite | null): Rewrite | null {
+export function explainNoFactors(line: RelationLine, next: Rewrite | null): Rewrite | null {
   return next && { ...next, steps: [aside(SOLVE.noFactors, line.relation, line.left), ...next.steps] };
 }

@@ -6,7 +6,7 @@ import { indexOf, rootName, rootOf } from '../../core/roots';
 import { hasVariable, opposite, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { type Mention, remark, step, widening } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { NO_SOLUTION, purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { SOLVE } from '../sentences/equations';
@@ -15,7 +15,7 @@ import { isZero, rationalOf, realSign, simplest } from '../values';
 import { removal, rewriteParts } from './balance';
 
 /** x^(2/3) = 4 becomes (∛x)^2 = 4. */
-export function exponentsToRoots(line: Line): Rewrite | null {
+export function exponentsToRoots(line: RelationLine): Rewrite | null {
   return rewriteParts(line, SOLVE.exponentsToRoots, (node) => {
     const exponent = node.kind === 'power' && line.has(node.base) ? rationalOf(node.exponent) : null;
     if (node.kind !== 'power' || !exponent || exponent.isInteger()) return null;
@@ -28,7 +28,7 @@ export function exponentsToRoots(line: Line): Rewrite | null {
   });
 }
 
-function indicesIn(line: Line, term: Expression): bigint[] {
+function indicesIn(line: RelationLine, term: Expression): bigint[] {
   const { above, below } = splitTerm(term);
   return [...above, ...below].filter(line.has).flatMap((factor) => {
     const isPower = factor.kind === 'power' && rationalOf(factor.exponent)?.isInteger();
@@ -48,7 +48,7 @@ function raiseFactor(factor: Expression, times: number): Expression {
     : raised(factor, times);
 }
 
-function raiseSide(line: Line, side: Expression, times: number): Expression {
+function raiseSide(line: RelationLine, side: Expression, times: number): Expression {
   if (!hasVariable(side)) return simplest(power(side, number(times)), line.context);
   const { coefficient, above, below } = splitTerm(side);
   const raiseAll = (factors: readonly Expression[]): Expression[] =>
@@ -57,7 +57,7 @@ function raiseSide(line: Line, side: Expression, times: number): Expression {
   return writeTerm(term, line.context.decimals);
 }
 
-function raiseBothSides(line: Line, indices: readonly bigint[]): Rewrite {
+function raiseBothSides(line: RelationLine, indices: readonly bigint[]): Rewrite {
   const times = Number(indices.reduce(lcm));
   if (times > MAX_DEGREE) throw tooLarge('The index of the root is');
 
@@ -74,14 +74,14 @@ function raiseBothSides(line: Line, indices: readonly bigint[]): Rewrite {
 }
 
 /** √(2x - 3) = -2 has no solution. */
-export function negativeEvenRoot(line: Line): Rewrite | null {
+export function negativeEvenRoot(line: RelationLine): Rewrite | null {
   const index = (line.isolated && indexOf(line.isolated)) ?? 1;
   if (index % 2 !== 0 || realSign(line.right) !== -1) return null;
   return rewrite(step(SOLVE.negativeRoot, NO_SOLUTION, rootName(index), line.right));
 }
 
 /** The radical steps to whichever side leaves it positive, and every other term to the other side. */
-function isolateRadical(line: Line, radical: Expression, why: Mention): Rewrite {
+function isolateRadical(line: RelationLine, radical: Expression, why: Mention): Rewrite {
   const isOnLeft = termsOf(line.left).includes(radical);
   const [own, far] = (isOnLeft ? [line.left, line.right] : [line.right, line.left]).map((side) =>
     termsOf(side).filter((term) => term !== radical && !isZero(term)),
@@ -99,7 +99,7 @@ function isolateRadical(line: Line, radical: Expression, why: Mention): Rewrite 
 }
 
 /** √(x + 5) + 1 = x becomes √(x + 5) = x - 1, and that becomes x + 5 = (x - 1)^2. */
-export function removeRadical(line: Line): Rewrite | null {
+export function removeRadical(line: RelationLine): Rewrite | null {
   const lone = line.sides.flatMap((side) => (side.kind === 'sum' ? [] : indicesIn(line, side)));
   if (lone.length > 0) return raiseBothSides(line, lone);
   // The largest radical goes first, since the others come back in the middle term of a square.

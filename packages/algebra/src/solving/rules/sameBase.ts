@@ -1,12 +1,12 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, negate, power, product } from '@algebra-photo-solver/notation';
 import { numberTree } from '../../core/numbers';
+import { type PowerForm, powerFormOf, shareBase, writePowerForm } from '../../core/powerForm';
 import { keyOf } from '../../core/shape';
 import { type Step, step } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { SOLVE } from '../sentences/equations';
 import { joinTerms, multiplied } from '../terms';
-import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
 import type { Factor } from './powerFactors';
 
 type Formed = Factor & { readonly form: PowerForm };
@@ -31,7 +31,7 @@ function below(side: readonly Formed[]): Formed[] {
 }
 
 /** 4^x = 8 becomes 2^(2x) = 2^3, and that becomes 2x = 3. Null if the numbers are not powers of one base. */
-export function sameBaseSteps(line: Line, written: readonly (readonly Factor[])[]): Step[] | null {
+export function sameBaseSteps(line: RelationLine, written: readonly (readonly Factor[])[]): Step[] | null {
   const sides = written.map((side) =>
     side.flatMap((factor): Formed[] => {
       const form = powerFormOf(factor.base);

@@ -14,17 +14,17 @@ import {
 import { raised, scaled } from '../../core/convert';
 import { MAX_DEGREE, tooLarge } from '../../core/limits';
 import { numberTree } from '../../core/numbers';
+import { type PowerForm, powerFormOf, shareBase, writePowerForm } from '../../core/powerForm';
 import { hasImaginary, keyOf, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { gathered } from '../../steps/fold';
 import { aside, asides, type Mention, remark, step } from '../../steps/step';
-import { type Context, distinct, involves, type Line, replaceParts } from '../line';
+import { type Context, distinct, involves, type RelationLine, replaceParts } from '../line';
 import { NO_REAL_SOLUTION, type Rewrite, rewrite } from '../rewrite';
 import { SOLVE } from '../sentences/equations';
 import type { Candidates } from '../solver';
 import { joinTerms, linearParts, multiplied, writeTerm } from '../terms';
 import { rationalOf, simplest } from '../values';
-import { type PowerForm, powerFormOf, shareBase, writePowerForm } from './commonBase';
 import { exponentialOf } from './powerFactors';
 
 /** A part to call by a new letter, and what each piece of the equation becomes. */
@@ -56,7 +56,7 @@ function commonStep(exponents: readonly Rational[]): Rational {
 }
 
 /** x^4 and x^2, (x - 1)^2 and (x - 1), x and √x, (ln x)^2 and ln x. */
-function powersOfOneBase(line: Line, base: Expression): Substitution | null {
+function powersOfOneBase(line: RelationLine, base: Expression): Substitution | null {
   const exponentOf = (node: Expression): Rational | null => {
     if (keyOf(node) === keyOf(base)) return Rational.ONE;
     const parts = asPower(node);
@@ -93,7 +93,7 @@ interface Growth {
   readonly isPure: boolean;
 }
 
-function growthOf(line: Line, node: Expression): Growth | null {
+function growthOf(line: RelationLine, node: Expression): Growth | null {
   const parts = exponentialOf(line, node);
   const form = parts && powerFormOf(parts.base);
   const linear = parts && linearParts(parts.exponent, line.unknown);
@@ -103,7 +103,7 @@ function growthOf(line: Line, node: Expression): Growth | null {
 }
 
 /** 4^x, 2^(x + 1) and 2^(-x) are all made of 2^x. */
-function exponentialsOfOneBase(line: Line): Substitution | null {
+function exponentialsOfOneBase(line: RelationLine): Substitution | null {
   const read = (node: Expression): Growth | null => growthOf(line, node);
   const found = nodesOf(line.relation).flatMap((node) => read(node) ?? []);
   const rest = replaceParts(line.relation, (node) => read(node) && number(1));
@@ -127,7 +127,7 @@ function exponentialsOfOneBase(line: Line): Substitution | null {
 }
 
 /** A polynomial is worth a new letter only if it is a quadratic in that letter, with no common factor to take out. */
-function isBetterFactored(line: Line, part: Expression): boolean {
+function isBetterFactored(line: RelationLine, part: Expression): boolean {
   const polynomial = line.polynomial();
   if (!polynomial) return false;
   const hasCommonFactor =
@@ -135,7 +135,7 @@ function isBetterFactored(line: Line, part: Expression): boolean {
   return Boolean(hasCommonFactor) || line.blocks.length > 2;
 }
 
-function findSubstitution(line: Line): Substitution | null {
+function findSubstitution(line: RelationLine): Substitution | null {
   const bases = distinct(line.blocks.map((block) => asPower(block)?.base ?? block));
   for (const base of bases) {
     const found = powersOfOneBase(line, base);
@@ -146,7 +146,7 @@ function findSubstitution(line: Line): Substitution | null {
 
 /** x^4 - 5x^2 + 4 = 0 is solved as u^2 - 5u + 4 = 0, and becomes x^2 = 1 or x^2 = 4. */
 export function substituteLetter(
-  line: Line,
+  line: RelationLine,
   solve: (equation: Relation, context: Context) => Candidates,
 ): Rewrite | null {
   const substitution = findSubstitution(line);

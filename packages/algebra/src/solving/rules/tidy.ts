@@ -9,7 +9,7 @@ import { splitTerm } from '../../core/term';
 import { simplifySides } from '../../simplifying/simplify';
 import { gathered } from '../../steps/fold';
 import { type Mention, remark, step, type Step, widening } from '../../steps/step';
-import type { Line } from '../line';
+import type { RelationLine } from '../line';
 import { type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { joinTerms, writeTerm } from '../terms';
@@ -19,7 +19,7 @@ import { rewriteParts } from './balance';
 const MOST_TIDYING_STEPS = 3;
 
 /** √16 + x = log(2, 8) becomes 4 + x = 3. Logs stay while they can be joined with a log of the unknown. */
-export function workOutNumbers(line: Line): Rewrite | null {
+export function workOutNumbers(line: RelationLine): Rewrite | null {
   const keepsLogs = line.blocks.some(isLogarithm);
   return rewriteParts(line, BALANCE.simplifyNumbers, (node) => {
     if (hasVariable(node) || !['root', 'log', 'call', 'power'].includes(node.kind)) return null;
@@ -31,14 +31,14 @@ export function workOutNumbers(line: Line): Rewrite | null {
 }
 
 /** Only x = (a + b)/2 - b and the like are worth simplifying; a polynomial is already in order. */
-function workOutFormula({ left, right, context }: Line): Expression | null {
+function workOutFormula({ left, right, context }: RelationLine): Expression | null {
   if (left.kind !== 'variable' || !contains(right, ({ kind }) => kind === 'fraction' || kind === 'divide'))
     return null;
   const value = simplest(right, context);
   return print(value).length < print(right).length ? value : null;
 }
 
-function workOutConstant(line: Line): Expression | null {
+function workOutConstant(line: RelationLine): Expression | null {
   const { left, right } = line;
   // 2^x = 2^5 and 3/x = 6/8 are solved from the form that they are in.
   const isReady =
@@ -50,13 +50,13 @@ function workOutConstant(line: Line): Expression | null {
 }
 
 /** |x| = 3 + 4 becomes |x| = 7. */
-export function workOutRight(line: Line): Rewrite | null {
+export function workOutRight(line: RelationLine): Rewrite | null {
   const value = line.isolated && (hasVariable(line.right) ? workOutFormula(line) : workOutConstant(line));
   return value && rewrite(step(BALANCE.simplifyRight, line.withSides(line.left, value)));
 }
 
 /** As `fromMonomial`, but (√x)^3 is x√x. */
-function writeMonomial(line: Line, { coefficient, powers }: Monomial): Expression {
+function writeMonomial(line: RelationLine, { coefficient, powers }: Monomial): Expression {
   const kept: Record<string, number> = {};
   const freed: Expression[] = [];
   for (const [name, times] of Object.entries(powers)) {
@@ -73,7 +73,7 @@ function writeMonomial(line: Line, { coefficient, powers }: Monomial): Expressio
 }
 
 /** Null if the term is already one plain monomial. */
-function multipliedOut(line: Line, term: Expression, held?: Expression): Expression[] | null {
+function multipliedOut(line: RelationLine, term: Expression, held?: Expression): Expression[] | null {
   const monomials = line.polynomialOf(term, held)?.terms;
   if (!monomials) return null;
   const parts = monomials.map((monomial) => writeMonomial(line, monomial));
@@ -87,27 +87,27 @@ function multipliedOut(line: Line, term: Expression, held?: Expression): Express
   return isPlain ? null : parts;
 }
 
-function needsExpanding(line: Line, side: Expression, held?: Expression): boolean {
+function needsExpanding(line: RelationLine, side: Expression, held?: Expression): boolean {
   return termsOf(side).some((term) => multipliedOut(line, term, held) !== null);
 }
 
-function hasLikeTerms(line: Line, side: Expression, held?: Expression): boolean {
+function hasLikeTerms(line: RelationLine, side: Expression, held?: Expression): boolean {
   return side.kind === 'sum' && (line.polynomialOf(side, held)?.terms.length ?? Infinity) < side.terms.length;
 }
 
-function isUntidy(line: Line, sides: readonly Expression[], held?: Expression): boolean {
+function isUntidy(line: RelationLine, sides: readonly Expression[], held?: Expression): boolean {
   return sides.some((side) => hasLikeTerms(line, side, held) || needsExpanding(line, side, held));
 }
 
 /** A long tidying is one step that opens. */
-function simplifierSteps(line: Line): Step[] {
+function simplifierSteps(line: RelationLine): Step[] {
   const all = simplifySides(line.relation, { ...line.context, brief: true });
   const last = all.findIndex(({ shown }) => 'sides' in shown && !isUntidy(line, shown.sides));
   const steps = last < 0 ? all : all.slice(0, last + 1);
   return steps.length > MOST_TIDYING_STEPS ? gathered(steps, remark(BALANCE.simplifySides)) : steps;
 }
 
-function expandStep(line: Line, held?: Expression): Step {
+function expandStep(line: RelationLine, held?: Expression): Step {
   const facts: Mention[] = [];
   const expand = (term: Expression): Expression[] => {
     const parts = multipliedOut(line, term, held);
@@ -133,7 +133,7 @@ function expandStep(line: Line, held?: Expression): Step {
 }
 
 /** 2(x + 3) - x becomes x + 6 on every side. A `held` block, such as (x - 1)^2, is not opened. */
-export function tidySides(line: Line, held?: Expression): Rewrite | null {
+export function tidySides(line: RelationLine, held?: Expression): Rewrite | null {
   if (!isUntidy(line, line.sides, held)) return null;
   const isPlain = (held?.kind ?? 'variable') === 'variable' && !hasImaginary(line.relation);
   const steps = isPlain && line.sides.every((side) => toPolynomial(side)) ? simplifierSteps(line) : [];

@@ -3,7 +3,7 @@ import { Decline } from '../../core/decline';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import { SIMPLIFY } from '../../simplifying/rulebook';
 import { type Step, step } from '../../steps/step';
-import { type Line, replaceParts } from '../line';
+import { type RelationLine, replaceParts } from '../line';
 import { NO_SOLUTION, purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { SOLVE } from '../sentences/equations';
@@ -15,7 +15,7 @@ import { type Factor, factorsIn } from './powerFactors';
 import { sameBaseSteps } from './sameBase';
 
 /** 2^x = 3^(x + 1) becomes x ln 2 = (x + 1) ln 3. Powers of 10 take the common logarithm. */
-function logarithmSteps(line: Line, sides: readonly (readonly Factor[])[]): Step[] {
+function logarithmSteps(line: RelationLine, sides: readonly (readonly Factor[])[]): Step[] {
   const powers = sides.flat().filter((factor) => factor.exponent);
   const isCommon = powers.every(({ base }) => keyOf(base) === keyOf(number(10)));
   const ownBase = isCommon ? number(10) : constant('e');
@@ -41,7 +41,7 @@ function logarithmSteps(line: Line, sides: readonly (readonly Factor[])[]): Step
 }
 
 /** 1^x becomes 1, and a base that is not positive is refused. */
-function oddBase(line: Line, factors: readonly Factor[]): Rewrite | null {
+function oddBase(line: RelationLine, factors: readonly Factor[]): Rewrite | null {
   const bases = factors
     .filter(({ base, exponent }) => exponent && !hasVariable(base))
     .map(({ base }) => base);
@@ -66,7 +66,7 @@ function signOf(side: readonly Factor[]): Sign | null {
 }
 
 /** Gets the unknown out of the exponents, where each side is a product of powers and numbers. */
-export function equatePowers(line: Line): Rewrite | null {
+export function equatePowers(line: RelationLine): Rewrite | null {
   // One power with a coefficient is better got alone first.
   if (line.blocks.length < 2 && !line.isolated) return null;
   const [left, right] = line.sides.map((side) => factorsIn(line, side));
@@ -86,7 +86,7 @@ export function equatePowers(line: Line): Rewrite | null {
 }
 
 /** 2^x - 4^(x - 1) = 0 becomes 2^x = 4^(x - 1). */
-export function separatePowers(line: Line): Rewrite | null {
+export function separatePowers(line: RelationLine): Rewrite | null {
   const [first, second, third] = isZero(line.right) ? termsOf(line.left) : [];
   if (!first || !second || third || ![first, second].every((term) => line.has(term) && factorsIn(line, term)))
     return null;

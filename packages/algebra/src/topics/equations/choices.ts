@@ -1,11 +1,11 @@
 import type { Method } from '@algebra-photo-solver/questions';
 import { Polynomial } from '../../core/polynomial';
-import type { Line } from '../../solving/line';
+import type { RelationLine } from '../../solving/line';
 import { splits } from '../../solving/rules/polynomial';
 import { perfectSquareOnTheLeft, quadraticOf } from '../../solving/rules/quadratic';
 
 /** The one used without a note comes first. */
-export function quadraticMethods(line: Line): Method[] {
+export function quadraticMethods(line: RelationLine): Method[] {
   const [, middle] = quadraticOf(line) ?? [];
   if (!middle) return [];
   const isSquare =

@@ -3,7 +3,7 @@ import type { AnswerOf, Region, Worked } from '../../answers/answer';
 import { valueOf } from '../../answers/values';
 import { Decline } from '../../core/decline';
 import { familyOf } from '../../solving/family';
-import { type Context, Line } from '../../solving/line';
+import { type Context, RelationLine } from '../../solving/line';
 import { describe, intersection, isEmpty, isScattered } from '../../solving/region';
 import { NO_REAL_SOLUTION, warned } from '../../solving/rewrite';
 import { CHECKING } from '../../solving/sentences/checking';
@@ -46,7 +46,7 @@ function workFormula(equation: Relation, context: Context): Worked {
 function overItsNumbers(equation: Relation, context: Context): Context {
   const isAlgebraic =
     !context.complex ||
-    ['Linear', 'Quadratic', 'Polynomial', 'Rational'].includes(familyOf(new Line(equation, context)));
+    ['Linear', 'Quadratic', 'Polynomial', 'Rational'].includes(familyOf(new RelationLine(equation, context)));
   return isAlgebraic ? context : { ...context, complex: false };
 }
 
@@ -68,7 +68,7 @@ export function workEquation(equation: Relation, given: Context, condition?: Con
   const { unknown } = context;
   const checked = solveAndCheck(equation, context, { showsChecks: true });
   const { steps, roots, region } = condition ? within(checked, condition, unknown) : checked;
-  const family = familyOf(new Line(equation, context));
+  const family = familyOf(new RelationLine(equation, context));
   const title = `${family} equation`;
   if (!roots) return { title, steps, answer: { kind: 'region', unknown, region } };
   const answer = rootsAnswer(unknown, roots, steps);

@@ -15,7 +15,7 @@ import type { Goal, Task } from '../../task';
 import { callsForDecimal } from './conversions';
 import { exclusionsFor, nonZeroFactorsOf } from './excludedValues';
 import { EXPRESSIONS } from './rulebook';
-import { Working } from './working';
+import { Worksheet } from './worksheet';
 
 const PERCENT_PLACES = 2;
 const SCIENTIFIC_FIGURES = 4;
@@ -60,10 +60,10 @@ function firstValue(excluded: readonly Relation[] | null): number {
 }
 
 /** The values that the problem excludes, where a student needs to be told of them. */
-function exclusions(working: Working, problem: Expression, task: Task): Relation[] {
+function exclusions(sheet: Worksheet, problem: Expression, task: Task): Relation[] {
   // A conjugate can add a denominator that the problem did not have.
   const own = nonZeroFactorsOf(problem);
-  const visible = nonZeroFactorsOf(working.current);
+  const visible = nonZeroFactorsOf(sheet.current);
   const gained = visible.filter((factor) => !own.some((other) => other.equals(factor)));
   const factors = [...own, ...gained].filter(
     ({ terms }) => !task.positiveVariables || terms.some(({ coefficient }) => coefficient.isNegative()),
@@ -76,9 +76,9 @@ function exclusions(working: Working, problem: Expression, task: Task): Relation
   if (found.length === 0) return [];
   found.sort((a, b) => firstValue(a.excluded) - firstValue(b.excluded) || 0);
   const conditions = found.flatMap(({ zero, excluded }) => excluded ?? relation(zero, '≠', number(0)));
-  const answer: Answer = { kind: 'value', value: { exact: working.current }, excluded: conditions };
+  const answer: Answer = { kind: 'value', value: { exact: sheet.current }, excluded: conditions };
   const zeros: Mention = { all: found.map(({ zero }) => zero), joiner: 'or' };
-  working.note(step(EXPRESSIONS.excluded, { answer }, conditions.length, zeros, gained.length > 0));
+  sheet.note(step(EXPRESSIONS.excluded, { answer }, conditions.length, zeros, gained.length > 0));
   // An exercise on exponents is answered 8n, and the step alone says n ≠ 0.
   return areLetters ? [] : found.flatMap(({ excluded }) => excluded ?? []);
 }
@@ -109,8 +109,8 @@ function endlessDecimal(current: Expression, problem: Expression, { goal }: Task
 }
 
 /** Adds any closing step, and gives the answer. */
-export function conclude(working: Working, problem: Expression, task: Task): Answer {
-  const { current } = working;
+export function conclude(sheet: Worksheet, problem: Expression, task: Task): Answer {
+  const { current } = sheet;
   const value = hasVariable(current) ? { exact: current } : valueOf(current, task.radians);
   const endless = endlessDecimal(current, problem, task);
   const answer: Answer = {
@@ -118,11 +118,11 @@ export function conclude(working: Working, problem: Expression, task: Task): Ans
     value: endless ? { exact: current, decimal: { tree: endless, isRounded: true } } : value,
   };
   if (endless)
-    working.note(step(ROUNDING_RULES[task.goal ?? 'to-decimal'] ?? EXPRESSIONS.neverEnds, { answer }));
+    sheet.note(step(ROUNDING_RULES[task.goal ?? 'to-decimal'] ?? EXPRESSIONS.neverEnds, { answer }));
   const hasAngle = value.decimal !== undefined && contains(current, isTrigonometric);
-  if (value.decimal && (hasAngle || !working.hasStarted))
-    working.note(step(EXPRESSIONS.irrational, { answer }, hasAngle, hasDegrees(current, task)));
-  if (!working.hasStarted) working.note(whySimplest(current));
-  const excluded = hasVariable(problem) ? exclusions(working, problem, task) : [];
+  if (value.decimal && (hasAngle || !sheet.hasStarted))
+    sheet.note(step(EXPRESSIONS.irrational, { answer }, hasAngle, hasDegrees(current, task)));
+  if (!sheet.hasStarted) sheet.note(whySimplest(current));
+  const excluded = hasVariable(problem) ? exclusions(sheet, problem, task) : [];
   return excluded.length > 0 ? { ...answer, excluded } : answer;
 }

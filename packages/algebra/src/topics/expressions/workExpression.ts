@@ -42,10 +42,10 @@ import {
 import { kindOf } from './kinds';
 import { divisionSteps, polynomialDivisionOf } from './longDivision';
 import { EXPRESSIONS } from './rulebook';
-import { Working } from './working';
+import { Worksheet } from './worksheet';
 
 /** Does a task. It may give the title that it turned out to have, or an answer in words. */
-type Work = (working: Working, task: Task) => { readonly title?: string; readonly answer?: Answer };
+type Work = (sheet: Worksheet, task: Task) => { readonly title?: string; readonly answer?: Answer };
 
 const FACTORED = { title: 'Factoring' };
 const DIVIDING = { title: 'Dividing polynomials' };
@@ -54,75 +54,73 @@ const DIVIDING = { title: 'Dividing polynomials' };
 const MOST_ZEROS = 9;
 
 /** Does any arithmetic in scientific notation, and gives its result if that is one number. */
-function inScientific(working: Working, { goal }: Task): Scientific | null {
-  const { current } = working;
+function inScientific(sheet: Worksheet, { goal }: Task): Scientific | null {
+  const { current } = sheet;
   if (hasVariable(current) || (goal !== 'to-scientific' && !contains(current, looksScientific))) return null;
-  return working.add(scientificSteps(current)) || goal === 'to-scientific'
-    ? readScientific(working.current)
+  return sheet.add(scientificSteps(current)) || goal === 'to-scientific'
+    ? readScientific(sheet.current)
     : null;
 }
 
 /** Gives the result in the kind of numbers that the problem was written in. */
-const simplify: Work = (working, task) => {
-  const problem = working.current;
-  if (task.goal === 'expand' && hasVariable(problem) && working.add(expandLogarithm(problem))) return {};
-  const scientific = inScientific(working, task);
+const simplify: Work = (sheet, task) => {
+  const problem = sheet.current;
+  if (task.goal === 'expand' && hasVariable(problem) && sheet.add(expandLogarithm(problem))) return {};
+  const scientific = inScientific(sheet, task);
   if (scientific?.leading.toDecimalText() && Math.abs(scientific.exponent) > MOST_ZEROS)
     return { title: 'Scientific notation' };
   const { above, below } = partsOf(problem);
   const isOfRoots = [...above, ...below].every(({ kind }) => kind === 'root');
   if (task.positiveVariables && hasVariable(problem) && hasMixedIndexes(problem))
-    working.note(aside(EXPRESSIONS.positiveLetters, problem));
-  working.simplify({ ...task, joinsRoots: isOfRoots });
+    sheet.note(aside(EXPRESSIONS.positiveLetters, problem));
+  sheet.simplify({ ...task, joinsRoots: isOfRoots });
   if (
     isOfRoots &&
     !contains(problem, (node) => exponentValue(node)?.isInteger() === false) &&
-    working.add(asRadicals(working.current))
+    sheet.add(asRadicals(sheet.current))
   )
-    working.simplify(task);
-  working.add(asRealPlusImaginary(working.current));
+    sheet.simplify(task);
+  sheet.add(asRealPlusImaginary(sheet.current));
   if (
     callsForDecimal(problem) &&
     !contains(problem, (node) => node.kind === 'power' && hasDecimal(node.exponent))
   )
-    working.add(toDecimal(working.current));
+    sheet.add(toDecimal(sheet.current));
   const hasMixed = unsigned(problem).kind !== 'mixed' && contains(problem, ({ kind }) => kind === 'mixed');
-  if (hasMixed) working.add(toMixedNumber(working.current));
-  if (task.goal !== 'expand' && hasVariable(working.current))
-    working.add(condenseLogarithms(working.current));
-  if (!working.hasStarted)
-    working.add(task.goal === 'expand' ? expandLogarithm(problem) : asSingleFraction(problem));
+  if (hasMixed) sheet.add(toMixedNumber(sheet.current));
+  if (task.goal !== 'expand' && hasVariable(sheet.current)) sheet.add(condenseLogarithms(sheet.current));
+  if (!sheet.hasStarted)
+    sheet.add(task.goal === 'expand' ? expandLogarithm(problem) : asSingleFraction(problem));
   return {};
 };
 
 /** A fractional exponent below the bar is a root too. */
-const rationalize: Work = (working, task) => {
-  simplify(working, task);
-  if (partsOf(working.current).below.length > 0 && working.add(asRadicals(working.current)))
-    working.simplify(task);
+const rationalize: Work = (sheet, task) => {
+  simplify(sheet, task);
+  if (partsOf(sheet.current).below.length > 0 && sheet.add(asRadicals(sheet.current))) sheet.simplify(task);
   return {};
 };
 
-const factor: Work = (working, task) => {
-  if (!hasVariable(working.current)) working.simplify(task);
-  const { current } = working;
+const factor: Work = (sheet, task) => {
+  if (!hasVariable(sheet.current)) sheet.simplify(task);
+  const { current } = sheet;
   const size = numberValue(current)?.abs();
   if (!hasVariable(current) && !(size?.isInteger() && size.numerator > 1n)) {
     throw new Decline('unsupported', 'Only polynomials and whole numbers above 1 can be factored.');
   }
-  working.add(hasVariable(current) ? factorSteps(current) : primeFactorization(current));
-  if (working.current.kind === (hasVariable(current) ? 'sum' : 'number')) {
-    working.note(whyPrime(working.current));
+  sheet.add(hasVariable(current) ? factorSteps(current) : primeFactorization(current));
+  if (sheet.current.kind === (hasVariable(current) ? 'sum' : 'number')) {
+    sheet.note(whyPrime(sheet.current));
     return { ...FACTORED, answer: wordAnswer('prime') };
   }
-  if (!working.hasStarted) working.note(step(FACTORING.alreadyFactored, current));
-  working.append(whyFinished(working.current));
+  if (!sheet.hasStarted) sheet.note(step(FACTORING.alreadyFactored, current));
+  sheet.append(whyFinished(sheet.current));
   return FACTORED;
 };
 
-const dividePolynomials: Work = (working, task) => {
-  const division = polynomialDivisionOf(working.current);
-  return division && working.add(divisionSteps(division, task.method)) ? DIVIDING : simplify(working, task);
+const dividePolynomials: Work = (sheet, task) => {
+  const division = polynomialDivisionOf(sheet.current);
+  return division && sheet.add(divisionSteps(division, task.method)) ? DIVIDING : simplify(sheet, task);
 };
 
 /** A ÷ sign, or one term below the bar that goes into the first above, marks an exercise in dividing. */
@@ -135,41 +133,39 @@ function isDivisionExercise(expression: Expression): boolean {
 }
 
 /** With no instruction: simplify, or do what a book would ask of something that is already simple. */
-const chooseTask: Work = (working, task) => {
-  const problem = working.current;
-  if (isDivisionExercise(problem) || task.method?.endsWith('division'))
-    return dividePolynomials(working, task);
+const chooseTask: Work = (sheet, task) => {
+  const problem = sheet.current;
+  if (isDivisionExercise(problem) || task.method?.endsWith('division')) return dividePolynomials(sheet, task);
   const polynomial = problem.kind === 'sum' && toPolynomial(problem);
   const isPlain =
     polynomial && polynomial.terms.length === problem.terms.length && !problem.terms.some(hasSum);
   const hasCommonNumber =
     polynomial && polynomial.content().isInteger() && !polynomial.content().abs().isOne();
-  if (isPlain && (hasCommonNumber || isFactorable(polynomial))) return factor(working, task);
-  simplify(working, task);
-  if (working.hasStarted) return {};
+  if (isPlain && (hasCommonNumber || isFactorable(polynomial))) return factor(sheet, task);
+  simplify(sheet, task);
+  if (sheet.hasStarted) return {};
   const division = polynomialDivisionOf(problem);
   if (division && division.divisor.terms.length > 1 && division.dividend.degree() > division.divisor.degree())
-    return dividePolynomials(working, task);
-  [toMixedNumber, toDecimal, toFraction].some((convert) => working.add(convert(problem)));
-  if (problem.kind === 'power' && working.add(asRadicals(problem))) working.simplify(task);
-  if (!working.hasStarted && ['number', 'variable'].includes(unsigned(problem).kind)) {
+    return dividePolynomials(sheet, task);
+  [toMixedNumber, toDecimal, toFraction].some((convert) => sheet.add(convert(problem)));
+  if (problem.kind === 'power' && sheet.add(asRadicals(problem))) sheet.simplify(task);
+  if (!sheet.hasStarted && ['number', 'variable'].includes(unsigned(problem).kind)) {
     throw new Decline('unsupported', `There is nothing to work out in ${print(problem)} alone.`);
   }
   return {};
 };
 
-function converting(title: string, convert: (working: Working) => unknown): Work {
-  return (working, task) => {
+function converting(title: string, convert: (sheet: Worksheet) => unknown): Work {
+  return (sheet, task) => {
     const isFraction = task.goal === 'to-fraction' || task.goal === 'to-mixed-number';
-    const isScientific = inScientific(working, task) !== null && task.goal === 'to-scientific';
-    if (!isScientific && !(isFraction && working.add(percentAsFraction(working.current))))
-      working.simplify(task);
-    if (hasVariable(working.current))
+    const isScientific = inScientific(sheet, task) !== null && task.goal === 'to-scientific';
+    if (!isScientific && !(isFraction && sheet.add(percentAsFraction(sheet.current)))) sheet.simplify(task);
+    if (hasVariable(sheet.current))
       throw new Decline('unsupported', 'Only a number can be converted, and this has a letter in it.');
-    if (task.goal !== 'to-decimal' && !isScientific && !numberValue(working.current)) {
-      throw new Decline('unsupported', `${print(working.current)} cannot be written exactly in that form.`);
+    if (task.goal !== 'to-decimal' && !isScientific && !numberValue(sheet.current)) {
+      throw new Decline('unsupported', `${print(sheet.current)} cannot be written exactly in that form.`);
     }
-    convert(working);
+    convert(sheet);
     return { title };
   };
 }
@@ -180,27 +176,27 @@ const WORK: Readonly<Partial<Record<Goal, Work>>> = {
   expand: simplify,
   rationalize,
   factor,
-  'complete-the-square': (working) => {
-    working.add(completedSquare(working.current));
+  'complete-the-square': (sheet) => {
+    sheet.add(completedSquare(sheet.current));
     return { title: 'Completing the square' };
   },
   divide: dividePolynomials,
-  'to-decimal': converting('Decimals', (working) => working.add(toDecimal(working.current))),
-  'to-percent': converting('Percent', (working) => working.add(toPercent(working.current))),
-  'to-scientific': converting('Scientific notation', (working) => working.add(toScientific(working.current))),
-  'to-fraction': converting('Fractions', (working) => working.add(toFraction(working.current))),
-  'to-mixed-number': converting('Mixed numbers', (working) =>
-    [toFraction, toMixedNumber].map((convert) => working.add(convert(working.current))),
+  'to-decimal': converting('Decimals', (sheet) => sheet.add(toDecimal(sheet.current))),
+  'to-percent': converting('Percent', (sheet) => sheet.add(toPercent(sheet.current))),
+  'to-scientific': converting('Scientific notation', (sheet) => sheet.add(toScientific(sheet.current))),
+  'to-fraction': converting('Fractions', (sheet) => sheet.add(toFraction(sheet.current))),
+  'to-mixed-number': converting('Mixed numbers', (sheet) =>
+    [toFraction, toMixedNumber].map((convert) => sheet.add(convert(sheet.current))),
   ),
 };
 
-function putInValues(working: Working, task: Task): boolean {
+function putInValues(sheet: Worksheet, task: Task): boolean {
   const entries = givenValues(task);
   if (entries.length === 0) return false;
   const all = entries.map(([name, value]) => remark(EXPRESSIONS.valueFor, value, name));
-  return working.add([
+  return sheet.add([
     {
-      ...becomes(EXPRESSIONS.substitute, substitute(working.current, task.values), { all }),
+      ...becomes(EXPRESSIONS.substitute, substitute(sheet.current, task.values), { all }),
       effect: 'aside',
     },
   ]);
@@ -229,19 +225,19 @@ export function workExpression(expression: Expression, task: Task): Worked {
       'An expression with ± or ∞ has no single value. Enter each case by itself.',
     );
   }
-  const working = new Working(expression);
-  const isEvaluating = putInValues(working, task);
-  const start = working.current;
+  const sheet = new Worksheet(expression);
+  const isEvaluating = putInValues(sheet, task);
+  const start = sheet.current;
   const usualTitle = (): string => (isEvaluating ? 'Evaluating expressions' : kindOf(expression).topic);
   return withinBudget(() => {
     try {
-      const { title = usualTitle(), answer } = ((task.goal && WORK[task.goal]) ?? chooseTask)(working, task);
-      return { title, answer: answer ?? conclude(working, start, task), steps: working.steps };
+      const { title = usualTitle(), answer } = ((task.goal && WORK[task.goal]) ?? chooseTask)(sheet, task);
+      return { title, answer: answer ?? conclude(sheet, start, task), steps: sheet.steps };
     } catch (error) {
       if (!(error instanceof NoValue)) throw error;
       const answer = wordAnswer(error.word);
-      working.note({ ...error.said, shown: { answer }, effect: 'same' });
-      const worked = { title: usualTitle(), answer, steps: working.steps };
+      sheet.note({ ...error.said, shown: { answer }, effect: 'same' });
+      const worked = { title: usualTitle(), answer, steps: sheet.steps };
       return error.word === 'notReal' && !task.complex ? withComplexValue(worked, start, task) : worked;
     }
   });

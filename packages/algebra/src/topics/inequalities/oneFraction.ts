@@ -5,7 +5,7 @@ import { Polynomial } from '../../core/polynomial';
 import { restrictionsOf } from '../../core/restrictions';
 import { opposite, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
-import type { Line } from '../../solving/line';
+import type { RelationLine } from '../../solving/line';
 import { purpose, type Rewrite, rewrite } from '../../solving/rewrite';
 import { removal, swapSides } from '../../solving/rules/balance';
 import { factoredForm, overCommonDenominator } from '../../solving/rules/denominators';
@@ -27,7 +27,7 @@ function uncancelled(side: Expression, { numerator, denominator }: Ratio): Ratio
 }
 
 /** 3x/(x - 3) - 1 becomes (3x - (x - 3))/(x - 3), and then `result`. */
-function joinFractions(line: Line, result: Expression): Rewrite {
+function joinFractions(line: RelationLine, result: Expression): Rewrite {
   const single = line.withSides(result, line.right);
   const isNested = termsOf(line.left)
     .flatMap((term) => splitTerm(term).below)
@@ -40,7 +40,7 @@ function joinFractions(line: Line, result: Expression): Rewrite {
 }
 
 /** One step from 3x/(x - 3) < 1 towards one factored fraction against 0: (2x + 3)/(x - 3) < 0. */
-export function asOneFraction(line: Line): Rewrite | null {
+export function asOneFraction(line: RelationLine): Rewrite | null {
   const ratio = toRatio(line.right) && toRatio(line.left);
   if (!ratio) return null;
   if (isZero(line.left)) return rewrite(swapSides(line, purpose(BALANCE.toLeaveZero)));

@@ -10,7 +10,7 @@ import { Decline } from '../../core/decline';
 import { MAX_STEPS, tooLarge } from '../../core/limits';
 import { sideBySide } from '../../solving/cases';
 import type { Charted } from '../../solving/intervals';
-import { type Context, Line } from '../../solving/line';
+import { type Context, RelationLine } from '../../solving/line';
 import {
   describe,
   EVERYWHERE,
@@ -75,7 +75,7 @@ function follow({ steps, next }: Rewrite, context: Context, depth: number): Char
 }
 
 /** -3 < 2x - 5 ≤ 1 is worked on all three parts at once, where the unknown is only in the middle. */
-function solveChain(line: Line, depth: number): Charted {
+function solveChain(line: RelationLine, depth: number): Charted {
   const { relation: chain, context } = line;
   const [low, middle, high, extra] = chain.sides;
   const [first = '=', second = '='] = chain.signs;
@@ -101,7 +101,7 @@ function solveFrom(statement: Statement, context: Context, depth: number): Chart
   }
   if (statement.kind !== 'relation')
     throw new Decline('unsupported', `${print(statement)} is not an equation or inequality.`);
-  const line = new Line(statement, context);
+  const line = new RelationLine(statement, context);
   if (statement.signs.length > 1) return solveChain(line, depth);
   if (line.sign === '=') return solveAndCheck(statement, context, { showsChecks: false });
   const next = workOutRight(line) ?? (line.isolated?.kind === 'variable' ? null : nextInequality(line));

@@ -10,7 +10,7 @@ import { valueOf } from '../../answers/values';
 import { Decline } from '../../core/decline';
 import { insideBars, isEquation, statementsOf } from '../../core/shape';
 import { familyOf } from '../../solving/family';
-import { type Context, Line } from '../../solving/line';
+import { type Context, RelationLine } from '../../solving/line';
 import { intervalNotation, isScattered, type Region } from '../../solving/region';
 import { isolateBlock } from '../../solving/rules/isolate';
 import { aside, type Step } from '../../steps/step';
@@ -21,7 +21,7 @@ function titleOf(statement: Statement, context: Context): string {
   if (statementsOf(statement).every(isEquation)) return 'Equations';
   if (nodesOf(statement).some(insideBars)) return 'Absolute value inequality';
   if (statement.kind !== 'relation' || statement.signs.length > 1) return 'Compound inequality';
-  return `${familyOf(new Line(statement, context))} inequality`;
+  return `${familyOf(new RelationLine(statement, context))} inequality`;
 }
 
 function intervalStep(region: Region): Step {
@@ -42,7 +42,7 @@ function intervalStep(region: Region): Step {
 function rearranged(statement: Statement, context: Context): Worked {
   const steps: Step[] = [];
   for (let current = statement; current.kind === 'relation' && current.signs.length === 1;) {
-    const line = new Line(current, context);
+    const line = new RelationLine(current, context);
     if (line.isolated?.kind === 'variable')
       return { title: 'Linear inequality', steps, answer: { kind: 'equation', equations: [current] } };
     const moved = isolateBlock(line);

@@ -12,7 +12,7 @@ import { fromPolynomial, toPolynomial } from '../../core/convert';
 import { numberTree, numberValue } from '../../core/numbers';
 import { hasVariable } from '../../core/shape';
 import { substitute } from '../../core/substitute';
-import { type Context, Line } from '../../solving/line';
+import { type Context, RelationLine } from '../../solving/line';
 import { ordered } from '../../solving/region';
 import { solveEquation } from '../../solving/solver';
 import { simplest, toNumber } from '../../solving/values';
@@ -30,7 +30,7 @@ interface Graphed {
 
 /** Null where the equation is no function of the letter across. */
 function graphed(equation: Relation, label: number, context: Context): Graphed | null {
-  const line = new Line(equation, context);
+  const line = new RelationLine(equation, context);
   const degree = line.polynomial()?.degree(context.unknown);
   if (degree === 0 && balanceOf(equation)?.degree() === 1)
     return { steps: [aside(SYSTEMS.vertical, equation, label)], height: null };

@@ -36,6 +36,11 @@ export const SYSTEMS = rulebook('system', {
         '{3?Equation {3} gives {1} directly, so substitute}{3!Substitute} {0} for {1} in equation {2}.',
       relabel: '{1?Simplify, and call}{1!Call} this equation {0}.',
       putBack: 'Put {0} into {1}{2? to find {2}}.',
+      newLetters: 'Let {0}. That makes the system linear.',
+      solveNew: 'Solve the linear system.',
+      lettersBack:
+        'Each new letter is 1 over a denominator, so that denominator is the reciprocal of its value.',
+      zeroReciprocal: 'But 1 divided by a number is never 0.',
       noValue: 'This has no value at {0}, so reject that.',
     },
   ),

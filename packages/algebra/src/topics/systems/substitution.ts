@@ -7,7 +7,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { hasVariable } from '../../core/shape';
 import { substitute } from '../../core/substitute';
-import { type Context, involves, Line } from '../../solving/line';
+import { type Context, involves, RelationLine } from '../../solving/line';
 import { tidySides } from '../../solving/rules/tidy';
 import { solveEquation } from '../../solving/solver';
 import { aside, remark, type Step } from '../../steps/step';
@@ -28,7 +28,7 @@ const EASE = [
 ] as const;
 
 /** Null if getting the letter alone could divide by zero or give two values. */
-function standingOf(line: Line): (typeof EASE)[number] | null {
+function standingOf(line: RelationLine): (typeof EASE)[number] | null {
   if (line.isolated?.kind === 'variable') return 'alone';
   const [rest, lead, higher] = line.polynomial()?.coefficientsIn(line.unknown) ?? [];
   if (!rest || !lead || higher) return null;
@@ -49,7 +49,7 @@ interface Choice {
 function easiest(system: readonly Numbered[], context: Context): Choice | undefined {
   const choices = system.flatMap((source) =>
     variablesOf(source.equation).flatMap((unknown): Choice[] => {
-      const standing = standingOf(new Line(source.equation, { ...context, unknown }));
+      const standing = standingOf(new RelationLine(source.equation, { ...context, unknown }));
       const isShared = system.some((other) => other !== source && involves(other.equation, unknown));
       return standing && isShared ? [{ source, unknown, rank: EASE.indexOf(standing) }] : [];
     }),
@@ -60,7 +60,7 @@ function easiest(system: readonly Numbered[], context: Context): Choice | undefi
 
 /** An equation that is used again is simplified first, and gets a number of its own. */
 function relabelled(equation: Relation, context: Context, label: number): { step: Step; result: Numbered } {
-  const tidied = tidySides(new Line(equation, context))?.next;
+  const tidied = tidySides(new RelationLine(equation, context))?.next;
   const result = { equation: (tidied !== 'always' && tidied?.[0]) || equation, label };
   return {
     step: aside(SYSTEMS.relabel, result.equation, label, tidied !== undefined),

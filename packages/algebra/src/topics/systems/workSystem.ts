@@ -13,6 +13,7 @@ import { aside, type Step, step } from '../../steps/step';
 import { byGraphing } from './graphing';
 import { balanceOf } from './numbered';
 import { equalities, type Points } from './oneEquation';
+import { byReciprocals } from './reciprocals';
 import { SYSTEMS } from './rulebook';
 import { reduce } from './solver';
 import { standardize } from './standardForm';
@@ -41,6 +42,8 @@ export function systemMethods(equations: readonly Relation[]): Method[] {
 function reduceSystem(equations: readonly Relation[], given: Context): Points {
   const letters = variablesOf(compound('lines', equations));
   if (Math.max(letters.length, equations.length) > MAX_UNKNOWNS) throw tooLarge('This system is');
+  const reciprocal = byReciprocals(equations, given, (system) => reduceSystem(system, given));
+  if (reciprocal) return reciprocal;
   const isAsked = given.method === 'substitution' || given.method === 'elimination';
   const isBetweenCurves = equations.every(
     (equation) => (balanceOf(equation)?.degree() ?? 0) > 1 && !givesALetter(equation),

@@ -1,7 +1,7 @@
 import { bitLength, Rational } from '@algebra-photo-solver/calculator';
 import { constant, type Expression, number } from '@algebra-photo-solver/notation';
-import { numberTree } from '../../core/numbers';
-import { rationalOf } from '../values';
+import { rationalOf } from './convert';
+import { numberTree } from './numbers';
 
 /** A positive number as a power of the smallest base above 1: 1/8 is 2 to the -3. The base of 1 is null. */
 export interface PowerForm {

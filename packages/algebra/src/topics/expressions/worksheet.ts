@@ -6,7 +6,7 @@ import { simplified } from '../../simplifying/simplify';
 import { type ExpressionStep, type Remark, type Step, step } from '../../steps/step';
 
 /** The lines written so far for one expression. */
-export class Working {
+export class Worksheet {
   readonly steps: Step[] = [];
   private latest: Expression;
 
