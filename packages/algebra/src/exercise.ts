@@ -1,5 +1,5 @@
 import type { Statement } from '@algebra-photo-solver/notation';
-import { type Conditions, labelOf, type Phrase, type Question } from '@algebra-photo-solver/questions';
+import { labelOf, type Phrase, type Question } from '@algebra-photo-solver/questions';
 import type { Worked } from './answers/answer';
 import { Decline } from './core/decline';
 import { withinBudget } from './core/limits';
@@ -45,10 +45,11 @@ function once(work: () => Worked): () => Worked {
   return () => (worked ??= withinBudget(work));
 }
 
-/** Rounded as asked, and as short at the top level as a teacher's working. */
-function finished(worked: Worked, conditions: Conditions): Worked {
-  const { steps, ...rounded } = withRounding(worked, conditions);
-  return { ...rounded, steps: folded(steps) };
+/** Rounded and written as asked, and as short at the top level as a teacher's working. */
+function finished(worked: Worked, { conditions, facts }: Question): Worked {
+  const { title, steps, answer } = withRounding(worked, conditions);
+  const asIntervals = answer.kind === 'region' && facts.some(({ term }) => term === 'intervalNotation');
+  return { title, steps: folded(steps), answer: asIntervals ? { ...answer, asIntervals } : answer };
 }
 
 /** Each is tried in turn until one has a method, as a decimal root is where there is no exact one. */
@@ -90,5 +91,5 @@ export function exerciseFor(question: Question): Exercise {
     throw new NotTaken(`I could not use "${spare}", so I might answer another question.`);
   const [first, ...others] = exercises as [Exercise, ...Exercise[]];
   const whole = others.length === 0 ? first : together([first, ...others]);
-  return { ...whole, work: once(() => finished(whole.work(), question.conditions)) };
+  return { ...whole, work: once(() => finished(whole.work(), question)) };
 }

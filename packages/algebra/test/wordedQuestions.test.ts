@@ -53,6 +53,15 @@ const AREAS = {
     ['n is an integer. -3 < 2n ≤ 4. Write down all the possible values of n.', '-1, 0, 1, 2', '-1, 0, 1'],
     ['Find the smallest integer that satisfies 5x - 3 > 2x + 10.', '5', '4'],
   ],
+  headings: [
+    ['Solve, and write the solution in interval notation: 2x ≥ 6', '[3, ∞)', '(3, ∞)'],
+    ['Divide the polynomial by the monomial. (6x + 9)/3', '2x + 3', '2x + 9'],
+    ['Convert the mixed number to an improper fraction: 2 1/3', '7/3', '2/3'],
+    ['Convert from scientific notation to standard notation: 1.5 × 10^3', '1500', '150'],
+    ['Find the reciprocal of -2/7', '-7/2', '7/2'],
+    ['Find the c that completes the square: x^2 + 8x + c', 'c = 16', 'c = 64'],
+    ['Write the equation of the line through (2, 3), slope = undefined', 'x = 2', 'y = 3'],
+  ],
   formulas: [
     ['Make t the subject of the formula v = u + at.', 't = (v - u)/a', 't = (v + u)/a'],
     ['A fare is C = 3 + 2m, where m is the distance driven. Find C when m = 4.', 'C = 11', 'C = 20'],

@@ -25,6 +25,20 @@ function withTimesForOf(text: string): string {
   return /[-+=]/.test(text) && !/[a-z]{2}|[÷:$]/i.test(multiplied) ? multiplied : text;
 }
 
+/** A heading names its points, as in "the vertex (h, k)", and the exercise gives them: (h, k) = (2, 0). */
+function withPointsInPlace(text: string): string {
+  const mentions = [...text.matchAll(/ ([a-z]+) (\([a-z], ?[a-z]\))(?! ?=)/g)];
+  return mentions.reduce((rest, [mention, noun = '', name = '']) => {
+    if (!rest.includes(`${name} =`)) return rest;
+    return rest.replace(mention, ` ${noun}`).replace(`${name} =`, /vertex|cent/.test(noun) ? noun : 'point');
+  }, text);
+}
+
+/** The blank of "x^2 - 30x + __" is what completing the square finds. */
+function withoutLastTerm(text: string): string {
+  return /complet/i.test(text) ? text.replace(/ ?\+ ?(?:_+|□)(?=\W*$)/, '') : text;
+}
+
 const ENDS_MATHS = String.raw`(?<=[\d)²³]|(?:^|[^a-z'])[a-z]|\d[a-z])`;
 const STARTS_MATHS = String.raw`(?=[-(√]?(?:\d|\(|[b-z](?![a-z'])))`;
 
@@ -54,5 +68,7 @@ export function withPlainSigns(text: string, note: string): string {
     /[a-z]{4}/i.test(text) && !GROUPS_TWO_WAYS.test(text)
       ? SPOKEN.reduce((rest, [words, sign]) => rest.replace(words, sign), text)
       : text;
-  return withTimesForOf(withUnknownForBlank(withDivisionSigns(spelled, note)));
+  return withTimesForOf(
+    withUnknownForBlank(withDivisionSigns(withPointsInPlace(withoutLastTerm(spelled)), note)),
+  );
 }

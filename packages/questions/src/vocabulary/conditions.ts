@@ -69,7 +69,7 @@ export const CONDITIONS = {
     'positive variables|for (?:all )?positive (?:real )?(?:values|numbers)(?: of {letters})?',
   ),
   radians: condition({ radians: true }, 'radians?'),
-  byCompletingTheSquare: condition({ method: 'completing-the-square' }, 'complet(?:e|ing) the square'),
+  byCompletingTheSquare: condition({ method: 'completing-the-square' }, 'complet(?:es?|ing) the square'),
   byFormula: condition({ method: 'quadratic-formula' }, 'quadratic formula(?! if)'),
   bySquareRoots: condition(
     { method: 'square-roots' },
@@ -77,7 +77,7 @@ export const CONDITIONS = {
   ),
   byFactoring: condition(
     { method: 'factoring' },
-    '(?:by|using|use|with) factor(?:ing|i[sz]ing|i[sz]ation)|zero product property|splitting the middle term',
+    '(?:by|using|use|with) (?:grouping and )?factor(?:ing|i[sz]ing|i[sz]ation)|zero product property|splitting the middle term',
   ),
   bySubstitution: condition({ method: 'substitution' }, 'substitution'),
   byElimination: condition({ method: 'elimination' }, 'elimination|addition method'),

@@ -1,4 +1,5 @@
 import {
+  call,
   divide,
   type Expression,
   negate,
@@ -59,7 +60,7 @@ export const DRILLS = {
   combine: task('add|subtract|add or subtract|sums?(?! of)|differences?(?! of| between)'),
   expand: task(
     'expand(?:ed)?(?: the brackets)?|multiply(?: out)?|distribute|foil|distributive (?:property|law)',
-    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the )square(?= \\.|$)',
+    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the )square(?= \\.|$)|square(?= (?:each|the) (?:binomial|expression))',
   ),
   factor: task(
     'factor(?:ing|ed|i[sz]ed?|i[sz]ation)?(?: out)?(?: form)?(?: the (?:gcf|(?:greatest )?common factor))?(?: by grouping)?',
@@ -67,10 +68,10 @@ export const DRILLS = {
   ),
   rationalize: task('rationali[sz]e(?: the denominators?)?|with a rational denominator'),
   divide: task('divide|quotients?(?: and (?:the )?remainder)?(?! of)'),
-  toMixedNumber: task(`(?:${AS})?mixed (?:number|fraction)`),
+  toMixedNumber: task(`(?:${AS})?mixed (?:number|fraction)(?! to | as | into )`),
   toDecimal: task(
     `${AS}decimals?|decimal (?:form|answers?)|(?:use|with) decimals|decimals?(?= \\.|$)`,
-    '(?:standard|decimal) notation|ordinary number',
+    '(?:(?:from|in) scientific (?:notation|form) (?:to|into|as) (?:an? )?)?(?:(?:standard|decimal) notation|ordinary number|decimal form)',
   ),
   toPercent: task(`${AS}percent(?:age)?s?|percent form`),
   toFraction: task(`${AS}(?:improper |simplified |reduced )?fractions?|fraction form`),
@@ -90,6 +91,9 @@ export const DRILLS = {
     '(?:product|quotient|power|zero exponent|negative exponent)(?: to a power)? (?:property|properties|rules?)(?: (?:for|of) (?:exponents|indices|(?:square )?roots|radicals))?',
     'factorials?|binomial coefficients?|(?:indicated|given) place(?: value)?|(?:suitable|appropriate|algebraic) identit(?:y|ies)',
     '(?:addition|subtraction|multiplication|division)(?: and (?:addition|subtraction|multiplication|division))? propert(?:y|ies) of (?:equality|inequality)',
+    '(?:using|use) the (?:[a-z]+ ){1,5}patterns?|(?:like|common|the same) bases?|translate|involving(?: (?:an )?absolute values?)?',
+    '(?:using |use |with )?absolute value (?:signs|bars)|(?<=each |the |following )(?:percents?|decimals?|mixed numbers?)(?= to | as | into )',
+    'state all (?:x values|values) that are excluded from the solution set|(?:square|cube|higher) roots?(?= \\.)',
     'trial and error|ac method|general strategy|clearing (?:the )?(?:fractions|decimals)|any method|method of your choice',
   ),
   numberKind: filler('(?:recurring|repeating)(?: decimals?)?|the decimal|restrictions'),
@@ -109,6 +113,12 @@ export const DRILLS = {
     `quotient of ${BOTH}|divide {expression} by {expression}|{expression} (?:is )?divided by {expression}`,
   ),
   squareOf: operation((base) => power(base, number(2)), `square of ${ONE}`),
+  oppositeOf: operation(negate, `(?:opposite|additive inverse) of ${ONE}`),
+  reciprocalOf: operation(
+    (value) => divide(number(1), value),
+    `(?:reciprocal|multiplicative inverse) of ${ONE}`,
+  ),
+  absoluteValueOf: operation((value) => call('abs', value), `(?:absolute value|modulus) of ${ONE}`),
   cubeOf: operation((base) => power(base, number(3)), `cube of ${ONE}`),
   // "Twice x + 3" could be either way.
   twiceOf: operation((once) => product([number(2), once]), 'twice the {expression}'),

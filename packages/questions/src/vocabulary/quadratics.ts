@@ -78,7 +78,7 @@ export const QUADRATICS = {
   realRoots: fact(`${HAS}real ${ROOTS}`, rootsAre('real')),
   noRoots: fact(`no (?:real )?${ROOTS}|(?:is|are|be) inconsistent`, rootsAre('imaginary|not real|non real')),
   perfectSquare: fact(
-    'perfect square trinomial|(?<=(?:is|be|becomes|makes?) (?:{expression} )?a )perfect square|binomial squared',
+    'perfect square trinomial|(?<=(?:is|be|as|becomes|makes?) (?:{expression} )?a )perfect square|binomial squared',
   ),
   addedToComplete: noun('(?:must|should|can|needs to) be added to'),
   uniqueSolution: fact('unique solution'),

@@ -57,7 +57,7 @@ export const SENTENCE = {
   ),
   linear: noun('linear'),
   quadratic: noun('quadratics?'),
-  polynomial: noun('(?:poly|bi|tri|mono)nomials?'),
+  polynomial: noun('(?:poly|bi|tri|mo)nomials?'),
   system: noun('systems?(?: of (?:linear )?equations?)?|simultaneous(?:ly)?|pair of linear equations'),
   inequality: noun('inequalit(?:y|ies)'),
 } satisfies Vocabulary;

@@ -122,8 +122,8 @@ function clausePieces(clause: string, from: number, endsAside: boolean): Piece[]
 export function piecesOf(text: string): Piece[] {
   const gap = (from: number, to: number): Piece[] => {
     // "slope = -4"
-    const [is] = (from > 0 && /^ ?=(?= ?[-−(√.]?[\d(√])/.exec(text.slice(from, to))) || [];
-    if (is)
+    const [is] = (from > 0 && /^ ?=(?= ?[-−(√.]?[\d(√]| ?$)/.exec(text.slice(from, to))) || [];
+    if (is && (to < text.length || from + is.length < to))
       return [{ kind: 'word', text: 'is', start: from, end: from + is.length }, ...gap(from + is.length, to)];
     const written = text.slice(from, to);
     const isAside = /\([^()]*$/.test(text.slice(0, from));

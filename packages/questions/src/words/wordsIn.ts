@@ -24,6 +24,9 @@ const UNIT = /^(?:[cmk]m|[mk]g|[mk]l|ft|yd|lbs?|hrs?|mph|dp|sf|nth|by|my|try|why
 const AFTER_A_LETTER =
   /^ (?:is|are|and|or|in|if|as|to|so|by|for|from|when|where|with|that|such|then|given|varies|equals|using|please|the)\b/i;
 
+/** No product has more. */
+const MOST_LETTERS = 7;
+
 function isEnglishLike(letters: string): boolean {
   return letters.length > 3 && /[aeiouy]/i.test(letters) && !/^(?:abcd|wxyz|[a-z]?xyz[a-z]?)/.test(letters);
 }
@@ -48,7 +51,8 @@ function isWord(letters: string, before: string, after: string, variables: strin
   if (/(?:root|abs|log|exp|ncr|npr)$/i.test(letters) && /^[([_]/.test(after)) return false;
   const isTouched = /[\d)^*/_+=|√]$/.test(before) || /^[\d(^*/_+|²³]/.test(after);
   const isBesideSign = /[-−+=×*/÷<>≤≥·] ?$/.test(before) || /^ ?[+×*/÷<>≤≥·]|^ [-−] |^[-−]/.test(after);
-  if (isEnglishLike(letters)) return isKnownWord(letters) || !(isTouched || isBesideSign);
+  if (isEnglishLike(letters))
+    return letters.length > MOST_LETTERS || isKnownWord(letters) || !(isTouched || isBesideSign);
   if (/^(?:dp|sf)$/i.test(letters)) return /(?:^|\s)\d ?$/.test(before) && !isBesideSign;
   if (NEVER_MATHS.test(letters)) return !isTouched || /^[(\d]/.test(after);
   if (isTouched || isBesideSign || (/^ ?=/.test(after) && !(letters.length > 2 && isKnownWord(letters))))

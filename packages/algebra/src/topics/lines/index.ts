@@ -130,7 +130,9 @@ const READERS: Readers = {
   centre: ofCircle,
   radius: ofCircle,
   diameter: ofCircle,
-  graph,
+  graph: either(graph, (givens, ask) =>
+    givens.alsoAsks('quadrant').length > 0 ? quadrants(givens, ask) : null,
+  ),
   value: either(missingLetters, named),
   equidistantPoint,
   solveFor: missingLetters,

@@ -3,7 +3,7 @@ import type { Term } from '@algebra-photo-solver/questions';
 import type { Word } from '../../answers/answer';
 import { valueAnswer, wordAnswer } from '../../answers/values';
 import { isValue, isWord, ofKind, rightIf, signOf } from '../../check/kit';
-import { hasVariable } from '../../core/shape';
+import { hasVariable, isEquation } from '../../core/shape';
 import { exact, formula, type Found, maths, workedOut, ZERO } from '../../plane/maths';
 import type { Requirement } from '../../plane/requirement';
 import { sampledQuadratic } from '../../plane/sampled';
@@ -24,10 +24,11 @@ export interface Demand {
 
 const EQUAL: Demand = { sign: '=', name: 'equal roots' };
 const DISTINCT: Demand = { sign: '>', name: 'two different real roots' };
+const SQUARE: Demand = { sign: '=', name: 'a perfect square' };
 const DEMANDS: readonly (readonly [Term, Demand])[] = [
   ['equalRoots', EQUAL],
   ['uniqueSolution', EQUAL],
-  ['perfectSquare', { sign: '=', name: 'a perfect square' }],
+  ['perfectSquare', SQUARE],
   ['tangentLine', { sign: '=', name: 'graphs that only touch' }],
   ['distinctRoots', DISTINCT],
   ['realRoots', { sign: '≥', name: 'real roots' }],
@@ -46,6 +47,13 @@ export function takeDemand(givens: Givens): Demand | null {
   const [count] = givens.fact('rootCount')?.values ?? [];
   if (count) return { 1: EQUAL, 2: DISTINCT }[print(count)] ?? null;
   return DEMANDS.find(([term]) => givens.has(term))?.[1] ?? null;
+}
+
+/** "Find the c that completes the square" says it by its method. */
+export function takeDemandOn(givens: Givens): Demand | null {
+  const isCompleting =
+    givens.conditions.method === 'completing-the-square' && !givens.question.givens.some(isEquation);
+  return takeDemand(givens) ?? (isCompleting ? SQUARE : null);
 }
 
 /** A parabola has roots when its vertex is on the far side of the axis from its arms. */

@@ -10,7 +10,13 @@ import { asksForLetters, requirementExercise } from '../../plane/requirement';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { patternExercise, turnRequirement } from './missing';
-import { discriminantExercise, discriminantRequirement, natureExercise, takeDemand } from './discriminant';
+import {
+  discriminantExercise,
+  discriminantRequirement,
+  natureExercise,
+  takeDemand,
+  takeDemandOn,
+} from './discriminant';
 import { directrixExercise, focusExercise } from './focus';
 import { fromPointsExercise } from './fromPoints';
 import { fromRootsExercise } from './fromRoots';
@@ -163,7 +169,7 @@ function missingLetters(givens: Givens, ask: Phrase): Exercise | null {
   const quadratic = isAbout(givens, 'tangentLine') ? readMeeting(givens) : readQuadratic(givens, unknowns);
   if (!quadratic) return null;
   takeMentions(givens, 'zeros', 'solutions', 'discriminant');
-  const demand = takeDemand(givens);
+  const demand = takeDemandOn(givens);
   return requirementExercise(
     demand ? discriminantRequirement(quadratic, demand) : combinationRequirement(quadratic, givens),
     givens,
