@@ -1,6 +1,7 @@
 import {
   compound,
   isExpression,
+  relation,
   type Statement,
   subscriptsAsVariables,
   variablesOf,
@@ -44,6 +45,20 @@ export function formASystem(lines: readonly Statement[]): boolean {
     const elsewhere = unknownsOf(lines.filter((_, other) => other !== index));
     return unknownsOf([line]).some((name) => elsewhere.includes(name));
   });
+}
+
+/**
+ * The system that 2x + y = x - y = 3 states, or else the statement itself. With no side that is a number, such a
+ * chain is more likely someone simplifying, unless it `isToSolve`.
+ */
+export function equationsIn(statement: Statement, isToSolve: boolean): readonly Statement[] {
+  if (statement.kind !== 'relation' || !/^==+$/.test(statement.signs.join(''))) return [statement];
+  const { sides } = statement;
+  const amount = sides.find((side) => unknownsOf([side]).length === 0) ?? (isToSolve && sides.at(-1));
+  const equations = amount
+    ? sides.filter((side) => side !== amount).map((side) => relation(side, '=', amount))
+    : [];
+  return formASystem(equations) ? equations : [statement];
 }
 
 /** Lines that end in an answer, and are too many to be a system, can only be someone's working. */

@@ -4,6 +4,7 @@ import { isTerm, type Term } from '../vocabulary';
 import { DRILLS } from '../vocabulary/drills';
 import type { Maths } from '../words/tokens';
 import type { Meaning } from './clauses';
+import { equationsIn } from './lines';
 
 /** These say only "do it", so anything more exact beside them wins: "multiply and simplify". Weakest first. */
 const GENERAL: readonly Term[] = ['unasked', 'simplify', 'evaluate', 'solve', 'solutions'];
@@ -91,7 +92,7 @@ export function questionOf(text: string, printed: Meaning, noted: Meaning, condi
   const kept = printed.asks.filter(({ term }) => !overrules || term === 'value' || isTerm(term, 'solve'));
   const facts = [...printed.facts, ...noted.facts];
   let asks = distinctAsks([...kept, ...noted.asks]);
-  let givens = [...printed.givens, ...noted.givens].map(({ tree }) => tree);
+  let givens = [...printed.givens, ...noted.givens].flatMap(({ tree }) => equationsIn(tree, true));
 
   // "Write 0.18 as a percent" and "evaluate 2 + 3" ask nothing of other givens: the maths is the only one.
   const values = asks.filter(({ term }) => term === 'value');

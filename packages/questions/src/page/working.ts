@@ -1,5 +1,5 @@
 import { parse, type Statement, variablesOf } from '@algebra-photo-solver/notation';
-import { endsInAnswer, formASystem } from '../grammar/lines';
+import { endsInAnswer, equationsIn, formASystem } from '../grammar/lines';
 import { wordsIn } from '../words/wordsIn';
 import { cautionFor } from './cautions';
 import { hasMaths } from './items';
@@ -16,9 +16,10 @@ function treesOf(line: string): Statement[] {
   return parsed.ok ? [parsed.tree] : [];
 }
 
-function isChain(line: string): boolean {
+function isChain(line: string, isToSolve: boolean): boolean {
   const [tree] = CHAIN.test(line) && cautionFor(line) === null ? treesOf(line) : [];
-  return tree?.kind === 'relation' && tree.sides[0]?.kind !== 'variable' && tree.sides[0]?.kind !== 'apply';
+  if (tree?.kind !== 'relation' || equationsIn(tree, isToSolve).length > 1) return false;
+  return tree.sides[0]?.kind !== 'variable' && tree.sides[0]?.kind !== 'apply';
 }
 
 /** The letter that a formula is being solved for: no line drops a letter, and the last gives this one. */
@@ -54,9 +55,10 @@ export function workingIn(text: string, isAsked: boolean): Page | null {
   const lines = [first, ...rest];
   const bare = lines.map((line) => line.replace(STEP_LABEL, ''));
   const trees = bare.map(treesOf);
+  const isChained = isChain(first, /\bsolve\b/i.test(text));
   const isWorking =
     isAsked ||
-    isChain(first) ||
+    isChained ||
     rest.some((line) => STEP_LABEL.test(line) || CONTINUES.test(line) || VERDICT.test(line)) ||
     (trees.every((found) => found.length > 0) && endsInAnswer(trees.flat()));
   if (from < 0 || !isWorking) return null;
@@ -68,7 +70,7 @@ export function workingIn(text: string, isAsked: boolean): Page | null {
       formASystem(trees.slice(0, count).flat()) &&
       trees.slice(0, count).flat().length === count,
   );
-  const problem = isChain(first) ? [first.replace(/ ?=.*/, '')] : bare.slice(0, size ?? 1);
+  const problem = isChained ? [first.replace(/ ?=.*/, '')] : bare.slice(0, size ?? 1);
   return {
     problem: [
       ...written.slice(0, from),

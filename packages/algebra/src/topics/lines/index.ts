@@ -130,9 +130,7 @@ const READERS: Readers = {
   centre: ofCircle,
   radius: ofCircle,
   diameter: ofCircle,
-  graph: either(graph, (givens, ask) =>
-    givens.alsoAsks('quadrant').length > 0 ? quadrants(givens, ask) : null,
-  ),
+  graph: either(graph, (givens) => (givens.alsoAsks('quadrant').length > 0 ? quadrants(givens) : null)),
   value: either(missingLetters, named),
   equidistantPoint,
   solveFor: missingLetters,
