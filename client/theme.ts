@@ -26,6 +26,9 @@ export const colors = {
   silver: '#c4c7cc',
 } as const;
 
+/** In the order of a graph's curves. Each can be text on white. */
+export const curveColors = [colors.deep, '#c81e33', colors.green, '#7b3fb3'] as const;
+
 export const gradient = [colors.sky, colors.azure] as const;
 
 export const radii = { box: 5, card: 10, step: 15, sheet: 20, pill: 999 } as const;

@@ -47,6 +47,16 @@ for (const [size, viewport] of Object.entries({
     await expectAnswer(page, /x equals 2/);
     await page.reload();
     await expectUsable(page, 'Copy answer');
+    await button(page, 'Smaller steps of step 1').click();
+    await button(page, 'Why? Step 1').click();
+    await expectUsable(page, 'Cheat sheet (Premium)');
+    const solution = page.url();
+    await page.goto(solution.replace('/solution/', '/graph/'));
+    await button(page, 'Table').click();
+    await expectUsable(page, 'Zoom in');
+    await page.goto(solution.replace('/solution/', '/try/'));
+    await button(page, 'Hint').click();
+    await expectUsable(page, 'Check this line');
     for (const [address, control] of Object.entries(SCREENS)) {
       await page.goto(address);
       await expectUsable(page, control);

@@ -50,6 +50,8 @@ export function Navigation({ initialState }: { initialState?: InitialState }): R
         <Stack.Screen name="Problems" getComponent={later('Problems')} options={{ title: 'Tap a problem' }} />
         <Stack.Screen name="Solving" getComponent={() => SolvingPage} />
         <Stack.Screen name="Solution" getComponent={later('Solution')} />
+        <Stack.Screen name="Graph" getComponent={later('Graph')} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="TryIt" getComponent={later('TryIt')} options={{ title: 'Try it myself' }} />
         <Stack.Screen name="Paywall" getComponent={later('Paywall')} options={{ title: 'Premium' }} />
         <Stack.Screen name="Settings" getComponent={later('Settings')} />
         <Stack.Screen name="Quiz" getComponent={later('Quiz')} />

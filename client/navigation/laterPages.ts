@@ -4,7 +4,9 @@ import { HistoryPage } from '../pages/history/HistoryPage';
 import { PaywallPage } from '../pages/paywall/PaywallPage';
 import { ProblemsPage } from '../pages/problems/ProblemsPage';
 import { SettingsPage } from '../pages/settings/SettingsPage';
+import { GraphPage } from '../pages/solution/graph/GraphPage';
 import { SolutionPage } from '../pages/solution/SolutionPage';
+import { TryItPage } from '../pages/solution/tryIt/TryItPage';
 import { CheatSheetPage } from '../pages/study/CheatSheetPage';
 import { DeckPage } from '../pages/study/DeckPage';
 import { QuizPage } from '../pages/study/QuizPage';
@@ -18,6 +20,8 @@ export const LATER_PAGES = {
   History: () => HistoryPage,
   TypedProblem: () => TypedProblemPage,
   Solution: () => SolutionPage,
+  Graph: () => GraphPage,
+  TryIt: () => TryItPage,
   Paywall: () => PaywallPage,
   Settings: () => SettingsPage,
   Problems: () => ProblemsPage,

@@ -22,6 +22,8 @@ export const links: LinkingOptions<StackRoutes> = {
       EditReading: 'edit',
       Solving: 'solving',
       Solution: 'solution/:id',
+      Graph: 'graph/:id',
+      TryIt: 'try/:id',
       Paywall: 'premium',
       Settings: 'settings',
       Quiz: 'quiz/:id',

@@ -16,7 +16,11 @@ export type StackRoutes = {
   TypedProblem: undefined;
   EditReading: undefined;
   Solving: undefined;
-  Solution: { id: string };
+  /** `answer` overrides the setting that starts a solution hidden. */
+  Solution: { id: string; answer?: 'shown' };
+  /** `note` is that of a chip's task, where one is chosen. */
+  Graph: { id: string; note?: string };
+  TryIt: { id: string; note?: string };
   Paywall: undefined;
   Settings: undefined;
   Quiz: { id: string };

@@ -3,6 +3,7 @@ import { clearPhotoCache } from '../services/photoCache';
 import { solveImages } from '../services/solveImages';
 import { useDrafts } from './draft';
 import { solveWithId, useHistory, type Solve } from './history';
+import { usePractice } from './practice';
 import { useShot } from './shot';
 
 /** What was made from a solve goes with it: an unfinished edit, and the whole photo once no other solve came from it. */
@@ -22,7 +23,7 @@ async function restore(solve: Solve, image: string | null): Promise<void> {
 export async function deleteWithUndo(solve: Solve, message: string): Promise<void> {
   try {
     const image = solve.imageName && (await solveImages.read(solve.imageName).catch(() => null));
-    await useHistory.getState().remove(solve.id);
+    await Promise.all([useHistory.getState().remove(solve.id), usePractice.getState().remove(solve.id)]);
     dropRemainsOf(solve.id);
     showToast(message, {
       label: 'Undo',
@@ -42,5 +43,5 @@ export async function deleteAllSolves(): Promise<void> {
   hideToast();
   useDrafts.getState().update({ reading: null });
   useShot.getState().clear();
-  await Promise.all([useHistory.getState().clear(), clearPhotoCache()]);
+  await Promise.all([useHistory.getState().clear(), usePractice.getState().clear(), clearPhotoCache()]);
 }

@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** Any more would push the steps off a small screen. */
-const SHOWN_AT_FIRST = 4;
+const SHOWN_AT_FIRST = 3;
 
 /** The ways and tasks that are not on show. The chip of the one that is leads back. */
 export function MethodChips({ labels, chosen, onChoose }: Props): ReactElement {

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
 import { Prose } from '../../components/math';
+import type { IconName } from '../../components/Icon';
 import { PillButton } from '../../components/PillButton';
 import { useSolveImage } from '../../components/useSolveImage';
 import { editReading } from '../../navigation/solveFlow';
@@ -23,6 +24,27 @@ const TYPE_NAMES: Record<Solve['problemType'], string> = {
   other: 'Algebra',
 };
 
+interface HeadingProps {
+  topic: string;
+  note: string;
+  action?: { label: string; icon: IconName; onPress: () => void };
+}
+
+/** What kind of problem it is, and what was asked. */
+export function ProblemHeading({ topic, note, action }: HeadingProps): ReactElement {
+  return (
+    <>
+      <View style={[styles.row, !action && styles.bareRow]}>
+        <Text maxFontSizeMultiplier={1.4} style={styles.chip}>
+          {topic}
+        </Text>
+        {action && <PillButton tone="link" small style={styles.edit} {...action} />}
+      </View>
+      {note !== '' && note !== CHECK_WORK_NOTE && <Prose text={note} size={14} color={colors.muted} />}
+    </>
+  );
+}
+
 /** The photo beside what was read from it, so that a misreading is seen and put right. */
 export function ProblemView({ solve, hidesAnswer }: { solve: Solve; hidesAnswer?: boolean }): ReactElement {
   const { id, problemText, problemType, imageName, title, choice } = solve;
@@ -33,20 +55,15 @@ export function ProblemView({ solve, hidesAnswer }: { solve: Solve; hidesAnswer?
     <>
       {imageName && <CroppedPhoto uri={photo} maxHeight={84} />}
       <View>
-        <View style={styles.row}>
-          <Text maxFontSizeMultiplier={1.4} style={styles.chip}>
-            {topic || TYPE_NAMES[problemType]}
-          </Text>
-          <PillButton
-            label={imageName ? 'Misread? Edit' : 'Edit'}
-            tone="link"
-            small
-            icon="pencil-outline"
-            style={styles.edit}
-            onPress={() => editReading({ text: problemText, note, corrects: id })}
-          />
-        </View>
-        {note !== '' && note !== CHECK_WORK_NOTE && <Prose text={note} size={14} color={colors.muted} />}
+        <ProblemHeading
+          topic={topic || TYPE_NAMES[problemType]}
+          note={note}
+          action={{
+            label: imageName ? 'Misread? Edit' : 'Edit',
+            icon: 'pencil-outline',
+            onPress: () => editReading({ text: problemText, note, corrects: id }),
+          }}
+        />
         <ProblemText text={problemText} choice={hidesAnswer ? undefined : choice} />
       </View>
     </>
@@ -55,6 +72,7 @@ export function ProblemView({ solve, hidesAnswer }: { solve: Solve; hidesAnswer?
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  bareRow: { marginBottom: space.sm },
   chip: {
     ...type.label,
     flexShrink: 1,

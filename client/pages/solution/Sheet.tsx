@@ -116,7 +116,7 @@ export function Sheet({ title, behind, lead, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
+  page: { flex: 1, backgroundColor: colors.white },
   behind: {
     paddingHorizontal: space.lg,
     paddingBottom: space.md,

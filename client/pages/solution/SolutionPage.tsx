@@ -1,19 +1,21 @@
-import { figureFor } from '@algebra-photo-solver/algebra';
+import { figureFor, startAttempt } from '@algebra-photo-solver/algebra';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { HeaderAction } from '../../components/HeaderAction';
-import { Page } from '../../components/Page';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
 import type { StackPageProps } from '../../navigation/routes';
-import { openCamera, retake } from '../../navigation/solveFlow';
-import { useHistory, type Solve } from '../../stores/history';
+import { retake } from '../../navigation/solveFlow';
+import type { Solve } from '../../stores/history';
+import { useSettings } from '../../stores/settings';
 import { colors } from '../../theme';
 import { AnswerCard } from './answer/AnswerCard';
 import { FigureView } from './figure/FigureView';
 import { FollowUps } from './FollowUps';
+import { HiddenSolution } from './HiddenSolution';
 import { MethodChips } from './MethodChips';
+import { MissingSolve, useSolve } from './MissingSolve';
 import { ProblemView } from './ProblemView';
 import { ReportWrong } from './ReportWrong';
 import { Sheet } from './Sheet';
@@ -22,25 +24,26 @@ import { StepList } from './steps/StepList';
 import { useMethods } from './useMethods';
 import { WorkVerdict } from './WorkVerdict';
 
-export function SolutionPage({ route }: StackPageProps<'Solution'>): ReactElement {
-  const solve = useHistory(({ solves }) => solves.find(({ id }) => id === route.params.id));
-  const loaded = useHistory((history) => history.loaded);
-  if (solve) return <Solution key={solve.id} solve={solve} />;
-  return (
-    <Page title="Solution">
-      {loaded && (
-        <EmptyState icon="history" message="This solve isn't in History on this device.">
-          <PillButton label="Snap a problem" onPress={() => openCamera()} />
-        </EmptyState>
-      )}
-    </Page>
-  );
+export function SolutionPage({ route, navigation }: StackPageProps<'Solution'>): ReactElement {
+  const solve = useSolve(route.params.id);
+  const tryItFirst = useSettings((settings) => settings.tryItFirst);
+  if (!solve) return <MissingSolve title="Solution" />;
+  // A student who sent their own working has tried it already.
+  if (tryItFirst && route.params.answer !== 'shown' && !solve.steps.some(({ mark }) => mark))
+    return (
+      <HiddenSolution key={solve.id} solve={solve} onShow={() => navigation.setParams({ answer: 'shown' })} />
+    );
+  return <Solution key={solve.id} solve={solve} />;
 }
 
 function Solution({ solve }: { solve: Solve }): ReactElement {
-  const { problemText } = solve;
+  const navigation = useNavigation();
+  const { id, problemText } = solve;
   const { labels, chosen, choose, shown } = useMethods(solve);
-  const figure = useMemo(() => figureFor(problemText, shown.note), [problemText, shown]);
+  const { note } = shown;
+  const figure = useMemo(() => figureFor(problemText, note), [problemText, note]);
+  const canTry = useMemo(() => startAttempt(problemText, note) !== null, [problemText, note]);
+  const task = chosen === null ? { id } : { id, note };
   return (
     <View style={styles.page}>
       <PageHeader
@@ -52,7 +55,7 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
         behind={
           <>
             <ProblemView solve={solve} />
-            {figure && <FigureView figure={figure} />}
+            {figure && <FigureView figure={figure} onOpen={() => navigation.navigate('Graph', task)} />}
           </>
         }
         lead={
@@ -66,6 +69,17 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
         {labels.length > 0 && <MethodChips labels={labels} chosen={chosen} onChoose={choose} />}
         <StepList
           title={chosen === null ? 'Steps' : `Steps: ${labels[chosen]}`}
+          action={
+            canTry && (
+              <PillButton
+                label="Try it myself"
+                tone="black"
+                icon="pencil"
+                small
+                onPress={() => navigation.navigate('TryIt', task)}
+              />
+            )
+          }
           problem={problemText}
           steps={shown.steps}
         />

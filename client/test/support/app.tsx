@@ -6,6 +6,7 @@ import { useAccount } from '../../stores/account';
 import { useAttempt } from '../../stores/attempt';
 import { useDrafts } from '../../stores/draft';
 import { useHistory } from '../../stores/history';
+import { usePractice } from '../../stores/practice';
 import { useSettings } from '../../stores/settings';
 import { useShot } from '../../stores/shot';
 
@@ -48,7 +49,7 @@ export async function openApp({
 } = {}) {
   // A real restart ends all that was running.
   useAttempt.getState().discard();
-  for (const store of [useSettings, useAccount, useHistory, useAttempt, useDrafts, useShot])
+  for (const store of [useSettings, useAccount, useHistory, useAttempt, useDrafts, useShot, usePractice])
     store.setState(store.getInitialState());
   await useSettings.getState().load();
   if (onboarded) await useSettings.getState().update({ onboarded });

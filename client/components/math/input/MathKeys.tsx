@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { colors, radii, sizes } from '../../../theme';
 import { typesetText } from '../typeset';
-import { FRACTION, KEY_PAGES } from './keys';
+import { FRACTION, KEY_PAGES, type KeyPages } from './keys';
 import type { MathInputControl } from './useMathInput';
 
 const FRACTION_FACE = typesetText(FRACTION.face, { size: 15, color: colors.ink, bold: false }).element;
@@ -30,7 +30,13 @@ function KeyButton({ label, onPress, turnsPage, children }: KeyProps): ReactElem
 }
 
 /** Two rows of keys, low enough to sit on the phone's keyboard. They need the full width of a 320 pt screen. */
-export function MathKeys({ input }: { input: MathInputControl }): ReactElement {
+export function MathKeys({
+  input,
+  pages = KEY_PAGES,
+}: {
+  input: MathInputControl;
+  pages?: KeyPages;
+}): ReactElement {
   const [page, setPage] = useState<0 | 1>(0);
   function turn(): void {
     setPage(page === 0 ? 1 : 0);
@@ -38,7 +44,7 @@ export function MathKeys({ input }: { input: MathInputControl }): ReactElement {
   }
   return (
     <View style={styles.keys}>
-      {KEY_PAGES[page]?.map((row, index) => (
+      {pages[page]?.map((row, index) => (
         <View key={index} style={styles.row}>
           {row.map((key) => (
             <KeyButton key={key.label} label={key.label} onPress={() => input.pressKey(key)}>
@@ -47,7 +53,10 @@ export function MathKeys({ input }: { input: MathInputControl }): ReactElement {
               ) : (
                 <Text
                   maxFontSizeMultiplier={key.face.length > 2 ? 1 : 1.3}
-                  style={[styles.face, key.face.includes('x') && styles.italic]}
+                  style={[
+                    styles.face,
+                    (key.face.includes('x') || /^[a-z]$/i.test(key.face)) && styles.italic,
+                  ]}
                 >
                   {key.face}
                 </Text>

@@ -1,3 +1,4 @@
+import { parse, variablesOf } from '@algebra-photo-solver/notation';
 import type { MathKey } from './insertKey';
 
 export interface Key extends MathKey {
@@ -5,11 +6,13 @@ export interface Key extends MathKey {
   readonly label: string;
 }
 
+export type KeyPages = readonly (readonly (readonly Key[])[])[];
+
 export const FRACTION: Key = { face: 'a/b', label: 'Fraction', before: '(', between: ')/(', after: ')' };
 const MOVE_ON: Key = { face: '→', label: 'Move on', before: '' };
 
 /** What a phone's keyboard hides or lacks, on two pages of two rows. The key that turns the page ends each. */
-export const KEY_PAGES: readonly (readonly (readonly Key[])[])[] = [
+export const KEY_PAGES: KeyPages = [
   [
     [
       { face: 'x', label: 'x', before: 'x' },
@@ -49,3 +52,19 @@ export const KEY_PAGES: readonly (readonly (readonly Key[])[])[] = [
     ],
   ],
 ];
+
+/** For working one problem. Its letters and its inequality signs come to the first page, in place of x, ÷ and ×. */
+export function keysFor(problem: string): KeyPages {
+  const parsed = parse(problem);
+  const [letter, ...others] = (parsed.ok ? variablesOf(parsed.tree) : [])
+    .filter((name) => name.length === 1)
+    .map((name): Key => ({ face: name, label: name, before: name }));
+  const faces = /[≤≥]/.test(problem) ? '≥≤' : /[<>]/.test(problem) ? '><' : '';
+  const signs = [...faces].flatMap((face) => KEY_PAGES.flat(2).filter((key) => key.face === face));
+  const [forDivide, forTimes] = [...signs, ...others];
+  const swaps: Record<string, Key | undefined> = { x: letter, '÷': forDivide, '×': forTimes };
+  // What makes way for a sign takes that sign's place on the second page.
+  for (const [at, sign] of signs.entries())
+    swaps[sign.face] = KEY_PAGES.flat(2).find(({ face }) => face === '÷×'[at]);
+  return KEY_PAGES.map((page) => page.map((row) => row.map((key) => swaps[key.face] ?? key)));
+}

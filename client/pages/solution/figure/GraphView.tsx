@@ -1,81 +1,119 @@
-import type { Graph } from '@algebra-photo-solver/algebra';
+import type { Curve, Graph, Point } from '@algebra-photo-solver/algebra';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect as Box } from 'react-native-svg';
 import { MathText } from '../../../components/math';
-import { colors, radii, space } from '../../../theme';
-import { Label, scaleOf } from './drawing';
+import { colors, curveColors, space } from '../../../theme';
+import type { Rect, Size } from '../../../utils/geometry';
+import { Label, labelsAcross } from './drawing';
+import { holds, LABEL_HEIGHT } from './placeLabels';
+import { labelsOf, scalesOf } from './plot';
 
-export const GRAPH_HEIGHT = 168;
+export function colorOf(curve: number): string {
+  return curveColors[curve % curveColors.length] ?? colors.deep;
+}
 
-/** The second curve is dashed as well as red, for students who cannot tell the colours apart. */
-const PENS = [
-  { stroke: colors.deep, strokeWidth: 2.5 },
-  { stroke: colors.red, strokeWidth: 2.5, strokeDasharray: [7, 4] },
-];
-const penOf = (index: number): (typeof PENS)[number] | undefined => PENS[index % PENS.length];
+/** Dashes mean only one thing: a line that is no part of the graph. */
+function penOf(
+  { isDashed }: Curve,
+  at: number,
+): { stroke: string; strokeWidth: number; strokeDasharray?: number[] } {
+  return { stroke: colorOf(at), strokeWidth: 2.5, strokeDasharray: isDashed ? [7, 5] : undefined };
+}
 
-const TOP = 6;
-const BOTTOM = GRAPH_HEIGHT - 18;
-const CROWDED = 76;
+interface Props {
+  graph: Graph;
+  size: Size;
+  frame: Rect;
+  /** Labels say what each point is, where there is room. */
+  isNamed?: boolean;
+  /** A part of the frame that no label may take. */
+  kept?: Rect;
+  /** The place across at which each curve gets a ring. */
+  traced?: number | null;
+}
 
-export function GraphView({ graph, width }: { graph: Graph; width: number }): ReactElement {
-  const { xAxis, yAxis, curves, marks } = graph;
-  const left = 8 + 6.5 * Math.max(1, ...yAxis.ticks.map(({ label }) => label.length));
-  const right = width - 2;
-  const toX = scaleOf(xAxis, left, right);
-  const toY = scaleOf(yAxis, BOTTOM, TOP);
-  const across = (at: number): string => `M${left} ${toY(at)}H${right}`;
-  const down = (at: number): string => `M${toX(at)} ${TOP}V${BOTTOM}`;
+export function GraphView({ graph, size, frame, isNamed = false, kept, traced = null }: Props): ReactElement {
+  const { xAxis, yAxis, curves, asymptotes, marks, shade } = graph;
+  const { toX, toY } = scalesOf({ across: xAxis, up: yAxis }, frame);
+  const bottom = frame.y + frame.height;
+  const isInView = ({ x, y }: Point): boolean => holds(frame, { x: toX(x), y: toY(y) });
+  const across = (at: number): string =>
+    at >= yAxis.min && at <= yAxis.max ? `M${frame.x} ${toY(at)}h${frame.width}` : '';
+  const down = (at: number): string =>
+    at >= xAxis.min && at <= xAxis.max ? `M${toX(at)} ${frame.y}V${bottom}` : '';
   const grid = [...xAxis.ticks.map(({ at }) => down(at)), ...yAxis.ticks.map(({ at }) => across(at))];
-  const axes = [
-    xAxis.min <= 0 && xAxis.max >= 0 ? down(0) : '',
-    yAxis.min <= 0 && yAxis.max >= 0 ? across(0) : '',
-  ];
+  const through = (runs: readonly (readonly Point[])[]): string =>
+    runs
+      .map((run) => `M${run.map(({ x, y }) => `${toX(x).toFixed(1)} ${toY(y).toFixed(1)}`).join('L')}`)
+      .join('');
+  const rings =
+    traced === null
+      ? []
+      : curves.flatMap((curve, at) =>
+          curve.heightsAt(traced).map((y) => ({ x: traced, y, color: colorOf(at) })),
+        );
 
   return (
     <>
-      <Svg width={width} height={GRAPH_HEIGHT} fill="none">
-        <Rect x={left} y={TOP} width={right - left} height={BOTTOM - TOP} rx={6} fill={colors.mist} />
+      <Svg {...size} fill="none" strokeLinejoin="round">
+        <Box {...frame} rx={6} fill={colors.mist} />
         <Path d={grid.join('')} stroke={colors.pale} />
-        <Path d={axes.join('')} stroke={colors.muted} />
-        {curves.map(({ runs }, index) => (
-          <Path
-            key={index}
-            d={runs
-              .map(
-                (run) => `M${run.map(({ x, y }) => `${toX(x).toFixed(1)} ${toY(y).toFixed(1)}`).join('L')}`,
-              )
-              .join('')}
-            strokeLinejoin="round"
-            {...penOf(index)}
-          />
+        <Path d={through(shade)} fill={colors.azure} fillOpacity={0.32} />
+        <Path d={down(0) + across(0)} stroke={colors.muted} />
+        <Path
+          d={through(asymptotes.flatMap(({ runs }) => runs))}
+          stroke={colors.ink}
+          strokeWidth={1.5}
+          strokeDasharray={[4, 4]}
+        />
+        {traced !== null && <Path d={down(traced)} stroke={colors.ink} strokeOpacity={0.35} />}
+        {curves.map((curve, at) => (
+          <Path key={at} d={through(curve.runs)} {...penOf(curve, at)} />
         ))}
-        {marks.map(({ x, y }, index) => (
+        {rings.filter(isInView).map(({ x, y, color }, at) => (
           <Circle
-            key={index}
+            key={at}
             cx={toX(x)}
             cy={toY(y)}
-            r={5.5}
-            fill={colors.ink}
-            stroke={colors.white}
+            r={11}
+            fill={color}
+            fillOpacity={0.2}
+            stroke={color}
+            strokeWidth={2}
+          />
+        ))}
+        {marks.filter(isInView).map(({ x, y, isOpen }, at) => (
+          <Circle
+            key={at}
+            cx={toX(x)}
+            cy={toY(y)}
+            r={isOpen ? 4.5 : 5.5}
+            fill={isOpen ? colors.white : colors.ink}
+            stroke={isOpen ? colors.ink : colors.white}
             strokeWidth={2}
           />
         ))}
       </Svg>
-      {xAxis.ticks.map(({ at, label }) => (
-        <Label key={at} text={label} x={toX(at)} y={BOTTOM + 3} room={width} />
+      {labelsAcross(xAxis.ticks, toX, bottom + 2, size.width).map((place) => (
+        <Label key={place.text} place={place} />
       ))}
       {yAxis.ticks.map(({ at, label }) => (
-        <Label key={at} text={label} x={left - 4} y={toY(at) - 7} room={width} align="right" />
+        <Label
+          key={at}
+          align="flex-end"
+          place={{
+            text: label,
+            x: 0,
+            y: toY(at) - LABEL_HEIGHT / 2,
+            width: frame.x - 4,
+            height: LABEL_HEIGHT,
+          }}
+        />
       ))}
-      {marks.map(({ x, y, label }, index) => {
-        const crowded = index % 2 === 1 && Math.abs(toX(x) - toX(marks[index - 1]!.x)) < CROWDED;
-        const below = crowded || toY(y) < TOP + 26;
-        return (
-          <Label key={index} strong text={label} x={toX(x)} y={toY(y) + (below ? 9 : -25)} room={width} />
-        );
-      })}
+      {labelsOf(graph, frame, isNamed, kept ? [kept] : []).map((label, at) => (
+        <Label key={at} {...label} />
+      ))}
     </>
   );
 }
@@ -83,12 +121,12 @@ export function GraphView({ graph, width }: { graph: Graph; width: number }): Re
 export function Legend({ graph }: { graph: Graph }): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
-      {graph.curves.map(({ label }, index) => (
-        <View key={index} style={styles.entry}>
-          <Svg width={18} height={4} style={styles.swatch}>
-            <Line x1={0} y1={2} x2={18} y2={2} {...penOf(index)} />
+      {graph.curves.map((curve, at) => (
+        <View key={at} style={styles.entry}>
+          <Svg width={19} height={4} style={styles.swatch}>
+            <Line x1={0} y1={2} x2={19} y2={2} {...penOf(curve, at)} />
           </Svg>
-          <MathText text={label} size={14} />
+          <MathText text={curve.label} size={14} />
         </View>
       ))}
     </View>
@@ -98,5 +136,5 @@ export function Legend({ graph }: { graph: Graph }): ReactElement {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.lg },
   entry: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: 6 },
-  swatch: { flexShrink: 0, borderRadius: radii.card },
+  swatch: { flexShrink: 0 },
 });

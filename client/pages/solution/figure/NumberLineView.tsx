@@ -2,11 +2,12 @@ import type { NumberLine } from '@algebra-photo-solver/algebra';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { Label, scaleOf } from './drawing';
+import { Label, labelsAcross, scaleOf } from './drawing';
+import { placeLabels } from './placeLabels';
 
-export const NUMBER_LINE_HEIGHT = 68;
+export const NUMBER_LINE_HEIGHT = 74;
 
-const LINE = 38;
+const LINE = 46;
 const EDGE = 4;
 const ARROW = 8;
 
@@ -21,6 +22,7 @@ export function NumberLineView({ line, width }: { line: NumberLine; width: numbe
     (from === null ? arrow(EDGE, ARROW) : '') +
     (to === null ? arrow(right, -ARROW) : '');
   const ticks = axis.ticks.map(({ at }) => `M${toX(at)} ${LINE - 5}v10`);
+  const named = ends.map(({ at, label }) => ({ x: toX(at), y: LINE - 2, texts: [label] }));
 
   return (
     <>
@@ -39,12 +41,12 @@ export function NumberLineView({ line, width }: { line: NumberLine; width: numbe
           />
         ))}
       </Svg>
-      {axis.ticks.map(({ at, label }) => (
-        <Label key={at} text={label} x={toX(at)} y={LINE + 11} room={width} />
+      {labelsAcross(axis.ticks, toX, LINE + 10, width).map((place) => (
+        <Label key={place.text} place={place} />
       ))}
-      {ends.map(({ at, label }) => (
-        <Label key={at} strong text={label} x={toX(at)} y={LINE - 29} room={width} />
-      ))}
+      {placeLabels(named, { x: 0, y: 0, width, height: LINE }).map(
+        (place, at) => place && <Label key={at} place={place} look="point" />,
+      )}
     </>
   );
 }

@@ -1,49 +1,65 @@
-import type { Axis } from '@algebra-photo-solver/algebra';
+import type { Stretch, Tick } from '@algebra-photo-solver/algebra';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors } from '../../../theme';
-import { clamp } from '../../../utils/geometry';
+import { grown, positioned } from '../../../utils/geometry';
+import { LABEL_HEIGHT, labelWidth, type Placed } from './placeLabels';
+
+export type Scale = (value: number) => number;
 
 /** Maps an axis's values onto the points from `start` to `end`. */
-export function scaleOf({ min, max }: Axis, start: number, end: number): (value: number) => number {
+export function scaleOf({ min, max }: Stretch, start: number, end: number): Scale {
   return (value) => start + ((value - min) / (max - min)) * (end - start);
 }
 
-const LABEL_WIDTH = 140;
+export function withMinusSigns(text: string): string {
+  return text.replace(/-(?![a-z]{2})/g, '−');
+}
+
+/** The numbers along a level axis: as many as fit side by side within its width. */
+export function labelsAcross(ticks: readonly Tick[], toX: Scale, y: number, room: number): Placed[] {
+  const labels: Placed[] = [];
+  for (const { at, label } of ticks) {
+    const [width, last] = [labelWidth(label), labels[labels.length - 1]];
+    const x = toX(at) - width / 2;
+    if (x >= (last ? last.x + last.width - 4 : -4) && x + width <= room + 4)
+      labels.push({ text: label, x, y, width, height: LABEL_HEIGHT });
+  }
+  return labels;
+}
+
+/** A label's width is a guess, and a wider typeface must not be cut short. */
+const SPARE = 8;
 
 interface LabelProps {
-  text: string;
-  /** The middle of the label's top edge, or its right corner when `align` is `right`. */
-  x: number;
-  y: number;
-  /** The figure's width, which the label is kept within. */
-  room: number;
-  align?: 'center' | 'right';
-  strong?: boolean;
+  place: Placed;
+  look?: 'tick' | 'point' | 'line';
+  align?: 'center' | 'flex-end';
 }
 
 /** Text over a figure, in the app's own typeface. Its size is fixed: the description says the same at any size. */
-export function Label({ text, x, y, room, align = 'center', strong }: LabelProps): ReactElement {
-  const half = text.length * 3.6;
-  const left = align === 'right' ? x - LABEL_WIDTH : clamp(x, half, room - half) - LABEL_WIDTH / 2;
+export function Label({ place, look = 'tick', align = 'center' }: LabelProps): ReactElement {
   return (
-    <View style={[styles.place, { left, top: y, alignItems: align === 'right' ? 'flex-end' : 'center' }]}>
-      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, strong && styles.strong]}>
-        {text.replace(/-/g, '−')}
+    <View
+      style={[
+        positioned(grown(place, SPARE)),
+        styles.place,
+        { alignItems: align },
+        align !== 'center' && styles.flush,
+      ]}
+    >
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.label, styles[look]]}>
+        {withMinusSigns(place.text)}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', width: LABEL_WIDTH },
-  label: { fontSize: 11, color: colors.muted },
-  strong: {
-    paddingHorizontal: 3,
-    borderRadius: 4,
-    fontSize: 12,
-    fontWeight: '700',
-    color: colors.ink,
-    backgroundColor: colors.highlight,
-  },
+  place: { justifyContent: 'center' },
+  flush: { paddingRight: SPARE },
+  label: { borderRadius: 4, fontSize: 12, color: colors.muted },
+  tick: { fontSize: 11 },
+  point: { paddingHorizontal: 3, fontWeight: '700', color: colors.ink, backgroundColor: colors.highlight },
+  line: { paddingHorizontal: 3, fontWeight: '700', backgroundColor: colors.white },
 });

@@ -1,21 +1,26 @@
 import type { PrintedStep } from '@algebra-photo-solver/algebra';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { type } from '../../../theme';
 import { StepCard } from './StepCard';
 
 interface Props {
   title: string;
+  /** A control beside the title. */
+  action?: ReactNode;
   problem: string;
   steps: readonly PrintedStep[];
 }
 
-export function StepList({ title, problem, steps }: Props): ReactElement {
+export function StepList({ title, action, problem, steps }: Props): ReactElement {
   return (
     <>
-      <Text role="heading" aria-level={3} style={type.overline}>
-        {title}
-      </Text>
+      <View style={styles.heading}>
+        <Text role="heading" aria-level={3} style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
       <View key={title} role="list" style={styles.steps}>
         {steps.map((step, at) => {
           // What differs from a slip is no news.
@@ -27,4 +32,14 @@ export function StepList({ title, problem, steps }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ steps: { gap: 10 } });
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  title: { ...type.overline, flexShrink: 1 },
+  steps: { gap: 10 },
+});

@@ -30,15 +30,17 @@ export interface Drawing {
   readonly radians?: boolean;
 }
 
-/** An irrational value is rounded, since its exact form would cover the curve. */
+/** A root or a long fraction is rounded, since its exact form would cover the curve. */
 function shortLabel(value: Expression): string {
-  return numberValue(value) && print(value).length < 8
+  return (numberValue(value) || /^-?\d*(π(\/\d+)?|°)$/.test(print(value))) && print(value).length < 8
     ? print(value)
     : String(Number(toNumber(value).toPrecision(3)));
 }
 
 function markAt([x, y]: Pair, name: string, isOpen = false): MarkedPoint {
-  return { x: toNumber(x), y: toNumber(y), label: `(${shortLabel(x)}, ${shortLabel(y)})`, name, isOpen };
+  const isRounded = [x, y].some((value) => shortLabel(value) !== print(value));
+  const label = `${isRounded ? '≈ ' : ''}(${shortLabel(x)}, ${shortLabel(y)})`;
+  return { x: toNumber(x), y: toNumber(y), label, name, isOpen };
 }
 
 function lettersOf(relations: readonly Relation[]): readonly [string, string] {

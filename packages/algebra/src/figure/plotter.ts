@@ -1,7 +1,16 @@
-import { type Expression, type ExpressionOf, fraction, number } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  type ExpressionOf,
+  fraction,
+  nodesOf,
+  number,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { hasPi } from '../core/constants';
 import { hasVariable } from '../core/shape';
 import { rationalOf, toNumber } from '../solving/values';
+import type { AngleUnit } from './axis';
 
 /** Only the two sides of a relation take the height too. */
 export type Plot = (x: number, y?: number) => number;
@@ -44,6 +53,13 @@ function joined(
 ): Plot {
   const [first, second] = [plotOf(a, how), plotOf(b, how)];
   return (x, y) => join(first(x, y), second(x, y));
+}
+
+export function angleUnitOf(tree: Statement, letter: string, how: Plotting): AngleUnit | undefined {
+  const [angle] = nodesOf(tree).flatMap((node) =>
+    node.kind === 'call' && node.name in RATIOS && variablesOf(node).includes(letter) ? node.argument : [],
+  );
+  return angle && (how.radians || hasPi(angle) ? 'radians' : 'degrees');
 }
 
 function callPlot({ name, argument }: ExpressionOf<'call'>, how: Plotting): Plot {

@@ -3,7 +3,8 @@ import type { Region } from '../answers/answer';
 import { contains } from '../core/shape';
 import { toNumber } from '../solving/values';
 import { solveEquation } from '../toolkit';
-import { type Plot, plotOf, type Plotting } from './plotter';
+import type { AngleUnit } from './axis';
+import { angleUnitOf, type Plot, plotOf, type Plotting } from './plotter';
 
 /** A curve before it is sampled: its branches as functions, and any upright lines. */
 export interface Shape {
@@ -11,6 +12,8 @@ export interface Shape {
   readonly plots: readonly Plot[];
   readonly uprights: readonly number[];
   readonly isDashed: boolean;
+  /** Where the distance across is inside a sine or the like. */
+  readonly unit?: AngleUnit;
   /** For an inequality, the side of the curve on which it is true. */
   readonly holds?: (x: number, y: number) => boolean;
 }
@@ -42,13 +45,15 @@ export function shapeOf(written: Relation, across: string, how: Plotting & { rea
     plots: isUpright ? [] : roots.map((root) => onCurve(plotOf(root, how))),
     uprights: isUpright ? roots.map((root) => toNumber(root)) : [],
     isDashed: sign === '<' || sign === '>',
+    unit: angleUnitOf(written, across, how),
     holds: sign === '=' ? undefined : (x, y) => side * (first(x, y) - second(x, y)) > 0,
   };
 }
 
 /** The part of a shape that lies over a region. */
-export function cutTo(shape: Shape, { points, between }: Region): Shape {
+export function cutTo(shape: Shape, { points, at, between }: Region): Shape {
   const ends = points.map((point) => toNumber(point));
-  const isOver = (x: number): boolean => between[ends.filter((end) => end < x).length] ?? false;
+  const isOver = (x: number): boolean =>
+    at[ends.indexOf(x)] ?? between[ends.filter((end) => end < x).length] ?? false;
   return { ...shape, plots: shape.plots.map((plot) => (x) => (isOver(x) ? plot(x) : NaN)) };
 }

@@ -17,6 +17,8 @@ export interface Stretch {
 export interface Axis extends Stretch {
   readonly name: string;
   readonly ticks: readonly Tick[];
+  /** From one tick to the next. */
+  readonly step: number;
 }
 
 export interface Curve {
@@ -26,6 +28,8 @@ export interface Curve {
   readonly runs: readonly (readonly Point[])[];
   /** The edge of a strict inequality, which is no part of the region. */
   readonly isDashed: boolean;
+  /** False for an upright line. */
+  readonly hasHeights: boolean;
   /** For tracing and a table of values: none where it has no point, and two for a circle. */
   heightsAt(x: number): number[];
 }

@@ -1,4 +1,4 @@
-import { axisAround, axisOver } from './axis';
+import { type AngleUnit, axisAround, axisOver } from './axis';
 import type { Plot } from './plotter';
 import { runsOf, samplesAcross, stripsOf } from './runs';
 import type { Shape } from './shapes';
@@ -40,6 +40,30 @@ function placesOf({ marks, shapes, asymptotes }: Scene): number[] {
   return [...marks.map(({ x }) => x), ...[...shapes, ...asymptotes].flatMap(({ uprights }) => uprights)];
 }
 
+function unitOf({ shapes }: Scene): AngleUnit | undefined {
+  return shapes.find(({ unit }) => unit)?.unit;
+}
+
+/** Doubles leave sin 180° a hair from 0, and tan 90° merely huge. */
+function cleanHeight(plot: Plot, x: number): number {
+  const y = plot(x);
+  if (Math.abs(y) > 1e-11 && Math.abs(y) < 1e11) return y;
+  const beside = Math.abs(plot(x + 1e-6 * (1 + Math.abs(x))));
+  if (Math.abs(y) > 1) return beside < Math.abs(y) / 1000 ? NaN : y;
+  return beside > 1000 * Math.abs(y) ? 0 : y;
+}
+
+/** A hole has no height, even where the curve was drawn from a cancelled form. */
+function heightsOf(plots: readonly Plot[], x: number, marks: readonly MarkedPoint[]): number[] {
+  const isSame = (a: number, b: number): boolean => Math.abs(a - b) <= 1e-9 * (1 + Math.abs(a));
+  const holes = marks.filter((mark) => mark.isOpen && isSame(mark.x, x));
+  const heights = plots.map((plot) => cleanHeight(plot, x)).filter(Number.isFinite);
+  return heights.filter(
+    (y, at) =>
+      heights.findIndex((other) => isSame(other, y)) === at && !holes.some((hole) => isSame(hole.y, y)),
+  );
+}
+
 function drawn(scene: Scene, xAxis: Axis, yAxis: Axis): Graph {
   const { shapes, marks, description } = scene;
   const places = placesOf(scene);
@@ -62,7 +86,8 @@ function drawn(scene: Scene, xAxis: Axis, yAxis: Axis): Graph {
           { x, y: yAxis.max },
         ]),
     ],
-    heightsAt: (x) => plots.map((plot) => plot(x)).filter(Number.isFinite),
+    hasHeights: plots.length > 0,
+    heightsAt: (x) => heightsOf(plots, x, marks),
   });
   const tests = shapes.flatMap(({ holds }) => holds ?? []);
   const isInside = (x: number, y: number): boolean => tests.every((holds) => holds(x, y));
@@ -85,7 +110,7 @@ function drawn(scene: Scene, xAxis: Axis, yAxis: Axis): Graph {
         : [],
     needsEqualScales: shapes.some(({ plots }) => plots.length > 1),
     description,
-    over: (across, up) => drawn(scene, axisOver(xAxis.name, across), axisOver(yAxis.name, up)),
+    over: (across, up) => drawn(scene, axisOver(xAxis.name, across, unitOf(scene)), axisOver(yAxis.name, up)),
   };
 }
 
@@ -103,7 +128,12 @@ export function viewOf(scene: Scene): Graph | null {
   const places = placesOf(scene);
   if (![...places, ...marks.map(({ y }) => y)].every(Number.isFinite)) return null;
   const fixed = [...places, ...shapes.flatMap((shape) => extentOf(shape, places[0] ?? 0))];
-  const xAxis = axisAround(names[0], marks.length > 0 ? fixed : [...fixed, ...closestApproach(plots)], 0.45);
+  const xAxis = axisAround(
+    names[0],
+    marks.length > 0 ? fixed : [...fixed, ...closestApproach(plots)],
+    0.45,
+    unitOf(scene),
+  );
   // Between several roots, the dips would look flat beside the steep ends.
   const isWavy = marks.length > 1 && shapes.length === 1 && scene.asymptotes.length === 0;
   const sampled = samplesAcross(isWavy ? { min: Math.min(...fixed), max: Math.max(...fixed) } : xAxis);

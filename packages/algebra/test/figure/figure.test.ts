@@ -106,3 +106,39 @@ it('names its marks, holes and asymptotes, and can be drawn over another window'
   expect(far.curves[0].runs).toHaveLength(1);
   expect(far.curves[0].heightsAt(11)).toEqual([0.1]);
 });
+
+it('gives no height at a hole or a pole, and exactly 0 where doubles miss it', () => {
+  const heights = (drawing, x) => graphOf(drawing).curves[0].heightsAt(x);
+  expect(heights({ curves: [tree('y = x + 1')], holes: [tree('(1, 2)').coordinates] }, 1)).toEqual([]);
+  expect(heights({ curves: [tree('y = tan(x)')] }, 90)).toEqual([]);
+  expect(heights({ curves: [tree('y = sin(x)')] }, 180)).toEqual([0]);
+  expect(heights({ curves: [tree('y = 2^x')] }, -50)).toEqual([2 ** -50]);
+  expect(heights({ curves: [tree('x^2 + y^2 = 25')] }, 5)).toHaveLength(1);
+});
+
+it('gives a piece its height at an end only where it includes that end', () => {
+  const piece = (isIncluded) => ({
+    relation: tree('y = x + 1'),
+    where: { points: [tree('2')], at: [isIncluded], between: [false, true] },
+  });
+  expect([true, false].map((each) => graphOf({ curves: [piece(each)] }).curves[0].heightsAt(2))).toEqual([
+    [3],
+    [],
+  ]);
+});
+
+it.each([
+  [false, 360, '0° 90° 180° 270° 360°'],
+  [true, 6.3, '0 π/2 π 3π/2 2π'],
+])('ticks an angle as a class does (radians: %s)', (radians, max, labels) => {
+  const { xAxis } = graphOf({ curves: [tree('y = sin(x)')], radians }).over(
+    { min: -max / 8, max },
+    { min: -1, max: 1 },
+  );
+  expect(xAxis.ticks.map(({ label }) => label).join(' ')).toBe(labels);
+});
+
+it('says when a label is rounded', () => {
+  const { marks } = figureOf('y = x^2 - 2');
+  expect(marks.map(({ label }) => label)).toEqual(expect.arrayContaining(['(0, -2)', '≈ (1.41, 0)']));
+});
