@@ -29,7 +29,8 @@ function readItems(itemised: Itemised, note: string): Reading {
       /system|simultaneous/i.test(stem + note) || /^\((?:\d|i)\)$/.test(itemised.items[0]?.label ?? '');
     if (isNumberedSystem && givens.length === texts.length && formASystem(givens)) return together;
     // "Find (a) the vertex and (b) the axis." has what the parts share under the last of them.
-    const isShared = hasMaths(stem) || (givens.length < texts.length && /\n.*=/.test(texts.at(-1) ?? ''));
+    const isShared =
+      hasMaths(stem) || (givens.length < texts.length && /\n.*=/.test(texts[texts.length - 1] ?? ''));
     if (isShared && asks.length >= texts.length) return together;
   }
   const lead = stem === '' ? '' : hasMaths(stem) ? `${stem}\n` : `${stem.replace(/[.:]$/, '')}: `;

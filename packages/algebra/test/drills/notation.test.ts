@@ -34,7 +34,7 @@ describe('notation that only looks like algebra', () => {
     ['3 + 4 = ...', '', '7'],
     ['x+y=3 (1)\nx-y=1 (2)', '', 'x = 2, y = 1'],
     ['Solve 2x+y=3=x-y', '', 'x = 2, y = -1'],
-    ['Solve x+y=2x-y+1=3y-1', '', 'x = 3, y = 2'],
+    ['Solve x+y=2x-y+1=2y+1', '', 'x = 3, y = 2'],
     ['x^2=4 if x is positive', '', 'x = 2'],
     ['x^2=3x', 'x is non-negative', 'x = 0 or x = 3'],
     ['x^2=4 where x>0', '', 'x = 2'],

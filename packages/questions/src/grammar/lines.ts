@@ -54,7 +54,8 @@ export function formASystem(lines: readonly Statement[]): boolean {
 export function equationsIn(statement: Statement, isToSolve: boolean): readonly Statement[] {
   if (statement.kind !== 'relation' || !/^==+$/.test(statement.signs.join(''))) return [statement];
   const { sides } = statement;
-  const amount = sides.find((side) => unknownsOf([side]).length === 0) ?? (isToSolve && sides.at(-1));
+  const amount =
+    sides.find((side) => unknownsOf([side]).length === 0) ?? (isToSolve && sides[sides.length - 1]);
   const equations = amount
     ? sides.filter((side) => side !== amount).map((side) => relation(side, '=', amount))
     : [];

@@ -11,11 +11,11 @@ const SENTENCE_END = /(?<=[.?])(?<!\b(?:Mr|Mrs|Ms|Dr)\.) (?=[A-Z])|\n/;
 const TASK_SET =
   /^\D*? to (?=(?:solve|simplify|factor\w*|expand|write|evaluate|add|subtract|multiply|divide)\b)/;
 
-/** "where h is the height of the box" and "the height, h,". */
-const MEANINGS = [
-  /\b(?<letter>[A-Za-z]) (?:is|represents|stands for) (?:the|its) (?<name>[a-z]+(?: [a-z]+)*?)(?= of (?:the|an?) |,|\.|$| and)/g,
-  /\b[Tt]he (?<name>[a-z]+(?: [a-z]+){0,3}), (?<letter>[A-Za-z])(?=[,.?])/g,
-];
+/** "where h is the height of the box" */
+const GLOSS =
+  /\b([A-Za-z]) (?:is|represents|stands for) (?:the|its) ([a-z]+(?: [a-z]+)*?)(?= of (?:the|an?) |,|\.|$| and)/g;
+/** "the height, h," */
+const APPOSITION = /\b[Tt]he ([a-z]+(?: [a-z]+){0,3}), ([A-Za-z])(?=[,.?])/g;
 
 function isAllKnown(text: string): boolean {
   return piecesOf(text).every(({ kind, text: word }) => kind !== 'word' || isKnownWord(word));
@@ -37,9 +37,10 @@ function mathsIn(sentence: string): string[] | null {
 
 /** The sentence that asks, with its letter in place of each quantity that the stem names. */
 function inLetters(asking: string, stem: string): string {
-  const meanings = MEANINGS.flatMap((pattern) =>
-    [...stem.matchAll(pattern)].map(({ groups }) => groups ?? {}),
-  );
+  const meanings = [
+    ...[...stem.matchAll(GLOSS)].map(([, letter, name]) => ({ letter, name })),
+    ...[...stem.matchAll(APPOSITION)].map(([, name, letter]) => ({ letter, name })),
+  ];
   return meanings
     .reduce(
       (rest, { name, letter }) =>

@@ -30,7 +30,7 @@ function rearranged(equation: Statement, pattern: Statement): Found<Statement> |
   const steps = [aside(FORMS.oneSide, relation(balance, '=', sum([])))];
   if (!hasVariable(right)) return { steps, value: relation(balance, '=', sum([])) };
   const completing = termsOf(left).length === 1 ? completedSquare(balance) : [];
-  const [square, ...rest] = termsOf(completing.at(-1)?.shown ?? balance);
+  const [square, ...rest] = termsOf(completing[completing.length - 1]?.shown ?? balance);
   if (!square || completing.length === 0) return null;
   const value = relation(square, '=', exact(opposite(sum(rest))));
   return { steps: [...steps, ...asides(completing), aside(FORMS.squareAlone, value)], value };
