@@ -1,8 +1,18 @@
 import { calculate } from '@algebra-photo-solver/calculator';
 import { type Expression, print } from '@algebra-photo-solver/notation';
 import { approximationOf, isTrigonometric } from '../core/constants';
+import { numberValue } from '../core/numbers';
 import { contains, hasVariable } from '../core/shape';
 import type { Answer, Value } from './answer';
+
+const ON_THE_KEYPAD: readonly Expression['kind'][] = [
+  'number',
+  'negate',
+  'sum',
+  'product',
+  'fraction',
+  'root',
+];
 
 function valuesIn(answer: Answer): readonly Value[] {
   if (answer.kind === 'value') return answer.remainder ? [] : [answer.value];
@@ -23,9 +33,10 @@ function onlyNumberIn(answer: Answer): Expression | undefined {
 export function numberIn(answer: Answer): { numericValue: number | null; exactValue?: string } {
   const found = onlyNumberIn(answer);
   const tree = found?.kind === 'degrees' ? found.operand : found;
-  const value = tree && approximationOf(tree)?.value;
+  const value = tree && (numberValue(tree)?.toNumber() ?? approximationOf(tree)?.value);
   if (!tree || value === undefined || !Number.isFinite(value)) return { numericValue: null };
   const text = print(tree);
-  const isPlain = tree.kind === 'number' || calculate(text, 'deg').fault === null;
+  const isPlain =
+    !contains(tree, ({ kind }) => !ON_THE_KEYPAD.includes(kind)) || calculate(text, 'deg').fault === null;
   return { numericValue: value, exactValue: isPlain ? text : undefined };
 }

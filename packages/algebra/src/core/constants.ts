@@ -8,7 +8,6 @@ import {
   mapChildren,
   nodesOf,
   number,
-  print,
   product,
   type Statement,
 } from '@algebra-photo-solver/notation';
@@ -55,10 +54,4 @@ export function approximationOf(tree: Expression, radians = false): Approximatio
 /** Exact. Null unless the tree is a real number. */
 export function signOf(tree: Expression, radians = false): -1 | 0 | 1 | null {
   return numberValue(tree)?.sign() ?? approximationOf(tree, radians)?.sign ?? null;
-}
-
-/** "√2 ≈ 1.414213562" for an irrational number, and anything else as it is. */
-export function withApproximation(tree: Expression, radians = false): string {
-  const approximation = numberValue(tree) ? null : approximationOf(tree, radians);
-  return approximation && !approximation.rational ? `${print(tree)} ≈ ${approximation.decimal}` : print(tree);
 }

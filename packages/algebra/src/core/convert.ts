@@ -99,7 +99,7 @@ function readRatio(tree: Expression, atoms: Atoms | undefined): Ratio | null {
       return whole(Polynomial.variable(tree.name));
     case 'negate': {
       const operand = read(tree.operand);
-      return operand && { ...operand, numerator: operand.numerator.neg() };
+      return operand && { numerator: operand.numerator.neg(), denominator: operand.denominator };
     }
     case 'sum': {
       const terms = tree.terms.map(read);

@@ -17,10 +17,12 @@ export function totalDegree(powers: Powers): number {
 /** Joins the two exponents of each variable, dropping those that come to zero. */
 export function joinPowers(a: Powers, b: Powers, join: (first: number, second: number) => number): Powers {
   const joined: Record<string, number> = {};
-  for (const name in { ...a, ...b }) {
+  const put = (name: string): void => {
     const exponent = join(a[name] ?? 0, b[name] ?? 0);
     if (exponent !== 0) joined[name] = exponent;
-  }
+  };
+  for (const name in a) put(name);
+  for (const name in b) if (!(name in a)) put(name);
   return joined;
 }
 

@@ -1,12 +1,6 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import {
-  type Expression,
-  fraction,
-  negate,
-  nodesOf,
-  number,
-  type Statement,
-} from '@algebra-photo-solver/notation';
+import { type Expression, fraction, negate, number, type Statement } from '@algebra-photo-solver/notation';
+import { contains } from './shape';
 
 export const TEN = Rational.of(10);
 export const HUNDRED = Rational.of(100);
@@ -35,5 +29,5 @@ export function numberValue(tree: Expression): Rational | null {
 }
 
 export function hasDecimal(tree: Statement): boolean {
-  return nodesOf(tree).some((node) => node.kind === 'number' && node.digits.includes('.'));
+  return contains(tree, (node) => node.kind === 'number' && node.digits.includes('.'));
 }

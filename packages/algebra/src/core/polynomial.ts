@@ -38,7 +38,10 @@ export class Polynomial {
     for (const term of inStandardOrder(terms)) {
       const last = combined[combined.length - 1];
       if (last && comparePowers(last.powers, term.powers) === 0) {
-        combined[combined.length - 1] = { ...term, coefficient: last.coefficient.add(term.coefficient) };
+        combined[combined.length - 1] = {
+          coefficient: last.coefficient.add(term.coefficient),
+          powers: term.powers,
+        };
       } else combined.push(term);
     }
     const kept = combined.filter((term) => !term.coefficient.isZero());
@@ -76,7 +79,10 @@ export class Polynomial {
   }
 
   variables(): string[] {
-    return [...new Set(this.terms.flatMap((term) => Object.keys(term.powers)))].sort();
+    const names: string[] = [];
+    for (const { powers } of this.terms)
+      for (const name in powers) if (!names.includes(name)) names.push(name);
+    return names.sort();
   }
 
   /** In one variable, or in all together. A constant, zero too, has degree 0. */
@@ -87,10 +93,12 @@ export class Polynomial {
 
   /** The coefficient of each power of `name`, from the power 0 up. */
   coefficientsIn(name: string): Polynomial[] {
-    const byPower = Array.from({ length: this.degree(name) + 1 }, (): Monomial[] => []);
+    const byPower: Monomial[][] = [];
+    for (let power = this.degree(name); power >= 0; power--) byPower.push([]);
     for (const { coefficient, powers } of this.terms) {
-      const { [name]: power = 0, ...others } = powers;
-      byPower[power]?.push({ coefficient, powers: others });
+      const others: Record<string, number> = {};
+      for (const other in powers) if (other !== name) others[other] = powers[other] ?? 0;
+      byPower[powers[name] ?? 0]?.push({ coefficient, powers: others });
     }
     return byPower.map((terms) => new Polynomial(terms));
   }
@@ -121,7 +129,7 @@ export class Polynomial {
     if (factor.isZero()) return Polynomial.ZERO;
     if (factor.isOne()) return this;
     return new Polynomial(
-      this.terms.map((term) => ({ ...term, coefficient: term.coefficient.multiply(factor) })),
+      this.terms.map(({ coefficient, powers }) => ({ coefficient: coefficient.multiply(factor), powers })),
     );
   }
 
@@ -129,7 +137,9 @@ export class Polynomial {
     if (this === Polynomial.ONE) return other;
     if (other === Polynomial.ONE) return this;
     spend(this.terms.length * other.terms.length);
-    return Polynomial.of(this.terms.flatMap((a) => other.terms.map((b) => multiplyMonomials(a, b))));
+    const products: Monomial[] = [];
+    for (const a of this.terms) for (const b of other.terms) products.push(multiplyMonomials(a, b));
+    return Polynomial.of(products);
   }
 
   /** The exponent is a whole number, zero or more. */

@@ -11,11 +11,16 @@ import { spend } from './limits';
 
 export function contains(tree: Statement, test: (node: Expression) => boolean): boolean {
   spend(1 / 16);
-  return (isExpression(tree) && test(tree)) || childrenOf(tree).some((child) => contains(child, test));
+  if (tree.kind === 'number' || tree.kind === 'variable') return test(tree);
+  if (isExpression(tree) && test(tree)) return true;
+  for (const child of childrenOf(tree)) if (contains(child, test)) return true;
+  return false;
 }
 
+const isVariable = (node: Expression): boolean => node.kind === 'variable';
+
 export function hasVariable(tree: Statement): boolean {
-  return contains(tree, (node) => node.kind === 'variable');
+  return contains(tree, isVariable);
 }
 
 export function hasSum(tree: Statement): boolean {
@@ -85,6 +90,8 @@ function makeKey(tree: Expression): string {
 
 /** The same text for trees that differ only in the order of their terms and factors. */
 export function keyOf(tree: Expression): string {
+  if (tree.kind === 'number') return tree.digits;
+  if (tree.kind === 'variable') return tree.name;
   let key = keys.get(tree);
   if (key === undefined) keys.set(tree, (key = makeKey(tree)));
   return key;

@@ -67,6 +67,8 @@ export class RelationLine {
   /** Most rules ask for the same few. */
   private readonly polynomials = new Map<Expression, Polynomial | null>();
 
+  private balance: Polynomial | null | undefined;
+
   constructor(
     readonly relation: Relation,
     readonly context: Context,
@@ -98,7 +100,7 @@ export class RelationLine {
   readonly has = (tree: Expression): boolean => involves(tree, this.unknown);
 
   withSides(...sides: Expression[]): Relation {
-    return { ...this.relation, sides };
+    return { kind: 'relation', sides, signs: this.relation.signs };
   }
 
   /** Roots, logs and the like count as variables of their own, and so does `held` if it is given. */
@@ -127,6 +129,11 @@ export class RelationLine {
 
   /** Left minus right, if the unknown is in no root, function, exponent or denominator. */
   polynomial(): Polynomial | null {
+    if (this.balance === undefined) this.balance = this.findBalance();
+    return this.balance;
+  }
+
+  private findBalance(): Polynomial | null {
     const [left, right] = [this.polynomialOf(this.left), this.polynomialOf(this.right)];
     const hidesUnknown = (name: string): boolean => {
       const atom = this.context.atoms.treeOf(name);

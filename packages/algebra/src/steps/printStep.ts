@@ -18,12 +18,13 @@ export interface PrintedStep {
 export function printStep(step: Step): PrintedStep {
   const { rule, shown, substeps, layout, mark } = step;
   const rows = layout?.rows.map((row) => row.map((cell) => (typeof cell === 'string' ? cell : print(cell))));
-  return {
+  const printed: { -readonly [Key in keyof PrintedStep]: PrintedStep[Key] } = {
     math: 'answer' in shown ? printAnswer(shown.answer) : print(shown),
     explanation: sentenceOf(step),
     rule: rule.id,
-    ...(substeps && { substeps: substeps.map(printStep) }),
-    ...(layout && rows && { layout: { kind: layout.kind, rows } }),
-    ...(mark && { mark }),
   };
+  if (substeps) printed.substeps = substeps.map(printStep);
+  if (layout && rows) printed.layout = { kind: layout.kind, rows };
+  if (mark) printed.mark = mark;
+  return printed;
 }

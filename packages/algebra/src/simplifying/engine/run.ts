@@ -101,10 +101,9 @@ function record(
       .slice(0, MOST_PLACES_DETAILED)
       .flatMap(({ moves }) => moves[line]?.details?.() ?? []);
     const shown = show(line === all.length - 1 ? result : sidesAfter(roots, matches, line));
-    return opening(
-      { ...explain(matches, line, line), shown, effect: 'same', ...(line === 0 && before && { before }) },
-      details,
-    );
+    const { rule, about } = explain(matches, line, line);
+    const made: Step = { rule, shown, about, effect: 'same' };
+    return opening(line === 0 && before ? { ...made, before } : made, details);
   });
   const [first] = lines;
   // Writing x × 3 as 3x is no step of its own: the line before is simply written that way.

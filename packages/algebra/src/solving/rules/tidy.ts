@@ -4,7 +4,7 @@ import { isLogarithm } from '../../core/logarithm';
 import type { Monomial } from '../../core/monomial';
 import { numberValue } from '../../core/numbers';
 import { indexOf } from '../../core/roots';
-import { contains, hasImaginary, hasVariable, keyOf, termsOf } from '../../core/shape';
+import { contains, factorsOf, hasImaginary, hasVariable, keyOf, termsOf, unsigned } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { simplifySides } from '../../simplifying/simplify';
 import { gathered } from '../../steps/fold';
@@ -72,8 +72,21 @@ function writeMonomial(line: RelationLine, { coefficient, powers }: Monomial): E
   return writeTerm(splitTerm(product([...freed, plain])));
 }
 
+/** A number, or such a term as -3x^2. */
+function isSimplestTerm(term: Expression): boolean {
+  const isAboveOne = (node?: Expression): boolean =>
+    node?.kind === 'number' && /^(?:[2-9]|[1-9]\d+)$/.test(node.digits);
+  const isLetter = (node?: Expression): boolean =>
+    node?.kind === 'variable' ||
+    (node?.kind === 'power' && node.base.kind === 'variable' && isAboveOne(node.exponent));
+  const size = unsigned(term);
+  const [first, second, third] = factorsOf(size);
+  return second ? !third && isAboveOne(first) && isLetter(second) : isLetter(size) || isAboveOne(size);
+}
+
 /** Null if the term is already one plain monomial. */
 function multipliedOut(line: RelationLine, term: Expression, held?: Expression): Expression[] | null {
+  if (isSimplestTerm(term)) return null;
   const monomials = line.polynomialOf(term, held)?.terms;
   if (!monomials) return null;
   const parts = monomials.map((monomial) => writeMonomial(line, monomial));
