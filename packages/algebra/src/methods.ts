@@ -29,7 +29,7 @@ const MARKS: Readonly<Record<Method, readonly StepRule[]>> = {
 
 export const METHODS = rulebook('method', {
   unused: {
-    says: 'The method that was asked for does not fit this problem, so another is used.',
+    says: 'The method that was asked for is not used here. These steps reach the exact answer another way.',
     why: 'Each method works on one kind of problem. Where several fit, they all give the same answer.',
     example: 'x^2 = 9',
   },

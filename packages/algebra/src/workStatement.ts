@@ -86,7 +86,7 @@ export function unknownsFor(statement: Statement): string[] {
 }
 
 /** x = 1 ± 2 is x = 1 + 2 or x = 1 - 2. */
-export function withoutPlusMinus(statement: Statement): Statement {
+function withoutPlusMinus(statement: Statement): Statement {
   if (statement.kind === 'compound') return { ...statement, parts: statement.parts.map(withoutPlusMinus) };
   if (statement.kind !== 'relation' || !contains(statement, (node) => node.kind === 'plusMinus'))
     return statement;

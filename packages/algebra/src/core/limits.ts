@@ -7,9 +7,6 @@ export const MAX_TERMS = 300;
 export const MAX_STEPS = 120;
 /** A unit is about one multiplication of two terms. Counted, not timed, so every device agrees. */
 const WORK_BUDGET = 70_000;
-/** Judging lines of working solves each one of them. */
-export const BUDGET_FOR_LINES = 5 * WORK_BUDGET;
-
 /** A field, since engines allocate for every fraction stored in a plain variable. */
 const work = { left: Infinity };
 

@@ -182,3 +182,8 @@ export class Polynomial {
     );
   }
 }
+
+/** b^2 - 4ac */
+export function discriminantOf(a: Rational, b: Rational, c: Rational): Rational {
+  return b.multiply(b).subtract(a.multiply(c).multiply(Rational.of(4)));
+}

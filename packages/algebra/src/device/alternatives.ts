@@ -28,7 +28,8 @@ function keeping(
 
 /** Another method shows other steps, but another task must give another answer. */
 function newsIn({ answer, steps, finalAnswer }: Solved): string {
-  if (steps.some(({ layout }) => layout?.kind === 'syntheticDivision')) return `synthetic ${finalAnswer}`;
+  const division = steps.map(({ layout }) => layout?.kind).find((kind) => kind?.endsWith('Division'));
+  if (division) return `${division} ${finalAnswer}`;
   if (answer.kind === 'value') return printAnswer({ kind: 'value', value: answer.value });
   return answer.kind === 'word' ? finalAnswer : steps.map(({ math }) => math).join('\n');
 }

@@ -100,6 +100,17 @@ export const FACTORING = rulebook('factor', {
   ),
   ...teaching(
     {
+      why: 'A pattern holds whatever its letters stand for, so what is in parentheses can be treated as one letter.',
+      example: '(x + 1)^2 - 4 = (x + 1 - 2)(x + 1 + 2)',
+      sheet: 'polynomials',
+    },
+    {
+      newLetters: 'Let {0}, and factor[: {1}]. Then put the parentheses back in.',
+      nameBrackets: 'Let {0}.',
+    },
+  ),
+  ...teaching(
+    {
       why: 'If a polynomial is 0 at a number, then the letter minus that number divides it exactly. This is the factor theorem.',
       example: 'x^3 - 1 = (x - 1)(x^2 + x + 1)',
       sheet: 'polynomials',

@@ -15,6 +15,7 @@ import { becomes, type ExpressionStep, opening, remark } from '../steps/step';
 import { type Split, type Technique, type Terms, Writer } from './bracket';
 import { takeOutCommonBase } from './commonBase';
 import { grouping, widerGrouping } from './grouping';
+import { withNewLetters } from './newLetters';
 import {
   differenceOfSquares,
   perfectPower,
@@ -149,16 +150,20 @@ function splitOf(terms: Terms, writer: Writer, isWholeProblem: boolean): Split |
   return null;
 }
 
+/** Each outermost bracket of a product is simplified by itself. */
+function insideSimplified(tree: Expression): Expression {
+  return tree.kind === 'sum' ? simplified(tree) : mapChildren(tree, insideSimplified);
+}
+
 /** The lines that lead to a product of plain polynomials. */
 function prepare(expression: Expression): ExpressionStep[] {
-  const common = takeOutCommonBase(expression);
+  const common = takeOutCommonBase(expression) ?? withNewLetters(expression, factorSteps);
   const start = common?.shown ?? expression;
   const lines = common ? [common] : [];
   if (readFactored(start)) return lines;
-  const tidied =
-    start.kind === 'product' &&
-    mapChildren(start, (factor) => (factor.kind === 'sum' ? simplified(factor) : factor));
-  if (tidied && readFactored(tidied)) return [...lines, becomes(FACTORING.simplifyInside, tidied)];
+  const tidied = start.kind !== 'sum' && readFactored(insideSimplified(start));
+  if (tidied)
+    return [...lines, becomes(FACTORING.simplifyInside, write(tidied, new Writer(hasDecimal(start))))];
   return [...lines, ...simplifySteps(start, { brief: true })];
 }
 

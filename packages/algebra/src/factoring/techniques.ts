@@ -4,7 +4,7 @@ import { divide } from '../core/division';
 import { factorize } from '../core/factorize';
 import { comparePowers, type Monomial, monomialRoot, multiplyMonomials, totalDegree } from '../core/monomial';
 import { numberTree } from '../core/numbers';
-import { Polynomial } from '../core/polynomial';
+import { discriminantOf, Polynomial } from '../core/polynomial';
 import { substitute } from '../core/substitute';
 import { asides, becomes, fact, opening, remark, type StepRule } from '../steps/step';
 import { commonFactorOf, dividedBy, type Split, type Technique, type Terms, times, Writer } from './bracket';
@@ -53,10 +53,7 @@ export const trinomial: Technique = ([first, middle, last, fourth], writer) => {
   const [u, v] = [first, last].map(({ powers }) => monomialRoot({ coefficient: Rational.ONE, powers }, 2));
   if (!u || !v || comparePowers(multiplyMonomials(u, v).powers, middle.powers) !== 0) return null;
   const [total, target] = [middle.coefficient, first.coefficient.multiply(last.coefficient)];
-  const gap = total
-    .multiply(total)
-    .subtract(target.multiply(Rational.of(4)))
-    .root(2);
+  const gap = discriminantOf(first.coefficient, total, last.coefficient).root(2);
   if (!gap) return null;
   const [m, n] = [total.subtract(gap).divide(Rational.TWO), total.add(gap).divide(Rational.TWO)];
   const details = tryingPairs(target, total);

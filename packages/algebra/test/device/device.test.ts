@@ -32,6 +32,8 @@ describe('alternativesFor', () => {
     ['x^2-9', 'simplify', ['Factor']],
     ['(x^3-2x^2+4)/(x-3)', '', ['Synthetic division']],
     ['(x^3+4)÷(x-3)', '', ['Synthetic division']],
+    ['(x^3+4)÷(x-3)', 'use synthetic division', ['Divide']],
+    ['x+y=7; x-y=1', '', ['By substitution', 'By graphing']],
     ['sqrt(49x^2)', '', ['Positive variables']],
     ['sqrt(-4)', '', []],
     ['2x+3=11', '', []],
@@ -79,4 +81,12 @@ describe('a numeric answer', () => {
 it('keeps the rounding that was asked for when the method is switched', () => {
   const [{ note }] = alternativesFor('x^2 + 2x - 1 = 0', 'to 2 decimal places');
   expect(solve('x^2 + 2x - 1 = 0', note).finalAnswer).toContain('≈ 0.41');
+});
+
+it.each([
+  ['x^2-x-12=0', 'x is negative', 'x = -3'],
+  ['x^2-4x=1', 'x > 0, to 1 decimal place', 'x = 2 + √5 ≈ 4.2'],
+])('keeps the conditions of %s (%s) when the method is switched', (problem, note, answer) => {
+  const answers = alternativesFor(problem, note).map((chip) => solve(problem, chip.note).finalAnswer);
+  expect(new Set(answers)).toEqual(new Set([answer]));
 });

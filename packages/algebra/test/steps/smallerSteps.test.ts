@@ -92,6 +92,10 @@ it.each([
   ['x^3-7x+6', 'factor', '1^3 - 7(1) + 6 = 0'],
   ['0.4777...', 'write as a fraction', '90x = 43'],
   ['x/4=6/8', '', 'x × 8 = 6 × 4'],
+  ['5(x-2)=7', '', '5(x - 2) = 5 × x - 5 × 2'],
+  ['(y-4)^2-25', 'factor', '(u - 5)(u + 5)'],
+  ['6/(2-2x)=5', '', '6 = 5(2 - 2x)'],
+  ['5^2-4^3/4', '', '25 - 64/4'],
 ])('%s (%s) opens to show %s', (problem, note, line) => expect(smaller(problem, note)).toContain(line));
 
 it.each([

@@ -1,8 +1,8 @@
-import { type Expression, isExpression, print } from '@algebra-photo-solver/notation';
+import { type Expression, isExpression, print, variablesOf } from '@algebra-photo-solver/notation';
 import type { Method } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { treeOf } from '../../answers/values';
-import { contains, hasVariable } from '../../core/shape';
+import { contains, hasVariable, isEquation } from '../../core/shape';
 import { methodsFor, unknownsFor } from '../../toolkit';
 import { polynomialDivisionOf } from '../expressions/longDivision';
 import type { Alternative, Drill } from '../topic';
@@ -41,7 +41,12 @@ function forExpression(tree: Expression, answer: Answer): Alternative[] {
   ];
 }
 
-export function drillAlternatives({ tree, task }: Drill, answer: Answer): Alternative[] {
+export function drillAlternatives({ tree: whole, task }: Drill, answer: Answer): Alternative[] {
+  // Conditions such as x < 0 may have come in the note, which a chip replaces.
+  const [tree = whole, ...limits] =
+    whole.kind === 'compound' && whole.joiner === 'and' && whole.parts.filter(isEquation).length === 1
+      ? whole.parts
+      : [];
   const others = isExpression(tree)
     ? forExpression(tree, answer)
     : [
@@ -49,9 +54,12 @@ export function drillAlternatives({ tree, task }: Drill, answer: Answer): Altern
         ...methodsFor(tree, task).flatMap((method, place) =>
           (task.method ? method === task.method : place === 0) ? [] : METHODS[method],
         ),
-        ...unknownsFor(tree).map((name) => ({ label: `Solve for ${name}`, note: `solve for ${name}` })),
+        ...(tree.kind === 'relation' && variablesOf(tree).length > 1 ? unknownsFor(tree) : []).map(
+          (name) => ({ label: `Solve for ${name}`, note: `solve for ${name}` }),
+        ),
       ];
   const given = Object.entries(task.values).map(([name, value]) => `${name} = ${print(value)}`);
   const values = given.length > 0 ? `, when ${given.join(' and ')}` : '';
-  return others.map(({ label, note }) => ({ label, note: note + values }));
+  const kept = [...limits, ...(task.given ? [task.given] : [])].map((limit) => `, ${print(limit)}`).join('');
+  return others.map(({ label, note }) => ({ label, note: note + values + kept }));
 }

@@ -1,10 +1,9 @@
 import { solveEquation } from '../../solving/solver';
-import { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, number, type Relation, relation } from '@algebra-photo-solver/notation';
 import { fromPolynomial, toRatio } from '../../core/convert';
 import { unlessDeclined } from '../../core/decline';
 import { factorize } from '../../core/factorize';
-import type { Polynomial } from '../../core/polynomial';
+import { discriminantOf, type Polynomial } from '../../core/polynomial';
 import { hasImaginary } from '../../core/shape';
 import type { Context } from '../../solving/line';
 import { anyOf } from '../../solving/rewrite';
@@ -21,7 +20,7 @@ function curvedFactors(equation: Relation, unknown: string): Polynomial[] {
     .factors.map(({ base }) => base)
     .filter((base) => {
       const [c, b, a, higher] = base.coefficientsIn(unknown).map((part) => part.leadingCoefficient());
-      return higher || (a && b && c && b.multiply(b).compare(a.multiply(c).multiply(Rational.of(4))) < 0);
+      return higher || (a && b && c && discriminantOf(a, b, c).isNegative());
     });
 }
 

@@ -14,7 +14,7 @@ import {
 import { Atoms, fromPolynomial, toRatio } from '../../core/convert';
 import { factorize } from '../../core/factorize';
 import { numberTree, numberValue } from '../../core/numbers';
-import { Polynomial } from '../../core/polynomial';
+import { discriminantOf, Polynomial } from '../../core/polynomial';
 import { restrictionsAt } from '../../core/restrictions';
 import { indexOf } from '../../core/roots';
 import { hasVariable } from '../../core/shape';
@@ -48,7 +48,7 @@ export function nonZeroFactorsOf(...expressions: Expression[]): Polynomial[] {
 
 function quadraticZeros([c, b, a]: readonly Rational[]): Expression[] {
   if (!a || !b || !c) return [];
-  const discriminant = b.multiply(b).subtract(a.multiply(c).multiply(Rational.of(4)));
+  const discriminant = discriminantOf(a, b, c);
   if (discriminant.isNegative()) return [];
   const surd = root(numberTree(discriminant));
   return [negate(surd), surd].map((part) =>
