@@ -143,6 +143,15 @@ export function list(items: readonly Statement[], { braces = false, continues = 
   return { kind: 'list', items, braces, continues };
 }
 
+/** 2, 5, …, 50, or with `isSeries` 2 + 5 + … + 50. With no ending it goes on for ever. */
+export function dotted(items: readonly Statement[], ending: readonly Expression[], isSeries = false): List {
+  return {
+    ...list(items, { continues: true }),
+    ...(ending.length > 0 && { ending }),
+    ...(isSeries && { isSeries }),
+  };
+}
+
 export function ratio(terms: readonly Expression[]): Ratio {
   return { kind: 'ratio', terms };
 }

@@ -42,7 +42,7 @@ export class ExpressionParser {
   sum(): Expression {
     const { start } = this.tokens.peek();
     const terms = [this.term()];
-    for (;;) {
+    while (!this.tokens.sees('…', 1)) {
       if (this.tokens.take('+')) {
         const term = this.term();
         terms.push(term.kind === 'negate' ? { ...term, added: true } : term);

@@ -87,7 +87,12 @@ class Setter {
           ),
         ];
       case 'list': {
-        const items = [...this.several(tree.items), ...(tree.continues ? [COMMA, text('…')] : [])];
+        if (tree.isSeries) return this.series(tree.items as Expression[], tree.ending ?? []);
+        const items = [
+          ...this.several(tree.items),
+          ...(tree.continues ? [COMMA, text('…')] : []),
+          ...(tree.ending ? [COMMA, ...this.several(tree.ending)] : []),
+        ];
         return items.length === 0 ? [text('∅')] : tree.braces ? [brackets(items, '{', '}')] : items;
       }
       case 'ratio':
@@ -98,6 +103,11 @@ class Setter {
           (at) => text(tree.signs[at] ?? '', 'operator'),
         );
     }
+  }
+
+  /** The dots are set as one more term. */
+  private series(terms: readonly Expression[], ending: readonly Expression[]): Box[] {
+    return this.row({ kind: 'sum', terms: [...terms, { kind: 'number', digits: '…' }, ...ending] });
   }
 
   private several(parts: readonly Statement[], between = COMMA): Box[] {

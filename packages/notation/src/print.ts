@@ -130,8 +130,10 @@ function combinedNames({ names, operator }: ExpressionOf<'combination'>): string
   return names.join({ '+': ' + ', '-': ' - ', '×': ' × ', '÷': '/', '∘': ' ∘ ' }[operator]);
 }
 
-function printList({ items, braces, continues }: List): string {
-  const text = items.map(print).join(', ') + (continues ? ', …' : '');
+function printList({ items, braces, continues, ending = [], isSeries }: List): string {
+  if (isSeries)
+    return `${(items as Expression[]).map(printTerm).join('')} + …${ending.map((term) => printTerm(term, 1)).join('')}`;
+  const text = [...items.map(print), ...(continues ? ['…'] : []), ...ending.map(print)].join(', ');
   return items.length === 0 ? '∅' : braces ? `{${text}}` : text;
 }
 

@@ -80,9 +80,11 @@ function speakRoot({ index, radicand }: ExpressionOf<'root'>): string {
   return `${name} of ${ended(radicand, 'root')}`;
 }
 
-function speakList({ items, braces, continues }: List): string {
+function speakList({ items, braces, continues, ending, isSeries }: List): string {
   if (items.length === 0) return 'the empty set';
-  const spoken = items.map(speak).join(', ') + (continues ? ', and so on' : '');
+  const all = (parts: readonly Statement[]): string =>
+    isSeries ? speak({ kind: 'sum', terms: parts as Expression[] }) : parts.map(speak).join(', ');
+  const spoken = all(items) + (continues ? ', and so on' : '') + (ending ? ` to ${all(ending)}` : '');
   return braces ? `the set of ${spoken}, end set` : spoken;
 }
 

@@ -1,4 +1,4 @@
-import { asInterval, fraction } from './build';
+import { asInterval, dotted, fraction } from './build';
 import { ExpressionParser } from './expressionParser';
 import { FaultSignal } from './fault';
 import type { Letters } from './letters';
@@ -43,12 +43,9 @@ export class StatementParser {
       parts.push(this.statement(level + 1));
     }
     if (joiner === 'comma') {
-      const continues = parts.length > 1 && this.tokens.take('…');
-      if (
-        continues ||
-        (parts.length > 1 && parts.every((part) => isExpression(part) || part.kind === 'point'))
-      )
-        return { kind: 'list', items: parts, braces: false, continues };
+      if (parts.length > 1 && this.tokens.take('…')) return dotted(parts, this.ending());
+      if (parts.length > 1 && parts.every((part) => isExpression(part) || part.kind === 'point'))
+        return { kind: 'list', items: parts, braces: false, continues: false };
     }
     if (parts.length === 1) return parts[0] as Statement;
     return {
@@ -56,6 +53,30 @@ export class StatementParser {
       joiner,
       parts: joiner === 'union' ? parts.map((part) => asInterval(part) ?? part) : parts,
     };
+  }
+
+  /** The items after a list's dots. */
+  private ending(): Expression[] {
+    const { tokens } = this;
+    const isNext = (): boolean => (tokens.take(',') || tokens.previous.text === '…') && !this.seesEnd();
+    const items: Expression[] = [];
+    while (isNext()) items.push(this.expressions.sum());
+    return items;
+  }
+
+  private seesEnd(): boolean {
+    const token = this.tokens.peek();
+    return token.type === 'end' || isCloser(token) || token.text === ';';
+  }
+
+  /** The rest of 1 + 2 + … + 9, if dots come next. */
+  private series(start: Expression): Statement | null {
+    const { tokens } = this;
+    if (start.kind !== 'sum' || !(tokens.takeAll('+', '…') || tokens.takeAll('-', '…') || tokens.take('…')))
+      return null;
+    const ending: Expression[] = [];
+    while (tokens.sees('+') || tokens.sees('-')) ending.push(this.expressions.term());
+    return dotted(start.terms, ending, true);
   }
 
   private skipBlankLines(): void {
@@ -89,6 +110,8 @@ export class StatementParser {
   private relation(): Statement {
     const { start } = this.tokens.peek();
     const first = this.ratioTerms();
+    const series = first.length === 1 && this.series(first[0] as Expression);
+    if (series) return series;
     const sides = [first];
     const signs: RelationSign[] = [];
     for (let sign; (sign = RELATION_SIGNS.find((candidate) => this.tokens.take(candidate)));) {
@@ -111,13 +134,12 @@ export class StatementParser {
     const { tokens } = this;
     return this.expressions.inside(() => {
       const items: Statement[] = [];
-      let continues = false;
-      while (!tokens.sees('}') && !continues) {
+      while (!tokens.sees('}')) {
         items.push(this.statement(CONDITION_LEVEL));
         if (!tokens.take(',') && !tokens.take(';')) break;
-        continues = tokens.take('…');
+        if (tokens.take('…')) return { ...dotted(items, this.ending()), braces: true };
       }
-      return { kind: 'list', items, braces: true, continues };
+      return { kind: 'list', items, braces: true, continues: false };
     });
   }
 

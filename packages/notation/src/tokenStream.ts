@@ -120,7 +120,7 @@ export class TokenStream {
       new FaultSignal('form', message, span);
     if (token.type === 'stray' && /^\\?[a-z]{2}/i.test(token.text) && this.sees('(', 1))
       return fault(`There is no function called “${token.text.replace('\\', '')}”`);
-    if (token.text === '…')
+    if (token.text === '…' || this.sees('…', 1))
       return fault('The dots leave the rest unsaid. If digits recur, show it, as in 0.1666…');
     if (token.type === 'stray') return fault(`“${token.text}” has no meaning here`);
     if (token.text === ',') return fault('A comma cannot stand here. For a decimal, use a point: 1.5');

@@ -19,7 +19,6 @@ const SPELLINGS: Readonly<Record<string, string>> = {
   '<>': '≠',
   '==': '=',
   '+/-': '±',
-  '...': '…',
   '⁄': '/',
   '\n': ';',
 };
@@ -46,7 +45,7 @@ const LETTERS = /[A-Za-zα-ορ-ω]+/y;
 const NAME = new RegExp(NAMES, 'iy');
 const RAISED_RUN = new RegExp(`[${RAISED}]+`, 'y');
 const LOWERED_RUN = new RegExp(`[${LOWERED}]+`, 'y');
-const SYMBOL = /\\[a-zA-Z]+|\+\/-|\.{3}|\*\*|<=|=<|>=|!=|<>|==|[^]/uy;
+const SYMBOL = /\\[a-zA-Z]+|\+\/-|(?:…|\.{2})[.…]*|\*\*|<=|=<|>=|!=|<>|==|[^]/uy;
 
 /** A bracket that is a whole statement, and has no other comma, holds two things: (100,200) is an interval. */
 const BEFORE_LONE_BRACKET = /(?:^|[;,\n∪U∈]|or|and) *$/;
@@ -180,7 +179,7 @@ class Scanner {
     if (this.algebra && this.text.startsWith('+-', this.at) && /^[=≈(;,]?$/.test(this.last?.text ?? ''))
       return void this.push('symbol', '±', 2);
     const written = matchAt(SYMBOL, this.text, this.at) ?? '';
-    const symbol = SPELLINGS[written] ?? written;
+    const symbol = /^[.…]{2}/.test(written) ? '…' : (SPELLINGS[written] ?? written);
     const name = NAMED_SIGNS[symbol];
     if (name) this.name(name, 1);
     else if (symbol === '∜') {

@@ -109,6 +109,10 @@ export interface List {
   readonly items: readonly Statement[];
   readonly braces: boolean;
   readonly continues: boolean;
+  /** What follows the dots of 2, 5, …, 47, 50. */
+  readonly ending?: readonly Expression[];
+  /** The series 2 + 5 + … + 50 is the list of its terms. */
+  readonly isSeries?: true;
 }
 
 export interface Ratio {

@@ -67,7 +67,7 @@ export function childrenOf(tree: Statement): readonly Expression[] {
     case 'interval':
       return [tree.from, tree.to];
     case 'list':
-      return tree.items.flatMap(expressionsIn);
+      return [...tree.items.flatMap(expressionsIn), ...(tree.ending ?? [])];
     case 'compound':
       return tree.parts.flatMap(expressionsIn);
   }
@@ -130,7 +130,11 @@ function withChanged(tree: Statement, change: (child: Expression) => Expression)
     case 'interval':
       return { ...tree, from: change(tree.from), to: change(tree.to) };
     case 'list':
-      return { ...tree, items: tree.items.map(changePart) };
+      return {
+        ...tree,
+        items: tree.items.map(changePart),
+        ...(tree.ending && { ending: tree.ending.map((item) => change(item)) }),
+      };
     case 'compound':
       return { ...tree, parts: tree.parts.map(changePart) };
   }
@@ -194,7 +198,7 @@ function sameValue(a: unknown, b: unknown): boolean {
   if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
   if (Array.isArray(a) && Array.isArray(b) && a.length !== b.length) return false;
   const [left, right] = [a as Record<string, unknown>, b as Record<string, unknown>];
-  if (left['inverse'] !== right['inverse']) return false;
+  if (['inverse', 'isSeries', 'ending'].some((key) => !left[key] !== !right[key])) return false;
   return Object.keys(left).every(
     (key) => key === 'span' || key === 'added' || sameValue(left[key], right[key]),
   );

@@ -4,3 +4,4 @@ export { readQuestion } from './readQuestion';
 export { isTerm, labelOf, mustBeUsed, type Term } from './vocabulary';
 export { formASystem, isConditioned } from './grammar/lines';
 export { separateRounding } from './page/rounding';
+export { type Dimension, unitOfMeasure, UNITS } from './units';

@@ -25,6 +25,7 @@ export const WORDS = {
   true: 'True',
   false: 'False',
   prime: 'Prime',
+  composite: 'Composite',
   undefined: 'Undefined',
   notReal: 'Not a real number',
   infinitelyMany: 'Infinitely many solutions',
@@ -54,6 +55,7 @@ export const WORDS = {
   irrational: 'Irrational',
   arithmetic: 'Arithmetic',
   geometric: 'Geometric',
+  diverges: 'No sum, as the series diverges',
 } as const;
 
 export type Word = keyof typeof WORDS;

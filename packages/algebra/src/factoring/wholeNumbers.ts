@@ -10,7 +10,7 @@ import { becomes, type ExpressionStep, fact, opening } from '../steps/step';
 import { FACTORING } from './rulebook';
 
 /** Above this, trial division no longer proves that what is left is prime. */
-const LARGEST_FACTORED = 10n ** 8n;
+export const LARGEST_FACTORED = 10n ** 8n;
 
 /** 12 → 2 × 2 × 3 → 2^2 × 3, with its factor tree. Empty for a prime. */
 export function primeFactorization(tree: Expression): ExpressionStep[] {

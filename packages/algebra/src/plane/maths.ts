@@ -10,10 +10,10 @@ import {
 } from '@algebra-photo-solver/notation';
 import { type Conditions, NO_CONDITIONS } from '@algebra-photo-solver/questions';
 import { fromPolynomial, toPolynomial } from '../core/convert';
-import { hasDecimal } from '../core/numbers';
+import { hasDecimal, numberTree } from '../core/numbers';
 import { hasImaginary } from '../core/shape';
 import { aside, type Mention, opening, type Step, type StepRule } from '../steps/step';
-import { asides, isTrueAt, realSign, simplified, simplify, substitute } from '../toolkit';
+import { asides, isTrueAt, rationalOf, realSign, simplified, simplify, substitute } from '../toolkit';
 
 export type Values = Readonly<Record<string, Expression>>;
 
@@ -53,6 +53,12 @@ export function exact(tree: Expression): Expression {
   return polynomial
     ? fromPolynomial(polynomial, { decimals: hasDecimal(tree) })
     : simplified(tree, { complex: hasImaginary(tree) });
+}
+
+/** A number as a decimal, where it comes from maths that has decimals. */
+export function writtenLike(source: Statement, value: Expression): Expression {
+  const rational = rationalOf(value);
+  return rational ? numberTree(rational, hasDecimal(source)) : value;
 }
 
 export function isNil(tree: Expression): boolean {

@@ -47,7 +47,7 @@ export class Givens {
   /** Plain values, whether they are one list or stand apart: "9, 15" and "9 and 15". */
   takeValues(): Statement[] {
     return this.takeAll('list', 'number', 'letter', 'expression').flatMap((given) =>
-      given.kind === 'list' ? given.items : [given],
+      given.kind === 'list' && !given.continues ? given.items : [given],
     );
   }
 

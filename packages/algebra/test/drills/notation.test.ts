@@ -4,7 +4,7 @@ import { solve } from '../../src';
 describe('notation that only looks like algebra', () => {
   it.each([
     ['3.14159...', '', 'dots'],
-    ['1+2+3...', '', 'dots'],
+    ['1+...', '', 'dots'],
     ['f(x+1)=3', '', 'function'],
     ['dy/dx=2x', '', 'Derivatives'],
     ['d/dx(x^2)', '', 'Derivatives'],

@@ -88,7 +88,8 @@ function startsMainClause(rest: readonly Part[]): boolean {
 }
 
 function toldBy(words: string, mood: Mood, rest: readonly Part[]): Mood {
-  if (words === 'given' && mood === 'requesting') return mood;
+  const isAdjective = !(hasRole(rest[0], 'filler') && rest[0].words === 'the');
+  if (words === 'given' && mood === 'requesting' && isAdjective) return mood;
   // "where the first term and the common ratio are given"
   const end = rest.findIndex(({ kind }) => kind === 'stop');
   const last = rest[(end < 0 ? rest.length : end) - 1];
@@ -141,6 +142,8 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
     const { entry } = part;
     if (entry.role === 'request') mood = 'requesting';
     else if (entry.role === 'telling') mood = toldBy(part.words, mood, parts.slice(place + 1));
+    else if (entry.role === 'copula' && mood === 'requesting' && parts[place - 1]?.kind === 'maths')
+      mood = 'plain';
     else if (entry.role === 'of' && mood === 'asking') mood = 'describing';
     else if (entry.role === 'filler' && part.words === 'then') mood = 'plain';
     else if (entry.role === 'filler' && part.words === 'and' && mood === 'describing') mood = 'asking';

@@ -62,9 +62,15 @@ function resultOf(run: Run): Maths | null {
   return { kind: 'maths', text: print(tree), ...spanOf(run), tree, sort: sortOf(tree) };
 }
 
-function partOf(run: Run, text: string): Part {
+/** In "the first term is three", the word is a number like any other. */
+function loneToken(token: Token, before: Run | undefined): Token {
+  const isStated = token.kind === 'maths' && token.sort === 'spelled' && before?.term === 'copula';
+  return isStated ? { ...token, sort: 'number' } : token;
+}
+
+function partOf(run: Run, text: string, before: Run | undefined): Part {
   const { term, tokens } = run;
-  if (term === null) return tokens[0] as Token;
+  if (term === null) return loneToken(tokens[0] as Token, before);
   const { start, end } = spanOf(run);
   const words = tokens.map((token) => token.text.toLowerCase()).join(' ');
   return {
@@ -82,7 +88,9 @@ export function scan(tokens: readonly Token[], text: string): Part[] {
   if (!tokens.some(({ kind }) => kind === 'word')) return [...tokens];
   const runs = runsIn(tokens);
   const made = runs.flatMap((run) => resultOf(run) ?? run.tokens);
-  return made.length < tokens.length ? scan(made, text) : runs.map((run) => partOf(run, text));
+  return made.length < tokens.length
+    ? scan(made, text)
+    : runs.map((run, place) => partOf(run, text, runs[place - 1]));
 }
 
 function isUnread(part: Part | undefined): part is Token {

@@ -1,3 +1,6 @@
+import { withPlainLists } from './lists';
+import { withSpelledUnits } from './measures';
+
 const BLANK = /[□☐▢]|_+|\?(?=[ )]*[-−+×*/÷=])/g;
 const SUM_WITH_BLANK = /(?<![a-z\d)^])[\d□☐▢_?(][-\d□☐▢_?(). +−×*/÷=]{3,}(?![\w(^])/gi;
 
@@ -68,7 +71,6 @@ export function withPlainSigns(text: string, note: string): string {
     /[a-z]{4}/i.test(text) && !GROUPS_TWO_WAYS.test(text)
       ? SPOKEN.reduce((rest, [words, sign]) => rest.replace(words, sign), text)
       : text;
-  return withTimesForOf(
-    withUnknownForBlank(withDivisionSigns(withPointsInPlace(withoutLastTerm(spelled)), note)),
-  );
+  const plain = withSpelledUnits(withPlainLists(withoutLastTerm(spelled), note));
+  return withTimesForOf(withUnknownForBlank(withDivisionSigns(withPointsInPlace(plain), note)));
 }

@@ -1,3 +1,109 @@
-import type { Vocabulary } from './entry';
+import { anyUnit } from '../units';
+import { fact, filler, noun, property, task, type Vocabulary } from './entry';
 
-export const NUMBERS = {} satisfies Vocabulary;
+const LEAST = '(?:least|lowest|smallest)';
+/** "Second" comes as an ordinal. */
+const UNIT = `(?:(?:square |cubic |fluid )?(?:${anyUnit(({ one, many }) => [one, many])}|{ordinal}))`;
+const MEASURE = `${UNIT}(?: per ${UNIT}(?: squared)?)?`;
+const SCALE = '(?:degrees? )?(?:celsius|centigrade|fahrenheit)';
+/** What is counted, as in "12 ounces of juice". A word that changes the number is not one. */
+const THING =
+  '(?!(?:dozens?|hundreds?|thousands?|[mb]illions?|lakhs?|crores?|pairs?|half|percent|times|more|less|to|per|in|for|on|as|and|or|is|are|of|by|if|with|into|between|among|every|each|round|rounded|using)(?: |$))(?:square |cubic |fluid )?[a-z]+(?: of [a-z]+)?';
+
+/** Holds only in a question that has these words somewhere. */
+function beside(words: string): string {
+  return `(?:(?<=(?:${words}).*)|(?=.*(?:${words})))`;
+}
+
+const WAY = '(?:directly|inversely|jointly|indirectly)';
+const AS = `(?:(?:varies |is )?(?:${WAY} )?(?:as|with|proportional to|proportionally (?:to|with))|(?:varies |is )?in (?:direct|inverse) proportion (?:to|with))`;
+const POWER = '(?:(?:square|cube)(?: root)?|{ordinal} (?:power|root)|product) of';
+const FACTOR = `(?:(?:the )?${POWER} )?(?:{expression}|{list})(?! is| equals| varies)`;
+const IN_VARIATION = beside('varies|vary|proportion');
+const VALUE = '(?:{assignment}|{letter} (?:is|equals|is equal to) {number})';
+const DATA = '(?:the )?(?:numbers |data |observations |values )?{list}(?: (?:, )?and {expression})?';
+
+/** Factors and multiples, ratios and units, variation, and averages. */
+export const NUMBERS = {
+  gcf: property(
+    '(?:greatest|highest|largest) common (?:monomial )?(?:factors?|divisors?)|gcf|gcd|hcf',
+    [],
+    'GCF',
+  ),
+  lcm: property(`${LEAST} common multiples?|lcm`, [], 'LCM'),
+  lcd: property(`(?:${LEAST} )?common denominators?|lcd`, ['expression'], 'LCD'),
+  byListing: noun(
+    '(?:listing|list)(?: the)? (?:multiples|factors)(?: method)?(?<=(?:by|using|use) .*)|multiples method',
+  ),
+  byEuclid: noun("euclid(?:'s|ean)(?: division)? (?:algorithm|lemma)"),
+  factorMethod: filler(
+    'prime factor(?:s|i[sz]ation) method|(?:by|using|applying) (?:the )?prime factor(?:s|i[sz]ation)(?: method)?',
+    '(?:factor tree|ladder|tree) method|factor trees?|in index (?:form|notation)|(?:pairs? of |set of )?integers(?<=(?:hcf|lcm|gcf) .*)',
+  ),
+  equivalentFractions: task(
+    'build up(?: (?:the )?denominators?)?(?: each fraction)?(?: by finding)?',
+    '(?:as |to |into )?(?:an )?equivalent (?:fractions|rational expressions)(?= (?:with|using|that have))',
+  ),
+  hasDenominator: fact(
+    '(?:the given |a |the )?denominator (?:of |is )?{expression}(?<=equivalent (?:fractions|rational) .*)',
+  ),
+  allFactors: task(
+    '(?:all (?:of )?(?:the )?|(?<=list (?:the )?))(?:factors|divisors)(?= of (?:the given number|{number}))',
+  ),
+  primeOrComposite: task('prime or (?:a )?composite(?: number)?'),
+  isPrime: fact('(?:a )?prime(?: number)?(?= \\.|$)(?<={number} (?:is )?(?:a )?prime(?: number)?)'),
+  isRational: fact('(?:an? )?rational(?: number)?(?= \\.|$)'),
+  isIrrational: fact('(?:an? )?irrational(?: number)?(?= \\.|$)'),
+  rationalOrNot: task('(?:rational or (?:an )?irrational|irrational or (?:a )?rational)(?: numbers?)?'),
+  classify: filler(`classify${beside('irrational')}`),
+
+  ratio: noun('ratios?', `rates?(?= as a fraction)`),
+  /** "48 to 32", "140 calories per 12 ounces": its words name the units. */
+  comparison: fact(
+    `{number}(?: ${THING})?(?: to {number}(?: ${THING})?)+${beside('ratios? |ratios?$|unit rate|rate as a')}`,
+    `{number} ${THING} (?:per|in|for|on|every|costs?) {number}(?: ${THING})?${beside('unit (?:rate|price|cost)|rate as a')}`,
+    `{number} (?:per|in|for) {number}(?: ${THING})?${beside('unit (?:rate|price|cost)|rate as a')}`,
+  ),
+  unitRate: task('(?:as a )?unit (?:rate|price|cost)s?'),
+  /** The amount and the ratio. */
+  share: task(
+    `(?:divide|share|split) {number}(?: ${THING})?(?: into {spelled} parts| (?:between|among) {spelled} [a-z]+)? in(?:to)? (?:the |a )?ratio (?:of )?{ratio}`,
+  ),
+  /** Its words hold both measures. */
+  conversion: task(
+    `{number} ${MEASURE} (?:to|into|in|as) ${MEASURE}(?! per| of)`,
+    `how many ${MEASURE} (?:(?:are|is)(?: there)?(?: in)?|in|make|equal) (?:{count}|an?) ${MEASURE}(?! per| of)`,
+  ),
+  temperature: task(`{number} ${SCALE} (?:to|into|in) ${SCALE}`),
+  conversionWords: filler('dimensional analysis|unit conversions?|(?:the )?units(?<=convert (?:the )?units)'),
+
+  /** The subject, then what it varies with. Its words say how. */
+  varies: fact(
+    `{letter} (?=varies|is [a-z ]*proportion)${AS} ${FACTOR}(?: (?:, and|,|and) (?:${AS} )?${FACTOR})*`,
+  ),
+  /** Values that hold together: "y = 8 when x = 2". */
+  together: fact(`${VALUE}${IN_VARIATION}(?:(?: ,)?(?: (?:and|when|then))* ${VALUE})*`),
+  constantOfVariation: property(
+    'constant of (?:variation|proportionality)|(?:variation|proportionality) constant',
+    ['number'],
+    'Constant',
+  ),
+  variationWords: filler(
+    `(?:(?:that |which )?(?:relates?|relating|connects?|connecting|linking)(?: {letter} (?:and|to) {letter})?|(?:that )?(?:express(?:es|ing)|describ(?:es|ing)) the relationship(?: described)?|relationship|a quantity)${IN_VARIATION}`,
+    '(?:direct|inverse|joint) (?:variation|proportion)',
+  ),
+
+  data: noun('(?:set of )?data(?: sets?| values)?|set of (?:numbers|values)|observations|scores'),
+  mean: property('(?:arithmetic )?mean|average(?! rate| speed| velocity)'),
+  /** The data, then their mean. */
+  meanIs: fact(`(?:mean|average) of ${DATA} is {number}`),
+  median: property('median'),
+  mode: property('modes?|modal value'),
+  lowerQuartile: property('lower quartile'),
+  upperQuartile: property('upper quartile'),
+  /** Its value says which. */
+  quartile: property('{ordinal} quartile'),
+  quartiles: property('(?:(?:lower and upper|upper and lower) )?quartiles'),
+  interquartileRange: property('inter ?quartile range|iqr'),
+  fiveNumbers: property('{spelled} number summary'),
+} satisfies Vocabulary;

@@ -31,10 +31,14 @@ export const SENTENCE = {
     role: 'telling',
     says: [
       'given(?: that)?|with|where|whose|if|when|let|suppose|us(?:e|ing)|by|that|ha(?:s|ve|ving)|at|such that',
+      '(?:in|of|for) which(?<=(?:sequence|series|progression|terms|[ag]p) [a-z]+ which)',
       '(?<={letter} )(?:will |would )?makes?',
     ],
   },
-  copula: { role: 'copula', says: ['(?:is|are|was|be)(?: equal to)?|equals?|will be'] },
+  copula: {
+    role: 'copula',
+    says: ['(?:is|are|was|be)(?: equal to)?|equals?|will be|is (?:given|defined) by(?<=terms? .*)'],
+  },
   of: { role: 'of', says: ['of'] },
   chatter: filler(HARMLESS.trim().split(/\s+/).join('|')),
   remark: filler(

@@ -44,7 +44,10 @@ function countIn(word: string, units: readonly string[], ending: string): number
 const NUMERALS: Readonly<Record<string, number>> = { I: 1, II: 2, III: 3, IV: 4 };
 
 function wordTokens(piece: Piece, isNumeral = false): Token[] {
-  const text = piece.text.toLowerCase().replace('’', "'");
+  const text = piece.text
+    .toLowerCase()
+    .replace('’', "'")
+    .replace(/^([ag])\.p\.?$/, '$1p');
   const as = (sort: Maths['sort'], tree: Statement): Token[] => [{ ...piece, kind: 'maths', sort, tree }];
   const place = /^\d+[a-z]{2}$/.test(text) ? parseInt(text, 10) : countIn(text, ORDINALS, 'ieth');
   const count = countIn(text, CARDINALS, 'y');

@@ -8,7 +8,7 @@ export interface Word {
 
 /** "24th", "d.p.", "x-intercept", "don't", or any run of letters. */
 const CANDIDATE =
-  /\d+(?:st|nd|rd|th)\b|\b[ds]\.[pf]\b\.?|\b[xyt] (?:intercepts?|axis|coordinates?|values?)\b|[a-z]+(?:['’][a-z]+)?(?:-[a-z]+)*/gi;
+  /\d+(?:st|nd|rd|th)\b|\b[ds]\.[pf]\b\.?|\b[ag]\.p\b\.?|\b[xyt] (?:intercepts?|axis|coordinates?|values?)\b|[a-z]+(?:['’][a-z]+)?(?:-[a-z]+)*/gi;
 
 const FUNCTION = '(?:arc|a)?(?:sin|cos|tan)|cosec|sec|csc|cot|log|ln|pi';
 const MATHS_NAME = new RegExp(
@@ -46,7 +46,7 @@ function isWord(letters: string, before: string, after: string, variables: strin
   if (letters.length === 1) return isArticle(letters, before, after);
   const isLogWord =
     /^log$/i.test(letters) && /^ (?!(?:of|base) )[a-z]{3}/i.test(after) && !/^ (?:sqrt|abs)/.test(after);
-  if (isLogWord) return true;
+  if (isLogWord || (letters === 'infinity' && /(?:sum|[,.…]|up) ?to $/i.test(before))) return true;
   if (MATHS_NAME.test(letters) && !ENGLISH_WITH_NAME.test(letters + after.replace(/^ /, '.'))) return false;
   if (/(?:root|abs|log|exp|ncr|npr)$/i.test(letters) && /^[([_]/.test(after)) return false;
   const isTouched = /[\d)^*/_+=|√]$/.test(before) || /^[\d(^*/_+|²³]/.test(after);

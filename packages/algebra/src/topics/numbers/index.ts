@@ -1,3 +1,137 @@
-import type { Topic } from '../topic';
+import { type Expression, print } from '@algebra-photo-solver/notation';
+import { isTerm, type Phrase, type Term } from '@algebra-photo-solver/questions';
+import { termsOf } from '../../core/shape';
+import { takeMentions, takeStated } from '../../plane/points';
+import type { Givens } from '../givens';
+import { together } from '../together';
+import type { Exercise, Topic } from '../topic';
+import { conversionExercise, temperatureExercise } from './conversion';
+import { denominatorExercise, equivalentsExercise } from './denominators';
+import { divisorsExercise, primeExercise } from './divisors';
+import { irrationalExercise } from './irrational';
+import { commonExercise } from './multiples';
+import {
+  quantitiesIn,
+  quantitiesOf,
+  rateExercise,
+  ratioExercise,
+  type RatioForm,
+  shareExercise,
+} from './ratios';
+import { NUMBERS } from './rules';
+import { missingValueExercise, type Statistic, statisticExercise } from './statistics';
+import { rationalsOf, takeList } from './values';
+import { variationExercise } from './variation';
 
-export const numbers: Topic = { rules: {}, take: () => null };
+type Taker = (ask: Phrase, givens: Givens) => Exercise | null;
+
+const takeCommon: Taker = (ask, givens) => {
+  const items = ask.term === 'gcf' || ask.term === 'lcm' ? takeList(givens) : null;
+  // The GCF of one polynomial is that of its terms.
+  const trees = items?.length === 1 && ask.term === 'gcf' ? termsOf(items[0] as Expression) : items;
+  if (!trees || trees.length < 2) return null;
+  takeMentions(givens, 'gcf', 'lcm');
+  return commonExercise(
+    ask.term === 'gcf' ? 'gcf' : 'lcm',
+    trees,
+    givens.has('byEuclid') ? 'euclid' : givens.has('byListing') ? 'listing' : 'primes',
+  );
+};
+
+const takeDenominators: Taker = (ask, givens) => {
+  const trees = isTerm(ask.term, 'lcd', 'equivalentFractions') ? takeList(givens) : null;
+  if (!trees) return null;
+  const given = takeStated(givens, 'lcd') ?? takeStated(givens, 'hasDenominator');
+  takeMentions(givens, 'lcd');
+  const isBuilt = givens
+    .alsoAsks('lcd', 'equivalentFractions')
+    .some(({ term }) => term === 'equivalentFractions');
+  if (isBuilt && (given || trees.length > 1)) return equivalentsExercise(trees, given as Expression | null);
+  return trees.length > 1 && !given ? denominatorExercise(trees) : null;
+};
+
+const takeOneNumber: Taker = (ask, givens) => {
+  const isWhether = ask.term === 'whether';
+  if (!isWhether && !isTerm(ask.term, 'rationalOrNot', 'primeOrComposite', 'allFactors')) return null;
+  const asks = givens
+    .alsoAsks('whether', 'rationalOrNot', 'primeOrComposite', 'allFactors')
+    .map(({ term }) => term);
+  const tree = givens.take('number') as Expression | null;
+  if (!tree) return null;
+  if (asks.includes('rationalOrNot')) return irrationalExercise(tree, null);
+  const claim = isWhether ? givens.fact('isRational', 'isIrrational', 'isPrime')?.term : undefined;
+  if (claim && claim !== 'isPrime')
+    return irrationalExercise(tree, claim === 'isRational' ? 'rational' : 'irrational');
+  const [value] = rationalsOf([tree]) ?? [];
+  if (!value?.isInteger() || value.numerator < 2n) return null;
+  if (asks.includes('allFactors')) return divisorsExercise(value.numerator);
+  return claim || asks.includes('primeOrComposite')
+    ? primeExercise(value.numerator, claim !== undefined)
+    : null;
+};
+
+function takeRatioForm(givens: Givens): RatioForm | null {
+  const [form] = givens.facts('inForm').flatMap(({ values }) => values.map((value) => print(value)));
+  const isFraction = givens.alsoAsks('simplify', 'toFraction').some(({ term }) => term === 'toFraction');
+  if (form === undefined) return isFraction ? 'fraction' : 'simplest';
+  return /^1 : [a-z]$/.test(form) ? '1:n' : /^[a-z] : 1$/.test(form) ? 'n:1' : null;
+}
+
+const takeRatio: Taker = (ask, givens) => {
+  if (!isTerm(ask.term, 'unasked', 'simplify', 'toFraction', 'unitRate')) return null;
+  const worded = givens.fact('comparison');
+  const written = worded ? null : givens.take('ratio');
+  const quantities = worded
+    ? quantitiesIn(worded)
+    : written?.kind === 'ratio'
+      ? quantitiesOf(written.terms)
+      : null;
+  const form = quantities && takeRatioForm(givens);
+  if (!quantities || !form) return null;
+  const isRate = givens.facts('ratio').some(({ said }) => /rate/i.test(said));
+  return ask.term === 'unitRate' || isRate
+    ? rateExercise(quantities, form === 'fraction', givens.conditions)
+    : ratioExercise(quantities, form);
+};
+
+const QUARTILES: readonly Statistic[] = ['lowerQuartile', 'median', 'upperQuartile'];
+const STATISTICS: Partial<Record<Term | 'range', readonly Statistic[]>> = {
+  mean: ['mean'],
+  median: ['median'],
+  mode: ['mode'],
+  range: ['range'],
+  lowerQuartile: ['lowerQuartile'],
+  upperQuartile: ['upperQuartile'],
+  interquartileRange: ['interquartileRange'],
+  quartiles: QUARTILES,
+  fiveNumbers: ['minimum', ...QUARTILES, 'maximum'],
+};
+
+const takeStatistic: Taker = ({ term, values: [named] }, givens) => {
+  const stated = named?.kind === 'variable' && givens.fact('meanIs');
+  if (stated) return missingValueExercise(stated, named.name, givens.conditions);
+  const place = named && Number(print(named));
+  const wanted = term === 'quartile' && place ? QUARTILES.slice(place - 1, place) : (STATISTICS[term] ?? []);
+  const trees = wanted.length > 0 ? takeList(givens) : null;
+  const values = trees && trees.length > 1 && rationalsOf(trees);
+  const [first, ...others] = values
+    ? wanted.map((each) => statisticExercise(each, trees, values, givens.conditions))
+    : [];
+  return first && others.length > 0 ? together([first, ...others]) : (first ?? null);
+};
+
+const takeWorded: Taker = (ask, givens) => {
+  if (ask.term === 'share') return shareExercise(ask, givens.conditions);
+  if (ask.term === 'conversion') return conversionExercise(ask, givens.conditions);
+  return ask.term === 'temperature'
+    ? temperatureExercise(ask, givens.conditions)
+    : variationExercise(ask, givens);
+};
+
+/** Each takes its own asks only, and nothing where the ask is another's. */
+const TAKERS = [takeWorded, takeCommon, takeDenominators, takeOneNumber, takeRatio, takeStatistic];
+
+export const numbers: Topic = {
+  rules: NUMBERS,
+  take: (ask, givens) => TAKERS.reduce<Exercise | null>((found, taker) => found ?? taker(ask, givens), null),
+};

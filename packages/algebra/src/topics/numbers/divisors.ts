@@ -1,0 +1,86 @@
+import { type Expression, list, number, product, relation } from '@algebra-photo-solver/notation';
+import type { Answer } from '../../answers/answer';
+import { wordAnswer } from '../../answers/values';
+import { isWord, ofKind, rightIf, sameValues } from '../../check/kit';
+import { tooLarge } from '../../core/limits';
+import { primePowers } from '../../core/primes';
+import { LARGEST_FACTORED } from '../../factoring/wholeNumbers';
+import { aside, type Step } from '../../steps/step';
+import type { Exercise } from '../topic';
+import { NUMBERS as RULES } from './rules';
+
+const MOST_DIVISORS = 64;
+
+function pairsOf(whole: bigint): [bigint, bigint][] {
+  if (whole > LARGEST_FACTORED) throw tooLarge('The number is');
+  const pairs: [bigint, bigint][] = [];
+  for (let divisor = 1n; divisor * divisor <= whole; divisor++)
+    if (whole % divisor === 0n) pairs.push([divisor, whole / divisor]);
+  return pairs;
+}
+
+export function divisorsOf(whole: bigint): bigint[] {
+  const divisors = [...new Set(pairsOf(whole).flat())].sort((a, b) => (a < b ? -1 : 1));
+  if (divisors.length > MOST_DIVISORS) throw tooLarge('The number of factors is');
+  return divisors;
+}
+
+/** For the check: built up from the primes. */
+function trueDivisors(whole: bigint): bigint[] {
+  return [...primePowers(whole)].reduce(
+    (divisors, [prime, times]) =>
+      divisors.flatMap((each) =>
+        Array.from({ length: times + 1 }, (_, power) => each * prime ** BigInt(power)),
+      ),
+    [1n],
+  );
+}
+
+function asProduct(pair: readonly bigint[]): Expression {
+  return product(pair.map(number), true);
+}
+
+export function divisorsExercise(whole: bigint): Exercise {
+  return {
+    type: 'other',
+    work() {
+      const answer: Answer = {
+        kind: 'list',
+        items: divisorsOf(whole).map((each) => ({ exact: number(each) })),
+        isOrdered: false,
+      };
+      const steps = [
+        aside(RULES.factorPairs, list(pairsOf(whole).map(asProduct))),
+        aside(RULES.allFactors, { answer }),
+      ];
+      return { title: 'Factors of a number', steps, answer };
+    },
+    check: (answer) =>
+      ofKind(answer, 'list', ({ items }) => sameValues(items, trueDivisors(whole).map(number))),
+  };
+}
+
+/** For a whole number from 2 up. */
+export function primeExercise(whole: bigint, isYesOrNo: boolean): Exercise {
+  return {
+    type: 'other',
+    work() {
+      const [, pair] = pairsOf(whole);
+      const answer: Answer = isYesOrNo
+        ? { kind: 'yesNo', isYes: !pair }
+        : wordAnswer(pair ? 'composite' : 'prime');
+      const step: Step = aside(
+        pair ? RULES.composite : RULES.prime,
+        relation(number(whole), '=', asProduct(pair ?? [1n, whole])),
+        whole,
+      );
+      return { title: 'Prime or composite', steps: [step], answer };
+    },
+    check(answer) {
+      const isPrime = trueDivisors(whole).length === 2;
+      return isYesOrNo
+        ? ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === isPrime))
+        : isWord(answer, isPrime ? 'prime' : 'composite');
+    },
+  };
+}

@@ -1,0 +1,144 @@
+import { rulebook, teaching } from '../../steps/step';
+
+export const NUMBERS = rulebook('number', {
+  ...teaching(
+    {
+      why: 'A common factor must fit into each one, so it takes the lowest power of each prime. A common multiple must hold each one, so it takes the highest.',
+      example: '12 = 2^2 × 3',
+      sheet: 'fractions',
+    },
+    {
+      factorEach: 'Factor {0} completely.',
+      unfactored: '{0} has no smaller factors.',
+      lowestPowers: 'Take each factor that they all share, at its lowest power.',
+      nothingShared: 'They share no factor but 1.',
+      highestPowers: 'Take every factor that appears, at its highest power.',
+      multiplyOut: 'Multiply these together.',
+      listMultiples: 'List the multiples of {0}.',
+      firstInAll: 'Take the smallest number that is in every list.',
+      listFactors: 'List the factors of {0}.',
+      lastInAll: 'Take the largest number that is in every list.',
+      factorPairs: 'Try each divisor up to the square root. Each that fits gives a pair of factors.',
+      allFactors: 'List them in order.',
+      composite: '{0} has a factor other than 1 and itself, so it is composite.',
+      prime: 'No number from 2 up to its square root divides {0}, so it is prime.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'Whatever divides two numbers also divides the remainder of one by the other, so each line has the same greatest common factor.',
+      example: '30 = 12 × 2 + 6',
+    },
+    {
+      euclid: 'Divide {0} by {1}, and keep the remainder.',
+      lastDivisor: 'The remainder is 0, so the last divisor is the greatest common factor.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'The least common denominator is the least common multiple of the denominators. Multiplying the top and bottom by the same thing keeps a fraction’s value.',
+      example: '1/6 = 2/12',
+      sheet: 'fractions',
+    },
+    {
+      denominators: 'Look at the denominators.',
+      buildUp: 'This denominator lacks {0}. Multiply the top and the bottom by it.',
+      alreadyBuilt: 'This one has that denominator already.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'A ratio stays the same when all its terms are multiplied or divided by the same number. Its terms must be in one unit.',
+      example: '12/18 = 2/3',
+      sheet: 'fractions',
+    },
+    {
+      sameUnit: 'Write {0} in {1}, so that the units match.',
+      clear: 'Multiply every term by {0} to make them whole numbers.',
+      reduce: 'Divide every term by their greatest common factor, {0}.',
+      reduced: 'The terms share no factor, so the ratio is in its simplest form.',
+      toOne: 'Divide both terms by {0}, to make that one 1.',
+      asFraction: 'Write the first term over the second.',
+      parts: 'Add the terms of the ratio to count the equal parts.',
+      onePart: 'Divide the amount by that, for the size of one part.',
+      share: 'This share is {0} of those parts.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'A unit rate says how much of one quantity goes with exactly 1 of the other.',
+      example: '150/3 = 50',
+    },
+    { unitRate: 'Divide {0} by {1}.' },
+  ),
+  ...teaching(
+    {
+      why: 'Two equal measures make a fraction that is worth 1. Multiplying by it cancels the old unit and leaves the new one, without changing the amount.',
+      example: '5 × 12/1 = 60',
+    },
+    {
+      factor:
+        '{0}.{1? This takes US measures.}{2? This takes a year as 365 days.} Put {3} where it cancels the old unit.',
+      convert: 'Multiply. The old units cancel, which leaves {0}.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'Water freezes at 0 °C or 32 °F, and 5 Celsius degrees are as large as 9 Fahrenheit degrees.',
+      example: '(9/5)(100) + 32 = 212',
+    },
+    { temperatureFormula: 'Use the formula for {0}.', temperature: 'Put in {0}.' },
+  ),
+  ...teaching(
+    {
+      why: 'In a variation, one quantity is a constant k times those it varies with directly, divided by those it varies with inversely. One set of values fixes k.',
+      example: 'y = kx/z',
+    },
+    {
+      variation: 'Write the variation with a constant, {0}.',
+      knownValues: 'Put in {0}.',
+      solveFor: 'Solve for {0}.',
+      withConstant: 'Put the constant back into the formula.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'The mean shares the total out equally. The median is the middle value in order, and the mode is the most frequent.',
+      example: '(2 + 3 + 7)/3 = 4',
+    },
+    {
+      total: 'Add the values.',
+      mean: 'Divide by how many there are, {0}.',
+      meanIs: 'The total divided by {0} must be the mean.',
+      order: 'Put the values in order.',
+      middleOne: '{1} has {0} {0|value|values}, so take the middle one.',
+      middleTwo: '{1} has {0} values, so go halfway between the middle two.',
+      tally: 'Count how often each value appears.',
+      mode: '{0} {0|appears|appear} most often.',
+      noMode: 'No value appears more often than another, so there is no mode.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'The quartiles are the medians of the lower and upper halves, leaving out a middle value. The range spans all the data, and the interquartile range its middle half.',
+      example: '9 - 2 = 7',
+    },
+    {
+      range: 'Subtract the smallest value from the largest.',
+      half: 'Take the {0} half of the values{1?, leaving out the middle one}.',
+      interquartile: 'Subtract the lower quartile from the upper.',
+      extreme: 'Take the {0} value.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'A rational number is one whole number over another. Roots that do not come out exactly are irrational, and so are π and e.',
+      example: '√9 = 3/1',
+      sheet: 'radicals',
+    },
+    {
+      rational: 'This is one whole number over another, so it is rational.',
+      irrational: '{0} {0|is|are} irrational and {0|does|do} not cancel, so the number is irrational.',
+    },
+  ),
+});
