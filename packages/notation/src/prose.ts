@@ -18,7 +18,8 @@ function looksLikeMaths(chunk: string, neighbours: readonly (string | undefined)
   const core = chunk.replace(PUNCTUATION, '').replace(FUNCTION, '');
   if (core === '' || /[A-Za-z]{4}|[$'’"“”:]|\d(st|nd|rd|th)$/.test(core)) return false;
   // The name of an option or a part keeps its brackets.
-  if (/^\([A-Za-z\d]\)$/.test(core) && !neighbours.some((other) => OPERATOR.test(other ?? ''))) return false;
+  if (/^\([A-Za-z\d]\)[.,;:?!]*$/.test(chunk) && !neighbours.some((other) => OPERATOR.test(other ?? '')))
+    return false;
   if (/[\d^√π∞|]/.test(core) || OPERATOR.test(core) || /^[-−(]*[b-zB-HJ-Z]\)*$/.test(core)) return true;
   if (/^\(?[A-Za-z]+(-[A-Za-z]+)*\)?$/.test(core))
     return neighbours.some((other) => OPERATOR.test(other ?? ''));

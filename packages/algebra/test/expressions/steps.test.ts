@@ -55,7 +55,7 @@ it('shows long division as the quotient so far plus what is left', () => {
 describe('an explanation names the numbers and the reason', () => {
   it.each([
     ['3+8*5', 'Multiplying and dividing come before adding and subtracting. Multiply: 8 × 5 = 40.'],
-    ['3/4+5/6', 'least common denominator, 12: 3/4 × 3/3 = 9/12 and 5/6 × 2/2 = 10/12'],
+    ['3/4+5/6', 'least common denominator, 12: 3/4 = 9/12 and 5/6 = 10/12'],
     ['x^2+13x+42', 'multiply to 42 and add to 13: they are 6 and 7'],
     ['3x^3+3x', 'x^2 + 1 cannot be factored further'],
     ['sqrt(49x^2)', 'absolute value bars are needed'],

@@ -94,19 +94,23 @@ export const addUnlikeNumberFractions: Simplifier = ({ node }, { brief }) => {
   const tops = terms.map(({ top, bottom }) => (top * common) / bottom);
   const changes = terms
     .filter(({ bottom }) => bottom !== common)
-    .map(({ top, bottom }): [Expression, Expression] => {
+    .map(({ top, bottom }): [Expression, Expression, bigint] => {
       const size = unsigned(bottom === 1n ? number(top) : over(top, bottom));
-      return [
-        product([size, over(common / bottom, common / bottom)], true),
-        unsigned(over((top * common) / bottom, common)),
-      ];
+      return [size, unsigned(over((top * common) / bottom, common)), common / bottom];
     });
   const rewritten = sum(tops.map((top) => over(top, common)));
   return [
-    detailed(move('commonNumberDenominator', rewritten, number(common), { all: changes }), () => [
-      ...findingMultiple(terms.map(({ bottom }) => bottom)),
-      ...changes.map(([before, after]) => fact(SIMPLIFY.multiplyFractions, before, after)),
-    ]),
+    detailed(
+      move('commonNumberDenominator', rewritten, number(common), {
+        all: changes.map(([before, after]) => [before, after]),
+      }),
+      () => [
+        ...findingMultiple(terms.map(({ bottom }) => bottom)),
+        ...changes.map(([before, after, times]) =>
+          fact(SIMPLIFY.scaleFraction, product([before, over(times, times)], true), after, times),
+        ),
+      ],
+    ),
     ...addOver(tops, common, brief),
   ];
 };

@@ -14,10 +14,20 @@ export const BALANCE = rulebook('balance', {
     {
       add: `Add {2} to ${SIDES}[ {3}].`,
       subtract: `Subtract {1} from ${SIDES}{2? and add {2}}[ {3}].`,
-      onEachSide: `Write the same change on ${SIDES}.`,
-      workOut: 'Work out each side[, using {0}].',
     },
   ),
+  onEachSide: {
+    says: `Write the same change on ${SIDES}.`,
+    why: 'Two sides stay in balance only if whatever is done to one is done to the other too.',
+    example: '2x/2 = 8/2',
+    sheet: 'linear-equations',
+  },
+  workOut: {
+    says: 'Work out each side[, using {0}].',
+    why: 'The change was chosen to undo something: subtracting undoes adding, and dividing undoes multiplying.',
+    example: 'x + 3 - 3 = x',
+    sheet: 'linear-equations',
+  },
   ...teaching(
     {
       why: 'Multiplying or dividing each side by the same number, other than 0, keeps the solutions. A negative number reverses an inequality.',

@@ -3,6 +3,7 @@ import type { Method } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { treeOf } from '../../answers/values';
 import { contains, hasVariable, isEquation } from '../../core/shape';
+import type { Task } from '../../task';
 import { methodsFor, unknownsFor } from '../../toolkit';
 import { polynomialDivisionOf } from '../expressions/longDivision';
 import type { Alternative, Drill } from '../topic';
@@ -25,8 +26,8 @@ const FOR_NUMBERS: readonly Alternative[] = [
   { label: 'As a mixed number', note: 'write as a mixed number' },
 ];
 
-function forExpression(tree: Expression, answer: Answer): Alternative[] {
-  if (answer.kind !== 'value' && !hasVariable(tree)) return [];
+function forExpression(tree: Expression, answer: Answer, { goal }: Task): Alternative[] {
+  if ((answer.kind !== 'value' || goal === 'factor') && !hasVariable(tree)) return [];
   const result = answer.kind === 'value' ? treeOf(answer.value) : tree;
   if (!hasVariable(result)) {
     const isLoneNumber = tree.kind === 'number' || tree.kind === 'fraction';
@@ -48,7 +49,7 @@ export function drillAlternatives({ tree: whole, task }: Drill, answer: Answer):
       ? whole.parts
       : [];
   const others = isExpression(tree)
-    ? forExpression(tree, answer)
+    ? forExpression(tree, answer, task)
     : [
         // The first is the one used where none is asked for.
         ...methodsFor(tree, task).flatMap((method, place) =>
