@@ -1,6 +1,6 @@
 import { figureFor } from '@algebra-photo-solver/algebra';
 import { screen, within } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { placeLabels } from '../pages/solution/figure/placeLabels';
 import { scalesOf, windowFor } from '../pages/solution/figure/plot';
 import { explore, startExploring } from '../pages/solution/graph/exploring';

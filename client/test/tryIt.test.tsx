@@ -143,3 +143,11 @@ test.each([
       .map(({ face }) => face),
   ).toEqual(expect.arrayContaining(faces));
 });
+
+test('stored lines open as they were left', async () => {
+  const own = { problem: '2x + 3 = 11', note: '', lines: ['2x = 8'], draft: 'x' };
+  const data = { id: 'shown', practices: [{ own, fresh: null }] };
+  await storage.set('practice.shown', JSON.stringify({ version: 1, data }));
+  await tryIt('2x + 3 = 11');
+  expect([rightLines().length, field().props.value]).toEqual([1, 'x']);
+});
