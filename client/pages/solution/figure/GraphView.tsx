@@ -7,7 +7,7 @@ import { colors, curveColors, space } from '../../../theme';
 import type { Rect, Size } from '../../../utils/geometry';
 import { Label, labelsAcross } from './drawing';
 import { holds, LABEL_HEIGHT } from './placeLabels';
-import { labelsOf, scalesOf } from './plot';
+import { axisNamesOf, labelsOf, scalesOf } from './plot';
 
 export function colorOf(curve: number): string {
   return curveColors[curve % curveColors.length] ?? colors.deep;
@@ -53,6 +53,7 @@ export function GraphView({ graph, size, frame, isNamed = false, kept, traced = 
       : curves.flatMap((curve, at) =>
           curve.heightsAt(traced).map((y) => ({ x: traced, y, color: colorOf(at) })),
         );
+  const names = axisNamesOf(graph, frame);
 
   return (
     <>
@@ -111,7 +112,10 @@ export function GraphView({ graph, size, frame, isNamed = false, kept, traced = 
           }}
         />
       ))}
-      {labelsOf(graph, frame, isNamed, kept ? [kept] : []).map((label, at) => (
+      {names.map((place, at) => (
+        <Label key={at} place={place} look="axis" />
+      ))}
+      {labelsOf(graph, frame, isNamed, [...names, ...(kept ? [kept] : [])]).map((label, at) => (
         <Label key={at} {...label} />
       ))}
     </>

@@ -33,7 +33,7 @@ const SPARE = 8;
 
 interface LabelProps {
   place: Placed;
-  look?: 'tick' | 'point' | 'line';
+  look?: 'tick' | 'axis' | 'point' | 'line';
   align?: 'center' | 'flex-end';
 }
 
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   flush: { paddingRight: SPARE },
   label: { borderRadius: 4, fontSize: 12, color: colors.muted },
   tick: { fontSize: 11 },
+  axis: { fontSize: 13, fontStyle: 'italic' },
   point: { paddingHorizontal: 3, fontWeight: '700', color: colors.ink, backgroundColor: colors.highlight },
   line: { paddingHorizontal: 3, fontWeight: '700', backgroundColor: colors.white },
 });

@@ -1,7 +1,7 @@
 import type { Graph, Point, Stretch } from '@algebra-photo-solver/algebra';
 import type { Rect, Size } from '../../../utils/geometry';
 import { type Scale, scaleOf } from './drawing';
-import { holds, labelWidth, placeLabels, type Placed, type Wanted } from './placeLabels';
+import { holds, LABEL_HEIGHT, labelWidth, placeLabels, type Placed, type Wanted } from './placeLabels';
 
 /** The part of the plane that is in view. */
 export interface Window {
@@ -37,6 +37,20 @@ export function windowFor({ xAxis, yAxis, needsEqualScales }: Graph, frame: Size
     across: stretched(xAxis, isEqualised ? Math.max(1, ratio) : 1),
     up: stretched(yAxis, isEqualised ? Math.max(1, 1 / ratio) : 1),
   };
+}
+
+/** Each letter lies inside the frame, at the far end of its numbers. */
+export function axisNamesOf({ xAxis, yAxis }: Graph, frame: Rect): Placed[] {
+  const sized = (text: string): Size & { text: string } => ({
+    text,
+    width: labelWidth(text),
+    height: LABEL_HEIGHT,
+  });
+  const across = sized(xAxis.name);
+  return [
+    { ...across, x: frame.x + frame.width - across.width, y: frame.y + frame.height - LABEL_HEIGHT },
+    { ...sized(yAxis.name), x: frame.x, y: frame.y },
+  ];
 }
 
 /** Spots along a drawn line, close enough together to tell whether a label covers it. */

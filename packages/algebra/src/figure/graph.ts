@@ -97,10 +97,10 @@ export function graphOf(drawing: Drawing, description?: string): Graph | null {
   });
 }
 
-function meetingAt(count: number): string {
-  return count === 0
+function meetingAt(marks: readonly MarkedPoint[]): string {
+  return marks.length === 0
     ? 'They never meet, so there is no real solution'
-    : `They meet at the solution${count > 1 ? 's' : ''}`;
+    : `They meet at ${listed(marks.map(({ label }) => label))}`;
 }
 
 /** Each side of an equation as a curve. They meet at the solutions. */
@@ -122,9 +122,9 @@ export function graphOfSides(
   });
   const opening =
     drawn.length > 1
-      ? 'The graphs of the two sides'
+      ? `The graphs of the two sides, ${listed(shapes.map(({ label }) => label))}`
       : `The graph of ${shapes[0]?.label} and the ${unknown}-axis`;
-  const meeting = isIdentity ? 'They coincide wherever the equation is true' : meetingAt(marks.length);
+  const meeting = isIdentity ? 'They coincide wherever the equation is true' : meetingAt(marks);
   return viewOf({
     names: [unknown, up],
     shapes,
@@ -143,9 +143,11 @@ export function graphOfEquations(
   const [across = 'x', up = 'y'] = variablesOf(compound('lines', equations));
   const meeting = isEndless
     ? 'They are the same, so every point on them is a solution'
-    : meetingAt(points.length);
+    : meetingAt(points.map((at) => markAt(at, '')));
   return graphOf(
     { curves: equations, marks: points.map((at) => ({ at, name: '' })), letters: [across, up] },
-    equations.length === 1 ? undefined : `The graphs of the equations. ${meeting}.`,
+    equations.length === 1
+      ? undefined
+      : `The graphs of ${listed(equations.map((equation) => print(equation)))}. ${meeting}.`,
   );
 }
