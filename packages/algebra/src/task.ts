@@ -9,6 +9,7 @@ export type Goal =
   | 'factor'
   | 'divide'
   | 'rationalize'
+  | 'rationalize-numerator'
   | 'complete-the-square'
   | 'to-decimal'
   | 'to-percent'

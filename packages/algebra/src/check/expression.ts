@@ -86,6 +86,8 @@ function isInAskedForm(result: Expression, value: Value, task: Task): boolean {
       return nodesOf(result).filter((node) => node.kind === 'variable').length === 1;
     case 'rationalize':
       return !hasRootBelow(result);
+    case 'rationalize-numerator':
+      return !contains(divisionOf(unsigned(result))?.[0] ?? result, (node) => node.kind === 'root');
     default:
       return true;
   }
@@ -158,7 +160,8 @@ export function checkExpression(problem: Expression, task: Task, answer: Answer)
     rightIf(answer.excluded?.every(isTrue) ?? true),
   ]);
   if (verdict === 'wrong' || !isInAskedForm(result, answer.value, task)) return 'wrong';
-  if (verdict === 'unknown' || task.goal === 'to-scientific') return verdict;
+  if (verdict === 'unknown' || task.goal === 'to-scientific' || task.goal === 'rationalize-numerator')
+    return verdict;
   const isRational = !answer.remainder && Boolean(value?.isReal() && value.re.asFraction());
   return judgeForm(problem, result, task, isRational);
 }

@@ -53,7 +53,7 @@ export const SENTENCE = {
     'contain (?:only positive|no negative) exponents|(?:if|where|when|as) (?:possible|necessary|needed|appropriate|much as possible)',
     'order of operations|pemdas|bodmas|bidmas|(?:laws?|rules?|properties) of (?:exponents|indices)',
     '(?:check|checking) for extraneous (?:solutions|roots)|check|verify|remember to|make sure|be sure to',
-    '(?:and|then) graph(?: (?:it|(?:its|their|the|each) solutions?(?: sets?)?))?|graph the solution(?: set)?|on (?:a|the) number line',
+    '(?:and|then) graph(?: (?:it|(?:its|their|the|each) solutions?(?: sets?)?))?|graph (?:the|each|its) solution(?: set)?|on (?:a|the) number line',
     'proportions?|(?:unknown|missing)(?: numbers?| values?)?|satisf(?:y|ies)|makes?|true(?= \\.|$)',
     'show(?: (?:clear|your|all|the|full))*(?: algebraic)? (?:work(?:ing)?s?|steps)|you must|give your answers?',
     'in (?:exact|simplest exact) form|exact (?:values?|forms?)|convert|change|express|rewrite|leave|assuming',

@@ -58,7 +58,7 @@ function clearsWhenSquared(factor: Expression): boolean {
 }
 
 /** Null where a conjugate would not do: for cube roots, or for more than three kinds of term. */
-function conjugateOf(terms: readonly Expression[]): Expression | null {
+export function conjugateOf(terms: readonly Expression[]): Expression | null {
   const surds = terms.map((term) => partsOf(term).above.filter(hasSurd));
   const kinds = surds.map((factors) => factors.map(keyOf).join());
   if (!surds.flat().every(clearsWhenSquared) || new Set(kinds).size > 3 || new Set(kinds).size < 2)

@@ -39,6 +39,7 @@ const GOALS: Readonly<Partial<Record<Term, Goal | null>>> = {
   expand: 'expand',
   factor: 'factor',
   rationalize: 'rationalize',
+  rationalizeNumerator: 'rationalize-numerator',
   divide: 'divide',
   toMixedNumber: 'to-mixed-number',
   toDecimal: 'to-decimal',

@@ -94,6 +94,17 @@ export const EXPRESSIONS = rulebook('expression', {
       asSquare: 'Write the perfect square trinomial as a square, and combine the numbers.',
     },
   ),
+  ...teaching(
+    {
+      why: 'A square root times itself has no root, and neither has a sum of two roots times their difference.',
+      example: '(√5 - 2)(√5 + 2) = 1',
+      sheet: 'radicals',
+    },
+    {
+      timesConjugate: 'To clear the root from the numerator, multiply the top and the bottom by {0}.',
+      clearNumerator: 'Multiply out the numerator[: {0}].',
+    },
+  ),
   positiveLetters: {
     says: 'Take every letter to be positive, so that roots with different indexes can be joined.',
     why: 'An odd root can be negative, but an even root cannot. So the two fit under one even root only for positive numbers.',

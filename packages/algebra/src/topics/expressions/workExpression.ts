@@ -41,6 +41,7 @@ import {
 } from './forms';
 import { kindOf } from './kinds';
 import { divisionSteps, polynomialDivisionOf } from './longDivision';
+import { withRationalNumerator } from './rationalNumerator';
 import { EXPRESSIONS } from './rulebook';
 import { Worksheet } from './worksheet';
 
@@ -175,6 +176,10 @@ const WORK: Readonly<Partial<Record<Goal, Work>>> = {
   evaluate: simplify,
   expand: simplify,
   rationalize,
+  'rationalize-numerator': (sheet) => {
+    sheet.add(withRationalNumerator(sheet.current));
+    return {};
+  },
   factor,
   'complete-the-square': (sheet) => {
     sheet.add(completedSquare(sheet.current));
