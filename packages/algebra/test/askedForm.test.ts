@@ -30,6 +30,8 @@ describe('the form that is asked for', () => {
     ['(sqrt(t)-5)/(t-25)', 'rationalize the numerator', '1/(√t + 5), t ≠ 25'],
     ['(sqrt(11)+3)/4', 'rationalize the numerator', '1/(2(√11 - 3)) ≈ 1.579156198'],
     ['3(1-x)<9', 'solve, graph each solution, and give interval notation', '(-2, ∞)'],
+    ['Graph -1<=t<6', 'give interval notation', '[-1, 6)'],
+    ['x^2+12=0', 'solve over the complex numbers', 'x = 2i√3 or x = -2i√3'],
     ['72*10^4', 'in scientific notation', '7.2 × 10^5'],
     ['99960', 'scientific notation, 3 significant figures', '9.996 × 10^4 ≈ 1.00 × 10^5'],
     ['(4*10^12)(2*10^9)', '', '8 × 10^21'],
@@ -47,6 +49,7 @@ describe('the form that is asked for', () => {
     ['x^2=2', '1 decimal place, 2 decimal places'],
     ['x^2+y=1', 'slope-intercept form'],
     ['x=3', 'slope-intercept form'],
+    ['x^2+9', 'factor over the complex numbers'],
   ])('declines %s (%s)', (problem, note) => {
     expect(solve(problem, note).status).toBe('declined');
   });

@@ -61,7 +61,7 @@ export const CONDITIONS = {
   complex: condition(
     { complex: true },
     'real (?:or|and) (?:complex|imaginary|non real)|(?:allow|include|including) (?:complex|imaginary)',
-    'complex|imaginary(?: unit)?|{number} is the imaginary unit|in terms of {number}',
+    '(?:over the )?complex|imaginary(?: unit)?|{number} is the imaginary unit|in terms of {number}',
   ),
   positive: condition(
     { positiveVariables: true },

@@ -60,7 +60,7 @@ export const DRILLS = {
   combine: task('add|subtract|add or subtract|sums?(?! of)|differences?(?! of| between)'),
   expand: task(
     'expand(?:ed)?(?: the brackets)?|multiply(?: out)?|distribute|foil|distributive (?:property|law)',
-    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the |each )square(?=  \\.|$)|square(?= (?:each|the) (?:binomial|expression))',
+    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the )square(?=   \\.|$)|square(?= (?:each|the) (?:binomial|expression))',
   ),
   factor: task(
     'factor(?:ing|ed|i[sz]ed?|i[sz]ation)?(?: out)?(?: form)?(?: the (?:gcf|(?:greatest )?common factor))?(?: by grouping)?',
@@ -95,7 +95,7 @@ export const DRILLS = {
     '(?:using|use) the (?:[a-z]+ ){1,5}patterns?|(?:like|common|the same) bases?|translate|involving(?: (?:an )?absolute values?)?',
     '(?:using |use |with )?absolute value (?:signs|bars)|(?<=each |the |following )(?:percents?|decimals?|mixed numbers?)(?= to | as | into )',
     'state all (?:x values|values) that are excluded from the solution set|(?:square|cube|higher) roots?(?= \\.)',
-    'identifying (?:the )?quadratic form|writing it as (?:a )?division',
+    'identifying (?:the )?quadratic form|writing it as (?:a )?division|(?<=(?:simplify|solve) [^.]*)using the lcd',
     'trial and error|ac method|general strategy|clearing (?:the )?(?:fractions|decimals)|any method|method of your choice',
   ),
   numberKind: filler('(?:recurring|repeating)(?: decimals?)?|the decimal|restrictions'),

@@ -109,8 +109,12 @@ function withLimits({ tree, task }: Drill, given: readonly Statement[]): Drill {
 
 /** What to do with a bare expression, equation, inequality or system. Null where the question is not of that kind. */
 export function readDrill(ask: Phrase, givens: Givens): Drill | null {
-  if (!TERMS.includes(ask.term)) return null;
-  const asks = givens.alsoAsks(...TERMS);
+  const [given, further] = givens.question.givens;
+  // An inequality in one letter is graphed on the number line that comes with its solution.
+  const isOnALine = given && !further && isOfSort(given, 'inequality') && variablesOf(given).length === 1;
+  const terms: readonly Term[] = isOnALine ? [...TERMS, 'graph'] : TERMS;
+  if (!terms.includes(ask.term)) return null;
+  const asks = givens.alsoAsks(...terms);
   const has = (term: Term): boolean => asks.some((each) => each.term === term);
   const wanted = asks.flatMap(({ values }) => values);
   const targets = wanted.filter((value) => value.kind === 'variable' || value.kind === 'subscript');

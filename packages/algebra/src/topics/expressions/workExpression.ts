@@ -110,6 +110,11 @@ const factor: Work = (sheet, task) => {
     throw new Decline('unsupported', 'Only polynomials and whole numbers above 1 can be factored.');
   }
   sheet.add(hasVariable(current) ? factorSteps(current) : primeFactorization(current));
+  if (task.complex && whyFinished(sheet.current))
+    throw new Decline(
+      'unsupported',
+      'Only factors with rational coefficients can be found. Ask for all the zeros instead.',
+    );
   if (sheet.current.kind === (hasVariable(current) ? 'sum' : 'number')) {
     sheet.note(whyPrime(sheet.current));
     return { ...FACTORED, answer: wordAnswer('prime') };
