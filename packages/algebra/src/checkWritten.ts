@@ -19,7 +19,9 @@ export function checkWritten(exercise: Exercise, text: string, rounding: Roundin
   let answer: Answer | null = null;
   // Apart, so that the work and the check each have their own budget.
   const reading = verdictOf(() => {
-    answer = drill ? answerTo(drill.tree, drill.task, text) : answerIn(text, exercise.work().answer);
+    answer =
+      exercise.read?.(text) ??
+      (drill ? answerTo(drill.tree, drill.task, text) : answerIn(text, exercise.work().answer));
     return roundedAsAsked(answer, rounding);
   });
   const verdict = allOf([reading, answer ? exercise.check(answer) : 'unknown']);

@@ -34,6 +34,8 @@ export interface Exercise {
   work(): Worked;
   /** Decides any answer of the same kind, ours or another's, without the steps' method. */
   check(answer: Answer): Verdict;
+  /** Reads a written answer, where its words are the topic's own. Throws `Undecided` if it cannot. */
+  read?(text: string): Answer;
   /** Called on the device only. */
   draw?(answer: Answer): Figure | null;
   /** Those that turn out to show nothing new are dropped. */

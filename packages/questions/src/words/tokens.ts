@@ -86,6 +86,8 @@ const [UNKNOWN_E, UNKNOWN_I] = [asUnknown('e'), asUnknown('i')];
 
 /** What e, i and f stand for is settled once, by the words and all the maths together. */
 function optionsFor(all: string, maths: readonly string[]): ParseOptions {
+  // The f of "the function f" is not a letter that stands for a number.
+  const isPointer = (text: string): boolean => /^[fgh]$/.test(text) && /function|graph of/i.test(all);
   const isFormula = /subject|rearrang/i.test(all) && !/e ?\^/.test(all);
   const [longest] = maths
     .filter((text) => /(?<!s|p)i(?!f|nf)/.test(text))
@@ -94,7 +96,7 @@ function optionsFor(all: string, maths: readonly string[]): ParseOptions {
   const isImaginary =
     parsed?.ok && nodesOf(parsed.tree).some((node) => node.kind === 'constant' && node.name === 'i');
   return {
-    functions: functionsIn(maths.join(';')),
+    functions: functionsIn(maths.filter((text) => !isPointer(text)).join(';')),
     euler: !UNKNOWN_E.test(all) && !isFormula,
     imaginary:
       /complex (?!frac|rational)|imaginary|terms of i\b/i.test(all) ||

@@ -63,6 +63,7 @@ function isWord(letters: string, before: string, after: string, variables: strin
 
 function isHyphenated(letters: string): boolean {
   const parts = letters.split('-');
+  if (/^one-(?:to-)?one$/i.test(letters)) return true;
   return (
     parts.length > 1 &&
     parts.some((part) => isEnglishLike(part) && !MATHS_NAME.test(part) && !/root$/.test(part))

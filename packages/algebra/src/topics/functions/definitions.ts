@@ -143,8 +143,8 @@ function isParameter(name: string, definitions: Definitions): boolean {
 
 /** The formula with a call's inputs in it. */
 export function filledIn(call: Call, definitions: Definitions): Expression {
-  const definition = definitions[call.name];
-  if (call.inverse || definition?.parameters.length !== call.arguments.length)
+  const definition = definitions[keyFor(call)];
+  if (definition?.parameters.length !== call.arguments.length)
     throw new Decline('unsupported', `${call.name} is not used in the way that it is defined.`);
   const inputs = definition.parameters.map((name, at) => [name, call.arguments[at]]);
   return substitute(definition.formula, Object.fromEntries(inputs));
@@ -162,4 +162,17 @@ export function inlined<Tree extends Statement>(tree: Tree, definitions: Definit
 export function usedBy(tree: Statement, definitions: Definitions): { readonly all: readonly Statement[] } {
   const used = functionsOf(tree).flatMap((name) => definitions[name]?.written ?? []);
   return { all: used };
+}
+
+/** What is meant where no call is named: the function that is built from the others, or the only one. */
+export function implied(definitions: Definitions): Expression | null {
+  const all = Object.values(definitions);
+  const built = all.filter(({ formula }) => callsOnly(formula, definitions));
+  const [only, another] = built.length > 0 ? built : all;
+  return only && !another ? apply(only.name, only.parameters.map(variable)) : null;
+}
+
+/** Its key among the definitions. An inverse has one once it has been found. */
+export function keyFor({ name, inverse }: Call): string {
+  return inverse ? `${name}⁻¹` : name;
 }

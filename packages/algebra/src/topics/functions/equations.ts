@@ -1,46 +1,58 @@
 import { functionsOf, type Statement, variablesOf } from '@algebra-photo-solver/notation';
-import { type Phrase } from '@algebra-photo-solver/questions';
+import type { Phrase } from '@algebra-photo-solver/questions';
 import { holdsAt } from '../../check/kit';
 import { exerciseFor } from '../../exercise';
-import { aside, type Step } from '../../steps/step';
+import { aside } from '../../steps/step';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
-import { callsOnly, hasInverse, inlined, takeDefinitions, usedBy, withCalls } from './definitions';
+import { callsOnly, inlined, takeDefinitions, usedBy, withCalls } from './definitions';
+import { afterInverses } from './inverse';
 import { FUNCTIONS } from './rules';
 
-/** "Solve f(x) = 7", "if f(2) = 9, find k": the question is asked again, with formulas in place of the calls. */
-export function throughFormulas(givens: Givens): Exercise | null {
+/** The question is asked again, with formulas in place of the calls in its equations and in `asks`. */
+export function throughFormulas(givens: Givens, asks: readonly Phrase[]): Exercise | null {
   const { question } = givens;
-  const definitions = takeDefinitions(givens);
+  const own = takeDefinitions(givens);
   const stated = givens
     .takeAll('equation', 'definition', 'inequality', 'assignment')
-    .map((given) => withCalls(given, definitions));
+    .map((given) => withCalls(given, own));
   const calling = stated.filter((given) => functionsOf(given).length > 0);
-  const asks = givens.alsoAsks('solve', 'solveFor', 'solutions', 'value', 'unasked');
-  const isPlain = (given: Statement): boolean => callsOnly(given, definitions) && !hasInverse(given);
-  if (calling.length === 0 || !calling.every(isPlain)) return null;
-  const plain = stated.map((given) => inlined(given, definitions));
-  // "Given that f(3) = 0" is a hint, and no equation.
-  const open = plain.filter((given) => variablesOf(given).length > 0);
-  const isHinted = plain.every((given) => open.includes(given) || holdsAt(given) === 'right');
-  if (!isHinted || open.length === 0) return null;
+  if (calling.length === 0 || !calling.every((given) => callsOnly(given, own))) return null;
+  return afterInverses([...calling, ...asks.flatMap(({ values }) => values)], own, (definitions) => {
+    const plain = stated.map((given) => inlined(given, definitions));
+    // "Given that f(3) = 0" is a hint, and no equation.
+    const open = plain.filter((given) => variablesOf(given).length > 0);
+    if (open.length === 0 || plain.some((given) => !open.includes(given) && holdsAt(given) !== 'right'))
+      return null;
+    const plainAsks = asks.map((ask): Phrase => {
+      const values = ask.values
+        .map((value) => withCalls(value, own))
+        .map((value) => (callsOnly(value, own) ? inlined(value, definitions) : value));
+      return ask.term === 'unasked' ? { ...ask, term: 'solve' } : { ...ask, values };
+    });
+    const steps = calling.flatMap((given) => {
+      const line = plain[stated.indexOf(given)] as Statement;
+      return open.includes(line)
+        ? aside(FUNCTIONS.intoEquation, line, given, usedBy(given, definitions))
+        : [];
+    });
+    const {
+      drill: _,
+      alternatives: __,
+      ...exercise
+    } = exerciseFor({ ...question, givens: open, asks: plainAsks });
+    for (const fact of question.facts) givens.taken.add(fact);
+    return {
+      ...exercise,
+      work() {
+        const worked = exercise.work();
+        return { ...worked, steps: [...steps, ...worked.steps] };
+      },
+    };
+  });
+}
 
-  const plainAsks = asks.map((each): Phrase => {
-    const values = each.values.map((value) => (isPlain(value) ? inlined(value, definitions) : value));
-    return each.term === 'unasked' ? { ...each, term: 'solve' } : { ...each, values };
-  });
-  const steps: Step[] = calling.flatMap((given) => {
-    const line = plain[stated.indexOf(given)] as Statement;
-    return open.includes(line) ? aside(FUNCTIONS.intoEquation, line, given, usedBy(given, definitions)) : [];
-  });
-  const exercise = exerciseFor({ ...question, givens: open, asks: plainAsks });
-  for (const fact of question.facts) givens.taken.add(fact);
-  const { drill: _, alternatives: __, ...handed } = exercise;
-  return {
-    ...handed,
-    work() {
-      const worked = exercise.work();
-      return { ...worked, steps: [...steps, ...worked.steps] };
-    },
-  };
+/** "Solve f(x) = 7", "if f(2) = 9, find k". */
+export function readEquation(givens: Givens): Exercise | null {
+  return throughFormulas(givens, givens.alsoAsks('solve', 'solveFor', 'solutions', 'value', 'unasked'));
 }

@@ -26,6 +26,18 @@ export const FUNCTIONS = rulebook('function', {
       quotient: 'A quotient of functions divides the output of {0} by that of {1}.',
     },
   ),
+  ...teaching(
+    {
+      why: 'The change in the output divided by the change in the input says how fast a function changes on average. It is the slope of the line through those two points of its graph.',
+      example: '(f(b) - f(a))/(b - a)',
+      sheet: 'linear-equations',
+    },
+    {
+      averageRate: 'Divide the change in the output by the change in the input, from {0} to {1}.',
+      differenceQuotient:
+        'The difference quotient is the change in the output over a step of h from {0}, divided by h.',
+    },
+  ),
   composition: {
     says: 'This is a composition: apply {1} first, and give its output to {0}.',
     why: 'In a composition the output of one function is the input of the next. The one nearest the input acts first, so the order matters.',

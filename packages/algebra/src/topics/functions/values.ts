@@ -22,7 +22,7 @@ import { aside, type Remark, remark, type Step, type StepRule } from '../../step
 import { NO_TASK, type Task } from '../../task';
 import { compare, NoValue, simplify, workTask } from '../../toolkit';
 import type { Exercise } from '../topic';
-import { type Call, type Definitions, filledIn, inlined, isCall } from './definitions';
+import { type Call, type Definitions, filledIn, hasInverse, inlined, isCall, keyFor } from './definitions';
 import { FUNCTIONS } from './rules';
 
 const OPERATIONS: Readonly<Record<ExpressionOf<'combination'>['operator'], StepRule>> = {
@@ -40,7 +40,7 @@ function replaced(tree: Expression, part: Expression, by: Expression): Expressio
 /** The piece that holds a call's input. Null where none does. */
 function pieceFor(call: Call, definitions: Definitions): Found<Expression | null> {
   const filled = filledIn(call, definitions);
-  const written = definitions[call.name]?.formula;
+  const written = definitions[keyFor(call)]?.formula;
   if (filled.kind !== 'piecewise' || written?.kind !== 'piecewise') return { steps: [], value: filled };
   if (call.arguments.some(hasVariable))
     throw new Decline('unsupported', 'A piecewise function needs a number, to tell which piece applies.');
@@ -55,7 +55,7 @@ function pieceFor(call: Call, definitions: Definitions): Found<Expression | null
 }
 
 function puttingIn(call: Call, definitions: Definitions): Remark {
-  const { parameters = [], written = call } = definitions[call.name] ?? {};
+  const { parameters = [], written = call } = definitions[keyFor(call)] ?? {};
   const isSame = call.arguments.every((input, at) => sameTree(input, variable(parameters[at] ?? '')));
   return isSame
     ? remark(FUNCTIONS.formulaFor, call)
@@ -159,7 +159,10 @@ export function valueExercise(
     check: (answer) =>
       allOf([
         checkAnswer(inlined(wanted, definitions), task, answer),
-        answer.kind === 'value' && !hasVariable(treeOf(answer.value)) && !hasVariable(wanted)
+        answer.kind === 'value' &&
+        !hasVariable(treeOf(answer.value)) &&
+        !hasVariable(wanted) &&
+        !hasInverse(wanted)
           ? isValue(answer.value, wanted, { ...conditions, functions: definitions })
           : 'right',
       ]),

@@ -1,0 +1,188 @@
+/** Reads the questions that name calls: f(4), f⁻¹(x), f(x) = 7. */
+import {
+  functionsOf,
+  piecewise,
+  type Expression,
+  isExpression,
+  nodesOf,
+  print,
+  relation,
+  sameTree,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import type { Phrase } from '@algebra-photo-solver/questions';
+import { printAnswer } from '../../answers/printAnswer';
+import { treeOf, valueAnswer } from '../../answers/values';
+import { isValue, ofKind, sameValue } from '../../check/kit';
+import { Decline } from '../../core/decline';
+import { hasVariable, isEquation } from '../../core/shape';
+import { titled } from '../../plane/features';
+import { exact } from '../../plane/maths';
+import { aside } from '../../steps/step';
+import { compare, substitute } from '../../toolkit';
+import type { Givens } from '../givens';
+import type { Exercise } from '../topic';
+import { callsOnly, type Definitions, hasInverse, implied, takeDefinitions, withCalls } from './definitions';
+import { throughFormulas } from './equations';
+import { afterInverses, inverseExercise, inverseValueExercise } from './inverse';
+import { INVERSES } from './inverseRules';
+import { limited, renamed, subjectFor } from './subject';
+import { valueExercise } from './values';
+
+function itemsOf(tree: Statement): readonly Statement[] {
+  return tree.kind === 'list' && !tree.continues ? tree.items : [tree];
+}
+
+/** "x = 2", or "x = -1, 0, 1" for a function of one letter. */
+function takeInputs(givens: Givens, definitions: Definitions): Record<string, Expression>[] {
+  const letters = new Set(Object.values(definitions).flatMap(({ parameters }) => parameters));
+  const assigned = [...letters].flatMap((name) => {
+    const input = givens.assigned(name);
+    return input ? [[name, input] as const] : [];
+  });
+  const [name] = assigned.length === 1 ? (assigned[0] ?? []) : [];
+  if (name === undefined) return [Object.fromEntries(assigned)];
+  const more = givens.takeAll('number', 'list').flatMap(itemsOf).filter(isExpression);
+  for (let next; (next = givens.assigned(name));) more.push(next);
+  return [Object.fromEntries(assigned), ...more.map((input) => ({ [name]: input }))];
+}
+
+function exerciseOf(wanted: Expression, definitions: Definitions, givens: Givens): Exercise | null {
+  const [only, another] = Object.values(definitions);
+  const own =
+    wanted.kind === 'apply' && (wanted.inverse || (only && !another)) ? definitions[wanted.name] : null;
+  const subject = own ? limited(subjectFor(own.written.sides[0] as Expression, definitions), givens) : null;
+  const [input] = wanted.kind === 'apply' && wanted.inverse ? wanted.arguments : [];
+  if (subject && input?.kind === 'variable')
+    return { ...inverseExercise(renamed(subject, input.name)), label: print(wanted) };
+  if (subject && input && !hasVariable(input) && !callsOnly(input, definitions))
+    return inverseValueExercise(subject, input, givens.conditions);
+  // A limit such as x ≥ 0 makes the function one piece, with no value elsewhere.
+  if (own && subject?.limit && !input) {
+    const formula = piecewise([{ value: own.formula, condition: subject.limit }]);
+    return own.formula.kind === 'piecewise'
+      ? null
+      : valueExercise(wanted, { [own.name]: { ...own, formula } }, givens.conditions);
+  }
+  if (subject?.limit) return null;
+  return afterInverses([wanted], definitions, (all) => valueExercise(wanted, all, givens.conditions));
+}
+
+/** What is asked for, after any calls that stand alone, as those of a list do. A lone f beside them only points. */
+export function takeCalls(
+  givens: Givens,
+  definitions: Definitions,
+  asked: readonly Statement[],
+): Statement[] {
+  const isCalling = (given: Statement): boolean =>
+    itemsOf(given).every(
+      (item) => isExpression(item) && callsOnly(withCalls(item, definitions), definitions),
+    );
+  const first = givens.question.asks.find(({ values }) => values.length > 0)?.values[0];
+  const alone = givens.takeWhere(isCalling);
+  const all = [...(first === asked[0] ? alone : []), ...asked].flatMap(itemsOf);
+  return all
+    .filter(({ kind }) => kind !== 'variable' || all.length === 1)
+    .map((each) => withCalls(each, definitions));
+}
+
+/** The calls that are asked for or stand alone, each at any inputs that are given. */
+export function readValues(givens: Givens, { values: [asked] }: Phrase): Exercise | null {
+  const definitions = takeDefinitions(givens);
+  const [built] = Object.values(definitions).filter(({ formula }) => callsOnly(formula, definitions));
+  // "where f(x) and g(x) are given"
+  if (built)
+    givens.takeWhere((given) =>
+      nodesOf(built.formula).some((node) => node.kind === 'apply' && sameTree(node, given)),
+    );
+  const listed = takeCalls(givens, definitions, asked ? [asked] : []);
+  const named = listed.length > 0 ? listed : [implied(definitions)];
+  const inputs = takeInputs(givens, definitions);
+  const exercises: Exercise[] = [];
+  for (const tree of named) {
+    if (!tree || !isExpression(tree) || !callsOnly(tree, definitions)) return null;
+    for (const values of inputs) {
+      const wanted = substitute(tree, values);
+      const isOwnFormula = Object.values(definitions).some(
+        ({ written, formula }) =>
+          sameTree(written.sides[0] as Expression, wanted) && !callsOnly(formula, definitions),
+      );
+      const exercise =
+        isOwnFormula || (Object.keys(values).length > 0 && wanted === tree)
+          ? null
+          : exerciseOf(wanted, definitions, givens);
+      if (!exercise) return null;
+      exercises.push(exercise);
+    }
+  }
+  // A heading may name the operation: "Divide. Find (f/g)(x)."
+  givens.alsoAsks('divide', 'expand', 'combine');
+  if (named.some((tree) => tree && hasInverse(tree))) givens.alsoAsks('inverse');
+  const [first, ...others] = exercises;
+  return first && others.length > 0 ? titled('Function values', [first, ...others]) : (first ?? null);
+}
+
+/** "Evaluate k(2). Solve k(t) = 7." */
+export function readValueThenEquation(givens: Givens, ask: Phrase): Exercise | null {
+  const { question } = givens;
+  const isLast = question.asks[question.asks.length - 1] === ask;
+  if (!isLast || !/\bsolve\b/i.test(`${question.instruction} ${question.text}`)) return null;
+  const value = readValues(givens, ask);
+  const solving = value && throughFormulas(givens, [{ term: 'solve', values: [], said: '' }]);
+  return solving && titled('Function values', [value, { ...solving, label: 'Solution' }]);
+}
+
+/** "Show that gf(x) = 6x + 1": the left side is worked out, and must be the right. */
+export function readShown(givens: Givens): Exercise | null {
+  const definitions = takeDefinitions(givens);
+  const stated = givens.take('equation');
+  const [left, right] = stated && isEquation(stated) ? withCalls(stated, definitions).sides : [];
+  if (!left || !right || !callsOnly(left, definitions) || functionsOf(right).length > 0) return null;
+  const exercise = exerciseOf(left, definitions, givens);
+  return (
+    exercise && {
+      ...exercise,
+      work() {
+        const worked = exercise.work();
+        const { answer } = worked;
+        const found =
+          answer.kind === 'function' ? answer.formula : answer.kind === 'value' ? treeOf(answer.value) : null;
+        if (found && sameValue(right, found) === 'right') return worked;
+        throw new Decline(
+          'unsupported',
+          `${print(left)} works out as ${printAnswer(answer)}, so check how the question was read.`,
+        );
+      },
+    }
+  );
+}
+
+/** "If f(6) = 7, find f⁻¹(7)." */
+export function readBackwards(givens: Givens, { values: [asked] }: Phrase): Exercise | null {
+  const [wanted, another] = asked?.kind === 'apply' ? asked.arguments : [];
+  if (asked?.kind !== 'apply' || !wanted || another || hasVariable(wanted)) return null;
+  const facts = givens
+    .takeWhere((given) => isEquation(given) && variablesOf(given).length === 0)
+    .filter(isEquation);
+  const [fact, second] = facts.filter(
+    ({ sides: [call, output] }) =>
+      call?.kind === 'apply' &&
+      call.name === asked.name &&
+      call.inverse !== asked.inverse &&
+      output &&
+      functionsOf(output).length === 0 &&
+      compare(output, wanted) === 0,
+  );
+  const [input] = fact?.sides[0]?.kind === 'apply' ? fact.sides[0].arguments : [];
+  if (!fact || second || !input) return null;
+  return {
+    type: 'other',
+    work: () => ({
+      title: 'Inverse functions',
+      steps: [aside(INVERSES.readBackwards, relation(asked, '=', input), fact)],
+      answer: valueAnswer(exact(input)),
+    }),
+    check: (answer) => ofKind(answer, 'value', ({ value }) => isValue(value, input)),
+  };
+}

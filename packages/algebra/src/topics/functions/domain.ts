@@ -1,0 +1,109 @@
+import {
+  compound,
+  type Expression,
+  mapChildren,
+  number,
+  type Statement,
+  sum,
+} from '@algebra-photo-solver/notation';
+import type { Answer, Region } from '../../answers/answer';
+import { solves } from '../../check/kit';
+import { answerIn } from '../../check/reading/readAnswer';
+import { Decline } from '../../core/decline';
+import { exact, type Found, maths, summary } from '../../plane/maths';
+import { aside, asides, lineOf, type Step } from '../../steps/step';
+import { domainOf, intersection, intervalsOf, isEmpty, NOWHERE, solveInequality, union } from '../../toolkit';
+import type { Exercise } from '../topic';
+import { reaching } from './probing';
+import { PROPERTIES } from './propertyRules';
+import { type Piece, piecesOf, type Subject } from './subject';
+
+/** One formula of a function, and the inputs at which it gives the output. */
+export interface Stretch {
+  readonly value: Expression;
+  readonly region: Region;
+}
+
+export function regionAnswer(unknown: string, region: Region, asIntervals = false): Answer {
+  return { kind: 'region', unknown, region, asIntervals };
+}
+
+function regionOfPiece({ value, conditions }: Piece, letter: string): Found<Region> {
+  const natural = domainOf(value, letter);
+  if (conditions.length === 0) return { steps: asides(natural.steps), value: natural.region };
+  const allowed: Statement = compound('and', conditions);
+  const region = intersection(natural.region, solveInequality(allowed, letter).region);
+  const shown = { answer: regionAnswer(letter, region) };
+  const restricting = natural.steps.some(lineOf) ? asides(natural.steps) : [];
+  return { steps: [...restricting, aside(PROPERTIES.limited, shown, allowed)], value: region };
+}
+
+export function stretchesOf(subject: Subject): Found<readonly Stretch[]> {
+  const { letter } = subject;
+  const found = piecesOf(subject).map((piece) => ({ piece, ...regionOfPiece(piece, letter) }));
+  const value = found.map(({ piece, value: region }) => ({ value: piece.value, region }));
+  if (value.every(({ region }) => isEmpty(region)))
+    throw new Decline('unsupported', 'This formula has a value for no real number. Check how it was read.');
+  const steps = found.flatMap(({ piece, steps: own, value: region }) =>
+    found.length === 1
+      ? own
+      : summary(PROPERTIES.pieceDomain, { answer: regionAnswer(letter, region) }, own, piece.value),
+  );
+  return { steps, value };
+}
+
+export function wholeOf(stretches: readonly Stretch[]): Region {
+  return stretches.map(({ region }) => region).reduce(union, NOWHERE);
+}
+
+/** The closing step of a domain or a range. */
+export function inIntervals(name: 'domain' | 'range', unknown: string, region: Region): Step {
+  return aside(PROPERTIES.asIntervals, { answer: regionAnswer(unknown, region, true) }, name);
+}
+
+/** A set as a class writes it, in signs or in words: "all real numbers greater than or equal to 2". */
+export function setIn(text: string, letter: string): Answer {
+  const spelled = text.replace(
+    /^(?:(?:the set of )?all (?:real numbers|reals) )?(less|greater) than( or equal to)? /i,
+    (_, way: string, orEqual?: string) => `${letter} ${/less/i.test(way) ? '<' : '>'}${orEqual ? '=' : ''} `,
+  );
+  return answerIn(spelled, regionAnswer(letter, NOWHERE));
+}
+
+/** A sine or cosine has a value wherever its angle does, which is all that matters unless something limits it. */
+function withoutWaves(tree: Expression): Expression {
+  if (tree.kind === 'call' && (tree.name === 'sin' || tree.name === 'cos'))
+    return withoutWaves(tree.argument);
+  if (tree.kind === 'fraction') return { ...tree, numerator: withoutWaves(tree.numerator) };
+  return ['sum', 'product', 'negate'].includes(tree.kind) ? mapChildren(tree, withoutWaves) : tree;
+}
+
+export function domainExercise(subject: Subject, asIntervals: boolean): Exercise {
+  const { letter } = subject;
+  return {
+    type: 'other',
+    work() {
+      const { steps, value } = stretchesOf(subject);
+      const region = wholeOf(value);
+      return {
+        title: 'Domain',
+        steps: [...subject.steps, ...steps, inIntervals('domain', letter, region)],
+        answer: regionAnswer(letter, region, asIntervals),
+      };
+    },
+    read: (text) => setIn(text, letter),
+    check: (answer) =>
+      solves(answer, reaching({ ...subject, formula: withoutWaves(subject.formula) }), letter, {
+        radians: true,
+      }),
+  };
+}
+
+/** A few plain numbers from inside each interval of a set. */
+export function inputsIn(region: Region): Expression[] {
+  return intervalsOf(region).flatMap(({ from, to }) => {
+    if (from && to)
+      return [1, 2].map((k) => exact(maths('a + k(b - a)/3', { a: from.value, b: to.value, k: number(k) })));
+    return [1, 2, 3].map((k) => exact(sum([from?.value ?? to?.value ?? number(-2), number(to ? -k : k)])));
+  });
+}
