@@ -19,3 +19,6 @@ export { nameOf } from './choices/trial';
 export { STORY_RULES } from './steps/storyRules';
 export { markAnswer } from './working';
 export { separateRounding } from '@algebra-photo-solver/questions';
+export { confirmed } from './solve';
+export { type Statistic, statisticExercise } from './topics/numbers/statistics';
+export { variationFormula } from './topics/numbers/variation';

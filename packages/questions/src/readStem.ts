@@ -48,7 +48,7 @@ function severalIn({ text, instruction, givens, asks }: Question, written: reado
   );
   if (!isDrill || !isBare || !isPlain || givens.length < 2 || formASystem(givens) || isConditioned(givens))
     return null;
-  if (givens.every(isExpression) && / and /.test(text)) return null;
+  if ((givens.every(isExpression) && / and /.test(text)) || /_\(n ?[-+]/.test(text)) return null;
   if (
     givens.filter(isExpression).length === 1 &&
     givens.every((given) => isExpression(given) || isOfSort(given, 'assignment'))

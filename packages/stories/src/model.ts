@@ -1,3 +1,4 @@
+import type { Step } from '@algebra-photo-solver/algebra/toolkit';
 import { type Expression, type Relation, relation, variable } from '@algebra-photo-solver/notation';
 import { type Amount, amountsIn, isAmount, isIn, type Token, type Words } from './english/token';
 import type { Unit } from './english/units';
@@ -42,6 +43,8 @@ export class Model {
   /** What a solution must also satisfy, such as that the larger number is the larger. */
   readonly conditions: Relation[] = [];
   readonly asked: Asked[] = [];
+  /** The steps of a topic that worked out what is asked. */
+  readonly working: Step[] = [];
   /** The heads, then the rows, of the table that a book would draw. */
   table: readonly (readonly (Expression | string)[])[] = [];
   /** Names all that is asked at once, where order does not matter: "the numbers". */

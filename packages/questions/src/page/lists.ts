@@ -1,7 +1,7 @@
 const OF_SEQUENCES =
   /sequence|series|progression|\bterms?\b(?<!like terms|in terms|lowest terms)|\b[AG]\.?P\b|common (?:diff|ratio)|\ba_?1 ?=.*\b[dr] ?=/i;
 const OF_LISTS =
-  /\b(?:mean|median|mode|quartiles?|gcf|gcd|hcf|lcm|lcd|common (?:factor|divisor|multiple))\b|, ?(?:…|\.{3})/i;
+  /\b(?:mean|median|mode|range of(?= \d)|quartiles?|gcf|gcd|hcf|lcm|lcd|common (?:factor|divisor|multiple))\b|, ?(?:…|\.{3})/i;
 const WITH_COMMAS = /(?<![\w(^_./-])-?[\d./]*\d(?:, ?(?:-?[\d./]*\d|…|\.{3}))+/g;
 const NUMBER = String.raw`[-−]?\d+(?:\.\d+)?`;
 const SPACED = new RegExp(
@@ -34,7 +34,7 @@ function withSpacedCommas(run: string, text: string): string {
 /** Lists and terms as books print them and students type them, in the notation's own signs. */
 export function withPlainLists(text: string, note: string): string {
   const words = `${text}\n${note}`;
-  const dotted = text.replace(/(?<=[,+] ?)\.(?: \.){2,}/g, '…');
+  const dotted = text.replace(/\b(gcf|gcd|hcf|lcm) ?\(([^()]+,[^()]+)\)/gi, '$1 of $2').replace(/(?<=[,+] ?)\.(?: \.){2,}/g, '…');
   const isSequence = OF_SEQUENCES.test(words);
   if (!isSequence && !OF_LISTS.test(words)) return dotted;
   const listed = dotted

@@ -6,6 +6,7 @@ const SUM_WITH_BLANK = /(?<![a-z\d)^])[\d□☐▢_?(][-\d□☐▢_?(). +−×*
 
 /** "7 + □ = 12" as 7 + x = 12. Two blanks may be two numbers, and the blank of "3□" may be a digit. */
 function withUnknownForBlank(text: string): string {
+  if (/build up/i.test(text)) return text.replace(/\?(?= ?\/)/, 'N');
   if (/(?<![a-z])[b-z](?![a-z])/.test(text)) return text;
   return text.replace(SUM_WITH_BLANK, (sum) => {
     const named = sum.replace(BLANK, 'x');

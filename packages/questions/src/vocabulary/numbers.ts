@@ -2,9 +2,11 @@ import { anyUnit } from '../units';
 import { fact, filler, noun, property, task, type Vocabulary } from './entry';
 
 const LEAST = '(?:least|lowest|smallest)';
+const GREATEST = '(?:greatest|largest|highest|biggest)';
 /** "Second" comes as an ordinal. */
 const UNIT = `(?:(?:square |cubic |fluid )?(?:${anyUnit(({ one, many }) => [one, many])}|{ordinal}))`;
 const MEASURE = `${UNIT}(?: per ${UNIT}(?: squared)?)?`;
+const NAME = '(?:[a-z]+|{letter}|{list})';
 const SCALE = '(?:degrees? )?(?:celsius|centigrade|fahrenheit)';
 /** What is counted, as in "12 ounces of juice". A word that changes the number is not one. */
 const THING =
@@ -40,6 +42,16 @@ export const NUMBERS = {
     'prime factor(?:s|i[sz]ation) method|(?:by|using|applying) (?:the )?prime factor(?:s|i[sz]ation)(?: method)?',
     '(?:factor tree|ladder|tree) method|factor trees?|in index (?:form|notation)|(?:pairs? of |set of )?integers(?<=(?:hcf|lcm|gcf) .*)',
   ),
+  ordered: task(
+    '(?:order|arrange|sort|put)(?=.* (?:least|smallest|greatest|largest|ascending|descending|increasing|decreasing|size))',
+    `(?:in order )?(?:from )?(?:${LEAST} to ${GREATEST}|${GREATEST} to ${LEAST})|in (?:ascending|descending|increasing|decreasing) order(?! of (?:power|degree|exponent))`,
+    `in order of size(?: [,.])? start(?:ing)? with the (?:${LEAST}|${GREATEST})`,
+  ),
+  betweenWholes: task(
+    '(?:estimate )?between (?:which |what )?{spelled} (?:consecutive )?(?:whole numbers|integers)(?: does| is)?',
+    'estimate(?=.* between {spelled} (?:consecutive )?(?:whole numbers|integers))',
+  ),
+  rootWords: filler('(?:square|cube) roots?(?= between)'),
   equivalentFractions: task(
     'build up(?: (?:the )?denominators?)?(?: each fraction)?(?: by finding)?',
     '(?:as |to |into )?(?:an )?equivalent (?:fractions|rational expressions)(?= (?:with|using|that have))',
@@ -67,7 +79,7 @@ export const NUMBERS = {
   unitRate: task('(?:as a )?unit (?:rate|price|cost)s?'),
   /** The amount and the ratio. */
   share: task(
-    `(?:divide|share|split) {number}(?: ${THING})?(?: into {spelled} parts| (?:between|among) {spelled} [a-z]+)? in(?:to)? (?:the |a )?ratio (?:of )?{ratio}`,
+    `(?:divide|share|split) {number}(?: ${THING})?(?: into {spelled} parts| (?:between|among) (?:{spelled} [a-z]+|${NAME}(?: , ${NAME})?(?: ,)? and ${NAME}))? in(?:to)? (?:the |a )?ratio (?:of )?{ratio}`,
   ),
   /** Its words hold both measures. */
   conversion: task(
@@ -93,7 +105,8 @@ export const NUMBERS = {
     '(?:direct|inverse|joint) (?:variation|proportion)',
   ),
 
-  data: noun('(?:set of )?data(?: sets?| values)?|set of (?:numbers|values)|observations|scores'),
+  data: noun('(?:set of )?data(?: sets?| values)?|(?:sets?|list|group) of (?:numbers|values|fractions)|observations|scores'),
+  dataCount: fact(`(?:(?:here|these) are )?{count} (?:numbers|values|observations)${beside('mean|median|mode|range|quartile|average')}`),
   mean: property('(?:arithmetic )?mean|average(?! rate| speed| velocity)'),
   /** The data, then their mean. */
   meanIs: fact(`(?:mean|average) of ${DATA} is {number}`),

@@ -1,4 +1,5 @@
 import { Rational } from '@algebra-photo-solver/calculator';
+import { UNITS as MEASURES } from '@algebra-photo-solver/questions';
 
 export interface Unit {
   readonly dimension:
@@ -12,7 +13,7 @@ export interface Unit {
   readonly symbol?: string;
 }
 
-/** Each unit is its size, its singular and plural, and its other spellings. */
+/** What stories count besides measures. Each unit is its size, its singular and plural, and its other spellings. */
 const FAMILIES: readonly (readonly [Unit['dimension'], string, string])[] = [
   [
     'money',
@@ -23,36 +24,24 @@ const FAMILIES: readonly (readonly [Unit['dimension'], string, string])[] = [
   ['percent', 'percent', '1 percent percent % percentage'],
   ['angle', 'angle', '1 degree degrees °'],
   ['clock', 'clock', "1 o'clock o'clock"],
-  ['time', 'hours', '1 second seconds sec secs s; 60 minute minutes min mins; 3600 hour hours hr hrs h'],
-  ['time', 'days', '1 day days; 7 week weeks'],
-  ['time', 'years', '1 month months; 12 year years yr yrs'],
-  [
-    'length',
-    'feet',
-    '1 inch inches; 12 foot feet ft feets; 36 yard yards yd; 198 rod rods; 63360 mile miles mi',
-  ],
-  ['length', 'meters', '1 millimeter millimeters mm; 10 centimeter centimeters cm; 1000 meter meters m'],
-  ['length', 'meters', '1000000 kilometer kilometers km kms'],
-  ['mass', 'pounds', '1 ounce ounces oz; 16 pound pounds lb lbs; 32000 ton tons'],
-  [
-    'mass',
-    'grams',
-    '1 milligram milligrams mg; 1000 gram grams g; 1000000 kilogram kilograms kg kgs kilo kilos',
-  ],
-  ['volume', 'gallons', '1 pint pints; 2 quart quarts qt; 8 gallon gallons gal'],
-  ['volume', 'liters', '1 milliliter milliliters ml cc; 1000 liter liters l'],
 ];
 
+/** In a story these are more often plain words: a cup, "in". A penny is counted as a coin. */
+const NOT_UNITS = /^(?:penny|in|cups?|acres?|hectares?|ha|pt|(?:tea|table)spoons?|tb?sp)$/;
+
+const OWN = FAMILIES.flatMap(([dimension, family, units]) =>
+  units.split('; ').map((entry) => {
+    const [size = '', one = '', many = '', ...shortForms] = entry.split(' ');
+    return { dimension, family, size, one, many, shortForms };
+  }),
+);
+
 const UNITS = new Map(
-  FAMILIES.flatMap(([dimension, family, units]) =>
-    units.split('; ').flatMap((entry) => {
-      const [size = '', one = '', many = '', ...others] = entry.split(' ');
-      const symbol = others.find((spelling) => /[$£€₱₹]/.test(spelling));
-      const unit: Unit = { dimension, family, size: Rational.fromDigits(size), one, many, symbol };
-      // A penny is counted as a coin.
-      return [one, many, ...others].flatMap((name) => (name === 'penny' ? [] : [[name, unit] as const]));
-    }),
-  ),
+  [...OWN, ...MEASURES].flatMap(({ size, shortForms, ...named }) => {
+    const symbol = shortForms.find((spelling) => /[$£€₱₹]/.test(spelling));
+    const unit: Unit = { ...named, size: Rational.fromDigits(size), symbol };
+    return [unit.one, unit.many, ...shortForms].flatMap((name) => (NOT_UNITS.test(name) ? [] : [[name, unit] as const]));
+  }),
 );
 
 const SQUARES = new Map(

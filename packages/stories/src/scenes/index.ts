@@ -3,6 +3,7 @@ import { ageProblem } from './ages';
 import { blendProblem } from './blends';
 import { bundleProblem } from './bundles';
 import { chargeProblem } from './charges';
+import { dataProblem } from './data';
 import { figureProblem } from './figures';
 import { formulaProblem } from './formulas';
 import { interestProblem } from './interest';
@@ -10,6 +11,8 @@ import { motionProblem } from './motion';
 import { multipleProblem } from './multiples';
 import { numberProblem } from './numbers';
 import { percentProblem } from './percents';
+import { unitRateProblem } from './unitRates';
+import { variationProblem } from './variation';
 import { workProblem } from './work';
 
 /** The kinds of problem that have formulas of their own. */
@@ -26,4 +29,7 @@ export const SCENES: readonly Scene[] = [
   chargeProblem,
   multipleProblem,
   formulaProblem,
+  variationProblem,
+  dataProblem,
+  unitRateProblem,
 ];

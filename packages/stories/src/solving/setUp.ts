@@ -128,7 +128,7 @@ export function setUp(
     rest.some((fact) => contains(fact, (node) => node.kind === 'variable' && node.name === letter)),
   );
 
-  const steps = openingSteps(model, unused);
+  const steps = [...openingSteps(model, unused), ...model.working];
   const named = [...unknowns].map(([letter, { label }]) => `${letter} be ${label}`);
   if (named.length > 0) steps.push(aside(STORY_RULES.name, NOTHING, { all: named }));
   const rows = model.table.map((row) =>

@@ -5,14 +5,13 @@ import {
   negate,
   number,
   product,
-  relation,
-} from '@algebra-photo-solver/notation';
+  relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { treeOf, valueAnswer } from '../../answers/values';
 import { allOf, ofKind, sameValue } from '../../check/kit';
 import { fromFactors, fromPolynomial, toPolynomial } from '../../core/convert';
 import { exactQuotient } from '../../core/division';
-import { hasVariable, unsigned } from '../../core/shape';
+import { hasVariable, isEquation, unsigned } from '../../core/shape';
 import { chain, type Found, known } from '../../plane/maths';
 import { aside } from '../../steps/step';
 import type { Exercise } from '../topic';
@@ -114,5 +113,19 @@ export function equivalentsExercise(trees: readonly Expression[], given: Express
         ]);
         return items.length === trees.length ? allOf(fits) : 'wrong';
       }),
+  };
+}
+
+/** 2/3 = ?/12, where a letter stands for the missing numerator. */
+export function numeratorExercise(equation: Statement): Exercise | null {
+  const [given, wanted] = isEquation(equation) ? equation.sides : [];
+  if (!given || wanted?.kind !== 'fraction' || wanted.numerator.kind !== 'variable' || variablesOf(given).includes(wanted.numerator.name)) return null;
+  return {
+    type: 'fraction',
+    work() {
+      const { steps, value } = builtUp(given, wanted.denominator);
+      return { title: 'Equivalent fractions', steps, answer: valueAnswer(asFraction(value)[0]) };
+    },
+    check: (answer) => ofKind(answer, 'value', ({ value }) => sameValue(given, fraction(treeOf(value), wanted.denominator))),
   };
 }

@@ -1,15 +1,16 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
 import { isTerm, type Phrase, type Term } from '@algebra-photo-solver/questions';
-import { termsOf } from '../../core/shape';
-import { takeMentions, takeStated } from '../../plane/points';
+import { hasVariable, termsOf } from '../../core/shape';
+import { takeFacts, takeMentions, takeStated } from '../../plane/points';
 import type { Givens } from '../givens';
 import { together } from '../together';
 import type { Exercise, Topic } from '../topic';
 import { conversionExercise, temperatureExercise } from './conversion';
-import { denominatorExercise, equivalentsExercise } from './denominators';
+import { denominatorExercise, equivalentsExercise, numeratorExercise } from './denominators';
 import { divisorsExercise, primeExercise } from './divisors';
 import { irrationalExercise } from './irrational';
 import { commonExercise } from './multiples';
+import { betweenExercise, orderExercise } from './ordering';
 import {
   quantitiesIn,
   quantitiesOf,
@@ -38,7 +39,19 @@ const takeCommon: Taker = (ask, givens) => {
   );
 };
 
+const takeOrder: Taker = (ask, givens) => {
+  if (!isTerm(ask.term, 'ordered', 'betweenWholes')) return null;
+  const said = givens.alsoAsks(ask.term).map((each) => each.said).join(' ');
+  const [first, ...others] = takeList(givens) ?? [];
+  if (!first || [first, ...others].some(hasVariable)) return null;
+  if (ask.term === 'betweenWholes') return others.length === 0 ? betweenExercise(first) : null;
+  const [way] = /least|lowest|smallest|ascending|increasing|(?:great|larg|high|bigg)est|descending|decreasing/i.exec(said) ?? [];
+  return way && others.length > 0 ? orderExercise([first, ...others], /^(?:[ghbd]|la)/i.test(way)) : null;
+};
+
 const takeDenominators: Taker = (ask, givens) => {
+  const blank = ask.term === 'equivalentFractions' && givens.take('equation');
+  if (blank) return numeratorExercise(blank);
   const trees = isTerm(ask.term, 'lcd', 'equivalentFractions') ? takeList(givens) : null;
   if (!trees) return null;
   const given = takeStated(givens, 'lcd') ?? takeStated(givens, 'hasDenominator');
@@ -114,6 +127,7 @@ const takeStatistic: Taker = ({ term, values: [named] }, givens) => {
   const wanted = term === 'quartile' && place ? QUARTILES.slice(place - 1, place) : (STATISTICS[term] ?? []);
   const trees = wanted.length > 0 ? takeList(givens) : null;
   const values = trees && trees.length > 1 && rationalsOf(trees);
+  takeFacts(givens, ['dataCount'], ({ values: [count] }) => count !== undefined && print(count) === `${trees?.length}`);
   const [first, ...others] = values
     ? wanted.map((each) => statisticExercise(each, trees, values, givens.conditions))
     : [];
@@ -129,7 +143,7 @@ const takeWorded: Taker = (ask, givens) => {
 };
 
 /** Each takes its own asks only, and nothing where the ask is another's. */
-const TAKERS = [takeWorded, takeCommon, takeDenominators, takeOneNumber, takeRatio, takeStatistic];
+const TAKERS = [takeWorded, takeCommon, takeOrder, takeDenominators, takeOneNumber, takeRatio, takeStatistic];
 
 export const numbers: Topic = {
   rules: NUMBERS,

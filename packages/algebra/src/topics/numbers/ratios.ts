@@ -180,7 +180,7 @@ export function shareExercise({ values }: Phrase, conditions: Conditions): Exerc
   const [amount, given] = [values[0] as Expression, values[values.length - 1]];
   const terms = given?.kind === 'ratio' ? given.terms : [];
   const [whole, ...weights] = rationalsOf([amount, ...terms]) ?? [];
-  const stated = values.length > 2 ? rationalsOf(values.slice(1, 2))?.[0]?.toNumber() : terms.length;
+  const stated = rationalsOf(values.slice(1, 2))?.[0]?.toNumber() ?? terms.length;
   if (!whole || weights.some((weight) => weight.sign() <= 0) || stated !== terms.length) return null;
   return {
     type: 'other',
