@@ -22,3 +22,4 @@ export { separateRounding } from '@algebra-photo-solver/questions';
 export { confirmed } from './solve';
 export { type Statistic, statisticExercise } from './topics/numbers/statistics';
 export { variationFormula } from './topics/numbers/variation';
+export { filledIn as progressionFormula } from './topics/sequences/sequence';

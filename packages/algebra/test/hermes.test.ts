@@ -9,6 +9,9 @@ const PROBLEMS = [
   ['3 - 2x < 9', '', 'x > -3'],
   ['x + y = 5; x - y = 1', '', 'x = 3, y = 2'],
   ['6x^2 + 7x - 3', 'factor', '(2x + 3)(3x - 1)'],
+  ['The 3rd term of an A.P. is 7 and the 6th term is 16. Find a_20.', '', '58'],
+  ['Convert 90 km/h to m/s', '', '25'],
+  ['y varies inversely as x, and y = 4 when x = 6. Find y when x = 8.', '', '3'],
   ['√72 + √8', 'simplify', '8√2'],
   ['123456789012345678901/7 + 1/7', '', '123456789012345678902/7'],
 ];

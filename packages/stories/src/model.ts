@@ -43,6 +43,8 @@ export class Model {
   /** What a solution must also satisfy, such as that the larger number is the larger. */
   readonly conditions: Relation[] = [];
   readonly asked: Asked[] = [];
+  /** The answer's sentence, where it is more than the values that were asked. */
+  conclusion: ((values: readonly Expression[]) => string) | null = null;
   /** The steps of a topic that worked out what is asked. */
   readonly working: Step[] = [];
   /** The heads, then the rows, of the table that a book would draw. */

@@ -34,7 +34,9 @@ function withSpacedCommas(run: string, text: string): string {
 /** Lists and terms as books print them and students type them, in the notation's own signs. */
 export function withPlainLists(text: string, note: string): string {
   const words = `${text}\n${note}`;
-  const dotted = text.replace(/\b(gcf|gcd|hcf|lcm) ?\(([^()]+,[^()]+)\)/gi, '$1 of $2').replace(/(?<=[,+] ?)\.(?: \.){2,}/g, '…');
+  const dotted = text
+    .replace(/\b(gcf|gcd|hcf|lcm) ?\(([^()]+,[^()]+)\)/gi, '$1 of $2')
+    .replace(/(?<=[,+] ?)\.(?: \.){2,}/g, '…');
   const isSequence = OF_SEQUENCES.test(words);
   if (!isSequence && !OF_LISTS.test(words)) return dotted;
   const listed = dotted

@@ -5,8 +5,18 @@ import { condition, type Entry, type Vocabulary } from './entry';
 const ROUND =
   '(?:(?:round(?:ed|ing)?(?: off)?|approximated?|correct|accurate)(?: (?:it|(?:your |the |each )?(?:answers?|numbers?)))? )?(?:to |with |in )?(?:the )?';
 /** The power of ten that each word of a place stands for: "hundred thousandth" is 2 + 3 places. */
-const POWERS: Readonly<Record<string, number>> = { one: 0, ten: 1, hundred: 2, thousand: 3, lakh: 5, million: 6, crore: 7, billion: 9 };
-const PLACE = '(?:(?:{spelled} |hundred )?(?:thousand|million|billion)(?:th)?|hundred(?:th)?|lakh|crore|tenth|ten|one|{ordinal}|{spelled})s?';
+const POWERS: Readonly<Record<string, number>> = {
+  one: 0,
+  ten: 1,
+  hundred: 2,
+  thousand: 3,
+  lakh: 5,
+  million: 6,
+  crore: 7,
+  billion: 9,
+};
+const PLACE =
+  '(?:(?:{spelled} |hundred )?(?:thousand|million|billion)(?:th)?|hundred(?:th)?|lakh|crore|tenth|ten|one|{ordinal}|{spelled})s?';
 
 function countOf([count]: readonly Statement[]): number {
   return count?.kind === 'number' ? Number(count.digits) : NaN;
@@ -14,15 +24,22 @@ function countOf([count]: readonly Statement[]): number {
 
 /** NaN for a number that is no power of ten, such as the 5 of "the nearest 5". */
 function placesIn(place: string, values: readonly Statement[]): number {
-  if (/^(?:10*|0?\.0*1)$/.test(place.replace(/,/g, ''))) return Math.round(-Math.log10(Number(place.replace(/,/g, '')))) || 0;
-  const powers = place.replace(/th$/, '').split(' ').map((word) => POWERS[word] ?? NaN);
+  if (/^(?:10*|0?\.0*1)$/.test(place.replace(/,/g, '')))
+    return Math.round(-Math.log10(Number(place.replace(/,/g, '')))) || 0;
+  const powers = place
+    .replace(/th$/, '')
+    .split(' ')
+    .map((word) => POWERS[word] ?? NaN);
   const power = powers.reduce((a, b) => a + b);
   if (Number.isNaN(power)) return /^(?:cent|penny)$/.test(place) ? 2 : values.length > 0 ? NaN : 0;
   return place.endsWith('th') ? power : -power || 0;
 }
 
 function nearest(values: readonly Statement[], words: string): Rounding {
-  const [, place = '', unit] = /(?:nearest|the) (?!nearest)(.*?)(?:s? place|s)?(?: of an? (\w+))?$/.exec(words.replace(/^.* (?=nearest)/, '')) ?? [];
+  const [, place = '', unit] =
+    /(?:nearest|the) (?!nearest)(.*?)(?:s? place|s)?(?: of an? (\w+))?$/.exec(
+      words.replace(/^.* (?=nearest)/, ''),
+    ) ?? [];
   const named = /^(?:whole )?(percent|dollar|cent|degree)$/.exec(place)?.[1]?.replace(/^cent$/, 'dollar');
   return { digits: placesIn(place, values), counted: 'places', unit: unit ?? named ?? null };
 }

@@ -42,8 +42,10 @@ export const NUMBERS = {
     'prime factor(?:s|i[sz]ation) method|(?:by|using|applying) (?:the )?prime factor(?:s|i[sz]ation)(?: method)?',
     '(?:factor tree|ladder|tree) method|factor trees?|in index (?:form|notation)|(?:pairs? of |set of )?integers(?<=(?:hcf|lcm|gcf) .*)',
   ),
+  arrange: filler(
+    '(?:order|arrange|sort)(?=.* (?:least|smallest|greatest|largest|ascending|descending|increasing|decreasing|size))',
+  ),
   ordered: task(
-    '(?:order|arrange|sort|put)(?=.* (?:least|smallest|greatest|largest|ascending|descending|increasing|decreasing|size))',
     `(?:in order )?(?:from )?(?:${LEAST} to ${GREATEST}|${GREATEST} to ${LEAST})|in (?:ascending|descending|increasing|decreasing) order(?! of (?:power|degree|exponent))`,
     `in order of size(?: [,.])? start(?:ing)? with the (?:${LEAST}|${GREATEST})`,
   ),
@@ -105,8 +107,12 @@ export const NUMBERS = {
     '(?:direct|inverse|joint) (?:variation|proportion)',
   ),
 
-  data: noun('(?:set of )?data(?: sets?| values)?|(?:sets?|list|group) of (?:numbers|values|fractions)|observations|scores'),
-  dataCount: fact(`(?:(?:here|these) are )?{count} (?:numbers|values|observations)${beside('mean|median|mode|range|quartile|average')}`),
+  data: noun(
+    '(?:set of )?data(?: sets?| values)?|(?:sets?|list|group) of (?:numbers|values|fractions)|observations|scores',
+  ),
+  dataCount: fact(
+    `(?:(?:here|these) are )?{count} (?:numbers|values|observations)${beside('mean|median|mode|range|quartile|average')}`,
+  ),
   mean: property('(?:arithmetic )?mean|average(?! rate| speed| velocity)'),
   /** The data, then their mean. */
   meanIs: fact(`(?:mean|average) of ${DATA} is {number}`),

@@ -40,7 +40,9 @@ const UNITS = new Map(
   [...OWN, ...MEASURES].flatMap(({ size, shortForms, ...named }) => {
     const symbol = shortForms.find((spelling) => /[$£€₱₹]/.test(spelling));
     const unit: Unit = { ...named, size: Rational.fromDigits(size), symbol };
-    return [unit.one, unit.many, ...shortForms].flatMap((name) => (NOT_UNITS.test(name) ? [] : [[name, unit] as const]));
+    return [unit.one, unit.many, ...shortForms].flatMap((name) =>
+      NOT_UNITS.test(name) ? [] : [[name, unit] as const],
+    );
   }),
 );
 

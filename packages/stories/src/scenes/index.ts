@@ -11,6 +11,7 @@ import { motionProblem } from './motion';
 import { multipleProblem } from './multiples';
 import { numberProblem } from './numbers';
 import { percentProblem } from './percents';
+import { progressionProblem } from './progressions';
 import { unitRateProblem } from './unitRates';
 import { variationProblem } from './variation';
 import { workProblem } from './work';
@@ -31,5 +32,6 @@ export const SCENES: readonly Scene[] = [
   formulaProblem,
   variationProblem,
   dataProblem,
+  progressionProblem,
   unitRateProblem,
 ];

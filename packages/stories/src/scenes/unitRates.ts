@@ -12,15 +12,27 @@ export function unitRateProblem(story: Story): Model | null {
   if (!has(words, 'unit rate|price|cost')) return null;
   const amounts = amountsIn(words);
   const isPrice = has(words, 'unit price|cost');
-  const top = amountsIn(words, 'money')[0] ?? amounts.find(({ unit }) => !isPrice && unit?.dimension !== 'time');
+  const top =
+    amountsIn(words, 'money')[0] ?? amounts.find(({ unit }) => !isPrice && unit?.dimension !== 'time');
   const bottom = amounts.find((amount) => amount !== top);
-  need(top && bottom && amounts.length === 2 && !top.per && !bottom.per && top.unit?.dimension !== (bottom.unit?.dimension ?? null));
+  need(
+    top &&
+      bottom &&
+      amounts.length === 2 &&
+      !top.per &&
+      !bottom.per &&
+      top.unit?.dimension !== (bottom.unit?.dimension ?? null),
+  );
   need(!has(words, 'dozen|pair|per|each|every|better|best|off|discount|tax|than|not|free'));
   const model = new Model(story, 'Unit rate');
   const label = isPrice ? 'the unit price' : 'the unit rate';
   const tree = model.unknown(label, 'positive', 'r');
   const each = countedIn(story, bottom)?.one;
-  model.equate(tree, over(model.take(top), model.take(bottom)), `Divide to find the amount for one${each ? ` ${each}` : ''}`);
+  model.equate(
+    tree,
+    over(model.take(top), model.take(bottom)),
+    `Divide to find the amount for one${each ? ` ${each}` : ''}`,
+  );
   model.asked.push({ tree, label, unit: countedIn(story, top), per: bottom.unit });
   model.echoesQuestion = false;
   model.place(words);

@@ -1,5 +1,5 @@
-import { variationFormula } from '@algebra-photo-solver/algebra/toolkit';
-import { type Expression, power, root } from '@algebra-photo-solver/notation';
+import { numberTree, numberValue, variationFormula } from '@algebra-photo-solver/algebra/toolkit';
+import { type Expression, power, print, relation, root, variable } from '@algebra-photo-solver/notation';
 import { after, type Amount, amountsIn, before, splitAt, type Words } from '../english/token';
 import type { Unit } from '../english/units';
 import type { Story } from '../grammar/clauses';
@@ -19,7 +19,12 @@ interface Quantity {
 const WAY = 'directly|inversely|jointly';
 const VARIES = `( vary|varies ${WAY}? as|with / be? ${WAY}? proportional to )`;
 const WAYS = ['direct variation multiplies a constant k', 'inverse variation divides a constant k'];
-const POWERS = { squareRoot: 'square root of', cubeRoot: 'cube root of', square: '( square of / squared )', cube: '( cube of / cubed )' };
+const POWERS = {
+  squareRoot: 'square root of',
+  cubeRoot: 'cube root of',
+  square: '( square of / squared )',
+  cube: '( cube of / cubed )',
+};
 const RAISED: Readonly<Record<keyof typeof POWERS, Quantity['raised']>> = {
   squareRoot: (value) => root(value),
   cubeRoot: (value) => root(value, whole(3)),
@@ -35,7 +40,8 @@ const MEASURED: Partial<Record<Unit['dimension'], string>> = {
   area: 'area',
 };
 /** Each of these gives a value by a change, which is not read here. */
-const CHANGES = 'not|double|triple|halve|half|twice|more|less|fewer|additional|percent|power|sum|difference|equation|formula|constant|partly';
+const CHANGES =
+  'not|double|triple|halve|half|twice|more|less|fewer|additional|percent|power|sum|difference|constant|partly';
 
 function quantitiesIn(sentence: Words, verb: Words): Quantity[] {
   let isInverse = has(verb, 'inversely');
@@ -53,7 +59,9 @@ function quantitiesIn(sentence: Words, verb: Words): Quantity[] {
 
 function arrangements<Item>(items: readonly Item[]): Item[][] {
   if (items.length < 2) return [[...items]];
-  return items.flatMap((item, at) => arrangements(items.filter((_, other) => other !== at)).map((rest) => [item, ...rest]));
+  return items.flatMap((item, at) =>
+    arrangements(items.filter((_, other) => other !== at)).map((rest) => [item, ...rest]),
+  );
 }
 
 function nextKey({ words }: Story, amount: Amount): string {
@@ -63,13 +71,24 @@ function nextKey({ words }: Story, amount: Amount): string {
 
 /** How strongly the words around a number say that it is this quantity. */
 function cueFor(story: Story, amount: Amount, { words }: Quantity): number {
-  const head = find(without(words, '( square|cube root? of / the|a number|amount of )'), 'NOUN|VERB+')?.map(keyOf) ?? [];
+  const head =
+    find(without(words, '( square|cube root? of / the|a number|amount of )'), 'NOUN|VERB+')?.map(keyOf) ?? [];
   const [left, right] = [before(story.words, amount).slice(-4), after(story.words, amount).slice(0, 2)];
-  const isNamed = keysOf(find(left, 'NOUN of|be|to $') ?? []).concat(keysOf(find(right, '^ in NOUN') ?? [])).some((key) => head.includes(key));
-  const measured = amount.per ? 'speed|rate|velocity|mileage|consumption' : amount.unit && MEASURED[amount.unit.dimension];
+  const isNamed = keysOf(find(left, 'NOUN of|be|to $') ?? [])
+    .concat(keysOf(find(right, '^ in NOUN') ?? []))
+    .some((key) => head.includes(key));
+  const measured = amount.per
+    ? 'speed|rate|velocity|mileage|consumption'
+    : amount.unit && MEASURED[amount.unit.dimension];
   const opening = without(words, '( square|cube root? of )').slice(0, 6);
-  const isCounted = words.some((token) => (amount.unit && !amount.per ? token.lemma === amount.unit.one : false) || keyOf(token) === nextKey(story, amount));
-  return 3 * Number(isNamed) + 2 * Number(measured !== undefined && has(opening, measured)) + Number(isCounted);
+  const isCounted = words.some(
+    (token) =>
+      (amount.unit && !amount.per ? token.lemma === amount.unit.one : false) ||
+      keyOf(token) === nextKey(story, amount),
+  );
+  return (
+    3 * Number(isNamed) + 2 * Number(measured !== undefined && has(opening, measured)) + Number(isCounted)
+  );
 }
 
 /** Two values of one quantity share a unit, or else what they count. */
@@ -82,36 +101,116 @@ function likeness(story: Story, a: Amount, b: Amount): number {
 /** None rather than half of one, as with "vibrations per second". */
 function unitOf(story: Story, amount: Amount): Asked['unit'] {
   const rest = story.text.slice(amount.end);
-  if (amount.unit && /^(?:\^3|³)/.test(rest)) return { one: `cubic ${amount.unit.one}`, many: `cubic ${amount.unit.many}` };
-  return amount.unit ?? (nextKey(story, amount) && !/^ (?:cubic|\w+(?: per |\/))/.test(rest) ? countedIn(story, amount) : undefined);
+  if (amount.unit && /^(?:\^3|³)/.test(rest))
+    return { one: `cubic ${amount.unit.one}`, many: `cubic ${amount.unit.many}` };
+  return (
+    amount.unit ??
+    (nextKey(story, amount) && !/^ (?:cubic|\w+(?: per |\/))/.test(rest)
+      ? countedIn(story, amount)
+      : undefined)
+  );
 }
 
 function labelOf({ words }: Quantity): string {
-  const name = find(without(words, 'square|cube root? of'), '( number|amount of )? NOUN+');
-  return name ? `the ${textOf(name)}` : 'the answer';
+  const name = find(
+    without(words, `^ ( square|cube root? of / ${WAY}|as|with|to|DET|PRON / NOUN 's )+`),
+    '^ ( number|amount of )? ADJ? NOUN+',
+  );
+  return name && !name.some(({ unit }) => unit) ? `the ${textOf(name)}` : 'the answer';
 }
 
-function modelFor(story: Story, quantities: readonly Quantity[], known: readonly Amount[], other: readonly (Amount | null)[], label: string): Model {
+function sidesOf(
+  quantities: readonly Quantity[],
+  values: readonly Expression[],
+  constant: Expression,
+): [Expression, Expression] {
+  const side = (isInverse: boolean): Expression[] =>
+    quantities.flatMap((quantity, at) =>
+      at > 0 && quantity.isInverse === isInverse ? quantity.raised(values[at] as Expression) : [],
+    );
+  return [values[0] as Expression, variationFormula({ above: side(false), below: side(true) }, constant)];
+}
+
+function reasonFor(quantities: readonly Quantity[]): string {
+  const ways = new Set(quantities.slice(1).map(({ isInverse }) => WAYS[Number(isInverse)]));
+  return `${[...ways].join(', and ')}, so put in the values that go together`;
+}
+
+function modelFor(
+  story: Story,
+  quantities: readonly Quantity[],
+  known: readonly Amount[],
+  other: readonly (Amount | null)[],
+  label: string,
+): Model {
   const model = new Model(story, 'Variation');
   const constant = model.unknown('the constant of variation', 'positive', 'k');
   const like = known[other.indexOf(null)] as Amount;
   const asked = model.unknown(label, 'positive', other[0] ? 'x' : 'y');
-  const equate = (amounts: readonly (Amount | null)[], reason: string): void => {
-    const [subject = asked, ...values] = quantities.map((quantity, at) => quantity.raised(amounts[at] ? model.take(amounts[at]) : asked));
-    const side = (isInverse: boolean): Expression[] => values.filter((_, at) => quantities[at + 1]?.isInverse === isInverse);
-    model.equate(subject, variationFormula({ above: side(false), below: side(true) }, constant), reason);
-  };
-  const ways = [...new Set(quantities.slice(1).map(({ isInverse }) => WAYS[Number(isInverse)]))];
-  equate(known, `${ways.join(', and ')}, so put in the values that go together`);
-  equate(other, 'The same constant holds for the new values');
-  model.asked.push({ tree: asked, label, unit: unitOf(story, like), per: like.per });
+  const valuesOf = (amounts: readonly (Amount | null)[]): Expression[] =>
+    amounts.map((amount) => (amount ? model.take(amount) : asked));
+  model.equate(...sidesOf(quantities, valuesOf(known), constant), reasonFor(quantities));
+  model.equate(
+    ...sidesOf(quantities, valuesOf(other), constant),
+    'The same constant holds for the new values',
+  );
+  model.asked.push({
+    tree: asked,
+    label,
+    unit: label.startsWith('the number of') && !like.unit ? undefined : unitOf(story, like),
+    per: like.per,
+  });
   model.echoesQuestion = false;
   model.mixesTimes = true;
   model.place(story.words);
   return model;
 }
 
-/** Direct, inverse and joint variation. Each best way to tell the numbers apart is a reading, and all must agree. */
+/** The c of "the number of calories, c, burned". */
+function letterOf({ text }: Story, { words }: Quantity): Expression {
+  const [, letter] =
+    /[,(] ?([A-Za-z])(?: ?[,)]|$)/.exec(text.slice(words[0]?.start, words.at(-1)?.end)) ?? [];
+  return variable(letter ?? misread(words));
+}
+
+/** "Write the equation that relates c and t", in the story's own letters. */
+function equationModel(story: Story, quantities: readonly Quantity[], known: readonly Amount[]): Model {
+  need(known.every(({ conversion }) => !conversion));
+  const model = new Model(story, 'Variation');
+  const label = 'the constant of variation';
+  const constant = model.unknown(label, 'positive', 'k');
+  model.equate(
+    ...sidesOf(
+      quantities,
+      known.map((amount) => model.take(amount)),
+      constant,
+    ),
+    reasonFor(quantities),
+  );
+  model.asked.push({ tree: constant, label });
+  const letters = quantities.map((quantity) => letterOf(story, quantity));
+  model.conclusion = ([value = constant]) => {
+    const [subject, formula] = sidesOf(quantities, letters, everydayConstant(value));
+    return `The equation is ${print(relation(subject, '=', formula))}.`;
+  };
+  model.mixesTimes = true;
+  model.place(story.words);
+  return model;
+}
+
+function everydayConstant(value: Expression): Expression {
+  const rational = numberValue(value);
+  return rational ? numberTree(rational, true) : value;
+}
+
+/** Those within a point of the best, the best first. */
+function likeliest<Item extends { score: number }>(readings: readonly Item[]): Item[] {
+  const best = Math.max(...readings.map(({ score }) => score));
+  need(Number.isFinite(best));
+  return readings.filter(({ score }) => score >= best - 1).sort((a, b) => b.score - a.score);
+}
+
+/** Direct, inverse and joint variation. Each likely way to tell the numbers apart is a reading, and all must agree. */
 export function variationProblem(story: Story): Model[] | null {
   const { words, sentences, questions } = story;
   const sentence = sentences.find((each) => has(each, VARIES));
@@ -119,24 +218,39 @@ export function variationProblem(story: Story): Model[] | null {
   const quantities = quantitiesIn(sentence, find(sentence, VARIES) ?? misread());
   const amounts = amountsIn(words).filter(({ start }) => story.text[start - 1] !== '^');
   const count = quantities.length;
-  const [question, another] = questions.filter((each) => sentences.indexOf(each.sentence) > sentences.indexOf(sentence));
-  need(question && !another && count > 1 && count < 5 && amounts.length === 2 * count - 1 && !has(words, CHANGES) && !amounts.some((amount) => sentence.includes(amount)));
+  need(
+    count > 1 && count < 5 && !has(words, CHANGES) && !amounts.some((amount) => sentence.includes(amount)),
+  );
+  const cuesFor = (values: readonly (Amount | null)[]): number =>
+    values.reduce(
+      (score, amount, at) => score + (amount ? cueFor(story, amount, quantities[at] as Quantity) : 0),
+      0,
+    );
+  if (has(words, 'equation|formula')) {
+    need(amounts.length === count && has(sentences.at(-1) ?? [], 'write|find the|an|a equation|formula'));
+    const readings = arrangements(amounts).map((known) => ({ known, score: cuesFor(known) }));
+    return likeliest(readings).map(({ known }) => equationModel(story, quantities, known));
+  }
+
+  const [question, another] = questions.filter(
+    (each) => sentences.indexOf(each.sentence) > sentences.indexOf(sentence),
+  );
+  need(question && !another && amounts.length === 2 * count - 1);
   // The new values are those of the question, or else the last.
   const inQuestion = amounts.filter((amount) => question.words.includes(amount));
   const others = inQuestion.length === count - 1 ? inQuestion : amounts.slice(count);
-  const known = amounts.filter((amount) => !others.includes(amount));
-  const readings = arrangements(known).flatMap((first) =>
-    arrangements([null, ...others]).map((second) => {
-      const scores = quantities.map((quantity, at) => {
-        const [a, b] = [first[at] as Amount, second[at]];
-        return cueFor(story, a, quantity) + (b ? cueFor(story, b, quantity) + likeness(story, a, b) : 0);
-      });
-      return { first, second, score: scores.reduce((a, b) => a + b) };
+  const readings = arrangements(amounts.filter((amount) => !others.includes(amount))).flatMap((known) =>
+    arrangements([null, ...others]).map((other) => {
+      const alike = other.reduce(
+        (score, amount, at) => score + (amount ? likeness(story, known[at] as Amount, amount) : 0),
+        0,
+      );
+      return { known, other, score: cuesFor(known) + cuesFor(other) + alike };
     }),
   );
-  const best = Math.max(...readings.map(({ score }) => score));
-  need(Number.isFinite(best));
-  const likely = readings.filter(({ score }) => score >= best - 1).sort((a, b) => b.score - a.score);
-  const [asked, rival] = new Set(likely.map(({ second }) => quantities[second.indexOf(null)]));
-  return likely.map(({ first, second }) => modelFor(story, quantities, first, second, asked && !rival ? labelOf(asked) : 'the answer'));
+  const likely = likeliest(readings);
+  const [asked, rival] = new Set(likely.map(({ other }) => quantities[other.indexOf(null)]));
+  return likely.map(({ known, other }) =>
+    modelFor(story, quantities, known, other, asked && !rival ? labelOf(asked) : 'the answer'),
+  );
 }

@@ -72,7 +72,8 @@ export function workedFrom(readings: readonly Reading[], rounding: Rounding | nu
       ),
     ),
   );
-  const text = sentenceFor(model, cases, rounding);
+  const text =
+    model.conclusion?.(cases.flat().map(({ tree }) => tree)) ?? sentenceFor(model, cases, rounding);
   return {
     title: model.title,
     steps: [

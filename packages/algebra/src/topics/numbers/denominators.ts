@@ -5,7 +5,10 @@ import {
   negate,
   number,
   product,
-  relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+  relation,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { treeOf, valueAnswer } from '../../answers/values';
 import { allOf, ofKind, sameValue } from '../../check/kit';
@@ -119,13 +122,20 @@ export function equivalentsExercise(trees: readonly Expression[], given: Express
 /** 2/3 = ?/12, where a letter stands for the missing numerator. */
 export function numeratorExercise(equation: Statement): Exercise | null {
   const [given, wanted] = isEquation(equation) ? equation.sides : [];
-  if (!given || wanted?.kind !== 'fraction' || wanted.numerator.kind !== 'variable' || variablesOf(given).includes(wanted.numerator.name)) return null;
+  if (
+    !given ||
+    wanted?.kind !== 'fraction' ||
+    wanted.numerator.kind !== 'variable' ||
+    variablesOf(given).includes(wanted.numerator.name)
+  )
+    return null;
   return {
     type: 'fraction',
     work() {
       const { steps, value } = builtUp(given, wanted.denominator);
       return { title: 'Equivalent fractions', steps, answer: valueAnswer(asFraction(value)[0]) };
     },
-    check: (answer) => ofKind(answer, 'value', ({ value }) => sameValue(given, fraction(treeOf(value), wanted.denominator))),
+    check: (answer) =>
+      ofKind(answer, 'value', ({ value }) => sameValue(given, fraction(treeOf(value), wanted.denominator))),
   };
 }

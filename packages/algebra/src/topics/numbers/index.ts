@@ -41,11 +41,17 @@ const takeCommon: Taker = (ask, givens) => {
 
 const takeOrder: Taker = (ask, givens) => {
   if (!isTerm(ask.term, 'ordered', 'betweenWholes')) return null;
-  const said = givens.alsoAsks(ask.term).map((each) => each.said).join(' ');
+  const said = givens
+    .alsoAsks(ask.term)
+    .map((each) => each.said)
+    .join(' ');
   const [first, ...others] = takeList(givens) ?? [];
   if (!first || [first, ...others].some(hasVariable)) return null;
   if (ask.term === 'betweenWholes') return others.length === 0 ? betweenExercise(first) : null;
-  const [way] = /least|lowest|smallest|ascending|increasing|(?:great|larg|high|bigg)est|descending|decreasing/i.exec(said) ?? [];
+  const [way] =
+    /least|lowest|smallest|ascending|increasing|(?:great|larg|high|bigg)est|descending|decreasing/i.exec(
+      said,
+    ) ?? [];
   return way && others.length > 0 ? orderExercise([first, ...others], /^(?:[ghbd]|la)/i.test(way)) : null;
 };
 
@@ -127,7 +133,11 @@ const takeStatistic: Taker = ({ term, values: [named] }, givens) => {
   const wanted = term === 'quartile' && place ? QUARTILES.slice(place - 1, place) : (STATISTICS[term] ?? []);
   const trees = wanted.length > 0 ? takeList(givens) : null;
   const values = trees && trees.length > 1 && rationalsOf(trees);
-  takeFacts(givens, ['dataCount'], ({ values: [count] }) => count !== undefined && print(count) === `${trees?.length}`);
+  takeFacts(
+    givens,
+    ['dataCount'],
+    ({ values: [count] }) => count !== undefined && print(count) === `${trees?.length}`,
+  );
   const [first, ...others] = values
     ? wanted.map((each) => statisticExercise(each, trees, values, givens.conditions))
     : [];

@@ -1,5 +1,12 @@
 import { floorRoot } from '@algebra-photo-solver/calculator';
-import { type Expression, number, power, type Relation, relation, sameTree } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  number,
+  power,
+  type Relation,
+  relation,
+  sameTree,
+} from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { decimalTree } from '../../answers/values';
 import { allOf, holdsAt, ofKind, rightIf, sameSequence } from '../../check/kit';
@@ -19,11 +26,18 @@ function rising(...sides: readonly Expression[]): Relation {
 
 /** Each as a decimal, with enough places to tell them apart. */
 function asDecimals(trees: readonly Expression[]): Step[] {
-  const tables = PLACES.map((digits) => trees.map((tree) => rounded(tree, { digits, counted: 'places', unit: null })));
-  const decimals = tables.find((table) => new Set(table.map(({ text }) => Number(text))).size === trees.length) ?? tables[0] ?? [];
+  const tables = PLACES.map((digits) =>
+    trees.map((tree) => rounded(tree, { digits, counted: 'places', unit: null })),
+  );
+  const decimals =
+    tables.find((table) => new Set(table.map(({ text }) => Number(text))).size === trees.length) ??
+    tables[0] ??
+    [];
   return trees.flatMap((tree, at) => {
     const { text = '0', isExact = true } = decimals[at] ?? {};
-    return numeralValue(tree) ? [] : aside(RULES.toDecimal, relation(tree, isExact ? '=' : '≈', decimalTree(text)), tree);
+    return numeralValue(tree)
+      ? []
+      : aside(RULES.toDecimal, relation(tree, isExact ? '=' : '≈', decimalTree(text)), tree);
   });
 }
 
@@ -31,15 +45,28 @@ export function orderExercise(trees: readonly Expression[], isFalling: boolean):
   return {
     type: 'other',
     work() {
-      const items = [...trees].sort((a, b) => (isFalling ? compare(b, a) : compare(a, b))).map((exact) => ({ exact }));
+      const items = [...trees]
+        .sort((a, b) => (isFalling ? compare(b, a) : compare(a, b)))
+        .map((exact) => ({ exact }));
       const answer: Answer = { kind: 'list', items, isOrdered: true };
-      return { title: 'Ordering numbers', steps: [...asDecimals(trees), aside(RULES.inOrder, { answer }, isFalling ? 'largest' : 'smallest')], answer };
+      return {
+        title: 'Ordering numbers',
+        steps: [...asDecimals(trees), aside(RULES.inOrder, { answer }, isFalling ? 'largest' : 'smallest')],
+        answer,
+      };
     },
     // Each number goes after as many others as the checker finds on that side of it.
     check: (answer) =>
       ofKind(answer, 'list', ({ items }) => {
-        const placeOf = (tree: Expression): number => trees.filter((other) => holdsAt(relation(other, isFalling ? '>' : '<', tree)) === 'right').length;
-        return sameSequence(items, trees.map((tree) => ({ tree, place: placeOf(tree) })).sort((a, b) => a.place - b.place).map(({ tree }) => tree));
+        const placeOf = (tree: Expression): number =>
+          trees.filter((other) => holdsAt(relation(other, isFalling ? '>' : '<', tree)) === 'right').length;
+        return sameSequence(
+          items,
+          trees
+            .map((tree) => ({ tree, place: placeOf(tree) }))
+            .sort((a, b) => a.place - b.place)
+            .map(({ tree }) => tree),
+        );
       }),
   };
 }
@@ -48,15 +75,34 @@ export function orderExercise(trees: readonly Expression[], isFalling: boolean):
 export function betweenExercise(tree: Expression): Exercise | null {
   const radicand = tree.kind === 'root' ? rationalOf(tree.radicand) : null;
   const index = tree.kind === 'root' && tree.index ? rationalOf(tree.index)?.toNumber() : 2;
-  if (tree.kind !== 'root' || !radicand || radicand.isNegative() || !index || !Number.isInteger(index) || index < 2) return null;
+  if (
+    tree.kind !== 'root' ||
+    !radicand ||
+    radicand.isNegative() ||
+    !index ||
+    !Number.isInteger(index) ||
+    index < 2
+  )
+    return null;
   return {
     type: 'root',
     work() {
       const low = floorRoot(radicand.floor(), index);
       if (radicand.root(index)?.isInteger()) refuse(`This root is exactly ${low}.`);
-      const [below, above] = [low, low + 1n].map((whole) => power(number(whole), number(index))) as [Expression, Expression];
+      const [below, above] = [low, low + 1n].map((whole) => power(number(whole), number(index))) as [
+        Expression,
+        Expression,
+      ];
       const found = rising(number(low), tree, number(low + 1n));
-      const steps = [aside(RULES.nearestPowers, rising(below, tree.radicand, above), low ** BigInt(index), (low + 1n) ** BigInt(index)), aside(RULES.takeRoots, found)];
+      const steps = [
+        aside(
+          RULES.nearestPowers,
+          rising(below, tree.radicand, above),
+          low ** BigInt(index),
+          (low + 1n) ** BigInt(index),
+        ),
+        aside(RULES.takeRoots, found),
+      ];
       return { title: 'Estimating a root', steps, answer: { kind: 'equation', equations: [found] } };
     },
     check: (answer) =>

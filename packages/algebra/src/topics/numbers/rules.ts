@@ -142,11 +142,22 @@ export const NUMBERS = rulebook('number', {
     },
   ),
   ...teaching(
-    { why: 'Numbers are easiest to compare as decimals, place by place from the left. Of two negatives, the one further from 0 is smaller.', example: '2/3 < 0.7', sheet: 'fractions' },
+    {
+      why: 'Numbers are easiest to compare as decimals, place by place from the left. Of two negatives, the one further from 0 is smaller.',
+      example: '2/3 < 0.7',
+      sheet: 'fractions',
+    },
     { toDecimal: 'Write {0} as a decimal.', inOrder: 'Compare them, and list the {0} first.' },
   ),
   ...teaching(
-    { why: 'A larger number has a larger root, so a root lies between the roots of the perfect powers on each side.', example: '3 < √10 < 4', sheet: 'radicals' },
-    { nearestPowers: 'Find the perfect powers on each side: {0} and {1}.', takeRoots: 'Take the root of each.' },
+    {
+      why: 'A larger number has a larger root, so a root lies between the roots of the perfect powers on each side.',
+      example: '3 < √10 < 4',
+      sheet: 'radicals',
+    },
+    {
+      nearestPowers: 'Find the perfect powers on each side: {0} and {1}.',
+      takeRoots: 'Take the root of each.',
+    },
   ),
 });

@@ -40,7 +40,9 @@ export function rationalsOf(trees: readonly Statement[]): Rational[] | null {
 export function takeList(givens: Givens): Expression[] | null {
   const { text } = givens.question;
   const pieces = givens.takeAll('list', 'number', 'letter', 'expression');
-  const joins = text.match(/(?:[\d)²³%]|(?<![a-z]{2})[a-z]|\d[a-z]+),? and (?=[-−($£€₹√.π]|\d|[a-z](?![a-z]{2})|sqrt)/g)?.length ?? 0;
+  const joins =
+    text.match(/(?:[\d)²³%]|(?<![a-z]{2})[a-z]|\d[a-z]+),? and (?=[-−($£€₹√.π]|\d|[a-z](?![a-z]{2})|sqrt)/g)
+      ?.length ?? 0;
   if (pieces.length > joins + 1 || pieces.some((piece) => piece.kind === 'list' && piece.continues))
     return null;
   const items = pieces.flatMap((piece) => (piece.kind === 'list' ? piece.items : [piece]));
