@@ -114,7 +114,7 @@ const takeRatio: Taker = (ask, givens) => {
 };
 
 const QUARTILES: readonly Statistic[] = ['lowerQuartile', 'median', 'upperQuartile'];
-const STATISTICS: Partial<Record<Term | 'range', readonly Statistic[]>> = {
+const STATISTICS: Partial<Record<Term, readonly Statistic[]>> = {
   mean: ['mean'],
   median: ['median'],
   mode: ['mode'],

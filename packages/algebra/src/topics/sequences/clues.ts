@@ -257,6 +257,7 @@ const SEQUENCE_WORDS: readonly Term[] = [
   'sequence',
   'arithmetic',
   'geometric',
+  'sequenceKind',
   'commonDifference',
   'commonRatio',
   'nthTerm',
