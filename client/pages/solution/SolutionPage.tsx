@@ -43,6 +43,7 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
   const { note } = shown;
   const figure = useMemo(() => figureFor(problemText, note), [problemText, note]);
   const canTry = useMemo(() => startAttempt(problemText, note) !== null, [problemText, note]);
+  const label = chosen === null ? undefined : labels[chosen];
   const task = chosen === null ? { id } : { id, note };
   return (
     <View style={styles.page}>
@@ -61,14 +62,14 @@ function Solution({ solve }: { solve: Solve }): ReactElement {
         lead={
           <>
             <WorkVerdict steps={shown.steps} />
-            <AnswerCard worked={shown} />
+            <AnswerCard worked={shown} task={label} />
           </>
         }
       >
         <FollowUps solve={solve} />
         {labels.length > 0 && <MethodChips labels={labels} chosen={chosen} onChoose={choose} />}
         <StepList
-          title={chosen === null ? 'Steps' : `Steps: ${labels[chosen]}`}
+          title={label ? `Steps: ${label}` : 'Steps'}
           action={
             canTry && (
               <PillButton

@@ -29,7 +29,7 @@ function KeyButton({ label, onPress, turnsPage, children }: KeyProps): ReactElem
   );
 }
 
-/** Two rows of keys, low enough to sit on the phone's keyboard. They need the full width of a 320 pt screen. */
+/** Two rows of keys, low enough to sit on the phone's keyboard. On a 320 pt screen each is just a thumb wide. */
 export function MathKeys({
   input,
   pages = KEY_PAGES,
@@ -79,7 +79,7 @@ export function MathKeys({
 const styles = StyleSheet.create({
   keys: { paddingHorizontal: 4, paddingTop: 4 },
   row: { flexDirection: 'row' },
-  target: { flex: 1, minWidth: sizes.target, minHeight: sizes.target, padding: 2 },
+  target: { flex: 1, minWidth: 0, minHeight: sizes.target, padding: 2 },
   key: {
     flexGrow: 1,
     alignItems: 'center',

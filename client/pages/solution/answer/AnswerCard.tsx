@@ -31,7 +31,7 @@ async function copy(answer: string): Promise<void> {
   showToast(copied ? 'Answer copied.' : "Couldn't copy the answer.");
 }
 
-export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
+export function AnswerCard({ worked, task }: { worked: Worked; task?: string }): ReactElement {
   const navigation = useNavigation();
   const { finalAnswer, numericValue, checked, source } = worked;
   const mark = MARKS[checked];
@@ -49,8 +49,8 @@ export function AnswerCard({ worked }: { worked: Worked }): ReactElement {
   return (
     <View style={styles.card}>
       <View style={styles.heading}>
-        <Text role="heading" aria-level={2} style={type.overline}>
-          {source === 'ai' ? 'Answer, by AI' : 'Answer'}
+        <Text role="heading" aria-level={2} style={styles.title}>
+          {task ? `Answer: ${task}` : source === 'ai' ? 'Answer, by AI' : 'Answer'}
         </Text>
         <View style={styles.mark}>
           <Icon name={mark.icon} size={18} color={mark.color} />
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  title: { ...type.overline, flexShrink: 1 },
   mark: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   markLabel: { ...type.label, fontSize: 14 },
   detail: { ...type.caption, marginTop: space.sm, textAlign: 'center' },
