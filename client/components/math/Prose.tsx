@@ -25,13 +25,13 @@ function boxesOf(part: ProsePart): Box[] {
     : layout(part.tree).flat();
 }
 
-/** Maths up to this wide moves to the next line whole, rather than breaking at a sign. */
-function widestUnbroken(): number {
-  return widthThatFits() + 40;
+interface ProsePen extends Pen {
+  /** Maths up to this wide moves to the next line whole, rather than breaking at a sign. */
+  readonly widestUnbroken: number;
 }
 
-function staysWhole(part: ProsePart, pen: Pen): boolean {
-  return part.kind === 'maths' && typeset(boxesOf(part), pen).width <= widestUnbroken();
+function staysWhole(part: ProsePart, pen: ProsePen): boolean {
+  return part.kind === 'maths' && typeset(boxesOf(part), pen).width <= pen.widestUnbroken;
 }
 
 function spaced({ text, role }: TextBox, gap: string): string {
@@ -40,7 +40,7 @@ function spaced({ text, role }: TextBox, gap: string): string {
 }
 
 /** Maths with nothing stacked or raised is set as running text. */
-function runningText(part: ProsePart, pen: Pen): ReactNode[] {
+function runningText(part: ProsePart, pen: ProsePen): ReactNode[] {
   const gap = staysWhole(part, pen) ? '\u00a0' : ' ';
   return (boxesOf(part) as TextBox[]).map((box, at) =>
     box.role === 'variable' ? (
@@ -54,7 +54,7 @@ function runningText(part: ProsePart, pen: Pen): ReactNode[] {
 }
 
 /** Words and terms to wrap between. Punctuation stays with the maths before it, and only a wide term shrinks. */
-function unbreakablePieces(parts: readonly ProsePart[], pen: Pen, widePen: Pen): Piece[] {
+function unbreakablePieces(parts: readonly ProsePart[], pen: ProsePen, widePen: Pen): Piece[] {
   const groups: Piece[][] = [];
   for (const part of parts) {
     if (part.kind === 'maths') {
@@ -75,13 +75,19 @@ function unbreakablePieces(parts: readonly ProsePart[], pen: Pen, widePen: Pen):
   return groups.map(rowPiece);
 }
 
+interface Props extends TextLook {
+  readonly text: string;
+  /** The width of its lines, where that is known to be more than a card's. */
+  readonly room?: number;
+}
+
 /** A sentence with its maths typeset. */
-export const Prose = memo(function Prose(props: TextLook & { readonly text: string }): ReactElement {
+export const Prose = memo(function Prose(props: Props): ReactElement {
   const { text, size = 16, color = colors.ink, bold = false, centered = false, testID } = props;
   const { fontScale } = useWindowDimensions();
   const [fit, refit] = useFit(text, size);
   const parts = splitProse(text);
-  const pen = { size: size * fontScale, color, bold };
+  const pen = { size: size * fontScale, color, bold, widestUnbroken: props.room ?? widthThatFits() + 40 };
 
   if (parts.flatMap(boxesOf).every((box) => box.kind === 'text')) {
     const font = { fontSize: size, lineHeight: size * 1.35, color };

@@ -1,10 +1,10 @@
 import { parse } from '@algebra-photo-solver/notation';
 import { type Option, readQuestion } from '@algebra-photo-solver/questions';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { MathText, Prose } from '../../components/math';
-import { colors, radii, space, type } from '../../theme';
+import { colors, radii, sizes, space, type } from '../../theme';
 
 interface Props {
   text: string;
@@ -38,6 +38,7 @@ function paragraphsOf(stem: string): { text: string; isMaths: boolean }[] {
 
 /** Bare maths is set large, words are set as sentences with their maths typeset, and options as a list. */
 export function ProblemText({ text, choice }: Props): ReactElement {
+  const room = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.lg;
   const isMaths = parse(text).ok;
   const { stem, options } = useMemo(() => stemAndOptions(text), [text]);
   if (isMaths && options.length === 0) return <MathText testID="problem" text={text} size={22} />;
@@ -48,7 +49,7 @@ export function ProblemText({ text, choice }: Props): ReactElement {
         paragraph.isMaths ? (
           <MathText key={at} text={paragraph.text} size={20} />
         ) : (
-          <Prose key={at} text={paragraph.text} size={17} />
+          <Prose key={at} text={paragraph.text} size={17} room={room} />
         ),
       )}
       {options.length > 0 && (

@@ -6,6 +6,7 @@ import { CroppedPhoto } from '../../components/CroppedPhoto';
 import { Prose } from '../../components/math';
 import type { IconName } from '../../components/Icon';
 import { PillButton } from '../../components/PillButton';
+import { useLargeText } from '../../components/useLargeText';
 import { useSolveImage } from '../../components/useSolveImage';
 import { editReading } from '../../navigation/solveFlow';
 import type { Solve } from '../../stores/history';
@@ -32,9 +33,10 @@ interface HeadingProps {
 
 /** What kind of problem it is, and what was asked. */
 export function ProblemHeading({ topic, note, action }: HeadingProps): ReactElement {
+  const isLarge = useLargeText();
   return (
     <>
-      <View style={[styles.row, !action && styles.bareRow]}>
+      <View style={[styles.row, !action && styles.bareRow, isLarge && styles.wrapping]}>
         <Text maxFontSizeMultiplier={1.4} style={styles.chip}>
           {topic}
         </Text>
@@ -71,7 +73,8 @@ export function ProblemView({ solve, hidesAnswer }: { solve: Solve; hidesAnswer?
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  wrapping: { flexWrap: 'wrap' },
   bareRow: { marginBottom: space.sm },
   chip: {
     ...type.label,
@@ -83,5 +86,5 @@ const styles = StyleSheet.create({
     color: colors.deep,
     backgroundColor: colors.pale,
   },
-  edit: { marginRight: -space.md },
+  edit: { flexShrink: 0, marginRight: -space.md },
 });

@@ -8,6 +8,8 @@ export type ProsePart =
 const OPERATOR = /^[-−+×÷·*/=≠<≤>≥≈±∪]+$/;
 const FUNCTION = new RegExp(`(${NAMES})(?=[(_])`, 'g');
 const PUNCTUATION = /[.,;:?!]+$/;
+/** The name of an option or a part, which keeps its brackets, or the unit of a rate. */
+const NAME_OR_UNIT = /^(?:\([A-Za-z\d]\)|(?:[kc]?m|ft|mi|k?g|m?L|gal)\/(?:hr?|s|sec|min|day|gal|km|kg|m?L))$/;
 
 function depthOf(text: string): number {
   return text.split(/[([{]/).length - text.split(/[)\]}]/).length;
@@ -17,8 +19,11 @@ function depthOf(text: string): number {
 function looksLikeMaths(chunk: string, neighbours: readonly (string | undefined)[]): boolean {
   const core = chunk.replace(PUNCTUATION, '').replace(FUNCTION, '');
   if (core === '' || /[A-Za-z]{4}|[$'’"“”:]|\d(st|nd|rd|th)$/.test(core)) return false;
-  // The name of an option or a part keeps its brackets.
-  if (/^\([A-Za-z\d]\)[.,;:?!]*$/.test(chunk) && !neighbours.some((other) => OPERATOR.test(other ?? '')))
+  if (
+    NAME_OR_UNIT.test(core) &&
+    chunk.startsWith(core) &&
+    !neighbours.some((other) => OPERATOR.test(other ?? ''))
+  )
     return false;
   if (/[\d^√π∞|]/.test(core) || OPERATOR.test(core) || /^[-−(]*[b-zB-HJ-Z]\)*$/.test(core)) return true;
   if (/^\(?[A-Za-z]+(-[A-Za-z]+)*\)?$/.test(core))

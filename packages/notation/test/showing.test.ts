@@ -49,6 +49,7 @@ it.each([
   ['Here a = 1, b = -5 and c = root(3, 2).', 'Here «a = 1», «b = -5» and «c = root(3, 2)».'],
   ['A two-digit number costs $1,200 or 1,500.', 'A two-digit number costs $1,200 or 1,500.'],
   ['Use (a + b)(a - b) on it', 'Use «(a + b)(a - b)» on it'],
+  ['Options (B) and (3), at 80 km/h, give m/n.', 'Options (B) and (3), at 80 km/h, give «m/n».'],
 ])('finds the maths in “%s”', (sentence, expected) => {
   const parts = splitProse(sentence).map((part) =>
     part.kind === 'words' ? part.text : `«${print(part.tree)}»`,

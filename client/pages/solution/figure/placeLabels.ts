@@ -24,6 +24,8 @@ const DIRECTIONS = [
   [-1, 0],
 ] as const;
 const NEAR = 10;
+/** Among more points, a label that stands off could be taken for another's. */
+const MOST_WITH_FAR_LABELS = 4;
 const DISTANCES = [NEAR, NEAR + LABEL_HEIGHT + 2];
 
 export function labelWidth(text: string): number {
@@ -57,14 +59,19 @@ function placesFor({ x, y }: Point, text: string, frame: Rect): Placed[] {
   );
 }
 
+function isBeside(place: Rect, point: Point): boolean {
+  return holds(grown(place, NEAR + 1), point);
+}
+
 /** What a place costs, counted in the spots of ink that it would cover. */
 function costOf(place: Rect, point: Point, others: readonly Point[], ink: readonly Point[]): number {
   const gapTo = ({ x, y }: Point): number =>
     Math.hypot(place.x + place.width / 2 - x, place.y + place.height / 2 - y);
-  const isFar = !holds(grown(place, NEAR + 1), point);
   const misleads = others.some((other) => gapTo(other) < gapTo(point));
   return (
-    Math.min(12, ink.filter((spot) => holds(place, spot)).length) + (isFar ? 14 : 0) + (misleads ? 20 : 0)
+    Math.min(12, ink.filter((spot) => holds(place, spot)).length) +
+    (isBeside(place, point) ? 0 : 14) +
+    (misleads ? 20 : 0)
   );
 }
 
@@ -82,6 +89,7 @@ export function placeLabels(
   return wanted.map((point) => {
     const free = point.texts.flatMap((text, brevity) =>
       placesFor(point, text, frame)
+        .filter((place) => wanted.length <= MOST_WITH_FAR_LABELS || isBeside(place, point))
         .filter((place) => !taken.some((other) => touch(place, other)))
         .map((place, rank) => ({
           place,

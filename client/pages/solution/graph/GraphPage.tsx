@@ -94,7 +94,7 @@ function Explorer({ graph }: { graph: Graph }): ReactElement {
               style={styles.round}
               onPress={() => setMoved(null)}
             />
-            {traced !== null && (
+            {(traced !== null || graph.curves.length === 0) && (
               <PillButton
                 label={showsTable ? 'Hide table' : 'Table'}
                 tone={showsTable ? 'black' : 'white'}

@@ -1,4 +1,4 @@
-import type { Curve, Graph, Layout } from '@algebra-photo-solver/algebra';
+import type { Graph, Layout } from '@algebra-photo-solver/algebra';
 import { withMinusSigns } from '../figure/drawing';
 
 const DIGITS = 3;
@@ -21,16 +21,19 @@ export function statementOf(letter: string, values: readonly number[]): string {
   return each.join(' or ') || `${letter} is undefined`;
 }
 
-function cellOf(curve: Curve, x: number): string {
-  const decimals = curve.heightsAt(x).map(decimalOf);
+function cellOf(values: readonly number[]): string {
+  const decimals = values.map(decimalOf);
   const text = decimals.map((each) => each.text).join(', ');
   return decimals.some(({ isRounded }) => isRounded) ? withMinusSigns(`≈ ${text}`) : text || 'undefined';
 }
 
-/** A row for each number on the axis that is in view. */
-export function tableOf({ xAxis, yAxis, curves }: Graph): Layout<string> {
+/** A row for each number on the axis that is in view, or for each point where there is no curve. */
+export function tableOf({ xAxis, yAxis, curves, marks }: Graph): Layout<string> {
   const traced = curves.filter(({ hasHeights }) => hasHeights);
   const heads = traced.length > 1 ? traced.map(({ label }) => label) : [yAxis.name];
-  const rows = xAxis.ticks.map(({ at, label }) => [label, ...traced.map((curve) => cellOf(curve, at))]);
+  const rows =
+    curves.length === 0
+      ? marks.map(({ x, y }) => [cellOf([x]), cellOf([y])])
+      : xAxis.ticks.map(({ at, label }) => [label, ...traced.map((curve) => cellOf(curve.heightsAt(at)))]);
   return { kind: 'table', rows: [[xAxis.name, ...heads], ...rows] };
 }

@@ -61,7 +61,8 @@ export function changedParts(previousMath: string, tree: Statement): Set<Express
   const previous = parse(previousMath, { imaginary });
   if (!previous.ok || (previous.tree.kind !== tree.kind && tree.kind === 'interval')) return new Set();
   const parts = new Set(newParts(previous.tree, tree));
-  const isCheckLine = !isExpression(tree) && hasVariable(previous.tree) && !hasVariable(tree);
+  const isCheckLine = !isExpression(tree) && hasVariable(previous.tree) !== hasVariable(tree);
   const isAllNew = (isExpression(tree) ? [tree] : childrenOf(tree)).every((part) => parts.has(part));
+  // A check has no letters, so neither it nor the line after it goes on from the one before.
   return isCheckLine || isAllNew ? new Set() : parts;
 }

@@ -52,7 +52,7 @@ export interface Graph {
   readonly marks: readonly MarkedPoint[];
   /** Polygons that together cover the shaded region. */
   readonly shade: readonly (readonly Point[])[];
-  /** A circle looks round only where both axes have one scale. */
+  /** A circle looks round, and a right angle right, only where both axes have one scale. */
   readonly needsEqualScales: boolean;
   /** The same graph over other stretches of its axes, for panning and zooming. */
   over(across: Stretch, up: Stretch): Graph;

@@ -15,10 +15,13 @@ export interface Scene {
 
 const USUAL_VIEW = [-3, 3];
 
-/** With no solution to show, the view goes to where two curves come closest. */
+/** With no point to show, the view goes to what two curves enclose, or to where they come closest. */
 function closestApproach([first, second]: readonly Plot[]): number[] {
-  const gap = (x: number): number => Math.abs((first?.(x) ?? 0) - (second?.(x) ?? 0)) + Math.abs(x) / 1000;
+  const lead = (x: number): number => (first?.(x) ?? 0) - (second?.(x) ?? 0);
+  const gap = (x: number): number => Math.abs(lead(x)) + Math.abs(x) / 1000;
   const xs = samplesAcross({ min: -30, max: 30 }).filter((x) => Number.isFinite(gap(x)));
+  const crossings = xs.filter((x, at) => second && at > 0 && lead(x) > 0 !== lead(xs[at - 1] ?? x) > 0);
+  if (crossings.length === 2) return crossings;
   const best = xs.reduce((found, x) => (gap(x) < gap(found) ? x : found), xs[0] ?? 0);
   return USUAL_VIEW.map((offset) => offset + (Math.abs(best) < 25 ? best : 0));
 }
@@ -62,6 +65,17 @@ function heightsOf(plots: readonly Plot[], x: number, marks: readonly MarkedPoin
     (y, at) =>
       heights.findIndex((other) => isSame(other, y)) === at && !holes.some((hole) => isSame(hole.y, y)),
   );
+}
+
+/** NaN for a curve that is not straight. */
+function slopeOf(plot: Plot): number {
+  const slope = plot(1) - plot(0);
+  return [-7, 12].every((x) => Math.abs(plot(x) - plot(0) - slope * x) < 1e-9) ? slope : NaN;
+}
+
+function hasRightAngle(shapes: readonly Shape[]): boolean {
+  const slopes = shapes.flatMap(({ plots }) => plots.map(slopeOf));
+  return slopes.some((slope) => slopes.some((other) => Math.abs(slope * other + 1) < 1e-9));
 }
 
 function drawn(scene: Scene, xAxis: Axis, yAxis: Axis): Graph {
@@ -108,7 +122,7 @@ function drawn(scene: Scene, xAxis: Axis, yAxis: Axis): Graph {
             places,
           )
         : [],
-    needsEqualScales: shapes.some(({ plots }) => plots.length > 1),
+    needsEqualScales: shapes.some(({ plots }) => plots.length > 1) || hasRightAngle(shapes),
     description,
     over: (across, up) => drawn(scene, axisOver(xAxis.name, across, unitOf(scene)), axisOver(yAxis.name, up)),
   };

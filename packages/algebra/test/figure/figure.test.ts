@@ -142,3 +142,16 @@ it('says when a label is rounded', () => {
   const { marks } = figureOf('y = x^2 - 2');
   expect(marks.map(({ label }) => label)).toEqual(expect.arrayContaining(['(0, -2)', '≈ (1.41, 0)']));
 });
+
+it.each([
+  [['y = 2x', 'x + 2y = 6'], true],
+  [['y = 2x', 'x + y = 6'], false],
+  [['y = x^2', 'y = -x'], false],
+])('%j needs equal scales, to show a right angle: %s', (curves, isNeeded) => {
+  expect(graphOf({ curves: curves.map(tree) }).needsEqualScales).toBe(isNeeded);
+});
+
+it('shows the whole of a region that two curves enclose', () => {
+  const { xAxis } = graphOf({ curves: ['y ≥ x^2 - 20', 'y < x + 10'].map(tree) });
+  expect([xAxis.min < -5, xAxis.max > 6]).toEqual([true, true]);
+});
