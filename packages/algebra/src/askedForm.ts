@@ -13,6 +13,7 @@ import {
   type Scientific,
 } from './core/scientific';
 import { contains, hasImaginary, hasVariable, unsigned } from './core/shape';
+import { signed } from './core/term';
 import { aside, rulebook, type Step, type StepRule, teaching } from './steps/step';
 import type { Task } from './task';
 import { EXPRESSIONS } from './topics/expressions/rulebook';
@@ -73,12 +74,13 @@ function withDecimal(value: Value, rounding: Rounding, radians: boolean): Value 
     rounding.digits > 0 && contains(value.decimal?.tree ?? tree, isPowerOfTen) && readScientific(tree);
   if (scientific) return withScientificDecimal(value, scientific, rounding);
   const isPercent = [tree, value.decimal?.tree].some((each) => each && unsigned(each).kind === 'percent');
-  const size = tree.kind === 'degrees' ? tree.operand : tree;
+  const angle = unsigned(tree);
+  const size = angle.kind === 'degrees' ? signed(angle !== tree, angle.operand) : tree;
   const digits = rounding.digits + (isPercent && rounding.counted === 'places' ? 2 : 0);
   const { text, isExact } = rounded(size, { ...rounding, digits }, radians);
   const written = decimalTree(isPercent ? asPercent(text) : text);
   const decimal = {
-    tree: size === tree ? written : degrees(written),
+    tree: size === tree ? written : signed(written.kind === 'negate', degrees(unsigned(written))),
     isRounded: !isExact || value.exact === null,
   };
   if (value.exact && isExact && (numeralValue(size) || print(decimal.tree) === print(tree)))

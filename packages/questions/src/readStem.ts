@@ -65,10 +65,10 @@ function severalIn({ text, instruction, givens, asks }: Question, written: reado
 
 /** One problem, with no label or options, and its note. */
 export function readStem(stem: string, note: string): Reading {
-  const text = withPlainSigns(stem, note).replace(
-    /\b([xy])- (?:and|or) (?:the )?([yt])-(?=intercept)/g,
-    '$1-intercepts and $2-',
-  );
+  const text = withPlainSigns(
+    stem.replace(/(?<=solution|root|zero|value|intercept)\(s\)/g, 's'),
+    note,
+  ).replace(/\b([xy])- (?:and|or) (?:the )?([yt])-(?=intercept)/g, '$1-intercepts and $2-');
   const [tokens = [], noteTokens = []] = tokensOf([piecesOf(text), piecesOf(note)], `${text}\n${note}`);
   const [parts, noteParts] = [scan(tokens, text), scan(noteTokens, note)];
   const [printed, noted] = [meaningOf(parts, false), meaningOf(noteParts, true)];

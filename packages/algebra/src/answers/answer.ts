@@ -59,6 +59,19 @@ export const WORDS = {
   arithmetic: 'Arithmetic',
   geometric: 'Geometric',
   diverges: 'No sum, as the series diverges',
+  growth: 'Exponential growth',
+  decay: 'Exponential decay',
+  monomial: 'Monomial',
+  binomial: 'Binomial',
+  trinomial: 'Trinomial',
+  polynomial: 'Polynomial',
+  linear: 'Linear',
+  quadratic: 'Quadratic',
+  cubic: 'Cubic',
+  quartic: 'Quartic',
+  quintic: 'Quintic',
+  rises: 'Rises to ∞',
+  falls: 'Falls to -∞',
 } as const;
 
 export type Word = keyof typeof WORDS;

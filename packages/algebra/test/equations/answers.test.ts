@@ -132,7 +132,7 @@ it.each([
   ['x^3-2x-5=0', 'unsupported'],
   ['2^x=x+3', 'unsupported'],
   ['x^x=4', 'unsupported'],
-  ['sin(x)=1/2', 'unsupported'],
+  ['sin(x)=x/2', 'unsupported'],
   ['x/0=1', 'unsupported'],
   ['(x+1)^9999=1', 'limit'],
   ['9^9^9x=1', 'limit'],

@@ -66,12 +66,26 @@ const SPOKEN: readonly (readonly [RegExp, string])[] = [
 const GROUPS_TWO_WAYS =
   /(?:sum|difference|product|quotient|square|root) of|divided by|subtract|[-−/][\d.]+ (?:squared|cubed|to the)/i;
 
+/** "The sine of 30 degrees" and "cos theta". A temperature's degrees are left alone. */
+function withAngleSigns(text: string): string {
+  if (
+    !/(?<![a-z])(?:(?:co)?sine?|cos|tan|sec|csc|cosec|cot)(?![a-su-w])|radian|angle|terminal|tangent of/i.test(
+      text,
+    )
+  )
+    return text;
+  return text
+    .replace(/(?<=\d) ?deg(?:rees?)?\b/gi, '°')
+    .replace(/theta/gi, 'θ')
+    .replace(/\b(sin|cos|tan)(?:e|ine|gent) (?:of )?(?=[-(]?\d|θ)/gi, '$1 ');
+}
+
 /** Signs that worksheets use, or that are spelled out between pieces of maths, in the notation's own. */
 export function withPlainSigns(text: string, note: string): string {
   const spelled =
     /[a-z]{4}/i.test(text) && !GROUPS_TWO_WAYS.test(text)
       ? SPOKEN.reduce((rest, [words, sign]) => rest.replace(words, sign), text)
       : text;
-  const plain = withSpelledUnits(withPlainLists(withoutLastTerm(spelled), note));
+  const plain = withSpelledUnits(withPlainLists(withoutLastTerm(withAngleSigns(spelled)), note));
   return withTimesForOf(withUnknownForBlank(withDivisionSigns(withPointsInPlace(plain), note)));
 }

@@ -106,7 +106,7 @@ function optionsFor(all: string, maths: readonly string[]): ParseOptions {
 }
 
 const POINT_NAME =
-  /^(?:[A-Z] ?=?|\([a-z], ?[a-z]\) ?=) ?(?=\((?:[^(),]|\([^()]*\))*,(?:[^()]|\([^()]*\))*\)$)/;
+  /^(?:[A-Z] ?=?|\((?:[a-z], ?[a-z]|[^(),]+, ?[a-z]\([^(),]+\))\) ?=) ?(?=\((?:[^(),]|\([^()]*\))*,(?:[^()]|\([^()]*\))*\)$)/;
 /** Where these are spoken of, C(6, 2) is a point and no count of choices. */
 const OF_POINTS = /point|line|distance|slope|gradient|cent(?:er|re)|circle|segment|vert/i;
 

@@ -8,7 +8,7 @@ export interface Word {
 
 /** "24th", "d.p.", "x-intercept", "don't", or any run of letters. */
 const CANDIDATE =
-  /\d+(?:st|nd|rd|th)\b|\b[ds]\.[pf]\b\.?|\b[ag]\.p\b\.?|\b[xyt] (?:intercepts?|axis|coordinates?|values?)\b|[a-z]+(?:['’][a-z]+)?(?:-[a-z]+)*/gi;
+  /\d+(?:st|nd|rd|th)\b|\b[ds]\.[pf]\b\.?|\b[ag]\.p\b\.?|\b[xyt] (?:intercepts?|axis|coordinates?|values?)\b|[a-z]+(?:['’][a-z]+|(?<=es)['’])?(?:-[a-z]+)*/gi;
 
 const FUNCTION = '(?:arc|a)?(?:sin|cos|tan)|cosec|sec|csc|cot|log|ln|pi';
 const MATHS_NAME = new RegExp(
@@ -16,7 +16,7 @@ const MATHS_NAME = new RegExp(
   'i',
 );
 const ENGLISH_WITH_NAME =
-  /^(?:costs?|sine|sing|tank|logs?(?= )|secs|pi[egnt]|[a-z]pi[nct]|using|blog|stand?)(?![a-z(])/i;
+  /^(?:costs?|sine|sing|tank|logs|secs|pi[egnt]|[a-z]pi[nct]|using|blog|stand?)(?![a-z(])/i;
 /** Nobody multiplies i by s. */
 const NEVER_MATHS = /^(?:is|of|to|if|in|it|on|or|and|the|for|are|was|has|its|per)$/i;
 const UNIT = /^(?:[cmk]m|[mk]g|[mk]l|ft|yd|lbs?|hrs?|mph|dp|sf|nth|by|my|try|why)$/i;

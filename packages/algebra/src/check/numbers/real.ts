@@ -182,7 +182,10 @@ export class Real {
       const excess = sin.subtract(cos.multiply(this)).divide(cos.add(sin.multiply(this)));
       angle = angle.subtract(excess.midpoint());
     }
-    return Real.between(angle.subtract(ANGLE_MARGIN), angle.add(ANGLE_MARGIN));
+    // The angle is no surer than the number itself.
+    const inherited = widthLog2(this.ball) - Math.max(0, ceilingLog2(this.ball) - 2);
+    const margin = ANGLE_MARGIN.add(Rational.TWO.power(Math.max(-PRECISION, inherited)));
+    return Real.between(angle.subtract(margin), angle.add(margin));
   }
 
   /** The number as a fraction, if it is one or cannot be told from a simple one, as √2·√2 cannot. */

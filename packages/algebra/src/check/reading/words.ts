@@ -17,6 +17,8 @@ const SYNONYMS: Partial<Record<Word, string>> = {
   neither: 'neither (?:even nor odd|odd nor even|parallel nor perpendicular|arithmetic nor geometric)',
   diverges:
     '(?:the series |it )?diverges|divergent|no (?:finite )?sum|(?:the )?sum (?:does not exist|is not defined)',
+  growth: 'growth',
+  decay: 'decay',
   up: '(?:opens )?up(?:wards?)?',
   down: '(?:opens )?down(?:wards?)?',
   noRealSolutions: `no real ${COUNTED}|(?:two|2) (?:complex|imaginary|non-?real) ${COUNTED}`,

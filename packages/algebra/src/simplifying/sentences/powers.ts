@@ -168,8 +168,6 @@ export const ABOUT_POWERS = {
     {
       condenseLogs:
         'Combine the logarithms: a number in front becomes an exponent, adding becomes multiplying, and subtracting becomes dividing.',
-      expandLog:
-        'Taking each factor to be positive, the logarithm of a product is a sum, that of a quotient is a difference, and an exponent comes to the front.',
     },
   ),
 };

@@ -4,27 +4,15 @@ import {
   fraction,
   mapChildren,
   number,
-  print,
   product,
   sameTree,
   sum,
 } from '@algebra-photo-solver/notation';
 import { toPolynomial } from '../../core/convert';
-import { logarithmOf } from '../../core/logarithm';
 import { hasDecimal } from '../../core/numbers';
 import { rootOf } from '../../core/roots';
 import { baseOf, contains, hasVariable, termsOf, unsigned } from '../../core/shape';
-import {
-  exponentOf,
-  exponentValue,
-  fromTerm,
-  isImaginaryUnit,
-  isOne,
-  partsOf,
-  signed,
-  termOf,
-  toThe,
-} from '../../core/term';
+import { exponentValue, fromTerm, isImaginaryUnit, signed, termOf, toThe } from '../../core/term';
 import { findingMultiple } from '../../simplifying/details/factors';
 import { SIMPLIFY } from '../../simplifying/rulebook';
 import { condensed } from '../../simplifying/rules/logarithms';
@@ -86,23 +74,4 @@ export function condenseLogarithms(tree: Expression): ExpressionStep[] {
   if (!joined) return [];
   const expression = sum([joined.logarithm.of(joined.argument), ...joined.rest]);
   return [becomes(SIMPLIFY.condenseLogs, expression), ...simplifySteps(expression)];
-}
-
-/** log(x^2y/z) → 2log(x) + log(y) - log(z) */
-export function expandLogarithm(tree: Expression): ExpressionStep[] {
-  const logarithm = logarithmOf(tree);
-  if (!logarithm) return [];
-  const termsFor = (argument: Expression): Expression[] => {
-    const { above, below } = partsOf(argument);
-    return [...above, ...below].flatMap((factor, place) => {
-      const inner = factor.kind === 'root' ? factor.radicand : baseOf(factor);
-      const times =
-        factor.kind === 'root' ? fraction(number(1), factor.index ?? number(2)) : exponentOf(factor);
-      const term = inner === factor ? logarithm.of(factor) : product([times, sum(termsFor(inner))]);
-      return isOne(factor) ? [] : [signed(place >= above.length, term)];
-    });
-  };
-  const expression = sum(termsFor(logarithm.argument));
-  if (partsOf(logarithm.argument).negative || print(expression) === print(tree)) return [];
-  return [becomes(SIMPLIFY.expandLog, expression), ...simplifySteps(expression)];
 }

@@ -32,13 +32,7 @@ import {
   toPercent,
   toScientific,
 } from './conversions';
-import {
-  asRadicals,
-  asRealPlusImaginary,
-  asSingleFraction,
-  condenseLogarithms,
-  expandLogarithm,
-} from './forms';
+import { asRadicals, asRealPlusImaginary, asSingleFraction, condenseLogarithms } from './forms';
 import { kindOf } from './kinds';
 import { divisionSteps, polynomialDivisionOf } from './longDivision';
 import { withRationalNumerator } from './rationalNumerator';
@@ -66,7 +60,6 @@ function inScientific(sheet: Worksheet, { goal }: Task): Scientific | null {
 /** Gives the result in the kind of numbers that the problem was written in. */
 const simplify: Work = (sheet, task) => {
   const problem = sheet.current;
-  if (task.goal === 'expand' && hasVariable(problem) && sheet.add(expandLogarithm(problem))) return {};
   const scientific = inScientific(sheet, task);
   if (scientific?.leading.toDecimalText() && Math.abs(scientific.exponent) > MOST_ZEROS)
     return { title: 'Scientific notation' };
@@ -90,8 +83,7 @@ const simplify: Work = (sheet, task) => {
   const hasMixed = unsigned(problem).kind !== 'mixed' && contains(problem, ({ kind }) => kind === 'mixed');
   if (hasMixed) sheet.add(toMixedNumber(sheet.current));
   if (task.goal !== 'expand' && hasVariable(sheet.current)) sheet.add(condenseLogarithms(sheet.current));
-  if (!sheet.hasStarted)
-    sheet.add(task.goal === 'expand' ? expandLogarithm(problem) : asSingleFraction(problem));
+  if (!sheet.hasStarted && task.goal !== 'expand') sheet.add(asSingleFraction(problem));
   return {};
 };
 

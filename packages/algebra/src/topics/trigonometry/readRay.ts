@@ -1,0 +1,127 @@
+import {
+  call,
+  type Expression,
+  isExpression,
+  nodesOf,
+  print,
+  relation,
+  type Statement,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import type { Phrase } from '@algebra-photo-solver/questions';
+import { isValue, ofKind } from '../../check/kit';
+import { Decline, unlessDeclined } from '../../core/decline';
+import { hasVariable, isEquation, keyOf } from '../../core/shape';
+import { titled } from '../../plane/features';
+import { isNil } from '../../plane/maths';
+import { isFixed, takePoints } from '../../plane/points';
+import { isAbout } from '../../plane/readers';
+import { aside } from '../../steps/step';
+import type { Givens } from '../givens';
+import type { Exercise } from '../topic';
+import { isInverse, type Ratio, RATIOS, ratiosIn, replaced, QUADRANTS } from './angles';
+import { takeRange } from './range';
+import { claimExercise, isTrueOf, ratioExercise, type Ray, raysWith, rayThrough, settled } from './rays';
+import { solvedForRatio } from './reduce';
+import { TRIG } from './rules';
+
+function isAboutRatios(given: Statement): boolean {
+  const ratios = ratiosIn(given);
+  return (
+    !isExpression(given) && ratios.length > 0 && ratios.every(({ argument }) => argument.kind === 'variable')
+  );
+}
+
+function takeRayThrough(givens: Givens): Ray | null {
+  const [point, another] = isAbout(givens, 'terminalSide', 'angle') ? takePoints(givens) : [];
+  return point && !another && isFixed([point]) && !point.every(isNil) ? rayThrough(point) : null;
+}
+
+/** From one ratio, and whatever fixes the quadrant. Where nothing does, the angle is a triangle's. */
+function takeRayWithRatio(givens: Givens, letter: string): Ray | null {
+  const told = givens.takeWhere(isAboutRatios);
+  const equation = told.filter(isEquation).find((each) => ratiosIn(each).length === 1);
+  const range = takeRange(givens, []);
+  if (!equation || !range || told.some((given) => variablesOf(given).join() !== letter)) return null;
+  const solved = solvedForRatio(equation, ratiosIn(equation)[0] as Ratio);
+  const [from, to] = [range.within?.from, range.within?.to].map(
+    (end) => end && (range.unit.sizeOf(end)?.toNumber() ?? NaN) / 90,
+  );
+  if (from !== undefined && !(Number.isInteger(from) && Number.isInteger(to))) return null;
+  const isInRange = (quadrant: number): boolean =>
+    from === undefined || from + ((((quadrant - from) % 4) + 4) % 4) < (to ?? 0);
+  const rays = solved.value
+    .flatMap(raysWith)
+    .filter((ray) => isInRange(ray.quadrant) && told.every((given) => isTrueOf(ray, given)));
+  const isOpen = rays.length > 1 && !range.within && told.length === 1;
+  const [ray, another] = isOpen ? rays.filter(({ quadrant }) => quadrant === 0) : rays;
+  if (!ray || another)
+    throw new Decline(
+      'unsupported',
+      rays.length > 0
+        ? 'More than one angle fits. Say which quadrant it is in.'
+        : 'No angle fits all that is given.',
+    );
+  return settled({ ...ray, steps: [...solved.steps, ...ray.steps] }, isOpen);
+}
+
+function takeRay(givens: Givens, letter: string): Ray | null {
+  givens.takeWhere((given) => given.kind === 'variable' && given.name === letter);
+  return takeRayThrough(givens) ?? takeRayWithRatio(givens, letter);
+}
+
+/** If sin θ = 3/5 and θ is obtuse, find tan θ. */
+export function readRatio(givens: Givens, { values: [asked], said }: Phrase): Exercise | null {
+  const wanted = asked ?? givens.take('expression');
+  const [letter, another] = wanted && ratiosIn(wanted).length > 0 ? variablesOf(wanted) : [];
+  const ray = letter && !another ? takeRay(givens, letter) : null;
+  return ray && letter && wanted && isExpression(wanted) ? ratioExercise(ray, wanted, letter, said) : null;
+}
+
+export function readAllRatios(givens: Givens): Exercise | null {
+  const known = givens.question.givens.filter(isEquation).flatMap(({ sides }) => sides.map(keyOf));
+  const [letter = 'θ'] = givens.question.givens.flatMap(ratiosIn).flatMap(variablesOf);
+  const ray = takeRay(givens, letter);
+  const wanted = RATIOS.map((name) => call(name, variable(letter))).filter(
+    (ratio) => !known.includes(keyOf(ratio)),
+  );
+  const [first, ...others] = wanted.flatMap(
+    (ratio) => (ray && ratioExercise(ray, ratio, letter, print(ratio))) ?? [],
+  );
+  return first ? titled('Trigonometric ratios', [first, ...others]) : null;
+}
+
+/** "sec θ < 0 and tan θ > 0", of an angle through a point. */
+export function readClaim(givens: Givens): Exercise | null {
+  const claims = givens.takeWhere(isAboutRatios);
+  const [letter, another] = [...new Set(claims.flatMap(variablesOf))];
+  const ray = letter && !another ? takeRayThrough(givens) : null;
+  return ray && letter ? claimExercise(ray, claims, letter) : null;
+}
+
+/** sin(arccos(3/5)), by the sides of a triangle. */
+export function compositionExercise(tree: Expression): Exercise | null {
+  const [inner, another] = nodesOf(tree).filter(isInverse);
+  if (inner?.kind !== 'call' || another || hasVariable(tree) || inner === tree) return null;
+  const theta = variable('θ');
+  const wanted = replaced(tree, (node) => (node === inner ? theta : null));
+  const basic = { ratio: call(inner.name.slice(1) as Ratio['name'], theta) as Ratio, value: inner.argument };
+  const principal = basic.ratio.name === 'cos' ? [0, 1] : [0, 3];
+  const ray =
+    ratiosIn(wanted).length > 0
+      ? unlessDeclined(() => raysWith(basic))?.find(({ quadrant }) => principal.includes(quadrant))
+      : null;
+  const named =
+    ray && aside(TRIG.nameAngle, relation(basic.ratio, '=', basic.value), QUADRANTS[ray.quadrant] ?? '');
+  const exercise =
+    ray &&
+    named &&
+    ratioExercise(settled({ ...ray, steps: [named, ...ray.steps] }), wanted, 'θ', print(tree));
+  return exercise
+    ? {
+        ...exercise,
+        check: (answer) => ofKind(answer, 'value', ({ value }) => isValue(value, tree, { rounding: 'any' })),
+      }
+    : null;
+}
