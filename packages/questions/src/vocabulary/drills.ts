@@ -60,7 +60,7 @@ export const DRILLS = {
   combine: task('add|subtract|add or subtract|sums?(?! of)|differences?(?! of| between)'),
   expand: task(
     'expand(?:ed)?(?: the brackets)?|multiply(?: out)?|distribute|foil|distributive (?:property|law)',
-    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the )square(?=   \\.|$)|square(?= (?:each|the) (?:binomial|expression))',
+    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the )square(?= \\.|$)|square(?= (?:each|the) (?:binomial|expression))',
   ),
   factor: task(
     'factor(?:ing|ed|i[sz]ed?|i[sz]ation)?(?: out)?(?: form)?(?: the (?:gcf|(?:greatest )?common factor))?(?: by grouping)?',

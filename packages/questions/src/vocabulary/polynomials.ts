@@ -27,11 +27,6 @@ export const POLYNOMIALS = {
   ),
   coefficientOf: task('coefficients? of (?:the )?(?:term in )?{expression}(?: term)?'),
   termIn: task('term (?:in|containing|involving|with|that contains) {expression}'),
-  termCount: property(
-    '(?:number of|how many) terms(?= (?:[a-z]+ ){1,5}(?:polynomial|expression|expansion))',
-    ['number'],
-    'Terms',
-  ),
   polynomialKind: {
     role: 'task',
     label: 'Kind',

@@ -183,7 +183,8 @@ export const polynomials = topicOf(POLYNOMIALS, {
   leadingCoefficient: feature(features.leadingCoefficient),
   leadingTerm: feature(features.leadingTerm),
   constantTerm: either(binomialConstant, feature(features.constantTerm)),
-  termCount: feature(features.termCount),
+  termCount: (givens, ask) =>
+    isAbout(givens, 'polynomial', 'expansion') ? feature(features.termCount)(givens, ask) : null,
   polynomialKind: feature(features.kind),
   endBehavior: feature(features.endBehavior),
   coefficientOf: termInLetters(false),
