@@ -17,4 +17,3 @@ export type * from './outcome';
 export type { Layout } from './steps/layout';
 export type { PrintedStep } from './steps/printStep';
 export type { ProblemType, Verdict } from './types';
-export { type Problem, readProblem } from './wording';

@@ -1,3 +1,3 @@
 export { type Attempt, startAttempt, type Tried, tryLine } from './attempt';
 export { type Hint, hintFor } from './hint';
-export { oneLikeThis } from './oneLikeThis';
+export { oneLikeThis, type Problem } from './oneLikeThis';

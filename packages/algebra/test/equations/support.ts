@@ -1,4 +1,4 @@
-import { readProblem, solve } from '../../src';
+import { solve, understand } from '../../src';
 
 /** The solution as the app gets it, after the checker has confirmed it. */
 export function solved(problem, note = '') {
@@ -16,6 +16,6 @@ export const wordsOf = (problem, note = '') =>
     .join(' ');
 
 export function read(problem, note = '') {
-  const { tree, task } = readProblem(problem, note);
+  const { tree, task } = understand(problem, note).exercise.drill;
   return [tree, task];
 }
