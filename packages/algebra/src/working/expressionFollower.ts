@@ -1,8 +1,9 @@
 import { type Expression, isExpression, type Relation, variablesOf } from '@algebra-photo-solver/notation';
-import type { Value } from '../answers/answer';
+import type { Answer } from '../answers/answer';
+import { checkAnswer } from '../check/answer';
 import { isExclusion } from '../check/claim';
 import { isExcludedBy } from '../check/exclusions';
-import { hasBrackets } from '../check/form';
+import { hasBrackets, hasLikeTerms } from '../check/form';
 import { realValue, type Setting } from '../check/numbers/evaluate';
 import type { Real } from '../check/numbers/real';
 import { digitsOf } from '../check/numbers/rounding';
@@ -12,7 +13,7 @@ import { isChain } from '../check/reading/chain';
 import { itemsOf } from '../check/reading/text';
 import { allOf, verdictOf } from '../check/undecided';
 import { keepsValue } from '../check/value';
-import { contains, hasVariable, isEquation, keyOf } from '../core/shape';
+import { contains, hasVariable, isEquation, keyOf, termsOf } from '../core/shape';
 import type { Task } from '../task';
 import type { Verdict } from '../types';
 import { BAD_ARITHMETIC, type Follower, inTurn, type Judgement, right, slip, UNSURE } from './follower';
@@ -37,6 +38,10 @@ function isConstant({ setting }: Rewriting, tree: Expression | Relation): boolea
   return variablesOf(tree).every((name) => name in setting.letters);
 }
 
+function roundedTo(tree: Expression): Answer {
+  return { kind: 'value', value: { exact: null, decimal: { tree, isRounded: true } } };
+}
+
 function judgeForm(state: Rewriting, form: Expression, isDeclared: boolean): Judgement {
   const { problem, exact, rounded, setting, task } = state;
   const verdict = agree(state, problem, form);
@@ -46,7 +51,11 @@ function judgeForm(state: Rewriting, form: Expression, isDeclared: boolean): Jud
     const targets = [problem, rounded ?? []]
       .flat()
       .flatMap((tree): Real[] => [realValue(tree, setting) ?? []].flat());
-    if (isNear(form, targets, problem, isDeclared || task.rounding !== null, setting))
+    const isAsAsked =
+      task.rounding !== null &&
+      digitsOf(form) !== null &&
+      checkAnswer(problem, task, roundedTo(form)) === 'right';
+    if (isAsAsked || isNear(form, targets, problem, isDeclared || task.rounding !== null, setting))
       return right(following({ ...state, rounded: form }));
   }
   const known = slipsFrom(exact).find(
@@ -67,10 +76,11 @@ function judgeAside(state: Rewriting, line: Relation): Judgement {
   const verdict = isChain(line) ? allOf(rest.map((side) => agree(state, first, side))) : 'unknown';
   if (verdict === 'right') return same;
   // Anything else may be an equation that is being solved on the side.
+  const isPart = (term: Expression): boolean => contains(state.exact, (node) => keyOf(node) === keyOf(term));
   const isRewriting =
     line.sides.every(hasVariable) &&
-    hasBrackets(first) &&
-    contains(state.exact, (node) => keyOf(node) === keyOf(first));
+    (hasBrackets(first) || hasLikeTerms(first)) &&
+    termsOf(first).every(isPart);
   return verdict === 'wrong' && isRewriting ? slip(BAD_ARITHMETIC) : UNSURE;
 }
 
@@ -117,8 +127,10 @@ function following(state: Rewriting): Follower {
     looseEnd: () => null,
     result() {
       if (rounded && !digitsOf(rounded)) return null;
-      const value: Value = rounded ? { exact: null, decimal: { tree: rounded, isRounded: true } } : { exact };
-      return { answer: { kind: 'value', value }, isRounded: rounded !== null };
+      return {
+        answer: rounded ? roundedTo(rounded) : { kind: 'value', value: { exact } },
+        isRounded: rounded !== null,
+      };
     },
     remaining: () => {
       const isEvaluated = variablesOf(exact).length === 0;

@@ -19,7 +19,7 @@ function quoted(rule: StepRule, text: string, mark: Mark | undefined, ...about: 
   return { ...aside(rule, { answer: { kind: 'sentence', text, values: [] } }, ...about), mark };
 }
 
-function shownAs(text: string, drill: Drill): string {
+export function shownAs(text: string, drill: Drill): string {
   const pieces = piecesOf(text);
   const [line] = pieces.length === 1 ? readingsOf(pieces.join(), variablesOf(drill.tree), 0) : [];
   return line ? print(line.tree) : text;

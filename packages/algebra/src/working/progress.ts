@@ -16,7 +16,7 @@ import type { Mark } from '../steps/step';
 import type { Drill } from '../topics/topic';
 import { followExpression } from './expressionFollower';
 import { type Follower, inTurn, type Judgement, kindest, right, slip, UNSURE } from './follower';
-import { piecesOf, readingsOf } from './readLine';
+import { isOperation, piecesOf, readingsOf } from './readLine';
 import { followSolving } from './solving';
 import { followSystem } from './systemFollower';
 
@@ -61,6 +61,7 @@ function judgeWords({ tree, task }: Drill, follower: Follower, text: string): Ju
 }
 
 function judgePiece(drill: Drill, follower: Follower, piece: string, place: number): Judgement {
+  if (!isExpression(drill.tree) && isOperation(piece)) return right(follower);
   const lines = readingsOf(piece, variablesOf(drill.tree), place);
   const asMaths = kindest(lines, (line) => orNull(() => follower.judge(line)) ?? UNSURE);
   if (asMaths.mark !== 'unsure') return asMaths;

@@ -1,105 +1,27 @@
 import { splitTerm } from '../core/term';
 import { lcm, Rational } from '@algebra-photo-solver/calculator';
 import {
+  compound,
+  number,
   type Expression,
   fraction,
   isExpression,
-  negate,
   nodesOf,
-  power,
   print,
   product,
   type Relation,
   type Statement,
-  sum,
 } from '@algebra-photo-solver/notation';
-import { fromPolynomial, toPolynomial } from '../core/convert';
 import { numberTree } from '../core/numbers';
-import { hasVariable, keyOf, opposite, termsOf } from '../core/shape';
+import { factorsOf, hasVariable, opposite, termsOf } from '../core/shape';
 import { replaceParts } from '../solving/line';
-import { multiplied } from '../solving/terms';
 import { isOrdering, isZero, rationalOf, reversed } from '../solving/values';
+import { MISREADINGS } from './misreadings';
 
 /** What a line would turn into after a common mistake, and the words for that mistake. */
 export interface Slip {
   readonly result: Statement;
   readonly message: string;
-}
-
-type Misreading = readonly [wrong: Expression, message: string];
-
-function expanded(tree: Expression): string {
-  const polynomial = toPolynomial(tree);
-  return polynomial ? `: ${print(tree)} = ${print(fromPolynomial(polynomial))}` : '';
-}
-
-function misdistributed(node: Expression): Misreading[] {
-  const { coefficient, above, below } = splitTerm(node);
-  const bracket = above.find((factor) => factor.kind === 'sum');
-  if (
-    !bracket ||
-    bracket === node ||
-    below.length > 0 ||
-    above.filter((factor) => factor.kind === 'sum').length > 1
-  )
-    return [];
-  const outside = multiplied(numberTree(coefficient), product(above.filter((factor) => factor !== bracket)));
-  const [first = bracket, ...others] = termsOf(bracket);
-  const head = product([outside, first]);
-  const missed: Misreading = [
-    sum([head, ...others]),
-    `${print(outside) === '-1' ? 'The minus sign' : `The factor ${print(outside)}`} was not distributed to every term in the parentheses${expanded(node)}`,
-  ];
-  const unsigned: Misreading = [
-    sum([head, product([opposite(outside), sum(others)])]),
-    `The minus sign was not distributed. It changes the sign of every term in the parentheses${expanded(node)}`,
-  ];
-  return coefficient.isNegative() ? [missed, unsigned] : [missed];
-}
-
-function missquared(node: Expression): Misreading[] {
-  if (node.kind !== 'power' || node.base.kind !== 'sum') return [];
-  const message = `A sum cannot be raised to a power term by term, because that loses the middle terms${expanded(node)}`;
-  const raise = (term: Expression): Expression => power(term, node.exponent);
-  const keepingSigns = node.base.terms.map((term) =>
-    term.kind === 'negate' ? negate(raise(term.operand)) : raise(term),
-  );
-  return [
-    [sum(node.base.terms.map(raise)), message],
-    [sum(keepingSigns), message],
-  ];
-}
-
-function misadded(node: Expression): Misreading[] {
-  const [first, second, third] = termsOf(node);
-  if (first?.kind !== 'fraction' || second?.kind !== 'fraction' || third) return [];
-  const wrong = fraction(
-    sum([first.numerator, second.numerator]),
-    sum([first.denominator, second.denominator]),
-  );
-  return [
-    [
-      wrong,
-      'The denominators were added. Fractions need a common denominator first, and then only the numerators are added',
-    ],
-  ];
-}
-
-function mismultiplied(node: Expression): Misreading[] {
-  const [first, second, third] = node.kind === 'product' ? node.factors : [];
-  if (
-    first?.kind !== 'power' ||
-    second?.kind !== 'power' ||
-    third ||
-    keyOf(first.base) !== keyOf(second.base)
-  )
-    return [];
-  return [
-    [
-      power(first.base, product([first.exponent, second.exponent])),
-      'The exponents were multiplied. To multiply powers of the same base, add them',
-    ],
-  ];
 }
 
 export function replaced(line: Statement, old: Expression, fresh: Expression): Statement {
@@ -164,6 +86,44 @@ function scalingSlips(line: Relation): Slip[] {
   ]);
 }
 
+/** Slips with the two sides as wholes. */
+function balanceSlips(line: Relation): Slip[] {
+  const [left, right, third] = line.sides;
+  if (!left || !right || third) return [];
+  const becoming = (a: Expression, b: Expression, message: string): Slip => ({
+    result: { ...line, sides: [a, b] },
+    message,
+  });
+  if (left.kind === 'fraction' && right.kind === 'fraction')
+    return [
+      becoming(
+        product([left.numerator, left.denominator]),
+        product([right.numerator, right.denominator]),
+        'To cross-multiply, multiply each numerator by the denominator on the other side',
+      ),
+    ];
+  if (left.kind === 'root' && left.index === null)
+    return [right, product([number(2), right])].map((side) =>
+      becoming(left.radicand, side, 'To undo a square root, square both sides'),
+    );
+  if (left.kind === 'power' && left.base.kind === 'variable')
+    return [
+      becoming(left.base, fraction(right, left.exponent), 'A power is undone by a root, not by dividing'),
+    ];
+  const factors = factorsOf(left).filter(hasVariable);
+  if (factors.length > 1 && !isZero(right)) {
+    const cases = factors.map((factor): Relation => ({ ...line, sides: [factor, right] }));
+    const message = 'A product splits into cases only when it equals 0. Get 0 on one side first';
+    return [compound('or', cases), ...cases].map((result) => ({ result, message }));
+  }
+  return line.sides
+    .flatMap((side) => (side.kind === 'sum' ? side.terms : []))
+    .map((term) => ({
+      result: replaced(line, term, number(0)),
+      message: `The term ${print(term)} was taken from one side only. Do the same to both sides`,
+    }));
+}
+
 function directionSlips(line: Relation): Slip[] {
   if (!line.signs.some(isOrdering)) return [];
   const hasNegative = line.sides
@@ -178,9 +138,10 @@ function directionSlips(line: Relation): Slip[] {
 /** The mistakes that could be made in working out a part of a line. */
 export function misreadingsOf(line: Statement): Slip[] {
   return nodesOf(line).flatMap((node) =>
-    [misdistributed, missquared, misadded, mismultiplied]
-      .flatMap((misreadings) => misreadings(node))
-      .map(([wrong, message]) => ({ result: replaced(line, node, wrong), message })),
+    MISREADINGS.flatMap((misreadings) => misreadings(node)).map(([wrong, message]) => ({
+      result: replaced(line, node, wrong),
+      message,
+    })),
   );
 }
 
@@ -192,7 +153,13 @@ export function carelessSlips(line: Statement): Slip[] {
 /** The common mistakes that could be made from a line, the more particular ones first. */
 export function slipsFrom(line: Statement): Slip[] {
   if (line.kind === 'relation') {
-    return [...misreadingsOf(line), ...directionSlips(line), ...signSlips(line), ...scalingSlips(line)];
+    return [
+      ...misreadingsOf(line),
+      ...directionSlips(line),
+      ...signSlips(line),
+      ...scalingSlips(line),
+      ...balanceSlips(line),
+    ];
   }
   if (line.kind !== 'compound') return carelessSlips(line);
   return line.parts.flatMap((part) =>

@@ -23,10 +23,10 @@ import { atPoint, followsLinearly, solveSystem } from '../check/solutions/system
 import { contains, hasVariable, isEquation, isSolvedForm } from '../core/shape';
 import type { Task } from '../task';
 import type { Drill } from '../topics/topic';
-import { BAD_ARITHMETIC, type Follower, type Judgement, right, slip, UNSURE } from './follower';
+import { BAD_ARITHMETIC, type Follower, inTurn, type Judgement, right, slip, UNSURE } from './follower';
 import { holdsNearly } from './nearness';
 import { slipsFrom } from './slips';
-import { withChoices } from './solving/asMeant';
+import { continued, stagesOf, withChoices } from './solving/asMeant';
 
 interface Eliminating {
   readonly system: Statement;
@@ -112,10 +112,17 @@ function remainingOf({ system, task, lines, found, unknowns }: Eliminating): Dri
 function following(state: Eliminating): Follower {
   const { unknowns, solutions, setting, found } = state;
   return {
-    judge({ tree, continues }) {
+    judge({ tree, continues, place }) {
+      const stages = stagesOf(
+        continues ? continued(state.lines[state.lines.length - 1], tree, continues) : tree,
+      );
+      if (continues || stages.length > 1)
+        return inTurn(following(state), stages, (follower, stage) =>
+          follower.judge({ tree: stage, continues: null, place }),
+        );
       const items = itemsOf(tree);
       const isPoints = items.every((item) => item.kind === 'point');
-      if (continues || variablesOf(tree).some((name) => !unknowns.includes(name))) return UNSURE;
+      if (variablesOf(tree).some((name) => !unknowns.includes(name))) return UNSURE;
       const areValues =
         isPoints ||
         items.every(

@@ -1,5 +1,5 @@
 import { parse, type Statement, variablesOf } from '@algebra-photo-solver/notation';
-import { endsInAnswer, equationsIn, formASystem } from '../grammar/lines';
+import { endsInAnswer, equationsIn, formASystem, isSolvedForm, unknownsOf } from '../grammar/lines';
 import { wordsIn } from '../words/wordsIn';
 import { cautionFor } from './cautions';
 import { hasMaths } from './items';
@@ -25,7 +25,8 @@ function isChain(line: string, isToSolve: boolean): boolean {
 /** The letter that a formula is being solved for: no line drops a letter, and the last gives this one. */
 function formulaLetterIn(lines: readonly Statement[]): string | null {
   const [first, last] = [lines[0], lines[lines.length - 1]];
-  const [alone, value] = last?.kind === 'relation' && last !== first ? last.sides : [];
+  const sides = last?.kind === 'relation' && last !== first ? last.sides : [];
+  const [alone, value] = sides[0]?.kind === 'variable' ? sides : [...sides].reverse();
   if (!first || alone?.kind !== 'variable' || !value || variablesOf(value).includes(alone.name)) return null;
   const letters = variablesOf(first);
   return letters.length > 1 && lines.every((line) => variablesOf(line).join() === letters.join())
@@ -66,9 +67,12 @@ export function workingIn(text: string, isAsked: boolean): Page | null {
   const size = [3, 2].find(
     (count) =>
       letter === null &&
+      // Under an equation in x alone, "u = x^2" brings in a letter of the student's own.
+      (/;/.test(text) || unknownsOf(trees[0] ?? []).length > 1 || trees[0]?.every(isSolvedForm)) &&
       count < lines.length &&
       formASystem(trees.slice(0, count).flat()) &&
-      trees.slice(0, count).flat().length === count,
+      trees.slice(0, count).flat().length === count &&
+      unknownsOf(trees.slice(0, count).flat()).length === count,
   );
   const problem = isChained ? [first.replace(/ ?=.*/, '')] : bare.slice(0, size ?? 1);
   return {

@@ -68,6 +68,17 @@ export function asCondition(line: Statement, unknown: string): Statement {
   return { ...line, parts };
 }
 
+/** "= 4" under "x = 8/2" is x = 4. Before a whole equation, "=" is often written for "so". */
+export function continued(before: Statement | undefined, line: Statement, sign: RelationSign): Statement {
+  const [subject] = before
+    ? statementsOf(before).flatMap((part) => (part.kind === 'relation' ? part.sides : []))
+    : [];
+  if (subject && isExpression(line)) return relation(subject, sign, line);
+  return subject && line.kind === 'relation' && !hasVariable(line)
+    ? { kind: 'relation', sides: [subject, ...line.sides], signs: [sign, ...line.signs] }
+    : line;
+}
+
 /** x = 8/2 = 4 is two lines in one: x = 8/2, and then x = 4. */
 export function stagesOf(line: Statement): Statement[] {
   const isStaged = (part: Statement): boolean =>

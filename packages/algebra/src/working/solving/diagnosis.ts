@@ -1,13 +1,16 @@
-import { type Expression, print, type Statement } from '@algebra-photo-solver/notation';
+import { type Expression, nodesOf, number, print, type Statement } from '@algebra-photo-solver/notation';
+import { balanceOf } from '../../check/curves';
 import { flatFactors } from '../../check/form';
 import { Real } from '../../check/numbers/real';
+import { digitsOf } from '../../check/numbers/rounding';
 import { boundaryOf, type Region, sameRegion } from '../../check/solutions/region';
 import { orNull } from '../../check/undecided';
 import { fromPolynomial, toPolynomial } from '../../core/convert';
-import { contains, hasVariable, isEquation } from '../../core/shape';
+import { contains, divisorOf, hasVariable, isEquation } from '../../core/shape';
 import { workTask } from '../../workTask';
 import { misreadingsOf, type Slip, slipsFrom } from '../slips';
-import { sameTerms } from './luck';
+import { isPair, sameTerms } from './luck';
+import { hasPlainValues } from './rounded';
 import { isEmpty, lastWhole, regionOf, type Solving } from './state';
 
 /** Students often do this many steps in one line. */
@@ -19,7 +22,7 @@ export function againstZero(line: Statement): Expression | null {
   return left && right?.kind === 'number' && right.digits === '0' ? left : null;
 }
 
-function isFactored(side: Expression | null): side is Expression {
+export function isFactored(side: Expression | null): side is Expression {
   return side !== null && flatFactors(side).filter(hasVariable).length > 1;
 }
 
@@ -36,6 +39,27 @@ function signsOfFactors(state: Solving, _: Statement, region: Region): string | 
   if (values.length === 0 || !values.every((x) => whole.region.has(x) || whole.region.has(x.negate())))
     return null;
   return 'There is a sign slip. Each solution makes its factor 0, so its sign is opposite to the one in the factor';
+}
+
+function wrongFormula({ last, unknown }: Solving, line: Statement): string | null {
+  const isQuadratic = isPair(last.line) && toPolynomial(balanceOf(last.line))?.degree(unknown) === 2;
+  const isFormula = (node: Expression): boolean =>
+    node.kind === 'fraction' && contains(node.numerator, (part) => part.kind === 'root');
+  return isQuadratic && contains(line, isFormula)
+    ? 'This is not what the quadratic formula gives. Check a, b and c with their signs in (-b ± √(b^2 - 4ac))/(2a)'
+    : null;
+}
+
+function wrongRounding({ truth }: Solving, line: Statement, region: Region): string | null {
+  const places = Math.max(0, ...nodesOf(line).map((node) => digitsOf(node)?.places ?? 0));
+  const isClose = (x: Real): boolean =>
+    boundaryOf(truth).some(
+      (exact) => !exact.equals(x) && Math.abs(exact.toNumber() - x.toNumber()) < 10 ** -places,
+    );
+  const values = places > 0 && hasPlainValues(line) ? boundaryOf(region) : [];
+  return values.length > 0 && values.every(isClose)
+    ? 'That decimal is close, but it is not exact or rounded correctly'
+    : null;
 }
 
 function slipsAhead({ last, task, unknown }: Solving): Slip[] {
@@ -64,7 +88,7 @@ function mismatch({ last }: Solving, _: Statement, region: Region): string {
 
 /** Names the slip where it is a common one. It never gives the answer away, since the line may be tried again. */
 export function diagnose(state: Solving, line: Statement, region: Region): string {
-  for (const explain of [wrongFactors, signsOfFactors, commonSlip]) {
+  for (const explain of [wrongFactors, signsOfFactors, wrongFormula, commonSlip, wrongRounding]) {
     const message = orNull(() => explain(state, line, region));
     if (message !== null) return message;
   }
@@ -78,6 +102,8 @@ export function causeOfLoss(state: Solving, kept: Region): string {
   const lost = state.isEquation ? 'A solution was lost' : 'This is only part of the answer';
   if (contains(before, (node) => node.kind === 'call' && node.name === 'abs'))
     return `${lost}. An absolute value gives two cases, one positive and one negative`;
+  if (!state.isEquation && contains(before, (node) => hasVariable(divisorOf(node) ?? number(1))))
+    return 'The denominator may be negative, and multiplying by it would then reverse the sign. Get 0 on one side, and use a sign chart';
   if (left?.kind === 'power' && right && !hasVariable(right))
     return `${lost}. An even root gives two cases, one positive and one negative`;
   if (

@@ -35,8 +35,8 @@ import {
   UNSURE,
 } from '../follower';
 import { judgeComplex, judgeNumbers, leavesTheReals, type Result } from './asides';
-import { asCondition, asExact, stagesOf, withChoices } from './asMeant';
-import { causeOfLoss } from './diagnosis';
+import { asCondition, asExact, continued, stagesOf, withChoices } from './asMeant';
+import { againstZero, causeOfLoss, isFactored } from './diagnosis';
 import { hasPlainValues, unrounded } from './rounded';
 import { definitionIn, inOwnLetters } from './sideLetters';
 import {
@@ -87,14 +87,16 @@ function judgeStage(state: Solving, stage: Statement, place: number): Judgement 
   });
 }
 
+/** Students often leave "= 0" off a line of factors. */
+function withZero({ last }: Solving, tree: Statement): Statement {
+  return isExpression(tree) && isFactored(tree) && againstZero(last.line)
+    ? relation(tree, '=', number(0))
+    : tree;
+}
+
 function judgeLine(state: Solving, { tree, continues, place }: Line): Judgement {
-  const [subject] = relationsOf(state.last.line)[0]?.sides ?? [];
-  const sides = isExpression(tree) ? [tree] : tree.kind === 'relation' ? tree.sides : null;
-  const signs = tree.kind === 'relation' ? tree.signs : [];
-  const line: Statement =
-    continues && subject && sides
-      ? { kind: 'relation', sides: [subject, ...sides], signs: [continues, ...signs] }
-      : asCondition(tree, state.unknown);
+  const whole = withZero(state, tree);
+  const line = asCondition(continues ? continued(state.last.line, whole, continues) : whole, state.unknown);
   const [stage, ...later] = stagesOf(line);
   if (later.length === 0) return judgeStage(state, stage ?? line, place);
   return inTurn(following(state), stagesOf(line), (follower, each) =>
@@ -131,7 +133,7 @@ function looseEndOf(state: Solving): LooseEnd | null {
       remark: KEPT,
       advice: PUT_BACK,
     };
-  if (!state.isEquation && isInside(state.truth, said) && !isInside(said, state.domain))
+  if (!state.isEquation && sameRegion(joined([said, state.domain], 'every'), state.truth))
     return {
       place: state.last.place,
       remark: 'This keeps values for which the first line is not defined',

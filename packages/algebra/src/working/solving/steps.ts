@@ -1,6 +1,8 @@
-import type { Statement } from '@algebra-photo-solver/notation';
+import { mapChildren, number, power, type Statement } from '@algebra-photo-solver/notation';
 import { isExclusion } from '../../check/claim';
 import { isPolynomial } from '../../check/curves';
+import { holds, withLetter } from '../../check/numbers/evaluate';
+import type { Real } from '../../check/numbers/real';
 import {
   boundaryOf,
   edgesOf,
@@ -12,10 +14,11 @@ import {
   sameRegion,
   samplesBetween,
 } from '../../check/solutions/region';
+import { contains, hasVariable } from '../../core/shape';
 import { judgeNote, type Result } from './asides';
 import { isCase, isOneSide } from './cases';
 import { againstZero, diagnose } from './diagnosis';
-import { isLuck } from './luck';
+import { isLuck, isPair } from './luck';
 import { type Entry, isAmong, isEmpty, isInside, isSolved, lastWhole, type Solving } from './state';
 
 function asWhole(state: Solving, entry: Entry): Result {
@@ -40,8 +43,17 @@ function asCase(state: Solving, entry: Entry): Solving {
 }
 
 /** Squaring, or clearing a denominator, may add values, but only those that such steps lead to. */
-function gainsFairly({ truth, candidates }: Solving, region: Region): boolean {
-  return probesOf(region, truth).every((x) => !region.has(x) || truth.has(x) || isAmong(candidates, x));
+function gainsFairly(state: Solving, region: Region): boolean {
+  const { truth, candidates, setting, unknown } = state;
+  const before = lastWhole(state);
+  const isRadical =
+    isPair(before.line) && contains(before.line, (node) => node.kind === 'root' && hasVariable(node));
+  const squared = isRadical ? mapChildren(before.line, (side) => power(side, number(2))) : null;
+  const isFair = (x: Real): boolean =>
+    isAmong(candidates, x) ||
+    (isFinite(before.region) && before.region.has(x)) ||
+    (squared !== null && holds(squared, withLetter(setting, unknown, x)));
+  return probesOf(region, truth).every((x) => !region.has(x) || truth.has(x) || isFair(x));
 }
 
 /** "x - 2 = 0", and then "x = 2", beside an equation that divides by x - 2. */
@@ -64,6 +76,8 @@ function inEquation(state: Solving, entry: Entry): Result {
     // With no solution to keep, any line would hold them all.
     if (isInside(truth, region) && (!isEmpty(truth) || isNew || cases.length === 0 || isEmpty(whole)))
       return asWhole(state, entry);
+    // (x - 4)(x - 4) = 0 has one of the roots of x² - 7x + 12, but is meant to have both.
+    if (isLuck(state, lastWhole(state).line, line)) return diagnose(state, line, region);
     const isPart = !isNew && !isEmpty(region);
     if (isPart || probesOf(region).some((x) => region.has(x) && truth.has(x))) return asCase(state, entry);
   }
