@@ -5,7 +5,17 @@ import {
   print,
   type Statement,
 } from '@algebra-photo-solver/notation';
-import { hasVariable, isEquation, isSystem, keyOf, statementsOf, termsOf, unsigned } from '../core/shape';
+import { orNull } from '../check/undecided';
+import {
+  contains,
+  hasVariable,
+  isEquation,
+  isSystem,
+  keyOf,
+  statementsOf,
+  termsOf,
+  unsigned,
+} from '../core/shape';
 import { type PrintedStep, printStep } from '../steps/printStep';
 import { aside, type Step } from '../steps/step';
 import { stepsFrom } from '../working';
@@ -47,6 +57,14 @@ function workedSides(line: Statement): Expression[] {
   return sides.some(hasVariable) ? sides.filter(hasVariable) : sides;
 }
 
+function hasFractions(line: Statement): boolean {
+  return line.kind === 'relation' && contains(line, ({ kind }) => kind === 'fraction');
+}
+
+function isOnBothSides(line: Statement): boolean {
+  return line.kind === 'relation' && line.sides.every(hasVariable);
+}
+
 /** Points at the term that the step does away with. */
 function nudgeFor(from: Statement, { shown }: Step): string {
   if ('answer' in shown) return 'You are close. What do your lines say about the problem itself?';
@@ -57,6 +75,10 @@ function nudgeFor(from: Statement, { shown }: Step): string {
     .map(unsigned)
     .filter((term) => !kept.has(keyOf(term)));
   const part = gone && others.length < 2 ? [gone, ...others].map((term) => print(term)).join(' and ') : '';
+  if (hasFractions(from) && (part === '' || !hasFractions(shown)))
+    return 'Look at the denominators. What would clear them?';
+  if (isOnBothSides(from) && !isOnBothSides(shown))
+    return 'There are letters on both sides. How could you bring them together?';
   return part !== '' && part.length <= LONGEST_NUDGE
     ? `Look at ${part}. What could you do there?`
     : 'Look at the whole line. Could it be written in a more useful form?';
@@ -81,8 +103,9 @@ export function hintFor({ progress, own, lines, problem }: Attempt): Hint {
   const found =
     lines.length > MOST_LINES ? undefined : (onOurWay ?? stepsFrom(progress, own).steps).find(isNext);
   const step = found ?? aside(WORKING_RULES.conclude, { answer: own.answer });
+  const stillToDo = orNull(() => progress.follower.looseEnd())?.advice;
   return {
-    nudge: nudgeFor(progress.follower.remaining().tree, step),
+    nudge: stillToDo ? `${stillToDo}.` : nudgeFor(progress.follower.remaining().tree, step),
     rule: step.rule.why,
     step: printStep(step),
   };

@@ -3,6 +3,7 @@ import {
   type Expression,
   isExpression,
   mapChildren,
+  nodesOf,
   number,
   product,
   type Statement,
@@ -48,11 +49,16 @@ function nearby(digits: string, dice: Dice): string {
   return Rational.of(BigInt(fresh), 10n ** BigInt(places.length)).toDecimalText() ?? digits;
 }
 
-/** Other numbers in the same places. Equal ones stay equal, and squares, cubes and the index of a root stay. */
+/** Other numbers in the same places. Equal ones stay equal, different ones stay different, and squares, cubes and the index of a root stay. */
 export function withOtherNumbers(tree: Statement, dice: Dice, changesPowers: boolean): Statement {
   const chosen = new Map<string, string>();
+  const taken = new Set(nodesOf(tree).flatMap((node) => (node.kind === 'number' ? node.digits : [])));
   const fresh = (digits: string): string => {
-    if (!chosen.has(digits)) chosen.set(digits, dice(0, 3) === 0 ? digits : nearby(digits, dice));
+    if (!chosen.has(digits)) {
+      const other = dice(0, 3) === 0 ? digits : nearby(digits, dice);
+      chosen.set(digits, taken.has(other) ? digits : other);
+      taken.add(other);
+    }
     return chosen.get(digits) ?? digits;
   };
   const change = (node: Expression): Expression => {

@@ -26,6 +26,7 @@ describe('Try it myself', () => {
     ['sqrt(x+2)=x', '', ['x+2=x^2', 'x=2 or x=-1', 'x=2']],
     ['x^2-2x-1=0', '', ['x=(2±sqrt(8))/2', 'x=1±sqrt(2)']],
     ['x^2=2', 'round to 2 decimal places', ['x=±sqrt(2)', 'x=±1.41']],
+    ['5281', 'round to the nearest hundred', ['5300']],
     ['1-2x>=7', '', ['-6>=2x', '-3>=x']],
     ['x+y=10; x-y=2', '', ['2y=8', 'y=4', 'x=6']],
     ['2(x+3)+x', '', ['2x+6+x', '6+3x']],
@@ -54,6 +55,19 @@ describe('Try it myself', () => {
   it("gives its hint from the student's own line", () => {
     const hint = hintFor(after('3(x+2)=12', '', '6x+12=24'));
     expect([hint.nudge, hint.step.math]).toEqual([expect.stringContaining('12'), '6x = 12']);
+  });
+
+  it.each([
+    [['3x-6=2x+5'], 'both sides'],
+    [['x/2+x/3=10'], 'denominators'],
+    [['abs(2x-1)=5', '2x-1=5', 'x=3'], 'another case'],
+  ])('nudges %j towards "%s"', ([problem, ...lines], words) => {
+    expect(hintFor(after(problem, '', ...lines)).nudge).toContain(words);
+  });
+
+  it('keeps different numbers different in "One like this"', () => {
+    const problems = Array.from({ length: 12 }, (_, seed) => oneLikeThis('x/2+x/3=10', '', seed).problem);
+    expect(problems.filter((problem) => /x\/(\d+) \+ x\/\1\b/.test(problem))).toEqual([]);
   });
 
   it.each([
