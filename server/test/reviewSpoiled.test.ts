@@ -68,7 +68,7 @@ const ANSWERS = [
   (text, pick) => changeNumber(text, pick, (value) => value * 100),
   (text) =>
     text.replace(/\d+\.\d\d$/, (digits) =>
-      text.includes('≈') ? Number(digits) + 0.02 : Number(digits).toFixed(1),
+      text.includes('≈') ? (Number(digits) + 0.02).toFixed(2) : Number(digits).toFixed(1),
     ),
   (text) => text.replace(/^x = ±√\d+ ≈/, 'x ='),
   (text) => text.replace(/(^|[=>≠] )(-?)(?=\d)/, (_, before, sign) => before + (sign ? '' : '-')),
@@ -78,7 +78,7 @@ const ANSWERS = [
   (text) => text.replace('>', '≥'),
   (text) => text.replace('>', '<'),
   (text) => text.replace(' cm', ' km'),
-  (text) => `${text} or x = 1000`,
+  (text) => `${text} or x = -1000`,
   (text) => `not ${text}`,
   (text) => `${text}, or no solution`,
   (text) => `${text} (but only if x is even)`,
@@ -98,7 +98,6 @@ const spoilsOf = (right, pick) => [
   { lines: [...right.lines, '2 + 2 = 5'] },
   { lines: ['z = banana', ...right.lines] },
   { steps: right.lines.map((math) => ({ math, explanation: 'Note that 6 × 7 = 41.' })) },
-  { choice: 2 },
 ];
 
 const isMarked = ({ lines, ...fields }) => {
@@ -124,3 +123,22 @@ it.each(Object.entries(KINDS))(
   },
   60_000,
 );
+
+it('gives no mark to a story whose equations leave out one of its numbers', () => {
+  const asked = [{ name: 'height', expression: 'g', unit: 'cm' }];
+  expect(isMarked({ ...KINDS.story(7, 2), asked, finalAnswer: '4 cm' })).toBe(false);
+});
+
+it('shows no option where the problem has none', () => {
+  const reply = review(analysisOf({ choice: 1 }), null, '');
+  expect([reply.source, reply.checked, reply.choice]).toEqual(['ai', 'answer', undefined]);
+});
+
+it("gives a confirmed step the engine's rule, and opens one that skips ahead", () => {
+  const steps = stepsOf('3x + 6 = 12', 'x = 2');
+  const reply = review(analysisOf({ problemText: '3(x + 2) = 12', steps, finalAnswer: 'x = 2' }), null, '');
+  expect(reply.steps).toMatchObject([
+    { explanation: 'Because.', rule: expect.stringContaining('distribut') },
+    { rule: 'working.right', substeps: [{ math: '3x = 6' }, { math: 'x = 2' }] },
+  ]);
+});

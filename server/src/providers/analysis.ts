@@ -1,6 +1,7 @@
 import { MAX_ANSWER_LENGTH, MAX_PROBLEM_LENGTH, problemTypeSchema } from '@algebra-photo-solver/api';
 import { cleanText } from '@algebra-photo-solver/notation';
 import * as z from 'zod';
+import type { Problem } from '../solving/problem';
 
 const MAX_STEPS = 60;
 const MAX_LINES = 30;
@@ -32,7 +33,14 @@ const shape = z.object({
 /** What a provider makes of a problem, before the engine has checked it. */
 export type Analysis = z.infer<typeof shape>;
 
-export const ANALYSIS_JSON_SCHEMA: Record<string, unknown> = { ...z.toJSONSchema(shape), $schema: undefined };
+/** A typed problem needs no transcribing, and a small model fills whatever fields it is given. */
+const typedShape = shape
+  .omit({ instruction: true, problemText: true, lines: true })
+  .extend({ status: z.enum(['solved', 'not_math']) });
+
+export function schemaFor(problem: Problem): Record<string, unknown> {
+  return { ...z.toJSONSchema('text' in problem ? typedShape : shape), $schema: undefined };
+}
 
 /** JSON makes a control character of the backslash and first letter of \frac, \times, \beta, \right and \neq. */
 const MANGLED = /[\f\b]|\t(?=imes|ext|an|heta|frac)|\r(?=ight)|\n(?=eq?\b(?! ?[-+=^]))/g;
@@ -67,7 +75,8 @@ const bounded = z
       .default([]),
     steps: z.array(z.object({ math: line, explanation: line })).max(MAX_STEPS),
     finalAnswer: plainText(MAX_ANSWER_LENGTH),
-    choice: z.int().min(0).max(MAX_LINES).default(0),
+    // Small models write -1 for "none".
+    choice: z.int().min(0).max(MAX_LINES).catch(0),
   })
   .refine(({ status, lines }) => status !== 'working' || lines.length > 0)
   .refine(
@@ -76,9 +85,11 @@ const bounded = z
   );
 
 /** Null where the text is not an analysis that can be used. */
-export function parseAnalysis(text: string): Analysis | null {
+export function parseAnalysis(text: string, problem?: Problem): Analysis | null {
   try {
-    return bounded.parse(JSON.parse(text));
+    const typed =
+      problem && 'text' in problem ? { instruction: '', problemText: problem.text, lines: [] } : {};
+    return bounded.parse({ ...typed, ...JSON.parse(text) });
   } catch {
     return null;
   }

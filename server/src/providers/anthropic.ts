@@ -1,5 +1,5 @@
 import Anthropic from '@anthropic-ai/sdk';
-import { ANALYSIS_JSON_SCHEMA } from './analysis';
+import { schemaFor } from './analysis';
 import { dataFor, instructionsFor } from './prompt';
 import { MAX_OUTPUT_TOKENS, type Provider, type ProviderSettings } from './provider';
 import { PHOTO_BASE64, transportFor } from './transport';
@@ -25,7 +25,7 @@ export function anthropic({ apiKey, baseUrl, model, effort }: ProviderSettings):
           messages: [{ role: 'user', content }],
           output_config: {
             effort: effort ?? undefined,
-            format: { type: 'json_schema', schema: ANALYSIS_JSON_SCHEMA },
+            format: { type: 'json_schema', schema: schemaFor(problem) },
           },
         },
         { signal },

@@ -33,7 +33,7 @@ export class Failover {
       if (ms <= 0) break;
       try {
         const text = await withDeadline(ms, signal, (inTime) => provider.ask(question, inTime));
-        const analysis = text === null ? null : parseAnalysis(text);
+        const analysis = text === null ? null : parseAnalysis(text, question.problem);
         if (analysis === null) this.log.warn({ provider: provider.name }, 'provider gave no usable reply');
         return analysis ?? 'unusable';
       } catch (err) {

@@ -1,5 +1,5 @@
 import OpenAI from 'openai';
-import { ANALYSIS_JSON_SCHEMA } from './analysis';
+import { schemaFor } from './analysis';
 import { dataFor, instructionsFor } from './prompt';
 import { MAX_OUTPUT_TOKENS, type Provider, type ProviderSettings } from './provider';
 import { PHOTO_URL, transportFor } from './transport';
@@ -32,7 +32,7 @@ export function openAi({ apiKey, baseUrl, model, effort }: ProviderSettings): Pr
           max_output_tokens: MAX_OUTPUT_TOKENS,
           reasoning: effort === null ? undefined : { effort },
           text: {
-            format: { type: 'json_schema', strict: true, name: 'analysis', schema: ANALYSIS_JSON_SCHEMA },
+            format: { type: 'json_schema', strict: true, name: 'analysis', schema: schemaFor(problem) },
           },
         },
         { signal },

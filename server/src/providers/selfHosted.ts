@@ -1,5 +1,5 @@
 import OpenAI from 'openai';
-import { ANALYSIS_JSON_SCHEMA } from './analysis';
+import { schemaFor } from './analysis';
 import { dataFor, instructionsFor } from './prompt';
 import { MAX_OUTPUT_TOKENS, type Provider } from './provider';
 import { PHOTO_URL, transportFor } from './transport';
@@ -30,7 +30,7 @@ export function selfHosted({ baseUrl, apiKey, model }: SelfHostedSettings): Prov
       const content: OpenAI.ChatCompletionContentPart[] = [{ type: 'text', text: dataFor(question) }];
       if ('photo' in problem) content.unshift({ type: 'image_url', image_url: { url: PHOTO_URL } });
       // These servers enforce the schema without showing it to the model, so the prompt holds it too.
-      const system = `${instructionsFor(question)}\n\nReply in JSON: ${JSON.stringify(ANALYSIS_JSON_SCHEMA)}`;
+      const system = `${instructionsFor(question)}\n\nReply in JSON: ${JSON.stringify(schemaFor(problem))}`;
       const { choices } = await client.chat.completions.create(
         {
           model: chosen,
@@ -41,7 +41,7 @@ export function selfHosted({ baseUrl, apiKey, model }: SelfHostedSettings): Prov
           ],
           response_format: {
             type: 'json_schema',
-            json_schema: { name: 'analysis', strict: true, schema: ANALYSIS_JSON_SCHEMA },
+            json_schema: { name: 'analysis', strict: true, schema: schemaFor(problem) },
           },
         },
         { signal },

@@ -4,6 +4,7 @@ import {
   checkStepsOf,
   checkStory,
   checkWritten,
+  explained,
   numberIn,
   printAnswer,
   sameStoryAnswer,
@@ -51,7 +52,7 @@ function reviewQuestion(
   const isOurChoice = analysis.choice === (exercise.choice ?? 0);
   const stated = { problemText: question.text, instruction: question.instruction };
   if (verdict === 'right' && steps === 'right' && isOurChoice && question.claimed === null)
-    return shown(analysis, stated, 'answer', answer);
+    return shown({ ...analysis, steps: explained(exercise, analysis.steps) }, stated, 'answer', answer);
   // What cannot be checked may be wrong, so a proved solution goes before it too.
   const own = solveOurselves();
   if (own.status === 'done') return own;
@@ -62,12 +63,13 @@ function reviewQuestion(
 function reviewStory(analysis: Analysis, story: Story, stated: Stated): Review {
   const outcome = solveStory(story);
   const own = outcome.status === 'solved' ? outcome : null;
-  const { answer, steps, hasOurValues } = checkStory(story, analysis, own?.answer ?? null);
+  const { answer, steps, hasOurValues, usesEveryNumber } = checkStory(story, analysis, own?.answer ?? null);
   const isRefuted = answer === 'wrong' || steps === 'wrong';
   // An option is only ever confirmed by our own reading.
   const isOurChoice = analysis.choice === (own?.choice ?? 0) && (own !== null || story.options.length === 0);
   const isConfirmed = answer === 'right' && steps === 'right' && isOurChoice;
-  if (!own) return isRefuted ? 'refuted' : shown(analysis, stated, isConfirmed ? 'algebra' : 'no');
+  if (!own)
+    return isRefuted ? 'refuted' : shown(analysis, stated, isConfirmed && usesEveryNumber ? 'algebra' : 'no');
 
   const sameAnswer = sameStoryAnswer(analysis.finalAnswer, own.answer, story.rounding);
   if (isConfirmed && hasOurValues && sameAnswer !== 'wrong' && story.claimed === null)
@@ -76,9 +78,13 @@ function reviewStory(analysis: Analysis, story: Story, stated: Stated): Review {
   return isRefuted ? { ...(replyFor(own) as Solved), checked: 'no' } : shown(analysis, stated, 'no');
 }
 
-function reviewSolution(analysis: Analysis, typed: string | null, note: string): Review {
-  const problem = typed ?? underInstruction(analysis.instruction, analysis.problemText);
+function reviewSolution(given: Analysis, typed: string | null, note: string): Review {
+  const problem = typed ?? underInstruction(given.instruction, given.problemText);
   const read = understand(problem, note);
+  // Small models name an option where there are none.
+  const options =
+    read.status === 'question' ? read.question.options : read.status === 'story' ? read.options : [];
+  const analysis = options.length > 0 ? given : { ...given, choice: 0 };
   if (read.status === 'question') return reviewQuestion(analysis, read, () => solve(problem, note));
   const stated = {
     problemText: typed ?? analysis.problemText,

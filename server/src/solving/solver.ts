@@ -119,7 +119,8 @@ export class Solver {
       if (reviewed !== 'refuted') return reviewed;
       this.log.warn("the engine refuted a provider's answer and has none of its own");
     }
-    return PROVIDER_FAILED;
+    const ours = typed === null ? null : await this.builtIn(problem, caller);
+    return ours?.status === 'done' ? ours : PROVIDER_FAILED;
   }
 
   /** A provider gives no boxes, so the reader finds them. Where it cannot, the provider's own list will do. */

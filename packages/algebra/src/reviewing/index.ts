@@ -1,2 +1,3 @@
+export { explained } from './explained';
 export { checkSteps, checkStepsOf } from './steps';
 export { checkStory, sameStoryAnswer } from './story';

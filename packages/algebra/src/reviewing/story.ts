@@ -1,5 +1,5 @@
 import { compound, type Statement, variablesOf } from '@algebra-photo-solver/notation';
-import type { Rounding } from '@algebra-photo-solver/questions';
+import { type Rounding, separateRounding } from '@algebra-photo-solver/questions';
 import type { Answer, AnswerOf } from '../answers/answer';
 import { treeOf } from '../answers/values';
 import { fitsValue } from '../check/fitting';
@@ -39,6 +39,8 @@ export interface StoryVerdicts {
   readonly steps: Verdict;
   /** Whether the equations lead to the values of our own answer. */
   readonly hasOurValues: boolean;
+  /** Leaving a number out is the commonest misreading, and the only one that shows without reading the story. */
+  readonly usesEveryNumber: boolean;
 }
 
 function pointsOf(system: Statement, unknowns: readonly string[]): readonly (readonly Real[])[] {
@@ -93,6 +95,18 @@ function usesOwnUnits({ asked }: StorySolution, story: string): boolean {
   );
 }
 
+function usesEveryNumber({ equations, asked }: StorySolution, story: string): boolean {
+  const numbersIn = (text: string): number[] =>
+    (text.replace(/,(?=\d{3}\b)/g, '').match(/\d*\.?\d+/g) ?? []).map(Number);
+  const used = numbersIn([...equations, ...asked.map(({ expression }) => expression)].join(' '));
+  // 15% or 15 cents may stand as 0.15, and a rise or fall of 15% as 1.15 or 0.85.
+  const formsOf = (value: number): number[] => [value, value / 100, 1 + value / 100, 1 - value / 100];
+  return numbersIn(separateRounding(story).story).every(
+    (value) =>
+      value === 1 || formsOf(value).some((form) => used.some((each) => Math.abs(each - form) < 1e-9)),
+  );
+}
+
 function exactValuesOf({ values }: AnswerOf<'sentence'>): Real[] {
   return values.flatMap(({ value }) => realValue(treeOf(value), PLAIN) ?? []);
 }
@@ -123,7 +137,8 @@ export function checkStory(
       )
     : null;
   const truths = system && orNull(() => valuesAsked(system, solution));
-  if (!system || !truths?.length) return { answer: 'unknown', steps: 'unknown', hasOurValues: false };
+  if (!system || !truths?.length)
+    return { answer: 'unknown', steps: 'unknown', hasOurValues: false, usesEveryNumber: false };
   const [first = []] = truths;
   const isOnly = truths.every((values) => values.every((value, place) => first[place]?.equals(value)));
   const like = asked.map(({ name, unit }) => ({ name, unit, value: { exact: expressionIn('0', []) } }));
@@ -137,6 +152,7 @@ export function checkStory(
   return {
     answer,
     steps: checkStepsOf({ tree: system, task: { ...NO_TASK, rounding } }, steps, true),
+    usesEveryNumber: usesEveryNumber(solution, problemText),
     hasOurValues: truths.some(
       (values) => values.length === ours.length && values.every((value, at) => ours[at]?.equals(value)),
     ),

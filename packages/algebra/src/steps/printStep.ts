@@ -8,7 +8,7 @@ import type { Mark, Step } from './step';
 export interface PrintedStep {
   readonly math: string;
   readonly explanation: string;
-  /** Missing from a provider's steps, and from those that the first release stored. */
+  /** Missing from steps that could not be confirmed, and from those that the first release stored. */
   readonly rule?: string;
   readonly substeps?: PrintedStep[];
   readonly layout?: Layout<string> & { readonly rows: string[][] };
