@@ -1,8 +1,9 @@
 import {
   type Declined,
+  folded,
   orDeclined,
-  type Solved,
   solved,
+  type Solved,
   type Story,
 } from '@algebra-photo-solver/algebra/toolkit';
 import { withChoice, withClaim } from './solving/verdicts';
@@ -14,6 +15,9 @@ export function solveStory({ problemText, rounding, options, claimed, otherwise 
     const own = workStory(problemText, rounding);
     if (!own) return otherwise;
     const { choice, ...worked } = withChoice(claimed === null ? own : withClaim(own, claimed), options);
-    return solved(worked, { problemText, instruction: '', problemType: 'word', checked: 'algebra', choice });
+    return solved(
+      { ...worked, steps: folded(worked.steps) },
+      { problemText, instruction: '', problemType: 'word', checked: 'algebra', choice },
+    );
   });
 }
