@@ -78,6 +78,8 @@ function withDecimal(value: Value, rounding: Rounding, radians: boolean): Value 
   const size = angle.kind === 'degrees' ? signed(angle !== tree, angle.operand) : tree;
   const digits = rounding.digits + (isPercent && rounding.counted === 'places' ? 2 : 0);
   const { text, isExact } = rounded(size, { ...rounding, digits }, radians);
+  // A decimal that is rounded already keeps its last zeros.
+  if (value.exact === null && isExact) return value;
   const written = decimalTree(isPercent ? asPercent(text) : text);
   const decimal = {
     tree: size === tree ? written : signed(written.kind === 'negate', degrees(unsigned(written))),

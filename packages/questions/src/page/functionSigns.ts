@@ -9,15 +9,27 @@ const REAL_INPUT =
   /(?<=[a-z]\([a-z]\) ?=[^.\n]*?),? (?:for (?:all )?|where )?[a-z] ?∈ ?[Rℝ](?![\w+])(?! ?[-−\\])/g;
 /** In "shift f(x) 3 units left" the 3 is no factor. */
 const BEFORE_A_MOVE =
-  /(?<=[)|²³]|\^\d|\b[b-z]|[-+] ?\d+) (?=[\d.]+ units? (?:to the )?(?:left|right|up|down))/g;
+  /(?<!(?:^|\s)\(?\w\))(?<=[)|²³]|\^\d|\b[b-z]|[-+] ?\d+) (?=[\d.]+ units? (?:to the )?(?:left|right|up|down))/g;
+const MINUS_ONE = String.raw`(?:\^\(?[-−]1\)?|⁻¹)`;
+/** "in the form f⁻¹(x) = …" shows only where to write the answer. */
+const INVERSE_FORM = new RegExp(
+  String.raw` in the form [a-z]${MINUS_ONE} ?(?:\(x\) ?=|: ?x ?(?:↦|→|-+>)) ?(?:\.{2,}|…|_+|$)`,
+  'gm',
+);
+const BARE_INVERSE = new RegExp(String.raw`\b([fgh])${MINUS_ONE}(?![\d)]| ?[(:])`, 'g');
 
 /** "fog(2)", "f∘g" and "f: x ↦ 2x" in the notation's own spelling. */
 export function withFunctionSigns(text: string, all: string): string {
+  const isDefined = (name: string): boolean =>
+    new RegExp(String.raw`\b${name} ?(?:\([a-z]\) ?=|:)`).test(all);
   return text
+    .replace(/\b(interval|asymptote|hole|transformation)\(s\)/gi, '$1s')
     .replace(ON_THE_REALS, '$1')
     .replace(REAL_INPUT, '')
     .replace(BEFORE_A_MOVE, ', ')
+    .replace(INVERSE_FORM, '')
     .replace(MAPPING, '$1($2) = ')
+    .replace(BARE_INVERSE, (written, name: string) => (isDefined(name) ? `${written}(x)` : written))
     .replace(COMPOSED, (written, bracketed?: string, bare?: string, input?: string) =>
       // In a story, "fog" and "hog" are words.
       bare && !input && /^[a-z]+$/.test(bare) && !/\b[fgh] ?[(:]/.test(all)

@@ -23,15 +23,22 @@ export const FUNCTIONS = {
     'if (?:it|they) do(?:es)? not exist , write (?:dne|{expression})|for all real (?:numbers |values of )?{letter}',
     'for (?:all )?real numbers? {letter}(?: (?:or|and) {letter})?|(?:is|are) given by|given by',
   ),
-  relation: noun('relations?|mapping|(?:the |each )?sets? of (?:ordered pairs|points)'),
+  relation: noun('relations?|mapping|(?:the |each )?sets? of (?:ordered pairs|points|functions)'),
   domain: property(
     '(?:(?:natural|implied|maximal|largest possible|restricted) )?domains?',
     ['interval', 'inequality', 'list'],
     'Domain',
   ),
   range: property('ranges?', ['interval', 'inequality'], 'Range'),
+  excludedInputs: task(
+    '(?:(?:that|which) )?(?:must|should|has to|have to|needs? to) be excluded from (?:the|any|a) domain',
+    '(?:(?:that|which) )?(?:cannot be (?:included )?in|(?:is|are) (?:not in|excluded from)) (?:the|any) domain',
+  ),
   /** An answer's set is given so anyway. */
   setWording: noun('(?:is )?the set of all real numbers(?= \\.|$)|(?:set builder|inequality|set) notation'),
+
+  /** Its words say which sign. */
+  outputsBeyond: fact('(?<=function (?:values? )?(?:is )?)(?:less|greater) than(?: or equal to)? {number}'),
 
   inverse: property('inverses?(?: functions?| relation)?(?! vari| proportion)', [], 'Inverse'),
   areInverses: fact(
@@ -75,7 +82,7 @@ export const FUNCTIONS = {
   ),
   whereItIs: property(
     [
-      '(?:(?:on|over|for) )?(?:which|what) intervals?|intervals? (?:on|over|in|for) which|intervals? where',
+      '(?:(?:on|over|for) )?(?:which|what) intervals?|intervals? (?:(?:on|over|in|for) which|where)',
       '(?<=^|\\. )where(?= is| does)|(?<=(?:find|determine|state) )where(?! it occurs| this occurs)',
     ],
     [],
@@ -83,6 +90,15 @@ export const FUNCTIONS = {
   ),
   /** Its words say which. */
   trendIntervals: task('intervals? of (?:increase(?: and decrease)?|decrease)'),
+
+  /** "has a solution between 2 and 3" */
+  rootBetween: fact(
+    '(?:has|have|there is) (?:a|{spelled}) (?:real )?(?:solution|root|zero) (?:(?:that )?lies )?between (?:{number}|{assignment}) and (?:{number}|{assignment})',
+    '(?:has|have|there is) (?:a|{spelled}) (?:real )?(?:solution|root|zero) in the interval {interval}',
+  ),
+  signChange: noun(
+    'intermediate value theorem|(?:a )?(?:change of sign|sign change)|(?:a )?graphing (?:calculator|utility)',
+  ),
 
   /** Its words say how: "3 units left", "reflected in the x-axis". */
   moved: fact(
@@ -95,7 +111,7 @@ export const FUNCTIONS = {
     'transformed(?= function| graph)|followed by|after(?= (?:an? |it is |being )?(?:shift|translat|reflect|vertical|horizontal))',
   ),
   transformations: task(
-    '(?:describe )?(?:the |each |all )?(?:single |sequence of )?transformations?(?: (?:that|which) (?:maps?|takes?))?',
+    '(?:describe (?:fully )?)?(?:the |each |all )?(?:single |sequence of )?transformations?(?: (?:that|which) (?:maps?|takes?))?',
     'describe how|how (?:does|is)(?= the graph)|describe the (?:shift|translation)s?',
   ),
   comparedWith: noun(

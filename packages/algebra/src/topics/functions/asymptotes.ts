@@ -1,3 +1,4 @@
+import { Rational } from '@algebra-photo-solver/calculator';
 import {
   type Expression,
   fraction,
@@ -46,7 +47,10 @@ function ratioOf({ formula, limit }: Subject): Ratio | null {
   return limit ? null : toRatio(formula);
 }
 
-function factored({ numerator, denominator }: Ratio): Expression {
+function factored(ratio: Ratio): Expression {
+  // With whole numbers above and below.
+  const scale = Rational.of(ratio.numerator.content().denominator);
+  const [numerator, denominator] = [ratio.numerator.scale(scale), ratio.denominator.scale(scale)];
   const [top = ZERO, bottom = ZERO] = [numerator, denominator].map((part) =>
     part.degree() > 0 ? fromFactors(factorize(part)) : fromPolynomial(part),
   );

@@ -25,9 +25,10 @@ import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { callsOnly, type Definitions, hasInverse, implied, takeDefinitions, withCalls } from './definitions';
 import { throughFormulas } from './equations';
-import { afterInverses, inverseExercise, inverseValueExercise } from './inverse';
+import { inverseExercise } from './inverse';
 import { INVERSES } from './inverseRules';
-import { limited, renamed, subjectFor } from './subject';
+import { limited, renamed, subjectFor, takeOwnLimits } from './subject';
+import { afterInverses, inverseValueExercise } from './usingInverses';
 import { valueExercise } from './values';
 
 function itemsOf(tree: Statement): readonly Statement[] {
@@ -54,8 +55,7 @@ function exerciseOf(wanted: Expression, definitions: Definitions, givens: Givens
     wanted.kind === 'apply' && (wanted.inverse || (only && !another)) ? definitions[wanted.name] : null;
   const subject = own ? limited(subjectFor(own.written.sides[0] as Expression, definitions), givens) : null;
   const [input] = wanted.kind === 'apply' && wanted.inverse ? wanted.arguments : [];
-  if (subject && input?.kind === 'variable')
-    return { ...inverseExercise(renamed(subject, input.name)), label: print(wanted) };
+  if (subject && input?.kind === 'variable') return inverseExercise(renamed(subject, input.name));
   if (subject && input && !hasVariable(input) && !callsOnly(input, definitions))
     return inverseValueExercise(subject, input, givens.conditions);
   // A limit such as x ≥ 0 makes the function one piece, with no value elsewhere.
@@ -66,7 +66,26 @@ function exerciseOf(wanted: Expression, definitions: Definitions, givens: Givens
       : valueExercise(wanted, { [own.name]: { ...own, formula } }, givens.conditions);
   }
   if (subject?.limit) return null;
-  return afterInverses([wanted], definitions, (all) => valueExercise(wanted, all, givens.conditions));
+  const limits = takeOwnLimits(givens);
+  if (hasInverse(wanted) && Object.keys(limits).length > 0) return null;
+  const inPieces = Object.values(definitions).map((each) => {
+    const condition = hasVariable(wanted) ? undefined : limits[each.name];
+    return [
+      each.name,
+      condition ? { ...each, formula: piecewise([{ value: each.formula, condition }]) } : each,
+    ];
+  });
+  return afterInverses([wanted], Object.fromEntries(inPieces), (all) =>
+    valueExercise(wanted, all, givens.conditions),
+  );
+}
+
+/** The f(x) of f(x) = 2x + 1, which leaves nothing to work out. */
+function isOwnFormula(tree: Statement, definitions: Definitions): boolean {
+  return Object.values(definitions).some(
+    ({ written, formula }) =>
+      sameTree(written.sides[0] as Expression, tree) && !callsOnly(formula, definitions),
+  );
 }
 
 /** What is asked for, after any calls that stand alone, as those of a list do. A lone f beside them only points. */
@@ -80,10 +99,12 @@ export function takeCalls(
       (item) => isExpression(item) && callsOnly(withCalls(item, definitions), definitions),
     );
   const first = givens.question.asks.find(({ values }) => values.length > 0)?.values[0];
-  const alone = givens.takeWhere(isCalling);
+  const alone = givens.takeWhere(isCalling).filter((given) => !asked.some((each) => sameTree(each, given)));
   const all = [...(first === asked[0] ? alone : []), ...asked].flatMap(itemsOf);
+  const isPointer = (tree: Statement): boolean =>
+    tree.kind === 'variable' || (!asked.includes(tree) && isOwnFormula(tree, definitions));
   return all
-    .filter(({ kind }) => kind !== 'variable' || all.length === 1)
+    .filter((each) => !isPointer(each) || all.length === 1)
     .map((each) => withCalls(each, definitions));
 }
 
@@ -104,18 +125,17 @@ export function readValues(givens: Givens, { values: [asked] }: Phrase): Exercis
     if (!tree || !isExpression(tree) || !callsOnly(tree, definitions)) return null;
     for (const values of inputs) {
       const wanted = substitute(tree, values);
-      const isOwnFormula = Object.values(definitions).some(
-        ({ written, formula }) =>
-          sameTree(written.sides[0] as Expression, wanted) && !callsOnly(formula, definitions),
-      );
       const exercise =
-        isOwnFormula || (Object.keys(values).length > 0 && wanted === tree)
+        isOwnFormula(wanted, definitions) || (Object.keys(values).length > 0 && wanted === tree)
           ? null
           : exerciseOf(wanted, definitions, givens);
       if (!exercise) return null;
       exercises.push(exercise);
     }
   }
+  // The h ≠ 0 of a difference quotient only says where it has a value.
+  const isLettered = named.every((tree) => tree && hasVariable(substitute(tree, inputs[0] ?? {})));
+  givens.takeWhere((given) => isLettered && given.kind === 'relation' && given.signs.join() === '≠');
   // A heading may name the operation: "Divide. Find (f/g)(x)."
   givens.alsoAsks('divide', 'expand', 'combine');
   if (named.some((tree) => tree && hasInverse(tree))) givens.alsoAsks('inverse');

@@ -7,14 +7,26 @@ import {
   sum,
 } from '@algebra-photo-solver/notation';
 import type { Answer, Region } from '../../answers/answer';
-import { solves } from '../../check/kit';
+import { rightIf, solves } from '../../check/kit';
 import { answerIn } from '../../check/reading/readAnswer';
+import { sameRegion } from '../../check/solutions/region';
+import { verdictOf } from '../../check/undecided';
 import { Decline } from '../../core/decline';
 import { exact, type Found, maths, summary } from '../../plane/maths';
 import { aside, asides, lineOf, type Step } from '../../steps/step';
-import { domainOf, intersection, intervalsOf, isEmpty, NOWHERE, solveInequality, union } from '../../toolkit';
+import {
+  domainOf,
+  EVERYWHERE,
+  intersection,
+  intervalsOf,
+  isEmpty,
+  NOWHERE,
+  solveInequality,
+  union,
+  without,
+} from '../../toolkit';
 import type { Exercise } from '../topic';
-import { reaching } from './probing';
+import { claimedBy, reaching, trueDomain } from './probing';
 import { PROPERTIES } from './propertyRules';
 import { type Piece, piecesOf, type Subject } from './subject';
 
@@ -106,4 +118,31 @@ export function inputsIn(region: Region): Expression[] {
       return [1, 2].map((k) => exact(maths('a + k(b - a)/3', { a: from.value, b: to.value, k: number(k) })));
     return [1, 2, 3].map((k) => exact(sum([from?.value ?? to?.value ?? number(-2), number(to ? -k : k)])));
   });
+}
+
+/** "Which value must be excluded from the domain?": single numbers where it can, and else the whole set. */
+export function excludedExercise(subject: Subject): Exercise {
+  const { letter } = subject;
+  return {
+    type: 'other',
+    work() {
+      const { steps, value } = stretchesOf(subject);
+      const region = without(EVERYWHERE, wholeOf(value));
+      const answer: Answer = region.between.includes(true)
+        ? regionAnswer(letter, region)
+        : { kind: 'roots', unknown: letter, roots: region.points.map((place) => ({ exact: place })) };
+      if (isEmpty(region))
+        throw new Decline('unsupported', 'No value is excluded: the domain is all real numbers.');
+      return {
+        title: 'Domain',
+        steps: [...subject.steps, ...steps, aside(PROPERTIES.excluded, { answer })],
+        answer,
+      };
+    },
+    check: (answer) =>
+      verdictOf(() => {
+        const [claimed, domain] = [claimedBy(answer), trueDomain(subject)];
+        return rightIf(claimed !== null && sameRegion(claimed, { ...domain, has: (x) => !domain.has(x) }));
+      }),
+  };
 }

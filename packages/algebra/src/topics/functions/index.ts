@@ -4,7 +4,7 @@ import { readBackwards, readShown, readValues, readValueThenEquation } from './c
 import { readEquation } from './equations';
 import { INVERSES } from './inverseRules';
 import { MOVES } from './moveRules';
-import { readDescribing, readMoved } from './moving';
+import { readCompared, readDescribing, readMoved } from './moving';
 import { claims, graph, PROPERTY_READERS, readMissingInput } from './properties';
 import { PROPERTIES } from './propertyRules';
 import { RELATIONS } from './relationRules';
@@ -12,6 +12,7 @@ import { FUNCTIONS } from './rules';
 
 const values = either(
   readMoved,
+  readCompared,
   readBackwards,
   readValueThenEquation,
   readEquation,
@@ -27,7 +28,9 @@ const underHeading = either((givens, ask) => {
 
 const READERS: Readers = {
   ...PROPERTY_READERS,
-  value: values,
+  value: either(values, (givens, ask) =>
+    givens.alsoAsks('excludedInputs').length > 0 ? PROPERTY_READERS.excludedInputs(givens, ask) : null,
+  ),
   solveFor: values,
   solve: values,
   solutions: readEquation,
@@ -41,7 +44,7 @@ const READERS: Readers = {
   whether: claims,
   prove: either(claims, readShown),
   graph,
-  unasked: either(readMoved, claims, readEquation, readValues, graph),
+  unasked: either(readMoved, readCompared, claims, readEquation, readValues, graph),
 };
 
 const BOOKS = [FUNCTIONS, PROPERTIES, INVERSES, ASYMPTOTES, RELATIONS, MOVES];

@@ -6,7 +6,6 @@ import {
   log,
   mapChildren,
   negate,
-  nodesOf,
   print,
   relation,
   sameTree,
@@ -14,33 +13,27 @@ import {
   sum,
   variable,
 } from '@algebra-photo-solver/notation';
-import type { Conditions } from '@algebra-photo-solver/questions';
 import type { Answer, Region } from '../../answers/answer';
-import { valueAnswer } from '../../answers/values';
-import { allOf, ofKind, rightIf, sameValue, solves } from '../../check/kit';
+import { allOf, ofKind, rightIf, sameValue } from '../../check/kit';
 import { solutionsOf } from '../../check/solutions/region';
 import { verdictOf } from '../../check/undecided';
 import { Decline, unlessDeclined } from '../../core/decline';
 import { hasVariable } from '../../core/shape';
 import { plotOf } from '../../figure/plotter';
-import { titled } from '../../plane/features';
 import { type Found, summary } from '../../plane/maths';
 import { describe } from '../../solving/region';
 import { aside, asides, type Step } from '../../steps/step';
-import { domainOf, isSameRegion, isWithin, onlyAt, solveEquation, substitute, toNumber } from '../../toolkit';
+import { domainOf, isSameRegion, solveEquation, substitute, toNumber } from '../../toolkit';
 import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
-import { directionOf } from './branches';
-import { type Definition, type Definitions, keyFor } from './definitions';
-import { domainExercise, inputsIn, regionAnswer, stretchesOf, wholeOf } from './domain';
+import { inputsIn, regionAnswer, stretchesOf, wholeOf } from './domain';
 import { drawWithInverse } from './drawing';
 import { INVERSES } from './inverseRules';
 import { withLetterOnce } from './layers';
 import { collisionIn } from './oneToOne';
-import { reaching, SETTING } from './probing';
+import { SETTING } from './probing';
 import { isRange, rangeOf } from './range';
-import { hasParameters, nameOf, outputOf, type Subject, subjectFor } from './subject';
-import { coursesOf } from './trends';
+import { nameOf, outputOf, type Subject } from './subject';
 
 export interface Inverse {
   readonly formula: Expression;
@@ -52,7 +45,7 @@ export function inverseName(subject: Subject, input: Expression = variable(subje
   return apply(nameOf(subject), [input], true);
 }
 
-function refuseUnlessOneToOne(subject: Subject): void {
+export function refuseUnlessOneToOne(subject: Subject): void {
   const collision = unlessDeclined(() => collisionIn(subject));
   if (!collision) return;
   const [first, second] = collision.inputs.map((input) => `${subject.letter} = ${print(input)}`);
@@ -150,110 +143,4 @@ export function inverseExercise(subject: Subject): Exercise {
       }),
     draw: (answer) => (answer.kind === 'function' ? drawWithInverse(subject, answer) : null),
   };
-}
-
-/** f⁻¹(7) is the one input whose output is 7. */
-export function inverseValueExercise(subject: Subject, output: Expression, conditions: Conditions): Exercise {
-  const { letter, formula } = subject;
-  const named = inverseName(subject, output);
-  return {
-    type: 'equation',
-    label: print(named),
-    work() {
-      const equation = relation(formula, '=', output);
-      const { steps, roots } = solveEquation(equation, letter);
-      const domain = wholeOf(stretchesOf(subject).value);
-      const [input, another] = roots.filter((root) => isWithin(onlyAt([root]), domain));
-      if (!input || another)
-        throw new Decline(
-          'unsupported',
-          `${another ? 'More than one' : 'No'} input gives ${print(output)}, so ${print(named)} has no value.`,
-        );
-      return {
-        title: 'Inverse functions',
-        steps: [
-          aside(INVERSES.backwards, equation, named, output),
-          ...asides(steps),
-          aside(INVERSES.thatInput, relation(named, '=', input), roots.length > 1),
-        ],
-        answer: valueAnswer(input),
-      };
-    },
-    check: (answer) =>
-      ofKind(answer, 'value', ({ value }) =>
-        solves(
-          { kind: 'list', items: [value], isOrdered: false },
-          reaching(subject, output),
-          letter,
-          conditions,
-        ),
-      ),
-  };
-}
-
-/** An exercise that needs the formulas of the inverses that some trees call. They are found first, and checked too. */
-export function afterInverses(
-  trees: readonly Statement[],
-  definitions: Definitions,
-  make: (definitions: Definitions) => Exercise | null,
-): Exercise | null {
-  const calls = trees
-    .flatMap(nodesOf)
-    .flatMap((node) => (node.kind === 'apply' && node.inverse ? [node] : []));
-  const all: Record<string, Definition> = { ...definitions };
-  const found: { subject: Subject; inverse: Found<Inverse> }[] = [];
-  for (const call of calls) {
-    const subject = subjectFor(definitions[call.name]?.written.sides[0] ?? call, definitions);
-    if (!subject || hasParameters(subject)) return null;
-    if (keyFor(call) in all) continue;
-    const inverse = inverseOf(subject);
-    const { formula, where } = inverse.value;
-    if (where)
-      throw new Decline(
-        'unsupported',
-        `Ask for ${print(inverseName(subject))} first: it has a limited domain.`,
-      );
-    all[keyFor(call)] = {
-      name: call.name,
-      parameters: [subject.letter],
-      formula,
-      written: relation(inverseName(subject), '=', formula),
-    };
-    found.push({ subject, inverse });
-  }
-  const exercise = make(all);
-  if (!exercise || found.length === 0) return exercise;
-  return {
-    ...exercise,
-    work() {
-      const worked = exercise.work();
-      const first = found.map(({ subject, inverse }) =>
-        summary(
-          INVERSES.first,
-          relation(inverseName(subject), '=', inverse.value.formula),
-          inverse.steps,
-          nameOf(subject),
-        ),
-      );
-      return { ...worked, steps: [...first, ...worked.steps] };
-    },
-    check: (answer) =>
-      found.every(({ subject, inverse }) => undoes(subject, inverse.value.formula) === 'right')
-        ? exercise.check(answer)
-        : 'unknown',
-  };
-}
-
-/** "Find a domain on which f is one-to-one and non-decreasing, and the inverse there", for a graph that turns once. */
-export function risingPartExercise(subject: Subject): Exercise | null {
-  const [course, another] = coursesOf(subject);
-  const [turn, second] = course?.joints ?? [];
-  const rising = course?.branches.filter((branch) => directionOf(branch) > 0) ?? [];
-  if (another || !turn || second || rising.length !== 1 || subject.limit) return null;
-  const limit = relation(variable(subject.letter), rising[0]?.from === turn ? '≥' : '≤', turn);
-  const part = { ...subject, limit, steps: [aside(INVERSES.rising, limit)] };
-  return titled('Inverse functions', [
-    { ...domainExercise(part, true), label: 'Domain' },
-    inverseExercise(part),
-  ]);
 }

@@ -14,6 +14,7 @@ export const INVERSES = rulebook('inverse', {
       choose:
         'The outputs of the inverse are the inputs of the function[, so {0}]. Keep the solution that gives those.',
       ownBase: 'By the change of base formula, the quotient of logarithms is one logarithm.',
+      exchanged: 'The {0?domain}{0!range} of the inverse is the {0?range}{0!domain} of the function.',
       name: 'Write {1} for {0}.',
       inputs: 'The inputs of the inverse are only the outputs of {0}.',
       backwards: '{0} is the input whose output is {1}. Set the formula equal to {1}.',

@@ -12,6 +12,7 @@ import {
 import { isOfSort } from '@algebra-photo-solver/questions';
 import { isEquation } from '../../core/shape';
 import { takeMentions } from '../../plane/points';
+import { isAbout } from '../../plane/readers';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { movesIn } from './moves';
@@ -113,5 +114,19 @@ export function readDescribing(givens: Givens): Exercise | null {
   const [from = first, to = second] = isOrdered ? graphs : [];
   const isNamedInOrder =
     functionsOf(from.named).join() <= functionsOf(to.named).join() || functionsOf(to.formula).length > 0;
-  return isNamedInOrder ? describingExercise(to.formula, to.letter, from) : null;
+  // "Compared with g, f is …" starts from g.
+  const [before = '', after] = text.split(/compared? (?:to|with)/i);
+  const isBase =
+    after === undefined ||
+    graphs[before.includes('=') ? 1 : 0] === from ||
+    functionsOf(to.formula).length > 0;
+  return isNamedInOrder && isBase ? describingExercise(to.formula, to.letter, from) : null;
+}
+
+/** "Compared with f, the graph of g is …", for the options to finish. */
+export function readCompared(givens: Givens): Exercise | null {
+  const isOpen = givens.alsoAsks('value').every(({ values }) => values.every(isPointer));
+  return isOpen && givens.question.options.length > 0 && isAbout(givens, 'moving', 'comparedWith')
+    ? readDescribing(givens)
+    : null;
 }

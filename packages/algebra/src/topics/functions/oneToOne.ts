@@ -1,4 +1,11 @@
-import { compound, type Expression, relation, variable, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  number,
+  relation,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import type { Region } from '../../answers/answer';
 import { ofKind, rightIf } from '../../check/kit';
 import { Real } from '../../check/numbers/real';
@@ -12,6 +19,8 @@ import { INVERSES } from './inverseRules';
 import { around, hasSeveral, inputsFor, outputAt, realsOf, trueDomain } from './probing';
 import type { Subject } from './subject';
 import { branchTable, coursesOf } from './trends';
+
+const PLAIN = [0, 1, -1, 2, -2].map((input) => number(input));
 
 /** Two inputs with one output. */
 export interface Collision {
@@ -45,7 +54,12 @@ export function collisionIn(subject: Subject): Collision | null {
   if (repeated.length === 0) return null;
   // The heights at plain inputs give the plainest example.
   const plain = courses.flatMap(({ form, branches: own }) =>
-    own.flatMap(({ from, to }) => inputsIn(between(from, to)).map((input) => heightAt(form, input))),
+    own.flatMap(({ from, to }) =>
+      [
+        ...PLAIN.filter((input) => isWithin(onlyAt([input]), between(from, to))),
+        ...inputsIn(between(from, to)),
+      ].map((input) => heightAt(form, input)),
+    ),
   );
   for (const output of [...plain, ...heights, ...repeated.flatMap(inputsIn)]) {
     const [first, second] = repeated.some((region) => isWithin(onlyAt([output]), region))

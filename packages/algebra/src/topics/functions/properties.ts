@@ -1,98 +1,28 @@
 /** Reads the questions about one function or relation. */
-import {
-  type Expression,
-  isExpression,
-  print,
-  sameTree,
-  type Statement,
-} from '@algebra-photo-solver/notation';
+import { isExpression, sameTree, type Statement } from '@algebra-photo-solver/notation';
 import { labelOf, type Phrase, type Term } from '@algebra-photo-solver/questions';
 import { toPolynomial, toRatio } from '../../core/convert';
 import { Decline } from '../../core/decline';
-import { takeCurve } from '../../plane/curve';
 import { isToBeGraphed, titled } from '../../plane/features';
-import { type Pair, takeMentions, takePoints } from '../../plane/points';
-import { either, isAbout, type Reader, type Readers } from '../../plane/readers';
-import { Givens } from '../givens';
+import { takeMentions, takePoints } from '../../plane/points';
+import { either, type Reader, type Readers } from '../../plane/readers';
+import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { asymptoteExercise, holeExercise } from './asymptoteTasks';
-import { takeDefinitions } from './definitions';
-import { takeCalls } from './calls';
-import { domainExercise } from './domain';
-import { curveFor, drawFunction } from './drawing';
-import { inverseExercise, inverseName, risingPartExercise } from './inverse';
-import { inversePairExercise } from './inversePair';
-import { oneToOneExercise } from './oneToOne';
-import { CHIPS, overviewExercise } from './overview';
-import { parityExercise } from './parity';
-import { rangeExercise } from './range';
-import { averageRateExercise, differenceQuotientExercise } from './rates';
-import {
-  arePlain,
-  equationExercise,
-  membersExercise,
-  missingInputExercise,
-  pairsExercise,
-  swappedExercise,
-} from './relations';
-import { hasParameters, type Subject, subjectFor, takeFormula, takeSubject } from './subject';
-import { overallTrendExercise, trendExercise, type Way } from './trends';
+import { readClaims } from './claims';
+import { excludedExercise } from './domain';
+import { curveFor } from './drawing';
 import { extremeExercise, cornerExercise } from './extremes';
-
-type OfSubject = (subject: Subject, givens: Givens, ask: Phrase) => Exercise | null;
-
-/** With the function's graph, and chips for its other tasks. */
-function shown(subject: Subject, exercise: Exercise | null): Exercise | null {
-  return exercise && { draw: () => drawFunction(subject), alternatives: () => CHIPS, ...exercise };
-}
-
-function ofFunction(make: OfSubject): Reader {
-  return (givens, ask) => {
-    const subject = takeSubject(givens);
-    return subject && shown(subject, make(subject, givens, ask));
-  };
-}
-
-function ofFormula(make: OfSubject): Reader {
-  return (givens, ask) => {
-    const subject = takeFormula(givens);
-    const exercise = subject && make(subject, givens, ask);
-    return subject && !hasParameters(subject) ? shown(subject, exercise) : exercise;
-  };
-}
-
-function ofPairs(make: (pairs: readonly Pair[], givens: Givens) => Exercise | null): Reader {
-  return (givens) => {
-    const pairs = takePoints(givens);
-    return arePlain(pairs) ? make(pairs, givens) : null;
-  };
-}
-
-/** "Find f + g and f/g, and the domain of each." */
-function ofEachAsked(make: OfSubject): Reader {
-  return (givens, ask) => {
-    const definitions = takeDefinitions(givens);
-    const asked = givens.question.asks.flatMap(({ term, values }) => (term === 'value' ? values : []));
-    const calls = asked.length > 0 ? takeCalls(givens, definitions, asked) : [];
-    const subjects = calls.flatMap((tree) => (isExpression(tree) && subjectFor(tree, definitions)) || []);
-    if (subjects.length < calls.length || subjects.some(hasParameters)) return null;
-    if (givens.question.givens.some((given) => !givens.taken.has(given))) return null;
-    const [first, ...others] = subjects.flatMap((subject) => {
-      const exercise = make(subject, givens, ask);
-      return exercise ? { ...exercise, label: `${labelOf(ask.term)} of ${print(subject.named)}` } : [];
-    });
-    return first ? titled(labelOf(ask.term), [first, ...others]) : null;
-  };
-}
-
-function ofSets(make: (subject: Subject, asIntervals: boolean) => Exercise, side: 0 | 1): Reader {
-  const read: OfSubject = (subject, givens) => make(subject, isAbout(givens, 'intervalNotation'));
-  return either(
-    ofEachAsked(read),
-    ofFunction(read),
-    ofPairs((pairs) => membersExercise(pairs, side)),
-  );
-}
+import { inverseExercise, inverseName } from './inverse';
+import { overviewExercise } from './overview';
+import { parityExercise } from './parity';
+import { averageRateExercise, differenceQuotientExercise } from './rates';
+import { ofFormula, ofFunction, ofPairs } from './reading';
+import { missingInputExercise, swappedExercise } from './relations';
+import { setReader } from './sets';
+import { takeSubject } from './subject';
+import { overallTrendExercise, trendExercise } from './trends';
+import { risingPartExercise } from './usingInverses';
 
 /** "Find the inverse function, f⁻¹(x)" asks for one thing. */
 const inverse: Reader = either(
@@ -108,70 +38,12 @@ const inverse: Reader = either(
   ofPairs(swappedExercise),
 );
 
-const inversePair: Reader = (givens) => {
-  const definitions = takeDefinitions(givens);
-  givens.takeAll('call');
-  const [first, second, third] = Object.values(definitions).map(({ written }) =>
-    subjectFor(written.sides[0] as Expression, definitions),
-  );
-  return first && second && !third && ![first, second].some(hasParameters)
-    ? inversePairExercise(first, second)
-    : null;
-};
-
-const isFunction: Reader = either(
-  ofPairs((pairs) => pairsExercise(pairs, false)),
-  (givens) => {
-    const curve = takeCurve(givens);
-    const isOfY = givens.question.facts.some(
-      ({ term, said }) => term === 'isFunction' && /x as|of y/i.test(said),
-    );
-    return curve && !isOfY ? equationExercise(curve.equation, curve.letters) : null;
-  },
-);
-
-function wayIn(said: string): Way {
-  return /increas/i.test(said) ? 1 : -1;
-}
-
-const CLAIMS: readonly (readonly [Term, Reader])[] = [
-  ['areInverses', inversePair],
-  ['inverse', inversePair],
-  [
-    'oneToOne',
-    either(
-      ofPairs((pairs) => pairsExercise(pairs, true)),
-      ofFunction(oneToOneExercise),
-    ),
-  ],
-  ['isFunction', isFunction],
-  [
-    'hasParity',
-    ofFunction((subject, _, { said }) => parityExercise(subject, /even/i.test(said) ? 'even' : 'odd')),
-  ],
-  ['trend', ofFunction((subject, _, { said }) => overallTrendExercise(subject, wayIn(said)))],
-];
-
 /** "Determine whether …" before a choice that is itself an ask, or before facts to test. */
 export function claims(givens: Givens, ask: Phrase): Exercise | null {
   const [choice] = ask.term === 'whether' ? givens.alsoAsks('parity', 'trends') : [];
-  if (choice)
-    return (choice.term === 'parity' ? PROPERTY_READERS.parity : PROPERTY_READERS.trends)(givens, choice);
-  givens.alsoAsks('whether');
-  const [first, ...others] = CLAIMS.flatMap(([term, read]) => {
-    const [fact, another] = givens.facts(term);
-    if (!fact) return [];
-    const own = new Givens(givens.question);
-    const exercise =
-      another && another.said !== fact.said && term !== 'isFunction' && term !== 'oneToOne'
-        ? null
-        : read(own, fact);
-    for (const item of own.taken) givens.taken.add(item);
-    if (!exercise) givens.taken.delete(fact);
-    return exercise ?? [];
-  }).reverse();
-  if (!first) return null;
-  return others.length > 0 ? titled('Relations and functions', [first, ...others]) : first;
+  return choice
+    ? PROPERTY_READERS[choice.term === 'parity' ? 'parity' : 'trends'](givens, choice)
+    : readClaims(givens);
 }
 
 export function readMissingInput(givens: Givens): Exercise | null {
@@ -206,8 +78,12 @@ const ASYMPTOTE_READERS = {
 
 export const PROPERTY_READERS = {
   ...ASYMPTOTE_READERS,
-  domain: ofSets(domainExercise, 0),
-  range: ofSets(rangeExercise, 1),
+  domain: setReader(0),
+  excludedInputs: ofFunction((subject, givens) => {
+    givens.alsoAsks('value');
+    return excludedExercise(subject);
+  }),
+  range: setReader(1),
   inverse,
   invertiblePart: ofFunction((subject, givens) => {
     givens.alsoAsks('domain', 'inverse');

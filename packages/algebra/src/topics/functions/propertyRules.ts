@@ -8,6 +8,7 @@ export const PROPERTIES = rulebook('property', {
     },
     {
       limited: 'Keep only the inputs that are allowed: {0}.',
+      excluded: 'What is left over must be excluded.',
       pieceDomain: 'Find the inputs at which the piece {0} applies.',
       domainFirst: 'First find the domain, since only those inputs give outputs.',
     },
@@ -23,6 +24,7 @@ export const PROPERTIES = rulebook('property', {
       example: 'x^2 + 3 ≥ 3',
     },
     {
+      divide: 'Divide, so that the letter is only in the denominator.',
       constant: 'The output is {0} whatever the input is.',
       linear:
         '{1?Start from the inside: {0} can be any real number}{1!Start with the values that {0} takes over the domain}.',

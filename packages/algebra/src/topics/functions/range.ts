@@ -1,12 +1,16 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, point, print, relation, variable } from '@algebra-photo-solver/notation';
+import { type Expression, fraction, number, point, print, relation, sum, variable } from '@algebra-photo-solver/notation';
 import type { Region } from '../../answers/answer';
 import { rightIf } from '../../check/kit';
 import { Real } from '../../check/numbers/real';
 import { probesOf, type Region as TrueRegion } from '../../check/solutions/region';
 import { orNull, verdictOf } from '../../check/undecided';
-import { toPolynomial } from '../../core/convert';
+import { fromPolynomial, toPolynomial, toRatio } from '../../core/convert';
 import { unlessDeclined } from '../../core/decline';
+import { divide } from '../../core/division';
+import { numberTree } from '../../core/numbers';
+import { hasVariable } from '../../core/shape';
+import { signed } from '../../core/term';
 import { exact, type Found, summary } from '../../plane/maths';
 import { describe } from '../../solving/region';
 import { aside, type Step, type StepRule } from '../../steps/step';
@@ -65,6 +69,17 @@ function coreSteps(course: Course, output: string): Step[] {
   ];
 }
 
+/** (2x + 1)/(x - 3) as 2 + 7/(x - 3), where that leaves the letter only below. */
+function dividedOut(formula: Expression): Expression | null {
+  const ratio = formula.kind === 'fraction' && hasVariable(formula.numerator) ? toRatio(formula) : null;
+  if (!ratio || ratio.denominator.degree() === 0) return null;
+  const { quotient, remainder } = divide(ratio.numerator, ratio.denominator);
+  const [whole, left] = [quotient.constantValue(), remainder.constantValue()];
+  if (!whole || whole.isZero() || !left) return null;
+  const below = fromPolynomial(ratio.denominator.scale(Rational.of(left.denominator)));
+  return sum([numberTree(whole), signed(left.isNegative(), fraction(number(left.abs().numerator), below))]);
+}
+
 function rangeOfStretch({ value: formula, region }: Stretch, letter: string, output: string): Found<Region> {
   if (!region.between.includes(true)) {
     const heights = region.points.map((input) => exact(substitute(formula, { [letter]: input })));
@@ -79,7 +94,8 @@ function rangeOfStretch({ value: formula, region }: Stretch, letter: string, out
       steps: [aside(PROPERTIES.oddDegree, said(formula, EVERYWHERE, output), degree)],
       value: EVERYWHERE,
     };
-  const course = courseOf(formula, letter, region);
+  const divided = dividedOut(formula);
+  const course = courseOf(divided ?? formula, letter, region);
   const steps = course.form.layers.map((layer, at) =>
     aside(
       ruleFor(layer),
@@ -88,7 +104,8 @@ function rangeOfStretch({ value: formula, region }: Stretch, letter: string, out
       layer.outer,
     ),
   );
-  return { steps: [...coreSteps(course, output), ...steps], value: valuesOf(course) };
+  const dividing = divided ? [aside(PROPERTIES.divide, relation(formula, '=', divided))] : [];
+  return { steps: [...dividing, ...coreSteps(course, output), ...steps], value: valuesOf(course) };
 }
 
 export function rangeOf(subject: Subject): Found<Region> {

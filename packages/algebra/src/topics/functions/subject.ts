@@ -19,6 +19,7 @@ import type { Givens } from '../givens';
 import {
   callsOnly,
   type Definitions,
+  definitionsIn,
   hasInverse,
   implied,
   inlined,
@@ -153,8 +154,28 @@ export function takeFormula(givens: Givens): Subject | null {
   return subject && !hasImaginary(subject.formula) ? subject : null;
 }
 
+/** Where several functions are defined, a limit belongs to the one that it follows. */
+export function takeOwnLimits(givens: Givens): Readonly<Record<string, Statement>> {
+  const all = givens.question.givens;
+  const definitions = Object.values(definitionsIn(all));
+  const limits: Record<string, Statement> = {};
+  for (const { name, written, parameters } of definitions.length > 1 ? definitions : []) {
+    const next = all[all.indexOf(written) + 1];
+    const limit = limitIn(next, parameters[0] ?? '');
+    if (!next || !limit) continue;
+    givens.taken.add(next);
+    limits[name] = limit;
+  }
+  return limits;
+}
+
+/** Null where it is built from others and a limit is given, which would be theirs and not its own. */
 export function limited(subject: Subject | null, givens: Givens): Subject | null {
-  return subject && !hasParameters(subject) ? { ...subject, limit: takeLimit(givens, subject.letter) } : null;
+  if (!subject || hasParameters(subject)) return null;
+  const own = takeOwnLimits(givens);
+  const limits = [own[nameOf(subject)], takeLimit(givens, subject.letter)].flatMap((limit) => limit ?? []);
+  if (subject.steps.length > 0 && limits.length + Object.keys(own).length > 0) return null;
+  return { ...subject, limit: limits.length > 0 ? compound('and', limits) : null };
 }
 
 /** A function with no letter but its own, and any limit on its inputs. */
