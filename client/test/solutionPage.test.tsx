@@ -67,6 +67,7 @@ test("a bare function's other tasks are chips, the first few at once", async () 
   await openSolution('y = x^2 - 4x + 3');
   expect(screen.queryByRole('button', { name: 'Discriminant' })).toBeNull();
   await press(/more…/);
+  expect(screen.queryByRole('button', { name: 'Vertex' })).toBeNull();
   await press('Discriminant');
   expect(screen.getByTestId('answer')).toHaveAccessibleName('4');
 });

@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { showToast } from '../../components/Toast';
 import type { Solve } from '../../stores/history';
 import { fullNote } from '../../utils/solves';
+import { answerLines } from './answer/answerLines';
 
 /** One way of working the problem. */
 export interface Worked extends Pick<
@@ -25,10 +26,11 @@ export function useMethods(solve: Solve): Methods {
   const first = useMemo(() => ({ ...solve, note: fullNote(solve) }), [solve]);
   // Finding them solves the problem several times, so the answer is drawn first.
   const drawn = useDeferredValue(true, false);
-  const others = useMemo(
-    () => (drawn ? alternativesFor(solve.problemText, first.note) : []),
-    [drawn, solve.problemText, first.note],
-  );
+  const others = useMemo(() => {
+    const answered = answerLines(solve.finalAnswer).map(({ label }) => label);
+    const found = drawn ? alternativesFor(solve.problemText, first.note) : [];
+    return found.filter(({ label }) => !answered.includes(label));
+  }, [drawn, solve.problemText, solve.finalAnswer, first.note]);
   const [other, setOther] = useState<{ index: number; worked: Worked } | null>(null);
 
   function choose(index: number | null): void {

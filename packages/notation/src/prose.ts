@@ -36,7 +36,9 @@ function mathsAt(chunks: readonly string[], from: number): { tree: Statement; en
   let end = from;
   for (let depth = 0; end < chunks.length;) {
     const chunk = chunks[end] ?? '';
-    if (!looksLikeMaths(chunk, [chunks[end - 1], chunks[end + 1]])) break;
+    // The pieces of a function have words between their braces.
+    const isInBraces = depth > 0 && chunks.slice(from, end).some((each) => each.includes('{'));
+    if (!isInBraces && !looksLikeMaths(chunk, [chunks[end - 1], chunks[end + 1]])) break;
     end++;
     depth += depthOf(chunk);
     if (depth <= 0 && PUNCTUATION.test(chunk)) break;

@@ -48,6 +48,7 @@ it.each([
   ['Multiply by 2/3, then use x^2 - 4 = 0.', 'Multiply by «2/3», then use «x^2 - 4 = 0».'],
   ['Here a = 1, b = -5 and c = root(3, 2).', 'Here «a = 1», «b = -5» and «c = root(3, 2)».'],
   ['A two-digit number costs $1,200 or 1,500.', 'A two-digit number costs $1,200 or 1,500.'],
+  ['Graph f(x) = {x if x < 1; 2 if x >= 1} now', 'Graph «f(x) = {x if x < 1; 2 if x ≥ 1}» now'],
   ['Use (a + b)(a - b) on it', 'Use «(a + b)(a - b)» on it'],
   ['Options (B) and (3), at 80 km/h, give m/n.', 'Options (B) and (3), at 80 km/h, give «m/n».'],
 ])('finds the maths in “%s”', (sentence, expected) => {

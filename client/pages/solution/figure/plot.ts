@@ -10,6 +10,7 @@ export interface Window {
 }
 
 const FOOT = 18;
+const TICK_SPACING = 30;
 const INK_SPACING = 5;
 
 /** Where the curves go, with room for the numbers at the left and the foot. */
@@ -23,6 +24,11 @@ export function scalesOf({ across, up }: Window, frame: Rect): { toX: Scale; toY
     toX: scaleOf(across, frame.x, frame.x + frame.width),
     toY: scaleOf(up, frame.y + frame.height, frame.y),
   };
+}
+
+/** With as many ticks as a large frame has room for, so that equal scales give a square grid. */
+export function filling(graph: Graph, { across, up }: Window, { width, height }: Size): Graph {
+  return graph.over(across, up, [Math.max(4, width / TICK_SPACING), Math.max(4, height / TICK_SPACING)]);
 }
 
 export function stretched({ min, max }: Stretch, factor: number, around = (min + max) / 2): Stretch {

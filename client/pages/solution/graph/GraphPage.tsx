@@ -14,7 +14,7 @@ import { colors, gradient, radii, space } from '../../../theme';
 import { fullNote } from '../../../utils/solves';
 import { spokenSentence } from '../../../utils/spoken';
 import { GraphView, Legend } from '../figure/GraphView';
-import { frameOf, stretched, windowFor } from '../figure/plot';
+import { filling, frameOf, stretched, windowFor } from '../figure/plot';
 import { MissingSolve, useSolve } from '../MissingSolve';
 import { explore, type Exploring, type Move, startExploring } from './exploring';
 import { Readout } from './Readout';
@@ -48,7 +48,7 @@ function Explorer({ graph }: { graph: Graph }): ReactElement {
     return { ...last.state, window: { across, up: stretched(up, room.height / last.height) } };
   };
   const { window, traced } = current(moved);
-  const shown = graph.over(window.across, window.up);
+  const shown = filling(graph, window, room);
   const frame = frameOf(shown, { width, height }, GUTTER);
   const move = (next: Move): void =>
     setMoved((last) => ({ state: explore(graph, frame, current(last), next), height: room.height }));

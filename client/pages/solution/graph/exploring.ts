@@ -1,7 +1,7 @@
 import type { Graph, Point, Stretch } from '@algebra-photo-solver/algebra';
 import { clamp, type Rect } from '../../../utils/geometry';
 import { scaleOf } from '../figure/drawing';
-import { scalesOf, stretched, type Window } from '../figure/plot';
+import { filling, scalesOf, stretched, type Window } from '../figure/plot';
 
 /** What the student has done to a graph. */
 export interface Exploring {
@@ -62,7 +62,7 @@ export function explore(graph: Graph, frame: Rect, state: Exploring, move: Move)
   const { toX, toY } = scalesOf(window, frame);
   const fromX = scaleOf({ min: frame.x, max: frame.x + frame.width }, across.min, across.max);
   const fromY = scaleOf({ min: frame.y, max: frame.y + frame.height }, up.max, up.min);
-  const step = (): number => graph.over(across, up).xAxis.step;
+  const step = (): number => filling(graph, window, frame).xAxis.step;
   const isNear = ({ x, y }: Point, at: Point): boolean => Math.hypot(toX(x) - at.x, toY(y) - at.y) < REACH;
 
   /** A marked point draws the trace to it. Anywhere else it keeps to tidy numbers. */

@@ -47,8 +47,13 @@ function ticksOver({ min, max }: Stretch, step: number, tickAt: (count: number) 
 }
 
 /** An angle's ticks are the angles that a class knows, unless the stretch is too short or too long for those. */
-export function axisOver(name: string, { min, max }: Stretch, unit?: AngleUnit): Axis {
-  const rough = (max - min) / TICKS_WANTED;
+export function axisOver(
+  name: string,
+  { min, max }: Stretch,
+  unit?: AngleUnit,
+  mostTicks = TICKS_WANTED,
+): Axis {
+  const rough = (max - min) / mostTicks;
   const degree = unit === 'radians' ? Math.PI / 180 : 1;
   const degrees = unit && rough > 5 * degree && DEGREE_STEPS.find((each) => each * degree >= rough);
   const step = degrees ? degrees * degree : roundStep(rough);

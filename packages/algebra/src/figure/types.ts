@@ -54,8 +54,8 @@ export interface Graph {
   readonly shade: readonly (readonly Point[])[];
   /** A circle looks round, and a right angle right, only where both axes have one scale. */
   readonly needsEqualScales: boolean;
-  /** The same graph over other stretches of its axes, for panning and zooming. */
-  over(across: Stretch, up: Stretch): Graph;
+  /** The same graph over other stretches of its axes, for panning and zooming, with at most so many ticks on each. */
+  over(across: Stretch, up: Stretch, mostTicks?: readonly [across: number, up: number]): Graph;
   /** What the figure shows, for a caption and a screen reader. */
   readonly description: string;
 }

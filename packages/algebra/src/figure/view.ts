@@ -124,7 +124,12 @@ function drawn(scene: Scene, xAxis: Axis, yAxis: Axis): Graph {
         : [],
     needsEqualScales: shapes.some(({ plots }) => plots.length > 1) || hasRightAngle(shapes),
     description,
-    over: (across, up) => drawn(scene, axisOver(xAxis.name, across, unitOf(scene)), axisOver(yAxis.name, up)),
+    over: (across, up, mostTicks) =>
+      drawn(
+        scene,
+        axisOver(xAxis.name, across, unitOf(scene), mostTicks?.[0]),
+        axisOver(yAxis.name, up, undefined, mostTicks?.[1]),
+      ),
   };
 }
 
