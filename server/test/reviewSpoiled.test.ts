@@ -129,6 +129,10 @@ it('gives no mark to a story whose equations leave out one of its numbers', () =
   expect(isMarked({ ...KINDS.story(7, 2), asked, finalAnswer: '4 cm' })).toBe(false);
 });
 
+it("shows the engine's steps where the model's only repeat the problem", () => {
+  expect(review(analysisOf({ steps: stepsOf('2x+3=11') }), null, '').source).toBe('built-in');
+});
+
 it('shows no option where the problem has none', () => {
   const reply = review(analysisOf({ choice: 1 }), null, '');
   expect([reply.source, reply.checked, reply.choice]).toEqual(['ai', 'answer', undefined]);

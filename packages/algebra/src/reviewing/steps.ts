@@ -1,4 +1,4 @@
-import { splitProse } from '@algebra-photo-solver/notation';
+import { print, splitProse } from '@algebra-photo-solver/notation';
 import { PLAIN } from '../check/numbers/samples';
 import { allOf, orNull } from '../check/undecided';
 import { hasVariable } from '../core/shape';
@@ -6,6 +6,7 @@ import type { PrintedStep } from '../steps/printStep';
 import type { Drill } from '../topics/topic';
 import type { Verdict } from '../types';
 import { understand } from '../understand';
+import { shownAs } from '../working';
 import { holdsNearly } from '../working/nearness';
 import { begin, judgeLine } from '../working/progress';
 
@@ -46,6 +47,8 @@ export function checkStepsOf(
   const lines = steps.map(({ math }) => math);
   return allOf([
     checkLines(drill, lines, mayDropRoots),
+    // Steps that only repeat the problem teach nothing.
+    lines.every((line) => shownAs(line, drill) === print(drill.tree)) && !mayDropRoots ? 'unknown' : 'right',
     ...steps.map(({ explanation }) => checkProse(explanation)),
   ]);
 }

@@ -36,7 +36,7 @@ describe('equations', () => {
     ],
     ['x-(-2/3)=0', '', 'x = -2/3 ¦ x = -0.666… ¦ x = −⅔', 'x = 2/3 ¦ x = -0.66 ¦ x = -1', 'x = -0.67'],
     ['sqrt(x)+sqrt(2x+1)=5', '', 'x = 4 ¦ x = 4 (x = 144 is extraneous)', 'x = 4 or x = 144 ¦ x = 144'],
-    ['abs(x)+1=0', '', 'No solution ¦ ∅ ¦ There are no real solutions.', 'x = ±1 ¦ x = -1'],
+    ['abs(x)+1=0', '', 'No solution ¦ DNE ¦ ∅ ¦ There are no real solutions.', 'x = ±1 ¦ x = -1'],
     ['abs(x)=x', '', 'x ≥ 0 ¦ [0, ∞)', 'x = 0 ¦ All real numbers'],
     ['abs(x-1)+abs(x-3)=2', '', '1 ≤ x ≤ 3', 'x = 1 or x = 3'],
     ['sqrt(x^2-2x+1)=1-x', '', 'x ≤ 1', 'x = 1'],
@@ -210,4 +210,8 @@ describe('expressions', () => {
     ['7/2', 'as a mixed number', '3 1/2', '7/2'],
     ['(x+1)^9999', 'expand', '', '', 'x^9999+1'],
   ]);
+});
+
+it.each(['NS', 'N/A'])('does not take %s for a product of letters', (answer) => {
+  expect(check('abs(x)+1=0', '', answer)).toBe('unknown');
 });

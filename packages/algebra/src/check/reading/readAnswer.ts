@@ -79,6 +79,12 @@ function readWord(text: string, like: Answer, letters: readonly string[]): Answe
   return word === null || isOwnNone || complex !== undefined ? null : wordAnswer(word);
 }
 
+/** "NS" or "N/A" is a word that we do not know, and no product of letters. */
+function isAbbreviation(text: string, letters: readonly string[]): boolean {
+  const isOwn = (letter: string): boolean => text.includes(letter.toUpperCase());
+  return /^[A-Z][A-Z/.]+$/.test(text) && !NO_SOLUTION.test(text) && !letters.some(isOwn);
+}
+
 /** As `readAnswer`, but it throws `Refuted` for a text that is wrong in itself, and `Undecided` for any other. */
 export function answerIn(
   written: string,
@@ -93,6 +99,7 @@ export function answerIn(
   }
   const word = like.kind === 'parts' ? null : readWord(text, like, letters);
   if (word) return word;
+  if (isAbbreviation(text, letters)) throw new Undecided();
   switch (like.kind) {
     case 'value':
       return readValue(text, like.unit, letters);

@@ -3,7 +3,7 @@ import { type Word, WORDS } from '../../answers/answer';
 const COUNTED = '(?:solution|root|zero)e?s?';
 
 export const NO_SOLUTION = new RegExp(
-  String.raw`^(?:no (real )?(?:number )?${COUNTED}|none|[∅Ø]|\{ ?\}|(?:the )?empty set|inconsistent|(?:a )?contradiction)$`,
+  String.raw`^(?:no (real )?(?:number )?${COUNTED}|none|DNE|[∅Ø]|\{ ?\}|(?:the )?empty set|inconsistent|(?:a )?contradiction)$`,
   'i',
 );
 export const ALL_NUMBERS =
@@ -11,7 +11,7 @@ export const ALL_NUMBERS =
 
 const SYNONYMS: Partial<Record<Word, string>> = {
   prime: "irreducible|(?:cannot|can['’]t) be factori?[sz]?ed|(?:does not|doesn['’]t) factor|not factorable",
-  undefined: 'not defined|does not exist|no slope',
+  undefined: 'not defined|does not exist|DNE|no slope',
   notReal: 'not (?:a )?real(?: number)?|no real (?:value|number)',
   infinitelyMany: 'infinitely many|(?:an )?infinite (?:number of )?solutions|dependent',
   neither: 'neither (?:even nor odd|odd nor even|parallel nor perpendicular|arithmetic nor geometric)',
