@@ -4,10 +4,10 @@ const NAME = anyUnit(({ one, many, shortForms }) => [one, many, ...shortForms]);
 const UNIT = String.raw`(?:(?:square|sq\.?|cubic|cu\.?) )?${NAME}(?:\.(?= [a-z(]|[/^]))?(?:\^[23]|[²³])?`;
 const MEASURE = String.raw`(?:mph|km?ph|${UNIT}(?:(?: ?/ ?| per )${UNIT})?)(?![\w^(/])`;
 const AMOUNT = String.raw`[\d½¼¾][ -]?`;
-/** "mph (miles per hour)" */
-const GLOSS = String.raw`(?: \(${MEASURE}\))?`;
+/** "3 T/yd^2 (tons per square yard)" says what its short form means. */
+const GLOSSED = new RegExp(String.raw`(?<=\d | to )[a-z][a-z/^23.]* \((${MEASURE})\)`, 'gi');
 const FRAMES = [
-  String.raw`(${AMOUNT})(${MEASURE})${GLOSS}( (?:to|into|in|as) | ?= ?(?:[?□]|_+|how many) ?)(${MEASURE})${GLOSS}(?= ?[.?,]|$|\n| [a-z]{2})`,
+  String.raw`(${AMOUNT})(${MEASURE})( (?:to|into|in|as) | ?= ?(?:[?□]|_+|how many) ?)(${MEASURE})(?= ?[.?,]|$|\n| [a-z]{2})`,
   String.raw`(how many )(${MEASURE})((?: [a-z]+){1,3} [\d.,/ ]*${AMOUNT})(${MEASURE})`,
   String.raw`(${AMOUNT})(${MEASURE})((?: (?:to|per|in|for|on) | ?: ?)[\d.,/ ]*${AMOUNT})(${MEASURE})`,
 ].map((source) => new RegExp(source, 'i'));
@@ -40,7 +40,7 @@ function withSpelledSigns(text: string): string {
 
 /** Where two measures are converted or compared, their units in words: as maths, 5 km/h would be 5 × k × m ÷ h. */
 export function withSpelledUnits(written: string): string {
-  const text = withSpelledSigns(written);
+  const text = withSpelledSigns(/convert/i.test(written) ? written.replace(GLOSSED, '$1') : written);
   const frame =
     /\d/.test(text) && /[a-z]{2}/i.test(text) ? FRAMES.find((each) => each.test(text)) : undefined;
   if (!frame) return text;

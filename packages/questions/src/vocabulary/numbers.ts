@@ -103,7 +103,7 @@ export const NUMBERS = {
     'Constant',
   ),
   variationWords: filler(
-    `(?:(?:that |which )?(?:relates?|relating|connects?|connecting|linking)(?: {letter} (?:and|to) {letter})?|(?:that )?(?:express(?:es|ing)|describ(?:es|ing)) the relationship(?: described)?|relationship|a quantity)${IN_VARIATION}`,
+    `(?:(?:that |which )?(?:relates?|relating|connects?|connecting|linking)(?: {letter} (?:and|to) {letter})?|(?:that )?(?:express(?:es|ing)?|describ(?:es?|ing)) the relationship(?: described)?|using (?:that|this) constant|relationship|a quantity)${IN_VARIATION}`,
     '(?:direct|inverse|joint) (?:variation|proportion)',
   ),
 

@@ -24,7 +24,7 @@ const ALTERS =
     '',
   );
 const PICKS =
-  'first|last|highest|lowest|largest|smallest|best|top|even|odd|prime|positive|negative|above|below|over|under|square|remaining|per';
+  'first|last|highest|lowest|largest|smallest|best|top|even|odd|prime|positive|negative|above|below|over|under|square|remaining';
 
 /** The "six" of "the past six days", or the "three" of "three-year olds". */
 function onlyDescribes(amount: Amount, data: readonly Amount[], { text }: Story): boolean {
@@ -47,7 +47,7 @@ export function dataProblem(story: Story): Model | null {
   const asking: Words = sentences.filter((sentence) => has(sentence, ASKED)).flat();
   need(
     !has(words, ALTERS) &&
-      !has(asking, PICKS) &&
+      !has(asking, `( ${PICKS} / per @time )`) &&
       story.questions.every(
         ({ sentence }) =>
           has(sentence, ASKED) ||

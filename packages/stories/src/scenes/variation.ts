@@ -52,7 +52,7 @@ function quantitiesIn(sentence: Words, verb: Words): Quantity[] {
     const raising = keyFor(words, POWERS);
     return { words, isInverse, raised: raising ? RAISED[raising] : (value) => value };
   });
-  const subject = before(sentence, verb[0]);
+  const subject = without(before(sentence, verb[0]), '^ _* state|states|say|says that');
   need(!keyFor(subject, POWERS), subject);
   return [{ words: subject, isInverse: false, raised: (value) => value }, ...factors];
 }
@@ -67,6 +67,12 @@ function arrangements<Item>(items: readonly Item[]): Item[][] {
 function nextKey({ words }: Story, amount: Amount): string {
   const [next] = without(after(words, amount).slice(0, 3), '^ of');
   return next && /^[a-z]/.test(next.word) && !/ADP|CONJ|AUX|PRON|DET/.test(next.tag) ? keyOf(next) : '';
+}
+
+/** "On Mars" tells a weight on Mars from a weight on Earth. */
+function isOn(place: Words | undefined, words: Words): boolean {
+  const name = place?.at(-1);
+  return name?.isName === true && words.some(({ word }) => word === name.word);
 }
 
 /** How strongly the words around a number say that it is this quantity. */
@@ -105,7 +111,7 @@ function unitOf(story: Story, amount: Amount): Asked['unit'] {
     return { one: `cubic ${amount.unit.one}`, many: `cubic ${amount.unit.many}` };
   return (
     amount.unit ??
-    (nextKey(story, amount) && !/^ (?:cubic|\w+(?: per |\/))/.test(rest)
+    (/^ (?!cubic)[a-z]+s\b(?! per |\/)/.test(rest)
       ? countedIn(story, amount)
       : undefined)
   );
@@ -245,7 +251,8 @@ export function variationProblem(story: Story): Model[] | null {
         (score, amount, at) => score + (amount ? likeness(story, known[at] as Amount, amount) : 0),
         0,
       );
-      return { known, other, score: cuesFor(known) + cuesFor(other) + alike };
+      const isAsked = isOn(find(question.words, 'VERB on _'), quantities[other.indexOf(null)]?.words ?? []);
+      return { known, other, score: cuesFor(known) + cuesFor(other) + alike + 3 * Number(isAsked) };
     }),
   );
   const likely = likeliest(readings);

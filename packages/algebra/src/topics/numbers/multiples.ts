@@ -94,9 +94,7 @@ export function byFactors(common: Common, trees: readonly Expression[]): Found<F
   const each = polynomials.map(powersIn);
   const rank = (base: Polynomial): number =>
     base.constantValue()?.toNumber() ?? Number(LARGEST_FACTORED) + base.terms.length;
-  const bases = [
-    ...new Map(each.flat().map(({ base }) => [keyOf(fromPolynomial(base)), base])).values(),
-  ].sort((a, b) => rank(a) - rank(b));
+  const bases = [...new Map(each.flat().map(({ base }) => [keyOf(fromPolynomial(base)), base]))].sort(([x, a], [y, b]) => rank(a) - rank(b) || (x < y ? -1 : 1)).map(([, base]) => base);
   const table = bases.map((base) => {
     const powers = each.map((own) => own.find((other) => other.base.equals(base))?.power ?? 0);
     return [...powers, (common === 'gcf' ? Math.min : Math.max)(...powers)].map((power): Power => ({

@@ -118,6 +118,8 @@ function addInfiniteSum(clues: Clues, value: Expression): boolean {
 /** The value of a term or a sum at a place, which may be the letter n. */
 function addValue(clues: Clues, isSum: boolean, place: Expression, value: Expression): boolean {
   const at = integerOf(place);
+  // "If the first term is a_1" only names it.
+  if (referenceOf(value)) return !isSum && print(value) === print(termName(clues.naming, place));
   if (at !== null) return (isSum ? clues.sums : clues.terms).push({ place: at, value }) > 0;
   if (print(place) === '∞' && isSum) return addInfiniteSum(clues, value);
   if (print(place) !== clues.naming.index) return false;
@@ -138,6 +140,8 @@ function addLetter(clues: Clues, letter: string, value: Expression): boolean {
 /** Whether the maths says something about the sequence, which is then added. */
 export function addMaths(clues: Clues, given: Statement): boolean {
   if (given.kind === 'list') return addList(clues, given);
+  if (given.kind === 'sum' && given.terms.length > 2 && variablesOf(given).length === 0 && referencesIn(given).length === 0)
+    return addList(clues, { items: given.terms, continues: false, isSeries: true });
   if (given.kind === 'compound' && given.joiner !== 'or')
     return given.parts.every((part) => addMaths(clues, part));
   if (given.kind !== 'relation') return false;

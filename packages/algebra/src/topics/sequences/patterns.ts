@@ -132,11 +132,13 @@ function fitsAll(values: Values, at: (place: number) => bigint): boolean {
   return values.every((value, place) => value.equals(Rational.of(at(place))));
 }
 
-const cubes: Pattern = (values, search) => {
-  const start = [0, 1, 2, 3].find((base) => fitsAll(values, (place) => BigInt(base + place) ** 3n));
-  const value = power(shifted((start ?? 0) - 1, search), number(3));
-  return start === undefined ? null : { value, steps: [aside(RULES.cubes, value, listOf(values, search))] };
-};
+function powersOfPlace(exponent: 2 | 3): Pattern {
+  return (values, search) => {
+    const start = [0, 1, 2, 3, 4, 5].find((base) => fitsAll(values, (place) => BigInt(base + place) ** BigInt(exponent)));
+    const value = power(shifted((start ?? 0) - 1, search), number(exponent));
+    return start === undefined ? null : { value, steps: [aside(RULES.powers, value, listOf(values, search), exponent === 2 ? 'squares' : 'cubes')] };
+  };
+}
 
 const factorials: Pattern = (values, search) => {
   const start = [0, 1, 2].find((base) => fitsAll(values, (place) => factorialOf(base + place)));
@@ -159,7 +161,7 @@ const shiftedPowers: Pattern = (values, search) => {
   return { value, steps: [aside(RULES.shiftedPowers, value, ratio)] };
 };
 
-const PATTERNS = [linear, exponential, cubes, quadratic, factorials, shiftedPowers];
+const PATTERNS = [linear, exponential, powersOfPlace(2), powersOfPlace(3), quadratic, factorials, shiftedPowers];
 
 function simplePattern(values: Values, search: Search): Found<Expression> | null {
   return PATTERNS.reduce<Found<Expression> | null>(

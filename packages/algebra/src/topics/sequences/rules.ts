@@ -92,7 +92,7 @@ export const SEQUENCES = rulebook('sequence', {
       linear: '{0} change by {1} each time.',
       exponential: '{0} are multiplied by {1} each time.',
       constant: 'They are all the same.',
-      cubes: '{0} are cubes.',
+      powers: '{0} are {1}.',
       factorials: '{0} are factorials.',
       shiftedPowers: 'The differences are multiplied by {0} each time, so the terms follow its powers.',
       secondDifferences:
