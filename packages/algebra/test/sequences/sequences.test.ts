@@ -14,6 +14,14 @@ describe('answers', () => {
     ['The 12th term of an AP exceeds its 7th term by 20. Find the common difference.', '4', '5'],
     ['Find the 3rd term from the end of the AP 2, 6, 10, ..., 98', '90', '86'],
     ['Find the middle term of the AP 1, 4, 7, ..., 61', '31', '34'],
+    [
+      'The first three terms of a geometric sequence are 2, -6 and 18. What is the sixth term?',
+      '-486',
+      '486',
+    ],
+    ['1 + 2 + ... + 100', '5050', '5000'],
+    ['Find the next term in 1, 1, 2, 3, 5, 8', '13', '12'],
+    ['Which term of 20, 17, 14, ... is the first to be negative?', 'Term number: 8; Value: -1', '7; 2'],
     ['a1=4 d=6 find a10', '58', '64'],
     ['Write the first four terms of a_n = (-1)^n/(n + 2)', '-1/3, 1/4, -1/5, 1/6', '1/3, -1/4, 1/5, -1/6'],
     [

@@ -74,7 +74,7 @@ export const SEQUENCES = {
   isZero: fact('(?:is|be|equals?(?: to)?) zero(?<=(?:which|what) term .*)'),
   /** Its words say which way, and its last value is the bound unless that is 0. */
   firstPast: task(
-    '{ordinal} (?:negative|positive) term',
+    '{ordinal} (?:negative|positive) term|{ordinal}(?: term)? (?:to be|that is) (?:negative|positive)',
     `{ordinal} term${OF_IT} (?:(?:that|which) is |to be )?(?:(?:greater|more|less|bigger|larger|smaller) than|above|below|over|(?:to|that|which) exceeds?) {number}`,
   ),
   /** Its first value is how many. */

@@ -93,7 +93,9 @@ function cueFor(story: Story, amount: Amount, { words }: Quantity): number {
       keyOf(token) === nextKey(story, amount),
   );
   return (
-    3 * Number(isNamed) + 2 * Number(measured !== undefined && has(opening, measured)) + Number(isCounted)
+    3 * Number(isNamed || isOn(find(right, '^ on _'), words)) +
+    2 * Number(measured !== undefined && has(opening, measured)) +
+    Number(isCounted)
   );
 }
 
@@ -110,10 +112,7 @@ function unitOf(story: Story, amount: Amount): Asked['unit'] {
   if (amount.unit && /^(?:\^3|³)/.test(rest))
     return { one: `cubic ${amount.unit.one}`, many: `cubic ${amount.unit.many}` };
   return (
-    amount.unit ??
-    (/^ (?!cubic)[a-z]+s\b(?! per |\/)/.test(rest)
-      ? countedIn(story, amount)
-      : undefined)
+    amount.unit ?? (/^ (?!cubic)[a-z]+s\b(?! per |\/)/.test(rest) ? countedIn(story, amount) : undefined)
   );
 }
 

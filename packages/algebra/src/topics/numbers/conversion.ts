@@ -3,6 +3,7 @@ import {
   type Expression,
   fraction,
   number,
+  print,
   product,
   relation,
   variable,
@@ -42,24 +43,52 @@ function isAmerican(a: Unit, b: Unit): boolean {
   return a.family !== b.family ? [a, b].some(isCustomary) : [a.one, b.one].includes('ton');
 }
 
-/** The fact that links two units, and the fraction worth 1 that turns the first into the second. */
-export function factorStep(from: Unit, to: Unit, isBelow = false): { step: Step; factor: Expression } {
+/** A fraction that is worth 1, with the measures above and below its bar. */
+interface Factor {
+  readonly step: Step;
+  readonly tree: Expression;
+  readonly measures: readonly string[];
+}
+
+/** Books say that 1 foot is 12 inches, and never that 1 inch is 1/12 of a foot. */
+function isSaidForwards(ratio: Rational): boolean {
+  const lengthOf = (value: Rational): number =>
+    value.isInteger() ? 0 : (value.toDecimalText()?.length ?? Infinity);
+  return lengthOf(ratio) <= lengthOf(ratio.reciprocal());
+}
+
+function factorFor(from: Unit, to: Unit, isBelow: boolean): Factor {
   const ratio = from.size.divide(to.size);
-  const [forwards, backwards] = [ratio.toDecimalText(), ratio.reciprocal().toDecimalText()];
-  const isForwards =
-    backwards === null ||
-    (forwards !== null &&
-      (ratio.isInteger() || (!ratio.reciprocal().isInteger() && forwards.length <= backwards.length)));
-  const [single, several, count] = isForwards
-    ? [from, to, numberTree(ratio, true)]
-    : [to, from, numberTree(ratio.reciprocal(), true)];
-  const factor = isForwards === isBelow ? fraction(ONE, count) : fraction(count, ONE);
-  const link = `1 ${single.one} is ${isForwards ? (forwards ?? ratio) : backwards} ${several.many}`;
+  const isForwards = isSaidForwards(ratio);
+  const count = numberTree(isForwards ? ratio : ratio.reciprocal(), true);
+  const [single, several] = [
+    `1 ${(isForwards ? from : to).one}`,
+    `${print(count)} ${(isForwards ? to : from).many}`,
+  ];
+  const [tree, measures] =
+    isForwards === isBelow
+      ? [fraction(ONE, count), [single, several]]
+      : [fraction(count, ONE), [several, single]];
   const usesYear = from.family !== to.family && [from, to].some(({ family }) => family === 'years');
   return {
-    step: aside(RULES.factor, factor, link, isAmerican(from, to), usesYear, `the ${from.many}`),
-    factor,
+    step: aside(
+      RULES.factor,
+      tree,
+      `${single} is ${several}`,
+      isAmerican(from, to),
+      usesYear,
+      from.many,
+      isBelow ? 'above' : 'below',
+    ),
+    tree,
+    measures,
   };
+}
+
+/** Each measure under or over the one that it cancels. */
+function gridOf(amount: Expression, [top, per]: Measure, factors: readonly Factor[]): Step['layout'] {
+  const given = [`${print(amount)} ${print(amount) === '1' ? top.one : top.many}`, per ? `1 ${per.one}` : ''];
+  return { kind: 'table', rows: [['Top', 'Bottom'], given, ...factors.map(({ measures }) => measures)] };
 }
 
 function sizeOf([top, per]: Measure): Expression {
@@ -86,13 +115,16 @@ export function conversionExercise({ values, said }: Phrase, conditions: Conditi
     type: 'other',
     label: to[0].many,
     work() {
-      const factors = pairs.flatMap(([a, b], at) => (a.one === b.one ? [] : factorStep(a, b, at > 0)));
-      const working = product([amount, ...factors.map(({ factor }) => factor)], true);
+      const factors = pairs.flatMap(([a, b], at) => (a.one === b.one ? [] : factorFor(a, b, at > 0)));
+      const working = product([amount, ...factors.map(({ tree }) => tree)], true);
       const exact = rationalOf(working) as Rational;
       const value = everydayValue(exact);
       const steps = [
         ...factors.map(({ step }) => step),
-        aside(RULES.convert, chain(working, treeOf(value)), unit(exact)),
+        {
+          ...aside(RULES.convert, chain(working, treeOf(value)), unit(exact)),
+          layout: gridOf(amount, from, factors),
+        },
       ];
       return { title: 'Unit conversion', steps, answer: { kind: 'value', value, unit: unit(exact) } };
     },

@@ -1,5 +1,5 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
-import { isTerm, type Phrase, type Term } from '@algebra-photo-solver/questions';
+import { isTerm, labelOf, type Phrase, type Term } from '@algebra-photo-solver/questions';
 import { hasVariable, termsOf } from '../../core/shape';
 import { takeFacts, takeMentions, takeStated } from '../../plane/points';
 import type { Givens } from '../givens';
@@ -32,11 +32,11 @@ const takeCommon: Taker = (ask, givens) => {
   const trees = items?.length === 1 && ask.term === 'gcf' ? termsOf(items[0] as Expression) : items;
   if (!trees || trees.length < 2) return null;
   takeMentions(givens, 'gcf', 'lcm');
-  return commonExercise(
-    ask.term === 'gcf' ? 'gcf' : 'lcm',
-    trees,
-    givens.has('byEuclid') ? 'euclid' : givens.has('byListing') ? 'listing' : 'primes',
-  );
+  return commonExercise(ask.term === 'gcf' ? 'gcf' : 'lcm', trees, {
+    way: givens.has('byEuclid') ? 'euclid' : givens.has('byListing') ? 'listing' : 'primes',
+    name: /hcf|highest/i.test(ask.said) ? 'HCF' : ask.term.toUpperCase(),
+    isPaired: givens.question.asks.length > 1,
+  });
 };
 
 const takeOrder: Taker = (ask, givens) => {
@@ -113,6 +113,7 @@ const takeRatio: Taker = (ask, givens) => {
     : ratioExercise(quantities, form);
 };
 
+const OFFERED: readonly Term[] = ['mean', 'median', 'mode', 'range', 'quartiles'];
 const QUARTILES: readonly Statistic[] = ['lowerQuartile', 'median', 'upperQuartile'];
 const STATISTICS: Partial<Record<Term, readonly Statistic[]>> = {
   mean: ['mean'],
@@ -141,7 +142,13 @@ const takeStatistic: Taker = ({ term, values: [named] }, givens) => {
   const [first, ...others] = values
     ? wanted.map((each) => statisticExercise(each, trees, values, givens.conditions))
     : [];
-  return first && others.length > 0 ? together([first, ...others]) : (first ?? null);
+  if (!first) return null;
+  const exercise = others.length > 0 ? together([first, ...others]) : first;
+  const unasked = OFFERED.filter((name) => !givens.question.asks.some((each) => each.term === name));
+  return {
+    ...exercise,
+    alternatives: () => unasked.map((name) => ({ label: labelOf(name), note: `find the ${name}` })),
+  };
 };
 
 const takeWorded: Taker = (ask, givens) => {

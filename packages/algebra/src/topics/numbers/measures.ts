@@ -26,7 +26,8 @@ export function unitIn(words: string): Unit | null {
   if (!named) return null;
   const unit = { ...named, size: Rational.fromDigits(named.size) };
   if (!prefix) return unit;
-  const called = (word: string): string => (unit.dimension === 'time' ? `${word} squared` : `${prefix} ${word}`);
+  const called = (word: string): string =>
+    unit.dimension === 'time' ? `${word} squared` : `${prefix} ${word}`;
   const names = { one: called(unit.one), many: called(unit.many) };
   const cup = prefix === 'fluid' && unit.one === 'ounce' && unitIn('cup');
   if (cup) return { ...cup, ...names, size: cup.size.divide(FLUID_OUNCES_IN_A_CUP) };

@@ -30,8 +30,15 @@ import { NUMBERS as RULES } from './rules';
 import { refuse } from './values';
 
 export type Common = 'gcf' | 'lcm';
-export type Way = 'primes' | 'listing' | 'euclid';
+interface Style {
+  readonly way: 'primes' | 'listing' | 'euclid';
+  /** As the question has it: GCF or HCF. */
+  readonly name: string;
+  /** Whether the other of the two is asked for as well. */
+  readonly isPaired: boolean;
+}
 
+const TITLES = { gcf: 'Greatest common factor', lcm: 'Least common multiple' };
 const LONGEST_LIST = 25n;
 
 interface Power {
@@ -89,12 +96,18 @@ export function factorizationOf(powers: readonly Power[]): Factorization {
   return { content, factors: powers.filter(({ base }) => base.degree() > 0) };
 }
 
-export function byFactors(common: Common, trees: readonly Expression[]): Found<Factorization> {
+export function byFactors(
+  common: Common,
+  trees: readonly Expression[],
+  name = common.toUpperCase(),
+): Found<Factorization> {
   const polynomials = trees.map(polynomialOf);
   const each = polynomials.map(powersIn);
   const rank = (base: Polynomial): number =>
     base.constantValue()?.toNumber() ?? Number(LARGEST_FACTORED) + base.terms.length;
-  const bases = [...new Map(each.flat().map(({ base }) => [keyOf(fromPolynomial(base)), base]))].sort(([x, a], [y, b]) => rank(a) - rank(b) || (x < y ? -1 : 1)).map(([, base]) => base);
+  const bases = [...new Map(each.flat().map(({ base }) => [keyOf(fromPolynomial(base)), base]))]
+    .sort(([x, a], [y, b]) => rank(a) - rank(b) || (a.terms.length > 1 ? 0 : x < y ? -1 : 1))
+    .map(([, base]) => base);
   const table = bases.map((base) => {
     const powers = each.map((own) => own.find((other) => other.base.equals(base))?.power ?? 0);
     return [...powers, (common === 'gcf' ? Math.min : Math.max)(...powers)].map((power): Power => ({
@@ -105,7 +118,7 @@ export function byFactors(common: Common, trees: readonly Expression[]): Found<F
   const chosen = table.flatMap((row) => row.slice(-1)).filter(({ power }) => power > 0);
   const value = factorizationOf(chosen);
   const rows = [
-    [...trees, common.toUpperCase()],
+    [...trees, name],
     ...table.map((row) => row.map((cell) => (cell.power > 0 ? written(cell) : ''))),
   ];
   const [taken, result] = [product(chosen.map(written), true), fromFactors(value)];
@@ -172,32 +185,38 @@ export function isCommon(answer: Answer, truth: () => Expression): Verdict {
   });
 }
 
-function workCommon(common: Common, trees: readonly Expression[], way: Way): Found<Expression> {
+function workCommon(common: Common, trees: readonly Expression[], { way, name }: Style): Found<Expression> {
   const polynomials = trees.map(polynomialOf);
   const wholes = polynomials.every((each) => each.degree() === 0) ? polynomials.map(sizeOf) : null;
   if (wholes && common === 'gcf' && (way === 'euclid' || wholes.some((whole) => whole > LARGEST_FACTORED)))
     return byEuclid(wholes);
   const listed = wholes && way === 'listing' && byListing(common, wholes);
   if (listed) return listed;
-  const { steps, value } = byFactors(common, trees);
+  const { steps, value } = byFactors(common, trees, name);
   return { steps, value: fromFactors(value) };
 }
 
-export function commonExercise(common: Common, trees: readonly Expression[], way: Way): Exercise {
+export function commonExercise(common: Common, trees: readonly Expression[], style: Style): Exercise {
   return {
     type: 'other',
+    label: style.name,
     work() {
-      const { steps, value } = workCommon(common, trees, way);
+      const { steps, value } = workCommon(common, trees, style);
       return {
-        title: common === 'gcf' ? 'Greatest common factor' : 'Least common multiple',
+        title: TITLES[common],
         steps,
         answer: valueAnswer(value),
       };
     },
     check: (answer) => isCommon(answer, () => trueCommon(common, trees)),
-    alternatives: () => [
-      { label: 'Greatest common factor', note: 'find the GCF' },
-      { label: 'Least common multiple', note: 'find the LCM' },
-    ],
+    alternatives: () =>
+      style.isPaired
+        ? []
+        : [
+            {
+              label: TITLES[common === 'gcf' ? 'lcm' : 'gcf'],
+              note: `find the ${common === 'gcf' ? 'LCM' : 'GCF'}`,
+            },
+          ],
   };
 }

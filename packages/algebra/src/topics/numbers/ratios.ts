@@ -1,18 +1,21 @@
 import { lcm, Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, number, product, ratio, sum } from '@algebra-photo-solver/notation';
 import type { Conditions, Phrase } from '@algebra-photo-solver/questions';
-import type { Answer } from '../../answers/answer';
+import type { Answer, Value } from '../../answers/answer';
+import { printValue } from '../../answers/printAnswer';
 import { treeOf } from '../../answers/values';
 import { allOf, isValue, ofKind, rightIf, sameRatio, sameSequence } from '../../check/kit';
 import { singular } from '../../check/reading/units';
-import { numberTree } from '../../core/numbers';
-import { chain, type Found } from '../../plane/maths';
+import { listed } from '../../core/listed';
+import { HUNDRED, numberTree } from '../../core/numbers';
+import { toPlaces } from '../../core/rounding';
+import type { Found } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
 import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
 import { areConvertible, type Unit, unitIn } from './measures';
 import { NUMBERS as RULES } from './rules';
-import { everydayValue, rationalsOf, refuse } from './values';
+import { equalling, everydayValue, rationalsOf, refuse } from './values';
 
 /** A number and the words for what it counts: "12 ounces". */
 export interface Quantity {
@@ -68,7 +71,7 @@ function inOneUnit(quantities: readonly Quantity[]): Found<Rational[]> {
   const steps: Step[] = [];
   const value = quantities.map(({ tree, value: own, name }, at) => {
     const factor = smallest ? (units[at] as Unit).size.divide(smallest.size) : Rational.ONE;
-    const working = chain(
+    const working = equalling(
       product([tree, numberTree(factor, true)], true),
       numberTree(own.multiply(factor), true),
     );
@@ -166,7 +169,7 @@ export function rateExercise(
       const value = isFraction ? { exact: numberTree(rate) } : everydayValue(rate);
       const step = aside(
         RULES.unitRate,
-        chain(working, treeOf(value)),
+        equalling(working, treeOf(value)),
         top.name ? `the ${top.name}` : top.tree,
         bottom.name ? `the ${bottom.name}` : bottom.tree,
       );
@@ -176,7 +179,20 @@ export function rateExercise(
   };
 }
 
-export function shareExercise({ values }: Phrase, conditions: Conditions): Exercise | null {
+/** "£90 and £150", or plain numbers where the amount had no unit. */
+function sharesAnswer(items: readonly Value[], said: string): Answer {
+  const [, sign, thing] = /^\w+ (?:([$£€₹])|[^a-z]+(?!in |into |between |among )([a-z]+))/i.exec(said) ?? [];
+  if (!sign && !thing) return { kind: 'list', items, isOrdered: true };
+  const written = (value: Value): string => {
+    const exact = rationalsOf([treeOf(value)])?.[0];
+    if (!sign || !exact) return `${printValue(value)} ${thing}`;
+    return `${exact.multiply(HUNDRED).isInteger() ? '' : 'about '}${sign}${toPlaces(exact, exact.isInteger() ? 0 : 2)}`;
+  };
+  const values = items.map((value, at) => ({ name: `share ${at + 1}`, value, unit: sign ?? thing ?? '' }));
+  return { kind: 'sentence', text: listed(items.map(written)), values };
+}
+
+export function shareExercise({ values, said }: Phrase, conditions: Conditions): Exercise | null {
   const [amount, given] = [values[0] as Expression, values[values.length - 1]];
   const terms = given?.kind === 'ratio' ? given.terms : [];
   const [whole, ...weights] = rationalsOf([amount, ...terms]) ?? [];
@@ -189,25 +205,34 @@ export function shareExercise({ values }: Phrase, conditions: Conditions): Exerc
       const [partsTree, part] = [numberTree(parts, true), numberTree(whole.divide(parts), true)];
       const items = weights.map((weight) => everydayValue(whole.divide(parts).multiply(weight)));
       const steps = [
-        aside(RULES.parts, chain(sum(terms), partsTree)),
-        aside(RULES.onePart, chain(fraction(amount, partsTree), part)),
+        aside(RULES.parts, equalling(sum(terms), partsTree)),
+        aside(RULES.onePart, equalling(fraction(amount, partsTree), part)),
         ...items.map((item, at) =>
           aside(
             RULES.share,
-            chain(product([terms[at] as Expression, part], true), treeOf(item)),
+            equalling(product([terms[at] as Expression, part], true), treeOf(item)),
             terms[at] ?? null,
           ),
         ),
       ];
-      return { title: 'Sharing in a ratio', steps, answer: { kind: 'list', items, isOrdered: true } };
+      return {
+        title: 'Sharing in a ratio',
+        steps,
+        answer: conditions.rounding ? { kind: 'list', items, isOrdered: true } : sharesAnswer(items, said),
+      };
     },
-    check: (answer) =>
-      ofKind(answer, 'list', ({ items }) =>
-        sameSequence(
-          items,
-          terms.map((term) => product([fraction(term, sum(terms)), amount])),
-          conditions,
-        ),
-      ),
+    check(answer) {
+      const shares =
+        answer.kind === 'list'
+          ? answer.items
+          : answer.kind === 'sentence'
+            ? answer.values.map(({ value }) => value)
+            : [];
+      return sameSequence(
+        shares,
+        terms.map((term) => product([fraction(term, sum(terms)), amount])),
+        conditions,
+      );
+    },
   };
 }

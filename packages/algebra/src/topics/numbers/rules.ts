@@ -78,8 +78,8 @@ export const NUMBERS = rulebook('number', {
     },
     {
       factor:
-        '{0}.{1? This takes US measures.}{2? This takes a year as 365 days.} Put {3} where it cancels the old unit.',
-      convert: 'Multiply. The old units cancel, which leaves {0}.',
+        '{0}.{1? This takes US measures.}{2? This takes a year as 365 days.} Write this as a fraction with the {3} {4} the bar, where they will cancel.',
+      convert: 'Multiply. Each unit that is on both top and bottom cancels, which leaves {0}.',
     },
   ),
   ...teaching(

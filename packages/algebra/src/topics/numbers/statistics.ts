@@ -17,12 +17,12 @@ import { isValue, isWord, ofKind, sameValues, solves } from '../../check/kit';
 import { numberTree } from '../../core/numbers';
 import { contains } from '../../core/shape';
 import { added } from '../../core/term';
-import { chain, type Found, maths, summary } from '../../plane/maths';
+import { type Found, maths, summary } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
 import { solveEquation } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { everydayValue, refuse } from './values';
+import { equalling, everydayValue, refuse } from './values';
 
 export type Statistic =
   | 'mean'
@@ -53,8 +53,8 @@ function meanOf({ values, tree }: Data): Found<Rational> {
   const total = values.reduce((a, b) => a.add(b));
   const value = total.divide(Rational.of(values.length));
   const steps = [
-    aside(RULES.total, chain(totalOf(values.map(tree)), tree(total))),
-    aside(RULES.mean, chain(fraction(tree(total), number(values.length)), tree(value)), values.length),
+    aside(RULES.total, equalling(totalOf(values.map(tree)), tree(total))),
+    aside(RULES.mean, equalling(fraction(tree(total), number(values.length)), tree(value)), values.length),
   ];
   return { steps, value };
 }
@@ -66,7 +66,7 @@ function middleOf(sorted: readonly Rational[], { tree }: Data, called: string): 
     Rational,
   ];
   const value = low.add(high).multiply(Rational.HALF);
-  const halfway = chain(maths('(a + b)/2', { a: tree(low), b: tree(high) }), tree(value));
+  const halfway = equalling(maths('(a + b)/2', { a: tree(low), b: tree(high) }), tree(value));
   return {
     steps: [
       count % 2 === 1
@@ -88,7 +88,7 @@ function quartileOf(data: Data, side: 'lower' | 'upper'): Found<Rational> {
 
 function spread(rule: Step['rule'], low: Rational, high: Rational, { tree }: Data): Found<Rational> {
   const value = high.subtract(low);
-  return { steps: [aside(rule, chain(sum([tree(high), negate(tree(low))]), tree(value)))], value };
+  return { steps: [aside(rule, equalling(sum([tree(high), negate(tree(low))]), tree(value)))], value };
 }
 
 function fromOrdered(statistic: Exclude<Statistic, 'mean' | 'mode'>, data: Data): Found<Rational> {
@@ -208,11 +208,6 @@ export function statisticExercise(
       const modes = trueModes(values);
       return modes ? ofKind(answer, 'list', ({ items }) => sameValues(items, modes)) : isWord(answer, 'none');
     },
-    alternatives: () =>
-      ['Mean', 'Median', 'Mode', 'Range', 'Quartiles'].map((name) => ({
-        label: name,
-        note: `find the ${name.toLowerCase()}`,
-      })),
   };
 }
 

@@ -1,5 +1,11 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, isExpression, type Statement } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  isExpression,
+  relation,
+  sameTree,
+  type Statement,
+} from '@algebra-photo-solver/notation';
 import type { Value } from '../../answers/answer';
 import { decimalTree } from '../../answers/values';
 import { Decline } from '../../core/decline';
@@ -26,6 +32,11 @@ export function everydayValue(value: Rational): Value {
     exact: numberTree(value),
     decimal: { tree: decimalTree(toPlaces(value, places)), isRounded: true },
   };
+}
+
+/** "6/4 = 3/2", or just 3/2 where there is nothing to work out. */
+export function equalling(working: Expression, value: Expression): Statement {
+  return sameTree(working, value) ? value : relation(working, '=', value);
 }
 
 /** Null unless each is a plain rational number. */

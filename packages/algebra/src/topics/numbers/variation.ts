@@ -16,11 +16,12 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { Phrase } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
-import { valueAnswer, valueOf } from '../../answers/values';
+import { treeOf, valueAnswer, valueOf } from '../../answers/values';
 import { allOf, isValue, ofKind, sameValue, solves } from '../../check/kit';
 import { factorsOf, isEquation, unsigned } from '../../core/shape';
 import { signed } from '../../core/term';
-import { graphOf } from '../../figure/graph';
+import { type Drawing, graphOf } from '../../figure/graph';
+import type { Figure } from '../../figure/types';
 import { type Found, known, ONE, summary, type Values, workedOut, writtenLike } from '../../plane/maths';
 import { aside, type Mention } from '../../steps/step';
 import { rationalOf, realSign, solveEquation, substitute } from '../../toolkit';
@@ -253,6 +254,7 @@ function partFor(
   if (ask.term === 'constantOfVariation' || named === problem.constant) {
     if (!problem.known) return null;
     return {
+      label: 'Constant',
       work: () => ({
         title: 'Variation',
         steps: findConstant(problem).steps,
@@ -280,23 +282,36 @@ function partFor(
   };
 }
 
+/** The curve, with the given point and any that was asked about. */
+function curveOf(problem: Problem, answer: Answer): Figure | null {
+  const { variation, known: given, other } = problem;
+  const [across, another] = variablesOf(variationFormula(variation, ONE));
+  if (!across || another || !given) return null;
+  const found =
+    answer.kind === 'roots' ? answer.roots : answer.kind === 'value' && other ? [answer.value] : [];
+  const markAt = (
+    values: Values,
+    missing: Expression,
+    name: string,
+  ): NonNullable<Drawing['marks']>[number] => ({
+    at: [values[across] ?? missing, values[variation.subject] ?? missing] as const,
+    name,
+  });
+  const marks = [
+    ...('values' in given ? [markAt(given.values, ONE, 'given')] : []),
+    ...found.map((value) => markAt(other ?? {}, treeOf(value), 'answer')),
+  ];
+  return graphOf({ curves: [findEquation(problem).value], letters: [across, variation.subject], marks });
+}
+
 export function variationExercise(ask: Phrase, givens: Givens): Exercise | null {
   const problem = takeProblem(givens);
   const part = problem && partFor(ask, problem, givens);
-  if (!part) return null;
-  const { subject } = problem.variation;
-  const [across, another] = variablesOf(variationFormula(problem.variation, ONE));
-  const point = problem.known && 'values' in problem.known ? problem.known.values : null;
-  return {
-    type: 'equation',
-    ...part,
-    draw: () =>
-      across && !another && point
-        ? graphOf({
-            curves: [findEquation(problem).value],
-            letters: [across, subject],
-            marks: [{ at: [point[across] ?? ONE, point[subject] ?? ONE], name: 'given' }],
-          })
-        : null,
-  };
+  return (
+    part && {
+      type: 'equation',
+      ...part,
+      draw: (answer) => curveOf(part.label === 'Constant' ? { ...problem, other: null } : problem, answer),
+    }
+  );
 }

@@ -38,7 +38,11 @@ function definedIn(clues: Clues): Sequence | null {
 
 function termsToTest(clues: Clues): Found<readonly Expression[]> {
   const defined = definedIn(clues);
-  if (defined) return termsOf(defined, placesFrom(1, Math.max(TESTED, clues.listed.length)));
+  if (defined)
+    return termsOf(
+      defined,
+      placesFrom(1, Math.max(clues.kind || clues.listed.length === 0 ? TESTED : 1, clues.listed.length)),
+    );
   return clues.listed.length > 2 && clues.ending.length === 0
     ? known(clues.listed)
     : refuse('At least three terms in a row are needed to tell.');

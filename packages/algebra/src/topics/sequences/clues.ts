@@ -140,7 +140,12 @@ function addLetter(clues: Clues, letter: string, value: Expression): boolean {
 /** Whether the maths says something about the sequence, which is then added. */
 export function addMaths(clues: Clues, given: Statement): boolean {
   if (given.kind === 'list') return addList(clues, given);
-  if (given.kind === 'sum' && given.terms.length > 2 && variablesOf(given).length === 0 && referencesIn(given).length === 0)
+  if (
+    given.kind === 'sum' &&
+    given.terms.length > 2 &&
+    variablesOf(given).length === 0 &&
+    referencesIn(given).length === 0
+  )
     return addList(clues, { items: given.terms, continues: false, isSeries: true });
   if (given.kind === 'compound' && given.joiner !== 'or')
     return given.parts.every((part) => addMaths(clues, part));

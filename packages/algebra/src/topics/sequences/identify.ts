@@ -3,11 +3,11 @@ import { fromPolynomial, toPolynomial } from '../../core/convert';
 import { hasDecimal } from '../../core/numbers';
 import { exact, type Found, formula, isNil, maths, workedOut, writtenLike } from '../../plane/maths';
 import { aside } from '../../steps/step';
-import { substitute } from '../../toolkit';
+import { rationalOf, substitute } from '../../toolkit';
 import { type Clues, type Kind, type Known, noClues, refuse } from './clues';
 import { commonGap, stepBetween } from './listed';
 import { sumName, termName, withTerms } from './naming';
-import { generalTermFor } from './patterns';
+import { couldBeFibonacci, generalTermFor } from './patterns';
 import { progressionsFor } from './progression';
 import { SEQUENCES as RULES } from './rules';
 import {
@@ -72,7 +72,15 @@ function fromSums({ naming }: Clues, sums: Expression): Sequence<Explicit> {
 function fromListed(clues: Clues): Sequence[] {
   const { listed, naming } = clues;
   if (listed.length === 0) refuse('Say whether the sequence is arithmetic or geometric.');
-  const kind = listed.length > 2 && clues.kind === null && KINDS.find((each) => commonGap(each, listed));
+  const isOpen = clues.kind === null;
+  const values = listed.flatMap((term) => rationalOf(term) ?? []);
+  const isFibonacci =
+    isOpen && values.length === listed.length && values.length > 4 && couldBeFibonacci(values);
+  if (isFibonacci && !commonGap('arithmetic', listed)) return sequencesFor({ ...clues, kind: 'fibonacci' });
+  // Nobody writes 1 + 2 + … + 100 for anything but counting.
+  const isCounting = isOpen && clues.ending.length > 0 && values.length === 2 && `${values}` === '1,2';
+  if (isCounting) return progressionsFor('arithmetic', clues);
+  const kind = listed.length > 2 && isOpen && KINDS.find((each) => commonGap(each, listed));
   if (kind) return progressionsFor(kind, { ...clues, kind });
   const { steps, value } =
     generalTermFor(listed, naming, clues.kind === 'quadratic') ??

@@ -121,6 +121,7 @@ const quadratic: Pattern = (values, search) => {
     polynomial([constant, slope], search),
     square,
     listOf(rest, search),
+    slope.isZero(),
   );
   return {
     value: polynomial([constant, slope, lead], search),
@@ -134,9 +135,16 @@ function fitsAll(values: Values, at: (place: number) => bigint): boolean {
 
 function powersOfPlace(exponent: 2 | 3): Pattern {
   return (values, search) => {
-    const start = [0, 1, 2, 3, 4, 5].find((base) => fitsAll(values, (place) => BigInt(base + place) ** BigInt(exponent)));
+    const start = [0, 1, 2, 3, 4, 5].find((base) =>
+      fitsAll(values, (place) => BigInt(base + place) ** BigInt(exponent)),
+    );
     const value = power(shifted((start ?? 0) - 1, search), number(exponent));
-    return start === undefined ? null : { value, steps: [aside(RULES.powers, value, listOf(values, search), exponent === 2 ? 'squares' : 'cubes')] };
+    return start === undefined
+      ? null
+      : {
+          value,
+          steps: [aside(RULES.powers, value, listOf(values, search), exponent === 2 ? 'squares' : 'cubes')],
+        };
   };
 }
 
@@ -161,7 +169,15 @@ const shiftedPowers: Pattern = (values, search) => {
   return { value, steps: [aside(RULES.shiftedPowers, value, ratio)] };
 };
 
-const PATTERNS = [linear, exponential, powersOfPlace(2), powersOfPlace(3), quadratic, factorials, shiftedPowers];
+const PATTERNS = [
+  linear,
+  exponential,
+  powersOfPlace(2),
+  powersOfPlace(3),
+  quadratic,
+  factorials,
+  shiftedPowers,
+];
 
 function simplePattern(values: Values, search: Search): Found<Expression> | null {
   return PATTERNS.reduce<Found<Expression> | null>(
@@ -220,7 +236,7 @@ function patternOf(terms: readonly Expression[], values: Values, search: Search)
 }
 
 /** 2, 3, 5, 8 has equal second differences, but each term is also the sum of the two before. */
-function couldBeFibonacci(values: Values): boolean {
+export function couldBeFibonacci(values: Values): boolean {
   return values
     .slice(2)
     .every((value, place) => value.equals((values[place] as Rational).add(values[place + 1] as Rational)));

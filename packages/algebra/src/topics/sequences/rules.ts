@@ -97,7 +97,8 @@ export const SEQUENCES = rulebook('sequence', {
       shiftedPowers: 'The differences are multiplied by {0} each time, so the terms follow its powers.',
       secondDifferences:
         'The second differences are all {0}, so the formula is quadratic. Half of that goes in front of n^2.',
-      linearRest: 'Take {0} from each term. What is left, {1}, has a linear formula.',
+      linearRest:
+        'Take {0} from each term. What is left, {1}, {2?is always the same}{2!has a linear formula}.',
       together: 'Put the parts together.',
     },
   ),
