@@ -12,6 +12,8 @@ const PROBLEMS = [
   ['The 3rd term of an A.P. is 7 and the 6th term is 16. Find a_20.', '', '58'],
   ['Convert 90 km/h to m/s', '', '25'],
   ['y varies inversely as x, and y = 4 when x = 6. Find y when x = 8.', '', '3'],
+  ['2^x = x + 3', '', 'x ≈ -2.8625 or x ≈ 2.4449'],
+  ['f(x) = (2x + 1)/(x - 3)', 'find the range', 'y ≠ 2'],
   ['√72 + √8', 'simplify', '8√2'],
   ['123456789012345678901/7 + 1/7', '', '123456789012345678902/7'],
 ];

@@ -4,6 +4,7 @@ import { formASystem, isConditioned, unknownsOf } from './grammar/lines';
 import { conditionsOf, isGeneral, questionOf } from './grammar/question';
 import { scan, unreadIn } from './grammar/scan';
 import { cautionFor } from './page/cautions';
+import { modelledValue } from './page/modelled';
 import { withoutScene } from './page/scene';
 import { withPlainSigns } from './page/signs';
 import type { Question, Reading } from './question';
@@ -116,7 +117,7 @@ export function readStem(stem: string, note: string): Reading {
 /** As `readStem`, but sentences that only say what a formula is about are passed over. */
 export function readInScene(stem: string, note: string): Reading {
   const whole = readStem(stem, note);
-  const bare = whole.kind === 'unread' ? withoutScene(stem) : null;
+  const bare = whole.kind === 'unread' ? (modelledValue(stem) ?? withoutScene(stem)) : null;
   const retried = bare === null ? null : readStem(bare, note);
   if (retried?.kind !== 'question') return whole;
   return { ...retried, stem, question: { ...retried.question, text: stem, instruction: '' } };

@@ -25,6 +25,8 @@ export interface Drawing {
   readonly marks?: readonly { readonly at: Pair; readonly name: string }[];
   readonly asymptotes?: readonly Relation[];
   readonly holes?: readonly Pair[];
+  /** The ends of a piece that are left out. */
+  readonly openEnds?: readonly Pair[];
   /** By default x and y, or the curves' own two letters. */
   readonly letters?: readonly [across: string, up: string];
   readonly radians?: boolean;
@@ -87,6 +89,7 @@ export function graphOf(drawing: Drawing, description?: string): Graph | null {
   const marks = merged([
     ...(drawing.marks ?? []).map(({ at, name }) => markAt(at, name)),
     ...(drawing.holes ?? []).map((at) => markAt(at, 'hole', true)),
+    ...(drawing.openEnds ?? []).map((at) => markAt(at, 'open end', true)),
   ]);
   return viewOf({
     names,

@@ -68,6 +68,8 @@ describe('relations', () =>
     ['Is {(1, 4), (2, 4), (3, 0)} a function?', 'Yes', 'No'],
     ['Is {(1, 4), (2, 4), (3, 0)} one-to-one?', 'No', 'Yes'],
     ['Determine whether x = |y| + 1 is a function', 'No', 'Yes'],
+    ['Is xy = 0 a function?', 'No', 'Yes'],
+    ['Is x = 4 a function?', 'No', 'Yes'],
     ['Does xy = 6 define y as a function of x?', 'Yes', 'No'],
   ]));
 

@@ -36,3 +36,11 @@ it.each([
 ])('declines %s', (problem) => {
   expect(solve(problem, '').status).not.toBe('solved');
 });
+
+it('works out a value of a function that models something, only where that is what is asked', () => {
+  const scene =
+    'A stone falls from a 90 m tower. The function h(t) = 90 - 5t^2 gives the height of the stone after t seconds.';
+  expect(solve(`${scene} Find the height of the stone when t = 3.`, '').finalAnswer).toBe('45');
+  const others = ['speed of the stone when t = 3', 'height lost when t = 3', 'height when t = 3 minutes'];
+  expect(others.map((asked) => solve(`${scene} Find the ${asked}.`, '').status)).not.toContain('solved');
+});

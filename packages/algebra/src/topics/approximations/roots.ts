@@ -8,6 +8,7 @@ import { digitsOf } from '../../check/numbers/rounding';
 import { fromPolynomial, toPolynomial } from '../../core/convert';
 import { divide, gcd } from '../../core/division';
 import { numberTree, TEN } from '../../core/numbers';
+import { remembered } from '../../core/remembered';
 import { magnitudeOf } from '../../core/rounding';
 import { balanceOf } from '../../plane/curve';
 import { compare, toNumber } from '../../toolkit';
@@ -46,7 +47,7 @@ export function crossingOf({ equation, unknown }: Problem): Expression {
   return fromPolynomial(divide(polynomial, gcd(polynomial, polynomial.derivative(unknown))).quotient);
 }
 
-export function rootsOf(problem: Problem): Root[] {
+export const rootsOf = remembered((problem: Problem): Root[] => {
   const { equation, unknown, limits } = problem;
   const holds = (statement: Statement, value: Expression): boolean =>
     holdsAt(statement, { [unknown]: value }, { radians: true }) === 'right';
@@ -63,7 +64,7 @@ export function rootsOf(problem: Problem): Root[] {
       return { ...root, exact: guess && isInside && holds(equation, guess) ? guess : null };
     })
     .filter((root) => limits.length === 0 || holds(compound('and', limits), placeOf(root)));
-}
+});
 
 /** A decimal is right if the exact sign changes among the numbers that round to it, within the root's own span. */
 function isRoot(value: Value, { span, exact, near }: Root, problem: Problem): Verdict {

@@ -7,14 +7,20 @@ export const ANY: Span = [-Infinity, Infinity];
 const SLACK = 1e-14;
 const TINY = 1e-300;
 
-export function spanOf(...values: readonly number[]): Span {
-  const [low, high] = [Math.min(...values, Number.MAX_VALUE), Math.max(...values, -Number.MAX_VALUE)];
-  return Number.isNaN(low) ? ANY : [low - Math.abs(low) * SLACK, high + Math.abs(high) * SLACK];
+/** Near 0, doubles have too few digits for a relative slack. */
+function raisedEnd(end: number): number {
+  if (end === 0 || Math.abs(end) > TINY) return end + Math.abs(end) * SLACK;
+  return end < 0 ? 0 : 2 * TINY;
 }
 
-/** Bounds on a result that is not 0, though it may be too small for a double. */
-function nonZero(result: number, sign = 1): number[] {
-  return Math.abs(result) < TINY ? [0, sign * TINY] : [result];
+export function spanOf(...values: readonly number[]): Span {
+  const [low, high] = [Math.min(...values, Number.MAX_VALUE), Math.max(...values, -Number.MAX_VALUE)];
+  return Number.isNaN(low) ? ANY : [-raisedEnd(-low), raisedEnd(high)];
+}
+
+/** A positive result that is too small for a double is still not 0. */
+function positive(result: number): number {
+  return result || Number.MIN_VALUE;
 }
 
 /** 0 where it may hold 0. */
@@ -26,11 +32,15 @@ export function plus(a: Span, b: Span): Span {
   return spanOf(a[0] + b[0], a[1] + b[1]);
 }
 
-export function times(a: Span, b: Span): Span {
-  // An infinite end is only approached, so 0 times it is 0.
-  const ends = (first: number, second: number): number[] =>
-    first === 0 || second === 0 ? [0] : nonZero(first * second, Math.sign(first) * Math.sign(second));
-  return spanOf(...a.flatMap((first) => b.flatMap((second) => ends(first, second))));
+/** An infinite end is only approached, so 0 times it is 0. */
+function productOf(first: number, second: number): number {
+  return first === 0 || second === 0
+    ? 0
+    : first * second || Math.sign(first) * Math.sign(second) * Number.MIN_VALUE;
+}
+
+export function times([a, b]: Span, [c, d]: Span): Span {
+  return spanOf(productOf(a, c), productOf(a, d), productOf(b, c), productOf(b, d));
 }
 
 export function negated([low, high]: Span): Span {
@@ -42,7 +52,7 @@ export function sizeOf([low, high]: Span): Span {
 }
 
 export function exponential([low, high]: Span): Span {
-  return spanOf(...nonZero(Math.exp(low)), ...nonZero(Math.exp(high)));
+  return spanOf(Math.exp(low), positive(Math.exp(high)));
 }
 
 /** Of its positive part, if it has one. */
@@ -64,7 +74,7 @@ export function raised([low, high]: Span, { value, ofNegative }: Exponent): Span
   const of = (from: number, to: number): Span =>
     spanOf(
       ...[from, to].flatMap((end) =>
-        slack.flatMap((factor) => (end === 0 ? 0 ** value : nonZero(Math.abs(end) ** value * factor))),
+        slack.map((factor) => (end === 0 ? 0 ** value : positive(Math.abs(end) ** value * factor))),
       ),
     );
   const below = low < 0 && ofNegative !== 0 ? [of(low, Math.min(high, 0))] : [];

@@ -3,6 +3,7 @@ import {
   type Expression,
   mapChildren,
   number,
+  relation,
   type Statement,
   sum,
 } from '@algebra-photo-solver/notation';
@@ -11,8 +12,13 @@ import { rightIf, solves } from '../../check/kit';
 import { answerIn } from '../../check/reading/readAnswer';
 import { sameRegion } from '../../check/solutions/region';
 import { verdictOf } from '../../check/undecided';
+import { toPolynomial } from '../../core/convert';
 import { Decline } from '../../core/decline';
-import { exact, type Found, maths, summary } from '../../plane/maths';
+import { remembered } from '../../core/remembered';
+import { restrictionsOf } from '../../core/restrictions';
+import { hasVariable } from '../../core/shape';
+import { exact, type Found, maths, summary, ZERO } from '../../plane/maths';
+import { intervalNotation } from '../../solving/region';
 import { aside, asides, lineOf, type Step } from '../../steps/step';
 import {
   domainOf,
@@ -21,6 +27,8 @@ import {
   intervalsOf,
   isEmpty,
   NOWHERE,
+  onlyAt,
+  solveEquation,
   solveInequality,
   union,
   without,
@@ -40,8 +48,20 @@ export function regionAnswer(unknown: string, region: Region, asIntervals = fals
   return { kind: 'region', unknown, region, asIntervals };
 }
 
+/** Where only denominators matter, a class finds their zeros and leaves those out. */
+function withoutZerosBelow(formula: Expression, letter: string): { steps: Step[]; region: Region } | null {
+  const restrictions = restrictionsOf(formula).filter(({ part }) => hasVariable(part));
+  const [only, another] = restrictions;
+  if (only?.needs !== 'nonZero' || another || !toPolynomial(only.part)) return null;
+  const equation = relation(only.part, '=', ZERO);
+  const { steps, roots, isIdentity } = solveEquation(equation, letter);
+  const region = isIdentity ? NOWHERE : without(EVERYWHERE, onlyAt(roots));
+  const closing = aside(PROPERTIES.leftOut, { answer: regionAnswer(letter, region) }, roots.length > 0);
+  return { steps: [aside(PROPERTIES.zeroBelow, equation), ...steps, closing], region };
+}
+
 function regionOfPiece({ value, conditions }: Piece, letter: string): Found<Region> {
-  const natural = domainOf(value, letter);
+  const natural = withoutZerosBelow(value, letter) ?? domainOf(value, letter);
   if (conditions.length === 0) return { steps: asides(natural.steps), value: natural.region };
   const allowed: Statement = compound('and', conditions);
   const region = intersection(natural.region, solveInequality(allowed, letter).region);
@@ -50,7 +70,7 @@ function regionOfPiece({ value, conditions }: Piece, letter: string): Found<Regi
   return { steps: [...restricting, aside(PROPERTIES.limited, shown, allowed)], value: region };
 }
 
-export function stretchesOf(subject: Subject): Found<readonly Stretch[]> {
+export const stretchesOf = remembered((subject: Subject): Found<readonly Stretch[]> => {
   const { letter } = subject;
   const found = piecesOf(subject).map((piece) => ({ piece, ...regionOfPiece(piece, letter) }));
   const value = found.map(({ piece, value: region }) => ({ value: piece.value, region }));
@@ -62,15 +82,21 @@ export function stretchesOf(subject: Subject): Found<readonly Stretch[]> {
       : summary(PROPERTIES.pieceDomain, { answer: regionAnswer(letter, region) }, own, piece.value),
   );
   return { steps, value };
-}
+});
 
 export function wholeOf(stretches: readonly Stretch[]): Region {
   return stretches.map(({ region }) => region).reduce(union, NOWHERE);
 }
 
-/** The closing step of a domain or a range. */
-export function inIntervals(name: 'domain' | 'range', unknown: string, region: Region): Step {
-  return aside(PROPERTIES.asIntervals, { answer: regionAnswer(unknown, region, true) }, name);
+/** The closing step of a domain or a range gives it in both notations. */
+export function inIntervals(
+  name: 'domain' | 'range',
+  unknown: string,
+  region: Region,
+  asIntervals: boolean,
+): Step {
+  const shown = { answer: regionAnswer(unknown, region, asIntervals) };
+  return aside(PROPERTIES.asIntervals, shown, name, !asIntervals && intervalNotation(region));
 }
 
 /** A set as a class writes it, in signs or in words: "all real numbers greater than or equal to 2". */
@@ -99,7 +125,7 @@ export function domainExercise(subject: Subject, asIntervals: boolean): Exercise
       const region = wholeOf(value);
       return {
         title: 'Domain',
-        steps: [...subject.steps, ...steps, inIntervals('domain', letter, region)],
+        steps: [...subject.steps, ...steps, inIntervals('domain', letter, region, asIntervals)],
         answer: regionAnswer(letter, region, asIntervals),
       };
     },

@@ -92,9 +92,8 @@ export function drawFunction(subject: Subject): Figure | null {
     asymptotes: (['vertical', 'horizontal', 'slant'] as const).flatMap((kind) =>
       ifFound(() => asymptotesOf(subject, kind).value),
     ),
-    holes: ifFound(() =>
-      isWhole ? holesOf(subject).value : openEndsOf(subject).filter((hole) => !isFilled(hole)),
-    ),
+    holes: isWhole ? ifFound(() => holesOf(subject).value) : [],
+    openEnds: isWhole ? [] : ifFound(() => openEndsOf(subject).filter((end) => !isFilled(end))),
   });
 }
 

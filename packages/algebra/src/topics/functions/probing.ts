@@ -3,6 +3,7 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import {
   compound,
   type Expression,
+  nodesOf,
   relation,
   type Statement,
   variable,
@@ -21,7 +22,7 @@ import {
   sortedDistinct,
 } from '../../check/solutions/region';
 import { orNull, Undecided } from '../../check/undecided';
-import { contains, hasVariable } from '../../core/shape';
+import { toPolynomial } from '../../core/convert';
 import { piecesOf, type Subject } from './subject';
 
 /** A function's angles are in radians. */
@@ -97,11 +98,9 @@ function approachAlong(subject: Subject, inputs: readonly Real[]): Approach {
 
 /** What the outputs do as the input nears a place from below (-1) or above (1), or runs off that way if there is none. */
 export function approach(subject: Subject, place: Real | null, way: -1 | 1): Approach {
-  const isExponential = contains(
-    subject.formula,
-    (node) => node.kind === 'power' && hasVariable(node.exponent),
-  );
-  for (const distances of DISTANCES.slice(isExponential && !place ? 2 : 0)) {
+  const exponents = nodesOf(subject.formula).flatMap((node) => (node.kind === 'power' ? node.exponent : []));
+  const steepness = Math.max(0, ...exponents.map((exponent) => toPolynomial(exponent)?.degree() ?? 0));
+  for (const distances of DISTANCES.slice(place || steepness === 0 ? 0 : steepness === 1 ? 2 : 3)) {
     const offsets = distances.map((distance) => (way < 0 ? distance.negate() : distance));
     const found = orNull(() =>
       approachAlong(subject, place ? offsets.map((offset) => place.add(offset.reciprocal())) : offsets),

@@ -8,13 +8,16 @@ export const PROPERTIES = rulebook('property', {
     },
     {
       limited: 'Keep only the inputs that are allowed: {0}.',
+      zeroBelow: 'No number can be divided by zero, so find where the denominator is 0.',
+      leftOut:
+        '{0?Leave those numbers out. Every other has an output}{0!It is never 0, so every number has an output}.',
       excluded: 'What is left over must be excluded.',
       pieceDomain: 'Find the inputs at which the piece {0} applies.',
       domainFirst: 'First find the domain, since only those inputs give outputs.',
     },
   ),
   asIntervals: {
-    says: 'Write the {0} in interval notation.',
+    says: '{1?That is the {0}. In interval notation it is {1}}{1!Write the {0} in interval notation}.',
     why: 'A square bracket includes its end and a round one leaves it out. ∞ is no number, so its bracket is always round, and ∪ joins separate intervals.',
     example: '[2, ∞)',
   },

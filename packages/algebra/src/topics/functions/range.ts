@@ -1,5 +1,14 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, fraction, number, point, print, relation, sum, variable } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  fraction,
+  number,
+  point,
+  print,
+  relation,
+  sum,
+  variable,
+} from '@algebra-photo-solver/notation';
 import type { Region } from '../../answers/answer';
 import { rightIf } from '../../check/kit';
 import { Real } from '../../check/numbers/real';
@@ -9,6 +18,7 @@ import { fromPolynomial, toPolynomial, toRatio } from '../../core/convert';
 import { unlessDeclined } from '../../core/decline';
 import { divide } from '../../core/division';
 import { numberTree } from '../../core/numbers';
+import { remembered } from '../../core/remembered';
 import { hasVariable } from '../../core/shape';
 import { signed } from '../../core/term';
 import { exact, type Found, summary } from '../../plane/maths';
@@ -108,7 +118,7 @@ function rangeOfStretch({ value: formula, region }: Stretch, letter: string, out
   return { steps: [...dividing, ...coreSteps(course, output), ...steps], value: valuesOf(course) };
 }
 
-export function rangeOf(subject: Subject): Found<Region> {
+export const rangeOf = remembered((subject: Subject): Found<Region> => {
   const [{ letter }, output] = [subject, outputOf(subject)];
   const domain = stretchesOf(subject);
   const whole = wholeOf(domain.value);
@@ -122,7 +132,7 @@ export function rangeOf(subject: Subject): Found<Region> {
     ? []
     : [summary(PROPERTIES.domainFirst, { answer: regionAnswer(letter, whole) }, domain.steps)];
   return { steps: [...first, ...steps], value: found.map(({ value }) => value).reduce(union, NOWHERE) };
-}
+});
 
 /** The simple fraction that a limit seems to be, which a range may leave out. */
 function likelyLimit(subject: Subject, place: Real | null, way: -1 | 1): Real[] {
@@ -168,7 +178,11 @@ export function rangeExercise(subject: Subject, asIntervals: boolean): Exercise 
       const isFinite = !value.between.includes(true);
       return {
         title: 'Range',
-        steps: [...subject.steps, ...steps, ...(isFinite ? [] : [inIntervals('range', output, value)])],
+        steps: [
+          ...subject.steps,
+          ...steps,
+          ...(isFinite ? [] : [inIntervals('range', output, value, asIntervals)]),
+        ],
         answer: isFinite
           ? { kind: 'list', items: value.points.map((height) => ({ exact: height })), isOrdered: false }
           : regionAnswer(output, value, asIntervals),

@@ -24,7 +24,7 @@ import { EVERYWHERE, onlyAt, ordered, solveEquation, substitute, without } from 
 import type { Exercise } from '../topic';
 import { regionAnswer } from './domain';
 import { INVERSES } from './inverseRules';
-import { around, hasSeveral, realsOf, SETTING } from './probing';
+import { hasSeveral, realsOf, SETTING } from './probing';
 import { RELATIONS } from './relationRules';
 
 /** 0 for the inputs, and 1 for the outputs. */
@@ -184,43 +184,34 @@ export function equationExercise(equation: Relation, letters: readonly [string, 
     type: 'other',
     label: 'Function',
     work() {
-      const fork = forkIn(equation, letters);
-      const answer = { kind: 'yesNo', isYes: !fork } as const;
-      const closing = aside(RELATIONS.verdict, { answer }, !fork, false);
-      const title = 'Relations and functions';
-      if (fork)
-        return {
-          title,
-          steps: [
-            aside(
-              RELATIONS.fork,
-              compound('comma', shownPoints(fork).all),
-              relation(x, '=', fork[0]?.[0] ?? x),
-              y,
-            ),
-            closing,
-          ],
-          answer,
-        };
-      const {
-        steps,
-        roots: [only, another],
-      } = solveEquation(equation, up);
-      if (!only || another)
+      const solved = variablesOf(equation).includes(up)
+        ? unlessDeclined(() => solveEquation(equation, up))
+        : null;
+      const [only, another] = solved?.roots ?? [];
+      // xy = 0 solves to y = 0, yet holds a whole vertical line.
+      const isPlain = only && !another && (hasVariable(only) || !variablesOf(equation).includes(across));
+      const fork = isPlain ? null : forkIn(equation, letters);
+      const reason = fork
+        ? aside(
+            RELATIONS.fork,
+            compound('comma', shownPoints(fork).all),
+            relation(x, '=', fork[0]?.[0] ?? x),
+            y,
+          )
+        : isPlain && summary(RELATIONS.oneFormula, relation(y, '=', only), solved?.steps ?? [], x, y);
+      if (!reason)
         throw new Decline('unsupported', `I could not tell whether each ${across} has only one ${up}.`);
+      const answer = { kind: 'yesNo', isYes: !fork } as const;
       return {
-        title,
-        steps: [summary(RELATIONS.oneFormula, relation(y, '=', only), steps, x, y), closing],
+        title: 'Relations and functions',
+        steps: [reason, aside(RELATIONS.verdict, { answer }, !fork, false)],
         answer,
       };
     },
     check: (answer) =>
       ofKind(answer, 'yesNo', ({ isYes }) => {
-        const own = realsOf([
-          ...TRIED.slice(0, 5),
-          ...(forkIn(equation, letters) ?? []).map(([input]) => input),
-        ]);
-        const forks = around(own).map((input) =>
+        const own = isYes ? [] : (forkIn(equation, letters) ?? []).map(([input]) => input);
+        const forks = realsOf([...own, ...TRIED.slice(0, 10)]).map((input) =>
           orNull(() => hasSeveral(solutionsOf(equation, up, withLetter(SETTING, across, input)))),
         );
         return forks.includes(true) ? rightIf(!isYes) : forks.includes(false) ? rightIf(isYes) : 'unknown';

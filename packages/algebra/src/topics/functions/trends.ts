@@ -7,6 +7,7 @@ import { Real } from '../../check/numbers/real';
 import { samplesBetween, sortedDistinct } from '../../check/solutions/region';
 import { verdictOf } from '../../check/undecided';
 import { Decline } from '../../core/decline';
+import { remembered } from '../../core/remembered';
 import { aside, type Step } from '../../steps/step';
 import { isEmpty, NOWHERE, onlyAt, union } from '../../toolkit';
 import type { Exercise } from '../topic';
@@ -42,9 +43,9 @@ export function branchTable({ form, branches, joints }: Course, depth?: number):
   };
 }
 
-export function coursesOf(subject: Subject): Course[] {
+export const coursesOf = remembered((subject: Subject): Course[] => {
   return stretchesOf(subject).value.map(({ value, region }) => courseOf(value, subject.letter, region));
-}
+});
 
 /** Open intervals. Two that meet where the graph is only level for an instant, as x³ is at 0, are one. */
 export function whereItGoes(courses: readonly Course[], way: number): Region {
