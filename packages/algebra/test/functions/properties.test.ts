@@ -83,6 +83,20 @@ it('does not pass the limit of an outer function on to the composition', () => {
   expect(solve('f(x) = x^2 for x > 1, g(x) = x - 4. Find the domain of f∘g', '').status).not.toBe('solved');
 });
 
+it('does not move a graph that is itself the result of the moves', () => {
+  expect(
+    solve('The graph of f is shifted 2 units up to give y = x^2. Find the equation of f', '').status,
+  ).not.toBe('solved');
+});
+
+it('picks the option that a shift gives, whatever its function is called', () => {
+  const stem = 'If f(x) = |x|, which function is the result of shifting f(x) 5 units right?';
+  expect(
+    solve(`${stem}\n(1) g(x) = |x + 5|\n(2) h(x) = |x| + 5\n(3) j(x) = |x - 5|\n(4) k(x) = |x| - 5`, '')
+      .choice,
+  ).toBe(3);
+});
+
 it('names two inputs where there is no inverse', () => {
   expect(solve('Find the inverse of f(x) = x^2 + 3', '').message).toContain('x = -1 and x = 1');
 });

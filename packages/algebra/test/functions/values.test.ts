@@ -14,6 +14,9 @@ it.each([
   ['f(x) = x + 4, g(x) = x^2. Find f + g', 'x^2 + x + 4', 'x^2 + 4'],
   ['f(x) = {x + 1 if x < 2; 5x if x ≥ 2}. Find f(2)', '10', '3'],
   ['f(x) = {x + 1 if x < 2; 5x if x > 2}. Find f(2)', 'Undefined', '10'],
+  ['If f(2x - 1) = x^2, find f(5)', '9', '25'],
+  ['f(x)=3x g(x)=x-1 find f(g(2))', '3', '5'],
+  ['(4, 1) lies on y = f(x). Find the corresponding point on y = 3f(2x) - 1', '(2, 2)', '(8, 2)'],
   ['f(x) = 5x - 1. Solve f(x) = 14', 'x = 3', 'x = 69'],
   ['If f(x) = kx^2 and f(2) = 12, find k', 'k = 3', 'k = 6'],
 ])('%s', (problem, right, wrong) => {

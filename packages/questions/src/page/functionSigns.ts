@@ -6,10 +6,12 @@ const MAPPING = /\b([a-zA-Z]) ?: ?([a-z]) ?(?:↦|→|⟶|-+>) ?/g;
 /** "f: R → R" says only that it is a function of real numbers. */
 const ON_THE_REALS = /\b([a-z]) ?: ?[Rℝ] ?(?:→|⟶|-+>) ?[Rℝ](?!\w)/g;
 const REAL_INPUT =
-  /(?<=[a-z]\([a-z]\) ?=[^.\n]*?),? (?:for (?:all )?|where )?[a-z] ?∈ ?[Rℝ](?![\w+])(?! ?[-−\\])/g;
+  /,? (?:for (?:all )?|where )?[a-z] ?∈ ?[Rℝ](?![\w+])(?! ?[-−\\])(?<=[a-z]\([a-z]\) ?=[^\n]*)/g;
 /** In "shift f(x) 3 units left" the 3 is no factor. */
 const BEFORE_A_MOVE =
-  /(?<!(?:^|\s)\(?\w\))(?<=[)|²³]|\^\d|\b[b-z]|[-+] ?\d+) (?=[\d.]+ units? (?:to the )?(?:left|right|up|down))/g;
+  / (?=[\d.]+ units? (?:to the )?(?:left|right|up|down))(?<!(?:^|\s)\(?\w\) )(?<=(?:[)|²³]|\^\d|(?<!['’])\b[b-z]|[-+] ?\d+) )/g;
+/** Two definitions with only a space between them. */
+const NEXT_DEFINITION = / (?=[fgh]\([a-z]\) ?=)(?<=[fgh]\([a-z]\) ?=[^=,;\n]*(?:[\d)|²³]|(?<![a-z])[a-z]) )/g;
 const MINUS_ONE = String.raw`(?:\^\(?[-−]1\)?|⁻¹)`;
 /** "in the form f⁻¹(x) = …" shows only where to write the answer. */
 const INVERSE_FORM = new RegExp(
@@ -26,7 +28,8 @@ export function withFunctionSigns(text: string, all: string): string {
     .replace(/\b(interval|asymptote|hole|transformation)\(s\)/gi, '$1s')
     .replace(ON_THE_REALS, '$1')
     .replace(REAL_INPUT, '')
-    .replace(BEFORE_A_MOVE, ', ')
+    .replace(BEFORE_A_MOVE, ': ')
+    .replace(NEXT_DEFINITION, ', ')
     .replace(INVERSE_FORM, '')
     .replace(MAPPING, '$1($2) = ')
     .replace(BARE_INVERSE, (written, name: string) => (isDefined(name) ? `${written}(x)` : written))

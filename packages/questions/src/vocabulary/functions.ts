@@ -6,6 +6,7 @@ const SLANT = '(?:slant|oblique)';
 /** "vertical and horizontal asymptotes" names the first kind by one word. */
 const ANOTHER_KIND = `(?= (?:(?:, and|,|and) (?:the |any )?(?:vertical|horizontal|${SLANT}) )+(?:or ${SLANT} )?${ASYMPTOTES})`;
 const ONE_TO_ONE = '(?:{spelled} to {spelled}|{spelled} {spelled}|injective|invertible)';
+const OF_A_TREND = '(?:(?=[^.]* (?:in|de)creas)|(?<=(?:in|de)creas[^.]*))';
 
 const WAY = '(?:to the )?(?:left|right|up|down)(?:wards?)?';
 const MOVED = '(?:shift|translat|mov|slid)(?:e|es|ed|s|ing|ion)?';
@@ -17,6 +18,7 @@ const FACTOR = '(?:by|with|of) (?:a )?(?:(?:scale )?factor (?:of )?)?{count}';
 export const FUNCTIONS = {
   functionKind: noun(
     '(?:rational|radical|(?:square|cube) root|absolute value|reciprocal|cubic|piecewise(?: defined)?|composite|toolkit|parent|original|real(?: valued)?) functions?',
+    '{spelled} real(?: valued)? functions',
     'piecewise|function (?:notation|values?)|(?:by |using |use )?(?:function )?composition|composite|inputs?|outputs?',
     `(?<=(?:the|each|of|given|following) )${ONE_TO_ONE} functions?`,
     '(?:if|where) (?:it|they|any|{spelled}) exists?|if (?:there are )?any|any(?= (?:vertical|horizontal|holes|asymptotes))',
@@ -54,7 +56,7 @@ export const FUNCTIONS = {
 
   isFunction: fact(
     '(?:is|are|be|represents?|defines?|describes?) (?:y as |{letter} as )?(?:a function|functions)(?: of {letter})?(?! that| whose| with| for which)(?<!(?:{letter}|{call}) is a function)',
-    '(?<=(?:relation|{list}|{equation}|this|it|not) )a function(?= \\.|$| or| of {letter})(?: of {letter})?',
+    '(?<=(?:relation|{list}|{point}|{equation}|this|it|not) )a function(?= \\.|$| or| of {letter})(?: of {letter})?',
   ),
   orNot: noun('(?<=whether )or not|or not(?= \\.|$)'),
 
@@ -82,8 +84,8 @@ export const FUNCTIONS = {
   ),
   whereItIs: property(
     [
-      '(?:(?:on|over|for) )?(?:which|what) intervals?|intervals? (?:(?:on|over|in|for) which|where)',
-      '(?<=^|\\. )where(?= is| does)|(?<=(?:find|determine|state) )where(?! it occurs| this occurs)',
+      `(?:(?:(?:on|over|for) )?(?:which|what) intervals?|intervals? (?:(?:on|over|in|for) which|where))${OF_A_TREND}`,
+      `(?<=^|\\. |(?:find|determine|state) )where${OF_A_TREND}`,
     ],
     [],
     'Interval',
@@ -107,9 +109,10 @@ export const FUNCTIONS = {
     `(?:${ALONG} ${SCALED}|${SCALED} ${ALONG}) ${FACTOR}`,
   ),
   moving: noun(
-    `${MOVED}(?= of| the| {call}| {letter}| {definition}| {equation})|(?:that )?results? (?:when|from)|resulting|obtained|new(?= function| equation| graph)`,
+    `${MOVED}(?= of| the| {call}| {letter}| {definition}| {equation})|(?:that )?results? (?:when|from)|resulting|obtained|new(?= function| equation| graph| curve)`,
     'transformed(?= function| graph)|followed by|after(?= (?:an? |it is |being )?(?:shift|translat|reflect|vertical|horizontal))',
   ),
+  imagePoint: task('corresponding point|image of (?:this|the) point'),
   transformations: task(
     '(?:describe (?:fully )?)?(?:the |each |all )?(?:single |sequence of )?transformations?(?: (?:that|which) (?:maps?|takes?))?',
     'describe how|how (?:does|is)(?= the graph)|describe the (?:shift|translation)s?',

@@ -80,6 +80,11 @@ function exerciseOf(wanted: Expression, definitions: Definitions, givens: Givens
   );
 }
 
+/** The h ≠ 0 of a difference quotient only says where a formula has a value. */
+function takeExclusions(givens: Givens): void {
+  givens.takeWhere((given) => given.kind === 'relation' && given.signs.join() === '≠');
+}
+
 /** The f(x) of f(x) = 2x + 1, which leaves nothing to work out. */
 function isOwnFormula(tree: Statement, definitions: Definitions): boolean {
   return Object.values(definitions).some(
@@ -133,9 +138,7 @@ export function readValues(givens: Givens, { values: [asked] }: Phrase): Exercis
       exercises.push(exercise);
     }
   }
-  // The h ≠ 0 of a difference quotient only says where it has a value.
-  const isLettered = named.every((tree) => tree && hasVariable(substitute(tree, inputs[0] ?? {})));
-  givens.takeWhere((given) => isLettered && given.kind === 'relation' && given.signs.join() === '≠');
+  if (named.every((tree) => tree && hasVariable(substitute(tree, inputs[0] ?? {})))) takeExclusions(givens);
   // A heading may name the operation: "Divide. Find (f/g)(x)."
   givens.alsoAsks('divide', 'expand', 'combine');
   if (named.some((tree) => tree && hasInverse(tree))) givens.alsoAsks('inverse');
@@ -157,6 +160,7 @@ export function readValueThenEquation(givens: Givens, ask: Phrase): Exercise | n
 export function readShown(givens: Givens): Exercise | null {
   const definitions = takeDefinitions(givens);
   const stated = givens.take('equation');
+  takeExclusions(givens);
   const [left, right] = stated && isEquation(stated) ? withCalls(stated, definitions).sides : [];
   if (!left || !right || !callsOnly(left, definitions) || functionsOf(right).length > 0) return null;
   const exercise = exerciseOf(left, definitions, givens);

@@ -2,6 +2,7 @@ import { either, type Readers, topicOf } from '../../plane/readers';
 import { ASYMPTOTES } from './asymptoteRules';
 import { readBackwards, readShown, readValues, readValueThenEquation } from './calls';
 import { readEquation } from './equations';
+import { readImagePoint, readThroughInput } from './implicit';
 import { INVERSES } from './inverseRules';
 import { MOVES } from './moveRules';
 import { readCompared, readDescribing, readMoved } from './moving';
@@ -17,6 +18,7 @@ const values = either(
   readValueThenEquation,
   readEquation,
   readValues,
+  readThroughInput,
   readMissingInput,
 );
 
@@ -41,6 +43,7 @@ const READERS: Readers = {
   combine: underHeading,
   transformations: either(readMoved, readDescribing),
   equationOf: either(readMoved, PROPERTY_READERS.equationOf),
+  imagePoint: readImagePoint,
   whether: claims,
   prove: either(claims, readShown),
   graph,

@@ -1,4 +1,4 @@
-import { rulebook } from '../../steps/step';
+import { rulebook, teaching } from '../../steps/step';
 
 export const MOVES = rulebook('move', {
   start: {
@@ -11,6 +11,17 @@ export const MOVES = rulebook('move', {
     why: 'A change to the input moves the graph sideways, and the opposite way to how it looks: with x - 3, the input must be 3 larger to give the same output, so the graph moves right.',
     example: 'y = f(x - 3)',
   },
+  ...teaching(
+    {
+      why: 'A point on the graph of f gives one output of f. The new graph uses that output wherever its own input to f is the same.',
+      example: 'f(5 - 3) = f(2)',
+    },
+    {
+      pointAcross: 'The input to the function must stay the same, so solve {0}.',
+      pointUp: 'There the function gives {0}. Put that into the new formula.',
+      point: 'Those are the coordinates of the new point.',
+    },
+  ),
   outside: {
     says: 'To {0}, {2?add {1} to the output}{2!multiply the output by {1}}.',
     why: 'A change to the output moves every point up or down, just as it looks.',

@@ -28,7 +28,7 @@ function isPointer(tree: Statement): boolean {
 }
 
 /** Each graph that is given, in order. Its formula may call a function that is only named. */
-function takeGraphs(givens: Givens): Subject[] {
+export function takeGraphs(givens: Givens): Subject[] {
   return givens
     .takeWhere(
       (given) => !isPointer(given) && isOfSort(given, 'definition', 'equation', 'expression', 'call'),
@@ -44,7 +44,7 @@ function takeGraphs(givens: Givens): Subject[] {
     });
 }
 
-function takeScene(givens: Givens): Statement[] {
+export function takeScene(givens: Givens): Statement[] {
   takeMentions(givens, 'transformations');
   givens.alsoAsks('graph', 'transformations', 'equationOf');
   return givens.takeWhere(isPointer);
@@ -75,21 +75,21 @@ export function readMoved(givens: Givens): Exercise | null {
   // "g is shifted to give f. Find g" would need the moves undone.
   const names = asked.flatMap(functionsOf);
   const isBackwards =
-    given && (functionsOf(given.named).some((name) => names.includes(name)) || isResult(givens, given));
+    given && (functionsOf(given.named).some((name) => names.includes(name)) || isResult(givens));
   return isBackwards ? null : movedExercise(subject, moves);
 }
 
-/** Whether the formula comes after the moves, as what they give: "shifted 2 up to give y = x²". */
-function isResult({ question }: Givens, { named }: Subject): boolean {
-  const start = named.kind === 'apply' ? String.raw`${named.name}\(` : 'y ?=';
-  return new RegExp(
-    String.raw`(?:gives?|is|results? in|obtained|result is)(?: the)?(?: graph| function)?(?: of)? ${start}[^.]*$`,
-  ).test(
-    question.text
-      .split(/shift|translat|reflect|stretch|compress|mov/i)
-      .slice(1)
-      .join(' ')
-      .replace(/\.$/, ''),
+/** Whether the formula is what the moves give: "shifted 2 up to give y = x²", "y = x² is the result of …". */
+function isResult({ question }: Givens): boolean {
+  const text = `${question.instruction}\n${question.text}`;
+  const afterMove = text.replace(
+    /^[^]*?(?:shift|translat|reflect|stretch|compress|shr[iu]nk|dilat|mov|slid|flip|units?)/i,
+    '',
+  );
+  return (
+    /\b(?:giv|result|get|obtain|becom|produc|form|mak|new)[^.?=\n]*=/i.test(afterMove) ||
+    /=(?:(?!which|what)[^.?,\n])*\b(?:is the result|is obtained|results from)/i.test(text) ||
+    /\b(?:find|equation of|what (?:is|was)) the original/i.test(text)
   );
 }
 

@@ -12,7 +12,8 @@ import {
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import { isOfSort } from '@algebra-photo-solver/questions';
-import { exact } from '../../plane/maths';
+import { toPolynomial } from '../../core/convert';
+import { exact, ONE, ZERO } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
@@ -74,7 +75,9 @@ function quotientExercise(
 }
 
 export function averageRateExercise(subject: Subject, givens: Givens): Exercise | null {
-  const ends = takeEnds(givens, subject.letter);
+  // A line changes at one rate everywhere.
+  const isLine = toPolynomial(subject.formula)?.degree(subject.letter) === 1;
+  const ends = takeEnds(givens, subject.letter) ?? (isLine ? ([ZERO, ONE] as const) : null);
   if (!ends) return null;
   givens.has('inTermsOf');
   const [from, to] = ends;

@@ -9,6 +9,7 @@ export const FUNCTIONS = rulebook('function', {
     {
       putIn: 'Put {0} in for {1}{2? in {2}}.',
       formulaFor: 'Replace {0} with its formula.',
+      matchInput: 'The input must be the one that is asked for, so solve {0}.',
       valueFor: 'Replace {0} with its value, {1}.',
       eachCall: 'Replace {0} with what each equals.',
       intoEquation: 'Write {0} out[, using {1}].',

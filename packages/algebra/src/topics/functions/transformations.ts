@@ -52,7 +52,7 @@ function lineIn(tree: Expression, letter: string): [slope: Expression, intercept
 }
 
 /** 2f(x - 1) + 3 */
-function placedByCall(formula: Expression, letter: string): Placed | null {
+export function placedByCall(formula: Expression, letter: string): Placed | null {
   const [call, another] = nodesOf(formula).filter((node) => node.kind === 'apply');
   const [input, second] = call?.arguments ?? [];
   if (!call || another || call.inverse || !input || second) return null;
