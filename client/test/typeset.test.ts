@@ -11,6 +11,11 @@ test('a line wraps between its answers first', () => {
   expect(cutsOf('x = 1 or x = 2, y = 3', clausesOf)).toEqual(['x=1', 'orx=2,', 'y=3']);
 });
 
+test('a long equation wraps at its equals sign first', () => {
+  expect(cutsOf('x + 9 + y = 12 + 9', clausesOf)).toEqual(['x+9+y', '=12+9']);
+  expect(cutsOf('y = 12 + 9', clausesOf)).toEqual(['y=12+9']);
+});
+
 test('only a long number may wrap inside', () => {
   expect(cutsOf('123456789012345 + 1234567890123456x', termsOf)).toEqual([
     '123456789012345',

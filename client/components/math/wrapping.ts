@@ -33,9 +33,15 @@ function cut(boxes: readonly Box[], starts: typeof startsTerm): Box[][] {
   return runs;
 }
 
-/** Cuts a line where it wraps first: before "or" and "and", and after a comma. */
+function startsSide(box: Box | undefined): boolean {
+  return box?.kind === 'text' && /^[=≈≠<≤>≥]$/.test(box.text);
+}
+
+/** Cuts a line where it wraps first: before "or" and "and", and after a comma; or else after a side of several terms. */
 export function clausesOf(line: readonly Box[]): Box[][] {
-  return cut(line, startsClause);
+  const clauses = cut(line, startsClause);
+  const sides = cut(line, startsSide);
+  return clauses.length === 1 && termsOf(sides[0] ?? []).length > 1 ? sides : clauses;
 }
 
 /** The x of "x = …" or "or x = …", which is not left alone on a line. */

@@ -119,8 +119,9 @@ export function graphOfSides(
   const drawn = equation.sides.filter((side) => !isZero(side));
   const shapes = drawn.map((side) => shapeOf(relation(variable(up), '=', side), unknown, { up, radians }));
   const height = plotOf(equation.sides.find(isZero) ?? (equation.sides[0] as Expression), { radians });
+  const unit = shapes.some((shape) => shape.unit === 'degrees') ? '°' : '';
   const marks = roots.map((root): MarkedPoint => {
-    const label = `${unknown} ${shortLabel(root) === print(root) ? '=' : '≈'} ${shortLabel(root)}`;
+    const label = `${unknown} ${shortLabel(root) === print(root) ? '=' : '≈'} ${shortLabel(root)}${unit}`;
     return { x: toNumber(root), y: height(toNumber(root)), label, name: '', isOpen: false };
   });
   const opening =

@@ -14,6 +14,8 @@ export interface Scene {
 }
 
 const USUAL_VIEW = [-3, 3];
+/** In typical distances from the middle height. */
+const FARTHEST = 5;
 
 /** With no point to show, the view goes to what two curves enclose, or to where they come closest. */
 function closestApproach([first, second]: readonly Plot[]): number[] {
@@ -26,6 +28,10 @@ function closestApproach([first, second]: readonly Plot[]): number[] {
   return USUAL_VIEW.map((offset) => offset + (Math.abs(best) < 25 ? best : 0));
 }
 
+function medianOf(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+}
+
 /** The heights worth showing: all but the extremes, which run away beside asymptotes and at the ends. */
 function usualHeights(plots: readonly Plot[], xs: readonly number[]): number[] {
   return plots.flatMap((plot) => {
@@ -35,7 +41,11 @@ function usualHeights(plots: readonly Plot[], xs: readonly number[]): number[] {
       .sort((a, b) => a - b);
     const [low, high] = [ys[Math.floor(ys.length * 0.15)], ys[Math.floor(ys.length * 0.85)]];
     if (low === undefined || high === undefined) return [];
-    return ys.filter((y) => y >= low - (high - low) / 10 && y <= high + (high - low) / 10);
+    // One steep end, as a fifth power has, would flatten all the rest.
+    const middle = medianOf(ys);
+    const reach = FARTHEST * medianOf(ys.map((y) => Math.abs(y - middle))) || Infinity;
+    const spare = (high - low) / 10;
+    return ys.filter((y) => y >= low - spare && y <= high + spare && Math.abs(y - middle) <= reach);
   });
 }
 

@@ -155,3 +155,7 @@ it('shows the whole of a region that two curves enclose', () => {
   const { xAxis } = graphOf({ curves: ['y ≥ x^2 - 20', 'y < x + 10'].map(tree) });
   expect([xAxis.min < -5, xAxis.max > 6]).toEqual([true, true]);
 });
+
+it('does not let one steep end flatten a crossing', () => {
+  expect(figureOf('x^5 - x - 1 = 0').yAxis.max).toBeLessThan(40);
+});
