@@ -6,6 +6,7 @@ import { chargeProblem } from './charges';
 import { dataProblem } from './data';
 import { figureProblem } from './figures';
 import { formulaProblem } from './formulas';
+import { growthProblem } from './growth';
 import { interestProblem } from './interest';
 import { motionProblem } from './motion';
 import { multipleProblem } from './multiples';
@@ -27,6 +28,7 @@ export const SCENES: readonly Scene[] = [
   motionProblem,
   percentProblem,
   interestProblem,
+  growthProblem,
   chargeProblem,
   multipleProblem,
   formulaProblem,
