@@ -29,6 +29,8 @@ export interface Asked {
   /** A unit of measure, or the singular and plural of a thing. */
   readonly unit?: Unit | { readonly one: string; readonly many: string };
   readonly per?: Unit;
+  /** The decimal places of an estimate, such as a population, where no rounding is asked for. */
+  readonly places?: number;
   /** Whole boxes: enough of them, or only the full ones. */
   readonly whole?: 'up' | 'down';
 }

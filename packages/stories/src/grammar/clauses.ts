@@ -27,7 +27,8 @@ const JOINERS = wordSet(
   ', : and but while whereas if when after before so then because since until or though',
 );
 export const LINK = `^ ( ${[...JOINERS].join('|')}|also|later|now )+`;
-const ASKING = '( in|for|at|after|by|about? how|what / find|calculate|determine|compute )';
+const ASKING =
+  '( in|for|at|after|by|about|approximately? how|what / find|calculate|determine|compute / ^ work out )';
 const HELPERS = wordSet('want wish plan decide like try hope intend need have manage go come start');
 const COUNTING = '( #|some|several|rest|others|remainder / a penny|nickel|dime|quarter )';
 

@@ -36,13 +36,19 @@ function roleOf(amount: Amount, stretch: Words): Role {
 /** Simple interest. */
 export function interestProblem(story: Story): Model | null {
   const { words, questions } = story;
-  if (!has(words, 'interest|principal|apr') || has(words, COMPOUND) || has(words, 'compound|continuous')) return null;
+  if (!has(words, 'interest|principal|apr') || has(words, COMPOUND) || has(words, 'compound|continuous'))
+    return null;
   const model = new Model(story, 'Interest');
   const [percent, otherPercent] = model.openAmounts('percent');
   const spans = model.openAmounts('time');
   const [span, otherSpan] = spans;
   const sums = model.openAmounts().filter((amount) => amount !== percent && !spans.includes(amount));
-  need(!otherPercent && !otherSpan && !sums.some(({ per }) => per) && (!percent?.per || percent.per.one === 'year'));
+  need(
+    !otherPercent &&
+      !otherSpan &&
+      !sums.some(({ per }) => per) &&
+      (!percent?.per || percent.per.one === 'year'),
+  );
   const asked =
     keyFor(without(only(questions).words, '( #percent _* / if _* )'), QUESTIONS) ??
     misread(questions[0]?.words);
@@ -69,9 +75,17 @@ export function interestProblem(story: Story): Model | null {
   const cell = (role: Role): Expression =>
     given[role] ??
     model.unknown(`the ${role === 'amount' ? 'final amount' : role}`, 'positive', LETTERS[role]);
-  model.equate(cell('interest'), times(cell('principal'), cell('rate'), cell('time')), 'Simple interest is principal × rate × time');
+  model.equate(
+    cell('interest'),
+    times(cell('principal'), cell('rate'), cell('time')),
+    'Simple interest is principal × rate × time',
+  );
   if (asked === 'amount' || given.amount)
-    model.equate(cell('amount'), plus(cell('principal'), cell('interest')), 'The interest is added to the principal');
+    model.equate(
+      cell('amount'),
+      plus(cell('principal'), cell('interest')),
+      'The interest is added to the principal',
+    );
   const [sum] = sums;
   const units = { rate: unit('percent'), time: unit('year') };
   model.asked.push({
@@ -79,6 +93,8 @@ export function interestProblem(story: Story): Model | null {
     label: `the ${asked}`,
     unit: asked in units ? units[asked as 'rate'] : sum && countedIn(story, sum),
   });
-  model.accept('( interest|annual|annually|yearly|double|triple|every|increase|decrease / each|per year|annum )');
+  model.accept(
+    '( interest|annual|annually|yearly|double|triple|every|increase|decrease / each|per year|annum )',
+  );
   return model;
 }

@@ -40,7 +40,8 @@ function clockTime(hours: Rational): string {
 }
 
 /** "$2.50", "1 5/7 hours (about 1.71)", "2 + √3 ≈ 3.732" */
-function amountText(result: Result, rounding: Rounding | null, story: Story): string {
+function amountText(result: Result, asked: Rounding | null, story: Story): string {
+  const rounding = asked ?? (result.places === undefined ? null : places(result.places));
   const { tree, unit, per, bound } = result;
   const [value, measure] = [numberValue(tree), measureOf(result)];
   if (value && measure?.dimension === 'clock') return clockTime(value);

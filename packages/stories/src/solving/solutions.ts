@@ -55,7 +55,8 @@ const MUST_BE: Readonly<Record<Range, string>> = {
 export function workedOut(tree: Expression): Expression {
   const { rational } = approximationOf(tree) ?? {};
   if (rational && `${rational}`.length < 30) return numberTree(rational, true);
-  return /√/.test(print(tree)) ? simplified(tree) : tree;
+  const hidden = /^[^.]*ln[^.]*$/.test(print(tree)) && numberValue(simplified(tree));
+  return hidden ? numberTree(hidden, true) : /√/.test(print(tree)) ? simplified(tree) : tree;
 }
 
 function isInRange(tree: Expression, range: Range): boolean {

@@ -18,7 +18,8 @@ export interface Law {
   timeFor(factor: Expression): Expression;
 }
 
-export const FALLING = 'decrease|depreciate|depreciation|decay|lose|fall|decline|drop|shrink';
+const FALLING = 'decrease|depreciate|depreciation|decay|lose|fall|decline|drop|shrink';
+export const OF_ITSELF_YEARLY = '#percent of its|their NOUN each|every|per|a year';
 const RISING = 'increase|grow|growth|appreciate|rise|gain';
 const PER_YEAR = {
   2: '( semiannually|semi-annually|half-yearly|semiannual|semi-annual / twice a year )',
@@ -48,12 +49,18 @@ export function statedPeriod(model: Model, span: Span): Law | null {
   if (!span.amount) return null;
   const { words } = clauseOf(model.story, span.amount);
   const [left, right] = [before(words, span.amount), after(words, span.amount)];
-  if (has(left, '( half-life ( of _ _? _? _? )? be|of about|approximately? / halve every|each ) $') || has(right, '^ half-life'))
+  if (
+    has(left, '( half-life ( of _ _? _? _? )? be|of about|approximately? / halve every|each ) $') ||
+    has(right, '^ half-life')
+  )
     return byPeriod(over(ONE, whole(2)), span, 'The amount is halved in each half-life');
   const count = [2, 3].find((each) => {
     const verb = each === 2 ? 'double|doubling' : 'triple';
     return (
-      has(left, `${verb} ( in size|number|value / its|their original? NOUN )? ( every|each|in / time ( of _ _? _? )? be|of ) $`) ||
+      has(
+        left,
+        `${verb} ( in size|number|value / its|their original? NOUN )? ( every|each|in / time ( of _ _? _? )? be|of ) $`,
+      ) ||
       (has(left, 'take $') && has(right, `^ to ${verb}`))
     );
   });
@@ -77,10 +84,25 @@ export function compoundingIn(model: Model, percent: Amount | undefined, isMoney
   need(named.filter(([count]) => count !== '1').length < (isSmooth ? 1 : 2));
   const per = percent?.per ?? unit('year');
   // "2% monthly" could be a rate for each month.
-  need(often === 1 || (per.one === 'year' && has(words, `compound|compounded|compounding _? _? ( ${OFTEN} ) / ( ${OFTEN} ) compound|compounded|compounding`)));
+  need(
+    often === 1 ||
+      (per.one === 'year' &&
+        has(
+          words,
+          `compound|compounded|compounding _? _? ( ${OFTEN} ) / ( ${OFTEN} ) compound|compounded|compounding`,
+        )),
+  );
+  need(percent?.per || often === 1 || !has(words, `#percent ( ${OFTEN} ) compound interest`));
   const isFalling = has(words, FALLING);
   if (isMoney) need(!isFalling);
-  else need(isFalling !== has(words, RISING) && (percent?.per || has(words, 'annual|annually|yearly|annum') || !percent));
+  else
+    need(
+      isFalling !== has(words, RISING) &&
+        (percent?.per ||
+          has(words, 'annual|annually|yearly|annum') ||
+          model.accept(OF_ITSELF_YEARLY) ||
+          !percent),
+    );
   model.accept(`( ${OFTEN} / annual / per|a annum|year / increase|decrease )`);
   return { unit: per, count: isSmooth ? null : whole(often), isFalling };
 }
@@ -99,7 +121,9 @@ export function byPercent(rate: Expression, { unit: per, count, isFalling }: Com
   const isOnce = over(rate, count) === rate;
   return {
     unit: per,
-    reason: isOnce ? `The amount is multiplied by 1 ${isFalling ? '-' : '+'} r each ${per.one}` : 'Compounded n times a year, A = P(1 + r/n)^(nt)',
+    reason: isOnce
+      ? `The amount is multiplied by 1 ${isFalling ? '-' : '+'} r each ${per.one}`
+      : 'Compounded n times a year, A = P(1 + r/n)^(nt)',
     factorAfter: (time) => power(base, times(count, time)),
     timeFor: (factor) => over(ln(factor), times(count, ln(base))),
   };

@@ -1,10 +1,11 @@
+import { Rational } from '@algebra-photo-solver/calculator';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { converted } from '../../english/measures';
 import { type Amount, amountsIn, before } from '../../english/token';
 import { type Unit, unit } from '../../english/units';
 import { clauseOf } from '../../grammar/clauses';
 import { findAll, has } from '../../grammar/pattern';
-import { need } from '../../misread';
+import { misread, need } from '../../misread';
 import type { Model } from '../../model';
 import { minus, ONE } from '../../trees';
 
@@ -16,6 +17,18 @@ export interface Span {
   readonly amount?: Amount;
   /** In a unit of its own family. */
   in(wanted: Unit): Expression;
+}
+
+/** The unit as one of the other's family. Growth does not stop at night, so here a day is 24 hours. */
+function aroundTheClock(from: Unit, to: Unit): Unit | null {
+  if (from.family === to.family) return from;
+  const [day, hour] = [unit('day'), unit('hour')];
+  const perDay = hour.size.multiply(Rational.of(24)).divide(day.size);
+  if (from.family === day.family && to.family === hour.family)
+    return { ...from, size: from.size.multiply(perDay) };
+  return from.family === hour.family && to.family === day.family
+    ? { ...from, size: from.size.divide(perDay) }
+    : null;
 }
 
 function inYears(model: Model, years: Expression, isAsked: boolean): Span {
@@ -35,7 +48,13 @@ function spansBetween(model: Model): Span[] {
   const dates = findAll(story.words, 'in|by|year|since|to|from|of #')
     .flatMap((run) => amountsIn(run))
     .filter((date) => /^(19|20)\d\d$/.test(story.text.slice(date.start, date.end)))
-    .filter((date) => !has(before(story.words, date), '( population of / grow|fall|decline|rise|increase|decrease from # to / grow|fall|decline|rise|increase|decrease from|to ) $'));
+    .filter(
+      (date) =>
+        !has(
+          before(story.words, date),
+          '( population of / grow|fall|decline|rise|increase|decrease from # to / grow|fall|decline|rise|increase|decrease from|to ) $',
+        ),
+    );
   const ages = findAll(story.words, '( age of? # / turn # )').flatMap((run) => amountsIn(run));
   need(dates.length === 0 || ages.length === 0);
   const [first, ...later] = [...dates, ...ages];
@@ -59,17 +78,19 @@ export function spansIn(model: Model, ignored: readonly Amount[]): Span[] {
   model.setAside(amounts);
   const stated = amounts
     .filter((amount, place) => !isRepeat(amount, place))
-    .map(
-      (amount): Span => ({
-        amount,
-        unit: amount.unit as Unit,
-        isAsked: clauseOf(story, amount).isQuestion,
-        in(wanted) {
-          need(wanted.family === amount.unit?.family, [amount]);
-          return model.take(converted(amount, wanted));
-        },
-      }),
-    );
-  const isOneYear = between.length + stated.length === 0 && model.accept('( the first year / after|for a year )');
+    .map((amount): Span => ({
+      amount,
+      unit: amount.unit as Unit,
+      isAsked: clauseOf(story, amount).isQuestion,
+      in(wanted) {
+        model.mixesTimes = true;
+        const from = amount.unit as Unit;
+        return model.take(
+          converted({ ...amount, unit: aroundTheClock(from, wanted) ?? misread([amount]) }, wanted),
+        );
+      },
+    }));
+  const isOneYear =
+    between.length + stated.length === 0 && model.accept('( the first year / after|for a year )');
   return isOneYear ? [inYears(model, ONE, true)] : [...between, ...stated];
 }
