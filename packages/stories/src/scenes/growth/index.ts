@@ -38,7 +38,7 @@ const COMPLICATIONS =
   '( simple|withdraw|withdrawal|annuity|instalment|installment|exceed|another|further|additional|salary|raise|earlier|before|previously|prior / add to / second|third|fourth|fifth|last|next year / then invest|deposit|grow|fall|increase|decrease )';
 /** Any other verb, as in "how much has decayed", asks for something else than the amount. */
 const ABOUT_AMOUNT = wordSet(
-  'be have do remain leave owe owed repay accumulate accumulated predict expect contain weigh receive find calculate determine compute work exclude compound compounded compounding invest deposit form',
+  'be have do amount value remain leave owe owed repay accumulate accumulated predict expect contain weigh receive find calculate determine compute work exclude compound compounded compounding invest deposit form',
 );
 
 type Role = keyof typeof QUESTIONS;
@@ -136,6 +136,7 @@ export function growthProblem(story: Story): Model | null {
     (sentence) => (sentence.at(-1)?.end ?? 0) < (firstNumber?.start ?? 0),
   );
   model.setAside([...isotopes, ...(isotopes.length > 0 ? scenery.flat() : [])]);
+  model.accept('( half yearly / twice a year )');
   const [percent, otherPercent] = model.openAmounts('percent');
   const spans = spansIn(model, isotopes);
   const sums = model
@@ -153,7 +154,7 @@ export function growthProblem(story: Story): Model | null {
   const [span, otherSpan] = open;
   need(!otherSpan && periods.filter(Boolean).length <= (percent ? 0 : 1));
   model.accept(
-    '( interest|compound|compounded|compounding|half-life / each method / by the same percent|percentage / minimum _? _? rate )',
+    '( interest|compound|compounded|compounding|half-life / each method / a sum of / by the same percent|percentage / minimum _? _? rate )',
   );
   model.echoesQuestion = false;
   const ask = (

@@ -2,7 +2,7 @@ import { call, constant, type Expression, power } from '@algebra-photo-solver/no
 import { after, type Amount, before } from '../../english/token';
 import { type Unit, unit } from '../../english/units';
 import { clauseOf } from '../../grammar/clauses';
-import { has, keyFor, without } from '../../grammar/pattern';
+import { has, without } from '../../grammar/pattern';
 import { need } from '../../misread';
 import type { Model } from '../../model';
 import { minus, ONE, over, plus, times, whole } from '../../trees';
@@ -22,7 +22,7 @@ const FALLING = 'decrease|depreciate|depreciation|decay|lose|fall|decline|drop|s
 export const OF_ITSELF_YEARLY = '#percent of its|their NOUN each|every|per|a year';
 const RISING = 'increase|grow|growth|appreciate|rise|gain';
 const PER_YEAR = {
-  2: '( semiannually|semi-annually|half-yearly|semiannual|semi-annual / twice a year )',
+  2: '( semiannually|semi-annually|half-yearly|semiannual|semi-annual / twice a year / half|semi yearly|annually )',
   4: 'quarterly',
   12: 'monthly',
   52: 'weekly',
@@ -80,7 +80,7 @@ export function compoundingIn(model: Model, percent: Amount | undefined, isMoney
   const isSmooth = model.accept('continuous|continuously');
   const said = without(words, '( annual|yearly _? rate / #percent _? annually|yearly , compounded )');
   const named = Object.entries(PER_YEAR).filter(([, pattern]) => has(said, pattern));
-  const often = Number(keyFor(said, PER_YEAR) ?? 1);
+  const often = Math.max(1, ...named.map(([count]) => Number(count)));
   need(named.filter(([count]) => count !== '1').length < (isSmooth ? 1 : 2));
   const per = percent?.per ?? unit('year');
   // "2% monthly" could be a rate for each month.
