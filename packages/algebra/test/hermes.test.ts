@@ -14,6 +14,9 @@ const PROBLEMS = [
   ['y varies inversely as x, and y = 4 when x = 6. Find y when x = 8.', '', '3'],
   ['2^x = x + 3', '', 'x ≈ -2.8625 or x ≈ 2.4449'],
   ['f(x) = (2x + 1)/(x - 3)', 'find the range', 'y ≠ 2'],
+  ['Expand log(2, 8x/y)', '', '3 + log(2, x) - log(2, y)'],
+  ['Is x + 1 a factor of x^3 + 1?', '', 'Yes'],
+  ['Solve 2cos x = 1 on [0, 2π)', '', 'π/3, 5π/3'],
   ['√72 + √8', 'simplify', '8√2'],
   ['123456789012345678901/7 + 1/7', '', '123456789012345678902/7'],
 ];

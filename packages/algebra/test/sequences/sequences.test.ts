@@ -22,6 +22,8 @@ describe('answers', () => {
     ['1 + 2 + ... + 100', '5050', '5000'],
     ['Find the next term in 1, 1, 2, 3, 5, 8', '13', '12'],
     ['Which term of 20, 17, 14, ... is the first to be negative?', 'Term number: 8; Value: -1', '7; 2'],
+    ['Write the sum using summation notation: 4 + 8 + 12 + 16', 'Σ_(n = 1)^4 4n', '40'],
+    ['Write 3 + 6 + 9 + ... + 60 in sigma notation', 'Σ_(n = 1)^20 3n', 'Σ_(k = 0)^20 3k'],
     ['a1=4 d=6 find a10', '58', '64'],
     ['Write the first four terms of a_n = (-1)^n/(n + 2)', '-1/3, 1/4, -1/5, 1/6', '1/3, -1/4, 1/5, -1/6'],
     [

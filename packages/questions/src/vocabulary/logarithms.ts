@@ -8,7 +8,7 @@ const FORM = '(?:form|equations?|notation|statements?)';
 const JOINED = '(?:sums?|differences?|products?|(?:constant )?multiples?)';
 const LAWS = '(?:propert(?:y|ies)|laws?|rules?|identities)';
 const SPECIAL = '(?:natural|common)';
-const WAY = '(?:growth|decay|increase|decrease)';
+const WAY = '(?:growth|decay|increase|decrease|appreciation|depreciation)';
 const PERCENT = 'percent(?:age)?';
 
 /** Logarithms, the forms of a power, and exponential models. */
@@ -30,6 +30,7 @@ export const LOGARITHMS = {
   toRadicalForm: task(
     `(?<=(?:write|rewrite|express|convert|change) [^.]*)${AS}radicals?(?: (?:form|expressions?|notation))?`,
   ),
+  asPowerOf: fact('as an? (?:single )?power of {expression}'),
   expandLog: task(
     `${AS}${JOINED}(?: (?:, )?(?:(?:and|or|and or) )?(?:an? )?${JOINED})* of (?:simpler )?${LOG}s`,
   ),

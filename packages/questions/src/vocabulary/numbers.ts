@@ -71,7 +71,7 @@ export const NUMBERS = {
   rationalOrNot: task('(?:rational or (?:an )?irrational|irrational or (?:a )?rational)(?: numbers?)?'),
   classify: filler(`classify${beside('irrational')}`),
 
-  ratio: noun('ratios?', `rates?(?= as a fraction)`),
+  ratio: noun('ratios?', 'rates?(?= as a fraction)|(?<=as a fraction )of whole numbers'),
   /** "48 to 32", "140 calories per 12 ounces": its words name the units. */
   comparison: fact(
     `{number}(?: ${THING})?(?: to {number}(?: ${THING})?)+${beside('ratios? |ratios?$|unit rate|rate as a')}`,

@@ -26,6 +26,8 @@ export const POLYNOMIALS = {
     ['number'],
   ),
   coefficientOf: task('coefficients? of (?:the )?(?:term in )?{expression}(?: term)?'),
+  /** Under a heading: "y^3 term of (y + 5)^4". */
+  namedTerm: fact('(?<=coefficient of the indicated term [^]*)(?!{number}){expression} term'),
   termIn: task('term (?:in|containing|involving|with|that contains) {expression}'),
   polynomialKind: {
     role: 'task',
@@ -56,6 +58,7 @@ export const POLYNOMIALS = {
     `(?:is |be )?(?:exactly |evenly )?divisible by ${LETTERED}{expressions}|(?<=has |have |with )(?:an? |the )?factors? (?:of )?${LETTERED}{expressions}`,
     `(?<=has |have )${LETTERED}{expression} as an? factor|(?:an?|{spelled}(?: of the)?) factors?(?= of ${LETTERED}| is ${LETTERED})|given factor`,
   ),
+  areZeros: fact(`(?:{list}|{number})(?: (?:, and|,|and) {number})* are (?:the |both )?${ROOTS}`),
   firstIsFactor: fact('{ordinal} (?:expression|polynomial) is a factor of the {ordinal}'),
   factorsOf: task(
     '(?<=the )(?:linear )?factors(?= of (?:this|the (?:polynomial|function|expression)|(?!{number}){expression}))',
@@ -63,10 +66,11 @@ export const POLYNOMIALS = {
   theorem: filler(
     '(?:remainder|factor|linear factori[sz]ation|conjugate (?:zeros?|roots?)|complex conjugate) theorem|fundamental theorem of algebra',
     'without (?:actual(?:ly)? )?(?:(?:doing |performing )?(?:the )?(?:long )?division|dividing)|(?:each|the) (?:indicated )?division',
+    '(?<=following )(?:cases|cubes?)|(?:giving|simplifying|(?:and )?give) each (?:term|coefficient)(?: in its simplest form)?',
     'ensure the equation is in the form required by synthetic division',
     'hint \\. divide the dividend and divisor by the coefficient of the linear term in the divisor',
     'if the divisor is a factor , (?:then )?write the factored form|if it is , (?:then )?indicate the factori[sz]ation',
-    "(?:the )?binomial (?:theorem|formula|series)|pascal(?:'?s)? triangle|without (?:fully )?expanding|indicated terms?",
+    "(?:the )?binomial (?:theorem|formula|series)|pascal(?:'?s)? triangle|without (?:fully )?expanding|(?:coefficient of the )?indicated terms?",
     '(?:smallest|least|lowest|minimum) (?:possible )?degree(?: possible)?|construct|(?:with )?real coefficients|classify(?= (?:[a-z]+ ){0,3}(?:polynomial|as|by))',
     `a student (?:creates|writes|wrote)|describe(?= the end)|(?<=polynomial )graph|{spelled} of (?:its|the)(?= ${ROOTS} are)`,
   ),

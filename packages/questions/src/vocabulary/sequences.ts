@@ -21,7 +21,7 @@ export const SEQUENCES = {
   sequenceWords: filler(
     `${FORMULA}(?= for (?:the |a )?(?:general term|{ordinal} term|(?:partial )?sum))`,
     `formula for (?:the )?(?:partial )?sum of ${DESCRIBED}(?:{ordinal} {letter} terms of ${DESCRIBED})?${NAMED}(?<=us(?:e|ing) .*)`,
-    `(?:starts|begins)(?: with)?${IN_ONE}|if (?:it exists|it is|it does)|(?:summation|factorial) notation(?<=us(?:e|ing) .*)|same(?= sequence)|recursively defined function|sigma notation(?<=us(?:e|ing) .*)`,
+    `(?:starts|begins)(?: with)?${IN_ONE}|if (?:it exists|it is|it does)|factorial notation|same(?= sequence)|recursively defined function`,
     `(?:must|should|need to) be (?:taken|added)|(?:are|is) (?:needed|required)${IN_ONE}|(?:are there|there are)${IN_ONE}|so that${IN_ONE}`,
     `(?:models?|generates?|describes?|defines?)(?= ${DESCRIBED}${NAMED})|representation|same outcome as|reasons? for your answer`,
     `if not , (?:state|give) (?:the|a) reason|(?:to|will) (?:give|make|get)(?= a (?:sum|total))|(?:can|could) be used to (?:find|determine|model)(?= .*${NAMED})`,
@@ -95,6 +95,7 @@ export const SEQUENCES = {
     ['number'],
     'Sum',
   ),
+  sigmaNotation: task('(?:summation|sigma) notation'),
   sumToInfinity: property('sum (?:up )?to infinity|infinite sum|sum of infinite terms', ['number']),
   converges: fact(
     'is defined(?= \\.|$)(?<=sum of .*)|converges?(?: or diverges?)?|convergent(?: or divergent)?|(?:has|have) a (?:finite )?sum(?= \\.| ,|$)',

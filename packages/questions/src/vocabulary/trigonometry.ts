@@ -21,6 +21,9 @@ export const TRIGONOMETRY = {
     '(?<=(?:angles?|solutions?|values?|solve) [^]*)between {number} and {number}(?: inclusive)?',
     'in the range (?:{inequality}|{interval}|{number} to {number})',
   ),
+  /** Those from 0 up to 2π. */
+  principalSolutions: fact('principal(?= solutions?)'),
+  principalValue: { role: 'condition', says: ['principal values?'], sets: () => ({ radians: true }) },
   trigHeading: filler(
     `look for opportunities to use ${RATIOS} identities|if the equations? do(?:es)? not factor|general(?= solutions?)`,
     `${RATIOS} (?:identit(?:y|ies)|ratios?|functions?|values?)|(?:pythagorean|fundamental|double angle|sum (?:and|or) difference) (?:identit(?:y|ies)|formulas?)`,

@@ -5,7 +5,7 @@ import { allOf, type Given, isValue, ofKind, rightIf, signOf } from '../../check
 import type { Verdict } from '../../types';
 
 /** Over 13, so that two different textbook formulas do not meet at them. */
-const SAMPLES = [163, 31, 5, 419, 17, 71, 1201];
+const SAMPLES = [163, 31, 5, 419, 7, 71, 1201, 3, 17, 2];
 
 /**
  * The rules of logarithms hold only where every piece is positive, so the two are compared at positive values
@@ -17,7 +17,7 @@ function agreeWhereDefined(truth: Expression, written: Expression): Verdict {
     values: Object.fromEntries(
       letters.map((name, at) => [
         name,
-        fraction(number((SAMPLES[(round + 3 * at) % SAMPLES.length] ?? 1) + 13 * round), number(13 + 6 * at)),
+        fraction(number(SAMPLES[(round + 3 * at) % SAMPLES.length] ?? 1), number(13 + 6 * at)),
       ]),
     ),
   }));

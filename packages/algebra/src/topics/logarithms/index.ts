@@ -20,7 +20,7 @@ import {
   throughPointsExercise,
   wayExercise,
 } from './models';
-import { exponentFormExercise, radicalFormExercise } from './radicals';
+import { exponentFormExercise, onePowerExercise, radicalFormExercise } from './radicals';
 import { LOGS } from './rules';
 import { hasLogarithm } from './terms';
 
@@ -91,7 +91,14 @@ const fromKnownLogs = ofExpression((wanted, givens) => {
 
 const expand = ofLogarithms(expandExercise);
 const inTermsOfLogs: Reader = (givens, ask) => (givens.has('inTermsOfLogs') ? expand(givens, ask) : null);
-const general = either(fromKnownLogs, changeOfBase, inTermsOfLogs);
+const asOnePower = ofExpression((tree, givens) => {
+  const { term, values: [form] = [] } = givens.fact('asPowerOf', 'inForm') ?? {};
+  const isPower = form?.kind === 'power' && form.exponent.kind === 'variable';
+  const base = term === 'asPowerOf' ? form : isPower ? form.base : null;
+  return base && isExpression(base) ? onePowerExercise(tree, base, givens) : null;
+});
+
+const general = either(asOnePower, fromKnownLogs, changeOfBase, inTermsOfLogs);
 
 const throughPoints: Reader = (givens) => {
   const [first, second, third] = givens.has('exponentialThrough') ? takePoints(givens) : [];
@@ -117,8 +124,14 @@ export const logarithms = topicOf(LOGS, {
   newBase: changeOfBase,
   value: general,
   evaluate: general,
+  simplify: asOnePower,
   unasked: either(general, throughPoints),
-  equationOf: throughPoints,
+  equationOf: either(throughPoints, (givens, ask) => {
+    const [form] = givens.alsoAsks('toLogForm', 'toExponentialForm');
+    return form
+      ? ofEquation(form.term === 'toLogForm' ? logFormExercise : exponentialFormExercise)(givens, ask)
+      : null;
+  }),
   whether: growthOrDecay,
   growthOrDecay,
   percentRate: ofModel((model, givens, ask) => rateExercise(model, ask, givens)),

@@ -3,7 +3,6 @@ import {
   type Expression,
   fraction,
   mapChildren,
-  number,
   relation,
   type Statement,
   sum,
@@ -12,15 +11,13 @@ import { valueAnswer } from '../../answers/values';
 import { allOf, isValue, ofKind, sameValue } from '../../check/kit';
 import { scaled } from '../../core/convert';
 import { type Logarithm, logarithmOf } from '../../core/logarithm';
-import { numberValue } from '../../core/numbers';
-import { primePowers } from '../../core/primes';
 import { isEquation, keyOf } from '../../core/shape';
 import { ONE } from '../../core/term';
 import { exact } from '../../plane/maths';
 import { becomes, fact, type Step } from '../../steps/step';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
-import { collected, type Power, powersIn, productOfPowers } from './powers';
+import { exponentsFor, productOfPowers } from './powers';
 import { LOGS } from './rules';
 import { hasLogarithm, logarithmsIn, treeOfLog } from './terms';
 
@@ -35,47 +32,6 @@ export function knownIn(given: Statement): Known | null {
   const [logarithm] = sides.flatMap((side) => logarithmOf(side) ?? []);
   const value = sides.find((side) => !hasLogarithm(side));
   return logarithm && value ? { logarithm, value } : null;
-}
-
-/** As powers of primes and letters. */
-function primesIn(node: Expression): Power[] {
-  const primes = (whole: bigint, exponent: Rational): Power[] =>
-    [...primePowers(whole)].map(([prime, times]) => ({
-      base: number(prime),
-      exponent: exponent.multiply(Rational.of(times)),
-    }));
-  return collected(
-    powersIn(node).flatMap((power) => {
-      const value = numberValue(power.base);
-      return value && value.sign() > 0
-        ? [...primes(value.numerator, power.exponent), ...primes(value.denominator, power.exponent.negate())]
-        : power;
-    }),
-  );
-}
-
-/** The exponents that build `target` from `pieces`, by elimination on their primes. */
-function exponentsFor(target: Expression, pieces: readonly Expression[]): Rational[] | null {
-  const columns = [...pieces, target].map(primesIn);
-  const primes = [...new Set(columns.flat().map(({ base }) => keyOf(base)))];
-  let rows = primes.map((prime) =>
-    columns.map((column) => column.find(({ base }) => keyOf(base) === prime)?.exponent ?? Rational.ZERO),
-  );
-  const cell = (row: readonly Rational[] | undefined, at: number): Rational => row?.[at] ?? Rational.ZERO;
-  const pivots: number[] = [];
-  for (const at of pieces.keys()) {
-    const place = rows.findIndex((row, each) => !pivots.includes(each) && !cell(row, at).isZero());
-    pivots.push(place);
-    const unit = rows[place]?.map((value) => value.divide(cell(rows[place], at)));
-    if (!unit) continue;
-    rows = rows.map((row, each) =>
-      each === place
-        ? unit
-        : row.map((value, column) => value.subtract(cell(row, at).multiply(cell(unit, column)))),
-    );
-  }
-  const isReached = rows.every((row, each) => pivots.includes(each) || cell(row, pieces.length).isZero());
-  return isReached ? pivots.map((place) => cell(rows[place], pieces.length)) : null;
 }
 
 function replacingLogs(node: Expression, by: (logarithm: Logarithm) => Expression): Expression {

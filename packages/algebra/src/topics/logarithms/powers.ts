@@ -1,8 +1,9 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import type { Expression } from '@algebra-photo-solver/notation';
+import { type Expression, number } from '@algebra-photo-solver/notation';
 import { fromPolynomial, raised, toPolynomial } from '../../core/convert';
 import { factorize } from '../../core/factorize';
 import { numberTree, numberValue } from '../../core/numbers';
+import { primePowers } from '../../core/primes';
 import { rootOf } from '../../core/roots';
 import { keyOf } from '../../core/shape';
 import { asOneFraction, fromParts, groupBy, toThe } from '../../core/term';
@@ -90,4 +91,45 @@ export function tidiedProduct(node: Expression): Expression {
     above: others.filter(({ exponent }) => !exponent.isNegative()).map(asRadical),
     below: others.filter(({ exponent }) => exponent.isNegative()).map(asRadical),
   });
+}
+
+/** As powers of primes and letters. */
+function primesIn(node: Expression): Power[] {
+  const primes = (whole: bigint, exponent: Rational): Power[] =>
+    [...primePowers(whole)].map(([prime, times]) => ({
+      base: number(prime),
+      exponent: exponent.multiply(Rational.of(times)),
+    }));
+  return collected(
+    powersIn(node).flatMap((power) => {
+      const value = numberValue(power.base);
+      return value && value.sign() > 0
+        ? [...primes(value.numerator, power.exponent), ...primes(value.denominator, power.exponent.negate())]
+        : power;
+    }),
+  );
+}
+
+/** The exponents that build `target` from `pieces`, by elimination on their primes. */
+export function exponentsFor(target: Expression, pieces: readonly Expression[]): Rational[] | null {
+  const columns = [...pieces, target].map(primesIn);
+  const primes = [...new Set(columns.flat().map(({ base }) => keyOf(base)))];
+  let rows = primes.map((prime) =>
+    columns.map((column) => column.find(({ base }) => keyOf(base) === prime)?.exponent ?? Rational.ZERO),
+  );
+  const cell = (row: readonly Rational[] | undefined, at: number): Rational => row?.[at] ?? Rational.ZERO;
+  const pivots: number[] = [];
+  for (const at of pieces.keys()) {
+    const place = rows.findIndex((row, each) => !pivots.includes(each) && !cell(row, at).isZero());
+    pivots.push(place);
+    const unit = rows[place]?.map((value) => value.divide(cell(rows[place], at)));
+    if (!unit) continue;
+    rows = rows.map((row, each) =>
+      each === place
+        ? unit
+        : row.map((value, column) => value.subtract(cell(row, at).multiply(cell(unit, column)))),
+    );
+  }
+  const isReached = rows.every((row, each) => pivots.includes(each) || cell(row, pieces.length).isZero());
+  return isReached ? pivots.map((place) => cell(rows[place], pieces.length)) : null;
 }

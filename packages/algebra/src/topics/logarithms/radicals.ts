@@ -1,4 +1,4 @@
-import type { Rational } from '@algebra-photo-solver/calculator';
+import { Rational } from '@algebra-photo-solver/calculator';
 import {
   type Expression,
   type ExpressionOf,
@@ -6,6 +6,7 @@ import {
   mapChildren,
   number,
   power,
+  product,
   sameTree,
 } from '@algebra-photo-solver/notation';
 import type { Worked } from '../../answers/answer';
@@ -13,13 +14,13 @@ import { raised } from '../../core/convert';
 import { numberTree } from '../../core/numbers';
 import { rootOf } from '../../core/roots';
 import { contains, factorsOf, keyOf } from '../../core/shape';
-import { groupBy, ONE, productOf, toThe } from '../../core/term';
+import { groupBy, isOne, ONE, productOf, toThe } from '../../core/term';
 import { becomes, type ExpressionStep, type StepRule } from '../../steps/step';
 import { rationalOf } from '../../toolkit';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { isRewriting } from './checks';
-import { collected, powersIn, productOfPowers } from './powers';
+import { collected, exponentsFor, powersIn, productOfPowers } from './powers';
 import { LOGS } from './rules';
 
 type Change = (node: Expression) => Expression;
@@ -135,5 +136,35 @@ export function radicalFormExercise(original: Expression, { conditions }: Givens
       ]),
     check: (answer) =>
       isRewriting(answer, original, (written) => !contains(written, isFractional), conditions),
+  };
+}
+
+/** 8√2 as 2^(7/2), and 1/√x as x^(-1/2). */
+export function onePowerExercise(
+  original: Expression,
+  base: Expression,
+  { conditions }: Givens,
+): Exercise | null {
+  const pieces = powersIn(original).filter((piece) => !isOne(piece.base));
+  const exponents = pieces.flatMap(
+    (piece) => exponentsFor(piece.base, [base])?.[0]?.multiply(piece.exponent) ?? [],
+  );
+  if (exponents.length < pieces.length) return null;
+  const powers = exponents.map((exponent) => power(base, numberTree(exponent)));
+  const exact = power(base, numberTree(exponents.reduce((total, each) => total.add(each), Rational.ZERO)));
+  const steps = [
+    becomes(LOGS.eachAsPower, powers.length > 1 ? product(powers, true) : exact, base),
+    ...(powers.length > 1 ? [becomes(LOGS.joinLikeBases, exact)] : []),
+  ];
+  return {
+    type: 'power',
+    work: () => ({ title: 'A single power', steps, answer: { kind: 'value', value: { exact } } }),
+    check: (answer) =>
+      isRewriting(
+        answer,
+        original,
+        (written) => written.kind === 'power' && keyOf(written.base) === keyOf(base),
+        conditions,
+      ),
   };
 }

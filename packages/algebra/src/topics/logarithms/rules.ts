@@ -91,6 +91,8 @@ export const LOGS = rulebook('log', {
     },
     {
       rootAsPower: 'Write each root as a power: its index becomes the denominator of the exponent.',
+      eachAsPower:
+        'Write each factor as a power of {0}. A root gives a fractional exponent, and dividing a negative one.',
       joinExponents: 'A power of a power multiplies the exponents.',
       joinLikeBases: 'With the same base, add the exponents to multiply, and subtract them to divide.',
       powerAsRoot:

@@ -166,6 +166,11 @@ function isInOrder(written: Expression, direction: 1 | -1): boolean {
   );
 }
 
+export const isStandard: Feature = ({ written, standard }) => {
+  const answer: Answer = { kind: 'yesNo', isYes: isInOrder(written, -1) };
+  return { steps: [aside(POLYNOMIALS.compareOrder, standard, answer.isYes)], answer };
+};
+
 export function orderExercise(terms: Terms, isAscending: boolean): Exercise {
   const rising = sum([...termsOf(terms.standard)].reverse());
   return {

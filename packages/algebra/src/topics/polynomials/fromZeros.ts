@@ -59,7 +59,7 @@ function repeated(zeros: readonly Expression[], count: number): Expression[] {
 function takeZeros(givens: Givens): Expression[] {
   const terms = ['zeros', 'xIntercept'] as const;
   const isSpoken = takeMentions(givens, ...terms) || givens.alsoAsks(...terms).length > 0;
-  const stated = takeFacts(givens, terms, () => true).flatMap(({ values }) =>
+  const stated = takeFacts(givens, [...terms, 'areZeros'], () => true).flatMap(({ values }) =>
     values.map((value) => (isNil(pairOf(value)?.[1] ?? ONE) ? (pairOf(value)?.[0] ?? value) : value)),
   );
   const leading = givens.facts('repeatedZeros').flatMap((fact) => {

@@ -7,6 +7,7 @@ import { ONE } from '../../plane/maths';
 import { takeFacts, takeMentions } from '../../plane/points';
 import { either, isAbout, type Reader, topicOf } from '../../plane/readers';
 import { asksForLetters, requirementExercise } from '../../plane/requirement';
+import { shifted } from '../../plane/writing';
 import { NO_TASK } from '../../task';
 import { rationalOf } from '../../toolkit';
 import { drillExercise } from '../drills';
@@ -19,7 +20,7 @@ import * as features from './describe';
 import { isFactorExercise, remainderExercise, takeDivision, takeFactors, valueByDivision } from './division';
 import { countIn, factorListExercise, fromZerosExercise } from './fromZeros';
 import { shortcutExercise, threeCubesExercise } from './identities';
-import { factorFurther, takeHeadStart, zerosDrill, zerosFurther } from './knownFactor';
+import { factorFurther, numbersIn, takeHeadStart, zerosDrill, zerosFurther } from './knownFactor';
 import { divisionRequirement } from './missing';
 import { possibleZerosExercise, rationalZerosExercise, withCandidates } from './rationalZeros';
 import { POLYNOMIALS } from './rules';
@@ -61,6 +62,11 @@ function termInLetters(isWhole: boolean): Reader {
   );
 }
 
+const namedCoefficient: Reader = (givens) => {
+  const named = givens.fact('namedTerm');
+  return named && termInLetters(false)(givens, named);
+};
+
 const inOrder: Reader = (givens) => {
   const isAscending = givens.has('ascendingOrder');
   const terms = isAscending || givens.has('standardForm', 'descendingOrder') ? takeTerms(givens) : null;
@@ -72,7 +78,7 @@ const inOrder: Reader = (givens) => {
 
 /** "A fourth-degree trinomial with a leading coefficient of 2" */
 const described: Reader = (givens) => {
-  const stated = (term: 'degree' | 'leadingCoefficient' | 'constantTerm'): Answer[] =>
+  const stated = (term: 'degree' | 'leadingCoefficient' | 'constantTerm' | 'termCount'): Answer[] =>
     takeFacts(givens, [term], ({ values }) => values.length === 1).map(({ values }) =>
       valueAnswer(values[0] as Expression),
     );
@@ -90,10 +96,16 @@ const described: Reader = (givens) => {
       (value) => [features.leadingCoefficient, value] as const,
     ),
     ...stated('constantTerm').map((value) => [features.constantTerm, value] as const),
+    ...stated('termCount').map((value) => [features.termCount, value] as const),
     ...kinds.map((word) => [features.kind, wordAnswer(word as Word)] as const),
   ];
-  const terms = claims.length > 0 ? takeTerms(givens) : null;
-  return terms && features.featureExercise(terms, features.having(claims));
+  // Beside other claims, "in standard form" only says how they are to be read.
+  const isAboutForm = givens.has('standardForm') && claims.length === 0;
+  const isBare = givens.question.givens.every((given) => isOfSort(given, 'expression'));
+  const terms = claims.length > 0 || (isAboutForm && isBare) ? takeTerms(givens) : null;
+  return (
+    terms && features.featureExercise(terms, isAboutForm ? features.isStandard : features.having(claims))
+  );
 };
 
 const whichKind: Reader = (givens, ask) => {
@@ -109,6 +121,17 @@ const isFactor: Reader = (givens) => {
     variablesOf(dividend).some((name) => !variablesOf(divisor).includes(name)),
   );
   return divisions && !isOpen ? isFactorExercise(divisions, givens) : null;
+};
+
+const areZeros: Reader = (givens) => {
+  const zeros = numbersIn(givens.facts('areZeros').flatMap(({ values }) => values));
+  const stated = zeros.length > 0 ? inOneLetter(takeFormula(givens)) : null;
+  if (!stated) return null;
+  const { tree: dividend, letter } = stated;
+  return isFactorExercise(
+    zeros.map((zero) => ({ dividend, divisor: shifted(letter, zero), letter })),
+    givens,
+  );
 };
 
 const remainder: Reader = (givens) => {
@@ -196,8 +219,8 @@ export const polynomials = topicOf(POLYNOMIALS, {
   expansionOf: either(inOrder, expansion),
   remainder,
   divide: quotient,
-  whether: either(whichKind, isFactor, described),
-  prove: isFactor,
+  whether: either(whichKind, isFactor, areZeros, described),
+  prove: either(isFactor, areZeros),
   factor: either(fromHeadStart, fromZerosExercise, (givens) => {
     const tree = takeSubject(givens);
     return tree && threeCubesExercise(tree);
@@ -221,5 +244,14 @@ export const polynomials = topicOf(POLYNOMIALS, {
   simplify: either(inOrder, shortcut),
   expand: either(inOrder, shortcut),
   combine: inOrder,
-  unasked: either(byStatedPlace, inOrder, shortcut, isFactor, missingLetters, fromZerosExercise, quotient),
+  unasked: either(
+    byStatedPlace,
+    namedCoefficient,
+    inOrder,
+    shortcut,
+    isFactor,
+    missingLetters,
+    fromZerosExercise,
+    quotient,
+  ),
 });

@@ -46,7 +46,9 @@ function takeZeros(givens: Givens): Expression[] {
   const stated = takeFacts(givens, ['zeros', 'solutions'], ({ values }) => values.length > 0).flatMap(
     ({ values }) => values,
   );
-  const named = givens.facts('isRoot').flatMap(({ values }) => values.slice(0, 1));
+  const named = givens
+    .facts('isRoot', 'areZeros')
+    .flatMap(({ term, values }) => (term === 'isRoot' ? values.slice(0, 1) : values));
   return numbersIn([...stated, ...named, ...(givens.has('oneRoot') ? givens.takeAll('number', 'list') : [])]);
 }
 

@@ -11,6 +11,7 @@ export const POLYNOMIALS = rulebook('polynomial', {
     },
     {
       standardForm: 'Write it in standard form, with like terms combined and the highest degree first.',
+      compareOrder: 'As written, it {0?has}{0!does not have} each power once, from the highest down.',
       ascending: 'Write the terms from the lowest power up.',
       degree: 'The degree of a polynomial is the highest degree among its terms, which is that of {0}.',
       constantDegree: 'A number other than 0 has no letter, so its degree is 0.',

@@ -276,6 +276,7 @@ const SEQUENCE_WORDS: readonly Term[] = [
   'recursiveFormula',
   'partialSum',
   'sumToInfinity',
+  'sigmaNotation',
 ];
 
 export function namingIn(trees: readonly Statement[]): Naming {
@@ -328,7 +329,7 @@ export function takeClues(givens: Givens): Clues | null {
   const trees = [...maths, ...[...facts, ...asks].flatMap(({ values }) => values)];
   if (!isOfSequence(trees, [...facts, ...asks])) return null;
   const clues = noClues(namingIn(trees));
-  for (const fact of facts) if (addFact(clues, fact)) givens.taken.add(fact);
+  for (const fact of facts) if (!givens.taken.has(fact) && addFact(clues, fact)) givens.taken.add(fact);
   givens.takeWhere((given) => addMaths(clues, given));
   takeLoneTerms(clues, givens);
   clues.kind ??= impliedKind([...facts, ...asks]);

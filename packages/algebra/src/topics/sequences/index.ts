@@ -16,7 +16,7 @@ import { type Clues, countAndValues, noClues, refuse, takeClues } from './clues'
 import { sequenceExercise, type Task } from './exercise';
 import { integerOf, referenceOf, SUM_NAME, termName, USUAL_NAMING } from './naming';
 import { SEQUENCES } from './rules';
-import { isSigma, sigmaExercise } from './sigma';
+import { isSigma, sigmaExercise, sigmaNotationTask } from './sigma';
 import { infiniteSumTask, sumFormulaTask, sumTask } from './sums';
 import { firstPlaces } from './terms';
 import {
@@ -43,10 +43,12 @@ const ADDING: readonly Term[] = [
   'seriesSum',
 ];
 
+function isEndless({ isInfinite, continues, ending, count }: Clues): boolean {
+  return isInfinite || (continues && ending.length === 0 && count === null);
+}
+
 function wholeSum(clues: Clues): Task {
-  const isEndless =
-    clues.isInfinite || (clues.continues && clues.ending.length === 0 && clues.count === null);
-  return isEndless ? infiniteSumTask() : sumTask(clues, null);
+  return isEndless(clues) ? infiniteSumTask() : sumTask(clues, null);
 }
 
 function termAt(place: Statement | undefined, clues: Clues, isOrdinal: boolean): Task | null {
@@ -83,7 +85,9 @@ function namedIn({ question }: Givens, clues: Clues): Task | null {
     ...question.givens,
     ...question.asks.flatMap(({ term, values }) => (term === 'value' ? values : [])),
   ];
-  const exact = question.asks.find(({ term }) => isTerm(term, 'partialSum', 'sumToInfinity'));
+  const exact = question.asks.find(({ term }) =>
+    isTerm(term, 'partialSum', 'sumToInfinity', 'sigmaNotation'),
+  );
   return (
     taskNamed(named.find(referenceOf), clues) ?? (exact ? taskFor(exact, clues, new Givens(question)) : null)
   );
@@ -156,6 +160,8 @@ function taskFor(ask: Phrase, clues: Clues, givens: Givens): Task | null {
     }
     case 'partialSum':
       return sumUpTo(first, clues);
+    case 'sigmaNotation':
+      return sigmaNotationTask(isEndless(clues));
     case 'sumToInfinity':
       return infiniteSumTask();
     default:
@@ -215,7 +221,7 @@ function takeSigma(ask: Phrase, givens: Givens): Exercise | null {
   const hasSigma = (tree: Statement): boolean => isExpression(tree) && nodesOf(tree).some(isSigma);
   const isAsked =
     ADDING.includes(ask.term) ||
-    isTerm(ask.term, 'sumToInfinity') ||
+    isTerm(ask.term, 'sumToInfinity', 'sigmaNotation') ||
     (ask.term === 'value' && ask.values.some(hasSigma));
   const [tree, another] = isAsked
     ? [
@@ -224,7 +230,7 @@ function takeSigma(ask: Phrase, givens: Givens): Exercise | null {
       ]
     : [];
   if (!tree || another) return null;
-  givens.alsoAsks(...ADDING, 'sumToInfinity', 'value');
+  givens.alsoAsks(...ADDING, 'sumToInfinity', 'sigmaNotation', 'value');
   givens.has('arithmetic', 'geometric', 'infinite');
   takeFacts(
     givens,
@@ -259,6 +265,9 @@ export const sequences: Topic = {
   take(ask, givens) {
     if (ask.term === 'sumOfNumbers') return numbersExercise(ask, givens);
     const sigma = takeSigma(ask, givens);
+    // "If arithmetic, give the difference" claims nothing.
+    if (givens.question.asks.some(({ term }) => term === 'sequenceKind'))
+      givens.has('arithmetic', 'geometric');
     const clues = sigma ? null : takeClues(givens);
     if (!clues) return sigma;
     if (isTerm(ask.term, 'whether', 'sequenceKind')) return claimExercise(clues, givens);

@@ -135,6 +135,7 @@ export const SEQUENCES = rulebook('sequence', {
     },
     {
       writeOut: 'Write a term for each value of {0} from {1} to {2}.',
+      asSigma: 'Put the general term after Σ, and let its letter run from 1 to {0}.',
       addUp: 'Add the values of the terms.',
       sigmaCount: '{0} runs from {1} to {2}. Count the terms.',
       sigmaLast: 'Put in {0} for the last term.',

@@ -1,4 +1,5 @@
 import {
+  constant,
   type Expression,
   type ExpressionOf,
   mapChildren,
@@ -7,11 +8,12 @@ import {
   print,
   relation,
   sum,
+  summation,
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import type { Conditions } from '@algebra-photo-solver/questions';
-import type { Answer } from '../../answers/answer';
+import type { Answer, AnswerOf } from '../../answers/answer';
 import { treeOf, valueAnswer, wordAnswer } from '../../answers/values';
 import { allOf, isValue, ofKind, sameValue } from '../../check/kit';
 import { verdictOf } from '../../check/undecided';
@@ -24,12 +26,15 @@ import { substitute } from '../../toolkit';
 import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
 import { refuse } from './clues';
+import { counted, type Task } from './exercise';
 import { progressionOf } from './identify';
 import { integerOf, placesFrom, termName, USUAL_NAMING } from './naming';
 import { SEQUENCES as RULES } from './rules';
 import { formulaAt } from './sequence';
 import { addedUp, infiniteSum, isInfiniteSum, progressionSum } from './sums';
 import { MOST_TERMS } from './terms';
+import { generalTermTask } from './termTasks';
+import { hasValue, TRIED_PLACES } from './truth';
 
 type Sigma = ExpressionOf<'summation'>;
 
@@ -62,7 +67,7 @@ function byProgression(sigma: Sigma, count: number): Found<Expression> | null {
   const { index, term, from, to } = sigma;
   const found = progressionOf(term, index, startOf(sigma));
   if (!found) return null;
-  const counted = workedOut(RULES.sigmaCount, 'n', maths('b - a + 1', { a: from, b: to }), index, from, to);
+  const length = workedOut(RULES.sigmaCount, 'n', maths('b - a + 1', { a: from, b: to }), index, from, to);
   const last =
     found.value.kind === 'arithmetic'
       ? workedOut(
@@ -74,7 +79,7 @@ function byProgression(sigma: Sigma, count: number): Found<Expression> | null {
       : null;
   const total = progressionSum(found.value, USUAL_NAMING, number(count), last?.value);
   return {
-    steps: [...found.steps, ...counted.steps, ...(last?.steps ?? []), ...total.steps],
+    steps: [...found.steps, ...length.steps, ...(last?.steps ?? []), ...total.steps],
     value: total.value,
   };
 }
@@ -165,5 +170,35 @@ export function sigmaExercise(tree: Expression, conditions: Conditions): Exercis
       };
     },
     check: (answer) => verdictOf(() => checkSums(tree, answer, conditions)),
+  };
+}
+
+/** A series written with Σ. Any letter and any start will do, so long as the terms are the same. */
+export function sigmaNotationTask(goesOn: boolean): Task {
+  return {
+    key: 'sigma',
+    isOfSeries: true,
+    work(found) {
+      const { value, steps } = generalTermTask.work(found);
+      const top = goesOn ? constant('infinity') : number(counted(found).count);
+      const exact = summation(found.naming.index, number(1), top, (value as AnswerOf<'function'>).formula);
+      return {
+        steps: [...steps, ...found.counts.steps, aside(RULES.asSigma, exact, top)],
+        value: { kind: 'value', value: { exact } },
+      };
+    },
+    check: (answer, truth, found) =>
+      ofKind(answer, 'value', ({ value }) => {
+        const sigma = treeOf(value);
+        if (!isSigma(sigma)) return 'wrong';
+        const count = goesOn ? Infinity : counted(found).count;
+        const places = TRIED_PLACES.filter((place) => place <= count);
+        const length = isEndless(sigma) ? Infinity : (integerOf(sigma.to) ?? NaN) - startOf(sigma) + 1;
+        const termAt = (place: number): Expression =>
+          formulaAt(sigma.term, sigma.index, startOf(sigma) + place - 1);
+        return length === count
+          ? allOf(places.map((place) => hasValue(truth, truth.term(place), termAt(place))))
+          : 'wrong';
+      }),
   };
 }

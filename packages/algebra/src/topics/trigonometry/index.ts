@@ -1,7 +1,7 @@
 import { type Expression, interval, isExpression } from '@algebra-photo-solver/notation';
 import type { Phrase } from '@algebra-photo-solver/questions';
 import { hasPi, isTrigonometric } from '../../core/constants';
-import { contains, hasVariable } from '../../core/shape';
+import { contains, hasVariable, isEquation } from '../../core/shape';
 import { either, isAbout, type Reader, topicOf } from '../../plane/readers';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
@@ -42,7 +42,7 @@ function ofAngle(read: (angle: Measured, givens: Givens, ask: Phrase) => Exercis
   };
 }
 
-function ofWave(read: (wave: waves.Wave) => Exercise): Reader {
+function ofWave(read: (wave: waves.Wave) => Exercise | null): Reader {
   return (givens) => {
     const wave = waves.takeWave(givens);
     return wave && read(wave);
@@ -95,7 +95,9 @@ export const trigonometry = topicOf(TRIG, {
   solve: readEquation,
   solutions: readEquation,
   solveFor: readEquation,
-  unasked: either(readRatio, readEquation, ofNumber),
+  unasked: either(readRatio, readEquation, ofNumber, (givens, ask) =>
+    givens.question.givens.every(isEquation) ? ofWave(waves.graph)(givens, ask) : null,
+  ),
   value: either(readRatio, readEquation, ofNumber),
   evaluate: either(readRatio, ofNumber),
   simplify: ofNumber,
@@ -108,6 +110,8 @@ export const trigonometry = topicOf(TRIG, {
       : null,
   ),
   coterminal,
+  graph: ofWave(waves.graph),
+  range: ofWave(waves.range),
   amplitude: ofWave(waves.amplitude),
   period: ofWave(waves.period),
   frequency: ofWave(waves.frequency),

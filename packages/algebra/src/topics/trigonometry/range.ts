@@ -9,6 +9,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { hasPi } from '../../core/constants';
 import { hasVariable } from '../../core/shape';
+import { maths, ZERO } from '../../plane/maths';
 import { takeFacts } from '../../plane/points';
 import { isAbout } from '../../plane/readers';
 import { rationalOf, toNumber } from '../../toolkit';
@@ -49,6 +50,7 @@ function takeIntervals(givens: Givens): Interval[] {
     second ? [first, second].every((end) => end && end.kind !== 'relation') : intervalIn(first) !== null,
   );
   return [
+    ...(givens.has('principalSolutions') ? [interval(ZERO, maths('2π'), true, false)] : []),
     ...givens.takeWhere((given) => intervalIn(given) !== null && !isOpenOnly(given)).map(intervalIn),
     ...facts.map(({ values: [first, second] }) =>
       second ? interval(first as Expression, second as Expression, true, true) : intervalIn(first),

@@ -8,7 +8,7 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { Atoms, fromFactors, fromMonomial, raised, toRatio } from '../../core/convert';
+import { Atoms, fromMonomial, raised, scaled, toRatio } from '../../core/convert';
 import { Decline } from '../../core/decline';
 import { factorize } from '../../core/factorize';
 import { hasDecimal } from '../../core/numbers';
@@ -84,7 +84,10 @@ class Side {
     const held = factorization.factors.filter(({ base }) => hasVariable(this.write(base)));
     return held.length > 1 || held.some(({ power }) => power > 1)
       ? {
-          product: fromFactors(factorization, { atoms: this.atoms }),
+          product: scaled(
+            factorization.content,
+            factorization.factors.map(({ base, power }) => raised(this.write(base), power)),
+          ),
           each: held.map(({ base }) => this.write(base)),
         }
       : null;
@@ -175,10 +178,9 @@ export function toBasics(equation: Relation, used = 0): Found<Basic[]> {
   if (used > MOST_IDENTITIES || side.polynomial.isZero()) throw outOfReach();
   const tidied = relation(side.tree, '=', ZERO);
   const factors = ratiosIn(side.tree).length > 1 ? side.factors() : null;
-  const isTidy =
-    keyOf(difference(left, right)) === keyOf(side.tree) ||
-    (factors && left.kind !== 'sum' && keyOf(right) === keyOf(ZERO));
-  const steps = isTidy ? [] : [aside(TRIG.oneSide, tidied, side.hadFractions)];
+  const isAgainstZero = keyOf(right) === keyOf(ZERO);
+  const isTidy = isAgainstZero && (keyOf(left) === keyOf(side.tree) || (factors && !side.hadFractions));
+  const steps = isTidy ? [] : [aside(TRIG.oneSide, tidied, side.hadFractions, isAgainstZero)];
   if (!hasVariable(side.tree)) return { steps, value: [] };
   if (ratiosIn(side.tree).length === 1) return after(steps, toBasics(tidied, used));
   if (factors) return after(steps, byFactoring(factors, used));

@@ -55,7 +55,8 @@ export const TRIG = rulebook('trig', {
       standIn: 'Let {0} stand for {1}.',
       isolate: 'Solve for {0}.',
       noValue: 'No real value of {0} fits.',
-      oneSide: 'Bring everything to one side, and simplify.{0? Multiply through to clear the fractions.}',
+      oneSide:
+        '{1?Simplify}{1!Bring everything to one side, and simplify}.{0? Multiply through to clear the fractions.}',
       factor: 'Factor. Dividing by a ratio instead would lose the solutions where it is 0.',
       zeroProduct: 'A product is 0 only when one of its factors is 0.',
       square: 'Get {0} alone and square both sides. That may bring in false solutions.',
@@ -101,6 +102,7 @@ export const TRIG = rulebook('trig', {
       frequency: 'The frequency is 1 over the period.',
       midline: 'The number that is added on gives the midline.',
       phaseShift: 'The shift is where the angle {0} is 0. A positive shift is to the right.',
+      range: 'The wave goes one amplitude below its midline, and one above.',
       extreme: '{0} the amplitude {1} the height of the midline.',
     },
   ),

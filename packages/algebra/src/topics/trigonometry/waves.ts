@@ -9,10 +9,11 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { wordAnswer } from '../../answers/values';
-import { isValue, isWord, ofKind, sameCurve } from '../../check/kit';
+import { isValue, isWord, ofKind, sameCurve, solves } from '../../check/kit';
 import { isEquation, keyOf } from '../../core/shape';
 import { graphOf } from '../../figure/graph';
-import { chain, exact, maths, ONE, ZERO } from '../../plane/maths';
+import { chip, titled } from '../../plane/features';
+import { chain, exact, formula, isNil, maths, ONE, ZERO } from '../../plane/maths';
 import { isAbout } from '../../plane/readers';
 import { aside, type Mention, type StepRule } from '../../steps/step';
 import { realSign, substitute } from '../../toolkit';
@@ -33,7 +34,7 @@ import { TRIG } from './rules';
 
 /** y = A × f(Bx + C) + D */
 export interface Wave {
-  readonly formula: Expression;
+  readonly tree: Expression;
   readonly ratio: Ratio;
   readonly letter: string;
   readonly unit: Unit;
@@ -43,22 +44,22 @@ export interface Wave {
 export function takeWave(givens: Givens): Wave | null {
   const [given, another] = givens.takeWhere((each) => ratiosIn(each).length > 0);
   const [named, right] = given && isEquation(given) ? given.sides : [];
-  const formula =
+  const tree =
     given && isExpression(given)
       ? given
       : named?.kind === 'variable' || named?.kind === 'apply'
         ? right
         : null;
-  const [ratio, other] = formula ? ratiosIn(formula) : [];
-  const [letter, second] = formula ? variablesOf(formula) : [];
-  if (!formula || !ratio || !letter || another || other || second) return null;
+  const [ratio, other] = tree ? ratiosIn(tree) : [];
+  const [letter, second] = tree ? variablesOf(tree) : [];
+  if (!tree || !ratio || !letter || another || other || second) return null;
   const inner = linearParts(ratio.argument, letter);
-  const outer = linearParts(withRatioAs(formula, ratio, variable('#')), '#');
-  const unit = new Unit(!hasDegrees(formula) && !isAbout(givens, 'inDegrees'));
+  const outer = linearParts(withRatioAs(tree, ratio, variable('#')), '#');
+  const unit = new Unit(!hasDegrees(tree) && !isAbout(givens, 'inDegrees'));
   return (
     inner &&
     outer && {
-      formula,
+      tree,
       ratio,
       letter,
       unit,
@@ -67,13 +68,13 @@ export function takeWave(givens: Givens): Wave | null {
   );
 }
 
-function withRatioAs(formula: Expression, ratio: Ratio, value: Expression): Expression {
-  return replaced(formula, (node) => (keyOf(node) === keyOf(ratio) ? value : null));
+function withRatioAs(tree: Expression, ratio: Ratio, value: Expression): Expression {
+  return replaced(tree, (node) => (keyOf(node) === keyOf(ratio) ? value : null));
 }
 
 /** For the checks: the height where the ratio is 1 and -1, and the angle where the letter is 0 and 1. */
-function samplesOf({ formula, ratio, letter, unit }: Wave): Record<string, Expression> {
-  const height = (value: number): Expression => withRatioAs(formula, ratio, number(value));
+function samplesOf({ tree, ratio, letter, unit }: Wave): Record<string, Expression> {
+  const height = (value: number): Expression => withRatioAs(tree, ratio, number(value));
   const angle = (at: Expression): Expression => substitute(bare(ratio.argument), { [letter]: at });
   return {
     p: height(1),
@@ -111,7 +112,7 @@ function waveExercise(
     check,
     draw: () =>
       graphOf({
-        curves: [relation(y, '=', wave.formula)],
+        curves: [relation(y, '=', wave.tree)],
         letters: [wave.letter, variablesOf(y).join()],
         radians: wave.unit.radians,
       }),
@@ -212,4 +213,30 @@ export function midline(wave: Wave): Exercise {
         said && !another ? sameCurve(line(maths('(p + n)/2', samplesOf(wave))), said) : 'wrong',
       ),
   );
+}
+
+export function range(wave: Wave): Exercise | null {
+  const parts = { D: wave.parts.D, A: sizeOf(wave.parts.A) };
+  const points = ['D - A', 'D + A'].map((text) => exact(maths(text, parts)));
+  const region = { points, at: [true, true], between: [false, true, false] };
+  const answer: Answer = { kind: 'region', unknown: 'y', region, asIntervals: true };
+  const isReached = formula('(y - p)(y - n) ≤ 0', samplesOf(wave));
+  return isBounded(wave)
+    ? waveExercise(wave, TRIG.range, [], null, answer, (said) => solves(said, isReached, 'y'))
+    : null;
+}
+
+/** Which features go with a graph is our choice, so no other answer is wrong. */
+export function graph(wave: Wave): Exercise {
+  const shift = isNil(wave.parts.C) ? [] : [{ ...phaseShift(wave), label: 'Phase shift' }];
+  const parts = [
+    { ...period(wave), label: 'Period' },
+    ...shift,
+    { ...midline(wave), label: 'Midline' },
+  ] as const;
+  const whole = titled(
+    'Trigonometric graph',
+    isBounded(wave) ? [{ ...amplitude(wave), label: 'Amplitude' }, ...parts] : parts,
+  );
+  return { ...whole, isUnasked: true, alternatives: () => (isBounded(wave) ? [chip('Range')] : []) };
 }
