@@ -97,7 +97,8 @@ export function readImagePoint(givens: Givens): Exercise | null {
       return { title: 'Transformations', steps, answer: pointsAnswer([[x, y]]) };
     },
     check: (answer) =>
-      ofKind(answer, 'points', ({ points: [[x, y] = [], extra] }) => {
+      ofKind(answer, 'points', ({ points: [first, extra] }) => {
+        const [x, y] = first ?? [];
         const [input] = nodesOf(graph.formula).flatMap((node) =>
           node.kind === 'apply' ? node.arguments : [],
         );
