@@ -47,6 +47,7 @@ const EXERCISES = {
     ['0*(1/0)', 'Undefined'],
     ['3/(x-x)', 'Undefined'],
     ['tan(90)', 'Undefined'],
+    ['sqrt(-25)*sqrt(-4)', '-10'],
     ['sqrt(-72)', 'Not a real number; complex: 6i√2'],
     ['root(4,-16)', 'Not a real number'],
     ['sqrt(8-4x)', '2√(2 - x)'],

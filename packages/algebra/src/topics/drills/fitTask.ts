@@ -1,8 +1,10 @@
-import { isExpression, variablesOf, type Statement } from '@algebra-photo-solver/notation';
+import { type Expression, isExpression, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { isLogarithm } from '../../core/logarithm';
 import { hasDecimal } from '../../core/numbers';
-import { contains, isSystem } from '../../core/shape';
-import { Decline } from '../../core/decline';
+import { indexOf } from '../../core/roots';
+import { contains, hasImaginary, hasVariable, isSystem } from '../../core/shape';
+import { Decline, unlessDeclined } from '../../core/decline';
+import { simplified } from '../../simplifying/simplify';
 import type { Task } from '../../task';
 
 function asWritten(typed: string, letters: readonly string[]): string | undefined {
@@ -60,6 +62,17 @@ function fitToRelations(task: Task, tree: Statement, letters: readonly string[])
   }
 }
 
+/** √(-9)√(-4) is set to be worked with i, and "not a real number" would be an odd name for its -6. */
+function isRealThroughI(tree: Expression): boolean {
+  if (
+    hasVariable(tree) ||
+    !contains(tree, (node) => node.kind === 'root' && node.radicand.kind === 'negate' && indexOf(node) === 2)
+  )
+    return false;
+  const value = unlessDeclined(() => simplified(tree, { complex: true }));
+  return value !== null && !hasImaginary(value);
+}
+
 function fitted(task: Task, tree: Statement): Task | string {
   const letters = variablesOf(tree);
   const missing = [task.unknown, ...Object.keys(task.values)].find(
@@ -80,6 +93,7 @@ function fitted(task: Task, tree: Statement): Task | string {
 
   const named: Task = {
     ...task,
+    complex: task.complex || (isExpression(tree) && isRealThroughI(tree)),
     unknown: task.unknown === null ? null : (asWritten(task.unknown, letters) ?? null),
     values: Object.fromEntries(values),
   };
