@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { signUp } from './client';
+import { EQUATION_PHOTO } from './files';
 import type { LoopbackProvider } from './providers';
 
 const PATIENTLY = { timeout: 20_000 };
@@ -41,7 +42,8 @@ export function describeRaces(urls: () => string[], provider: () => LoopbackProv
     it('hands the quota to a waiting solve when the first one fails', async () => {
       provider().script = [{ analysis: {}, ending: 'refusal', after: 100 }];
       const student = await signUp(...urls());
-      const replies = await Promise.all([student.solve(), student.solve()]);
+      const photo = { imageBase64: EQUATION_PHOTO.toString('base64') };
+      const replies = await Promise.all([student.solve(photo), student.solve(photo)]);
       expect(replies.map(({ status }) => status).sort()).toEqual([200, 502]);
       expect((await student.quota()).used).toBe(1);
     });
