@@ -1,11 +1,12 @@
 import type { Step } from '@algebra-photo-solver/algebra/toolkit';
+import { keyOf } from './grammar/nouns';
 import { type Expression, type Relation, relation, variable } from '@algebra-photo-solver/notation';
 import { type Amount, amountsIn, isAmount, isIn, type Token, type Words } from './english/token';
 import type { Unit } from './english/units';
 import { IDLE_VERBS, WEIGHTY } from './english/vocabulary';
 import type { Clause, Story } from './grammar/clauses';
 import { findAll, has } from './grammar/pattern';
-import { misread } from './misread';
+import { misread, unplaced } from './misread';
 
 /** Which values make sense in the story. */
 export type Range = 'any' | 'integer' | 'even' | 'odd' | 'digit' | 'positive' | 'amount' | 'count';
@@ -36,7 +37,7 @@ export interface Asked {
 }
 
 const PAIR =
-  '( two|2 ADJ|student* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price / the two|2 / two|2 of )';
+  '( two|2 ADJ|student* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price|bond|coffee|company|plan|job|way / the two|2 / between two|2 of / two|2 of the angle|side )';
 
 /** A story as unknowns, facts about them, and what is asked. An unknown's name is its label: "the width". */
 export class Model {
@@ -55,10 +56,12 @@ export class Model {
   together: string | null = null;
   /** Whether each reading that works gives an answer of its own, as with "one number" and "the larger". */
   hasCases = false;
-  /** Whether the answer can be said by turning the question round. */
-  echoesQuestion = true;
+  /** Whether the answer can be said by turning the question round. A plain question holds no number. */
+  echoes: 'always' | 'never' | 'ifPlain' = 'always';
   /** Whether hours and days may both appear, as they do in "2 hours a day". */
   mixesTimes = false;
+  /** Whether the last fact is itself the answer, as in "write an equation for the cost". */
+  asksEquation = false;
   readonly amounts = new Set<Amount>();
   private readonly placed = new Set<Token>();
   private readonly spare = new Set<Token>();
@@ -110,7 +113,11 @@ export class Model {
   /** The numbers that still need a place, once dates and the "two" of "two kinds" have theirs. */
   openAmounts(dimension?: Unit['dimension']): Amount[] {
     const { words } = this.story;
-    this.accept(PAIR);
+    this.place(
+      findAll(words, PAIR)
+        .filter((pair) => pair.every(({ unit }) => !unit))
+        .flat(),
+    );
     const dates = findAll(words, '( in|during|since|year / class of ) #').filter(
       (date) => /^(19|20)\d\d$/.test(date.at(-1)?.word ?? '') && !date.at(-1)?.unit,
     );
@@ -126,6 +133,10 @@ export class Model {
       units.some(({ dimension, family }) => dimension === unit.dimension && family !== unit.family),
     );
     if (clash && !(this.mixesTimes && clash.dimension === 'time')) misread();
+    const told = new Set(clauses.flatMap((clause) => (clause.isQuestion ? [] : clause.words.map(keyOf))));
+    const isStranger = (token: Token): boolean =>
+      token.isName === true && !told.has(keyOf(token)) && !this.placed.has(token);
+    for (const { subject } of this.story.questions) if (subject.some(isStranger)) misread(subject);
     const firstNumber = words.find(isAmount)?.start ?? 0;
     return clauses.filter((clause) => {
       const hasNumber = clause.words.some(isAmount);
@@ -141,10 +152,12 @@ export class Model {
             (isAmount(token) || (isIn(WEIGHTY, token) && token.word !== 'time' && !token.isName)),
         )
       )
-        misread(clause.words);
+        unplaced(clause.words);
       const isIdle =
-        !clause.verb || isIn(IDLE_VERBS, clause.verb) || has(clause.words, 'want|wish|decide|plan to');
-      if (!isUsed && !isIdle && clause.words.every(isLoose)) misread(clause.words);
+        !clause.verb ||
+        isIn(IDLE_VERBS, clause.verb) ||
+        has(clause.words, '( want|wish|decide|plan to / ^ assuming )');
+      if (!isUsed && !isIdle && clause.words.every(isLoose)) unplaced(clause.words);
       return !isUsed;
     });
   }

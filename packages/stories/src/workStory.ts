@@ -14,9 +14,12 @@ export const MAX_STORY_LENGTH = 1500;
 const NO_SENSE =
   'The numbers in this problem lead to no answer that makes sense. Check that they were read correctly.';
 
-/** Points at the sentence where the reading that got furthest was stopped. */
+/** Points at what a finished reading had no place for, or else at where the one that got furthest was stopped. */
 function declineFor(story: Story, misreadings: readonly Misreading[]): Decline {
-  const stop = misreadings.flatMap(({ words }) => words.slice(0, 1)).sort((a, b) => b.start - a.start)[0];
+  const stops = misreadings.flatMap(({ words, isUnplaced }) => (isUnplaced ? words.slice(0, 1) : []));
+  const [stop] = (stops.length > 0 ? stops : misreadings.flatMap(({ words }) => words.slice(0, 1))).sort(
+    (a, b) => b.start - a.start,
+  );
   const sentence = stop ? clauseOf(story, stop)?.sentence : story.questions[0]?.sentence;
   return new Decline(
     'unsupported',

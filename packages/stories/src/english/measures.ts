@@ -33,6 +33,19 @@ export function withUnits(words: Words): Token[] {
       ...(words[place] as Token),
       ...(symbol && { start: symbol.start, unit: unit(symbol.word) }),
     };
+    // "13 more dollars" is "13 dollars more".
+    const later =
+      token.value && !token.unit && /^(more|less|fewer|extra|additional)$/.test(words[place + 1]?.word ?? '')
+        ? unitAt(words, place + 2)
+        : null;
+    if (later && words[place + 2]?.word !== 'second') {
+      tokens.push(
+        { ...token, unit: later[0] },
+        { ...(words[place + 1] as Token), end: words[later[1] - 1]?.end ?? 0 },
+      );
+      place = later[1] - 1;
+      continue;
+    }
     const isHalfA = token.word === 'half' && /^an?$/.test(words[place + 1]?.word ?? '');
     let read = token.value ? unitAt(words, place + 1 + Number(isHalfA)) : null;
     if (!token.value && isIn(BEFORE_UNIT, words[place - 1])) read = unitAt(words, place);
@@ -49,6 +62,15 @@ export function withUnits(words: Words): Token[] {
     token.end = words[place]?.end ?? 0;
     if (token.unit && !token.value)
       token.word = token.lemma = read?.[0] === unitNamed(token.word) ? token.word : token.unit.many;
+    // In "25 and 40 mph" the first has the unit of the second.
+    const [bare, link] = tokens.slice(-2);
+    const isPaired =
+      isAmount(bare) &&
+      !bare.unit &&
+      /^(and|or|by|x)$/.test(link?.word ?? '') &&
+      !/^(19|20)\d\d$/.test(bare.word);
+    if (isPaired && token.value && !symbol && token.unit?.dimension !== 'clock')
+      Object.assign(bare, { unit: token.unit, per: token.per });
     tokens.push(token);
   }
   return tokens;
@@ -94,8 +116,8 @@ function workingUnits(words: Words): Map<string, Unit> {
   const currencies = numbered.filter(({ symbol }) => symbol);
   if (new Set(currencies).size > 1) misread();
   const bySize = numbered.sort((a, b) => a.size.compare(b.size));
-  // A speed is in miles or kilometers an hour, unless the story says otherwise.
-  const hours = words.some(({ word }) => word === 'speed')
+  // A speed is in miles or kilometers an hour, and shared work is in hours, unless the story says otherwise.
+  const hours = words.some(({ word }) => /^(speed|together|both)$/.test(word))
     ? numbered.filter(({ one }) => one === 'hour')
     : [];
   return new Map(

@@ -56,7 +56,9 @@ function denominatorOf(word: string): number {
 function fractionAt(words: Words, start: number): Read {
   const wordAt = (place: number): string => words[place]?.word ?? '';
   if (wordAt(start) === 'half') {
-    return /^(first|second|other|in|each)$/.test(wordAt(start - 1)) ? null : [Rational.HALF, start + 1];
+    return /^(first|second|other|each) |^in (?!the|an?$)/.test(`${wordAt(start - 1)} ${wordAt(start + 1)}`)
+      ? null
+      : [Rational.HALF, start + 1];
   }
   const [top, end] = cardinalAt(words, start) ?? [
     /^an?$/.test(wordAt(start)) ? Rational.ONE : null,
@@ -93,7 +95,7 @@ function numberAt(words: Words, start: number): Read {
 /** The "one" of "one car … the other" and "each one" counts nothing. */
 function isPronoun(words: Words, place: number, hasAnother: boolean): boolean {
   const [previous, next] = [words[place - 1], words[place + 1]];
-  if (isIn(BEFORE_PRONOUN, previous) && !isIn(COMPARATIVES, next)) return true;
+  if ((isIn(BEFORE_PRONOUN, previous) && !isIn(COMPARATIVES, next)) || next?.word === 'twice') return true;
   if (!next || !/^[a-z]/.test(next.word) || isIn(COMPARATIVES, next))
     return /..(er|est)$/.test(previous?.word ?? '') && previous?.word !== 'after';
   if (/^(day|night|week|year)$/.test(next.word) && !/^(later|ago|from)$/.test(words[place + 2]?.word ?? '')) {

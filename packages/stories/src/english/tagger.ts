@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import type winkNlp from 'wink-nlp';
 import { isIn, isPlural, type Token, wordSet, type Words } from './token';
-import { PAST_FORMS, STORY_VERBS } from './vocabulary';
+import { PAST_FORMS, STORY_VERBS, VERBS } from './vocabulary';
 
 /** wink-nlp remembers every word that it has not met, so it is started afresh after this many. */
 const MOST_NEW_WORDS = 50_000;
@@ -37,6 +37,20 @@ function betterTag(words: Words, place: number): string {
   const opensClause = !previous || /PUNCT|CONJ/.test(previous.tag) || isIn(HELPERS, previous);
   const precedesVerb = /VERB|AUX/.test(next?.tag ?? '') && !next?.word.endsWith('ing');
   if (token.isName || token.unit) return 'NOUN';
+  // "6 left" tells of leaving, and "has 6 left" of what remains.
+  const counted = words.slice(Math.max(0, place - 4), place).findLastIndex(({ value }) => value);
+  if (word === 'left' && counted >= 0) {
+    const start = Math.max(0, place - 4) + counted;
+    const isSubject =
+      /^(if|and|but|then|when|after|\.|,)$/.test(words[start - 1]?.word ?? '.') &&
+      words.slice(start, place).every((each) => !/AUX|VERB/.test(each.tag));
+    if (
+      isSubject &&
+      (words[start - 1]?.word !== 'and' || !words.slice(0, start).some(({ word }) => word === 'now'))
+    )
+      return 'VERB';
+  }
+  if (word === 'combined' && (!next || next.tag === 'PUNCT' || next.tag === 'AUX')) return 'ADJ';
   if (word === 'total') return next?.value && previous?.tag === 'NOUN' ? 'VERB' : 'ADJ';
   if (tag === 'ADJ' && isIn(DETERMINERS, previous) && next?.lemma === 'cost' && words[place + 2]?.value)
     return 'NOUN';
@@ -54,8 +68,13 @@ function betterTag(words: Words, place: number): string {
   if (word === 'stop' && previous?.tag === 'NOUN' && !isPlural(previous)) return 'NOUN';
   if (!isStoryVerb) return tag;
   const isPast = (PAST_FORMS.has(word) && PAST_FORMS.get(word) !== word) || word.endsWith('ed');
-  const takesObject = next?.value !== undefined || /^(an?|the|for|some)$/.test(next?.word ?? '');
-  if (previous?.value && !word.endsWith('s') && /^(away|to|off|out|in|home)$/.test(next?.word ?? ''))
+  const takesObject = next?.value !== undefined || /^(an?|the|for|some|by)$/.test(next?.word ?? '');
+  if (previous?.word === 'and' && next?.word === 'to' && isIn(VERBS.intend, token)) return 'VERB';
+  if (
+    (previous?.value || previous?.word === 'more') &&
+    !word.endsWith('s') &&
+    /^(away|to|off|out|in|home|by|up)$/.test(next?.word ?? '')
+  )
     return 'VERB';
   const followsSubject =
     previous?.tag === 'NOUN' && (isPast || takesObject || (isPlural(previous) && !word.endsWith('s')));
@@ -65,7 +84,9 @@ function betterTag(words: Words, place: number): string {
 /** Sets each token's part of speech and lemma. "T-shirts" is tagged by its last part. */
 export function tag(tokens: Words): void {
   const nlp = loaded();
-  const shown = tokens.map(({ word, value }) => (value ? '5' : word.replace(/^.+[- ](?=\w)/, '')));
+  const shown = tokens.map(({ word, value }) =>
+    value ? '5' : word.replace(/^.+[- ](?=\w)/, '').replace(/^[A-C]$/, 'john'),
+  );
   const read = nlp.readDoc(shown.join(' ')).tokens();
   const [texts, tags, lemmas] = [
     read.out(),
@@ -84,12 +105,16 @@ export function tag(tokens: Words): void {
   tokens.forEach((token, place) => {
     if (token.tag === 'ADV' && /er$/.test(token.word) && isIn(DETERMINERS, tokens[place - 1]))
       token.tag = 'ADJ';
-    if (/NOUN|VERB|ADJ|AUX|INTJ|X/.test(token.tag)) token.tag = betterTag(tokens, place);
+    if (/NOUN|VERB|ADJ|AUX|INTJ|X/.test(token.tag) || /^[A-C]$/.test(token.word))
+      token.tag = betterTag(tokens, place);
     if (token.lemma !== token.word) return;
     const stems = [token.word.replace(/e?d$|s$/, ''), token.word.replace(/d$/, '')];
-    if (token.tag === 'VERB')
+    if (token.tag === 'VERB' || (token.tag === 'ADJ' && token.word.endsWith('ed')))
       token.lemma = PAST_FORMS.get(token.word) ?? stems.find((stem) => STORY_VERBS.has(stem)) ?? token.word;
-    else if (token.tag === 'NOUN' && (!token.isName || tokens[place - 1]?.value))
+    else if (
+      token.tag === 'NOUN' &&
+      (!token.isName || tokens.some(({ word }, at) => word === token.word && tokens[at - 1]?.value))
+    )
       token.lemma = token.word.replace(/(?<=\w[^sui'])s$/, '');
   });
   newWords += shown.filter((word) => !isEnglish(word)).length;

@@ -35,6 +35,12 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/^(a|the|original|new|one|two|digit|that) \[no] ([.,?]|is|has|of|find|)$/, 'number'],
   [/^(what|that|who) \['s]/, 'is'],
   [/^how \[may]/, 'many'],
+  [/^(subtracted|taken|away) \[form]/, 'from'],
+  [/^(times|twice|if|\.) \[on] (of|number)$/, 'one'],
+  [/^\S* \[numeral]/, 'number'],
+  [/^years \[old] than$/, 'older'],
+  [/^it \['s] (digits|square|reciprocal|width|length)$/, ''],
+  [/^(of|and|than|times|twice) \[it] 's$/, 'its'],
   [/^(\d+|two|three|four|five) \[time] \w/, 'times'],
 ];
 
@@ -64,7 +70,8 @@ function piecesOf(text: string): Token[] {
     const [previous = '', following = '', end = 0] = [last?.word, next?.word, next?.end];
     const [touchesLast, touchesNext] = [last?.end === token.start, next?.start === token.end];
     const around = `${previous} ${token.word} ${following}`;
-    if (last && / - [a-z]/.test(around) && ((touchesLast && touchesNext) || previous === 't')) {
+    const isHyphen = touchesLast && (touchesNext || NUMBER_WORDS.has(previous));
+    if (last && / - [a-z]/.test(around) && (isHyphen || previous === 't')) {
       if (/^\d/.test(previous) || NUMBER_WORDS.has(previous) || unitNamed(previous)) continue;
       Object.assign(last, { word: `${previous}-${following}`, end });
       place++;
@@ -99,7 +106,15 @@ function respelled(pieces: Words, text: string): Token[] {
     (token, place) => isCapital(token) && !/^[.?!:]$/.test(pieces[place - 1]?.word ?? '.'),
   );
   const known = [...KEY_WORDS, ...new Set(pieces.map(({ word }) => word).filter(isEnglish))];
+  const hasLetterNames = /\bB\b/.test(text) && !text.includes('=');
   return pieces.flatMap((token, place) => {
+    const letter = text.slice(token.start, token.end);
+    const isArticle =
+      letter === 'A' &&
+      /^[.?!]$/.test(pieces[place - 1]?.word ?? '.') &&
+      !/^(can|is|takes|and|,|has|does|works|starts)$/.test(pieces[place + 1]?.word ?? '');
+    if (hasLetterNames && /^[A-C]$/.test(letter) && !isArticle)
+      return { ...token, word: letter, lemma: letter, isName: true };
     const isName =
       isCapital(token) && !KEY_WORDS.has(token.word) && inside.some(({ word }) => word === token.word);
     const ordinal = /^\d+(st|nd|rd|th)$/.test(token.word) ? ORDINALS[parseInt(token.word) - 1] : undefined;
@@ -114,8 +129,17 @@ function respelled(pieces: Words, text: string): Token[] {
 }
 
 export function tokensOf(text: string): Token[] {
-  const plain = text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[−–—]/g, '-');
-  const tokens = inWorkingUnits(withUnits(withNumbers(respelled(piecesOf(plain), plain))));
+  const plain = text
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[−–—]/g, '-')
+    .replace(/\(s\)/g, '   ');
+  const numbered = withNumbers(respelled(piecesOf(plain), plain));
+  // An inch on a map is no part of a mile.
+  const tokens =
+    /\b(map|drawing|model|blueprint)\b/i.test(plain) && /represent|scale|actual|stands? for/i.test(plain)
+      ? numbered
+      : inWorkingUnits(withUnits(numbered));
   tag(tokens);
   return tokens;
 }

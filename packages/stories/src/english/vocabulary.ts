@@ -36,7 +36,9 @@ const IRREGULAR =
   spend spent; sell sold; drink drank; throw threw; break broke; pay paid; lend lent; cut cut; send sent; come came;
   fly flew; leave left; fall fell; hold held; keep kept; sit sat; run ran; read read; ride rode; drive drove;
   swim swam; see saw; meet met; write wrote; cost cost; split split; hit hit; dig dug; sing sang; sleep slept;
-  feed fed; forget forgot; know knew; stand stood; sweep swept; wear wore; shoot shot; set set; rise rose`
+  feed fed; forget forgot; know knew; stand stood; sweep swept; wear wore; shoot shot; set set; speak spoke; teach taught; say said;
+ tell told; hang hung; hide hid; choose chose; begin began; steal stole; freeze froze; shake shook; hear heard; lay laid;
+ tear tore; sink sank; quit quit; shut shut; spread spread; rise rose`
     .split(';')
     .map((pair) => pair.trim().split(' ') as [plain: string, past: string]);
 export const PAST_OF: ReadonlyMap<string, string> = new Map(IRREGULAR);
@@ -45,7 +47,7 @@ export const PAST_FORMS: ReadonlyMap<string, string> = new Map(
 );
 
 export const STORY_VERBS: ReadonlySet<string> = new Set([
-  ...Object.values(VERBS).flatMap((verbs) => [...verbs]),
+  ...Object.values(VERBS).flatMap((verbs) => [...verbs].map((verb) => verb.replace(/_.*/, ''))),
   ...PAST_OF.keys(),
   ...wordSet(
     'charge travel average total rent invest walk jog row paint fill share mix exceed equal work last read find',
@@ -58,7 +60,7 @@ export const WEIGHTY = wordSet(`not no never none without except neither nor unl
   each every per apiece rest remainder remaining ago least most maximum minimum greatest
   sum difference product quotient ratio square squared cube cubed root reciprocal average mean percent
   discount tax profit commission interest compound compounded compounding
-  increase decrease reduce consecutive digit reversed or might usually everyone sometimes
+  increase decrease reduce exceed differ differing nobody weekdays consecutive digit reversed or might usually everyone sometimes
   daily weekly monthly yearly annual annually hourly free couple pair faster slower farther longer shorter`);
 
 /** Verbs of a sentence that holds no number and may be passed over, even in the middle of a story. */
@@ -71,8 +73,8 @@ export const EMPTY_WORDS =
   wordSet(`the a an of in on at to for from with by into as be have do will would can could should must
   there then now also already still just only exactly so that this these those it its he she they him her them his
   their i my me you your we our us and but if when while after before how many much what which who find total
-  altogether together all some number amount 's able get another other same certain later next today currently
-  actually again both each every per more end about around combined whole entire time far`);
+  altogether together all some number amount 's able get another other same certain later next currently
+  such away up down out off actually again both each every per more end about around combined whole entire time far`);
 
 /** Words that a slip is mended to. */
 export const KEY_WORDS: ReadonlySet<string> = new Set([
@@ -98,8 +100,11 @@ export const KINDS: ReadonlyMap<string, ReadonlySet<string>> = new Map(
     'bird fowl': 'chicken duck hen goose turkey sparrow parrot pigeon crow robin',
     fruit: 'apple orange pear plum peach banana mango grape cherry lemon melon strawberry',
     vegetable: 'carrot potato tomato onion cucumber pepper cabbage turnip',
+    tree: 'oak willow pine maple fir',
     flower: 'rose tulip daisy lily carnation sunflower orchid',
     coin: 'penny nickel dime quarter',
+    'shoe footwear': 'sneaker sandal boot',
+    'insect bug': 'ant bee beetle butterfly ladybug',
     'clothing clothes': 'shirt sweater sock skirt dress jacket coat t-shirt',
     vehicle: 'car truck bus van bike motorcycle',
     'picture pic photo': 'picture pic photo',

@@ -76,7 +76,12 @@ function runsOf(sentence: Words): Words[] {
       token.word === 'which' && has(sentence.slice(at), '^ which have|be _* #') && !has(run, ', $');
     const isAsked = isAsking(sentence, at) && !has(run, 'in|for|at|after|by|about|find $');
     if (
-      (isIn(JOINERS, token) || isRunOn || isAsked || isReported || isRelative) &&
+      (isIn(JOINERS, token) ||
+        isRunOn ||
+        isAsked ||
+        isReported ||
+        isRelative ||
+        (token.word === 'that' && has(run, 'such a way $'))) &&
       !isAll(run, `( ${LINK} )?`)
     )
       runs.push([token]);
@@ -93,7 +98,7 @@ function standsApart(clause: Words, run: Words): boolean {
   if (isAll(clause, '( if|and|, )? in|after|on|for|during? #time ( ago|later|hence / from now )?'))
     return false;
   if (has(clause, '# $') && has(run, '^ : #')) return false;
-  if (hasVerb && finiteVerbs(run).length > 0) return true;
+  if (hasVerb && (finiteVerbs(run).length > 0 || has(run, '^ , one # times'))) return true;
   return counts ? has(run, COUNTING) : hasVerb && has(run, '^ _? ,|but|:|while #');
 }
 
@@ -127,7 +132,7 @@ function questionParts(words: Words): Pick<Clause, 'subject' | 'verb'> {
   const helper = words.slice(1).find(isVerb);
   const rest = after(words, helper);
   const isFitting = (token: Token, at: number): boolean =>
-    at > 0 && !has(rest.slice(at - 1, at), "the|a|each|to|'s");
+    at > 0 && !has(rest.slice(at - 1, at), "the|a|each|to|'s|his|her|their|my|your|our|its");
   const verbs = rest.filter(
     (token, at) => isFitting(token, at) && (isVerb(token) || isIn(STORY_VERBS, token)),
   );
@@ -171,7 +176,13 @@ function clausesOf(sentence: Words): Clause[] {
   for (const clause of clauses.filter(({ isQuestion: asks }) => !asks)) {
     const earlier = leads.findLast((other) => clauses.indexOf(other) < clauses.indexOf(clause));
     const lead = clause.verb ? clause : (earlier ?? leads[0] ?? clause);
-    const subject = clause.subject.length > 0 ? clause.subject : (earlier ?? lead).subject;
+    const isOwnSubject = !clause.verb && has(lead.subject, `^ the? ${COUNTING}`);
+    const subject =
+      clause.subject.length > 0
+        ? clause.subject
+        : isOwnSubject
+          ? without(clause.words, LINK)
+          : (earlier ?? lead).subject;
     Object.assign(clause, { lead: lead.words, verb: lead.verb, subject });
   }
   return clauses;

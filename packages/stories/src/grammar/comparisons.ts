@@ -1,5 +1,5 @@
 import type { Expression } from '@algebra-photo-solver/notation';
-import { after, type Amount, amountsIn, before, type Words } from '../english/token';
+import { after, type Amount, amountsIn, before, isAmount, type Words } from '../english/token';
 import type { Model } from '../model';
 import type { Clause } from './clauses';
 import { minus, plus, times, whole } from '../trees';
@@ -20,7 +20,7 @@ export interface Comparison {
   readonly of: (right: Expression) => Expression;
 }
 
-const MULTIPLE = `( # times? as many|much|ADJ|ADV / # times ${MORE} / # times|of DET|PRON|NOUN / double|triple DET|PRON / the same number|amount of / as many|much )`;
+const MULTIPLE = `( # times? as many|much|ADJ|ADV / # times ${MORE} / # times|of DET|PRON|NOUN|that / half the time / double|triple DET|PRON / the same number|amount of / as many|much )`;
 
 /** Without "than", "5 more" is a gain, but "5 fewer" and "5 mph slower" still compare. */
 function stepIn(words: Words): Words | undefined {
@@ -40,16 +40,36 @@ function multipleIn(words: Words, isAfterStep: boolean): Words | undefined {
   if (!found) return undefined;
   const rest = after(words, found.at(-1));
   if (has(found, '^ the|as'))
-    return has(rest, 'as') && !has(rest, 'as possible|PRON can|could?  $') ? found : undefined;
+    return has(rest, 'as') && !has(rest, '^ time') && !has(rest, 'as possible|PRON can|could?  $')
+      ? found
+      : undefined;
   if (has(found, `as|${MORE}`)) return found;
+  if (has(found, 'half the time')) return found.slice(0, 1);
   const isStated = isAfterStep
     ? found[0] === words[0]
     : has(before(words, found[0]), 'be|cost|have|earn|weigh|need|equal|having ADV? $') ||
-      has(rest, '^ number|amount');
+      has(rest, '^ number|amount|long|time');
   const isPart =
     found[1]?.word === 'of' &&
     (found[0]?.value?.isInteger() || (!isAfterStep && !has(before(words, found[0]), 'be $')));
   return isStated && !isPart && !has(found, 'times a|an|each|per|every') ? found.slice(0, -1) : undefined;
+}
+
+/** "Exceeds it by 5", "is dearer than it by 5", and "they differ by 5", which names no side. */
+function gapIn(clause: Clause): Comparison | null {
+  const { words } = clause;
+  const link = find(words, `( exceed / ${MORE}|${LESS} ADJ? than )`);
+  const gap = find(link ? after(words, link.at(-1)) : words, link ? '^ _+ by #' : 'differ|differing by #');
+  const step = gap?.at(-1);
+  if (!gap || !isAmount(step) || amountsIn(gap).length > 1 || has(before(words, link?.[0]), '# NOUN? $'))
+    return null;
+  const [left, right] = link ? [before(words, link[0]), gap.slice(0, -2)] : [[], []];
+  const of = (other: Expression): Expression =>
+    (has(link ?? [], LESS) ? minus : plus)(
+      other,
+      step.unit?.dimension === 'percent' ? times(step.tree, other) : step.tree,
+    );
+  return { clause, left, inner: [], right, words: [...(link ?? gap.slice(0, 1)), step], step, of };
 }
 
 function comparisonIn(clause: Clause): Comparison | null {
@@ -93,7 +113,7 @@ function comparisonIn(clause: Clause): Comparison | null {
 /** The comparisons that a story states, which now have their place. */
 export function comparisonsIn(model: Model): Comparison[] {
   const comparisons = model.story.clauses.flatMap((clause) =>
-    clause.isQuestion ? [] : (comparisonIn(clause) ?? []),
+    clause.isQuestion ? [] : (gapIn(clause) ?? comparisonIn(clause) ?? []),
   );
   for (const { words } of comparisons) model.place(words);
   return comparisons;

@@ -2,15 +2,22 @@ import { after, type Amount, before, isIn, type Token, type Words } from '../eng
 import type { Unit } from '../english/units';
 import { EMPTY_WORDS, STORY_VERBS } from '../english/vocabulary';
 import { type Clause, clauseOf, type Story } from './clauses';
-import { find, has } from './pattern';
+import { find, has, without } from './pattern';
 
 const SAME_WORDS = new Map(
-  Object.entries({ one: 'first', other: 'second', another: 'second', kid: 'child', won: 'win' }),
+  Object.entries({
+    one: 'first',
+    other: 'second',
+    another: 'second',
+    kid: 'child',
+    won: 'win',
+    loss: 'lose',
+  }),
 );
 
 /** One key for the forms of a word, whatever the tagger took it for: "biking" and "bikes", "east" and "eastbound". */
 export function keyFrom(lemma: string): string {
-  const stem = SAME_WORDS.get(lemma) ?? lemma.replace(/(?<=...)(bound|ing|(?<![su])s)$/, '');
+  const stem = SAME_WORDS.get(lemma) ?? lemma.replace(/(?<=...)(bound|ing|(?<!e)ed|(?<![su])s)$/, '');
   return stem.replace(/(?<=...)(e|(?<=([bgmnpt]))\2)$/, '');
 }
 
@@ -51,7 +58,7 @@ export function nounPhrase(words: Words): Words {
 
 /** What a number counts: its unit's dimension, or the head of its noun phrase. Empty for a bare number. */
 export function kindOf(story: Story, amount: Amount): string {
-  const phrase = nounPhrase(after(clauseOf(story, amount).words, amount));
+  const phrase = nounPhrase(without(after(clauseOf(story, amount).words, amount), '^ more'));
   const head = (
     find(phrase, '^ _+ of')
       ? before(

@@ -69,6 +69,12 @@ export class Parser implements Input {
         return this.names.all.length > 1 ? [{ end: at, value: this.names.all }] : [];
       case 'one':
         return this.names.one ? [{ end: at, value: [this.names.one] }] : [];
+      case 'sole':
+        return this.names.all.length === 1 ? [{ end: at, value: this.names.all }] : [];
+      case 'letter':
+        return /^[k-z]$/.test(token?.word ?? '')
+          ? this.phrasesAt('name', at).filter(({ end }) => end === at + 1)
+          : [];
       case 'step':
         return isPercent ? [] : number;
       case 'part':

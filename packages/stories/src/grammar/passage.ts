@@ -16,12 +16,16 @@ export interface Piece {
   readonly trees: readonly (Expression | Relation)[];
 }
 
-const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|please|that / such that
-  / which|that? be such that / help me? / write|form an equation to? / solve it|this? to? / check your answer / let n|x|y ( represent|be / stand for ) the? _? number / x|y represent the _ number )`;
+const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|please|that|thanks / such that|as
+  / which|that? be such that / that? have the property that / can you / help me? / thank you / how do i|you
+  / write|form|use an? algebraic? equation to? / set up an equation to? / solve it|this? algebraically? to? / check your answer / show your|all? work
+  / let n|x|y ( represent|be / stand for ) the? _? number / x|y represent the _ number )`;
 const QUESTIONS: readonly Rule<Expression | readonly Expression[]>[] = [
   [
-    '( ( can you / how do i|you )? find|determine|calculate|identify|give|name|compute|evaluate / what|which ( will|would )? be ) ( the value of )? what? ( <value> / <list> / <worked> ) be?',
+    `( find|determine|calculate|identify|give|name|compute|evaluate|list / solve for / what|which will|would|could? be )
+    ( the|all? possible? value of|for )? what? ( <value> / <list> / <worked> / it <sole> ) be?`,
   ],
+  ['( what|which <names> / what|who number? am i <one> )'],
 ];
 
 function keyOf(pieces: readonly Piece[]): string {

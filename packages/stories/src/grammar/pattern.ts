@@ -1,9 +1,9 @@
 import type { Expression } from '@algebra-photo-solver/notation';
-import type { Token, Words } from '../english/token';
+import { after, type Token, type Words } from '../english/token';
 
 /**
  * A pattern is a row of items, each perhaps followed by `?`, `*` or `+`:
- * - `sum|total`: any of these words, as written or as a lemma; `NOUN` is a part of speech, and `_` any token;
+ * - `sum|total`: any of these words, as written or as a lemma; `!sum` only as written; `NOUN` is a part of speech, and `_` any token;
  * - `#`, `#money`: a number, which is captured; `@time`: a unit with no number;
  * - `<term>`: a phrase of the grammar, whose values are captured;
  * - `( a b / c )`: either row; `^` and `$`: the ends of the words.
@@ -28,13 +28,18 @@ export interface Input {
 
 function tokenMatcher(source: string): Matcher {
   const names = new Set(source.split('|'));
+  const marked = (mark: string): Set<string> =>
+    new Set([...names].flatMap((name) => (name[0] === mark ? name.slice(1) : [])));
+  const [exact, numbered, bare, isAny] = [marked('!'), marked('#'), marked('@'), names.has('_')];
+  const hasTags = /[A-Z]/.test(source);
   const fits = ({ word, lemma, tag, value, unit }: Token): boolean =>
+    isAny ||
     names.has(word) ||
-    names.has(lemma) ||
-    names.has(tag) ||
-    names.has('_') ||
-    (value !== undefined && names.has('#')) ||
-    (unit !== undefined && names.has(`${value ? '#' : '@'}${unit.dimension}`));
+    (lemma !== word && names.has(lemma)) ||
+    (hasTags && names.has(tag)) ||
+    (exact.size > 0 && exact.has(word)) ||
+    (value !== undefined && numbered.has('')) ||
+    (unit !== undefined && (value ? numbered : bare).has(unit.dimension));
   const captures = source.startsWith('#');
   return ({ words }, at, values, next) => {
     const token = words[at];
@@ -78,34 +83,42 @@ function groupMatcher(parts: string[]): Matcher {
 
 const compiled = new Map<string, Matcher>();
 
-/** Every way in which the pattern fits from this place. */
-export function matchesAt(input: Input, pattern: string, at: number): Match[] {
+function matcherFor(pattern: string): Matcher {
   let matcher = compiled.get(pattern);
   if (!matcher) compiled.set(pattern, (matcher = groupMatcher(pattern.match(/[()?*+]|[^\s()?*+]+/g) ?? [])));
+  return matcher;
+}
+
+/** Every way in which the pattern fits from this place. */
+export function matchesAt(input: Input, pattern: string, at: number): Match[] {
   const matches: Match[] = [];
-  matcher(input, at, [], (end, value) => matches.push({ end, value }));
+  matcherFor(pattern)(input, at, [], (end, value) => matches.push({ end, value }));
   return matches;
 }
 
 /** Each longest run of words that fits, from the left. */
-export function findAll(words: Words, pattern: string): Words[] {
-  const found: Words[] = [];
-  const input = { words };
-  for (let at = 0; at < words.length; at++) {
-    const end = matchesAt(input, pattern, at).reduce((longest, match) => Math.max(longest, match.end), at);
-    if (end === at) continue;
-    found.push(words.slice(at, end));
-    at = end - 1;
+export function findAll(words: Words, pattern: string, most = Infinity): Words[] {
+  const [found, input, matcher, none] = [[] as Words[], { words }, matcherFor(pattern), [] as Values];
+  let longest = 0;
+  const note = (end: number): void => void (longest = Math.max(longest, end));
+  for (let at = 0; at < words.length && found.length < most; at = Math.max(at + 1, longest)) {
+    matcher(input, at, none, note);
+    if (longest > at) found.push(words.slice(at, longest));
   }
   return found;
 }
 
 export function find(words: Words, pattern: string): Words | undefined {
-  return findAll(words, pattern)[0];
+  return findAll(words, pattern, 1)[0];
 }
 
 export function has(words: Words, pattern: string): boolean {
   return find(words, pattern) !== undefined;
+}
+
+/** What follows the first run that fits; nothing if none does. */
+export function beyond(words: Words, pattern: string): Words {
+  return after(words, find(words, pattern)?.at(-1));
 }
 
 export function isAll(words: Words, pattern: string): boolean {

@@ -22,12 +22,15 @@ const ofTwo =
   (...items: Expression[]) =>
     items.length === 2 ? make(...(items as [Expression, Expression])) : null;
 /** "Their difference" does not say which is larger. */
-const gap = ofTwo((a, b) => call('abs', minus(a, b)));
+export const gap = ofTwo((a, b) => call('abs', minus(a, b)));
+const cube = (a: Expression): Expression => power(a, whole(3));
+const inverse = (a: Expression): Expression => over(ONE, a);
+const OF_EACH = Object.entries({ square, cube, reciprocal: inverse });
 const OWN = 'their|whose|the';
 
 /**
  * The phrases that stand for a number, from the loosest to the tightest. The scene supplies `name` (one quantity),
- * `names` (several), and `all` and `one`, which take no words and are what "their" and "its" point to.
+ * `names` (several), and `all`, `one` and `sole`, which take no words and are what "their", "its" and "it" point to.
  * `step` is a number and `plain` a term that is no percentage, and `part` is a fraction.
  */
 export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonly Expression[]>[]>> = {
@@ -51,11 +54,16 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
   term: [
     ['<factor>'],
     ['<multiplier> <term>', times],
-    ['<multiplier> as ADJ|ADV as <term>', times],
+    ['<multiplier> as? ADJ|ADV as <term>', times],
+    [`# times ${MORE} than <term>`, times],
     ['<noun> times <term>', times],
     ['# squared times <term>', (a, b) => times(square(a), b)],
     ['<simple> multiplied by <factor>', times],
     ['<simple> ( divided by <factor> )+', (...parts) => parts.reduce(over)],
+    [
+      'the sum of <list> ,? divided by #',
+      (...parts) => over(plus(...parts.slice(0, -1)), parts.at(-1) as Expression),
+    ],
     [
       '<simple> divided by <multiplier> <simple>',
       (a, b, c) => (b.kind === 'fraction' ? over(a, times(b, c)) : null),
@@ -78,24 +86,37 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['the? difference of|between|in <set>', gap],
     ['the? quotient of <list>', ofTwo(over)],
     ['the? quotient of <simple> divided by <simple>', over],
-    ['the? square of <operand>', square],
-    ['the? cube of <operand>', (a) => power(a, whole(3))],
+    ['the? !square of <operand>', square],
+    ['<multiplier> it <sole>', times],
+    ['the? !cube of <operand>', cube],
     ['the? square root of <operand>', (a) => root(a)],
-    ['the? reciprocal of <operand>', (a) => over(ONE, a)],
+    ['the? !reciprocal of <operand>', inverse],
     ['the? opposite of <operand>', negate],
     [`${OWN} sum|total <all>`, plus],
+    ['the combined|total age of <list>', plus],
+    ['( their combined|total / the sum their ) age <all>', plus],
     [`${OWN} product <all>`, times],
     [`${OWN} average|mean <all>`, mean],
     [`${OWN} difference <all>`, gap],
     [`${OWN} quotient <all>`, ofTwo(over)],
-    ['its <one> square', square],
-    ['its <one> reciprocal', (a) => over(ONE, a)],
+    ['its <one> own? square', square],
+    ['its <one> own? reciprocal', inverse],
+    ['its <one> cube', cube],
+    ['its <one> opposite', negate],
+    ['its <one> square root', (a) => root(a)],
+    ['its <one> half', (a) => over(a, whole(2))],
   ],
-  operand: [['<factor>'], ['<multiplier> <simple>', times]],
+  operand: [
+    ['<factor>'],
+    ['<multiplier> <simple>', times],
+    [`<step> ${MORE} than <noun>`, (a, b) => plus(b, a)],
+    [`<step> ${LESS} than <noun>`, (a, b) => minus(b, a)],
+  ],
   simple: [
     ['the? number? #'],
     ['# squared', (a) => (a.kind === 'negate' ? null : square(a))],
-    ['# cubed', (a) => power(a, whole(3))],
+    ['# cubed', cube],
+    ['# <letter>', times],
     ['<noun>'],
   ],
   noun: [['<name>'], ['<name> squared', square]],
@@ -103,20 +124,30 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
   listed: [['<item> ( , <item> )* ,? and <item>']],
   set: [
     ['<names>'],
-    ['the? square of <set>', (...items) => items.map(square)],
-    ['the? reciprocal of <set>', (...items) => items.map((item) => over(ONE, item))],
-    ['their|whose square <all>', (...items) => items.map(square)],
-    ['their reciprocal <all>', (...items) => items.map((item) => over(ONE, item))],
+    ...OF_EACH.map(([name, make]): Rule<Expression[]> => [
+      `( the? ${name} of <set> / their|whose ${name} <all> / the? !${name}s of <listed> )`,
+      (...items) => items.map(make),
+    ]),
   ],
-  list: [['<listed>'], ['<set>'], ['the? squares of <listed>', (...items) => items.map(square)]],
+  list: [['<listed>'], ['<set>']],
+  /** Several numbers, after the same is done to each. */
+  altered: [
+    ['<step> be added to <names>', (step, ...items) => items.map((item) => plus(item, step))],
+    ['<step> be subtracted|taken from <names>', (step, ...items) => items.map((item) => minus(item, step))],
+    [
+      '<names> be each|both? <change>',
+      (...items) => items.slice(0, -1).map((item) => inTurn(item, items.at(-1) as Expression)),
+    ],
+    ['<who>? double <names>', (...items) => items.map((item) => times(whole(2), item))],
+  ],
   /** What is done to a number, as an expression in `IT`. */
   change: [
     [
-      '( add on? <plain> ( to it|that )? / <plain> is added ( to it )? / ( increase it? by / added to ) <plain> )',
+      '( add on? <plain> ( to <it> )? / <plain> is added ( to <it> )? / ( increase it? by / added to ) <plain> )',
       (a) => plus(IT, a),
     ],
     [
-      '( ( subtract / take away ) <plain> ( from it )? / <plain> is subtracted ( from it )? )',
+      '( ( subtract / take away ) <plain> ( from <it> )? / <plain> is subtracted ( from <it> )? )',
       (a) => minus(IT, a),
     ],
     ['decrease|diminish|reduce it? by <plain>', (a) => minus(IT, a)],
@@ -129,7 +160,7 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['halve|halved <it>?', () => over(IT, whole(2))],
     ['( square <it> / squared )', () => square(IT)],
   ],
-  it: [['( it / the answer|result|sum|total )']],
+  it: [['( it|that / the|this|that answer|result|sum|total|product|quotient|difference )']],
   further: [['( ,|.|and|then|if|when )+ ( <who> / <it>? be )? then? <change>']],
   who: [['i|you|we|he|she']],
   /** A clause that works something out: "3 is added to a number". */
@@ -140,7 +171,8 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
       (a, b, ...changes) => inTurn(minus(b, a), ...changes),
     ],
     ['<list> be added together?', plus],
-    ['<value> when added to <value>', plus],
+    ['<value> ,? when added to <value>', plus],
+    ['<value> ,? when <change> <further>*', inTurn],
     ['<value> be <change> <further>*', inTurn],
     [
       '( <who> / NOUN )? add <value> to|and <value> <further>*',
@@ -155,6 +187,6 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['<who>? double <term> <further>*', (a, ...changes) => inTurn(times(whole(2), a), ...changes)],
     ['increase <term> by #percent', (a, b) => plus(a, times(b, a))],
     ['decrease|reduce <term> by #percent', (a, b) => minus(a, times(b, a))],
-    ['( <who> / NOUN ) be? think of <name> <further>+', inTurn],
+    ['( ( <who> / NOUN ) be? think of / <who>? take|pick|choose / start with ) <name> <further>+', inTurn],
   ],
 };

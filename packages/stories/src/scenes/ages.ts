@@ -1,7 +1,14 @@
-import { type Expression, negate, type Relation } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  negate,
+  type Relation,
+  relation,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import {
   after,
   amountsIn,
+  before,
   isAmount,
   isIn,
   isPlural,
@@ -10,29 +17,31 @@ import {
   type Words,
 } from '../english/token';
 import { unit } from '../english/units';
-import type { Clause, Story } from '../grammar/clauses';
+import { type Clause, quoted, type Story } from '../grammar/clauses';
 import { keyOf, textOf } from '../grammar/nouns';
 import { Parser } from '../grammar/parser';
-import { find, findAll, has, isAll, without } from '../grammar/pattern';
+import { beyond, find, findAll, has, isAll, without } from '../grammar/pattern';
 import { misread, need, only } from '../misread';
 import { Model } from '../model';
-import { plus } from '../trees';
+import { plus, ZERO } from '../trees';
 
 const WOMEN = wordSet('mother mom woman daughter sister wife aunt niece grandma grandmother girl');
 const MEN = wordSet('father dad man son brother husband uncle nephew grandpa grandfather boy');
 const NO_PERSON =
   wordSet(`age old year time sum difference product ratio present current total combined more less greater
-  equal same many next last today half double triple find exceed elder`);
+  equal same many next last today half double triple find exceed elder corresponding`);
 const GROUP =
-  '( they|them|both|each / ( the|both|each|all )? ( of the|them? )? NUM? NOUN? / each one|person|boy|girl|child )';
+  '( they both? / them|both|each / ( the|both|each|all )? ( of the|them? )? NUM? NOUN? / each one|person|boy|girl|child )';
 const SHIFT = `( in|after|within #time ( 's time / from now )? / #time ( ago|earlier|back|later|hence / from now ) / a|last|next year ago? )`;
 const NOW = '( now|today|currently|presently / at present )';
 
 /** The words of each person's name: "his son James" is later "the son", or "James". */
 function peopleIn({ words }: Story): Token[][] {
-  const people: Token[][] = [];
+  const people: Token[][] = find(words, 'i be|will') ? [[find(words, 'i')?.[0] as Token]] : [];
   const isNamePart = (token: Token): boolean =>
-    /NOUN|ADJ/.test(token.tag) && !isIn(NO_PERSON, token) && !token.unit;
+    (/NOUN|ADJ/.test(token.tag) || /^(older|younger)$/.test(token.word)) &&
+    !isIn(NO_PERSON, token) &&
+    !token.unit;
   const plain = without(words, '( older|younger than / as older )');
   const runs = findAll(plain, 'NOUN|ADJ+').flatMap((run) =>
     run.some(isNamePart) ? [run.filter(isNamePart)] : [],
@@ -44,6 +53,10 @@ function peopleIn({ words }: Story): Token[][] {
     if (known) known.push(...run.filter((token) => !known.some((other) => keyOf(other) === keyOf(token))));
     else people.push(run);
   }
+  // "Two sisters" have no names of their own.
+  const [pair] = find(words, 'two|2 NOUN') ?? [];
+  if (pair && people.length === 0)
+    return ['older', 'younger'].map((word) => [{ ...pair, word, lemma: word, tag: 'ADJ', value: undefined }]);
   return people.filter(
     (name) => !isAll(name, 'person|one|boy|girl|child') || !has(words, `each ${name[0]?.word}`),
   );
@@ -61,11 +74,13 @@ function matching(people: readonly Token[][], words: Words): Token[][] {
 }
 
 function labelOf(name: Words): string {
+  if (isAll(name, 'i')) return 'your age';
   const isKin = name.some((token) => isIn(WOMEN, token) || isIn(MEN, token) || token.tag === 'ADJ');
+  if (name.length > 1 && name.at(-1)?.isName && !name[0]?.isName) return labelOf(name.slice(-1));
   const text = textOf(
     name.map((token) => ({
       ...token,
-      word: token.word.replace(/(?<=er)s$/, ''),
+      word: isKin ? token.word.replace(/s$/, '') : token.word,
       isName: token.isName || (!isKin && name.length === 1),
     })),
   );
@@ -80,7 +95,7 @@ function shiftOf(phrase: Words, model: Model): Expression {
 
 export function ageProblem(story: Story): Model | null {
   if (!has(story.words, '( age|ages|older|younger / how|as old / #time old )')) return null;
-  const model = new Model(story, 'Age problem');
+  const model = Object.assign(new Model(story, 'Age problem'), { echoes: 'never' as const });
   const people = peopleIn(story);
   need(
     people.length > 0 &&
@@ -105,11 +120,14 @@ export function ageProblem(story: Story): Model | null {
   function whoIs(words: Words, clause: Words): Expression[] | null {
     const name = without(words, `( ^ the? present|current? age|ages of / 's? present|current? age|ages $ )`);
     if ((name.length < words.length && isAll(name, '( their|the|these )?')) || name.length === 0) return ages;
+    if (isAll(name, 'i|my|me') && isAll(people[0] ?? [], 'i')) return ages.slice(0, 1);
     if (isAll(name, 'he|she|his|her') || (isAll(name, 'it|its') && people.length === 1)) {
       const person = pronounFor(name[0] as Token, clause);
       return person ? [ageOf(person)] : null;
     }
-    const own = without(name, "( ^ ( the|a|an|his|her / NOUN+ 's ) / of NUM NOUN $ )");
+    if (isAll(words, 'the NUM? NOUN') && name.some((token) => isPlural(token) && !token.isName)) return ages;
+    if (isAll(name, 'it') && people.length === 2) return ages.slice(0, 1);
+    const own = without(name, "( ^ ( the|a|an|his|her|my / NOUN+ 's ) / ( of the? NUM NOUN / 's ) $ )");
     const [person, rival] =
       isAll(own, 'NOUN|ADJ+') && !own.some((token) => isIn(NO_PERSON, token)) ? matching(people, own) : [];
     if (person && !rival) return [ageOf(person)];
@@ -134,7 +152,7 @@ export function ageProblem(story: Story): Model | null {
     );
     const words = without(
       clause.filter((token) => !own?.includes(token)),
-      `( ^ , / ( of age / back? then / years? old ) ,? $ / , $ )`,
+      `( ^ ${NOW}? ,? / ( of age / back? then / years? old ) ,? $ / , $ )`,
     );
     const named = (phrase: Words): Expression[] | null => {
       const time = find(phrase, `( be / will be )? ( ${SHIFT} / ${NOW} / be ) $`) ?? [];
@@ -153,8 +171,32 @@ export function ageProblem(story: Story): Model | null {
   }
 
   function state(clause: Words, relations: readonly Relation[] | null): void {
-    for (const relation of relations ?? misread(clause)) model.facts.push({ relation, source: clause });
+    for (const fact of relations ?? misread(clause)) model.facts.push({ relation: fact, source: clause });
     model.place(clause);
+  }
+
+  /** "A man 38 years old has a 14-year-old son" */
+  function agesBeside(words: Words): Relation[] | null {
+    const found = findAll(words, '( NOUN+ ,? ( who be )? #time old / a #time old NOUN+ )');
+    if (
+      found.length === 0 ||
+      found.length !== amountsIn(words).length ||
+      has(words, `( than|as|was / ${SHIFT} )`)
+    )
+      return null;
+    return found.map((part) =>
+      relation(
+        only(
+          whoIs(
+            part.filter(({ tag, word }) => tag === 'NOUN' && word !== 'old'),
+            words,
+          ) ?? [],
+          part,
+        ),
+        '=',
+        only(amountsIn(part)).tree,
+      ),
+    );
   }
 
   /** "In how many years will Al be twice as old as Bo?" */
@@ -190,7 +232,9 @@ export function ageProblem(story: Story): Model | null {
       .flatMap((name) => parser.phrasesAt(name, 0))
       .find(({ end }) => end === parser.words.length);
     for (const tree of reading?.value ?? misread(words)) {
-      const label = tree.kind === 'variable' ? tree.name : textOf(phrase);
+      const [name = '', another] = variablesOf(tree);
+      const label = another ? textOf(phrase) : `${name}${shift ? ` ${quoted(story, shift)}` : ''}`;
+      need(!shift || has(shift, 'ago|earlier|back|last') === has(words, 'was|were'), words);
       if (!model.asked.some((asked) => asked.label === label))
         model.asked.push({ tree, label, unit: unit('year') });
     }
@@ -198,16 +242,38 @@ export function ageProblem(story: Story): Model | null {
   }
 
   for (const clause of story.clauses) {
-    const words = without(clause.words, '^ ( ,|and|if|but|then|when )+');
+    const told = without(clause.words, '^ ( ,|and|if|but|then|when|together )+');
+    // "He was four times as old" leaves out "as Jerry".
+    const [as] = (people.length === 2 && !clause.isQuestion && find(told, 'as old $')) || [];
+    const words = as
+      ? [...told, { ...as }, ...(people[1] ?? []).map((token) => ({ ...token, end: told.at(-1)?.end ?? 0 }))]
+      : told;
+    const birth = find(clause.sentence, '^ _+ was # old? when _+ was born $');
     const when = find(words, '^ in|after? how many years ( ago / from now )?');
-    if (when) askWhen(clause, when);
+    if (birth) {
+      const [parent, child] = [
+        before(birth, amountsIn(birth)[0]).slice(0, -1),
+        beyond(birth, 'when').slice(0, -2),
+      ].map((name) => only(whoIs(name, birth) ?? [], birth));
+      if (words.some(isAmount))
+        state(birth, [
+          relation(parent as Expression, '=', plus(child as Expression, only(amountsIn(birth)).tree)),
+        ]);
+    } else if (when) askWhen(clause, when);
     else if (has(words, 'be $') && clause === story.clauses.at(-1)) askAges({ ...clause, words });
     else if (clause.isQuestion) askAges(clause);
     else if (has(words, 'have a combined|total age of #')) {
       model.equate(plus(...ages), only(amountsIn(words)).tree, words);
       model.place(words);
-    } else if (words.some(isAmount)) state(words, parserFor(words).statement());
-    else if (has(words, 'be cousin|brother|sister|sibling|friend')) model.setAside(words);
+    } else if (words.some(isAmount)) state(words, agesBeside(words) ?? parserFor(words).statement());
+    else if (has(words, '( be cousin|brother|sister|sibling|friend / have a )')) model.setAside(words);
   }
+  if (story.questions.length === 0 && model.asked.length === 0)
+    model.asked.push(
+      ...people.map((name) => ({ tree: ageOf(name), label: labelOf(name), unit: unit('year') })),
+    );
+  if (labelOf(people[0] ?? []) === "the older's age" && ages[1])
+    model.conditions.push(relation(ages[0] as Expression, '>', ages[1]));
+  model.conditions.push(...model.asked.map(({ tree }) => relation(tree, '≥', ZERO)));
   return model;
 }

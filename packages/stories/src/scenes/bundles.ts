@@ -3,7 +3,7 @@ import { after, type Amount, type Words } from '../english/token';
 import { clauseOf, type Story } from '../grammar/clauses';
 import { comparisonsIn } from '../grammar/comparisons';
 import { contentOf, distinguishing, kindOf, namedIn, nounPhrase, pluralOf, singular } from '../grammar/nouns';
-import { has, without } from '../grammar/pattern';
+import { find, has, without } from '../grammar/pattern';
 import { need, only } from '../misread';
 import { Model } from '../model';
 import { plus, times } from '../trees';
@@ -17,28 +17,25 @@ export function bundleProblem(story: Story): Model | null {
   model.place(model.openAmounts().filter(isAsked));
   const amounts = model.openAmounts();
   if (more.length > 0 || amounts.length !== (compared ? 3 : 6)) return null;
-  const purchases = [amounts.slice(0, 3), amounts.slice(3)].filter(({ length }) => length > 0);
   const thingOf = (amount: Amount): Words =>
     contentOf(nounPhrase(without(after(clauseOf(story, amount).words, amount), '^ of')));
-  const totals = purchases.map((purchase) => {
-    const pair = purchase.findIndex(
-      (amount, place) =>
-        has(after(story.words, amount).slice(0, 8), '^ ( NOUN|ADJ|VERB|of )+ ,? and #') &&
-        purchase[place + 1] &&
-        after(story.words, amount).find(({ value }) => value) === purchase[place + 1] &&
-        amount.unit?.dimension !== 'money',
-    );
-    need(pair >= 0);
-    return purchase[pair === 0 ? 2 : 0] as Amount;
+  const counts = amounts.flatMap((amount, place) => {
+    const [next] = amounts.slice(place + 1);
+    const link = find(after(story.words, amount), '^ ( NOUN|ADJ|VERB|of )+ ,? and #');
+    return next && link?.at(-1) === next && ![amount, next].some(({ unit }) => unit?.dimension === 'money')
+      ? [[amount, next]]
+      : [];
   });
-  const counts = purchases.map((purchase) => purchase.filter((amount) => !totals.includes(amount)));
+  const totals = amounts.filter((amount) => !counts.flat().includes(amount));
+  need(counts.length === totals.length && totals.length * 3 === amounts.length);
   const things = counts[0]?.map(thingOf) ?? [];
   const names = distinguishing(things);
   const [kind = '', otherKind = kind] = totals.map((total) => kindOf(story, total) || 'money');
   need(names && kind === otherKind && !counts.flat().some((count) => count.unit?.dimension === 'money'));
 
   const labels = things.map(
-    (thing) => `the ${kind === 'money' ? 'price' : `number of ${pluralOf(kind)}`} for one ${singular(thing)}`,
+    (thing) =>
+      `the ${kind === 'money' ? 'price' : `number of ${pluralOf(kind)}`} for one ${singular(without(thing, 'pair'))}`,
   );
   const prices = labels.map((label, place) =>
     model.unknown(label, 'positive', names[place]?.at(-1)?.word[0]),
@@ -54,14 +51,10 @@ export function bundleProblem(story: Story): Model | null {
   );
   totals.forEach((total, place) => {
     const costs = counts[place]?.map((count) => times(model.take(count), priceOf(thingOf(count)))) ?? [];
-    const words = story.words.slice(
-      story.words.indexOf(purchases[place]?.[0] as Amount),
-      story.words.indexOf(purchases[place]?.[2] as Amount) + 1,
+    const all = [total, ...(counts[place] ?? []), ...thingOf(counts[place]?.[1] as Amount)].sort(
+      (a, b) => a.start - b.start,
     );
-    model.equate(plus(...costs), model.take(total), [
-      ...words,
-      ...(total === words.at(-1) ? [] : thingOf(words.at(-1) as Amount)),
-    ]);
+    model.equate(plus(...costs), model.take(total), all);
   });
   if (compared) {
     need(has(compared.left, 'cost|price'), compared.left);
@@ -82,6 +75,6 @@ export function bundleProblem(story: Story): Model | null {
   for (const place of named.length > 0 ? named : [0, 1])
     model.asked.push({ tree: prices[place] as Expression, label: labels[place] as string, unit });
   model.accept('each|per|pair|or');
-  model.echoesQuestion = false;
+  model.echoes = 'never';
   return model;
 }

@@ -7,7 +7,7 @@ import type { Model } from '../model';
 
 export const SMALL = 'smaller|smallest|lesser|least|lowest|lower|shorter|shortest|small';
 export const LARGE = 'larger|largest|greater|greatest|bigger|biggest|highest|higher|longer|longest|large';
-const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
+const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|such|possible|page|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
 
 /** Stand for "the other" until the rest of the statement shows which that is. */
 export const OTHERS = [variable('other'), variable('other too')];
@@ -67,7 +67,7 @@ export class Cast implements Names {
     if (isAll(pick, 'last')) return all.slice(-taken);
     if (isAll(pick, 'other|remaining')) return OTHERS.slice(0, taken);
     if (count) return null;
-    const ordinal = isAll(pick, 'another|next') ? 1 : ORDINALS.indexOf(pick[0]?.word ?? '');
+    const ordinal = isAll(pick, 'another|next|following') ? 1 : ORDINALS.indexOf(pick[0]?.word ?? '');
     const member = isAll(pick, 'middle|median') ? bySize[(all.length - 1) / 2] : all[ordinal];
     return member ? [member] : null;
   }

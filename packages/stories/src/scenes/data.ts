@@ -78,7 +78,7 @@ export function dataProblem(story: Story): Model | null {
       ...results.map((result) => ({ tree: treeOf(result), label: `the ${statistic}`, unit, per })),
     );
   }
-  model.echoesQuestion = false;
+  model.echoes = 'never';
   model.place(words.filter((token) => !token.value));
   model.setAside(words);
   return model;

@@ -31,6 +31,7 @@ function letterIn(words: Words, name: string): Letter {
       find(after(words, use), '^ ( be|represent ( DET|NOUN|ADJ|ADP|VERB )+ / ,? in? NOUN )') ?? [];
     return [...(find(before(words, use), 'NOUN ,? $') ?? []), ...explained];
   });
+  if (name === 'h' && meaning.length === 0) meaning.push(...(find(words, 'height') ?? []));
   return { name, meaning, unit: meaning.map((token) => token.unit ?? unitNamed(token.word)).find(Boolean) };
 }
 
@@ -38,14 +39,28 @@ function letterIn(words: Words, name: string): Letter {
 export function formulaProblem(story: Story): Model | null {
   const written = FORMULA.exec(story.text)?.[0].replace(/[.,\s]+$/, '');
   const parsed = written ? parse(written.replace(/^(\w)\(\w\)(?= *=)/, '$1')) : undefined;
-  if (!written || !parsed?.ok || parsed.tree.kind !== 'relation') return null;
+  if (
+    !written ||
+    story.words.filter(({ word }) => word.length > 2).length < 8 ||
+    !parsed?.ok ||
+    parsed.tree.kind !== 'relation'
+  )
+    return null;
   const start = story.text.indexOf(written);
   const isInside = (token: Token): boolean => token.start >= start && token.start < start + written.length;
   const words = story.words.filter((token) => !isInside(token));
-  const model = Object.assign(new Model(story, 'Using a formula'), { echoesQuestion: false });
-  model.setAside(story.words.filter(isInside));
+  const model = Object.assign(new Model(story, 'Using a formula'), { echoes: 'never' as const });
+  model.place(story.words.filter(isInside));
   model.accept('=');
   const letters = variablesOf(parsed.tree).map((name) => letterIn(words, name));
+  // A story says what its letters stand for; an exercise on functions does not.
+  if (
+    letters.some(
+      ({ meaning }) => meaning.length === 0 || has(meaning, 'function|domain|equation|given|graph|line'),
+    ) ||
+    /[<>≤≥]|\b(sin|cos|tan)\b/.test(story.text)
+  )
+    return null;
   const isNamedBy = (part: Words, { meaning }: Letter): boolean =>
     keysOf(part).some((key) => keysOf(meaning).includes(key));
   const given = new Map(
@@ -74,7 +89,8 @@ export function formulaProblem(story: Story): Model | null {
     isNamedBy(phrase, asked) ||
     has(question.sentence, BY_DIMENSION[asked.unit?.dimension ?? ''] ?? asked.name.toLowerCase());
   need(isAsked || phrase.some(({ unit }) => unit && unit === asked.unit), question.words);
-  const labelOf = ({ name, meaning }: Letter): string => {
+  const labelOf = ({ name, meaning, unit }: Letter): string => {
+    if (unit?.dimension === 'time') return 'the time';
     const noun = without(meaning, '@time|@length|@money|be|represent').filter(
       (token) => token.tag === 'NOUN' && !unitNamed(token.word),
     );

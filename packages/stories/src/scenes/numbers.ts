@@ -21,15 +21,16 @@ import { Model, type Range } from '../model';
 import { minus, over, plus, times, whole, ZERO } from '../trees';
 import { Cast, labelsFor, LARGE, sizeOrders, SMALL } from './cast';
 
-const NOUNS = 'number|integer|part|quantity|amount|fraction';
-const KIND = 'consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|different|,';
+const NOUNS = 'number|integer|part|quantity|amount|fraction|multiple|digit';
+const LETTER = 'k|m|n|x|y|z';
+const KIND = 'consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|different|page|,';
 
 type Rules = readonly Rule<Expression | readonly (Expression | Relation)[]>[];
 
 /** Ways to bring the numbers in, which state nothing. */
 export const INTRODUCTIONS: Rules = [
   [
-    '( there be / be there / consider|take / you have / ( <who> / NOUN ) be? think of ) ( <name> / <set> )',
+    '( there be / be there / consider|take / <who> have / i am / ( <who> / NOUN ) be? think of ) ( <name> / <set> )',
     () => [],
   ],
   ['^ of|for|given? ( <name> / <set> ) be?', () => []],
@@ -55,10 +56,13 @@ export function record(model: Model, pieces: readonly Piece[], all: readonly Exp
           model.story,
           without(words, '^ ( what|which be / find|determine|calculate )'),
         ).toLowerCase();
+        const isNamed = tree.kind === 'variable' && !(trees.length === 1 && has(words, `${SMALL}|${LARGE}`));
         asked.set(
-          tree.kind === 'variable' && !(trees.length === 1 && has(words, `${SMALL}|${LARGE}`))
+          isNamed
             ? tree.name
-            : phrase,
+            : has(words, '^ increase|decrease|reduce|add|subtract|multiply|divide|double')
+              ? 'the result'
+              : phrase,
           tree,
         );
       }
@@ -68,6 +72,16 @@ export function record(model: Model, pieces: readonly Piece[], all: readonly Exp
   for (const [label, tree] of asked) model.asked.push({ label, tree });
 }
 
+function lettersIn(words: Words): string[] {
+  return [
+    ...new Set(
+      findAll(words, LETTER)
+        .flat()
+        .map(({ word }) => word),
+    ),
+  ];
+}
+
 function countOf(words: Words): number {
   const stated = findAll(words, `# ${KIND}* ${NOUNS}|consecutive`).filter(
     (found) => !has(found, '^ _ _* $') || found.some(isPlural) || has(found, 'consecutive'),
@@ -75,7 +89,11 @@ function countOf(words: Words): number {
   const counts = stated.flatMap((found) => amountsIn(found)).map(({ value }) => Number(value.toString()));
   const ordinals = words.map(({ word }) => ORDINALS.indexOf(word) + 1);
   const isPair = has(words, `( another|other|both|their / the|a ${SMALL}|${LARGE} / next consecutive )`);
-  return Math.max(1, ...counts, ...(counts.length > 0 ? [] : [...ordinals, isPair ? 2 : 1]));
+  return Math.max(
+    1,
+    ...counts,
+    ...(counts.length > 0 ? [] : [...ordinals, isPair ? 2 : 1, lettersIn(words).length]),
+  );
 }
 
 function rangeOf(words: Words): Range {
@@ -97,11 +115,13 @@ function readNumbers(
 ): Model {
   const { words } = story;
   const isRun = has(words, 'consecutive');
+  const [, , , factor] = find(words, 'consecutive multiples of #') ?? [];
+  const letters = lettersIn(words);
   const model = new Model(story, isRun ? 'Consecutive integers' : 'Number problem');
   const noun = has(words, 'part') ? 'part' : has(words, 'integer') ? 'integer' : 'number';
   const range = rangeOf(words);
-  const members = labelsFor(isRun ? [] : words, count, noun).map((label) =>
-    model.unknown(label, range, count === 1 || isRun ? 'n' : ''),
+  const members = labelsFor(isRun ? [] : words, count, noun).map((label, place) =>
+    model.unknown(label, range, letters.length === count ? letters[place] : count === 1 || isRun ? 'n' : ''),
   );
   const cast = new Cast(members, order(members), NOUNS);
   const isPercent = has(words, '( what|a percent|percentage|@percent )');
@@ -111,11 +131,15 @@ function readNumbers(
     named(name) {
       if (
         count === 1 &&
-        isAll(name, '( what number|amount|fraction / n|x|itself / the number i|you|he|she first? think of )')
+        isAll(name, '( what number|amount|fraction / itself / the number i|you|he|she first? think of )')
       )
         return members;
+      const lettered = letters.length === count ? without(name, `^ the|a|an? ${NOUNS}`) : [];
+      if (isAll(lettered, LETTER)) return members.filter((_, place) => letters[place] === lettered[0]?.word);
       if (isAll(name, 'what') && !has(after(words, name[0]), 'be')) return members;
-      return cast.named(has(name, '^ what #') ? name.slice(1) : name);
+      const plain = without(name, `( ${LETTER} ( , ${LETTER} )* ,? and ${LETTER} $ / of # $ / in a book $ )`);
+      const isAside = has(name, `NOUN ( ${LETTER} / in a book )`) || (factor && name.at(-1) === factor);
+      return cast.named(isAside ? plain : without(name, has(name, '^ what #') ? '^ what' : '$'));
     },
   };
   const pieces = readPassage(model, names, [
@@ -126,6 +150,18 @@ function readNumbers(
     ],
     ['^ ( <value> / <worked> ) ( = what? )? .* $'],
     ['<value> be .* $'],
+    ['<value> = .* $'],
+    [
+      '<names> sum #',
+      (...values) => [relation(plus(...values.slice(0, -1)), '=', values.at(-1) as Expression)],
+    ],
+    [
+      'NUM of the numbers be # ( , # )* ,? and #',
+      (...values) =>
+        values.length < count
+          ? values.map((value, place) => relation(members[place] as Expression, '=', value))
+          : null,
+    ],
     [
       `<value> ${IS} what percent|percentage of <value>`,
       (part, total) => [relation(part, '=', times(members[0] as Expression, total))],
@@ -139,10 +175,13 @@ function readNumbers(
       (part, total) => [relation(part, '=', times(members[0] as Expression, total))],
     ],
   ]);
+  need(count === 1 || findAll(words, 'a number').length < 2);
   record(model, pieces, members);
   if (isRun) {
-    const gap = range === 'integer' ? 1 : 2;
-    const reason = `Consecutive ${range === 'integer' ? '' : `${range} `}integers are ${gap} apart`;
+    const gap = factor?.value?.toNumber() ?? (range === 'integer' ? 1 : 2);
+    const kind = factor ? `multiples of ${gap}` : range === 'integer' ? 'integers' : `${range} integers`;
+    const reason = `Consecutive ${kind} are ${gap} apart`;
+    need(Number.isInteger(gap) && (!factor || range === 'integer'));
     model.facts.unshift(
       ...members.slice(1).map((member, place) => ({
         relation: relation(member, '=', plus(members[0] as Expression, whole(gap * (place + 1)))),
@@ -174,6 +213,9 @@ function readNumbers(
       })),
     );
   }
+  const money = amountsIn(words, 'money')[0]?.unit;
+  if (money && !isPercent)
+    model.asked.forEach((asked, place) => (model.asked[place] = { ...asked, unit: money }));
   const isWholeCast =
     model.asked.length === count &&
     !has(words, `be|find the ${SMALL}|${LARGE}`) &&
@@ -204,11 +246,11 @@ function readDigits(story: Story): Model {
     all: digits,
     one: original,
     named(name) {
-      if (isAll(name, `( ${NUMBER} / the original / it )`)) return [original];
+      if (isAll(name, `( ${NUMBER} / the original|first / it|i )`)) return [original];
       if (
         isAll(
           name,
-          `( the new|resulting|reversed|second number / the result / ${NUMBER} ( with its|the digit ${TURNED} / formed|obtained by reversing|interchanging its|the digit ) )`,
+          `( the new|resulting|reversed|second ( NUM digit )? number / the number formed|obtained / the result / ${NUMBER} ( with its|the digit ${TURNED} / formed|obtained by reversing|interchanging its|the digit ) )`,
         )
       )
         return [reversed];
@@ -222,19 +264,20 @@ function readDigits(story: Story): Model {
       return place < 0 ? null : digits.slice(place, place + 1);
     },
   };
-  const REVERSAL = `( the|its digit ( of ${NUMBER} )? will? be|get ${TURNED} / ( we|you )? reverse|interchange|reversing the|its digit )`;
+  const REVERSAL = `( the|its digit ( of ${NUMBER} )? will? be|get ${TURNED} / ( we|you )? reverse|interchange|reversing|interchanging the|its digit ( of ${NUMBER} )? )`;
+  const moved = (make: typeof minus) => (step: Expression) => [relation(reversed, '=', make(original, step))];
+  const changes = (verb: string): string =>
+    `( ${REVERSAL} ,? ( ( ${NUMBER} / it ) will? be? ${verb} / ${verb} ( ${NUMBER} / its value ) ) by # / ${NUMBER} be? ${verb} by # when|if ${REVERSAL} )`;
   const pieces = readPassage(model, names, [
     ...INTRODUCTIONS,
     [`<worked> ,? ${REVERSAL}`, (value) => [relation(value, '=', reversed)]],
-    [`${REVERSAL} ,? ${NUMBER} be? increase by #`, (step) => [relation(reversed, '=', plus(original, step))]],
+    [changes('increase|increases'), moved(plus)],
+    [changes('decrease|decreases|reduce'), moved(minus)],
     [
-      `${NUMBER} be? increase by # when|if ${REVERSAL}`,
-      (step) => [relation(reversed, '=', plus(original, step))],
+      '<name> have its|a digit sum ( equal to / of ) #',
+      (_, total) => [relation(plus(...digits), '=', total)],
     ],
-    [
-      `${REVERSAL} ,? ${NUMBER} be? decrease|reduce by #`,
-      (step) => [relation(reversed, '=', minus(original, step))],
-    ],
+    ['in <name>', () => []],
     [`${REVERSAL} ,? ( the number / it ) ${IS} <value>`, (value) => [relation(reversed, '=', value)]],
     // What follows names the new number outright. A bare "the number" would be the new one too, and is read above.
     [`${REVERSAL}`, () => (has(words, `${TURNED} ,? the number be|exceed|increase|decrease`) ? null : [])],
@@ -261,10 +304,12 @@ function readFraction(story: Story): Model {
     model.unknown(`the ${part}`, 'integer', part[0]),
   ) as [Expression, Expression];
   const FRACTION = '( the|a|this )? certain|original? fraction';
+  const BOTH = 'both? ( each of )? the? numerator and the? denominator';
   const names: Names = {
     all: [top, bottom],
     named(name) {
       const part = without(name, `( ^ the|a|its / of ${FRACTION} $ )`);
+      if (isAll(name, `( ${BOTH} ( of ${FRACTION} )? / both|each )`)) return [top, bottom];
       return isAll(name, FRACTION)
         ? [over(top, bottom)]
         : isAll(part, 'numerator')
@@ -274,7 +319,7 @@ function readFraction(story: Story): Model {
             : null;
     },
   };
-  const BECOMES = `( ,|then )* ( the resulting|new? fraction|result / it ) ( ${IS} / be? reduce to ) #`;
+  const BECOMES = `( ,|then )* ( ( the value of )? the resulting|new? fraction|result / it ) ( ${IS} / be? reduce|simplify to ) #`;
   const changed = (...values: Expression[]): Relation[] | null => {
     const changes = values.slice(0, -1);
     const [above, below] = [top, bottom].map(
@@ -286,13 +331,10 @@ function readFraction(story: Story): Model {
       ? [relation(times(q, above), '=', times(p, below))]
       : null;
   };
-  const BOTH = 'both? ( each of )? the? numerator and the? denominator';
+
   const pieces = readPassage(model, names, [
     [`<worked> ( ,? and ( <worked> / <value> ) )? ${BECOMES}`, changed],
-    [
-      `# be added to ${BOTH} ${BECOMES}`,
-      (step, result) => changed(plus(top, step), plus(bottom, step), result),
-    ],
+    [`<altered> ${BECOMES}`, changed],
   ]);
   record(model, pieces, [top, bottom]);
   need(model.asked.length <= 1);
@@ -307,7 +349,8 @@ function readFraction(story: Story): Model {
 export function numberProblem(story: Story): Model | Model[] | null {
   const { words } = story;
   if (has(words, 'numerator|denominator')) return readFraction(story);
-  if (has(words, 'digit') && !has(words, '# digit numbers')) return readDigits(story);
+  if (has(words, 'digit') && !has(words, '( # digit numbers / ^ the sum of # digits be )'))
+    return readDigits(story);
   const count = countOf(words);
   if (count > ORDINALS.length || !Number.isInteger(count)) return null;
   const places = Array.from({ length: count }, (_, place) => variable(`${place}`));
@@ -316,6 +359,6 @@ export function numberProblem(story: Story): Model | Model[] | null {
     const model = readNumbers(story, count, (members) =>
       order.map((place) => members[places.indexOf(place)] as Expression),
     );
-    return Object.assign(model, { hasCases: true, echoesQuestion: false });
+    return Object.assign(model, { hasCases: true, echoes: 'never' as const });
   });
 }

@@ -16,7 +16,7 @@ const PARTS = {
   markup: '( markup|mark-up / mark it|them? up )',
   discount: '( discount|discounted|off / mark it|them? down / sale price / on sale ADP|,|. )',
   profit: 'profit',
-  decrease: 'decrease|fall|drop|reduce|decline|loss|cut',
+  decrease: 'decrease|fall|drop|reduce|reduction|decline|loss|cut',
   increase: 'increase|rise|rose|grow|raise|improvement|gain',
 };
 type Part = keyof typeof PARTS;
@@ -30,12 +30,13 @@ function roleOf(amount: Amount, story: Story, part: Part, rivals: readonly Amoun
   const stretch = stretchOf(story, amount, rivals);
   const [left, right] = [before(stretch, amount), after(stretch, amount)];
   const name = part === 'discount' ? 'discount' : PARTS[part];
+  if (has(right, `^ in|of? sales? ${name}`)) return 'part';
   if (has(left, '( from about? / on|of a|an|the / sales of ) $')) return 'base';
   if (has(left, 'to about? $')) return 'result';
   const isNamed =
     has(before(clauseOf(story, amount).words, amount), `${name} ( _* be / of ) $`) &&
     !has(left, 'including|rate');
-  if (isNamed || has(left, 'by $') || has(right, `^ in|of? sales? ${name}`)) return 'part';
+  if (isNamed || has(left, 'by $')) return 'part';
   if (has(stretch, BASE) || part === 'commission') return 'base';
   const isAfter =
     has(clauseOf(story, amount).sentence, '( after|including _? _? #percent|discount|tax / pay # _* off )') &&
@@ -48,7 +49,7 @@ function rolesAsked(question: Clause, part: Part): Role[] {
   const cut = whole.find(({ word }) => word === 'and');
   const cues = {
     rate: 'rate|percent|percentage',
-    base: part === 'commission' ? 'sales' : BASE,
+    base: part === 'commission' ? 'sale' : BASE,
     result: part === 'commission' ? '$ ^' : `( ${RESULT} / pay )`,
     part: `( ${PARTS[part]} / save )`,
   };
@@ -61,7 +62,12 @@ function rolesAsked(question: Clause, part: Part): Role[] {
 export function percentProblem(story: Story): Model | null {
   const { words, questions, clauses } = story;
   const part = keyFor(words, PARTS);
-  if (!part || !has(words, '#percent|percent|percentage|rate') || has(words, '^ what be #')) return null;
+  if (
+    !part ||
+    !has(words, '#percent|percent|percentage|rate') ||
+    has(words, '( ^ what be # / be #percent of )')
+  )
+    return null;
   const model = new Model(story, 'Percent problem');
   const [rate, otherRate] = model.openAmounts('percent');
   const amounts = model.openAmounts().filter((amount) => amount !== rate);
@@ -79,7 +85,9 @@ export function percentProblem(story: Story): Model | null {
   );
   // "A bike costs $200. Its weight rises by 10%" is about two things.
   const changed =
-    rate && /crease/.test(part) ? without(clauseOf(story, rate).subject, 'price|cost|value|DET|PRON') : [];
+    rate && /crease/.test(part) && !has(clauseOf(story, rate).words, 'after')
+      ? without(clauseOf(story, rate).subject, 'price|cost|value|DET|PRON')
+      : [];
   need(
     changed.every((noun) => clauseOf(story, first).words.some(({ lemma }) => lemma === noun.lemma)),
     changed,

@@ -92,7 +92,7 @@ export function progressionProblem(story: Story): Model | null {
       : 'The sum of n terms is n/2 times the first term plus the last, which is n - 1 steps on',
   );
   model.asked.push({ tree, label, unit: countedIn(story, first) });
-  model.echoesQuestion = false;
+  model.echoes = 'never';
   model.place(words);
   return model;
 }

@@ -34,7 +34,7 @@ export function unitRateProblem(story: Story): Model | null {
     `Divide to find the amount for one${each ? ` ${each}` : ''}`,
   );
   model.asked.push({ tree, label, unit: countedIn(story, top), per: bottom.unit });
-  model.echoesQuestion = false;
+  model.echoes = 'never';
   model.place(words);
   return model;
 }

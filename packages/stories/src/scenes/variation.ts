@@ -165,7 +165,7 @@ function modelFor(
     unit: label.startsWith('the number of') && !like.unit ? undefined : unitOf(story, like),
     per: like.per,
   });
-  model.echoesQuestion = false;
+  model.echoes = 'never';
   model.mixesTimes = true;
   model.place(story.words);
   return model;

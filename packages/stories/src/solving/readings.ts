@@ -12,7 +12,7 @@ import { attempt, Misreading, need } from '../misread';
 import type { Model } from '../model';
 import { NOTHING } from '../trees';
 import { type Result, resultsAt } from './results';
-import { namedValue, sentenceFor } from './sentence';
+import { equationText, namedValue, sentenceFor } from './sentence';
 import { setUp, withGapsSettled } from './setUp';
 import { solutionsOf } from './solutions';
 
@@ -21,7 +21,11 @@ export interface Reading {
   readonly model: Model;
   readonly steps: readonly Step[];
   readonly cases: readonly (readonly Result[])[];
+  /** The answer, where an equation is asked for. */
+  readonly equation?: string;
 }
+
+const MOST_FACTS = 12;
 
 const sizeOf = ({ tree }: Result): number => approximationOf(tree)?.value ?? 0;
 const hasNegative = (results: readonly Result[]): number =>
@@ -34,11 +38,12 @@ export function keyOf(results: readonly Result[]): string {
 /** The readings of a model that have an answer; none if its numbers make no sense. */
 export function readingsOf(model: Model): Reading[] {
   const unused = model.passedOver().map(({ words }) => words);
-  need(model.asked.length > 0 && model.facts.length <= 12);
+  need(model.asked.length > 0 && model.facts.length <= MOST_FACTS);
   const ways = withGapsSettled(model.facts, model.conditions);
   const readings = ways.map(([facts, conditions]) =>
     attempt(() => {
       const plan = setUp(model, facts, conditions, unused);
+      if (model.asksEquation) return { model, cases: [[]], steps: plan.steps, equation: equationText(plan) };
       const solutions = solutionsOf(plan);
       const cases = solutions.points.map((point) => resultsAt(point, solutions, plan, model));
       cases.sort((a, b) => hasNegative(a) - hasNegative(b));
@@ -73,7 +78,9 @@ export function workedFrom(readings: readonly Reading[], rounding: Rounding | nu
     ),
   );
   const text =
-    model.conclusion?.(cases.flat().map(({ tree }) => tree)) ?? sentenceFor(model, cases, rounding);
+    first.equation ??
+    model.conclusion?.(cases.flat().map(({ tree }) => tree)) ??
+    sentenceFor(model, cases, rounding);
   return {
     title: model.title,
     steps: [

@@ -9,13 +9,13 @@ import {
 } from '@algebra-photo-solver/algebra/toolkit';
 import { print } from '@algebra-photo-solver/notation';
 import type { Rounding } from '@algebra-photo-solver/questions';
-import { after, before, isPlural, type Token, type Words } from '../english/token';
+import { after, before, type Token, type Words } from '../english/token';
 import { PAST_OF } from '../english/vocabulary';
 import type { Story } from '../grammar/clauses';
 import { find, has, without } from '../grammar/pattern';
 import type { Model } from '../model';
 import { measureOf, type Result } from './results';
-import { capitalised } from './setUp';
+import { capitalised, type SetUp } from './setUp';
 
 const TURNED: Readonly<Record<string, string>> = {
   i: 'you',
@@ -62,7 +62,8 @@ function amountText(result: Result, asked: Rounding | null, story: Story): strin
   const exact = value && (asFraction ? null : value.toDecimalText());
   const near = rounded(tree, rounding ?? places(measure?.symbol || value ? 2 : 3));
   const prefix = bound ? `${bound} ` : '';
-  if (!rounding && exact && /^-?\d+(\.\d{1,6})?$/.test(exact)) return prefix + dressed(exact);
+  const finest = measure?.symbol && !per ? 2 : 6;
+  if (!rounding && exact && (exact.split('.')[1]?.length ?? 0) <= finest) return prefix + dressed(exact);
   if (rounding || measure?.symbol || (unit && !value))
     return `${prefix}${near.isExact ? '' : 'about '}${dressed(near.text)}`;
   if (!value) return `${print(tree)} ≈ ${near.text}`;
@@ -94,7 +95,7 @@ function verbAfter(helper: Token, verb: Token): string {
   if (helper.word === 'does')
     return lemma === 'have'
       ? 'has'
-      : lemma.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?<=s|h|o|x)$/, 'e') + 's';
+      : lemma.replace(/(?<=[^aeiou])y$/, 'ie').replace(/(?<=s|[cs]h|o|x)$/, 'e') + 's';
   if (helper.word !== 'did') return `${helper.word} ${verb.word}`;
   return (
     PAST_OF.get(lemma) ??
@@ -111,7 +112,7 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
   if (!question || another) return null;
   const words = without(
     question.words,
-    '( ^ ( ,|and|then|so )+ / ,? in @money|@length|@time|@mass|@volume ,? / , $ )',
+    '( ^ ( ,|and|then|so|about )+ / ,? in @money|@length|@time|@mass|@volume ,? / ,? if|assuming _* / , $ )',
   );
   const say = (part: Words): string => written(story, part);
   const described = find(words, '^ ( what be / find|calculate|determine )');
@@ -119,9 +120,11 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
     const rest = words.slice(described.length);
     return rest.some(({ tag }) => /VERB|AUX/.test(tag)) && described.length === 1
       ? null
-      : `${say(rest)} ${described[1]?.word === 'was' ? 'was' : 'is'} ${amount}`;
+      : `${say(rest)} ${/^w(as|ere)$|^are$/.exec(described[1]?.word ?? '')?.[0] ?? 'is'} ${amount}`;
   }
-  const asking = find(words, '^ how _');
+  if (has(words, '^ what percent|percentage|fraction of') && !has(words, 'do|have'))
+    return `${amount} ${say(words.slice(2))}`;
+  const asking = find(without(words, 'how long until|before'), '^ how _');
   const helper = words.find(({ tag, lemma }, place) => place > 1 && (/AUX|VERB/.test(tag) || lemma === 'do'));
   if (!asking || !helper) return null;
   const [thing, rest] = [before(words, helper).slice(2), after(words, helper)];
@@ -131,24 +134,39 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
       ? asking.slice(1)
       : [];
   const counted =
-    isCounted && thing.some(isPlural) && !amount.match(/^1 /)
+    isCounted && has(thing, 'NOUN|of') && !amount.match(/^1 /)
       ? `${amount.replace(/ [a-z].*/, '')} ${say(thing)}`
-      : `${amount} ${say([...extra, ...adjective, ...(find(thing, 'of _+') ?? [])])}`;
+      : `${amount} ${say([...extra, ...adjective, ...(find(thing, 'of _+') ?? [])])}${has(thing, '^ NOUN+ $') && !has(thing, 'money|time|change|@time|@length|@mass|@volume|@money|@area') && !isCounted ? ` ${/[a-z]$/.test(amount) ? 'of' : 'in'} ${say(thing)}` : ''}`;
   const { subject, verb } = question;
+  if (helper.lemma === 'be' && has(rest, '^ DET _* that|which'))
+    return `${say(rest)} ${helper.word} ${counted}`;
+  if (subject.length > 0 && verb === helper)
+    return `${say(subject)} ${TURNED[helper.word] ?? helper.word} ${counted}`;
   if (subject.length > 0 && verb) {
     const [first, ...more] = after(rest, subject.at(-1));
-    const group = [
-      ...before(more, verb),
-      ...(first === verb ? [] : [verb]),
-      ...(find(after(words, verb), '^ ( away|up|out / it|them|him|her|you|me )') ?? []),
-    ];
     if (!first || (first.tag === 'ADV' && helper.lemma === 'do')) return null;
-    return `${say(subject)} ${verbAfter(helper, first)} ${say(group)} ${counted} ${say(more.slice(group.length))}`;
+    // The amount follows the verb, with its particle and any person that it is done to.
+    const chain =
+      first === verb ||
+      has([verb], 'start|begin') ||
+      (has(more, '^ to') && has(after(words, verb), '^ DET|PRON|NOUN|#'))
+        ? []
+        : [...before(more, verb), verb];
+    const tail = more.slice(chain.length);
+    const object = has([verb], 'take|cost') ? find(tail, "^ ( DET|PRON|NOUN|ADJ|'s )+") : undefined;
+    const lead =
+      object ??
+      find(tail, '^ ( away|up|out|off ADP? $ / ADP $ / away|up|out|off / it|them|him|you|me / her $ )') ??
+      [];
+    return `${say(subject)} ${verbAfter(helper, first)} ${say([...chain, ...lead])} ${counted} ${say(tail.slice(lead.length))}`;
   }
-  if (rest[0]?.word === 'there') return `there ${helper.word} ${counted} ${say(rest.slice(1))}`;
-  if (helper.lemma === 'be' && has(rest, '^ DET|PRON|NOUN'))
-    return `${say(rest)} ${TURNED[helper.word] ?? helper.word} ${counted}`;
-  return amount.startsWith('1 ') ? null : `${counted} ${say([helper, ...rest])}`;
+  if (rest[0]?.word === 'there')
+    return amount.startsWith('1 ') ? null : `there ${helper.word} ${counted} ${say(rest.slice(1))}`;
+  if (helper.lemma === 'be' && has(rest, '^ DET|PRON|NOUN') && !isCounted)
+    return `${say(rest)} ${helper.word} ${counted}`;
+  return amount.startsWith('1 ') || helper.lemma === 'do' || has(rest, '^ it')
+    ? null
+    : `${counted} ${say([helper, ...rest])}`;
 }
 
 function clauseFor(model: Model, results: readonly Result[], rounding: Rounding | null): string {
@@ -158,14 +176,18 @@ function clauseFor(model: Model, results: readonly Result[], rounding: Rounding 
   const echoed =
     first &&
     !second &&
-    model.echoesQuestion &&
+    (model.echoes === 'always' ||
+      (model.echoes === 'ifPlain' && !model.story.questions.some(({ words }) => has(words, '#|each|and')))) &&
     echo(model.story, amounts[0] ?? '', isCounted && !first.bound);
   if (echoed) return echoed.replace(/\s+/g, ' ').trim();
   if (model.together && second) return `${model.together} are ${listed(amounts)}`;
-  if (isCounted && second) return `there are ${listed(amounts)}`;
+  const isNumber = results.every(({ label, unit }) => label.startsWith(`the number of ${unit?.many}`));
+  if (isCounted && isNumber && second) return `there are ${listed(amounts)}`;
   return listed(
     results.map(({ label }, place) =>
-      `${label} is ${amounts[place]}`.replace(/'s age is (.*)/, ' is $1 old'),
+      `${label} is ${amounts[place]?.replace(isNumber ? /(?<=\d) [^(]+$/ : /$/, '')}`
+        .replace(/'s age is (.*)/, ' is $1 old')
+        .replace(/^(the (older|younger)) is/, '$1 one is'),
     ),
   );
 }
@@ -183,6 +205,12 @@ export function sentenceFor(
     .map((clause, place) => (place > 0 && isShared ? clause.replace(opening, '') : clause))
     .join(cases[0]?.length === 1 ? ' or ' : ', or ');
   return `${capitalised(text)}.`.replace(/\.\.$/, '.');
+}
+
+/** "c = 25 + 15m, where m is the number of months and c is the total cost." */
+export function equationText({ definitions, unknowns }: SetUp): string {
+  const lines = Object.entries(definitions).map(([letter, tree]) => `${letter} = ${print(tree)}`);
+  return `${listed(lines)}, where ${listed([...unknowns].map(([letter, { label }]) => `${letter} is ${label}`))}.`;
 }
 
 export function namedValue(result: Result, rounding: Rounding | null): NamedValue {

@@ -118,7 +118,7 @@ function byTrial(equations: readonly Relation[], letters: readonly string[]): So
   const points = fitting.map((row) =>
     Object.fromEntries(letters.map((letter, place) => [letter, whole(row[place] ?? 0)])),
   );
-  need(points.length > 0 && points.length < 5);
+  need(points.length > 0 && points.length < 10);
   return { steps: [aside(STORY_RULES.tryDigits, compound('or', points.map(pointTree)))], points };
 }
 
@@ -157,10 +157,12 @@ export function solutionsOf(plan: SetUp): Solutions {
   const sorted = plan.equations
     .filter(hasVariable)
     .toSorted((a, b) => Number(b.signs[0] === '=') - Number(a.signs[0] === '='));
-  const equations = sorted.slice(0, letters.length);
+  const equations = sorted
+    .slice(0, letters.length)
+    .filter(({ signs }) => letters.length < 2 || signs[0] === '=');
   const isOpen = equations.length < letters.length;
   need(!isOpen || letters.every((letter) => plan.unknowns.get(letter)?.range === 'digit'));
-  need(letters.length < 2 || equations.every(({ signs }) => signs[0] === '='));
+
   const solved = isOpen ? byTrial(equations, letters) : solveAll(equations, letters);
   const checks = [
     ...plan.equations.filter((each) => isOpen || !equations.includes(each)),

@@ -8,9 +8,12 @@ import { find, has, without } from '../../grammar/pattern';
 import { need, only } from '../../misread';
 import { type Asked, Model } from '../../model';
 import { over, plus, times } from '../../trees';
-import { type Blend, blendIn, MIXING } from './rows';
+import { type Blend, blendIn, MIXED_RATE, MIXING } from './rows';
 
 const WORTH = 'interest|profit|value|worth|income|cost|price|earn|receipt|money';
+const FULL = '( all _? _? be full|filled|sold|used|occupied|rented / sold out / answer|use all )';
+const MADE =
+  'final|make|get|obtain|produce|form|create|yield|total|mixture|mix|blend|need|want|fill|prepare|order|require|into|invest|give|for';
 const ITEMS = 'ticket|stamp|bill|coin|question|problem|seat|book|share|pass';
 
 /** The rows that these words name, by their rates or else by their names. The mixture is one past the last row. */
@@ -35,7 +38,7 @@ function rowOf(story: Story, amount: Amount, blend: Blend): number | undefined {
   const rest = after(clauseOf(story, amount).words, amount);
   const described = find(
     rest,
-    '^ of? DET? ( NOUN|ADJ|VERB )* ( that|which VERB|AUX+ of|for? / at|worth|of|for )? #',
+    '^ ( of? DET? ( NOUN|ADJ|VERB )* ( of NOUN+ )? ) ( ( that|which _ / VERB|AUX+ ) of|for|at|worth? / at|worth|of|for )? #',
   );
   const isSplit =
     has(before(story.words, amount), 'some|part of _? $') ||
@@ -55,14 +58,15 @@ function labelsFor(
   const item = [...questions.flatMap(askedPhrase), ...words].find(
     (token) => isPlural(token) && has([token], ITEMS),
   )?.lemma;
-  return blend.rows.map(({ label }) => {
+  return blend.rows.map(({ label, price }) => {
+    const many = `${pluralOf(item ?? 'item')} at ${price}`;
+    if (price)
+      return measure
+        ? { label: `the amount at ${price}`, unit: measure }
+        : { label: `the number of ${many}`, unit: { one: `${item ?? 'item'} at ${price}`, many } };
     if (blend.title === 'Interest') return { label: `the amount at ${label.split(' ')[0]}`, unit: measure };
-    if (measure || blend.mixedRate)
-      return { label: `the amount of ${label.replace(/ kind$/, ' mixture')}`, unit: measure };
-    const one =
-      item && blend.rates.length > 0 && !label.includes(item)
-        ? `${label.replace(/ kind$/, '')} ${item}`
-        : label;
+    if (measure || blend.mixedRate) return { label: `the amount of ${label}`, unit: measure };
+    const one = item && blend.rates.length > 0 && !label.includes(item) ? `${label} ${item}` : label;
     return { label: `the number of ${pluralOf(one)}`, unit: { one, many: pluralOf(one) } };
   });
 }
@@ -74,11 +78,15 @@ function compare(
   model: Model,
 ): void {
   const mine = [...left, ...inner];
+  // In "and twice as much at 6%" and "$50 more than that at 8%", the other row is understood.
+  const isUnsaid =
+    blend.rows.length === 2 && (right.length === 0 || has(right, '^ that|this ( amount|much )? at|in'));
+  const sides = isUnsaid ? [[...inner, ...right], left] : [inner, left];
   const row = only(
-    [inner, left].map((words) => rowsIn(words, blend)).find(({ length }) => length > 0) ?? [],
+    sides.map((words) => rowsIn(words, blend)).find(({ length }) => length > 0) ?? [],
     clause.words,
   );
-  const other = only(rowsIn(right, blend), clause.words);
+  const other = isUnsaid ? 1 - row : only(rowsIn(right, blend), clause.words);
   const isMoney = step?.unit?.dimension === 'money' && blend.title !== 'Interest';
   const isWorth = isMoney || (has(without(mine, 'money'), WORTH) && !has(mine, 'number|many|invest'));
   const [first, second] = [row, other].map((place) => columns[Number(isWorth)]?.[place]);
@@ -113,12 +121,14 @@ function rowsAsked(question: Clause, blend: Blend, { clauses }: Story): number[]
     .find(({ length }) => length > 0);
   const told = clauses.flatMap((clause) => (clause.isQuestion ? [] : keysOf(clause.words)));
   need(named ?? keysOf(phrase).every((key) => told.includes(key)), question.words);
-  return has(question.words, '( altogether|total / in all )') ? [all.length] : (named ?? all);
+  return has(question.words, '( altogether|total / in all )') && !has(question.words, 'each|if|to')
+    ? [all.length]
+    : (named ?? all);
 }
 
 /** Tickets, coins, mixtures and investments: in each row, amount × rate = worth, and both columns add up. */
 export function blendProblem(story: Story): Model | null {
-  const model = Object.assign(new Model(story, ''), { echoesQuestion: false });
+  const model = Object.assign(new Model(story, ''), { echoes: 'never' as const });
   const comparisons = comparisonsIn(model);
   const blend = blendIn(model);
   if (!blend) return null;
@@ -128,9 +138,12 @@ export function blendProblem(story: Story): Model | null {
     named === totalWorth?.unit && totalWorth?.value.equals(value) === true;
   const isSingle = ({ value, unit: named }: Amount): boolean =>
     value.isOne() && (!named || named.dimension === 'time');
+  const isSaidAgain = (amount: Amount): boolean =>
+    blend.rates.some(({ value, unit: named }) => value.equals(amount.value) && named === amount.unit) &&
+    clauseOf(story, amount).isQuestion;
   model.place([
     ...blend.rates,
-    ...model.openAmounts().filter((amount) => isRepeat(amount) || isSingle(amount)),
+    ...model.openAmounts().filter((amount) => isRepeat(amount) || isSingle(amount) || isSaidAgain(amount)),
   ]);
 
   const amounts = model.openAmounts();
@@ -147,14 +160,23 @@ export function blendProblem(story: Story): Model | null {
   for (const amount of amounts) {
     const { words, verb } = clauseOf(story, amount);
     const row = rowOf(story, amount, blend);
+    const isSum = blend.title === 'Interest';
     need(
-      amount.unit === amounts[0]?.unit && (amount.unit?.dimension !== 'money' || blend.title === 'Interest'),
+      (amount.unit === amounts[0]?.unit || (isSum && !amount.unit)) &&
+        (amount.unit?.dimension !== 'money' || isSum),
       words,
     );
     // What a theater has room for is not what it sold.
     need(
-      !(verb?.lemma === 'have' && has(words, '# seats')) &&
+      !(verb?.lemma === 'have' && has(words, '# seats') && !has(story.words, FULL)) &&
         (row === undefined ? (total ??= amount).value.equals(amount.value) : cells[row]?.kind === 'variable'),
+      words,
+    );
+    need(
+      row !== undefined ||
+        !mixedRate ||
+        has([...before(words, amount).slice(-5), ...after(words, amount).slice(0, 4)], MADE) ||
+        rowsIn(amountsIn(after(words, amount)).slice(0, 1), blend)[0] === rows.length,
       words,
     );
     if (row !== undefined) cells[row] = amount.tree;
@@ -163,12 +185,16 @@ export function blendProblem(story: Story): Model | null {
   const worths = rows.map(({ rate }, row) => times(rate, cells[row] as Expression));
   const all = total?.tree ?? plus(...cells);
   const worth = totalWorth?.tree ?? (mixedRate && times(mixedRate.tree, all));
+  need(!mixedRate || total || has(story.words, `${MIXING}|add|evaporate`));
   const said = totalWorth && clauseOf(story, totalWorth).words;
   if (total) model.equate(plus(...cells), total.tree, clauseOf(story, total).words);
   for (const comparison of comparisons) compare(comparison, blend, [cells, worths], model);
   // "The adult tickets brought in $100" is the worth of one row.
   need(
-    !said || rowsIn(said, blend).length !== 1 || amountsIn(said).length > 1 || has(said, 'total|and'),
+    !said ||
+      rowsIn(said, blend).length !== 1 ||
+      amountsIn(said).length > 1 ||
+      has(said, 'total|and|net|overall'),
     said,
   );
   if (worth) model.equate(plus(...worths), worth, said ?? 'What is in the parts is all in the mixture');
@@ -179,12 +205,10 @@ export function blendProblem(story: Story): Model | null {
     ['Total', all, mixedRate?.tree ?? '', worth ?? ''],
   ];
 
-  if (!worth && model.accept('what _ _? concentration|strength|percent|percentage', asking)) {
-    model.asked.push({
-      tree: over(plus(...worths), all),
-      label: 'the strength of the mixture',
-      unit: unit('percent'),
-    });
+  if (!worth && model.accept(MIXED_RATE, asking)) {
+    const [rate] = blend.rates;
+    const label = `the ${rate?.unit === unit('percent') ? 'strength' : 'price'} of the mixture`;
+    model.asked.push({ tree: over(plus(...worths), all), label, unit: rate?.unit, per: rate?.per });
   } else {
     for (const row of new Set(story.questions.flatMap((question) => rowsAsked(question, blend, story)))) {
       const tree = cells[row] ?? all;
@@ -202,7 +226,12 @@ export function blendProblem(story: Story): Model | null {
   model.accept(
     `${MIXING}|answer|invest|each|per|every|rest|remainder|remaining|average|daily|sum|pair|increase|reduce`,
   );
-  model.accept('discount NOUN');
+  model.accept(`( discount NOUN / a sum of / ${FULL} / net profit / loss )`);
+  need(
+    !story.clauses.some(
+      ({ words, verb }) => has(words, 'spend|find|lose one|1|a dime|nickel|quarter|penny') && verb,
+    ),
+  );
   if (has(story.words, 'worth either')) model.accept('or');
   return model;
 }

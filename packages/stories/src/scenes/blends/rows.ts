@@ -25,6 +25,8 @@ export interface Row {
   readonly name: Words;
   /** "adult ticket", "40% solution" */
   readonly label: string;
+  /** Its rate as written, where that is all there is to call it by. */
+  readonly price?: string;
 }
 
 /** The rows of a table in which amount × rate = worth, and what is known of their total. */
@@ -38,7 +40,9 @@ export interface Blend {
   readonly totalWorth?: Amount;
 }
 
-export const MIXING = 'mix|mixture|blend|blended|alloy|solution|combine|punch|dilute';
+export const MIXING = 'mix|mixed|mixture|blend|blended|alloy|solution|combine|punch|dilute';
+export const MIXED_RATE =
+  '( what|find _ _? _? concentration|strength|percent|percentage / what|find _ _? _? cost|price per )';
 const PLAIN =
   'cost|sell|price|worth|charge|pay|earn|rate|interest|annual|simple|mix|use|add|need|contain|pure|get';
 /** A row is named by what its rate is for, or else by what follows it, or else by what comes before. */
@@ -68,12 +72,21 @@ function rowsFor(story: Story, rates: readonly Amount[], rivals: readonly Amount
     const byRate = `${quoted(story, [rate])} ${rate.unit ? (noun ?? 'kind') : kindOf(story, rate)}`;
     const label =
       phrases[row] && rate.unit?.dimension !== 'percent' ? singular(phrases[row].slice(-3)) : byRate;
-    const isPenalty = has(stretches[row] ?? [], 'subtract|deduct|lose|loss');
+    const isPenalty = has(
+      stretches[row] ?? [],
+      'subtract|subtracted|deduct|deducted|lose|loss|forfeit|forfeits|fined|penalty',
+    );
     return {
       rate: isPenalty ? negate(rate.tree) : rate.tree,
       value: rate.value,
       name: distinguishing(phrases)?.[row] ?? [],
       label,
+      price:
+        label.endsWith(' kind') ||
+        (rate.per && !has(story.words, MIXING)) ||
+        has(stretches[row] ?? [], 'for each day|hour')
+          ? quoted(story, [rate])
+          : undefined,
     };
   });
 }
@@ -81,9 +94,9 @@ function rowsFor(story: Story, rates: readonly Amount[], rivals: readonly Amount
 /** A mixture's rate lies between those of its parts. Where the words say which is the result, they must agree. */
 function mixedAmong({ words }: Story, rates: readonly Amount[], values: readonly Rational[]): Amount {
   const mixed = rates.find(({ value }) => values.toSorted((a, b) => a.compare(b))[1]?.equals(value));
-  const made = findAll(words, 'to get|obtain|produce|form|create|yield|make ( a|an|# / # of a|an? ) #').map(
-    (found) => found.at(-1),
-  );
+  const made = findAll(words, 'to get|obtain|produce|form|create|yield|make ( a|an|# / # of a|an? ) #')
+    .map((found) => found.at(-1))
+    .filter((token) => rates.some(({ unit, per }) => token?.unit === unit && token?.per === per));
   const isResult = (rate: Token | undefined): boolean =>
     mixed !== undefined && rate?.value?.equals(mixed.value) === true;
   need(
@@ -100,12 +113,12 @@ function fixedRow(name: Token, value: Rational, label = name.lemma): Row {
 
 function percentBlend(model: Model, percents: readonly Amount[]): Blend | null {
   const { story } = model;
-  const isMoney = has(story.words, 'invest|investment|interest|loan|account|fund');
+  const isMoney = has(story.words, 'invest|investment|interest|loan|account|fund|borrow|deposit');
   const rates = distinct(percents);
-  const [water] = find(story.words, 'water') ?? [];
+  const [water] = find(without(story.words, 'salt|sea water'), 'water') ?? [];
   const added = find(
     without(story.words, '#percent pure'),
-    '( pure NOUN|ADJ / of NOUN ( AUX|need|to )+ be add )',
+    '( pure NOUN|ADJ / of|much NOUN ( AUX|need|to )+ be add )',
   )?.[1];
   const extra = isMoney || rates.length > 2 ? undefined : (water ?? added);
   const plain = extra
@@ -126,7 +139,11 @@ function percentBlend(model: Model, percents: readonly Amount[]): Blend | null {
     return { title: 'Mixture', heads: 'Amount,Strength,Pure amount', rows, rates: percents, mixedRate };
   const sums = model.openAmounts().filter(({ unit }) => !unit || unit.dimension === 'money');
   const [least] = sums.sort((a, b) => a.value.compare(b.value));
-  const isEarned = least && !mixedRate && has(clauseOf(story, least).words, 'interest|earn|income|return');
+  const isEarned =
+    least &&
+    !mixedRate &&
+    !has(before(story.words, least), 'invest ( some|part of _? / a total of )? $') &&
+    has(clauseOf(story, least).words, 'interest|earn|income|return|profit|yield');
   model.accept('annual|annually|yearly|interest|profit');
   return {
     title: 'Interest',
@@ -164,9 +181,14 @@ function knownBlend(model: Model): Blend | null {
 function pricedBlend(model: Model): Blend | null {
   const { story } = model;
   const open = model.openAmounts();
-  const kinds = open.map((amount) =>
-    /\.\d\d$/.test(amount.word) && !amount.unit ? 'money' : kindOf(story, amount),
-  );
+  const kinds = open.map((amount) => {
+    const [next] = after(story.words, amount);
+    if (amount.unit) return amount.unit.dimension;
+    const isPrice =
+      /\.\d\d$/.test(amount.word) ||
+      (has(before(story.words, amount), '( cost / receipts|total of ) $') && !kindOf(story, amount));
+    return next?.lemma === 'point' ? 'point' : isPrice ? 'money' : kindOf(story, amount);
+  });
   const ofKind = (kind: string): Amount[] => open.filter((_, place) => kinds[place] === kind);
   const kind = kinds.includes('money')
     ? 'money'
@@ -177,11 +199,28 @@ function pricedBlend(model: Model): Blend | null {
   );
   const values = distinct(distinct(alike).length === 2 ? [...alike, ...scores.slice(0, 1)] : alike);
   const [largest] = values.toSorted((a, b) => b.value.compare(a.value));
-  if (!largest || values.length < 3 || (kind !== 'money' && !has(story.words, 'each|per|worth|for')))
+  const isUnpriced = values.length === 2 && has(story.questions[0]?.words ?? [], MIXED_RATE);
+  if (isUnpriced)
+    return {
+      title: 'Mixture',
+      heads: 'Amount,Price,Cost',
+      rows: rowsFor(story, values, alike),
+      rates: alike,
+    };
+  if (
+    !largest ||
+    values.length < 3 ||
+    (kind !== 'money' && !has(story.words, 'each|per|worth|for') && !alike.some(({ per }) => per))
+  )
     return null;
   const isEach = (amount: Amount): boolean =>
-    !!amount.per || has(after(story.words, amount), '^ NOUN? ( per|each / a|an NOUN )');
-  const isMixed = isEach(largest) && values.length === 3 && has(story.words, MIXING);
+    !!amount.per || has(after(clauseOf(story, amount).words, amount), '^ NOUN? ( per|each / a|an NOUN )');
+  const isMixed =
+    values.filter(isEach).length > 1 &&
+    !has(clauseOf(story, largest).words, 'total') &&
+    alike.some((amount) => amount.value.equals(largest.value) && isEach(amount)) &&
+    values.length === 3 &&
+    has(story.words, MIXING);
   const mixedRate = isMixed
     ? mixedAmong(
         story,

@@ -1,18 +1,20 @@
-import { type Expression, relation, variablesOf } from '@algebra-photo-solver/notation';
+import { substitute } from '@algebra-photo-solver/algebra/toolkit';
+import type { Rule } from '../../grammar/phrases';
+import { type Expression, type Relation, relation, variablesOf } from '@algebra-photo-solver/notation';
 import { after, type Amount, amountsIn, isAmount, type Words } from '../../english/token';
 import { sideOf, squared, unit } from '../../english/units';
 import { type Clause, LINK, type Story } from '../../grammar/clauses';
 import { type Names, Parser } from '../../grammar/parser';
 import { withOthers } from '../../grammar/passage';
 import { find, findAll, has, isAll, without } from '../../grammar/pattern';
-import { inRatio } from '../../grammar/statements';
-import { misread, need } from '../../misread';
+import { inRatio, IS } from '../../grammar/statements';
+import { misread, need, only } from '../../misread';
 import { Model } from '../../model';
-import { plus } from '../../trees';
+import { plus, times, ZERO } from '../../trees';
 import { Cast, labelsFor, LARGE, SMALL } from '../cast';
 import { type Shape, SHAPES } from './shapes';
 
-const OWNER = '( of|in a|an|the|this|her|his|their? ( ADJ|NOUN|VERB )* NOUN )';
+const OWNER = '( of|in a|an|the|this|her|his|their? ( ADJ|NOUN|VERB )* NOUN|square )';
 const SIZE_OF = 'the? measure|length|size of?';
 
 /** A measure or some parts of the figure, where the text names them. */
@@ -56,6 +58,12 @@ class Figure implements Names {
     const own = without(words, `( ^ the|its|a|an ( NOUN+ 's )? / ${OWNER} $ )`);
     const [name] = Object.entries(this.shape.measures).find(([, pattern]) => isAll(own, pattern)) ?? [];
     if (name) return [this.measure(name)];
+    if (
+      isAll(words, `( each|both|the dimension / the length and the? width ${OWNER}? )`) &&
+      this.shape.measures.width
+    )
+      return ['length', 'width'].map(this.measure);
+    if (isAll(words, 'each side') && this.shape.measures.side) return [this.measure('side')];
     if (isAll(words, 'its|the supplement|complement')) return this.all.slice(1);
     const part = without(
       words,
@@ -135,12 +143,58 @@ class Figure implements Names {
     this.model.equate(tree, this.model.take(amount), words);
   }
 
+  /** "It is 4 feet longer than it is wide" and "twice as long as it is wide". */
+  private lengthAgainstWidth(words: Words): Relation[] | null {
+    const [amount, extra] = amountsIn(words);
+    if (!amount || extra || !has(words, '# ( longer than / times as long as ) ( it be )? wide $'))
+      return null;
+    const width = this.measure('width');
+    return [
+      relation(
+        this.measure('length'),
+        '=',
+        has(words, 'times') ? times(amount.tree, width) : plus(width, amount.tree),
+      ),
+    ];
+  }
+
+  /** "If each side is increased by 2, the area is increased by 60": the formula holds for the changed figure too. */
+  readChange(sentence: Words): void {
+    const rules = ['area', 'perimeter'].flatMap((name): Rule<Relation>[] => {
+      const old = this.shape.formulas[name]?.[1];
+      const making =
+        (isOfOld: boolean) =>
+        (...values: Expression[]): Relation | null => {
+          const before = old?.(this.measure)[1] ?? ZERO;
+          const changes = values.slice(0, -1).map((change) => [String(variablesOf(change)), change] as const);
+          const result = isOfOld
+            ? substitute(values.at(-1) as Expression, { it: before })
+            : (values.at(-1) as Expression);
+          return old ? relation(substitute(before, Object.fromEntries(changes)), '=', result) : null;
+        };
+      const opening = `if|when? ( <altered> / <worked> ( ,? and <worked> )? ) ,? then? the|its new|resulting? ${name} ( of the new|resulting NOUN )?`;
+      return [
+        [`${opening} ${IS} #`, making(false)],
+        [`${opening} will|would? be? <change>`, making(true)],
+      ];
+    });
+    const [read, rival] = new Parser(sentence, this)
+      .apply(rules, 0)
+      .filter(({ end }) => end === sentence.length);
+    this.model.facts.push({ relation: only(read && !rival ? read.value : [], sentence), source: sentence });
+    this.model.place(sentence);
+  }
+
   read(clause: Clause): void {
     const { model, all, noun } = this;
     const words = without(clause.words, `( ${LINK} that? / , $ )`);
     const ratio = find(words, 'in the? ratio of? # ( to|: # )+') ?? [];
     const areEqual = has(words, `^ two|2 ${noun}s _* be ( equal / the same size|length? ) $`);
-    const stated = clause.isQuestion ? null : new Parser(without(words, 'long $'), this).statement();
+
+    const stated = clause.isQuestion
+      ? null
+      : (this.lengthAgainstWidth(words) ??
+        new Parser(without(words, '( long $ / be designed to / ^ in a _ _? , )'), this).statement());
     const relations =
       stated ?? (areEqual ? [relation(all[1] as Expression, '=', all[0] as Expression)] : null);
     const facts =
@@ -150,7 +204,7 @@ class Figure implements Names {
     for (const fact of facts) model.facts.push({ relation: withOthers(fact, all, []), source: words });
     model.place(relations ? clause.words : ratio);
     model.accept(
-      '( into two|2 / square|rectangular|rectangle|triangle|supplementary|complementary / each side / other two|2 sides )',
+      '( into two|2|three|3 / square|rectangular|rectangle|triangle|supplementary|complementary / each side / other two|2 sides )',
       words,
     );
     this.mentionsIn(clause.sentence);
@@ -159,7 +213,7 @@ class Figure implements Names {
 
   askedIn({ words }: Clause): Expression[] {
     need(!has(words, 'many NOUN') || has(words, 'many @area|@length|@angle'), words);
-    if (has(words, 'dimension'))
+    if (has(words, 'dimension') && !this.shape.cast)
       return (this.shape.measures.width ? ['length', 'width'] : ['side']).map(this.measure);
     if (has(words, '( many @area / much carpet )')) return [this.measure('area')];
     if (this.all.length > 0 || has(words, 'side')) this.model.accept(`each|${SMALL}|${LARGE}`, words);
@@ -189,10 +243,14 @@ export function figureProblem(story: Story): Model | null {
   );
   need([...things].every((thing) => isTold(thing) || !has(words, 'rectangular|triangular|circular')));
 
-  const model = Object.assign(new Model(story, shape.title), { echoesQuestion: false });
+  const model = Object.assign(new Model(story, shape.title), { echoes: 'ifPlain' as const });
   const figure = new Figure(model, shape);
   const { all, noun } = figure;
-  for (const clause of story.clauses) figure.read(clause);
+  const changed = story.sentences.find((sentence) =>
+    has(sentence, 'increase|decrease|double|doubled _* area|perimeter'),
+  );
+  for (const clause of story.clauses) if (clause.sentence !== changed) figure.read(clause);
+  if (changed) figure.readChange(changed);
   const first = amountsIn(words).find((amount) => amount.unit && amount.unit.dimension !== 'angle')?.unit;
   need(!first || /length|area/.test(first.dimension));
   const length = first?.dimension === 'area' ? sideOf(first) : first;

@@ -1,25 +1,25 @@
-import type { Expression } from '@algebra-photo-solver/notation';
+import { call, type Expression } from '@algebra-photo-solver/notation';
 import { after, amountsIn, isAmount } from '../../english/token';
 import { unit } from '../../english/units';
 import { type Clause, clauseOf, type Story } from '../../grammar/clauses';
 import { type Comparison, comparisonsIn } from '../../grammar/comparisons';
-import { textOf } from '../../grammar/nouns';
-import { findAll, has, keyFor, without } from '../../grammar/pattern';
+import { namedIn, textOf } from '../../grammar/nouns';
+import { find, findAll, has, keyFor, without } from '../../grammar/pattern';
 import { misread, need, only } from '../../misread';
 import { Model } from '../../model';
-import { minus, over, plus, times } from '../../trees';
-import { type Column, COLUMNS, Journeys, SAME_TIME, STILL } from './journeys';
+import { estimate, minus, over, plus, times } from '../../trees';
+import { AHEAD, type Column, COLUMNS, Journeys, SAME_TIME, STILL } from './journeys';
 
 type Pair = [Expression, Expression];
 type Table = Record<Column, Pair> & { readonly flow?: Pair };
 
 const QUESTIONS = {
-  time: '( how long / how many @time / much|what time )',
+  time: '( how long|soon / how many @time / much|what time )',
   distance: '( how far / how many @length / the|what distance )',
   speed: '( how fast / speed|rate )',
 };
 const MOVING =
-  'leave|travel|go|drive|fly|head|start|return|walk|ride|run|turn|meet|arrive|follow|paddle|continue|begin|be|jog';
+  'leave|travel|go|take|come|reverse|row|swim|bike|move|use|drive|fly|head|start|return|walk|ride|run|turn|meet|arrive|follow|paddle|continue|begin|be|jog';
 const pair = (cell: (row: number) => Expression): Pair => [cell(0), cell(1)];
 
 function columnAsked({ words }: Clause): Column {
@@ -47,7 +47,7 @@ function oneJourney(model: Model, journeys: Journeys): void {
   need(
     !has(
       words,
-      '( each way / round trip / return|back|again|faster|slower|opposite|more / #time a|per|each )',
+      '( each way / round trip / return|back|again|home|faster|slower|opposite|more / #time a|per|each )',
     ) && !clauses.some(isAside),
   );
   const cell = (column: Column): Expression =>
@@ -65,11 +65,15 @@ function oneJourney(model: Model, journeys: Journeys): void {
 /** "Ann's speed", "the walking time", "the faster speed" */
 function labeller(
   { plot, names }: Journeys,
+  { words }: Story,
   comparison: Comparison | undefined,
   fasterRow: number,
 ): (column: Column | '', row: number) => string {
   return (column, row) => {
-    const name = without(names[row] ?? [], 'one|other|another|VERB+ $').slice(-1);
+    const gerund = words.find((token) => token.word.endsWith('ing') && namedIn([token], names)[0] === row);
+    const name = gerund
+      ? [gerund]
+      : without(names[row] ?? [], '( back / one|other|another|VERB+ $ )').slice(-1);
     const plain =
       comparison && column !== 'time'
         ? row === fasterRow
@@ -79,6 +83,7 @@ function labeller(
           ? 'first'
           : 'second';
     if (plot === 'current') return `the ${column} ${row === 0 ? 'with' : 'against'} the flow`;
+    if (plot === 'return' && name.length === 0) return `the ${row === 0 ? 'outward' : 'return'} ${column}`;
     return name[0]?.isName ? `${textOf(name)}'s ${column}` : `the ${textOf(name) || plain} ${column}`;
   };
 }
@@ -109,12 +114,17 @@ function tableOf(model: Model, journeys: Journeys, labelOf: (column: Column, row
     given.time = pair(() => unknown(delay ? 'the time for the later one' : 'the time', 't'));
   if (delay) {
     const named = journeys.rowNamed(clauseOf(story, delay).subject);
-    const early = has(after(story.words, delay), '^ in advance') ? (named ?? 0) : 1 - (named ?? 1);
+    const [first = NaN, second = NaN] = speed.map((tree) => estimate(tree, () => NaN));
+    const isAhead = has(after(story.words, delay), `^ ${AHEAD}`);
+    // Only the slower can be caught up with.
+    const slower = plot === 'chase' && first + second > 0 ? Number(second < first) : undefined;
+    const told = isAhead ? (named ?? 0) : 1 - (named ?? 1);
+    const early = isAhead && !has(story.words, 'in advance') ? (slower ?? told) : told;
     need(given.time[0] === given.time[1] || journeys.inColumn('time').length === 0);
     given.time[early] = plus(given.time[early] ?? misread(), journeys.treeOf(delay));
   }
   need(
-    (delay || (plot !== 'chase' && !has(story.words, 'later|earlier'))) &&
+    (delay || (plot !== 'chase' && !has(story.words, '( #time later / earlier / leave|start later )'))) &&
       !(has(story.words, 'north|south') && has(story.words, 'east|west')),
   );
   const time = pair(
@@ -136,8 +146,15 @@ function tableOf(model: Model, journeys: Journeys, labelOf: (column: Column, row
     ...COLUMNS.map((column) => table[column][row] ?? ''),
   ]);
   model.table = [['', 'Speed', 'Time', 'Distance'], ...lines];
-  for (const [column, total] of totals)
-    model.equate(plus(...table[column]), journeys.treeOf(total), `The two ${column}s add up`);
+  for (const [column, total] of totals) {
+    const isGap = column === 'distance' && has(story.words, 'same direction');
+    const both = isGap ? call('abs', minus(...distance)) : plus(...table[column]);
+    model.equate(
+      both,
+      journeys.treeOf(total),
+      isGap ? 'The gap is the difference of the distances' : `The two ${column}s add up`,
+    );
+  }
   if (/chase|return|current/.test(plot) && given.distance.length === 0)
     model.equate(...distance, 'The two distances are the same');
   if (has(story.words, SAME_TIME) && given.time.length === 0)
@@ -153,14 +170,17 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
     ? [[...comparison.left, ...comparison.inner], comparison.right].map((words) => journeys.rowNamed(words))
     : [];
   const row = left ?? 1 - (right ?? 1);
-  const fasterRow = comparison && has(comparison.words, 'slower|less') ? 1 - row : row;
-  const labelOf = labeller(journeys, comparison, fasterRow);
+  const fasterRow = comparison && has(comparison.words, 'slower|less|decrease|reduce') ? 1 - row : row;
+  const labelOf = labeller(journeys, story, comparison, fasterRow);
   const table = tableOf(model, journeys, labelOf);
   if (comparison) {
     const isOfSpeed =
-      comparison.step?.per ?? has([...comparison.left, ...comparison.words], 'speed|rate|fast');
+      comparison.step?.per ?? has([...comparison.left, ...comparison.words], 'speed|rate|fast|faster|slower');
     need(
-      isOfSpeed && right !== row && ((left ?? right) !== undefined || plot === 'apart') && plot !== 'current',
+      isOfSpeed &&
+        right !== row &&
+        ((left ?? right) !== undefined || (plot === 'apart' && !delay)) &&
+        plot !== 'current',
       comparison.clause.words,
     );
     model.equate(
@@ -177,7 +197,9 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
           ? fasterRow
           : 1 - fasterRow
         : undefined;
-    const named = has(words, 'each|both|and') ? undefined : (byPace ?? journeys.rowNamed(words));
+    const [untold, alsoUntold] = [0, 1].filter((each) => !journeys.given.speed[each]);
+    const byLack = column === 'speed' && !table.flow && alsoUntold === undefined ? untold : undefined;
+    const named = has(words, 'each|both|and') ? undefined : (byPace ?? journeys.rowNamed(words) ?? byLack);
     need(!has(words, '( total|altogether / in all / round|whole|entire trip / gas|fuel )'), words);
     if (table.flow && column === 'speed' && named === undefined) {
       const isDrift = has(words, 'current|wind|stream');
@@ -191,14 +213,17 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
         (a, b) => Number(a.kind === 'sum') - Number(b.kind === 'sum'),
       ) as Pair;
       const [start] = amountsIn(story.words, 'clock');
-      need(!delay || (plot === 'chase' && !has(words, 'after _* first')), words);
+      const since = find(words, 'after _ _? _? _? leave|start|begin');
+      const isFromFirst =
+        since && (has(since, 'first') || table.time[journeys.rowNamed(since) ?? -1]?.kind === 'sum');
+      need(!delay || plot === 'chase', words);
       if (has(words, 'what time'))
         model.asked.push({
           tree: plus(start?.tree ?? misread(words), earlier),
           label: 'the time',
           unit: start?.unit,
         });
-      else ask(model, later, 'the time', column);
+      else ask(model, isFromFirst ? earlier : later, 'the time', column);
     } else if (column === 'distance' && /chase|return|current/.test(plot))
       ask(model, table.distance[0], 'the distance', column);
     else {
@@ -214,7 +239,22 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
     MOVING,
     moving.flatMap(({ words }) => words),
   );
-  model.accept('each|rest|faster|slower|every');
+  model.accept(
+    '( each|rest|remainder|faster|slower|every / increase|decrease|reduce its|his|her|the? speed? to )',
+  );
+}
+
+/** "Returning, the rate was increased 10 mph" compares that journey with the other. */
+function changesIn(model: Model): Comparison[] {
+  return model.story.clauses.flatMap((clause) => {
+    const words =
+      find(clause.words, 'increase|decrease|reduce ( his|her|its|the speed|rate )? by? #length') ?? [];
+    const [step] = amountsIn(words);
+    model.place(words);
+    const of = (other: Expression): Expression =>
+      (has(words, 'increase') ? plus : minus)(other, step?.tree ?? misread());
+    return step ? [{ clause, left: clause.sentence, inner: [], right: [], words, step, of }] : [];
+  });
 }
 
 /** Distance = speed × time, for one journey or two. */
@@ -224,7 +264,7 @@ export function motionProblem(story: Story): Model | null {
     has(words, 'speed|fast|rate') || amountsIn(words, 'length').some(({ per }) => per?.dimension === 'time');
   if (!hasSpeed || !has(words, '#length') || questions.length === 0) return null;
   const model = new Model(story, 'Distance, speed and time');
-  const [comparison, extra] = comparisonsIn(model);
+  const [comparison, extra] = [...comparisonsIn(model), ...changesIn(model)];
   need(!extra, extra?.clause.words);
   model.place(
     findAll(words, 'two|2 ADJ|NOUN').flatMap((found) => found.slice(0, 1).filter(({ unit }) => !unit)),
@@ -236,6 +276,6 @@ export function motionProblem(story: Story): Model | null {
     COLUMNS.every((column) => journeys.inColumn(column).length < 2);
   if (isSingle) oneJourney(model, journeys);
   else twoJourneys(model, journeys, comparison);
-  model.accept('average|per');
+  model.accept(`( average|per / no wind|current / without )`);
   return model;
 }

@@ -1,9 +1,9 @@
 import type { Expression } from '@algebra-photo-solver/notation';
-import { after, type Amount, type Words } from '../../english/token';
+import { after, before, type Amount, type Words } from '../../english/token';
 import { clauseOf } from '../../grammar/clauses';
 import type { Comparison } from '../../grammar/comparisons';
 import { contentOf, namedIn, ownWords, stretchOf } from '../../grammar/nouns';
-import { has, keyFor, without } from '../../grammar/pattern';
+import { find, has, keyFor, without } from '../../grammar/pattern';
 import { misread, need } from '../../misread';
 import type { Model } from '../../model';
 import { minus } from '../../trees';
@@ -15,18 +15,22 @@ const FLOWS = [
   '( downstream / down the? river|stream / with the|a #? current|wind|stream / tail wind )',
   '( upstream / up the? river|stream / against / head wind )',
 ];
-export const STILL = '( still|calm water|air / relative )';
+export const AHEAD = '( in advance / head start / earlier|before )';
+const BACK = 'return|returning|back|home';
+export const STILL =
+  '( still|calm water|air|sidewalk|lake / relative / no wind|current / without a|the|any? wind|current )';
 export const SAME_TIME = 'in the same ( amount|length of )? time';
 /** How the two rows of the table are tied together. */
 const PLOTS = {
   current: `( ${STILL} / current|wind )`,
   chase:
-    '( catch|overtake|alongside / later _* pass the / same direction _* later / later _* same direction|time )',
+    '( catch|overtake|alongside / head start / later _* pass the / same direction _* later / later _* same direction|time )',
+
   apart:
-    '( opposite direction|end / toward|towards each|one / meet / pass each / east|west _* east|west / north|south _* north|south )',
+    '( opposite direction|end / #length apart / toward|towards each|one / meet / pass each / east|west _* east|west / north|south _* north|south )',
   sameTime: SAME_TIME,
   return:
-    '( return / uphill _* downhill|down / downhill _* uphill / back ADP|ADV|.|NOUN? $ / VERB back / back home|down|to / round trip / same route|road / there . / drive _* train )',
+    '( return / uphill _* downhill|down / downhill _* uphill / back ADP|ADV|.|NOUN? $ / VERB back / back home|down|to / round trip / and home at / same route|road / there . / drive _* train )',
 };
 const TOTAL = '( total|entire|altogether|combined|whole / round trip / in all )';
 const PLAIN =
@@ -53,6 +57,10 @@ export class Journeys {
     this.plot =
       keyFor(words, PLOTS) ??
       (FLOWS.every((flow) => has(words, flow)) ? (comparison ? 'return' : 'current') : 'legs');
+    need(
+      (this.plot !== 'legs' || !has(words, 'same direction')) &&
+        !has(words, '( round trip of #length / #length round trip )'),
+    );
     if (
       this.plot === 'return' &&
       !comparison &&
@@ -68,11 +76,22 @@ export class Journeys {
     const spans = stops.map((stop, place) => minus(stop.tree, (stops[place - 1] ?? start ?? stop).tree));
     this.spans = new Map(stops.map((stop, place) => [stop, spans[place] as Expression]));
     model.place(start ? [start] : []);
+    // "How long did it go at 40 mph?" only names a row.
+    const open = model.openAmounts();
+    const isSaidAgain = (amount: Amount): boolean =>
+      clauseOf(model.story, amount).isQuestion &&
+      open.some(
+        (other) =>
+          other.start < amount.start &&
+          other.per &&
+          other.per === amount.per &&
+          other.value.equals(amount.value),
+      );
+    model.place(open.filter(isSaidAgain));
     this.amounts = model.openAmounts();
     this.delay = this.inColumn('time').find(
       (time) =>
-        (this.plot === 'chase' && this.spans.has(time)) ||
-        has(after(words, time), '^ ( later / in advance )'),
+        (this.plot === 'chase' && this.spans.has(time)) || has(after(words, time), `^ ( later / ${AHEAD} )`),
     );
     const twins = COLUMNS.map((column) => this.ownIn(column)).find(({ length }) => length === 2);
     const sides =
@@ -109,6 +128,12 @@ export class Journeys {
       this.plot === 'current'
         ? FLOWS.flatMap((flow, row) => (has(words, flow) ? [row] : []))
         : namedIn(words, this.names);
+    const speeds = this.twins?.filter(({ per }) => per) ?? [];
+    const bySpeed = speeds.findIndex((speed) =>
+      words.some((token) => token !== speed && token.per && token.value?.equals(speed.value)),
+    );
+    if (bySpeed >= 0 && !speeds.some((speed) => words.includes(speed))) return bySpeed;
+    if (this.plot === 'return' && rows.length !== 1 && has(words, BACK) && !has(words, 'and')) return 1;
     return rows.length === 1 ? rows[0] : undefined;
   }
 
@@ -133,6 +158,10 @@ export class Journeys {
     return (
       isLone &&
       (/legs|apart/.test(this.plot) ||
+        (this.plot === 'current' &&
+          !has(this.model.story.words, SAME_TIME) &&
+          has(this.model.story.words, BACK) &&
+          this.inColumn('distance').length === 1) ||
         (this.plot === 'return' && (this.inColumn('speed').length === 2 || has(this.saidOf(amount), 'back'))))
     );
   }
@@ -147,7 +176,10 @@ export class Journeys {
     if (this.plot !== 'current' || !amount.per) return undefined;
     if (
       has(after(this.model.story.words, amount), '^ _? wind|current') ||
-      has(this.around(amount), 'current|wind be')
+      has(
+        before(clauseOf(this.model.story, amount).words, amount),
+        '( current|wind|stream ( in a|the NOUN )? be|of|flow|blow at? ) $',
+      )
     )
       return 1;
     return has(this.around(amount), STILL) ? 0 : undefined;
@@ -172,14 +204,22 @@ export class Journeys {
         this.saidOf(amount),
         clauseOf(story, amount).sentence,
       ];
-      const rows = own.map((amount) =>
-        places(amount)
-          .map((words) => this.rowNamed(words))
-          .find((row) => row !== undefined),
+      // The nearest words that tell the two apart decide, or else the order in which the two flows are named.
+      const byLevel = [0, 1, 2].map((level) =>
+        own.map((amount) => this.rowNamed(places(amount)[level] ?? [])),
       );
+      const starts = FLOWS.map((flow) => find(story.words, flow)?.[0]?.start ?? NaN);
+      const byFlow =
+        this.plot === 'current' && own.length === 2 && !starts.includes(NaN)
+          ? [Number((starts[0] ?? 0) > (starts[1] ?? 0))]
+          : [];
+      const isTelling = ([first, second]: readonly (number | undefined)[]): boolean => first !== second;
+      const isRunOn =
+        own.length === 2 && clauseOf(story, own[0] as Amount) === clauseOf(story, own[1] as Amount);
+      const rows = (isRunOn && byFlow.length > 0 ? byFlow : byLevel.find(isTelling)) ?? byFlow;
       const isInOrder =
         (own[0] === this.twins?.[0] && this.plot !== 'current') ||
-        (this.names.length === 0 && this.plot === 'apart');
+        (this.twins === undefined && this.plot === 'apart' && !rows.some((row) => row !== undefined));
       need(
         own.length <= 2 &&
           (isCommon || isInOrder || own.length === 0 || rows.some((row) => row !== undefined)) &&

@@ -1,3 +1,5 @@
+import { isPlural } from '../../english/token';
+import { find, has } from '../../grammar/pattern';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { VERBS } from '../../english/vocabulary';
 import { quoted } from '../../grammar/clauses';
@@ -11,6 +13,9 @@ import { EVERYONE, involves, isGroup, type People } from './people';
 
 /** Verbs that only say how big or dear one thing is, so that what was done to the things is done to the amounts. */
 const SIZING = /^(cost|take|need|come|fit|sell|charge|accommodate|require|purchase|package)$/;
+
+/** Words for a whole class of things, which pick out none: "packs of groceries". */
+const GENERAL = /^(grocery|medicin|meat|food|item|supply|snack|treat|animal|fruit|stuff|good)$/;
 
 /** The entries that have most of the wanted words, and those that have no word of their own against them. */
 function narrowed(
@@ -83,7 +88,11 @@ export class Accounts {
         (traits.length === 0 &&
           rates.length === 1 &&
           !per.traits.some((trait) => /big|small|larg/.test(trait)));
-      return (asked.length > 0 ? asked : told).filter(fits).map((count) => this.product(rate, count));
+      // In "sells 5 for $2 each" the rate is for those 5 alone.
+      const beside = told.filter(({ clause }) => clause === rate.clause && rate.kinds[0] === 'money');
+      return ([asked, beside].find(({ length }) => length > 0) ?? told)
+        .filter(fits)
+        .map((count) => this.product(rate, count));
     });
     const order = ({ tokens, words }: Entry): number => (tokens[0] ?? words[0])?.start ?? 0;
     return [...this.counts.filter((entry) => isOf(entry, thing)), ...products].sort(
@@ -95,7 +104,15 @@ export class Accounts {
     const [known] = [...this.factors].find(([, [first, second]]) => first === rate && second === count) ?? [];
     if (known) return known;
     const isPlain = !count.traits.includes('empty') && !count.isNegated && count.mark !== 'part';
-    need(isPlain || effectOf(count) === 'loss', count.words);
+    const content = find(count.words, '# ADJ? NOUN of ADJ* NOUN+')?.at(-1);
+    // Crates of pears hold no melons.
+    const isOther =
+      content &&
+      isPlural(content) &&
+      !isMeasure(rate) &&
+      !rate.kinds.some((kind) => kind === content.lemma || kind === 'piece') &&
+      !has(rate.clause.sentence, content.lemma);
+    need((isPlain || effectOf(count) === 'loss') && !isOther, count.words);
     const isSizing =
       (VERBS.have.has(rate.verb) || SIZING.test(rate.verb) || count.clause === rate.clause) &&
       !count.clause.isQuestion;
@@ -126,7 +143,7 @@ export class Accounts {
       ...entry.who.join(' ').split(' '),
       keyFrom(entry.verb),
     ]);
-    const foreign = wanted.traits.filter((trait) => !known.includes(trait));
+    const foreign = wanted.traits.filter((trait) => !known.includes(trait) && !GENERAL.test(trait));
     if (foreign.some((trait) => !this.isMentioned(trait) || pool.some(({ traits }) => traits.length > 0)))
       return [];
     const [best = [], silent = []] = narrowed(pool, wanted.traits, wordsOf);

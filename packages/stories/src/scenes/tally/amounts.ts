@@ -22,7 +22,7 @@ export function partsOf(whole: Entry, accounts: Accounts): Entry[] {
   const candidates = pool.filter(
     ({ traits }) => isListed || whole.traits.every((trait) => traits.includes(trait)),
   );
-  const parts = candidates.filter((entry) => {
+  return candidates.filter((entry) => {
     const isAlike = isSameAct(entry, whole) || isState(entry) || (!effectOf(entry) && isState(whole));
     if (isShare(entry)) return isAlike || !effectOf(entry) || entry.clause === whole.clause;
     if (!isAlike || (entry.when === 'end' && whole.when !== 'end')) return false;
@@ -36,15 +36,6 @@ export function partsOf(whole: Entry, accounts: Accounts): Entry[] {
       (whole.mark === 'total' ? whole.when !== 'end' || isNarrower : isNarrower && entry.mark !== 'more')
     );
   });
-  // Two amounts that are only compared are told by their total: "They played 16 games, and won 4 more than they lost."
-  const isSum =
-    whole.mark === 'total' || isGroup(whole.who) || whole.who.length === 0 || whole.clause.subject.length > 1;
-  const isPair =
-    pool.length === 2 &&
-    pool.every(({ tokens }) => tokens.length === 0) &&
-    pool.every(isUntold) &&
-    !isUntold(whole);
-  return parts.length < 2 && isPair && isSum && whole.who.length <= 2 ? pool : parts;
 }
 
 function ledgerFor(wanted: Description, pool: readonly Entry[], accounts: Accounts): Ledger {
@@ -77,6 +68,12 @@ export function explain(wanted: Description, accounts: Accounts): void {
     );
     need(
       !parts.some(({ isNegated, mark }) => isNegated && mark === 'part') || parts.length === 2,
+      whole.words,
+    );
+    // "4 are red and some are black" leaves room for others.
+    const isVague = (part: Entry): boolean => has(part.words, '( some|several be / rest be ADJ and|or ADJ )');
+    need(
+      !parts.some(isVague) || whole.mark === 'total' || has(accounts.model.story.words, 'others'),
       whole.words,
     );
     accounts.model.equate(accounts.sumOf(parts), accounts.treeOf(whole), 'The parts add up to the whole');
@@ -185,6 +182,20 @@ export function totalOf(entries: readonly Entry[], wanted: Description, accounts
         (wanted.who.length === 1 && kept.every(({ who }) => involves(who, wanted.who)))),
     wanted.words,
   );
+  const isMeant = ({ clause }: Entry): boolean => has(clause.lead, 'want|may|must|might|hope|wish');
+  const isComparing = (entry: Entry): boolean =>
+    entry.mark === 'more' &&
+    has(entry.words, 'more $') &&
+    entry.who.length === 1 &&
+    !involves(entry.who, kept[0]?.who ?? []) &&
+    entry.partner.length === 0 &&
+    kept[0]?.who.length === 1;
+  // Having 5 on Monday and 8 on Tuesday is not having 13.
+  const areCounts =
+    kept.length > 1 &&
+    kept.every((entry) => entry.verb === 'have' && entry.traits.some((trait) => trait.endsWith('day'))) &&
+    !has(wanted.words, TOTAL);
+  need(!kept.some(isComparing) && !areCounts && kept.every(isMeant) === kept.some(isMeant), wanted.words);
   const tree = accounts.sumOf(kept);
   if (hasVariable(tree)) explain(wanted, accounts);
   return tree;
@@ -228,13 +239,16 @@ function isRetold(wanted: Description, pool: readonly Entry[], accounts: Account
   );
   const isOwn = (entry: Entry): boolean =>
     entry.who.length === 0 || wanted.who.length !== 1 || involves(entry.who, wanted.who);
-  const isStranger = wanted.words.some(
-    (token) => token.isName && !accounts.isMentioned(keyFrom(token.lemma)),
-  );
+  // Where the story sells cakes and bakes buns, the buns were not sold.
+  const isOtherAct =
+    !isProduct &&
+    !isState(wanted) &&
+    !pool.some((entry) => isSameAct(entry, wanted)) &&
+    accounts.counts.some((entry) => isSameAct(entry, wanted));
   return (
     !isOpposed &&
     !isOtherGait &&
-    !isStranger &&
+    !isOtherAct &&
     (pool.every(isOwn) || isProduct || (!pool.some(isOwn) && has(wanted.words, TOTAL)))
   );
 }
@@ -262,7 +276,11 @@ export function amountOf(wanted: Description, accounts: Accounts): Expression {
   const isOnlyWhole =
     matches.length === 1 &&
     pool.length > 1 &&
-    matches.some(({ who, mark }) => mark === 'total' || (isGroup(who) && !isGroup(wanted.who)));
+    matches.some(
+      (entry) =>
+        (entry.mark === 'total' && partsOf(entry, accounts).length > 0) ||
+        (isGroup(entry.who) && !isGroup(wanted.who)),
+    );
   if (matches.length > 0 && !isOnlyWhole)
     return totalOf(isStock && timely.length > 0 ? timely : matches, wanted, accounts);
   return isRetold(wanted, pool, accounts)

@@ -54,6 +54,7 @@ function shortfall(wanted: Description, accounts: Accounts): Answer {
 
 function compared(question: Clause, wanted: Description, accounts: Accounts): Answer {
   const right = after(question.words, find(question.words, 'than')?.[0]);
+  need(right.length > 0 || !has(question.words, 'can|could|will|would'), question.words);
   // In "How many more cows than goats did he see?" the verb comes after both.
   const tail = has(wanted.words, 'AUX|VERB') ? [] : (find(right, 'AUX|VERB _* $') ?? []);
   const base =
@@ -180,6 +181,8 @@ export function answerTo(question: Clause, wanted: Description, accounts: Accoun
   if (isMore && (has(words, 'than') || pool.every(({ tree, mark }) => tree || mark !== 'more')))
     return compared(question, wanted, accounts);
   const remainder = has(words, 'left|extra|remain|not') ? leftOver(wanted, accounts, false) : null;
+  const proportion = inProportion(wanted, accounts);
+  if (proportion) return proportion;
   const [each] = find(words, '( each|per|every / a|one|1 NOUN cost )') ?? [];
   const isShared =
     each &&
@@ -198,8 +201,6 @@ export function answerTo(question: Clause, wanted: Description, accounts: Accoun
       only(grouping.length > 1 ? grouping.filter(isSupplied) : grouping, words),
       accounts,
     );
-  const proportion = inProportion(wanted, accounts);
-  if (proportion) return proportion;
   need(!has(words, 'many extra'), words);
   const tree = amountOf(wanted, accounts);
   if (pool.some((entry) => accounts.factors.has(entry)))

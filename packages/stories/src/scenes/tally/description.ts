@@ -1,7 +1,17 @@
-import { after, isIn, isPlural, splitAt, type Token, wordSet, type Words } from '../../english/token';
+import {
+  after,
+  amountsIn,
+  before,
+  isIn,
+  isPlural,
+  splitAt,
+  type Token,
+  wordSet,
+  type Words,
+} from '../../english/token';
 import { KINDS, SAME_VERBS, VERBS } from '../../english/vocabulary';
 import type { Clause } from '../../grammar/clauses';
-import { contentOf, keyOf, keysOf, nounPhrase } from '../../grammar/nouns';
+import { contentOf, keyFrom, keyOf, keysOf, nounPhrase } from '../../grammar/nouns';
 import { find, has, keyFor, without } from '../../grammar/pattern';
 import type { People, Who } from './people';
 
@@ -27,10 +37,10 @@ export interface Description extends Thing {
 }
 
 const TIMES =
-  wordSet(`monday tuesday wednesday thursday friday saturday sunday morning afternoon evening night yesterday
+  wordSet(`monday tuesday wednesday thursday friday saturday sunday morning afternoon evening night yesterday today
   january february march april may june july august september october november december first second third fourth fifth`);
 const SHARES = wordSet('cup piece kind type species portion sheet item');
-const PARTICLE = '^ ( # NOUN? / them|it|some )? ( of them )? away|up|out|off|in|on|down|home|rid';
+const PARTICLE = '^ ( # NOUN? / them|it|some )? ( of them )? away|up|out|off|in|on|down|home|rid|for';
 const WHEN = {
   start:
     '( initially|originally|earlier|original / at first / at|in the start|beginning / start|begin out? with / before ( $ / PRON|VERB ) )',
@@ -71,7 +81,7 @@ export function thingIn(phrase: Words, unit?: Token['unit']): Thing {
   const measure = unit ? [unit.dimension === 'time' ? unit.family : unit.dimension] : [];
   const traits = without(
     phrase,
-    'new|old|extra|different|additional|identical|equal|ones|little|long|tall|wide',
+    'new|old|extra|different|whole|additional|identical|equal|ones|little|long|tall|wide',
   );
   const kinds = [...measure, ...[head, stuff].flatMap((noun) => (noun ? kindsOf(noun.lemma) : []))];
   return { kinds, traits: keysOf(traits.filter((token) => token !== head)) };
@@ -93,7 +103,9 @@ export function isSameAct(a: Description, b: Description): boolean {
       return verb === 'sell' ? 'earn' : 'spend';
     return VERBS.have.has(verb) ? 'have' : verb.replace(/(?<=give|pick|save|use|throw|blow|join|put)_.*/, '');
   });
-  return first === second || SAME_VERBS.some((verbs) => verbs.has(first) && verbs.has(second));
+  return (
+    keyFrom(first) === keyFrom(second) || SAME_VERBS.some((verbs) => verbs.has(first) && verbs.has(second))
+  );
 }
 
 export function verbOf({ verb, lead, subject }: Pick<Clause, 'verb' | 'lead' | 'subject'>): string {
@@ -104,7 +116,7 @@ export function verbOf({ verb, lead, subject }: Pick<Clause, 'verb' | 'lead' | '
   const isKnown = (word: string): boolean => Object.values(VERBS).some((verbs) => verbs.has(word));
   if (isKnown(`${verb.lemma}_${particle}`)) return `${verb.lemma}_${particle}`;
   if (verb.lemma === 'take' && has(rest, 'from|out')) return 'take_out';
-  if (/^(away|off|out)$/.test(particle) && !isKnown(verb.lemma)) return 'go_away';
+  if (/^(away|off|out)$/.test(particle) && (!isKnown(verb.lemma) || verb.lemma === 'stay')) return 'go_away';
   // "5 birds are singing" says that they are there.
   const isScene =
     verb.word.endsWith('ing') && has(lead, 'be') && has(lead, '^ _? ( #|there|how )') && !isKnown(verb.lemma);
@@ -120,16 +132,30 @@ export function describe(
   people: People,
 ): Description {
   const { kinds, traits } = thingIn(thing, unit);
-  const who = clause.subject.some((token) => thing.includes(token))
-    ? []
-    : (people.subjects.get(clause.words) ?? []);
+  const who =
+    clause.subject.some((token) => thing.includes(token)) ||
+    (has(clause.subject, '^ it $') && clause.verb?.lemma === 'take')
+      ? []
+      : (people.subjects.get(clause.words) ?? []);
   const link =
     who.length === 0 && !has(words, 'there be') ? find(words, 'be not? ADJ|NOUN')?.at(-2) : undefined;
   const role = nounPhrase(after(words, link));
   const placed = [...thing, ...role, clause.verb, ...(who.length > 0 ? clause.subject : [])];
-  const others = contentOf(without(words, `( ${WHEN.start} / ${WHEN.end} / rest|others|money )`)).filter(
-    (token) => !placed.includes(token),
-  );
+  // What opens a list, or closes one that has its verb last, is said of all its items.
+  const [first] = amountsIn(clause.lead);
+  const isListed = clause.lead !== clause.words && first !== undefined;
+  const isLeadLater = isListed && first.start > (words[0]?.start ?? 0);
+  const setting = isLeadLater
+    ? after(clause.lead, clause.verb)
+    : isListed
+      ? (find(before(clause.lead, first), '^ if|and|,? ADP DET|PRON? NOUN|ADJ+') ?? [])
+      : [];
+  const common = words.some((token) => isIn(TIMES, token))
+    ? []
+    : setting.filter((token) => !clause.subject.includes(token));
+  const others = contentOf(
+    without([...common, ...words], `( ${WHEN.start} / ${WHEN.end} / rest|others|money )`),
+  ).filter((token) => !placed.includes(token));
   const noun = role.findLast(isPlural);
   return {
     kinds: noun && !unit ? [...kindsOf(noun.lemma), ...kinds] : kinds,

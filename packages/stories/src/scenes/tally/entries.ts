@@ -80,16 +80,18 @@ function perOf(entry: Entry, amount: Amount, earlier: readonly Entry[], model: M
   const size = each.word === 'every' ? amountsIn(after(sentence, each).slice(0, 1))[0] : undefined;
   const thing = thingAfter(sentence, each) ?? thingBefore(entry, amount, earlier);
   need(thing, words);
+  if (thing.kinds[0] === entry.kinds[0] && !amount.unit) return undefined;
   model.place(size ? [each, size] : [each]);
   return { ...thing, size: size?.tree ?? ONE };
 }
 
-function markOf(token: Token, words: Words): Entry['mark'] {
+function markOf(token: Token, words: Words, isRestTold: boolean): Entry['mark'] {
   const [left, right] = [before(words, token), after(words, token)];
   if (has([token], 'rest|remainder|others') || has(left, 'the other|remaining $')) return 'rest';
   if (has(right, '^ NOUN? more|additional') || has(left, 'another|additional $')) return 'more';
   const isPart =
     (has(left, 'and|, $') && has(right, '^ NOUN be from')) ||
+    (!token.unit && left.length === 0 && has(right, '^ VERB') && has(words, '^ #') && isRestTold) ||
     has(right, '^ ( of them|the|these|those|whom|which|his|her|it|its / be / out of )');
   return isPart || token.unit?.dimension === 'percent' ? 'part' : has(words, TOTAL) ? 'total' : undefined;
 }
@@ -100,7 +102,12 @@ function fillKind(entry: Entry, entries: readonly Entry[], words: Words): void {
   const sibling = entries.findLast(({ clause }) => clause.lead === entry.clause.lead);
   const head = entry.words.at(-1);
   const isCutShort =
-    amount && !amount.value.isOne() && head?.lemma === entry.kinds[0] && head && !isPlural(head);
+    amount &&
+    !amount.value.isOne() &&
+    head?.lemma === entry.kinds[0] &&
+    head &&
+    !isPlural(head) &&
+    sibling?.clause !== entry.clause;
   if (isCutShort && sibling !== entry && sibling?.traits.length)
     Object.assign(entry, { kinds: sibling.kinds, traits: [keyOf(head)] });
   // After "50 liters of water", "12 liters" are of water too.
@@ -108,17 +115,31 @@ function fillKind(entry: Entry, entries: readonly Entry[], words: Words): void {
     (other) => other.kinds[0] === entry.kinds[0] && other.kinds.length > entry.kinds.length,
   );
   if (fuller && entry.traits.length === 0) entry.kinds = fuller.kinds;
-  if (entry.kinds.length > 0 && !has(entry.words, '#|rest|remainder ( of them|whom|which|these )? be'))
+  if (
+    entry.kinds.length > 0 &&
+    !has(entry.words, '( #|rest|remainder ( of them|whom|which|these )? be / # of them NOUN )')
+  )
     return;
   // "The class size is 28" is not 28 of whatever came before.
   if (entry.verb === 'be' && entry.who.length > 0 && entry.mark !== 'total' && !entry.per) return;
   const earlier = entries
     .slice(0, entries.indexOf(entry))
     .filter((other) => !entry.per || !isOf(other, entry.per));
+  const isSubject = entry.clause.subject.includes(entry.tokens[0] as Token);
+  const doer = isSubject
+    ? earlier.findLast(
+        ({ clause, tokens, mark }) =>
+          mark !== 'part' &&
+          clause.sentence === entry.clause.sentence &&
+          clause.subject.includes(tokens[0] as Token),
+      )
+    : undefined;
   const source =
-    (entry.traits.length > 0 && sibling !== entry
+    doer ??
+    (entry.traits.length > 0 && sibling !== entry && sibling?.kinds.length
       ? sibling
-      : earlier.findLast(({ mark }) => mark !== 'part')) ?? earlier.at(-1);
+      : earlier.findLast(({ mark }) => mark !== 'part')) ??
+    earlier.at(-1);
   const together = earlier.filter(
     ({ clause }) => clause.lead === source?.clause.lead && clause !== source.clause,
   );
@@ -143,7 +164,13 @@ export function entriesIn(clauses: readonly Clause[], model: Model, people: Peop
         after(clause.words, token),
         '^ more|extra|additional|other|total* ( out? of DET|PRON? NUM? )?',
       );
-      const thing = has(rest, '^ times') ? rest.slice(0, 1) : nounPhrase(rest);
+      // "A 90-page book" counts pages.
+      const isSize =
+        has(before(clause.words, token), 'a|an $') &&
+        has(rest, '^ NOUN NOUN') &&
+        !rest.slice(0, 2).some(isPlural) &&
+        !token.unit;
+      const thing = has(rest, '^ times') || isSize ? rest.slice(0, 1) : nounPhrase(rest);
       const words = (
         has(clause.words, 'and|,') ? stretchOf(model.story, token, tokens) : clause.words
       ).filter((word) => word === token || !isAmount(word));
@@ -158,7 +185,7 @@ export function entriesIn(clauses: readonly Clause[], model: Model, people: Peop
         people,
       );
       const isWhole = has(before(clause.words, token), '( # out? of the? / in a NOUN of ) $');
-      const mark = isWhole ? 'total' : markOf(token, words);
+      const mark = isWhole ? 'total' : markOf(token, words, has(clause.sentence, 'the rest'));
       const entry: Entry = { ...description, tree: coin ? ONE : token.tree, tokens: [token], clause, mark };
       if (isAmount(token) && !clause.isQuestion) entry.per = perOf(entry, token, entries, model);
       entries.push(isWhole ? { ...entry, verb: 'be', who: [] } : entry);
@@ -174,11 +201,19 @@ export function markGeneralRates(entries: readonly Entry[], asked: Thing): void 
   for (const entry of entries.filter(({ per, tree, clause }) => !per && tree && !clause.isQuestion)) {
     const { subject, words, verb } = entry.clause;
     const isPriced = entry.kinds[0] === 'money' && /^(cost|be|sell)$/.test(entry.verb);
-    const isGeneral = has(subject, '^ a|an|one') || (isPriced && !has(subject, 'the|#'));
+    const isGeneral =
+      (has(subject, '^ a|an|one') && !entries.some(({ clause }) => has(clause.subject, '^ another'))) ||
+      (isPriced && !has(subject, 'the|#'));
     const place = find(after(words, entry.tokens[0]), 'in|on|into|for|VERB a|an|one NOUN|ADJ+')?.slice(2);
     const sold =
       isPriced && entry.verb === 'sell' ? nounPhrase(without(after(words, verb), '^ DET|PRON')) : undefined;
-    const thing = thingIn(place ?? sold ?? (isGeneral ? nounPhrase(without(subject, '^ a|an|one')) : []));
+    const bought =
+      isPriced || entry.kinds[0] !== 'money'
+        ? undefined
+        : find(words, 'buy a|an|one NOUN|ADJ+ for #')?.slice(2, -2);
+    const thing = thingIn(
+      place ?? sold ?? bought ?? (isGeneral ? nounPhrase(without(subject, '^ a|an|one')) : []),
+    );
     if (counted.includes(thing.kinds[0] ?? '') && thing.kinds[0] !== entry.kinds[0])
       entry.per = { ...thing, size: ONE };
   }

@@ -70,7 +70,31 @@ export function shareOfEach(wanted: Description, sharer: Thing | undefined, acco
       reason: 'Multiply the groups by the amount in each',
     };
   }
-  const tree = over(supplyOf(wanted, wanted, accounts), sharersOf(wanted, sharer, accounts));
+  const sharers = sharersOf(wanted, sharer, accounts);
+  const [all, apart, ...more] = accounts.counts.filter((entry) => entry.tree && isOf(entry, wanted));
+  if (
+    all &&
+    apart &&
+    more.length === 0 &&
+    has(accounts.model.story.words, 'fill|filled') &&
+    has(apart.words, 'by|in a? NOUN') &&
+    !effectOf(apart)
+  ) {
+    // "4 more" may be over and above the first number, unless that could not be shared out.
+    need(
+      apart.mark !== 'more' || !rationalOf(over(all.tree as Expression, sharers))?.isInteger(),
+      apart.words,
+    );
+    return {
+      tree: over(minus(accounts.treeOf(all), accounts.treeOf(apart)), sharers),
+      reason: 'Take away the others, and divide the rest into equal shares',
+    };
+  }
+  const tree = over(supplyOf(wanted, wanted, accounts), sharers);
+  // What was paid for shirts and hats is not the shirts' alone.
+  const isBeside = (entry: Entry): boolean =>
+    !accounts.used.has(entry) && [...accounts.used].some(({ clause }) => clause.lead === entry.clause.lead);
+  need(wanted.kinds[0] !== 'money' || !accounts.counts.some(isBeside), wanted.words);
   const isRounded =
     !isMeasure(wanted) && has(accounts.model.story.words, SHARING) && !(sharer && isTime(sharer));
   return { tree, whole: isRounded ? 'down' : undefined, reason: 'Divide the total into equal shares' };
@@ -122,7 +146,15 @@ export function inProportion(wanted: Description, accounts: Accounts): Answer | 
   const mine = told.find((entry) => isOf(entry, wanted));
   const base = told.find((entry) => entry.clause === mine?.clause && !isOf(entry, wanted));
   const target = told.find((entry) => entry.clause !== base?.clause && entry.kinds[0] === base?.kinds[0]);
-  if (!mine || !base || !target || told.length !== 3 || accounts.rates.length > 0) return null;
+  if (
+    !mine ||
+    !base ||
+    !target ||
+    told.length !== 3 ||
+    accounts.rates.length > 0 ||
+    has(wanted.words, 'each|per')
+  )
+    return null;
   // More workers take less time, and a second purchase is no second case of the first.
   need(
     !told.some(isTime) ||

@@ -1,21 +1,22 @@
-import { type Expression, relation, variablesOf } from '@algebra-photo-solver/notation';
-import { amountsIn, isAmount } from '../../english/token';
+import { STORY_VERBS, WEIGHTY } from '../../english/vocabulary';
+import { nodesOf, relation, variablesOf } from '@algebra-photo-solver/notation';
+import { after, type Amount, amountsIn, before, isAmount, isIn, type Words } from '../../english/token';
 import { unit } from '../../english/units';
-import type { Clause, Story } from '../../grammar/clauses';
+import { type Clause, clauseOf, quoted, type Story } from '../../grammar/clauses';
 import { comparisonsIn } from '../../grammar/comparisons';
-import { keyFrom, keyOf, pluralOf } from '../../grammar/nouns';
-import { find, has } from '../../grammar/pattern';
+import { keyFrom, keyOf, kindOf, nounPhrase, pluralOf } from '../../grammar/nouns';
+import { findAll, has } from '../../grammar/pattern';
 import { need } from '../../misread';
 import { type Asked, Model } from '../../model';
 import { ZERO } from '../../trees';
 import { Accounts } from './accounts';
-import { explain } from './amounts';
+
 import { answerTo, difference } from './answers';
 import { type Description, effectOf, isMeasure, isOf, isSameAct } from './description';
 import { entriesIn, type Entry, knownRates, markGeneralRates } from './entries';
 import { SHARING } from './groups';
 import { involves, People } from './people';
-import { RATIO, relate, relateInRatio, takeShares } from './relations';
+import { relate, takeShares } from './relations';
 import { wantedBy } from './wanted';
 
 function unitFor(wanted: Description, { words }: Story): Asked['unit'] {
@@ -39,6 +40,21 @@ function isSpare(entry: Entry, wanted: Description, accounts: Accounts): boolean
     entry.clause.isQuestion ||
     entry.isNegated ||
     (entry.mark === 'total' && used.length > 1 && isOf(entry, wanted))
+  )
+    return false;
+  // "Then 11 of them vanish" may bear on anything that came before.
+  const isShare = entry.tokens.some(({ value }) => value && !value.isInteger()) && !isMeasure(entry);
+  if (
+    entry.mark === 'part' &&
+    entry.who.length === 0 &&
+    (effectOf(entry) === 'loss' || has(entry.words, 'lose|lost') || isShare)
+  )
+    return false;
+  // "3 shirts and 2 hats for $12 each" prices both.
+  if (
+    used.some(
+      (other) => other.per && other.clause.lead === entry.clause.lead && has(other.words, '#money each $'),
+    )
   )
     return false;
   if (isOf(entry, wanted)) {
@@ -89,6 +105,12 @@ function isSpare(entry: Entry, wanted: Description, accounts: Accounts): boolean
   );
 }
 
+/** All that is said of an amount, or only its noun where that would take in another number. */
+function phraseOf({ words, clause, tokens: [token] }: Entry): Words {
+  const isCrowded = amountsIn(clause.words).length > 1 && !has(clause.words, 'and|,');
+  return isCrowded && token ? [token, ...nounPhrase(after(clause.words, token))] : words;
+}
+
 function ask(clause: Clause, wanted: Description, accounts: Accounts): void {
   const { model } = accounts;
   const isDifference = has(clause.words, 'difference');
@@ -110,11 +132,20 @@ function ask(clause: Clause, wanted: Description, accounts: Accounts): void {
         : `the number of ${noun?.many}`;
   // A story is not told in order to ask for one of its own numbers.
   need(tree.kind !== 'number' && wanted.kinds[0] !== 'number', clause.words);
-  const range = whole || isShare || isMeasure(wanted) ? 'amount' : 'count';
+  const isBulk =
+    has(clause.words, 'much') ||
+    amountsIn(model.story.words).some(
+      ({ value, unit: named }) => !named && !value.isInteger() && wanted.kinds[0] === 'cup',
+    );
+  const range = whole || isShare || isMeasure(wanted) || isBulk ? 'amount' : 'count';
   const asked =
     tree.kind === 'variable'
       ? tree
-      : model.unknown(`the answer${' after that'.repeat(model.asked.length)}`, range, 'nx');
+      : model.unknown(
+          model.unknowns.has(name) ? `the answer${' after that'.repeat(model.asked.length)}` : name,
+          range,
+          'nx',
+        );
   if (asked !== tree) model.equate(asked, tree, reason);
   model.conditions.push(relation(asked, '≥', ZERO));
   model.asked.push({
@@ -129,27 +160,52 @@ function ask(clause: Clause, wanted: Description, accounts: Accounts): void {
 export function tallyProblem(story: Story): Model | null {
   const { clauses, questions, words } = story;
   const [question] = questions;
-  if (!question || has(words, '( how old / perimeter|wide|width / and his|her # )')) return null;
+  const isOfOtherKind =
+    has(
+      words,
+      '( how old / perimeter|wide|width / and his|her # / head start / this|that|which be #percent of / #time _* #time _* take _* together / #length _* again|back _* #length )',
+    ) ||
+    amountsIn(words, 'length').filter(({ per }) => per?.dimension === 'time').length > 1 ||
+    (has(words, 'charge') &&
+      amountsIn(words, 'money').some(({ per }) => per) &&
+      amountsIn(words, 'money').length > 1);
+  if (!question || isOfOtherKind || has(question.words, '( when _* next|again|first / of each AUX|VERB )'))
+    return null;
   const model = Object.assign(new Model(story, 'Word problem'), { mixesTimes: true });
   const people = new People(story);
   const comparisons = comparisonsIn(model);
-  const ratios = clauses.filter((clause) => has(clause.words, `ratio _* ${RATIO}`));
-  for (const clause of ratios) model.accept(`( ratio / ${RATIO} )`, clause.words);
   model.openAmounts();
   // The "one" of "one box holds 6" and "$2 for one pen" is an "a".
   const crowded = clauses.filter((clause) => amountsIn(clause.words).length > 1);
-  const ones = crowded.flatMap(
-    (clause) => find(clause.words, '( ^ if|and|,? one ADJ* NOUN+ VERB / on|in|of|for one NOUN )') ?? [],
+  const isOneOfMany = (one: Words): boolean =>
+    !has(one, '^ VERB') ||
+    amountsIn(words).some(
+      (amount) =>
+        !amount.value.isOne() &&
+        kindOf(story, amount) === one.at(-1)?.lemma &&
+        clauseOf(story, amount).isQuestion,
+    );
+  const ones = crowded.flatMap((clause) =>
+    findAll(clause.words, '( ^ if|and|,? one ADJ* NOUN+ VERB / on|in|of|for|VERB one NOUN )')
+      .filter(isOneOfMany)
+      .flat(),
   );
   model.place(ones.filter(({ word, unit: named }) => word === 'one' && !named));
 
+  // "All 105 people" and "the 3 pizzas" only point back.
+  const isSaidAgain = (amount: Amount): boolean =>
+    has(before(words, amount), 'the|all|these|those $') &&
+    amountsIn(before(words, amount)).some(
+      (other) => other.value.equals(amount.value) && kindOf(story, other) === kindOf(story, amount),
+    );
+  model.place(model.openAmounts().filter(isSaidAgain));
   const entries = entriesIn(clauses, model, people);
   const asks = has(question.words, 'difference')
     ? entries.slice(0, 1).map((entry) => ({ ...entry, words: question.words }))
     : questions.map((each) => wantedBy(each, entries, people));
   const [wanted] = asks;
   if (!wanted || entries.length === 0) return null;
-  markGeneralRates(entries, wanted);
+  if (!has(question.words, 'percent|percentage|fraction')) markGeneralRates(entries, wanted);
   entries.push(
     ...knownRates(
       entries,
@@ -157,29 +213,27 @@ export function tallyProblem(story: Story): Model | null {
       amountsIn(words, 'money').some((amount) => amount.unit?.symbol),
     ),
   );
+  need(!entries.some(({ per, isNegated }) => per && isNegated), question.words);
   const accounts = new Accounts(model, people, entries);
   for (const comparison of comparisons) relate(comparison, accounts);
-  for (const clause of ratios) relateInRatio(clause, accounts);
+
   takeShares(accounts);
 
-  const unknowns = entries.filter(({ tree }) => tree?.kind === 'variable');
-  if (
-    unknowns.length > 1 &&
-    has(question.words, '( each / many ADJ|NOUN+ and NOUN )') &&
-    !has(question.words, 'total|altogether|all|together')
-  ) {
-    explain(wanted, accounts);
-    model.accept('each', question.words);
-    for (const entry of unknowns)
-      model.asked.push({
-        tree: entry.tree as Expression,
-        label: variablesOf(entry.tree as Expression)[0] ?? '',
-        unit: unitFor(entry, story),
-      });
-  } else asks.forEach((each, place) => ask(questions[place] as Clause, each, accounts));
+  asks.forEach((each, place) => ask(questions[place] as Clause, each, accounts));
 
+  const stated = new Set(
+    [...model.facts.map((fact) => fact.relation), ...model.asked.map(({ tree }) => tree)].flatMap(nodesOf),
+  );
+  const isStated = ({ tree, value }: Amount): boolean =>
+    value.isOne() || nodesOf(tree).some((node) => stated.has(node));
   for (const entry of entries) {
-    if (accounts.used.has(entry)) model.accept('more|rest|remainder|remaining|times|not', entry.words);
+    need(!accounts.used.has(entry) || amountsIn(entry.tokens).every(isStated), entry.words);
+    const isRestKnown =
+      entry.mark === 'rest' ||
+      [...accounts.used].filter((other) => isOf(other, wanted)).length > 1 ||
+      accounts.used.size > 2;
+    if (accounts.used.has(entry))
+      model.accept(`more|remaining|times|not${isRestKnown ? '|rest|remainder' : ''}`, entry.words);
     else need(!entry.tokens.some(isAmount) || isSpare(entry, wanted, accounts), entry.words);
     if (
       !accounts.used.has(entry) &&
@@ -190,6 +244,12 @@ export function tallyProblem(story: Story): Model | null {
     )
       model.setAside([...entry.words, ...entry.tokens]);
   }
+  const told = entries.filter((entry) => accounts.used.has(entry) && entry.tokens.length > 0);
+  if (model.facts.every(({ source }) => typeof source === 'string'))
+    model.table = [
+      ['Words', 'Amount'],
+      ...told.map((entry) => [quoted(story, phraseOf(entry)), entry.tree ?? '']),
+    ];
   for (const clause of clauses) {
     const plain = clause.words.filter((token) => !isAmount(token));
     if (
@@ -197,7 +257,27 @@ export function tallyProblem(story: Story): Model | null {
       model.facts.some(({ source }) => /equal|full groups/.test(String(source)))
     )
       model.accept(`( ${SHARING} / each|every )`, plain);
-    model.accept('each one? VERB|with the same', plain);
+    model.accept(
+      '( each one? VERB|with the same / pair of / the same number|amount of NOUN in|on each )',
+      plain,
+    );
+    // What was done to earn or use the things, with no word of the things themselves, changes no count.
+    const isAside =
+      plain.length === clause.words.length &&
+      !has(plain, 'it|them|some|all|everything|half|money') &&
+      !plain.some((token) => wanted.kinds.includes(token.lemma));
+    const isEchoed = plain.some(
+      (token) => token === clause.verb && question.words.some((asked) => keyOf(asked) === keyOf(token)),
+    );
+    const isPastime =
+      !isIn(STORY_VERBS, clause.verb) && clause.sentence.some(isAmount) && has(clause.sentence, 'now');
+    if (
+      isAside &&
+      !clause.isQuestion &&
+      (isEchoed || isPastime) &&
+      !plain.some((token) => isIn(WEIGHTY, token))
+    )
+      model.setAside(plain);
   }
   return model;
 }

@@ -1,11 +1,12 @@
 import { type Expression, negate } from '@algebra-photo-solver/notation';
-import { has } from '../../grammar/pattern';
+import { keyFrom, keyOf } from '../../grammar/nouns';
+import { find, has } from '../../grammar/pattern';
 import { misread, need } from '../../misread';
 import { plus } from '../../trees';
 import type { Accounts } from './accounts';
 import { effectOf, isSameAct } from './description';
 import type { Entry } from './entries';
-import { involves, type Who } from './people';
+import { involves, isGroup, type Who } from './people';
 
 /** What an entry tells of one holder's stock. */
 interface Line {
@@ -62,7 +63,16 @@ function effectOn(
     return effectFromOutside(holder, entry, pool, asksLeft);
   const own = effectOf(entry);
   if (entry === first || own === 'state') return own ?? 'state';
-  need(entry.who.length > 0 || isSamePlace(entry, first), entry.words);
+  // Of 38 tests to grade, those that are graded are off the pile.
+  const chore = find(first.words, 'to VERB')?.at(-1);
+  if (chore && (keyOf(chore) === keyFrom(entry.verb) || /^(finish|complete)$/.test(entry.verb)))
+    return 'loss';
+  // With two holders, "3 of them break" could be either's.
+  const holders = new Set(pool.flatMap((other) => (effectOf(other) === 'state' ? other.who : [])));
+  need(
+    entry.who.length > 0 || (isSamePlace(entry, first) && (holders.size < 2 || isGroup(holder))),
+    entry.words,
+  );
   // "Picks 5 of them", "saves $3" and "buys 5 for Bo" add nothing for certain.
   need(own !== 'gain' || !(entry.mark === 'part' || has(entry.words, 'buy # for')), entry.words);
   if (own && !(asksLeft && /^(pick|save)/.test(entry.verb) && entry.mark !== 'more')) return own;

@@ -1,5 +1,5 @@
 import { after, before, splitAt, type Words } from '../../english/token';
-import type { Clause, Story } from '../../grammar/clauses';
+import type { Story } from '../../grammar/clauses';
 import { contentOf, keyOf } from '../../grammar/nouns';
 import { find, has, without } from '../../grammar/pattern';
 

@@ -1,18 +1,17 @@
+import { hasVariable, rationalOf } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
-import { after, amountsIn, before, isPlural, splitAt, type Words } from '../../english/token';
+import { after, amountsIn, before, isPlural, type Words } from '../../english/token';
 import { type Clause, isVerb, LINK, quoted } from '../../grammar/clauses';
 import type { Comparison } from '../../grammar/comparisons';
 import { contentOf, keyOf, keysOf, nounPhrase } from '../../grammar/nouns';
 import { find, has, isAll, without } from '../../grammar/pattern';
-import { inRatio } from '../../grammar/statements';
+
 import { misread, need, only } from '../../misread';
 import { times } from '../../trees';
 import type { Accounts } from './accounts';
-import { describe, type Description, isOf, isSameAct, thingIn, verbOf } from './description';
+import { describe, type Description, isMeasure, isOf, isSameAct, thingIn, verbOf } from './description';
 import type { Entry } from './entries';
-import { ATTRIBUTE, EVERYONE, involves, isGroup } from './people';
-
-export const RATIO = '# ( to|: # )+';
+import { ATTRIBUTE, involves, isGroup } from './people';
 
 /** What follows "than" tells only what differs: another person, thing, time or act. */
 export function contrasted(base: Description, phrase: Words, accounts: Accounts): Description {
@@ -123,40 +122,6 @@ export function relate(comparison: Comparison, accounts: Accounts): void {
   accounts.model.equate(accounts.treeOf(first), comparison.of(accounts.treeOf(second)), clause.words);
 }
 
-/** "The ratio of boys to girls is 3:4", and "Al and Bo share $60 in the ratio 2:3". */
-export function relateInRatio(clause: Clause, accounts: Accounts): void {
-  const { words } = clause;
-  const { people, counts } = accounts;
-  const shared = only(counts, words);
-  const named = find(words, 'ratio of _+ be')?.slice(2, -1);
-  const thingOf = (side: Words): Description => {
-    const owner = side.find(({ word }) => word === "'s");
-    const thing = nounPhrase(without(owner ? after(side, owner) : side, '^ the? ( number of )?'));
-    return {
-      ...describe(clause, thing, thing, undefined, people),
-      who: people.named(before(side, owner)),
-      verb: 'be',
-    };
-  };
-  const sharers = people.named(find(words, 'between|among _+ and DET? NOUN')?.slice(1) ?? clause.subject);
-  const phrases = splitAt(
-    without(named ?? [], '( in|at|on DET NOUN+ $ / VERB )'),
-    ({ word }) => word === 'to',
-  );
-  const sides = named
-    ? phrases.map(thingOf)
-    : sharers.map((name) => ({ ...shared, who: [name], mark: undefined, tags: [] }));
-  need(
-    sides.every(({ kinds }) => kinds.length > 0),
-    words,
-  );
-  if (!named && shared.who.length !== 1) Object.assign(shared, { mark: 'total', who: [EVERYONE] });
-  const trees = sides.map((side) => accounts.treeOf(entryFor(side, clause, accounts)));
-  const relations =
-    inRatio(...trees, ...amountsIn(find(words, RATIO) ?? []).map(({ tree }) => tree)) ?? misread(words);
-  for (const relation of relations) accounts.model.facts.push({ relation, source: words });
-}
-
 /** "2/3 of them" and "45% are boys" are parts of the one whole before them, or of one that is not told. */
 export function takeShares(accounts: Accounts): void {
   for (const entry of accounts.counts) {
@@ -177,6 +142,7 @@ export function takeShares(accounts: Accounts): void {
       ? { ...entry, traits: [], mark: undefined, tokens: [], tree: accounts.unknown(entry, 'in all') }
       : other;
     entry.tree = times(entry.tree as Expression, accounts.treeOf(whole));
+    need(isMeasure(entry) || hasVariable(entry.tree) || rationalOf(entry.tree)?.isInteger(), entry.words);
     need(
       isTwin
         ? other.tags.every((tag) => entry.tags.includes(tag))

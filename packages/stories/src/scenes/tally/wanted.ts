@@ -1,6 +1,6 @@
 import { after, before, type Words } from '../../english/token';
 import type { Clause } from '../../grammar/clauses';
-import { nounPhrase } from '../../grammar/nouns';
+import { keyFrom, nounPhrase } from '../../grammar/nouns';
 import { find, has, keyFor, without } from '../../grammar/pattern';
 import { misread, only } from '../../misread';
 import { describe, type Description, isMeasure, isOf, isSameAct, thingIn } from './description';
@@ -8,11 +8,12 @@ import { type Entry, thingAfter } from './entries';
 import { ATTRIBUTE, type People } from './people';
 
 export const DIFFERING = 'more|fewer|less|longer|shorter|farther|further|taller|higher|heavier|lighter';
-const OPENING = `( how many|much ${DIFFERING}|total|extra|different* ( of DET|PRON? )? / how ADJ|ADV / what do
+const OPENING = `( how many|much ${DIFFERING}|total|extra|different* ( of DET|PRON? )? / how ADJ|ADV / what do / what amount of
+
   / ( what AUX+ / find ) the total|combined? ( number|amount of )? / what percent|percentage|fraction ( of the? )? )`;
 /** Words that show what is measured, where the question names no thing. */
 const MEASURES = {
-  money: '( money|change|cost|price|bill / much _* pay|earn|charge )',
+  money: '( money|change|cost|price|bill / much|amount _* pay|earn|charge )',
   'hours days years': '( long _* take|last|can / much _? time )',
   length: '( how far|long|tall / farther|taller|longer|shorter|length|distance )',
 };
@@ -65,6 +66,22 @@ export function wantedBy(question: Clause, entries: readonly Entry[], people: Pe
     ],
     words,
   };
+  // "How much water" is asked in the measure that water is told in.
+  const measured =
+    has(words, 'much') && !isMeasure(wanted)
+      ? entries.find((entry) => entry.kinds[0] !== wanted.kinds[0] && entry.kinds.at(-1) === wanted.kinds[0])
+      : undefined;
+  if (measured)
+    return {
+      ...wanted,
+      kinds: measured.kinds,
+      traits: [
+        ...wanted.traits,
+        ...(entries.some((entry) => isOf(entry, measured) && !isOf(entry, wanted))
+          ? wanted.kinds.slice(0, 1).map(keyFrom)
+          : []),
+      ],
+    };
   if (has(first, 'piece of fruit')) return { ...wanted, kinds: ['fruit'], traits: [] };
   if (wanted.kinds.length > 0 || has(words, 'what percent|percentage|fraction')) return wanted;
   const owner =

@@ -1,0 +1,66 @@
+import { after, before, type Words } from '../english/token';
+import { OPPOSITES } from '../english/vocabulary';
+import { clauseOf, type Story } from '../grammar/clauses';
+import { askedPhrase, contentOf, countedIn, keyFrom, keysOf, nounPhrase, textOf } from '../grammar/nouns';
+import { has, without } from '../grammar/pattern';
+import { need, only } from '../misread';
+import { Model } from '../model';
+import { minus, ONE, times } from '../trees';
+
+/** A part, and what share of the whole it is: "$60, which is 75% of the price". What is the whole? */
+export function shareProblem(story: Story): Model | null {
+  const model = new Model(story, 'Part and whole');
+  const amounts = model.openAmounts();
+  const isShare = ({ unit, value }: (typeof amounts)[number]): boolean =>
+    unit ? unit.dimension === 'percent' : value.toNumber() < 1;
+  const [share, part] = [amounts.find(isShare), amounts.find((amount) => !isShare(amount))];
+  if (amounts.length !== 2 || !share || !part || story.questions.length === 0) return null;
+  const [said, told] = [clauseOf(story, share).words, clauseOf(story, part).words];
+  const wholeName = contentOf(nounPhrase(without(after(said, share), '^ of DET|PRON?')));
+  const question = only(story.questions);
+  if (
+    !has(after(said, share), '^ of') ||
+    wholeName.length === 0 ||
+    has(story.words, 'left|remain|rest|remaining|now')
+  )
+    return null;
+
+  const own = (words: Words, others: Words): string[] =>
+    keysOf(without(words, 'goes|go|spend|pay')).filter((key) => !keysOf(others).includes(key));
+  const partKeys = own(after(said, share), wholeName);
+  const isSame = has(before(said, share), '( this|that|which be / represent ) $');
+  const isNamed = partKeys.length > 0 && partKeys.every((key) => keysOf(told).includes(key));
+  const isOpposite = OPPOSITES.some((pair) =>
+    [pair, pair.toReversed()].some(
+      ([a = '', b = '']) => partKeys.includes(keyFrom(a)) && keysOf(after(told, part)).includes(keyFrom(b)),
+    ),
+  );
+  const asked = keysOf(without(question.words, 'total'));
+  const isWholeAsked =
+    keysOf(wholeName.slice(-1)).every((key) => asked.includes(key)) &&
+    !partKeys.some((key) => asked.includes(key));
+  if (!isWholeAsked || said === told || !(isSame || isNamed || isOpposite)) return null;
+  // Whatever else the question names must be how the part is counted, or where it all is.
+  const extra = own(askedPhrase(question), wholeName).filter(
+    (key) => !keysOf(story.words.filter((token) => !question.words.includes(token))).includes(key),
+  );
+  need(
+    isSame
+      ? extra.every((key) => /^(pric|cost|original|month|week|year)/.test(key))
+      : !own(told, [...wholeName, ...before(said, share)]).some(
+          (key) => !partKeys.includes(key) && isOpposite && asked.includes(key),
+        ),
+    question.words,
+  );
+
+  const label = part.unit ? `the ${textOf(wholeName.slice(-1))}` : 'the number in all';
+  const whole = model.unknown(label, part.unit ? 'positive' : 'count');
+  model.equate(
+    times(isOpposite && !isNamed ? minus(ONE, model.take(share)) : model.take(share), whole),
+    model.take(part),
+    said,
+  );
+  model.asked.push({ tree: whole, label, unit: countedIn(story, part) });
+  model.accept('( each|per|every @time / monthly|weekly|annual )');
+  return model;
+}
