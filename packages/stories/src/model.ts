@@ -94,6 +94,14 @@ export class Model {
     }
   }
 
+  /** Gives a place to each sentence that holds a number, a question or the cue, for a scene that has judged them whole. */
+  placeSentences(cue: string): void {
+    const { sentences, questions } = this.story;
+    for (const sentence of sentences)
+      if (has(sentence, `( # / ${cue} )`) || questions.some((question) => question.sentence === sentence))
+        this.place(sentence);
+  }
+
   /** Gives a place to each run of words that fits, and says whether there was one. */
   accept(pattern: string, words = this.story.words): boolean {
     const found = findAll(words, pattern).flat();

@@ -58,7 +58,7 @@ export function formulaProblem(story: Story): Model | null {
     letters.some(
       ({ meaning }) => meaning.length === 0 || has(meaning, 'function|domain|equation|given|graph|line'),
     ) ||
-    /[<>≤≥]|\b(sin|cos|tan)\b/.test(story.text)
+    /[<>≤≥]|=.*=|\b(sin|cos|tan)\b/.test(story.text)
   )
     return null;
   const isNamedBy = (part: Words, { meaning }: Letter): boolean =>

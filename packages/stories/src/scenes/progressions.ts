@@ -93,6 +93,6 @@ export function progressionProblem(story: Story): Model | null {
   );
   model.asked.push({ tree, label, unit: countedIn(story, first) });
   model.echoes = 'never';
-  model.place(words);
+  model.placeSentences('so on');
   return model;
 }

@@ -167,7 +167,7 @@ function modelFor(
   });
   model.echoes = 'never';
   model.mixesTimes = true;
-  model.place(story.words);
+  model.placeSentences(`${VARIES} / equation|formula`);
   return model;
 }
 
@@ -199,7 +199,7 @@ function equationModel(story: Story, quantities: readonly Quantity[], known: rea
     return `The equation is ${print(relation(subject, '=', formula))}.`;
   };
   model.mixesTimes = true;
-  model.place(story.words);
+  model.placeSentences(`${VARIES} / equation|formula`);
   return model;
 }
 

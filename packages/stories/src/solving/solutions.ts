@@ -93,7 +93,8 @@ function objectionTo(
   checks: readonly Relation[],
   isBound: boolean,
 ): string | null {
-  for (const [letter, { label, range }] of plan.unknowns) {
+  const solvedFirst = [...plan.unknowns].sort(([a], [b]) => Number(b in point) - Number(a in point));
+  for (const [letter, { label, range }] of solvedFirst) {
     const value = valueAt(variable(letter), plan, point);
     need(!hasVariable(value));
     const wanted = isBound ? 'any' : range;
