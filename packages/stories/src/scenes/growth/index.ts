@@ -156,7 +156,7 @@ export function growthProblem(story: Story): Model | null {
   model.accept(
     '( interest|compound|compounded|compounding|half-life / each method / a sum of / by the same percent|percentage / minimum _? _? rate )',
   );
-  model.echoesQuestion = false;
+  model.echoes = 'never';
   const ask = (
     label: string,
     letter: string,
