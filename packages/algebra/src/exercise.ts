@@ -3,6 +3,8 @@ import { labelOf, type Phrase, type Question } from '@algebra-photo-solver/quest
 import type { Worked } from './answers/answer';
 import { Decline } from './core/decline';
 import { withinBudget } from './core/limits';
+import { DERIVATIONS } from './derived';
+import type { Own } from './derived/derivation';
 import { folded, withRounding } from './toolkit';
 import { TOPICS } from './topics';
 import { Givens, leftOver } from './topics/givens';
@@ -66,8 +68,7 @@ function firstThatWorks([first, ...others]: readonly [Exercise, ...Exercise[]]):
   }
 }
 
-/** The one exercise that answers all that a question asks, from all that it gives. Throws `Decline`. */
-export function exerciseFor(question: Question): Exercise {
+function byTopics(question: Question): Exercise {
   const taken = new Set<Statement | Phrase>();
   const exercises: Exercise[] = [];
   for (const ask of question.asks) {
@@ -90,6 +91,42 @@ export function exerciseFor(question: Question): Exercise {
   if (spare !== undefined)
     throw new NotTaken(`I could not use "${spare}", so I might answer another question.`);
   const [first, ...others] = exercises as [Exercise, ...Exercise[]];
-  const whole = others.length === 0 ? first : together([first, ...others]);
+  return others.length === 0 ? first : together([first, ...others]);
+}
+
+function unlessDeclined<Result>(job: () => Result): Result | null {
+  try {
+    return job();
+  } catch (error) {
+    if (error instanceof Decline) return null;
+    throw error;
+  }
+}
+
+function byTopicsOrDerived(question: Question): Exercise {
+  try {
+    return byTopics(question);
+  } catch (error) {
+    if (!(error instanceof Decline) || error.reason !== 'unsupported') throw error;
+    for (const derive of DERIVATIONS) {
+      const exercise = unlessDeclined(() => withinBudget(() => derive(question, answered)));
+      if (exercise) return exercise;
+    }
+    throw error;
+  }
+}
+
+/** The one exercise that answers all that a question asks, from all that it gives. Throws `Decline`. */
+export function exerciseFor(question: Question): Exercise {
+  const whole = byTopicsOrDerived(question);
   return { ...whole, work: once(() => finished(whole.work(), question)) };
+}
+
+/** Null where the engine declines the question, or cannot confirm its answer. */
+export function answered(question: Question): Own | null {
+  return unlessDeclined(() => {
+    const exercise = exerciseFor(question);
+    const worked = exercise.work();
+    return exercise.check(worked.answer) === 'right' ? { exercise, worked } : null;
+  });
 }

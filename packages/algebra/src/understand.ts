@@ -1,5 +1,5 @@
 import { print, type Statement } from '@algebra-photo-solver/notation';
-import { type Question, readQuestion, type Reading } from '@algebra-photo-solver/questions';
+import { isOfSort, type Question, readQuestion, type Reading } from '@algebra-photo-solver/questions';
 import { choiceExercise } from './choices';
 import { Decline } from './core/decline';
 import { exerciseFor, NotTaken } from './exercise';
@@ -45,7 +45,9 @@ function understandQuestion(question: Question, written: string): Understood {
   } catch (error) {
     if (!(error instanceof NotTaken)) throw error;
     const otherwise = declined(wholeText(question), error.message, givens);
-    if (!/[a-z]{2} /i.test(written)) return otherwise;
+    // A story has its equations still to be written.
+    const isStated = givens.filter((given) => isOfSort(given, 'equation')).length > 1;
+    if (isStated || !/[a-z]{2} /i.test(written)) return otherwise;
     return {
       status: 'story',
       problemText: written,

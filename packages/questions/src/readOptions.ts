@@ -4,7 +4,7 @@ import type { Claim, Option, Phrase, Reading } from './question';
 import { declined, readInScene, readStem } from './readStem';
 
 const SEEKS_ONE =
-  /\bwhich (?:value|number|point|ordered pair|integer)\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value)/i;
+  /\bwhich (?:value|number|point|ordered pair|integer)\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value)|\b(?:may|can|could) be (?:expressed|the value)|\bin terms of\b/i;
 const NUMERALS = ['I', 'II', 'III', 'IV'];
 
 function listed(options: readonly Item[]): string {
@@ -53,10 +53,15 @@ export function readOptions(stem: string, items: readonly Item[], note: string):
     case 'question': {
       const anyOne: Phrase[] = SEEKS_ONE.test(rest) ? [{ term: 'anyOne', values: [], said: '' }] : [];
       const facts = [...reading.question.facts, ...anyOne];
+      // Where one option lists complex roots beside real ones, the real ones alone are not all of them.
+      const listsComplex = items.some(
+        ({ text: option }) => /,/.test(option) && /(?<![a-z])i(?![a-z])/.test(option),
+      );
+      const conditions = { ...reading.question.conditions, ...(listsComplex && { complex: true }) };
       return {
         kind: 'question',
         stem,
-        question: { ...reading.question, text, instruction: '', facts, options },
+        question: { ...reading.question, text, instruction: '', facts, options, conditions },
       };
     }
     case 'unread':

@@ -4,7 +4,8 @@ import { formASystem, isConditioned, unknownsOf } from './grammar/lines';
 import { conditionsOf, isGeneral, questionOf } from './grammar/question';
 import { scan, unreadIn } from './grammar/scan';
 import { cautionFor } from './page/cautions';
-import { modelledValue } from './page/modelled';
+import { withoutModelScene } from './page/modelled';
+import { reworded } from './page/rewording';
 import { withoutScene } from './page/scene';
 import { withPlainSigns } from './page/signs';
 import type { Question, Reading } from './question';
@@ -114,11 +115,18 @@ export function readStem(stem: string, note: string): Reading {
   return severalIn(question, printed.givens) ?? { kind: 'question', question, stem };
 }
 
-/** As `readStem`, but sentences that only say what a formula is about are passed over. */
+/** The question that `stem` asks, read from other words for it. */
+function readAs(other: string | null, stem: string, note: string): Reading | null {
+  const reading = other === null || other === stem ? null : readStem(other, note);
+  return reading?.kind === 'question'
+    ? { ...reading, stem, question: { ...reading.question, text: stem, instruction: '' } }
+    : null;
+}
+
+/** As `readStem`, but names stand for what they name, and sentences that only set a formula's scene are passed over. */
 export function readInScene(stem: string, note: string): Reading {
-  const whole = readStem(stem, note);
-  const bare = whole.kind === 'unread' ? (modelledValue(stem) ?? withoutScene(stem)) : null;
-  const retried = bare === null ? null : readStem(bare, note);
-  if (retried?.kind !== 'question') return whole;
-  return { ...retried, stem, question: { ...retried.question, text: stem, instruction: '' } };
+  const plain = reworded(stem);
+  const whole = readAs(plain, stem, note) ?? readStem(stem, note);
+  if (whole.kind !== 'unread') return whole;
+  return readAs(withoutModelScene(stem), stem, note) ?? readAs(withoutScene(plain), stem, note) ?? whole;
 }

@@ -2,6 +2,7 @@ import {
   type Expression,
   isExpression,
   number,
+  print,
   relation,
   type Statement,
   variable,
@@ -24,8 +25,11 @@ import { approximationOf } from '../core/constants';
 import { withinBudget } from '../core/limits';
 import { hasVariable, isEquation, isSolvedForm } from '../core/shape';
 import { substitute } from '../core/substitute';
+import { valuesOf } from '../derived/derivation';
 import { aside, type Step } from '../steps/step';
 import { NO_TASK } from '../task';
+import { Givens } from '../topics/givens';
+import { inQuadrant, takeQuadrant } from '../topics/lines/quadrants';
 import type { Verdict } from '../types';
 import { CHOICE_RULES as RULES } from './rules';
 import { mathsOf, nameOf, shownOf, type Tested, type Trial } from './trial';
@@ -41,13 +45,32 @@ function compared(option: Option, verdict: Verdict): Tested {
   };
 }
 
+/** "3 units" is 3, and so is "3 feet" where every option is in feet, as the question is. */
+function withoutUnit({ text }: Option, question: Question, answer: Answer): string {
+  const unitOf = (written: string): string | undefined =>
+    /[\d)] ((?:sq\S* )?[a-z]{3,}?)s?\.?$/.exec(written)?.[1];
+  const unit = unitOf(text);
+  if (
+    !unit ||
+    (answer.kind === 'value' && answer.unit) ||
+    question.options.some((other) => unitOf(other.text) !== unit)
+  )
+    return text;
+  const isInStem = unit.endsWith('unit') || question.text.split(unit).length > question.options.length + 1;
+  return isInStem ? text.slice(0, text.lastIndexOf(unit) - 1) : text;
+}
+
 /** Each option is read as an answer, and given to the topic's own check. */
 export const asAnswers: Trial = ({ question, own }) =>
   own &&
   ((option) =>
     compared(
       option,
-      checkWritten({ ...own.exercise, isUnasked: false }, option.text, question.conditions.rounding).verdict,
+      checkWritten(
+        { ...own.exercise, isUnasked: false },
+        withoutUnit(option, question, own.worked.answer),
+        question.conditions.rounding,
+      ).verdict,
     ));
 
 function placesIn({ text }: Option): Rounding {
@@ -164,8 +187,10 @@ function valuesIn(option: Option, letters: readonly string[]): Record<string, Ex
 export const bySubstituting: Trial = ({ question }) => {
   const isAsked =
     question.facts.some(({ term }) => term === 'anyOne') &&
-    asksOnly(question, 'unasked', 'solutions', 'solve');
-  const statements = question.givens.map((given) =>
+    asksOnly(question, 'unasked', 'solutions', 'solve', 'value', 'inQuadrant') &&
+    question.asks.every(({ values }) => values.every(({ kind }) => kind === 'variable'));
+  const quadrant = takeQuadrant(new Givens(question));
+  const statements = [...question.givens, ...(quadrant ? inQuadrant(quadrant) : [])].map((given) =>
     given.kind === 'relation' && isOfSort(given, 'definition')
       ? relation(variable('y'), '=', given.sides[1] as Expression)
       : given,
@@ -191,23 +216,20 @@ export const bySubstituting: Trial = ({ question }) => {
   };
 };
 
-function rootsIn(answer: Answer): Expression[] | null {
-  const values =
-    answer.kind === 'roots'
-      ? answer.roots
-      : answer.kind === 'list' && !answer.isOrdered
-        ? answer.items
-        : null;
-  return values?.map(treeOf) ?? null;
-}
-
 /** "Which value is a solution?", where it is one of several, and may be rounded. */
 export const amongRoots: Trial = ({ question, own }) => {
-  const roots = own && question.facts.some(({ term }) => term === 'anyOne') && rootsIn(own.worked.answer);
+  const roots =
+    own && question.facts.some(({ term }) => term === 'anyOne') && valuesOf(own.worked.answer)?.map(treeOf);
   if (!roots) return null;
   return (option) => {
     const tree = mathsOf(option);
-    const value = tree?.kind === 'relation' && isOfSort(tree, 'assignment') ? tree.sides[1] : tree;
+    const { answer } = own.worked;
+    const isNamed =
+      tree &&
+      isEquation(tree) &&
+      answer.kind === 'roots' &&
+      print(tree.sides[0] as Expression) === answer.unknown;
+    const value = isNamed ? tree.sides[1] : tree;
     if (!value || !isExpression(value)) return compared(option, 'unknown');
     return compared(option, anyOf(roots.map((root) => isValue({ exact: value }, root, question.conditions))));
   };

@@ -19,10 +19,12 @@ import {
 import { allOf, type Given, holdsAt, rightIf, sameValue } from '../check/kit';
 import { checkWritten } from '../checkWritten';
 import { isEquation } from '../core/shape';
+import type { Own } from '../derived/derivation';
+import { answered } from '../exercise';
 import { aside, opening, type Step } from '../steps/step';
 import type { Verdict } from '../types';
 import { CHOICE_RULES as RULES } from './rules';
-import { answered, nameOf, type Own, shownOf, type Tested, type Trial } from './trial';
+import { nameOf, shownOf, type Tested, type Trial } from './trial';
 
 /** A verdict, and the working that it rests on. */
 interface Found {
@@ -130,6 +132,35 @@ function stepFor(option: Option, verdict: Verdict, [{ own } = UNKNOWN, another]:
     steps,
   );
 }
+
+/** Options such as "real, rational and unequal" or "exactly two" describe the solutions without giving them. */
+export const asDescriptions: Trial = ({ question }) => {
+  const { asks, facts, conditions } = question;
+  const isCounted = asks.some(({ term }) => term === 'natureOfRoots');
+  const isAsked = [...asks, ...facts.filter(({ term }) => mustBeUsed(term))].every(
+    ({ term, values }) =>
+      values.length === 0 &&
+      isTerm(
+        term,
+        'unasked',
+        'zeros',
+        'solutions',
+        'natureOfRoots',
+        'discriminant',
+        'simplify',
+        'combine',
+        'expand',
+      ),
+  );
+  if (!isAsked || (isCounted && conditions.complex)) return null;
+  return (option) => {
+    const isDescription = isCounted || /[a-z]{4}/i.test(option.text.replace(/zero|four|three/i, ''));
+    const found = isDescription
+      ? whether(question, [{ term: 'rootsOfKind', values: [], said: option.text }])
+      : UNKNOWN;
+    return { verdict: found.verdict, step: stepFor(option, found.verdict, []) };
+  };
+};
 
 /** "Which of these has …?" and "Which statement is true?": what the stem and the option say together is tested. */
 export const asClaims: Trial = ({ question }) => {

@@ -5,10 +5,12 @@ import { treeOf } from '../answers/values';
 import { checkAnswer, rightIf, signOf } from '../check/kit';
 import { hasVariable } from '../core/shape';
 import { isNil, maths } from '../plane/maths';
+import type { Own } from '../derived/derivation';
+import { answered } from '../exercise';
 import { aside, opening } from '../steps/step';
 import { NO_TASK } from '../task';
 import { CHOICE_RULES as RULES } from './rules';
-import { answered, nameOf, type Own, shownOf, type Trial } from './trial';
+import { nameOf, shownOf, type Trial } from './trial';
 
 const SOLVE: Question['asks'] = [{ term: 'solve', values: [], said: '' }];
 
@@ -25,12 +27,12 @@ function sizeOf(answer: Answer): Expression | null {
 
 /** "Which function has the largest y-intercept?": it is found for each. */
 export const byComparing: Trial = ({ question }) => {
-  const [superlative, property, another] = question.facts.filter(({ term }) => mustBeUsed(term));
-  if (superlative?.term !== 'superlative' || !property || another || question.givens.length > 0) return null;
+  const [superlative, property, ...facts] = question.facts.filter(({ term }) => mustBeUsed(term));
+  if (superlative?.term !== 'superlative' || !property || question.givens.length > 0) return null;
   const found = new Map<Option, Own | null>(
     question.options.map((option) => {
       const givens = option.claims.length === 1 ? (option.claims[0]?.givens ?? []) : [];
-      return [option, answered({ ...question, givens, facts: [], asks: [property] })];
+      return [option, answered({ ...question, givens, facts, asks: [property] })];
     }),
   );
   const sizes = [...found.values()].flatMap((own) => (own && sizeOf(own.worked.answer)) ?? []);

@@ -3,7 +3,8 @@ import type { Answer } from '../answers/answer';
 import { printAnswer } from '../answers/printAnswer';
 import { Decline } from '../core/decline';
 import { listed } from '../core/listed';
-import { exerciseFor, NotTaken } from '../exercise';
+import { valuesOf } from '../derived/derivation';
+import { answered, exerciseFor, NotTaken } from '../exercise';
 import { aside, opening, type Step } from '../steps/step';
 import type { Exercise } from '../topics/topic';
 import {
@@ -14,10 +15,10 @@ import {
   asRoundedAnswers,
   bySubstituting,
 } from './answers';
-import { asClaims } from './claims';
+import { asClaims, asDescriptions } from './claims';
 import { asEquivalentSystems, byComparing } from './comparing';
 import { CHOICE_RULES as RULES } from './rules';
-import { answered, nameOf, shownOf, type Stem, type Tested, type Trial } from './trial';
+import { nameOf, shownOf, type Stem, type Tested, type Trial } from './trial';
 
 /** The first that decides every option, and leaves exactly one, is believed. */
 const TRIALS: readonly Trial[] = [
@@ -29,12 +30,33 @@ const TRIALS: readonly Trial[] = [
   asAnswers,
   amongRoots,
   asRoundedAnswers,
+  asDescriptions,
   asClaims,
 ];
 /** These test the options themselves, so the stem's own working would be beside the point. */
 const DIRECT: readonly Trial[] = [bySubstituting, byComparing, asClaims];
 /** These prove an option to be the whole answer, so it stands even beside one whose words were not read. */
 const CONCLUSIVE: readonly Trial[] = [asAnswers, asClaims];
+
+/** It is picked only beside plain numbers that a worked answer rules out, since a misread stem also fits no option. */
+function withNoneOfThese({ question: { options }, own }: Stem, trial: Trial, tested: Tested[]): Tested[] {
+  const place = options.findIndex(({ text }) => /^none of (?:these|them|the above)\W*$/i.test(text));
+  const option = options[place];
+  if (!option) return tested;
+  const others = tested.filter((_, at) => at !== place).map(({ verdict }) => verdict);
+  const isCertain =
+    trial === asAnswers &&
+    own !== null &&
+    valuesOf(own.worked.answer)?.length === 1 &&
+    options.every((other) => other === option || /^[-−]?\d+(?:\/\d+)?$/.test(other.text));
+  const verdict = others.includes('right')
+    ? 'wrong'
+    : isCertain && !others.includes('unknown')
+      ? 'right'
+      : 'unknown';
+  const step = aside(verdict === 'right' ? RULES.fits : RULES.fails, shownOf(option), nameOf(option));
+  return tested.map((each, at) => (at === place ? { verdict, step } : each));
+}
 
 function exerciseOf(
   { question, own }: Stem,
@@ -83,7 +105,7 @@ export function choiceExercise(whole: Question): Exercise {
   let proved: Exercise | undefined;
   for (const trial of TRIALS) {
     const test = trial(stem);
-    const tested = test ? question.options.map(test) : [];
+    const tested = test ? withNoneOfThese(stem, trial, question.options.map(test)) : [];
     if (tested.length === 0) continue;
     const chosen = question.options.filter(
       (_, place) => tested[place]?.verdict === (isException ? 'wrong' : 'right'),

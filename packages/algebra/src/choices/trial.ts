@@ -1,10 +1,8 @@
 import type { Statement } from '@algebra-photo-solver/notation';
 import type { Option, Question } from '@algebra-photo-solver/questions';
-import type { Worked } from '../answers/answer';
-import { Decline } from '../core/decline';
-import { exerciseFor } from '../exercise';
+import type { Own } from '../derived/derivation';
 import type { Step } from '../steps/step';
-import type { Exercise } from '../topics/topic';
+
 import type { Verdict } from '../types';
 
 /** One option's verdict, and the step that says why. */
@@ -17,11 +15,6 @@ export interface Tested {
 export interface Stem {
   readonly question: Question;
   readonly own: Own | null;
-}
-
-export interface Own {
-  readonly exercise: Exercise;
-  readonly worked: Worked;
 }
 
 /** One way to test the options. Null where it does not suit the question. */
@@ -40,16 +33,4 @@ export function mathsOf({ claims: [claim, another] }: Option): Statement | null 
 
 export function shownOf(option: Option): Step['shown'] {
   return mathsOf(option) ?? { answer: { kind: 'sentence', text: option.text, values: [] } };
-}
-
-/** Null where the engine declines the question, or cannot confirm its answer. */
-export function answered(question: Question): Own | null {
-  try {
-    const exercise = exerciseFor(question);
-    const worked = exercise.work();
-    return exercise.check(worked.answer) === 'right' ? { exercise, worked } : null;
-  } catch (error) {
-    if (error instanceof Decline) return null;
-    throw error;
-  }
 }

@@ -1,5 +1,6 @@
 import type { Rulebook, StepRule } from '../steps/step';
 import { CHOICE_RULES } from '../choices/rules';
+import { DERIVED_RULES } from '../derived/rules';
 import { STORY_RULES } from '../steps/storyRules';
 import { TOPICS } from '../topics';
 import { WORKING_RULES } from '../working/rules';
@@ -12,6 +13,7 @@ export function allRules(): StepRule[] {
   const books: readonly Rulebook[] = [
     ...TOPICS.map(({ rules }) => rules),
     CHOICE_RULES,
+    DERIVED_RULES,
     WORKING_RULES,
     STORY_RULES,
   ];

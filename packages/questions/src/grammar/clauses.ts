@@ -87,6 +87,13 @@ function startsMainClause(rest: readonly Part[]): boolean {
   );
 }
 
+/** "… then the value of k is", for an option to finish. */
+function isLeftOpen(parts: readonly Part[], place: number): boolean {
+  const [value, of, , is, ...rest] = place < 2 ? [] : parts.slice(place - 2);
+  const isValueOf = hasRole(value, 'filler') && /^values?$/.test(value.words) && hasRole(of, 'of');
+  return isValueOf && hasRole(is, 'copula') && rest.every(({ kind }) => kind === 'stop');
+}
+
 function toldBy(words: string, mood: Mood, rest: readonly Part[]): Mood {
   const isAdjective = !(hasRole(rest[0], 'filler') && rest[0].words === 'the');
   if (words === 'given' && mood === 'requesting' && isAdjective) return mood;
@@ -98,7 +105,7 @@ function toldBy(words: string, mood: Mood, rest: readonly Part[]): Mood {
 }
 
 function phraseFrom({ term, values, said }: Said): Phrase {
-  return { term, values, said };
+  return { term, values: term === 'inTermsOf' ? values.flatMap(itemsOf) : values, said };
 }
 
 /** Sorts a text's phrases and maths into what is given and what is asked. In a note, x = 3 always gives a value. */
@@ -107,10 +114,15 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
   const used = new Set<Part>();
   let mood = 'plain' as Mood;
 
-  const addMaths = (maths: Maths): void => {
+  const addMaths = (maths: Maths, place: number): void => {
     const isValue = ['number', 'letter', 'call', 'expression'].includes(maths.sort);
-    const isCalls = maths.sort === 'list' && itemsOf(maths.tree).every((item) => item.kind === 'apply');
-    if ((isValue && maths.isWanted) || (mood === 'requesting' && (isValue || isCalls))) {
+    const isCalls =
+      maths.sort === 'list' &&
+      itemsOf(maths.tree).every(({ kind }) => kind === 'apply' || kind === 'variable');
+    if (
+      (isValue && (maths.isWanted || isLeftOpen(parts, place))) ||
+      (mood === 'requesting' && (isValue || isCalls))
+    ) {
       meaning.wanted.push(maths);
       meaning.asks.push(
         ...itemsOf(maths.tree).map((tree): Phrase => ({ term: 'value', values: [tree], said: maths.text })),
@@ -134,12 +146,14 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
 
   parts.forEach((part, place) => {
     if (used.has(part)) return;
-    if (part.kind === 'maths') return addMaths(part);
+    if (part.kind === 'maths') return addMaths(part, place);
     if (part.kind === 'stop' && !(mood === 'requesting' && /[:\n]/.test(part.text))) mood = 'plain';
     if (part.kind === 'comma' && (mood === 'describing' || startsMainClause(parts.slice(place + 1))))
       mood = 'plain';
     if (part.kind !== 'phrase') return;
     const { entry } = part;
+    // In "which is a shift of the graph of f(x)?", f(x) is not what is wanted.
+    if (mood === 'requesting' && isTerm(part.term, 'graphOf', 'moving')) mood = 'describing';
     if (entry.role === 'request') mood = 'requesting';
     else if (entry.role === 'telling') mood = toldBy(part.words, mood, parts.slice(place + 1));
     else if (entry.role === 'copula' && mood === 'requesting' && parts[place - 1]?.kind === 'maths')

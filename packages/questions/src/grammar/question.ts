@@ -5,6 +5,7 @@ import { DRILLS } from '../vocabulary/drills';
 import type { Maths } from '../words/tokens';
 import type { Meaning } from './clauses';
 import { equationsIn } from './lines';
+import { withoutPointers } from './pointers';
 
 /** These say only "do it", so anything more exact beside them wins: "multiply and simplify". Weakest first. */
 const GENERAL: readonly Term[] = ['unasked', 'simplify', 'evaluate', 'solve', 'solutions'];
@@ -111,7 +112,7 @@ export function questionOf(text: string, printed: Meaning, noted: Meaning, condi
   const isDrill = asks.every(({ term }) => term in DRILLS);
   const isPlain = facts.every(({ term, values: held }) => held.length === 0 || term in DRILLS);
   const subjects = [...printed.givens, ...printed.wanted.filter(({ sort }) => sort !== 'letter')];
-  return {
+  return withoutPointers({
     ...((isPlain && apart(text, subjects, isDrill)) || { text, instruction: '' }),
     givens,
     facts,
@@ -119,5 +120,5 @@ export function questionOf(text: string, printed: Meaning, noted: Meaning, condi
     conditions,
     options: [],
     claimed: null,
-  };
+  });
 }

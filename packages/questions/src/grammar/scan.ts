@@ -5,6 +5,7 @@ import type { Entry } from '../vocabulary/entry';
 import { standIn } from '../vocabulary/slots';
 import { sortOf } from '../words/sorts';
 import type { Maths, Token } from '../words/tokens';
+import { withWordedRelation } from './relations';
 
 export interface Said extends Phrase {
   readonly kind: 'phrase';
@@ -59,7 +60,7 @@ function resultOf(run: Run): Maths | null {
   const entry = run.term && entryOf(run.term);
   if (entry?.role !== 'operation') return null;
   const tree = entry.make(valuesOf(run).filter(isExpression));
-  return { kind: 'maths', text: print(tree), ...spanOf(run), tree, sort: sortOf(tree) };
+  return { kind: 'maths', text: print(tree), ...spanOf(run), tree, sort: sortOf(tree), isWorded: true };
 }
 
 /** In "the first term is three", the word is a number like any other. */
@@ -87,7 +88,8 @@ function partOf(run: Run, text: string, before: Run | undefined): Part {
 export function scan(tokens: readonly Token[], text: string): Part[] {
   if (!tokens.some(({ kind }) => kind === 'word')) return [...tokens];
   const runs = runsIn(tokens);
-  const made = runs.flatMap((run) => resultOf(run) ?? run.tokens);
+  const operated = runs.flatMap((run) => resultOf(run) ?? run.tokens);
+  const made = operated.length < tokens.length ? operated : withWordedRelation(tokens);
   return made.length < tokens.length
     ? scan(made, text)
     : runs.map((run, place) => partOf(run, text, runs[place - 1]));

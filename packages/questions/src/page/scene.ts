@@ -2,12 +2,12 @@ import { isKnownWord } from '../vocabulary';
 import { piecesOf } from '../words/pieces';
 
 /** Words that ask, that could rule an answer out, or that tell of a mistake. */
-const NARROWS =
-  /\b(?:not?|never|only|unless|except|than|least|most|half|twice|double|positive|negative|integers?|whole|quadrant|between|greater|less|must|assum\w+|restrict\w+|which|what|(?<!used to )find|how|incorrect\w*|wrong\w*|error|mistake)\b|n't|\?/i;
+export const NARROWS =
+  /\b(?:not?|never|only|unless|except|than|least(?! common)|most|half|twice|double|positive|negative|integers?|whole|quadrant|between|greater|less|must|assum\w+|restrict\w+|which|what|(?<!used to )find|how|incorrect\w*|wrong\w*|error|mistake)\b|n't|\?/i;
 /** The scene itself decides these: a time cannot be negative, nor a count a fraction. */
 const DEPENDS_ON_SCENE =
   /\b(?:domain|range|appropriate|reasonable|realistic|viable|represents? in|meaning)\b/i;
-const SENTENCE_END = /(?<=[.?])(?<!\b(?:Mr|Mrs|Ms|Dr)\.) (?=[A-Z])|\n/;
+export const SENTENCE_END = /(?<=[.?])(?<!\b(?:Mr|Mrs|Ms|Dr)\.) (?=[A-Z])|\n/;
 const TASK_SET =
   /^\D*? to (?=(?:solve|simplify|factor\w*|expand|write|evaluate|add|subtract|multiply|divide)\b)/;
 
@@ -16,6 +16,16 @@ const GLOSS =
   /\b([A-Za-z]) (?:is|represents|stands for) (?:the|its) ([a-z]+(?: [a-z]+)*?)(?= of (?:the|an?) |,|\.|$| and)/g;
 /** "the height, h," */
 const APPOSITION = /\b[Tt]he ([a-z]+(?: [a-z]+){0,3}), ([A-Za-z])(?=[,.?])/g;
+
+/** Only the formula bears on these, whatever else its scene says, unless that changes a letter's unit. */
+const OF_THE_FORMULA = /\bequivalent to\b|\bsolved for\b|\bin terms of\b|\bthe subject\b/;
+const CHANGES_FORMULA = /\b(?:incorrect\w*|wrong\w*|error|mistake|instead|new|doubled|halved|tripled|if)\b/i;
+
+function formulasIn(text: string): string[] {
+  return piecesOf(text).flatMap((piece) =>
+    piece.kind === 'maths' && /[=<>≤≥]/.test(piece.text) ? piece.text : [],
+  );
+}
 
 function isAllKnown(text: string): boolean {
   return piecesOf(text).every(({ kind, text: word }) => kind !== 'word' || isKnownWord(word));
@@ -28,7 +38,7 @@ function mathsIn(sentence: string): string[] | null {
   const task = sentence.replace(TASK_SET, '');
   if (isAllKnown(task)) return [task];
   const maths = piecesOf(sentence).flatMap(({ kind, text }) => (kind === 'maths' ? text : []));
-  const formulas = maths.filter((text) => /[=<>≤≥]/.test(text));
+  const formulas = formulasIn(sentence);
   const isOnlyLetters = maths.every(
     (text) => formulas.includes(text) || /^[a-zθ](?:\([a-z]\))?$/i.test(text),
   );
@@ -63,7 +73,9 @@ function inLetters(asking: string, stem: string): string {
 export function withoutScene(stem: string): string | null {
   const sentences = stem.split(SENTENCE_END);
   const asking = sentences.pop() ?? '';
-  const kept = sentences.map(mathsIn);
+  const formulas = formulasIn(sentences.join(' '));
+  const isOfFormula = OF_THE_FORMULA.test(asking) && formulas.length === 1 && !CHANGES_FORMULA.test(stem);
+  const kept = isOfFormula ? [formulas] : sentences.map(mathsIn);
   if (kept.includes(null) || kept.flat().length === 0 || DEPENDS_ON_SCENE.test(asking)) return null;
   return [...kept.flat(), inLetters(asking, stem)].join('\n');
 }

@@ -9,7 +9,7 @@ export const CHOICES = {
     '(?:is|are|does|do|could|can) not(?: be)?|(?:isn|doesn).t|cannot(?: be)?|except|(?:is|are) (?:incorrect|false)',
   ),
   alwaysTrue: fact(
-    'always true|true for (?:all|every|any)(?: real)? (?:values?|numbers?)(?: of {letters})?|(?:an )?identity(?! [a-z])|(?<=are |represent )identities',
+    'always true|true for (?:all|every|any)(?: real)? (?:(?:values?|numbers?)(?: of {letters})?|{letter})|(?:an )?identity(?! [a-z])|(?<=are |represent )identities',
   ),
   sameSolutions: fact(
     '(?:the )?same (?:solutions?|solution set|roots)(?: as)?',
@@ -21,6 +21,9 @@ export const CHOICES = {
   stem: filler(
     '(?<=which )(?:{spelled} )?of (?:the following|these)|options?|choices?|could(?: be| represent(?: {call})?)?|can be|would be',
     'results? in|(?<=which (?:[a-z]+ )?)(?:gives|shows)|yields?|produces?|best|approximate(?:ly)?|approximation|closest to|is represented by',
-    'for all (?:defined |real )?values(?: of {letter})?(?: for which (?:it|the expression) is defined)?',
+    '(?<=which )(?:interval|set|pair)(?= represents| is| describes| shows| gives| contains| of)',
+  ),
+  forAllValues: noun(
+    'for (?:all|every|any) (?:(?:defined |real )?values?(?: of {letter})?|{letter})(?: for which (?:it|the expression) is defined)?',
   ),
 } satisfies Vocabulary;

@@ -1,15 +1,17 @@
 import { fact, noun, property, task, type Vocabulary } from './entry';
 
+const FAMILY = String.raw`(?:an? )?(?:linear|quadratic|cubic|exponential)(?: (?:equation|function|polynomial|relationship)s?)?(?= \.|$| or not)`;
+
 /** Terms that several topics share. */
 export const COMMON = {
   function: noun('functions?'),
   point: noun('points?|ordered pairs?|coordinates'),
-  graphOf: noun('(?<=the |a |its |their )graphs?|curves?'),
+  graphOf: noun('(?<=the |a |its |their |new |this |resulting |whose )graphs?|curves?'),
   graph: task('graph|sketch|plot|draw'),
   /** "Find the equation of", "write a formula for". */
   equationOf: property(
     [
-      '(?<=(?:find|write|determine|give|is|what.s|state|obtain|down|form of) (?:an?|the|its) (?:linear |quadratic |polynomial |standard )?)(?:equation|formula)',
+      '(?<=(?:find|write|determine|give|is|what.s|state|obtain|down|out|form of) (?:an?|the|its) (?:linear |quadratic |polynomial |standard )?)(?:equation|formula)',
       '(?<=which )equation',
     ],
     [],
@@ -22,6 +24,34 @@ export const COMMON = {
   ),
   /** An identity is to be shown true. */
   prove: task('prove|(?:show|verify) (?:algebraically )?that|verify the identity'),
+  /** Its value is the equation that is to be reached. */
+  rearrangesTo: fact(
+    '(?:can be (?:rearranged|(?:re)?written|simplified)|rearranges|simplifies|reduces) (?:to give|to|as|into) {equation}(?<=(?:show|prove) that .*)',
+  ),
+  /** Its value is the divisor, unless its words say "even" or "odd". */
+  alwaysMultiple: fact(
+    '(?<=(?:prove|show) [^.]*(?!{number}|{call}){expression} )is (?:always )?(?:(?:a multiple of|divisible by) (?:{number}|{spelled})|an (?:even|odd) (?:number|integer)|(?<=always )(?:even|odd)|(?:even|odd)(?= for))',
+  ),
+  forAllIntegers: noun(
+    '(?<=(?:prove|show) [^.]*)for (?:all|any|every) (?:positive )?(?:integers?|whole numbers?|natural numbers?)(?: values?)?(?: of)?(?: {letters})?',
+  ),
+  /** Its words say which. */
+  ofFamily: fact(
+    `(?<=(?:which|whether) [^.]*)(?:(?:is|are|represents?) |(?<=not ))${FAMILY}`,
+    `(?<=^is [^.]*{maths} )${FAMILY}`,
+  ),
+  /** Its words say which of several solutions. */
+  selection: fact(
+    '(?:positive|negative|non ?zero|(?:larg|great|small|bigg)(?:er|est)|least|lesser)(?= (?:real |possible )?(?:solution|root|zero|[xy] coordinate)(?:e?s)?(?: |$))',
+    '(?:positive|negative|non ?zero|larger|greater|smaller|lesser)(?= (?:possible )?values? of {letter})',
+  ),
+  /** Its words say which. */
+  coordinateOf: fact(
+    '[xy] (?:coordinates?|values?) (?:of|at|in|for)(?= (?:the |its |their |each )?(?!graph|function|equation)[a-z]+)',
+  ),
+  areEquivalent: fact(
+    '(?<={expression} )(?:is equivalent to|can be (?:re)?written as)(?= (?:the expression )?{expression} .*{letter})',
+  ),
   standardForm: fact('standard form'),
   /** Its value is the pattern: "in the form a(x + b)^2 + c". */
   inForm: fact('(?:in|of) (?:the )?form {maths}|in (?:the |simplest )?{maths} form'),

@@ -13,7 +13,9 @@ import { type Entry, fact, filler, property, task, type Vocabulary } from './ent
 
 const AS = '(?:as|to|into|in) (?:an? |its )?';
 /** It may be another operation's result: "the sum of x and the square of y". */
-const ONE = '(?:the )?{expression}';
+const ONE = '(?:the )?(?:{expression}|{spelled}(?= and| is| equals| \\.| ,|$))';
+/** "3 less than 5" may as well compare them. */
+const LETTERED = '(?:the )?(?!{number}){expression}';
 const BOTH = `${ONE} and ${ONE}`;
 
 function operation(make: (first: Expression, second: Expression) => Expression, ...says: string[]): Entry {
@@ -35,8 +37,15 @@ export const DRILLS = {
   ),
   /** "for y", away from its "solve". */
   forLetter: task(String.raw`for (?:{letters}|{call})(?= \.| ,|$| [a-z])`),
-  inTermsOf: fact('in terms of {letters}'),
-  solutions: property('solutions?(?: sets?)?(?: to)?', ['number', 'list'], 'Solutions'),
+  inTermsOf: fact('in terms of (?:{list} (?:, )?and )?{letters}'),
+  solutions: property(
+    [
+      'solutions?(?: sets?)?(?: to)?',
+      'if (?:the )?(?:real )?(?:roots|they) (?:exist|are real) (?:, )?(?:then )?find them|(?<=and |hence )find them(?: (?:, )?if they (?:exist|are real))?',
+    ],
+    ['number', 'list', 'point'],
+    'Solutions',
+  ),
   zeros: property('(?:zeros?|zeroes|roots?)', ['number', 'list'], 'Zeros'),
   allOfThem: fact('all(?= (?:the |of the )?(?:zeros|zeroes|roots))'),
   realOnly: fact('(?:all )?(?:the )?real(?= zeros| zeroes| roots)'),
@@ -92,7 +101,7 @@ export const DRILLS = {
     '(?:product|quotient|power|zero exponent|negative exponent)(?: to a power)? (?:property|properties|rules?)(?: (?:for|of) (?:exponents|indices|(?:square )?roots|radicals))?',
     'factorials?|binomial coefficients?|(?:indicated|given) place(?: value)?|(?:suitable|appropriate|algebraic) identit(?:y|ies)',
     '(?:addition|subtraction|multiplication|division)(?: and (?:addition|subtraction|multiplication|division))? propert(?:y|ies) of (?:equality|inequality)',
-    '(?:using|use) the (?:[a-z]+ ){1,5}patterns?|(?:like|common|the same) bases?|translate|involving(?: (?:an )?absolute values?)?',
+    '(?:using|use) the (?:[a-z]+ ){1,5}patterns?|(?:like|common|the same) bases?|translate(?: (?:to|into) an? (?:algebraic )?(?:equation|inequality|expression))?|algebraic|involving(?: (?:an )?absolute values?)?',
     '(?:using |use |with )?absolute value (?:signs|bars)|(?<=each |the |following )(?:percents?|decimals?|mixed numbers?)(?= to | as | into )',
     'state all (?:x values|values) that are excluded from the solution set|(?:square|cube|higher) roots?(?= \\.)',
     'identifying (?:the )?quadratic form|writing it as (?:a )?division|(?<=(?:simplify|solve) [^.]*)using the lcd',
@@ -123,7 +132,15 @@ export const DRILLS = {
   absoluteValueOf: operation((value) => call('abs', value), `(?:absolute value|modulus) of ${ONE}`),
   cubeOf: operation((base) => power(base, number(3)), `cube of ${ONE}`),
   // "Twice x + 3" could be either way.
-  twiceOf: operation((once) => product([number(2), once]), 'twice the {expression}'),
+  twiceOf: operation((once) => product([number(2), once]), 'twice the {expression}|twice {letter}'),
+  timesThe: operation((a, b) => product([a, b]), `{count} times (?:the (?!{number}){expression}|{letter})`),
+  moreThan: operation((a, b) => sum([b, a]), `{count} more than ${LETTERED}`),
+  lessThan: operation((a, b) => sum([b, negate(a)]), `{count} less than ${LETTERED}`),
+  increasedBy: operation((a, b) => sum([a, b]), '(?!{number}){expression} increased by {count}(?! times)'),
+  decreasedBy: operation(
+    (a, b) => sum([a, negate(b)]),
+    '(?!{number}){expression} decreased by {count}(?! times)',
+  ),
   halfOf: operation((whole) => divide(whole, number(2)), 'half (?:of )?the {expression}'),
   squareRootOf: operation((radicand) => root(radicand), `square root of ${ONE}`),
   cubeRootOf: operation((radicand) => root(radicand, number(3)), `cube root of ${ONE}`),

@@ -64,14 +64,32 @@ export const LINES = {
   parallelOrPerpendicular: task(
     `(?:parallel ${OR} perpendicular|perpendicular ${OR} parallel)(?: ${OR} neither(?: parallel nor perpendicular)?)?`,
   ),
-  perpendicularBisector: property('(?:perpendicular|right) bisector'),
+  perpendicularBisector: property([
+    '(?:perpendicular|right) bisector',
+    '(?:relation between {letter} and {letter} (?:such that|so that|if)|locus of) (?:the |a )?(?:point )?(?:{point} )?(?:(?:which |that )?is )?equidistant from',
+  ]),
   tangentLine: fact('tangent(?: line)?(?= to| at)|touch(?:es|ing)?'),
-  consistency: task('consistent or inconsistent|classify the system'),
+  consistency: task(
+    '(?:consistent or inconsistent|consistent(?= \\.|$| or not))|classify the system',
+    `intersect at a point , are parallel ${OR} (?:are )?coincident|(?:intersecting , parallel|parallel , intersecting) ${OR} coincident`,
+  ),
   numeral: noun('(?<=^|quadrant )(?:ii|iii|iv)'),
   intersection: property('(?:points? of )?intersections?(?: points?)?', [], 'Intersection'),
   linesMeet: task('intersects?|meets?|cross(?:es)?(?! multipl)'),
+  /** Its value is how many. */
+  someSolutions: task(
+    '(?<=(?:find|write|give|list|down|name) (?:any |at least )?){count} (?:different )?(?:solutions|ordered pairs)(?: (?:to|for|of))?',
+  ),
+  /** Its words say which. */
+  triangleMeasure: task(
+    '(?:area|perimeter) of (?:the |a )?triangle(?=.* {point})',
+    '(?<={point} .*)(?:area|perimeter) of (?:the |this )?triangle',
+  ),
+  corners: noun(
+    '(?:triangle (?:{expression} )?(?:has|with) )?vertices(?: of (?:a |the )?triangle)?|formed by',
+  ),
   quadrant: property('quadrants?(?: or (?:on which )?axis)?(?: in which)?'),
-  located: noun('located|lies?(?: in(?= \\.|$))?'),
+  located: noun('located|lies?(?: in(?: the)?(?= \\.|$))?'),
   /** Its value is an ordinal, a digit, or a Roman numeral read as letters. */
   inQuadrant: fact('in quadrant (?:{expression}|i|ii|iii|iv)|in the {ordinal} quadrant'),
   distance: property(
@@ -109,8 +127,8 @@ export const LINES = {
   circle: noun('circles?'),
   centre: property(`${CENTRE}(?:d|ed)?`, ['point'], 'Center'),
   centreAtOrigin: fact(`${CENTRE}(?:d|ed)? (?:is )?(?:at )?(?:the )?origin`),
-  radius: property('radius', ['number']),
-  diameter: property('diameter', ['number']),
+  radius: property('(?:length of (?:the |its |a )?)?radius', ['number']),
+  diameter: property('(?:length of (?:the |its |a )?)?diameter', ['number']),
   diameterEnds: fact(
     '(?:end ?points|ends|extremities) of (?:a|the|its|whose) diameter|diameter (?:has |with |having )(?:the )?(?:given )?end ?points',
   ),

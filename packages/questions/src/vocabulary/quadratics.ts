@@ -1,8 +1,9 @@
 import { fact, noun, property, task, type Vocabulary } from './entry';
 
 const ROOTS = '(?:roots?|solutions?|zeros?|zeroes)';
-const OF_ROOTS = `of (?:the |its |whose )?(?:two )?${ROOTS}`;
+const OF_ROOTS = `of (?:all )?(?:of )?(?:the |its |whose )?(?:{spelled} )?(?:${ROOTS}|(?:possible )?values(?= of {letter}(?! and| ,)))`;
 const HAS = '(?<=(?:has|have|having|with) )';
+const KIND = '(?:real|imaginary|complex|non ?real|(?:ir)?rational|(?:un)?equal|distinct|positive|negative)';
 const MOST = 'max(?:imum)?';
 const LEAST = 'min(?:imum)?';
 const UP = 'up(?:wards?)?';
@@ -21,8 +22,6 @@ export const QUADRATICS = {
     ['point'],
     'Vertex',
   ),
-  /** Its words say which. */
-  vertexCoordinate: task('[xy] (?:coordinate|value) of (?:the |its )?(?:vertex|turning point)'),
   axisOfSymmetry: property('(?:axis|line) of symmetry', ['assignment'], 'Axis of symmetry'),
   opening: {
     role: 'task',
@@ -57,7 +56,13 @@ export const QUADRATICS = {
   ),
   sumOfRoots: property(`sum ${OF_ROOTS}`, ['number'], 'Sum'),
   productOfRoots: property(`product ${OF_ROOTS}`, ['number'], 'Product'),
-  sumAndProduct: property(`sum and (?:the )?product ${OF_ROOTS}`, ['number', 'list']),
+  sumAndProduct: property(
+    [
+      `sum and (?:the )?product ${OF_ROOTS}`,
+      `verify the relation(?:ship)? between (?:the |its )?${ROOTS} and (?:the |its )?coefficients`,
+    ],
+    ['number', 'list'],
+  ),
   /** "α and β are the zeros of": its values are the two letters. */
   namedRoots: fact(
     `{letter} (?:and|,) {letter} (?:are|be) (?:the )?${ROOTS}`,
@@ -65,6 +70,13 @@ export const QUADRATICS = {
   ),
   /** "If one root of … is 2": the number comes as a given. */
   oneRoot: fact(`(?<=^|if |that |\\. ){spelled} (?:of the )?${ROOTS}(?= of| is)`),
+  /** Its words say how one root follows from the other. */
+  relatedRoots: fact(
+    '(?:is|be) (?:the )?(?:(?:reciprocal|negative|opposite) of|twice|thrice|(?:double|triple)(?: of)?|{count} (?:times|more than)) the other',
+    'exceeds the other by {count}',
+    rootsAre('reciprocals?(?: (?:of|to) each other)?|equal in magnitude (?:but|and) opposite in sign'),
+    `differ by {count}(?<=${ROOTS} [^.]*)`,
+  ),
   equalRoots: fact(
     `(?:{spelled} )?(?:real (?:and )?)?(?:equal|repeated|double|coincident) (?:real )?${ROOTS}`,
     rootsAre('(?:real and )?equal'),
@@ -74,9 +86,13 @@ export const QUADRATICS = {
     rootsAre('real and (?:distinct|different|unequal)'),
   ),
   /** Its value is how many. */
-  rootCount: fact(`${HAS}(?:exactly |only |just )?{count} (?:real )?${ROOTS}(?! of| at| is)`),
+  rootCount: fact(
+    `${HAS}(?:exactly |only |just )?{count} (?:distinct (?=real solution(?!s)))?(?:real )?${ROOTS}(?! of| at| is)`,
+  ),
   realRoots: fact(`${HAS}real ${ROOTS}`, rootsAre('real')),
   noRoots: fact(`no (?:real )?${ROOTS}|(?:is|are|be) inconsistent`, rootsAre('imaginary|not real|non real')),
+  /** Its words say what they are like: "two irrational roots". */
+  rootsOfKind: fact(`${HAS}(?:{count} )?(?:${KIND} (?:, )?(?:and )?)+${ROOTS}(?= \\.|$)`),
   perfectSquare: fact(
     'perfect square trinomial|(?<=(?:is|be|as|becomes|makes?) (?:{expression} )?a )perfect square|binomial squared',
   ),
@@ -85,7 +101,7 @@ export const QUADRATICS = {
   infinitelyMany: fact('(?:infinitely many|infinite(?: number of)?) solutions|coincident(?: lines)?'),
   /** "where k is a constant" */
   constant: noun(
-    '(?:where )?(?:{list} (?:, )?and )?(?:{letters}|{list}) (?:is|are) (?:an? )?(?:real )?constants?(?: to be (?:found|determined))?|constant(?= {letter})',
+    '(?:where )?(?:{list} (?:, )?and )?(?:{letters}|{list}) (?:is|are) (?:an? )?(?:(?:real )?constants?|rational numbers|real numbers)(?: to be (?:found|determined))?|(?:for some )?constants?(?= {letter}| {list})',
     '(?:range|set) of (?:possible )?values(?= of {letter}| for {letter})',
   ),
 } satisfies Vocabulary;

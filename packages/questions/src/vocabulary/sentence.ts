@@ -42,6 +42,9 @@ export const SENTENCE = {
   of: { role: 'of', says: ['of'] },
   chatter: filler(HARMLESS.trim().split(/\s+/).join('|')),
   remark: filler(
+    'according to|based on|consider|note that|expresses|defines(?= {letter}| {call}| the| line)|describes|it is (?:given|known) that',
+    '(?:justify|give (?:a )?reasons? for|show how you g[eo]t|explain how you (?:got|know))(?: your answers?)?|(?<=find )out',
+    '(?:a|{spelled}) possible(?= value| solution)|(?:the )?(?:cross multiplication|suitable) method',
     'values?|results?|about|also|next|really|much|a (?:little|lot)|ok(?:ay)?|all right|out',
     '(?:absolute value|rational|exponential|logarithmic|compound|radical|literal|trigonometric) (?:equations?|inequalit(?:y|ies)|expressions?)',
     'complex (?:fractions?|rational)|(?:{spelled}|multi) step|{ordinal} (?:step|grade)|last (?:step|night|week|question)',

@@ -20,6 +20,8 @@ export interface Maths extends Piece {
   readonly tree: Statement;
   /** Where it does not parse; the tree then means nothing. */
   readonly fault?: Fault;
+  /** It was put in words: "the sum of x and 7". */
+  readonly isWorded?: boolean;
 }
 
 export type Token = Maths | (Piece & { readonly kind: 'word' | 'stop' | 'comma' });

@@ -18,6 +18,7 @@ import { toPolynomial } from '../../core/convert';
 import { Decline } from '../../core/decline';
 import { hasVariable, isEquation } from '../../core/shape';
 import { substitute } from '../../core/substitute';
+import { valuesOf } from '../../derived/derivation';
 import { aside, opening, type Step, step } from '../../steps/step';
 import { NO_TASK, type Task } from '../../task';
 import { isTrueAt, simplify, solveEquation, solveSystem } from '../../toolkit';
@@ -168,14 +169,7 @@ function bySolving(
       return { title: 'Solve, then evaluate', steps: [...solved.steps, ...closing], answer };
     },
     check(answer) {
-      const values =
-        answer.kind === 'roots'
-          ? answer.roots
-          : answer.kind === 'list'
-            ? answer.items
-            : answer.kind === 'value'
-              ? [answer.value]
-              : [];
+      const values = valuesOf(answer) ?? [];
       const isSolved = checkAnswer(system, { ...NO_TASK, radians: task.radians }, solved.answer) === 'right';
       return isSolved
         ? sameValues(

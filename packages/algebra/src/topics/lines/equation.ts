@@ -21,7 +21,7 @@ import type { Figure } from '../../figure/types';
 import type { Exercise } from '../topic';
 import { slopeInterceptOf, solvedForY } from './direction';
 import { type Form, inWholeNumbers, isInForm } from './forms';
-import { type Anchor, type Line, truthOf } from './readLine';
+import { type Anchor, type StraightLine, truthOf } from './straightLine';
 import { LINES } from './rules';
 
 const NAMES: Readonly<Record<Form, string>> = {
@@ -46,7 +46,7 @@ function pointSlope(slope: Expression, at: Pair): Found<Relation> {
   };
 }
 
-function fromAnchor(line: Line, anchor: Anchor, form: Form): Found<Relation> {
+function fromAnchor(line: StraightLine, anchor: Anchor, form: Form): Found<Relation> {
   const [slope, through] = [line.direction.slope(), anchor.find()];
   const at = through.value.map(exact) as unknown as Pair;
   const after = ({ steps, value }: Found<Relation>): Found<Relation> => ({
@@ -86,7 +86,7 @@ function rewritten(line: Curve, form: Form): Found<Relation> {
 }
 
 /** The line must have its own equation or an anchor. */
-export function equationOf(line: Line, form: Form): Found<Relation> {
+export function equationOf(line: StraightLine, form: Form): Found<Relation> {
   if (line.curve) {
     const found = rewritten(line.curve, form);
     return found.steps.length > 0 ? found : { ...found, steps: [summary(LINES.already, found.value, [])] };
@@ -99,14 +99,14 @@ export function equationOf(line: Line, form: Form): Found<Relation> {
   return sameTree(value, first.value) ? first : { steps: [...first.steps, ...steps], value };
 }
 
-export function drawLine(line: Line): Figure | null {
+export function drawLine(line: StraightLine): Figure | null {
   const own = line.curve ?? (line.anchor ? curveOf(equationOf(line, 'slopeIntercept').value) : null);
   const marks = line.points.length > 0 ? marked(line.points) : own ? interceptMarks(own) : [];
   return drawCurves([...(own ? [own] : []), ...line.others], marks);
 }
 
 /** With no form asked for, it is written as y = mx + b and any form is right. */
-export function equationExercise(line: Line, form: Form | null): Exercise | null {
+export function equationExercise(line: StraightLine, form: Form | null): Exercise | null {
   const truth = truthOf(line);
   if (!truth || truth.parameters.length > 0) return null;
   return {

@@ -10,7 +10,7 @@ import type { Exercise } from '../topic';
 import { circleOf } from './circle';
 import { centreExercise, widthExercise } from './circleTasks';
 import { drawLine, FORM_CHIPS } from './equation';
-import { lineOf } from './readLine';
+import { lineOf } from './straightLine';
 import { slopeExercise } from './slope';
 
 function intercepts(curve: Curve, givens: Givens): Exercise[] {

@@ -24,6 +24,8 @@ import {
   sectionRatio,
 } from './pointTasks';
 import { LINES } from './rules';
+import { someSolutions } from './samples';
+import { triangleExercise } from './triangles';
 
 function circleEquation(givens: Givens): Exercise | null {
   const form = givens.has('standardForm') ? 'standard' : givens.has('generalForm') ? 'general' : null;
@@ -121,6 +123,8 @@ const READERS: Readers = {
   intersection: intersectionExercise,
   linesMeet: intersectionExercise,
   quadrant: quadrants,
+  someSolutions,
+  triangleMeasure: triangleExercise,
   distance,
   midpoint,
   otherEndpoint: otherEnd,
@@ -134,7 +138,9 @@ const READERS: Readers = {
   value: either(missingLetters, named),
   equidistantPoint,
   solveFor: missingLetters,
-  unasked: either(unnamed, missingLetters, graph),
+  unasked: either(unnamed, missingLetters, graph, (givens) =>
+    isAbout(givens, 'located') ? quadrants(givens) : null,
+  ),
 };
 
 /** Points, lines and circles in the coordinate plane. */

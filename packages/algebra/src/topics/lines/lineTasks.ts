@@ -15,14 +15,14 @@ import { equationExercise, equationOf } from './equation';
 import { takeForms } from './forms';
 import { membershipExercise } from './membership';
 import { collinearity, takeCount } from './missing';
-import { type Line, readLine, readTwoLines, truthOf } from './readLine';
+import { type StraightLine, readStraightLine, readTwoLines, truthOf } from './straightLine';
 import { LINES } from './rules';
 import { slopeExercise } from './slope';
 import { countExercise, positionExercise } from './twoLines';
 
 export function lineEquation(givens: Givens): Exercise | null {
   const forms = takeForms(givens);
-  const line = readLine(givens);
+  const line = readStraightLine(givens);
   // Of a line that has its equation already, only another form can be wanted.
   if (!line || (line.curve && forms.length === 0)) return null;
   givens.alsoAsks('equationOf');
@@ -33,13 +33,13 @@ export function lineEquation(givens: Givens): Exercise | null {
 }
 
 export function lineSlope(givens: Givens): Exercise | null {
-  const line = readLine(givens);
+  const line = readStraightLine(givens);
   const isWorked = line && (line.curve || line.direction.slope().steps.length > 0);
   return isWorked ? slopeExercise(line, givens) : null;
 }
 
 /** The line's equation is found first. */
-function describedIntercept(line: Line, axis: Axis, givens: Givens): Exercise | null {
+function describedIntercept(line: StraightLine, axis: Axis, givens: Givens): Exercise | null {
   const truth = truthOf(line);
   if (!truth || !isFixed(line.points) || truth.parameters.length > 0) return null;
   const { steps, value } = equationOf(line, 'slopeIntercept');
@@ -66,7 +66,7 @@ export function interceptsAsked(ask: Phrase, givens: Givens): Exercise | null {
   };
   return firstRead(givens, [
     (trial) => {
-      const line = readLine(trial);
+      const line = readStraightLine(trial);
       return line && !line.curve ? onEach((axis) => describedIntercept(line, axis, trial)) : null;
     },
     (trial) => {

@@ -25,7 +25,7 @@ import { realSign, solveEquation } from '../../toolkit';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { membershipRequirement } from './membership';
-import { readTwoLines, takeSlope } from './readLine';
+import { readTwoLines, takeSlope } from './straightLine';
 import { LINES } from './rules';
 import { type Ends, squaredDistance } from './segments';
 import { type Count, countRequirement, positionRequirement } from './twoLines';

@@ -2,6 +2,7 @@ import { point, print, type Relation } from '@algebra-photo-solver/notation';
 import type { Word } from '../../answers/answer';
 import { wordAnswer } from '../../answers/values';
 import { holdsAt, ofKind } from '../../check/kit';
+import { answerIn } from '../../check/reading/readAnswer';
 import { drawCurves, marked } from '../../plane/drawing';
 import { formula } from '../../plane/maths';
 import { type Pair, takeFacts } from '../../plane/points';
@@ -30,6 +31,8 @@ const BY_SIGNS: readonly (readonly Word[])[] = [
   ['onYAxis', 'origin', 'onYAxis'],
   ['quadrantIV', 'onXAxis', 'quadrantI'],
 ];
+const ORDINALS = [/^(?:FIRST|1ST)$/, /^(?:SECOND|2ND)$/, /^(?:THIRD|3RD)$/, /^(?:FOURTH|4TH)$/];
+
 const SIGNS = ['negative', 'zero', 'positive'];
 
 export function inQuadrant(quadrant: Quadrant): Relation[] {
@@ -67,6 +70,11 @@ export function quadrantExercise(at: Pair): Exercise | null {
         const place = PLACES[said.word];
         return place ? holdsAt(formula(place), { x: at[0], y: at[1] }) : 'wrong';
       }),
+    read(text) {
+      const bare = text.replace(/\b(?:in|the|quadrant)\b|\W/gi, '').toUpperCase();
+      const numeral = NUMERALS.find((each, place) => each === bare || ORDINALS[place]?.test(bare));
+      return numeral ? wordAnswer(`quadrant${numeral}`) : answerIn(text, wordAnswer(word));
+    },
     draw: () => drawCurves([], marked([at])),
   };
 }

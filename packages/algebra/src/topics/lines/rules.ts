@@ -34,6 +34,10 @@ const DISTANCE = {
   why: "The run and the rise between two points are the legs of a right triangle, so Pythagoras' theorem gives the distance.",
   example: '√(3^2 + 4^2) = 5',
 };
+const AREA = {
+  why: 'The formula adds and takes away the trapezoids between each side and the x-axis, which leaves the triangle.',
+  example: '|0(0 - 3) + 4(3 - 0) + 0(0 - 0)|/2 = 6',
+};
 const MIDPOINT = {
   why: 'The midpoint is halfway in both directions, so each coordinate is the mean of those of the ends.',
   example: '(1 + 5)/2 = 3',
@@ -164,6 +168,10 @@ export const LINES = rulebook('line', {
     says: 'Keep only what lies in quadrant {0}.',
     why: 'The quadrants are numbered counterclockwise from the top right: (+, +), (-, +), (-, -), (+, -).',
   },
+  choose: { ...SOLUTION, says: 'Choose {0}. Then {1}.' },
+  areaFormula: { ...AREA, says: 'Use the area formula, with the corners {0}.' },
+  areaValue: { ...AREA, says: 'Put in the coordinates, and simplify.' },
+  perimeter: { ...DISTANCE, says: 'Add the three sides.' },
   putIn: { ...SOLUTION, says: 'Put {0} into {1}.' },
   isTrue: { ...SOLUTION, says: 'Work out each side. This is true.' },
   isFalse: { ...SOLUTION, says: 'Work out each side. This is false.' },

@@ -7,7 +7,7 @@ import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import type { Direction, Slope } from './direction';
 import { drawLine } from './equation';
-import type { Line } from './readLine';
+import type { StraightLine } from './straightLine';
 
 export function slopeAnswer(slope: Slope): Answer {
   return slope ? valueAnswer(slope) : wordAnswer('undefined');
@@ -18,7 +18,7 @@ export function isSlopeOf(answer: Answer, { run, rise }: Direction, { conditions
   return ofKind(answer, 'value', ({ value }) => isValue(value, fraction(rise, run), conditions));
 }
 
-export function slopeExercise(line: Line, givens: Givens, label = 'Slope'): Exercise {
+export function slopeExercise(line: StraightLine, givens: Givens, label = 'Slope'): Exercise {
   return {
     type: 'equation',
     label,

@@ -12,13 +12,13 @@ import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
 import type { Slope } from './direction';
 import { equationOf } from './equation';
-import { type Line, truthOf } from './readLine';
+import { type StraightLine, truthOf } from './straightLine';
 import { LINES } from './rules';
 
-export type TwoLines = readonly [Line, Line];
+export type TwoLines = readonly [StraightLine, StraightLine];
 export type Position = 'parallel' | 'perpendicular' | 'same' | 'neither';
 
-function ownCurve(line: Line): Curve {
+function ownCurve(line: StraightLine): Curve {
   return line.curve ?? (curveOf(equationOf(line, 'slopeIntercept').value) as Curve);
 }
 

@@ -1,10 +1,11 @@
-import { isExpression, print, variable } from '@algebra-photo-solver/notation';
-import type { Phrase } from '@algebra-photo-solver/questions';
+import { isExpression, print, type Statement, variable, variablesOf } from '@algebra-photo-solver/notation';
+import { isOfSort, type Phrase } from '@algebra-photo-solver/questions';
 import { Decline } from '../../core/decline';
 import { either, firstRead, isAbout, type Reader, type Readers, topicOf } from '../../plane/readers';
 import { takeCurves } from '../../plane/curve';
 import { features, isToBeGraphed, titled } from '../../plane/features';
 import { AXES, interceptExercise } from '../../plane/intercepts';
+import { isMet } from '../../plane/maths';
 import { takeMentions } from '../../plane/points';
 import { asksForLetters, requirementExercise } from '../../plane/requirement';
 import type { Givens } from '../givens';
@@ -20,13 +21,13 @@ import {
 import { directrixExercise, focusExercise } from './focus';
 import { fromPointsExercise } from './fromPoints';
 import { fromRootsExercise } from './fromRoots';
-import { type Parabola, parabolaOf, readParabola } from './parabola';
+import { type Parabola, parabolaOf, readParabola, turnOf } from './parabola';
 import { type Quadratic, readMeeting, readQuadratic } from './quadratic';
+import { relatedRootsRequirement } from './relatedRoots';
 import { QUADRATICS } from './rules';
 import {
   axisExercise,
   CHIPS,
-  coordinateExercise,
   drawParabola,
   extremeExercise,
   extremeFor,
@@ -75,9 +76,22 @@ function rewriting(parabola: Parabola, givens: Givens): Exercise | null {
   );
 }
 
+/** A limit such as t ≥ 0 changes nothing about a vertex that lies within it, and is a maximum or minimum there too. */
+function takeLimitsMet(parabola: Parabola, givens: Givens): void {
+  const isLimit = (given: Statement): boolean =>
+    isOfSort(given, 'inequality') && variablesOf(given).join() === parabola.letter;
+  if (!givens.question.givens.some(isLimit)) return;
+  const lacking = wayOf(parabola).value === 'up' ? 'maximum' : 'minimum';
+  if (givens.question.asks.some(({ term }) => term === lacking)) return;
+  givens.takeWhere(
+    (given) => isLimit(given) && isMet(given, { [parabola.letter]: turnOf(parabola).value[0] }),
+  );
+}
+
 /** "Write it in this form, and hence find …" */
 function afterRewriting(make: (parabola: Parabola, givens: Givens, ask: Phrase) => Exercise | null): Reader {
   return ofParabola((parabola, givens, ask) => {
+    takeLimitsMet(parabola, givens);
     const isFirst = givens.question.asks.find(({ term }) => term !== 'graph') === ask;
     const [first, second] = [isFirst ? rewriting(parabola, givens) : null, make(parabola, givens, ask)];
     return first && second ? titled('Parabola', [first, second]) : second;
@@ -176,6 +190,12 @@ function missingLetters(givens: Givens, ask: Phrase): Exercise | null {
   );
 }
 
+function fromRelatedRoots(givens: Givens, ask: Phrase): Exercise | null {
+  const unknowns = givens.question.asks.flatMap(({ values }) => values.map((value) => print(value)));
+  takeMentions(givens, 'zeros', 'solutions');
+  return asksForLetters(ask) ? requirementExercise(relatedRootsRequirement(givens, unknowns), givens) : null;
+}
+
 function fromTurn(givens: Givens, ask: Phrase): Exercise | null {
   const [curve, another] = asksForLetters(ask) ? takeCurves(givens) : [];
   const parabola = curve && !another ? parabolaOf(curve) : null;
@@ -231,12 +251,9 @@ const READERS: Readers = {
     ofQuadratic(nature),
   ),
   equationOf: either(ofParabola(lineOfParabola), equation, ofParabola(rewriting)),
-  vertexCoordinate: ofParabola((parabola, givens, { said }) =>
-    coordinateExercise(parabola, /^x/i.test(said) ? 0 : 1, givens),
-  ),
   zeros: equation,
   solutions: equation,
-  value: either(symmetric, missingLetters, fromTurn, ofParabola(lettersOfForm)),
+  value: either(symmetric, fromRelatedRoots, missingLetters, fromTurn, ofParabola(lettersOfForm)),
   solveFor: missingLetters,
   unasked: either(equation, ofParabola(rewriting), ofParabola(completing), missingLetters, ofParabola(graph)),
 };

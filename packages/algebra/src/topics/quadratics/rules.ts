@@ -99,6 +99,8 @@ export const QUADRATICS = rulebook('parabola', {
       fromSumAndProduct: 'A quadratic with these roots is x^2 - (sum)x + (product).',
       clear: 'Multiply by {0} to clear the fractions. The roots stay the same.',
       symmetric: 'Write it with only the sum and the product of the roots.',
+      linked: 'With S for the sum of the roots and T for their product, {0} becomes this.',
+      putLinked: 'Put in S = -b/a and T = c/a.',
       putSymmetric: 'Put in their values.',
       fromZeros: 'Each zero gives a factor. The number a in front is still to be found.',
     },

@@ -68,21 +68,6 @@ export function vertexExercise(parabola: Parabola, givens: Givens): Exercise {
   );
 }
 
-export function coordinateExercise(parabola: Parabola, axis: 0 | 1, { conditions }: Givens): Exercise {
-  return about(
-    parabola,
-    `${parabola.curve.letters[axis]}-coordinate`,
-    () => {
-      const { steps, value } = turnOf(parabola);
-      return { steps, answer: valueAnswer(placed(parabola, value)[axis]) };
-    },
-    (answer) =>
-      ofKind(answer, 'value', ({ value }) =>
-        isValue(value, placed(parabola, trueTurn(parabola))[axis], conditions),
-      ),
-  );
-}
-
 export function axisExercise(parabola: Parabola): Exercise {
   return about(
     parabola,

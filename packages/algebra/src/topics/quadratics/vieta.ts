@@ -104,6 +104,18 @@ function inSumAndProduct(
   return fromPolynomial(result);
 }
 
+/** The same for a fraction of polynomials in the two letters. */
+export function bySumAndProduct(tree: Expression, letters: readonly string[]): Expression | null {
+  const [first, second] = [...letters].sort();
+  const ratio = variablesOf(tree).every((name) => letters.includes(name)) ? toRatio(tree) : null;
+  if (!ratio || first === undefined || second === undefined) return null;
+  const [top, bottom] = [ratio.numerator, ratio.denominator].map((part) =>
+    inSumAndProduct(part, [first, second]),
+  );
+  if (!top || !bottom) return null;
+  return ratio.denominator.constantValue()?.isOne() ? top : fraction(top, bottom);
+}
+
 /** α^2 + β^2, 1/α + 1/β and the like. */
 export function symmetricExercise(
   quadratic: Quadratic,
@@ -112,14 +124,8 @@ export function symmetricExercise(
   label: string,
   givens: Givens,
 ): Exercise | null {
-  const [first, second] = [...letters].sort();
-  const ratio = variablesOf(wanted).every((name) => letters.includes(name)) ? toRatio(wanted) : null;
-  if (!ratio || first === undefined || second === undefined) return null;
-  const [top, bottom] = [ratio.numerator, ratio.denominator].map((part) =>
-    inSumAndProduct(part, [first, second]),
-  );
-  if (!top || !bottom) return null;
-  const rewritten = ratio.denominator.degree() === 0 ? top : fraction(top, bottom);
+  const rewritten = bySumAndProduct(wanted, letters);
+  if (!rewritten) return null;
   const work = (): Found<Expression> => {
     const [total, times] = [
       combinationOf(quadratic, 'sum', letters),
@@ -142,7 +148,7 @@ export function symmetricExercise(
       value: last.value,
     };
   };
-  const [r, s] = trueRoots(quadratic);
+  const [[r, s], [first = '', second = '']] = [trueRoots(quadratic), letters];
   return ofRoots(
     label,
     work,

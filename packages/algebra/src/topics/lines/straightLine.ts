@@ -37,7 +37,7 @@ export interface Anchor {
 }
 
 /** A line, as a question describes it. */
-export interface Line {
+export interface StraightLine {
   readonly direction: Direction;
   /** Its own equation, where that is given. */
   readonly curve?: Curve;
@@ -51,16 +51,16 @@ function anchorAt(at: Pair | undefined): Anchor | undefined {
   return at && { at, find: () => known(at) };
 }
 
-export function lineOf(curve: Curve): Line {
+export function lineOf(curve: Curve): StraightLine {
   return { direction: along(curve), curve, points: [], others: [] };
 }
 
-export function lineThrough(first: Pair, second: Pair): Line {
+export function lineThrough(first: Pair, second: Pair): StraightLine {
   return { direction: between(first, second), anchor: anchorAt(first), points: [first, second], others: [] };
 }
 
 /** The check's equation of a line: the way from its anchor to (x, y) is a multiple of its direction. */
-export function truthOf({ curve, anchor, direction: { run, rise } }: Line): Curve | null {
+export function truthOf({ curve, anchor, direction: { run, rise } }: StraightLine): Curve | null {
   if (curve || !anchor) return curve ?? null;
   return curveOf(formula('(y - y_1)u = (x - x_1)v', { ...numbered(anchor.at), u: run, v: rise }));
 }
@@ -110,7 +110,7 @@ function takeDirections(givens: Givens): Direction[] {
   ];
 }
 
-function bisectorOf([first, second, third]: readonly Pair[]): Line | null {
+function bisectorOf([first, second, third]: readonly Pair[]): StraightLine | null {
   if (!first || !second || third) return null;
   return {
     direction: perpendicularTo(between(first, second)),
@@ -120,7 +120,7 @@ function bisectorOf([first, second, third]: readonly Pair[]): Line | null {
   };
 }
 
-function tangentOf([curve, another]: readonly Curve[], [at, second]: readonly Pair[]): Line | null {
+function tangentOf([curve, another]: readonly Curve[], [at, second]: readonly Pair[]): StraightLine | null {
   const circle = curve && !another ? circleOf(curve) : null;
   if (!curve || !circle || !at || second || !isMet(curve.equation, { x: at[0], y: at[1] })) return null;
   const { centre } = circle.find().value;
@@ -135,7 +135,7 @@ function relatedLine(
   ways: readonly Direction[],
   groups: readonly Pair[][],
   others: readonly Curve[],
-): Line | null {
+): StraightLine | null {
   const pairs = groups.filter(({ length }) => length === 2) as unknown as readonly [Pair, Pair][];
   const [way, secondWay] = [...ways, ...pairs.map((ends) => between(...ends))];
   const [at, secondPoint] = groups.filter(({ length }) => length !== 2).flat();
@@ -149,7 +149,7 @@ function returnsToFirst(names: readonly string[]): boolean {
 }
 
 /** The one line that all the givens describe. */
-export function readLine(givens: Givens): Line | null {
+export function readStraightLine(givens: Givens): StraightLine | null {
   const names = givens.takeWhere(isName).map((name) => print(name));
   const isAxis = givens.question.facts.some(({ term }) => term === 'xAxis' || term === 'yAxis');
   const ways = takeDirections(givens);
@@ -178,10 +178,13 @@ export function readLine(givens: Givens): Line | null {
 }
 
 /** Two lines, each given by its equation or by two points. */
-export function readTwoLines(givens: Givens): readonly [Line, Line] | null {
+export function readTwoLines(givens: Givens): readonly [StraightLine, StraightLine] | null {
   givens.takeWhere(isName);
   takeMentions(givens, 'slope', 'yIntercept');
-  const [curves, groups] = [takeCurves(givens), takePointGroups(givens)];
+  const axes = givens
+    .facts('xAxis', 'yAxis')
+    .flatMap(({ term }) => curveOf(formula(term === 'xAxis' ? 'y = 0' : 'x = 0')) ?? []);
+  const [curves, groups] = [[...takeCurves(givens), ...axes], takePointGroups(givens)];
   const points = groups.flat();
   if (!curves.every(isLine) || groups.some(({ length }) => length % 2 === 1)) return null;
   const [first, second, third] = [
