@@ -1,66 +1,77 @@
 import { columnsOf } from './columns';
+import { hasDecimalCommas } from './commas';
 import { type Maths, mathsOf } from './markup';
 import type { Circumstances } from './reading';
+import { hasMaths, piecesOf, plainOf, type Row, wordsIn } from './rows';
+import { questionOf } from './sentences';
+import { isCommand, isWordProblem, tidy } from './wording';
 
-/** What a transcript asks. */
+/** What the rows of one problem ask. */
 export interface Content {
-  /** One problem, which may have several lines, or each of several numbered ones. */
-  readonly problems: readonly string[];
+  readonly text: string;
   readonly instruction: string;
   /** Whether it can be handed to the solver as it stands. */
   readonly isSound: boolean;
 }
 
-// № stands for a problem number, and words are in “quotes”.
-const LABEL = '№';
-const WORDS = /“([^“”]*)”?/g;
-const HEADING = /^((\S{1,3} )?(problem|question|example|exercise)( \d+)?([:.] ?|$)|\(?(\d{1,3}|[a-h])[.)] )/i;
-const QUANTITY =
-  /\d|\b(one|two|three|four|five|six|seven|eight|nine|ten|twice|half|\w+teen|twenty|thirty)\b/i;
-const QUESTION = /\?|\b(find|what|how|solve|determine|calculate|work out|evaluate|simplify)\b/i;
+const SIGN_OR_DIGIT = /[\d+\-=<>≤≥×÷√⟨]/;
 
-function tidy(words: string): string {
-  return words.replace(/\s+/g, ' ').trim().replace(HEADING, '');
+/** Words in another script that lead up to the maths ask for what it plainly needs. */
+function withoutForeignLead(body: string): string {
+  return body.replace(/^(?:文[:;,]?)+(?:\(\d\))?/, '');
 }
 
-function proseOf(words: string): Content | null {
-  const isProblem = QUANTITY.test(words) && QUESTION.test(words);
-  return isProblem ? { problems: [words], instruction: '', isSound: !words.includes('�') } : null;
+/** Whether the words stand apart from the maths, before or after it, and only say what to do with it. */
+function hasInstruction(rows: readonly Row[]): boolean {
+  const pieces = rows.flatMap(({ body }) => piecesOf(body)).filter(({ markup }) => /[^.;,:?_]/.test(markup));
+  const order = pieces.map(({ isWords }) => (isWords ? 'w' : 'm')).join('');
+  const words = tidy(rows.map(({ body }) => wordsIn(body)).join(' '));
+  const isSetApart = rows.every(({ body }) => !hasMaths(body) || wordsIn(body) === '');
+  if (!/^(w*m+|m+w+)$/.test(order)) return false;
+  return (
+    words === '' ||
+    isCommand(words) ||
+    (order.startsWith('w') && (isSetApart || words.endsWith(':')) && !/\d/.test(words))
+  );
 }
 
-/** "Evaluate 3x + 2 when x = 4" keeps its order, since the words say what each piece of maths is. */
-function sentenceOf(markup: string): Content {
-  const pieces = markup
-    .replace(/[№\n]/g, '')
-    .split(WORDS)
-    .map((piece, at) => (at % 2 || piece === '' ? { text: piece, parses: true } : mathsOf(piece)));
-  const sentence = tidy(pieces.map(({ text }) => text).join(' '));
-  return { problems: [sentence], instruction: '', isSound: pieces.every(({ parses }) => parses) };
-}
-
-function linesOf(exercise: string, instruction: string): Maths[] {
-  const columns = columnsOf(exercise, instruction);
-  return columns ? [columns] : exercise.split('\n').filter(Boolean).map(mathsOf);
+function linesOf(maths: readonly string[], instruction: string): Maths[] {
+  const columns = columnsOf(maths.join('\n'), instruction);
+  if (columns) return [columns];
+  const decimalCommas = maths.some(hasDecimalCommas);
+  return maths
+    .flatMap((line) => line.split('⇒').filter(Boolean))
+    .map((line, at) => {
+      const goesOn = at > 0 && line.startsWith('=');
+      const { text, parses } = mathsOf(line.slice(Number(goesOn)), { decimalCommas });
+      return { text: goesOn ? `= ${text}` : text, parses };
+    });
 }
 
 /** Null when it is no problem: nothing, prose that asks nothing, or writing with no number or sign. */
-export function interpret(markup: string, { hasNote = false }: Circumstances = {}): Content | null {
-  const instruction = tidy([...markup.matchAll(WORDS)].map(([, words]) => words).join(' '));
-  const runs = markup.split(WORDS).filter((piece, at) => at % 2 === 0 && /[^№\s.;]/.test(piece));
-  const [run] = runs;
-  if (run === undefined) return proseOf(instruction);
-  if (runs.length > 1) return sentenceOf(markup);
-  if (!/[\d+\-=<>≤≥×÷√⟨]/.test(run)) return null;
+export function interpret(written: readonly Row[], { hasNote = false }: Circumstances = {}): Content | null {
+  const rows = written
+    .map(({ label, body }) => ({ label, body: withoutForeignLead(body) }))
+    .filter(({ body }) => body !== '');
+  const first = rows.findIndex(({ body }) => hasMaths(body));
+  const hasParts = rows.filter(({ label }, at) => label !== null && at > 0).length > 1;
+  if (hasParts || !hasInstruction(rows)) {
+    const { text, parses } = questionOf(rows);
+    const asks = hasParts || isWordProblem(text) || (first >= 0 && /[=<>≤≥^]/.test(text));
+    return asks ? { text, instruction: '', isSound: parses } : null;
+  }
 
-  const exercises = run
-    .split(LABEL)
-    .map((exercise) => linesOf(exercise, instruction))
-    .filter((lines) => lines.length > 0);
+  const instruction = tidy(rows.map(({ body }) => plainOf(wordsIn(body))).join(' ')).replace(/[:.]$/, '');
+  const maths = rows
+    .map(({ body }) => piecesOf(body).find(({ isWords }) => !isWords)?.markup ?? '')
+    .filter((markup) => /[^.;,:?]/.test(markup));
+  if (!maths.some((markup) => SIGN_OR_DIGIT.test(markup))) return null;
+  const lines = linesOf(maths, instruction);
   // A number alone is more often a page number or a price than a problem.
-  const isBare = instruction === '' && !hasNote && /^№?-?[\d.,;]+$/.test(run);
+  const isBare = instruction === '' && !hasNote && /^-?[\d.,;]+$/.test(maths.join(''));
   return {
-    problems: exercises.map((lines) => lines.map(({ text }) => text).join('\n')),
-    instruction: instruction.replace(/[:.]$/, ''),
-    isSound: !isBare && exercises.flat().every(({ parses }) => parses),
+    text: lines.map(({ text }) => text).join('\n'),
+    instruction,
+    isSound: !isBare && lines.every(({ parses }) => parses),
   };
 }

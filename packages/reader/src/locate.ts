@@ -2,10 +2,12 @@ import { inputFor, likeliest, type Networks, valueOf, valuesOf } from './network
 import {
   areaOf,
   cornersOf,
+  inverted,
   type Picture,
   type Point,
   type Region,
   regionAround,
+  type View,
   viewOf,
   wholeOf,
   widened,
@@ -15,6 +17,8 @@ import {
 export interface Location {
   readonly region: Region;
   readonly digitHeight: number;
+  /** The room above it, into which an exponent may reach unseen. */
+  readonly headroom: number;
   readonly isLightOnDark: boolean;
   /** Quarter turns clockwise, which the region's angle includes. */
   readonly turns: number;
@@ -57,9 +61,27 @@ async function look(networks: Networks, picture: Picture, within: Region): Promi
   return {
     region,
     digitHeight,
+    headroom: 0,
     isLightOnDark: valueOf(outputs, 'inverted') > 0.5,
     turns,
   };
+}
+
+/** The same writing, taken to lie `turns` quarter turns clockwise. */
+export function turnedTo(turns: number, location: Location): Location {
+  const angle = location.region.angle + ((turns - location.turns) * Math.PI) / 2;
+  return { ...location, turns, region: regionAround(cornersOf(location.region), angle) };
+}
+
+/** A region around the writing, dark on light. */
+export async function viewOfWriting(
+  picture: Picture,
+  { isLightOnDark }: Location,
+  region: Region,
+  scale: number,
+): Promise<View> {
+  const view = await viewOf(picture, region, scale, CELL);
+  return isLightOnDark ? inverted(view) : view;
 }
 
 /** Null when the picture holds no writing. */

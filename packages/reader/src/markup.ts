@@ -1,4 +1,5 @@
-import { parse, print } from '@algebra-photo-solver/notation';
+import { functionsIn, parse, print } from '@algebra-photo-solver/notation';
+import { hasDecimalCommas, withCommasSettled } from './commas';
 
 // The recogniser writes one character a token (training/markup.py):
 // ⟨1‖2⟩ is a fraction, √x⟩ and ∛3‖x⟩ are roots, ↑2↩ is raised and ↓2↩ is lowered.
@@ -12,8 +13,8 @@ const SPELLINGS: Readonly<Record<string, string>> = {
   'ⓢ': ' sin ',
   'ⓒ': ' cos ',
   'ⓣ': ' tan ',
-  '∧': ' and ',
-  '∨': ' or ',
+  文: '?',
+  '‾': '\u0305',
 };
 const INNERMOST = /([⟨√∛↑↓])([^⟨√∛↑↓⟩↩]*)[⟩↩]/;
 const MIXED_NUMBER = /(?<![\d.])(\d+)⟨(\d+)‖(\d+)⟩/g;
@@ -36,14 +37,23 @@ export interface Maths {
   readonly parses: boolean;
 }
 
-export function mathsOf(markup: string): Maths {
-  let text = markup
-    .replace(/(=(-*[_?][-_?�]*)?)?[.,;]?$/, '')
+/** What the rest of the problem says of how to read a line. */
+interface Setting {
+  readonly decimalCommas?: boolean;
+  readonly functions?: readonly string[];
+}
+
+export function mathsOf(markup: string, setting: Setting = {}): Maths {
+  const { decimalCommas = hasDecimalCommas(markup), functions = [] } = setting;
+  let text = withCommasSettled(markup.replace(/(=(-*[_?][-_?�]*)?)?((?<!\.)\.|[,;])?$/, ''), decimalCommas)
+    .replace(/\.{2,}/, '…')
     .replace(/[^]/gu, (token) => SPELLINGS[token] ?? token)
     .replace(MIXED_NUMBER, '$1 $2/$3');
   while (INNERMOST.test(text)) text = text.replace(INNERMOST, spelledOut);
   // The parser would take the √ of a root that never ends, and a full stop that no digit follows.
-  const parsed = /√|∛|\.(?!\d)/.test(text) ? null : parse(text);
+  const parsed = /√|∛|\.(?!\d)/.test(text)
+    ? null
+    : parse(text, { functions: [...functionsIn(text), ...functions] });
   if (parsed?.ok) return { text: print(parsed.tree), parses: true };
   const draft = text.replace(/\((\w+)\)(?=[/)])|(?<=[/^])\((\w+)\)/g, '$1$2').replace(/[⟨‖⟩↑↓↩]/g, ' ');
   return { text: draft.replace(/ +/g, ' ').trim(), parses: false };

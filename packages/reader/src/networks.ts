@@ -4,6 +4,7 @@ import type { View } from './picture';
 
 export interface Networks {
   readonly locator: InferenceSession;
+  readonly finder: InferenceSession;
   readonly encoder: InferenceSession;
   readonly decoder: InferenceSession;
 }
@@ -15,7 +16,12 @@ async function load(name: string): Promise<InferenceSession> {
 export async function loadNetworks(): Promise<Networks> {
   // The server spreads pictures over its own worker threads.
   env.wasm.numThreads = 1;
-  return { locator: await load('locator'), encoder: await load('encoder'), decoder: await load('decoder') };
+  return {
+    locator: await load('locator'),
+    finder: await load('finder'),
+    encoder: await load('encoder'),
+    decoder: await load('decoder'),
+  };
 }
 
 export function inputFor({ levels, width, height }: View): InferenceSession.FeedsType {

@@ -26,6 +26,7 @@ export interface View {
 export type Point = readonly [x: number, y: number];
 
 const LONGEST_SIDE = 2400;
+const FAINT = 0.25;
 
 async function rendered(image: Sharp): Promise<Picture> {
   const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
@@ -37,8 +38,19 @@ export function decode(file: Uint8Array): Promise<Picture> {
   return rendered(image.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true }));
 }
 
-export function inverted(picture: Picture): Picture {
-  return { ...picture, pixels: picture.pixels.map((level) => 255 - level) };
+export function inverted(view: View): View {
+  return { ...view, levels: view.levels.map((level) => level && 256 - level) };
+}
+
+/** How many rows at the top have no edge nearly as sharp as the writing's. */
+export function blankRowsAbove({ levels, width }: View): number {
+  const edges = levels.map(
+    (level, at) =>
+      level &&
+      (levels[at + 2] ? Math.abs(level - (levels[at + 2] ?? 0)) : 0) * Number(at % width < width - 2),
+  );
+  const sharpest = edges.reduce((most, edge) => Math.max(most, edge));
+  return Math.max(0, Math.floor(edges.findIndex((edge) => edge > FAINT * sharpest) / width));
 }
 
 export function turned([x, y]: Point, angle: number): Point {

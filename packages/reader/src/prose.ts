@@ -6,25 +6,23 @@ import sharp from 'sharp';
 // @ts-expect-error The package's exports hide its own types.
 import { createOCREngine } from 'tesseract-wasm';
 import type { View } from './picture';
-import type { Transcript } from './transcribe';
 
-interface Word {
+export interface Word {
   readonly text: string;
   readonly confidence: number;
+  readonly left: number;
+  readonly right: number;
 }
 
 interface Tesseract {
   loadModel(model: Uint8Array): void;
   setVariable(name: string, value: string): void;
   loadImage(image: { data: Uint8Array; width: number; height: number }): void;
-  getTextBoxes(unit: 'word'): Word[];
+  getTextBoxes(unit: 'word'): { text: string; confidence: number; rect: { left: number; right: number } }[];
 }
 
 /** The height in pixels at which Tesseract is shown a digit. */
 export const PROSE_DIGIT_HEIGHT = 22;
-/** What it makes of a speck or the edge of the page. */
-const STRAY = /^[\s~|_‘'"—]*$/;
-const PLAIN_WORD = /^[a-z]{2,}[.,?:]?$/i;
 
 /** Tesseract remarks on pictures through whatever `console.warn` is as it starts, and has no setting to stop that. */
 function withoutWarnings<T>(start: () => Promise<T>): Promise<T> {
@@ -40,7 +38,7 @@ async function loadTesseract(): Promise<Tesseract> {
   const wasmBinary = await beside('tesseract-wasm', 'tesseract-core.wasm');
   const engine = await withoutWarnings<Tesseract>(() => createOCREngine({ wasmBinary }));
   engine.loadModel(gunzipSync(await beside('@tesseract.js-data/eng', '4.0.0_best_int/eng.traineddata.gz')));
-  engine.setVariable('tessedit_pageseg_mode', '6');
+  engine.setVariable('tessedit_pageseg_mode', '7');
   engine.setVariable('user_defined_dpi', '300');
   return engine;
 }
@@ -64,22 +62,11 @@ async function evenlyLit({ levels, width, height }: View): Promise<Uint8Array> {
   return pixels;
 }
 
-/** A misread number makes another problem, so the weakest one decides. A misread word makes only nonsense. */
-function confidenceIn(words: readonly Word[]): number {
-  const mean = words.reduce((sum, { confidence }) => sum + confidence / words.length, 0);
-  const numbers = words.filter(({ text }) => !PLAIN_WORD.test(text));
-  return Math.min(mean, ...numbers.map(({ confidence }) => confidence));
-}
-
-/** Reads printed sentences. Most photos hold none, so Tesseract is loaded by the first that does. */
-export async function transcribeProse(view: View): Promise<Transcript> {
+/** Reads a printed line. Tesseract is loaded by the first that needs it. */
+export async function wordsSeenIn(view: View): Promise<Word[]> {
   const [engine, data] = await Promise.all([(tesseract ??= loadTesseract()), evenlyLit(view)]);
   engine.loadImage({ data, width: view.width, height: view.height });
-  const words = engine.getTextBoxes('word').filter(({ text }) => !STRAY.test(text));
-  const text = words
-    .map((word) => word.text)
-    .join(' ')
-    .replace(/[“”]/g, '"')
-    .replace(/’/g, "'");
-  return [{ markup: `“${text}”`, chance: confidenceIn(words) }];
+  return engine
+    .getTextBoxes('word')
+    .map(({ text, confidence, rect: { left, right } }) => ({ text, confidence, left, right }));
 }

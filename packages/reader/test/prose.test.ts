@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
-import { transcribeProse } from '../src/prose';
+import { wordsSeenIn } from '../src/prose';
 
 it('makes little of specks, and logs nothing about them', async () => {
   const warn = vi.spyOn(console, 'warn');
@@ -11,7 +11,7 @@ it('makes little of specks, and logs nothing about them', async () => {
     for (let row = y; row < y + 2 + down; row++)
       levels.fill(20, row * width + x, row * width + x + 2 + across / 4);
 
-  const [guess] = await transcribeProse({ levels, width, height });
-  expect(guess.chance).toBeLessThan(0.5);
+  const words = await wordsSeenIn({ levels, width, height });
+  expect(words.filter(({ confidence }) => confidence > 0.85)).toEqual([]);
   expect(warn).not.toHaveBeenCalled();
 });

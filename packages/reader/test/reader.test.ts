@@ -35,6 +35,7 @@ describe('printed maths in a font that training never saw', () => {
     'A=(1/2)bh',
     'f(x)=2x+3',
     'c-8>0',
+    '0.272727…+2',
   ])('reads %s', async (text) => {
     expect(await reader.read(await photograph(serif.maths(text)))).toEqual(reads(print(parse(text).tree)));
   });
@@ -140,6 +141,20 @@ describe('real conditions', () => {
     expect(await reader.read(sample(name))).toEqual(reads(text));
   });
 
+  it.each([
+    ['a blue chat bubble', '#fff', '#1673e6', 'white'],
+    ['a dark chat bubble', '#f4f4f4', '#303034', 'white'],
+    ['a white card on a dark screen', '#161616', '#fff', 'black'],
+  ])('finds maths in %s', async (_, ground, card, ink) => {
+    const svg = `<svg width="900" height="1200"><rect width="900" height="1200" fill="${ground}"/>
+      <g transform="translate(260 500) scale(44)" fill="${ink}">
+        <rect x="-0.6" y="-1.3" width="${drawing.width + 1.2}" height="2" rx="0.5" fill="${card}"/>${drawing.svg}
+      </g></svg>`;
+    expect(await reader.read(await sharp(Buffer.from(svg)).png().toBuffer())).toEqual(
+      reads('7x - 4 = 3x + 12'),
+    );
+  });
+
   it('keeps pictures apart that are read at the same time', async () => {
     const readings = await Promise.all(
       [sample('linear-equation.jpg'), await shoot()].map((image) => reader.read(image)),
@@ -170,6 +185,31 @@ describe('knowing when it does not know', () => {
       expect([undefined, '(31 + 85) × 40 ÷ 8']).toContain(reading.problemText);
     },
   );
+
+  it.each([
+    ['a gap after each point', '7. 2+31. 45=', '7.2 + 31.45'],
+    ['a full stop for times', '5.(x + 1) = 20', '5 × (x + 1) = 20'],
+    ['decimal commas', '0,2x = 4,125', '0.2x = 4.125'],
+  ])('does not misread %s', async (_, written, meant) => {
+    expect([undefined, meant]).toContain(
+      (await reader.read(await photograph(serif.words(written)))).problemText,
+    );
+  });
+
+  it.each([4, 6, 8, 10, 12])('does not take 6 for 5 when the camera shakes by %i pixels', async (length) => {
+    const kernel = Array.from({ length: 3 * 13 }, (_, at) => Number(at >= 13 && at <= 13 + length));
+    const picture = sharp(await photograph(serif.maths('6y+16=64'))).convolve({
+      width: 13,
+      height: 3,
+      kernel,
+    });
+    expect([undefined, '6y + 16 = 64']).toContain((await reader.read(await picture.toBuffer())).problemText);
+  });
+
+  it('stops when it is cancelled', async () => {
+    const reading = reader.read(sample('linear-equation.jpg'), { signal: AbortSignal.abort() });
+    await expect(reading).rejects.toThrow(/aborted/);
+  });
 
   it('takes a number alone for a problem only when the student wrote a note', async () => {
     const picture = await photograph(serif.maths('0.375'));

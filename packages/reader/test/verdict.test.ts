@@ -1,8 +1,21 @@
 import { describe, expect, it } from 'vitest';
-import { bestGuesses, settled } from '../src/verdict';
+import { readingOf } from '../src/exercises';
+import { rowsOf } from '../src/rows';
+import { verdictOn } from '../src/verdict';
+
+function bestGuesses(looks, circumstances) {
+  const { guesses, isSure } = verdictOn(looks);
+  return readingOf(
+    guesses.map(({ markup }) => rowsOf(markup)),
+    isSure,
+    circumstances,
+  );
+}
 
 const look = (chances) => Object.entries(chances).map(([markup, chance]) => ({ markup, chance }));
 const times = (count, chances) => Array.from({ length: count }, () => look(chances));
+const settled = (looks, circumstances) =>
+  verdictOn(looks).isSure ? bestGuesses(looks, circumstances) : null;
 const READ = { status: 'read', problemText: '2x + 3 = 7', instruction: '' };
 
 describe('accepting a reading', () => {
@@ -42,7 +55,15 @@ describe('accepting a reading', () => {
     expect(settled([spellings])).toEqual({ ...READ, instruction: 'Solve fully' });
   });
 
+  it('adds up guesses that differ only in where the words end', () => {
+    const ways = look({ '“Find tan”x“if”x=4;“exactly”': 0.5, '“Find”ⓣx“if”x=4“, exactly”': 0.49 });
+    expect(settled([ways])).toMatchObject({ status: 'read' });
+  });
+
   it.each([
+    ['doubt over the task', times(5, { '“Factor”x↑2↩+x': 0.5, '“Expand”x↑2↩+x': 0.49 })],
+    ['doubt over a number in words', times(5, { '“Find sixty less 4.”': 0.5, '“Find six less 4.”': 0.49 })],
+    ['doubt over a decimal point', times(5, { '“Find 1.5 of 8.”': 0.5, '“Find 15 of 8.”': 0.49 })],
     [
       'doubt over the letter to solve for',
       times(5, { '“Solve for x”x+y=1': 0.6, '“Solve for y”x+y=1': 0.4 }),
@@ -66,6 +87,11 @@ describe('when no reading is accepted', () => {
   it('offers the likeliest drafts, those that make sense first', () => {
     const reading = bestGuesses(times(3, { '5x=1)': 0.5, '5x=10': 0.3, '3x=10': 0.15, '8x=10': 0.001 }));
     expect(reading).toMatchObject({ status: 'doubtful', drafts: ['5x = 10', '3x = 10', '5x=1)'] });
+  });
+
+  it('marks the symbol in which the next draft differs', () => {
+    const { drafts, doubt } = bestGuesses(times(3, { '2x+15=7': 0.5, '2x+16=7': 0.4 }));
+    expect(drafts[0].slice(doubt.start, doubt.end)).toBe('5');
   });
 
   it.each([[[]], [times(3, { '7+': 0.0001 })], [times(3, { '': 0.5 })]])(

@@ -10,6 +10,7 @@ import numpy as np
 import torch
 
 from scenes import CELL, OUTSIDE, Sample, locator_sample, recogniser_sample
+from sheets import sheet_sample
 
 type Batch = dict[str, torch.Tensor]
 type Canvas = tuple[int, int]
@@ -19,8 +20,10 @@ SIDES = [24, 32, 40, 48, 56, 64, 72, 80, 96, 112, 128, 144, 160, 176, 192, 224, 
 SIDES += [640, 752, 880, 1024]
 BATCH_PIXELS = 90_000
 # A larger picture is drawn less often, in step with what it costs.
-CHEAP_PIXELS = 14_000
+CHEAP_PIXELS = 16_000
 IGNORED = -100
+SMALLEST_DIGITS = {"locator": 3, "finder": 1, "recogniser": 10}
+SAMPLERS = {"locator": locator_sample, "finder": sheet_sample, "recogniser": recogniser_sample}
 
 
 def token_targets(samples: list[Sample], offsets: np.ndarray) -> dict[str, np.ndarray]:
@@ -58,10 +61,14 @@ def collate(network: str, samples: list[Sample], canvas: Canvas) -> Batch:
         "ink": ink,
         "digit_height": np.array([sample.digit_height for sample in samples], np.float32),
         "empty": np.array([not any(sample.tokens) for sample in samples]),
+        "handwritten": np.array([sample.handwritten for sample in samples], np.float32),
         "angle": np.array([sample.angle for sample in samples], np.float32),
         "bounds": np.array([sample.bounds for sample in samples], np.float32) + np.tile(offsets, 2),
-        **(token_targets(samples, offsets) if network == "recogniser" else text_targets(samples, offsets, canvas)),
     }
+    if network == "finder":
+        arrays["cells"] = np.stack([sample.places for sample in samples])
+    else:
+        arrays |= token_targets(samples, offsets) if network == "recogniser" else text_targets(samples, offsets, canvas)
     return {name: torch.from_numpy(array) for name, array in arrays.items()}
 
 
@@ -75,8 +82,8 @@ def batches_for(network: str, seed: int) -> Iterator[Batch]:
     sides = [side for side in SIDES if reading or side % (2 * CELL) == 0]
     waiting: dict[Canvas, list[Sample]] = defaultdict(list)
     while True:
-        sample = recogniser_sample() if reading else locator_sample()
-        if max(sample.ink.shape) > sides[-1] or sample.digit_height < (10 if reading else 3):
+        sample = SAMPLERS[network]()
+        if max(sample.ink.shape) > sides[-1] or sample.digit_height < SMALLEST_DIGITS[network]:
             continue
         if reading and random.random() > (CHEAP_PIXELS / sample.ink.size) ** 0.8:
             continue

@@ -63,7 +63,7 @@ def ruling(dice: Dice, digit_height: Tensor, angle: Tensor) -> Tensor:
     )
 
 
-def surroundings(dice: Dice, picture: Tensor, batch: Batch, digit_height: Tensor) -> Tensor:
+def surroundings(dice: Dice, picture: Tensor, batch: Batch, digit_height: Tensor, framed: Tensor) -> Tensor:
     """A desk or the page's edge, on a side or two, clear of the problem. Where there is none, perhaps only things."""
     things = sum((dice.field(grain) * dice.between(1, 9)).tanh() * dice.between(0, 0.55) ** 3 for grain in (40, 14, 5))
     texture = things + dice.field(2) * dice.between(0, 0.04)
@@ -73,21 +73,25 @@ def surroundings(dice: Dice, picture: Tensor, batch: Batch, digit_height: Tensor
         angle = dice.between(0, 4).floor() * math.pi / 2 + dice.between(-0.15, 0.15)
         across, down = angle.cos(), angle.sin()
         reach = torch.maximum(left * across, right * across) + torch.maximum(top * down, bottom * down)
-        beyond = (dice.along(angle) - reach - digit_height * dice.between(0.2, 3)).clamp(0, 1) * dice.chance(0.13)
+        beyond = (dice.along(angle) - reach - digit_height * 3 * dice.between(0, 1) ** 2).clamp(0, 1) * dice.chance(
+            0.13
+        )
         picture = torch.lerp(picture, dice.between(0.03, 1) + texture, beyond)
-    # A screenshot of a photo has a plain border all round.
-    across = torch.maximum(left - dice.x, dice.x - right) > digit_height * dice.between(0.05, 1.2)
-    down = torch.maximum(top - dice.y, dice.y - bottom) > digit_height * dice.between(0.05, 1.2)
-    return torch.where((across | down) & dice.chance(0.05), 1 - 0.95 * dice.chance(0.25), picture)
+    # A chat bubble, a card or a screenshot of a photo has a plain border all round.
+    across = torch.maximum(left - dice.x, dice.x - right) > digit_height * dice.between(0.05, 1.6)
+    down = torch.maximum(top - dice.y, dice.y - bottom) > digit_height * dice.between(0.05, 1.6)
+    border = (dice.between(0.9, 1.1) - 0.88 * dice.chance(0.4)).clamp(max=1)
+    return torch.where((across | down) & framed, border, picture)
 
 
-def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
+def photograph(batch: Batch, inverted_share: float, framed_share: float = 0.08) -> tuple[Tensor, Tensor]:
     """Gives grey levels from 1 to 255, with 0 beyond the picture's edge, and which pictures are light on dark."""
     outside = batch["ink"][:, None] == OUTSIDE
     ink = batch["ink"][:, None].float().masked_fill(outside, 0)
     dice = Dice(ink)
     digit_height, angle = (batch[name].view(-1, 1, 1, 1) for name in ("digit_height", "angle"))
-    real = dice.chance(0.84)
+    framed = dice.chance(framed_share)
+    real = dice.chance(0.84) & ~(framed & dice.chance(0.7))
 
     typical = (ink * ink).sum((2, 3), keepdim=True) / (ink.sum((2, 3), keepdim=True) + 1)
     ink = (ink / (1.3 * typical).clamp(20, 254)).clamp(max=1) ** dice.between(0.7, 1.35)
@@ -97,8 +101,8 @@ def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
     lines = ruling(dice, digit_height, angle) * dice.chance(0.4) * (0.06 + dice.between(0, 1) ** 1.3 * 0.85)
     contrast = torch.where(real, 0.1 + 0.85 * dice.between(0, 1) ** 0.8, dice.between(0.55, 1))
     picture = (1 - contrast * ink) * (1 - contrast * real * torch.maximum(behind, lines))
-    inverted = dice.chance(inverted_share)
-    picture = torch.where(inverted, dice.between(1.03, 1.3) - picture, picture)
+    inverted = dice.chance(inverted_share) | (framed & dice.chance(4 * inverted_share))
+    picture = torch.where(inverted, (1.03 + 0.5 * dice.between(0, 1) ** 2 - picture).clamp(max=1), picture)
 
     stripes = torch.sin(dice.along(dice.between(0, 3.2)) * dice.between(0.3, 3) + dice.field(48) * dice.between(0, 3))
     texture = (
@@ -109,7 +113,7 @@ def photograph(batch: Batch, inverted_share: float) -> tuple[Tensor, Tensor]:
     shade = torch.sigmoid((dice.field(150) + dice.field(40) * 0.15) * dice.between(1, 5.5) ** 2)
     light = (1 - shade * dice.chance(0.3) * dice.between(0.1, 0.65)) * (1 + dice.field(110) * dice.between(0, 0.12))
     lit = (picture + texture * contrast) * light * dice.between(0.4, 1)
-    picture = surroundings(dice, torch.where(real, lit, picture), batch, digit_height)
+    picture = surroundings(dice, torch.where(real, lit, picture), batch, digit_height, framed)
 
     spread = 0.25 + real * dice.between(0, 1) ** 2.5 * (digit_height / 17).clamp(max=1.3)
     picture = blur(picture, spread * dice.between(0.75, 1.3), spread * dice.between(0.75, 1.3))

@@ -6,15 +6,19 @@ import torch
 from onnx import helper, numpy_helper
 from torch import Tensor, nn
 
+from finder import Finder
 from layers import HEAD
 from locator import Locator
 from markup import CACHE, MODEL
 from recogniser import DECODER_LAYERS, HEADS, Recogniser
+from weights import HALF, load_model
 
+LINES = ["core", "above", "below", "size", "handwritten", "lightOnDark"]
 MEMORY = ["keys", "values", "targets", "centres"]
 VARYING_AXES = {
     "grey": {2: "height", 3: "width"},
     "text": {1: "rows", 2: "columns"},
+    **{name: {0: "rows", 1: "columns"} for name in LINES},
     "keys": {2: "cells"},
     "values": {2: "cells"},
     "targets": {1: "cells"},
@@ -29,7 +33,7 @@ def halve(model: onnx.ModelProto) -> None:
     for weight in model.graph.initializer:
         values, name = numpy_helper.to_array(weight), weight.name
         if values.dtype == np.float32 and values.size > 1000:
-            weight.CopyFrom(numpy_helper.from_array(values.astype(np.float16), f"{name}.half"))
+            weight.CopyFrom(numpy_helper.from_array(values.astype(np.float16), name + HALF))
             model.graph.node.insert(0, helper.make_node("Cast", [weight.name], [name], to=onnx.TensorProto.FLOAT))
 
 
@@ -37,7 +41,9 @@ def export(network: nn.Module, name: str, inputs: dict[str, Tensor], outputs: li
     path = MODEL / f"{name}.onnx"
     axes = {name: VARYING_AXES[name] for name in [*inputs, *outputs] if name in VARYING_AXES}
     names = {"input_names": list(inputs), "output_names": outputs, "dynamic_axes": axes}
-    torch.onnx.export(network.eval(), tuple(inputs.values()), path, opset_version=18, dynamo=False, **names)
+    # Folding would rename the weights, which training reads back. The runtime folds as it loads.
+    options = {"opset_version": 18, "dynamo": False, "do_constant_folding": False}
+    torch.onnx.export(network.eval(), tuple(inputs.values()), path, **options, **names)
     model = onnx.load(path)
     halve(model)
     onnx.save(model, path)
@@ -45,14 +51,19 @@ def export(network: nn.Module, name: str, inputs: dict[str, Tensor], outputs: li
 
 @torch.no_grad()
 def main() -> None:
-    locator, recogniser = Locator(), Recogniser()
-    locator.load_state_dict(torch.load(CACHE / "locator.pt"))
-    recogniser.load_state_dict(torch.load(CACHE / "recogniser.pt"))
+    locator, finder, recogniser = Locator(), Finder(), Recogniser()
+    networks: dict[str, nn.Module] = {"locator": locator, "finder": finder, "recogniser": recogniser}
+    for name, network in networks.items():
+        if (checkpoint := CACHE / f"{name}.pt").exists():
+            network.load_state_dict(torch.load(checkpoint))
+        else:
+            load_model(network, name)
     picture = {"grey": torch.rand(1, 1, 64, 160) * 255}
     export(locator, "locator", picture, ["text", "digitHeight", "tilt", "inverted", "turns"])
-    export(recogniser.encoder, "encoder", picture, MEMORY)
+    export(finder, "finder", picture, LINES)
+    export(recogniser.encoder, "encoder", picture, [*MEMORY, "handwritten"])
     step = {"token": torch.zeros(1, 1, dtype=torch.int32), "place": torch.zeros(1, 1, 2), "step": torch.zeros(1, 1)}
-    step |= dict(zip(MEMORY, recogniser.encoder(picture["grey"]), strict=True))
+    step |= dict(zip(MEMORY, recogniser.encoder(picture["grey"]), strict=False))
     step["past"] = torch.zeros(DECODER_LAYERS, 2 * HEADS, 5, HEAD)
     export(recogniser.decoder, "decoder", step, ["chances", "pointed", "focus", "history"])
 

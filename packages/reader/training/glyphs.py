@@ -10,6 +10,7 @@ import numpy as np
 from markup import CACHE
 
 BANK = CACHE / "glyphs.pickle"
+HAN_IN_EXERCISES = "解原式计算方程化简求值组不等下列各题分因得当时"
 
 
 class Trace(NamedTuple):
@@ -31,8 +32,9 @@ class Bank(NamedTuple):
     printed: list[Family]
     hand_outlines: list[Family]
     hand_strokes: list[Face]
-    foreign_maths: Face
-    foreign_text: Face
+    rare_symbols: list[Face]
+    foreign_print: list[Face]
+    foreign_hands: list[Face]
     dictionary: list[str]
 
 

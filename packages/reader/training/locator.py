@@ -42,7 +42,7 @@ class Locator(nn.Module):
         return text.sigmoid(), size.exp() * TYPICAL_HEIGHT, tilt * TILT_UNIT, inverted.sigmoid(), turns.softmax(0)
 
     def losses(self, batch: Batch) -> dict[str, Tensor]:
-        grey, inverted = photograph(batch, inverted_share=0.12)
+        grey, inverted = photograph(batch, inverted_share=0.12, framed_share=0.3)
         text, summary = self.outputs(grey)
         present = batch["text"].amax((1, 2))
         size = (batch["digit_height"] / TYPICAL_HEIGHT).log()

@@ -13,12 +13,14 @@ END = "∎"
 FRACTION, OVER, CLOSE = "⟨", "‖", "⟩"
 ROOT, INDEXED_ROOT = "√", "∛"
 RAISE, LOWER, LEVEL = "↑", "↓", "↩"
-LABEL, BLANK, UNKNOWN = "№", "_", "�"
+LABEL, LABEL_END = "№", "»"  # around the number of a problem or an option
+BLANK, UNKNOWN = "_", "�"
+FOREIGN = "文"  # words in another script
+RECURS = "‾"  # after each digit that has a bar or a dot over it
+SO = "⇒"  # any sign that leads from one step to the next
 WORDS, WORDS_END = "“", "”"
-PROSE = "¶"  # a paragraph, which another engine reads
 FUNCTIONS = {"㏒": "log", "㏑": "ln", "ⓢ": "sin", "ⓒ": "cos", "ⓣ": "tan"}
-JOINERS = {"∧": "and", "∨": "or"}
-# Drawn as a decimal point or, as in much of the world, a comma; read as a point.
+# Drawn as a decimal point or, as in much of the world, a comma, and read as it is drawn.
 DECIMAL = "⸱"
 
 

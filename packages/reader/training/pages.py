@@ -1,17 +1,17 @@
 """What a student's crop holds: a problem with its number and instruction, several lines, prose, or no problem."""
 
-import textwrap
-from random import choice, choices, randint, uniform
+from random import choice, randint, uniform
 
 import numpy as np
 
 import wording
 from chance import chance, weighted
-from glyphs import bank, glyph_of
-from markup import BLANK, LABEL, PROSE, UNKNOWN, words
+from glyphs import glyph_of
+from markup import BLANK, SO, words
 from problems import Author, integer, minus, number, problem
-from styles import Hand, Style, Typeface, outline
-from typeset import Box, put, text, typeset
+from sentences import foreign_words, option, sentence
+from styles import Hand, Style, Typeface
+from typeset import Box, text, typeset
 
 EVERYDAY = set("0123456789xyzab+-×·÷/=<>()⸱⟨‖⟩√↑↩")
 
@@ -40,7 +40,7 @@ def labelled(box: Box, style: Style) -> Box:
     else:
         line = text(wording.label(), own, uniform(0.8, 1.05) if chance(0.4) else 1)
     least = 0.15 if own is not style else 0.35 + 2 * max(0.0, style.tracking) + 0.2 * style.handwritten
-    line.as_token(LABEL).append(box, least + uniform(0, choice((0.15, 0.4, 1, 2))))
+    line.as_label().append(box, least + uniform(0, choice((0.15, 0.4, 1, 2))))
     return line
 
 
@@ -94,10 +94,39 @@ def single(style: Style) -> Box:
         if chance(0.06 if style.handwritten else 0.3)
         else typeset(exercise(style), style)
     )
+    if chance(0.05):
+        said = foreign_words(style)
+        said.append(box, uniform(0.1, 1))
+        box = said
     if not style.handwritten and chance(0.015):
         marks = choice(("[{}]", "({})", "({} marks)", "[{} marks]")).format(randint(1, 6))
         box.append(text(marks, style).as_token(""), uniform(2.5, 5))
     return labelled(box, style) if chance(0.08 if style.handwritten else 0.32) else box
+
+
+def step(style: Style) -> Box:
+    """A line of working that goes on from the one before."""
+    box = foreign_words(style) if chance(0.25) else Box()
+    markup = weighted({"=": 6, SO: 1.5, exercise(style, 14) + SO: 0.7}) + exercise(style, 24)
+    box.append(typeset(markup, style), uniform(0, 0.4))
+    return box
+
+
+def worded(style: Style, longest: int = 60) -> Box:
+    """A line of a question in words."""
+    longest = 22 if style.handwritten else longest
+    if chance(0.65):
+        return sentence(style, randint(4, longest))
+    box = sentence(style, randint(12, longest), begins=True)
+    if chance(0.35):
+        return labelled(box, style)
+    number = text(str(randint(1, choice((19, 40)))), Typeface() if chance(0.8) else style).as_label()
+    number.append(box, style.word_gap + uniform(0.05, 0.7))
+    return number
+
+
+def lone_label(style: Style) -> Box:
+    return text(choice((wording.label, wording.option_label))().replace("•", "1."), style).as_label()
 
 
 def braced(box: Box, style: Style) -> Box:
@@ -202,27 +231,6 @@ def long_division(style: Style) -> Box:
     return box
 
 
-def prose(style: Style) -> Box:
-    columns = randint(18, 36) if style.handwritten else randint(26, 95)
-    rows = textwrap.wrap(wording.paragraph(randint(20, 90 if style.handwritten else 240)), columns)
-    justified = chance(0.3)
-    lines = [text(row, style, stretch=uniform(0.9, 2.2) if justified else 1) for row in rows]
-    box = stacked(lines, style, 0.5 * chance(0.08), uniform(0.12, 1.1))
-    box = labelled(box, style) if chance(0.35) else box
-    box.tokens = [(PROSE, *box.tokens[0][1:])]
-    return box
-
-
-def foreign_text(style: Style) -> Box:
-    lines = []
-    for _ in range(randint(1, 3)):
-        line = Box()
-        for trace in choices(list(bank().foreign_text.values()), k=randint(3, 14)):
-            put(line, outline(trace), "", style, 1)
-        lines.append(line)
-    return stacked(lines, style).as_token(UNKNOWN)
-
-
 def doodle(size: float) -> Box:
     """A scribble, a tick, a loop or a speck."""
     count = choice((3, 8, 25, 80))
@@ -234,6 +242,16 @@ def doodle(size: float) -> Box:
     return box
 
 
+def tick() -> Box:
+    """A teacher's, which may run across the writing."""
+    size, rise = uniform(3, 14), uniform(0.35, 0.9)
+    along = np.linspace(0, 1, 8)
+    stroke = np.column_stack([along, -rise * along ** uniform(0.7, 1.2)]) * size
+    box = Box(width=size)
+    box.draw(glyph_of(np.vstack([(-0.1 * size, -0.15 * size), stroke]), [9], 0, uniform(0.02, 0.06)))
+    return box
+
+
 def doodles(_: Style) -> Box:
     box = Box()
     for _count in range(randint(1, 5)):
@@ -242,5 +260,7 @@ def doodles(_: Style) -> Box:
 
 
 def page(style: Style) -> Box:
-    kinds = {single: 78, system: 11, several: 4.5, column_sum: 1.6, long_division: 0.6, foreign_text: 0.4, doodles: 1.6}
-    return weighted(kinds | {column_polynomials: 1.6, prose: 0.6 if style.handwritten else 3.5})(style)
+    blocks = {system: 6, several: 2, column_sum: 1, long_division: 0.4, column_polynomials: 1, doodles: 1.2}
+    lines = {single: 70, foreign_words: 1, lone_label: 0.5}
+    own = {step: 12, worded: 3} if style.handwritten else {step: 1.5, worded: 80, option: 22}
+    return weighted(blocks | lines | own)(style)

@@ -4,14 +4,16 @@ from collections.abc import Callable
 from random import choice, choices, randint, sample
 
 from chance import chance, weighted
-from markup import BLANK, DECIMAL, UNKNOWN, fraction, lowered, raised, root
+from markup import BLANK, DECIMAL, RECURS, UNKNOWN, fraction, lowered, raised, root, words
 
 LETTERS = (
     {"x": 75.0, "y": 9, "a": 6, "b": 3, "n": 3, "m": 2.5, "t": 2.5, "z": 2}
-    | dict.fromkeys("cdkpqruvwsh", 1.0)
+    | dict.fromkeys("cdkpqruvwsh", 1.3)
     | dict.fromkeys("ifgjXY", 0.3)
 )
 LETTER_SETS = ["xyz"] * 12 + ["abc"] * 4 + ["mnp", "pqr", "uvw", "rst", "cdk", "yxz", "xab"]
+# Greek letters have no token, but must not be taken for the Latin ones beside them.
+LOOK_ALIKES = ["ρ", "ρp", "pρ", "ρx", "α", "αa", "aα"]
 FORMULA_LETTERS = "ABCDEFGHIKLMNPQRSTVWXYabcdefghijklmnpqrstuvwxyzπ"
 BAR_OPEN, BAR_CLOSE = "⌈", "⌉"
 MISSING_TERM = "␣"  # the gap that keeps a system's terms in columns
@@ -29,7 +31,15 @@ def number() -> str:
     if chance(0.9):
         return "0" if chance(0.02) else integer()
     whole = weighted({"0": 5, str(randint(1, 9)): 6, str(randint(10, 199)): 4, "": 0.3})
-    return whole + DECIMAL + "".join(choices("0123456789", k=weighted({1: 5, 2: 4, 3: 0.6})))
+    return whole + DECIMAL + "".join(choices("0123456789", k=weighted({1: 5, 2: 4, 3: 0.8})))
+
+
+def recurring() -> str:
+    lengths: list[dict[int, float]] = [{0: 3, 1: 1}, {1: 5, 2: 3, 3: 1}]
+    settled, repeated = (choices("0123456789", k=weighted(counts)) for counts in lengths)
+    # As many have no mark, so that only looking tells.
+    mark = RECURS * chance(0.45)
+    return choice(("0", "0", integer())) + DECIMAL + "".join(settled) + "".join(digit + mark for digit in repeated)
 
 
 def sign() -> str:
@@ -49,7 +59,8 @@ class Author:
 
     def __init__(self) -> None:
         self.letters = choice(LETTER_SETS)[: weighted({2: 4, 3: 1})] if chance(0.25) else weighted(LETTERS)
-        self.letters = choice("abcdmnpqrstuvwyz") if chance(0.15) else self.letters
+        self.letters = choice("aabcdlmnpqrstuvwwyz") if chance(0.18) else self.letters
+        self.letters = choice(LOOK_ALIKES) if chance(0.018) else self.letters
         self.times = weighted({"×": 6, "·": 3})
         self.divide = weighted({"÷": 7, "/": 3})
         self.typed = chance(0.03)
@@ -119,6 +130,8 @@ class Author:
         factors = [weighted({self.linear: 16, self.polynomial: 2, self.monomial: 3})() for _ in range(count)]
         if chance(0.05):
             factors[0] = self.joined([number(), number() + self.bracketed(self.linear())])
+        # Some countries print a full stop for "times".
+        lead += "." * (lead.isdigit() and chance(0.04))
         return lead + (self.times if chance(0.06) else "").join(self.bracketed(factor) for factor in factors)
 
     def quotient(self) -> str:
@@ -126,7 +139,8 @@ class Author:
             if chance(0.86):
                 return self.piece()
             nested = self.joined([self.over(number(), self.monomial(0.1)), number()][: randint(1, 2)])
-            return choice((self.product(), self.radical(), self.joined([number(), self.radical()]), nested))
+            sums = (self.joined([number(), self.radical()]), self.exponential() + sign() + number())
+            return choice((self.product(), self.radical(), *sums, nested))
 
         text = self.over(side(), weighted({number(): 3, self.letters[0]: 1.5, side(): 5.5}))
         return self.bracketed(text, 0.9) if chance(0.07) else text
@@ -235,15 +249,16 @@ class Author:
         if chance(0.4):
             return minus(0.5) + number() + choice("<≤") + self.linear() + choice("<≤") + number()
         if chance(0.3):
-            return choice(";∧").join(self.linear_system())
-        return choice("∧∨").join(choice((self.linear(), self.monomial(0))) + choice("<≤>≥") + number() for _ in "12")
+            return choice((";", words("and"))).join(self.linear_system())
+        parts = [choice((self.linear(), self.monomial(0))) + choice("<≤>≥") + number() for _ in "12"]
+        return words(choice(("and", "or"))).join(parts)
 
     def formula(self) -> str:
         if chance(0.3):
             return choice(("y", f"{choice('ffffffghP')}({self.letters[0]})")) + "=" + self.expression()
 
         def letters() -> str:
-            return "".join(choice(choice((FORMULA_LETTERS, "abcdhmprstvwxy"))) for _ in range(weighted({1: 5, 2: 2})))
+            return "".join(choice(choice((FORMULA_LETTERS, "abcdhlmprstuvwxy"))) for _ in range(weighted({1: 5, 2: 2})))
 
         def term() -> str:
             product = self.coefficient() * chance(0.4) + letters() + self.power("2") * chance(0.12)
@@ -263,6 +278,9 @@ class Author:
 
         forms = [minus() + number(), number() + "%", scientific(), f"({scientific()})({scientific()})"]
         return choice([*forms, self.over(scientific(), scientific())])
+
+    def with_recurring(self) -> str:
+        return recurring() + choice(("", sign() + number(), sign() + recurring(), "x=" + number()))
 
     def powers(self) -> str:
         """An exercise on the laws of exponents."""
@@ -330,9 +348,11 @@ class Author:
 
     def beyond_algebra(self) -> str:
         """A subscript, a prime or a symbol with no token: leaving it out would make another problem."""
-        text = self.problem()
+        text = choice((self.equation, self.equation, self.expression, self.formula))()
         places = [index + 1 for index, token in enumerate(text) if token.isalpha() and token.isascii()] or [0]
         place = choice([0, choice(places), choice(places)])
+        if place and chance(0.4):
+            return text[: place - 1] + UNKNOWN + text[place:]
         extra = choice((UNKNOWN, lowered(choice("012n")), "'")) if place else UNKNOWN
         if not place and chance(0.4):
             extra = "lim" + lowered(self.letters[0] + UNKNOWN + integer())
@@ -344,7 +364,8 @@ class Author:
             kinds
             | {
                 self.jumble: 1,
-                self.beyond_algebra: 1.5,
+                self.beyond_algebra: 5,
+                self.with_recurring: 4.5,
                 self.quantity: 1.2,
                 self.powers: 13,
                 self.surds: 8,

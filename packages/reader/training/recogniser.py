@@ -44,9 +44,10 @@ class Encoder(nn.Module):
         self.widen = normed(80, WIDTH)
         self.context = nn.ModuleList(Attention(WIDTH) for _ in range(ENCODER_LAYERS))
         self.memory = normed(WIDTH, (2 * HEADS + POINTER_HEADS) * HEAD)
+        self.manner = nn.Sequential(normed(WIDTH, 32), nn.ReLU(), nn.Linear(32, 2))
 
-    def forward(self, grey: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:
-        """What every decoder layer looks at: keys, values, the keys to point at, and where the cells are."""
+    def forward(self, grey: Tensor) -> tuple[Tensor, ...]:
+        """Keys, values, the keys to point at and where the cells are, for the decoder; and the odds of handwriting."""
         planes = self.shapes(
             functional.pixel_unshuffle(even_light(grey), 2).contiguous(memory_format=torch.channels_last)
         )
@@ -58,7 +59,8 @@ class Encoder(nn.Module):
             [HEADS + POINTER_HEADS, HEADS], 1
         )
         keys, targets = rotate(placed, turn).split([HEADS, POINTER_HEADS], 1)
-        return keys, values, targets.transpose(1, 2).flatten(2), centres
+        votes, weights = self.manner(cells).unbind(-1)
+        return keys, values, targets.transpose(1, 2).flatten(2), centres, (votes * weights.softmax(1)).sum(1)
 
 
 class DecoderLayer(nn.Module):
@@ -116,10 +118,12 @@ class Recogniser(nn.Module):
         self.encoder, self.decoder = Encoder(), Decoder()
         # Naming each glyph from its own cell teaches the encoder long before the decoder knows where to look.
         self.name_glyph = nn.Linear(WIDTH, len(TOKENS))
+        # It is not exported, so it must do no harm when training resumes without it.
+        nn.init.zeros_(self.name_glyph.weight)
 
     def losses(self, batch: Batch) -> dict[str, Tensor]:
         grey, _ = photograph(batch, inverted_share=0)
-        keys, values, targets, centres = self.encoder(grey)
+        keys, values, targets, centres, handwritten = self.encoder(grey)
         tokens, places = batch["tokens"], batch["places"]
         previous = functional.pad(tokens[:, :-1].clamp(min=0), (1, 0))
         steps = torch.arange(tokens.shape[1])[None].float()
@@ -142,5 +146,6 @@ class Recogniser(nn.Module):
             "token": (wrong * weights).sum(),
             "pointer": 0.3 * (missed * weights).sum(),
             "glyph": 0.2 * (unnamed * weights).sum(),
+            "manner": 0.05 * functional.binary_cross_entropy_with_logits(handwritten, batch["handwritten"]),
             "misread": ((written.argmax(-1) != tokens) & (tokens != IGNORED)).any(1).float().mean(),
         }

@@ -22,6 +22,8 @@ class Style(ABC):
     tracking: float  # between any two symbols
     sign_gap: float  # on each side of + or =
     word_gap: float
+    comma_gap: float  # after a comma that parts two things
+    point_gap: float  # after a decimal point
     script_size: float
     script_overlap: float  # how far an exponent reaches below the top of its base, in its own heights
     fraction_size: float
@@ -31,11 +33,19 @@ class Style(ABC):
     unsteadiness: float  # of sizes, gaps and the baseline
     spelling: dict[str, str]  # what is drawn for a token that can be drawn in several ways
 
+    def __init__(self) -> None:
+        self.script_spacing = 0.25 if chance(0.55) else uniform(0.4, 2)
+        self.recurs_with_dots = chance(0.45)
+        self.recurring_height = uniform(1.12, 1.4)
+
     @abstractmethod
     def glyph(self, character: str, italic: bool = False) -> Glyph: ...
 
     @abstractmethod
     def line(self, corners: list[tuple[float, float]]) -> Glyph: ...
+
+    def rare_glyph(self, character: str) -> Glyph:
+        return outline(choice([face[character] for face in bank().rare_symbols if character in face]))
 
     def vary(self, amount: float) -> float:
         return gauss(0, amount * self.unsteadiness)
@@ -55,6 +65,20 @@ def close_set_divide(plus: Glyph) -> Glyph:
     return glyph_of(np.vstack([bar, dot - (0, rise), dot + (0, rise)]) + middle, [4, 14, 24], plus.advance, 0)
 
 
+def underlined(plain: Glyph) -> Glyph:
+    """≤ or ≥ as some books have it: flat and wide, or with a bar that slopes."""
+    flat, thickness = uniform(0.6, 0.95), uniform(0.05, 0.09)
+    middle = (plain.top + plain.bottom) / 2
+    sign = (plain.points - (0, middle)) * (1, flat) + (0, middle - 0.1)
+    y = sign[:, 1].max() + uniform(0.08, 0.18)
+    # The bar may follow the lower stroke up to the sign's point.
+    rise = (sign[:, 1].max() - middle + 0.1) * chance(0.3)
+    points_left = sign[sign[:, 1].argmax(), 0] > (plain.left + plain.right) / 2
+    left, right = (y - rise, y) if points_left else (y, y - rise)
+    bar = [(plain.left, left), (plain.right, right), (plain.right, right + thickness), (plain.left, left + thickness)]
+    return glyph_of(np.vstack([sign, bar]), [*plain.ends, len(sign) + 4], plain.advance, 0)
+
+
 @cache
 def symbol_families() -> list[Family]:
     return [family for family in bank().printed if all(sign in family.upright for sign in "≤≥≠π∗−•#–’")]
@@ -64,21 +88,28 @@ class Typeface(Style):
     handwritten = False
 
     def __init__(self, like_handwriting: bool = False) -> None:
+        super().__init__()
         families = bank().hand_outlines if like_handwriting else bank().printed
         family = choices(families, [family.weight for family in families])[0]
         self.upright = family.italic if chance(0.03) else family.upright
         self.italic = family.italic if chance(0.72) else self.upright
+        self.italic = choice(families).italic if chance(0.12) else self.italic
         self.symbols = choice(symbol_families()).upright
         self.borrowed = SIGNS + "−" if chance(0.15) else ""
         self.glyphs: dict[tuple[str, bool], Glyph] = {}
         # Chinese and Japanese books give a sign a whole square.
-        self.sign_width = uniform(1.2, 1.7) if chance(0.08) else 1.0
+        self.sign_width = uniform(1.15, 1.7) if chance(0.14) else 1.0
+        self.brace_width = uniform(0.5, 1.1)
         self.rule = uniform(0.04, 0.11)
         if chance(0.4):
             self.glyphs["÷", False] = close_set_divide(self.glyph("+"))
+        if chance(0.3):
+            self.glyphs |= {(sign, False): underlined(self.glyph(plain)) for sign, plain in ("≤<", "≥>")}
         self.tracking = weighted({0.0: 10, uniform(-0.06, 0.1): 6, uniform(0.1, 0.45): 0.7})
         self.sign_gap = weighted({uniform(0.22, 0.45): 7, uniform(0, 0.2): 3, uniform(0.45, 0.9): 0.7})
-        self.word_gap = uniform(0.32, 0.55) if self.glyph("i").advance < 0.7 else self.glyph("i").advance
+        self.word_gap = uniform(0.24, 0.55) if self.glyph("i").advance < 0.7 else self.glyph("i").advance
+        self.comma_gap = self.word_gap * uniform(0.7, 1.4) if chance(0.75) else uniform(0.6, 1.5)
+        self.point_gap = uniform(0.25, 0.6) * chance(0.07)
         self.script_size = uniform(0.56, 0.8) if chance(0.85) else uniform(0.46, 0.58)
         self.script_overlap = uniform(0.58, 0.92) if chance(0.7) else uniform(0.35, 0.6)
         self.fraction_size = 1 if chance(0.7) else uniform(0.66, 0.85)
@@ -91,17 +122,23 @@ class Typeface(Style):
             "×": weighted({"×": 10, "x": 1.6, "X": 0.3, "*": 1.5, "∗": 0.5}),
             "·": weighted({"·": 3, "•": 1}),
             "÷": weighted({"÷": 12, ":": 1}),
-            "⸱": weighted({".": 14, ",": 1}),
+            "⸱": weighted({".": 12, ",": 1}),
+            "⇒": choice("⇒⇒⇔→∴"),
+            '"': choice('"“”'),
             "'": choice("'’"),
-            ";": choice(",;"),
+            ";": choice(",,,,;"),
         }
 
     def glyph(self, character: str, italic: bool = False) -> Glyph:
         if (character, italic) not in self.glyphs:
             face = self.symbols if character in self.borrowed else self.italic if italic else self.upright
-            trace = face.get(character) or self.upright.get(character) or self.symbols[character]
+            trace = face.get(character) or self.upright.get(character) or self.symbols.get(character)
+            if not trace:
+                return self.rare_glyph(character)
             if character in "+-−=<>":
                 trace = Trace(trace.points * (self.sign_width, 1), trace.ends, trace.advance * self.sign_width)
+            elif character in "{}":
+                trace = Trace(trace.points * (self.brace_width, 1), trace.ends, trace.advance * self.brace_width)
             self.glyphs[character, italic] = outline(trace)
         return self.glyphs[character, italic]
 
@@ -113,9 +150,12 @@ class Hand(Style):
     handwritten = True
 
     def __init__(self) -> None:
+        super().__init__()
         self.habits: dict[str, tuple[Shape, np.ndarray]] = {}
-        self.pen = log_uniform(0.022, 0.14) if chance(0.95) else uniform(0.14, 0.2)
-        self.quirk = uniform(0.015, 0.055)
+        # A pupil in a hurry writes small, so that the pen is thick, and runs the symbols together.
+        hurried = chance(0.55)
+        self.pen = uniform(0.05, 0.16) if hurried else log_uniform(0.022, 0.16)
+        self.quirk = uniform(0.015, 0.055) + 0.008 * hurried
         self.tremor = uniform(0.01, 0.038)
         self.slant = gauss(0.08, 0.15)
         self.stretch = log_uniform(0.7, 1.45)
@@ -128,6 +168,8 @@ class Hand(Style):
         )
         self.sign_gap = weighted({uniform(0, 0.25): 4, uniform(0.2, 0.6): 5, uniform(0.6, 1.1): 1.2})
         self.word_gap = uniform(0.5, 1)
+        self.comma_gap = uniform(0.4, 1.5)
+        self.point_gap = 0
         self.script_size = uniform(0.42, 0.85)
         self.script_overlap = uniform(-0.3, 0.5)
         self.fraction_size = uniform(0.7, 1.05)
@@ -143,6 +185,11 @@ class Hand(Style):
             "⸱": weighted({".": 7, ",": 1}),
             ";": choice(",,;"),
         }
+        if hurried:
+            self.tracking, self.sign_gap = uniform(-0.06, 0.2), uniform(-0.05, 0.25)
+            self.small_height, self.sign_size = uniform(0.65, 1.2), uniform(0.6, 1.15)
+            self.fraction_size = uniform(0.62, 1)
+            self.fraction_gap, self.drag = uniform(0.04, 0.3), choice((0, 0.1, 0.4))
 
     def habit(self, character: str) -> tuple[Shape, np.ndarray]:
         """This writer's own form of a symbol: a shape, bent the same way each time and sized to their hand."""
@@ -175,7 +222,7 @@ class Hand(Style):
         ends = shape.ends
         if self.shake:
             points += np.random.normal(0, self.shake, points.shape)
-        if len(ends) == 2 and character in "45xyab" and chance(self.drag):
+        if len(ends) == 2 and character in "45xyab+=" and chance(self.drag):
             ends = ends[1:]
         elif chance(0.015):
             # Gone over twice.

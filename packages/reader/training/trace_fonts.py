@@ -10,14 +10,24 @@ from fontTools.ttLib import TTFont
 from PIL import Image, ImageDraw, ImageFont
 from skimage.morphology import skeletonize
 
-from glyphs import BANK, Bank, Face, Family, Trace
+from glyphs import BANK, HAN_IN_EXERCISES, Bank, Face, Family, Trace
 from markup import CACHE
 
 EM = 128
 ORIGIN = (EM, 2 * EM)
-CHARACTERS = string.ascii_letters + string.digits + "+-−–=<>≤≥≠±×·•÷/*∗^()[]{}|.,:;?!'’$%π°#"
-FOREIGN_MATHS = "∫∑∏∞∂∆→⇒∈∪∩θαβλμσφω≈∠"
-FOREIGN_TEXT = "".join(map(chr, [*range(0x3042, 0x3090, 2), *range(0x4E00, 0x9F00, 61), *range(0x416, 0x450, 3)]))
+CHARACTERS = string.ascii_letters + string.digits + "+-−–=<>≤≥≠±×·•÷/*∗^()[]{}|.,:;?!'’$£€%π°#\"“”"
+RARE_SYMBOLS = "∫∑∏∞∂∆→⇒⇔∴∈∪∩θααβγδερρλμστφω≈∠∘"
+SYMBOL_FONTS = {
+    "fonts-stix": ["STIXGeneral-Regular.otf", "STIXGeneral-Italic.otf"],
+    "fonts-dejavu-core": ["DejaVuSans.ttf", "DejaVuSerif.ttf"],
+    "fonts-linuxlibertine": ["LinLibertine_R.otf", "LinLibertine_RI.otf"],
+} | {
+    name: [f"{name}-greek-400-normal.woff", f"{name}-greek-400-italic.woff"]
+    for name in ("tinos", "arimo", "carlito", "noto-serif", "open-sans")
+}
+HAN_FONTS = ["noto-serif-sc", "noto-sans-sc"]
+HAN = "".join(map(chr, range(0x4E00, 0x9F00, 23))) + HAN_IN_EXERCISES
+CYRILLIC = "".join(map(chr, range(0x430, 0x450)))
 NEIGHBOURS = [(0, 1), (1, 0), (0, -1), (-1, 0), (1, 1), (1, -1), (-1, 1), (-1, -1)]
 
 
@@ -55,7 +65,7 @@ def centre_lines(ink: np.ndarray) -> list[np.ndarray]:
 def trace_face(path: Path, characters: str = CHARACTERS, as_strokes: bool = False) -> Face:
     font = ImageFont.truetype(str(path), EM)
     present = TTFont(path).getBestCmap()
-    rows = np.flatnonzero(bitmap(font, "8" if ord("8") in present else "H").any(1))
+    rows = np.flatnonzero(bitmap(font, next(tall for tall in "8HНΗ" if ord(tall) in present)).any(1))
     height = float(rows[-1] - rows[0] + 1)
     face: Face = {}
     for character in characters:
@@ -75,10 +85,17 @@ def find(package: str, name: str) -> Path:
 
 
 def main() -> None:
-    foreign_maths = trace_face(find("fonts-stix", "STIXGeneral-Regular.otf"), FOREIGN_MATHS)
-    foreign_text = trace_face(find("fonts-ipafont-mincho", "ipam.ttf"), FOREIGN_TEXT)
+    rare = [trace_face(find(package, name), RARE_SYMBOLS) for package, names in SYMBOL_FONTS.items() for name in names]
+    foreign = [trace_face(find("fonts-ipafont-mincho", "ipam.ttf"), HAN)]
+    foreign += [trace_face(find(name, f"{name}-chinese-simplified-400-normal.woff"), HAN) for name in HAN_FONTS]
+    foreign_hands = [
+        trace_face(find("long-cang", "long-cang-chinese-simplified-400-normal.woff"), HAN, as_strokes=True),
+        trace_face(find("fonts-klee", "KleeOne-Regular.ttf"), HAN, as_strokes=True),
+        trace_face(find("marck-script", "marck-script-cyrillic-400-normal.woff"), CYRILLIC, as_strokes=True),
+    ]
     listed = find("wamerican-small", "american-english-small").read_text(encoding="utf-8").split()
-    bank = Bank([], [], [], foreign_maths, foreign_text, [word for word in listed if word.isascii() and len(word) < 11])
+    dictionary = [word for word in listed if word.isascii() and word.isalpha() and len(word) < 12]
+    bank = Bank([], [], [], rare, foreign, foreign_hands, dictionary)
     for line in Path(__file__).with_name("fonts.txt").read_text(encoding="utf-8").splitlines():
         if line.startswith("#"):
             continue

@@ -1,4 +1,4 @@
-"""Trains the locator or the recogniser for a given time, under torchrun with a process for each core."""
+"""Trains one of the networks for a given time, under torchrun with a process for each core."""
 
 import argparse
 import time
@@ -11,21 +11,25 @@ from torch import distributed, nn
 from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 
 from batches import Batch, batches_for
+from finder import Finder
 from locator import Locator
 from markup import CACHE
 from muon import Muon
 from recogniser import Recogniser
+from weights import load_model
 
-NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "recogniser": Recogniser}
-WARM_UP_STEPS = 40
+NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "finder": Finder, "recogniser": Recogniser}
+WARM_UP_STEPS = 20
 # Each process learns from as many batches as it can in this time, so that none waits long for a slower one.
-STEP_SECONDS = 1.0
+STEP_SECONDS = {"locator": 1.5, "finder": 1.0, "recogniser": 2.5}
+# The weights of a token that is new to the vocabulary have far to go.
+ADAM_BOOST = 4
 REPORT_SECONDS = 60
 
 
-def gather_gradients(network: nn.Module, batches: Iterator[Batch], totals: dict[str, float]) -> int:
+def gather_gradients(network: nn.Module, batches: Iterator[Batch], totals: dict[str, float], seconds: float) -> int:
     """Adds to the gradients, and to the sums of the losses. Gives the number of pictures seen."""
-    pictures, until = 0, time.monotonic() + STEP_SECONDS
+    pictures, until = 0, time.monotonic() + seconds
     while time.monotonic() < until:
         batch = next(batches)
         count, losses = len(batch["ink"]), network.losses(batch)
@@ -51,7 +55,7 @@ def train(network: nn.Module, batches: Iterator[Batch], seconds: float, peak_rat
     """Keeps the weights, averaged over the last steps, in `checkpoint`."""
     named = dict(network.named_parameters())
     hidden = [name for name, weight in named.items() if weight.ndim > 1 and min(weight.shape[:2]) >= 16]
-    hidden = [name for name in hidden if not any(part in name for part in ("embed", "write", "name_glyph"))]
+    hidden = [name for name in hidden if not any(part in name for part in ("embed", "write", "name_glyph", "manner"))]
     muon = Muon([named.pop(name) for name in hidden])
     adam = torch.optim.AdamW(named.values(), betas=(0.9, 0.98), weight_decay=0.01, fused=True)
     smoothed = AveragedModel(network, multi_avg_fn=get_ema_multi_avg_fn(0.95))
@@ -59,11 +63,12 @@ def train(network: nn.Module, batches: Iterator[Batch], seconds: float, peak_rat
     start, step, seen, elapsed, reported = time.monotonic(), 0, 0, 0.0, 0.0
     while elapsed < seconds:
         network.zero_grad()
-        pictures, elapsed = agree(network, gather_gradients(network, batches, totals), time.monotonic() - start)
+        own_pictures = gather_gradients(network, batches, totals, STEP_SECONDS[checkpoint.stem])
+        pictures, elapsed = agree(network, own_pictures, time.monotonic() - start)
         step, seen = step + 1, seen + pictures
         nn.utils.clip_grad_norm_(network.parameters(), 1)
         rate = peak_rate * min(step / WARM_UP_STEPS, 1.01 - elapsed / seconds)
-        adam.param_groups[0]["lr"] = rate
+        adam.param_groups[0]["lr"] = ADAM_BOOST * rate
         adam.step()
         muon.step(rate)
         if step % 5 == 0:
@@ -83,15 +88,17 @@ def main() -> None:
     parser.add_argument("--seconds", type=float, required=True)
     parser.add_argument("--seed", type=int, default=1)
     parser.add_argument("--rate", type=float, default=0.002)
-    parser.add_argument("--resume", action="store_true", help="start from the checkpoint in the cache")
+    parser.add_argument("--resume", action="store_true", help="start from the last checkpoint, or else from ../model")
     options = parser.parse_args()
 
     distributed.init_process_group("gloo")
     torch.set_flush_denormal(True)
     torch.manual_seed(options.seed)
     network, checkpoint = NETWORKS[options.network](), CACHE / f"{options.network}.pt"
-    if options.resume:
+    if options.resume and checkpoint.exists():
         network.load_state_dict(torch.load(checkpoint))
+    elif options.resume:
+        load_model(network, options.network)
     batches = batches_for(options.network, 100 * options.seed + distributed.get_rank())
     train(network, batches, options.seconds, options.rate, checkpoint)
 

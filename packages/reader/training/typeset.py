@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from random import choice, uniform
 
 from chance import chance
-from glyphs import Glyph, bank
+from glyphs import Glyph
 from markup import (
     BLANK,
     CLOSE,
@@ -13,22 +13,26 @@ from markup import (
     FRACTION,
     FUNCTIONS,
     INDEXED_ROOT,
-    JOINERS,
+    LABEL,
+    LABEL_END,
     LEVEL,
     LOWER,
     OVER,
     RAISE,
+    RECURS,
     ROOT,
+    SO,
     UNKNOWN,
     WORDS,
     WORDS_END,
 )
 from problems import BAR_CLOSE, BAR_OPEN, MISSING_TERM
-from styles import Style, outline
+from styles import Style
 
-BRACKETS = {"(": ")", "[": "]", BAR_OPEN: BAR_CLOSE}
-READ_AS = {DECIMAL: ".", BAR_OPEN: "|", BAR_CLOSE: "|"}
-SPACED = "+-=×÷·<>≤≥≠±"
+BRACKETS = {"(": ")", "[": "]", "{": "}", BAR_OPEN: BAR_CLOSE}
+READ_AS = {BAR_OPEN: "|", BAR_CLOSE: "|", "•": "·"}
+WITHOUT_TOKEN = "∫∫∫∫∑∑∏∂∆∈∩αβγδερλμστφω∠∘"
+SPACED = "+-=×÷·<>≤≥≠±≈∪" + SO
 
 type Mark = tuple[Glyph, float, float, float, float]  # a glyph, its x and y, its scale across and down
 type Token = tuple[str, float, float]
@@ -64,6 +68,12 @@ class Box:
         self.tokens = [(token, self.width / 2, (self.top + self.bottom) / 2)] if token else []
         return self
 
+    def as_label(self) -> "Box":
+        spelled = self.tokens
+        self.as_token(LABEL).tokens += spelled
+        self.note(LABEL_END)
+        return self
+
 
 def put(box: Box, glyph: Glyph, token: str, style: Style, size: float, y: float = 0, tall: float = 1) -> None:
     size *= math.exp(style.vary(0.07 if chance(0.9) else 0.16))
@@ -85,8 +95,8 @@ def text(characters: str, style: Style, size: float = 1, stretch: float = 1) -> 
         alone = character in "xyzn" and not characters[max(0, index - 1) : index + 2].replace(character, "").strip(
             " .:"
         )
-        drawn = style.spelling.get(character, character) if character == "'" else character
-        put(box, style.glyph(drawn, italic=alone), character, style, size)
+        drawn = style.spelling.get(character, character) if character in "'\"" else character
+        put(box, style.glyph(drawn, italic=alone), READ_AS.get(character, character), style, size)
     return box
 
 
@@ -103,10 +113,12 @@ class Typesetter:
                 break
             gap = max(0.0, self.style.sign_gap * spacing * (1 + self.style.vary(0.35))) * size
             spaced = token in SPACED or (token == "/" and self.style.handwritten)
-            binary = spaced and previous != "" and previous not in SPACED
+            binary = spaced and previous != "" and previous not in SPACED + ",;"
             box.width += gap if binary else 0
             if token in (RAISE, LOWER):
                 self.script(box, token, size, last_top)
+            elif token == RECURS:
+                self.recurring_mark(box, size)
             else:
                 piece = self.piece(token, size, spacing)
                 last_top = piece.top
@@ -130,33 +142,44 @@ class Typesetter:
             box.note(WORDS_END)
             box.width += style.word_gap * uniform(0.9, 2.5)
             self.at = end + 1
-        elif token in FUNCTIONS or token in JOINERS:
-            gap = style.word_gap * uniform(1, 2.5) if token in JOINERS else 0
-            box.append(text((FUNCTIONS | JOINERS)[token], style, size).as_token(token), gap)
-            box.width += gap or uniform(0, 0.25) * (self.markup[self.at : self.at + 1] != LOWER)
+        elif token in FUNCTIONS:
+            box.append(text(FUNCTIONS[token], style, size).as_token(token))
+            box.width += uniform(0, 0.3) * (self.markup[self.at : self.at + 1] != LOWER)
+        elif token == DECIMAL:
+            point = style.spelling[DECIMAL]
+            put(box, style.glyph(point), point, style, size)
+            box.width += style.point_gap * size
         elif token == MISSING_TERM:
             box.width = uniform(1.5, 3) + 2 * style.sign_gap
         elif token == BLANK:
             return blank(style)
-        elif token == UNKNOWN:
-            name = choice(["∫", "∫", "∑", choice(list(bank().foreign_maths)), choice(list(bank().foreign_maths))])
-            put(
-                box, outline(bank().foreign_maths[name]), token, style, size, tall=uniform(1, 1.6) if name == "∫" else 1
-            )
+        elif token in UNKNOWN + "ρα":
+            name = choice(WITHOUT_TOKEN) if token == UNKNOWN else token
+            put(box, style.rare_glyph(name), UNKNOWN, style, size, tall=uniform(1, 1.6) if name == "∫" else 1)
         else:
             glyph = style.glyph(style.spelling.get(token, token), italic=token.isalpha())
             put(box, glyph, READ_AS.get(token, token), style, size)
-            box.width += uniform(0.4, 1.5) if token == ";" else 0
+            box.width += style.comma_gap * size * (1 + style.vary(0.2)) if token == ";" else 0
         return box
+
+    def recurring_mark(self, box: Box, size: float) -> None:
+        style, (_, x, _) = self.style, box.tokens[-1]
+        y = -style.recurring_height * size
+        if style.recurs_with_dots:
+            dot = style.glyph(".")
+            box.draw(dot, x - (dot.left + dot.right) / 2 * size, y, size, size)
+        else:
+            box.draw(style.line([(2 * x - box.width, y), (box.width, y)]))
+        box.tokens.append((RECURS, x, y))
 
     def script(self, box: Box, token: str, size: float, base_top: float) -> None:
         style = self.style
         small = max(0.4, size * style.script_size * (1 + style.vary(0.08)))
-        inside = self.row(small, LEVEL, 0.25)
+        inside = self.row(small, LEVEL, style.script_spacing)
         reach = min(base_top, -(0.72 if style.handwritten else 1) * size)
         rise = reach + (style.script_overlap + style.vary(0.1)) * small - max(0.0, inside.bottom - 0.3 * small)
         box.note(token)
-        y = min(rise, -0.4 * size) if token == RAISE else uniform(0.2, 0.45) * size
+        y = min(rise, -0.4 * size) if token == RAISE else uniform(0.18, 0.55) * size
         # A web page sets it against an italic letter, and a pen runs on from it into the next sign.
         drift = abs(style.vary(0.25)) * chance(0.25) - uniform(0, 0.12) * chance(0.25)
         box.place(inside, box.width - style.tracking * size * 0.4 + 0.03 + style.vary(0.05) + drift, y)
@@ -224,7 +247,12 @@ class Typesetter:
         end = corner + inside.width + 0.12 - (uniform(-0.2, 0.3) if style.handwritten else 0)
         corners = [(left, hook + 0.1), (left + 0.14, hook), (foot, bottom), (corner, top), (end, top)]
         if style.handwritten:
-            corners = corners[chance(0.6) :] + [(end + 0.03, top + 0.25)] * chance(0.25)
+            # The hook may begin with a stroke up from the line, and the bar may be added afterwards.
+            corners[0] = (left - 0.05, bottom - uniform(0, 0.3)) if chance(0.5) else corners[0]
+            corners = corners[chance(0.45) :] + [(end + 0.03, top + 0.25)] * chance(0.2)
+            if chance(0.25):
+                box.draw(style.line([(corner + uniform(0.05, 0.35), top - uniform(0, 0.15)), (end, top)]))
+                corners = corners[: corners.index((end, top))]
         else:
             box.draw(style.line([(left + 0.19, hook), (foot + 0.02, bottom - 0.1)]))
         box.draw(style.line(corners))

@@ -40,11 +40,11 @@ function stroke(path: string): string {
   return `<path d="${path}" fill="none" stroke="black" stroke-width="0.05" stroke-linejoin="round"/>`;
 }
 
-function gap(width: number): Drawing {
+export function gap(width: number): Drawing {
   return { svg: '', width, above: 0, below: 0 };
 }
 
-function beside(...drawings: Drawing[]): Drawing {
+export function beside(...drawings: Drawing[]): Drawing {
   return drawings.reduce(
     (row, next) => ({
       svg: row.svg + moved(next, row.width),
@@ -177,8 +177,12 @@ export class Typesetter {
         const bracket = (sign: string): Drawing => lifted(scaled(this.words(sign), tall ** 0.3, tall), rise);
         return beside(bracket(box.open), inside, bracket(box.close));
       }
-      case 'highlight':
-        return this.row(box.content, spacing);
+      case 'overline': {
+        const digits = this.row(box.content, spacing);
+        return { ...digits, svg: digits.svg + stroke(`M0.03 -0.85H${digits.width - 0.03}`), above: 0.9 };
+      }
+      default:
+        throw new Error(`Cannot typeset a box of the kind ${box.kind}`);
     }
   }
 }
