@@ -78,7 +78,8 @@ function goesOn(block: Block, row: PlacedRow): boolean {
 function isOwnMatter(row: PlacedRow, rows: readonly PlacedRow[]): boolean {
   const text = plainOf(row.body);
   if (isRoomForAnswer(text)) return false;
-  if (row.label !== null) return true;
+  // The end of a line to write on can pass for a bullet.
+  if (/\w/.test(row.label ?? '')) return true;
   const leadsUpToIt = (other: PlacedRow): boolean =>
     isOver(other, row) &&
     sharesColumn(other, row) &&

@@ -15,6 +15,7 @@ const ONE_LINE = { maths: 3.2, words: 2.2 };
 const BLOCK = { lines: 4, length: 30 };
 /** With this much support, a reading shows that the writing was found whole, and the right way up. */
 const PLAUSIBLE = 0.3;
+const NEARLY_SURE = 0.68;
 const NO_ATTEMPT: Attempt = { reading: { status: 'nothing' }, support: 0 };
 const MERIT: Readonly<Record<Reading['status'], number>> = {
   nothing: 0,
@@ -52,7 +53,9 @@ async function readTurned(sitting: Sitting, writing: Location | null, turns: num
   const page = await findLines(sitting.networks, sitting.picture, turns, location?.digitHeight);
   if (location && !isOneLine && mayBeBlock(page))
     block = await readBlock(sitting, location, page.lines.length);
-  if (block.reading.status === 'read' || (block.support >= PLAUSIBLE && page.lines.length < 2)) return block;
+  // The finder frames a line more closely, which may settle one that fell just short.
+  const isPastHelp = page.lines.length < 2 && block.support >= PLAUSIBLE && block.support < NEARLY_SURE;
+  if (block.reading.status === 'read' || isPastHelp) return block;
 
   let lines = await readPage(sitting, page);
   // A figure or a chat bubble can pass for one large symbol.
