@@ -1,5 +1,6 @@
-import { type Expression, number, root } from '@algebra-photo-solver/notation';
+import { type Expression, number, root, type Statement } from '@algebra-photo-solver/notation';
 import { numberValue } from './numbers';
+import { contains } from './shape';
 import { isNumeral, partsOf } from './term';
 
 export function rootOf(radicand: Expression, index: number): Expression {
@@ -28,4 +29,11 @@ export function hasMixedIndexes(tree: Expression): boolean {
   const { above, below } = partsOf(tree, true);
   const indexes = new Set([...above, ...below].filter((factor) => !isNumeral(factor)).map(indexOf));
   return indexes.size > 1 && !indexes.has(null);
+}
+
+export function hasRootOfNegative(tree: Statement): boolean {
+  return contains(
+    tree,
+    (node) => node.kind === 'root' && node.radicand.kind === 'negate' && indexOf(node) === 2,
+  );
 }

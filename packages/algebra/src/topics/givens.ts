@@ -51,6 +51,15 @@ export class Givens {
     );
   }
 
+  /** The one expression that stands by itself, or that "find" was followed by. */
+  takeExpression(): Expression | null {
+    const [tree, another] = [
+      ...this.alsoAsks('value').flatMap(({ values }) => values),
+      ...this.takeAll('number', 'expression'),
+    ];
+    return tree && !another && isExpression(tree) ? tree : null;
+  }
+
   /** The next fact of one of these terms. */
   fact(...terms: readonly Term[]): Phrase | null {
     return this.first(this.question.facts, ({ term }) => terms.includes(term));

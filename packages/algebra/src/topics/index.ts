@@ -1,4 +1,5 @@
 import { approximations } from './approximations';
+import { complexNumbers } from './complexNumbers';
 import { drills } from './drills';
 import { forms } from './forms';
 import { functions } from './functions';
@@ -25,6 +26,7 @@ export const TOPICS: readonly Topic[] = [
   functions,
   logarithms,
   numbers,
+  complexNumbers,
   drills,
   givenEquations,
   solutionSets,

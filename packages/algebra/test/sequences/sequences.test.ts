@@ -38,7 +38,7 @@ describe('answers', () => {
     ['Find the nth term of 5 12 23 38 57', 'a_n = 2n^2 + n + 2', 'a_n = 7n - 2'],
     ['Find a general term for 2, 8, 26, 80, …', 'a_n = 3^n - 1', 'a_n = 3^n'],
     ['Find a general term for 2/3, 3/5, 4/7, 5/9, …', 'a_n = (n + 1)/(2n + 1)', 'a_n = n/(2n + 1)'],
-    ['Find the general term of the sequence √3, 3, 3√3, …', 'a_n = √(3)(√3)^(n - 1)', 'a_n = n√3'],
+    ['Find the general term of the sequence √3, 3, 3√3, …', 'a_n = (√3)^n', 'a_n = n√3'],
     [
       'Write a recursive formula for 5, 15, 45, …',
       'a_1 = 5, a_n = 3a_(n - 1)',

@@ -30,6 +30,14 @@ function hasRole<Role extends Said['entry']['role']>(
   return part?.kind === 'phrase' && roles.some((role) => role === part.entry.role);
 }
 
+/** After "the first term and common difference:", each of a_1 = 2, d = 3 says itself what it is. */
+function isNamedBelow(parts: readonly Part[], colon: number): boolean {
+  return [1, 3].every((gap) => {
+    const part = parts[colon + gap];
+    return part?.kind === 'maths' && part.sort === 'assignment';
+  });
+}
+
 /** The value of "a slope of 3", "slope m = 3" or "the zeros of g(x) are 1 and 2", and the parts that hold it. */
 function statedValue(
   parts: readonly Part[],
@@ -47,7 +55,7 @@ function statedValue(
     const isScene =
       hasRole(part, 'noun') || (hasRole(part, 'fact') && part.values.length === 0) || (isName && isOf);
     const isAt = hasRole(part, 'telling') && part.words === 'at';
-    const isColon = part.kind === 'stop' && part.text === ':' && at === place + 1;
+    const isColon = part.kind === 'stop' && part.text === ':' && at === place + 1 && !isNamedBelow(parts, at);
     if (hasRole(part, 'filler') && part.words === 'and') return null;
     if (!(isScene || isAt || isColon || hasRole(part, 'filler', 'of', 'copula'))) break;
     isOf ||= hasRole(part, 'of');

@@ -31,11 +31,31 @@ function withSpacedCommas(run: string, text: string): string {
   return pieces.map((piece) => (isOneNumber(piece) ? piece : piece.replace(/,(?!0\d\d)/g, ', '))).join(', ');
 }
 
+const LIMITS = String.raw`(?:from|for) ([a-z]) ?= ?(-?\d+) to (?:[a-z] ?= ?)?(-?\d+|n|∞|infinity)`;
+const SUMMAND = String.raw`((?:(?![a-z]{3}|[.?](?: |$))[^\n=,])+)`;
+const LIMITS_LAST = new RegExp(`(?:the )?sum(?:mation)? of (?:(?:the )?terms )?${SUMMAND} ${LIMITS}`, 'gi');
+const LIMITS_FIRST = new RegExp(`(?:the )?sum(?:mation)? ${LIMITS} of ${SUMMAND}(?=[.?]|$)`, 'gi');
+
+/** "The sum of 2k + 1 from k = 1 to 5" with a Σ. */
+function withSigma(text: string): string {
+  // Writing the Σ is itself the exercise in "express it in summation notation".
+  if (!/sum/i.test(text) || /notation/i.test(text)) return text;
+  return text
+    .replace(/\bsum_(?=\([a-z] ?=)/gi, 'Σ_')
+    .replace(LIMITS_LAST, 'Σ_($2 = $3)^($4) ($1)')
+    .replace(LIMITS_FIRST, 'Σ_($1 = $2)^($3) ($4)')
+    .replace(/(Σ_\([^)]*\)\^\(?)infinity/g, '$1∞');
+}
+
 /** Lists and terms as books print them and students type them, in the notation's own signs. */
 export function withPlainLists(text: string, note: string): string {
   const words = `${text}\n${note}`;
-  const dotted = text
-    .replace(/\b(gcf|gcd|hcf|lcm) ?\(([^()]+,[^()]+)\)/gi, '$1 of $2')
+  const dotted = withSigma(text)
+    .replace(
+      /\b(gcf|gcd|hcf|lcm) ?\(([^()]+,[^()]+)\)/gi,
+      (_, name: string, items: string) =>
+        `${name} of ${items.includes(', ') ? items : items.replace(/,/g, ', ')}`,
+    )
     .replace(/(?<=[,+] ?)\.(?: \.){2,}/g, '…');
   const isSequence = OF_SEQUENCES.test(words);
   if (!isSequence && !OF_LISTS.test(words)) return dotted;

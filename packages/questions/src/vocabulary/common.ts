@@ -23,7 +23,7 @@ export const COMMON = {
     '(?:determine|state|decide|tell|check|find|show|verify) (?:whether|if)|whether|(?<=^|\\. )(?:is|are|does)',
   ),
   /** An identity is to be shown true. */
-  prove: task('prove|(?:show|verify) (?:algebraically )?that|verify the identity'),
+  prove: task('prove|(?:show|verify|confirm) (?:algebraically )?that|verify the identity'),
   /** Its value is the equation that is to be reached. */
   rearrangesTo: fact(
     '(?:can be (?:rearranged|(?:re)?written|simplified)|rearranges|simplifies|reduces) (?:to give|to|as|into) {equation}(?<=(?:show|prove) that .*)',

@@ -96,7 +96,10 @@ export const CONDITIONS = {
     '(?:by|using|use|with) (?:grouping and )?factor(?:ing|i[sz]ing|i[sz]ation)|zero product property|splitting the middle term',
   ),
   bySubstitution: condition({ method: 'substitution' }, 'substitution'),
-  byElimination: condition({ method: 'elimination' }, 'elimination|addition method'),
+  byElimination: condition(
+    { method: 'elimination' },
+    '(?:gauss(?:ian)? )?elimination|addition method|(?<=solve [^.]*)by addition',
+  ),
   byGraphing: condition({ method: 'graphing' }, '(?:by|using|use) graphing|graphically'),
   byLongDivision: condition({ method: 'long-division' }, 'long division'),
   bySyntheticDivision: condition({ method: 'synthetic-division' }, 'synthetic division'),

@@ -1,7 +1,9 @@
 import {
   call,
+  choose,
   divide,
   type Expression,
+  factorial,
   negate,
   number,
   power,
@@ -16,6 +18,8 @@ const AS = '(?:as|to|into|in) (?:an? |its )?';
 const ONE = '(?:the )?(?:{expression}|{spelled}(?= and| is| equals| \\.| ,|$))';
 /** "3 less than 5" may as well compare them. */
 const LETTERED = '(?:the )?(?!{number}){expression}';
+/** "of 3", or under a heading: "of each number: 3". */
+const OF_ONE = String.raw`(?:of ${ONE}|(?:of (?:each|the)(?: [a-z]+){1,4} )?\. {expression})`;
 const BOTH = `${ONE} and ${ONE}`;
 
 function operation(make: (first: Expression, second: Expression) => Expression, ...says: string[]): Entry {
@@ -52,6 +56,7 @@ export const DRILLS = {
   /** The values at which an expression has none. */
   excludedValues: task(
     '(?:excluded|restricted|non permissible) values?(?: for)?|restrictions on (?:the variables?|{letter})',
+    '(?<=^(?:find|state|list|give|identify) (?:the|any|all) )restrictions(?!.*simplif)',
     '(?<=(?:which|what|where|when|makes?) [^.]*)(?:is |be )?(?:undefined|not defined)(?= \\.|$)',
   ),
   extraneous: property('extraneous (?:solutions?|roots?)(?: to)?', ['number', 'list'], 'Extraneous'),
@@ -76,7 +81,9 @@ export const DRILLS = {
     'difference of (?:{spelled} )?squares|prime factor(?:s|i[sz]ation)|product of (?:its )?prime(?:s| factors)',
   ),
   rationalizeNumerator: task('rationali[sz](?:e|ing) (?:the |each )?numerators?'),
-  rationalize: task('rationali[sz]e(?: the denominators?)?|with a rational denominator'),
+  rationalize: task(
+    'rationali[sz](?:e|ing)(?: (?:the |each |all )?denominators?)?|with a rational denominator',
+  ),
   divide: task('divide|quotients?(?: and (?:the )?remainder)?(?! of)'),
   toMixedNumber: task(`(?:${AS})?mixed (?:number|fraction)(?! to | as | into )`),
   toDecimal: task(
@@ -97,7 +104,7 @@ export const DRILLS = {
   sign: fact('{letters} (?:is|are) (?:an? )?(?:positive|negative|non ?negative)'),
   /** Names what the exercise is, or a way that the steps take anyway. */
   heading: filler(
-    '(?:product of )?(?:complex )?conjugates?(?: pattern)?|(?:binomial squares?|special products?|sum and difference|difference of squares) (?:pattern|formula)s?',
+    '(?:product of )?(?:complex )?conjugates(?: pattern)?|conjugate (?:pattern|pairs?|method)|(?:binomial squares?|special products?|sum and difference|difference of squares) (?:pattern|formula)s?',
     '(?:product|quotient|power|zero exponent|negative exponent)(?: to a power)? (?:property|properties|rules?)(?: (?:for|of) (?:exponents|indices|(?:square )?roots|radicals))?',
     'factorials?|binomial coefficients?|(?:indicated|given) place(?: value)?|(?:suitable|appropriate|algebraic) identit(?:y|ies)',
     '(?:addition|subtraction|multiplication|division)(?: and (?:addition|subtraction|multiplication|division))? propert(?:y|ies) of (?:equality|inequality)',
@@ -124,12 +131,14 @@ export const DRILLS = {
     `quotient of ${BOTH}|divide {expression} by {expression}|{expression} (?:is )?divided by {expression}`,
   ),
   squareOf: operation((base) => power(base, number(2)), `square of ${ONE}`),
-  oppositeOf: operation(negate, `(?:opposite|additive inverse) of ${ONE}`),
+  oppositeOf: operation(negate, `(?:opposite|additive inverse|negative(?= of)) ${OF_ONE}`),
   reciprocalOf: operation(
     (value) => divide(number(1), value),
-    `(?:reciprocal|multiplicative inverse) of ${ONE}`,
+    `(?:reciprocal|multiplicative inverse) ${OF_ONE}`,
   ),
   absoluteValueOf: operation((value) => call('abs', value), `(?:absolute value|modulus) of ${ONE}`),
+  factorialOf: operation(factorial, 'factorial of {number}|{number} factorial(?! notation)'),
+  chosenFrom: operation((n, r) => choose('combinations', n, r), '{number} choose {number}'),
   cubeOf: operation((base) => power(base, number(3)), `cube of ${ONE}`),
   // "Twice x + 3" could be either way.
   twiceOf: operation((once) => product([number(2), once]), 'twice the {expression}|twice {letter}'),

@@ -22,10 +22,12 @@ export const FUNCTIONS = {
     'piecewise|function (?:notation|values?)|(?:by |using |use )?(?:function )?composition|composite|inputs?|outputs?',
     `(?<=(?:the|each|of|given|following) )${ONE_TO_ONE} functions?`,
     '(?:if|where) (?:it|they|any|{spelled}) exists?|if (?:there are )?any|any(?= (?:vertical|horizontal|holes|asymptotes))',
-    'if (?:it|they) do(?:es)? not exist , write (?:dne|{expression})|for all real (?:numbers |values of )?{letter}',
+    'if (?:it|they) do(?:es)? not exist , write (?:dne|{expression})|assuming that the function (?:{letter} )?is {spelled} to {spelled}|for all real (?:numbers |values of )?{letter}',
     'for (?:all )?real numbers? {letter}(?: (?:or|and) {letter})?|(?:is|are) given by|given by',
   ),
-  relation: noun('relations?|mapping|(?:the |each )?sets? of (?:ordered pairs|points|functions)'),
+  relation: noun(
+    'relations?|relationship(?<!(?:varies|proportion).*)(?!.*(?:varies|proportion))|mapping|(?:the |each )?sets? of (?:ordered pairs|points|functions)',
+  ),
   domain: property(
     '(?:(?:natural|implied|maximal|largest possible|restricted) )?domains?',
     ['interval', 'inequality', 'list'],
@@ -68,6 +70,10 @@ export const FUNCTIONS = {
   givenInterval: noun(
     '(?:on|over) the (?:(?:given|specified|indicated) intervals?|intervals? (?:specified|given|indicated|shown))',
   ),
+  decomposition: task(
+    '(?:{spelled} )?functions (?:{call} and {call}|{letter} and {letter}) (?:so|such)(?: that)? (?:the given function can be expressed as )?{equation}',
+    'as (?:a|the) composit(?:ion|e) of {spelled} (?:simpler )?functions',
+  ),
   differenceQuotient: property('difference quotient'),
 
   verticalAsymptote: property(`vertical ${ASYMPTOTES}|vertical${ANOTHER_KIND}`, ['assignment']),
@@ -95,8 +101,8 @@ export const FUNCTIONS = {
 
   /** "has a solution between 2 and 3" */
   rootBetween: fact(
-    '(?:has|have|there is) (?:a|{spelled}) (?:real )?(?:solution|root|zero) (?:(?:that )?lies )?between (?:{number}|{assignment}) and (?:{number}|{assignment})',
-    '(?:has|have|there is) (?:a|{spelled}) (?:real )?(?:solution|root|zero) in the interval {interval}',
+    '(?:has|have|there is) (?:a|(?:at least )?{spelled}) (?:real )?(?:solution|root|zero) (?:(?:that )?lies )?between (?:{number}|{assignment}) and (?:{number}|{assignment})',
+    '(?:has|have|there is) (?:a|(?:at least )?{spelled}) (?:real )?(?:solution|root|zero) (?:with)?in the (?:given interval|interval {interval})',
   ),
   signChange: noun(
     'intermediate value theorem|(?:a )?(?:change of sign|sign change)|(?:a )?graphing (?:calculator|utility)',

@@ -1,9 +1,11 @@
 import { CHOICES } from './choices';
 import { COMMON } from './common';
+import { COMPLEX_NUMBERS } from './complexNumbers';
 import { CONDITIONS } from './conditions';
 import { DRILLS } from './drills';
 import type { Entry } from './entry';
 import { FUNCTIONS } from './functions';
+import { HEADINGS } from './headings';
 import { LINES } from './lines';
 import { LOGARITHMS } from './logarithms';
 import { Matcher } from './matcher';
@@ -26,10 +28,12 @@ export const AREAS = [
   NUMBERS,
   REGIONS,
   TRIGONOMETRY,
+  COMPLEX_NUMBERS,
   CHOICES,
   CONDITIONS,
   DRILLS,
   COMMON,
+  HEADINGS,
   SENTENCE,
 ] as const;
 

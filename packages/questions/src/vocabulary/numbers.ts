@@ -25,6 +25,9 @@ const IN_VARIATION = beside('varies|vary|proportion');
 const VALUE = '(?:{assignment}|{letter} (?:is|equals|is equal to) {number})';
 const DATA = '(?:the )?(?:numbers |data |observations |values )?{list}(?: (?:, )?and {expression})?';
 
+const DIVISIBLE = '(?:(?:that|which) )?(?:are )?(?:divisible by|multiples of) {count}';
+const FAMILY = `(?:(?:positive )?multiples of {count}|primes|(?:(?:positive|natural|counting|odd|even|prime) )*(?:numbers|integers)(?: ${DIVISIBLE})?)`;
+
 /** Factors and multiples, ratios and units, variation, and averages. */
 export const NUMBERS = {
   gcf: property(
@@ -53,7 +56,7 @@ export const NUMBERS = {
     '(?:estimate )?between (?:which |what )?{spelled} (?:consecutive )?(?:whole numbers|integers)(?: does| is)?',
     'estimate(?=.* between {spelled} (?:consecutive )?(?:whole numbers|integers))',
   ),
-  rootWords: filler('(?:square|cube) roots?(?= between)'),
+  rootWords: filler('(?:square|cube) roots?(?= between)|(?<=estimate (?:each|the) )roots?(?= between)'),
   equivalentFractions: task(
     'build up(?: (?:the )?denominators?)?(?: each fraction)?(?: by finding)?',
     '(?:as |to |into )?(?:an )?equivalent (?:fractions|rational expressions)(?= (?:with|using|that have))',
@@ -62,7 +65,22 @@ export const NUMBERS = {
     '(?:the given |a |the )?denominator (?:of |is )?{expression}(?<=equivalent (?:fractions|rational) .*)',
   ),
   allFactors: task(
-    '(?:all (?:of )?(?:the )?|(?<=list (?:the )?))(?:factors|divisors)(?= of (?:the given number|{number}))',
+    '(?:all (?:of )?(?:the )?|(?<=(?:list|find|write|write down|are) (?:the )?))(?:factors|divisors)(?= of (?:the given number|{number}))',
+  ),
+  /** Its values are the divisors. */
+  divisibleBy: fact('(?:exactly |evenly )?divisible by {numbers}|a multiple of {number}'),
+  /** The divisor, then the number. */
+  dividesInto: fact('{number} (?:is )?a (?:factor|divisor) of {number}'),
+  /** Whole numbers that words describe. The words say what each value is. */
+  family: fact(
+    `{ordinal} {count} ${FAMILY}`,
+    `${FAMILY} (?:(?:that |which )?(?:lie|lying|are there|are) )?(?:between {number} and {number}|from {number} to {number})(?: (?:, )?(?:both )?inclusive)?(?: ${DIVISIBLE})?`,
+    `${FAMILY} (?:less than|below|under|up ?to) {number}`,
+    `{count} digit ${FAMILY}`,
+  ),
+  howManyOf: task(`how many(?= (?:{count} digit )?${FAMILY})`),
+  totalOf: task(
+    `sum(?= of (?:all |the |of )*(?:(?:{count} digit|{ordinal} {count}) ${FAMILY}|${FAMILY} (?:between|from|lying|less|below|under|up)))`,
   ),
   primeOrComposite: task('prime or (?:a )?composite(?: number)?'),
   isPrime: fact('(?:a )?prime(?: number)?(?= \\.|$)(?<={number} (?:is )?(?:a )?prime(?: number)?)'),
@@ -78,6 +96,9 @@ export const NUMBERS = {
     `{number} ${THING} (?:per|in|for|on|every|costs?) {number}(?: ${THING})?${beside('unit (?:rate|price|cost)|rate as a')}`,
     `{number} (?:per|in|for) {number}(?: ${THING})?${beside('unit (?:rate|price|cost)|rate as a')}`,
   ),
+  /** Its value says which: the third or the fourth. */
+  proportional: task('{ordinal} proportional(?: to)?'),
+  geometricMean: property('mean proportional(?: between)?|geometric mean(?: between)?'),
   unitRate: task('(?:as a )?unit (?:rate|price|cost)s?'),
   /** The amount and the ratio. */
   share: task(
@@ -116,6 +137,13 @@ export const NUMBERS = {
   mean: property('(?:arithmetic )?mean|average(?! rate| speed| velocity)'),
   /** The data, then their mean. */
   meanIs: fact(`(?:mean|average) of ${DATA} is {number}`),
+  standardDeviation: property('(?:population |sample )?standard deviation'),
+  variance: property('(?:population |sample )?variance'),
+  meanDeviation: property(
+    'mean absolute deviation|mean deviation (?:about|from) the mean',
+    [],
+    'Mean absolute deviation',
+  ),
   median: property('median'),
   mode: property('modes?|modal value'),
   lowerQuartile: property('lower quartile'),

@@ -46,6 +46,28 @@ export const POLYNOMIALS = {
   },
   descendingOrder: fact('(?:descending|decreasing) (?:order|powers)(?: of (?:degree|{letter}))?'),
   ascendingOrder: fact('(?:ascending|increasing) powers(?: of {letter})?'),
+  mostTurns: property(
+    '(?:maximum|greatest|most)(?: possible)?(?: number of)? turning points',
+    [],
+    'Most turning points',
+  ),
+  mostZeros: property(
+    `(?:maximum|greatest|most)(?: possible)? number of (?:x intercepts|(?:real )?${ROOTS})`,
+    [],
+    'Most zeros',
+  ),
+  listTerms: property(
+    '(?<=(?:list|identify|name|state|write|what are) (?:all )?the )terms(?= (?:of |in |\\. )(?:(?:the|each) (?:expression|polynomial) (?:\\. )?)?{expression})',
+    [],
+    'Terms',
+  ),
+  isPolynomial: fact(
+    'a polynomial(?: function| expression)?(?= \\.|$| or not)(?<=(?:^|\\. |whether |if )(?:is {function}|[^.]* is) a polynomial[^.]*)',
+  ),
+  partialFractions: task(
+    '(?:(?:resolve|decompose|split) (?:(?:it )?into )?)?partial fractions?(?: decomposition| expansion)?',
+  ),
+  splitting: filler('(?:resolve|decompose|split)(?=.* partial fractions)'),
   endBehavior: property('(?:end|long run) behaviou?r', [], 'End behavior'),
 
   /** For a dividend that is no bare expression: "f(x) = … divided by x - 1". */
@@ -55,8 +77,8 @@ export const POLYNOMIALS = {
   /** Its values are the factors. With none, they follow the polynomial. */
   isFactor: fact(
     `${LETTERED}{expressions} (?:is |are |be )?(?:an?|both|{spelled} of (?:the|its)) factors?|${LETTERED}{expressions} (?:is|are) (?:the )?factors?`,
-    `(?:is |be )?(?:exactly |evenly )?divisible by ${LETTERED}{expressions}|(?<=has |have |with )(?:an? |the )?factors? (?:of )?${LETTERED}{expressions}`,
-    `(?<=has |have )${LETTERED}{expression} as an? factor|(?:an?|{spelled}(?: of the)?) factors?(?= of ${LETTERED}| is ${LETTERED})|given factor`,
+    `(?:is |be )?(?:exactly |evenly )?divisible by ${LETTERED}(?!{list}(?: and {number}| \\.|$)(?<={number} (?:is )?divisible.*)){expressions}|(?<=has |have |with )(?:an? |the )?factors? (?:of )?${LETTERED}{expressions}`,
+    `(?<=has |have )${LETTERED}{expression} as an? factor|(?:an?|{spelled}(?: of the)?) factors?(?= of ${LETTERED}| is ${LETTERED})|given factor|(?<=given [a-z ]*and ){spelled} factor`,
   ),
   areZeros: fact(`(?:{list}|{number})(?: (?:, and|,|and) {number})* are (?:the |both )?${ROOTS}`),
   firstIsFactor: fact('{ordinal} (?:expression|polynomial) is a factor of the {ordinal}'),

@@ -18,7 +18,7 @@ const MATHS_NAME = new RegExp(
 const ENGLISH_WITH_NAME =
   /^(?:costs?|sine|sing|tank|logs|secs|pi[egnt]|[a-z]pi[nct]|using|blog|stand?)(?![a-z(])/i;
 /** Nobody multiplies i by s. */
-const NEVER_MATHS = /^(?:is|of|to|if|in|it|on|or|and|the|for|are|was|has|its|per)$/i;
+const NEVER_MATHS = /^(?:is|of|to|if|in|it|on|or|and|the|for|are|was|has|its|per|not)$/i;
 const UNIT = /^(?:[cmk]m|[mk]g|[mk]l|ft|yd|lbs?|hrs?|mph|dp|sf|nth|by|my|try|why)$/i;
 /** After these, a lone a or i is a letter. */
 const AFTER_A_LETTER =

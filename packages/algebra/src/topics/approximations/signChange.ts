@@ -28,7 +28,14 @@ type Ends = readonly [Expression, Expression];
 
 /** The numbers of "has a solution between 2 and 3". */
 export function takeEnds(givens: Givens): Ends | null {
-  const [from, to] = (givens.fact('rootBetween')?.values ?? []).flatMap((value) => {
+  const fact = givens.fact('rootBetween');
+  // A change of sign shows one solution, and no more.
+  if (fact && !/ (?:a|one) (?:real|sol|root|zero)/i.test(fact.said))
+    throw new Decline('unsupported', 'I can show only that there is a solution there.');
+  const said = fact?.values.slice(/ one (?:real|sol|root|zero)/i.test(fact.said) ? 1 : 0);
+  // Under a heading, the interval comes with the exercise.
+  const stated = said?.length === 0 ? (givens.fact('fromTo')?.values ?? givens.takeAll('interval')) : said;
+  const [from, to] = (stated ?? []).flatMap((value) => {
     const ends = asInterval(value);
     return ends
       ? [ends.from, ends.to]

@@ -1,7 +1,7 @@
 import { type Expression, isExpression, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { isLogarithm } from '../../core/logarithm';
 import { hasDecimal } from '../../core/numbers';
-import { indexOf } from '../../core/roots';
+import { hasRootOfNegative } from '../../core/roots';
 import { contains, hasImaginary, hasVariable, isSystem } from '../../core/shape';
 import { Decline, unlessDeclined } from '../../core/decline';
 import { simplified } from '../../simplifying/simplify';
@@ -64,11 +64,7 @@ function fitToRelations(task: Task, tree: Statement, letters: readonly string[])
 
 /** √(-9)√(-4) is set to be worked with i, and "not a real number" would be an odd name for its -6. */
 function isRealThroughI(tree: Expression): boolean {
-  if (
-    hasVariable(tree) ||
-    !contains(tree, (node) => node.kind === 'root' && node.radicand.kind === 'negate' && indexOf(node) === 2)
-  )
-    return false;
+  if (hasVariable(tree) || !hasRootOfNegative(tree)) return false;
   const value = unlessDeclined(() => simplified(tree, { complex: true }));
   return value !== null && !hasImaginary(value);
 }

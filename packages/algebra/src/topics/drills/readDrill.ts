@@ -3,7 +3,9 @@ import {
   type Expression,
   functionsOf,
   isExpression,
+  nodesOf,
   number,
+  power,
   print,
   relation,
   type Statement,
@@ -18,8 +20,10 @@ import {
   type Term,
 } from '@algebra-photo-solver/questions';
 import { Decline } from '../../core/decline';
-import { hasMixedIndexes } from '../../core/roots';
-import { contains, isEquation } from '../../core/shape';
+import { hasMixedIndexes, hasRootOfNegative } from '../../core/roots';
+import { contains, hasImaginary, hasVariable, isEquation } from '../../core/shape';
+import { takeFacts } from '../../plane/points';
+import { isAbout } from '../../plane/readers';
 import type { Goal, Task } from '../../task';
 import type { Givens } from '../givens';
 import type { Drill } from '../topic';
@@ -107,6 +111,21 @@ function withLimits({ tree, task }: Drill, given: readonly Statement[]): Drill {
   return { tree, task: { ...task, given: compound('and', limits) } };
 }
 
+/** Roots with different indexes join only where what is under them is positive, which the steps then say. */
+function toJoinRoots(tree: Statement): Partial<Task> {
+  if (!isExpression(tree) || !hasMixedIndexes(tree)) return {};
+  const brackets = nodesOf(tree)
+    .filter((node) => node.kind === 'sum' && hasVariable(node))
+    .map((bracket) => relation(bracket, '>', number(0)));
+  return { positiveVariables: true, ...(brackets.length > 0 && { given: compound('and', brackets) }) };
+}
+
+/** "Square the binomial: x + 3" */
+function squaredIfAsked(tree: Statement, asks: readonly Phrase[]): Statement {
+  const isAsked = asks.some(({ said }) => /^square$/i.test(said));
+  return isAsked && isExpression(tree) && tree.kind !== 'power' ? power(tree, number(2)) : tree;
+}
+
 /** What to do with a bare expression, equation, inequality or system. Null where the question is not of that kind. */
 export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   const [given, further] = givens.question.givens;
@@ -144,7 +163,7 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   const goal = goalOf(asks);
   const { conditions } = givens;
   const rewrites = ['factor', 'expand', 'simplify'].includes(goal ?? '') && targets.length === 0;
-  const tree = ((has('zeros') || rewrites) && formulaOf(subject.tree)) || subject.tree;
+  const tree = ((has('zeros') || rewrites) && formulaOf(subject.tree)) || squaredIfAsked(subject.tree, asks);
   const [undefinedName] = functionsOf(tree);
   if (undefinedName !== undefined && !isOfSort(tree, 'definition'))
     refuse(
@@ -180,17 +199,16 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   if (new Set(values.map(([name]) => name)).size < values.length) refuse('A letter is given two values.');
   givens.has('realOnly');
   // A complex number is given in its standard form anyway.
-  const forms = conditions.complex ? givens.facts('inForm', 'standardForm') : [];
+  const complex =
+    takeFacts(givens, ['inTermsOfLogs'], ({ values }) => values.every(hasImaginary)).length > 0 ||
+    conditions.complex ||
+    (isAbout(givens, 'standardForm') && hasRootOfNegative(tree));
+  const forms = complex ? givens.facts('inForm', 'standardForm') : [];
   if (forms.some(({ values: [form] }) => form && !/^a \+ (?:bi|ib)$/.test(print(form)))) return null;
   const task: Task = {
     ...conditions,
-    complex: givens.has('allOfThem') || conditions.complex,
-    // Roots with different indexes join only where their letters are positive, which the steps then say.
-    positiveVariables:
-      conditions.positiveVariables ||
-      (isExpression(tree) &&
-        hasMixedIndexes(tree) &&
-        asks.some(({ said }) => /combine|single|one/i.test(said))),
+    complex: givens.has('allOfThem') || complex,
+    ...(asks.some(({ said }) => /combine|single|one/i.test(said)) && toJoinRoots(tree)),
     goal,
     unknown: isSystem ? null : (named[0] ?? null),
     values: Object.fromEntries(values),

@@ -11,11 +11,10 @@ export function completedSquare(tree: Expression): ExpressionStep[] {
   const polynomial = toPolynomial(tree);
   const [name = '', other] = polynomial?.variables() ?? [];
   const [c, b, a, higher] = polynomial?.coefficientsIn(name).map((part) => part.leadingCoefficient()) ?? [];
-  // Of x^2 + 6x, books ask instead for the number that would make it a square.
-  if (!a || !b || !c || higher || other !== undefined || b.isZero() || c.isZero())
+  if (!a || !b || !c || higher || other !== undefined || b.isZero())
     throw new Decline(
       'unsupported',
-      'Completing the square needs an equation, or a quadratic with three terms.',
+      'Completing the square needs an equation, or a quadratic with a term in its letter alone.',
     );
 
   const decimals = hasDecimal(tree);
@@ -25,15 +24,16 @@ export function completedSquare(tree: Expression): ExpressionStep[] {
   const [square, taken] = [half.power(2), half.power(2).multiply(a)];
   const timesLead = (part: Expression): Expression => scaled(a, [part], decimals);
   const start = [raised(x, 2), scaled(middle, [x], decimals)];
+  const constant = c.isZero() ? [] : [write(c)];
   const rest = c.subtract(taken);
   const squared = timesLead(raised(sum([x, write(half)]), 2));
-  const factored = becomes(EXPRESSIONS.factorLead, sum([timesLead(sum(start)), write(c)]), write(a), name);
+  const factored = becomes(EXPRESSIONS.factorLead, sum([timesLead(sum(start)), ...constant]), write(a), name);
   const correction = write(taken.negate());
   return [
     ...(a.isOne() ? [] : [factored]),
     becomes(
       EXPRESSIONS.addAndTake,
-      sum([timesLead(sum([...start, write(square)])), correction, write(c)]),
+      sum([timesLead(sum([...start, write(square)])), correction, ...constant]),
       ...[middle, half, square, taken].map(write),
     ),
     becomes(EXPRESSIONS.asSquare, rest.isZero() ? squared : sum([squared, write(rest)])),

@@ -106,7 +106,7 @@ export const EXPRESSIONS = rulebook('expression', {
     },
   ),
   positiveLetters: {
-    says: 'Take every letter to be positive, so that roots with different indexes can be joined.',
+    says: 'Take every letter, and all that is under a root, to be positive, so that roots with different indexes can be joined.',
     why: 'An odd root can be negative, but an even root cannot. So the two fit under one even root only for positive numbers.',
     example: 'root(3, 8) = root(6, 64)',
     sheet: 'radicals',

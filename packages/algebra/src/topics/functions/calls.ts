@@ -1,5 +1,6 @@
 /** Reads the questions that name calls: f(4), f⁻¹(x), f(x) = 7. */
 import {
+  asInterval,
   functionsOf,
   piecewise,
   type Expression,
@@ -19,6 +20,7 @@ import { Decline } from '../../core/decline';
 import { hasVariable, isEquation } from '../../core/shape';
 import { titled } from '../../plane/features';
 import { exact } from '../../plane/maths';
+import { takeFacts } from '../../plane/points';
 import { aside } from '../../steps/step';
 import { compare, substitute } from '../../toolkit';
 import type { Givens } from '../givens';
@@ -139,6 +141,18 @@ export function readValues(givens: Givens, { values: [asked] }: Phrase): Exercis
     }
   }
   if (named.every((tree) => tree && hasVariable(substitute(tree, inputs[0] ?? {})))) takeExclusions(givens);
+  takeFacts(givens, ['onInterval'], ({ values: [stated] }) => {
+    const ends = stated && asInterval(stated);
+    const called = named
+      .flatMap((tree) => (tree ? nodesOf(tree) : []))
+      .flatMap((node) => (node.kind === 'apply' ? node.arguments : []));
+    // The [x, x + h] beside a difference quotient only repeats its inputs.
+    return Boolean(
+      ends &&
+      hasVariable(ends) &&
+      [ends.from, ends.to].every((end) => called.some((input) => sameTree(input, end))),
+    );
+  });
   // A heading may name the operation: "Divide. Find (f/g)(x)."
   givens.alsoAsks('divide', 'expand', 'combine');
   if (named.some((tree) => tree && hasInverse(tree))) givens.alsoAsks('inverse');

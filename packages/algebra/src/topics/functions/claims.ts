@@ -1,7 +1,9 @@
 /** Reads the questions that are answered yes or no. */
 import { type Expression } from '@algebra-photo-solver/notation';
 import { type Term } from '@algebra-photo-solver/questions';
-import { takeCurve } from '../../plane/curve';
+import { isEquation } from '../../core/shape';
+import { type Curve, curveOf, takeCurve } from '../../plane/curve';
+import { exact, formula, maths } from '../../plane/maths';
 import { titled } from '../../plane/features';
 import { either, type Reader } from '../../plane/readers';
 import { Givens } from '../givens';
@@ -21,15 +23,28 @@ const inversePair = (givens: Givens): Exercise | null => {
   const [first, second, third] = Object.values(definitions).map(({ written }) =>
     limited(subjectFor(written.sides[0] as Expression, definitions), givens),
   );
-  return first && second && !third
-    ? inversePairExercise(first, second)
-    : null;
+  return first && second && !third ? inversePairExercise(first, second) : null;
 };
+
+/** y = ±√x is the curve y² = x. */
+function takeBothSigns(givens: Givens): Curve | null {
+  const [given] = givens.takeWhere(
+    (each) =>
+      isEquation(each) &&
+      each.sides[0]?.kind === 'variable' &&
+      each.sides[0].name === 'y' &&
+      each.sides[1]?.kind === 'plusMinus',
+  );
+  const right = given && isEquation(given) ? given.sides[1] : null;
+  return right?.kind === 'plusMinus'
+    ? curveOf(formula('y^2 = u', { u: exact(maths('u^2', { u: right.operand })) }))
+    : null;
+}
 
 const isFunction: Reader = either(
   ofPairs((pairs) => pairsExercise(pairs, false)),
   (givens) => {
-    const curve = takeCurve(givens);
+    const curve = takeBothSigns(givens) ?? takeCurve(givens);
     const isOfY = givens.question.facts.some(
       ({ term, said }) => term === 'isFunction' && /x as|of y/i.test(said),
     );

@@ -96,18 +96,31 @@ function approachAlong(subject: Subject, inputs: readonly Real[]): Approach {
   throw new Undecided();
 }
 
-/** What the outputs do as the input nears a place from below (-1) or above (1), or runs off that way if there is none. */
-export function approach(subject: Subject, place: Real | null, way: -1 | 1): Approach {
-  const exponents = nodesOf(subject.formula).flatMap((node) => (node.kind === 'power' ? node.exponent : []));
+/** Runs of inputs that near a place from below (-1) or above (1), or go off that way if there is none. */
+function runsTowards({ formula }: Subject, place: Real | null, way: -1 | 1): Real[][] {
+  const exponents = nodesOf(formula).flatMap((node) => (node.kind === 'power' ? node.exponent : []));
   const steepness = Math.max(0, ...exponents.map((exponent) => toPolynomial(exponent)?.degree() ?? 0));
-  for (const distances of DISTANCES.slice(place || steepness === 0 ? 0 : steepness === 1 ? 2 : 3)) {
+  return DISTANCES.slice(place || steepness === 0 ? 0 : steepness === 1 ? 2 : 3).map((distances) => {
     const offsets = distances.map((distance) => (way < 0 ? distance.negate() : distance));
-    const found = orNull(() =>
-      approachAlong(subject, place ? offsets.map((offset) => place.add(offset.reciprocal())) : offsets),
-    );
+    return place ? offsets.map((offset) => place.add(offset.reciprocal())) : offsets;
+  });
+}
+
+/** What the outputs do along those runs. */
+export function approach(subject: Subject, place: Real | null, way: -1 | 1): Approach {
+  for (const inputs of runsTowards(subject, place, way)) {
+    const found = orNull(() => approachAlong(subject, inputs));
     if (found) return found;
   }
   throw new Undecided();
+}
+
+/** For outputs whose approach is endless. */
+export function runsUpwards(subject: Subject, place: Real | null, way: -1 | 1): boolean {
+  const [inputs = []] = runsTowards(subject, place, way);
+  const [, before, last] = inputs.map((input) => outputAt(subject, input));
+  if (!before || !last) throw new Undecided();
+  return last.compare(before) > 0;
 }
 
 export function settlesOn(found: Approach, value: Real): boolean {

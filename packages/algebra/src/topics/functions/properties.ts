@@ -19,6 +19,8 @@ import { parityExercise } from './parity';
 import { averageRateExercise, differenceQuotientExercise } from './rates';
 import { ofFormula, ofFunction, ofPairs } from './reading';
 import { missingInputExercise, swappedExercise } from './relations';
+import { decompositionExercise } from './decomposition';
+import { endBehaviorExercise } from './endBehavior';
 import { setReader } from './sets';
 import { takeSubject } from './subject';
 import { overallTrendExercise, trendExercise } from './trends';
@@ -92,6 +94,10 @@ export const PROPERTY_READERS = {
   parity: ofFunction((subject) => parityExercise(subject, null)),
   averageRate: ofFormula(averageRateExercise),
   differenceQuotient: ofFormula(differenceQuotientExercise),
+  endBehavior: ofFunction((subject) => (toPolynomial(subject.formula) ? null : endBehaviorExercise(subject))),
+  decomposition: ofFunction((subject, _, { said }) =>
+    /g ?[(∘] ?f/.test(said) ? null : decompositionExercise(subject),
+  ),
   holes: ofFunction(holeExercise),
   trends: either(
     (givens, ask) => (/\band\b/.test(ask.said) ? intervals(givens, ask) : null),

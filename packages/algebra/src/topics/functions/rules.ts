@@ -3,6 +3,23 @@ import { rulebook, teaching } from '../../steps/step';
 export const FUNCTIONS = rulebook('function', {
   ...teaching(
     {
+      why: 'A composition does one thing and then another. The inner function is done first, and the outer one acts on its result.',
+      example: 'f(g(x)) = (x + 1)^2',
+    },
+    {
+      innerPart: 'Take what is done to {0} first as the inner function.',
+      outerPart: 'Write {1} in place of {0} for the outer function.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'End behavior says where the outputs go as the input nears each end of the domain. Follow the innermost part first, and then each thing that is done to it.',
+      example: 'y = 2^x + 1',
+    },
+    { followEnd: 'As {0} goes to {1}, {2} goes to {3}.' },
+  ),
+  ...teaching(
+    {
       why: 'A function is a rule, and what stands in its brackets is the input. The input takes the place of the letter everywhere in the formula, in brackets of its own.',
       example: 'f(4) = 2(4) + 3',
     },

@@ -33,7 +33,7 @@ const OPERATIONS: Readonly<Record<ExpressionOf<'combination'>['operator'], StepR
   '∘': FUNCTIONS.composition,
 };
 
-function replaced(tree: Expression, part: Expression, by: Expression): Expression {
+export function replaced(tree: Expression, part: Expression, by: Expression): Expression {
   return sameTree(tree, part) ? by : mapChildren(tree, (child) => replaced(child, part, by));
 }
 

@@ -69,6 +69,13 @@ function bySubstituting(wanted: Expression, equations: readonly Relation[], task
   };
 }
 
+/** If y = x² + 1, find y when x = 2i. */
+function byItsFormula(wanted: Expression, equations: readonly Relation[], task: Task): Exercise | null {
+  const own = equations.find(({ sides: [left] }) => left && sameTree(left, wanted));
+  const others = equations.filter((each) => each !== own);
+  return own?.sides[1] && others.length > 0 ? bySubstituting(own.sides[1], others, task) : null;
+}
+
 /** If x + 1/x = 5, find x² + 1/x². */
 function byIdentity(wanted: Expression, equations: readonly Relation[], task: Task): Exercise | null {
   const [lefts, rights] = [0, 1].map((side) => equations.map(({ sides }) => sides[side] as Expression)) as [
@@ -213,6 +220,7 @@ export const givenEquations: Topic = {
     const isPlain = wanted.kind === 'variable' || limits.length > 0 || areLinearAndEnough(equations);
     return (
       (limits.length === 0 && wanted.kind !== 'variable' ? bySubstituting(wanted, equations, task) : null) ??
+      (limits.length === 0 && task.complex ? byItsFormula(wanted, equations, task) : null) ??
       (isPlain ? null : byIdentity(wanted, equations, task)) ??
       bySolving(wanted, equations, limits, task)
     );

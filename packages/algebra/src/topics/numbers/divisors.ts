@@ -1,4 +1,5 @@
-import { type Expression, list, number, product, relation } from '@algebra-photo-solver/notation';
+import { Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, list, number, product, relation, sum } from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { wordAnswer } from '../../answers/values';
 import { isWord, ofKind, rightIf, sameValues } from '../../check/kit';
@@ -82,5 +83,22 @@ export function primeExercise(whole: bigint, isYesOrNo: boolean): Exercise {
         ? ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === isPrime))
         : isWord(answer, isPrime ? 'prime' : 'composite');
     },
+  };
+}
+
+export function divisibleExercise(whole: bigint, divisor: bigint): Exercise {
+  const remainder = whole % divisor;
+  const fitted = asProduct([divisor, whole / divisor]);
+  const line = relation(number(whole), '=', remainder === 0n ? fitted : sum([fitted, number(remainder)]));
+  return {
+    type: 'other',
+    label: `By ${divisor}`,
+    work: () => ({
+      title: 'Divisibility',
+      steps: [aside(RULES.divisible, line, divisor, remainder === 0n)],
+      answer: { kind: 'yesNo', isYes: remainder === 0n },
+    }),
+    check: (answer) =>
+      ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === Rational.of(whole, divisor).isInteger())),
   };
 }

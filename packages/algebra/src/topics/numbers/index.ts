@@ -1,16 +1,18 @@
 import { type Expression, print } from '@algebra-photo-solver/notation';
-import { isTerm, labelOf, type Phrase, type Term } from '@algebra-photo-solver/questions';
+import { isTerm, type Phrase } from '@algebra-photo-solver/questions';
 import { hasVariable, termsOf } from '../../core/shape';
-import { takeFacts, takeMentions, takeStated } from '../../plane/points';
+import { titled } from '../../plane/features';
+import { takeMentions, takeStated } from '../../plane/points';
 import type { Givens } from '../givens';
-import { together } from '../together';
 import type { Exercise, Topic } from '../topic';
 import { conversionExercise, temperatureExercise } from './conversion';
 import { denominatorExercise, equivalentsExercise, numeratorExercise } from './denominators';
-import { divisorsExercise, primeExercise } from './divisors';
+import { divisibleExercise, divisorsExercise, primeExercise } from './divisors';
+import { familyIn, membersExercise, tallyExercise } from './families';
 import { irrationalExercise } from './irrational';
 import { commonExercise } from './multiples';
 import { betweenExercise, orderExercise } from './ordering';
+import { joinedRatioExercise, proportionalExercise } from './proportions';
 import {
   quantitiesIn,
   quantitiesOf,
@@ -19,8 +21,8 @@ import {
   type RatioForm,
   shareExercise,
 } from './ratios';
+import { takeStatistic } from './readStatistic';
 import { NUMBERS } from './rules';
-import { missingValueExercise, type Statistic, statisticExercise } from './statistics';
 import { rationalsOf, takeList } from './values';
 import { variationExercise } from './variation';
 
@@ -113,42 +115,39 @@ const takeRatio: Taker = (ask, givens) => {
     : ratioExercise(quantities, form);
 };
 
-const OFFERED: readonly Term[] = ['mean', 'median', 'mode', 'range', 'quartiles'];
-const QUARTILES: readonly Statistic[] = ['lowerQuartile', 'median', 'upperQuartile'];
-const STATISTICS: Partial<Record<Term, readonly Statistic[]>> = {
-  mean: ['mean'],
-  median: ['median'],
-  mode: ['mode'],
-  range: ['range'],
-  lowerQuartile: ['lowerQuartile'],
-  upperQuartile: ['upperQuartile'],
-  interquartileRange: ['interquartileRange'],
-  quartiles: QUARTILES,
-  fiveNumbers: ['minimum', ...QUARTILES, 'maximum'],
+const takeDivisibility: Taker = (ask, givens) => {
+  const fact = ask.term === 'whether' ? givens.fact('divisibleBy', 'dividesInto') : null;
+  if (!fact) return null;
+  const stated =
+    fact.term === 'dividesInto'
+      ? [...fact.values].reverse()
+      : [...givens.takeAll('number').slice(0, 1), ...fact.values];
+  const values = rationalsOf(stated.flatMap((value) => (value.kind === 'list' ? value.items : [value])));
+  const isWhole = values?.every((value) => value.isInteger() && value.sign() > 0);
+  if (!values || !isWhole || givens.question.givens.length !== Number(fact.term === 'divisibleBy'))
+    return null;
+  const [whole = 0n, ...divisors] = values.map(({ numerator }) => numerator);
+  const [first, ...others] = divisors.map((divisor) => divisibleExercise(whole, divisor));
+  return first ? titled('Divisibility', [first, ...others]) : null;
 };
 
-const takeStatistic: Taker = ({ term, values: [named] }, givens) => {
-  const stated = named?.kind === 'variable' && givens.fact('meanIs');
-  if (stated) return missingValueExercise(stated, named.name, givens.conditions);
-  const place = named && Number(print(named));
-  const wanted = term === 'quartile' && place ? QUARTILES.slice(place - 1, place) : (STATISTICS[term] ?? []);
-  const trees = wanted.length > 0 ? takeList(givens) : null;
-  const values = trees && trees.length > 1 && rationalsOf(trees);
-  takeFacts(
-    givens,
-    ['dataCount'],
-    ({ values: [count] }) => count !== undefined && print(count) === `${trees?.length}`,
-  );
-  const [first, ...others] = values
-    ? wanted.map((each) => statisticExercise(each, trees, values, givens.conditions))
-    : [];
-  if (!first) return null;
-  const exercise = others.length > 0 ? together([first, ...others]) : first;
-  const unasked = OFFERED.filter((name) => !givens.question.asks.some((each) => each.term === name));
-  return {
-    ...exercise,
-    alternatives: () => unasked.map((name) => ({ label: labelOf(name), note: `find the ${name}` })),
-  };
+const takeFamily: Taker = ({ term }, givens) => {
+  const fact = isTerm(term, 'unasked', 'howManyOf', 'totalOf') ? givens.fact('family') : null;
+  const family = fact && familyIn(fact);
+  // "The number of" is otherwise passed over.
+  const isListed = term === 'unasked' && !/number of/i.test(givens.question.text);
+  return family && (isListed ? membersExercise(family) : tallyExercise(family, term === 'totalOf'));
+};
+
+const takeProportion: Taker = ({ term, values: [place] }, givens) => {
+  if (term === 'unasked' && givens.question.givens.length === 3) {
+    const wanted = givens.take('ratio');
+    return wanted?.kind === 'ratio' ? joinedRatioExercise(givens.takeAll('equation'), wanted.terms) : null;
+  }
+  const ordinal = term === 'proportional' && place ? print(place) : '';
+  const kind =
+    term === 'geometricMean' ? 'mean' : ordinal === '3' ? 'third' : ordinal === '4' ? 'fourth' : null;
+  return kind && proportionalExercise(kind, takeList(givens) ?? [], givens.conditions);
 };
 
 const takeWorded: Taker = (ask, givens) => {
@@ -160,7 +159,18 @@ const takeWorded: Taker = (ask, givens) => {
 };
 
 /** Each takes its own asks only, and nothing where the ask is another's. */
-const TAKERS = [takeWorded, takeCommon, takeOrder, takeDenominators, takeOneNumber, takeRatio, takeStatistic];
+const TAKERS = [
+  takeWorded,
+  takeCommon,
+  takeOrder,
+  takeDenominators,
+  takeDivisibility,
+  takeFamily,
+  takeOneNumber,
+  takeProportion,
+  takeRatio,
+  takeStatistic,
+];
 
 export const numbers: Topic = {
   rules: NUMBERS,

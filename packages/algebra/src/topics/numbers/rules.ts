@@ -3,6 +3,53 @@ import { rulebook, teaching } from '../../steps/step';
 export const NUMBERS = rulebook('number', {
   ...teaching(
     {
+      why: 'One whole number is divisible by another when dividing leaves no remainder.',
+      example: '17 = 5 × 3 + 2',
+    },
+    {
+      divisible:
+        'Divide by {0}. {1?There is no remainder, so it is}{1!There is a remainder, so it is not} divisible by {0}.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'Evenly spaced numbers have one more member than they have gaps, and their mean is halfway between the first and the last.',
+      example: '(15 - 3)/3 + 1 = 5',
+    },
+    {
+      members: 'List the numbers{0?, leaving out the two ends}.',
+      countGaps: 'They go up by {0}. Count those gaps, and add 1.',
+      countMembers: 'Count them.',
+      pairEnds: 'Multiply how many there are by the mean of the first and the last.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'A proportion says that two ratios are equal, so its cross products are equal.',
+      example: '2/3 = 8/12',
+      sheet: 'fractions',
+    },
+    {
+      proportion: 'Write the proportion, with {0} for the missing term.',
+      positiveMean: 'Take the positive solution.',
+      matchShared: 'Multiply by {0}, to make {1} the same in both ratios.',
+      joinRatios: 'Join the two ratios.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'Spread is measured by how far the values lie from their mean. The variance averages the squares of those distances, and the standard deviation is its square root.',
+      example: '√((1 + 0 + 1)/3)',
+    },
+    {
+      deviations: 'Find how far each value is from the mean, {0?square those distances, }and add them up.',
+      averageDeviation:
+        'Divide by {0}, {1?one fewer than the number of values, as this is a sample}{1!the number of values}.',
+      rootOfVariance: 'Take the square root.',
+    },
+  ),
+  ...teaching(
+    {
       why: 'A common factor must fit into each one, so it takes the lowest power of each prime. A common multiple must hold each one, so it takes the highest.',
       example: '12 = 2^2 × 3',
       sheet: 'fractions',

@@ -49,7 +49,7 @@ function ordering({ sorted, tree }: Data): Step {
   return aside(RULES.order, list(sorted.map(tree)));
 }
 
-function meanOf({ values, tree }: Data): Found<Rational> {
+export function meanOf({ values, tree }: Omit<Data, 'sorted'>): Found<Rational> {
   const total = values.reduce((a, b) => a.add(b));
   const value = total.divide(Rational.of(values.length));
   const steps = [

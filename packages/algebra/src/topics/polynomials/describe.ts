@@ -1,12 +1,12 @@
 import { type Expression, number, print, sum } from '@algebra-photo-solver/notation';
 import type { Answer, Word } from '../../answers/answer';
 import { treeOf, wordAnswer } from '../../answers/values';
-import { allOf, eachPart, isValue, isWord, ofKind, rightIf, sameValue } from '../../check/kit';
+import { allOf, eachPart, isValue, isWord, ofKind, rightIf, sameValue, sameValues } from '../../check/kit';
 import { Decline } from '../../core/decline';
 import { keyOf, termsOf } from '../../core/shape';
 import { ZERO } from '../../plane/maths';
 import { aside, type Mention, type Step, step, type StepRule } from '../../steps/step';
-import { realSign } from '../../toolkit';
+import { realSign, simplified } from '../../toolkit';
 import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
 import { POLYNOMIALS } from './rules';
@@ -64,6 +64,12 @@ export const constantTerm: Feature = ({ terms }) => {
 
 export const termCount: Feature = ({ terms }) =>
   reading(POLYNOMIALS.countTerms, number(terms.length), { all: terms.map(({ tree }) => tree) });
+
+export const mostTurns: Feature = (terms) =>
+  reading(POLYNOMIALS.mostTurns, number(Math.max(0, leadOf(terms).degree - 1)), leadOf(terms).degree);
+
+export const mostZeros: Feature = (terms) =>
+  reading(POLYNOMIALS.mostZeros, number(leadOf(terms).degree), leadOf(terms).degree);
 
 export const kind: Feature = ({ terms }) =>
   reading(POLYNOMIALS.kind, KINDS[terms.length] ?? 'polynomial', Math.max(1, terms.length));
@@ -187,5 +193,28 @@ export function orderExercise(terms: Terms, isAscending: boolean): Exercise {
       ofKind(answer, 'value', ({ value }) =>
         allOf([isValue(value, terms.written), rightIf(isInOrder(treeOf(value), isAscending ? 1 : -1))]),
       ),
+  };
+}
+
+/** The terms as they were written, each with its sign. */
+export function termsExercise(tree: Expression): Exercise {
+  const answer: Answer = { kind: 'list', items: termsOf(tree).map((exact) => ({ exact })), isOrdered: false };
+  return {
+    type: 'expression',
+    work: () => ({ title: 'Terms', steps: [aside(POLYNOMIALS.listTerms, { answer })], answer }),
+    check: (said) => ofKind(said, 'list', ({ items }) => sameValues(items, termsOf(tree))),
+  };
+}
+
+/** Null where it turns into one when simplified, as x²/x does, since books differ there. */
+export function isPolynomialExercise(tree: Expression): Exercise | null {
+  const misfit = termsOf(tree).find((term) => !termsIn(term));
+  if (misfit && termsIn(simplified(tree))) return null;
+  const answer: Answer = { kind: 'yesNo', isYes: !misfit };
+  const reason = aside(misfit ? POLYNOMIALS.misfit : POLYNOMIALS.allFit, misfit ?? tree, misfit ?? null);
+  return {
+    type: 'expression',
+    work: () => ({ title: 'Polynomials', steps: [reason], answer }),
+    check: (said) => isSame(said, answer),
   };
 }

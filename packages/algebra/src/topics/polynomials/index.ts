@@ -22,6 +22,7 @@ import { countIn, factorListExercise, fromZerosExercise } from './fromZeros';
 import { shortcutExercise, threeCubesExercise } from './identities';
 import { factorFurther, numbersIn, takeHeadStart, zerosDrill, zerosFurther } from './knownFactor';
 import { divisionRequirement } from './missing';
+import { partialFractionsExercise } from './partialFractions';
 import { possibleZerosExercise, rationalZerosExercise, withCandidates } from './rationalZeros';
 import { POLYNOMIALS } from './rules';
 import { inOneLetter, type InOneLetter, resolved, takeFormula, takeSubject } from './stated';
@@ -49,6 +50,16 @@ function ofPolynomial(read: (stated: InOneLetter, givens: Givens) => Exercise | 
     return stated && read(stated, givens);
   };
 }
+
+function ofExpression(read: (tree: Expression) => Exercise | null): Reader {
+  return (givens) => {
+    const tree = takeSubject(givens);
+    return tree && read(tree);
+  };
+}
+
+const isPolynomial: Reader = (givens, ask) =>
+  givens.has('isPolynomial') ? ofExpression(features.isPolynomialExercise)(givens, ask) : null;
 
 function termInLetters(isWhole: boolean): Reader {
   return either(
@@ -209,6 +220,10 @@ export const polynomials = topicOf(POLYNOMIALS, {
   termCount: (givens, ask) =>
     isAbout(givens, 'polynomial', 'expansion') ? feature(features.termCount)(givens, ask) : null,
   polynomialKind: feature(features.kind),
+  mostTurns: feature(features.mostTurns),
+  mostZeros: feature(features.mostZeros),
+  listTerms: ofExpression(features.termsExercise),
+  partialFractions: ofExpression(partialFractionsExercise),
   endBehavior: feature(features.endBehavior),
   coefficientOf: termInLetters(false),
   termIn: termInLetters(true),
@@ -219,12 +234,9 @@ export const polynomials = topicOf(POLYNOMIALS, {
   expansionOf: either(inOrder, expansion),
   remainder,
   divide: quotient,
-  whether: either(whichKind, isFactor, areZeros, described),
+  whether: either(whichKind, isFactor, areZeros, isPolynomial, described),
   prove: either(isFactor, areZeros),
-  factor: either(fromHeadStart, fromZerosExercise, (givens) => {
-    const tree = takeSubject(givens);
-    return tree && threeCubesExercise(tree);
-  }),
+  factor: either(fromHeadStart, fromZerosExercise, ofExpression(threeCubesExercise)),
   factorsOf: factorListExercise,
   zeros,
   solve: zeros,

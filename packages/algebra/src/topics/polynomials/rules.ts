@@ -5,6 +5,32 @@ const sheet = 'polynomials';
 export const POLYNOMIALS = rulebook('polynomial', {
   ...teaching(
     {
+      why: 'A polynomial of degree n has at most n zeros, and its graph turns at most n - 1 times.',
+      example: 'y = x^3 - x',
+      sheet,
+    },
+    {
+      mostTurns: 'The degree is {0}. The most turning points is one fewer.',
+      mostZeros: 'The degree is {0}, and there are no more zeros than that.',
+    },
+  ),
+  ...teaching(
+    {
+      why: 'Partial fractions undo adding fractions. Each factor of the denominator gets a fraction for each of its powers, with a top of lower degree than the factor.',
+      example: '1/(x(x + 1)) = 1/x - 1/(x + 1)',
+    },
+    {
+      wholePart: 'The degree of the top is not below that of the bottom, so divide first.',
+      factorBelow: 'Factor the denominator.',
+      unknownTops: 'Write a fraction for each factor, with unknown numbers on top.',
+      clearBelow: 'Multiply both sides by the denominator.',
+      matchPowers: 'Each power of {0} must have the same coefficient on both sides.',
+      findTops: 'Solve these equations.',
+      putTops: 'Put the numbers into the fractions.',
+    },
+  ),
+  ...teaching(
+    {
       why: 'The degree of a term is the sum of the exponents on its letters. In standard form the terms run from the highest degree down.',
       example: '5 - x + 2x^3 = 2x^3 - x + 5',
       sheet,
@@ -23,6 +49,9 @@ export const POLYNOMIALS = rulebook('polynomial', {
         '{0?The constant term is the one with no letter.}{0!Every term has a letter, so the constant term is 0.}',
       coefficient:
         '{1?The coefficient is what multiplies {0} in the term {1}.}{1!There is no term in {0}, so its coefficient is 0.}',
+      listTerms: 'Split it at each plus or minus sign. A term keeps the sign in front of it.',
+      allFit: 'Every term is a number times whole-number powers of letters, so it is a polynomial.',
+      misfit: '{0} is not a number times whole-number powers of letters, so this is not a polynomial.',
       termIn: 'Pick out the term in {0}.',
       degreeName: 'Degree 0 is constant, 1 linear, 2 quadratic, 3 cubic and 4 quartic. This has degree {0}.',
     },

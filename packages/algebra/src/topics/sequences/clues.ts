@@ -276,6 +276,7 @@ const SEQUENCE_WORDS: readonly Term[] = [
   'recursiveFormula',
   'partialSum',
   'sumToInfinity',
+  'seriesSum',
   'sigmaNotation',
 ];
 

@@ -5,6 +5,7 @@ import {
   power,
   product,
   type Relation,
+  sameTree,
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
@@ -84,8 +85,9 @@ export function timesPower(factor: Expression, base: Expression, exponent: Expre
 export function generalTermOf(law: Progression | Explicit, index: string): Expression {
   if (law.kind === 'explicit') return law.formula;
   const n = variable(index);
-  return law.kind === 'arithmetic'
-    ? exact(filledIn('term', law, n))
+  if (law.kind === 'arithmetic') return exact(filledIn('term', law, n));
+  return sameTree(law.first, law.step)
+    ? power(law.step, n)
     : timesPower(law.first, law.step, maths('n - 1', { n }));
 }
 

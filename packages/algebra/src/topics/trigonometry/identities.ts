@@ -9,9 +9,10 @@ import {
 } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { keyOf } from '../../core/shape';
+import { signed } from '../../core/term';
 import { formula, maths, ONE } from '../../plane/maths';
 import { rationalOf } from '../../toolkit';
-import { type Ratio, type RatioName, ratiosIn, RECIPROCAL, replaced, tidyAngle } from './angles';
+import { basicOf, type Ratio, type RatioName, ratiosIn, RECIPROCAL, replaced, tidyAngle } from './angles';
 
 /** An expression after some identities have been used on it. */
 export interface Rewritten {
@@ -85,6 +86,13 @@ export function inSinesAndCosines(tree: Expression): Rewritten[] {
   return swaps.length > 0 ? [swapping(tree, swaps)] : [];
 }
 
+/** Cosine and secant ignore the sign of their angle, and the other ratios pass it on. */
+function withoutNegativeAngle(tree: Expression, ratio: Ratio): Rewritten[] {
+  const { name, argument } = ratio;
+  if (argument.kind !== 'negate') return [];
+  return [swapping(tree, [[ratio, signed(basicOf(name) !== 'cos', call(name, argument.operand))]])];
+}
+
 function withoutReciprocal(tree: Expression, ratio: Ratio): Rewritten[] {
   const partner = call(RECIPROCAL[ratio.name], ratio.argument);
   const isPaired =
@@ -137,10 +145,21 @@ function byPairs(tree: Expression): Rewritten[] {
 export function rewritings(tree: Expression): Rewritten[] {
   const ratios = ratiosIn(tree);
   return [
+    ...ratios.flatMap((ratio) => withoutNegativeAngle(tree, ratio)),
     ...ratios.flatMap((ratio) => withoutSquare(tree, ratio)),
     ...withoutMultiples(tree),
     ...ratios.flatMap((ratio) => withoutReciprocal(tree, ratio)),
     ...byPairs(tree),
     ...inSinesAndCosines(tree),
   ];
+}
+
+/** The identities, in turn, that leave only sines and cosines of the angle `u`, as far as they can. */
+export function towardsOneAngle(tree: Expression, u: Expression): Rewritten[] {
+  const [next] = [
+    ...ratiosIn(tree).flatMap((ratio) => withoutNegativeAngle(tree, ratio)),
+    ...inSinesAndCosines(tree),
+    ...ratiosIn(tree).flatMap((ratio) => withoutMultiple(tree, ratio, u)),
+  ];
+  return next ? [next, ...towardsOneAngle(next.tree, u)] : [];
 }

@@ -1,4 +1,4 @@
-import { type Expression, interval, isExpression } from '@algebra-photo-solver/notation';
+import { type Expression, interval } from '@algebra-photo-solver/notation';
 import type { Phrase } from '@algebra-photo-solver/questions';
 import { hasPi, isTrigonometric } from '../../core/constants';
 import { contains, hasVariable, isEquation } from '../../core/shape';
@@ -16,17 +16,15 @@ import {
   referenceExercise,
 } from './measures';
 import { takeRange } from './range';
-import { compositionExercise, readAllRatios, readClaim, readRatio } from './readRay';
+import { algebraicExercise, compositionExercise, readAllRatios, readClaim, readRatio } from './readRay';
 import { TRIG } from './rules';
+import { identityExercise, simplifyingExercise } from './simplifying';
 import * as waves from './waves';
 
 /** The one number that is given, or that "find" was followed by. */
 function takeConstant(givens: Givens): Expression | null {
-  const [tree, another] = [
-    ...givens.alsoAsks('value').flatMap(({ values }) => values),
-    ...givens.takeAll('number'),
-  ];
-  return tree && !another && isExpression(tree) && !hasVariable(tree) ? tree : null;
+  const tree = givens.takeExpression();
+  return tree && !hasVariable(tree) ? tree : null;
 }
 
 function measured(written: Expression | null, { conditions }: Givens): Measured | null {
@@ -88,21 +86,33 @@ const coterminal = ofAngle((angle, givens, { said }) => {
   return coterminalExercise(angle, wanted.length > 0 ? wanted : [positive, negative], false);
 });
 
-const ofNumber = either(conversion, exactValue);
+const simplifying: Reader = (givens) => {
+  const tree = givens.takeExpression();
+  givens.has('inTermsOf');
+  return tree ? (algebraicExercise(tree) ?? simplifyingExercise(tree)) : null;
+};
+
+const identity: Reader = (givens) => {
+  const stated = givens.take('equation');
+  return stated && isEquation(stated) ? identityExercise(stated) : null;
+};
+
+const ofExpression = either(conversion, exactValue, simplifying);
 
 /** Angles, their ratios, waves, and equations in them. */
 export const trigonometry = topicOf(TRIG, {
   solve: readEquation,
   solutions: readEquation,
   solveFor: readEquation,
-  unasked: either(readRatio, readEquation, ofNumber, (givens, ask) =>
+  unasked: either(readRatio, readEquation, ofExpression, (givens, ask) =>
     givens.question.givens.every(isEquation) ? ofWave(waves.graph)(givens, ask) : null,
   ),
-  value: either(readRatio, readEquation, ofNumber),
-  evaluate: either(readRatio, ofNumber),
-  simplify: ofNumber,
+  value: either(readRatio, readEquation, ofExpression),
+  evaluate: either(readRatio, ofExpression),
+  simplify: ofExpression,
   allRatios: readAllRatios,
   whether: readClaim,
+  prove: identity,
   referenceAngle: ofAngle(referenceExercise),
   quadrant: ofAngle((angle, givens) =>
     hasDegrees(angle.written) || angle.unit.radians || isAbout(givens, 'angle')

@@ -1,6 +1,7 @@
 import {
   call,
   type Expression,
+  fraction,
   isExpression,
   nodesOf,
   print,
@@ -13,14 +14,16 @@ import type { Phrase } from '@algebra-photo-solver/questions';
 import { isValue, ofKind } from '../../check/kit';
 import { Decline, unlessDeclined } from '../../core/decline';
 import { hasVariable, isEquation, keyOf } from '../../core/shape';
+import { isOne } from '../../core/term';
 import { titled } from '../../plane/features';
-import { isNil } from '../../plane/maths';
+import { isNil, maths } from '../../plane/maths';
 import { isFixed, takePoints } from '../../plane/points';
 import { isAbout } from '../../plane/readers';
 import { aside } from '../../steps/step';
+import { simplified } from '../../toolkit';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
-import { isInverse, type Ratio, RATIOS, ratiosIn, replaced, QUADRANTS } from './angles';
+import { isInverse, isRatio, type Ratio, RATIOS, ratiosIn, replaced, QUADRANTS } from './angles';
 import { takeRange } from './range';
 import { claimExercise, isTrueOf, ratioExercise, type Ray, raysWith, rayThrough, settled } from './rays';
 import { solvedForRatio } from './reduce';
@@ -124,4 +127,35 @@ export function compositionExercise(tree: Expression): Exercise | null {
         check: (answer) => ofKind(answer, 'value', ({ value }) => isValue(value, tree, { rounding: 'any' })),
       }
     : null;
+}
+
+/** The opposite side, the adjacent side and the hypotenuse. */
+const TRIANGLES: Readonly<Record<string, readonly string[]>> = {
+  asin: ['u', '√(1 - u^2)', '1'],
+  acos: ['√(1 - u^2)', 'u', '1'],
+  atan: ['u', '1', '√(1 + u^2)'],
+};
+const SIDES = { sin: [0, 2], cos: [1, 2], tan: [0, 1], csc: [2, 0], sec: [2, 1], cot: [1, 0] } as const;
+
+/** cos(arcsin(x)) without its ratios. */
+export function algebraicExercise(tree: Expression): Exercise | null {
+  const inner = isRatio(tree) ? tree.argument : null;
+  if (!isRatio(tree) || inner?.kind !== 'call' || !isInverse(inner) || !hasVariable(inner)) return null;
+  const sides = (TRIANGLES[inner.name] ?? []).map((side) => maths(side, { u: inner.argument }));
+  const [top, bottom] = SIDES[tree.name].map((place) => sides[place]) as [Expression, Expression];
+  return {
+    type: 'expression',
+    work() {
+      const exact = isOne(bottom) ? simplified(top) : fraction(simplified(top), simplified(bottom));
+      return {
+        title: 'Inverse trigonometric functions',
+        steps: [
+          aside(TRIG.sideLengths, relation(variable('θ'), '=', inner), ...sides),
+          aside(TRIG.fromSides, relation(tree, '=', exact), call(tree.name, variable('θ'))),
+        ],
+        answer: { kind: 'value', value: { exact } },
+      };
+    },
+    check: (answer) => ofKind(answer, 'value', ({ value }) => isValue(value, tree, { radians: true })),
+  };
 }

@@ -74,6 +74,14 @@ export const TRIG = rulebook('trig', {
       reciprocal: 'Take the reciprocal of both sides.',
       splitAngle: 'Write the angle with two whose ratios are known.',
       workOut: 'Work it out.',
+      joinUp: 'Combine the terms, and cancel any common factor.',
+      nameRatios: 'Write it with the fewest ratios.',
+      takeSide: 'Work on the {0} side by itself.',
+      sameBelow: 'Write both sides over the same denominator.',
+      sidesAgree: 'Both sides come to {0}, so they are equal wherever both have a value.',
+      sideLengths:
+        'Draw a right triangle for the angle, with opposite side {0}, adjacent side {1} and hypotenuse {2}.',
+      fromSides: 'Read {0} off the triangle.',
     },
   ),
   ...teaching(

@@ -1,0 +1,26 @@
+import { declines, table } from './table';
+
+table([
+  ['Write in terms of i and simplify: √(-50)', '5i√2', '5√2'],
+  ['Solve for y in general: 3x + y = 7', 'y = 7 - 3x', 'y = 7 + 3x'],
+  ['Solve. Check all solutions to eliminate extraneous solutions. √(x + 6) = x', 'x = 3', 'x = 3 or x = -2'],
+  ['Solve. Some equations will have complex roots. x^2 + 9 = 0', 'x = 3i or x = -3i', 'x = 3'],
+  ['Solve the system by addition: x + y = 9; x - y = 1', 'x = 5, y = 4', 'x = 4, y = 5'],
+  ['Find the reciprocal of each number: -7/12', '-12/7', '12/7'],
+  ['Square each binomial: x + 3', 'x^2 + 6x + 9', 'x + 3'],
+  ['Rewrite the improper fraction as a mixed number: 47/15', '3 2/15', '3 1/15'],
+  ['Evaluate 9 choose 4', '126', '36'],
+  [
+    'Write the first three terms with the given first term and common difference: a_1 = 12, d = 6',
+    '12, 18, 24',
+    '6, 18, 30',
+  ],
+  ['Determine if x - c is a factor of the polynomial. Is x + 1 a factor of x^3 + 1?', 'Yes', 'No'],
+  ['Find the sum of 6k - 5 from k = 1 to k = 4', '40', '19'],
+]);
+
+declines([
+  'Identify the parent function: f(x) = |x + 2|',
+  'Identify the variable in 3x + 5',
+  'Express in summation notation: the sum of 3m from m = 1 to 5',
+]);
