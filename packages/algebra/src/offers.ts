@@ -7,8 +7,16 @@ const MOST_OFFERS = 3;
 function offerFor(problemText: string): Offer[] {
   const reading = readQuestion(problemText, '');
   if (reading.kind !== 'question') return [];
-  const worked = orDeclined(problemText, () => exerciseFor(reading.question).work());
-  return 'title' in worked ? [{ label: worked.title, problemText, note: '' }] : [];
+  const tasks = orDeclined(problemText, () => {
+    const exercise = exerciseFor(reading.question);
+    const { title, answer } = exercise.work();
+    // An equation's alternatives are only other methods.
+    return [
+      { label: title, note: '' },
+      ...(answer.kind === 'value' ? (exercise.alternatives?.(answer) ?? []) : []),
+    ];
+  });
+  return Array.isArray(tasks) ? tasks.slice(0, MOST_OFFERS).map((task) => ({ ...task, problemText })) : [];
 }
 
 /** What can be done with the maths of a question that was declined: all of it together, or else each piece. */
@@ -17,5 +25,9 @@ export function offersFor(maths: readonly string[]): Offer[] {
     (text) => /[a-z].*[-+=<>≤≥^]|[-+=<>≤≥^].*[a-z]/i.test(text) && !/^\w+ = -?[\d./]+$/.test(text),
   );
   const together = lettered.length > 1 ? offerFor(lettered.join('\n')) : [];
-  return together.length > 0 ? together : lettered.slice(0, MOST_OFFERS).flatMap(offerFor);
+  return together.length > 0
+    ? together
+    : lettered
+        .slice(0, MOST_OFFERS)
+        .flatMap((text) => offerFor(text).slice(0, lettered.length > 1 ? 1 : MOST_OFFERS));
 }

@@ -1,6 +1,6 @@
 import { print, type Statement } from '@algebra-photo-solver/notation';
 import { isOfSort, type Question, readQuestion, type Reading } from '@algebra-photo-solver/questions';
-import { choiceExercise } from './choices';
+import { choiceExercise, NoOptionPicked } from './choices';
 import { Decline } from './core/decline';
 import { exerciseFor, NotTaken } from './exercise';
 import { offersFor } from './offers';
@@ -43,6 +43,11 @@ function understandQuestion(question: Question, written: string): Understood {
       exercise: options.length > 0 ? choiceExercise(question) : exerciseFor(question),
     };
   } catch (error) {
+    if (error instanceof NoOptionPicked)
+      return {
+        ...declined(question.text, error.message, []),
+        offers: [{ label: 'Solve it without the options', problemText: written, note: '' }],
+      };
     if (!(error instanceof NotTaken)) throw error;
     const otherwise = declined(wholeText(question), error.message, givens);
     // A story has its equations still to be written.
@@ -97,6 +102,7 @@ export function understand(problem: string, note: string): Understood {
     case 'ambiguous':
       return { status: 'ambiguous', readings: reading.readings };
     case 'declined':
+      if (reading.givens) return declined(reading.text, reading.message, reading.givens);
       return {
         status: 'declined',
         reason: reading.reason,

@@ -117,4 +117,6 @@ export type Reading =
       /** Names the cause, for the student. */
       readonly message: string;
       readonly text: string;
+      /** Any maths that was understood. */
+      readonly givens?: readonly Statement[];
     };

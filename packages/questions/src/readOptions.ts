@@ -1,10 +1,11 @@
 import { type Item, sorted } from './page/items';
-import { separateResponses, separateStatements } from './page/references';
+import { separateDefinitions, separateResponses, separateStatements } from './page/references';
 import type { Claim, Option, Phrase, Reading } from './question';
 import { declined, readInScene, readStem } from './readStem';
+import { reworded } from './page/rewording';
 
 const SEEKS_ONE =
-  /\bwhich (?:value|number|point|ordered pair|integer)\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value)|\b(?:may|can|could) be (?:expressed|the value)|\bin terms of\b/i;
+  /\bwhich (?:of (?:the following|these) |approximate )?(?:value|number|point|ordered pair|integer)(?:s(?<=(?:following|these) [a-z ]+))?\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value|common ratio|point of intersection)|\b(?:may|can|could) be (?:expressed|the value)|\bin terms of\b/i;
 const NUMERALS = ['I', 'II', 'III', 'IV'];
 
 function listed(options: readonly Item[]): string {
@@ -14,7 +15,7 @@ function listed(options: readonly Item[]): string {
 /** The stem's definitions stand before the text, so that k(0) is read as a call. */
 function claimIn(text: string, definitions: readonly string[]): Claim | null {
   const reading = readStem(
-    [...definitions, `Determine whether ${text.replace(/,? only\.?$/i, '')}`].join('. '),
+    [...definitions, `Determine whether ${reworded(text).replace(/,? only\.?$/i, '')}`].join('. '),
     '',
   );
   if (reading.kind !== 'question') return null;
@@ -36,14 +37,21 @@ function optionOf(
         const claim = claimIn(statement, definitions);
         return claim && { ...claim, isDenied: !names.includes(NUMERALS[place] as never) };
       })
-    : [claimIn(text, definitions)];
+    : text
+        .split(/,? (?:because|since) /)
+        // A reason that is not read is a claim that cannot be tested.
+        .map(
+          (part, place) =>
+            claimIn(part, definitions) ?? (place > 0 ? { text: part, givens: [], facts: [] } : null),
+        );
   return { label, text, claims: claims.every((claim) => claim !== null) ? claims : [] };
 }
 
 /** A stem and the answers to choose from. */
 export function readOptions(stem: string, items: readonly Item[], note: string): Reading {
   const text = stem + listed(sorted(items));
-  const responses = separateResponses(stem, sorted(items));
+  const defined = separateDefinitions(stem, sorted(items));
+  const responses = separateResponses(defined.rest, defined.items);
   const { statements, rest } = separateStatements(responses.rest);
   const reading = readInScene(rest, note);
   const definitions =
@@ -55,7 +63,8 @@ export function readOptions(stem: string, items: readonly Item[], note: string):
       const facts = [...reading.question.facts, ...anyOne];
       // Where one option lists complex roots beside real ones, the real ones alone are not all of them.
       const listsComplex = items.some(
-        ({ text: option }) => /,/.test(option) && /(?<![a-z])i(?![a-z])/.test(option),
+        ({ text: option }) =>
+          (/,/.test(option) || /(?:sqrt|√)\(?[-−]/.test(rest)) && /(?<![a-z])i(?![a-z])/.test(option),
       );
       const conditions = { ...reading.question.conditions, ...(listsComplex && { complex: true }) };
       return {

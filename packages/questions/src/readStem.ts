@@ -14,12 +14,14 @@ import { DRILLS } from './vocabulary/drills';
 import { piecesOf } from './words/pieces';
 import { isOfSort } from './words/sorts';
 import { type Maths, tokensOf } from './words/tokens';
+import { withoutPeople } from './page/people';
+import { withoutRectangle } from './page/rectangles';
 
 export function declined(
   text: string,
   message: string,
   reason: 'syntax' | 'unsupported' | 'limit' = 'unsupported',
-): Reading {
+): Extract<Reading, { kind: 'declined' }> {
   return { kind: 'declined', reason, message, text };
 }
 
@@ -81,8 +83,12 @@ export function readStem(stem: string, note: string): Reading {
     ...unreadIn(noteParts, note),
     ...mathsOf(noteTokens).flatMap((maths) => (maths.fault ? maths.text : [])),
   ];
+  const givens = mathsOf(tokens).flatMap(({ tree, fault }) => (fault ? [] : tree));
   if (unnoted.length > 0)
-    return declined(stem, `This part of the note is not something I can do: ${quoted(unnoted)}.`);
+    return {
+      ...declined(stem, `This part of the note is not something I can do: ${quoted(unnoted)}.`),
+      givens,
+    };
   const conditions = conditionsOf(printed, noted);
   const words = unreadIn(parts, text);
   if (words.length > 0) {
@@ -90,8 +96,8 @@ export function readStem(stem: string, note: string): Reading {
       noted.asks.every(isGeneral) &&
       noted.givens.length === 0 &&
       noted.facts.every(({ values }) => values.length === 0);
-    if (!isForStory) return declined(stem, `These words were not understood: ${quoted(words)}.`);
-    const givens = mathsOf(tokens).flatMap(({ tree, fault }) => (fault ? [] : tree));
+    if (!isForStory)
+      return { ...declined(stem, `These words were not understood: ${quoted(words)}.`), givens };
     return {
       kind: 'unread',
       text: stem,
@@ -128,5 +134,12 @@ export function readInScene(stem: string, note: string): Reading {
   const plain = reworded(stem);
   const whole = readAs(plain, stem, note) ?? readStem(stem, note);
   if (whole.kind !== 'unread') return whole;
-  return readAs(withoutModelScene(stem), stem, note) ?? readAs(withoutScene(plain), stem, note) ?? whole;
+  const impersonal = withoutPeople(plain);
+  return (
+    readAs(impersonal === plain ? null : impersonal, stem, note) ??
+    readAs(withoutModelScene(stem), stem, note) ??
+    readAs(withoutRectangle(stem), stem, note) ??
+    readAs(withoutScene(impersonal), stem, note) ??
+    whole
+  );
 }

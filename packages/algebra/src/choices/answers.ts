@@ -8,41 +8,28 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import {
-  isOfSort,
-  mustBeUsed,
-  type Option,
-  type Question,
-  type Rounding,
-  type Term,
-} from '@algebra-photo-solver/questions';
-import type { Answer } from '../answers/answer';
+import { isOfSort, mustBeUsed, type Option, type Question, type Term } from '@algebra-photo-solver/questions';
+import type { Answer, Value } from '../answers/answer';
 import { treeOf } from '../answers/values';
 import { sameSolutions } from '../check';
 import { allOf, anyOf, holdsAt, isValue, sameCurve, sameValue } from '../check/kit';
 import { checkWritten } from '../checkWritten';
-import { approximationOf } from '../core/constants';
+import { approximationOf, isTrigonometric } from '../core/constants';
 import { withinBudget } from '../core/limits';
-import { hasVariable, isEquation, isSolvedForm } from '../core/shape';
+import { contains, hasImaginary, hasVariable, isEquation, isSolvedForm, statementsOf } from '../core/shape';
 import { substitute } from '../core/substitute';
-import { valuesOf } from '../derived/derivation';
-import { aside, type Step } from '../steps/step';
+import { inequalityOf, phrase, valuesOf } from '../derived/derivation';
+import { aside, opening, type Step } from '../steps/step';
 import { NO_TASK } from '../task';
 import { Givens } from '../topics/givens';
 import { inQuadrant, takeQuadrant } from '../topics/lines/quadrants';
 import type { Verdict } from '../types';
 import { CHOICE_RULES as RULES } from './rules';
-import { mathsOf, nameOf, shownOf, type Tested, type Trial } from './trial';
+import { compared, mathsOf, nameOf, says, shownOf, type Stem, type Trial } from './trial';
+import { answered } from '../exercise';
 
 function asksOnly({ asks, facts }: Question, ...terms: readonly Term[]): boolean {
   return [...asks, ...facts.filter(({ term }) => mustBeUsed(term))].every(({ term }) => terms.includes(term));
-}
-
-function compared(option: Option, verdict: Verdict): Tested {
-  return {
-    verdict,
-    step: aside(verdict === 'right' ? RULES.matches : RULES.differs, shownOf(option), nameOf(option)),
-  };
 }
 
 /** "3 units" is 3, and so is "3 feet" where every option is in feet, as the question is. */
@@ -73,26 +60,6 @@ export const asAnswers: Trial = ({ question, own }) =>
       ).verdict,
     ));
 
-function placesIn({ text }: Option): Rounding {
-  return { digits: /\.(\d+)/.exec(text)?.[1]?.length ?? 0, counted: 'places', unit: null };
-}
-
-/** Options that are decimals may be an answer that never ends, rounded to their own places. */
-export const asRoundedAnswers: Trial = ({ question, own }) =>
-  own && !question.conditions.rounding && question.options.every(({ text }) => /\d\.\d/.test(text))
-    ? (option) => {
-        const rounding = placesIn(option);
-        const [tree, { answer }] = [mathsOf(option), own.worked];
-        const [value, another] =
-          answer.kind === 'value' ? [answer.value] : answer.kind === 'roots' ? answer.roots : [];
-        const isOne = tree && isExpression(tree) && value && !another;
-        return compared(
-          option,
-          isOne ? isValue({ exact: tree }, treeOf(value), { ...question.conditions, rounding }) : 'unknown',
-        );
-      }
-    : null;
-
 /** The first small number at which two expressions differ. */
 function counterexample(option: Option, subject: Expression, written: Expression): Step {
   for (const seed of [2, 3, 5]) {
@@ -107,16 +74,40 @@ function counterexample(option: Option, subject: Expression, written: Expression
   return aside(RULES.fails, written, nameOf(option));
 }
 
+/** x > 0 or x ≠ 3, or several such. */
+function isMildLimit(given: Statement): boolean {
+  return statementsOf(given).every((each) => /^[a-z] (?:> 0|≠ \S+)$/i.test(print(each)));
+}
+
+/** The one expression that a stem asks to have rewritten, where its letters are at most said to be positive or not 0. */
+export function expressionToMatch(question: Question): Expression | null {
+  const isEquivalence = /\bequivalent\b/.test(question.text);
+  const wanted = isEquivalence
+    ? question.asks.flatMap(({ term, values }) => (term === 'value' ? values : []))
+    : [];
+  const [given, another] = [...question.givens, ...new Givens(question).signs(), ...wanted].filter(
+    (each) => !isMildLimit(each),
+  );
+  const isAsked = asksOnly(
+    question,
+    'unasked',
+    'simplify',
+    'combine',
+    'expand',
+    'factor',
+    'evaluate',
+    'sign',
+    'isInteger',
+    ...(isEquivalence ? ['value' as const] : []),
+  );
+  return given && !another && isExpression(given) && isAsked ? given : null;
+}
+
 /** An equivalent expression need not be the simplest one. */
 export const asEquivalents: Trial = ({ question, own }) => {
-  const [given, another] = question.givens;
-  const isBare =
-    given &&
-    !another &&
-    isExpression(given) &&
-    asksOnly(question, 'unasked', 'simplify', 'combine', 'expand', 'factor', 'evaluate');
+  const given = expressionToMatch(question);
   const answer = own?.worked.answer;
-  const subject = isBare ? given : answer?.kind === 'value' && !answer.remainder ? answer.value.exact : null;
+  const subject = given ?? (answer?.kind === 'value' && !answer.remainder ? answer.value.exact : null);
   if (!subject) return null;
   // Exam boards take the letters under a root to be positive.
   const conditions = { ...question.conditions, positiveVariables: true };
@@ -183,11 +174,21 @@ function valuesIn(option: Option, letters: readonly string[]): Record<string, Ex
     : null;
 }
 
+/** "For which value of c are the roots imaginary?" is "which value satisfies c > 9?". */
+function withConditionSolved({ question, own }: Stem): Question {
+  const bounds =
+    own && question.facts.some(({ term }) => mustBeUsed(term)) && inequalityOf(own.worked.answer);
+  return bounds && !says(question, 'isInteger') && question.asks.every(({ term }) => term === 'value')
+    ? { ...question, givens: [bounds], facts: question.facts.filter(({ term }) => !mustBeUsed(term)) }
+    : question;
+}
+
 /** "Which point is a solution?": each is put in. */
-export const bySubstituting: Trial = ({ question }) => {
+export const bySubstituting: Trial = (stem) => {
+  const question = withConditionSolved(stem);
   const isAsked =
-    question.facts.some(({ term }) => term === 'anyOne') &&
-    asksOnly(question, 'unasked', 'solutions', 'solve', 'value', 'inQuadrant') &&
+    (says(question, 'anyOne') || (question.givens.some(hasImaginary) && asksOnly(question, 'value'))) &&
+    asksOnly(question, 'unasked', 'solutions', 'solve', 'solveFor', 'value', 'inQuadrant') &&
     question.asks.every(({ values }) => values.every(({ kind }) => kind === 'variable'));
   const quadrant = takeQuadrant(new Givens(question));
   const statements = [...question.givens, ...(quadrant ? inQuadrant(quadrant) : [])].map((given) =>
@@ -206,28 +207,90 @@ export const bySubstituting: Trial = ({ question }) => {
   return (option) => {
     const values = valuesIn(option, letters);
     if (!values) return compared(option, 'unknown');
-    const verdicts = statements.map((statement) => holdsAt(statement, values, question.conditions));
+    const verdicts = statements.map((statement) =>
+      isEquation(statement) && hasImaginary(statement)
+        ? sameValue(...(substitute(statement, values).sides as [Expression, Expression]), question.conditions)
+        : holdsAt(statement, values, question.conditions),
+    );
     const verdict = allOf(verdicts);
     const shown = substitute(statements[Math.max(0, verdicts.indexOf('wrong'))] as Statement, values);
     return {
       verdict,
-      step: aside(verdict === 'right' ? RULES.satisfies : RULES.contradicts, shown, nameOf(option)),
+      step: opening(
+        aside(verdict === 'right' ? RULES.satisfies : RULES.contradicts, shown, nameOf(option)),
+        question === stem.question ? [] : (stem.own?.worked.steps ?? []),
+      ),
     };
   };
 };
 
+/** "A can be written as x^k. What is k?": with the right option put in, the two agree for all positive letters. */
+export const byIdentity: Trial = ({ question, own }) => {
+  const [first, second, third] = question.givens.filter((given) => !isMildLimit(given));
+  const sides =
+    first && isEquation(first) && !second
+      ? first.sides
+      : says(question, 'areEquivalent') && !third
+        ? [first, second]
+        : [];
+  const [[left, right], [letter, another]] = [sides, question.asks.flatMap(({ values }) => values)];
+  if (
+    own ||
+    !left ||
+    !right ||
+    !isExpression(left) ||
+    !isExpression(right) ||
+    letter?.kind !== 'variable' ||
+    another
+  )
+    return null;
+  if (!asksOnly(question, 'value', 'solveFor', 'areEquivalent', 'alwaysTrue')) return null;
+  return (option) => {
+    const values = valuesIn(option, [letter.name]);
+    if (!values) return compared(option, 'unknown');
+    const [a, b] = [substitute(left, values), substitute(right, values)];
+    const verdict = sameValue(a, b, { ...question.conditions, positiveVariables: true });
+    return {
+      verdict,
+      step: aside(
+        verdict === 'right' ? RULES.satisfies : RULES.contradicts,
+        relation(a, '=', b),
+        nameOf(option),
+      ),
+    };
+  };
+};
+
+/** Those of each case of an answer, or those that a system's solution is said to contain. */
+function everyValueOf(answer: Answer, { text }: Question): readonly Value[] | null {
+  if (answer.kind === 'points')
+    return /value is (?:not )?(?:contained )?in the solution/i.test(text) ? answer.points.flat() : null;
+  if (answer.kind !== 'parts') return valuesOf(answer);
+  const cases = answer.parts.map((part) => (part.label.startsWith('If ') ? valuesOf(part.answer) : null));
+  return cases.every((values) => values !== null) ? cases.flat() : null;
+}
+
+/** "What is a possible value of cos θ?" */
+function inEachQuadrant(question: Question): readonly Value[] | null {
+  if (!question.givens.some((given) => contains(given, isTrigonometric))) return null;
+  return [1, 2, 3, 4].flatMap((quadrant) => {
+    const own = answered({ ...question, facts: [...question.facts, phrase('inQuadrant', number(quadrant))] });
+    return (own && valuesOf(own.worked.answer)) ?? [];
+  });
+}
+
 /** "Which value is a solution?", where it is one of several, and may be rounded. */
 export const amongRoots: Trial = ({ question, own }) => {
-  const roots =
-    own && question.facts.some(({ term }) => term === 'anyOne') && valuesOf(own.worked.answer)?.map(treeOf);
-  if (!roots) return null;
+  if (!says(question, 'anyOne')) return null;
+  const roots = (own ? everyValueOf(own.worked.answer, question) : inEachQuadrant(question))?.map(treeOf);
+  if (!roots || (!own && roots.length === 0)) return null;
   return (option) => {
     const tree = mathsOf(option);
-    const { answer } = own.worked;
+    const answer = own?.worked.answer;
     const isNamed =
       tree &&
       isEquation(tree) &&
-      answer.kind === 'roots' &&
+      answer?.kind === 'roots' &&
       print(tree.sides[0] as Expression) === answer.unknown;
     const value = isNamed ? tree.sides[1] : tree;
     if (!value || !isExpression(value)) return compared(option, 'unknown');

@@ -1,5 +1,6 @@
 import {
   type Expression,
+  functionsOf,
   isExpression,
   list,
   print,
@@ -16,7 +17,7 @@ import {
   type Question,
   type Term,
 } from '@algebra-photo-solver/questions';
-import { allOf, type Given, holdsAt, rightIf, sameValue } from '../check/kit';
+import { allOf, anyOf, type Given, holdsAt, rightIf, sameValue } from '../check/kit';
 import { checkWritten } from '../checkWritten';
 import { isEquation } from '../core/shape';
 import type { Own } from '../derived/derivation';
@@ -24,7 +25,12 @@ import { answered } from '../exercise';
 import { aside, opening, type Step } from '../steps/step';
 import type { Verdict } from '../types';
 import { CHOICE_RULES as RULES } from './rules';
-import { nameOf, shownOf, type Tested, type Trial } from './trial';
+import { nameOf, says, shownOf, type Tested, type Trial } from './trial';
+import { callsOnly, definitionsIn, hasInverse, inlined } from '../topics/functions/definitions';
+import { sameSolutions } from '../check';
+import { NO_TASK } from '../task';
+import { expressionToMatch } from './answers';
+import { substitute } from '../core/substitute';
 
 /** A verdict, and the working that it rests on. */
 interface Found {
@@ -73,6 +79,7 @@ function holdsOf(about: Question, fact: Phrase, scene: readonly Phrase[]): Found
     return only && !another && isEquation(only)
       ? { verdict: sameValue(...(only.sides as [Expression, Expression]), about.conditions) }
       : UNKNOWN;
+  if (fact.term === 'standardForm') return whether(about, [fact]);
   const byValue = hasValue(about, fact, scene);
   return byValue.verdict === 'unknown' ? whether(about, [...scene, fact]) : byValue;
 }
@@ -82,7 +89,11 @@ function holds(about: Question): Found {
   const [facts, scene] = [true, false].map((isUsed) =>
     about.facts.filter(({ term }) => mustBeUsed(term) === isUsed),
   ) as [Phrase[], Phrase[]];
-  const together = facts.length === 1 ? UNKNOWN : whether(about, about.facts);
+  // Beside other facts, "in standard form" would be taken to say how to read the polynomial.
+  const together =
+    facts.length === 1 || /in standard form (?:and|with)/.test(about.text)
+      ? UNKNOWN
+      : whether(about, about.facts);
   if (together.verdict !== 'unknown' || facts.length === 0) return together;
   const found = facts.map((fact) => holdsOf(about, fact, scene));
   return {
@@ -92,35 +103,91 @@ function holds(about: Question): Found {
 }
 
 function testClaim(stem: Question, claim: Claim): Found {
-  const [[statement, another], [subject, second]] = [claim.givens, stem.givens];
+  if (claim.givens.length + claim.facts.length === 0) return UNKNOWN;
+  const [statement, another] = claim.givens;
+  const subject = expressionToMatch(stem);
   const isBare = claim.facts.length === 0 && stem.facts.every(({ term }) => !mustBeUsed(term));
   const asks = (...terms: Term[]): boolean => stem.asks.some(({ term }) => terms.includes(term));
   // "Which factorization is correct?"
-  if (isBare && statement && !another && !subject && asks('factor', 'expand', 'simplify'))
+  if (isBare && statement && !another && stem.givens.length === 0 && asks('factor', 'expand', 'simplify'))
     return holdsOf({ ...stem, givens: [statement] }, { term: 'alwaysTrue', values: [], said: '' }, []);
   // Statements I, II and III that may each be equivalent to the stem's expression.
   if (
-    isBare &&
+    claim.facts.length === 0 &&
     statement &&
     !another &&
     subject &&
-    !second &&
-    asks('simplify') &&
+    asks('simplify', 'value') &&
     claim.isDenied !== undefined
   )
     return isExpression(statement) && isExpression(subject)
-      ? { verdict: sameValue(subject, statement, stem.conditions) }
+      ? {
+          verdict: sameValue(subject, statement, {
+            ...stem.conditions,
+            positiveVariables: stem.conditions.positiveVariables || /> ?0|positive/.test(stem.text),
+          }),
+        }
       : UNKNOWN;
-  if (asks('factor', 'simplify')) return UNKNOWN;
+  if (asks('factor', 'simplify', 'value')) return UNKNOWN;
+  // "Which of the equations have the same solution?"
+  if (says(stem, 'sameSolutions') && stem.givens.length === 0 && statement && claim.isDenied !== undefined) {
+    const others =
+      stem.options[0]?.claims.flatMap(({ text, givens }) => (text === claim.text ? [] : givens)) ?? [];
+    return { verdict: anyOf(others.map((other) => sameSolutions(statement, other, NO_TASK))) };
+  }
+  // "Which statement is true when x = 2?"
+  const assigned = stem.facts.filter(({ term }) => mustBeUsed(term));
+  if (
+    statement?.kind === 'relation' &&
+    !another &&
+    claim.facts.length === 0 &&
+    assigned.length > 0 &&
+    says(stem, 'statement') &&
+    assigned.every(({ term }) => term === 'assigned')
+  ) {
+    const values = assigned
+      .flatMap((fact) => fact.values)
+      .filter(isEquation)
+      .map(({ sides: [name, value] }) => [print(name as Expression), value as Expression]);
+    return testClaim(
+      { ...stem, facts: [] },
+      { ...claim, givens: [substitute(statement, Object.fromEntries(values))] },
+    );
+  }
   // "k(0) = 9"
   if (isBare && statement?.kind === 'relation' && !another && variablesOf(statement).length === 0) {
     const isDefined = stem.givens.every((given) => isOfSort(given, 'definition'));
     if (isDefined)
       return { verdict: holdsAt(statement, {}, { ...stem.conditions, functions: functionsIn(stem.givens) }) };
   }
+  // "f(x) + g(x) = 2x^2 - 8"
+  const definitions = definitionsIn(stem.givens);
+  const isOfDefined =
+    statement &&
+    !another &&
+    functionsOf(statement).length > 0 &&
+    callsOnly(statement, definitions) &&
+    !hasInverse(statement);
+  if (
+    isBare &&
+    isOfDefined &&
+    isEquation(statement) &&
+    says(stem, 'statement') &&
+    stem.givens.every((given) => isOfSort(given, 'definition'))
+  )
+    return {
+      verdict: sameValue(
+        ...(inlined(statement, definitions).sides as [Expression, Expression]),
+        stem.conditions,
+      ),
+    };
   // "The zeros of g(x) are 1 and 2" names the function that each option defines.
   const givens = stem.givens.filter((given) => !(isExpression(given) && given.kind === 'apply'));
-  return holds({ ...stem, givens: [...givens, ...claim.givens], facts: [...stem.facts, ...claim.facts] });
+  const facts = [...stem.facts, ...claim.facts];
+  const found = holds({ ...stem, givens: [...givens, ...claim.givens], facts });
+  // In "p(x) has three zeros", p(x) only points to the stem's function.
+  const isPointer = isOfDefined && givens.length === 1 && /^\w\([a-z]\)$/.test(print(statement));
+  return found.verdict === 'unknown' && isPointer ? holds({ ...stem, givens, facts }) : found;
 }
 
 function stepFor(option: Option, verdict: Verdict, [{ own } = UNKNOWN, another]: readonly Found[]): Step {
@@ -166,7 +233,18 @@ export const asDescriptions: Trial = ({ question }) => {
 export const asClaims: Trial = ({ question }) => {
   if (
     !question.asks.every(({ term }) =>
-      isTerm(term, 'unasked', 'equationOf', 'combine', 'expand', 'factor', 'simplify', 'whether'),
+      isTerm(
+        term,
+        'unasked',
+        'equationOf',
+        'combine',
+        'expand',
+        'factor',
+        'simplify',
+        'whether',
+        'endBehavior',
+        'value',
+      ),
     )
   )
     return null;

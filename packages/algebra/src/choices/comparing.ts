@@ -1,18 +1,23 @@
-import { compound, type Expression, isExpression } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  isExpression,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { formASystem, mustBeUsed, type Option, type Question } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
 import { treeOf } from '../answers/values';
-import { checkAnswer, rightIf, signOf } from '../check/kit';
-import { hasVariable } from '../core/shape';
+import { checkAnswer, holdsAt, rightIf, signOf } from '../check/kit';
+import { hasVariable, isEquation } from '../core/shape';
 import { isNil, maths } from '../plane/maths';
-import type { Own } from '../derived/derivation';
+import { type Own, phrase } from '../derived/derivation';
 import { answered } from '../exercise';
 import { aside, opening } from '../steps/step';
 import { NO_TASK } from '../task';
 import { CHOICE_RULES as RULES } from './rules';
-import { nameOf, shownOf, type Trial } from './trial';
-
-const SOLVE: Question['asks'] = [{ term: 'solve', values: [], said: '' }];
+import { nameOf, says, shownOf, type Trial } from './trial';
+import type { Verdict } from '../types';
 
 /** A slope is a number, and a y-intercept is a point on its axis. */
 function sizeOf(answer: Answer): Expression | null {
@@ -32,7 +37,12 @@ export const byComparing: Trial = ({ question }) => {
   const found = new Map<Option, Own | null>(
     question.options.map((option) => {
       const givens = option.claims.length === 1 ? (option.claims[0]?.givens ?? []) : [];
-      return [option, answered({ ...question, givens, facts, asks: [property] })];
+      // "… the greatest value when x = 10"
+      const asked =
+        property.term === 'assigned'
+          ? { facts: [property, ...facts], asks: [phrase('evaluate')] }
+          : { facts, asks: [property] };
+      return [option, answered({ ...question, givens, ...asked })];
     }),
   );
   const sizes = [...found.values()].flatMap((own) => (own && sizeOf(own.worked.answer)) ?? []);
@@ -53,10 +63,22 @@ export const byComparing: Trial = ({ question }) => {
   };
 };
 
+/** A step in one unknown must be true at the system's solution. */
+function isStepTo(answer: Answer, [line, another]: readonly Statement[]): Verdict {
+  if (answer.kind !== 'points' || answer.points.length !== 1 || !line || another || !isEquation(line))
+    return 'unknown';
+  const [letter = '', second] = variablesOf(line);
+  const value = answer.points[0]?.[answer.letters?.indexOf(letter) ?? -1];
+  return value && !second ? holdsAt(line, { [letter]: treeOf(value) }) : 'unknown';
+}
+
 /** "Which system has the same solution?" */
 export const asEquivalentSystems: Trial = ({ question }) => {
-  const isAsked = question.facts.some(({ term }) => term === 'sameSolutions') && formASystem(question.givens);
-  const own = isAsked ? answered({ ...question, asks: SOLVE, facts: [] }) : null;
+  const isAsked =
+    (says(question, 'sameSolutions') ||
+      /which (?:equivalent (?:equation|system)|system[a-z ]* is (?:not )?equivalent)/i.test(question.text)) &&
+    formASystem(question.givens);
+  const own = isAsked ? answered({ ...question, asks: [phrase('solve')], facts: [] }) : null;
   return (
     own &&
     ((option) => {
@@ -64,7 +86,7 @@ export const asEquivalentSystems: Trial = ({ question }) => {
       const verdict =
         formASystem(lines) && !lines.some(isExpression)
           ? checkAnswer(compound('lines', lines), NO_TASK, own.worked.answer)
-          : 'unknown';
+          : isStepTo(own.worked.answer, lines);
       const rule = verdict === 'right' ? RULES.sameSolutions : RULES.otherSolutions;
       const step = aside(rule, shownOf(option), nameOf(option));
       return { verdict, step: verdict === 'right' ? opening(step, own.worked.steps) : step };

@@ -3,7 +3,7 @@ import type { Answer } from '../answers/answer';
 import { printAnswer } from '../answers/printAnswer';
 import { Decline } from '../core/decline';
 import { listed } from '../core/listed';
-import { valuesOf } from '../derived/derivation';
+import { phrase, valuesOf } from '../derived/derivation';
 import { answered, exerciseFor, NotTaken } from '../exercise';
 import { aside, opening, type Step } from '../steps/step';
 import type { Exercise } from '../topics/topic';
@@ -12,29 +12,36 @@ import {
   asAnswers,
   asEquivalentEquations,
   asEquivalents,
-  asRoundedAnswers,
+  byIdentity,
   bySubstituting,
 } from './answers';
 import { asClaims, asDescriptions } from './claims';
 import { asEquivalentSystems, byComparing } from './comparing';
 import { CHOICE_RULES as RULES } from './rules';
-import { nameOf, shownOf, type Stem, type Tested, type Trial } from './trial';
+import { mathsOf, nameOf, shownOf, type Stem, type Tested, type Trial } from './trial';
+import { asNearCrossings, asNearEquivalents, asRoundedAnswers } from './nearness';
+
+/** The stem has an answer, but it settles no option. */
+export class NoOptionPicked extends Decline {}
 
 /** The first that decides every option, and leaves exactly one, is believed. */
 const TRIALS: readonly Trial[] = [
   bySubstituting,
   byComparing,
   asEquivalentSystems,
+  asNearEquivalents,
   asEquivalentEquations,
   asEquivalents,
   asAnswers,
   amongRoots,
   asRoundedAnswers,
+  asNearCrossings,
+  byIdentity,
   asDescriptions,
   asClaims,
 ];
 /** These test the options themselves, so the stem's own working would be beside the point. */
-const DIRECT: readonly Trial[] = [bySubstituting, byComparing, asClaims];
+const DIRECT: readonly Trial[] = [bySubstituting, byComparing, asNearEquivalents, asClaims];
 /** These prove an option to be the whole answer, so it stands even beside one whose words were not read. */
 const CONCLUSIVE: readonly Trial[] = [asAnswers, asClaims];
 
@@ -89,10 +96,21 @@ function exerciseOf(
   return {
     type: own?.exercise.type ?? 'other',
     choice: place + 1,
-    work: () => ({ title: own?.worked.title ?? 'Multiple choice', steps, answer }),
+    work: () => ({
+      title: (DIRECT.includes(trial) ? null : own?.worked.title) ?? 'Multiple choice',
+      steps,
+      answer,
+    }),
     // Every option has been decided by the checker already. Another's answer is judged by its `choice`.
     check: (other) => (other === answer ? 'right' : 'unknown'),
-    draw: () => own?.exercise.draw?.(own.worked.answer) ?? null,
+    draw() {
+      const point = trial === bySubstituting ? mathsOf(option) : null;
+      const drawn =
+        point?.kind === 'point'
+          ? answered({ ...question, asks: [phrase('whether')], facts: [phrase('isRoot', point)] })
+          : own;
+      return drawn?.exercise.draw?.(drawn.worked.answer) ?? null;
+    },
   };
 }
 
@@ -133,7 +151,7 @@ export function choiceExercise(whole: Question): Exercise {
     );
   if (stem.own) {
     const why = fitting ? 'which is none of the options' : 'but I could not compare it with every option';
-    throw new Decline(
+    throw new NoOptionPicked(
       'unsupported',
       `The answer is ${printAnswer(stem.own.worked.answer)}, ${why}, so I picked none.`,
     );

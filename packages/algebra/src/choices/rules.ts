@@ -20,6 +20,16 @@ export const CHOICE_RULES = rulebook('choice', {
     { why: 'To compare things by one feature, find that feature for each of them.' },
     { isFurthest: 'Option {0} has the {1} {2}.', isBeaten: 'Find the {2} of option {0}.' },
   ),
+  ...teaching(
+    {
+      why: 'A power of a power multiplies the exponents, so one growth can be written with another base. Rounding that base changes the values only a little.',
+      example: '1.06^t = (1.06^(1/12))^(12t)',
+    },
+    {
+      isNear: 'Option {0} agrees but for rounding: at {1} it gives {2}, and the model gives {3}.',
+      isFar: 'Option {0} does not agree: at {1} it gives {2}, but the model gives {3}.',
+    },
+  ),
   equivalent: {
     says: 'Option {0} has the same value as {1}, whatever the letters stand for.',
     why: 'Two expressions are equivalent when they give the same number for every value of their letters.',

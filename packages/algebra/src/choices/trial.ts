@@ -1,9 +1,10 @@
 import type { Statement } from '@algebra-photo-solver/notation';
-import type { Option, Question } from '@algebra-photo-solver/questions';
+import type { Option, Question, Term } from '@algebra-photo-solver/questions';
 import type { Own } from '../derived/derivation';
-import type { Step } from '../steps/step';
+import { aside, type Step } from '../steps/step';
 
 import type { Verdict } from '../types';
+import { CHOICE_RULES as RULES } from './rules';
 
 /** One option's verdict, and the step that says why. */
 export interface Tested {
@@ -33,4 +34,15 @@ export function mathsOf({ claims: [claim, another] }: Option): Statement | null 
 
 export function shownOf(option: Option): Step['shown'] {
   return mathsOf(option) ?? { answer: { kind: 'sentence', text: option.text, values: [] } };
+}
+
+export function says({ facts }: Question, term: Term): boolean {
+  return facts.some((fact) => fact.term === term);
+}
+
+export function compared(option: Option, verdict: Verdict): Tested {
+  return {
+    verdict,
+    step: aside(verdict === 'right' ? RULES.matches : RULES.differs, shownOf(option), nameOf(option)),
+  };
 }

@@ -1,8 +1,9 @@
-import type { Statement } from '@algebra-photo-solver/notation';
-import type { Phrase, Question, Term } from '@algebra-photo-solver/questions';
+import { parse, type Statement } from '@algebra-photo-solver/notation';
+import { isOfSort, type Phrase, type Question, type Term } from '@algebra-photo-solver/questions';
 import type { Answer, Value, Worked } from '../answers/answer';
 import type { Step } from '../steps/step';
 import type { Exercise } from '../topics/topic';
+import { printAnswer } from '../answers/printAnswer';
 
 /** An exercise, and its own answer once the checker has confirmed it. */
 export interface Own {
@@ -26,6 +27,12 @@ export function valuesOf(answer: Answer): readonly Value[] | null {
   if (answer.kind === 'value') return answer.remainder ? null : [answer.value];
   if (answer.kind === 'roots') return answer.roots;
   return answer.kind === 'list' && !answer.isOrdered ? answer.items : null;
+}
+
+/** An answer that is a set of numbers, as a given for a further question. */
+export function inequalityOf(answer: Answer): Statement | null {
+  const parsed = answer.kind === 'region' ? parse(printAnswer({ ...answer, asIntervals: false })) : null;
+  return parsed?.ok && isOfSort(parsed.tree, 'inequality') ? parsed.tree : null;
 }
 
 /** The simpler question's working and figure, carried on to another answer. */

@@ -43,6 +43,9 @@ const OF_SYSTEMS: Readonly<Record<string, (count: number) => boolean>> = {
   inconsistent: (count) => count === 0,
   dependent: (count) => count === Infinity,
   independent: (count) => count === 1,
+  intersecting: (count) => count > 0 && count < Infinity,
+  coincident: (count) => count === Infinity,
+  parallel: (count) => count === 0,
 };
 
 function countIn(word: string): number {

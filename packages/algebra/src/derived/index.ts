@@ -1,7 +1,17 @@
 import type { Derivation } from './derivation';
 import { described } from './described';
-import { alreadyInForm, combined, coordinate, selected, shown } from './narrowing';
+import {
+  alreadyInForm,
+  combined,
+  coordinate,
+  counted,
+  extremeInteger,
+  selected,
+  shown,
+  wholeOnly,
+} from './narrowing';
 import { afterConstants, byCancelling } from './stages';
+import { byItsEquation, ends, fromInverse, hence, standardNumber, withToldFeatures } from './restated';
 
 /** Each asks something simpler than it was asked, so they end. */
 export const DERIVATIONS: readonly Derivation[] = [
@@ -9,8 +19,17 @@ export const DERIVATIONS: readonly Derivation[] = [
   described,
   selected,
   coordinate,
+  counted,
   combined,
   alreadyInForm,
+  standardNumber,
+  ends,
+  fromInverse,
+  byItsEquation,
+  wholeOnly,
+  extremeInteger,
+  hence,
+  withToldFeatures,
   afterConstants,
   byCancelling,
 ];

@@ -1,4 +1,12 @@
-import { type Expression, isExpression, product, sum, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  isExpression,
+  number,
+  print,
+  product,
+  sum,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { isOfSort, isTerm, type Question } from '@algebra-photo-solver/questions';
 import type { Answer, Value } from '../answers/answer';
 import { treeOf, valueAnswer } from '../answers/values';
@@ -6,12 +14,14 @@ import { sameValues, signOf } from '../check/kit';
 import { bothSigns } from '../check/signs';
 import { hasVariable, keyOf } from '../core/shape';
 import { chain, exact, maths } from '../plane/maths';
-import { aside } from '../steps/step';
+import { aside, asides } from '../steps/step';
 import { matchForm } from '../topics/forms/pattern';
 import type { Exercise } from '../topics/topic';
-import { continued, type Derivation, phrase, valuesOf, without } from './derivation';
+import { continued, type Derivation, inequalityOf, phrase, valuesOf, without } from './derivation';
 import { hasRepeatedRoots } from './repeatedRoots';
 import { DERIVED_RULES as RULES } from './rules';
+
+import { rationalOf } from '../solving/values';
 
 function areJust(truths: readonly Expression[], { conditions }: Question): Exercise['check'] {
   return (answer) => {
@@ -49,7 +59,8 @@ export const selected: Derivation = (question, answered) => {
   if (!said || another) return null;
   const own = answered(fact ? without(question, fact) : askingForRoots(question));
   const values = own && valuesOf(own.worked.answer);
-  if (!values?.every(({ exact: tree }) => tree && signOf(tree) !== null) || !own) return null;
+  if (!values?.every((value) => (value.exact ? signOf(value.exact) !== null : signOf(treeOf(value)))) || !own)
+    return null;
   const [which = ''] = said.toLowerCase().split(' ');
   const beaten = /^(?:larg|great|big|high|max)/.test(which) ? -1 : 1;
   const signs = { positive: [1], negative: [-1], nonzero: [-1, 1], 'non-zero': [-1, 1] }[which];
@@ -60,12 +71,100 @@ export const selected: Derivation = (question, answered) => {
   );
   if (kept.length === 0) return null;
   const answer = asAnswer(kept, own.worked.answer);
+  // A root that has no exact form can be judged only with the others, against the equation.
+  const withOthers: Exercise['check'] = (said) =>
+    own.exercise.check(
+      asAnswer(
+        [...(valuesOf(said) ?? []), ...values.filter((value) => !kept.includes(value))],
+        own.worked.answer,
+      ),
+    );
+  const check = kept.every((value) => value.exact) ? areJust(kept.map(treeOf), question) : withOthers;
+  return continued(own, [aside(RULES.select, { answer }, which)], answer, check);
+};
+
+/** "Solve it, where x is an integer." */
+export const wholeOnly: Derivation = (question, answered) => {
+  const fact = question.facts.find(({ term }) => term === 'isInteger');
+  const own = fact && answered(without(question, fact));
+  const found = own?.worked.answer;
+  if (
+    !fact ||
+    !own ||
+    found?.kind !== 'roots' ||
+    fact.values.map((value) => print(value)).join() !== found.unknown
+  )
+    return null;
+  if (!found.roots.every(({ exact: tree }) => tree && signOf(tree) !== null)) return null;
+  const signs = /positive|natural/i.test(fact.said)
+    ? [1]
+    : /negative/i.test(fact.said)
+      ? [-1]
+      : /whole/i.test(fact.said)
+        ? [0, 1]
+        : [-1, 0, 1];
+  const kept = found.roots.filter(
+    (root) => rationalOf(treeOf(root))?.isInteger() && signs.includes(signOf(treeOf(root)) ?? 0),
+  );
+  const answer = asAnswer(kept, found);
   return continued(
     own,
-    [aside(RULES.select, { answer }, which)],
+    [aside(RULES.keep, { answer }, fact.said.replace(/^(?:where|when|if|and) /i, ''))],
     answer,
     areJust(kept.map(treeOf), question),
   );
+};
+
+/** "The greatest possible value of b", where b is an integer and what is given leaves it an interval. */
+export const extremeInteger: Derivation = (question, answered) => {
+  const [fact, [ask, another]] = [question.facts.find(({ term }) => term === 'isInteger'), question.asks];
+  if (
+    !fact ||
+    !ask ||
+    another ||
+    !isTerm(ask.term, 'maximum', 'minimum') ||
+    !question.givens.some((given) => isOfSort(given, 'letter'))
+  )
+    return null;
+  const first = answered(askingForRoots(without(question, fact)));
+  const bounds = first && inequalityOf(first.worked.answer);
+  const asks = [phrase(ask.term === 'maximum' ? 'greatestInteger' : 'leastInteger')];
+  const second = bounds && answered({ ...question, givens: [bounds], facts: [fact], asks });
+  return (
+    first &&
+    second &&
+    continued(first, asides(second.worked.steps), second.worked.answer, second.exercise.check)
+  );
+};
+
+function countOf(answer: Answer): number | undefined {
+  if (answer.kind === 'points') return answer.points.length;
+  if (answer.kind === 'equation') return answer.equations.length;
+  if (answer.kind === 'word') return answer.word === 'none' ? 0 : undefined;
+  return answer.kind === 'roots' && !answer.complex?.length ? answer.roots.length : undefined;
+}
+
+/** "The number of x-intercepts": find them, and count. Books differ on repeated zeros. */
+export const counted: Derivation = (question, answered) => {
+  const [fact, [ask, another]] = [question.facts.find(({ term }) => term === 'counted'), question.asks];
+  const isOfZeros =
+    !fact && ask?.term === 'natureOfRoots' && /^(?:how many|number of).* zero/i.test(ask.said);
+  const isCountable =
+    ask &&
+    isTerm(ask.term, 'xIntercept', 'yIntercept', 'asymptotes', 'verticalAsymptote', 'intersection', 'value');
+  if (another || !(isOfZeros || (fact && isCountable))) return null;
+  if (
+    ask.term === 'value' &&
+    !/(?:number of|how many) (?:\w+ )?values/i.test(`${question.instruction} ${question.text}`)
+  )
+    return null;
+  const own = answered(fact ? without(question, fact) : askingForRoots(question));
+  const count = own && countOf(own.worked.answer);
+  if (!own || typeof count !== 'number' || valuesOf(own.worked.answer)?.map(treeOf).some(hasVariable))
+    return null;
+  if (isOfZeros && hasRepeatedRoots(question.givens, count)) return null;
+  const answer = valueAnswer(number(count));
+  return continued(own, [aside(RULES.count, { answer })], answer, areJust([number(count)], question));
 };
 
 /** The sum or product of the solutions of any equation. Books differ on repeated and complex ones. */

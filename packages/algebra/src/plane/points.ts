@@ -75,7 +75,7 @@ export function takeStated(givens: Givens, term: Term): Statement | null {
 
 /** A, AB, L or l_1: what a book calls a point, a segment or a line. */
 export function isName(tree: Statement): boolean {
-  return /^(?:[A-Z]{1,3}|[Ll](?:_?\d)?)$/.test(print(tree));
+  return /^(?:[A-Z]{1,4}|[Ll](?:_?\d)?)$/.test(print(tree));
 }
 
 export function isFixed(pairs: readonly Pair[]): boolean {

@@ -2,6 +2,7 @@ import {
   compound,
   type Expression,
   print,
+  type Relation,
   type Statement,
   variablesOf,
 } from '@algebra-photo-solver/notation';
@@ -75,8 +76,16 @@ function solveForOne(conditions: readonly Statement[], letter: string): Found<An
   return { steps, value: answerOf(region, letter) };
 }
 
+/** As many equations as letters, with each that brings in a new letter among them. */
+function enoughOf(conditions: readonly Statement[], letters: readonly string[]): Relation[] {
+  const equations = conditions.filter(isEquation);
+  const firsts = letters.flatMap((name) => equations.find((each) => variablesOf(each).includes(name)) ?? []);
+  const kept = [...new Set([...firsts, ...equations])].slice(0, letters.length);
+  return equations.filter((each) => kept.includes(each));
+}
+
 function solveForSeveral(conditions: readonly Statement[], letters: readonly string[]): Found<Answer> {
-  const equations = conditions.filter(isEquation).slice(0, letters.length);
+  const equations = enoughOf(conditions, letters);
   const { steps, point } =
     equations.length === letters.length ? solveSystem(equations) : { steps: [], point: null };
   if (!point || !conditions.every((condition) => isMet(condition, point)))
@@ -129,7 +138,7 @@ export function requirementExercise(requirement: Requirement | null, givens: Giv
     },
     check(answer) {
       if (!another) return solves(answer, compound('and', truths), letter, givens.conditions);
-      const system = compound('lines', truths.filter(isEquation).slice(0, letters.length));
+      const system = compound('lines', enoughOf(truths, letters));
       return ofKind(answer, 'points', ({ points }) =>
         allOf([
           checkAnswer(system, { ...NO_TASK, ...givens.conditions, method: null, goal: 'solve' }, answer),

@@ -83,7 +83,120 @@ const QUESTIONS = [
   ],
 ];
 
+/** Model-written too, for the trials that need a stem of their own. */
+const WORDED = [
+  [
+    'Which trinomial is written in standard form and has a constant term of 7?',
+    'x^4 - 3x^2 + 7',
+    '2x^2 + 5x^4 + 7',
+    'x^2 + x + 1',
+  ],
+  [
+    'The cost of a tree is modeled by C(t) = 50(1.2)^t, where t is in years. Which function models the cost after t months?',
+    'C(t) = 50(1.0153)^t',
+    'C(t) = 50(1.0153)^(12t)',
+    'C(t) = 50(0.1)^t',
+  ],
+  [
+    'The cost of a tree is modeled by C(t) = 50(1.2)^t, where t is in years. Which function models the monthly growth rate?',
+    'C(t) = 50(1.0153)^(12t)',
+    'C(t) = 50(1.0153)^t',
+    'C(t) = 50(0.1)^t',
+  ],
+  [
+    'Given P(x) = x^3 - 2x^2 - 5x + 6, which statement is true?',
+    '(x - 1) is a factor because P(1) = 0.',
+    '(x + 1) is a factor because P(1) = 0.',
+    '(x + 1) is a factor because P(-1) = 8.',
+    '(x - 1) is a factor because P(-1) = 0.',
+  ],
+  [
+    'Given f(x) = 2x^2 - x - 6 and g(x) = x - 2, which statement is not true?',
+    'f(x) - g(x) = 2x^2 - 2x - 8',
+    'f(x) + g(x) = 2x^2 - 8',
+    'f(x) * g(x) = 2x^3 - 5x^2 - 4x + 12',
+    'g(x) - f(x) = -2x^2 + 2x + 4',
+  ],
+  [
+    'What is the end behavior of f(x) = -x^4 + 3x^2?',
+    'As x → ∞, f(x) → -∞, and as x → -∞, f(x) → -∞',
+    'As x → ∞, f(x) → ∞, and as x → -∞, f(x) → -∞',
+    'As x → ∞, f(x) → -∞, and as x → -∞, f(x) → ∞',
+    'As x → ∞, f(x) → ∞, and as x → -∞, f(x) → ∞',
+  ],
+  [
+    'Which function will have the greatest value when x = 10?',
+    'f(x) = 3^x',
+    'g(x) = 30x',
+    'h(x) = 3x^2',
+    'k(x) = 3x^3',
+  ],
+  ['For which approximate value of x will log(x + 3) = x - 2?', '2.8', '0.8', '-2.1', '3.4'],
+  [
+    'The method of substitution was used to solve the system of equations below:\n3x - 5y = 4\nx - y = -2\nWhich equation is a correct first step when using this method?',
+    '3(y - 2) - 5y = 4',
+    '3(y + 2) - 5y = 4',
+    '3x - 5(x - 2) = 4',
+    '3(-y - 2) - 5y = 4',
+  ],
+  [
+    'Dan correctly factored the expression m^2 - 10m - 56. Which expression did he write?',
+    '(m - 14)(m + 4)',
+    '(m + 14)(m - 4)',
+    '(m - 8)(m + 7)',
+    '(m - 7)(m + 8)',
+  ],
+  [
+    'Given that sin^2(θ) + cos^2(θ) = 1 and sin(θ) = -sqrt(3)/4, what is a possible value of cos(θ)?',
+    'sqrt(13)/4',
+    '(4 + sqrt(3))/4',
+    'sqrt(19)/4',
+    '3sqrt(3)/4',
+  ],
+  [
+    'When g(x) = 3/(x + 1) and h(x) = log(x + 2) + 1 are graphed on the same set of axes, which coordinates best approximate a point of intersection?',
+    '(1.0, 1.5)',
+    '(1.5, 1.0)',
+    '(2.4, 0.9)',
+    '(0.5, 2.0)',
+  ],
+  [
+    "When solving 5x^2 - 20 = 0, Omar wrote 5x^2 = 20 as his first step. Which property justifies Omar's first step?",
+    'addition property of equality',
+    'multiplication property of equality',
+    'distributive property of multiplication over subtraction',
+    'commutative property of addition',
+  ],
+  ['The function f(x) = 2^(x + 1) - 4 has a horizontal asymptote at', 'y = -4', 'y = 0', 'x = -1', 'y = 4'],
+  [
+    'If x ≠ 0, the expression (root(4, x^3))^(2/3) can be written as x^k. What is the value of k?',
+    '1/2',
+    '8/9',
+    '17/12',
+    '2',
+  ],
+  [
+    'The quadratic equation 3x^2 - 2x + 4 = 0 has',
+    'no real roots',
+    'two distinct real roots',
+    'two equal real roots',
+    'more than two real roots',
+  ],
+  ['To the nearest tenth, what is the positive solution of 2^x = x + 5?', '3.0', '8.0', '2.5', '5.0'],
+  ['What is the number of x-intercepts of y = (x - 2)^2?', '1', '2', '0', '4'],
+];
+
 describe('multiple choice', () => {
+  it.each(WORDED)('%s', (stem, right, wrong, ...others) => {
+    expect(solve(stem + LAYOUTS[0]([wrong, right, ...others]), '')).toMatchObject({ choice: 2 });
+  });
+
+  it('offers the stem alone where no option is its answer', () => {
+    expect(solve('Solve 2x = 8. A) 1 B) 2 C) 3', '').offers).toEqual([
+      { label: 'Solve it without the options', problemText: 'Solve 2x = 8.', note: '' },
+    ]);
+  });
+
   it.each(QUESTIONS)('%s', (stem, ...options) => {
     const anyOrder = fc.shuffledSubarray(options, { minLength: 4 });
     const isChosen = (shuffled, layout) =>

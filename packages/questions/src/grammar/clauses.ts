@@ -99,7 +99,15 @@ function startsMainClause(rest: readonly Part[]): boolean {
 function isLeftOpen(parts: readonly Part[], place: number): boolean {
   const [value, of, , is, ...rest] = place < 2 ? [] : parts.slice(place - 2);
   const isValueOf = hasRole(value, 'filler') && /^values?$/.test(value.words) && hasRole(of, 'of');
-  return isValueOf && hasRole(is, 'copula') && rest.every(({ kind }) => kind === 'stop');
+  const isThen = hasRole(of, 'filler') && of.words === 'then';
+  return (isValueOf || isThen) && hasRole(is, 'copula') && rest.every(({ kind }) => kind === 'stop');
+}
+
+/** "… has a horizontal asymptote at", for an option to finish. */
+function endsOpen([link, ...rest]: readonly Part[]): boolean {
+  return (
+    link?.kind === 'phrase' && /^(?:at|of)$/.test(link.words) && rest.every(({ kind }) => kind === 'stop')
+  );
 }
 
 function toldBy(words: string, mood: Mood, rest: readonly Part[]): Mood {
@@ -113,7 +121,7 @@ function toldBy(words: string, mood: Mood, rest: readonly Part[]): Mood {
 }
 
 function phraseFrom({ term, values, said }: Said): Phrase {
-  return { term, values: term === 'inTermsOf' ? values.flatMap(itemsOf) : values, said };
+  return { term, values: isTerm(term, 'inTermsOf', 'sign') ? values.flatMap(itemsOf) : values, said };
 }
 
 /** Sorts a text's phrases and maths into what is given and what is asked. In a note, x = 3 always gives a value. */
@@ -143,6 +151,7 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
   };
 
   const addProperty = (part: Said, place: number, slots: readonly Slot[]): void => {
+    if (mood === 'telling' && endsOpen(parts.slice(place + 1))) mood = 'requesting';
     const isAsked = mood === 'requesting' || mood === 'asking';
     const stated = isAsked ? null : statedValue(parts, place, slots);
     stated?.used.forEach((each) => used.add(each));

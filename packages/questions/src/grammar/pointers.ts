@@ -7,7 +7,9 @@ import { unknownsOf } from './lines';
 /** "The solution is (x, y). What is x + y?" only names the unknowns of the equations. */
 function withoutGeneralPoint(question: Question): Question {
   const { givens, facts, asks } = question;
-  const unknowns = unknownsOf(givens.filter((given) => isOfSort(given, 'equation', 'assignment')));
+  const unknowns = unknownsOf(
+    givens.filter((given) => isOfSort(given, 'equation', 'assignment', 'inequality')),
+  );
   const isGeneral = (tree: Statement): boolean =>
     tree.kind === 'point' &&
     tree.coordinates.every((each) => unknowns.includes(print(each))) &&
@@ -57,9 +59,23 @@ function withValuesAssigned(question: Question): Question {
     : question;
 }
 
+/** "Write A in the form …, and hence find the vertex of y = A" speaks of one thing twice. */
+function withoutRepeatedFormula(question: Question): Question {
+  const { givens, facts, asks } = question;
+  const formulas = givens.flatMap((given) => /^(?:y|\w\(x\)) = (.+)$/.exec(print(given))?.[1] ?? []);
+  const rest = asks.filter(
+    ({ term, values: [value] }) => term !== 'value' || !value || !formulas.includes(print(value)),
+  );
+  return rest.length > 0 && facts.some(({ term }) => term === 'inForm')
+    ? { ...question, asks: rest }
+    : question;
+}
+
 /** The question without maths that only refers to other maths in it. */
 export function withoutPointers(question: Question): Question {
   return question.givens.length + question.facts.length < 2
     ? question
-    : withValuesAssigned(withoutFunctionName(withoutGraphName(withoutGeneralPoint(question))));
+    : withValuesAssigned(
+        withoutFunctionName(withoutGraphName(withoutGeneralPoint(withoutRepeatedFormula(question)))),
+      );
 }

@@ -1,6 +1,6 @@
 import { isExpression, nodesOf, print } from '@algebra-photo-solver/notation';
 import { type Conditions, NO_CONDITIONS, type Phrase, type Question } from '../question';
-import { isTerm, type Term } from '../vocabulary';
+import { isTerm, mustBeUsed, type Term } from '../vocabulary';
 import { DRILLS } from '../vocabulary/drills';
 import type { Maths } from '../words/tokens';
 import type { Meaning } from './clauses';
@@ -25,8 +25,17 @@ function distinctAsks(asks: readonly Phrase[]): Phrase[] {
     .map((ask): Phrase =>
       ask.term === 'forLetter' && ask.values[0]?.kind === 'apply' ? { ...ask, term: 'value' } : ask,
     )
-    // "Which equation is solved for w?"
-    .filter(({ term }) => term !== 'equationOf' || !asks.some((other) => other.term === 'solveFor'))
+    // "Which equation is solved for w?", "Which equation represents the axis of symmetry?"
+    .filter(
+      ({ term }) =>
+        term !== 'equationOf' ||
+        !asks.some(
+          (other) =>
+            other.term === 'solveFor' ||
+            (asks.length === 2 &&
+              isTerm(other.term, 'axisOfSymmetry', 'midline', 'verticalAsymptote', 'horizontalAsymptote')),
+        ),
+    )
     .filter(({ term }) => term !== 'forLetter' || isSolved || asks.length === 1)
     .map((ask): Phrase => (ask.term === 'forLetter' ? { ...ask, term: 'solveFor' } : ask));
   const isDrill = named.every(({ term }) => term in DRILLS);
@@ -55,9 +64,10 @@ function agreed(conditions: readonly Partial<Conditions>[]): Partial<Conditions>
 /** The student's note overrules what is printed with the problem. Null where either contradicts itself. */
 export function conditionsOf(printed: Meaning, noted: Meaning): Conditions | null {
   const [first, second] = [agreed(printed.conditions), agreed(noted.conditions)];
-  const hasImaginary = [...printed.givens, ...printed.wanted].some(({ tree }) =>
-    nodesOf(tree).some((node) => node.kind === 'constant' && node.name === 'i'),
-  );
+  const hasImaginary = [
+    ...[...printed.givens, ...printed.wanted].map(({ tree }) => tree),
+    ...printed.facts.flatMap(({ term, values }) => (term === 'inForm' ? values : [])),
+  ].some((tree) => nodesOf(tree).some((node) => node.kind === 'constant' && node.name === 'i'));
   return first && second && { ...NO_CONDITIONS, complex: hasImaginary, ...first, ...second };
 }
 
@@ -95,6 +105,12 @@ export function questionOf(text: string, printed: Meaning, noted: Meaning, condi
   let asks = distinctAsks([...kept, ...noted.asks]);
   let givens = [...printed.givens, ...noted.givens].flatMap(({ tree }) => equationsIn(tree, true));
 
+  // "For which c will the roots be equal?" does not ask for the roots.
+  if (
+    asks[0]?.term === 'value' &&
+    /\b(?:will|are|would) the (?:roots|solutions|zeros)\b[^.?]* (?:be )?(?:equal|real|imaginary)/i.test(text)
+  )
+    asks = asks.filter(({ term }) => !isTerm(term, 'zeros', 'solutions'));
   // "Write 0.18 as a percent" and "evaluate 2 + 3" ask nothing of other givens: the maths is the only one.
   const values = asks.filter(({ term }) => term === 'value');
   const [only, another] = values.flatMap((ask) => ask.values);
@@ -104,12 +120,22 @@ export function questionOf(text: string, printed: Meaning, noted: Meaning, condi
   }
   // "If g(x) = x + 1, then g(4) is" asks for the one expression among its relations.
   const [bare, second] = givens.filter(isExpression);
-  if (bare && !second && givens.length > 1 && asks.every(isGeneral)) {
+  if (
+    bare &&
+    !second &&
+    givens.length > 1 &&
+    !facts.some(({ term }) => term === 'moved') &&
+    asks.every(isGeneral)
+  ) {
     givens = givens.filter((given) => given !== bare);
     asks = [{ term: 'value', values: [bare], said: print(bare) }];
   }
 
-  const isDrill = asks.every(({ term }) => term in DRILLS);
+  // "Find k so that … has equal roots" makes no sense without its maths.
+  const isDrill = [
+    ...asks,
+    ...facts.filter(({ term }) => mustBeUsed(term) && asks.some((ask) => ask.term === 'value')),
+  ].every(({ term }) => term in DRILLS);
   const isPlain = facts.every(({ term, values: held }) => held.length === 0 || term in DRILLS);
   const subjects = [...printed.givens, ...printed.wanted.filter(({ sort }) => sort !== 'letter')];
   return withoutPointers({

@@ -63,13 +63,16 @@ function resultOf(run: Run): Maths | null {
   return { kind: 'maths', text: print(tree), ...spanOf(run), tree, sort: sortOf(tree), isWorded: true };
 }
 
-/** In "the first term is three", the word is a number like any other. */
-function loneToken(token: Token, before: Run | undefined): Token {
-  const isStated = token.kind === 'maths' && token.sort === 'spelled' && before?.term === 'copula';
+/** In "the first term is three" and "a slope of three", the word is a number like any other. */
+function loneToken(token: Token, [link, named]: readonly Run[]): Token {
+  const isLinked =
+    link?.term === 'copula' ||
+    (link?.term === 'of' && named?.term && entryOf(named.term).role === 'property');
+  const isStated = token.kind === 'maths' && token.sort === 'spelled' && isLinked;
   return isStated ? { ...token, sort: 'number' } : token;
 }
 
-function partOf(run: Run, text: string, before: Run | undefined): Part {
+function partOf(run: Run, text: string, before: readonly Run[]): Part {
   const { term, tokens } = run;
   if (term === null) return loneToken(tokens[0] as Token, before);
   const { start, end } = spanOf(run);
@@ -92,7 +95,7 @@ export function scan(tokens: readonly Token[], text: string): Part[] {
   const made = operated.length < tokens.length ? operated : withWordedRelation(tokens);
   return made.length < tokens.length
     ? scan(made, text)
-    : runs.map((run, place) => partOf(run, text, runs[place - 1]));
+    : runs.map((run, place) => partOf(run, text, runs.slice(Math.max(0, place - 2), place).reverse()));
 }
 
 function isUnread(part: Part | undefined): part is Token {

@@ -11,7 +11,8 @@ const REAL_INPUT =
 const BEFORE_A_MOVE =
   / (?=[\d.]+ units? (?:to the )?(?:left|right|up|down))(?<!(?:^|\s)\(?\w\) )(?<=(?:[)|²³]|\^\d|(?<!['’])\b[b-z]|[-+] ?\d+) )/g;
 /** Two definitions with only a space between them. */
-const NEXT_DEFINITION = / (?=[fgh]\([a-z]\) ?=)(?<=[fgh]\([a-z]\) ?=[^=,;\n]*(?:[\d)|²³]|(?<![a-z])[a-z]) )/g;
+const NEXT_DEFINITION =
+  / (?=[fgh]\([a-z]\) ?=)(?<!\s\(?[1-5a-eA-E]\) (?<=\s\(.\) |[^-+*/] .\) ))(?<=[fgh]\([a-z]\) ?=[^=,;\n]*(?:[\d)|²³]|(?<![a-z])[a-z]) )/g;
 const MINUS_ONE = String.raw`(?:\^\(?[-−]1\)?|⁻¹)`;
 /** "in the form f⁻¹(x) = …" shows only where to write the answer. */
 const INVERSE_FORM = new RegExp(

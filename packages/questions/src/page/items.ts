@@ -71,7 +71,7 @@ const VERB =
 export function areOptions({ stem, items }: Itemised): boolean {
   const isTasks =
     items.some(({ text }) => new RegExp(`^(?:${VERB})\\b`, 'i').test(text)) ||
-    items.every(({ text }) => /^\(?[fgh][^=]*\)$/.test(text));
+    (items.every(({ text }) => /^\(?[fgh][^=]*\)$/.test(text)) && !/\bwhich\b/i.test(stem));
   if (
     items.length < (/\bwhich\b|\?$/i.test(stem) ? 2 : 3) ||
     items.length > 5 ||
@@ -79,10 +79,21 @@ export function areOptions({ stem, items }: Itemised): boolean {
     !/^\(?[1aA①ⓐ]\b|^[①ⓐ]/.test(sorted(items)[0]?.label ?? '')
   )
     return false;
-  if (/\bwhich\b|\b(?:is|are|be|to|has|equals)\W*$/i.test(stem)) return true;
+  if (/\bwhich\b|\b(?:is|are|be|to|as|has|equals)\W*$/i.test(stem)) return true;
+  // Bare amounts under a story's question are no problems of their own.
+  if (
+    /\b(?:how (?:many|much|long|far|old)|what percent)\b(?![^.]*\beach (?!year|month|week|day|hour))[^.]*\?$/i.test(
+      stem,
+    ) &&
+    items.every(({ text }) => /^[-$£€₹\d.,% ]+[a-z ]*$/.test(text))
+  )
+    return true;
   return (
     hasMaths(stem) &&
-    !new RegExp(`\\b(?:each|(?:${VERB})(?: the following| the values? of)?\\W*$)`, 'i').test(stem)
+    !new RegExp(
+      `\\b(?:each(?![^]*[.\\n][^.]*\\?$)|(?:${VERB})(?: the following| the values? of)?\\W*$)`,
+      'i',
+    ).test(stem)
   );
 }
 

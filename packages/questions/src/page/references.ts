@@ -26,3 +26,19 @@ export function separateResponses(
     rest: `${task}\nThe result is`,
   };
 }
+
+const DEFINITION = /^([a-zA-Z]\([a-z]\)) ?= ?.+$/gm;
+
+/** Where each option only names a function that has a line of the stem, it stands for that line. */
+export function separateDefinitions(
+  stem: string,
+  items: readonly Item[],
+): { items: readonly Item[]; rest: string } {
+  const lines = new Map([...stem.matchAll(DEFINITION)].map(([line, name]) => [name, line]));
+  if (lines.size !== items.length || !items.every(({ text }) => lines.has(text)))
+    return { items, rest: stem };
+  return {
+    items: items.map(({ label, text }) => ({ label, text: lines.get(text) ?? text })),
+    rest: stem.replace(DEFINITION, '').replace(/\n+/g, '\n').trim(),
+  };
+}

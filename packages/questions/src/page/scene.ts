@@ -1,5 +1,6 @@
 import { isKnownWord } from '../vocabulary';
 import { piecesOf } from '../words/pieces';
+import { unitOfMeasure } from '../units';
 
 /** Words that ask, that could rule an answer out, or that tell of a mistake. */
 export const NARROWS =
@@ -9,17 +10,34 @@ const DEPENDS_ON_SCENE =
   /\b(?:domain|range|appropriate|reasonable|realistic|viable|represents? in|meaning)\b/i;
 export const SENTENCE_END = /(?<=[.?])(?<!\b(?:Mr|Mrs|Ms|Dr)\.) (?=[A-Z])|\n/;
 const TASK_SET =
-  /^\D*? to (?=(?:solve|simplify|factor\w*|expand|write|evaluate|add|subtract|multiply|divide)\b)/;
+  /^\D*? to (?=(?:solve|find|determine|simplify|factor\w*|expand|write|evaluate|add|subtract|multiply|divide)\b)/;
 
 /** "where h is the height of the box" */
 const GLOSS =
-  /\b([A-Za-z]) (?:is|represents|stands for) (?:the|its) ([a-z]+(?: [a-z]+)*?)(?= of (?:the|an?) |,|\.|$| and)/g;
+  /\b([A-Za-z]) (?:is|represents|stands for) (?:the|its) ([a-z]+(?: [a-z]+)*?)(?= of (?:the|an?) | in [a-z]+s\b|,|\.|$| and)/g;
 /** "the height, h," */
 const APPOSITION = /\b[Tt]he ([a-z]+(?: [a-z]+){0,3}), ([A-Za-z])(?=[,.?])/g;
 
 /** Only the formula bears on these, whatever else its scene says, unless that changes a letter's unit. */
-const OF_THE_FORMULA = /\bequivalent to\b|\bsolved for\b|\bin terms of\b|\bthe subject\b/;
+const OF_THE_FORMULA = /\bequivalent\b|\bsolved for\b|\bin terms of\b|\bthe subject\b/;
 const CHANGES_FORMULA = /\b(?:incorrect\w*|wrong\w*|error|mistake|instead|new|doubled|halved|tripled|if)\b/i;
+
+/** The numbers are then in other units than they seem. */
+export const SCALED = /\b(?:hundreds?|thousands?|millions?|billions?|dozens?)\b/i;
+const GIVES =
+  'gives|represents|models|describes|approximates|estimates|(?:(?:can be|is) used )?to (?:model|find|estimate|calculate|determine)';
+const GIVEN = 'given|modell?ed|represented|described|approximated|estimated|calculated|found|determined';
+
+/** The first words of the quantity that a formula for `name` gives, from the text on each side of it. */
+export function outputIn(before: string, after: string, name: string): string | undefined {
+  const quantity = String.raw`(?:[Tt]he|[Ii]ts|(?:An? )?\w+['’]s) (?:\w+['’]s )?([a-z]+(?: of [a-z]+| (?!is\b)[a-z]+)?)`;
+  const link = String.raw`(?:(?:is|be) (?:${GIVEN}) (?:by|using|with)(?: [a-z]+){0,3}|is)`;
+  return (new RegExp(String.raw`\b${name}(?:\([a-z]\))? (?:is|represents) ${quantity}`).exec(
+    before + after,
+  ) ??
+    new RegExp(`^,? (?:${GIVES}) ${quantity}`).exec(after) ??
+    new RegExp(String.raw`(?:^|[.\n] ?|and )${quantity}[^.]* ${link}:?\s$`).exec(before))?.[1];
+}
 
 function formulasIn(text: string): string[] {
   return piecesOf(text).flatMap((piece) =>
@@ -34,9 +52,9 @@ function isAllKnown(text: string): boolean {
 /** The formulas of a sentence that only says what they are about, or the task that it sets. Null where it may say more. */
 function mathsIn(sentence: string): string[] | null {
   if (isAllKnown(sentence)) return [sentence];
-  if (NARROWS.test(sentence)) return null;
   const task = sentence.replace(TASK_SET, '');
-  if (isAllKnown(task)) return [task];
+  if (task !== sentence && !NARROWS.test(sentence.slice(0, -task.length))) return [task];
+  if (NARROWS.test(sentence)) return null;
   const maths = piecesOf(sentence).flatMap(({ kind, text }) => (kind === 'maths' ? text : []));
   const formulas = formulasIn(sentence);
   const isOnlyLetters = maths.every(
@@ -45,25 +63,42 @@ function mathsIn(sentence: string): string[] | null {
   return isOnlyLetters ? formulas : null;
 }
 
+/** Without "the cost is" before a formula, and without ", in meters," where the scene measures in nothing else. */
+function withoutGlosses(asking: string, scene: string): string {
+  const units = new Set(scene.match(/[a-z]{4,}/g)?.flatMap((word) => unitOfMeasure(word) ?? []));
+  return asking
+    .replace(/\bthe [a-z]+ is (?:(?:modell?ed|given|represented) by )?(?=[a-zA-Z]\([a-z]\) ?=)/g, (gloss) =>
+      isAllKnown(gloss.replace(/ is .*/, '')) ? gloss : '',
+    )
+    .replace(/, in ([a-z]+),/g, (aside, word: string) => {
+      const unit = unitOfMeasure(word);
+      const alike = [...units].filter(({ dimension }) => dimension === unit?.dimension);
+      return alike.length === 1 && alike[0] === unit && !SCALED.test(scene) ? '' : aside;
+    });
+}
+
 /** The sentence that asks, with its letter in place of each quantity that the stem names. */
 function inLetters(asking: string, stem: string): string {
   const meanings = [
     ...[...stem.matchAll(GLOSS)].map(([, letter, name]) => ({ letter, name })),
     ...[...stem.matchAll(APPOSITION)].map(([, name, letter]) => ({ letter, name })),
+    ...[...stem.matchAll(/\b([A-Za-z]) ?= ?[^=]*?(?=, | [a-z]{3}|\. )/g)]
+      .slice(0, 1)
+      .flatMap(({ 0: formula, 1: letter = '', index }) => {
+        const name = outputIn(stem.slice(0, index), stem.slice(index + formula.length), letter);
+        return name && !SCALED.test(stem) && !/formula|equation|function/.test(name)
+          ? { letter, name: name.replace(/ of (?:an?|the)$/, '') }
+          : [];
+      }),
   ];
-  return meanings
-    .reduce(
-      (rest, { name, letter }) =>
-        rest.replace(
-          new RegExp(String.raw`\b[Tt]he ${name}(?:, ${letter},?)?(?: of (?:the|an?|this) [a-z]+)?(?![a-z])`),
-          `${letter}`,
-        ),
-      asking,
-    )
-    .replace(
-      /\b(?:her|his|[A-Z][a-z]+['’]s)(?= (?:equation|formula|function|expression|process|work|system))/g,
-      'the',
-    );
+  return meanings.reduce(
+    (rest, { name, letter }) =>
+      rest.replace(
+        new RegExp(String.raw`\b[Tt]he ${name}(?:, ${letter},?)?(?: of (?:the|an?|this) [a-z]+)?(?![a-z])`),
+        `${letter}`,
+      ),
+    asking,
+  );
 }
 
 /**
@@ -77,5 +112,5 @@ export function withoutScene(stem: string): string | null {
   const isOfFormula = OF_THE_FORMULA.test(asking) && formulas.length === 1 && !CHANGES_FORMULA.test(stem);
   const kept = isOfFormula ? [formulas] : sentences.map(mathsIn);
   if (kept.includes(null) || kept.flat().length === 0 || DEPENDS_ON_SCENE.test(asking)) return null;
-  return [...kept.flat(), inLetters(asking, stem)].join('\n');
+  return [...kept.flat(), inLetters(withoutGlosses(asking, sentences.join(' ')), stem)].join('\n');
 }

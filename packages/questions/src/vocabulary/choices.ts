@@ -1,4 +1,4 @@
-import { fact, filler, noun, type Vocabulary } from './entry';
+import { fact, filler, noun, task, type Vocabulary } from './entry';
 
 /** The words of multiple choice, where each option is tested. */
 export const CHOICES = {
@@ -9,18 +9,27 @@ export const CHOICES = {
     '(?:is|are|does|do|could|can) not(?: be)?|(?:isn|doesn).t|cannot(?: be)?|except|(?:is|are) (?:incorrect|false)',
   ),
   alwaysTrue: fact(
-    'always true|true for (?:all|every|any)(?: real)? (?:(?:values?|numbers?)(?: of {letters})?|{letter})|(?:an )?identity(?! [a-z])|(?<=are |represent )identities',
+    '(?:forms?|is) a true statement|(?<=which [a-z]+ )can be proved for all real numbers|always true|true for (?:all|every|any)(?: real)? (?:(?:values?|numbers?)(?: of {letters})?|{letter})|(?:an )?identity(?! [a-z])|(?<=are |represent )identities',
   ),
   sameSolutions: fact(
     '(?:the )?same (?:solutions?|solution set|roots)(?: as)?',
-    '(?:a )?(?:correct|possible|valid) step(?: in (?:this|the) process)?|a step in (?:this|the) (?:process|work|solution)',
+    '(?:a )?(?:correct|possible|valid) (?:{ordinal} )?step(?: in (?:this|the) process)?|a step in (?:this|the) (?:process|work|solution)',
   ),
   /** "Which has the largest slope?" Its words say which end. */
   superlative: fact('(?<=(?:has|have|with) the )(?:largest|greatest|highest|smallest|least|lowest)'),
-  statement: noun('statements?(?: (?:is|are|must be) (?:true|correct))?|must be true'),
+  /** An option may then be a rounded form of the answer. */
+  approximate: noun('approximate(?:ly|s)?|approximation|closest to'),
+  /** Two lines of working are given. */
+  justification: task(
+    '(?:which|what) (?:algebraic )?property (?:of real numbers )?(?:justifies|was used(?: in| for)?|is (?:used|illustrated|shown)(?: in| by)?)',
+  ),
+  statement: noun(
+    '(?:statement|conclusion)s?(?: (?:is|are|must be) (?:true|correct))?|must be true|(?<=which )rules',
+  ),
   stem: filler(
     '(?<=which )(?:{spelled} )?of (?:the following|these)|options?|choices?|could(?: be| represent(?: {call})?)?|can be|would be',
-    'results? in|(?<=which (?:[a-z]+ )?)(?:gives|shows)|yields?|produces?|best|approximate(?:ly)?|approximation|closest to|is represented by',
+    '(?<=which )(?:ones|(?:student(?:.s)? )?response)|(?:can|could) be used(?= to (?:find|determine))|(?<=solutions )exist|(?<=following ){spelled}(?= [a-z]+s(?: |$))',
+    'results? in|(?<=which (?:[a-z]+ )?)(?:gives|shows)|yields?|produces?|best|is represented by',
     '(?<=which )(?:interval|set|pair)(?= represents| is| describes| shows| gives| contains| of)',
   ),
   forAllValues: noun(

@@ -5,8 +5,10 @@ const FAMILY = String.raw`(?:an? )?(?:linear|quadratic|cubic|exponential)(?: (?:
 /** Terms that several topics share. */
 export const COMMON = {
   function: noun('functions?'),
-  point: noun('points?|ordered pairs?|coordinates'),
-  graphOf: noun('(?<=the |a |its |their |new |this |resulting |whose )graphs?|curves?'),
+  point: noun('points?|ordered pairs?|coordinates|(?<=and the )coordinates of(?= the| its)'),
+  graphOf: noun(
+    '(?<=the |a |its |their |new |this |resulting |translated |shifted |transformed |whose )graphs?|curves?',
+  ),
   graph: task('graph|sketch|plot|draw'),
   /** "Find the equation of", "write a formula for". */
   equationOf: property(
@@ -30,7 +32,12 @@ export const COMMON = {
   ),
   /** Its value is the divisor, unless its words say "even" or "odd". */
   alwaysMultiple: fact(
-    '(?<=(?:prove|show) [^.]*(?!{number}|{call}){expression} )is (?:always )?(?:(?:a multiple of|divisible by) (?:{number}|{spelled})|an (?:even|odd) (?:number|integer)|(?<=always )(?:even|odd)|(?:even|odd)(?= for))',
+    '(?<=(?:prove|show) [^.]*(?:(?!{number}|{call}){expression}|numbers?|integers?) )is (?:always )?(?:(?:a multiple of|divisible by) (?:{number}|{spelled})|an (?:even|odd) (?:number|integer)|(?<=always )(?:even|odd)|(?:even|odd)(?= for))',
+  ),
+  /** What a proof is about. Its words say how it is made, and its value from how many numbers. */
+  ofIntegers: fact(
+    '(?<=(?:prove|show) [^.]*)(?:sum of|product of|difference (?:of|between)) (?:the squares of )?(?:any )?{count} (?:consecutive )?(?:odd |even )?(?:whole numbers|numbers|integers)',
+    '(?<=(?:prove|show) [^.]*)square of (?:any|an) (?:odd|even) (?:number|integer)',
   ),
   forAllIntegers: noun(
     '(?<=(?:prove|show) [^.]*)for (?:all|any|every) (?:positive )?(?:integers?|whole numbers?|natural numbers?)(?: values?)?(?: of)?(?: {letters})?',
@@ -49,9 +56,16 @@ export const COMMON = {
   coordinateOf: fact(
     '[xy] (?:coordinates?|values?) (?:of|at|in|for)(?= (?:the |its |their |each )?(?!graph|function|equation)[a-z]+)',
   ),
+  /** Only how many there are is wanted. */
+  counted: fact(
+    '(?<=(?:^|the |total ))number of(?= [a-z])',
+    'how many(?= (?:distinct |different )?(?:[xy] intercepts|values|points|(?:vertical )?asymptotes))',
+  ),
   areEquivalent: fact(
     '(?<={expression} )(?:is equivalent to|can be (?:re)?written as)(?= (?:the expression )?{expression} .*{letter})',
   ),
+  /** Its words say which end of a graph goes which way. */
+  endGoes: fact('(?:rises|falls) (?:to|on) the (?:left|right)'),
   standardForm: fact('standard form'),
   /** Its value is the pattern: "in the form a(x + b)^2 + c". */
   inForm: fact('(?:in|of) (?:the )?form {maths}|in (?:the |simplest )?{maths} form'),

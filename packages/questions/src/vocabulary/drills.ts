@@ -101,7 +101,9 @@ export const DRILLS = {
   ),
   intervalNotation: { role: 'noun', says: ['interval notation'] },
   /** Its words say which sign: "x is negative". */
-  sign: fact('{letters} (?:is|are) (?:an? )?(?:positive|negative|non ?negative)'),
+  sign: fact(
+    '(?:{list} (?:, )?and )?{letters} (?:is|are) (?:an? |all |both )?(?:positive|negative|non ?negative)(?: constants?)?',
+  ),
   /** Names what the exercise is, or a way that the steps take anyway. */
   heading: filler(
     '(?:product of )?(?:complex )?conjugates(?: pattern)?|conjugate (?:pattern|pairs?|method)|(?:binomial squares?|special products?|sum and difference|difference of squares) (?:pattern|formula)s?',
@@ -122,6 +124,14 @@ export const DRILLS = {
     `subtract ${ONE} from ${ONE}|{expression} (?:is )?subtracted from ${ONE}`,
   ),
   addedTo: operation((a, b) => sum([b, a]), `{expression} (?:is )?added to ${ONE}`),
+  toBeAdded: operation(
+    (a, b) => sum([b, negate(a)]),
+    '(?:must|should) be added to {expression} to (?:get|give|obtain|equal|make) {expression}(?= \\.|$)',
+  ),
+  toBeSubtracted: operation(
+    (a, b) => sum([a, negate(b)]),
+    '(?:must|should) be subtracted from {expression} to (?:get|give|obtain|equal|make) {expression}(?= \\.|$)',
+  ),
   productOf: operation(
     (a, b) => product([a, b]),
     `(?:product of|multiply) ${BOTH}|multiply {expression} by {expression}|{expression} is multiplied by {expression}`,

@@ -116,7 +116,7 @@ export const FUNCTIONS = {
   ),
   moving: noun(
     `${MOVED}(?= of| the| {call}| {letter}| {definition}| {equation})|(?:that )?results? (?:when|from)|resulting|obtained|new(?= function| equation| graph| curve)`,
-    'transformed(?= function| graph)|followed by|after(?= (?:an? |it is |being )?(?:shift|translat|reflect|vertical|horizontal))',
+    '(?:transformed|translated|shifted)(?= function| graph)|followed by|after(?= (?:an? |it is |being )?(?:shift|translat|reflect|vertical|horizontal))',
   ),
   imagePoint: task('corresponding point|image of (?:this|the) point'),
   transformations: task(

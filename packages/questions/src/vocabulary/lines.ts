@@ -10,6 +10,8 @@ const JOINING =
 /** Two points, and the words that make a segment of them. */
 const ENDS = `(?:${SEGMENT} ${JOINING} )?(?:the )?(?:points? )?{point} (?:and|to|,) {point}`;
 const OR = '(?:, or|,|or)';
+const TRIANGLE = '(?:equilateral|scalene|(?:isosceles )?right(?: angled)?(?: isosceles)?|isosceles)';
+const QUADRILATERAL = '(?:square|rectangle|rhombus|parallelogram)';
 
 /** Points, lines and circles in the coordinate plane. */
 export const LINES = {
@@ -85,6 +87,13 @@ export const LINES = {
     '(?:area|perimeter) of (?:the |a )?triangle(?=.* {point})',
     '(?<={point} .*)(?:area|perimeter) of (?:the |this )?triangle',
   ),
+  centroid: task('centroid(?: of (?:the |a )?triangle)?'),
+  /** Its words say which. */
+  isShape: fact(
+    `(?<={point} .*)(?:(?:vertices|corners) of|forms?|is) an? (?:${TRIANGLE} triangle|${QUADRILATERAL})(?: taken in order)?`,
+    `(?<=triangle .*{point} .*)is ${TRIANGLE}(?= \\.|$)`,
+  ),
+  shapeKind: task('(?:type|kind) of (?:quadrilateral|triangle)(?: formed)?(?: , if any ,)?'),
   corners: noun(
     '(?:triangle (?:{expression} )?(?:has|with) )?vertices(?: of (?:a |the )?triangle)?|formed by',
   ),

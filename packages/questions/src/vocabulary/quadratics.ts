@@ -22,7 +22,11 @@ export const QUADRATICS = {
     ['point'],
     'Vertex',
   ),
-  axisOfSymmetry: property('(?:axis|line) of symmetry', ['assignment'], 'Axis of symmetry'),
+  axisOfSymmetry: property(
+    '(?:equation (?:of|for) (?:the|its) )?(?:axis|line) of symmetry',
+    ['assignment'],
+    'Axis of symmetry',
+  ),
   opening: {
     role: 'task',
     label: 'Direction',
@@ -97,6 +101,7 @@ export const QUADRATICS = {
     'perfect square trinomial|(?<=(?:is|be|as|becomes|makes?) (?:{expression} )?a )perfect square|binomial squared',
   ),
   addedToComplete: noun('(?:must|should|can|needs to) be added to'),
+
   uniqueSolution: fact('unique solution'),
   infinitelyMany: fact('(?:infinitely many|infinite(?: number of)?) solutions|coincident(?: lines)?'),
   /** "where k is a constant" */

@@ -23,14 +23,14 @@ export const SENTENCE = {
   request: {
     role: 'request',
     says: [
-      'find|determine|identify|state|give|list|specify|indicate|obtain|work out|figure out|write(?: down)?|tell(?: me)?',
+      'name(?= the)|find|determine|identify|state|give|list|specify|indicate|obtain|work out|figure out|write(?: down)?|tell(?: me)?',
       "what(?:'?s| is| are| was| does| will be)?|(?:for )?(?:what|which) (?:values?|numbers?)(?: of)?|which",
     ],
   },
   telling: {
     role: 'telling',
     says: [
-      'given(?: that)?|with|where|whose|if|when|let|suppose|us(?:e|ing)|by|that|ha(?:s|ve|ving)|at|such that',
+      'given(?: that)?|with|where|whose|if|when|let|suppose|us(?:e|ing)|by|that|ha(?:s|ve|ving)|at|such that|(?<=(?:expression|polynomial|function|equation) )which ha[sd]',
       '(?:in|of|for) which(?<=(?:sequence|series|progression|terms|[ag]p) [a-z]+ which)',
       '(?<={letter} )(?:will |would )?makes?',
     ],
@@ -42,6 +42,9 @@ export const SENTENCE = {
   of: { role: 'of', says: ['of'] },
   chatter: filler(HARMLESS.trim().split(/\s+/).join('|')),
   remark: filler(
+    'both(?! sides)|represented(?: by)?|descriptions?|total(?= number)|after(?= completing)|contained(?= in)',
+    'over (?:the )?(?:set of )?integers(?=.* factor)|(?<=factor.*)over (?:the )?(?:set of )?integers',
+    '(?<=what is ){spelled}(?= solution| of the solutions)',
     'according to|based on|consider|note that|expresses|defines(?= {letter}| {call}| the| line)|describes|it is (?:given|known) that',
     '(?:justify|give (?:a )?reasons? for|show how you g[eo]t|explain how you (?:got|know))(?: your answers?)?|(?<=find )out',
     '(?:a|{spelled}) possible(?= value| solution)|(?:the )?(?:cross multiplication|suitable) method',

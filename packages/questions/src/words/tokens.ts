@@ -26,7 +26,7 @@ export interface Maths extends Piece {
 
 export type Token = Maths | (Piece & { readonly kind: 'word' | 'stop' | 'comma' });
 
-const CARDINALS =
+export const CARDINALS =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
     ' ',
   );
@@ -101,7 +101,7 @@ function optionsFor(all: string, maths: readonly string[]): ParseOptions {
     functions: functionsIn(maths.filter((text) => !isPointer(text)).join(';')),
     euler: !UNKNOWN_E.test(all) && !isFormula,
     imaginary:
-      /complex (?!frac|rational)|imaginary|terms of i\b/i.test(all) ||
+      /complex (?!frac|rational)|imaginary|terms of i\b|\ba ?\+ ?bi\b/i.test(all) ||
       (Boolean(isImaginary) && !UNKNOWN_I.test(all) && !isFormula),
     recurring: /recurring|repeating/i.test(all),
   };

@@ -9,6 +9,7 @@ import { identityExercise, rearrangementExercise } from './identity';
 import { multipleExercise } from './multiples';
 import { formExercise } from './rewriting';
 import { FORMS } from './rules';
+import { propertyExercise } from './properties';
 
 const REWRITING = ['unasked', 'prove', 'simplify', 'expand', 'rationalize', 'value'] as const;
 
@@ -60,4 +61,5 @@ export const forms = topicOf(FORMS, {
   simplify: inForm,
   value: either(inForm, coefficientsExercise, surdParts),
   whether: familyExercise,
+  justification: propertyExercise,
 });

@@ -34,6 +34,38 @@ export const FORMS = rulebook('form', {
       clearsAlike: 'This equation also rearranges to {0}, so each gives the other.',
     },
   ),
+  nameNumbers: {
+    says: 'Call the {0|number|numbers} {0}, where {1} {1|is any integer|are any integers}.',
+    why: 'A proof must cover every case, so it uses letters: 2n is any even number, and 2n + 1 any odd one.',
+    example: '2n + 1, 2n + 3',
+  },
+  ...teaching(
+    {
+      why: 'The properties of equality say that doing the same to both sides keeps them equal.',
+      example: 'x - 2 = 5, x = 7',
+    },
+    {
+      added: '{0} was added to both sides.',
+      subtracted: '{0} was subtracted from both sides.',
+      multiplied: 'Both sides were multiplied by {0}.',
+      divided: 'Both sides were divided by {0}.',
+    },
+  ),
+  distributed: {
+    says: 'A factor outside brackets multiplies each term inside them.',
+    why: 'The distributive property links a product of a sum with a sum of products.',
+    example: 'a(b + c) = ab + ac',
+  },
+  regrouped: {
+    says: 'The order is the same, and only the grouping has changed.',
+    why: 'The associative properties let a sum or a product be grouped in any way.',
+    example: 'a + (b + c) = (a + b) + c',
+  },
+  reordered: {
+    says: 'Only the order has changed.',
+    why: 'The commutative properties let a sum or a product be taken in any order.',
+    example: 'a + b = b + a',
+  },
   multiple: {
     says: 'Take out {0}. Since {3} {3|is an integer|are integers}, so is {1}, and the whole is {2?1 more than }a multiple of {0}.',
     why: 'A multiple of a number is that number times an integer. Even numbers are the multiples of 2, and odd numbers are 1 more.',

@@ -26,6 +26,7 @@ import {
 import { LINES } from './rules';
 import { someSolutions } from './samples';
 import { triangleExercise } from './triangles';
+import { centroidExercise, shapeExercise } from './shapes';
 
 function circleEquation(givens: Givens): Exercise | null {
   const form = givens.has('standardForm') ? 'standard' : givens.has('generalForm') ? 'general' : null;
@@ -118,7 +119,9 @@ const READERS: Readers = {
   parallelOrPerpendicular: position,
   natureOfRoots: solutionCount,
   consistency: solutionCount,
-  whether: claim,
+  whether: either(shapeExercise, claim),
+  shapeKind: shapeExercise,
+  centroid: centroidExercise,
   solutions: membershipExercise,
   intersection: intersectionExercise,
   linesMeet: intersectionExercise,

@@ -29,6 +29,7 @@ import { readTwoLines, takeSlope } from './straightLine';
 import { LINES } from './rules';
 import { type Ends, squaredDistance } from './segments';
 import { type Count, countRequirement, positionRequirement } from './twoLines';
+import { parallelogramRequirement } from './shapes';
 
 function demand(
   rule: StepRule,
@@ -187,6 +188,7 @@ export const REQUIREMENTS: readonly ((givens: Givens, unknowns: readonly string[
     distanceRequirement,
     midpointRequirement,
     collinearity,
+    parallelogramRequirement,
     equidistance,
     twoLinesRequirement,
     systemRequirement,

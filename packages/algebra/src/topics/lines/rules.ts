@@ -38,6 +38,10 @@ const AREA = {
   why: 'The formula adds and takes away the trapezoids between each side and the x-axis, which leaves the triangle.',
   example: '|0(0 - 3) + 4(3 - 0) + 0(0 - 0)|/2 = 6',
 };
+const CENTROID = {
+  why: 'The medians of a triangle meet at its centroid, whose coordinates are the means of those of the corners.',
+  example: '(1 + 3 + 5)/3 = 3',
+};
 const MIDPOINT = {
   why: 'The midpoint is halfway in both directions, so each coordinate is the mean of those of the ends.',
   example: '(1 + 5)/2 = 3',
@@ -171,6 +175,22 @@ export const LINES = rulebook('line', {
   choose: { ...SOLUTION, says: 'Choose {0}. Then {1}.' },
   areaFormula: { ...AREA, says: 'Use the area formula, with the corners {0}.' },
   areaValue: { ...AREA, says: 'Put in the coordinates, and simplify.' },
+  squaredLength: { ...DISTANCE, says: 'Find the square of the distance between {0}.' },
+  compareMidpoints: {
+    says: "Compare the {0}-coordinates of the diagonals' midpoints.",
+    why: 'The diagonals of a parallelogram cut each other in half, so they have one midpoint.',
+  },
+  nameTriangle: {
+    says: 'Compare the squares of the sides: the triangle is {0}.',
+    why: 'Two equal sides make a triangle isosceles, and three equilateral. It is right-angled when two of the squares add up to the third.',
+    example: '3^2 + 4^2 = 5^2',
+  },
+  nameQuadrilateral: {
+    says: 'Compare the sides and the diagonals: this is {0}.',
+    why: 'A parallelogram with equal sides is a rhombus, and one with equal diagonals is a rectangle. A square is both.',
+  },
+  meanOfCorners: { ...CENTROID, says: 'Find the mean of the three {0}-coordinates.' },
+  centroid: { ...CENTROID, says: 'Write the centroid as a point.' },
   perimeter: { ...DISTANCE, says: 'Add the three sides.' },
   putIn: { ...SOLUTION, says: 'Put {0} into {1}.' },
   isTrue: { ...SOLUTION, says: 'Work out each side. This is true.' },

@@ -3,7 +3,7 @@ import { valueAnswer } from '../../answers/values';
 import { isValue, ofKind, sameRatio } from '../../check/kit';
 import { Decline } from '../../core/decline';
 import { type Curve, type Terms, termsOfCurve } from '../../plane/curve';
-import { drawCurves, marked } from '../../plane/drawing';
+import { drawCurves, drawSegment, marked } from '../../plane/drawing';
 import { formula, type Found, isNil, maths, ONE, type Values, workedOut } from '../../plane/maths';
 import { arePoints, numbered, type Pair, pointsAnswer, shownPoints } from '../../plane/points';
 import { sampledLine } from '../../plane/sampled';
@@ -88,16 +88,13 @@ function pointExercise(
     },
     check: (answer) => arePoints(answer, truths, givens),
     draw: () =>
-      drawCurves(
-        [],
-        [
-          ...marked(from),
-          ...marked(
-            find().map(({ value }) => value),
-            name,
-          ),
-        ],
-      ),
+      drawSegment(from, [
+        ...marked(from),
+        ...marked(
+          find().map(({ value }) => value),
+          name,
+        ),
+      ]),
   };
 }
 
@@ -192,7 +189,7 @@ export function distanceExercise(ends: Ends, givens: Givens): Exercise {
   const start = aside(LINES.distanceFormula, formula(`d = ${length}`), shownPoints(ends));
   return {
     ...lengthExercise(start, maths(length, numbered(...ends)), squaredDistance(...ends), givens),
-    draw: () => drawCurves([], marked(ends)),
+    draw: () => drawSegment(ends, marked(ends)),
   };
 }
 

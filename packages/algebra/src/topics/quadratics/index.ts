@@ -249,6 +249,10 @@ const READERS: Readers = {
         : opening(parabola, givens),
     ),
     ofQuadratic(nature),
+    (givens) => {
+      const meeting = isAbout(givens, 'tangentLine') ? readMeeting(givens) : null;
+      return meeting && nature(meeting, givens);
+    },
   ),
   equationOf: either(ofParabola(lineOfParabola), equation, ofParabola(rewriting)),
   zeros: equation,

@@ -23,6 +23,8 @@ interface Kind {
 }
 
 const MOST_LISTED = 60;
+/** More would crowd a number line. */
+const MOST_DOTS = 10;
 const LARGEST = 1e9;
 const KINDS: readonly (Kind & { readonly said: RegExp })[] = [
   { said: /positive|natural/i, name: 'positive integer', from: 1, to: Infinity },
@@ -119,7 +121,13 @@ function exerciseFor(statement: Statement, unknown: string, kind: Kind, wanted: 
         ? ofKind(answer, 'value', ({ value }) => isValue(value, treeOf(truth.value)))
         : isWord(answer, 'none');
     },
-    draw: () => numberLineOf(solved().region, unknown),
+    draw: (answer) =>
+      numberLineOf(
+        answer.kind === 'list' && answer.items.length <= MOST_DOTS
+          ? onlyAt(answer.items.map(treeOf))
+          : solved().region,
+        unknown,
+      ),
   };
 }
 
