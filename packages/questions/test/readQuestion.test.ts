@@ -14,6 +14,7 @@ it.each([
   ['Name: ____\nExercise 4.2\n3. Factorise x^2 - 1 [2 marks]', ['factor'], ['x^2 - 1']],
   ['Hence, solve 2x = 6. Show clear algebraic working.', ['solve'], ['2x = 6']],
   ['If 20 - x = 15, what is 3x?', ['value 3x'], ['20 - x = 15']],
+  ['12 divided by 3 + 18 divided by 2', ['unasked'], ['12 ÷ 3 + 18 ÷ 2']],
   ['x squared plus 4 equals 20', ['unasked'], ['x^2 + 4 = 20']],
   ['When x is subtracted from 5x, the result is', ['unasked'], ['5x - x']],
   ['Simplify the square of the sum of x and 2', ['simplify'], ['(x + 2)^2']],

@@ -80,12 +80,21 @@ function withAngleSigns(text: string): string {
     .replace(/\b(sin|cos|tan)(?:e|ine|gent) (?:of )?(?=[-(]?\d|θ)/gi, '$1 ');
 }
 
+/** Among numbers and other signs, "divided by" keeps its precedence. Between polynomials it takes each whole. */
+function withSignForDividedBy(text: string): string {
+  const isMixed =
+    /^(?:[a-z' ]+:? )?(?:[-−+×*/^().\d ]|divided by)+[=?]*$/i.test(text) && /[\d)] ?[-−+]/.test(text);
+  return isMixed && !/ of | when /i.test(text) ? text.replace(/divided by/gi, '÷') : text;
+}
+
 /** Signs that worksheets use, or that are spelled out between pieces of maths, in the notation's own. */
 export function withPlainSigns(text: string, note: string): string {
   const spelled =
     /[a-z]{4}/i.test(text) && !GROUPS_TWO_WAYS.test(text)
       ? SPOKEN.reduce((rest, [words, sign]) => rest.replace(words, sign), text)
       : text;
-  const plain = withSpelledUnits(withPlainLists(withoutLastTerm(withAngleSigns(spelled)), note));
+  const plain = withSpelledUnits(
+    withPlainLists(withoutLastTerm(withAngleSigns(withSignForDividedBy(spelled))), note),
+  );
   return withTimesForOf(withUnknownForBlank(withDivisionSigns(withPointsInPlace(plain), note)));
 }
