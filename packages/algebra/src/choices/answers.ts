@@ -23,7 +23,6 @@ import { aside, opening, type Step } from '../steps/step';
 import { NO_TASK } from '../task';
 import { Givens } from '../topics/givens';
 import { inQuadrant, takeQuadrant } from '../topics/lines/quadrants';
-import type { Verdict } from '../types';
 import { CHOICE_RULES as RULES } from './rules';
 import { compared, mathsOf, nameOf, says, shownOf, type Stem, type Trial } from './trial';
 import { answered } from '../exercise';

@@ -5,7 +5,7 @@ import {
   type Statement,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { formASystem, mustBeUsed, type Option, type Question } from '@algebra-photo-solver/questions';
+import { formASystem, mustBeUsed, type Option } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
 import { treeOf } from '../answers/values';
 import { checkAnswer, holdsAt, rightIf, signOf } from '../check/kit';

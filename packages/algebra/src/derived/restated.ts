@@ -6,7 +6,6 @@ import {
   relation,
   type Statement,
   variable,
-  variablesOf,
 } from '@algebra-photo-solver/notation';
 import { isOfSort, isTerm, mustBeUsed, type Term } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';

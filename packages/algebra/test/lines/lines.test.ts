@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { solve } from '../../src';
 import { declines, table } from '../table';
+import { understand } from '../../src/understand';
 
 table([
   ['Find the slope of the line through (1, 2) and (5, 10)', '2', '1/2'],
@@ -78,4 +79,13 @@ it('knows a square however it is turned', () => {
     }),
     { seed: 17, numRuns: 10 },
   );
+});
+
+it('draws the segment whose length is found, and no more of its line', () => {
+  const { exercise } = understand('Find the distance between (4, 6) and (1, 2)', '');
+  const places = exercise
+    .draw(exercise.work().answer)
+    .curves[0].runs.flat()
+    .map(({ x }) => x);
+  expect([Math.min(...places), Math.max(...places)]).toEqual([expect.closeTo(1, 1), expect.closeTo(4, 1)]);
 });
