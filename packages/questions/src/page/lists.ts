@@ -47,6 +47,18 @@ function withSigma(text: string): string {
     .replace(/(Σ_\([^)]*\)\^\(?)infinity/g, '$1∞');
 }
 
+const TERM_OR_BLANK = String.raw`(?:-?[\d./]*\d|_+|[□☐▢])`;
+const WITH_BLANKS = new RegExp(String.raw`${TERM_OR_BLANK}(?: ?, ?${TERM_OR_BLANK}){2,}(?=[.?]?$)`);
+
+/** "4, __, __, 19" as the terms that are given and those that are wanted. */
+function withNamedBlanks(text: string): string {
+  return text.replace(WITH_BLANKS, (run) => {
+    const terms = run.split(/ ?, ?/).map((term, at) => `a_${at + 1}${/\d/.test(term) ? ` = ${term}` : ''}`);
+    const [given, wanted] = [true, false].map((isGiven) => terms.filter((term) => term.includes('=') === isGiven).join(' and '));
+    return given && wanted && !/\d,\d{3}/.test(run) ? `, given ${given}. Find ${wanted}` : run;
+  });
+}
+
 /** Lists and terms as books print them and students type them, in the notation's own signs. */
 export function withPlainLists(text: string, note: string): string {
   const words = `${text}\n${note}`;
@@ -62,5 +74,5 @@ export function withPlainLists(text: string, note: string): string {
   const listed = dotted
     .replace(SPACED, (run) => run.replace(/ /g, ', '))
     .replace(WITH_COMMAS, (run) => withSpacedCommas(run, text));
-  return isSequence ? withSubscripts(listed) : listed;
+  return isSequence ? withSubscripts(withNamedBlanks(listed)) : listed;
 }

@@ -102,5 +102,5 @@ export const CONDITIONS = {
   ),
   byGraphing: condition({ method: 'graphing' }, '(?:by|using|use) graphing|graphically'),
   byLongDivision: condition({ method: 'long-division' }, 'long division'),
-  bySyntheticDivision: condition({ method: 'synthetic-division' }, 'synthetic division'),
+  bySyntheticDivision: condition({ method: 'synthetic-division' }, 'synthetic (?:division|substitution)'),
 } satisfies Vocabulary;

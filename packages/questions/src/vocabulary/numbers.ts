@@ -37,12 +37,19 @@ export const NUMBERS = {
   ),
   lcm: property(`${LEAST} common multiples?|lcm`, [], 'LCM'),
   lcd: property(`(?:${LEAST} )?common denominators?|lcd`, ['expression'], 'LCD'),
+  /** Its words say which, and its last value is it. */
+  commonIs: fact('(?:gcf|gcd|hcf|lcm)(?: of {spelled} numbers)? is {number}'),
+  /** Its last value is the number that is known. */
+  otherNumber: task(
+    '(?:if )?{spelled} (?:of (?:the numbers|them)|number) is {number} [,.] (?:then )?(?:find|what is) the other(?: number)?(?<=(?:lcm|common multiple).*)',
+  ),
   byListing: noun(
     '(?:listing|list)(?: the)? (?:multiples|factors)(?: method)?(?<=(?:by|using|use) .*)|multiples method',
   ),
   byEuclid: noun("euclid(?:'s|ean)(?: division)? (?:algorithm|lemma)"),
   factorMethod: filler(
     'prime factor(?:s|i[sz]ation) method|(?:by|using|applying) (?:the )?prime factor(?:s|i[sz]ation)(?: method)?',
+    '(?:give|giving|write|leave|leaving) your answers? in (?:index|exponent|exponential) (?:form|notation)(?<=prime.*)',
     '(?:factor tree|ladder|tree) method|factor trees?|in index (?:form|notation)|(?:pairs? of |set of )?integers(?<=(?:hcf|lcm|gcf) .*)',
   ),
   arrange: filler(
@@ -98,6 +105,7 @@ export const NUMBERS = {
   ),
   /** Its value says which: the third or the fourth. */
   proportional: task('{ordinal} proportional(?: to)?'),
+  inProportion: fact('in proportion(?= \\.|$| or not)'),
   geometricMean: property('mean proportional(?: between)?|geometric mean(?: between)?'),
   unitRate: task('(?:as a )?unit (?:rate|price|cost)s?'),
   /** The amount and the ratio. */

@@ -34,7 +34,7 @@ export const POLYNOMIALS = {
     label: 'Kind',
     says: [
       `(?:as )?${KINDS}(?: ${OR} ${KINDS})+(?: ${OR} (?:an? |some )?(?:other polynomial|polynomial|other|none(?: of these)?))?`,
-      '(?:type|kind) of polynomial|by (?:the |its )?number of terms',
+      '(?:type|kind) of polynomial|by (?:the |its )?number of terms|(?<=by (?:its )?degree and (?:the )?)number of terms',
     ],
   },
   degreeName: {
@@ -93,7 +93,7 @@ export const POLYNOMIALS = {
     'hint \\. divide the dividend and divisor by the coefficient of the linear term in the divisor',
     'if the divisor is a factor , (?:then )?write the factored form|if it is , (?:then )?indicate the factori[sz]ation',
     "(?:the )?binomial (?:theorem|formula|series)|pascal(?:'?s)? triangle|without (?:fully )?expanding|(?:coefficient of the )?indicated terms?",
-    '(?:smallest|least|lowest|minimum) (?:possible )?degree(?: possible)?|construct|(?:with )?real coefficients|classify(?= (?:[a-z]+ ){0,3}(?:polynomial|as|by))',
+    '(?:smallest|least|lowest|minimum) (?:possible )?degree(?: possible)?|construct|(?:with )?real coefficients|classify(?= (?:[a-z]+ ){0,3}(?:{expression} )?(?:polynomial|as|by))',
     `a student (?:creates|writes|wrote)|describe(?= the end)|(?<=polynomial )graph|{spelled} of (?:its|the)(?= ${ROOTS} are)`,
   ),
   expansion: noun('(?<=(?:in|of) the )(?:binomial )?expansion'),

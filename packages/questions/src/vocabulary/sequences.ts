@@ -52,6 +52,13 @@ export const SEQUENCES = {
     [],
     'Next',
   ),
+  /** How many, then the two ends. Its words may name the kind. */
+  insertMeans: task(
+    '(?:insert|find|write) {count} (?:(?:arithmetic|geometric) means?|terms?) between {number} and {number}',
+    'insert {count} numbers? between {number} and {number}',
+  ),
+  /** "For what value of k will … be in AP?" */
+  supposing: { role: 'telling', says: [`(?:will|would|do|are)(?<={letter} [a-z]+)(?= {list}.* ${NAMED})`] },
   fromTheEnd: fact('from the (?:end|last(?: term)?)(?: towards the {ordinal} term)?'),
   generalTerm: property(`general term|(?:explicit|position to term) ${FORMULA}|closed form`, [
     'expression',

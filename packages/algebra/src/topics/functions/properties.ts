@@ -112,7 +112,7 @@ export const PROPERTY_READERS = {
   equationOf: (givens, ask) => {
     const [, read] =
       Object.entries({ ...ASYMPTOTE_READERS, inverse }).find(([term]) =>
-        takeMentions(givens, term as Term),
+        takeMentions(givens, term as Term) || givens.alsoAsks(term as Term).length > 0,
       ) ?? [];
     return read?.(givens, ask) ?? null;
   },

@@ -1,14 +1,18 @@
-import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, list, number, product, relation, sum } from '@algebra-photo-solver/notation';
+import { lcm as lcmOf, Rational } from '@algebra-photo-solver/calculator';
+import { type Expression, list, number, product, relation, sum, variable } from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
-import { wordAnswer } from '../../answers/values';
+import { treeOf, valueAnswer, wordAnswer } from '../../answers/values';
 import { isWord, ofKind, rightIf, sameValues } from '../../check/kit';
 import { tooLarge } from '../../core/limits';
+import { numberTree } from '../../core/numbers';
 import { primePowers } from '../../core/primes';
 import { LARGEST_FACTORED } from '../../factoring/wholeNumbers';
+import { chain, formula, maths } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
+import { rationalOf } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
+import { refuse } from './values';
 
 const MOST_DIVISORS = 64;
 
@@ -100,5 +104,29 @@ export function divisibleExercise(whole: bigint, divisor: bigint): Exercise {
     }),
     check: (answer) =>
       ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === Rational.of(whole, divisor).isInteger())),
+  };
+}
+
+/** The second of two numbers, from the first and their GCF and LCM. */
+export function otherNumberExercise(gcf: Rational, lcm: Rational, known: Rational): Exercise {
+  const fits = (other: Rational | null): boolean =>
+    other !== null && other.isInteger() && known.gcd(other).equals(gcf) && lcmOf(known.numerator, other.numerator) === lcm.numerator;
+  return {
+    type: 'other',
+    work() {
+      const other = gcf.multiply(lcm).divide(known);
+      if (!fits(other)) refuse('No whole number fits all that is given.');
+      const [g, l, a] = [gcf, lcm, known].map((value) => numberTree(value)) as [Expression, Expression, Expression];
+      const [x, found] = [variable('x'), numberTree(other)];
+      return {
+        title: 'GCF and LCM',
+        steps: [
+          aside(RULES.productOfTwo, formula('ax = g × l', { a, g, l })),
+          aside(RULES.solveFor, chain(x, maths('(g × l)/a', { a, g, l }), found), x),
+        ],
+        answer: valueAnswer(found),
+      };
+    },
+    check: (answer) => ofKind(answer, 'value', ({ value }) => rightIf(fits(rationalOf(treeOf(value))))),
   };
 }

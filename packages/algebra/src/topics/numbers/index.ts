@@ -7,12 +7,12 @@ import type { Givens } from '../givens';
 import type { Exercise, Topic } from '../topic';
 import { conversionExercise, temperatureExercise } from './conversion';
 import { denominatorExercise, equivalentsExercise, numeratorExercise } from './denominators';
-import { divisibleExercise, divisorsExercise, primeExercise } from './divisors';
+import { divisibleExercise, divisorsExercise, otherNumberExercise, primeExercise } from './divisors';
 import { familyIn, membersExercise, tallyExercise } from './families';
 import { irrationalExercise } from './irrational';
 import { commonExercise } from './multiples';
 import { betweenExercise, orderExercise } from './ordering';
-import { joinedRatioExercise, proportionalExercise } from './proportions';
+import { inProportionExercise, joinedRatioExercise, proportionalExercise } from './proportions';
 import {
   quantitiesIn,
   quantitiesOf,
@@ -39,6 +39,15 @@ const takeCommon: Taker = (ask, givens) => {
     name: /hcf|highest/i.test(ask.said) ? 'HCF' : ask.term.toUpperCase(),
     isPaired: givens.question.asks.length > 1,
   });
+};
+
+const takeOtherNumber: Taker = (ask, givens) => {
+  if (ask.term !== 'otherNumber') return null;
+ const facts = givens.facts('commonIs');
+  const named = [/^[gh]/i, /^l/i].map((name) => facts.find(({ said }) => name.test(said)));
+  const values = rationalsOf([...named, ask].flatMap((phrase) => phrase?.values.slice(-1) ?? []));
+  const [gcf, lcm, known] = values?.every((value) => value.isInteger() && value.sign() > 0) ? values : [];
+  return facts.length === 2 && gcf && lcm && known ? otherNumberExercise(gcf, lcm, known) : null;
 };
 
 const takeOrder: Taker = (ask, givens) => {
@@ -140,6 +149,7 @@ const takeFamily: Taker = ({ term }, givens) => {
 };
 
 const takeProportion: Taker = ({ term, values: [place] }, givens) => {
+  if (term === 'whether') return givens.has('inProportion') ? inProportionExercise(takeList(givens) ?? []) : null;
   if (term === 'unasked' && givens.question.givens.length === 3) {
     const wanted = givens.take('ratio');
     return wanted?.kind === 'ratio' ? joinedRatioExercise(givens.takeAll('equation'), wanted.terms) : null;
@@ -162,12 +172,13 @@ const takeWorded: Taker = (ask, givens) => {
 const TAKERS = [
   takeWorded,
   takeCommon,
+  takeOtherNumber,
   takeOrder,
   takeDenominators,
   takeDivisibility,
   takeFamily,
-  takeOneNumber,
   takeProportion,
+  takeOneNumber,
   takeRatio,
   takeStatistic,
 ];

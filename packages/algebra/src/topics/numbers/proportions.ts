@@ -13,7 +13,7 @@ import { valueAnswer } from '../../answers/values';
 import { allOf, holdsAt, isValue, ofKind, sameRatio } from '../../check/kit';
 import { numberTree } from '../../core/numbers';
 import { isEquation } from '../../core/shape';
-import { formula, maths } from '../../plane/maths';
+import { formula, isMet, maths } from '../../plane/maths';
 import { aside, asides } from '../../steps/step';
 import { solveEquation } from '../../toolkit';
 import type { Exercise } from '../topic';
@@ -122,5 +122,19 @@ export function joinedRatioExercise(
           ),
         ]),
       ),
+  };
+}
+
+export function inProportionExercise(trees: readonly Expression[]): Exercise | null {
+  const [a, b, c, d, spare] = trees;
+  if (!a || !b || !c || !d || spare || !rationalsOf(trees)?.every((value) => value.sign() > 0)) return null;
+  return {
+    type: 'fraction',
+    work() {
+      const isYes = isMet(formula('a × d = b × c', { a, b, c, d }));
+      const line = formula(`a × d ${isYes ? '=' : '≠'} b × c`, { a, b, c, d });
+      return { title: 'Proportion', steps: [aside(RULES.crossProducts, line, isYes)], answer: { kind: 'yesNo', isYes } };
+    },
+    check: (answer) => ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === (sameRatio([a, b], [c, d]) === 'right'))),
   };
 }

@@ -31,6 +31,7 @@ export const NUMBERS = rulebook('number', {
     },
     {
       proportion: 'Write the proportion, with {0} for the missing term.',
+      crossProducts: 'The product of the outer terms {0?equals}{0!does not equal} that of the inner ones.',
       positiveMean: 'Take the positive solution.',
       matchShared: 'Multiply by {0}, to make {1} the same in both ratios.',
       joinRatios: 'Join the two ratios.',
@@ -60,6 +61,7 @@ export const NUMBERS = rulebook('number', {
       lowestPowers: 'Take each factor that they all share, at its lowest power.',
       nothingShared: 'They share no factor but 1.',
       highestPowers: 'Take every factor that appears, at its highest power.',
+      productOfTwo: 'The product of two numbers equals their GCF times their LCM.',
       multiplyOut: 'Multiply these together.',
       listMultiples: 'List the multiples of {0}.',
       firstInAll: 'Take the smallest number that is in every list.',

@@ -217,6 +217,16 @@ function numbersExercise({ values: [first, count, divisor], said }: Phrase, give
   return task && sequenceExercise(clues, task, givens.conditions);
 }
 
+/** "Insert three arithmetic means between 2 and 18" */
+function meansExercise({ values: [howMany, first, last], said }: Phrase, givens: Givens): Exercise | null {
+  const [kind, another] = (['arithmetic', 'geometric'] as const).filter((each) => givens.has(each) || said.toLowerCase().includes(each));
+  const count = integerOf(howMany) ?? 0;
+  if (!kind || another || count < 1) return null;
+  const terms = [{ place: 1, value: first as Expression }, { place: count + 2, value: last as Expression }];
+  const task = termsTask('Means', (sequence) => ({ sequence, places: firstPlaces(sequence, count, 1) }));
+  return sequenceExercise({ ...noClues(USUAL_NAMING), kind, terms }, task, givens.conditions);
+}
+
 function takeSigma(ask: Phrase, givens: Givens): Exercise | null {
   const hasSigma = (tree: Statement): boolean => isExpression(tree) && nodesOf(tree).some(isSigma);
   const isAsked =
@@ -243,7 +253,8 @@ function takeSigma(ask: Phrase, givens: Givens): Exercise | null {
 /** A bare list is asked nothing, so it gets what is most often wanted. */
 function unaskedExercise(clues: Clues, givens: Givens): Exercise | null {
   const isListed = clues.listed.length > 0;
-  if (!isListed && !clues.recursion && clues.formulas.length === 0) return null;
+  const isProgression = clues.kind !== null && clues.terms.length > 0;
+  if (!isListed && !isProgression && !clues.recursion && clues.formulas.length === 0) return null;
   const asks: Phrase[] = isListed
     ? [
         { term: clues.ending.length > 0 ? 'termCount' : 'nextTerms', values: [], said: '' },
@@ -264,6 +275,7 @@ export const sequences: Topic = {
   rules: SEQUENCES,
   take(ask, givens) {
     if (ask.term === 'sumOfNumbers') return numbersExercise(ask, givens);
+    if (ask.term === 'insertMeans') return meansExercise(ask, givens);
     const sigma = takeSigma(ask, givens);
     // "If arithmetic, give the difference" claims nothing.
     if (givens.question.asks.some(({ term }) => term === 'sequenceKind'))
