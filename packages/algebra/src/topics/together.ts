@@ -12,12 +12,14 @@ function workParts(exercises: readonly Exercise[]): Worked {
   const steps = worked.flatMap((each) => each.steps);
   const printed = steps.map(printStep);
   const titles = [...new Set(worked.map(({ title }) => title))];
+  const isNew = (each: PrintedStep, place: number): boolean => {
+    const isShown = (step: PrintedStep): boolean => printed.slice(0, place).some((other) => isSameStep(other, step));
+    return !isShown(each) && !(each.substeps?.length && each.substeps.every(isShown) && printed[place - 1]?.math === each.math);
+  };
   return {
     title: titles.length > 2 ? 'Several parts' : titles.join('; '),
     // Parts often start alike, as when each needs the line solved for y.
-    steps: steps.filter(
-      (_, place) => printed.findIndex((other) => isSameStep(other, printed[place] as PrintedStep)) === place,
-    ),
+    steps: steps.filter((_, place) => isNew(printed[place] as PrintedStep, place)),
     answer: {
       kind: 'parts',
       parts: worked.flatMap(({ answer }, place) =>

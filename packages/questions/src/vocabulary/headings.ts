@@ -9,6 +9,7 @@ const FIND = "(?:find|identify|state|list|name|give|determine|what(?:'s| is| are
 export const HEADINGS = {
   signpost: filler(
     'consider|whenever|wherever|algebraic|writing|expressing|giving|leaving|described|requested|required|corresponding',
+    'write the coordinates of each intercept(?<=intercept.* \\. .*)',
     'in general|formally|manually|mentally|analytically|where applicable|if applicable|as required',
     '(?:with |using |use )?the (?:methods|techniques|strategies)(?: (?:shown|given|taught|learned))? (?:in|of|from) this (?:section|chapter|lesson)',
     `(?:justify|justifying|explain|explaining|support) your (?:${ANSWERS}|reasoning|thinking)|giv(?:e|ing) (?:a )?reasons?(?: for your ${ANSWERS})?`,

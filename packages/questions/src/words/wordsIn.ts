@@ -34,7 +34,7 @@ function isEnglishLike(letters: string): boolean {
 function isArticle(letter: string, before: string, after: string): boolean {
   if (!/^[aAiI]$/.test(letter) || /(?:solve for|in terms of) $|[-+=×*/^(] ?$|\d$/i.test(before)) return false;
   return (
-    /^ (?:[a-z]{2,}|[xy][- ][a-z]{4}|\d+[- ][a-z]{3}|\d+(?:st|nd|rd|th))/i.test(after) &&
+    /^ (?:[a-z]{2,}|g\.p|[xy][- ][a-z]{4}|\d+[- ][a-z]{3}|\d+(?:st|nd|rd|th))/i.test(after) &&
     !AFTER_A_LETTER.test(after) &&
     !MATHS_NAME.test(/[a-z]+/i.exec(after)?.[0] ?? '')
   );

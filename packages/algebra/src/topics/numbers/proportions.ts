@@ -10,7 +10,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { Conditions } from '@algebra-photo-solver/questions';
 import { valueAnswer } from '../../answers/values';
-import { allOf, holdsAt, isValue, ofKind, sameRatio } from '../../check/kit';
+import { allOf, holdsAt, isValue, ofKind, rightIf, sameRatio } from '../../check/kit';
 import { numberTree } from '../../core/numbers';
 import { isEquation } from '../../core/shape';
 import { formula, isMet, maths } from '../../plane/maths';

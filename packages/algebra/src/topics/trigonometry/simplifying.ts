@@ -26,6 +26,18 @@ import { TRIG } from './rules';
 const IN_RADIANS = { radians: true };
 const POWERS = [0, 1, -1, 2, -2, 3, -3, 4, -4];
 
+function isSameFraction(a: Ratio, b: Ratio): boolean {
+  return a.numerator.equals(b.numerator) && a.denominator.equals(b.denominator);
+}
+
+/** With 1 - sin² below the bar, and not -1 + sin². */
+function inLowestTerms({ numerator, denominator }: Ratio): Ratio {
+  const common = gcd(numerator, denominator);
+  const { terms } = divide(denominator, common).quotient;
+  const divisor = terms[terms.length - 1]?.coefficient.isNegative() ? common.neg() : common;
+  return { numerator: divide(numerator, divisor).quotient, denominator: divide(denominator, divisor).quotient };
+}
+
 /** Polynomials in the sine and cosine of one angle. */
 class Circle {
   private readonly atoms = new Atoms();
@@ -44,11 +56,7 @@ class Circle {
     const ratio = toRatio(last, this.atoms);
     const names = ratio?.numerator.mul(ratio.denominator).variables() ?? [];
     if (!ratio || names.some((name) => name !== this.sine && name !== this.cosine)) return null;
-    const common = gcd(ratio.numerator, ratio.denominator);
-    const value = {
-      numerator: divide(ratio.numerator, common).quotient,
-      denominator: divide(ratio.denominator, common).quotient,
-    };
+    const value = inLowestTerms(ratio);
     const joined = this.write(value);
     return {
       value,
@@ -75,6 +83,14 @@ class Circle {
         each.mul(square.pow(Math.floor(power / 2))).mul(Polynomial.variable(this.sine).pow(power % 2)),
       )
       .reduce((a, b) => a.add(b), Polynomial.ZERO);
+  }
+
+  /** The same fraction, carried on until it has no squared sine. */
+  withoutSquaredSines({ steps, value }: Found<Ratio>): Found<Ratio> {
+    const [numerator, denominator] = [this.reduced(value.numerator), this.reduced(value.denominator)];
+    if (denominator.isZero() || isSameFraction(value, { numerator, denominator })) return { steps, value };
+    const lowest = inLowestTerms({ numerator, denominator });
+    return { steps: [...steps, this.byPythagoras(this.write(lowest))], value: lowest };
   }
 
   /** A number times powers of the ratios, if it equals that. */
@@ -142,7 +158,10 @@ export function simplifyingExercise(tree: Expression): Exercise | null {
 export function identityExercise(identity: Relation): Exercise | null {
   const circle = circleFor(identity);
   const [left, right] = identity.sides as [Expression, Expression];
-  const [first, second] = [circle?.read(left), circle?.read(right)];
+  const [first, second] = [left, right].map((side) => {
+    const read = circle?.read(side);
+    return read && circle?.withoutSquaredSines(read);
+  });
   if (!circle || !first || !second) return null;
   const common = gcd(first.value.denominator, second.value.denominator);
   const over = (own: Ratio, other: Ratio): Ratio => {
