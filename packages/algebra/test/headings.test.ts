@@ -1,8 +1,10 @@
 import { declines, table } from './table';
 
 table([
-["Insert three arithmetic means between 2 and 18", "6, 10, 14", "5, 10, 15"],
-["Find the missing terms of the arithmetic sequence 4, __, __, 19", "a_2: 9; a_3: 14", "a_2: 8; a_3: 14"],
+  ['Write the ratio as a fraction: 45 cents to $1.80', '1/4', '25'],
+  ['Determine whether the series has a sum. If so, find the sum: Σ_(m = 1)^∞ (1/4)^m', '1/3', '4/3'],
+  ['Insert three arithmetic means between 2 and 18', '6, 10, 14', '5, 10, 15'],
+  ['Find the missing terms of the arithmetic sequence 4, __, __, 19', 'a_2: 9; a_3: 14', 'a_2: 8; a_3: 14'],
   ['Write in terms of i and simplify: √(-50)', '5i√2', '5√2'],
   ['Solve for y in general: 3x + y = 7', 'y = 7 - 3x', 'y = 7 + 3x'],
   ['Solve. Check all solutions to eliminate extraneous solutions. √(x + 6) = x', 'x = 3', 'x = 3 or x = -2'],

@@ -13,8 +13,12 @@ function workParts(exercises: readonly Exercise[]): Worked {
   const printed = steps.map(printStep);
   const titles = [...new Set(worked.map(({ title }) => title))];
   const isNew = (each: PrintedStep, place: number): boolean => {
-    const isShown = (step: PrintedStep): boolean => printed.slice(0, place).some((other) => isSameStep(other, step));
-    return !isShown(each) && !(each.substeps?.length && each.substeps.every(isShown) && printed[place - 1]?.math === each.math);
+    const isShown = (step: PrintedStep): boolean =>
+      printed.slice(0, place).some((other) => isSameStep(other, step));
+    return (
+      !isShown(each) &&
+      !(each.substeps?.length && each.substeps.every(isShown) && printed[place - 1]?.math === each.math)
+    );
   };
   return {
     title: titles.length > 2 ? 'Several parts' : titles.join('; '),

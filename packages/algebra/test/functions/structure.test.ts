@@ -1,7 +1,7 @@
 import { table } from '../table';
 
 table([
-["Write an equation for the inverse of y = 4x - 12", "f⁻¹(x) = (x + 12)/4", "f⁻¹(x) = (x - 12)/4"],
+  ['Write an equation for the inverse of y = 4x - 12', 'f⁻¹(x) = (x + 12)/4', 'f⁻¹(x) = (x - 12)/4'],
   [
     'Write h(x) = √(2x + 6) as a composition of two functions',
     'f(x) = √x, g(x) = 2x + 6',

@@ -1,8 +1,8 @@
 import { declines, table } from '../table';
 
 table([
-["The HCF of two numbers is 6 and their LCM is 180. If one number is 36, find the other.", "30", "60"],
-["Are 4, 6, 10, 15 in proportion?", "Yes", "No"],
+  ['The HCF of two numbers is 6 and their LCM is 180. If one number is 36, find the other.', '30', '60'],
+  ['Are 4, 6, 10, 15 in proportion?', 'Yes', 'No'],
   ['Is 84 divisible by 3, 5 and 7?', 'By 3: Yes; By 5: No; By 7: Yes', 'By 3: Yes; By 5: Yes; By 7: Yes'],
   ['Is 7 a factor of 93?', 'No', 'Yes'],
   ['Write the first four multiples of 6', '6, 12, 18, 24', '0, 6, 12, 18'],

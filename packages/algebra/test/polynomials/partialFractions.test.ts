@@ -1,3 +1,6 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { solve } from '../../src';
 import { declines, table } from '../table';
 
 table([
@@ -11,3 +14,18 @@ table([
 ]);
 
 declines(['Express 1/(x^2 + 1) in partial fractions']);
+
+it('undoes the adding of any two simple fractions', () => {
+  const small = fc.integer({ min: 1, max: 9 });
+  fc.assert(
+    fc.property(small, small, small, small, (a, b, p, q) => {
+      const problem = `Express (${a}(x + ${q}) + ${b}(x - ${p}))/((x - ${p})(x + ${q})) in partial fractions`;
+      expect(
+        solve(problem, '')
+          .finalAnswer.split(/(?<=\)) \+ /)
+          .sort(),
+      ).toEqual([`${a}/(x - ${p})`, `${b}/(x + ${q})`].sort());
+    }),
+    { seed: 17, numRuns: 20 },
+  );
+});

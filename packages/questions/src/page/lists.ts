@@ -54,7 +54,9 @@ const WITH_BLANKS = new RegExp(String.raw`${TERM_OR_BLANK}(?: ?, ?${TERM_OR_BLAN
 function withNamedBlanks(text: string): string {
   return text.replace(WITH_BLANKS, (run) => {
     const terms = run.split(/ ?, ?/).map((term, at) => `a_${at + 1}${/\d/.test(term) ? ` = ${term}` : ''}`);
-    const [given, wanted] = [true, false].map((isGiven) => terms.filter((term) => term.includes('=') === isGiven).join(' and '));
+    const [given, wanted] = [true, false].map((isGiven) =>
+      terms.filter((term) => term.includes('=') === isGiven).join(' and '),
+    );
     return given && wanted && !/\d,\d{3}/.test(run) ? `, given ${given}. Find ${wanted}` : run;
   });
 }

@@ -34,10 +34,6 @@ export const HEADINGS = {
     `(?:verify|check|confirm) ${WHICH}${ANSWERS} (?:by (?:graphing(?: the equation)?(?: and finding the zeros)?|substitution)|graphically|with a calculator)`,
     '(?:check|verify) by (?:multiplying|multiplication|expanding|substituting|substitution)|in the original equation',
   ),
-  /** "Determine if x - c is a factor", over an exercise that asks it of an actual divisor. */
-  pattern: filler(
-    'determine (?:if|whether) {expression} is a factor of the (?:given )?polynomial(?: function)?(?= \\. [^]*a factor)',
-  ),
   /** The answer says so itself, where there is none. */
   ifThereIsNone: filler(
     `if (?:the ${ANSWERS}|it|they) (?:is|are) not (?:real|possible|defined) , (?:explain why|say so|(?:state|write) no (?:real )?solutions?)`,

@@ -18,13 +18,13 @@ const ASKED = `( find|calculate|determine|compute|identify|state|give / work out
 const LISTED = '# ( , # )+ ( ,? and # )?';
 /** Each of these changes the data, picks from them, or names another statistic. */
 const ALTERS =
-  `remove|drop|add|increase|decrease|new|without|except|exclude|ignore|change|replace|not|if|than|another|next|double
+  `remove|drop|add|increase|decrease|without|except|exclude|ignore|change|replace|not|if|than|another|next|double
   |speed|velocity|weighted|deviation|geometric|harmonic|frequency|frequencies|difference|interquartile|quartile|percentile|outlier|consecutive`.replace(
     /\s/g,
     '',
   );
 const PICKS =
-  'first|last|highest|lowest|largest|smallest|best|top|even|odd|prime|positive|negative|above|below|over|under|square|remaining';
+  'new|first|last|highest|lowest|largest|smallest|best|top|even|odd|prime|positive|negative|above|below|over|under|square|remaining';
 
 /** The "six" of "the past six days", or the "three" of "three-year olds". */
 function onlyDescribes(amount: Amount, data: readonly Amount[], { text }: Story): boolean {
@@ -32,7 +32,7 @@ function onlyDescribes(amount: Amount, data: readonly Amount[], { text }: Story)
   const isBefore = amount.start < (data[0]?.start ?? 0);
   return (
     (isCount && (isBefore || /(?:the|these) $/.test(text.slice(0, amount.start)))) ||
-    (isBefore && /^\w+-[a-z]/.test(text.slice(amount.start)))
+    (isBefore && /^(?:\w+-[a-z]|one (?!of|more|is|was)[a-z])/.test(text.slice(amount.start)))
   );
 }
 
@@ -47,6 +47,7 @@ export function dataProblem(story: Story): Model | null {
   const asking: Words = sentences.filter((sentence) => has(sentence, ASKED)).flat();
   need(
     !has(words, ALTERS) &&
+      !has(words, 'a|the|# new') &&
       !has(asking, `( ${PICKS} / per @time )`) &&
       story.questions.every(
         ({ sentence }) =>

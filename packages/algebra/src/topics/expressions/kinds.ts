@@ -48,7 +48,11 @@ const GENERAL: Kind = { topic: 'Order of operations', type: 'expression', fits: 
 const KINDS: readonly Kind[] = [
   { topic: 'Complex numbers', type: 'expression', fits: anywhere(isImaginaryUnit) },
   { topic: 'Trigonometry', type: 'other', fits: anywhere(isTrigonometric) },
-  { topic: 'Factorials and counting', type: 'expression', fits: anywhere(({ kind }) => kind === 'factorial' || kind === 'choose') },
+  {
+    topic: 'Factorials and counting',
+    type: 'expression',
+    fits: anywhere(({ kind }) => kind === 'factorial' || kind === 'choose'),
+  },
   { topic: 'Logarithms', type: 'other', fits: anywhere(isLogarithm) },
   {
     topic: 'Rational exponents',

@@ -81,7 +81,12 @@ function areAsymptotes(subject: Subject, kinds: readonly Kind[], answer: Answer)
 export function asymptoteExercise(subject: Subject, kinds: readonly [Kind, ...Kind[]]): Exercise {
   return {
     type: 'other',
-    label: kinds.length === 1 ? LABELS[kinds[0]] : kinds.includes('vertical') ? 'Asymptotes' : 'Horizontal or slant asymptote',
+    label:
+      kinds.length === 1
+        ? LABELS[kinds[0]]
+        : kinds.includes('vertical')
+          ? 'Asymptotes'
+          : 'Horizontal or slant asymptote',
     work() {
       const found = kinds.map((kind) => asymptotesOf(subject, kind));
       const lines = found.flatMap(({ value }) => value);

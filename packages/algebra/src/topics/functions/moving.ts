@@ -73,7 +73,11 @@ export function readMoved(givens: Givens): Exercise | null {
   if (!subject || another || !asked.every(isPointer) || (given && functionsOf(given.formula).length > 0))
     return null;
   // "g is shifted to give f. Find g" would need the moves undone.
-  const names = asked.flatMap(functionsOf);
+  const isWhatMoves = /(?:shift|translat|mov)ing (?:the graph of )?[a-z]\(/i.test(givens.question.text);
+  const names =
+    isWhatMoves && asked.length === 1 && givens.question.givens.length === 1
+      ? []
+      : asked.flatMap(functionsOf);
   const isBackwards =
     given && (functionsOf(given.named).some((name) => names.includes(name)) || isResult(givens));
   return isBackwards ? null : movedExercise(subject, moves);

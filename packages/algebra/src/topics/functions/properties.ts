@@ -111,8 +111,8 @@ export const PROPERTY_READERS = {
   /** "The equation of the asymptote" */
   equationOf: (givens, ask) => {
     const [, read] =
-      Object.entries({ ...ASYMPTOTE_READERS, inverse }).find(([term]) =>
-        takeMentions(givens, term as Term) || givens.alsoAsks(term as Term).length > 0,
+      Object.entries({ ...ASYMPTOTE_READERS, inverse }).find(
+        ([term]) => takeMentions(givens, term as Term) || givens.alsoAsks(term as Term).length > 0,
       ) ?? [];
     return read?.(givens, ask) ?? null;
   },

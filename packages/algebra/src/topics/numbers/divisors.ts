@@ -1,5 +1,13 @@
 import { lcm as lcmOf, Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, list, number, product, relation, sum, variable } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  list,
+  number,
+  product,
+  relation,
+  sum,
+  variable,
+} from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { treeOf, valueAnswer, wordAnswer } from '../../answers/values';
 import { isWord, ofKind, rightIf, sameValues } from '../../check/kit';
@@ -110,13 +118,20 @@ export function divisibleExercise(whole: bigint, divisor: bigint): Exercise {
 /** The second of two numbers, from the first and their GCF and LCM. */
 export function otherNumberExercise(gcf: Rational, lcm: Rational, known: Rational): Exercise {
   const fits = (other: Rational | null): boolean =>
-    other !== null && other.isInteger() && known.gcd(other).equals(gcf) && lcmOf(known.numerator, other.numerator) === lcm.numerator;
+    other !== null &&
+    other.isInteger() &&
+    known.gcd(other).equals(gcf) &&
+    lcmOf(known.numerator, other.numerator) === lcm.numerator;
   return {
     type: 'other',
     work() {
       const other = gcf.multiply(lcm).divide(known);
       if (!fits(other)) refuse('No whole number fits all that is given.');
-      const [g, l, a] = [gcf, lcm, known].map((value) => numberTree(value)) as [Expression, Expression, Expression];
+      const [g, l, a] = [gcf, lcm, known].map((value) => numberTree(value)) as [
+        Expression,
+        Expression,
+        Expression,
+      ];
       const [x, found] = [variable('x'), numberTree(other)];
       return {
         title: 'GCF and LCM',

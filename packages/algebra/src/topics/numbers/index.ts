@@ -43,7 +43,7 @@ const takeCommon: Taker = (ask, givens) => {
 
 const takeOtherNumber: Taker = (ask, givens) => {
   if (ask.term !== 'otherNumber') return null;
- const facts = givens.facts('commonIs');
+  const facts = givens.facts('commonIs');
   const named = [/^[gh]/i, /^l/i].map((name) => facts.find(({ said }) => name.test(said)));
   const values = rationalsOf([...named, ask].flatMap((phrase) => phrase?.values.slice(-1) ?? []));
   const [gcf, lcm, known] = values?.every((value) => value.isInteger() && value.sign() > 0) ? values : [];
@@ -149,7 +149,8 @@ const takeFamily: Taker = ({ term }, givens) => {
 };
 
 const takeProportion: Taker = ({ term, values: [place] }, givens) => {
-  if (term === 'whether') return givens.has('inProportion') ? inProportionExercise(takeList(givens) ?? []) : null;
+  if (term === 'whether')
+    return givens.has('inProportion') ? inProportionExercise(takeList(givens) ?? []) : null;
   if (term === 'unasked' && givens.question.givens.length === 3) {
     const wanted = givens.take('ratio');
     return wanted?.kind === 'ratio' ? joinedRatioExercise(givens.takeAll('equation'), wanted.terms) : null;

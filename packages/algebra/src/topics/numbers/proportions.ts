@@ -133,8 +133,13 @@ export function inProportionExercise(trees: readonly Expression[]): Exercise | n
     work() {
       const isYes = isMet(formula('a × d = b × c', { a, b, c, d }));
       const line = formula(`a × d ${isYes ? '=' : '≠'} b × c`, { a, b, c, d });
-      return { title: 'Proportion', steps: [aside(RULES.crossProducts, line, isYes)], answer: { kind: 'yesNo', isYes } };
+      return {
+        title: 'Proportion',
+        steps: [aside(RULES.crossProducts, line, isYes)],
+        answer: { kind: 'yesNo', isYes },
+      };
     },
-    check: (answer) => ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === (sameRatio([a, b], [c, d]) === 'right'))),
+    check: (answer) =>
+      ofKind(answer, 'yesNo', ({ isYes }) => rightIf(isYes === (sameRatio([a, b], [c, d]) === 'right'))),
   };
 }

@@ -33,6 +33,14 @@ const CURRENCIES: Readonly<Record<string, string>> = {
   '₹': 'rupees',
 };
 
+/** Each is a hundred of the second. */
+const MONEY = [
+  ['dollars', 'cents'],
+  ['euros', 'cents'],
+  ['pounds', 'pence'],
+  ['rupees', 'paise'],
+] as const;
+
 export function quantitiesOf(trees: readonly Expression[], names: readonly string[] = []): Quantity[] | null {
   return (
     rationalsOf(trees)?.map((value, at) => ({
@@ -51,8 +59,14 @@ export function quantitiesIn({ values, said }: Phrase): Quantity[] | null {
 }
 
 /** Counts of different things compare as they are, but measures need one unit. */
-function unitsOf(quantities: readonly Quantity[]): Unit[] | null {
+function unitsOf(quantities: readonly Quantity[]): Pick<Unit, 'size' | 'many'>[] | null {
   const names = new Set(quantities.map(({ name }) => singular(name)));
+  const money = MONEY.find((pair) => names.size === 2 && pair.every((name) => names.has(singular(name))));
+  if (money)
+    return quantities.map(({ name }) => ({
+      many: name,
+      size: singular(name) === singular(money[0]) ? HUNDRED : Rational.ONE,
+    }));
   const units = quantities.flatMap(({ name }) => unitIn(name) ?? []);
   const isCounted =
     units.length === 0 &&

@@ -1,6 +1,7 @@
 import {
   type Expression,
   fraction,
+  print,
   product,
   relation,
   sameTree,
@@ -184,7 +185,14 @@ export function takeFactors(givens: Givens): Division[] | null {
   );
   const stated = takeFormulas(givens).filter((tree) => !named.some((factor) => sameTree(factor, tree)));
   const [dividend, ...others] = isReversed ? stated.reverse() : stated;
-  const divisors = named.length > 0 && others.length > 0 ? [] : [...named, ...others];
+  // The x - c of a heading stands for any divisor.
+  const actual = named.filter(
+    (factor) =>
+      print(factor) !== 'x - c' ||
+      (dividend && variablesOf(dividend).includes('c')) ||
+      givens.question.asks.some(({ values }) => values.length > 0),
+  );
+  const divisors = actual.length > 0 && others.length > 0 ? [] : [...actual, ...others];
   const divisions = divisors.flatMap((divisor) => (dividend && divisionOf(dividend, divisor)) ?? []);
   return divisions.length > 0 && divisions.length === divisors.length ? divisions : null;
 }

@@ -219,17 +219,25 @@ function numbersExercise({ values: [first, count, divisor], said }: Phrase, give
 
 /** "Insert three arithmetic means between 2 and 18" */
 function meansExercise({ values: [howMany, first, last], said }: Phrase, givens: Givens): Exercise | null {
-  const [kind, another] = (['arithmetic', 'geometric'] as const).filter((each) => givens.has(each) || said.toLowerCase().includes(each));
+  const [kind, another] = (['arithmetic', 'geometric'] as const).filter(
+    (each) => givens.has(each) || said.toLowerCase().includes(each),
+  );
   const count = integerOf(howMany) ?? 0;
   if (!kind || another || count < 1) return null;
-  const terms = [{ place: 1, value: first as Expression }, { place: count + 2, value: last as Expression }];
+  const terms = [
+    { place: 1, value: first as Expression },
+    { place: count + 2, value: last as Expression },
+  ];
   const task = termsTask('Means', (sequence) => ({ sequence, places: firstPlaces(sequence, count, 1) }));
   return sequenceExercise({ ...noClues(USUAL_NAMING), kind, terms }, task, givens.conditions);
 }
 
 function takeSigma(ask: Phrase, givens: Givens): Exercise | null {
   const hasSigma = (tree: Statement): boolean => isExpression(tree) && nodesOf(tree).some(isSigma);
+  // "Does it have a sum? If so, find it."
+  const isIfAny = ask.term === 'whether' && givens.question.asks.some(({ term }) => ADDING.includes(term));
   const isAsked =
+    isIfAny ||
     ADDING.includes(ask.term) ||
     isTerm(ask.term, 'sumToInfinity', 'sigmaNotation') ||
     (ask.term === 'value' && ask.values.some(hasSigma));
@@ -239,7 +247,7 @@ function takeSigma(ask: Phrase, givens: Givens): Exercise | null {
         ...givens.question.asks.flatMap(({ values }) => values.filter(hasSigma)),
       ]
     : [];
-  if (!tree || another) return null;
+  if (!tree || another || (isIfAny && !givens.has('converges'))) return null;
   givens.alsoAsks(...ADDING, 'sumToInfinity', 'sigmaNotation', 'value');
   givens.has('arithmetic', 'geometric', 'infinite');
   takeFacts(

@@ -35,7 +35,10 @@ function inLowestTerms({ numerator, denominator }: Ratio): Ratio {
   const common = gcd(numerator, denominator);
   const { terms } = divide(denominator, common).quotient;
   const divisor = terms[terms.length - 1]?.coefficient.isNegative() ? common.neg() : common;
-  return { numerator: divide(numerator, divisor).quotient, denominator: divide(denominator, divisor).quotient };
+  return {
+    numerator: divide(numerator, divisor).quotient,
+    denominator: divide(denominator, divisor).quotient,
+  };
 }
 
 /** Polynomials in the sine and cosine of one angle. */
