@@ -74,6 +74,8 @@ function readOff(first: Own, names: readonly string[], values: Values): Exercise
 
 /** Everything that is given fixes some constants, and what is asked comes after: "… what is a + b?". */
 export const afterConstants: Derivation = (question, answered) => {
+  // What is to be tested must not be assumed, to find a constant that makes it true.
+  if (question.asks.some(({ term }) => term === 'whether')) return null;
   const letters = constantsOf(question);
   const isLetter = ({ term, values }: Phrase): boolean =>
     term === 'value' && values.every((value) => letters.includes(print(value)));

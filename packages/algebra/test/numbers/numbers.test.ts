@@ -72,7 +72,7 @@ it.each([
   'Convert 3 months to days',
   'Convert 2 gallons to litres',
   'Write the ratio 3 feet to 2 pounds as a fraction',
-  'Write the ratio 75 cents to $2 as a fraction',
+  'Write the ratio 75 cents to £2 as a fraction',
   'Find the unit rate: 3 dozen eggs in 2 hours',
   'Here are 6 numbers.\n4 9 2 7 7 1 5\nFind the median.',
   'y varies directly as x. Find y when x = 3.',

@@ -6,4 +6,4 @@ table([
   ['Find the maximum number of turning points of f(x) = x^4 - 3x', '3', '4'],
 ]);
 
-declines(['Is x^2/x a polynomial?']);
+declines(['Is x^2/x a polynomial?', 'Is x - 2 a factor of x^2 + kx + 4?']);
