@@ -1,7 +1,10 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+// @ts-expect-error It ships no types.
+import subsetFont from 'subset-font';
 import { glob } from 'tinyglobby';
+import ICONS from '../client/assets/icons.json';
 import { exportApp } from './expo';
 
 /** The best quality takes ten times as long to save another tenth. */
@@ -13,8 +16,17 @@ async function precompress(file: string): Promise<void> {
   await writeFile(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
+/** The font has some 7,000 icons, and is half of what the first screen would load. */
+async function keepUsedIcons(file: string): Promise<void> {
+  await writeFile(
+    file,
+    await subsetFont(await readFile(file), String.fromCodePoint(...Object.values(ICONS))),
+  );
+}
+
 export async function buildWeb(folder: string): Promise<void> {
   await exportApp('--platform web', folder);
-  const files = await glob('**/*.{js,html,css,json,ttf,svg}', { cwd: folder, absolute: true });
-  await Promise.all(files.map(precompress));
+  const find = (pattern: string): Promise<string[]> => glob(pattern, { cwd: folder, absolute: true });
+  await Promise.all((await find('**/MaterialCommunityIcons.*.ttf')).map(keepUsedIcons));
+  await Promise.all((await find('**/*.{js,html,css,json,ttf,svg}')).map(precompress));
 }

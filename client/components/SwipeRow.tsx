@@ -1,11 +1,11 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { passFocusToNextRow } from '../services/focus';
 import { colors, pressedLook, radii, space } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Swipeable } from './Swipeable';
 import { guardTap } from './TapGuard';
 
 interface Props {

@@ -7,6 +7,7 @@ import { SettingsPage } from '../pages/settings/SettingsPage';
 import { GraphPage } from '../pages/solution/graph/GraphPage';
 import { SolutionPage } from '../pages/solution/SolutionPage';
 import { TryItPage } from '../pages/solution/tryIt/TryItPage';
+import { FailureView } from '../pages/solving/FailureView';
 import { CheatSheetPage } from '../pages/study/CheatSheetPage';
 import { DeckPage } from '../pages/study/DeckPage';
 import { QuizPage } from '../pages/study/QuizPage';
@@ -19,6 +20,7 @@ export const LATER_PAGES = {
   Study: () => StudyPage,
   History: () => HistoryPage,
   TypedProblem: () => TypedProblemPage,
+  Failure: () => FailureView,
   Solution: () => SolutionPage,
   Graph: () => GraphPage,
   TryIt: () => TryItPage,

@@ -1,7 +1,9 @@
 import { createElement, type ComponentType, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { EmptyState } from '../components/EmptyState';
 import { PillButton } from '../components/PillButton';
+import { colors } from '../theme';
 import type { LaterPages } from './laterPages';
 
 const useLaterPages = create<{ pages: LaterPages | 'loading' | 'failed' }>(() => ({ pages: 'loading' }));
@@ -20,9 +22,12 @@ export function fetchLaterPages(): void {
 
 /** Not `React.lazy`: Suspense holds each page back for 300 ms, even one that has arrived. */
 function standIn(name: keyof LaterPages): ComponentType {
-  return function LaterPage(props: object): ReactElement | null {
+  return function LaterPage(props: object): ReactElement {
     const { pages } = useLaterPages();
-    if (pages === 'loading') return null;
+    if (pages === 'loading')
+      return (
+        <ActivityIndicator aria-label="Loading" size="large" color={colors.deep} style={styles.waiting} />
+      );
     if (pages !== 'failed') return createElement(pages[name]() as ComponentType, props);
     return (
       <EmptyState icon="wifi-off" message="No connection.">
@@ -38,3 +43,5 @@ const standIns: Partial<Record<keyof LaterPages, ComponentType>> = {};
 export function later(name: keyof LaterPages): () => ComponentType {
   return () => (standIns[name] ??= standIn(name));
 }
+
+const styles = StyleSheet.create({ waiting: { flex: 1 } });

@@ -39,10 +39,11 @@ function showPage(): void {
   showOver('Crop', 'Problems');
 }
 
-export async function solveProblem(problem: Problem): Promise<void> {
+/** Text comes by way of `solveText`. */
+export async function solveProblem(problem: Problem, printed?: string): Promise<void> {
   Keyboard.dismiss();
   if (!(await hasConsent())) return;
-  const next = await useAttempt.getState().submit(problem);
+  const next = await useAttempt.getState().submit(problem, printed);
   if (next?.page === 'Solution') {
     useDrafts.getState().drop((draft) => draft === problem);
     showSolution(next.id);

@@ -26,7 +26,8 @@ interface AttemptStore {
   attempts: Readonly<Record<string, Attempt>>;
   /** The one that the student is looking at. */
   watched: string | null;
-  submit(problem: Problem): Promise<Next>;
+  /** `printed` is a typed problem as the server would print it. */
+  submit(problem: Problem, printed?: string): Promise<Next>;
   /** Skips the quota test: if the lost try was charged, the server repeats it free. */
   retry(id: string): void;
   cancel(id: string): void;
@@ -37,9 +38,9 @@ interface AttemptStore {
 /** Each holds a photo. */
 const KEPT_ATTEMPTS = 8;
 
-function solvedAlready(problem: Problem): string | undefined {
+function solvedAlready(problem: Problem, printed?: string): string | undefined {
   if ('text' in problem)
-    return problem.redoes ? undefined : findSolved(useHistory.getState().solves, problem)?.id;
+    return problem.redoes ? undefined : findSolved(useHistory.getState().solves, problem, printed)?.id;
   const isMatch = (id: string): boolean => solveWithId(id)?.note === problem.note.trim();
   return useShot
     .getState()
@@ -100,16 +101,16 @@ export const useAttempt = create<AttemptStore>((set, get) => {
     attempts: {},
     watched: null,
 
-    async submit(problem) {
+    async submit(problem, printed) {
       const offline = await isOffline();
-      const id = solvedAlready(problem);
+      const id = solvedAlready(problem, printed);
       if (id) return { page: 'Solution', id };
       const running = all().find(({ phase, job }) => phase === 'waiting' && isJobFor(job, problem))?.job;
       if (running && running.id === get().watched) return null;
       const job =
         running ??
         unsettled.all().find((sent) => isJobFor(sent, problem)) ??
-        newJob(problem, lostBefore(problem));
+        newJob(problem, lostBefore(problem), printed);
       if (!running && !offline && !isAffordable(job)) return { page: 'Paywall' };
       set({ watched: job.id });
       if (!running) void run(problem, job);

@@ -18,9 +18,9 @@ function photoSolveBehind(problem: Problem): Solve | undefined {
 }
 
 /** Another note asks another question of the same reading, so only other text or another photo is a correction. */
-function replacedBy(problem: Problem): Solve | undefined {
+function replacedBy(problem: Problem, printed?: string): Solve | undefined {
   const solve = photoSolveBehind(problem);
-  return solve && !('text' in problem && isSameText(solve, problem.text)) ? solve : undefined;
+  return solve && !('text' in problem && isSameText(solve, problem.text, printed)) ? solve : undefined;
 }
 
 /** The one of these requests that is known to be charged, or else the likeliest. */
@@ -32,7 +32,7 @@ function chargedAmong(lost: readonly Job[], { corrections }: Plan): string | und
 }
 
 /** `lost` are earlier requests whose answers the student never saw. If one was charged, this corrects it. */
-export function newJob(problem: Problem, lost: readonly Job[]): Job {
+export function newJob(problem: Problem, lost: readonly Job[], printed?: string): Job {
   const plan = currentPlan();
   const corrected = solveWithId(problem.corrects);
   const free = corrected && freeCorrections(plan, corrected);
@@ -45,7 +45,7 @@ export function newJob(problem: Problem, lost: readonly Job[]): Job {
     note: problem.note.trim(),
     corrects: free?.requestId ?? chargedAmong(lost, plan),
     redo: (plan.freeRedos > 0 && solveWithId(typed?.redoes)?.reportedWrong) || undefined,
-    replaces: replacedBy(problem)?.id,
+    replaces: replacedBy(problem, printed)?.id,
   };
 }
 

@@ -1,6 +1,7 @@
 import { SAMPLE_SOLUTION } from '@algebra-photo-solver/api/fake';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { navigationRef, solveProblem } from '../navigation/solveFlow';
+import { navigationRef } from '../navigation/solveFlow';
+import { solveText } from '../navigation/solveText';
 import { useAccount } from '../stores/account';
 import { useHistory } from '../stores/history';
 import { unsettled } from '../stores/jobs';
@@ -65,7 +66,7 @@ test.each([1, 2, 3, 4, 5, 6])(
       );
     }
     const submit = () =>
-      act(() => solveProblem({ text: `${pick([2, 3, 4, 5, 6, 7])}x = 8`, note: pick(['', 'for x']) }));
+      act(() => solveText({ text: `${pick([2, 3, 4, 5, 6, 7])}x = 8`, note: pick(['', 'for x']) }));
     const moves = [
       submit,
       submit,

@@ -1,5 +1,4 @@
 import { MAX_NOTE_LENGTH } from '@algebra-photo-solver/api';
-import { parse, print } from '@algebra-photo-solver/notation';
 import type { TypedProblem } from '../stores/draft';
 import type { Solve } from '../stores/history';
 
@@ -10,23 +9,21 @@ export function fullNote({ instruction, note }: Pick<Solve, 'instruction' | 'not
   return both.length <= MAX_NOTE_LENGTH ? both : note.trim() || both.slice(0, MAX_NOTE_LENGTH);
 }
 
-/** The text as it was typed, and as the server would print it. */
-function formsOf(text: string): string[] {
-  const parsed = parse(text);
-  return [text.trim(), ...(parsed.ok ? [print(parsed.tree)] : [])];
-}
-
-export function isSameText({ problemText }: Solve, text: string): boolean {
-  return formsOf(text).includes(problemText);
+/** Its problem is this text, as it was typed or as the server would print it. */
+export function isSameText({ problemText }: Solve, text: string, printed?: string): boolean {
+  return problemText === text.trim() || problemText === printed;
 }
 
 /** The solve that already answers a typed problem. */
-export function findSolved(solves: readonly Solve[], { text, note }: TypedProblem): Solve | undefined {
-  const forms = formsOf(text);
+export function findSolved(
+  solves: readonly Solve[],
+  { text, note }: TypedProblem,
+  printed?: string,
+): Solve | undefined {
   const asked = note.trim().toLowerCase();
   return solves.find(
     (solve) =>
       (solve.typedText === text.trim() && solve.note.toLowerCase() === asked) ||
-      (forms.includes(solve.problemText) && fullNote(solve).toLowerCase() === asked),
+      (isSameText(solve, text, printed) && fullNote(solve).toLowerCase() === asked),
   );
 }

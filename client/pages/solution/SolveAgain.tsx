@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { PillButton } from '../../components/PillButton';
-import { solveProblem } from '../../navigation/solveFlow';
+import { solveText } from '../../navigation/solveText';
 import { usePlan } from '../../stores/account';
 import type { Solve } from '../../stores/history';
 import { originOf } from '../../stores/shot';
@@ -23,7 +23,7 @@ export function SolveAgain({ solve }: { solve: Solve }): ReactElement {
         tone="white"
         small
         icon="refresh"
-        onPress={() => void solveProblem({ ...again, origin: originOf(id) })}
+        onPress={() => void solveText({ ...again, origin: originOf(id) })}
       />
       {!isPremium && <Text style={styles.cost}>{freeRedos > 0 ? ifReported : 'Counts as a solve.'}</Text>}
     </View>

@@ -7,7 +7,8 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { CroppedPhoto } from '../../components/CroppedPhoto';
 import { PillButton } from '../../components/PillButton';
 import { useLargeText } from '../../components/useLargeText';
-import { cropByHand, editReading, openCamera, openShot, solveProblem } from '../../navigation/solveFlow';
+import { cropByHand, editReading, openCamera, openShot } from '../../navigation/solveFlow';
+import { solveText } from '../../navigation/solveText';
 import { moveFocus } from '../../services/focus';
 import { usePlan } from '../../stores/account';
 import { useAttempt } from '../../stores/attempt';
@@ -126,7 +127,7 @@ export function FailureView({ problem, job, failure: asReplied }: Props): ReactE
           label="Check my work"
           tone="black"
           icon="check-all"
-          onPress={() => void solveProblem({ ...source, text: working, note: CHECK_WORK_NOTE })}
+          onPress={() => void solveText({ ...source, text: working, note: CHECK_WORK_NOTE })}
         />
       )}
       {readings.map((reading, index) => (
@@ -135,9 +136,14 @@ export function FailureView({ problem, job, failure: asReplied }: Props): ReactE
           text={reading.text}
           doubt={index === 0 ? unread?.doubt : undefined}
           onEdit={mendsBehind ? goBack : () => editReading(reading)}
-          onSolve={unsupported ? undefined : () => void solveProblem(reading)}
+          onSolve={unsupported ? undefined : () => void solveText(reading)}
         />
       ))}
+      {offers.length > 0 && (
+        <Text role="heading" aria-level={2} style={type.overline}>
+          What can be done instead
+        </Text>
+      )}
       {offers.map(({ label, problemText, note }, index) => {
         const offered = { ...source, text: problemText, note };
         return (
@@ -145,7 +151,7 @@ export function FailureView({ problem, job, failure: asReplied }: Props): ReactE
             key={index}
             text={problemText}
             action={label}
-            onSolve={() => void solveProblem(offered)}
+            onSolve={() => void solveText(offered)}
           />
         );
       })}

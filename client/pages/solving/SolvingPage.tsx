@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { createElement, useCallback, useState, type ReactElement } from 'react';
+import { later } from '../../navigation/pageLoader';
 import type { StackPageProps } from '../../navigation/routes';
 import { useAttempt } from '../../stores/attempt';
 import { useDrafts } from '../../stores/draft';
 import { useShot } from '../../stores/shot';
-import { FailureView } from './FailureView';
 import { WaitingView } from './WaitingView';
 
 /** After a reload there is no solve to wait for, but its problem is still there. */
@@ -32,6 +32,6 @@ export function SolvingPage({ navigation }: StackPageProps<'Solving'>): ReactEle
     }, [id, navigation]),
   );
 
-  if (attempt?.phase === 'failed') return <FailureView {...attempt} />;
+  if (attempt?.phase === 'failed') return createElement(later('Failure')(), attempt);
   return <WaitingView id={id} isBusy={attempt?.phase === 'waiting' && attempt.isBusy === true} />;
 }

@@ -8,7 +8,7 @@ import { NoteField } from '../../components/NoteField';
 import { PageHeader } from '../../components/PageHeader';
 import { PillButton } from '../../components/PillButton';
 import type { StackPageProps } from '../../navigation/routes';
-import { solveProblem } from '../../navigation/solveFlow';
+import { solveText } from '../../navigation/solveText';
 import { useDrafts, type TypedProblem } from '../../stores/draft';
 import { colors, radii, space, type } from '../../theme';
 import { CheckWorkHint } from './CheckWorkHint';
@@ -32,7 +32,7 @@ export function TypedProblemPage({
   const tooLong = problem.text.length > MAX_PROBLEM_LENGTH;
 
   function solve(): void {
-    if (!fault) void solveProblem(problem);
+    if (!fault) void solveText(problem);
   }
 
   function clear(): void {

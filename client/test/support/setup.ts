@@ -15,7 +15,7 @@ jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   captureException: jest.fn(),
 }));
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
+jest.mock('@expo/vector-icons/createIconSet', () => () => 'Icon');
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-secure-store', () => jest.requireActual('./device').secureStore);
 jest.mock('expo-file-system', () => jest.requireActual('./device').fileSystem);
