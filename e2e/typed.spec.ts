@@ -23,7 +23,11 @@ test('the keys build a fraction, a root and a logarithm', async ({ page }) => {
   const press = async (...keys) => {
     for (const key of keys) await (/^\d+$/.test(key) ? page.keyboard.type(key) : button(page, key).click());
   };
-  await press('Fraction', 'x', 'Plus', '1', 'Move on', '2', 'Move on', 'Equals', 'More keys');
+  await press('Fraction', 'x', 'Plus', '1');
+  await expect(page.getByTestId('preview').getByRole('img').first()).toHaveAccessibleName(
+    /x plus 1 over blank/,
+  );
+  await press('Move on', '2', 'Move on', 'Equals', 'More keys');
   await press('Root of any index', '3', 'Move on', '27', 'Move on', 'Plus or minus', 'Logarithm', 'Pi');
   await expect(problemField(page)).toHaveValue('(x+1)/(2)=root(3, 27)±log(π)');
 });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { groupByDay, nameOfDay } from '../pages/history/days';
+import { openingOf } from '../pages/history/opening';
 import { solveImages } from '../services/solveImages';
 import { useHistory } from '../stores/history';
 import { openApp } from './support/app';
@@ -34,6 +35,17 @@ test.each([
   [new Date(2026, 0, 1), 'January 1, 2026'],
 ])("on New Year's Day, %s is %s", (date, name) => {
   expect(nameOfDay(date, new Date(2027, 0, 1, 9))).toBe(name);
+});
+
+test.each([
+  ['Which is equal to (x + 3)^2 - 9?', 'Which is equal to (x + 3)^2 - 9?'],
+  [
+    'Find the discriminant and the nature of the roots of 2x^2 + 4x + 7 = 0 and say why.',
+    'Find the discriminant and the nature of the roots of 2x^2 + 4x + 7 = 0…',
+  ],
+  [Array(40).fill('2x').join(' + '), ''],
+])('a row cuts %s between words, and never inside its maths', (problem, opening) => {
+  expect(openingOf(problem)).toBe(opening);
 });
 
 test('deleting an entry deletes its photo and no other', async () => {

@@ -1,4 +1,7 @@
+import { solve } from '@algebra-photo-solver/algebra';
 import { screen } from '@testing-library/react-native';
+import { spokenLayout } from '../components/math/layouts/spokenLayout';
+import { lineBefore } from '../pages/solution/steps/lineBefore';
 import { press } from './support/press';
 import { openSolution } from './support/solution';
 
@@ -12,6 +15,20 @@ test('a step opens into its smaller steps, and closes again', async () => {
   expect(screen.getByRole('img', { name: BOTH_SIDES })).toBeOnTheScreen();
   await press('Smaller steps of step 1');
   expect(screen.queryByRole('img', { name: BOTH_SIDES })).toBeNull();
+});
+
+test('a step is highlighted against the line that it goes on from, and not against one that only looks alike', () => {
+  expect(lineBefore(solve('2x + 3 = 11', '').steps, 1, '2x + 3 = 11')).toBe('2x = 8');
+  const [{ substeps }] = solve('(x^3 - 3x^2 + 2x - 7)/(x + 3)', 'use synthetic division').steps;
+  expect(lineBefore(substeps, 2, '', true)).toBe('');
+});
+
+test("a table's short words are not spelt out as letters", () => {
+  const rows = [
+    ['Top', 'LCM'],
+    ['xy', '12'],
+  ];
+  expect(spokenLayout({ kind: 'table', rows })).toBe('Table. Top: x y, LCM: 12.');
 });
 
 test('"Why?" gives the rule and an example, and a locked cheat sheet opens Paywall', async () => {

@@ -11,6 +11,8 @@ export interface Pen {
   readonly bold: boolean;
   /** The width at which what is inside a fraction, root or bracket wraps. */
   readonly room?: number;
+  /** The letter that stands for a place still to be filled. */
+  readonly gap?: string;
 }
 
 /**

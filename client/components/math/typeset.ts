@@ -82,7 +82,7 @@ export function inner(boxes: readonly Box[], outer: Pen): Piece {
 function typesetBox(box: Box, previous: Piece | undefined, pen: Pen): Piece {
   switch (box.kind) {
     case 'text':
-      return textPiece(box.text, box.role, pen);
+      return box.text === pen.gap ? textPiece('□', 'name', pen) : textPiece(box.text, box.role, pen);
     case 'brackets': {
       const content = inner(box.content, pen);
       return rowPiece([bracketPiece(box.open, content, pen), content, bracketPiece(box.close, content, pen)]);

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { MathText } from '../../components/math';
+import { MathText, Prose } from '../../components/math';
 import { SwipeRow } from '../../components/SwipeRow';
 import { useSolveImage } from '../../components/useSolveImage';
 import { useLargeText } from '../../components/useLargeText';
@@ -14,6 +14,7 @@ import { card, colors, sizes, space, type } from '../../theme';
 import { fullNote } from '../../utils/solves';
 import { spoken } from '../../utils/spoken';
 import { dateAndTime } from './days';
+import { openingOf } from './opening';
 
 /** A longer problem, or one in words, shows only its start. Solution shows it whole. */
 const LONGEST_TYPESET = 80;
@@ -29,6 +30,7 @@ export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): Rea
   const problem = [spoken(solve.problemText), note].filter(Boolean).join(', ');
   const date = dateAndTime(solve);
   const typeset = solve.problemText.length <= LONGEST_TYPESET && parse(solve.problemText).ok;
+  const opening = typeset ? '' : openingOf(solve.problemText);
   return (
     <View style={styles.place}>
       <SwipeRow
@@ -44,6 +46,8 @@ export const SolveRow = memo(function SolveRow({ solve }: { solve: Solve }): Rea
           <View style={[styles.words, !stacked && styles.beside]}>
             {typeset ? (
               <MathText text={solve.problemText} size={16} />
+            ) : opening ? (
+              opening.split('\n', 3).map((line, at) => <Prose key={at} text={line} size={15} />)
             ) : (
               <Text numberOfLines={3} style={type.body}>
                 {solve.problemText}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { MathText } from '../../components/math';
+import { ProblemText } from '../../components/ProblemText';
 import { guarded } from '../../components/TapGuard';
 import { openPageProblem } from '../../navigation/solveFlow';
 import { card, colors, pressedLook, sizes, space, type } from '../../theme';
@@ -25,7 +25,7 @@ export function ProblemRow({ problem }: { problem: PageProblem }): ReactElement 
       >
         <View style={styles.words}>
           <Text style={type.caption}>{[name, instruction].filter(Boolean).join(' · ')}</Text>
-          {text ? <MathText text={text} size={16} /> : <Text style={type.body}>{UNREAD}</Text>}
+          {text ? <ProblemText text={text} small /> : <Text style={type.body}>{UNREAD}</Text>}
         </View>
         <Icon
           name={solveId ? 'check-circle' : 'chevron-right'}

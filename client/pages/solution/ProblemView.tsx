@@ -6,13 +6,13 @@ import { CroppedPhoto } from '../../components/CroppedPhoto';
 import { Prose } from '../../components/math';
 import type { IconName } from '../../components/Icon';
 import { PillButton } from '../../components/PillButton';
+import { ProblemText } from '../../components/ProblemText';
 import { useLargeText } from '../../components/useLargeText';
 import { useSolveImage } from '../../components/useSolveImage';
 import { editReading } from '../../navigation/solveFlow';
 import type { Solve } from '../../stores/history';
 import { colors, radii, space, type } from '../../theme';
 import { fullNote } from '../../utils/solves';
-import { ProblemText } from './ProblemText';
 
 /** For a problem that only the AI understood. */
 const TYPE_NAMES: Record<Solve['problemType'], string> = {

@@ -3,6 +3,7 @@ import { nodesOf, parse, type Expression, type Statement } from '@algebra-photo-
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { MathText } from '../../components/math';
+import { ProblemText } from '../../components/ProblemText';
 import { colors, type } from '../../theme';
 
 export type Doubt = NonNullable<Unreadable['doubt']>;
@@ -16,7 +17,7 @@ function partAround(tree: Statement, { start, end }: Doubt): Expression[] {
 
 /** A reading, with its doubtful symbol marked: typeset, or as text where that symbol is in no expression. */
 export function Reading({ text, doubt }: { text: string; doubt?: Doubt }): ReactElement {
-  if (!doubt) return <MathText text={text} size={20} />;
+  if (!doubt) return <ProblemText text={text} small />;
   const parsed = parse(text);
   if (parsed.ok && partAround(parsed.tree, doubt).length > 0) {
     return <MathText text={text} size={20} highlight={(tree) => new Set(partAround(tree, doubt))} />;

@@ -1,7 +1,10 @@
+import { parse } from '@algebra-photo-solver/notation';
 import { type Reading, readQuestion } from '@algebra-photo-solver/questions';
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { MathText, Readings } from '../../components/math';
+import { withGapsFilled } from '../../components/math/gaps';
+import { ProblemText } from '../../components/ProblemText';
 import type { TypedProblem } from '../../stores/draft';
 import { colors, radii, space, type } from '../../theme';
 
@@ -10,21 +13,26 @@ interface Props {
   readonly onPick: (reading: string) => void;
 }
 
-function typesetLines(caption: string, lines: readonly string[]): ReactElement {
+function captioned(caption: string, content: ReactNode): ReactElement {
   return (
     <View testID="preview" style={styles.preview}>
       <Text style={type.caption}>{caption || 'Reads as'}</Text>
-      {lines.map((line, index) => (
-        <MathText key={index} text={line} size={22} />
-      ))}
+      {content}
     </View>
+  );
+}
+
+function typesetLines(caption: string, lines: readonly string[]): ReactElement {
+  return captioned(
+    caption,
+    lines.map((line, index) => <ProblemText key={index} text={line} small />),
   );
 }
 
 function shown(reading: Reading, onPick: Props['onPick']): ReactElement | null {
   switch (reading.kind) {
     case 'question':
-      return typesetLines(reading.question.instruction, reading.question.text.split('\n'));
+      return typesetLines(reading.question.instruction, [reading.question.text]);
     case 'working':
       return typesetLines('Your working', reading.lines);
     case 'several':
@@ -56,6 +64,9 @@ export function Preview({ problem, onPick }: Props): ReactElement | null {
     // A note that is half typed is not understood yet.
     return noted.kind === 'unread' || noted.kind === 'declined' ? readQuestion(text, '') : noted;
   }, [text, note]);
+  const filled = withGapsFilled(text).text;
+  if (filled !== text && parse(filled).ok)
+    return captioned('Fill each box. → moves to the next.', <MathText text={text} size={20} isDraft />);
   return text.trim() === '' ? null : shown(reading, onPick);
 }
 

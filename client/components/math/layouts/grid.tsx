@@ -1,5 +1,6 @@
 import { layout, parse } from '@algebra-photo-solver/notation';
 import { StyleSheet, View } from 'react-native';
+import { isShortWord } from '../../../utils/spoken';
 import { columnPiece, type Pen, type Piece, textPiece } from '../pieces';
 import { inner } from '../typeset';
 
@@ -24,7 +25,8 @@ const SIGNS: Readonly<Record<string, string>> = { '-': '−', '+': '+', '=': '='
 export function cellPiece(text: string, pen: Pen): Piece | undefined {
   if (text === '') return undefined;
   const parsed = parse(text);
-  if (parsed.ok) return inner(layout(parsed.tree).flat(), { ...pen, room: WIDEST_CELL * pen.size });
+  if (parsed.ok && !isShortWord(text))
+    return inner(layout(parsed.tree).flat(), { ...pen, room: WIDEST_CELL * pen.size });
   const lines = (SIGNS[text] ?? text).match(WORDS_ON_A_LINE) ?? [text];
   const pieces = lines.map((line) => textPiece(line, 'upright', pen));
   return pieces.length > 1 ? columnPiece(pieces, 'center') : pieces[0];

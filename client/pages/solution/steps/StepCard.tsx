@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { guarded } from '../../../components/TapGuard';
 import { colors, radii, space, type } from '../../../theme';
+import { lineBefore } from './lineBefore';
 import { MARKS } from './marks';
 import { Opener } from './Opener';
 import { StepBody } from './StepBody';
@@ -89,7 +90,7 @@ export const StepCard = memo(function StepCard(props: Props): ReactElement {
               key={at}
               number={`${number}.${at + 1}`}
               step={smaller}
-              previous={substeps[at - 1]?.math ?? previous}
+              previous={lineBefore(substeps, at, previous, true)}
               depth={depth + 1}
               explained={[reason?.why, whyOf(substeps[at - 1])?.why]}
             />

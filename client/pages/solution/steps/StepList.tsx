@@ -2,6 +2,7 @@ import type { PrintedStep } from '@algebra-photo-solver/algebra';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { type } from '../../../theme';
+import { lineBefore } from './lineBefore';
 import { StepCard } from './StepCard';
 
 interface Props {
@@ -22,11 +23,9 @@ export function StepList({ title, action, problem, steps }: Props): ReactElement
         {action}
       </View>
       <View key={title} role="list" style={styles.steps}>
-        {steps.map((step, at) => {
-          // What differs from a slip is no news.
-          const previous = steps[at - 1]?.mark === 'slip' ? '' : (steps[at - 1]?.math ?? problem);
-          return <StepCard key={at} number={`${at + 1}`} step={step} previous={previous} />;
-        })}
+        {steps.map((step, at) => (
+          <StepCard key={at} number={`${at + 1}`} step={step} previous={lineBefore(steps, at, problem)} />
+        ))}
       </View>
     </>
   );

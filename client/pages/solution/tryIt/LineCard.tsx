@@ -36,7 +36,7 @@ export function WrittenLine({ text, color = colors.ink }: { text: string; color?
   return (
     <View style={styles.line}>
       {sign && <Text style={[styles.sign, { color }]}>{sign}</Text>}
-      <MathText text={rest} size={20} color={color} />
+      <MathText text={rest} size={20} color={color} isDraft />
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { startAttempt } from '@algebra-photo-solver/algebra';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { ProblemText } from '../../../components/ProblemText';
 import type { StackPageProps } from '../../../navigation/routes';
 import { fullNote } from '../../../utils/solves';
 import { MissingSolve, useSolve } from '../MissingSolve';
-import { ProblemText } from '../ProblemText';
 import { ProblemHeading } from '../ProblemView';
 import { TryIt } from './TryIt';
 

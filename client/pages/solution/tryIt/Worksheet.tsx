@@ -163,6 +163,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    alignContent: 'center',
     minHeight: 28,
   },
   edit: { alignSelf: 'flex-start', marginTop: 2 },

@@ -1,4 +1,5 @@
 import { parse, print } from '@algebra-photo-solver/notation';
+import { View } from 'react-native';
 import { colors } from '../../../theme';
 import type { Pen, Piece } from '../pieces';
 import { type Cell, cellPiece, gridPiece, type Rows } from './grid';
@@ -33,6 +34,18 @@ function boundariesOf(intervals: readonly string[]): string[] | null {
   return [ends[0]?.[0] ?? '', ...ends.map((each) => each?.[1] ?? '')];
 }
 
+/** A boundary's number takes no room of its own, so that each sign stands midway between two lines. */
+function overhanging(piece: Piece): Piece {
+  const { width, element } = piece;
+  return {
+    ...piece,
+    width: 0,
+    element: (
+      <View style={{ width: 2 * width, marginHorizontal: -width, alignItems: 'center' }}>{element}</View>
+    ),
+  };
+}
+
 /** Signs between the boundary numbers, as on a number line. That is half as wide as a head for each interval. */
 export function signChartPiece(rows: Rows, pen: Pen): Piece {
   const [[, ...intervals] = [], ...factors] = rows;
@@ -44,9 +57,13 @@ export function signChartPiece(rows: Rows, pen: Pen): Piece {
       ...(at < intervals.length ? [between(at)] : []),
     ]);
   const bold = { ...pen, bold: true };
+  const widthOf = (at: number): number => cellPiece(boundaries[at] ?? '', bold)?.width ?? pen.size;
   const head = woven(
-    (text) => ({ piece: cellPiece(text, bold) }),
-    () => ({}),
+    (text) => ({ piece: overhanging(cellPiece(text, bold)!) }),
+    (at) => {
+      const width = (widthOf(at) + widthOf(at + 1) - pen.size) / 2;
+      return { piece: { element: <View style={{ minWidth: width }} />, width, above: 0, below: 0 } };
+    },
   );
   const body = factors.map(([factor = '', ...signs], row): Cell[] => {
     const isWhole = row === factors.length - 1;

@@ -2,14 +2,16 @@ import { parse } from '@algebra-photo-solver/notation';
 import { type Option, readQuestion } from '@algebra-photo-solver/questions';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { MathText, Prose } from '../../components/math';
-import { colors, radii, sizes, space, type } from '../../theme';
+import { Icon } from './Icon';
+import { MathText, Prose } from './math';
+import { colors, radii, sizes, space, type } from '../theme';
 
 interface Props {
   text: string;
   /** The option to mark, from 1. */
   choice?: number;
+  /** For a problem inside a card. */
+  small?: boolean;
 }
 
 /** Options up to this long stand two to a row. */
@@ -37,19 +39,20 @@ function paragraphsOf(stem: string): { text: string; isMaths: boolean }[] {
 }
 
 /** Bare maths is set large, words are set as sentences with their maths typeset, and options as a list. */
-export function ProblemText({ text, choice }: Props): ReactElement {
-  const room = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.lg;
+export function ProblemText({ text, choice, small }: Props): ReactElement {
+  const room = Math.min(useWindowDimensions().width, sizes.column) - (small ? 7 : 2) * space.lg;
+  const testID = small ? undefined : 'problem';
   const isMaths = parse(text).ok;
   const { stem, options } = useMemo(() => stemAndOptions(text), [text]);
-  if (isMaths && options.length === 0) return <MathText testID="problem" text={text} size={22} />;
+  if (isMaths && options.length === 0) return <MathText testID={testID} text={text} size={small ? 20 : 22} />;
   const arePaired = options.every((option) => option.text.length <= SHORT_OPTION);
   return (
-    <View testID="problem" style={styles.problem}>
+    <View testID={testID} style={styles.problem}>
       {paragraphsOf(stem).map((paragraph, at) =>
         paragraph.isMaths ? (
-          <MathText key={at} text={paragraph.text} size={20} />
+          <MathText key={at} text={paragraph.text} size={small ? 18 : 20} />
         ) : (
-          <Prose key={at} text={paragraph.text} size={17} room={room} />
+          <Prose key={at} text={paragraph.text} size={small ? 16 : 17} room={room} />
         ),
       )}
       {options.length > 0 && (
