@@ -2,7 +2,9 @@ import { expect, expectAccessible, openApp, test } from './support';
 import { button } from './support/controls';
 import {
   chooseFile,
+  doubleTap,
   expectAnswer,
+  expectHistory,
   frameOf,
   noteField,
   photograph,
@@ -34,12 +36,12 @@ const replyOnce = (page, json) =>
 
 test.beforeEach(({ page }) => openApp(page));
 
-test.fixme('one photo of a worksheet leads to all of its answers', async ({ page }) => {
+test('one photo of a worksheet leads to all of its answers', async ({ page }) => {
   await chooseFile(page, await worksheet(page));
   await button(page, 'Solve').click();
   await expect(page.getByTestId('problem-box')).toHaveCount(3);
   await expectAccessible(page);
-  await page.getByTestId('problem-box').nth(1).click();
+  await doubleTap(page, page.getByTestId('problem-box').nth(1));
   await expectAnswer(page, 'x equals 5');
 
   await button(page, 'Next problem').click();
@@ -58,6 +60,27 @@ test.fixme('one photo of a worksheet leads to all of its answers', async ({ page
   await button(page, /^Problem 2,.*solved$/).click();
   await expectAnswer(page, 'x equals 5');
   expect(sent).toEqual([]);
+  await expectHistory(page, ['equals 11, Solve each equation', 'equals 21', 'equals 44']);
+});
+
+test("a box outlasts a lost connection, and one that cannot be read alone offers the page's reading", async ({
+  page,
+  context,
+}) => {
+  await chooseFile(page, await worksheet(page));
+  await button(page, 'Solve').click();
+  await expect(page.getByTestId('problem-box')).toHaveCount(3);
+  await context.setOffline(true);
+  await button(page, /^Problem 3,/).click();
+  await expect(page.getByText('No connection.')).toBeVisible();
+  await context.setOffline(false);
+  await replyOnce(page, { status: 'unreadable' });
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: 'Is this your problem?' })).toBeVisible();
+  await button(page, 'Solve').click();
+  await expectAnswer(page, 'x equals 6');
+  await button(page, 'Back').click();
+  await expect(button(page, /^Problem 3,.*solved$/)).toBeVisible();
 });
 
 test('the photo stays after a solve, and an abandoned note does not', async ({ page }) => {

@@ -3,7 +3,7 @@ import { billingPlatform } from '../services/billing';
 import { onReconnect } from '../services/connection';
 import { useAccount } from './account';
 import { startCollector } from './collect';
-import { deleteServerData } from './deleteAllData';
+import { deleteServerData } from './deleteServerData';
 import { useDrafts } from './draft';
 import { useHistory } from './history';
 import { unsettled, type Job } from './jobs';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { keysFor } from '../components/math/input/keys';
 import { storage } from '../services/storage';
-import { deleteDeviceData } from '../stores/deleteAllData';
+import { deleteDeviceData } from '../stores/deleteDeviceData';
 import { deleteWithUndo } from '../stores/deleteSolves';
 import { solveWithId } from '../stores/history';
 import { useSettings } from '../stores/settings';

@@ -97,7 +97,10 @@ export function placePage(
   const room = width - 2 * MARGIN;
   const upTo = Math.max(room / photo.width, (TALLEST_PAGE * width) / area.height);
   const scale = Math.min(room / area.width, upTo, CLOSEST);
-  const x = (width - area.width * scale) / 2 - area.x * scale;
+  const centred = (width - area.width * scale) / 2 - area.x * scale;
+  const spare = width - photo.width * scale;
+  // A photo that is wide enough leaves no black band at either side.
+  const x = spare <= 0 ? clamp(centred, spare, 0) : centred;
   return {
     place: { ...scaled(photo, scale), x, y: MARGIN - area.y * scale },
     height: area.height * scale + 2 * MARGIN,

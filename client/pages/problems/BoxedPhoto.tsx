@@ -21,6 +21,8 @@ interface Props {
 
 /** A line of print is lower than a thumb is wide, so a tap this near to a box counts, unless it is on another. */
 const REACH = space.md;
+/** Keeps the corners off small print. */
+const BREATH = 2;
 
 /** For the eye and the thumb. A screen reader and a keyboard have the list. */
 export function BoxedPhoto(props: Props): ReactElement {
@@ -38,7 +40,7 @@ function Boxes({ photo, turns, problems, width }: Props & { width: number }): Re
     problems.map(({ box }) => box),
     width,
   );
-  const boxes = problems.map(({ box }) => within(box, place));
+  const boxes = problems.map(({ box }) => grown(within(box, place), BREATH));
   const opener = (index: number): (() => void) => guarded(() => openPageProblem(problems[index]!));
   return (
     <View style={[styles.stage, { height }]}>
@@ -77,10 +79,11 @@ function Boxes({ photo, turns, problems, width }: Props & { width: number }): Re
 
 const styles = StyleSheet.create({
   stage: { overflow: 'hidden' },
-  box: { justifyContent: 'center', borderRadius: radii.box },
+  box: { borderRadius: radii.box },
   pressed: { backgroundColor: colors.pale, opacity: 0.5 },
   tick: {
     position: 'absolute',
+    top: -space.md,
     right: -space.lg,
     padding: 3,
     borderRadius: radii.pill,

@@ -1,7 +1,8 @@
 import { confirm } from '../../components/ConfirmDialog';
 import { showToast } from '../../components/Toast';
 import { currentPlan } from '../../stores/account';
-import { deleteDeviceData, deleteServerData } from '../../stores/deleteAllData';
+import { deleteDeviceData } from '../../stores/deleteDeviceData';
+import { deleteServerData } from '../../stores/deleteServerData';
 import { useTape } from '../../stores/tape';
 
 export async function askToClearTape(): Promise<void> {

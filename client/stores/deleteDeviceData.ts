@@ -25,11 +25,3 @@ export async function deleteDeviceData(): Promise<boolean> {
   ]);
   return parts.every(({ status }) => status === 'fulfilled');
 }
-
-/** Says whether the server confirmed. If not, it is asked again at each launch. */
-export function deleteServerData(): Promise<boolean> {
-  return Promise.all([useAccount.getState().finishDeletions(), reportQueue.finishWithdrawals()]).then(
-    ([confirmed]) => confirmed,
-    () => false,
-  );
-}
