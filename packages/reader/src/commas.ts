@@ -2,6 +2,7 @@
 
 const POINT_OR_SET = /(?<=^|[;=∪{,A-Z])[([][^()[\]+=]*[)\]](?=$|[;∪},.?])|\{[^}]*\}/g;
 const NUMBER_WITH_COMMAS = /\d+(?:,\d+)+/g;
+const LISTS_WITHOUT_GAPS = /,[-±]\d/;
 const THOUSANDS = /^[1-9]\d{0,2}(,\d{3})+$/;
 
 function withListsMarked(maths: string): string {
@@ -14,6 +15,7 @@ function withListsMarked(maths: string): string {
 
 /** Whether some comma in the maths can only be a decimal point, so that all its others are too. */
 export function hasDecimalCommas(maths: string): boolean {
+  if (LISTS_WITHOUT_GAPS.test(maths.replace(POINT_OR_SET, ''))) return false;
   const numbers = withListsMarked(maths).match(NUMBER_WITH_COMMAS) ?? [];
   return numbers.some((number) => !THOUSANDS.test(number) && number.split(',').length === 2);
 }

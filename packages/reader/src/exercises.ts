@@ -14,6 +14,7 @@ const MOST_DRAFTS = 3;
 /** So many rows with only a number in each are the cells of a table, or the scale of a graph. */
 const SCATTERED_NUMBERS = 4;
 const CELLS = /(\|-?[\d.]+){4}/;
+const AMONG_OPTIONS = { count: 4, support: 0.55, lead: 3 };
 const NOTHING: Reading = { status: 'nothing' };
 
 /** The reading of one problem, from each way that its rows may be read, likeliest first. */
@@ -44,13 +45,23 @@ function countsUp(rows: readonly Row[]): boolean {
   );
 }
 
+/** With so many rows, one or other is seldom beyond doubt. The answer must match an option, which guards against a slip. */
+function willDoAmongOptions({ isHandwritten, guesses: [best, rival] }: PlacedRow): boolean {
+  const chance = best?.chance ?? 0;
+  return (
+    !isHandwritten && chance >= AMONG_OPTIONS.support && chance >= AMONG_OPTIONS.lead * (rival?.chance ?? 0)
+  );
+}
+
 function readingOfRows(written: readonly PlacedRow[], circumstances?: Circumstances): Reading {
   const rows = written.some(({ body }) => wordsIn(body) !== '') ? withLettersSettled(written) : written;
   const weakest = least(rows, ({ isSure, support }) => Number(isSure) + support);
   const others = (weakest?.guesses.slice(1) ?? []).map(({ markup: body }) =>
     rows.map((row) => (row === weakest ? { ...row, body } : row)),
   );
-  return readingOf([rows, ...others], rows.every(({ isSure }) => isSure) && countsUp(rows), circumstances);
+  const hasOptions = rows.slice(1).filter(({ label }) => label !== null).length >= AMONG_OPTIONS.count;
+  const isSure = rows.every((row) => row.isSure || (hasOptions && willDoAmongOptions(row)));
+  return readingOf([rows, ...others], isSure && countsUp(rows), circumstances);
 }
 
 /** The rows that state the problem, where the rest can only be a pupil's working. */

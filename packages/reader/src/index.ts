@@ -1,6 +1,6 @@
 import { type Attempt, readBlock } from './whole';
 import { findLines, type Page } from './lines';
-import { locate, type Location, turnedTo } from './locate';
+import { heightOf, lengthOf, locate, type Location, turnedTo } from './locate';
 import type { Sitting } from './looks';
 import { loadNetworks, type Networks } from './networks';
 import { readPage } from './page';
@@ -15,6 +15,8 @@ const ONE_LINE = { maths: 3.2, words: 2.2 };
 const BLOCK = { lines: 4, length: 30 };
 /** With this much support, a reading shows that the writing was found whole, and the right way up. */
 const PLAUSIBLE = 0.3;
+/** In digit heights. The locator learnt from single problems, and may take a column of them for a line on its side. */
+const PAGE_HEIGHT = 9;
 const NEARLY_SURE = 0.68;
 const NO_ATTEMPT: Attempt = { reading: { status: 'nothing' }, support: 0 };
 const MERIT: Readonly<Record<Reading['status'], number>> = {
@@ -26,9 +28,7 @@ const MERIT: Readonly<Record<Reading['status'], number>> = {
 };
 
 function mayBeBlock({ lines }: Page): boolean {
-  const isShort = ({ region, digitHeight }: Location): boolean =>
-    region.right - region.left < BLOCK.length * digitHeight;
-  return lines.length <= BLOCK.lines && lines.every(isShort);
+  return lines.length <= BLOCK.lines && lines.every((line) => lengthOf(line) < BLOCK.length);
 }
 
 function better(first: Attempt, second: Attempt): Attempt {
@@ -45,8 +45,9 @@ function contradicts({ reading }: Attempt, block: Attempt): boolean {
 
 async function readTurned(sitting: Sitting, writing: Location | null, turns: number): Promise<Attempt> {
   const location = writing && turnedTo(turns, writing);
-  const height = location ? (location.region.bottom - location.region.top) / location.digitHeight : Infinity;
-  const isOneLine = location && height < ONE_LINE.maths;
+  const height = location ? heightOf(location) : Infinity;
+  const isOneLine =
+    location && height < (lengthOf(location) < BLOCK.length ? ONE_LINE.maths : ONE_LINE.words);
   let block = isOneLine ? await readBlock(sitting, location, height < ONE_LINE.words ? 1 : 2) : NO_ATTEMPT;
   if (block.reading.status === 'read') return block;
 
@@ -75,11 +76,12 @@ async function read(
 ): Promise<Reading> {
   const picture = await decode(image);
   const writing = await locate(networks, picture);
-  const likely = writing?.turns ?? 0;
+  const likely = writing && heightOf(writing) < PAGE_HEIGHT ? writing.turns : 0;
   // The locator hardly tells the top of a line from its bottom, and can take a tall fraction for a line on its side.
   // Some maths makes sense either way up, so upright is tried first: c - 8 > 0 turns into 0 < 8 - 3.
   let best = NO_ATTEMPT;
-  for (const turns of likely % 2 ? [likely, (likely + 2) % 4, 0] : [0, 2]) {
+  const sideways = writing && writing.turns % 2 ? [writing.turns, (writing.turns + 2) % 4] : null;
+  for (const turns of sideways && likely ? [...sideways, 0] : [0, ...(sideways ?? [2])]) {
     const attempt = await readTurned({ networks, picture, circumstances }, writing, turns);
     best = better(best, attempt);
     const isRightWayUp = likely === turns ? attempt.support >= PLAUSIBLE : attempt.support >= 2 * PLAUSIBLE;

@@ -67,6 +67,16 @@ async function look(networks: Networks, picture: Picture, within: Region): Promi
   };
 }
 
+/** In digit heights. */
+export function lengthOf({ region, digitHeight }: Location): number {
+  return (region.right - region.left) / digitHeight;
+}
+
+/** In digit heights. */
+export function heightOf({ region, digitHeight }: Location): number {
+  return (region.bottom - region.top) / digitHeight;
+}
+
 /** The same writing, taken to lie `turns` quarter turns clockwise. */
 export function turnedTo(turns: number, location: Location): Location {
   const angle = location.region.angle + ((turns - location.turns) * Math.PI) / 2;

@@ -1,16 +1,15 @@
 import { withoutFalseLabel } from './labels';
-import { type Location, viewOfWriting } from './locate';
+import { heightOf, type Location, viewOfWriting } from './locate';
 import type { Networks } from './networks';
 import { areaOf, blankRowsAbove, type Picture, widened } from './picture';
 import type { Circumstances } from './reading';
 import { NO_OPINION, type SecondOpinion, secondOpinionOn, spelled } from './spelling';
-import { type Mark, transcribe, type Transcript } from './transcribe';
+import { CELL, type Mark, transcribe, type Transcript } from './transcribe';
 import { type Verdict, verdictOn } from './verdict';
 
 // As in training/scenes.py.
 const DIGIT_HEIGHT = 16;
 const RECOGNISER_AREA = 68_000;
-const CELL = 8;
 /** Smaller than this, a digit cannot be read: the region holds a page, not a problem. */
 const SMALLEST_DIGIT_HEIGHT = 8;
 /** In digit heights. With this much writing above or below it, a guess has likely left out a line or a denominator. */
@@ -62,9 +61,9 @@ export interface Glance {
 }
 
 /** Whether the marks, placed in digit heights from the top of the writing, leave a line's worth of it unread. */
-function isPartial(marks: readonly Mark[], { region, digitHeight }: Location): boolean {
+function isPartial(marks: readonly Mark[], location: Location): boolean {
   const depths = marks.map(({ y }) => y).filter(Number.isFinite);
-  const height = (region.bottom - region.top) / digitHeight;
+  const height = heightOf(location);
   return marks.length > 0 && Math.max(Math.min(...depths), height - Math.max(...depths)) > ROOM_FOR_A_LINE;
 }
 

@@ -4,7 +4,7 @@ import { isProblemNumber } from './labels';
 import { type Exercise, exercisesOf } from './layout';
 import type { Page } from './lines';
 import { mean } from './lists';
-import type { Location } from './locate';
+import { lengthOf, type Location } from './locate';
 import { type Glance, glanceAt, type Sitting } from './looks';
 import { cornersOf, type Picture, regionAround, widened } from './picture';
 import type { PlacedRow } from './placing';
@@ -20,6 +20,11 @@ const SPECK = 2;
 const LEGIBLE = 0.25;
 /** In tokens. */
 const SHORT_LINE = 6;
+const TRIAL_LINES = 8;
+/** In digit heights: the length of most problems. */
+const USUAL_LENGTH = 14;
+/** In digit heights. Closer looks stop once they have failed on this much writing. */
+const PATIENCE = { problems: 160, none: 20 };
 
 function isCutByEdge({ region, digitHeight }: Location, { width, height }: Picture): boolean {
   const { left, top, right, bottom } = regionAround(cornersOf(region), 0);
@@ -138,13 +143,26 @@ function deservesCloserLook({ isHandwritten }: ReadLine, found: readonly Found[]
   return !isHandwritten || found.some(({ exercise }) => exercise.rows[0].isHandwritten);
 }
 
+/** A lone symbol can look like another when it is turned, so it says little of how legible the page is. */
+function legibilityOf({ verdict: { support, guesses } }: ReadLine): number {
+  return support * Math.min(1, (guesses[0]?.markup.length ?? 0) / SHORT_LINE);
+}
+
+/** Gives none where the likeliest lines are all illegible, as in a scene or on a page that lies another way up. */
+async function glancesAt(sitting: Sitting, page: Page): Promise<ReadLine[]> {
+  const oddness = (line: Location): number => Math.abs(Math.log(lengthOf(line) / USUAL_LENGTH));
+  const whole = page.lines.filter((line) => !isCutByEdge(line, sitting.picture)).slice(0, MOST_LINES);
+  const lines: ReadLine[] = [];
+  for (const location of whole.sort((a, b) => oddness(a) - oddness(b))) {
+    if (lines.length === TRIAL_LINES && lines.every((line) => legibilityOf(line) < LEGIBLE)) return [];
+    lines.push({ location, ...(await glanceAt(sitting, location, 'line')) });
+  }
+  return lines.sort((a, b) => lengthOf(a.location) - lengthOf(b.location));
+}
+
 /** Reads each line, groups the lines into problems, and gives the one problem or the several. */
 export async function readPage(sitting: Sitting, page: Page): Promise<Attempt> {
-  const lines: ReadLine[] = [];
-  for (const location of page.lines
-    .filter((line) => !isCutByEdge(line, sitting.picture))
-    .slice(0, MOST_LINES))
-    lines.push({ location, ...(await glanceAt(sitting, location, 'line')) });
+  const lines = await glancesAt(sitting, page);
   const problemsSoFar = (): Found[] =>
     problemsAmong(
       lines.flatMap((line) => rowsOn(line, page.angle)),
@@ -152,14 +170,11 @@ export async function readPage(sitting: Sitting, page: Page): Promise<Attempt> {
     );
 
   const atFirst = problemsSoFar();
-  for (const [at, line] of lines.entries())
-    if (deservesCloserLook(line, atFirst)) lines[at] = { ...line, verdict: await line.settled() };
-
-  // A lone symbol can look like another when it is turned, so it says little of how legible the page is.
-  const letters = lines.map(({ verdict }) => ({
-    support: verdict.support,
-    count: verdict.guesses[0]?.markup.length ?? 0,
-  }));
-  const support = mean(letters, ({ support, count }) => support * Math.min(1, count / SHORT_LINE)) || 0;
-  return { reading: readingOfPage(problemsSoFar(), sitting), support };
+  let patience = atFirst.length > 0 ? PATIENCE.problems : PATIENCE.none;
+  for (const [at, line] of lines.entries()) {
+    if (line.verdict.isSure || patience < 0 || !deservesCloserLook(line, atFirst)) continue;
+    lines[at] = { ...line, verdict: await line.settled() };
+    if (!lines[at].verdict.isSure) patience -= lengthOf(line.location);
+  }
+  return { reading: readingOfPage(problemsSoFar(), sitting), support: mean(lines, legibilityOf) || 0 };
 }

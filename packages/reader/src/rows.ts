@@ -20,6 +20,9 @@ const LABEL_IN_WORDS = /^“(?:([\dI]{1,2}[.)]?|\(?[a-hA-H\d]\)) (?=[A-Z][a-z ])
 const RUNNING_ON = /^№([\d.,]*\d|[A-Z]+)»“(?=[a-z])/;
 /** The name of a function belongs with what it is applied to. */
 const NAME_AFTER_WORDS = / ?\b(sin|cos|tan|log|ln)(?:”(?=.)| (θ) ?)/g;
+/** The first word after a sign can be taken for more of the maths, as in P = loan amount. */
+const WORD_AFTER_SIGN = /(?<==)([a-z]{4,})([,;]?)“/;
+const LAST_WORD = /^[a-z]{4,}[.?]$/;
 const NAMES: Readonly<Record<string, string>> = { sin: 'ⓢ', cos: 'ⓒ', tan: 'ⓣ', log: '㏒', ln: '㏑' };
 
 export function rowsOf(markup: string): Row[] {
@@ -29,6 +32,8 @@ export function rowsOf(markup: string): Row[] {
     .map((written) => {
       const line = written
         .replace(RUNNING_ON, '“$1 ')
+        .replace(WORD_AFTER_SIGN, (_, word: string, stop: string) => `“${word}${stop && ','} `)
+        .replace(LAST_WORD, '“$&”')
         .replace(LABEL_IN_WORDS, '№$1$2»“')
         .replace(
           NAME_AFTER_WORDS,

@@ -1,4 +1,4 @@
-import { type Location, viewOfWriting } from './locate';
+import { heightOf, type Location, viewOfWriting } from './locate';
 import { type Picture, widened } from './picture';
 import { PROSE_DIGIT_HEIGHT, type Word, wordsSeenIn } from './prose';
 import type { Guess, Mark } from './transcribe';
@@ -25,7 +25,7 @@ export const NO_OPINION: SecondOpinion = () => Promise.resolve([]);
 export function secondOpinionOn(picture: Picture, location: Location): SecondOpinion {
   const { region, digitHeight } = location;
   const ask = async (): Promise<Word[]> => {
-    if (region.bottom - region.top > TALLEST_LINE * digitHeight) return [];
+    if (heightOf(location) > TALLEST_LINE) return [];
     const framed = widened(region, MARGIN.across * digitHeight, MARGIN.down * digitHeight, picture);
     const words = await wordsSeenIn(
       await viewOfWriting(picture, location, framed, PROSE_DIGIT_HEIGHT / digitHeight),

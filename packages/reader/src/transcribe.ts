@@ -1,5 +1,6 @@
 import { type InferenceSession, Tensor } from 'onnxruntime-web';
 import vocabulary from '../model/vocabulary.json';
+import { type Memory, stretchesOf } from './memory';
 import { inputFor, likeliest, type Networks, valueOf, valuesOf } from './networks';
 import type { View } from './picture';
 
@@ -42,6 +43,8 @@ interface Junction {
   readonly end: MarkedGuess;
 }
 
+/** In pixels, as in training/scenes.py. */
+export const CELL = 8;
 const TOKENS = [...vocabulary.tokens];
 const END = 0;
 const [PLUS, DIVIDE] = [TOKENS.indexOf('+'), TOKENS.indexOf('÷')];
@@ -52,6 +55,8 @@ const INKLESS = '↑↓↩“”» \n';
 const SPREAD_OUT = '⟨‖⟩√∛№_文';
 /** Within words and within a label, these are only other spellings of one another. */
 const SPELLING = { words: /[a-z .,:;?!'"-]/i, label: /[^»∎]/ };
+/** Here the next token is close by. Maths may go back to the start of a bar, and a block to that of a line. */
+const AMONG_WORDS = /“[^”]+$/;
 const MOST_TOKENS = 180;
 const MOST_GUESSES = 8;
 /** Two guesses have met again when they share this many tokens, the last within this many cells. */
@@ -100,11 +105,7 @@ function pooled(chances: Float32Array, spelling: RegExp | null): Float32Array {
 }
 
 /** The ways to go on by one token, each found from the place of the one before. The likeliest comes first. */
-async function onward(
-  decoder: InferenceSession,
-  memory: InferenceSession.ReturnType,
-  path: Path,
-): Promise<Path[]> {
+async function onward(decoder: InferenceSession, memory: Memory, path: Path): Promise<Path[]> {
   const outputs = await decoder.run({
     ...memory,
     token: new Tensor(Int32Array.of(path.token), [1, 1]),
@@ -172,13 +173,15 @@ export async function transcribe(
   view: View,
 ): Promise<{ guesses: MarkedGuess[]; isHandwritten: boolean }> {
   const { handwritten, ...memory } = await encoder.run(inputFor(view));
+  const stretchAt = stretchesOf(memory, view.width / CELL);
   const turnings = [start(decoder)];
   const junctions: Junction[] = [];
   const follow = async (path: Path | undefined): Promise<MarkedGuess | null> => {
     if (!path || path.step > MOST_TOKENS || path.chance < HOPELESS) return null;
     const known = hasEnded(path) ? path : rejoined(path, junctions);
     if (known) return known;
-    const [next, ...others] = await onward(decoder, memory, path);
+    const seen = AMONG_WORDS.test(path.markup) ? stretchAt(Number(path.place.data[0])) : memory;
+    const [next, ...others] = await onward(decoder, seen, path);
     turnings.push(...others);
     const end = await follow(next);
     if (end) junctions.push({ at: path, end });

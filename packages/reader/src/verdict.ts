@@ -13,7 +13,10 @@ const NONSENSE_WEIGHT = 0.2;
 const WORTH_EDITING = 0.02;
 /** A small word that ran into the maths after it, and maths or a look-alike of a digit that strayed into words. */
 const WORD_IN_MATHS = /^(t↓0↩[^-+=]|if|as|to|of|by|is|in|and|or)|[a-z]{4}/i;
-const STRAY_IN_WORDS = /[↑↓⟨√=<>|{}]|\b[Ol]\b|\b[IlOS]\d|^[Il][^fnst]$|\$(?!\d)/;
+const STRAY_IN_WORDS = /[↑↓⟨√=<>|{}]|\b[Ol]\b|\b[IlOS]\d|\b[a-z]\d\d|\d[lO]\d|^[Il][^fnst]$|\$(?!\d)/;
+const MONEY = /^[$£€](\d{1,3}(,\d{3})+|\d+)(\.\d+)?$/;
+/** Where words begin, their first mark may be written on both sides of the quote. */
+const STAMMER = /(?:^|[=;])(\d|[b-z])“\1/;
 /** Nobody writes these: xx is a times sign taken for x, and 1l is 11. */
 const UNWRITTEN = /([a-z$㏒㏑])\1|1l|l1/;
 
@@ -59,7 +62,7 @@ function meaningOf(markup: string): Pick<Candidate, 'gist' | 'makesSense'> {
         .split(/[文⇒]/)
         .filter(Boolean);
       return parts.map((part) => {
-        const { text, parses } = mathsOf(part);
+        const { text, parses } = MONEY.test(part) ? { text: part, parses: true } : mathsOf(part);
         return {
           text: text.replace(/, |…/g, ' '),
           parses: parses && !UNWRITTEN.test(part) && !(isWorded && WORD_IN_MATHS.test(part)),
@@ -76,7 +79,10 @@ function meaningOf(markup: string): Pick<Candidate, 'gist' | 'makesSense'> {
         .replace(/(?<!\d) | (?!\d)/g, ''),
     )
     .join('\n');
-  return { gist: caseless(gist), makesSense: rows.flat().every(({ parses }) => parses) };
+  return {
+    gist: caseless(gist),
+    makesSense: !STAMMER.test(markup) && rows.flat().every(({ parses }) => parses),
+  };
 }
 
 /** A symbol with no token, a rule under columns, or the bar of a fraction that never began, is no slip: it is there. */

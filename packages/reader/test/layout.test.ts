@@ -165,6 +165,25 @@ describe('a question with options', () => {
     const rows = [row(0, 0, '№2»“Solve”p=2w“for w.”'), doubted(2, 3, chances), row(2, 5, '№(2)»w=p')];
     expect(readings(rows)).toMatchObject([{ status: 'doubtful' }]);
   });
+
+  const withLastOption = (last) => [
+    row(0, 0, '№2»“What is the sum of 7 and 8?”'),
+    ...options(3, ['1', '14', '16']),
+    last,
+  ];
+
+  it('takes a printed option whose likeliest reading leads by far', () => {
+    const [text] = texts(withLastOption(doubted(22, 5, { '№(4)»15': 0.65, '№(4)»13': 0.1 })));
+    expect(text).toBe('What is the sum of 7 and 8?\n(1) 1\n(2) 14\n(3) 16\n(4) 15');
+  });
+
+  it.each([
+    ['has a close rival', doubted(22, 5, { '№(4)»15': 0.65, '№(4)»13': 0.3 })],
+    ['is less likely than not', doubted(22, 5, { '№(4)»15': 0.45 })],
+    ['is by hand', { ...doubted(22, 5, { '№(4)»15': 0.65 }), isHandwritten: true }],
+  ])('does not take an option that %s', (_, last) => {
+    expect(texts(withLastOption(last)).join()).not.toContain('(4)');
+  });
 });
 
 describe('a question with a figure', () => {

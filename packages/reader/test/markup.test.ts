@@ -81,6 +81,8 @@ describe('a transcript', () => {
     ['文7x+1=8.', '7x + 1 = 8', ''],
     ['“If”h(t)=⟨t‖2⟩;“what is”\nh(-4)?', 'If h(t) = t/2, what is h(-4)?', ''],
     ['“A pen costs”$1.50.“What do”\n№12»“pens cost?”', 'A pen costs $1.50. What do 12 pens cost?', ''],
+    ['“Find the next term of”2,-6,18,-54“in full.”', 'Find the next term of 2, -6, 18, -54 in full.', ''],
+    ['“Find”2P“if”P=loan“amount of 5.”', 'Find 2P if P = loan amount of 5.', ''],
     ['“Which is on”y=2x?\n№(1)»(1,2)\n№(2)»(-1;5)', 'Which is on y = 2x?\n(1) (1, 2)\n(2) (-1, 5)', ''],
     ['“1. Twice a number is 8. Find it.”', 'Twice a number is 8. Find it.', ''],
   ])('%j is one problem', (markup, problem, instruction) => {

@@ -41,6 +41,13 @@ describe('accepting a reading', () => {
     expect(settled(times(5, { 'W=2w': 0.6, 'w=2w': 0.39 }))).toBeNull();
   });
 
+  it.each([
+    ['an amount of money', { '$12,500': 0.96 }],
+    ['a digit that is also written before the quote', { '-2;“1 and 7”': 0.85, '-2;1“1 and 7”': 0.15 }],
+  ])('is not held back by %s', (_, chances) => {
+    expect(verdictOn([look(chances)]).isSure).toBe(true);
+  });
+
   it('takes a number alone only with a note', () => {
     expect(settled([look({ 0.75: 1 })])).toMatchObject({ status: 'doubtful', drafts: ['0.75'] });
     expect(settled([look({ 0.75: 1 })], { hasNote: true })).toMatchObject({ problemText: '0.75' });
