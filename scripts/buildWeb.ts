@@ -1,8 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-// @ts-expect-error It ships no types.
-import subsetFont from 'subset-font';
 import { glob } from 'tinyglobby';
 import ICONS from '../client/assets/icons.json';
 import { exportApp } from './expo';
@@ -18,6 +16,8 @@ async function precompress(file: string): Promise<void> {
 
 /** The font has some 7,000 icons, and is half of what the first screen would load. */
 async function keepUsedIcons(file: string): Promise<void> {
+  // @ts-expect-error It ships no types.
+  const { default: subsetFont } = await import('subset-font');
   await writeFile(
     file,
     await subsetFont(await readFile(file), String.fromCodePoint(...Object.values(ICONS))),
