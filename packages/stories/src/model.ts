@@ -3,7 +3,7 @@ import { keyOf } from './grammar/nouns';
 import { type Expression, type Relation, relation, variable } from '@algebra-photo-solver/notation';
 import { type Amount, amountsIn, isAmount, isIn, type Token, type Words } from './english/token';
 import type { Unit } from './english/units';
-import { IDLE_VERBS, WEIGHTY } from './english/vocabulary';
+import { IDLE_VERBS, SPOILING_VERBS, STORY_VERBS, WEIGHTY } from './english/vocabulary';
 import type { Clause, Story } from './grammar/clauses';
 import { findAll, has } from './grammar/pattern';
 import { misread, unplaced } from './misread';
@@ -37,7 +37,11 @@ export interface Asked {
 }
 
 const PAIR =
-  '( two|2 ADJ|student* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price|bond|coffee|company|plan|job|way / the two|2 / between two|2 of / two|2 of the angle|side )';
+  '( two|2 ADJ|student* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price|bond|coffee|company|plan|job|way|ingredient|option / the two|2 / between two|2 of / two|2 of the angle|side )';
+
+/** Weighty words where they have another sense. */
+const HARMLESS =
+  '( first|second half / NOUN !cubes|!squares / in case _* / trick or / ^ they be either NOUN|ADJ+ or /  more|less traffic / without VERB $ )';
 
 /** A story as unknowns, facts about them, and what is asked. An unknown's name is its label: "the width". */
 export class Model {
@@ -56,8 +60,7 @@ export class Model {
   together: string | null = null;
   /** Whether each reading that works gives an answer of its own, as with "one number" and "the larger". */
   hasCases = false;
-  /** Whether the answer can be said by turning the question round. A plain question holds no number. */
-  echoes: 'always' | 'never' | 'ifPlain' = 'always';
+
   /** Whether hours and days may both appear, as they do in "2 hours a day". */
   mixesTimes = false;
   /** Whether the last fact is itself the answer, as in "write an equation for the cost". */
@@ -69,6 +72,8 @@ export class Model {
   constructor(
     readonly story: Story,
     public title: string,
+    /** Whether the answer can be said by turning the question round. A plain question holds no number. */
+    public echoes: 'always' | 'never' | 'ifPlain' = 'always',
   ) {}
 
   unknown(label: string, range: Range, letters = ''): Expression {
@@ -78,6 +83,20 @@ export class Model {
 
   equate(left: Expression, right: Expression, source: Fact['source']): void {
     this.facts.push({ relation: relation(left, '=', right), source });
+  }
+
+  /** Asks for an amount that one formula gives. */
+  answer(
+    asked: Omit<Asked, 'tree'>,
+    formula: Expression,
+    reason: string,
+    letters = '',
+    range: Range = 'positive',
+  ): this {
+    const tree = this.unknown(asked.label, range, letters);
+    this.equate(tree, formula, reason);
+    this.asked.push({ ...asked, tree });
+    return this;
   }
 
   /** The number, which now has its place. */
@@ -126,11 +145,34 @@ export class Model {
         .filter((pair) => pair.every(({ unit }) => !unit))
         .flat(),
     );
+    this.place(
+      findAll(words, 'child|kid|senior under|over the? age? of? #')
+        .filter((limit) => !limit.at(-1)?.unit)
+        .flat(),
+    );
     const dates = findAll(words, '( in|during|since|year / class of ) #').filter(
       (date) => /^(19|20)\d\d$/.test(date.at(-1)?.word ?? '') && !date.at(-1)?.unit,
     );
     this.place(dates.flat());
     return amountsIn(words, dimension).filter((amount) => !this.placed.has(amount));
+  }
+
+  /** Whether a clause with no number only sets the scene, or tells of an act that the story counts elsewhere. */
+  private isIdle({ verb, words, sentence }: Clause): boolean {
+    if (!verb || isIn(IDLE_VERBS, verb) || has(words, '( want|wish|decide|plan to / ^ assuming )'))
+      return true;
+    const isCounted = this.story.clauses.some(
+      (other) =>
+        (other.isQuestion || other.words.some(isAmount)) &&
+        other.words.some((token) => keyOf(token) === keyOf(verb)),
+    );
+    const isHarmless = isCounted || (!isIn(STORY_VERBS, verb) && !isIn(SPOILING_VERBS, verb));
+    return (
+      isHarmless &&
+      sentence.some(isAmount) &&
+      has(words, '^ ,? after|because|since|when|while|before|if') &&
+      !has(words, 'some|several|all|also|again|another|a|an')
+    );
   }
 
   /** The clauses that were passed over. Gives up if a number or a weighty word has no place. */
@@ -142,9 +184,14 @@ export class Model {
     );
     if (clash && !(this.mixesTimes && clash.dimension === 'time')) misread();
     const told = new Set(clauses.flatMap((clause) => (clause.isQuestion ? [] : clause.words.map(keyOf))));
+    const isNameless = clauses.every(({ isQuestion, subject }) => isQuestion || !has(subject, '^ NOUN $'));
     const isStranger = (token: Token): boolean =>
-      token.isName === true && !told.has(keyOf(token)) && !this.placed.has(token);
+      !(isNameless && has(words, 'he|she')) &&
+      token.isName === true &&
+      !told.has(keyOf(token)) &&
+      !this.placed.has(token);
     for (const { subject } of this.story.questions) if (subject.some(isStranger)) misread(subject);
+    this.setAside(clauses.flatMap((clause) => findAll(clause.words, HARMLESS).flat()));
     const firstNumber = words.find(isAmount)?.start ?? 0;
     return clauses.filter((clause) => {
       const hasNumber = clause.words.some(isAmount);
@@ -161,11 +208,7 @@ export class Model {
         )
       )
         unplaced(clause.words);
-      const isIdle =
-        !clause.verb ||
-        isIn(IDLE_VERBS, clause.verb) ||
-        has(clause.words, '( want|wish|decide|plan to / ^ assuming )');
-      if (!isUsed && !isIdle && clause.words.every(isLoose)) unplaced(clause.words);
+      if (!isUsed && !this.isIdle(clause) && clause.words.every(isLoose)) unplaced(clause.words);
       return !isUsed;
     });
   }

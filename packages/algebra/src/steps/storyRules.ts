@@ -47,6 +47,10 @@ export const STORY_RULES = rulebook('story', {
     says: 'The words can also be read with the sizes the other way round. The same working then gives this.',
     why: 'The story does not say which number is the larger, so each choice has to be tried.',
   },
+  nearest: {
+    says: 'Take the nearest value that fits and is {0}.',
+    why: 'The inequality allows any number on that side, but the story allows only some of them.',
+  },
   roundUp: {
     says: 'A part of one still takes a whole one, so round up.',
     why: 'Rounding down would leave some with no place.',

@@ -110,7 +110,11 @@ function workingUnits(words: Words): Map<string, Unit> {
   const numbered = words.flatMap((token) => (isAmount(token) && token.unit ? [token.unit] : []));
   const inRates = words.flatMap((token, place) => {
     if (isAmount(token)) return token.per && token.unit ? [token.unit, token.per] : [];
-    const named = isIn(PER, words[place - 1]) && !words[place - 2]?.unit ? unitNamed(token.word) : undefined;
+    const isOrdinal = token.word === 'second' && words[place - 1]?.word !== 'per';
+    const named =
+      isIn(PER, words[place - 1]) && !words[place - 2]?.unit && !isOrdinal
+        ? unitNamed(token.word)
+        : undefined;
     return named && numbered.some(({ family }) => family === named.family) ? [named] : [];
   });
   const currencies = numbered.filter(({ symbol }) => symbol);

@@ -13,8 +13,15 @@ export const ORDINALS =
   'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
 export const NUMBER_WORDS: ReadonlySet<string> = new Set([...SMALL, ...TENS, ...SCALES.keys()]);
 
+/** 3 for "third" and 20 for "20th"; 0 for any other word. */
+export function placeOf({ word }: Token): number {
+  return /^\d+(st|nd|rd|th)$/.test(word) ? parseInt(word, 10) : ORDINALS.indexOf(word) + 1;
+}
+
 const COMPARATIVES = wordSet('more less fewer greater larger smaller bigger and plus minus times than');
-const BEFORE_PRONOUN = wordSet('the each other that this which no every any either last next same');
+const BEFORE_PRONOUN = wordSet(
+  'the each other that this which no every any either last next same first second third middle',
+);
 const ANOTHER = wordSet('other another others second');
 
 /** A value, and the place after its last word. */
@@ -135,7 +142,9 @@ export function withNumbers(words: Words): Token[] {
       tree: numberTree(value, isDecimal),
     });
     if (multiple > 1) tokens.push({ ...token, word: 'times', lemma: 'time' });
-    place = end - 1;
+    // "Nine (9)" says it twice.
+    const [again, close = 0] = (words[end]?.word === '(' && numberAt(words, end + 1)) || [];
+    place = again?.equals(value) && words[close]?.word === ')' ? close : end - 1;
   }
   return tokens;
 }

@@ -27,15 +27,20 @@ export function isEnglish(word: string): boolean {
   return [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some((form) => !lexicon.isOOV(form));
 }
 
+function storyVerbFor(word: string): string | undefined {
+  const stems = [word.replace(/e?d$|s$/, ''), word.replace(/d$|es$/, '')];
+  return PAST_FORMS.get(word) ?? stems.find((stem) => STORY_VERBS.has(stem));
+}
+
 /** The tagger learnt from newspapers, where "costs" is a noun and "jack" a verb. A word's neighbours overrule it. */
 function betterTag(words: Words, place: number): string {
   const [token, previous, next] = [words[place] as Token, words[place - 1], words[place + 1]];
   const { word, tag } = token;
-  const isStoryVerb =
-    STORY_VERBS.has(PAST_FORMS.get(word) ?? token.lemma.replace(/e?d$/, '')) || isIn(STORY_VERBS, token);
-  const isParticiple = /(ing|ed)$/.test(word);
+  const isStoryVerb = isIn(STORY_VERBS, token) || storyVerbFor(word) !== undefined;
+  const isParticiple = /..(ing|ed)$/.test(word);
   const opensClause = !previous || /PUNCT|CONJ/.test(previous.tag) || isIn(HELPERS, previous);
-  const precedesVerb = /VERB|AUX/.test(next?.tag ?? '') && !next?.word.endsWith('ing');
+  const following = /^(already|also|then|only)$/.test(next?.word ?? '') ? words[place + 2] : next;
+  const precedesVerb = /VERB|AUX/.test(following?.tag ?? '') && !following?.word.endsWith('ing');
   if (token.isName || token.unit) return 'NOUN';
   // "6 left" tells of leaving, and "has 6 left" of what remains.
   const counted = words.slice(Math.max(0, place - 4), place).findLastIndex(({ value }) => value);
@@ -46,7 +51,10 @@ function betterTag(words: Words, place: number): string {
       words.slice(start, place).every((each) => !/AUX|VERB/.test(each.tag));
     if (
       isSubject &&
-      (words[start - 1]?.word !== 'and' || !words.slice(0, start).some(({ word }) => word === 'now'))
+      (words[start - 1]?.word !== 'and' ||
+        !words
+          .slice(0, start)
+          .some(({ word }, at) => word === 'now' || (/^ha[sd]$/.test(word) && start - at < 6)))
     )
       return 'VERB';
   }
@@ -65,6 +73,9 @@ function betterTag(words: Words, place: number): string {
   if (isIn(DETERMINERS, previous) && !(isParticiple && next?.value))
     return tag !== 'VERB' ? tag : isParticiple ? 'ADJ' : 'NOUN';
   if (isIn(SUBJECTS, previous) && !/^(first|last|total|more)$/.test(word)) return 'VERB';
+  if (tag === 'VERB' && !isParticiple && /^(per|in|of)$/.test(previous?.word ?? '') && !PAST_FORMS.has(word))
+    return 'NOUN';
+  if (tag === 'VERB' && word.includes('-')) return 'ADJ';
   if (word === 'stop' && previous?.tag === 'NOUN' && !isPlural(previous)) return 'NOUN';
   if (!isStoryVerb) return tag;
   const isPast = (PAST_FORMS.has(word) && PAST_FORMS.get(word) !== word) || word.endsWith('ed');
@@ -78,7 +89,7 @@ function betterTag(words: Words, place: number): string {
     return 'VERB';
   const followsSubject =
     previous?.tag === 'NOUN' && (isPast || takesObject || (isPlural(previous) && !word.endsWith('s')));
-  return followsSubject || (isPast && takesObject) ? 'VERB' : tag;
+  return followsSubject || ((isPast || previous?.word === 'that') && takesObject) ? 'VERB' : tag;
 }
 
 /** Sets each token's part of speech and lemma. "T-shirts" is tagged by its last part. */
@@ -103,14 +114,15 @@ export function tag(tokens: Words): void {
     if (isInflected) token.lemma = token.word.slice(0, -word.length) + lemmas[first]?.toLowerCase();
   });
   tokens.forEach((token, place) => {
+    if (token.tag === 'ADV' && token.word.endsWith('ly') && token.isName) token.tag = 'NOUN';
     if (token.tag === 'ADV' && /er$/.test(token.word) && isIn(DETERMINERS, tokens[place - 1]))
       token.tag = 'ADJ';
     if (/NOUN|VERB|ADJ|AUX|INTJ|X/.test(token.tag) || /^[A-C]$/.test(token.word))
       token.tag = betterTag(tokens, place);
     if (token.lemma !== token.word) return;
-    const stems = [token.word.replace(/e?d$|s$/, ''), token.word.replace(/d$/, '')];
+
     if (token.tag === 'VERB' || (token.tag === 'ADJ' && token.word.endsWith('ed')))
-      token.lemma = PAST_FORMS.get(token.word) ?? stems.find((stem) => STORY_VERBS.has(stem)) ?? token.word;
+      token.lemma = storyVerbFor(token.word) ?? token.word;
     else if (
       token.tag === 'NOUN' &&
       (!token.isName || tokens.some(({ word }, at) => word === token.word && tokens[at - 1]?.value))

@@ -22,9 +22,17 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/\[km?ph]/, 'km per hour'],
   [/\[(n't|cannot)]/, 'not'],
   [/\[&]/, 'and'],
+  [/^i \[m]/, 'am'],
+  [/\[shall]/, 'will'],
+  [/\[successive] (odd|even|integers|numbers|positive|whole|natural)$/, 'consecutive'],
+  [/\[#] '?s$/, 'numbers'],
+  [/^# \['?s]/, ''],
+  [/\[#] \D/, 'number'],
+  [/^(the|is|of|a|and|than|to|dollars) \[\1]/, ''],
   [/\[[?!;]]/, '.'],
   [/\[nickles]/, 'nickels'],
   [/\[everyday]/, 'every day'],
+  [/\[airspeed]/, 'speed in still air'],
   [/\[tailwind]/, 'tail wind'],
   [/\[headwind]/, 'head wind'],
   [/\[apiece]|^a \[piece] [.,?]?$/, 'each'],
@@ -133,7 +141,8 @@ export function tokensOf(text: string): Token[] {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[−–—]/g, '-')
-    .replace(/\(s\)/g, '   ');
+    .replace(/\(s\)/g, '   ')
+    .replace(/\ba pair of(?= (\w+ ){0,3}(integers|numbers))/gi, (pair) => 'two'.padEnd(pair.length));
   const numbered = withNumbers(respelled(piecesOf(plain), plain));
   // An inch on a map is no part of a mile.
   const tokens =

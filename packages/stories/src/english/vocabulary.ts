@@ -14,11 +14,11 @@ export const VERBS = {
     consume erase sell_off get_rid trade`),
   /** Said of the things themselves: "4 fly away". */
   arrive: wordSet(
-    'come join arrive get_on get_in land enter come_in join_in show_up fly_up fly_in board move_in hatch turn_in add put place',
+    'come join arrive get_on get_in land enter come_in join_in show_up fly_up fly_in board move_in hatch turn_in add put place return',
   ),
   depart:
     wordSet(`leave get_off go_away go_home die escape move_out wilt melt pop break fall fall_off burst disappear
-    vanish sink quit rot spoil leak hop_off jump_off get_out drop_out cut cut_down borrow`),
+    vanish evaporate sink quit rot spoil leak hop_off jump_off get_out drop_out cut cut_down borrow`),
   /** What someone means to do, which changes nothing yet. */
   intend: wordSet('want wish plan decide like try hope intend need'),
 };
@@ -50,7 +50,7 @@ export const STORY_VERBS: ReadonlySet<string> = new Set([
   ...Object.values(VERBS).flatMap((verbs) => [...verbs].map((verb) => verb.replace(/_.*/, ''))),
   ...PAST_OF.keys(),
   ...wordSet(
-    'charge travel average total rent invest walk jog row paint fill share mix exceed equal work last read find',
+    'charge travel average total rent invest walk jog row paint fill share mix exceed equal work last seat',
   ),
 ]);
 
@@ -67,6 +67,11 @@ export const WEIGHTY = wordSet(`not no never none without except neither nor unl
 export const IDLE_VERBS =
   wordSet(`want wish plan decide like love go need know notice see visit help assume suppose
   show explain write solve use play live work count try start begin thank please let represent report check`);
+
+/** Verbs that may undo or alter what the story has told. */
+export const SPOILING_VERBS = wordSet(
+  'cancel stop change refund waive rest wait swap exchange replace reverse slow speed delay damage destroy',
+);
 
 /** Words that tell nothing about which thing is meant. */
 export const EMPTY_WORDS =
@@ -94,7 +99,8 @@ export const KINDS: ReadonlyMap<string, ReadonlySet<string>> = new Map(
   Object.entries({
     'child kid student pupil': 'boy girl child kid student pupil grader',
     'people person customer guest member visitor passenger': `people person boy girl man woman child kid adult student pupil
-      teacher teenager senior grown-up parent employee manager worker friend visitor guest customer player`,
+      teacher teenager senior grown-up parent employee manager worker friend visitor guest customer player classmate cousin
+      passenger tourist camper runner fan lady`,
     'animal pet creature':
       'cow pig chicken sheep goat horse duck hen rabbit dog cat puppy kitten bird fish hamster lion tiger monkey elephant',
     'bird fowl': 'chicken duck hen goose turkey sparrow parrot pigeon crow robin',
@@ -108,9 +114,17 @@ export const KINDS: ReadonlyMap<string, ReadonlySet<string>> = new Map(
     'clothing clothes': 'shirt sweater sock skirt dress jacket coat t-shirt',
     vehicle: 'car truck bus van bike motorcycle',
     'picture pic photo': 'picture pic photo',
+    'dessert pastry treat': 'cake cupcake cookie pie brownie muffin tart donut doughnut',
+    toy: 'doll ball kite puzzle yo-yo robot',
+    fish: 'goldfish catfish trout salmon guppy',
+    furniture: 'chair table desk sofa bed',
     'pack package packet': 'pack package packet',
   }).flatMap(([names, kinds]) => names.split(' ').map((name) => [name, wordSet(kinds)] as const)),
 );
+
+export const WEEKDAYS = 'monday tuesday wednesday thursday friday saturday sunday'.split(' ');
+export const MONTHS =
+  'january february march april may june july august september october november december'.split(' ');
 
 /** Pairs that split a whole between them. */
 export const OPPOSITES =
@@ -130,5 +144,6 @@ export const KNOWN_RATES: Readonly<Record<string, ReadonlyMap<string, number>>> 
       8: 'spider',
     }).flatMap(([legs, animals]) => animals.split(' ').map((animal) => [animal, Number(legs)] as const)),
   ),
+  ...Object.fromEntries(['sock', 'shoe', 'glove'].map((thing) => [thing, new Map([['pair', 2]])])),
   wheel: new Map(Object.entries({ bicycle: 2, bike: 2, motorcycle: 2, tricycle: 3, car: 4 })),
 };

@@ -21,6 +21,8 @@ export interface Story {
   readonly sentences: readonly Words[];
   readonly clauses: readonly Clause[];
   readonly questions: readonly Clause[];
+  /** The words of all the questions. */
+  readonly asking: Words;
 }
 
 const JOINERS = wordSet(
@@ -28,7 +30,7 @@ const JOINERS = wordSet(
 );
 export const LINK = `^ ( ${[...JOINERS].join('|')}|also|later|now )+`;
 const ASKING =
-  '( in|for|at|after|by|about|approximately? how|what / find|calculate|determine|compute / ^ work out )';
+  '( in|for|at|after|by|about|approximately? how|what / !find|calculate|determine|compute / ^ work out / when will|would|do )';
 const HELPERS = wordSet('want wish plan decide like try hope intend need have manage go come start');
 const COUNTING = '( #|some|several|rest|others|remainder / a penny|nickel|dime|quarter )';
 
@@ -39,7 +41,9 @@ export function isVerb(token: Token | undefined): boolean {
 /** "To build" and the "going" of "and 9 going down" only describe. */
 function finiteVerbs(words: Words): Words {
   const isDescribing = (token: Token, at: number): boolean =>
-    words[at - 1]?.word === 'to' || (/ing$/.test(token.word) && !isAll(words.slice(0, at), `${LINK} ADV*`));
+    words[at - 1]?.word === 'to' ||
+    (/ing$/.test(token.word) &&
+      (!isAll(words.slice(0, at), `${LINK} ADV*`) || has(words.slice(at), 'he|she|they|there VERB|AUX #')));
   return words.filter((token, at) => isVerb(token) && !isDescribing(token, at));
 }
 
@@ -98,7 +102,7 @@ function standsApart(clause: Words, run: Words): boolean {
   if (isAll(clause, '( if|and|, )? in|after|on|for|during? #time ( ago|later|hence / from now )?'))
     return false;
   if (has(clause, '# $') && has(run, '^ : #')) return false;
-  if (hasVerb && (finiteVerbs(run).length > 0 || has(run, '^ , one # times'))) return true;
+  if (hasVerb && (finiteVerbs(run).length > 0 || has(run, '^ , one # times|ADJ|ADV'))) return true;
   return counts ? has(run, COUNTING) : hasVerb && has(run, '^ _? ,|but|:|while #');
 }
 
@@ -112,6 +116,7 @@ function mainVerb(words: Words, first = finiteVerbs(words)[0]): Token | undefine
 /** The noun phrase before the first verb, past any opening such as "On Monday" or "If". */
 function subjectOf(words: Words): Words {
   const head = without(before(words, finiteVerbs(words)[0]), `( ${LINK} / ADV+ $ )`);
+  if (has(head, '^ about|around|only #')) return head.slice(1);
   const pronoun = head.findLast(
     (token) => has([token], 'he|she|they|we|i|you') || (token.word === 'it' && token === head.at(-1)),
   );
@@ -168,7 +173,8 @@ function clausesOf(sentence: Words): Clause[] {
   }
   parts.at(-1)?.push(...waiting);
   const clauses = parts.map((words): Clause => {
-    const asks = isQuestion(words) || has(words, 'how many|much|old|long|far');
+    const asks =
+      isQuestion(words) || has(without(words, '!asked|!wondered|see how'), 'how many|much|old|long|far');
     const own = asks ? questionParts(words) : { subject: subjectOf(words), verb: mainVerb(words) };
     return { words, sentence, isQuestion: asks, lead: words, ...own };
   });
@@ -192,7 +198,15 @@ export function readStory(text: string): Story {
   const words = tokensOf(text);
   const sentences = splitAt(words, ({ word }) => word === '.');
   const clauses = sentences.flatMap(clausesOf);
-  return { text, words, sentences, clauses, questions: clauses.filter((clause) => clause.isQuestion) };
+  const questions = clauses.filter((clause) => clause.isQuestion);
+  return {
+    text,
+    words,
+    sentences,
+    clauses,
+    questions,
+    asking: questions.flatMap((question) => question.words),
+  };
 }
 
 /** The words as the student wrote them. */

@@ -2,7 +2,7 @@ import { type Expression, type Relation, variablesOf } from '@algebra-photo-solv
 import { isAmount, isIn, wordSet, type Words } from '../english/token';
 import { need } from '../misread';
 import { fingerprint } from '../trees';
-import { type Input, type Match, matchesAt } from './pattern';
+import { type Input, has, type Match, matchesAt } from './pattern';
 import { PHRASES, type Rule } from './phrases';
 import { STATEMENTS } from './statements';
 
@@ -67,6 +67,15 @@ export class Parser implements Input {
     switch (name) {
       case 'all':
         return this.names.all.length > 1 ? [{ end: at, value: this.names.all }] : [];
+      case 'unsaid': {
+        // In "their squares total 25 and differ by 7" it is not the numbers that differ.
+        const earlier = this.words.slice(0, at);
+        const sentence = earlier.slice(earlier.findLastIndex(({ word }) => word === '.') + 1);
+        const isOfOthers =
+          has(sentence, '!squares|!cubes|!reciprocals') ||
+          (this.names.all.length > 2 && has(sentence, 'first|second|third|last|other|smallest|largest'));
+        return isOfOthers ? [] : this.phrasesAt('all', at);
+      }
       case 'one':
         return this.names.one ? [{ end: at, value: [this.names.one] }] : [];
       case 'sole':

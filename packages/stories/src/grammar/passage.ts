@@ -1,5 +1,5 @@
 import { substitute } from '@algebra-photo-solver/algebra/toolkit';
-import { type Expression, type Relation, variablesOf } from '@algebra-photo-solver/notation';
+import { type Expression, print, type Relation, variablesOf } from '@algebra-photo-solver/notation';
 import { isAmount, isIn, type Words } from '../english/token';
 import { WEIGHTY } from '../english/vocabulary';
 import { misread, need } from '../misread';
@@ -16,16 +16,30 @@ export interface Piece {
   readonly trees: readonly (Expression | Relation)[];
 }
 
-const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|please|that|thanks / such that|as
-  / which|that? be such that / that? have the property that / can you / help me? / thank you / how do i|you
-  / write|form|use an? algebraic? equation to? / set up an equation to? / solve it|this? algebraically? to? / check your answer / show your|all? work
+/** What is asked for anyway, and talk about the problem. None of these words picks out a number or changes one. */
+const TALK =
+  `a|an|the|this|that|these|those|it|they|them|i|me|my|you|your|we|us|someone|somebody|anyone|anybody|all|any|each|both|such
+  what|which|how|of|to|for|with|in|on|up|out|into|by|as|and|be|do|would|will|could|can|should|must|have|please|pls|plz|thanks|thank|really
+  find|determine|calculate|identify|name|list|give|tell|show|explain|solve|check|write|form|use|set|create|define|choose|figure|work|get|help|need|know|understand|stuck
+  number|integer|consecutive|value|possible|unknown|pair|answer|solution|equation|system|variable|step|calculation|reasoning|method|substitution|elimination
+  problem|question|word|homework|math|maths|algebra|algebraic|algebraically|linear|quadratic|suitable|following`.replace(
+    /\s+/g,
+    '|',
+  );
+const OPENER =
+  'what|which|how|find|determine|identify|list|tell|show|explain|solve|check|write|use|can|could|please|help|thanks|i';
+const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|please|that|while|whereas / of which / such that|as
+  / which|that? be such that / that? have the property that / can you / help me? / thank you / how do|would|can i|you
+  / write|form|use|set|create|define|choose ${TALK}* equation|variable to?
+  / ( translate _? _? _? _? and )? solve ( it|this / the equation|problem )? algebraically? to?
   / let n|x|y ( represent|be / stand for ) the? _? number / x|y represent the _ number )`;
 const QUESTIONS: readonly Rule<Expression | readonly Expression[]>[] = [
   [
-    `( find|determine|calculate|identify|give|name|compute|evaluate|list / solve for / what|which will|would|could? be )
-    ( the|all? possible? value of|for )? what? ( <value> / <list> / <worked> / it <sole> ) be?`,
+    `( find|determine|calculate|identify|give|name|compute|evaluate|list / solve for / what will|would|could? be )
+    ( the|all? possible? value of|for )? what? ( <value> / <list> / <worked> / it <sole> ) ( in|of the|this|that sequence|set|series|list )? be?`,
   ],
-  ['( what|which <names> / what|who number? am i <one> )'],
+  ['( what|which <names> / which be <name> / what will|would <value> be / what|who number? am i <one> )'],
+  ['what number be|do <who> ( think of / start with ) <sole>'],
 ];
 
 function keyOf(pieces: readonly Piece[]): string {
@@ -48,6 +62,12 @@ export function readPassage(
       !has(sentence, 'what|find|number|integer|how|it|this|is') &&
       !sentence.some((token) => isAmount(token) || isIn(WEIGHTY, token)),
   );
+  const talk: Rule<Expression[]> = [
+    `( ${OPENER} / ^ ${TALK} ) ( ${TALK} / # / do|can not )* ( .|: / $ )`,
+    (...counts) =>
+      counts.every((count) => names.all.length > 1 && print(count) === `${names.all.length}`) ? [] : null,
+  ];
+  const allRules = [...STATEMENTS, ...QUESTIONS, talk, ...rules];
   const reached = new Map<number, Map<string, Piece[]>>([[0, new Map([['', []]])]]);
   let furthest = 0;
   for (let at = 0; at < words.length; at++) {
@@ -57,7 +77,7 @@ export function readPassage(
     need(readings.size < 20, words.slice(at));
     const skipped = idle.find((sentence) => sentence[0] === words[at]);
     const steps = [
-      ...parser.apply<Expression | Relation>([...STATEMENTS, ...QUESTIONS, ...rules], at),
+      ...parser.apply<Expression | Relation>(allRules, at),
       ...matchesAt(parser, LINKS, at),
       ...(skipped ? [{ end: at + skipped.length, value: null }] : []),
     ];

@@ -1,4 +1,4 @@
-import { substitute } from '@algebra-photo-solver/algebra/toolkit';
+import { factorsOf, hasVariable, substitute } from '@algebra-photo-solver/algebra/toolkit';
 import { call, type Expression, negate, power, root, variable } from '@algebra-photo-solver/notation';
 import { minus, ONE, over, plus, square, times, whole } from '../trees';
 
@@ -27,10 +27,25 @@ const cube = (a: Expression): Expression => power(a, whole(3));
 const inverse = (a: Expression): Expression => over(ONE, a);
 const OF_EACH = Object.entries({ square, cube, reciprocal: inverse });
 const OWN = 'their|whose|the';
+const ITS = 'its|whose <one>';
+const BE = '( must|should|can / have to )? be';
+const SCALINGS = Object.entries({
+  'double|doubled': times(whole(2), IT),
+  'triple|tripled': times(whole(3), IT),
+  'halve|halved': over(IT, whole(2)),
+});
+
+/** In "a half and a third of a number" both are parts of the number. */
+function sharingTheLast(...items: Expression[]): Expression[] {
+  const [part, ...rest] = factorsOf(items.at(-1) as Expression);
+  const parts = [...items.slice(0, -1), part as Expression];
+  const areParts = parts.every((item) => item.kind === 'fraction' && !hasVariable(item));
+  return areParts ? parts.map((item) => times(item, ...rest)) : items;
+}
 
 /**
  * The phrases that stand for a number, from the loosest to the tightest. The scene supplies `name` (one quantity),
- * `names` (several), and `all`, `one` and `sole`, which take no words and are what "their", "its" and "it" point to.
+ * `names` (several), and `all`, `one`, `sole` and `unsaid`, which take no words: what "their", "its", "it" and a missing subject point to.
  * `step` is a number and `plain` a term that is no percentage, and `part` is a fraction.
  */
 export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonly Expression[]>[]>> = {
@@ -88,6 +103,7 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['the? quotient of <simple> divided by <simple>', over],
     ['the? !square of <operand>', square],
     ['<multiplier> it <sole>', times],
+    ['the quantity of? ( <simple> <added> / <compared> )', plus],
     ['the? !cube of <operand>', cube],
     ['the? square root of <operand>', (a) => root(a)],
     ['the? !reciprocal of <operand>', inverse],
@@ -99,12 +115,13 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     [`${OWN} average|mean <all>`, mean],
     [`${OWN} difference <all>`, gap],
     [`${OWN} quotient <all>`, ofTwo(over)],
-    ['its <one> own? square', square],
-    ['its <one> own? reciprocal', inverse],
-    ['its <one> cube', cube],
-    ['its <one> opposite', negate],
-    ['its <one> square root', (a) => root(a)],
-    ['its <one> half', (a) => over(a, whole(2))],
+    [`${ITS} own? !square`, square],
+    [`${ITS} own? !reciprocal`, inverse],
+    [`${ITS} !cube`, cube],
+    [`${ITS} ( opposite / additive inverse )`, negate],
+    [`${ITS} positive? square root`, (a) => root(a)],
+    [`${ITS} <part> part?`, (a, part) => times(part, a)],
+    [`${ITS} double`, (a) => times(whole(2), a)],
   ],
   operand: [
     ['<factor>'],
@@ -121,7 +138,7 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
   ],
   noun: [['<name>'], ['<name> squared', square]],
   item: [['<term>'], ['<compared>']],
-  listed: [['<item> ( , <item> )* ,? and <item>']],
+  listed: [['<item> ( , <item> )* ,? and <item>', sharingTheLast]],
   set: [
     ['<names>'],
     ...OF_EACH.map(([name, make]): Rule<Expression[]> => [
@@ -143,11 +160,11 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
   /** What is done to a number, as an expression in `IT`. */
   change: [
     [
-      '( add on? <plain> ( to <it> )? / <plain> is added ( to <it> )? / ( increase it? by / added to ) <plain> )',
+      '( add on? <plain> ( to <it> )? / <plain> be added ( to <it> )? / ( increase it? by / added to ) <plain> )',
       (a) => plus(IT, a),
     ],
     [
-      '( ( subtract / take away ) <plain> ( from <it> )? / <plain> is subtracted ( from <it> )? )',
+      '( ( subtract / take away ) <plain> ( from <it> )? / <plain> be ( subtracted / taken away? ) ( from <it> )? )',
       (a) => minus(IT, a),
     ],
     ['decrease|diminish|reduce it? by <plain>', (a) => minus(IT, a)],
@@ -155,25 +172,28 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['decrease|reduce it? by #percent', (a) => minus(IT, times(a, IT))],
     ['multiply <it>? by <term>', (a) => times(a, IT)],
     ['divide <it>? by <term>', (a) => over(IT, a)],
-    ['double|doubled <it>?', () => times(whole(2), IT)],
-    ['triple|tripled <it>?', () => times(whole(3), IT)],
-    ['halve|halved <it>?', () => over(IT, whole(2))],
+    ['<scaling> <it>?'],
     ['( square <it> / squared )', () => square(IT)],
   ],
+  scaling: SCALINGS.map(([verb, change]) => [verb, () => change]),
   it: [['( it|that / the|this|that answer|result|sum|total|product|quotient|difference )']],
   further: [['( ,|.|and|then|if|when )+ ( <who> / <it>? be )? then? <change>']],
   who: [['i|you|we|he|she']],
   /** A clause that works something out: "3 is added to a number". */
   worked: [
-    ['<value> be added to <value> <further>*', (a, b, ...changes) => inTurn(plus(b, a), ...changes)],
+    [`<value> ${BE} added to <value> <further>*`, (a, b, ...changes) => inTurn(plus(b, a), ...changes)],
     [
-      '<value> be subtracted|taken from <value> <further>*',
+      `<value> ${BE} subtracted|taken from <value> <further>*`,
       (a, b, ...changes) => inTurn(minus(b, a), ...changes),
     ],
     ['<list> be added together?', plus],
+    ['<list> be multiplied together?', times],
+    ['<set> be subtracted', gap],
     ['<value> ,? when added to <value>', plus],
     ['<value> ,? when <change> <further>*', inTurn],
-    ['<value> be <change> <further>*', inTurn],
+    [`<value> ${BE} <change> <further>*`, inTurn],
+    ['by <name> must|should <term> be multiplied', (a, b) => times(b, a)],
+    ['by <name> must|should <term> be divided', (a, b) => over(b, a)],
     [
       '( <who> / NOUN )? add <value> to|and <value> <further>*',
       (a, b, ...changes) => inTurn(plus(b, a), ...changes),
@@ -184,7 +204,8 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ],
     ['<who>? multiply <value> by <term> <further>*', (a, b, ...changes) => inTurn(times(b, a), ...changes)],
     ['<who>? divide <value> by <term> <further>*', (a, b, ...changes) => inTurn(over(a, b), ...changes)],
-    ['<who>? double <term> <further>*', (a, ...changes) => inTurn(times(whole(2), a), ...changes)],
+    ['<who>? <scaling> <term> <further>*', (scaling, a, ...changes) => inTurn(a, scaling, ...changes)],
+    ['<who> square <noun> <further>*', (a, ...changes) => inTurn(square(a), ...changes)],
     ['increase <term> by #percent', (a, b) => plus(a, times(b, a))],
     ['decrease|reduce <term> by #percent', (a, b) => minus(a, times(b, a))],
     ['( ( <who> / NOUN ) be? think of / <who>? take|pick|choose / start with ) <name> <further>+', inTurn],

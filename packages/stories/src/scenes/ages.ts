@@ -95,7 +95,7 @@ function shiftOf(phrase: Words, model: Model): Expression {
 
 export function ageProblem(story: Story): Model | null {
   if (!has(story.words, '( age|ages|older|younger / how|as old / #time old )')) return null;
-  const model = Object.assign(new Model(story, 'Age problem'), { echoes: 'never' as const });
+  const model = new Model(story, 'Age problem', 'never');
   const people = peopleIn(story);
   need(
     people.length > 0 &&
@@ -108,11 +108,24 @@ export function ageProblem(story: Story): Model | null {
   /** A pronoun is someone whom its clause does not name, and whom the story does not show to be of the other sex. */
   function pronounFor(word: Token, clause: Words): Words | undefined {
     const [same, opposite] = /^(she|her)$/.test(word.word) ? [WOMEN, MEN] : [MEN, WOMEN];
-    const fitting = people.filter((name) => !name.some((token) => isIn(opposite, token)));
+    const fitting = people.filter(
+      (name) => !isAll(name, 'i') && !name.some((token) => isIn(opposite, token)),
+    );
     const unnamed = fitting.filter(
       (name) => !without(clause, "NOUN 's NOUN").some((token) => matching([name], [token]).length > 0),
     );
     const [first, second] = unnamed.length > 0 ? unnamed : fitting;
+    // After "Al is older than Bo", "he" and "she" come in the same order, or else an age comes out negative.
+    const pronouns = findAll(clause, 'he|she|his|her|him').flat();
+    const areBoth = new Set(pronouns.map((each) => /^(she|her)$/.test(each.word))).size === 2;
+    if (
+      areBoth &&
+      second &&
+      people.length === 2 &&
+      has(clause, 'times') &&
+      has(story.sentences[0] ?? [], 'than|as')
+    )
+      return word === pronouns[0] ? first : second;
     const isKin = (name: Words | undefined): boolean => name?.some((token) => isIn(same, token)) === true;
     return !second || isKin(first) || isKin(second) ? first : undefined;
   }
@@ -121,7 +134,7 @@ export function ageProblem(story: Story): Model | null {
     const name = without(words, `( ^ the? present|current? age|ages of / 's? present|current? age|ages $ )`);
     if ((name.length < words.length && isAll(name, '( their|the|these )?')) || name.length === 0) return ages;
     if (isAll(name, 'i|my|me') && isAll(people[0] ?? [], 'i')) return ages.slice(0, 1);
-    if (isAll(name, 'he|she|his|her') || (isAll(name, 'it|its') && people.length === 1)) {
+    if (isAll(name, 'he|she|his|her|him') || (isAll(name, 'it|its') && people.length === 1)) {
       const person = pronounFor(name[0] as Token, clause);
       return person ? [ageOf(person)] : null;
     }
@@ -152,10 +165,10 @@ export function ageProblem(story: Story): Model | null {
     );
     const words = without(
       clause.filter((token) => !own?.includes(token)),
-      `( ^ ${NOW}? ,? / ( of age / back? then / years? old ) ,? $ / , $ )`,
+      `( ^ ${NOW}? ,? / ( of age / ( will be / was )? back? then / years? old ) ,? $ / , $ )`,
     );
     const named = (phrase: Words): Expression[] | null => {
-      const time = find(phrase, `( be / will be )? ( ${SHIFT} / ${NOW} / be ) $`) ?? [];
+      const time = find(phrase, `( will? be )? ( ${SHIFT} / ${NOW} / will? be ) $`) ?? [];
       const name = phrase.slice(0, phrase.length - time.length);
       const shift = has(time, SHIFT)
         ? shiftOf(time, model)
@@ -244,9 +257,12 @@ export function ageProblem(story: Story): Model | null {
   for (const clause of story.clauses) {
     const told = without(clause.words, '^ ( ,|and|if|but|then|when|together )+');
     // "He was four times as old" leaves out "as Jerry".
-    const [as] = (people.length === 2 && !clause.isQuestion && find(told, 'as old $')) || [];
+    const [last] =
+      (people.length === 2 && !clause.isQuestion && find(told, '( as old / older|younger ) $')) || [];
+    const as = last && (last.word === 'as' ? last : { ...last, word: 'than', lemma: 'than' });
+    const other = people.findLast((name) => matching([name], clause.subject).length === 0) ?? [];
     const words = as
-      ? [...told, { ...as }, ...(people[1] ?? []).map((token) => ({ ...token, end: told.at(-1)?.end ?? 0 }))]
+      ? [...told, { ...as }, ...other.map((token) => ({ ...token, end: told.at(-1)?.end ?? 0 }))]
       : told;
     const birth = find(clause.sentence, '^ _+ was # old? when _+ was born $');
     const when = find(words, '^ in|after? how many years ( ago / from now )?');
@@ -262,7 +278,13 @@ export function ageProblem(story: Story): Model | null {
     } else if (when) askWhen(clause, when);
     else if (has(words, 'be $') && clause === story.clauses.at(-1)) askAges({ ...clause, words });
     else if (clause.isQuestion) askAges(clause);
-    else if (has(words, 'have a combined|total age of #')) {
+    else if (
+      has(
+        clause.words,
+        '( have a combined|total age of # / ^ together ,? ( they / their ages / NOUN and NOUN ) are # )',
+      )
+    ) {
+      need(people.length === 2 || !has(words, 'and'), words);
       model.equate(plus(...ages), only(amountsIn(words)).tree, words);
       model.place(words);
     } else if (words.some(isAmount)) state(words, agesBeside(words) ?? parserFor(words).statement());

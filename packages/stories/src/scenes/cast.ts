@@ -7,7 +7,9 @@ import type { Model } from '../model';
 
 export const SMALL = 'smaller|smallest|lesser|least|lowest|lower|shorter|shortest|small';
 export const LARGE = 'larger|largest|greater|greatest|bigger|biggest|highest|higher|longer|longest|large';
-const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|such|possible|page|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
+export const BY_SIZE = `the|a ${SMALL}|${LARGE}`;
+const BY_PLACE = 'one|another|first|second|third|ratio|quotient|y';
+const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|such|possible|page|itself|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
 
 /** Stand for "the other" until the rest of the statement shows which that is. */
 export const OTHERS = [variable('other'), variable('other too')];
@@ -75,7 +77,7 @@ export class Cast implements Names {
 
 /** The orders of size to try: one, unless the story picks its members both by place and by size. */
 export function sizeOrders(words: Words, members: readonly Expression[]): (readonly Expression[])[] {
-  const isMixed = has(words, `the|a ${SMALL}|${LARGE}`) && has(words, 'one|another|first|second|third|ratio');
+  const isMixed = has(words, BY_SIZE) && has(words, BY_PLACE);
   const orders = (rest: readonly Expression[]): Expression[][] =>
     rest.length === 0
       ? [[]]
@@ -88,10 +90,7 @@ export function sizeOrders(words: Words, members: readonly Expression[]): (reado
 /** "the first number", or "the smaller number" where the story goes by size alone. */
 export function labelsFor(words: Words, count: number, noun: string): string[] {
   if (count === 1) return [`the ${noun}`];
-  const isBySize =
-    count <= 3 &&
-    has(words, `the|a ${SMALL}|${LARGE}`) &&
-    !has(words, 'one|another|first|second|third|ratio');
+  const isBySize = count <= 3 && has(words, BY_SIZE) && !has(words, BY_PLACE);
   const names = isBySize
     ? count === 2
       ? ['smaller', 'larger']

@@ -79,7 +79,7 @@ export function chargeProblem(story: Story): Model | null {
   const question = questions[0] ?? (asksEquation ? clauses.at(-1) : undefined);
   if (!question || !has(words, `( ${FEE}|${FALLING}|${RISING}|left / ${MEETING} )`)) return null;
   const model = Object.assign(new Model(story, 'Fixed and variable amounts'), { mixesTimes: true });
-  model.accept('( one time / one-time / the? two|2 NOUN charge|cost|be|have )');
+  model.accept('( one time / one-time / no NOUN|ADJ|VERB? fee / the? two|2 NOUN charge|cost|be|have )');
   const open = model.openAmounts();
   const pers = new Map(open.map((amount) => [amount, perOf(amount, story)]));
   const nameOf = (amount: Amount): string => amount.unit?.one ?? kindOf(story, amount);
@@ -92,14 +92,16 @@ export function chargeProblem(story: Story): Model | null {
   const counts = open.filter((amount) => !sums.includes(amount));
   const all = [...new Set([...pers.values()].flatMap((per) => per ?? []))];
   const named = all.filter((per) =>
-    question.words.some((token) => !token.value && (token.unit?.one ?? token.lemma) === per),
+    has(question.words, 'much _* sell')
+      ? per === 'sale'
+      : question.words.some((token) => !token.value && (token.unit?.one ?? token.lemma) === per),
   );
   const asksCost =
     has(question.words, '( how much / what be the total? cost|bill|charge|fare )') &&
     !has(question.words, 'time|sale|sell');
   const [varying] =
     named.length > 0 && !asksCost
-      ? named
+      ? named.toSorted((a, b) => Number(b === 'sale') - Number(a === 'sale'))
       : all.filter((per) => asksCost || !counts.some((count) => nameOf(count) === per)).slice(-1);
   const rates = sums.filter((amount) => varying && pers.get(amount) === varying);
   const fixed = sums.filter((amount) => !rates.includes(amount));
@@ -109,9 +111,10 @@ export function chargeProblem(story: Story): Model | null {
     asksCost ||
       asksEquation ||
       named.length > 0 ||
-      has(question.words, '( how far|long / mileage / many guest|people )'),
+      has(question.words, '( how far|long / when|mileage / many guest|people )'),
     question.words,
   );
+  need(fixed.every((amount) => amount.unit?.dimension !== 'percent'));
   const thing = { one: varying, many: pluralOf(varying) };
   const given = counts.find((count) => nameOf(count) === varying);
   need(asksCost === (given !== undefined), question.words);

@@ -1,10 +1,12 @@
 import { confirmed, type Statistic, statisticExercise, treeOf } from '@algebra-photo-solver/algebra/toolkit';
 import { NO_CONDITIONS } from '@algebra-photo-solver/questions';
-import { type Amount, amountsIn, type Words } from '../english/token';
+import { placeOf } from '../english/numberWords';
+import { type Amount, amountsIn, isAmount, type Words } from '../english/token';
 import type { Story } from '../grammar/clauses';
-import { findAll, has } from '../grammar/pattern';
+import { find, findAll, has } from '../grammar/pattern';
 import { misread, need } from '../misread';
 import { Model } from '../model';
+import { over, plus, whole } from '../trees';
 
 const STATISTICS: Readonly<Record<string, Statistic>> = {
   mean: 'mean',
@@ -36,6 +38,41 @@ function onlyDescribes(amount: Amount, data: readonly Amount[], { text }: Story)
   );
 }
 
+/** "Her scores are 72, 85 and 78. What does she need on the next test for an average of 80?" */
+export function neededScoreProblem(story: Story): Model | null {
+  const { words, asking } = story;
+  const [listed, another] = findAll(words, '# ( , # )* ,? and #');
+  const goal = find(words, 'average|mean NOUN? ( of / to? be / is )? #')?.at(-1);
+  if (!listed || another || !isAmount(goal) || listed.includes(goal) || !has(asking, 'need|must|should|have'))
+    return null;
+  const model = new Model(story, 'Averages', 'never');
+  const scores = amountsIn(listed);
+  const isNext = has(asking, 'next') || asking.some((token) => placeOf(token) === scores.length + 1);
+  need(
+    isNext &&
+      asking.includes(goal) &&
+      scores.every(({ unit }) => unit === goal.unit) &&
+      !has(words, 'count|worth|weighted|drop'),
+    asking,
+  );
+  const label = 'the score needed';
+  const tree = model.unknown(label, 'amount');
+  const all = [...scores.map((score) => model.take(score)), tree];
+  model.equate(
+    over(plus(...all), whole(all.length)),
+    model.take(goal),
+    'The mean is the sum divided by how many there are',
+  );
+  model.place(
+    model
+      .openAmounts()
+      .filter((count) => count.value.toNumber() === scores.length && !asking.includes(count)),
+  );
+  model.accept('average|mean');
+  model.asked.push({ tree, label, unit: goal.unit });
+  return model;
+}
+
 /** The mean, median, mode or range of one list of numbers. */
 export function dataProblem(story: Story): Model | null {
   const { words, sentences } = story;
@@ -63,7 +100,7 @@ export function dataProblem(story: Story): Model | null {
     unit?.dimension !== 'clock' && data.every((amount) => amount.unit === unit || (isShared && !amount.unit)),
   );
 
-  const model = new Model(story, 'Averages');
+  const model = new Model(story, 'Averages', 'never');
   const wanted = new Set(requests.flat().flatMap(({ lemma }) => STATISTICS[lemma] ?? []));
   const [trees, values] = [data.map((amount) => model.take(amount)), data.map(({ value }) => value)];
   for (const statistic of wanted) {
@@ -79,7 +116,6 @@ export function dataProblem(story: Story): Model | null {
       ...results.map((result) => ({ tree: treeOf(result), label: `the ${statistic}`, unit, per })),
     );
   }
-  model.echoes = 'never';
   model.place(words.filter((token) => !token.value));
   model.setAside(words);
   return model;

@@ -49,7 +49,7 @@ export function formulaProblem(story: Story): Model | null {
   const start = story.text.indexOf(written);
   const isInside = (token: Token): boolean => token.start >= start && token.start < start + written.length;
   const words = story.words.filter((token) => !isInside(token));
-  const model = Object.assign(new Model(story, 'Using a formula'), { echoes: 'never' as const });
+  const model = new Model(story, 'Using a formula', 'never');
   model.place(story.words.filter(isInside));
   model.accept('=');
   const letters = variablesOf(parsed.tree).map((name) => letterIn(words, name));

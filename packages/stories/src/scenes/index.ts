@@ -3,7 +3,7 @@ import { ageProblem } from './ages';
 import { blendProblem } from './blends';
 import { bundleProblem } from './bundles';
 import { chargeProblem } from './charges';
-import { dataProblem } from './data';
+import { dataProblem, neededScoreProblem } from './data';
 import { figureProblem } from './figures';
 import { borderProblem } from './figures/borders';
 import { formulaProblem } from './formulas';
@@ -13,11 +13,13 @@ import { motionProblem } from './motion';
 import { multipleProblem } from './multiples';
 import { numberProblem } from './numbers';
 import { partsProblem } from './parts';
+import { patternProblem } from './patterns';
 import { percentProblem } from './percents';
 import { progressionProblem } from './progressions';
 import { unitRateProblem } from './unitRates';
 import { variationProblem } from './variation';
-import { shareProblem } from './shares';
+import { remainderProblem, shareProblem } from './shares';
+import { tariffProblem } from './tariffs';
 import { tradeOffProblem } from './tradeOffs';
 import { workProblem } from './work';
 
@@ -35,13 +37,17 @@ export const SCENES: readonly Scene[] = [
   motionProblem,
   percentProblem,
   shareProblem,
+  remainderProblem,
   interestProblem,
   growthProblem,
   chargeProblem,
+  tariffProblem,
   multipleProblem,
   formulaProblem,
   variationProblem,
   dataProblem,
+  neededScoreProblem,
   progressionProblem,
+  patternProblem,
   unitRateProblem,
 ];

@@ -1,34 +1,55 @@
 import { Rational, gcd, lcm } from '@algebra-photo-solver/calculator';
 import { listed, numberTree } from '@algebra-photo-solver/algebra/toolkit';
-import { amountsIn, before } from '../english/token';
+import { placeOf } from '../english/numberWords';
+import { type Amount, amountsIn, before, type Token } from '../english/token';
 import type { Story } from '../grammar/clauses';
-import { has } from '../grammar/pattern';
+import { findAll, has } from '../grammar/pattern';
 import { need, only } from '../misread';
 import { Model } from '../model';
 
 const GREATEST = '( greatest|largest|most|maximum|longest|widest|biggest / as ADJ as possible )';
 const LEAST = 'smallest|least|fewest|minimum|shortest';
-const ALIKE = '( identical|equal|equally|evenly / the same )';
+const ALIKE = '( identical|identically|equal|equally|evenly / the same )';
+
+/** "Every 6 days", or "every sixth day". */
+function asAmount(token: Token): Amount[] {
+  const value = Rational.of(placeOf(token));
+  return value.isZero() ? amountsIn([token]) : [{ ...token, value, tree: numberTree(value) }];
+}
 
 /** Equal groups with nothing left over call for the greatest common factor, and things that coincide for the least common multiple. */
 export function multipleProblem(story: Story): Model | null {
   const { words, questions } = story;
-  const amounts = amountsIn(words).filter(
-    (amount) => !amount.value.isOne() && !(amount.word === 'two' && amountsIn(words).length > 2),
-  );
-  const follows = (cue: string): boolean => amounts.every((amount) => has(before(words, amount), `${cue} $`));
-  const asking = questions.flatMap((question) => question.words);
+  const amounts = words
+    .flatMap((token, place) => (words[place - 1]?.word === 'every' ? asAmount(token) : amountsIn([token])))
+    .filter((amount, _, all) => !amount.value.isOne() && !(amount.word === 'two' && all.length > 2));
+  const follows = (cue: string): boolean =>
+    amounts.every(({ start }) =>
+      has(
+        words.filter((token) => token.start < start),
+        `${cue} $`,
+      ),
+    );
+  const { asking } = story;
   const isFactor =
     has(words, GREATEST) &&
     has(words, ALIKE) &&
-    has(asking, '( greatest|largest|maximum number|length / longest|widest|wide|long )');
-  const isCycle = follows('every') && has(asking, 'again|both|together|same') && has(asking, 'many @time');
+    has(asking, '( greatest|largest|maximum possible? number|length|size / longest|widest|wide|long )');
+  const isCycle =
+    follows('every') &&
+    has(asking, 'again|both|together|same') &&
+    has(asking, '( many @time / many NOUN _* before|until / how long )');
   const isMultiple =
     isCycle ||
-    (has(asking, `${LEAST} total? number`) &&
-      has(words, ALIKE) &&
+    (has(asking, `${LEAST} total|possible? number`) &&
+      (has(words, ALIKE) || has(asking, 'could|can')) &&
       follows('NOUN of') &&
-      !has(asking, 'of pack|package|box|group|bag'));
+      !has(
+        asking,
+        `number of ${findAll(words, 'NOUN of #')
+          .map(([group]) => group?.lemma)
+          .join('|')}|pack|package|box|group|bag`,
+      ));
   if (amounts.length < 2 || amounts.length > 4 || isFactor === isMultiple) return null;
   need(
     amounts.every(({ value, unit }) => value.isInteger() && value.sign() > 0 && unit === amounts[0]?.unit) &&

@@ -10,20 +10,23 @@ import {
 import { ORDINALS } from '../english/numberWords';
 import { after, amountsIn, isPlural, type Words } from '../english/token';
 import { unit } from '../english/units';
-import { quoted, type Story } from '../grammar/clauses';
+import { clauseOf, quoted, type Story } from '../grammar/clauses';
 import type { Names } from '../grammar/parser';
 import { type Piece, readPassage, withOthers } from '../grammar/passage';
 import { find, findAll, has, isAll, without } from '../grammar/pattern';
 import type { Rule } from '../grammar/phrases';
 import { IS } from '../grammar/statements';
-import { need } from '../misread';
+import { misread, need } from '../misread';
 import { Model, type Range } from '../model';
 import { minus, over, plus, times, whole, ZERO } from '../trees';
-import { Cast, labelsFor, LARGE, sizeOrders, SMALL } from './cast';
+import { BY_SIZE, Cast, labelsFor, LARGE, sizeOrders, SMALL } from './cast';
 
 const NOUNS = 'number|integer|part|quantity|amount|fraction|multiple|digit';
+const BOTH = 'both? ( each of )? the? numerator and the? denominator';
 const LETTER = 'k|m|n|x|y|z';
 const KIND = 'consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|different|page|,';
+
+const RUN = '( consecutive / the next even|odd? integer )';
 
 type Rules = readonly Rule<Expression | readonly (Expression | Relation)[]>[];
 
@@ -88,7 +91,7 @@ function countOf(words: Words): number {
   );
   const counts = stated.flatMap((found) => amountsIn(found)).map(({ value }) => Number(value.toString()));
   const ordinals = words.map(({ word }) => ORDINALS.indexOf(word) + 1);
-  const isPair = has(words, `( another|other|both|their / the|a ${SMALL}|${LARGE} / next consecutive )`);
+  const isPair = has(words, `( another|other|both|their / ${BY_SIZE} / the next )`);
   return Math.max(
     1,
     ...counts,
@@ -114,7 +117,7 @@ function readNumbers(
   order: (members: Expression[]) => readonly Expression[],
 ): Model {
   const { words } = story;
-  const isRun = has(words, 'consecutive');
+  const isRun = has(words, RUN);
   const [, , , factor] = find(words, 'consecutive multiples of #') ?? [];
   const letters = lettersIn(words);
   const model = new Model(story, isRun ? 'Consecutive integers' : 'Number problem');
@@ -188,7 +191,7 @@ function readNumbers(
         source: reason,
       })),
     );
-  } else if (has(words, `the|a ${SMALL}|${LARGE}`)) cast.keepOrder(model);
+  } else if (has(words, BY_SIZE)) cast.keepOrder(model);
   const sign = has(words, 'negative') ? '<' : has(words, 'positive|natural|counting') ? '>' : null;
   const signed =
     has(words, `one|a|an|certain positive|negative ${NOUNS}`) &&
@@ -250,11 +253,11 @@ function readDigits(story: Story): Model {
       if (
         isAll(
           name,
-          `( the new|resulting|reversed|second ( NUM digit )? number / the number formed|obtained / the result / ${NUMBER} ( with its|the digit ${TURNED} / formed|obtained by reversing|interchanging its|the digit ) )`,
+          `( the new|resulting|reversed|second ( NUM digit )? number formed|obtained? / the number so|thus? formed|obtained / the result / ( ${NUMBER} / the new number ) ( with its|the digit ${TURNED} / formed|obtained by reversing|interchanging its|the digit ) )`,
         )
       )
         return [reversed];
-      const digit = without(name, `of|in ${NUMBER} $`);
+      const digit = without(name, `( of|in ${NUMBER} $ / ^ ( the digit / that ) in|at )`);
       if (isAll(digit, '( the|its|these|my|whose )? #? digits')) return digits;
       if (!isAll(digit, "( the|its|my|whose )? original? _ 's? ( digit|place )? ( digit )?")) return null;
       const places = ['hundreds', 'tens|ten', 'units|unit|ones|one|last'].slice(-size);
@@ -264,7 +267,7 @@ function readDigits(story: Story): Model {
       return place < 0 ? null : digits.slice(place, place + 1);
     },
   };
-  const REVERSAL = `( the|its digit ( of ${NUMBER} )? will? be|get ${TURNED} / ( we|you )? reverse|interchange|reversing|interchanging the|its digit ( of ${NUMBER} )? )`;
+  const REVERSAL = `( ( the order|position|place of )? the|its digit ( of ${NUMBER} )? ( will? be|get ${TURNED} / interchange|change|swap their? place ) / ( we|you )? reverse|interchange|reversing|interchanging the|its digit ( of ${NUMBER} )? )`;
   const moved = (make: typeof minus) => (step: Expression) => [relation(reversed, '=', make(original, step))];
   const changes = (verb: string): string =>
     `( ${REVERSAL} ,? ( ( ${NUMBER} / it ) will? be? ${verb} / ${verb} ( ${NUMBER} / its value ) ) by # / ${NUMBER} be? ${verb} by # when|if ${REVERSAL} )`;
@@ -278,11 +281,14 @@ function readDigits(story: Story): Model {
       (_, total) => [relation(plus(...digits), '=', total)],
     ],
     ['in <name>', () => []],
-    [`${REVERSAL} ,? ( the number / it ) ${IS} <value>`, (value) => [relation(reversed, '=', value)]],
+    [
+      `${REVERSAL} ,? ( the number / it / you|we get a number that|which ) ${IS} <value>`,
+      (value) => [relation(reversed, '=', value)],
+    ],
     // What follows names the new number outright. A bare "the number" would be the new one too, and is read above.
     [`${REVERSAL}`, () => (has(words, `${TURNED} ,? the number be|exceed|increase|decrease`) ? null : [])],
     ['<name> have a value ( of / that+ be ) <value>', (left, right) => [relation(left, '=', right)]],
-    ['<name> have NUM digit', () => []],
+    ['<name> ( have / consist of ) NUM digit', () => []],
     [
       `<worked> ,? the result be ( expressed by )? the digit in reverse order`,
       (value) => [relation(value, '=', reversed)],
@@ -297,14 +303,38 @@ function readDigits(story: Story): Model {
   return model;
 }
 
+/** "What number must be added to the numerator and denominator of 3/7 to give 2/3?" */
+function readShiftedFraction(model: Model): Model {
+  const { story } = model;
+  const [given = misread(), result = misread()] = amountsIn(story.words);
+  const [, top, bottom] = /^(\d+) ?\/ ?(\d+)$/.exec(quoted(story, [given])) ?? misread([given]);
+  need(
+    isAll(
+      story.words,
+      `if|when? ( what / a certain? / the same ) number ,? when? must|should|can? be? ( added to / subtracted from ) ${BOTH} of ( the fraction )? # ,?
+      ( to? get|give|make|obtain|produce ( a fraction )? / the result be ) ( equal|equivalent to )? # .? ( ( find / what be ) the number .? )?`,
+    ),
+    story.words,
+  );
+  const tree = model.unknown('the number', 'any', 'n');
+  const shifted = (digits = ''): Expression =>
+    (has(story.words, 'added') ? plus : minus)(number(digits), tree);
+  model.equate(over(shifted(top), shifted(bottom)), result.tree, clauseOf(story, given).sentence);
+  model.asked.push({ tree, label: 'the number' });
+  model.place(story.words);
+  model.echoes = 'never';
+  return model;
+}
+
 /** A fraction whose numerator and denominator are changed. */
 function readFraction(story: Story): Model {
   const model = new Model(story, 'Number problem');
+  if (has(story.words, 'denominator of ( the fraction )? #')) return readShiftedFraction(model);
   const [top, bottom] = ['numerator', 'denominator'].map((part) =>
     model.unknown(`the ${part}`, 'integer', part[0]),
   ) as [Expression, Expression];
   const FRACTION = '( the|a|this )? certain|original? fraction';
-  const BOTH = 'both? ( each of )? the? numerator and the? denominator';
+
   const names: Names = {
     all: [top, bottom],
     named(name) {
@@ -354,7 +384,7 @@ export function numberProblem(story: Story): Model | Model[] | null {
   const count = countOf(words);
   if (count > ORDINALS.length || !Number.isInteger(count)) return null;
   const places = Array.from({ length: count }, (_, place) => variable(`${place}`));
-  const orders = has(words, 'consecutive') ? [places] : sizeOrders(words, places);
+  const orders = has(words, RUN) ? [places] : sizeOrders(words, places);
   return orders.map((order) => {
     const model = readNumbers(story, count, (members) =>
       order.map((place) => members[places.indexOf(place)] as Expression),

@@ -16,7 +16,7 @@ const RATIO = '# ( to|: # )+';
 /** Words for what is measured, and not for whose it is. */
 const PLAIN =
   'population|@time|number|amount|price|cost|value|money|mass|weight|share|type|kind|person|one|fee|do|be|have|ratio|times';
-const ASKING = `${PLAIN}|receive|get|earn|make|collect|pay|spend|weigh|work|take|determine|calculate|respectively`;
+const ASKING = `${PLAIN}|receive|get|earn|make|collect|pay|spend|weigh|work|take|determine|calculate|respectively|high|tall|long|heavy|deep`;
 
 function nameIn(words: Words): Words {
   return without(words, PLAIN).filter(
@@ -126,7 +126,7 @@ function needWhole(total: Amount, names: readonly Words[], tellers: readonly Wor
 
 /** Two or three amounts that are compared or in a ratio, and their total. */
 export function partsProblem(story: Story): Model | null {
-  const model = Object.assign(new Model(story, 'Parts of a total'), { echoes: 'ifPlain' as const });
+  const model = new Model(story, 'Parts of a total', 'ifPlain');
   const comparisons = comparisonsIn(model);
   const ratio = story.clauses.find(({ words }) => has(words, `ratio _* ${RATIO}`));
   if ((ratio ? comparisons.length > 0 : comparisons.length === 0) || story.questions.length === 0)
@@ -218,7 +218,11 @@ export function partsProblem(story: Story): Model | null {
         ),
       words,
     );
-    need(!counted || !total.unit || counted.unit, words);
+    need(
+      (!counted || !total.unit || counted.unit) &&
+        !has(without(words, '( if _* / the|these|all # / one|1 )'), '# NOUN'),
+      words,
+    );
     const trees = isWhole ? [plus(...parts)] : named.length > 0 ? named.map(partAt) : parts;
     need(!isPart || isWhole || named.some((place) => place !== owner), words);
     for (const tree of trees) {

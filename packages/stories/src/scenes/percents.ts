@@ -4,9 +4,9 @@ import { unit } from '../english/units';
 import { type Clause, clauseOf, type Story } from '../grammar/clauses';
 import { askedPhrase, countedIn, stretchOf } from '../grammar/nouns';
 import { has, keyFor, without } from '../grammar/pattern';
-import { misread, need } from '../misread';
+import { misread, need, only } from '../misread';
 import { Model } from '../model';
-import { minus, plus, times } from '../trees';
+import { minus, ONE, plus, times } from '../trees';
 
 /** The part that a percentage is of the base, by its name. */
 const PARTS = {
@@ -54,8 +54,36 @@ function rolesAsked(question: Clause, part: Part): Role[] {
     part: `( ${PARTS[part]} / save )`,
   };
   const roleIn = (phrase: Words): Role =>
-    keyFor(without(phrase, '( on|of|for a|the #? NOUN _* / if _* )'), cues) ?? misread(question.words);
+    has(phrase, `without|before the? sales? ${PARTS[part]}`)
+      ? 'base'
+      : (keyFor(without(phrase, '( on|of|for a|the #? NOUN _* / if _* )'), cues) ?? misread(question.words));
   return (cut ? [before(whole, cut), after(whole, cut)] : [whole]).map(roleIn);
+}
+
+/** "$200 rises by 10% and then falls by 20%": each change is of the amount before it. */
+function changesInTurn(model: Model): Model {
+  const { story } = model;
+  const rates = model.openAmounts('percent');
+  const start = only(model.openAmounts().filter((amount) => !rates.includes(amount)));
+  need(
+    has(story.words, '#percent _* then|further|later|followed _* #percent') &&
+      rates.every((rate) => rate.start > start.start && !rate.per) &&
+      !has(story.words, 'original|first|to|now') &&
+      has(story.asking, 'the final|new price|cost|value|amount|salary|population'),
+  );
+  const factors = rates.map((rate) => {
+    const said = stretchOf(story, rate, rates);
+    const part = keyFor(said, PARTS) ?? misread(said);
+    need(part !== 'commission', said);
+    model.accept(PARTS[part], said);
+    return (part === 'discount' || part === 'decrease' ? minus : plus)(ONE, model.take(rate));
+  });
+  const reason = 'Each change multiplies the amount before it';
+  return model.answer(
+    { label: 'the final amount', unit: countedIn(story, start) },
+    times(model.take(start), ...factors),
+    reason,
+  );
 }
 
 /** Tax, tips, commission, discounts and other changes: part = rate × base, and result = base ± part. */
@@ -65,16 +93,16 @@ export function percentProblem(story: Story): Model | null {
   if (
     !part ||
     !has(words, '#percent|percent|percentage|rate') ||
-    has(words, '( ^ what be # / be #percent of )')
+    has(words, '( ^ what be # / be #percent of / what percent|percentage of the )')
   )
     return null;
   const model = new Model(story, 'Percent problem');
   const [rate, otherRate] = model.openAmounts('percent');
+  if (otherRate) return changesInTurn(model);
   const amounts = model.openAmounts().filter((amount) => amount !== rate);
   const [first = misread()] = amounts;
   need(
-    !otherRate &&
-      amounts.length === (rate ? 1 : 2) &&
+    amounts.length === (rate ? 1 : 2) &&
       amounts.every((amount) => amount.unit === first.unit) &&
       !has(words, 'to #percent'),
   );
@@ -136,7 +164,9 @@ export function percentProblem(story: Story): Model | null {
       label: labels[role],
       unit: role === 'rate' ? unit('percent') : countedIn(story, first),
     });
-  model.accept(`( ${PARTS[part]} / percent|percentage|hourly|annual|reduce|increase|decrease )`);
+  model.accept(
+    `( ${PARTS[part]} / without the? sales? ${PARTS[part]} / percent|percentage|hourly|annual|reduce|increase|decrease )`,
+  );
   model.accept(
     'be|buy|sell|work',
     clauses.flatMap((clause) => (clause.words.some(isAmount) ? [] : clause.words)),

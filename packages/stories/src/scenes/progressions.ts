@@ -1,6 +1,6 @@
 import { progressionFormula } from '@algebra-photo-solver/algebra/toolkit';
 import { type Expression, negate } from '@algebra-photo-solver/notation';
-import { ORDINALS } from '../english/numberWords';
+import { placeOf } from '../english/numberWords';
 import { after, type Amount, amountsIn, type Token, type Words } from '../english/token';
 import { clauseOf, type Story } from '../grammar/clauses';
 import { countedIn } from '../grammar/nouns';
@@ -12,10 +12,6 @@ import { minus, whole } from '../trees';
 const TOTAL = '( total|altogether / in all )';
 const RISES = 'more|increase|raise|rise|increment|further|farther';
 const FALLS = 'fewer|less|decrease';
-
-function placeOf({ word }: Token): number {
-  return /^\d+(st|nd|rd|th)$/.test(word) ? parseInt(word, 10) : ORDINALS.indexOf(word) + 1;
-}
 
 /** "20 in the first row, 22 in the second and 24 in the third, and so on" */
 function listedStep(story: Story, told: Words, amounts: readonly Amount[]): Expression | null {
@@ -43,7 +39,8 @@ function statedStep(story: Story, amounts: readonly Amount[], period: string): E
 /** An amount that changes by the same step in each row, week or year: one term of it, or the total of so many. */
 export function progressionProblem(story: Story): Model | null {
   const { words, questions } = story;
-  if (!has(words, 'first|starting|start|initial') || questions.length !== 1) return null;
+  if (!has(words, 'first|starting|start|initial') || has(words, 'pattern') || questions.length !== 1)
+    return null;
   const asking = only(questions).words;
   const ordinal = asking.find((token) => placeOf(token) > 1);
   const isTotal = has(asking, TOTAL) && !ordinal;
@@ -80,7 +77,7 @@ export function progressionProblem(story: Story): Model | null {
   );
   need(!length?.conversion && !find(asking, '#')?.some((token) => token !== length));
 
-  const model = new Model(story, 'Arithmetic sequence');
+  const model = new Model(story, 'Arithmetic sequence', 'never');
   const label = ordinal ? `the amount in ${period} ${placeOf(ordinal)}` : 'the total';
   const tree = model.unknown(label, 'amount', ordinal ? 'a' : 's');
   const count = ordinal ? whole(placeOf(ordinal)) : (length as Amount).tree;
@@ -92,7 +89,6 @@ export function progressionProblem(story: Story): Model | null {
       : 'The sum of n terms is n/2 times the first term plus the last, which is n - 1 steps on',
   );
   model.asked.push({ tree, label, unit: countedIn(story, first) });
-  model.echoes = 'never';
   model.placeSentences('so on');
   return model;
 }

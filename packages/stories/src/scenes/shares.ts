@@ -1,18 +1,64 @@
-import { after, before, type Words } from '../english/token';
-import { OPPOSITES } from '../english/vocabulary';
+import { after, type Amount, amountsIn, before, isIn, type Words } from '../english/token';
+import { OPPOSITES, VERBS } from '../english/vocabulary';
 import { clauseOf, type Story } from '../grammar/clauses';
-import { askedPhrase, contentOf, countedIn, keyFrom, keysOf, nounPhrase, textOf } from '../grammar/nouns';
+import {
+  askedPhrase,
+  contentOf,
+  countedIn,
+  keyFrom,
+  keysOf,
+  kindOf,
+  nounPhrase,
+  textOf,
+} from '../grammar/nouns';
 import { has, without } from '../grammar/pattern';
 import { need, only } from '../misread';
 import { Model } from '../model';
 import { minus, ONE, times } from '../trees';
+import { WHEN } from './tally/description';
+
+const isShare = ({ unit, value }: Amount): boolean =>
+  unit ? unit.dimension === 'percent' : value.toNumber() < 1;
+
+/** Shares of a whole are spent, perhaps in turn, and so much is left. What was the whole? */
+export function remainderProblem(story: Story): Model | null {
+  const { words, asking } = story;
+  const amounts = amountsIn(words);
+  const [shares, left] = [amounts.slice(0, -1), amounts.at(-1)];
+  if (!left || isShare(left) || shares.length === 0 || !shares.every(isShare)) return null;
+  if (
+    !has(clauseOf(story, left).words, '( # NOUN* be? left|remain|remaining / left with # )') ||
+    !has(asking, `have|be _* ${WHEN.start}`)
+  )
+    return null;
+  const model = new Model(story, 'Part and whole');
+  const label = 'the amount at the start';
+  const whole = model.unknown(label, left.unit ? 'positive' : 'count');
+  const stuff = kindOf(story, left);
+  const rest = shares.reduce((held, share) => {
+    const { verb, words: said } = clauseOf(story, share);
+    const source = after(said, share);
+    const isOfRest = model.accept('^ of ( the rest|remainder|remaining / what be? left|remain )', source);
+    const isOfWhole =
+      !has(source, '^ of') ||
+      has(source, `^ of ( it|them / DET|PRON ${stuff}|salary|income|savings|allowance )`);
+    need(
+      isIn(VERBS.loss, verb) &&
+        (isOfRest || (isOfWhole && (held === whole || !has(said, 'then|later|next')))),
+      said,
+    );
+    return minus(held, times(model.take(share), isOfRest ? held : whole));
+  }, whole);
+  model.equate(rest, model.take(left), 'What is left is the whole less the parts that went');
+  model.asked.push({ tree: whole, label, unit: countedIn(story, left) });
+  return model;
+}
 
 /** A part, and what share of the whole it is: "$60, which is 75% of the price". What is the whole? */
 export function shareProblem(story: Story): Model | null {
   const model = new Model(story, 'Part and whole');
   const amounts = model.openAmounts();
-  const isShare = ({ unit, value }: (typeof amounts)[number]): boolean =>
-    unit ? unit.dimension === 'percent' : value.toNumber() < 1;
+
   const [share, part] = [amounts.find(isShare), amounts.find((amount) => !isShare(amount))];
   if (amounts.length !== 2 || !share || !part || story.questions.length === 0) return null;
   const [said, told] = [clauseOf(story, share).words, clauseOf(story, part).words];

@@ -15,7 +15,7 @@ const DOWN =
 /** A fixed distance or bill, where more speed or more people would mean less time or less for each: (x + a)(T/x - b) = T. */
 export function tradeOffProblem(story: Story): Model | null {
   const { words, questions } = story;
-  const model = Object.assign(new Model(story, 'Rate problem'), { echoes: 'never' as const });
+  const model = new Model(story, 'Rate problem', 'never');
   const amounts = model.openAmounts();
   const sums = model.openAmounts('money').sort((a, b) => a.value.compare(b.value));
   const isTrip = sums.length === 0;
@@ -78,7 +78,7 @@ export function tradeOffProblem(story: Story): Model | null {
   );
   model.conditions.push(relation(changed[0], '>', ZERO));
 
-  const asking = questions.flatMap((question) => question.words);
+  const { asking } = story;
   const units: Pick<Asked, 'unit' | 'per'>[] = isTrip
     ? [{ unit: shift.unit, per: shift.per }, { unit: shift.per ?? unit('hour') }]
     : [{}, { unit: total.unit }];

@@ -24,17 +24,14 @@ export function unitRateProblem(story: Story): Model | null {
       top.unit?.dimension !== (bottom.unit?.dimension ?? null),
   );
   need(!has(words, 'dozen|pair|per|each|every|better|best|off|discount|tax|than|not|free'));
-  const model = new Model(story, 'Unit rate');
+  const model = new Model(story, 'Unit rate', 'never');
   const label = isPrice ? 'the unit price' : 'the unit rate';
-  const tree = model.unknown(label, 'positive', 'r');
   const each = countedIn(story, bottom)?.one;
-  model.equate(
-    tree,
-    over(model.take(top), model.take(bottom)),
-    `Divide to find the amount for one${each ? ` ${each}` : ''}`,
-  );
-  model.asked.push({ tree, label, unit: countedIn(story, top), per: bottom.unit });
-  model.echoes = 'never';
   model.place(words);
-  return model;
+  return model.answer(
+    { label, unit: countedIn(story, top), per: bottom.unit },
+    over(top.tree, bottom.tree),
+    `Divide to find the amount for one${each ? ` ${each}` : ''}`,
+    'r',
+  );
 }

@@ -148,7 +148,7 @@ function modelFor(
   other: readonly (Amount | null)[],
   label: string,
 ): Model {
-  const model = new Model(story, 'Variation');
+  const model = new Model(story, 'Variation', 'never');
   const constant = model.unknown('the constant of variation', 'positive', 'k');
   const like = known[other.indexOf(null)] as Amount;
   const asked = model.unknown(label, 'positive', other[0] ? 'x' : 'y');
@@ -165,7 +165,6 @@ function modelFor(
     unit: label.startsWith('the number of') && !like.unit ? undefined : unitOf(story, like),
     per: like.per,
   });
-  model.echoes = 'never';
   model.mixesTimes = true;
   model.placeSentences(`${VARIES} / equation|formula`);
   return model;

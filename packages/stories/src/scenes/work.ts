@@ -9,7 +9,7 @@ import { Model } from '../model';
 import { minus, ONE, over, plus } from '../trees';
 
 const TOGETHER =
-  '( together|both / two|2|three|3|all pipe|tap / and the NOUN be open|opened / stay|left open / ^ if? DET? NOUN and DET|PRON? NOUN can )';
+  '( together|both / two of them / two|2|three|3|all pipe|tap / and the NOUN be open|opened / stay|left open / ^ if? DET? NOUN and DET|PRON? NOUN can )';
 const EMPTYING = 'drain|drainpipe|empty|emptied|leak|outlet';
 const FILLING = 'fill|filled|inlet|faucet|tap';
 
@@ -87,9 +87,13 @@ export function workProblem(story: Story): Model | null {
   const times = amountsIn(words, 'time');
   const asking = questions.flatMap((question) => question.sentence);
   if (!has(words, TOGETHER) || times.length === 0 || times.some(({ per }) => per)) return null;
-  if (!has(asking, 'long|time|@time') || !has(words, 'can|could|take|fill') || has(words, 'age|old|spend'))
+  if (
+    !has(asking, 'long|time|@time') ||
+    !has(words, 'can|could|take|fill') ||
+    has(words, 'age|old|spend|save')
+  )
     return null;
-  const model = Object.assign(new Model(story, 'Working together'), { echoes: 'ifPlain' as const });
+  const model = new Model(story, 'Working together', 'ifPlain');
   needOneJob(story);
   const [compared, other] = comparisonsIn(model);
   const open = model.openAmounts('time');

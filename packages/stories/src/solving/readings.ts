@@ -8,6 +8,7 @@ import {
 } from '@algebra-photo-solver/algebra/toolkit';
 import { compound } from '@algebra-photo-solver/notation';
 import type { Rounding } from '@algebra-photo-solver/questions';
+import { has } from '../grammar/pattern';
 import { attempt, Misreading, need } from '../misread';
 import type { Model } from '../model';
 import { NOTHING } from '../trees';
@@ -26,6 +27,8 @@ export interface Reading {
 }
 
 const MOST_FACTS = 12;
+const TWO_QUESTIONS =
+  'find|determine|calculate|what be? the NOUN|ADJ|of|the|in+ and ( the|its|his|her ADJ? NOUN ( of / $ ) / how )';
 
 const sizeOf = ({ tree }: Result): number => approximationOf(tree)?.value ?? 0;
 const hasNegative = (results: readonly Result[]): number =>
@@ -39,6 +42,16 @@ export function keyOf(results: readonly Result[]): string {
 export function readingsOf(model: Model): Reading[] {
   const unused = model.passedOver().map(({ words }) => words);
   need(model.asked.length > 0 && model.facts.length <= MOST_FACTS);
+  // "Find the speed and the time" is not answered by one of them.
+  const { asking, questions } = model.story;
+  const unread = questions.filter(({ words }) => !words.slice(-2).every((token) => model.isPlaced(token)));
+  need(model.asked.length >= unread.length, unread.at(-1)?.words);
+  need(
+    model.asked.length > 1 ||
+      !has(asking, TWO_QUESTIONS) ||
+      has(asking, 'between|sum|total|together|difference|product|equation'),
+    asking,
+  );
   const ways = withGapsSettled(model.facts, model.conditions);
   const readings = ways.map(([facts, conditions]) =>
     attempt(() => {

@@ -41,7 +41,7 @@ function line(working: Expression, value: Expression): Relation {
 
 function inAskedUnit(result: Result, { story, asked }: Model): Result {
   const from = measureOf(result);
-  const words = story.questions.flatMap((question) => question.words);
+  const words = story.asking;
   const named = words.filter(
     ({ unit, value }, place) =>
       unit && !value && !/^(per|each|every|nearest)$/.test(words[place - 1]?.word ?? ''),

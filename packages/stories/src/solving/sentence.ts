@@ -64,6 +64,8 @@ function amountText(result: Result, asked: Rounding | null, story: Story): strin
   const prefix = bound ? `${bound} ` : '';
   const finest = measure?.symbol && !per ? 2 : 6;
   if (!rounding && exact && (exact.split('.')[1]?.length ?? 0) <= finest) return prefix + dressed(exact);
+  if (!rounding && measure && !measure.symbol && /^\d*(√\d+|π)$/.test(print(tree)))
+    return `${print(tree)} ≈ ${dressed(near.text)}`;
   if (rounding || measure?.symbol || (unit && !value))
     return `${prefix}${near.isExact ? '' : 'about '}${dressed(near.text)}`;
   if (!value) return `${print(tree)} ≈ ${near.text}`;
@@ -124,7 +126,7 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
   }
   if (has(words, '^ what percent|percentage|fraction of') && !has(words, 'do|have'))
     return `${amount} ${say(words.slice(2))}`;
-  const asking = find(without(words, 'how long until|before'), '^ how _');
+  const asking = has(words, '^ how _ _? until|before') ? undefined : find(words, '^ how _');
   const helper = words.find(({ tag, lemma }, place) => place > 1 && (/AUX|VERB/.test(tag) || lemma === 'do'));
   if (!asking || !helper) return null;
   const [thing, rest] = [before(words, helper).slice(2), after(words, helper)];
@@ -140,6 +142,10 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
   const { subject, verb } = question;
   if (helper.lemma === 'be' && has(rest, '^ DET _* that|which'))
     return `${say(rest)} ${helper.word} ${counted}`;
+  if (has(rest, '^ there')) {
+    const verbs = [helper, ...(find(rest.slice(1), '^ be') ?? [])];
+    return amount.startsWith('1 ') ? null : `there ${say(verbs)} ${counted} ${say(rest.slice(verbs.length))}`;
+  }
   if (subject.length > 0 && verb === helper)
     return `${say(subject)} ${TURNED[helper.word] ?? helper.word} ${counted}`;
   if (subject.length > 0 && verb) {
@@ -153,18 +159,23 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
         ? []
         : [...before(more, verb), verb];
     const tail = more.slice(chain.length);
-    const object = has([verb], 'take|cost') ? find(tail, "^ ( DET|PRON|NOUN|ADJ|'s )+") : undefined;
+    const object = has([verb], 'take|cost') ? find(tail, "^ ( DET|PRON|NOUN|ADJ|NUM|'s|of )+") : undefined;
     const lead =
       object ??
       find(tail, '^ ( away|up|out|off ADP? $ / ADP $ / away|up|out|off / it|them|him|you|me / her $ )') ??
       [];
     return `${say(subject)} ${verbAfter(helper, first)} ${say([...chain, ...lead])} ${counted} ${say(tail.slice(lead.length))}`;
   }
-  if (rest[0]?.word === 'there')
-    return amount.startsWith('1 ') ? null : `there ${helper.word} ${counted} ${say(rest.slice(1))}`;
+
   if (helper.lemma === 'be' && has(rest, '^ DET|PRON|NOUN') && !isCounted)
     return `${say(rest)} ${helper.word} ${counted}`;
-  return amount.startsWith('1 ') || helper.lemma === 'do' || has(rest, '^ it')
+  return amount.startsWith('1 ') ||
+    helper.lemma === 'do' ||
+    (helper.tag === 'AUX' &&
+      helper.lemma !== 'be' &&
+      helper.lemma !== 'have' &&
+      has(rest, '^ DET|PRON|NOUN')) ||
+    has(rest, '^ it')
     ? null
     : `${counted} ${say([helper, ...rest])}`;
 }

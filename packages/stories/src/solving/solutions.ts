@@ -25,7 +25,7 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { need, only } from '../misread';
+import { misread, need, only } from '../misread';
 import type { Range } from '../model';
 import { estimate, minus, whole } from '../trees';
 import type { SetUp } from './setUp';
@@ -123,20 +123,37 @@ function byTrial(equations: readonly Relation[], letters: readonly string[]): So
   return { steps: [aside(STORY_RULES.tryDigits, compound('or', points.map(pointTree)))], points };
 }
 
-function boundOf(inequality: Relation, letter: string): Solutions {
+/** The edge of an inequality, or for whole numbers the first of them that is within it. */
+function boundOf(inequality: Relation, letter: string, range: Range): Solutions {
   const { steps, region } = solveInequality(inequality, letter);
   need(checkAnswer(inequality, NO_TASK, { kind: 'region', unknown: letter, region }) === 'right');
   const [isBelow, isAbove] = region.between;
   need(isBelow !== isAbove);
-  const bound = region.at[0] ? (isBelow ? 'at most' : 'at least') : isBelow ? 'less than' : 'more than';
-  return { steps, points: [{ [letter]: only(region.points) }], bound };
+  const [edge, reached] = [only(region.points), isBelow ? 'at most' : 'at least'] as const;
+  if (!/integer|even|odd/.test(range))
+    return {
+      steps,
+      points: [{ [letter]: edge }],
+      bound: region.at[0] ? reached : isBelow ? 'less than' : 'more than',
+    };
+  const near = Math.round(estimate(edge, () => NaN));
+  const point =
+    [0, 1, 2]
+      .map((gap) => ({ [letter]: whole(isBelow ? near - gap : near + gap) }))
+      .find((each) => isInRange(each[letter] as Expression, range) && holds(substitute(inequality, each))) ??
+    misread();
+  return {
+    steps: [...steps, aside(STORY_RULES.nearest, pointTree(point), MUST_BE[range])],
+    points: [point],
+    bound: reached,
+  };
 }
 
 /** Every solution of the equations, which the checker has confirmed to be all of them. */
 function solveAll(equations: readonly Relation[], letters: readonly string[]): Solutions {
   const [[equation], [letter]] = [equations, letters];
   if (!equation || !letter) return { steps: [], points: [{}] };
-  if (equation.signs[0] !== '=') return boundOf(only(equations), letter);
+
   const { steps, points } = letters.length > 1 ? solveSystem(equations) : solveOne(equation, letter);
   need(
     points.length > 0 &&
@@ -164,7 +181,12 @@ export function solutionsOf(plan: SetUp): Solutions {
   const isOpen = equations.length < letters.length;
   need(!isOpen || letters.every((letter) => plan.unknowns.get(letter)?.range === 'digit'));
 
-  const solved = isOpen ? byTrial(equations, letters) : solveAll(equations, letters);
+  const [letter = ''] = letters;
+  const solved = isOpen
+    ? byTrial(equations, letters)
+    : equations.some(({ signs }) => signs[0] !== '=')
+      ? boundOf(only(sorted), letter, plan.unknowns.get(letter)?.range ?? 'any')
+      : solveAll(equations, letters);
   const checks = [
     ...plan.equations.filter((each) => isOpen || !equations.includes(each)),
     ...plan.conditions,

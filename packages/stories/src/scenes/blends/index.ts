@@ -4,22 +4,30 @@ import { unit } from '../../english/units';
 import { type Clause, clauseOf, type Story } from '../../grammar/clauses';
 import { type Comparison, comparisonsIn } from '../../grammar/comparisons';
 import { askedPhrase, keysOf, namedIn, nounPhrase, pluralOf } from '../../grammar/nouns';
-import { find, has, without } from '../../grammar/pattern';
-import { need, only } from '../../misread';
+import { find, has, keyFor, without } from '../../grammar/pattern';
+import { misread, need, only } from '../../misread';
 import { type Asked, Model } from '../../model';
 import { over, plus, times } from '../../trees';
 import { type Blend, blendIn, MIXED_RATE, MIXING } from './rows';
 
 const WORTH = 'interest|profit|value|worth|income|cost|price|earn|receipt|money';
-const FULL = '( all _? _? be full|filled|sold|used|occupied|rented / sold out / answer|use all )';
+const FULL = '( all _? _? be filled|sold|used|occupied|rented / be full / sold out / answer|use all )';
 const MADE =
   'final|make|get|obtain|produce|form|create|yield|total|mixture|mix|blend|need|want|fill|prepare|order|require|into|invest|give|for';
+const BY_SIZE = {
+  low: 'the ( cheaper|weaker|lower-priced / less expensive|concentrated / lower interest? rate|price|priced )',
+  high: 'the ( dearer|stronger|higher-priced / more? expensive|concentrated / higher interest? rate|price|priced )',
+};
 const ITEMS = 'ticket|stamp|bill|coin|question|problem|seat|book|share|pass';
 
 /** The rows that these words name, by their rates or else by their names. The mixture is one past the last row. */
 function rowsIn(words: Words, { rows, rates, mixedRate }: Blend): number[] {
   const values = [...rows, ...(mixedRate ? [mixedRate] : [])].map(({ value }) => value);
   const said = amountsIn(words).filter((amount) => rates.includes(amount));
+  const sizes = rows.map(({ value }) => value).toSorted((a, b) => a.compare(b));
+  const end = keyFor(words, BY_SIZE);
+  if (end && said.length === 0 && rates.length > 0 && rows.length === 2)
+    return [values.indexOf(sizes[Number(end === 'high')] ?? misread())];
   const byRate = said.map(({ value }) => values.findIndex((other) => other.equals(value)));
   return [
     ...new Set(
@@ -111,10 +119,17 @@ function rowsAsked(question: Clause, blend: Blend, { clauses }: Story): number[]
   const isPriced =
     has(phrase, '#|each') || (blend.title === 'Interest' && !has(phrase, 'interest|profit|income'));
   need(
-    has(question.words, '( how many|much / number|amount )') && (isPriced || !has(phrase, WORTH)),
+    has(question.words, '( how many|much / number|amount|quantity|volume )') &&
+      (isPriced || !has(phrase, WORTH)),
     question.words,
   );
-  need(!has(question.words, 'much AUX _* cost|spend|earn $'), question.words);
+  need(
+    !has(
+      question.words,
+      '( much AUX _* cost|spend|earn $ / much _? AUX _ _? earn|make|receive at|from|on|in )',
+    ),
+    question.words,
+  );
   const all = blend.rows.map((_, row) => row);
   const named = [phrase, rest]
     .map((words) => (has(words, 'each') ? all : rowsIn(words, blend)))
@@ -128,7 +143,7 @@ function rowsAsked(question: Clause, blend: Blend, { clauses }: Story): number[]
 
 /** Tickets, coins, mixtures and investments: in each row, amount × rate = worth, and both columns add up. */
 export function blendProblem(story: Story): Model | null {
-  const model = Object.assign(new Model(story, ''), { echoes: 'never' as const });
+  const model = new Model(story, '', 'never');
   const comparisons = comparisonsIn(model);
   const blend = blendIn(model);
   if (!blend) return null;
@@ -147,7 +162,7 @@ export function blendProblem(story: Story): Model | null {
   ]);
 
   const amounts = model.openAmounts();
-  const asking = story.questions.flatMap(({ words }) => words);
+  const { asking } = story;
   const askedUnit = asking.find((token) => token.unit && !token.value)?.unit;
   const measure =
     amounts[0]?.unit ?? blend.rates[0]?.per ?? (blend.title === 'Interest' ? totalWorth?.unit : askedUnit);
@@ -157,9 +172,12 @@ export function blendProblem(story: Story): Model | null {
     model.unknown(label, range, range === 'count' ? rows[row]?.label[0] : ''),
   );
   let total: Amount | undefined;
+  const isTopUp = has(story.words, 'replace|replaced with|by');
+  const original = isTopUp ? (rowOf(story, only(amounts), blend) ?? misread()) : undefined;
   for (const amount of amounts) {
     const { words, verb } = clauseOf(story, amount);
-    const row = rowOf(story, amount, blend);
+    // What is drained and replaced leaves the total as it was.
+    const row = isTopUp ? undefined : rowOf(story, amount, blend);
     const isSum = blend.title === 'Interest';
     need(
       (amount.unit === amounts[0]?.unit || (isSum && !amount.unit)) &&
@@ -175,6 +193,7 @@ export function blendProblem(story: Story): Model | null {
     need(
       row !== undefined ||
         !mixedRate ||
+        isTopUp ||
         has([...before(words, amount).slice(-5), ...after(words, amount).slice(0, 4)], MADE) ||
         rowsIn(amountsIn(after(words, amount)).slice(0, 1), blend)[0] === rows.length,
       words,
@@ -194,10 +213,19 @@ export function blendProblem(story: Story): Model | null {
     !said ||
       rowsIn(said, blend).length !== 1 ||
       amountsIn(said).length > 1 ||
-      has(said, 'total|and|net|overall'),
+      has(said, 'total|and|net|overall') ||
+      rowsIn(find(after(story.words, said.at(-1)), '^ and NOUN') ?? [], blend).length > 0 ||
+      rowsIn(without(said, 'VERB'), blend).length === 0,
     said,
   );
   if (worth) model.equate(plus(...worths), worth, said ?? 'What is in the parts is all in the mixture');
+  const level = story.clauses.find(({ words }) =>
+    has(words, '( interest|income _* be ( equal / the same ) / the same amount? of? interest|income )'),
+  );
+  if (level && !worth && rows.length === 2) {
+    model.equate(...(worths as [Expression, Expression]), level.words);
+    model.accept('same|equal', level.words);
+  }
   const lines = rows.map(({ label, rate }, row) => [label, cells[row] ?? '', rate, worths[row] ?? '']);
   model.table = [
     ['', ...blend.heads.split(',')],
@@ -209,6 +237,13 @@ export function blendProblem(story: Story): Model | null {
     const [rate] = blend.rates;
     const label = `the ${rate?.unit === unit('percent') ? 'strength' : 'price'} of the mixture`;
     model.asked.push({ tree: over(plus(...worths), all), label, unit: rate?.unit, per: rate?.per });
+  } else if (original !== undefined) {
+    need(mixedRate && has(asking, 'how many|much _* replace|replaced|drain|drained|remove'), asking);
+    model.asked.push({
+      tree: cells[1 - original] ?? misread(),
+      label: 'the amount to replace',
+      unit: measure,
+    });
   } else {
     for (const row of new Set(story.questions.flatMap((question) => rowsAsked(question, blend, story)))) {
       const tree = cells[row] ?? all;
@@ -226,7 +261,9 @@ export function blendProblem(story: Story): Model | null {
   model.accept(
     `${MIXING}|answer|invest|each|per|every|rest|remainder|remaining|average|daily|sum|pair|increase|reduce`,
   );
-  model.accept(`( discount NOUN / a sum of / ${FULL} / net profit / loss )`);
+  model.accept(
+    `( discount NOUN / a sum of / ${FULL} / net profit / more|less expensive|concentrated / loss )`,
+  );
   need(
     !story.clauses.some(
       ({ words, verb }) => has(words, 'spend|find|lose one|1|a dime|nickel|quarter|penny') && verb,

@@ -102,7 +102,7 @@ function mixedAmong({ words }: Story, rates: readonly Amount[], values: readonly
   need(
     mixed &&
       (made.length === 0 || made.some(isResult) || has(words, 'evaporate')) &&
-      !has(words, 'replace|drain|separate'),
+      (!has(words, 'replace|drain|separate') || has(words, 'replace|replaced with|by')),
   );
   return mixed;
 }
@@ -125,7 +125,12 @@ function percentBlend(model: Model, percents: readonly Amount[]): Blend | null {
     ? [water ? fixedRow(water, Rational.ZERO) : fixedRow(extra, Rational.ONE, `pure ${extra.lemma}`)]
     : [];
   const values = [...rates, ...plain].map(({ value }) => value);
-  if (values.length < 2 || values.length > 3 || !(isMoney || has(story.words, `${MIXING}|add`))) return null;
+  if (
+    values.length < 2 ||
+    values.length > 3 ||
+    !(isMoney || has(story.words, `( ${MIXING}|add / #volume|#mass of a? #percent )`))
+  )
+    return null;
   const mixedRate = values.length === 3 ? mixedAmong(story, rates, values) : undefined;
   const rows = [
     ...rowsFor(

@@ -21,7 +21,7 @@ export function borderProblem(story: Story): Model | null {
     !has(only(questions).words, `( wide _* ${BORDER} / width of the ${BORDER} / wide be it )`)
   )
     return null;
-  const model = Object.assign(new Model(story, 'Border problem'), { echoes: 'never' as const });
+  const model = new Model(story, 'Border problem', 'never');
   const label = `the width of the ${name.word}`;
   const gap = model.unknown(label, 'positive');
   const isInside = has(words, 'cut|mow|plow|plough|inside|within|leave');

@@ -215,6 +215,7 @@ class Figure implements Names {
     need(!has(words, 'many NOUN') || has(words, 'many @area|@length|@angle'), words);
     if (has(words, 'dimension') && !this.shape.cast)
       return (this.shape.measures.width ? ['length', 'width'] : ['side']).map(this.measure);
+    if (has(words, '( find them / what be they )')) return [...this.all];
     if (has(words, '( many @area / much carpet )')) return [this.measure('area')];
     if (this.all.length > 0 || has(words, 'side')) this.model.accept(`each|${SMALL}|${LARGE}`, words);
     return this.mentionsIn(has(words, `${this.noun}|side`) ? without(words, 'long') : words).flatMap(
@@ -243,7 +244,7 @@ export function figureProblem(story: Story): Model | null {
   );
   need([...things].every((thing) => isTold(thing) || !has(words, 'rectangular|triangular|circular')));
 
-  const model = Object.assign(new Model(story, shape.title), { echoes: 'ifPlain' as const });
+  const model = new Model(story, shape.title, 'ifPlain');
   const figure = new Figure(model, shape);
   const { all, noun } = figure;
   const changed = story.sentences.find((sentence) =>

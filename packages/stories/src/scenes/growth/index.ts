@@ -125,7 +125,7 @@ export function growthProblem(story: Story): Model | null {
   const isMoney =
     has(words, COMPOUND) &&
     has(words, 'interest|invest|investment|account|principal|lend|borrow|deposit|earn|apr|#money');
-  const model = new Model(story, isMoney ? 'Compound interest' : 'Growth and decay');
+  const model = new Model(story, isMoney ? 'Compound interest' : 'Growth and decay', 'never');
   const question = only(story.questions).words;
   const wanted = without(fromAskingWord(question), '( #percent _* / if _* )');
   const asked = keyFor(wanted, QUESTIONS) ?? misread(question);
@@ -156,19 +156,19 @@ export function growthProblem(story: Story): Model | null {
   model.accept(
     '( interest|compound|compounded|compounding|half-life / each method / a sum of / by the same percent|percentage / minimum _? _? rate )',
   );
-  model.echoes = 'never';
   const ask = (
     label: string,
     letter: string,
     named: Asked['unit'],
     value: Expression,
     reason: string,
-  ): Model => {
-    const tree = model.unknown(label, 'positive', letter);
-    model.equate(tree, value, reason);
-    model.asked.push({ tree, label, unit: named, places: sums.length > 0 ? placesFor(named) : undefined });
-    return model;
-  };
+  ): Model =>
+    model.answer(
+      { label, unit: named, places: sums.length > 0 ? placesFor(named) : undefined },
+      value,
+      reason,
+      letter,
+    );
 
   if (asked === 'rate') {
     const compounding = compoundingIn(model, undefined, isMoney);

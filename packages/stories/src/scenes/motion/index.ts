@@ -7,15 +7,17 @@ import { namedIn, textOf } from '../../grammar/nouns';
 import { find, findAll, has, keyFor, without } from '../../grammar/pattern';
 import { misread, need, only } from '../../misread';
 import { Model } from '../../model';
-import { estimate, minus, over, plus, times } from '../../trees';
+import { estimate, minus, ONE, over, plus, times } from '../../trees';
 import { AHEAD, type Column, COLUMNS, Journeys, SAME_TIME, STILL } from './journeys';
 
 type Pair = [Expression, Expression];
 type Table = Record<Column, Pair> & { readonly flow?: Pair };
 
 const QUESTIONS = {
-  time: '( how long|soon / how many @time / much|what time )',
-  distance: '( how far / how many @length / the|what distance )',
+  distance:
+    '( how far / how many @length / the|what distance / long be the trail|road|route|path|track|course )',
+  time: '( how long|soon / how many @time / much|what time / when will|would|do )',
+
   speed: '( how fast / speed|rate )',
 };
 const MOVING =
@@ -23,7 +25,13 @@ const MOVING =
 const pair = (cell: (row: number) => Expression): Pair => [cell(0), cell(1)];
 
 function columnAsked({ words }: Clause): Column {
-  return keyFor(without(words, 'if|before|until _*'), QUESTIONS) ?? misread(words);
+  const asking = without(words, '( if|before|until _* / to VERB the distance )');
+  // Each answer is for one column, so "the speed and the distance" would be half answered.
+  need(
+    !has(asking, 'speed|rate _* and the distance|time / distance|time _* and the|its|his|her speed|rate'),
+    words,
+  );
+  return keyFor(asking, QUESTIONS) ?? misread(words);
 }
 
 function ask(model: Model, tree: Expression, label: string, column: Column): void {
@@ -169,23 +177,25 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
   const [left, right] = comparison
     ? [[...comparison.left, ...comparison.inner], comparison.right].map((words) => journeys.rowNamed(words))
     : [];
-  const row = left ?? 1 - (right ?? 1);
+  const around = comparison && journeys.rowNamed(comparison.clause.sentence);
+  const row = left ?? (right === undefined ? (around ?? 0) : 1 - right);
   const fasterRow = comparison && has(comparison.words, 'slower|less|decrease|reduce') ? 1 - row : row;
   const labelOf = labeller(journeys, story, comparison, fasterRow);
   const table = tableOf(model, journeys, labelOf);
   if (comparison) {
     const isOfSpeed =
       comparison.step?.per ?? has([...comparison.left, ...comparison.words], 'speed|rate|fast|faster|slower');
+    const isOfTime = comparison.step?.unit?.dimension === 'time';
     need(
-      isOfSpeed &&
+      (isOfTime ? !isOfSpeed && !delay : isOfSpeed && plot !== 'current') &&
         right !== row &&
-        ((left ?? right) !== undefined || (plot === 'apart' && !delay)) &&
-        plot !== 'current',
+        ((left ?? right ?? around) !== undefined || (plot === 'apart' && !delay)),
       comparison.clause.words,
     );
+    const cells = table[isOfTime ? 'time' : 'speed'];
     model.equate(
-      table.speed[row] as Expression,
-      comparison.of(table.speed[1 - row] as Expression),
+      cells[row] as Expression,
+      comparison.of(cells[1 - row] as Expression),
       comparison.clause.words,
     );
   }
@@ -213,20 +223,25 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
         (a, b) => Number(a.kind === 'sum') - Number(b.kind === 'sum'),
       ) as Pair;
       const [start] = amountsIn(story.words, 'clock');
-      const since = find(words, 'after _ _? _? _? leave|start|begin');
+      const since = find(
+        words,
+        '( after _ _? _? _? leave|start|begin / have|do|will _ _? _? _? have? be? travel|drive|fly|ride|walk|run _? when|before|until )',
+      );
       const isFromFirst =
         since && (has(since, 'first') || table.time[journeys.rowNamed(since) ?? -1]?.kind === 'sum');
       need(!delay || plot === 'chase', words);
-      if (has(words, 'what time'))
+      if (has(words, 'what time') || (start && has(words, 'when')))
         model.asked.push({
           tree: plus(start?.tree ?? misread(words), earlier),
           label: 'the time',
           unit: start?.unit,
         });
       else ask(model, isFromFirst ? earlier : later, 'the time', column);
-    } else if (column === 'distance' && /chase|return|current/.test(plot))
-      ask(model, table.distance[0], 'the distance', column);
-    else {
+    } else if (column === 'distance' && /chase|return|current/.test(plot)) {
+      // "How far did he drive?" may mean both ways, so the answer says which it is.
+      if (plot !== 'chase' && !has(words, 'be|to|from|between')) model.echoes = 'never';
+      ask(model, table.distance[0], plot === 'chase' ? 'the distance' : 'the distance each way', column);
+    } else {
       need(named !== undefined || has(words, 'each|both|their|speeds|rates|and|two'), words);
       for (const each of named === undefined ? [0, 1] : [named])
         ask(model, table[column][each] as Expression, labelOf(column, each), column);
@@ -242,6 +257,24 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
   model.accept(
     '( each|rest|remainder|faster|slower|every / increase|decrease|reduce its|his|her|the? speed? to )',
   );
+}
+
+/** All the distance over all the time. There and back, any distance gives the same answer, so 1 will do. */
+function averageSpeed(model: Model, journeys: Journeys): Model {
+  journeys.fill();
+  const { plot, given } = journeys;
+  need(/return|legs/.test(plot) && model.story.questions.length === 1);
+  if (plot === 'return' && journeys.amounts.length === 2) given.distance = [ONE, ONE];
+  const { distance, time } = tableOf(model, journeys, labeller(journeys, model.story, undefined, 0));
+  const speed = model.unknown('the average speed', 'positive', 'v');
+  model.equate(
+    speed,
+    over(plus(...distance), plus(...time)),
+    'Average speed is all the distance divided by all the time',
+  );
+  ask(model, speed, 'the average speed', 'speed');
+  model.accept('average|per');
+  return model;
 }
 
 /** "Returning, the rate was increased 10 mph" compares that journey with the other. */
@@ -270,6 +303,13 @@ export function motionProblem(story: Story): Model | null {
     findAll(words, 'two|2 ADJ|NOUN').flatMap((found) => found.slice(0, 1).filter(({ unit }) => !unit)),
   );
   const journeys = new Journeys(model, comparison);
+  if (
+    !comparison &&
+    has(story.asking, 'average speed|rate') &&
+    has(story.asking, 'round|whole|entire|total trip|journey') &&
+    journeys.inColumn('speed').length === 2
+  )
+    return averageSpeed(model, journeys);
   const isSingle =
     !comparison &&
     journeys.amounts.length === 2 &&

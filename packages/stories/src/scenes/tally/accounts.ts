@@ -3,10 +3,10 @@ import { find, has } from '../../grammar/pattern';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { VERBS } from '../../english/vocabulary';
 import { quoted } from '../../grammar/clauses';
-import { keyFrom, keyOf, pluralOf } from '../../grammar/nouns';
+import { keyFrom, keyOf, keysOf, pluralOf } from '../../grammar/nouns';
 import { need } from '../../misread';
 import type { Model } from '../../model';
-import { over, plus, times } from '../../trees';
+import { minus, over, plus, times } from '../../trees';
 import { type Description, effectOf, isMeasure, isOf, isSameAct, type Thing } from './description';
 import type { Entry } from './entries';
 import { EVERYONE, involves, isGroup, type People } from './people';
@@ -81,7 +81,10 @@ export class Accounts {
     const rates = this.rates.filter((rate) => isOf(rate, thing) && !seen.includes(rate));
     const products = rates.flatMap((rate) => {
       const per = rate.per as Thing;
-      const told = this.poolOf(per, [...seen, ...rates]).filter(({ tree }) => tree);
+      const told = this.withoutExceptions(
+        this.poolOf(per, [...seen, ...rates]).filter(({ tree }) => tree),
+        rate,
+      );
       const asked = told.filter(({ clause }) => clause.isQuestion);
       const fits = ({ traits }: Entry): boolean =>
         per.traits.every((trait) => traits.includes(trait)) ||
@@ -98,6 +101,19 @@ export class Accounts {
     return [...this.counts.filter((entry) => isOf(entry, thing)), ...products].sort(
       (a, b) => order(a) - order(b),
     );
+  }
+
+  /** Of 10 games, 2 do not work, and a rate is for "the working games" or "the rest". */
+  private withoutExceptions(told: Entry[], { clause: { sentence } }: Entry): Entry[] {
+    const [all, some, more] = told;
+    if (!all || !some?.isNegated || more || all.isNegated || some.clause.sentence === sentence) return told;
+    const isOfOthers =
+      has(sentence, 'rest|remaining|others') ||
+      keysOf(sentence).some((key) => [keyFrom(some.verb), ...some.traits].includes(key));
+    if (!isOfOthers || has(sentence, 'not')) return told;
+    const others = { ...all, tree: minus(all.tree as Expression, some.tree as Expression) };
+    this.factors.set(others, [all, some]);
+    return [others];
   }
 
   private product(rate: Entry, count: Entry): Entry {

@@ -1,5 +1,6 @@
 import { hasVariable } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
+import { ORDINALS } from '../../english/numberWords';
 import { OPPOSITES, VERBS } from '../../english/vocabulary';
 import { keyFrom } from '../../grammar/nouns';
 import { has } from '../../grammar/pattern';
@@ -10,6 +11,9 @@ import type { Entry } from './entries';
 import { isRepeat, type Ledger, ledgerOf } from './ledger';
 import { EVERYONE, involves, isGroup } from './people';
 
+/** "The next day" is one time among others, and no whole that holds them. */
+const OCCASION = 'next|previous|following|last|other|another|later day|week|month|year|time|game|round|trip';
+
 const isState = (entry: Description): boolean => effectOf(entry) === 'state';
 const isUntold = ({ tree }: Entry): boolean => !tree || hasVariable(tree);
 const isShare = ({ mark }: Entry): boolean => mark === 'part' || mark === 'rest';
@@ -17,7 +21,7 @@ const isShare = ({ mark }: Entry): boolean => mark === 'part' || mark === 'rest'
 /** The entries that make up a whole; none if it is no whole. */
 export function partsOf(whole: Entry, accounts: Accounts): Entry[] {
   if ((whole.mark && whole.mark !== 'total') || whole.when === 'start') return [];
-  const isListed = has(whole.words, 'and');
+  const isListed = has(whole.clause.words, 'NOUN ,? and ADJ* NOUN');
   const pool = accounts.poolOf(whole).filter((entry) => entry !== whole && entry.mark !== 'total');
   const candidates = pool.filter(
     ({ traits }) => isListed || whole.traits.every((trait) => traits.includes(trait)),
@@ -30,7 +34,8 @@ export function partsOf(whole: Entry, accounts: Accounts): Entry[] {
       return involves(entry.who, whole.who);
     const isTheirs = entry.who.length * whole.who.length === 0 || involves(entry.who, whole.who);
     const isNarrower =
-      entry.kinds[0] !== whole.kinds[0] || (whole.traits.length === 0 && entry.traits.length > 0);
+      entry.kinds[0] !== whole.kinds[0] ||
+      (whole.traits.length === 0 && entry.traits.length > 0 && !has(whole.words, OCCASION));
     return (
       isTheirs &&
       (whole.mark === 'total' ? whole.when !== 'end' || isNarrower : isNarrower && entry.mark !== 'more')
@@ -50,6 +55,7 @@ function ledgerFor(wanted: Description, pool: readonly Entry[], accounts: Accoun
 }
 
 function state({ checks }: Ledger, { model }: Accounts): void {
+  need(checks.every(([running, told]) => running.kind !== 'variable' || told.kind !== 'number'));
   for (const [running, told] of checks)
     model.equate(running, told, 'What there was, with its gains and losses, is what there is');
 }
@@ -57,9 +63,16 @@ function state({ checks }: Ledger, { model }: Accounts): void {
 /** Adds the equations that can tell the unknown amounts of a thing: wholes and their parts, or else its ledger. */
 export function explain(wanted: Description, accounts: Accounts): void {
   const related = accounts.counts.filter((entry) => isOf(entry, wanted) || isOf(wanted, entry));
-  const wholes = related
+  const sums = related
     .map((whole) => [whole, ...partsOf(whole, accounts)])
     .filter((all) => all.length > 1 && all.some(isUntold));
+  // What a friend scored is no whole for "Al scored 7 of them", where both are parts of what they scored.
+  const wholes = sums.filter(
+    (all) =>
+      !sums.some(
+        ([whole, ...parts]) => isGroup(whole?.who ?? []) && all.every((entry) => parts.includes(entry)),
+      ),
+  );
   if (accounts.model.facts.some(({ source }) => /^(The parts|What there was)/.test(String(source)))) return;
   for (const [whole = misread(), ...parts] of wholes) {
     need(
@@ -123,7 +136,11 @@ function missing(wanted: Description, accounts: Accounts): Expression {
     .split(' ')
     .filter((word) => !/^(|'s|they|you|he|she)$/.test(word));
   const keys = [...wanted.traits, ...names, ...(isMeasure(wanted) ? [] : [keyFrom(wanted.kinds[0] ?? '')])];
-  need(isRest || (!wanted.isNegated && keys.every((key) => accounts.isMentioned(key))), wanted.words);
+  const isNext = (key: string): boolean => parts.length > 0 && key === ORDINALS[parts.length];
+  need(
+    isRest || (!wanted.isNegated && keys.every((key) => accounts.isMentioned(key) || isNext(key))),
+    wanted.words,
+  );
   // A change that is asked about came before the last count.
   const last = accounts.poolOf(wanted).slice(1).findLast(isState);
   const entry: Entry = {
@@ -256,6 +273,15 @@ function isRetold(wanted: Description, pool: readonly Entry[], accounts: Account
 /** The amount described, as numbers and unknowns. */
 export function amountOf(wanted: Description, accounts: Accounts): Expression {
   const pool = accounts.fitting(wanted);
+  // What was not eaten is what is left, where eating is all that took any away.
+  const losses = pool.filter((entry) => effectOf(entry) === 'loss');
+  if (
+    wanted.isNegated &&
+    losses.length > 0 &&
+    losses.every((entry) => isSameAct(entry, wanted)) &&
+    wanted.who.length + wanted.tags.length === 0
+  )
+    return ledgerFor(wanted, pool, accounts).end;
   const isStock =
     !wanted.isNegated &&
     (isState(wanted) || (wanted.when === 'start' && !pool.some((entry) => isSameAct(entry, wanted))));

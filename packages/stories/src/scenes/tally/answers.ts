@@ -1,5 +1,6 @@
 import { sameTree } from '@algebra-photo-solver/notation';
 import { after, amountsIn, splitAt, type Words } from '../../english/token';
+import { MONTHS, WEEKDAYS } from '../../english/vocabulary';
 import type { Clause } from '../../grammar/clauses';
 import { keyFrom, keysOf, nounPhrase } from '../../grammar/nouns';
 import { find, has } from '../../grammar/pattern';
@@ -21,7 +22,7 @@ function shortfall(wanted: Description, accounts: Accounts): Answer {
   const isGoal = ({ clause, verb }: Entry): boolean =>
     clause.isQuestion ||
     /^(need|cost|call_for|require)$/.test(verb) ||
-    has(clause.lead, 'want|need|have|ask to');
+    has(clause.lead, '( want|need|have|ask to / book|novel have|be # page )');
   const [goals, held] = [pool.filter(isGoal), pool.filter((entry) => !isGoal(entry))];
   const isTheirs = ({ who, partner }: Entry): boolean =>
     who.length * wanted.who.length === 0 ||
@@ -72,6 +73,7 @@ function compared(question: Clause, wanted: Description, accounts: Accounts): An
     right.length > 0
       ? amountOf(contrasted(base, phrase, accounts), accounts)
       : accounts.treeOf(only(others, question.words));
+
   const [larger, smaller] = has(question.words, 'fewer|less|shorter|lighter')
     ? [theirs, mine]
     : [mine, theirs];
@@ -170,11 +172,21 @@ export function answerTo(question: Clause, wanted: Description, accounts: Accoun
   const { words } = question;
   const { model, rates } = accounts;
   if (has(words, 'what percent|percentage|fraction')) return share(question, wanted, accounts);
+  need(
+    !has(words, `( as many|much as / before|after|until|since ${[...WEEKDAYS, ...MONTHS].join('|')} )`),
+    words,
+  );
+  need(!has(words, 'weekend') || !has(model.story.words, WEEKDAYS.slice(0, 5).join('|')), words);
   if (has(words, 'much change')) return change(wanted, accounts);
   const pool = accounts.poolOf(wanted);
   const isNeeded = has(words, '( need|must|should / have to )') && !has(words, 'than');
   const isMore =
     has(words, `how many|much ${DIFFERING}`) ||
+    (isNeeded && has(words, 'to have|reach|make #')) ||
+    (isNeeded &&
+      has(words, 'buy|get|make|save|earn') &&
+      pool.some(({ verb }) => verb === 'need') &&
+      pool.some((entry) => effectOf(entry) === 'state')) ||
     (isNeeded && has(words, 'many|much _* still|extra|additional'));
   model.accept(isMore ? `${DIFFERING}|than|times` : 'not|times', words);
   if (isMore && isNeeded) return leftOver(wanted, accounts, true) ?? shortfall(wanted, accounts);

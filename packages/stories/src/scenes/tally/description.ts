@@ -9,11 +9,12 @@ import {
   wordSet,
   type Words,
 } from '../../english/token';
-import { KINDS, SAME_VERBS, VERBS } from '../../english/vocabulary';
+import { ORDINALS } from '../../english/numberWords';
+import { KINDS, MONTHS, SAME_VERBS, VERBS, WEEKDAYS } from '../../english/vocabulary';
 import type { Clause } from '../../grammar/clauses';
-import { contentOf, keyFrom, keyOf, keysOf, nounPhrase } from '../../grammar/nouns';
-import { find, has, keyFor, without } from '../../grammar/pattern';
-import type { People, Who } from './people';
+import { contentOf, keyFrom, keyOf, keysOf, nounPhrase, textOf } from '../../grammar/nouns';
+import { find, findAll, has, keyFor, without } from '../../grammar/pattern';
+import { type People, PERIOD, type Who } from './people';
 
 export interface Thing {
   /** What it is counted as, the most exact first: "boy", "child", "person". A measure goes by its dimension. */
@@ -36,12 +37,15 @@ export interface Description extends Thing {
   readonly words: Words;
 }
 
-const TIMES =
-  wordSet(`monday tuesday wednesday thursday friday saturday sunday morning afternoon evening night yesterday today
-  january february march april may june july august september october november december first second third fourth fifth`);
+const TIMES = new Set([
+  ...WEEKDAYS,
+  ...MONTHS,
+  ...ORDINALS.slice(0, 5),
+  ...wordSet('morning afternoon evening night yesterday today'),
+]);
 const SHARES = wordSet('cup piece kind type species portion sheet item');
 const PARTICLE = '^ ( # NOUN? / them|it|some )? ( of them )? away|up|out|off|in|on|down|home|rid|for';
-const WHEN = {
+export const WHEN = {
   start:
     '( initially|originally|earlier|original / at first / at|in the start|beginning / start|begin out? with / before ( $ / PRON|VERB ) )',
   end: '( now|left|still|remain|remaining|then / end up / the end )',
@@ -81,7 +85,7 @@ export function thingIn(phrase: Words, unit?: Token['unit']): Thing {
   const measure = unit ? [unit.dimension === 'time' ? unit.family : unit.dimension] : [];
   const traits = without(
     phrase,
-    'new|old|extra|different|whole|additional|identical|equal|ones|little|long|tall|wide',
+    'new|old|extra|different|whole|additional|identical|equal|ones|little|long|tall|wide|closest|best|favorite|favourite',
   );
   const kinds = [...measure, ...[head, stuff].flatMap((noun) => (noun ? kindsOf(noun.lemma) : []))];
   return { kinds, traits: keysOf(traits.filter((token) => token !== head)) };
@@ -112,6 +116,7 @@ export function verbOf({ verb, lead, subject }: Pick<Clause, 'verb' | 'lead' | '
   if (has(subject, '^ the total? price|cost')) return 'cost';
   if (!verb || has(lead, 'be ADV* left|remaining')) return 'be';
   const rest = after(lead, verb);
+  if (verb.lemma === 'go' && has(rest, 'with #money')) return 'have';
   const particle = find(rest, PARTICLE)?.at(-1)?.word ?? '';
   const isKnown = (word: string): boolean => Object.values(VERBS).some((verbs) => verbs.has(word));
   if (isKnown(`${verb.lemma}_${particle}`)) return `${verb.lemma}_${particle}`;
@@ -148,7 +153,10 @@ export function describe(
   const setting = isLeadLater
     ? after(clause.lead, clause.verb)
     : isListed
-      ? (find(before(clause.lead, first), '^ if|and|,? ADP DET|PRON? NOUN|ADJ+') ?? [])
+      ? [
+          ...(find(before(clause.lead, first), "^ if|and|,? ADP DET|PRON? NOUN|ADJ|'s+") ?? []),
+          ...(find(after(clause.lead, clause.verb), '^ NOUN+ for #time') ?? []),
+        ]
       : [];
   const common = words.some((token) => isIn(TIMES, token))
     ? []
@@ -157,9 +165,15 @@ export function describe(
     without([...common, ...words], `( ${WHEN.start} / ${WHEN.end} / rest|others|money )`),
   ).filter((token) => !placed.includes(token));
   const noun = role.findLast(isPlural);
+  const periods = people.setsPeriodsApart ? findAll(words, PERIOD).map(textOf) : [];
   return {
     kinds: noun && !unit ? [...kindsOf(noun.lemma), ...kinds] : kinds,
-    traits: [...traits, ...keysOf(role), ...others.filter((token) => isIn(TIMES, token)).map(keyOf)],
+    traits: [
+      ...traits,
+      ...keysOf(role),
+      ...others.filter((token) => isIn(TIMES, token)).map(keyOf),
+      ...periods,
+    ],
     tags: others.filter((token) => !isIn(TIMES, token)).map(keyOf),
     who,
     partner: people.partners.get(clause.words) ?? [],

@@ -36,6 +36,9 @@ export interface Entry extends Description {
 }
 
 const EACH = '( each|every|per / a|an day|week|month|year|hour|minute|time )';
+const SAME_IN_PLURAL = 'fish|goldfish|catfish|sheep|deer|salmon|trout|moose|shrimp';
+/** "Gave 5 from her collection of 90" tells the start last. */
+const STOCK = '# _* from ( the original? / his|her|their NOUN of ) $';
 const named = (noun: Token): Thing => ({ kinds: kindsOf(noun.lemma), traits: [] });
 
 /** What "each" or "per" is followed by, if that is a noun. */
@@ -64,7 +67,10 @@ function perOf(entry: Entry, amount: Amount, earlier: readonly Entry[], model: M
   if (amount.per) return { ...thingIn([], amount.per), size: ONE };
   const { words, lead, sentence } = entry.clause;
   const [left, right] = [before(words, amount), after(words, amount)];
-  const own = find(right, '^ ( NOUN|ADJ|ADP|PART|VERB|AUX|ADV|DET|PRON )*') ?? [];
+  const own = without(
+    find(right, '^ ( NOUN|ADJ|ADP|PART|VERB|AUX|ADV|DET|PRON )*') ?? [],
+    has(left, 'each') ? 'at a time' : '$',
+  );
   // "Each box has 3 pens and 2 pads" and "3 pens and 2 pads in each box" both give two rates.
   const opening = find(
     without([...(lead === words ? [] : lead), ...left], 'each|every of? DET|PRON? $'),
@@ -78,7 +84,8 @@ function perOf(entry: Entry, amount: Amount, earlier: readonly Entry[], model: M
     return group && isPlural(group) && !amount.unit?.symbol ? { ...named(group), size: ONE } : undefined;
   if (has(after(sentence, each), '^ one? VERB|with the same')) return undefined;
   const size = each.word === 'every' ? amountsIn(after(sentence, each).slice(0, 1))[0] : undefined;
-  const thing = thingAfter(sentence, each) ?? thingBefore(entry, amount, earlier);
+  const receivers = find(after(sentence, each), '^ to #')?.at(-1);
+  const thing = thingAfter(sentence, receivers ?? each) ?? thingBefore(entry, amount, earlier);
   need(thing, words);
   if (thing.kinds[0] === entry.kinds[0] && !amount.unit) return undefined;
   model.place(size ? [each, size] : [each]);
@@ -110,6 +117,15 @@ function fillKind(entry: Entry, entries: readonly Entry[], words: Words): void {
     sibling?.clause !== entry.clause;
   if (isCutShort && sibling !== entry && sibling?.traits.length)
     Object.assign(entry, { kinds: sibling.kinds, traits: [keyOf(head)] });
+  // In "some buns: 2 lemon and 3 cherry" the singulars are kinds of bun.
+  const heading = before(words, entry.clause.lead[0]).findLast((token) => isPlural(token) && !token.isName);
+  const isFlavour = (other: Entry): boolean =>
+    has(other.words, '# NOUN $') &&
+    !other.words.some(isPlural) &&
+    !has(other.words, `one|1|${SAME_IN_PLURAL}`);
+  const listed = entries.filter(({ clause }) => clause.lead === entry.clause.lead);
+  if (heading && head && !amount?.unit && listed.length > 1 && listed.every(isFlavour))
+    Object.assign(entry, { kinds: kindsOf(heading.lemma), traits: [keyOf(head)] });
   // After "50 liters of water", "12 liters" are of water too.
   const fuller = entries.find(
     (other) => other.kinds[0] === entry.kinds[0] && other.kinds.length > entry.kinds.length,
@@ -150,6 +166,22 @@ function fillKind(entry: Entry, entries: readonly Entry[], words: Words): void {
   entry.kinds = [...entry.kinds, ...(shared?.length ? shared : noun && !source ? kindsOf(noun.lemma) : [])];
 }
 
+/** "Some are red" adds nothing to a later "20 are red". */
+function isToldLater(entry: Entry, later: readonly Entry[]): boolean {
+  const isSame = (other: Entry): boolean =>
+    other.tree !== undefined &&
+    isOf(other, entry) &&
+    other.verb === entry.verb &&
+    String(other.traits) === String(entry.traits);
+  return (
+    !entry.tree &&
+    entry.verb === 'be' &&
+    entry.mark !== undefined &&
+    entry.traits.length > 0 &&
+    later.some(isSame)
+  );
+}
+
 /** Each number that has no place yet, and each "some" or "the rest", with all that is said of it. */
 export function entriesIn(clauses: readonly Clause[], model: Model, people: People): Entry[] {
   const entries: Entry[] = [];
@@ -187,12 +219,26 @@ export function entriesIn(clauses: readonly Clause[], model: Model, people: Peop
       const isWhole = has(before(clause.words, token), '( # out? of the? / in a NOUN of ) $');
       const mark = isWhole ? 'total' : markOf(token, words, has(clause.sentence, 'the rest'));
       const entry: Entry = { ...description, tree: coin ? ONE : token.tree, tokens: [token], clause, mark };
-      if (isAmount(token) && !clause.isQuestion) entry.per = perOf(entry, token, entries, model);
-      entries.push(isWhole ? { ...entry, verb: 'be', who: [] } : entry);
+      if (isAmount(token) && (!clause.isQuestion || has(before(clause.words, token), 'many ADJ* NOUN of $')))
+        entry.per = perOf(entry, token, entries, model);
+      if (
+        has(before(clause.words, token), STOCK) &&
+        entries.at(-1)?.clause === clause &&
+        (thing.length === 0 || isOf(entry, entries.at(-1) as Entry))
+      ) {
+        const taken = entries.pop() as Entry;
+        const { kinds, traits } = taken;
+        entries.push(
+          { ...entry, kinds, traits, verb: 'have', when: 'start' },
+          { ...taken, when: taken.verb === 'be' ? 'end' : undefined },
+        );
+      } else entries.push(isWhole ? { ...entry, verb: 'be', who: [] } : entry);
     }
   }
   for (const entry of entries) fillKind(entry, entries, model.story.words);
-  return entries.filter(({ kinds }) => kinds.length > 0);
+  return entries.filter(
+    (entry, place) => entry.kinds.length > 0 && !isToldLater(entry, entries.slice(place + 1)),
+  );
 }
 
 /** "A box holds 6 eggs" and "12 eggs in a carton" are rates, when the story counts boxes or cartons. */
@@ -214,7 +260,12 @@ export function markGeneralRates(entries: readonly Entry[], asked: Thing): void 
     const thing = thingIn(
       place ?? sold ?? bought ?? (isGeneral ? nounPhrase(without(subject, '^ a|an|one')) : []),
     );
-    if (counted.includes(thing.kinds[0] ?? '') && thing.kinds[0] !== entry.kinds[0])
+    // Three eggs boil as quickly as one.
+    if (
+      !has(words, 'boil|dry|bake|cook a|an|one') &&
+      counted.includes(thing.kinds[0] ?? '') &&
+      thing.kinds[0] !== entry.kinds[0]
+    )
       entry.per = { ...thing, size: ONE };
   }
 }

@@ -1,7 +1,9 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { numberTree, rationalOf } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
-import { has } from '../../grammar/pattern';
+import { wordSet } from '../../english/token';
+import { keyFrom, keysOf } from '../../grammar/nouns';
+import { has, without } from '../../grammar/pattern';
 import { misread, need, only } from '../../misread';
 import type { Asked } from '../../model';
 import { minus, ONE, over, times } from '../../trees';
@@ -15,6 +17,10 @@ export type Answer = Pick<Asked, 'tree' | 'whole'> & { readonly reason: string }
 
 export const SHARING =
   '( equal|equally|evenly|identical / same number|amount / split|divide|share|distribute|organize|arrange )';
+const WORKERS = wordSet(
+  'man woman worker people person labourer laborer builder painter pipe tap pump machine',
+);
+const JOBS = 'build|paint|finish|complete|dig|fill|empty|mow|clean|harvest|repair|do a|an|the';
 const isTime = ({ kinds }: Thing): boolean => /^(hours|days|years)$/.test(kinds[0] ?? '');
 
 /** All there is to share out, after any changes. */
@@ -31,6 +37,27 @@ function supplyOf(thing: Thing, wanted: Description, accounts: Accounts): Expres
       !accounts.entries.some(({ mark, tree }) => mark === 'rest' && !tree),
     wanted.words,
   );
+  // What was paid in all, less the one other thing that was paid for.
+  const [total, fee] = [true, false].map((isTotal) =>
+    pool.find(({ mark }) => (mark === 'total') === isTotal),
+  );
+  if (
+    thing.kinds[0] === 'money' &&
+    pool.length === 2 &&
+    total &&
+    fee &&
+    effectOf(fee) === 'loss' &&
+    has(fee.words, '( a|an #money NOUN / a|an|one ADJ* NOUN+ for #money )') &&
+    !has(total.words, 'have')
+  ) {
+    need(
+      !accounts.entries.some(
+        (entry) => !isOf(entry, thing) && fee.tags.includes(keyFrom(entry.kinds[0] ?? '')),
+      ),
+      fee.words,
+    );
+    return minus(accounts.treeOf(total), accounts.treeOf(fee));
+  }
   if (pool.every((entry) => entry === first || (isSameAct(entry, first) && entry.mark !== 'part')))
     return totalOf(pool, first, accounts);
   need(
@@ -44,7 +71,9 @@ function supplyOf(thing: Thing, wanted: Description, accounts: Accounts): Expres
 function sharersOf(wanted: Description, named: Thing | undefined, accounts: Accounts): Expression {
   const others = accounts.counts.filter((entry) => entry.tree && !isOf(entry, wanted));
   const isVague = !named || /^(person|one)$/.test(named.kinds[0] ?? '');
-  const sharers = isVague ? [only(others, wanted.words)] : others.filter((entry) => isOf(entry, named));
+  const sharers = isVague
+    ? [only(others, wanted.words)]
+    : others.filter((entry) => isOf(entry, named) || isOf(named, entry));
   const isWithSelf = has(accounts.model.story.words, 'share _* with');
   need(
     sharers.length > 0 &&
@@ -155,6 +184,23 @@ export function inProportion(wanted: Description, accounts: Accounts): Answer | 
     has(wanted.words, 'each|per')
   )
     return null;
+  if (told.some(isTime) && told.some(({ kinds }) => WORKERS.has(kinds[0] ?? ''))) {
+    const job = keysOf(mine.clause.sentence);
+    const asked = keysOf(
+      without(target.clause.sentence, 'take|need|require|long|work|job|task|finish|complete|rate|@time'),
+    );
+    need(
+      has(mine.clause.words, JOBS) &&
+        asked.every((key) => job.includes(key)) &&
+        !target.mark &&
+        !has(wanted.words, 'more|extra|additional'),
+      wanted.words,
+    );
+    return {
+      tree: over(times(accounts.treeOf(base), accounts.treeOf(mine)), accounts.treeOf(target)),
+      reason: 'The job is the workers times the time, and it stays the same',
+    };
+  }
   // More workers take less time, and a second purchase is no second case of the first.
   need(
     !told.some(isTime) ||

@@ -50,6 +50,19 @@ function isSpare(entry: Entry, wanted: Description, accounts: Accounts): boolean
     (effectOf(entry) === 'loss' || has(entry.words, 'lose|lost') || isShare)
   )
     return false;
+  // Mum's packs are spare if the boxes in them would be.
+  const products = [...accounts.factors].flatMap(([product, [, count]]) =>
+    count === entry && isOf(product, wanted) ? product : [],
+  );
+  if (
+    products.length > 0 &&
+    entry.who.length > 0 &&
+    wanted.who.length > 0 &&
+    !involves(entry.who, wanted.who) &&
+    entry.partner.length === 0 &&
+    effectOf(entry) !== 'loss'
+  )
+    return true;
   // "3 shirts and 2 hats for $12 each" prices both.
   if (
     used.some(
@@ -89,12 +102,19 @@ function isSpare(entry: Entry, wanted: Description, accounts: Accounts): boolean
   const isAdded =
     (entry.mark === 'more' || entry.mark === 'part') &&
     !accounts.entries.some((other) => other !== entry && isOf(other, entry));
-  const isTied = [wanted, ...used].some(
-    (other) =>
-      isNamedIn(other, entry) &&
-      other.kinds[0] !== entry.kinds[0] &&
-      !(other as Entry).clause?.lead.includes(entry.tokens[0] as never),
+  // "3 jars", each of which is then told of in its turn.
+  const turns = used.filter((other) =>
+    has(other.words, `first|second|third|fourth|last|one|another|other ${entry.kinds[0]}`),
   );
+  const isGoneThrough = amountsIn(entry.tokens)[0]?.value.toNumber() === turns.length;
+  const isTied =
+    !isGoneThrough &&
+    [wanted, ...used].some(
+      (other) =>
+        isNamedIn(other, entry) &&
+        other.kinds[0] !== entry.kinds[0] &&
+        !(other as Entry).clause?.lead.includes(entry.tokens[0] as never),
+    );
   return !(
     used.some(isLinked) ||
     isKindUnsure ||

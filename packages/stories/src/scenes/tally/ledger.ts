@@ -14,7 +14,7 @@ interface Line {
   readonly effect: 'state' | 'gain' | 'loss';
 }
 
-const TAKING = /^(take|eat|drink|borrow|use|remove|cut|break|sell|throw|pick|read)/;
+const TAKING = /^(take|eat|drink|borrow|use|remove|cut|break|sell|throw|pick|read|watch)/;
 
 /** "Took 3 out of the box" says nothing of the drawer. */
 function isSamePlace(entry: Entry, first: Entry): boolean {
@@ -61,6 +61,13 @@ function effectOn(
   need(!entry.isNegated && (entry === first || !isIntended), entry.words);
   if (entry.who.length > 0 && !involves(entry.who, holder))
     return effectFromOutside(holder, entry, pool, asksLeft);
+  // "15 were given to the library"
+  if (
+    entry.who.length === 0 &&
+    involves(entry.partner, holder) &&
+    has(entry.words, 'give|send|donate|lend|sell to')
+  )
+    return 'gain';
   const own = effectOf(entry);
   if (entry === first || own === 'state') return own ?? 'state';
   // Of 38 tests to grade, those that are graded are off the pile.

@@ -8,6 +8,7 @@ export type Who = readonly string[];
 
 export const EVERYONE = 'they';
 const NOBODY = '?';
+export const PERIOD = 'this|last|next year|month|week|season|semester|summer|winter';
 export const ATTRIBUTE =
   '^ the? total|combined? ( number|amount|price|cost|weight|length|height|value of|for )';
 
@@ -42,7 +43,11 @@ export class People {
   /** After "Al gives 5 to Bo", a first "he" could be either. */
   private isContested = false;
 
+  /** Whether the story compares "this year" with "last year", so that these tell amounts apart. */
+  readonly setsPeriodsApart: boolean;
+
   constructor({ clauses }: Story) {
+    this.setsPeriodsApart = clauses.some(({ words }) => has(words, `more|fewer|than|as _* ${PERIOD}`));
     for (const clause of clauses) {
       const { words, subject, verb } = clause;
       const who = this.named(subject);

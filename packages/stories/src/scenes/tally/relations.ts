@@ -41,7 +41,9 @@ export function contrasted(base: Description, phrase: Words, accounts: Accounts)
   const { tags, traits, partner } = describe(clause, rest, [], undefined, people);
   const isElsewhere = (contentOf(rest).length > 0 && subject.length === 0) || verb !== undefined;
   const lasting = base.traits.filter(
-    (trait) => traits.length === 0 || !/day$|morn|noon|even|first|second|third|march|april/.test(trait),
+    (trait) =>
+      traits.length === 0 ||
+      !/day$|morn|noon|even|first|second|third|march|april|^(this|last|next) /.test(trait),
   );
   return {
     ...base,

@@ -26,6 +26,14 @@ function kindsFor(question: Clause, wanted: Description, entries: readonly Entry
     .filter((thing) => !sharer || !isOf(thing, sharer));
   const measures = keyFor(words, MEASURES)?.split(' ');
   if (measures?.[0] === 'money') return measures;
+  // "The pears are put into 5 groups. How big is each?"
+  const shared = entries.filter((entry) =>
+    entries.some(
+      ({ clause }) =>
+        has(clause.words, 'be VERB ADV? into|among #') && has(clause.subject, entry.kinds[0] ?? '$'),
+    ),
+  );
+  if (shared[0] && sharer) return shared[0].kinds;
   const sold = has(words, 'many _* buy') ? entries.find(({ per }) => per)?.per : undefined;
   const isLikely = (thing: (typeof things)[number]): boolean =>
     measures?.includes(thing.kinds[0] ?? '') ?? isMeasure(thing) === has(words, 'much');
@@ -53,7 +61,8 @@ export function wantedBy(question: Clause, entries: readonly Entry[], people: Pe
     ? nounPhrase(after(rest, first.at(-1)).slice(1))
     : [];
   const isAttribute =
-    has(first, '^ total? money|change|cost|price|bill|length|distance|weight|time') && !has(first, 'times');
+    has(first, '^ total? money|amount|change|cost|price|bill|length|distance|weight|time') &&
+    !has(first, 'times');
   const thing: Words = isAttribute ? [] : has(first, 'of|NOUN') && !has(first, '^ ADJ+ $') ? first : second;
   const described = describe(question, isAttribute ? after(rest, first[0]) : rest, thing, unit, people);
   const wanted = {
