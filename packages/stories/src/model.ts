@@ -37,7 +37,7 @@ export interface Asked {
 }
 
 const PAIR =
-  '( two|2 ADJ|student* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price|bond|coffee|company|plan|job|way|ingredient|option / the two|2 / between two|2 of / two|2 of the angle|side )';
+  '( two|2 ADJ|NOUN* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price|bond|coffee|company|plan|job|way|ingredient|option / the two|2 / between two|2 of / two|2 of the angle|side )';
 
 /** Weighty words where they have another sense. */
 const HARMLESS =

@@ -103,6 +103,9 @@ function numberAt(words: Words, start: number): Read {
 function isPronoun(words: Words, place: number, hasAnother: boolean): boolean {
   const [previous, next] = [words[place - 1], words[place + 1]];
   if ((isIn(BEFORE_PRONOUN, previous) && !isIn(COMPARATIVES, next)) || next?.word === 'twice') return true;
+  // "Twice one and three times the other"
+  const isPaired = words.slice(place, place + 7).some(({ word }) => word === 'other');
+  if (isPaired && /^(and|plus|minus)$/.test(next?.word ?? '') && previous?.word !== 'is') return true;
   if (!next || !/^[a-z]/.test(next.word) || isIn(COMPARATIVES, next))
     return /..(er|est)$/.test(previous?.word ?? '') && previous?.word !== 'after';
   if (/^(day|night|week|year)$/.test(next.word) && !/^(later|ago|from)$/.test(words[place + 2]?.word ?? '')) {

@@ -24,6 +24,7 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/\[&]/, 'and'],
   [/^i \[m]/, 'am'],
   [/\[shall]/, 'will'],
+  [/\[em]/, 'them'],
   [/\[successive] (odd|even|integers|numbers|positive|whole|natural)$/, 'consecutive'],
   [/\[#] '?s$/, 'numbers'],
   [/^# \['?s]/, ''],

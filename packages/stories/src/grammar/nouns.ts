@@ -1,8 +1,8 @@
 import { after, type Amount, before, isIn, type Token, type Words } from '../english/token';
 import type { Unit } from '../english/units';
-import { EMPTY_WORDS, STORY_VERBS } from '../english/vocabulary';
+import { EMPTY_WORDS, OPPOSITES, STORY_VERBS } from '../english/vocabulary';
 import { type Clause, clauseOf, type Story } from './clauses';
-import { find, has, without } from './pattern';
+import { beyond, find, has, without } from './pattern';
 
 const SAME_WORDS = new Map(
   Object.entries({
@@ -23,6 +23,13 @@ export function keyFrom(lemma: string): string {
 
 export function keyOf({ lemma }: Token): string {
   return keyFrom(lemma);
+}
+
+/** Whether one list of keys has "boy" and the other "girl", or any other such pair. */
+export function areOpposite(keys: readonly string[], others: readonly string[]): boolean {
+  return OPPOSITES.flatMap((pair) => [pair, pair.toReversed()]).some(
+    ([a = '', b = '']) => keys.includes(keyFrom(a)) && others.includes(keyFrom(b)),
+  );
 }
 
 /** The words that tell what is meant, without those of grammar alone. */
@@ -59,14 +66,7 @@ export function nounPhrase(words: Words): Words {
 /** What a number counts: its unit's dimension, or the head of its noun phrase. Empty for a bare number. */
 export function kindOf(story: Story, amount: Amount): string {
   const phrase = nounPhrase(without(after(clauseOf(story, amount).words, amount), '^ more'));
-  const head = (
-    find(phrase, '^ _+ of')
-      ? before(
-          phrase,
-          phrase.find(({ word }) => word === 'of'),
-        )
-      : phrase
-  ).findLast(({ tag }) => tag === 'NOUN');
+  const head = without(phrase, 'of _*').findLast(({ tag }) => tag === 'NOUN');
   return amount.unit?.dimension ?? head?.lemma ?? '';
 }
 
@@ -141,7 +141,7 @@ export function pluralOf(noun: string): string {
 
 /** What a question asks for: from after "how many" or "find" up to its verb. */
 export function askedPhrase({ words }: Clause): Words {
-  const rest = after(words, find(words, '( how many|much / what be? / find|calculate|determine )')?.at(-1));
+  const rest = beyond(words, '( how many|much / what be? / find|calculate|determine )');
   const verb = rest.find(
     (token, place) => token.tag === 'AUX' || (token.tag === 'VERB' && place > 0 && !/ing$/.test(token.word)),
   );

@@ -104,6 +104,8 @@ export class Parser implements Input {
     const matches: Match[] = [];
     for (let end = at + 1; end <= Math.min(this.words.length, at + LONGEST_NAME); end++) {
       if (isIn(ENDS_NAME, this.words[end - 1])) break;
+      // "The larger" of "the larger number" is no name by itself.
+      if (has(this.words.slice(end - 1, end + 1), 'ADJ|one|another number|integer')) continue;
       const value = this.names.named(this.words.slice(at, end));
       if (value?.length) matches.push({ end, value });
     }

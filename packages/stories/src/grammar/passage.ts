@@ -29,16 +29,18 @@ const TALK =
 const OPENER =
   'what|which|how|find|determine|identify|list|tell|show|explain|solve|check|write|use|can|could|please|help|thanks|i';
 const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|please|that|while|whereas / of which / such that|as
-  / which|that? be such that / that? have the property that / can you / help me? / thank you / how do|would|can i|you
+  / which|that? be such that / that? have the property that / ( in order )? from least|smallest to greatest|largest / can you / help me? / thank you / how do|would|can i|you
   / write|form|use|set|create|define|choose ${TALK}* equation|variable to?
   / ( translate _? _? _? _? and )? solve ( it|this / the equation|problem )? algebraically? to?
   / let n|x|y ( represent|be / stand for ) the? _? number / x|y represent the _ number )`;
 const QUESTIONS: readonly Rule<Expression | readonly Expression[]>[] = [
   [
     `( find|determine|calculate|identify|give|name|compute|evaluate|list / solve for / what will|would|could? be )
-    ( the|all? possible? value of|for )? what? ( <value> / <list> / <worked> / it <sole> ) ( in|of the|this|that sequence|set|series|list )? be?`,
+    ( all? the? possible? ( value of|for / set|pair of ) )? what? ( <value> / <list> / <worked> / it <sole> ) ( in|of the|this|that sequence|set|series|list )? be?`,
   ],
-  ['( what|which <names> / which be <name> / what will|would <value> be / what|who number? am i <one> )'],
+  [
+    '( what|which <names> / which be <name> / what will|would|do <value> be|equal / what|who number? am i <one> )',
+  ],
   ['what number be|do <who> ( think of / start with ) <sole>'],
 ];
 

@@ -26,7 +26,7 @@ export const gap = ofTwo((a, b) => call('abs', minus(a, b)));
 const cube = (a: Expression): Expression => power(a, whole(3));
 const inverse = (a: Expression): Expression => over(ONE, a);
 const OF_EACH = Object.entries({ square, cube, reciprocal: inverse });
-const OWN = 'their|whose|the';
+const OWN = '( their|whose|the / , )';
 const ITS = 'its|whose <one>';
 const BE = '( must|should|can / have to )? be';
 const SCALINGS = Object.entries({
@@ -100,7 +100,10 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['the? difference of|between|in <listed>', ofTwo(minus)],
     ['the? difference of|between|in <set>', gap],
     ['the? quotient of <list>', ofTwo(over)],
-    ['the? quotient of <simple> divided by <simple>', over],
+    [
+      'the? ( quotient of <simple> divided by <simple> / ratio of <sole> <term> to <term> )',
+      (...values) => values.slice(-2).reduce(over),
+    ],
     ['the? !square of <operand>', square],
     ['<multiplier> it <sole>', times],
     ['the quantity of? ( <simple> <added> / <compared> )', plus],
@@ -208,6 +211,6 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['<who> square <noun> <further>*', (a, ...changes) => inTurn(square(a), ...changes)],
     ['increase <term> by #percent', (a, b) => plus(a, times(b, a))],
     ['decrease|reduce <term> by #percent', (a, b) => minus(a, times(b, a))],
-    ['( ( <who> / NOUN ) be? think of / <who>? take|pick|choose / start with ) <name> <further>+', inTurn],
+    ['( ( <who> / NOUN )? be? think of / <who>? take|pick|choose / start with ) <name> <further>+', inTurn],
   ],
 };

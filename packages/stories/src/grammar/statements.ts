@@ -28,9 +28,9 @@ export function inRatio(...values: Expression[]): Relation[] | null {
 
 const ALSO = '( also|now|then|only|still|exactly|just )?';
 export const IS = `( ( will|would|must|should )? ${ALSO} ( be|become ${ALSO} ( equal|equivalent to? / the same size? as / a result of )? / have the same value as / result in / equal to? / make|give|yield|total / amount|come to ) / = )`;
-const RESULT = `( ,|.|and|then|if )* ( ( the|their|my|his|her final|new? result|answer|sum|difference|product|quotient|total|remainder|outcome / it ) ${IS} / <who> will? get|obtain|have / for|give a result|sum|total of / find that the result be / be|give|yield )`;
+const RESULT = `( ,|.|and|then|if )* ( ( the|their|my|his|her final|new? result|answer|sum|difference|product|quotient|total|remainder|outcome / it ) ${IS} / <who> will? ( get|obtain|have / end up with / be left with ) / for|give a result|sum|total of / find that the result be / be|give|yield )`;
 const GIVES =
-  '( ,? ( they|you|we )? will|to? get|give|make|equal|be you? / to / to give a|an total|answer|sum|product of )';
+  '( ,? ( they|you|we )? will|to? get|give|make|equal|be you? ( a total|sum|product of )? / to / to give a|an total|answer|sum|product of )';
 const SAME_RESULT = `${RESULT} the same result|answer? as when|if?`;
 const THEY = '( <list> / that|which|they|who <all> / <unsaid> )';
 const TERMS = '# ( to|: # )+';
@@ -87,6 +87,15 @@ export const STATEMENTS: readonly Rule<readonly Relation[]>[] = [
   ['( <names> / that|which <all> / the <name> and <name> ) equal #', making(plus)],
   ['write|express # as <value>', equal],
   [
+    '<names> be equal',
+    (...values) => values.slice(1).flatMap((value) => equal(value, values[0] as Expression)),
+  ],
+  ['together <names> make|equal|total|be #', making(plus)],
+  [
+    ', one <one> ( of which be )? <value> ,',
+    (a, b) => (variablesOf(b).includes('other') ? equal(a, b) : null),
+  ],
+  [
     `${CHANGED} ( they / the|their new|resulting? numbers|ratio|results ) ${IS} ( in ${RATIO} / ${TERMS} )`,
     inRatio,
   ],
@@ -113,7 +122,7 @@ export const STATEMENTS: readonly Rule<readonly Relation[]>[] = [
     inRatio,
   ],
   [
-    '<value> be divided by <value> ,? the quotient be # ,? and the remainder be #',
+    '<value> be divided by <value> ,? the quotient be # ,? ( and the remainder be / with a? remainder of? ) #',
     (a, b, quotient, remainder) => equal(a, plus(times(quotient, b), remainder)),
   ],
   [

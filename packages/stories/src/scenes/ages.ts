@@ -37,7 +37,9 @@ const NOW = '( now|today|currently|presently / at present )';
 
 /** The words of each person's name: "his son James" is later "the son", or "James". */
 function peopleIn({ words }: Story): Token[][] {
-  const people: Token[][] = find(words, 'i be|will') ? [[find(words, 'i')?.[0] as Token]] : [];
+  const people: Token[][] = findAll(words, '( i be|will / am i / than|as me / my age )', 1).map(([token]) => [
+    { ...(token as Token), word: 'i', lemma: 'i' },
+  ]);
   const isNamePart = (token: Token): boolean =>
     (/NOUN|ADJ/.test(token.tag) || /^(older|younger)$/.test(token.word)) &&
     !isIn(NO_PERSON, token) &&
@@ -54,8 +56,8 @@ function peopleIn({ words }: Story): Token[][] {
     else people.push(run);
   }
   // "Two sisters" have no names of their own.
-  const [pair] = find(words, 'two|2 NOUN') ?? [];
-  if (pair && people.length === 0)
+  const [pair, kin] = find(words, 'two|2 NOUN') ?? [];
+  if (pair && people.every((name) => isAll(name, `older|younger|${kin?.lemma}+`)))
     return ['older', 'younger'].map((word) => [{ ...pair, word, lemma: word, tag: 'ADJ', value: undefined }]);
   return people.filter(
     (name) => !isAll(name, 'person|one|boy|girl|child') || !has(words, `each ${name[0]?.word}`),
@@ -140,7 +142,9 @@ export function ageProblem(story: Story): Model | null {
     }
     if (isAll(words, 'the NUM? NOUN') && name.some((token) => isPlural(token) && !token.isName)) return ages;
     if (isAll(name, 'it') && people.length === 2) return ages.slice(0, 1);
-    const own = without(name, "( ^ ( the|a|an|his|her|my / NOUN+ 's ) / ( of the? NUM NOUN / 's ) $ )");
+    if (isAll(name, '( one / the other )') && isAll(people[0] ?? [], 'older'))
+      return [ages[Number(has(name, 'other') !== has(clause, 'younger|half'))] as Expression];
+    const own = without(without(name, "( of the? NUM NOUN / 's ) $"), "^ ( the|a|an|his|her|my / NOUN+ 's )");
     const [person, rival] =
       isAll(own, 'NOUN|ADJ+') && !own.some((token) => isIn(NO_PERSON, token)) ? matching(people, own) : [];
     if (person && !rival) return [ageOf(person)];
@@ -165,7 +169,7 @@ export function ageProblem(story: Story): Model | null {
     );
     const words = without(
       clause.filter((token) => !own?.includes(token)),
-      `( ^ ${NOW}? ,? / ( of age / ( will be / was )? back? then / years? old ) ,? $ / , $ )`,
+      `( ^ ${NOW}? ,? / ( of age / ( will be / was )? ( back? then / at that time ) / years? old ) ,? $ / , $ )`,
     );
     const named = (phrase: Words): Expression[] | null => {
       const time = find(phrase, `( will? be )? ( ${SHIFT} / ${NOW} / will? be ) $`) ?? [];
@@ -265,7 +269,10 @@ export function ageProblem(story: Story): Model | null {
       ? [...told, { ...as }, ...other.map((token) => ({ ...token, end: told.at(-1)?.end ?? 0 }))]
       : told;
     const birth = find(clause.sentence, '^ _+ was # old? when _+ was born $');
-    const when = find(words, '^ in|after? how many years ( ago / from now )?');
+    const when = find(
+      words,
+      has(words, '^ when will') ? 'when' : '^ in|after? how many years ( ago / from now )?',
+    );
     if (birth) {
       const [parent, child] = [
         before(birth, amountsIn(birth)[0]).slice(0, -1),

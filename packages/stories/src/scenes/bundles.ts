@@ -40,7 +40,7 @@ export function bundleProblem(story: Story): Model | null {
       has(asking, '( total|together|altogether / would|will _* cost )'),
   );
   const isIdle = (amount: Amount): boolean =>
-    amount.value.isOne() && (asking.includes(amount) || kindOf(story, amount) === 'group');
+    amount.value.isOne() && (asking.includes(amount) || /group|price/.test(kindOf(story, amount)));
   model.place([...bundles.flat(), ...askedBundle, ...model.openAmounts().filter(isIdle)]);
   const totals = model.openAmounts();
   if (another || bundles.length !== (compared ? 1 : 2) || totals.length !== bundles.length) return null;
@@ -82,7 +82,7 @@ export function bundleProblem(story: Story): Model | null {
   const unit = totals.map((total) => countedIn(story, total)).find(Boolean);
   need(
     has(asking, `much|${kind === 'money' ? 'cost|price|charge' : `${kind}|content|weight`}`) &&
-      (named.length > 0 || has(asking, 'each')),
+      (named.length > 0 || has(asking, 'each|!prices')),
     asking,
   );
   need(

@@ -8,8 +8,9 @@ import type { Model } from '../model';
 export const SMALL = 'smaller|smallest|lesser|least|lowest|lower|shorter|shortest|small';
 export const LARGE = 'larger|largest|greater|greatest|bigger|biggest|highest|higher|longer|longest|large';
 export const BY_SIZE = `the|a ${SMALL}|${LARGE}`;
-const BY_PLACE = 'one|another|first|second|third|ratio|quotient|y';
-const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|such|possible|page|itself|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
+const FIRST_IS_LARGER = `a|an number|integer _* a ${SMALL}`;
+const BY_PLACE = `( one|another|first|second|third|ratio|quotient|y / ${FIRST_IS_LARGER} )`;
+const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|such|possible|page|itself|said|mystery|secret|missing|starting|required|particular|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
 
 /** Stand for "the other" until the rest of the statement shows which that is. */
 export const OTHERS = [variable('other'), variable('other too')];
@@ -75,16 +76,16 @@ export class Cast implements Names {
   }
 }
 
+export function arrangements<Item>(items: readonly Item[]): Item[][] {
+  if (items.length < 2) return [[...items]];
+  return items.flatMap((item, at) => arrangements(items.toSpliced(at, 1)).map((rest) => [item, ...rest]));
+}
+
 /** The orders of size to try: one, unless the story picks its members both by place and by size. */
 export function sizeOrders(words: Words, members: readonly Expression[]): (readonly Expression[])[] {
+  if (has(words, FIRST_IS_LARGER)) return [members.toReversed()];
   const isMixed = has(words, BY_SIZE) && has(words, BY_PLACE);
-  const orders = (rest: readonly Expression[]): Expression[][] =>
-    rest.length === 0
-      ? [[]]
-      : rest.flatMap((first) =>
-          orders(rest.filter((other) => other !== first)).map((order) => [first, ...order]),
-        );
-  return isMixed && members.length <= 3 ? orders(members) : [members];
+  return isMixed && members.length <= 3 ? arrangements(members) : [members];
 }
 
 /** "the first number", or "the smaller number" where the story goes by size alone. */

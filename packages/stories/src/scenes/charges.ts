@@ -44,11 +44,12 @@ function feeFor(rate: Amount, fixed: readonly Amount[], story: Story): Amount | 
   const isBeside = (fee: Amount): boolean => {
     const { sentence, subject } = clauseOf(story, fee);
     const [from, to] = [fee, rate].map((each) => story.words.indexOf(each)).sort((a, b) => a - b);
+    const between = story.words.slice(from, to);
     const isOwn =
       subject === own.subject ||
       has(own.subject, '^ he|she|it|they') ||
       String(keysOf(subject)) === String(keysOf(own.subject));
-    return sentence === own.sentence && isOwn && has(story.words.slice(from, to), 'plus|and|with');
+    return sentence === own.sentence && isOwn && has(between, 'plus|and|with') && !has(between, 'or');
   };
   const isOwned = (fee: Amount): boolean =>
     own.subject.length > 0 && String(keysOf(clauseOf(story, fee).subject)) === String(keysOf(own.subject));
@@ -158,6 +159,7 @@ export function chargeProblem(story: Story): Model | null {
     );
   } else if (rival || (fixed.length === 1 && has(question.words, MEETING))) {
     need(has(question.sentence, MEETING) && !asksCost && !sign, question.words);
+    model.accept(', or for', rival ? words : []);
     const other = rival ? planOf(rival, feeFor(rival, fixed, story)) : takeFee(only(fixed));
     state(planOf(rate, rival && feeFor(rate, fixed, story)), other, 'The two come to the same');
   } else if (asksCost || (asksEquation && fixed.length === 1)) {

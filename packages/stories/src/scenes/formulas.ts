@@ -76,7 +76,11 @@ export function formulaProblem(story: Story): Model | null {
       ];
     }),
   );
-  need(given.size === amountsIn(words).length);
+  // "A second after it bounces" is not counted from the formula's start.
+  const isFromLater =
+    has(words, '#time after|before') &&
+    !has(words, '#time after _* throw|thrown|launch|kick|drop|fire|release|start');
+  need(given.size === amountsIn(words).length && !isFromLater);
   const question = only(story.questions.length > 0 ? story.questions : story.clauses.slice(-1));
   const height = letters.find(({ unit, meaning }) => unit?.dimension === 'length' || has(meaning, 'height'));
   if (height && has(question.sentence, 'hit|reach|strike|touch the ground')) given.set(height, ZERO);

@@ -18,7 +18,7 @@ import { percentProblem } from './percents';
 import { progressionProblem } from './progressions';
 import { unitRateProblem } from './unitRates';
 import { variationProblem } from './variation';
-import { remainderProblem, shareProblem } from './shares';
+import { remainderProblem, sampleProblem, shareProblem } from './shares';
 import { tariffProblem } from './tariffs';
 import { tradeOffProblem } from './tradeOffs';
 import { workProblem } from './work';
@@ -38,6 +38,7 @@ export const SCENES: readonly Scene[] = [
   percentProblem,
   shareProblem,
   remainderProblem,
+  sampleProblem,
   interestProblem,
   growthProblem,
   chargeProblem,

@@ -8,16 +8,9 @@ import { has, keyFor, without } from '../grammar/pattern';
 import { misread, need, only } from '../misread';
 import { Model } from '../model';
 import { plus, times, whole } from '../trees';
-import { COMPOUND } from './growth';
+import { COMPOUND, INTEREST_QUESTIONS } from './growth';
 
-const QUESTIONS = {
-  time: '( how long / how many @time )',
-  rate: '^ _? _? _? _? _? _? _? rate',
-  principal: '( ^ _? _? _? _? _? principal / much _* invest|borrow|deposit|lend )',
-  interest: '^ _? _? _? _? _? _? interest',
-  amount: '( balance|value|worth|owe|amount|repay / much|many _* have|be )',
-};
-type Role = keyof typeof QUESTIONS;
+type Role = keyof typeof INTEREST_QUESTIONS;
 const LETTERS = { principal: 'P', rate: 'r', time: 't', interest: 'y', amount: 'A' };
 
 function roleOf(amount: Amount, stretch: Words): Role {
@@ -50,7 +43,7 @@ export function interestProblem(story: Story): Model | null {
       (!percent?.per || percent.per.one === 'year'),
   );
   const asked =
-    keyFor(without(only(questions).words, '( #percent _* / if _* )'), QUESTIONS) ??
+    keyFor(without(only(questions).words, '( #percent _* / if _* )'), INTEREST_QUESTIONS) ??
     misread(questions[0]?.words);
   const given: Partial<Record<Role, Expression>> = {
     rate: percent && model.take(percent),

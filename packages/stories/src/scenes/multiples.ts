@@ -4,7 +4,7 @@ import { placeOf } from '../english/numberWords';
 import { type Amount, amountsIn, before, type Token } from '../english/token';
 import type { Story } from '../grammar/clauses';
 import { findAll, has } from '../grammar/pattern';
-import { need, only } from '../misread';
+import { need } from '../misread';
 import { Model } from '../model';
 
 const GREATEST = '( greatest|largest|most|maximum|longest|widest|biggest / as ADJ as possible )';
@@ -60,18 +60,18 @@ export function multipleProblem(story: Story): Model | null {
     .map((amount) => amount.value.numerator)
     .reduce((a, b) => (isFactor ? gcd(a, b) : lcm(a, b)));
   const label = `the ${model.title.toLowerCase()}`;
-  const tree = model.unknown(label, 'count', 'n');
+
   const numbers = listed(amounts.map((amount) => model.take(amount)));
-  model.equate(
-    tree,
-    numberTree(Rational.of(value)),
-    isFactor
-      ? `It must divide ${numbers} with nothing left over, so take ${label}`
-      : `It must be a multiple of ${numbers}, so take ${label}`,
-  );
-  model.asked.push({ tree, label, unit: amounts[0]?.unit });
-  only(questions);
+  const reason = isFactor
+    ? `It must divide ${numbers} with nothing left over`
+    : `It must be a multiple of ${numbers}`;
   // These stories say in many ways that nothing is left over; the numbers are what must all have a place.
   model.setAside(words.filter((token) => !amounts.includes(token as never)));
-  return model;
+  return model.answer(
+    { label, unit: amounts[0]?.unit },
+    numberTree(Rational.of(value)),
+    `${reason}, so take ${label}`,
+    'n',
+    'count',
+  );
 }

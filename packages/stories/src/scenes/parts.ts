@@ -1,5 +1,5 @@
 import { type Expression, variablesOf } from '@algebra-photo-solver/notation';
-import { after, type Amount, amountsIn, before, isPlural, splitAt, type Words } from '../english/token';
+import { type Amount, amountsIn, before, isPlural, splitAt, type Words } from '../english/token';
 import { KINDS, KNOWN_RATES } from '../english/vocabulary';
 import { type Clause, clauseOf, type Story } from '../grammar/clauses';
 import { type Comparison, comparisonsIn } from '../grammar/comparisons';
@@ -206,7 +206,7 @@ export function partsProblem(story: Story): Model | null {
   for (const { words } of story.questions) {
     const isWhole = isPart && has(words, TOTAL);
     const named = has(words, 'each|both') ? [] : namedIn(without(words, 'if _*'), names);
-    const counted = after(words, find(words, 'how many')?.at(-1))[0];
+    const counted = beyond(words, 'how many')[0];
     need(
       isWhole || ((named.length > 0 || has(words, 'each|both')) && !has(words, `( ${TOTAL} / left|now )`)),
       words,

@@ -16,8 +16,9 @@ const PARTS = {
   markup: '( markup|mark-up / mark it|them? up )',
   discount: '( discount|discounted|off / mark it|them? down / sale price / on sale ADP|,|. )',
   profit: 'profit',
-  decrease: 'decrease|fall|drop|reduce|reduction|decline|loss|cut',
-  increase: 'increase|rise|rose|grow|raise|improvement|gain',
+  decrease:
+    '( decrease|fall|drop|reduce|reduction|decline|loss|cut / less|lower than the|its original|regular )',
+  increase: '( increase|rise|rose|grow|raise|improvement|gain / more|higher than the|its original|regular )',
 };
 type Part = keyof typeof PARTS;
 type Role = 'base' | 'part' | 'result' | 'rate';
@@ -36,7 +37,7 @@ function roleOf(amount: Amount, story: Story, part: Part, rivals: readonly Amoun
   const isNamed =
     has(before(clauseOf(story, amount).words, amount), `${name} ( _* be / of ) $`) &&
     !has(left, 'including|rate');
-  if (isNamed || has(left, 'by $')) return 'part';
+  if (isNamed || has(left, part === 'commission' ? 'earn $' : 'by $')) return 'part';
   if (has(stretch, BASE) || part === 'commission') return 'base';
   const isAfter =
     has(clauseOf(story, amount).sentence, '( after|including _? _? #percent|discount|tax / pay # _* off )') &&
@@ -49,7 +50,7 @@ function rolesAsked(question: Clause, part: Part): Role[] {
   const cut = whole.find(({ word }) => word === 'and');
   const cues = {
     rate: 'rate|percent|percentage',
-    base: part === 'commission' ? 'sale' : BASE,
+    base: part === 'commission' ? '( sale / selling price )' : BASE,
     result: part === 'commission' ? '$ ^' : `( ${RESULT} / pay )`,
     part: `( ${PARTS[part]} / save )`,
   };

@@ -1,7 +1,7 @@
 import { progressionFormula } from '@algebra-photo-solver/algebra/toolkit';
 import { type Expression, negate } from '@algebra-photo-solver/notation';
 import { placeOf } from '../english/numberWords';
-import { after, type Amount, amountsIn, type Token, type Words } from '../english/token';
+import { after, type Amount, amountsIn, type Words } from '../english/token';
 import { clauseOf, type Story } from '../grammar/clauses';
 import { countedIn } from '../grammar/nouns';
 import { find, has } from '../grammar/pattern';
@@ -79,16 +79,15 @@ export function progressionProblem(story: Story): Model | null {
 
   const model = new Model(story, 'Arithmetic sequence', 'never');
   const label = ordinal ? `the amount in ${period} ${placeOf(ordinal)}` : 'the total';
-  const tree = model.unknown(label, 'amount', ordinal ? 'a' : 's');
+  model.placeSentences('so on');
   const count = ordinal ? whole(placeOf(ordinal)) : (length as Amount).tree;
-  model.equate(
-    tree,
+  return model.answer(
+    { label, unit: countedIn(story, first) },
     progressionFormula(ordinal ? 'term' : 'sum', { kind: 'arithmetic', first: first.tree, step }, count),
     ordinal
       ? 'Term n of an arithmetic sequence is the first term plus n - 1 steps'
       : 'The sum of n terms is n/2 times the first term plus the last, which is n - 1 steps on',
+    ordinal ? 'a' : 's',
+    'amount',
   );
-  model.asked.push({ tree, label, unit: countedIn(story, first) });
-  model.placeSentences('so on');
-  return model;
 }

@@ -1,7 +1,8 @@
 import { after, type Amount, amountsIn, before, isIn, type Words } from '../english/token';
-import { OPPOSITES, VERBS } from '../english/vocabulary';
+import { VERBS } from '../english/vocabulary';
 import { clauseOf, type Story } from '../grammar/clauses';
 import {
+  areOpposite,
   askedPhrase,
   contentOf,
   countedIn,
@@ -14,11 +15,42 @@ import {
 import { has, without } from '../grammar/pattern';
 import { need, only } from '../misread';
 import { Model } from '../model';
-import { minus, ONE, times } from '../trees';
+import { minus, ONE, over, times } from '../trees';
 import { WHEN } from './tally/description';
 
 const isShare = ({ unit, value }: Amount): boolean =>
   unit ? unit.dimension === 'percent' : value.toNumber() < 1;
+
+/** "3 out of 5 pupils walk. How many of 400 pupils walk?" */
+export function sampleProblem(story: Story): Model | null {
+  const { words, asking } = story;
+  const model = new Model(story, 'Proportion');
+  const [first, second, all, extra] = model.openAmounts();
+  if (!first || !second || !all || extra || !has(words, '( # NOUN? out of every? # / sample )')) return null;
+  const [part, sample] = [first, second].sort((a, b) => a.value.compare(b.value)) as [Amount, Amount];
+  const { sentence, words: said } = clauseOf(story, part);
+  const kind = kindOf(story, sample);
+  const marks = keysOf(after(said, part)).filter((key) => key !== keyFrom(kind));
+  const isMarked = (phrase: Words): boolean => marks.every((key) => keysOf(phrase).includes(key));
+  const ofAll = asking.includes(all) ? nounPhrase(after(asking, all)) : clauseOf(story, all).words;
+  need(
+    sentence.includes(sample) &&
+      !sentence.includes(all) &&
+      kindOf(story, all) === kind &&
+      has(asking, 'how many') &&
+      isMarked(asking) &&
+      !isMarked(ofAll),
+    asking,
+  );
+  model.accept('every', sentence);
+  const estimate = times(over(model.take(part), model.take(sample)), model.take(all));
+  return model.answer(
+    { label: 'the number to expect', unit: countedIn(story, all) },
+    estimate,
+    'The same share holds for all of them',
+    'n',
+  );
+}
 
 /** Shares of a whole are spent, perhaps in turn, and so much is left. What was the whole? */
 export function remainderProblem(story: Story): Model | null {
@@ -76,11 +108,7 @@ export function shareProblem(story: Story): Model | null {
   const partKeys = own(after(said, share), wholeName);
   const isSame = has(before(said, share), '( this|that|which be / represent ) $');
   const isNamed = partKeys.length > 0 && partKeys.every((key) => keysOf(told).includes(key));
-  const isOpposite = OPPOSITES.some((pair) =>
-    [pair, pair.toReversed()].some(
-      ([a = '', b = '']) => partKeys.includes(keyFrom(a)) && keysOf(after(told, part)).includes(keyFrom(b)),
-    ),
-  );
+  const isOpposite = areOpposite(partKeys, keysOf(after(told, part)));
   const asked = keysOf(without(question.words, 'total'));
   const isWholeAsked =
     keysOf(wholeName.slice(-1)).every((key) => asked.includes(key)) &&

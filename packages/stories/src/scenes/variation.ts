@@ -8,6 +8,7 @@ import { find, has, keyFor, without } from '../grammar/pattern';
 import { misread, need } from '../misread';
 import { type Asked, Model } from '../model';
 import { whole } from '../trees';
+import { arrangements } from './cast';
 
 /** One of the things that vary, and the power of it that counts. */
 interface Quantity {
@@ -55,13 +56,6 @@ function quantitiesIn(sentence: Words, verb: Words): Quantity[] {
   const subject = without(before(sentence, verb[0]), '^ _* state|states|say|says that');
   need(!keyFor(subject, POWERS), subject);
   return [{ words: subject, isInverse: false, raised: (value) => value }, ...factors];
-}
-
-function arrangements<Item>(items: readonly Item[]): Item[][] {
-  if (items.length < 2) return [[...items]];
-  return items.flatMap((item, at) =>
-    arrangements(items.filter((_, other) => other !== at)).map((rest) => [item, ...rest]),
-  );
 }
 
 function nextKey({ words }: Story, amount: Amount): string {

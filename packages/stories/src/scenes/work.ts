@@ -9,7 +9,7 @@ import { Model } from '../model';
 import { minus, ONE, over, plus } from '../trees';
 
 const TOGETHER =
-  '( together|both / two of them / two|2|three|3|all pipe|tap / and the NOUN be open|opened / stay|left open / ^ if? DET? NOUN and DET|PRON? NOUN can )';
+  '( together|both / with _* help / two of them / two|2|three|3|all pipe|tap / and the NOUN be open|opened / stay|left open / ^ if? DET? NOUN and DET|PRON? NOUN can )';
 const EMPTYING = 'drain|drainpipe|empty|emptied|leak|outlet';
 const FILLING = 'fill|filled|inlet|faucet|tap';
 
@@ -99,7 +99,7 @@ export function workProblem(story: Story): Model | null {
   const open = model.openAmounts('time');
   const isShared = (time: Amount): boolean => {
     const { words: said, sentence, subject } = clauseOf(story, time);
-    const isJoint = has(said, '( together|both|they )') || has(subject, 'and');
+    const isJoint = has(said, '( together|both|they / with _* help )') || has(subject, 'and');
     return (
       (isJoint ||
         (has(sentence, `^ if|when|with? _? _? ${TOGETHER}`) && amountsIn(sentence, 'time').length === 1)) &&

@@ -43,7 +43,7 @@ export function readingsOf(model: Model): Reading[] {
   const unused = model.passedOver().map(({ words }) => words);
   need(model.asked.length > 0 && model.facts.length <= MOST_FACTS);
   // "Find the speed and the time" is not answered by one of them.
-  const { asking, questions } = model.story;
+  const { words, asking, questions } = model.story;
   const unread = questions.filter(({ words }) => !words.slice(-2).every((token) => model.isPlaced(token)));
   need(model.asked.length >= unread.length, unread.at(-1)?.words);
   need(
@@ -52,11 +52,14 @@ export function readingsOf(model: Model): Reading[] {
       has(asking, 'between|sum|total|together|difference|product|equation'),
     asking,
   );
+  const stopsAtEquation =
+    has(words, 'write|form an equation') && !has(words, 'solve|find|what|how|determine');
   const ways = withGapsSettled(model.facts, model.conditions);
   const readings = ways.map(([facts, conditions]) =>
     attempt(() => {
       const plan = setUp(model, facts, conditions, unused);
-      if (model.asksEquation) return { model, cases: [[]], steps: plan.steps, equation: equationText(plan) };
+      if (model.asksEquation || (stopsAtEquation && plan.equations.length > 0))
+        return { model, cases: [[]], steps: plan.steps, equation: equationText(plan) };
       const solutions = solutionsOf(plan);
       const cases = solutions.points.map((point) => resultsAt(point, solutions, plan, model));
       cases.sort((a, b) => hasNegative(a) - hasNegative(b));

@@ -7,7 +7,7 @@ import {
   numberValue,
   rounded,
 } from '@algebra-photo-solver/algebra/toolkit';
-import { print } from '@algebra-photo-solver/notation';
+import { print, relation, variable, variablesOf } from '@algebra-photo-solver/notation';
 import type { Rounding } from '@algebra-photo-solver/questions';
 import { after, before, type Token, type Words } from '../english/token';
 import { PAST_OF } from '../english/vocabulary';
@@ -219,9 +219,11 @@ export function sentenceFor(
 }
 
 /** "c = 25 + 15m, where m is the number of months and c is the total cost." */
-export function equationText({ definitions, unknowns }: SetUp): string {
-  const lines = Object.entries(definitions).map(([letter, tree]) => `${letter} = ${print(tree)}`);
-  return `${listed(lines)}, where ${listed([...unknowns].map(([letter, { label }]) => `${letter} is ${label}`))}.`;
+export function equationText({ definitions, equations, unknowns }: SetUp): string {
+  const defined = Object.entries(definitions).map(([letter, tree]) => relation(variable(letter), '=', tree));
+  const lines = equations.length > 0 ? equations : defined;
+  const named = [...unknowns].filter(([letter]) => lines.flatMap(variablesOf).includes(letter));
+  return `${listed(lines.map((line) => print(line)))}, where ${listed(named.map(([letter, { label }]) => `${letter} is ${label}`))}.`;
 }
 
 export function namedValue(result: Result, rounding: Rounding | null): NamedValue {

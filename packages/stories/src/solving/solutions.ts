@@ -40,6 +40,7 @@ export interface Solutions {
   readonly bound?: 'at most' | 'at least' | 'less than' | 'more than';
 }
 
+const MOST_LISTED = 10;
 const MUST_BE: Readonly<Record<Range, string>> = {
   any: 'a number',
   integer: 'an integer',
@@ -119,7 +120,7 @@ function byTrial(equations: readonly Relation[], letters: readonly string[]): So
   const points = fitting.map((row) =>
     Object.fromEntries(letters.map((letter, place) => [letter, whole(row[place] ?? 0)])),
   );
-  need(points.length > 0 && points.length < 10);
+  need(points.length > 0 && points.length < MOST_LISTED);
   return { steps: [aside(STORY_RULES.tryDigits, compound('or', points.map(pointTree)))], points };
 }
 
@@ -147,6 +148,19 @@ function boundOf(inequality: Relation, letter: string, range: Range): Solutions 
     points: [point],
     bound: reached,
   };
+}
+
+/** One bound, or all the whole numbers between two. */
+function withinBounds(inequalities: readonly Relation[], letter: string, range: Range): Solutions {
+  const bounds = inequalities.map((inequality) => boundOf(inequality, letter, range));
+  if (bounds.length === 1) return only(bounds);
+  const [low = NaN, high = NaN] = ['at least', 'at most'].map((side) =>
+    estimate(only(bounds.filter(({ bound }) => bound === side)).points[0]?.[letter] ?? misread(), () => NaN),
+  );
+  need(/integer|even|odd/.test(range) && low <= high && high - low < MOST_LISTED);
+  const values = Array.from({ length: high - low + 1 }, (_, place) => whole(low + place));
+  const points = values.filter((value) => isInRange(value, range)).map((value) => ({ [letter]: value }));
+  return { steps: bounds.flatMap(({ steps }) => steps), points };
 }
 
 /** Every solution of the equations, which the checker has confirmed to be all of them. */
@@ -185,7 +199,7 @@ export function solutionsOf(plan: SetUp): Solutions {
   const solved = isOpen
     ? byTrial(equations, letters)
     : equations.some(({ signs }) => signs[0] !== '=')
-      ? boundOf(only(sorted), letter, plan.unknowns.get(letter)?.range ?? 'any')
+      ? withinBounds(sorted, letter, plan.unknowns.get(letter)?.range ?? 'any')
       : solveAll(equations, letters);
   const checks = [
     ...plan.equations.filter((each) => isOpen || !equations.includes(each)),

@@ -50,7 +50,7 @@ function rowOf(story: Story, amount: Amount, blend: Blend): number | undefined {
   );
   const isSplit =
     has(before(story.words, amount), 'some|part of _? $') ||
-    has(rest, '^ ( NOUN|ADJ|of )* ( and|between / to? VERB part|some )');
+    has(rest, '^ ( #money and #money / ( NOUN|ADJ|of )* ( and|between / to? VERB part|some ) )');
   const phrase = nounPhrase(without(rest, '^ of DET?')).filter((token) => !has([token], ITEMS));
   const [row, other] = isSplit
     ? []
@@ -119,7 +119,7 @@ function rowsAsked(question: Clause, blend: Blend, { clauses }: Story): number[]
   const isPriced =
     has(phrase, '#|each') || (blend.title === 'Interest' && !has(phrase, 'interest|profit|income'));
   need(
-    has(question.words, '( how many|much / number|amount|quantity|volume )') &&
+    has(question.words, '( how many|much|large|big / number|amount|quantity|volume )') &&
       (isPriced || !has(phrase, WORTH)),
     question.words,
   );
@@ -222,6 +222,11 @@ export function blendProblem(story: Story): Model | null {
   const level = story.clauses.find(({ words }) =>
     has(words, '( interest|income _* be ( equal / the same ) / the same amount? of? interest|income )'),
   );
+  const even = story.clauses.find(({ words }) => has(words, 'equal|same number|amount of NOUN|ADJ|,+ and'));
+  if (even && rowsIn(even.words, blend).length === rows.length) {
+    for (const cell of cells.slice(1)) model.equate(cell, cells[0] as Expression, even.words);
+    model.accept('same|equal', even.words);
+  }
   if (level && !worth && rows.length === 2) {
     model.equate(...(worths as [Expression, Expression]), level.words);
     model.accept('same|equal', level.words);

@@ -13,7 +13,7 @@ import {
   singular,
   stretchOf,
 } from '../../grammar/nouns';
-import { find, findAll, has, without } from '../../grammar/pattern';
+import { beyond, find, findAll, has, without } from '../../grammar/pattern';
 import { need } from '../../misread';
 import type { Model } from '../../model';
 
@@ -42,13 +42,12 @@ export interface Blend {
 
 export const MIXING = 'mix|mixed|mixture|blend|blended|alloy|solution|combine|punch|dilute';
 export const MIXED_RATE =
-  '( what|find _ _? _? concentration|strength|percent|percentage / what|find _ _? _? cost|price per )';
+  '( what|find _? _? _? concentration|strength|percent|percentage / what|find|much _ _? _? cost|price|charge per )';
 const PLAIN =
   'cost|sell|price|worth|charge|pay|earn|rate|interest|annual|simple|mix|use|add|need|contain|pure|get';
 /** A row is named by what its rate is for, or else by what follows it, or else by what comes before. */
 const NAMINGS: readonly ((earlier: Words, later: Words) => Words)[] = [
-  (_, later) =>
-    nounPhrase(after(later, find(later, '^ NOUN? each? ( be? VERB )? for|per|a|an|on DET?')?.at(-1))),
+  (_, later) => nounPhrase(beyond(later, '^ NOUN? each? ( be? VERB )? for|per|a|an|on DET?')),
   (_, later) => nounPhrase(later),
   (earlier) => findAll(earlier, 'NOUN|ADJ+').findLast((run) => contentOf(run).length > 0) ?? [],
   (earlier) => earlier,
@@ -148,7 +147,7 @@ function percentBlend(model: Model, percents: readonly Amount[]): Blend | null {
     least &&
     !mixedRate &&
     !has(before(story.words, least), 'invest ( some|part of _? / a total of )? $') &&
-    has(clauseOf(story, least).words, 'interest|earn|income|return|profit|yield');
+    has(clauseOf(story, least).words, 'interest|earn|income|return|profit|yield|gain');
   model.accept('annual|annually|yearly|interest|profit');
   return {
     title: 'Interest',

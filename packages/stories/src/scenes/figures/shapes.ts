@@ -160,13 +160,15 @@ export const SHAPES: readonly Shape[] = [
       ],
     },
   },
-  ...['two|2', 'three|3'].map((count, extra): Shape => ({
-    title: 'Pieces of a length',
-    cue: `cut _* into ${count} piece|part`,
-    measures: {
-      'whole length': 'long|board|rope|wire|ribbon|pipe|string|cable|tubing|plank|rod|lumber|wood',
-    },
-    cast: { noun: 'piece', count: 2 + extra },
-    formulas: { always: ['The pieces make up the whole', (m) => [parts(m, 2 + extra), m('whole length')]] },
-  })),
+  ...['piece', 'part'].flatMap((noun) =>
+    ['two|2', 'three|3'].map((count, extra): Shape => ({
+      title: 'Pieces of a length',
+      cue: `cut _* into ${count} ${noun}`,
+      measures: {
+        'whole length': 'long|board|rope|wire|ribbon|pipe|string|cable|tubing|plank|rod|lumber|wood',
+      },
+      cast: { noun, count: 2 + extra },
+      formulas: { always: ['The pieces make up the whole', (m) => [parts(m, 2 + extra), m('whole length')]] },
+    })),
+  ),
 ];

@@ -22,9 +22,7 @@ export const COMPOUND =
   '( compounded|compounding|continuously / compound|continuous _? interest|annually|yearly|quarterly|monthly|daily|semiannually|semi-annually )';
 const EXPONENTIAL =
   '( half-life|exponentially / double|triple _? _? _? every|each|in / doubling time / to double|triple / rate of growth|decay / by the same percentage|percent )';
-const QUESTIONS = {
-  halfLife: 'half-life',
-  doubling: 'doubling time',
+export const INTEREST_QUESTIONS = {
   time: '( how long / how many @time )',
   rate: '^ _? _? _? _? _? _? _? rate',
   principal:
@@ -33,6 +31,7 @@ const QUESTIONS = {
   amount:
     '( balance|value|worth|owe|amount|population|left|remain|repay|accumulate / much|many|big|large _* have|be )',
 };
+const QUESTIONS = { halfLife: 'half-life', doubling: 'doubling time', ...INTEREST_QUESTIONS };
 /** Each makes it a question about more than one sum that is left to grow or decay. */
 const COMPLICATIONS =
   '( simple|withdraw|withdrawal|annuity|instalment|installment|exceed|another|further|additional|salary|raise|earlier|before|previously|prior / add to / second|third|fourth|fifth|last|next year / then invest|deposit|grow|fall|increase|decrease )';

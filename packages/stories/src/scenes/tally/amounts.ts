@@ -1,8 +1,8 @@
 import { hasVariable } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { ORDINALS } from '../../english/numberWords';
-import { OPPOSITES, VERBS } from '../../english/vocabulary';
-import { keyFrom } from '../../grammar/nouns';
+import { VERBS } from '../../english/vocabulary';
+import { areOpposite, keyFrom } from '../../grammar/nouns';
 import { has } from '../../grammar/pattern';
 import { misread, need } from '../../misread';
 import type { Accounts } from './accounts';
@@ -114,22 +114,13 @@ function missing(wanted: Description, accounts: Accounts): Expression {
   const whole = accounts.counts.find((entry) => entry.tree && partsOf(entry, accounts).length > 0);
   const marksOf = ({ traits, kinds, verb }: Description): string[] =>
     [...traits, kinds[0] ?? '', verb].map(keyFrom);
-  const isOpposite = (part: Entry): boolean =>
-    OPPOSITES.some(([a = '', b = '']) =>
-      [
-        [a, b],
-        [b, a],
-      ].some(
-        ([x = '', y = '']) => marksOf(part).includes(keyFrom(x)) && marksOf(wanted).includes(keyFrom(y)),
-      ),
-    );
   const parts = whole ? partsOf(whole, accounts) : [];
   const isDenial = (part: Entry): boolean =>
     part.isNegated !== wanted.isNegated &&
     wanted.traits.every((trait) => parts.some(({ traits }) => traits.includes(trait)));
   const isRest =
     parts.length === 1
-      ? parts.some((part) => isOpposite(part) || isDenial(part))
+      ? parts.some((part) => areOpposite(marksOf(part), marksOf(wanted)) || isDenial(part))
       : parts.length > 1 && parts.every(isDenial) && wanted.traits.length === parts.length;
   const names = wanted.who
     .join(' ')

@@ -3,7 +3,7 @@ import { after, amountsIn, splitAt, type Words } from '../../english/token';
 import { MONTHS, WEEKDAYS } from '../../english/vocabulary';
 import type { Clause } from '../../grammar/clauses';
 import { keyFrom, keysOf, nounPhrase } from '../../grammar/nouns';
-import { find, has } from '../../grammar/pattern';
+import { beyond, find, has } from '../../grammar/pattern';
 import { misread, need, only } from '../../misread';
 import { minus, over } from '../../trees';
 import type { Accounts } from './accounts';
@@ -83,10 +83,7 @@ function compared(question: Clause, wanted: Description, accounts: Accounts): An
 
 /** "What is the difference between Al's pens and Bo's?", where the story has just those two amounts, or names them. */
 export function difference({ words }: Clause, accounts: Accounts): Answer {
-  const sides = splitAt(
-    after(words, find(words, 'difference of|between|in')?.at(-1)),
-    ({ word }) => word === 'and',
-  );
+  const sides = splitAt(beyond(words, 'difference of|between|in'), ({ word }) => word === 'and');
   const told = accounts.counts.filter(({ tree }) => tree);
   const ownKeys = (entry: Entry): string[] =>
     keysOf(entry.words).filter((key) =>
@@ -118,7 +115,7 @@ function share({ words }: Clause, wanted: Description, accounts: Accounts): Answ
   const { counts } = accounts;
   const whole = counts.find((entry) => partsOf(entry, accounts).length > 0);
   const [first = misread(words)] = counts;
-  const named = nounPhrase(after(words, find(words, 'of the? total?')?.at(-1))).at(-1)?.lemma;
+  const named = nounPhrase(beyond(words, 'of the? total?')).at(-1)?.lemma;
   const isNamed = (entry: Entry): boolean =>
     !named ||
     entry.kinds.includes(named) ||

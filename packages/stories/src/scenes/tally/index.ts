@@ -162,7 +162,7 @@ function ask(clause: Clause, wanted: Description, accounts: Accounts): void {
     tree.kind === 'variable'
       ? tree
       : model.unknown(
-          model.unknowns.has(name) ? `the answer${' after that'.repeat(model.asked.length)}` : name,
+          model.unknowns.has(name) ? `${name} asked for${' next'.repeat(model.asked.length)}` : name,
           range,
           'nx',
         );
