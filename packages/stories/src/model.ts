@@ -3,7 +3,7 @@ import { keyOf } from './grammar/nouns';
 import { type Expression, type Relation, relation, variable } from '@algebra-photo-solver/notation';
 import { type Amount, amountsIn, isAmount, isIn, type Token, type Words } from './english/token';
 import type { Unit } from './english/units';
-import { IDLE_VERBS, SPOILING_VERBS, STORY_VERBS, WEIGHTY } from './english/vocabulary';
+import { IDLE_VERBS, WEIGHTY } from './english/vocabulary';
 import type { Clause, Story } from './grammar/clauses';
 import { findAll, has } from './grammar/pattern';
 import { misread, unplaced } from './misread';
@@ -166,12 +166,11 @@ export class Model {
         (other.isQuestion || other.words.some(isAmount)) &&
         other.words.some((token) => keyOf(token) === keyOf(verb)),
     );
-    const isHarmless = isCounted || (!isIn(STORY_VERBS, verb) && !isIn(SPOILING_VERBS, verb));
     return (
-      isHarmless &&
+      isCounted &&
       sentence.some(isAmount) &&
-      has(words, '^ ,? after|because|since|when|while|before|if') &&
-      !has(words, 'some|several|all|also|again|another|a|an')
+      has(words, '^ ,? after|because|since|when|while|if') &&
+      !has(words, 'some|several|others|all|also|again|another|a|an')
     );
   }
 

@@ -69,7 +69,10 @@ export function withUnits(words: Words): Token[] {
       !bare.unit &&
       /^(and|or|by|x)$/.test(link?.word ?? '') &&
       !/^(19|20)\d\d$/.test(bare.word);
-    if (isPaired && token.value && !symbol && token.unit?.dimension !== 'clock')
+    // Not so in "increase 80 by 15%" or "10 and 20% of a number".
+    const isShare =
+      token.unit?.dimension === 'percent' && (link?.word === 'by' || words[place + 1]?.word === 'of');
+    if (isPaired && token.value && !symbol && !isShare && token.unit?.dimension !== 'clock')
       Object.assign(bare, { unit: token.unit, per: token.per });
     tokens.push(token);
   }

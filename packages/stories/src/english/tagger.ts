@@ -29,7 +29,7 @@ export function isEnglish(word: string): boolean {
 
 function storyVerbFor(word: string): string | undefined {
   const stems = [word.replace(/e?d$|s$/, ''), word.replace(/d$|es$/, '')];
-  return PAST_FORMS.get(word) ?? stems.find((stem) => STORY_VERBS.has(stem));
+  return PAST_FORMS.get(word) ?? stems.find((stem) => stem !== 'be' && STORY_VERBS.has(stem));
 }
 
 /** The tagger learnt from newspapers, where "costs" is a noun and "jack" a verb. A word's neighbours overrule it. */
@@ -75,6 +75,8 @@ function betterTag(words: Words, place: number): string {
   if (isIn(SUBJECTS, previous) && !/^(first|last|total|more)$/.test(word)) return 'VERB';
   if (tag === 'VERB' && !isParticiple && /^(per|in|of)$/.test(previous?.word ?? '') && !PAST_FORMS.has(word))
     return 'NOUN';
+  const endsPhrase = previous?.tag === 'ADJ' && isIn(DETERMINERS, words[place - 2]) && next?.word === '.';
+  if (tag === 'VERB' && endsPhrase && !isStoryVerb && words[place - 3]?.lemma === 'be') return 'NOUN';
   if (tag === 'VERB' && word.includes('-')) return 'ADJ';
   if (word === 'stop' && previous?.tag === 'NOUN' && !isPlural(previous)) return 'NOUN';
   if (!isStoryVerb) return tag;

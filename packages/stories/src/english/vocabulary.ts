@@ -68,11 +68,6 @@ export const IDLE_VERBS =
   wordSet(`want wish plan decide like love go need know notice see visit help assume suppose
   show explain write solve use play live work count try start begin thank please let represent report check`);
 
-/** Verbs that may undo or alter what the story has told. */
-export const SPOILING_VERBS = wordSet(
-  'cancel stop change refund waive rest wait swap exchange replace reverse slow speed delay damage destroy',
-);
-
 /** Words that tell nothing about which thing is meant. */
 export const EMPTY_WORDS =
   wordSet(`the a an of in on at to for from with by into as be have do will would can could should must

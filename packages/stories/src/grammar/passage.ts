@@ -64,10 +64,14 @@ export function readPassage(
       !has(sentence, 'what|find|number|integer|how|it|this|is') &&
       !sentence.some((token) => isAmount(token) || isIn(WEIGHTY, token)),
   );
+  const asksForEquation = has(words, 'which|what equation|system');
   const talk: Rule<Expression[]> = [
     `( ${OPENER} / ^ ${TALK} ) ( ${TALK} / # / do|can not )* ( .|: / $ )`,
     (...counts) =>
-      counts.every((count) => names.all.length > 1 && print(count) === `${names.all.length}`) ? [] : null,
+      !asksForEquation &&
+      counts.every((count) => names.all.length > 1 && print(count) === `${names.all.length}`)
+        ? []
+        : null,
   ];
   const allRules = [...STATEMENTS, ...QUESTIONS, talk, ...rules];
   const reached = new Map<number, Map<string, Piece[]>>([[0, new Map([['', []]])]]);

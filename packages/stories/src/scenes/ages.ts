@@ -75,10 +75,16 @@ function matching(people: readonly Token[][], words: Words): Token[][] {
   return people.filter((name) => holds(name, words) || holds(words, name));
 }
 
-function labelOf(name: Words): string {
+function labelOf(name: Words, words: Words): string {
   if (isAll(name, 'i')) return 'your age';
-  const isKin = name.some((token) => isIn(WOMEN, token) || isIn(MEN, token) || token.tag === 'ADJ');
-  if (name.length > 1 && name.at(-1)?.isName && !name[0]?.isName) return labelOf(name.slice(-1));
+  const isKin = name.some(
+    (token) =>
+      isIn(WOMEN, token) ||
+      isIn(MEN, token) ||
+      token.tag === 'ADJ' ||
+      has(before(words, token), 'a|the|his|her $'),
+  );
+  if (name.length > 1 && name.at(-1)?.isName && !name[0]?.isName) return labelOf(name.slice(-1), words);
   const text = textOf(
     name.map((token) => ({
       ...token,
@@ -104,7 +110,8 @@ export function ageProblem(story: Story): Model | null {
       people.length <= 4 &&
       amountsIn(story.words).every((amount) => !amount.unit || amount.unit.one === 'year'),
   );
-  const ageOf = (name: Words): Expression => model.unknown(labelOf(name), 'positive', name[0]?.word[0]);
+  const ageOf = (name: Words): Expression =>
+    model.unknown(labelOf(name, story.words), 'positive', name[0]?.word[0]);
   const ages = people.map(ageOf);
 
   /** A pronoun is someone whom its clause does not name, and whom the story does not show to be of the other sex. */
@@ -299,9 +306,9 @@ export function ageProblem(story: Story): Model | null {
   }
   if (story.questions.length === 0 && model.asked.length === 0)
     model.asked.push(
-      ...people.map((name) => ({ tree: ageOf(name), label: labelOf(name), unit: unit('year') })),
+      ...people.map((name) => ({ tree: ageOf(name), label: labelOf(name, story.words), unit: unit('year') })),
     );
-  if (labelOf(people[0] ?? []) === "the older's age" && ages[1])
+  if (isAll(people[0] ?? [], 'older') && ages[1])
     model.conditions.push(relation(ages[0] as Expression, '>', ages[1]));
   model.conditions.push(...model.asked.map(({ tree }) => relation(tree, '≥', ZERO)));
   return model;

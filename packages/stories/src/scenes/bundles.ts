@@ -45,8 +45,10 @@ export function bundleProblem(story: Story): Model | null {
   const totals = model.openAmounts();
   if (another || bundles.length !== (compared ? 1 : 2) || totals.length !== bundles.length) return null;
 
+  const phraseOf = (count: Token): Words =>
+    nounPhrase(without(after(clauseOf(story, count).words, count), '^ of'));
   const thingOf = (count: Token): Words => {
-    const thing = contentOf(nounPhrase(without(after(clauseOf(story, count).words, count), '^ of')));
+    const thing = contentOf(phraseOf(count));
     const word = count.unit?.one;
     return thing.length === 0 && word ? [{ ...count, word, lemma: word, tag: 'NOUN' }] : thing;
   };
@@ -55,11 +57,16 @@ export function bundleProblem(story: Story): Model | null {
   const [kind = '', otherKind = kind] = totals.map((total) => kindOf(story, total) || 'money');
   // Red shirts and blue shirts need not cost the same.
   const isKnown = (token: Token): boolean => token.tag !== 'ADJ' || namedIn([token], things).length > 0;
-  need(kind === otherKind && [...bundles.flat(), ...askedBundle].flatMap(thingOf).every(isKnown));
-
-  const labels = things.map(
-    (thing) => `the ${kind === 'money' ? 'price' : 'amount'} for one ${singular(without(thing, 'pair'))}`,
+  need(
+    kind === otherKind &&
+      (kind === 'money' || askedBundle.length === 0) &&
+      [...bundles.flat(), ...askedBundle].flatMap(thingOf).every(isKnown),
   );
+
+  const labels = (bundles[0] ?? []).map((count) => {
+    const name = singular(without(phraseOf(count), '^ pair of'));
+    return `the ${kind === 'money' ? 'price' : 'amount'} for one ${[count.unit?.one, name].filter(Boolean).join(' of ')}`;
+  });
   const prices = labels.map((label, place) =>
     model.unknown(label, 'positive', names[place]?.at(-1)?.word[0]),
   );

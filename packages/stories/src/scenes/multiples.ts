@@ -42,7 +42,7 @@ export function multipleProblem(story: Story): Model | null {
   const isMultiple =
     isCycle ||
     (has(asking, `${LEAST} total|possible? number`) &&
-      (has(words, ALIKE) || has(asking, 'could|can')) &&
+      (has(words, ALIKE) || has(asking, 'could|can be|have')) &&
       follows('NOUN of') &&
       !has(
         asking,

@@ -26,7 +26,10 @@ function nameIn(words: Words): Words {
 
 /** The two sides, in words of the same sort: two acts, two places, two things or two people. */
 function sidesOf({ clause, left, inner, right }: Comparison): Words[] {
-  const [mine = [], theirs = []] = ownWords([nameIn([...left, ...inner]), nameIn(right)]);
+  const [mine = [], theirs = []] = ownWords([
+    nameIn([...left, ...without(inner, has(right, 'of') ? '$' : '^ acre|cup|page of')]),
+    nameIn(right),
+  ]);
   const among = (words: Words): Words => mine.filter((token) => words.includes(token));
   const isAct = theirs.every(({ tag }) => tag === 'VERB');
   const nouns = (words: Words): Words => words.filter(({ tag }) => tag !== 'VERB');
@@ -234,7 +237,7 @@ export function partsProblem(story: Story): Model | null {
         per: total.per,
       });
     }
-    model.accept('each', words);
+    model.accept(total.per ? 'each|per' : 'each', words);
   }
   model.accept('sum|annual|weekly|monthly|daily|yearly');
   return model;

@@ -14,7 +14,7 @@ const PARTS = {
   tip: 'tip',
   commission: 'commission',
   markup: '( markup|mark-up / mark it|them? up )',
-  discount: '( discount|discounted|off / mark it|them? down / sale price / on sale ADP|,|. )',
+  discount: '( discount|discounted|off / mark it|them? down / sale price / on !sale ADP|,|. )',
   profit: 'profit',
   decrease:
     '( decrease|fall|drop|reduce|reduction|decline|loss|cut / less|lower than the|its original|regular )',

@@ -67,6 +67,9 @@ export function remainderProblem(story: Story): Model | null {
   const label = 'the amount at the start';
   const whole = model.unknown(label, left.unit ? 'positive' : 'count');
   const stuff = kindOf(story, left);
+  const owner = textOf(clauseOf(story, amounts[0] as Amount).subject);
+  const isOwn = (amount: Amount): boolean =>
+    [owner, 'he', 'she', 'there'].includes(textOf(clauseOf(story, amount).subject));
   const rest = shares.reduce((held, share) => {
     const { verb, words: said } = clauseOf(story, share);
     const source = after(said, share);
@@ -76,6 +79,8 @@ export function remainderProblem(story: Story): Model | null {
       has(source, `^ of ( it|them / DET|PRON ${stuff}|salary|income|savings|allowance )`);
     need(
       isIn(VERBS.loss, verb) &&
+        isOwn(share) &&
+        isOwn(left) &&
         (isOfRest || (isOfWhole && (held === whole || !has(said, 'then|later|next')))),
       said,
     );

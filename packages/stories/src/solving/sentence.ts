@@ -12,7 +12,7 @@ import type { Rounding } from '@algebra-photo-solver/questions';
 import { after, before, type Token, type Words } from '../english/token';
 import { PAST_OF } from '../english/vocabulary';
 import type { Story } from '../grammar/clauses';
-import { find, has, without } from '../grammar/pattern';
+import { find, has, isAll, without } from '../grammar/pattern';
 import type { Model } from '../model';
 import { measureOf, type Result } from './results';
 import { capitalised, type SetUp } from './setUp';
@@ -113,8 +113,8 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
   const [question, another] = story.questions;
   if (!question || another) return null;
   const words = without(
-    question.words,
-    '( ^ ( ,|and|then|so|about )+ / ,? in @money|@length|@time|@mass|@volume ,? / ,? if|assuming _* / , $ )',
+    without(question.words, amount.includes(' per ') ? 'per @time $' : '$'),
+    '( ^ ( ,|and|then|so|about / at this|that rate )+ / ,? in @money|@length|@time|@mass|@volume ,? / ,? if|assuming _* / , $ )',
   );
   const say = (part: Words): string => written(story, part);
   const described = find(words, '^ ( what be / find|calculate|determine )');
@@ -126,19 +126,27 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
   }
   if (has(words, '^ what percent|percentage|fraction of') && !has(words, 'do|have'))
     return `${amount} ${say(words.slice(2))}`;
-  const asking = has(words, '^ how _ _? until|before') ? undefined : find(words, '^ how _');
+  const moment = find(words, '^ ( in|after how many @time / when ) will');
+  if (moment && question.subject.length > 0) {
+    const link = moment[0]?.word === 'in' ? 'in' : 'after';
+    return `${say(question.subject)} will ${say(after(words, question.subject.at(-1)))} ${link} ${amount}`;
+  }
+  const asking = has(words, '^ how ( _ _? until|before / far from )') ? undefined : find(words, '^ how _');
   const helper = words.find(({ tag, lemma }, place) => place > 1 && (/AUX|VERB/.test(tag) || lemma === 'do'));
   if (!asking || !helper) return null;
   const [thing, rest] = [before(words, helper).slice(2), after(words, helper)];
   const extra = find(thing, '^ more|less|fewer|longer|farther|taller|shorter') ?? [];
-  const adjective =
-    has(asking, 'old|long|wide|tall|high') && helper.lemma === 'be' && !question.subject.length
-      ? asking.slice(1)
-      : [];
+  const isLinked = helper.lemma === 'be' && (question.subject.length === 0 || question.verb === helper);
+  const adjective = isLinked && has(asking, 'old|long|wide|tall|high') ? asking.slice(1) : [];
+  if (isLinked && isAll(words, 'how far away? be the NOUN+'))
+    return `${say(rest)} ${helper.word} ${amount} away`;
   const counted =
-    isCounted && has(thing, 'NOUN|of') && !amount.match(/^1 /)
+    has(asking, 'many') &&
+    (isCounted || /^[\d,]+$/.test(amount)) &&
+    has(thing, 'NOUN|of') &&
+    !amount.match(/^1 /)
       ? `${amount.replace(/ [a-z].*/, '')} ${say(thing)}`
-      : `${amount} ${say([...extra, ...adjective, ...(find(thing, 'of _+') ?? [])])}${has(thing, '^ NOUN+ $') && !has(thing, 'money|time|change|@time|@length|@mass|@volume|@money|@area') && !isCounted ? ` ${/[a-z]$/.test(amount) ? 'of' : 'in'} ${say(thing)}` : ''}`;
+      : `${amount} ${say([...extra, ...adjective, ...(find(thing, 'of _+') ?? [])])}${has(thing, '^ NOUN+ $') && !has(thing, 'money|time|change|@time|@length|@mass|@volume|@money|@area') && (!isCounted || (has(asking, 'much') && !amount.includes(say(thing)))) ? ` ${/[a-z]$/.test(amount) ? 'of' : 'in'} ${say(thing)}` : ''}`;
   const { subject, verb } = question;
   if (helper.lemma === 'be' && has(rest, '^ DET _* that|which'))
     return `${say(rest)} ${helper.word} ${counted}`;
@@ -198,6 +206,7 @@ function clauseFor(model: Model, results: readonly Result[], rounding: Rounding 
     results.map(({ label }, place) =>
       `${label} is ${amounts[place]?.replace(isNumber ? /(?<=\d) [^(]+$/ : /$/, '')}`
         .replace(/'s age is (.*)/, ' is $1 old')
+        .replace(/^your age is (.*)/, 'you are $1 old')
         .replace(/^(the (older|younger)) is/, '$1 one is'),
     ),
   );

@@ -14,14 +14,13 @@ type Pair = [Expression, Expression];
 type Table = Record<Column, Pair> & { readonly flow?: Pair };
 
 const QUESTIONS = {
-  distance:
-    '( how far / how many @length / the|what distance / long be the trail|road|route|path|track|course )',
   time: '( how long|soon / how many @time / much|what time / when will|would|do )',
 
+  distance: '( how far / how many @length / the|what distance )',
   speed: '( how fast / speed|rate )',
 };
 const MOVING =
-  'leave|travel|go|take|come|reverse|row|swim|bike|move|use|drive|fly|head|start|return|walk|ride|run|turn|meet|arrive|follow|paddle|continue|begin|be|jog';
+  'leave|travel|go|take|come|came|reverse|row|swim|bike|move|use|drive|fly|head|start|return|walk|ride|run|turn|meet|arrive|follow|paddle|continue|begin|be|jog';
 const pair = (cell: (row: number) => Expression): Pair => [cell(0), cell(1)];
 
 function columnAsked({ words }: Clause): Column {
@@ -31,6 +30,7 @@ function columnAsked({ words }: Clause): Column {
     !has(asking, 'speed|rate _* and the distance|time / distance|time _* and the|its|his|her speed|rate'),
     words,
   );
+  if (has(asking, 'long be the trail|road|route|path|track|course')) return 'distance';
   return keyFor(asking, QUESTIONS) ?? misread(words);
 }
 
@@ -81,7 +81,7 @@ function labeller(
     const gerund = words.find((token) => token.word.endsWith('ing') && namedIn([token], names)[0] === row);
     const name = gerund
       ? [gerund]
-      : without(names[row] ?? [], '( back / one|other|another|VERB+ $ )').slice(-1);
+      : without(names[row] ?? [], `( back / one|other|another|VERB|${MOVING}+ $ )`).slice(-1);
     const plain =
       comparison && column !== 'time'
         ? row === fasterRow
@@ -92,7 +92,12 @@ function labeller(
           : 'second';
     if (plot === 'current') return `the ${column} ${row === 0 ? 'with' : 'against'} the flow`;
     if (plot === 'return' && name.length === 0) return `the ${row === 0 ? 'outward' : 'return'} ${column}`;
-    return name[0]?.isName ? `${textOf(name)}'s ${column}` : `the ${textOf(name) || plain} ${column}`;
+    const isPerson = name.some(
+      (token) => token.isName || (token.tag === 'NOUN' && token.word === words[0]?.word),
+    );
+    return isPerson
+      ? `${textOf(name.map((token) => ({ ...token, isName: true })))}'s ${column}`
+      : `the ${textOf(name) || plain} ${column}`;
   };
 }
 

@@ -59,7 +59,10 @@ export class Journeys {
       (FLOWS.every((flow) => has(words, flow)) ? (comparison ? 'return' : 'current') : 'legs');
     need(
       (this.plot !== 'legs' || !has(words, 'same direction')) &&
-        !has(words, '( round trip of #length / #length round trip )'),
+        !has(
+          words,
+          '( different|another|other road|route|way|path / round trip of #length / #length round trip )',
+        ),
     );
     if (
       this.plot === 'return' &&

@@ -109,7 +109,9 @@ export class Accounts {
     if (!all || !some?.isNegated || more || all.isNegated || some.clause.sentence === sentence) return told;
     const isOfOthers =
       has(sentence, 'rest|remaining|others') ||
-      keysOf(sentence).some((key) => [keyFrom(some.verb), ...some.traits].includes(key));
+      keysOf(find(sentence, '( the _ NOUN / who|that do? _ )') ?? []).some((key) =>
+        [keyFrom(some.verb), ...some.traits].includes(key),
+      );
     if (!isOfOthers || has(sentence, 'not')) return told;
     const others = { ...all, tree: minus(all.tree as Expression, some.tree as Expression) };
     this.factors.set(others, [all, some]);

@@ -28,7 +28,8 @@ export function partsOf(whole: Entry, accounts: Accounts): Entry[] {
   );
   return candidates.filter((entry) => {
     const isAlike = isSameAct(entry, whole) || isState(entry) || (!effectOf(entry) && isState(whole));
-    if (isShare(entry)) return isAlike || !effectOf(entry) || entry.clause === whole.clause;
+    if (isShare(entry))
+      return isAlike || !effectOf(entry) || entry.mark === 'rest' || entry.clause === whole.clause;
     if (!isAlike || (entry.when === 'end' && whole.when !== 'end')) return false;
     if (isGroup(whole.who) && entry.who.length > 0 && !isGroup(entry.who))
       return involves(entry.who, whole.who);

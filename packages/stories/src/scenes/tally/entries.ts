@@ -163,7 +163,8 @@ function fillKind(entry: Entry, entries: readonly Entry[], words: Words): void {
   const noun = before(words, entry.tokens[0]).findLast(
     (token) => isPlural(token) && token.lemma !== entry.per?.kinds[0],
   );
-  entry.kinds = [...entry.kinds, ...(shared?.length ? shared : noun && !source ? kindsOf(noun.lemma) : [])];
+  const unnamed = noun?.lemma ?? (has(entry.clause.words, '# out of #') ? 'mark' : undefined);
+  entry.kinds = [...entry.kinds, ...(shared?.length ? shared : unnamed && !source ? kindsOf(unnamed) : [])];
 }
 
 /** "Some are red" adds nothing to a later "20 are red". */
@@ -262,7 +263,7 @@ export function markGeneralRates(entries: readonly Entry[], asked: Thing): void 
     );
     // Three eggs boil as quickly as one.
     if (
-      !has(words, 'boil|dry|bake|cook a|an|one') &&
+      !has(words, 'boil|dry a|an|one') &&
       counted.includes(thing.kinds[0] ?? '') &&
       thing.kinds[0] !== entry.kinds[0]
     )

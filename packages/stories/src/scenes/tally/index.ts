@@ -143,13 +143,14 @@ function ask(clause: Clause, wanted: Description, accounts: Accounts): void {
       ? undefined
       : unit('percent')
     : unitFor(wanted, model.story);
-  const name = isDifference
-    ? 'the difference'
-    : isShare
-      ? 'the share'
-      : isMeasure(wanted)
-        ? 'the amount'
-        : `the number of ${noun?.many}`;
+  const name =
+    isDifference || has(clause.words, 'than')
+      ? 'the difference'
+      : isShare
+        ? 'the share'
+        : isMeasure(wanted)
+          ? 'the amount'
+          : `the number of ${noun?.many}`;
   // A story is not told in order to ask for one of its own numbers.
   need(tree.kind !== 'number' && wanted.kinds[0] !== 'number', clause.words);
   const isBulk =
