@@ -19,7 +19,7 @@ function asAmount(token: Token): Amount[] {
 
 /** Equal groups with nothing left over call for the greatest common factor, and things that coincide for the least common multiple. */
 export function multipleProblem(story: Story): Model | null {
-  const { words, questions } = story;
+  const { words, asking } = story;
   const amounts = words
     .flatMap((token, place) => (words[place - 1]?.word === 'every' ? asAmount(token) : amountsIn([token])))
     .filter((amount, _, all) => !amount.value.isOne() && !(amount.word === 'two' && all.length > 2));
@@ -30,7 +30,6 @@ export function multipleProblem(story: Story): Model | null {
         `${cue} $`,
       ),
     );
-  const { asking } = story;
   const isFactor =
     has(words, GREATEST) &&
     has(words, ALIKE) &&

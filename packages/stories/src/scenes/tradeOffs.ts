@@ -14,7 +14,7 @@ const DOWN =
 
 /** A fixed distance or bill, where more speed or more people would mean less time or less for each: (x + a)(T/x - b) = T. */
 export function tradeOffProblem(story: Story): Model | null {
-  const { words, questions } = story;
+  const { words, asking } = story;
   const model = new Model(story, 'Rate problem', 'never');
   const amounts = model.openAmounts();
   const sums = model.openAmounts('money').sort((a, b) => a.value.compare(b.value));
@@ -78,7 +78,6 @@ export function tradeOffProblem(story: Story): Model | null {
   );
   model.conditions.push(relation(changed[0], '>', ZERO));
 
-  const { asking } = story;
   const units: Pick<Asked, 'unit' | 'per'>[] = isTrip
     ? [{ unit: shift.unit, per: shift.per }, { unit: shift.per ?? unit('hour') }]
     : [{}, { unit: total.unit }];

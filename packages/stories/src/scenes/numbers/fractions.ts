@@ -9,7 +9,7 @@ import { amountsIn } from '../../english/token';
 import { clauseOf, quoted, type Story } from '../../grammar/clauses';
 import type { Names } from '../../grammar/parser';
 import { readPassage } from '../../grammar/passage';
-import { find, has, isAll, without } from '../../grammar/pattern';
+import { has, isAll, without } from '../../grammar/pattern';
 import { IS } from '../../grammar/statements';
 import { misread, need } from '../../misread';
 import { Model } from '../../model';

@@ -1,4 +1,4 @@
-import { type Expression, number, relation, variable, variablesOf } from '@algebra-photo-solver/notation';
+import { type Expression, relation, variable, variablesOf } from '@algebra-photo-solver/notation';
 import { ORDINALS } from '../../english/numberWords';
 import { after, amountsIn, isPlural, type Words } from '../../english/token';
 import { unit } from '../../english/units';

@@ -1,4 +1,4 @@
-import { type Expression, type Relation, relation } from '@algebra-photo-solver/notation';
+import { type Expression, type Relation } from '@algebra-photo-solver/notation';
 import { quoted } from '../../grammar/clauses';
 import { type Piece, withOthers } from '../../grammar/passage';
 import { has, without } from '../../grammar/pattern';
