@@ -5,7 +5,7 @@ import { declined, readInScene, readStem } from './readStem';
 import { reworded } from './page/rewording';
 
 const SEEKS_ONE =
-  /\bwhich (?:of (?:the following|these) |approximate )?(?:value|number|point|ordered pair|integer)(?:s(?<=(?:following|these) [a-z ]+))?\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value|common ratio|point of intersection)|\b(?:may|can|could) be (?:expressed|the value)|\bin terms of\b/i;
+  /\bwhich (?:of (?:the following|these) |approximate |other )?(?:value|number|point|ordered pair|integer)(?:s(?<=(?:following|these) [a-z ]+))?\b|\b(?:an?|one(?: of the)?) (?:approximate |possible )?(?:solution|zero|root|value|common ratio|point of intersection)|\b(?:may|can|could) be (?:expressed|the value)|\bin terms of\b/i;
 const NUMERALS = ['I', 'II', 'III', 'IV'];
 
 function listed(options: readonly Item[]): string {

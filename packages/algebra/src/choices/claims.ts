@@ -17,20 +17,20 @@ import {
   type Question,
   type Term,
 } from '@algebra-photo-solver/questions';
-import { allOf, anyOf, type Given, holdsAt, rightIf, sameValue } from '../check/kit';
+import { sameSolutions } from '../check';
+import { allOf, anyOf, type Given, holdsAt, isWord, rightIf, sameValue } from '../check/kit';
 import { checkWritten } from '../checkWritten';
 import { isEquation } from '../core/shape';
+import { substitute } from '../core/substitute';
 import type { Own } from '../derived/derivation';
 import { answered } from '../exercise';
 import { aside, opening, type Step } from '../steps/step';
+import { NO_TASK } from '../task';
+import { callsOnly, definitionsIn, hasInverse, inlined } from '../topics/functions/definitions';
 import type { Verdict } from '../types';
+import { expressionToMatch } from './answers';
 import { CHOICE_RULES as RULES } from './rules';
 import { nameOf, says, shownOf, type Tested, type Trial } from './trial';
-import { callsOnly, definitionsIn, hasInverse, inlined } from '../topics/functions/definitions';
-import { sameSolutions } from '../check';
-import { NO_TASK } from '../task';
-import { expressionToMatch } from './answers';
-import { substitute } from '../core/substitute';
 
 /** A verdict, and the working that it rests on. */
 interface Found {
@@ -80,14 +80,18 @@ function holdsOf(about: Question, fact: Phrase, scene: readonly Phrase[]): Found
       ? { verdict: sameValue(...(only.sides as [Expression, Expression]), about.conditions) }
       : UNKNOWN;
   if (fact.term === 'standardForm') return whether(about, [fact]);
+  if (fact.term === 'hasNoParity') {
+    const own = asked(about, 'parity', scene);
+    return own ? { verdict: isWord(own.worked.answer, 'neither'), own } : UNKNOWN;
+  }
   const byValue = hasValue(about, fact, scene);
   return byValue.verdict === 'unknown' ? whether(about, [...scene, fact]) : byValue;
 }
 
-/** Whether the facts are true of the givens. */
+/** Whether the facts are true of the givens. A divisor claims nothing, but says whose remainder is meant. */
 function holds(about: Question): Found {
   const [facts, scene] = [true, false].map((isUsed) =>
-    about.facts.filter(({ term }) => mustBeUsed(term) === isUsed),
+    about.facts.filter(({ term }) => (mustBeUsed(term) && term !== 'dividedBy') === isUsed),
   ) as [Phrase[], Phrase[]];
   // Beside other facts, "in standard form" would be taken to say how to read the polynomial.
   const together =

@@ -7,17 +7,18 @@ import {
 } from '@algebra-photo-solver/notation';
 import { formASystem, mustBeUsed, type Option } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
+import { printAnswer } from '../answers/printAnswer';
 import { treeOf } from '../answers/values';
 import { checkAnswer, holdsAt, rightIf, signOf } from '../check/kit';
 import { hasVariable, isEquation } from '../core/shape';
-import { isNil, maths } from '../plane/maths';
 import { type Own, phrase } from '../derived/derivation';
 import { answered } from '../exercise';
+import { isNil, maths } from '../plane/maths';
 import { aside, opening } from '../steps/step';
 import { NO_TASK } from '../task';
-import { CHOICE_RULES as RULES } from './rules';
-import { nameOf, says, shownOf, type Trial } from './trial';
 import type { Verdict } from '../types';
+import { CHOICE_RULES as RULES } from './rules';
+import { compared, mathsOf, nameOf, says, shownOf, type Trial } from './trial';
 
 /** A slope is a number, and a y-intercept is a point on its axis. */
 function sizeOf(answer: Answer): Expression | null {
@@ -56,7 +57,13 @@ export const byComparing: Trial = ({ question }) => {
     return {
       verdict,
       step: opening(
-        aside(rule, { answer: worked.answer }, nameOf(option), superlative.said, property.said),
+        aside(
+          rule,
+          { answer: worked.answer },
+          nameOf(option),
+          superlative.said,
+          property.term === 'assigned' ? `value at ${property.said}` : property.said,
+        ),
         worked.steps,
       ),
     };
@@ -90,6 +97,33 @@ export const asEquivalentSystems: Trial = ({ question }) => {
       const rule = verdict === 'right' ? RULES.sameSolutions : RULES.otherSolutions;
       const step = aside(rule, shownOf(option), nameOf(option));
       return { verdict, step: verdict === 'right' ? opening(step, own.worked.steps) : step };
+    })
+  );
+};
+
+/** "Which function has the same y-intercept as …?" */
+export const bySameFeature: Trial = ({ question }) => {
+  const [same, property, ...facts] = question.facts.filter(({ term }) => mustBeUsed(term));
+  if (same?.term !== 'sameFeature' || !property) return null;
+  const featureOf = (givens: readonly Statement[]): Own | null =>
+    answered({ ...question, givens, facts, asks: [property] });
+  const own = featureOf(question.givens);
+  return (
+    own &&
+    ((option) => {
+      const tree = mathsOf(option);
+      const worked = tree && featureOf([tree])?.worked;
+      if (!worked) return compared(option, 'unknown');
+      const verdict = own.exercise.check(worked.answer);
+      const step = aside(
+        RULES.feature,
+        { answer: worked.answer },
+        nameOf(option),
+        property.said,
+        verdict === 'right',
+        printAnswer(own.worked.answer),
+      );
+      return { verdict, step: opening(step, worked.steps) };
     })
   );
 };

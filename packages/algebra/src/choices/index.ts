@@ -7,19 +7,13 @@ import { phrase, valuesOf } from '../derived/derivation';
 import { answered, exerciseFor, NotTaken } from '../exercise';
 import { aside, opening, type Step } from '../steps/step';
 import type { Exercise } from '../topics/topic';
-import {
-  amongRoots,
-  asAnswers,
-  asEquivalentEquations,
-  asEquivalents,
-  byIdentity,
-  bySubstituting,
-} from './answers';
+import { asAnswers, asEquivalentEquations, asEquivalents } from './answers';
 import { asClaims, asDescriptions } from './claims';
-import { asEquivalentSystems, byComparing } from './comparing';
-import { CHOICE_RULES as RULES } from './rules';
-import { mathsOf, nameOf, shownOf, type Stem, type Tested, type Trial } from './trial';
+import { asEquivalentSystems, byComparing, bySameFeature } from './comparing';
 import { asNearCrossings, asNearEquivalents, asRoundedAnswers } from './nearness';
+import { CHOICE_RULES as RULES } from './rules';
+import { amongRoots, byIdentity, bySubstituting } from './substituting';
+import { mathsOf, nameOf, says, shownOf, type Stem, type Tested, type Trial } from './trial';
 
 /** The stem has an answer, but it settles no option. */
 export class NoOptionPicked extends Decline {}
@@ -28,6 +22,7 @@ export class NoOptionPicked extends Decline {}
 const TRIALS: readonly Trial[] = [
   bySubstituting,
   byComparing,
+  bySameFeature,
   asEquivalentSystems,
   asNearEquivalents,
   asEquivalentEquations,
@@ -41,9 +36,9 @@ const TRIALS: readonly Trial[] = [
   asClaims,
 ];
 /** These test the options themselves, so the stem's own working would be beside the point. */
-const DIRECT: readonly Trial[] = [bySubstituting, byComparing, asNearEquivalents, asClaims];
+const DIRECT: readonly Trial[] = [bySubstituting, byComparing, bySameFeature, asNearEquivalents, asClaims];
 /** These prove an option to be the whole answer, so it stands even beside one whose words were not read. */
-const CONCLUSIVE: readonly Trial[] = [asAnswers, asClaims];
+const CONCLUSIVE: readonly Trial[] = [asAnswers, asEquivalentEquations, asClaims];
 
 /** It is picked only beside plain numbers that a worked answer rules out, since a misread stem also fits no option. */
 function withNoneOfThese({ question: { options }, own }: Stem, trial: Trial, tested: Tested[]): Tested[] {
@@ -138,7 +133,9 @@ export function choiceExercise(whole: Question): Exercise {
       !fitting?.length ||
       (only &&
         fitting.includes(only) &&
-        question.asks.some(({ term, said }) => term !== 'unasked' && !/equivalent/i.test(said)));
+        (says(question, 'standardForm') ||
+          says(question, 'inForm') ||
+          question.asks.some(({ term, said }) => term !== 'unasked' && !/equivalent/i.test(said))));
     if (only && !another && isAllowed)
       return exerciseOf(stem, tested, question.options.indexOf(only), trial, isException);
     if (!fitting?.length) fitting = chosen;

@@ -18,7 +18,11 @@ export const CHOICE_RULES = rulebook('choice', {
   ),
   ...teaching(
     { why: 'To compare things by one feature, find that feature for each of them.' },
-    { isFurthest: 'Option {0} has the {1} {2}.', isBeaten: 'Find the {2} of option {0}.' },
+    {
+      isFurthest: 'Option {0} has the {1} {2}.',
+      feature: 'Find the {1} of option {0}. This {2?matches}{2!does not match} {3}.',
+      isBeaten: 'Find the {2} of option {0}.',
+    },
   ),
   ...teaching(
     {

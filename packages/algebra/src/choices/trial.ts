@@ -1,8 +1,7 @@
 import type { Statement } from '@algebra-photo-solver/notation';
-import type { Option, Question, Term } from '@algebra-photo-solver/questions';
+import { mustBeUsed, type Option, type Question, type Term } from '@algebra-photo-solver/questions';
 import type { Own } from '../derived/derivation';
 import { aside, type Step } from '../steps/step';
-
 import type { Verdict } from '../types';
 import { CHOICE_RULES as RULES } from './rules';
 
@@ -45,4 +44,8 @@ export function compared(option: Option, verdict: Verdict): Tested {
     verdict,
     step: aside(verdict === 'right' ? RULES.matches : RULES.differs, shownOf(option), nameOf(option)),
   };
+}
+
+export function asksOnly({ asks, facts }: Question, ...terms: readonly Term[]): boolean {
+  return [...asks, ...facts.filter(({ term }) => mustBeUsed(term))].every(({ term }) => terms.includes(term));
 }

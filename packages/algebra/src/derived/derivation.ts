@@ -1,9 +1,9 @@
 import { parse, type Statement } from '@algebra-photo-solver/notation';
 import { isOfSort, type Phrase, type Question, type Term } from '@algebra-photo-solver/questions';
 import type { Answer, Value, Worked } from '../answers/answer';
+import { printAnswer } from '../answers/printAnswer';
 import type { Step } from '../steps/step';
 import type { Exercise } from '../topics/topic';
-import { printAnswer } from '../answers/printAnswer';
 
 /** An exercise, and its own answer once the checker has confirmed it. */
 export interface Own {

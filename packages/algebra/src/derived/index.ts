@@ -10,8 +10,8 @@ import {
   shown,
   wholeOnly,
 } from './narrowing';
-import { afterConstants, byCancelling } from './stages';
 import { byItsEquation, ends, fromInverse, hence, standardNumber, withToldFeatures } from './restated';
+import { afterConstants, byCancelling } from './stages';
 
 /** Each asks something simpler than it was asked, so they end. */
 export const DERIVATIONS: readonly Derivation[] = [

@@ -14,14 +14,13 @@ import { sameValues, signOf } from '../check/kit';
 import { bothSigns } from '../check/signs';
 import { hasVariable, keyOf } from '../core/shape';
 import { chain, exact, maths } from '../plane/maths';
+import { rationalOf } from '../solving/values';
 import { aside, asides } from '../steps/step';
 import { matchForm } from '../topics/forms/pattern';
 import type { Exercise } from '../topics/topic';
 import { continued, type Derivation, inequalityOf, phrase, valuesOf, without } from './derivation';
 import { hasRepeatedRoots } from './repeatedRoots';
 import { DERIVED_RULES as RULES } from './rules';
-
-import { rationalOf } from '../solving/values';
 
 function areJust(truths: readonly Expression[], { conditions }: Question): Exercise['check'] {
   return (answer) => {

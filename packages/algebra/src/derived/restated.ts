@@ -9,15 +9,15 @@ import {
 } from '@algebra-photo-solver/notation';
 import { isOfSort, isTerm, mustBeUsed, type Term } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
+import { treeOf } from '../answers/values';
 import { ofKind, rightIf } from '../check/kit';
+import { checkWritten } from '../checkWritten';
 import { contains, isEquation } from '../core/shape';
+import { substitute } from '../core/substitute';
 import { aside, asides, type Step } from '../steps/step';
 import { together } from '../topics/together';
 import { continued, type Derivation, phrase, without } from './derivation';
 import { DERIVED_RULES as RULES } from './rules';
-import { checkWritten } from '../checkWritten';
-import { substitute } from '../core/substitute';
-import { treeOf } from '../answers/values';
 
 function graphIn(answer: Answer): Statement | undefined {
   if (answer.kind === 'function')
@@ -125,7 +125,9 @@ export const fromInverse: Derivation = (question, answered) => {
   const found = own?.worked.answer;
   if (!own || found?.kind !== 'function') return null;
   const answer = { ...found, named: wanted };
-  return continued(own, [aside(RULES.inverseOfInverse, { answer })], answer, (said) =>
+  // Its last step would call the result the inverse.
+  const solved = { ...own, worked: { ...own.worked, steps: own.worked.steps.slice(0, -1) } };
+  return continued(solved, [aside(RULES.inverseOfInverse, { answer })], answer, (said) =>
     ofKind(said, 'function', (other) => own.exercise.check({ ...other, named: found.named })),
   );
 };

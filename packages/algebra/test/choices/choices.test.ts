@@ -86,6 +86,52 @@ const QUESTIONS = [
 /** Model-written too, for the trials that need a stem of their own. */
 const WORDED = [
   [
+    'Which statements are true about k(x) = x^3 + 1?\nI. k(0) = 1\nII. k(x)/(x - 1) has a remainder of 2\nIII. k(x)/(x + 1) has a remainder of 2',
+    'I and II',
+    'I, only',
+    'I and III',
+  ],
+  ['What is one point of intersection of x^2 + y^2 = 25 and y = x + 1?', '(3, 4)', '(4, 3)', '(0, 1)'],
+  [
+    'Which polynomial has zeros of 1 and 3i?',
+    'p(x) = (x - 1)(x^2 + 9)',
+    'p(x) = (x - 1)(x^2 - 9)',
+    'p(x) = (x + 1)(x^2 + 9)',
+  ],
+  [
+    "Students were asked to write 3x + 5x^2 + 1 in standard form. Three student responses are shown below.\nAl: 3x + 5x^2 + 1\nBo: 5x^2 + 3x + 1\nCy: 1 + 5x^2 + 3x\nWhich student's response is correct?",
+    'Bo',
+    'Al',
+    'Cy',
+  ],
+  [
+    'The equations y = 2t + 5 and y = (1.5)^t model the growth of two populations, where t > 0. When will the populations be equal?',
+    '7.4',
+    '-2.3',
+    '19.7',
+  ],
+  [
+    'The sum of 2 and √7 is',
+    'irrational, since the sum cannot be expressed as a terminating or repeating decimal',
+    'rational, since the sum can be expressed as an integer',
+    'irrational, since the sum can be expressed as a terminating decimal',
+  ],
+  [
+    'A line has a slope of 2/3 and passes through the point (-3, 1). Which other point is on this line?',
+    '(3, 5)',
+    '(0, 1)',
+    '(3, 3)',
+    '(-1, 4)',
+  ],
+  [
+    'Which function has the same y-intercept as f(x) = 2x - 6?',
+    'g(x) = x^2 - 6',
+    'g(x) = -6x + 2',
+    'g(x) = |x - 6|',
+    'g(x) = 2^x - 6',
+  ],
+  ['Which function is neither even nor odd?', 'f(x) = x^2 + x', 'f(x) = x^3', 'f(x) = |x|', 'f(x) = 5'],
+  [
     'Which trinomial is written in standard form and has a constant term of 7?',
     'x^4 - 3x^2 + 7',
     '2x^2 + 5x^4 + 7',
@@ -224,6 +270,11 @@ describe('multiple choice', () => {
       'Which is equivalent to 2(x + 1)?',
       ['2x + 2', '2 + 2x', '2x + 1', 'x + 2'],
       'Options (1) and (2) all fit',
+    ],
+    [
+      'Factor x^4 - 16 completely.',
+      ['(x^2 + 4)(x^2 - 4)', '(x - 2)^4', '(x^2 - 4)^2'],
+      'none of the options',
     ],
     ['The solution to x^2 = 9 is', ['3', '9', '81', '4.5'], 'none of the options'],
   ])('picks none for %s', (stem, options, cause) => {

@@ -27,11 +27,27 @@ function numbersIn(text: string): number[] {
   return (text.replace(/,/g, '').match(/[\d.]+/g) ?? []).map(Number);
 }
 
+function lettersIn(formula: string): string[] {
+  return [...new Set(formula.replace(/sqrt|log|ln|sin|cos|pi|e(?=\^)/g, '').match(/[a-z]/gi))];
+}
+
+/** Two formulas in one input that are brought in together, and so measure alike. */
+export function rivalsIn(scene: string): { formulas: string[]; input: string } | null {
+  const maths = piecesOf(scene).filter(
+    ({ kind, text }) => kind === 'maths' && /[\d=]/.test(text) && !/^[a-z] ?> ?0$/.test(text),
+  );
+  const formulas = maths.flatMap(({ text }) => FORMULA.exec(text)?.[3] ?? []);
+  const [input, second] = lettersIn(formulas.join());
+  const areTogether =
+    maths.length === 2 && formulas.length === 2 && scene.slice(maths[0]?.end, maths[1]?.start) === ' and ';
+  return areTogether && input && !second && !NARROWS.test(scene) ? { formulas, input } : null;
+}
+
 export function modelIn(scene: string): Model | null {
   const maths = piecesOf(scene).filter(({ kind }) => kind === 'maths');
   const [written, another] = maths.filter(({ text }) => text.includes('='));
   const [, name, parameter, formula = ''] = FORMULA.exec(written?.text ?? '') ?? [];
-  const [input, second] = new Set(formula.replace(/sqrt|log|ln|sin|cos|pi|e(?=\^)/g, '').match(/[a-z]/gi));
+  const [input, second] = lettersIn(formula);
   if (!written || another || !name || !input || second || (parameter ?? input) !== input) return null;
   const output = outputIn(scene.slice(0, written.start), scene.slice(written.end), name);
   const limits = maths.map(({ text }) => text).filter((text) => /[<>≤≥]/.test(text));

@@ -1,4 +1,4 @@
-import { countsIn, isFamiliar, isOutput, type Model, modelIn, TIME } from './model';
+import { countsIn, isFamiliar, isOutput, type Model, modelIn, rivalsIn, TIME } from './model';
 import { ROUNDING } from './rounding';
 import { SCALED, SENTENCE_END } from './scene';
 
@@ -116,6 +116,10 @@ const OF_THE_INPUT: readonly Asking[] = [
   ],
   [
     'which (?:function|equation|expression|model)(?: best| approximately| (?:can|could) be used to)* (?:model|represent|approximate|give|show)s? (.+)',
+    inOtherPeriod,
+  ],
+  [
+    '(in terms of .+?),? (?:is|can be) (?:given|modell?ed|represented|approximated) by(?: the (?:function|equation))?',
     inOtherPeriod,
   ],
 ];
@@ -241,6 +245,18 @@ const PLAINER: readonly (readonly [RegExp, string])[] = [
   [/ ?°c\b/, ' degrees celsius'],
 ];
 
+const WHEN_EQUAL = new RegExp(
+  `^(?:approximately )?(?:${WHEN}|what is (?:the best approximation of )?the time(?:, [a-z],)? (?:at which|when))(?: will| do| are)? (?:the (?:two )?|both )([a-z]+) (?:are |be )?(?:the same|equal)\\?$`,
+);
+
+/** "Two populations are modelled by … When are the populations the same?" */
+function whenEqual(scene: string, asking: string, rounding: string): string | null {
+  const [, unit, things] = WHEN_EQUAL.exec(asking) ?? [];
+  const rivals = things && scene.includes(things.replace(/s$/, '')) ? rivalsIn(scene) : null;
+  if (!rivals || !countsIn(unit, { input: rivals.input, scene })) return null;
+  return `Solve ${rivals.formulas.join(' = ')}, ${rivals.input} > 0 ${rounding.replace(/^,| of an? [a-z]+/g, '') || 'approximately'}`;
+}
+
 const TO_ROUND = new RegExp(String.raw`,? ?\b(?=round|to the|correct|give)${ROUNDING},?(?:\.$)?`, 'i');
 
 /**
@@ -257,7 +273,7 @@ export function withoutModelScene(written: string): string | null {
     .split(SENTENCE_END);
   const last = (sentences.pop() ?? '').toLowerCase();
   const model = modelIn(sentences.join(' '));
-  if (!model) return null;
+  if (!model) return whenEqual(sentences.join(' '), last, rounding);
   const [toWhole = '', unit] =
     new RegExp(`^to the nearest (${TIME}), (?=when|how long|(?:after )?how many ${TIME})`).exec(last) ?? [];
   const request = PLAINER.reduce(

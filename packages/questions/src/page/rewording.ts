@@ -3,6 +3,9 @@ import { CARDINALS } from '../words/tokens';
 
 const NUMBER = String.raw`[-−]?\d+(?:[./]\d+)?`;
 
+const AS_A_RATIO =
+  'be (?:expressed|written) as (?:a terminating or repeating decimal|(?:a|the) ratio of two integers)';
+
 /** Turns of phrase that the grammar reads in another order, or not at all. */
 const PARAPHRASES: readonly (readonly [RegExp, string])[] = [
   [/(?<=^|\s)['‘"“]([a-zA-Z])['’"”]/g, '$1'],
@@ -42,6 +45,9 @@ const PARAPHRASES: readonly (readonly [RegExp, string])[] = [
     /\b(?:the )?(?:greatest|largest|highest|least|smallest|lowest)(?= value (?:when|at|for) [a-z] ?=)(?<=(?:has|have) the \w+)/,
     '$& function',
   ],
+  [new RegExp(`^(?:it|the [a-z]+) cannot ${AS_A_RATIO}`), 'it is irrational'],
+  [new RegExp(`^(?:it|the [a-z]+) can ${AS_A_RATIO}`), 'it is rational'],
+  [/ is (?:equivalent|equal) to how many (radians|degrees)\?/, ' to $1'],
   [/\bdoes not have (?:any |a )?(?=(?:real )?(?:root|solution))/, 'has no '],
 ];
 

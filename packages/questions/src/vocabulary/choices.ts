@@ -12,7 +12,7 @@ export const CHOICES = {
     '(?:forms?|is) a true statement|(?<=which [a-z]+ )can be proved for all real numbers|always true|true for (?:all|every|any)(?: real)? (?:(?:values?|numbers?)(?: of {letters})?|{letter})|(?:an )?identity(?! [a-z])|(?<=are |represent )identities',
   ),
   sameSolutions: fact(
-    '(?:the )?same (?:solutions?|solution set|roots)(?: as)?',
+    '(?:the )?same (?:solution set|solutions?|roots)(?: as)?',
     '(?:a )?(?:correct|possible|valid) (?:{ordinal} )?step(?: in (?:this|the) process)?|a step in (?:this|the) (?:process|work|solution)',
   ),
   /** "Which has the largest slope?" Its words say which end. */
@@ -23,12 +23,16 @@ export const CHOICES = {
   justification: task(
     '(?:which|what) (?:algebraic )?property (?:of real numbers )?(?:justifies|was used(?: in| for)?|is (?:used|illustrated|shown)(?: in| by)?)',
   ),
+  /** The feature comes next: "the same y-intercept as". */
+  sameFeature: fact('(?<=(?:has|have) the )same(?= (?:[a-z]+ ){1,3}as )'),
+  hasNoParity: fact('is neither (?:even nor odd|odd nor even)'),
   statement: noun(
     '(?:statement|conclusion)s?(?: (?:is|are|must be) (?:true|correct))?|must be true|(?<=which )rules',
   ),
   stem: filler(
     '(?<=which )(?:{spelled} )?of (?:the following|these)|options?|choices?|could(?: be| represent(?: {call})?)?|can be|would be',
     '(?<=which )(?:ones|(?:student(?:.s)? )?response)|(?:can|could) be used(?= to (?:find|determine))|(?<=solutions )exist|(?<=following ){spelled}(?= [a-z]+s(?: |$))',
+    '(?<=which )other(?= point| ordered pair)|(?<=solution set .*)contains$|(?<=what is ){spelled}(?= point of)',
     'results? in|(?<=which (?:[a-z]+ )?)(?:gives|shows)|yields?|produces?|best|is represented by',
     '(?<=which )(?:interval|set|pair)(?= represents| is| describes| shows| gives| contains| of)',
   ),

@@ -39,8 +39,8 @@ export const QUADRATICS = {
   opensDown: fact(`(?:opens?|opening|concave) ${DOWN}`),
   opens: noun('opens?'),
   vertexForm: task('vertex form|completed square form'),
-  maximum: property(`${MOST}(?: values?)?|(?:greatest|largest) (?:possible )?value`, ['number']),
-  minimum: property(`${LEAST}(?: values?)?|(?:least|smallest) (?:possible )?value`, ['number']),
+  maximum: property(`${MOST}(?: (?:y )?values?)?|(?:greatest|largest) (?:possible )?value`, ['number']),
+  minimum: property(`${LEAST}(?: (?:y )?values?)?|(?:least|smallest) (?:possible )?value`, ['number']),
   extremum: task(`(?:${MOST} or (?:an? |the )?${LEAST}|${LEAST} or (?:an? |the )?${MOST})(?: values?)?`),
   /** "and the value of x at which it occurs" */
   whereItOccurs: task('(?:where|(?:value of {letter} )?(?:at|for) which) (?:it|this) occurs'),
