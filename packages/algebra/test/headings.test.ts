@@ -1,6 +1,13 @@
 import { declines, table } from './table';
 
 table([
+  ['Find n if the sum of the first n terms of 2 + 5 + 8 + ... is 155', '10', '11'],
+  ['Solve the equation with variables on both sides: 8x - 15 = 7x + 2', 'x = 17', 'x = -13'],
+  [
+    'Use the given factor to factor completely: x^3 - 7x + 6; x - 1',
+    '(x - 1)(x - 2)(x + 3)',
+    '(x - 1)(x + 2)(x - 3)',
+  ],
   ['Write the ratio as a fraction: 45 cents to $1.80', '1/4', '25'],
   ['Determine whether the series has a sum. If so, find the sum: Σ_(m = 1)^∞ (1/4)^m', '1/3', '4/3'],
   ['Insert three arithmetic means between 2 and 18', '6, 10, 14', '5, 10, 15'],

@@ -43,13 +43,18 @@ function faultReading(text: string, { fault, start, end }: Maths): Reading | nul
 }
 
 /** Lines of bare maths that are neither a system nor a problem with its values are separate problems. */
-function severalIn({ text, instruction, givens, asks }: Question, written: readonly Maths[]): Reading | null {
+function severalIn(
+  { text, instruction, givens, facts, asks }: Question,
+  written: readonly Maths[],
+): Reading | null {
   const isDrill = asks.every((ask) => isGeneral(ask) || (ask.term in DRILLS && ask.values.length === 0));
   const between = written.reduce((rest, maths) => rest.replace(maths.text, ''), text);
   const isBare = written.length === givens.length && /^(?:[\s,;]|and)*$/.test(between);
   const isPlain = givens.every(
     (given) => isExpression(given) || isOfSort(given, 'equation', 'assignment', 'inequality'),
   );
+  // "Use the given factor" ties its lines together.
+  if (facts.some(({ term }) => term === 'isFactor')) return null;
   if (!isDrill || !isBare || !isPlain || givens.length < 2 || formASystem(givens) || isConditioned(givens))
     return null;
   if ((givens.every(isExpression) && / and /.test(text)) || /_\(n ?[-+]/.test(text)) return null;

@@ -1,4 +1,4 @@
-import type { Statement } from '@algebra-photo-solver/notation';
+import { print, type Statement } from '@algebra-photo-solver/notation';
 import type { Conditions, Phrase } from '../question';
 import { isTerm } from '../vocabulary';
 import type { Slot } from '../vocabulary/entry';
@@ -134,14 +134,18 @@ export function meaningOf(parts: readonly Part[], isNote: boolean): Meaning {
     const isValue = ['number', 'letter', 'call', 'expression'].includes(maths.sort);
     const isCalls =
       maths.sort === 'list' &&
-      itemsOf(maths.tree).every(({ kind }) => kind === 'apply' || kind === 'variable');
+      itemsOf(maths.tree).every(({ kind }) => kind === 'apply' || kind === 'call' || kind === 'variable');
     if (
       (isValue && (maths.isWanted || isLeftOpen(parts, place))) ||
       (mood === 'requesting' && (isValue || isCalls))
     ) {
       meaning.wanted.push(maths);
       meaning.asks.push(
-        ...itemsOf(maths.tree).map((tree): Phrase => ({ term: 'value', values: [tree], said: maths.text })),
+        ...itemsOf(maths.tree).map((tree): Phrase => ({
+          term: 'value',
+          values: [tree],
+          said: isCalls ? print(tree) : maths.text,
+        })),
       );
     } else if (maths.sort === 'assignment' && (isNote || mood === 'telling' || mood === 'announcing')) {
       meaning.facts.push({ term: 'assigned', values: [maths.tree], said: maths.text });

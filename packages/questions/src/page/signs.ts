@@ -33,8 +33,11 @@ function withTimesForOf(text: string): string {
 function withPointsInPlace(text: string): string {
   const mentions = [...text.matchAll(/ ([a-z]+) (\([a-z], ?[a-z]\))(?! ?=)/g)];
   return mentions.reduce((rest, [mention, noun = '', name = '']) => {
-    if (!rest.includes(`${name} =`)) return rest;
-    return rest.replace(mention, ` ${noun}`).replace(`${name} =`, /vertex|cent/.test(noun) ? noun : 'point');
+    const given = [`${name} =`, `${name}=`].find((each) => rest.includes(each));
+    if (!given) return rest;
+    return rest
+      .replace(mention, ` ${noun}`)
+      .replace(given, `${/vertex|cent/.test(noun) ? noun : 'point'}${given.endsWith(' =') ? '' : ' '}`);
   }, text);
 }
 

@@ -10,6 +10,10 @@ export const HEADINGS = {
   signpost: filler(
     'consider|whenever|wherever|algebraic|writing|expressing|giving|leaving|described|requested|required|corresponding',
     'write the coordinates of each intercept(?<=intercept.* \\. .*)',
+    'unless (?:otherwise (?:indicated|stated|told)|(?:indicated|stated|told) otherwise)|either method|requiring simplification',
+    'with (?:(?:variables|constants|unknowns)(?: and (?:variables|constants))? on both sides|(?:fraction(?:al)?|decimal) coefficients)(?<=solve [^.]*)',
+    '(?<=exact [a-z]+ and (?:an? |the |its )?)decimal approximation|(?<=find (?:all )?(?:the )?)x values(?= such that| for which)',
+    'by rewriting the exponential expression|(?:using|use) (?:the )?(?:natural|common) (?:logs?|logarithms?)(?<=solve [^]*)',
     'in general|formally|manually|mentally|analytically|where applicable|if applicable|as required',
     '(?:with |using |use )?the (?:methods|techniques|strategies)(?: (?:shown|given|taught|learned))? (?:in|of|from) this (?:section|chapter|lesson)',
     `(?:justify|justifying|explain|explaining|support) your (?:${ANSWERS}|reasoning|thinking)|giv(?:e|ing) (?:a )?reasons?(?: for your ${ANSWERS})?`,

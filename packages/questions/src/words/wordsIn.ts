@@ -46,7 +46,10 @@ function isWord(letters: string, before: string, after: string, variables: strin
   if (letters.length === 1) return isArticle(letters, before, after);
   const isLogWord =
     /^log$/i.test(letters) && /^ (?!(?:of|base) )[a-z]{3}/i.test(after) && !/^ (?:sqrt|abs)/.test(after);
-  if (isLogWord || (letters === 'infinity' && /(?:sum|[,.…]|up) ?to $/i.test(before))) return true;
+  const isNamedLog =
+    /^log$/i.test(letters) && /(?:natural|common) $/i.test(before) && /^(?:[.:,]|$)/.test(after);
+  if (isLogWord || isNamedLog || (letters === 'infinity' && /(?:sum|[,.…]|up) ?to $/i.test(before)))
+    return true;
   if (MATHS_NAME.test(letters) && !ENGLISH_WITH_NAME.test(letters + after.replace(/^ /, '.'))) return false;
   if (/(?:root|abs|log|exp|ncr|npr)$/i.test(letters) && /^[([_]/.test(after)) return false;
   const isTouched = /[\d)^*/_+=|√]$/.test(before) || /^[\d(^*/_+|²³]/.test(after);

@@ -324,13 +324,26 @@ function takeLoneTerms(clues: Clues, givens: Givens): void {
   givens.taken.add(tail);
 }
 
+/** In "the sum of 10 terms of 2, 5, 8, … is 155", the list stands between a fact and its value. */
+function withValueAfterList(fact: Phrase, givens: Givens): Phrase {
+  const { text } = givens.question;
+  const after = text.slice(text.indexOf(fact.said) + fact.said.length);
+  const isSplit =
+    ['partialSum', 'nthTerm'].includes(fact.term) &&
+    text.includes(fact.said) &&
+    /^ of [^?]*?(?:\.{3}|…),? is [-\d]/.test(after);
+  const value = isSplit && countAndValues(fact).length === 1 ? givens.take('number') : null;
+  return value ? { ...fact, values: [...fact.values, value] } : fact;
+}
+
 /** Takes all that is said of a sequence. Null where the question is not about one. */
 export function takeClues(givens: Givens): Clues | null {
   const { givens: maths, facts, asks } = givens.question;
   const trees = [...maths, ...[...facts, ...asks].flatMap(({ values }) => values)];
   if (!isOfSequence(trees, [...facts, ...asks])) return null;
   const clues = noClues(namingIn(trees));
-  for (const fact of facts) if (!givens.taken.has(fact) && addFact(clues, fact)) givens.taken.add(fact);
+  for (const fact of facts)
+    if (!givens.taken.has(fact) && addFact(clues, withValueAfterList(fact, givens))) givens.taken.add(fact);
   givens.takeWhere((given) => addMaths(clues, given));
   takeLoneTerms(clues, givens);
   clues.kind ??= impliedKind([...facts, ...asks]);

@@ -32,7 +32,9 @@ import { TRIG } from './rules';
 function isAboutRatios(given: Statement): boolean {
   const ratios = ratiosIn(given);
   return (
-    !isExpression(given) && ratios.length > 0 && ratios.every(({ argument }) => argument.kind === 'variable')
+    (given.kind === 'relation' || given.kind === 'compound') &&
+    ratios.length > 0 &&
+    ratios.every(({ argument }) => argument.kind === 'variable')
   );
 }
 
