@@ -230,16 +230,16 @@ export class ExpressionParser {
     return { kind: 'power', base, exponent, span: spanOver(base, exponent) };
   }
 
-  /** 6C2, 6P2 or ⁶C₂, if that is what comes next. */
+  /** 6C2, 6P2, ⁶C₂ or ₆C₂, if that is what comes next. */
   private counted(): Expression | null {
     const { tokens } = this;
-    const raised = Number(tokens.sees('^') && tokens.sees('_', 3));
-    const letter = tokens.peek(1 + raised);
+    const shifted = Number((tokens.sees('^') || tokens.sees('_')) && tokens.sees('_', 3));
+    const letter = tokens.peek(1 + shifted);
     const counting = letter.type === 'letter' && COUNTINGS[letter.text];
-    if (!counting || !isWhole(tokens.peek(raised)) || !isWhole(tokens.peek(2 + 2 * raised))) return null;
-    tokens.skip(raised);
+    if (!counting || !isWhole(tokens.peek(shifted)) || !isWhole(tokens.peek(2 + 2 * shifted))) return null;
+    tokens.skip(shifted);
     const n = this.atom();
-    tokens.skip(1 + raised);
+    tokens.skip(1 + shifted);
     const r = this.atom();
     return { kind: 'choose', counting, n, r, span: spanOver(n, r) };
   }

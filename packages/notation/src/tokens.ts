@@ -114,7 +114,7 @@ class Scanner {
       return this.name(abroad, run.length);
     if (
       isWord(run) ||
-      (rest.startsWith('(') && isUnknownFunction(run)) ||
+      (rest.startsWith('(') && isUnknownFunction(run, this.text.slice(end))) ||
       (mayBeWord(run) && this.standsApart(end))
     )
       return this.push('stray', run, run.length);

@@ -22,6 +22,8 @@ const SHORT_WORDS = new Set(
 );
 /** Functions that we do not read; as letters, "sinh(x)" would pass for sin(h)·x. */
 const UNKNOWN_FUNCTION = /^(arc(sec|csc|cot)|(a|arc)?(sin|cos|tan)h|lim|mod|gcd|gcf|lcm|lcd|max|min)/i;
+/** Nobody brackets one term of a product, so sh(x) is a function where sh(a + b) is not. */
+const SHORT_FUNCTION = /^(?:Re\(|Im\(|(?:[sct]h|sq)\(-?[\w.]+\))/;
 
 const FORMULAS = /^(?:prt|mgh|lwh|lbh)$/i;
 
@@ -38,7 +40,8 @@ export function isWord(letters: string): boolean {
 }
 
 /** Whether letters before a bracket are a name that we do not know, as in sqr(9), and not a product, as in 3axy(x + 1). */
-export function isUnknownFunction(letters: string): boolean {
+export function isUnknownFunction(letters: string, after = ''): boolean {
+  if (SHORT_FUNCTION.test(letters + after)) return true;
   const rest = letters.replace(NAME_IN_USE, '');
   if (!/^[A-Z]?[a-z]{2,}$/.test(letters) || rest.length < 3 || FORMULAS.test(rest)) return false;
   return !isAlphabetical(rest.toLowerCase()) || /[eiou]/i.test(rest);

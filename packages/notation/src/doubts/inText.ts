@@ -1,3 +1,4 @@
+import { levelled } from '../characters';
 import type { Doubt } from './doubt';
 
 interface Pattern {
@@ -30,9 +31,35 @@ const PERCENT_BELOW: Pattern = {
       : null,
 };
 
+const COUNT = /(^|[^\w.^])(\d+)([CP])(?:([₀-₉]+)|_(\d+))/g;
+
+const LOWERED_COUNT: Pattern = {
+  cause: 'This could count choices, or be a letter with a subscript',
+  pattern: COUNT,
+  spell: (n, letter, lowered, typed) => {
+    const r = typed ?? levelled(lowered);
+    return Number(n) < Number(r) ? null : [`${letter}(${n}, ${r})`, `${n} × ${letter}_${r}`];
+  },
+  // In 2C_1 + C_2 and 3P_1 = 12 they are unknowns.
+  only: (text) => !/[CP]/.test(text.replace(COUNT, '')) && !(hasRelation(text) && text.includes('_')),
+};
+
+const RAISED_FUNCTION: Pattern = {
+  cause: 'The raised number could be a power, or apply the function again',
+  pattern: /(^|[^A-Za-zπ)])([fgh])(?:\^([2-5])|([²³⁴⁵]))\(([^()]+)\)/g,
+  spell: (name, typed, raised, input) => {
+    // f^2(f + 1) and h^2(a + b) are products.
+    if (input.includes(name) || (name !== 'f' && !/^-?(?:[\d.]+|[a-z])$/.test(input))) return null;
+    const times = Number(typed ?? levelled(raised));
+    return [`(${name}(${input}))^${times}`, `${name}(`.repeat(times) + input + ')'.repeat(times)];
+  },
+};
+
 const IN_ALGEBRA: readonly Pattern[] = [
   GROUPED_DIGITS,
   PERCENT_BELOW,
+  LOWERED_COUNT,
+  RAISED_FUNCTION,
   {
     cause: 'The number and point at the start could be a label, or a factor',
     pattern: /^( *)(\d{1,3})\.(?=\((?!\d+\))|[a-z])/g,
