@@ -43,10 +43,7 @@ function sourceOf(name: string): string {
   return isRun ? `${one}(?: (?:, and|,|and) ${one})*` : one;
 }
 
-/** Matches whole words only, from a set place. */
-export function compiled(pattern: string): RegExp {
-  return new RegExp(
-    `(?:${pattern.replace(/\{([a-z]+)\}/g, (_, name: string) => sourceOf(name))})(?= |$)`,
-    'y',
-  );
+/** A pattern with a class of stand-ins for each slot. */
+export function expanded(pattern: string): string {
+  return pattern.replace(/\{([a-z]+)\}/g, (_, name: string) => sourceOf(name));
 }
