@@ -27,6 +27,8 @@ export interface Conditions {
   readonly rounding: Rounding | null;
   /** Complex numbers are asked for, or the problem holds i. */
   readonly complex: boolean;
+  /** Only real answers are asked for, so no complex ones follow them. */
+  readonly real: boolean;
   readonly positiveVariables: boolean;
   readonly radians: boolean;
 }
@@ -35,6 +37,7 @@ export const NO_CONDITIONS: Conditions = {
   method: null,
   rounding: null,
   complex: false,
+  real: false,
   positiveVariables: false,
   radians: false,
 };

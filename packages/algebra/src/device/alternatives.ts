@@ -14,11 +14,12 @@ function roundingNote(rounding: Rounding): string {
 
 /** What the student said about the letters and the rounding holds for every alternative too. */
 function keeping(
-  { complex, positiveVariables, radians, rounding }: Conditions,
+  { complex, real, positiveVariables, radians, rounding }: Conditions,
   { label, note }: Alternative,
 ): Alternative {
   const conditions = [
     complex && 'use complex numbers',
+    real && 'real numbers only',
     positiveVariables && 'assume variables are positive',
     radians && 'in radians',
     rounding && roundingNote(rounding),

@@ -32,7 +32,7 @@ describe('alternativesFor', () => {
     ['x^2-9', 'simplify', ['Factor']],
     ['(x^3-2x^2+4)/(x-3)', '', ['Synthetic division']],
     ['(x^3+4)÷(x-3)', '', ['Synthetic division']],
-    ['(x^3+4)÷(x-3)', 'use synthetic division', ['Divide']],
+    ['(x^3+4)÷(x-3)', 'use synthetic division', ['Long division']],
     ['84', 'factor', []],
     ['x+y=7; x-y=1', '', ['By substitution', 'By graphing']],
     ['sqrt(49x^2)', '', ['Positive variables']],

@@ -79,6 +79,17 @@ export const CONDITIONS = {
     'real (?:or|and) (?:complex|imaginary|non real)|(?:allow|include|including) (?:complex|imaginary)',
     '(?:over the )?complex|imaginary(?: unit)?|{number} is the imaginary unit|in terms of {number}',
   ),
+  real: condition(
+    { real: true },
+    '(?:only (?:the )?)?real(?= solutions?| answers?)|only (?:the )?real(?= roots| zero)',
+    'real(?: solutions?| answers?| roots| zeroe?s| numbers| values)? only|only real (?:numbers|values)',
+    '(?:over|in) the real(?:s| numbers?(?: system)?)|(?:no|without|ignore) (?:complex|imaginary) numbers',
+  ),
+  // The tokens have settled this already.
+  plainLetter: condition(
+    {},
+    '(?:treat )?{letter} (?:is|as) (?:just |only )?an? (?:ordinary )?(?:variable|letter)|{letter} is real(?= \\.| ,|$)',
+  ),
   positive: condition(
     { positiveVariables: true },
     '(?:variables?|letters) (?:are|is|represents?) (?:all )?(?:positive|non ?negative|greater than (?:or equal to )?zero)(?: real)?(?: numbers?| values)?',

@@ -86,6 +86,14 @@ function asUnknown(letter: string): RegExp {
 
 const [UNKNOWN_E, UNKNOWN_I] = [asUnknown('e'), asUnknown('i')];
 
+function asLetter(letter: string): RegExp {
+  return new RegExp(
+    String.raw`\b${letter} (?:is|as) (?:real\b|(?:just |only )?an? (?:ordinary )?(?:variable|letter))`,
+  );
+}
+
+const [LETTER_E, LETTER_I] = [asLetter('e'), asLetter('i')];
+
 /** What e, i and f stand for is settled once, by the words and all the maths together. */
 function optionsFor(all: string, maths: readonly string[]): ParseOptions {
   // The f of "the function f" is not a letter that stands for a number.
@@ -99,10 +107,10 @@ function optionsFor(all: string, maths: readonly string[]): ParseOptions {
     parsed?.ok && nodesOf(parsed.tree).some((node) => node.kind === 'constant' && node.name === 'i');
   return {
     functions: functionsIn(maths.filter((text) => !isPointer(text)).join(';')),
-    euler: !UNKNOWN_E.test(all) && !isFormula,
+    euler: !UNKNOWN_E.test(all) && !LETTER_E.test(all) && !isFormula,
     imaginary:
       /complex (?!frac|rational)|imaginary|terms of i\b|\ba ?\+ ?bi\b/i.test(all) ||
-      (Boolean(isImaginary) && !UNKNOWN_I.test(all) && !isFormula),
+      (Boolean(isImaginary) && !UNKNOWN_I.test(all) && !LETTER_I.test(all) && !isFormula),
     recurring: /recurring|repeating/i.test(all),
   };
 }

@@ -52,6 +52,8 @@ function isWord(letters: string, before: string, after: string, variables: strin
     return true;
   if (MATHS_NAME.test(letters) && !ENGLISH_WITH_NAME.test(letters + after.replace(/^ /, '.'))) return false;
   if (/(?:root|abs|log|exp|ncr|npr)$/i.test(letters) && /^[([_]/.test(after)) return false;
+  // A sans-serif ln is copied as In.
+  if (letters === 'In' && after.startsWith('(')) return false;
   const isTouched = /[\d)^*/_+=|√]$/.test(before) || /^[\d(^*/_+|²³]/.test(after);
   const isBesideSign = /[-−+=×*/÷<>≤≥·] ?$/.test(before) || /^ ?[+×*/÷<>≤≥·]|^ [-−] |^[-−]/.test(after);
   if (isEnglishLike(letters))

@@ -33,10 +33,14 @@ function forExpression(tree: Expression, answer: Answer, { goal }: Task): Altern
     const isLoneNumber = tree.kind === 'number' || tree.kind === 'fraction';
     return [...FOR_NUMBERS, ...(isLoneNumber ? [{ label: 'As a percent', note: 'write as a percent' }] : [])];
   }
+  const divisor = polynomialDivisionOf(tree)?.divisor;
   return [
     { label: 'Simplify', note: 'simplify' },
-    ...(polynomialDivisionOf(tree)
-      ? [{ label: 'Divide', note: 'divide' }, METHODS['synthetic-division']]
+    ...(divisor
+      ? [
+          { label: divisor.terms.length > 1 ? 'Long division' : 'Divide', note: 'divide' },
+          METHODS['synthetic-division'],
+        ]
       : [{ label: 'Factor', note: 'factor' }]),
     ...(contains(result, (node) => node.kind === 'call' && node.name === 'abs') ? [POSITIVE] : []),
   ];

@@ -197,7 +197,6 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
     isEquation(each) ? [[nameOf(each.sides[0] as Expression), each.sides[1]]] : [],
   );
   if (new Set(values.map(([name]) => name)).size < values.length) refuse('A letter is given two values.');
-  givens.has('realOnly');
   // A complex number is given in its standard form anyway.
   const complex =
     takeFacts(givens, ['inTermsOfLogs'], ({ values }) => values.every(hasImaginary)).length > 0 ||

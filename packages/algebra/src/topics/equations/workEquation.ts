@@ -72,7 +72,10 @@ export function workEquation(equation: Relation, given: Context, condition?: Con
   const title = `${family} equation`;
   if (!roots) return { title, steps, answer: { kind: 'region', unknown, region } };
   const answer = rootsAnswer(unknown, roots, steps);
-  const more = context.complex || condition || family === 'Linear' ? null : complexRootsOf(equation, context);
+  const more =
+    context.complex || context.real || condition || family === 'Linear'
+      ? null
+      : complexRootsOf(equation, context);
   if (!more || more.roots.length === 0) return { title, steps, answer };
   return {
     title,

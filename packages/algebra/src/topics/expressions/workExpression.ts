@@ -240,7 +240,9 @@ export function workExpression(expression: Expression, task: Task): Worked {
       const answer = wordAnswer(error.word);
       sheet.note({ ...error.said, shown: { answer }, effect: 'same' });
       const worked = { title: usualTitle(), answer, steps: sheet.steps };
-      return error.word === 'notReal' && !task.complex ? withComplexValue(worked, start, task) : worked;
+      return error.word === 'notReal' && !task.complex && !task.real
+        ? withComplexValue(worked, start, task)
+        : worked;
     }
   });
 }
