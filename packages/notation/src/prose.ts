@@ -7,7 +7,8 @@ export type ProsePart =
 
 const OPERATOR = /^[-−+×÷·*/=≠<≤>≥≈±∪]+$/;
 const FUNCTION = new RegExp(`(${NAMES})(?=[(_])`, 'g');
-const PUNCTUATION = /[.,;:?!]+$/;
+/** The ! of 3!, n! and (n - 1)! is maths. */
+const PUNCTUATION = /(?:[.,;:?]|(?<![\d)]|\b[a-z])!)+$/;
 /** The name of an option or a part, which keeps its brackets, or the unit of a rate. */
 const NAME_OR_UNIT = /^(?:\([A-Za-z\d]\)|(?:[kc]?m|ft|mi|k?g|m?L|gal)\/(?:hr?|s|sec|min|day|gal|km|kg|m?L))$/;
 

@@ -1,5 +1,5 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, number, product } from '@algebra-photo-solver/notation';
+import { type Expression, product } from '@algebra-photo-solver/notation';
 import { tooLarge } from '../core/limits';
 import { numberValue } from '../core/numbers';
 import { primePowers } from '../core/primes';
@@ -17,28 +17,17 @@ export function primeFactorization(tree: Expression): ExpressionStep[] {
   const value = numberValue(unsigned(tree));
   if (!value?.isInteger() || value.compare(Rational.TWO) < 0) return [];
   if (value.numerator > LARGEST_FACTORED) throw tooLarge('The number is');
-  const powers = primePowers(value.numerator);
-  const primes = [...powers].flatMap(([prime, times]) => new Array<bigint>(times).fill(prime));
-  if (primes.length < 2) return [];
-  let rest = value.numerator;
-  const rows = primes
-    .slice(0, -1)
-    .map((prime) => [number(rest), number(prime), number((rest /= prime))] as const);
+  const layout = factorTreeOf(value.numerator);
+  const { rows } = layout;
+  if (rows.length === 0) return [];
+  const primes = rows.flatMap(([, prime, rest], at) => (at === rows.length - 1 ? [prime, rest] : [prime]));
   const splits = rows.map(([whole, ...parts]) =>
     fact(FACTORING.divideByPrime, whole, product(parts, true), whole, parts[0]),
   );
   const withSign = (size: Expression): Expression => signed(tree.kind === 'negate', size);
-  const written = becomes(
-    FACTORING.factorTree,
-    withSign(
-      product(
-        primes.map((prime) => number(prime)),
-        true,
-      ),
-    ),
-  );
-  const grown = opening({ ...written, layout: { kind: 'factorTree' as const, rows } }, splits);
-  return powers.size < primes.length
+  const written = becomes(FACTORING.factorTree, withSign(product(primes, true)));
+  const grown = opening({ ...written, layout }, splits);
+  return primePowers(value.numerator).size < primes.length
     ? [grown, becomes(FACTORING.primePowers, withSign(primeProduct(value.numerator)))]
     : [grown];
 }

@@ -53,6 +53,7 @@ describe('notation that only looks like algebra', () => {
     ['Find the real zeros of x^3+4x', '', 'x = 0'],
     ['sqrt(-9)', 'real numbers only', 'Not a real number'],
     ['In(1)+2', '', '2'],
+    ['20 divided by 4+ 6 divided by 2', '', '8'],
     ['2i+3=7', '', 'i = 2'],
     ['3 x -4 = 5', '', 'x = 3'],
     ['Find the missing number: 7 + ? = 12', '', 'x = 5'],

@@ -109,6 +109,7 @@ it.each([
   ['(x^2+5)/(x+1)', 'use synthetic division', 'syntheticDivision', ['-1|1|0|5', '||-1|1', '|1|-1|6']],
   ['2x+y=6; x+y=1', '', 'stacked', ['|2x|y|=|6', '-|x|y|=|1', '|x||=|5']],
   ['12', 'factor', 'factorTree', ['12|2|6', '6|2|3']],
+  ['sqrt(75)', '', 'factorTree', ['75|3|25', '25|5|5']],
   ['x(x-2)<0', '', 'signChart', ['|x < 0|0 < x < 2|x > 2', 'x|-|+|+', 'x - 2|-|-|+', 'x(x - 2)|+|-|+']],
   ['y=2x; x+y=3', 'solve by graphing', 'table', ['x|y = 2x|y = -x + 3', '0|0|3', '1|2|2', '2|4|1']],
 ])('%s (%s) is set out as a %s', (problem, note, kind, rows) => {

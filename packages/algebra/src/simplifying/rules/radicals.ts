@@ -16,7 +16,7 @@ import { indexOf, rootOf } from '../../core/roots';
 import { hasBars, hasVariable, insideBars, opposite, termsOf, unsigned } from '../../core/shape';
 import { exponentValue, fromTerm, isOne, partsOf, signed, termOf } from '../../core/term';
 import { fact, type Step } from '../../steps/step';
-import { primeProduct } from '../details/factors';
+import { factorTreeOf, primeProduct } from '../details/factors';
 import { detailed, move, type Move, type Simplifier } from '../engine/rule';
 import { Signs } from '../engine/signs';
 import { SIMPLIFY } from '../rulebook';
@@ -82,12 +82,15 @@ function sparedBars(radical: Radical): Expression | null {
   return barred && hasVariable(barred) ? barred : null;
 }
 
+const MOST_BRANCHES = 8;
+
 function showingPrimes(radicand: Expression, index: number): Step[] {
   const whole = termOf(radicand).coefficient.abs().numerator;
   const primes = primeProduct(whole);
-  return primes.kind === 'number'
-    ? []
-    : [fact(SIMPLIFY.groupPrimes, number(whole), primes, whole, index, powerName(index))];
+  if (primes.kind === 'number') return [];
+  const shown = fact(SIMPLIFY.groupPrimes, number(whole), primes, whole, index, powerName(index));
+  const layout = factorTreeOf(whole);
+  return [layout.rows.length > 1 && layout.rows.length <= MOST_BRANCHES ? { layout, ...shown } : shown];
 }
 
 /** √(3/5) → √(15/25) → √15/√25 → √15/5 */

@@ -207,6 +207,7 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   const task: Task = {
     ...conditions,
     complex: givens.has('allOfThem') || complex,
+    real: givens.has('realOnly') || conditions.real,
     ...(asks.some(({ said }) => /combine|single|one/i.test(said)) && toJoinRoots(tree)),
     goal,
     unknown: isSystem ? null : (named[0] ?? null),
