@@ -82,10 +82,8 @@ function byTopics(question: Question): Exercise {
       );
     for (const item of first.taken) taken.add(item);
     const exercise = firstThatWorks([first.exercise, ...others.map((other) => other.exercise)]);
-    exercises.push({
-      ...exercise,
-      label: exercise.label ?? (ask.term === 'value' ? ask.said : labelOf(ask.term)),
-    });
+    const label = exercise.label ?? (ask.term === 'value' ? ask.said : labelOf(ask.term));
+    exercises.push(Object.assign({}, exercise, { label }));
   }
   const [spare] = leftOver(question, taken);
   if (spare !== undefined)

@@ -73,8 +73,8 @@ type Stated = Pick<Solved, 'problemText' | 'instruction' | 'problemType' | 'chec
 export function solved({ title, steps, answer }: Worked, stated: Stated): Solved {
   const finalAnswer = printAnswer(answer);
   return {
-    ...stated,
     status: 'solved',
+    ...stated,
     title,
     steps: steps.map(printStep),
     answer,

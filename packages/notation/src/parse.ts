@@ -134,5 +134,6 @@ export function readingsOf(text: string, options: ParseOptions = {}): readonly s
 
 /** The letters that `parse` would take as functions, to carry them from one text to the next. */
 export function functionsIn(text: string): string[] {
-  return functionsAmong(tokenize(unwrapped(text), true));
+  const bare = unwrapped(text);
+  return plainCharacters(bare).includes('(') ? functionsAmong(tokenize(bare, true)) : [];
 }

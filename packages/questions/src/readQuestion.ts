@@ -13,6 +13,7 @@ import { declined, readInScene, readStem } from './readStem';
 const MAX_LENGTH = 2000;
 
 function withClaim(reading: Reading, claimed: string | null): Reading {
+  if (claimed === null) return reading;
   if (reading.kind === 'unread') return { ...reading, claimed };
   return reading.kind === 'question' ? { ...reading, question: { ...reading.question, claimed } } : reading;
 }
@@ -60,6 +61,7 @@ function readPage(text: string, note: string): Reading {
 }
 
 function cleaned(text: string): string {
+  if (text === '') return text;
   return withoutFurniture(
     cleanText(text)
       .replace(/\r\n?/g, '\n')

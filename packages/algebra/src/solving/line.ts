@@ -28,7 +28,7 @@ export interface Context extends Style {
 export type Tactic = (line: RelationLine) => Rewrite | null;
 
 export function contextFor(problem: Statement, unknown: string, task: Task): Context {
-  return { ...task, unknown, decimals: hasDecimal(problem), atoms: new Atoms() };
+  return Object.assign({}, task, { unknown, decimals: hasDecimal(problem), atoms: new Atoms() });
 }
 
 export function involves(tree: Statement, name: string): boolean {

@@ -139,12 +139,12 @@ export function questionOf(text: string, printed: Meaning, noted: Meaning, condi
   const isPlain = facts.every(({ term, values: held }) => held.length === 0 || term in DRILLS);
   const subjects = [...printed.givens, ...printed.wanted.filter(({ sort }) => sort !== 'letter')];
   return withoutPointers({
-    ...((isPlain && apart(text, subjects, isDrill)) || { text, instruction: '' }),
     givens,
     facts,
     asks: asks.length > 0 ? asks : [{ term: 'unasked', values: [], said: '' }],
     conditions,
     options: [],
     claimed: null,
+    ...((isPlain && apart(text, subjects, isDrill)) || { text, instruction: '' }),
   });
 }

@@ -25,7 +25,7 @@ function isConstant(tree: Statement): boolean {
   return !nodesOf(tree).some(({ kind }) => ['variable', 'subscript', 'apply', 'combination'].includes(kind));
 }
 
-export function sortOf(tree: Statement): Sort {
+function findSort(tree: Statement): Sort {
   if (isExpression(tree)) {
     if (tree.kind === 'variable') return 'letter';
     if (['apply', 'combination', 'subscript'].includes(tree.kind)) return 'call';
@@ -45,6 +45,15 @@ export function sortOf(tree: Statement): Sort {
   return (left.kind === 'variable' || left.kind === 'subscript') && isConstant(right)
     ? 'assignment'
     : 'equation';
+}
+
+/** Every topic asks it of the same few givens. */
+const sorted = new WeakMap<Statement, Sort>();
+
+export function sortOf(tree: Statement): Sort {
+  let sort = sorted.get(tree);
+  if (!sort) sorted.set(tree, (sort = findSort(tree)));
+  return sort;
 }
 
 export function isOfSort(tree: Statement, ...sorts: readonly Sort[]): boolean {

@@ -181,7 +181,8 @@ export function tokensOf(texts: readonly (readonly Piece[])[], all: string): Tok
       : { tree: number(0), sort: 'other' as const, fault: parsed.fault };
     // 0.1(6) recurs only by the words beside it, so its text must say so itself.
     const shown = options.recurring && parsed.ok ? print(parsed.tree) : text;
-    return [{ ...piece, kind: 'maths', text: shown, ...read }];
+    const { start, end, isWanted } = piece;
+    return [{ kind: 'maths', text: shown, start, end, isWanted, ...read }];
   };
   return texts.map((pieces) => withJoinedCases(pieces.flatMap(tokensFor)));
 }

@@ -205,13 +205,13 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   const forms = complex ? givens.facts('inForm', 'standardForm') : [];
   if (forms.some(({ values: [form] }) => form && !/^a \+ (?:bi|ib)$/.test(print(form)))) return null;
   const task: Task = {
+    goal,
+    unknown: isSystem ? null : (named[0] ?? null),
+    values: Object.fromEntries(values),
     ...conditions,
     complex: givens.has('allOfThem') || complex,
     real: givens.has('realOnly') || conditions.real,
     ...(asks.some(({ said }) => /combine|single|one/i.test(said)) && toJoinRoots(tree)),
-    goal,
-    unknown: isSystem ? null : (named[0] ?? null),
-    values: Object.fromEntries(values),
   };
   const problem = has('zeros') && isExpression(tree) ? relation(tree, '=', number(0)) : tree;
   const limits = [...subject.limits, ...givens.signs()];
