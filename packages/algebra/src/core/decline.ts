@@ -21,3 +21,7 @@ export function unlessDeclined<Result>(job: () => Result): Result | null {
     throw error;
   }
 }
+
+export function refuse(message: string): never {
+  throw new Decline('unsupported', message);
+}

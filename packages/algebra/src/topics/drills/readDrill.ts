@@ -19,7 +19,7 @@ import {
   type Phrase,
   type Term,
 } from '@algebra-photo-solver/questions';
-import { Decline } from '../../core/decline';
+import { refuse } from '../../core/decline';
 import { hasMixedIndexes, hasRootOfNegative } from '../../core/roots';
 import { contains, hasImaginary, hasVariable, isEquation } from '../../core/shape';
 import { takeFacts } from '../../plane/points';
@@ -54,9 +54,6 @@ const GOALS: Readonly<Partial<Record<Term, Goal | null>>> = {
 };
 const TERMS = Object.keys(GOALS) as Term[];
 
-function refuse(message: string): never {
-  throw new Decline('unsupported', message);
-}
 
 function nameOf(tree: Statement): string {
   return print(subscriptsAsVariables(tree));

@@ -11,6 +11,7 @@ import {
 import type { Conditions, Phrase } from '@algebra-photo-solver/questions';
 import { treeOf } from '../../answers/values';
 import { isValue, ofKind } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
 import { chain, formula, maths, ONE } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
@@ -18,7 +19,7 @@ import { rationalOf } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { areConvertible, type Unit, unitIn } from './measures';
 import { NUMBERS as RULES } from './rules';
-import { everydayValue, rationalsOf, refuse } from './values';
+import { everydayValue, rationalsOf } from './values';
 
 /** Feet, or feet per second. */
 type Measure = readonly [Unit, ...Unit[]];

@@ -13,6 +13,7 @@ import type { Answer } from '../../answers/answer';
 import { treeOf, valueAnswer } from '../../answers/values';
 import { allOf, ofKind, sameValue } from '../../check/kit';
 import { fromFactors, fromPolynomial, toPolynomial } from '../../core/convert';
+import { refuse } from '../../core/decline';
 import { exactQuotient } from '../../core/division';
 import { hasVariable, isEquation, unsigned } from '../../core/shape';
 import { chain, type Found, known } from '../../plane/maths';
@@ -20,7 +21,6 @@ import { aside } from '../../steps/step';
 import type { Exercise } from '../topic';
 import { byFactors, isCommon, polynomialOf, trueCommon } from './multiples';
 import { NUMBERS as RULES } from './rules';
-import { refuse } from './values';
 
 type Fraction = readonly [top: Expression, bottom: Expression];
 

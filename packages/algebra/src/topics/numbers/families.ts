@@ -3,13 +3,13 @@ import { dotted, type Expression, list, number, print, sum } from '@algebra-phot
 import type { Phrase } from '@algebra-photo-solver/questions';
 import { valueAnswer } from '../../answers/values';
 import { isValue, ofKind, sameValues } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { tooLarge } from '../../core/limits';
 import { primePowers } from '../../core/primes';
 import { chain, exact, type Found, maths } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { refuse } from './values';
 
 const MOST_TRIED = 10_000;
 const MOST_LISTED = 50;

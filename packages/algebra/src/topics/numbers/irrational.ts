@@ -4,6 +4,7 @@ import type { Answer } from '../../answers/answer';
 import { wordAnswer } from '../../answers/values';
 import { isWord, ofKind, rightIf, sameValue } from '../../check/kit';
 import { verdictOf } from '../../check/undecided';
+import { refuse } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
 import { baseOf, termsOf } from '../../core/shape';
 import { exponentValue, termOf } from '../../core/term';
@@ -12,7 +13,6 @@ import { aside } from '../../steps/step';
 import { rationalOf, simplify, toNumber } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { refuse } from './values';
 
 function isSurd(factor: Expression): boolean {
   return factor.kind === 'root' && (rationalOf(factor.radicand)?.isInteger() ?? false);

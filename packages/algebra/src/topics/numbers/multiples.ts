@@ -13,6 +13,7 @@ import type { Answer } from '../../answers/answer';
 import { treeOf, valueAnswer } from '../../answers/values';
 import { anyOf, ofKind, sameValue } from '../../check/kit';
 import { fromFactors, fromPolynomial, raised, toPolynomial } from '../../core/convert';
+import { refuse } from '../../core/decline';
 import { gcd, lcm } from '../../core/division';
 import { type Factorization, factorize } from '../../core/factorize';
 import { tooLarge } from '../../core/limits';
@@ -27,7 +28,6 @@ import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
 import { divisorsOf } from './divisors';
 import { NUMBERS as RULES } from './rules';
-import { refuse } from './values';
 
 export type Common = 'gcf' | 'lcm';
 interface Style {

@@ -10,13 +10,13 @@ import {
 import type { Answer } from '../../answers/answer';
 import { decimalTree } from '../../answers/values';
 import { allOf, holdsAt, ofKind, rightIf, sameSequence } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { numeralValue } from '../../core/numbers';
 import { rounded } from '../../core/rounding';
 import { aside, type Step } from '../../steps/step';
 import { compare, rationalOf } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { refuse } from './values';
 
 const PLACES = [3, 6, 9];
 

@@ -11,6 +11,7 @@ import {
 import type { Conditions } from '@algebra-photo-solver/questions';
 import { valueAnswer } from '../../answers/values';
 import { allOf, holdsAt, isValue, ofKind, rightIf, sameRatio } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
 import { isEquation } from '../../core/shape';
 import { formula, isMet, maths } from '../../plane/maths';
@@ -18,7 +19,7 @@ import { aside, asides } from '../../steps/step';
 import { solveEquation } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { rationalsOf, refuse } from './values';
+import { rationalsOf } from './values';
 
 const PROPORTIONS = {
   mean: { terms: 2, equation: 'a/x = x/b', truth: '√(ab)' },

@@ -6,6 +6,7 @@ import { printValue } from '../../answers/printAnswer';
 import { treeOf } from '../../answers/values';
 import { allOf, isValue, ofKind, rightIf, sameRatio, sameSequence } from '../../check/kit';
 import { singular } from '../../check/reading/units';
+import { refuse } from '../../core/decline';
 import { listed } from '../../core/listed';
 import { HUNDRED, numberTree } from '../../core/numbers';
 import { toPlaces } from '../../core/rounding';
@@ -15,7 +16,7 @@ import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
 import { areConvertible, type Unit, unitIn } from './measures';
 import { NUMBERS as RULES } from './rules';
-import { equalling, everydayValue, rationalsOf, refuse } from './values';
+import { equalling, everydayValue, rationalsOf } from './values';
 
 /** A number and the words for what it counts: "12 ounces". */
 export interface Quantity {

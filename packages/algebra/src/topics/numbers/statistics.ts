@@ -14,6 +14,7 @@ import type { Conditions, Phrase } from '@algebra-photo-solver/questions';
 import type { Answer, Value, Worked } from '../../answers/answer';
 import { valueOf, wordAnswer } from '../../answers/values';
 import { isValue, isWord, ofKind, sameValues, solves } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
 import { contains } from '../../core/shape';
 import { added } from '../../core/term';
@@ -22,7 +23,7 @@ import { aside, type Step } from '../../steps/step';
 import { solveEquation } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { equalling, everydayValue, refuse } from './values';
+import { equalling, everydayValue } from './values';
 
 export type Statistic =
   | 'mean'

@@ -8,7 +8,6 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { Value } from '../../answers/answer';
 import { decimalTree } from '../../answers/values';
-import { Decline } from '../../core/decline';
 import { numberTree } from '../../core/numbers';
 import { magnitudeOf, toPlaces } from '../../core/rounding';
 import { contains } from '../../core/shape';
@@ -18,9 +17,6 @@ import type { Givens } from '../givens';
 const MOST_PLACES = 10;
 const FEWEST_FIGURES = 4;
 
-export function refuse(message: string): never {
-  throw new Decline('unsupported', message);
-}
 
 /** A decimal where it ends soon enough, and otherwise a fraction with its decimal beside it. */
 export function everydayValue(value: Rational): Value {

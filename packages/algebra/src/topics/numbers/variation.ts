@@ -18,6 +18,7 @@ import type { Phrase } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { treeOf, valueAnswer, valueOf } from '../../answers/values';
 import { allOf, isValue, ofKind, sameValue, solves } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { factorsOf, isEquation, unsigned } from '../../core/shape';
 import { signed } from '../../core/term';
 import { type Drawing, graphOf } from '../../figure/graph';
@@ -29,7 +30,6 @@ import type { Verdict } from '../../types';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { refuse } from './values';
 
 /** y = k × above ÷ below */
 export interface Variation {

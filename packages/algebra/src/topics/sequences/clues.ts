@@ -13,7 +13,7 @@ import {
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import { isOfSort, type Phrase, type Term } from '@algebra-photo-solver/questions';
-import { Decline } from '../../core/decline';
+import { refuse } from '../../core/decline';
 import { isEquation } from '../../core/shape';
 import type { Givens } from '../givens';
 import {
@@ -79,9 +79,6 @@ export function noClues(naming: Naming): Clues {
   };
 }
 
-export function refuse(message: string): never {
-  throw new Decline('unsupported', message);
-}
 
 function once<Key extends 'kind' | 'step' | 'count' | 'total' | 'recursion' | 'sumFormula'>(
   clues: Clues,

@@ -1,10 +1,11 @@
 import { type Expression, number, relation, variable, variablesOf } from '@algebra-photo-solver/notation';
 import { fromPolynomial, toPolynomial } from '../../core/convert';
+import { refuse } from '../../core/decline';
 import { hasDecimal } from '../../core/numbers';
 import { exact, type Found, formula, isNil, maths, workedOut, writtenLike } from '../../plane/maths';
 import { aside } from '../../steps/step';
 import { rationalOf, substitute } from '../../toolkit';
-import { type Clues, type Kind, type Known, noClues, refuse } from './clues';
+import { type Clues, type Kind, type Known, noClues } from './clues';
 import { commonGap, stepBetween } from './listed';
 import { sumName, termName, withTerms } from './naming';
 import { couldBeFibonacci, generalTermFor } from './patterns';

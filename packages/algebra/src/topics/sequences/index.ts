@@ -7,12 +7,13 @@ import {
   type Statement,
 } from '@algebra-photo-solver/notation';
 import { isTerm, type Phrase, type Term } from '@algebra-photo-solver/questions';
+import { refuse } from '../../core/decline';
 import { takeFacts } from '../../plane/points';
 import { Givens } from '../givens';
 import { together } from '../together';
 import type { Exercise, Topic } from '../topic';
 import { kindExercise, missingLetterExercise, whetherExercise } from './claims';
-import { type Clues, countAndValues, noClues, refuse, takeClues } from './clues';
+import { type Clues, countAndValues, noClues, takeClues } from './clues';
 import { sequenceExercise, type Task } from './exercise';
 import { integerOf, referenceOf, SUM_NAME, termName, USUAL_NAMING } from './naming';
 import { SEQUENCES } from './rules';

@@ -9,6 +9,7 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
+import { refuse } from '../../core/decline';
 import {
   exact,
   type Found,
@@ -22,7 +23,7 @@ import {
 } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
 import { realSign, solveEquation, solveSystem, substitute } from '../../toolkit';
-import { type Clues, type Kind, type Known, refuse } from './clues';
+import { type Clues, type Kind, type Known } from './clues';
 import { testListed } from './listed';
 import { integerOf, termName, withTerms } from './naming';
 import { SEQUENCES as RULES } from './rules';

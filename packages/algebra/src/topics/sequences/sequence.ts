@@ -10,10 +10,11 @@ import {
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import { toPolynomial } from '../../core/convert';
+import { refuse } from '../../core/decline';
 import { exact, isMet, maths } from '../../plane/maths';
 import type { Step } from '../../steps/step';
 import { rationalOf, substitute } from '../../toolkit';
-import { type Kind, type Known, refuse } from './clues';
+import { type Kind, type Known } from './clues';
 import { integerOf, type Naming, withTerms } from './naming';
 
 export interface Progression {

@@ -11,13 +11,14 @@ import {
 import type { Answer } from '../../answers/answer';
 import { valueAnswer, wordAnswer } from '../../answers/values';
 import { allOf, isWord, ofKind, rightIf, sameValue } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { hasVariable } from '../../core/shape';
 import { added } from '../../core/term';
 import { chain, exact, type Found, isNil, maths, ONE, workedOut } from '../../plane/maths';
 import { aside } from '../../steps/step';
 import { compare } from '../../toolkit';
 import type { Verdict } from '../../types';
-import { type Clues, refuse } from './clues';
+import { type Clues } from './clues';
 import { counted, type Task } from './exercise';
 import { asProgression } from './identify';
 import { type Naming, placesFrom, sumName, termName } from './naming';

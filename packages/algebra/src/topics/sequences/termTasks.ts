@@ -2,11 +2,12 @@ import { compound, type Expression, number, print, relation, variable } from '@a
 import type { Answer } from '../../answers/answer';
 import { valueAnswer, valueOf } from '../../answers/values';
 import { allOf, isValue, ofKind, rightIf, sameSequence, sameValues, signOf } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { exact, type Found, maths, summary, workedOut } from '../../plane/maths';
 import { aside, type Step } from '../../steps/step';
 import { compare, solveInequality, toNumber } from '../../toolkit';
 import type { Verdict } from '../../types';
-import { addMaths, type Kind, namingIn, noClues, refuse } from './clues';
+import { addMaths, type Kind, namingIn, noClues } from './clues';
 import { type Case, counted, type Task } from './exercise';
 import { asClosed, asProgression, recursiveIn } from './identify';
 import { placesFrom, termName } from './naming';

@@ -1,8 +1,8 @@
 import { compound, type Expression, number, relation, variable } from '@algebra-photo-solver/notation';
+import { refuse } from '../../core/decline';
 import { tooLarge } from '../../core/limits';
 import { chain, exact, type Found, workedOut } from '../../plane/maths';
 import { aside, type Mention, type Step } from '../../steps/step';
-import { refuse } from './clues';
 import { asProgression } from './identify';
 import { type Naming, placesFrom, termName } from './naming';
 import { SEQUENCES as RULES } from './rules';
