@@ -12,7 +12,7 @@ import {
   roundedScientific,
   type Scientific,
 } from './core/scientific';
-import { contains, hasImaginary, hasVariable, unsigned } from './core/shape';
+import { contains, hasImaginary, hasInfinity, hasVariable, unsigned } from './core/shape';
 import { signed } from './core/term';
 import { aside, rulebook, type Step, type StepRule, teaching } from './steps/step';
 import type { Task } from './task';
@@ -67,7 +67,7 @@ function withDecimal(value: Value, rounding: Rounding, radians: boolean): Value 
   if (
     hasVariable(tree) ||
     hasImaginary(tree) ||
-    contains(tree, (node) => node.kind === 'constant' && node.name === 'infinity')
+    hasInfinity(tree)
   )
     return value;
   const scientific =

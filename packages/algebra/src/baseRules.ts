@@ -7,7 +7,7 @@ import { BALANCE } from './solving/sentences/balance';
 import { CHECKING } from './solving/sentences/checking';
 import { SOLVE } from './solving/sentences/equations';
 import { FOLDING } from './steps/fold';
-import type { Rulebook } from './steps/step';
+import { type Rulebook, rulesById } from './steps/step';
 import { EQUATIONS } from './topics/equations/rulebook';
 import { EXPRESSIONS } from './topics/expressions/rulebook';
 import { INEQUALITIES } from './topics/inequalities/rulebook';
@@ -32,6 +32,4 @@ const BOOKS: readonly Rulebook[] = [
 ];
 
 /** Every rule that `workTask` and the toolkit use, by its id. */
-export const BASE_RULES: Rulebook = Object.fromEntries(
-  BOOKS.flatMap((book) => Object.values(book)).map((rule) => [rule.id, rule]),
-);
+export const BASE_RULES: Rulebook = rulesById(BOOKS);

@@ -1,14 +1,4 @@
-import {
-  compound,
-  type Expression,
-  nodesOf,
-  type Relation,
-  relation,
-  sameTree,
-  type Statement,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { compound, type Expression, nodesOf, type Relation, sameTree, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import type { Worked } from './answers/answer';
 import { wordAnswer } from './answers/values';
 import { isTrigonometric, markedRadians } from './core/constants';
@@ -16,11 +6,11 @@ import { Decline } from './core/decline';
 import { FAULTS } from './core/faults';
 import { withinBudget } from './core/limits';
 import { hasDecimal } from './core/numbers';
-import { contains, hasVariable, isEquation } from './core/shape';
-import { givenValues, substitute } from './core/substitute';
+import { contains, hasInfinity, hasVariable, involves, isEquation } from './core/shape';
+import { assignmentsOf, substitute } from './core/substitute';
 import { simplifySides } from './simplifying/simplify';
 import { domainFault } from './solving/domain';
-import { type Context, contextFor, involves, replaceParts } from './solving/line';
+import { type Context, contextFor, replaceParts } from './solving/line';
 import { letterInWords } from './solving/rewrite';
 import { truthOf } from './solving/truth';
 import { sentenceOf } from './steps/sentence';
@@ -101,7 +91,7 @@ function refuseWhatCannotBeSolved(statement: Statement): void {
   const nodes = nodesOf(statement);
   if (nodes.some((node) => isTrigonometric(node) && hasVariable(node)))
     throw new Decline('unsupported', 'Trigonometric equations are not supported.');
-  if (nodes.some((node) => node.kind === 'constant' && node.name === 'infinity')) {
+  if (hasInfinity(statement)) {
     throw new Decline('unsupported', 'Infinity is not a number that an equation can hold.');
   }
   const fault = domainFault(statement, {});
@@ -155,7 +145,7 @@ function workByKind(statement: Statement, task: Task): Worked {
 export function workStatement(given: Statement, task: Task): Worked {
   const filled = substitute(task.radians ? markedRadians(given) : given, task.values);
   const statement = withoutPlusMinus(filled);
-  const all = givenValues(task).map(([name, value]) => relation(variable(name), '=', value));
+  const all = assignmentsOf(task.values);
   const first = all.length > 0 ? [aside(STATEMENTS.putIn, filled, { all })] : [];
   if (!sameTree(statement, filled)) first.push(step(STATEMENTS.plusMinus, statement));
   return withinBudget(() => {

@@ -9,7 +9,7 @@ import {
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import type { AnswerOf, Value } from '../answers/answer';
-import { contains } from '../core/shape';
+import { hasInfinity } from '../core/shape';
 import { signFits } from './numbers/evaluate';
 import type { Real } from './numbers/real';
 import { chainOf, isChain, valuesIn } from './reading/chain';
@@ -33,7 +33,7 @@ export function oneOf(values: readonly Value[]): Claim {
 
 function bound(sign: RelationSign, end: Expression, unknown: string): Claim {
   if (variablesOf(end).includes(unknown)) throw new Refuted();
-  if (contains(end, (node) => node.kind === 'constant' && node.name === 'infinity')) {
+  if (hasInfinity(end)) {
     return signFits(sign, end.kind === 'negate' ? 1 : -1) ? EVERYTHING : NOTHING;
   }
   const values = valuesIn(chainOf(end, sign === '≈'));

@@ -9,7 +9,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { Answer, AnswerOf, Value } from '../answers/answer';
 import { treeOf } from '../answers/values';
-import { hasPi } from '../core/constants';
+import { hasPi, isInverseAngle } from '../core/constants';
 import { toPolynomial, toRatio } from '../core/convert';
 import { divide } from '../core/division';
 import { contains, hasImaginary, keyOf, termsOf, unsigned } from '../core/shape';
@@ -125,9 +125,6 @@ function judgeForm(problem: Expression, result: Expression, task: Task, isRation
   return keyOf(result) === keyOf(problem) || (isRational && !isNumberPower(result)) ? 'wrong' : 'unknown';
 }
 
-function isInverseAngle(node: Expression): boolean {
-  return node.kind === 'call' && ['asin', 'acos', 'atan'].includes(node.name);
-}
 
 function resultOf(problem: Expression, { value, remainder }: AnswerOf<'value'>): Expression {
   const quotient = subscriptsAsVariables(treeOf(value));

@@ -1,13 +1,4 @@
-import {
-  type Expression,
-  isExpression,
-  number,
-  print,
-  relation,
-  type Statement,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { type Expression, isExpression, number, print, relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { type Option, type Question } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
 import { sameSolutions } from '../check';
@@ -16,7 +7,7 @@ import { checkWritten } from '../checkWritten';
 import { approximationOf } from '../core/constants';
 import { withinBudget } from '../core/limits';
 import { hasVariable, isEquation, isSolvedForm, statementsOf } from '../core/shape';
-import { substitute } from '../core/substitute';
+import { assignmentsOf, substitute } from '../core/substitute';
 import { aside, type Step } from '../steps/step';
 import { NO_TASK } from '../task';
 import { Givens } from '../topics/givens';
@@ -65,7 +56,7 @@ function counterexample(option: Option, subject: Expression, written: Expression
     const values = Object.fromEntries(letters.map((name, place) => [name, number(seed + place)]));
     const filled = [written, subject].map((tree) => substitute(tree, values));
     const [given, wanted] = withinBudget(() => filled.map((tree) => approximationOf(tree)?.decimal));
-    const at = Object.entries(values).map(([name, value]) => relation(variable(name), '=', value));
+    const at = assignmentsOf(values);
     if (given && wanted && given !== wanted)
       return aside(RULES.counterexample, written, nameOf(option), { all: at }, given, wanted);
   }

@@ -23,6 +23,10 @@ export function isTrigonometric(node: Expression): boolean {
   return node.kind === 'call' && node.name !== 'ln' && node.name !== 'abs';
 }
 
+export function isInverseAngle(node: Expression): boolean {
+  return node.kind === 'call' && INVERSES.includes(node.name);
+}
+
 export function hasPi(tree: Expression): boolean {
   return contains(tree, (node) => node.kind === 'constant' && node.name === 'pi');
 }

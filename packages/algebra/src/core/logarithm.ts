@@ -1,4 +1,5 @@
-import { constant, type Expression, number } from '@algebra-photo-solver/notation';
+import { call, constant, type Expression, log, number } from '@algebra-photo-solver/notation';
+import { keyOf } from './shape';
 
 export interface Logarithm {
   readonly base: Expression;
@@ -15,4 +16,9 @@ export function logarithmOf(node: Expression): Logarithm | null {
 
 export function isLogarithm(node: Expression): boolean {
   return logarithmOf(node) !== null;
+}
+
+export function logTo(base: Expression, argument: Expression): Expression {
+  if (base.kind === 'constant' && base.name === 'e') return call('ln', argument);
+  return log(argument, keyOf(base) === '10' ? null : base);
 }

@@ -1,12 +1,4 @@
-import {
-  childrenOf,
-  type Expression,
-  isExpression,
-  negate,
-  print,
-  type Relation,
-  type Statement,
-} from '@algebra-photo-solver/notation';
+import { childrenOf, type Expression, isExpression, negate, print, type Relation, relation, type Statement } from '@algebra-photo-solver/notation';
 import { spend } from './limits';
 
 export function contains(tree: Statement, test: (node: Expression) => boolean): boolean {
@@ -29,6 +21,10 @@ export function hasSum(tree: Statement): boolean {
 
 export function hasImaginary(tree: Statement): boolean {
   return contains(tree, (node) => node.kind === 'constant' && node.name === 'i');
+}
+
+export function hasInfinity(tree: Statement): boolean {
+  return contains(tree, (node) => node.kind === 'constant' && node.name === 'infinity');
 }
 
 export function isEquation(statement: Statement): statement is Relation {
@@ -104,4 +100,17 @@ export function insideBars(tree: Expression | null): Expression | null {
 
 export function hasBars(tree: Statement): boolean {
   return contains(tree, (node) => insideBars(node) !== null);
+}
+
+export function involves(tree: Statement, name: string): boolean {
+  return contains(tree, (node) => node.kind === 'variable' && node.name === name);
+}
+
+export function distinct<Tree extends Expression>(trees: readonly Tree[]): Tree[] {
+  return trees.filter((tree, at) => trees.findIndex((other) => keyOf(other) === keyOf(tree)) === at);
+}
+
+/** 1 < x < 5 as 1 < x and x < 5. */
+export function linksOf({ sides, signs }: Relation): Relation[] {
+  return signs.map((sign, at) => relation(sides[at] as Expression, sign, sides[at + 1] as Expression));
 }

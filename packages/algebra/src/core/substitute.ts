@@ -1,4 +1,4 @@
-import { type Expression, isExpression, mapChildren, type Statement } from '@algebra-photo-solver/notation';
+import { type Expression, isExpression, mapChildren, relation, type Relation, type Statement, variable } from '@algebra-photo-solver/notation';
 import type { Task } from '../task';
 
 type Values = Readonly<Record<string, Expression>>;
@@ -20,4 +20,17 @@ export function substitute(tree: Statement, values: Values): Statement {
     return isNewlyNegative ? { ...term, added: true } : term;
   });
   return { ...replaced, terms };
+}
+
+/** x = 3, y = -1 */
+export function assignmentsOf(values: Values): Relation[] {
+  return Object.entries(values).map(([name, value]) => relation(variable(name), '=', value));
+}
+
+/** The tree with each part that `by` has a stand-in for withReplaced. */
+export function withReplaced(
+  tree: Expression,
+  by: (node: Expression) => Expression | null | undefined,
+): Expression {
+  return by(tree) ?? mapChildren(tree, (child) => withReplaced(child, by));
 }

@@ -1,19 +1,10 @@
-import {
-  compound,
-  type Expression,
-  isExpression,
-  print,
-  relation,
-  type Statement,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { compound, type Expression, isExpression, print, type Statement, variable, variablesOf } from '@algebra-photo-solver/notation';
 import { isOfSort, labelOf, mustBeUsed, type Phrase, type Question } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
 import { valueOf } from '../answers/values';
 import { sameSequence } from '../check/kit';
 import { hasVariable, isEquation } from '../core/shape';
-import { substitute } from '../core/substitute';
+import { assignmentsOf, substitute } from '../core/substitute';
 import type { Values } from '../plane/maths';
 import { aside, asides } from '../steps/step';
 import { together } from '../topics/together';
@@ -53,7 +44,7 @@ function valuesFor(letters: readonly string[], answer: Answer): Values | null {
 }
 
 function after(first: Own, values: Values, shown: Statement, second: Own): Exercise {
-  const known = Object.entries(values).map(([name, value]) => relation(variable(name), '=', value));
+  const known = assignmentsOf(values);
   const steps = [aside(RULES.putIn, shown, { all: known }), ...asides(second.worked.steps)];
   return {
     ...continued(first, steps, second.worked.answer, second.exercise.check),

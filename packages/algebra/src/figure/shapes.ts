@@ -1,6 +1,6 @@
 import { type Expression, print, type Relation, relation } from '@algebra-photo-solver/notation';
 import type { Region } from '../answers/answer';
-import { contains } from '../core/shape';
+import { involves } from '../core/shape';
 import { toNumber } from '../solving/values';
 import { solveEquation } from '../toolkit';
 import type { AngleUnit } from './axis';
@@ -18,9 +18,6 @@ export interface Shape {
   readonly holds?: (x: number, y: number) => boolean;
 }
 
-function involves(tree: Expression, name: string): boolean {
-  return contains(tree, (node) => node.kind === 'variable' && node.name === name);
-}
 
 export function shapeOf(written: Relation, across: string, how: Plotting & { readonly up: string }): Shape {
   const [[left, right], [sign]] = [written.sides as [Expression, Expression], written.signs];

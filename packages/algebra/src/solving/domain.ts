@@ -1,8 +1,8 @@
 import { type Expression, number, type Statement } from '@algebra-photo-solver/notation';
 import { breaks, type Restriction, restrictionsOf } from '../core/restrictions';
+import { involves } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { type Remark, remark } from '../steps/step';
-import { involves } from './line';
 import type { Point } from './truth';
 import { difference, realSign } from './values';
 

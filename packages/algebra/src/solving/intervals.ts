@@ -11,13 +11,13 @@ import {
 import { Decline } from '../core/decline';
 import { numberTree } from '../core/numbers';
 import { restrictionsOf } from '../core/restrictions';
-import { insideBars } from '../core/shape';
+import { distinct, insideBars, involves } from '../core/shape';
 import { substitute } from '../core/substitute';
 import { splitTerm } from '../core/term';
 import type { Layout } from '../steps/layout';
 import { aside, opening, type Step, step } from '../steps/step';
 import { domainFault, edgesOf } from './domain';
-import { type Context, distinct, involves } from './line';
+import { type Context } from './line';
 import { describe, intervalAsRelation, isScattered, ordered, type Region, trimmed } from './region';
 import { CHECKING } from './sentences/checking';
 import { solveEquation } from './solver';

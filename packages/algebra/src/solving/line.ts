@@ -12,7 +12,8 @@ import type { Method } from '@algebra-photo-solver/questions';
 import { Atoms, fromMonomial, toPolynomial } from '../core/convert';
 import { hasDecimal } from '../core/numbers';
 import type { Polynomial } from '../core/polynomial';
-import { contains, divisorOf, keyOf } from '../core/shape';
+import { distinct, divisorOf, involves, keyOf } from '../core/shape';
+import { withReplaced } from '../core/substitute';
 import type { Task } from '../task';
 import type { Rewrite } from './rewrite';
 import { inReadingOrder, joinTerms } from './terms';
@@ -31,20 +32,14 @@ export function contextFor(problem: Statement, unknown: string, task: Task): Con
   return Object.assign({}, task, { unknown, decimals: hasDecimal(problem), atoms: new Atoms() });
 }
 
-export function involves(tree: Statement, name: string): boolean {
-  return contains(tree, (node) => node.kind === 'variable' && node.name === name);
-}
 
-export function distinct(trees: readonly Expression[]): Expression[] {
-  return trees.filter((tree, at) => trees.findIndex((other) => keyOf(other) === keyOf(tree)) === at);
-}
 
 /** Replaces the outermost parts for which `change` gives something. */
 export function replaceParts<Tree extends Statement>(
   tree: Tree,
   change: (node: Expression) => Expression | null,
 ): Tree {
-  return mapChildren(tree, (child) => change(child) ?? replaceParts(child, change));
+  return mapChildren(tree, (child) => withReplaced(child, change));
 }
 
 function isArithmetic(tree: Expression): boolean {

@@ -8,11 +8,11 @@ import {
 } from '@algebra-photo-solver/notation';
 import { unlessDeclined } from '../core/decline';
 import { restrictionsOf } from '../core/restrictions';
-import { hasImaginary, insideBars } from '../core/shape';
+import { hasImaginary, insideBars, involves } from '../core/shape';
 import { aside, type Step, step } from '../steps/step';
 import { isRestricted } from './domain';
 import { type Charted, corners, domainEdges, excludedValues, testIntervals } from './intervals';
-import { type Context, involves, RelationLine } from './line';
+import { type Context, RelationLine } from './line';
 import { checkStep, rejection } from './puttingBack';
 import { describe, EVERYWHERE, onlyAt, type Region } from './region';
 import { anyOf, NO_SOLUTION, warned } from './rewrite';

@@ -1,9 +1,10 @@
 import { type Expression, type Relation, sameTree } from '@algebra-photo-solver/notation';
 import { Decline } from '../core/decline';
 import { MAX_STEPS, spend, tooLarge } from '../core/limits';
+import { distinct } from '../core/shape';
 import type { Step } from '../steps/step';
 import { sideBySide } from './cases';
-import { type Context, distinct, RelationLine, type Tactic } from './line';
+import { type Context, RelationLine, type Tactic } from './line';
 import type { Rewrite } from './rewrite';
 import { openAbsoluteValue, splitAbsoluteValue, splitAtCorners } from './rules/absolute';
 import { condenseLogarithms } from './rules/condense';

@@ -48,6 +48,10 @@ export function rulebook<Name extends string>(
   return Object.fromEntries(rules) as Rulebook<Name>;
 }
 
+export function rulesById(books: readonly Rulebook[]): Rulebook {
+  return Object.fromEntries(books.flatMap((book) => Object.values(book)).map((rule) => [rule.id, rule]));
+}
+
 /** A sentence, not yet put into words. */
 export interface Remark {
   readonly rule: StepRule;

@@ -1,7 +1,7 @@
 import type { Rational } from '@algebra-photo-solver/calculator';
 import { type Expression, fraction, power, product } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
-import { logarithmOf } from '../../core/logarithm';
+import { logarithmOf, logTo } from '../../core/logarithm';
 import { numberTree } from '../../core/numbers';
 import { keyOf, opposite, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
@@ -13,7 +13,7 @@ import { SOLVE } from '../sentences/equations';
 import { joinTerms, positiveFirst } from '../terms';
 import { isZero } from '../values';
 import { removal, swapToLeft } from './balance';
-import { workingBase, writeLog } from './logarithm';
+import { workingBase } from './logarithm';
 
 /** A term, which has a `log` if it is a number times one logarithm in the working base. */
 interface Addend {
@@ -62,8 +62,8 @@ function liftCoefficients(line: RelationLine, sides: Sides, base: Expression): R
   const lift = ({ written, log }: Addend, isInSum: boolean): Expression => {
     const times = isInSum ? log?.coefficient.abs() : log?.coefficient;
     if (!log || !times || times.isOne()) return written;
-    const lifted = writeLog(base, power(log.argument, numberTree(times)));
-    facts.push([scaled(times, [writeLog(base, log.argument)]), lifted]);
+    const lifted = logTo(base, power(log.argument, numberTree(times)));
+    facts.push([scaled(times, [logTo(base, log.argument)]), lifted]);
     return times.equals(log.coefficient) ? lifted : opposite(lifted);
   };
   const lifted = sides.map((side) => joinTerms(side.map((term) => lift(term, side.length > 1))));
@@ -81,9 +81,9 @@ function joinLogs(line: RelationLine, sides: Sides, base: Expression): Rewrite |
     const [above, below] = [withSign(1), withSign(-1)];
     if (above.length + below.length < 2) return joinTerms(side.map(({ written }) => written));
     multiplies ||= above.length > 1;
-    if (below.length === 0) return writeLog(base, product(above));
+    if (below.length === 0) return logTo(base, product(above));
     divides = true;
-    return writeLog(base, fraction(product(above), product(below)));
+    return logTo(base, fraction(product(above), product(below)));
   };
   const joined = line.withSides(...sides.map(join));
   return multiplies || divides ? rewrite(widening(SOLVE.joinLogs, joined, multiplies, divides)) : null;

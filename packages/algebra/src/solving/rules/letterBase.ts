@@ -9,10 +9,10 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { contains, keyOf } from '../../core/shape';
+import { contains, involves, keyOf } from '../../core/shape';
 import { isOne, ONE, partsOf, signed } from '../../core/term';
 import { step } from '../../steps/step';
-import { involves, type RelationLine } from '../line';
+import { type RelationLine } from '../line';
 import { type Rewrite, rewrite } from '../rewrite';
 import { SOLVE } from '../sentences/equations';
 import { simplest } from '../values';

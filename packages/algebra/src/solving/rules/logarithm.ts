@@ -1,6 +1,6 @@
-import { call, type Expression, log, power } from '@algebra-photo-solver/notation';
+import { type Expression, power } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
-import { logarithmOf } from '../../core/logarithm';
+import { logarithmOf, logTo } from '../../core/logarithm';
 import { powerFormOf, shareBase } from '../../core/powerForm';
 import { contains, keyOf } from '../../core/shape';
 import { step, widening } from '../../steps/step';
@@ -11,10 +11,6 @@ import { multiplied } from '../terms';
 import { rationalOf } from '../values';
 import { rewriteParts } from './balance';
 
-export function writeLog(base: Expression, argument: Expression): Expression {
-  if (base.kind === 'constant' && base.name === 'e') return call('ln', argument);
-  return log(argument, keyOf(base) === '10' ? null : base);
-}
 
 /** The base of the first logarithm that holds the unknown. */
 export function workingBase(line: RelationLine): Expression | null {
@@ -26,7 +22,7 @@ function invertedLog(node: Expression, base: Expression): Expression | null {
   if (node.kind !== 'fraction') return null;
   const [top, divisor] = [rationalOf(node.numerator), logarithmOf(node.denominator)];
   return top && divisor && keyOf(divisor.argument) === keyOf(base)
-    ? scaled(top, [writeLog(base, divisor.base)])
+    ? scaled(top, [logTo(base, divisor.base)])
     : null;
 }
 
@@ -40,7 +36,7 @@ export function changeBase(line: RelationLine): Rewrite | null {
     if (!parts) return line.has(node) ? null : invertedLog(node, base);
     const form = keyOf(parts.base) === keyOf(base) ? null : powerFormOf(parts.base);
     if (!form?.base || !shareBase([own, form])) return node;
-    return scaled(own.exponent.divide(form.exponent), [writeLog(base, parts.argument)]);
+    return scaled(own.exponent.divide(form.exponent), [logTo(base, parts.argument)]);
   });
 }
 
@@ -53,7 +49,7 @@ export function bringPowerDown(line: RelationLine): Rewrite | null {
   return rewriteParts(line, SOLVE.powerProperty, (node) => {
     const parts = logarithmOf(node);
     if (parts?.argument.kind !== 'power') return null;
-    const plain = writeLog(parts.base, parts.argument.base);
+    const plain = logTo(parts.base, parts.argument.base);
     return raised.includes(keyOf(plain)) ? multiplied(parts.argument.exponent, plain) : null;
   });
 }

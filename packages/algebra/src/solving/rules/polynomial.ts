@@ -2,12 +2,12 @@ import { compound, type Expression, number, relation } from '@algebra-photo-solv
 import { factorize } from '../../core/factorize';
 import { numberTree } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
-import { termsOf } from '../../core/shape';
+import { distinct, termsOf } from '../../core/shape';
 import { splitTerm } from '../../core/term';
 import { factorSteps } from '../../factoring/steps';
 import { asides, opening, remark, step, widening } from '../../steps/step';
 import { isRestricted } from '../domain';
-import { distinct, type RelationLine } from '../line';
+import { type RelationLine } from '../line';
 import { purpose, type Rewrite, rewrite } from '../rewrite';
 import { BALANCE } from '../sentences/balance';
 import { SOLVE } from '../sentences/equations';

@@ -1,5 +1,6 @@
 import { constant, type Expression, fraction, negate, number, product } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
+import { logTo } from '../../core/logarithm';
 import { hasVariable, keyOf, termsOf } from '../../core/shape';
 import { SIMPLIFY } from '../../simplifying/rulebook';
 import { type Step, step } from '../../steps/step';
@@ -10,7 +11,6 @@ import { SOLVE } from '../sentences/equations';
 import { joinTerms, multiplied } from '../terms';
 import { compare, isZero, realSign, type Sign } from '../values';
 import { scaling, subtractTerms } from './balance';
-import { writeLog } from './logarithm';
 import { type Factor, factorsIn } from './powerFactors';
 import { sameBaseSteps } from './sameBase';
 
@@ -19,7 +19,7 @@ function logarithmSteps(line: RelationLine, sides: readonly (readonly Factor[])[
   const powers = sides.flat().filter((factor) => factor.exponent);
   const isCommon = powers.every(({ base }) => keyOf(base) === keyOf(number(10)));
   const ownBase = isCommon ? number(10) : constant('e');
-  const logOf = (argument: Expression): Expression => writeLog(ownBase, argument);
+  const logOf = (argument: Expression): Expression => logTo(ownBase, argument);
   const isOwn = ({ base }: Factor): boolean => keyOf(base) === keyOf(ownBase);
   const sizeOf = (factor: Factor): Expression => {
     if (!factor.exponent) return logOf(factor.base);

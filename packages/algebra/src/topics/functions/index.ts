@@ -1,4 +1,5 @@
 import { either, type Readers, topicOf } from '../../plane/readers';
+import { rulesById } from '../../steps/step';
 import { ASYMPTOTES } from './asymptoteRules';
 import { readBackwards, readShown, readValues, readValueThenEquation } from './calls';
 import { readEquation } from './equations';
@@ -54,6 +55,6 @@ const BOOKS = [FUNCTIONS, PROPERTIES, INVERSES, ASYMPTOTES, RELATIONS, MOVES];
 
 /** Functions and relations: their values, their properties and their graphs. */
 export const functions = topicOf(
-  Object.fromEntries(BOOKS.flatMap((book) => Object.values(book)).map((rule) => [rule.id, rule])),
+  rulesById(BOOKS),
   READERS,
 );

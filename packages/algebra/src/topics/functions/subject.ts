@@ -10,7 +10,7 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { contains, hasImaginary, statementsOf } from '../../core/shape';
+import { hasImaginary, hasInfinity, statementsOf } from '../../core/shape';
 import { curveOf } from '../../plane/curve';
 import { takeFacts, takeMentions } from '../../plane/points';
 import { aside, type Step } from '../../steps/step';
@@ -69,9 +69,6 @@ export function hasParameters({ formula, letter }: Subject): boolean {
   return variablesOf(formula).some((name) => name !== letter);
 }
 
-function isInfinite(end: Expression): boolean {
-  return contains(end, (node) => node.kind === 'constant' && node.name === 'infinity');
-}
 
 /** An interval, a set of numbers or an inequality, as a statement about the letter. */
 function limitIn(tree: Statement | undefined, letter: string): Statement | null {
@@ -79,8 +76,8 @@ function limitIn(tree: Statement | undefined, letter: string): Statement | null 
   const input = variable(letter);
   const ends = asInterval(tree);
   if (ends) {
-    const from = isInfinite(ends.from) ? [] : [relation(input, ends.includesFrom ? '≥' : '>', ends.from)];
-    const to = isInfinite(ends.to) ? [] : [relation(input, ends.includesTo ? '≤' : '<', ends.to)];
+    const from = hasInfinity(ends.from) ? [] : [relation(input, ends.includesFrom ? '≥' : '>', ends.from)];
+    const to = hasInfinity(ends.to) ? [] : [relation(input, ends.includesTo ? '≤' : '<', ends.to)];
     return from.length + to.length > 0 ? compound('and', [...from, ...to]) : null;
   }
   if (tree.kind === 'list') {

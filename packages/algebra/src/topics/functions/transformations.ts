@@ -16,6 +16,7 @@ import { ofKind } from '../../check/kit';
 import { answerIn } from '../../check/reading/readAnswer';
 import { toPolynomial } from '../../core/convert';
 import { hasVariable, opposite, termsOf } from '../../core/shape';
+import { withReplaced } from '../../core/substitute';
 import { termsIn } from '../../plane/curve';
 import { exact, isNil, maths, ONE, ZERO } from '../../plane/maths';
 import { plus, times } from '../../plane/writing';
@@ -41,7 +42,7 @@ interface Placed {
 const ANY_FUNCTION = 'x^4 + x^3 + 1/(x^2 + x + 3)';
 
 function replacing(tree: Expression, part: Expression, by: Expression): Expression {
-  return tree === part ? by : mapChildren(tree, (child) => replacing(child, part, by));
+  return withReplaced(tree, (node) => (node === part ? by : null));
 }
 
 function lineIn(tree: Expression, letter: string): [slope: Expression, intercept: Expression] | null {

@@ -1,15 +1,4 @@
-import {
-  childrenOf,
-  type Expression,
-  type ExpressionOf,
-  isExpression,
-  mapChildren,
-  nodesOf,
-  print,
-  relation,
-  sameTree,
-  variable,
-} from '@algebra-photo-solver/notation';
+import { childrenOf, type Expression, type ExpressionOf, isExpression, nodesOf, print, relation, sameTree, variable } from '@algebra-photo-solver/notation';
 import type { Conditions } from '@algebra-photo-solver/questions';
 import type { Worked } from '../../answers/answer';
 import { treeOf, wordAnswer } from '../../answers/values';
@@ -17,6 +6,7 @@ import { allOf, checkAnswer, isValue } from '../../check/kit';
 import { spelledOut } from '../../check/numbers/evaluate';
 import { Decline } from '../../core/decline';
 import { contains, hasVariable } from '../../core/shape';
+import { withReplaced } from '../../core/substitute';
 import { chain, type Found, isMet, summary } from '../../plane/maths';
 import { aside, type Remark, remark, type Step, type StepRule } from '../../steps/step';
 import { NO_TASK, type Task } from '../../task';
@@ -34,7 +24,7 @@ const OPERATIONS: Readonly<Record<ExpressionOf<'combination'>['operator'], StepR
 };
 
 export function replaced(tree: Expression, part: Expression, by: Expression): Expression {
-  return sameTree(tree, part) ? by : mapChildren(tree, (child) => replaced(child, part, by));
+  return withReplaced(tree, (node) => (sameTree(node, part) ? by : null));
 }
 
 /** The piece that holds a call's input. Null where none does. */

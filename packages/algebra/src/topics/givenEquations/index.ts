@@ -17,7 +17,7 @@ import { allOf, checkAnswer, isValue, ofKind, sameValue, sameValues } from '../.
 import { toPolynomial } from '../../core/convert';
 import { Decline } from '../../core/decline';
 import { hasVariable, isEquation } from '../../core/shape';
-import { substitute } from '../../core/substitute';
+import { assignmentsOf, substitute } from '../../core/substitute';
 import { valuesOf } from '../../derived/derivation';
 import { aside, opening, type Step, step } from '../../steps/step';
 import { NO_TASK, type Task } from '../../task';
@@ -29,9 +29,6 @@ import { GIVEN_RULES } from './rules';
 
 type Point = Readonly<Record<string, Expression>>;
 
-function statedAs(point: Point): Relation[] {
-  return Object.entries(point).map(([name, value]) => relation(variable(name), '=', value));
-}
 
 function puttingIn(stated: readonly Statement[], wanted: Expression, filled: Expression): Step {
   return aside(GIVEN_RULES.putIn, filled, { all: stated }, wanted);
@@ -159,7 +156,7 @@ function bySolving(
               aside(
                 GIVEN_RULES.putIn,
                 steps.length > 0 ? relation(filled, '=', result) : result,
-                { all: statedAs(point) },
+                { all: assignmentsOf(point) },
                 wanted,
               ),
               steps,

@@ -7,8 +7,9 @@ import {
   sameTree,
 } from '@algebra-photo-solver/notation';
 import { type Restriction, restrictionsOf } from '../../core/restrictions';
+import { involves } from '../../core/shape';
 import type { Charted } from '../../solving/intervals';
-import { type Context, involves } from '../../solving/line';
+import { type Context } from '../../solving/line';
 import { EVERYWHERE } from '../../solving/region';
 import { ALL_REALS } from '../../solving/rewrite';
 import { aside, remark } from '../../steps/step';

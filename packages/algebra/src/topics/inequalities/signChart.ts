@@ -1,8 +1,8 @@
 import { type Expression, type Relation, relation } from '@algebra-photo-solver/notation';
 import { rationalOf } from '../../core/convert';
-import { unsigned } from '../../core/shape';
+import { involves, unsigned } from '../../core/shape';
 import { type Charted, corners, domainEdges, testIntervals } from '../../solving/intervals';
-import { type Context, involves } from '../../solving/line';
+import { type Context } from '../../solving/line';
 import { ordered } from '../../solving/region';
 import { ALL_REALS, anyOf } from '../../solving/rewrite';
 import { type Candidates, solveEquation } from '../../solving/solver';

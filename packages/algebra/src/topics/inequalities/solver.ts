@@ -1,13 +1,7 @@
-import {
-  compound,
-  type Expression,
-  print,
-  type Relation,
-  relation,
-  type Statement,
-} from '@algebra-photo-solver/notation';
+import { compound, print, relation, type Statement } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { MAX_STEPS, tooLarge } from '../../core/limits';
+import { linksOf } from '../../core/shape';
 import { sideBySide } from '../../solving/cases';
 import type { Charted } from '../../solving/intervals';
 import { type Context, RelationLine } from '../../solving/line';
@@ -32,9 +26,6 @@ import { INEQUALITIES } from './rulebook';
 import { nextInequality } from './rules';
 import { signChart } from './signChart';
 
-function pairsOf({ sides, signs }: Relation): Relation[] {
-  return signs.map((sign, at) => relation(sides[at] as Expression, sign, sides[at + 1] as Expression));
-}
 
 function isSameLine(a: Step['shown'], b: Step['shown']): boolean {
   return a === b || ('kind' in a && 'kind' in b && print(a) === print(b));
@@ -89,7 +80,7 @@ function solveChain(line: RelationLine, depth: number): Charted {
     const said = remark(isMirrored ? INEQUALITIES.smallerFirst : INEQUALITIES.both, isEmpty(region));
     return ending(chain, [], region, context, said);
   }
-  const split = rewrite(step(INEQUALITIES.splitChain, compound('and', pairsOf(chain))));
+  const split = rewrite(step(INEQUALITIES.splitChain, compound('and', linksOf(chain))));
   return follow(split, context, depth);
 }
 

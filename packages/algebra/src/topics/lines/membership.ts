@@ -1,19 +1,9 @@
-import {
-  compound,
-  type Expression,
-  isExpression,
-  mapChildren,
-  print,
-  type Relation,
-  relation,
-  type Statement,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { compound, type Expression, isExpression, mapChildren, print, type Relation, relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { isOfSort } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { eachPart, holdsAt, ofKind, rightIf } from '../../check/kit';
 import { hasVariable, isEquation } from '../../core/shape';
+import { assignmentsOf } from '../../core/substitute';
 import { graphOf } from '../../figure/graph';
 import { curveOf } from '../../plane/curve';
 import { marked } from '../../plane/drawing';
@@ -125,7 +115,7 @@ export function readMembership(givens: Givens, unknowns: readonly string[] = [])
 }
 
 function putIn(statement: Statement, { values }: Candidate): Step {
-  const put = Object.entries(values).map(([name, value]) => relation(variable(name), '=', value));
+  const put = assignmentsOf(values);
   return aside(LINES.putIn, substitute(statement, values), { all: put }, statement);
 }
 

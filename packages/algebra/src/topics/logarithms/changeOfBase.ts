@@ -1,12 +1,11 @@
 import { type Expression, fraction, relation } from '@algebra-photo-solver/notation';
 import { valueAnswer } from '../../answers/values';
-import type { Logarithm } from '../../core/logarithm';
+import { type Logarithm, logTo } from '../../core/logarithm';
 import { keyOf } from '../../core/shape';
 import { becomes } from '../../steps/step';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { isRewriting } from './checks';
-import { logTo } from './forms';
 import { LOGS } from './rules';
 import { exactValue, logarithmsIn, treeOfLog } from './terms';
 

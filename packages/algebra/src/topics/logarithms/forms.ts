@@ -1,17 +1,8 @@
-import {
-  call,
-  type Expression,
-  log,
-  power,
-  print,
-  type Relation,
-  relation,
-  type Statement,
-} from '@algebra-photo-solver/notation';
+import { type Expression, log, power, print, type Relation, relation, type Statement } from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { allOf, anyOf, holdsAt, ofKind, sameValue, signOf } from '../../check/kit';
 import { Decline } from '../../core/decline';
-import { logarithmOf } from '../../core/logarithm';
+import { logarithmOf, logTo } from '../../core/logarithm';
 import { hasVariable, isEquation } from '../../core/shape';
 import { ONE } from '../../core/term';
 import { aside, step } from '../../steps/step';
@@ -38,11 +29,6 @@ function factsIn(equation: Statement | undefined, ...readings: readonly Reading[
   return readings.flatMap((read) => [read(left, right), read(right, left)]).filter((fact) => fact !== null);
 }
 
-/** The logarithm as a book writes it: ln for the base e, and log for 10. */
-export function logTo(base: Expression, argument: Expression): Expression {
-  if (base.kind === 'constant' && base.name === 'e') return call('ln', argument);
-  return log(argument, print(base) === '10' ? null : base);
-}
 
 function insistOnSense(equation: Relation, [base, , result]: PowerFact): void {
   if (

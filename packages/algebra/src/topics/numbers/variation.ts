@@ -20,6 +20,7 @@ import { treeOf, valueAnswer, valueOf } from '../../answers/values';
 import { allOf, isValue, ofKind, sameValue, solves } from '../../check/kit';
 import { refuse } from '../../core/decline';
 import { factorsOf, isEquation, unsigned } from '../../core/shape';
+import { assignmentsOf } from '../../core/substitute';
 import { signed } from '../../core/term';
 import { type Drawing, graphOf } from '../../figure/graph';
 import type { Figure } from '../../figure/types';
@@ -129,7 +130,7 @@ function takeProblem(givens: Givens): Problem | null {
 }
 
 function mention(values: Values): Mention {
-  return { all: Object.entries(values).map(([name, value]) => relation(variable(name), '=', value)) };
+  return { all: assignmentsOf(values) };
 }
 
 function solvedWith(equation: Relation, values: Values, letter: string): Found<readonly Expression[]> {

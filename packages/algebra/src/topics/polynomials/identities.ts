@@ -1,11 +1,12 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { type Expression, relation, variable } from '@algebra-photo-solver/notation';
+import { type Expression } from '@algebra-photo-solver/notation';
 import { valueAnswer } from '../../answers/values';
 import { isValue, ofKind } from '../../check/kit';
 import { fromMonomial, toPolynomial } from '../../core/convert';
 import { hasDecimal, numberTree, numeralValue, TEN } from '../../core/numbers';
 import { magnitudeOf } from '../../core/rounding';
 import { factorsOf, termsOf, unsigned } from '../../core/shape';
+import { assignmentsOf } from '../../core/substitute';
 import { exact, formula, maths, summary, type Values } from '../../plane/maths';
 import { type Step, step } from '../../steps/step';
 import { NO_TASK } from '../../task';
@@ -29,7 +30,7 @@ const POWERS: Readonly<Record<string, string>> = {
 };
 
 function using({ identity, values }: Match, side: 0 | 1): Step {
-  const named = Object.entries(values).map(([name, value]) => relation(variable(name), '=', value));
+  const named = assignmentsOf(values);
   return step(
     POLYNOMIALS.useIdentity,
     formula(identity, values).sides[side] as Expression,

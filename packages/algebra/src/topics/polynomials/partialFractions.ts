@@ -1,15 +1,5 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import {
-  compound,
-  type Expression,
-  fraction,
-  product,
-  relation,
-  sameTree,
-  sum,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { compound, type Expression, fraction, product, relation, sameTree, sum, variablesOf } from '@algebra-photo-solver/notation';
 import type { Worked } from '../../answers/answer';
 import { treeOf } from '../../answers/values';
 import { allOf, ofKind, rightIf, sameValue } from '../../check/kit';
@@ -20,6 +10,7 @@ import { factorize } from '../../core/factorize';
 import { tooLarge } from '../../core/limits';
 import { Polynomial } from '../../core/polynomial';
 import { factorsOf, termsOf } from '../../core/shape';
+import { assignmentsOf } from '../../core/substitute';
 import { signed } from '../../core/term';
 import { summary } from '../../plane/maths';
 import { aside } from '../../steps/step';
@@ -92,7 +83,7 @@ function decomposed(tree: Expression, { numerator, denominator }: Ratio, letter:
       ? fromPolynomial(piece.top)
       : product([fromPolynomial(piece.top), ...factorsOf(fromFactors(factorize(restOf(piece))))]),
   );
-  const values = Object.entries(point).map(([name, value]) => relation(variable(name), '=', value));
+  const values = assignmentsOf(point);
   return {
     title: 'Partial fractions',
     steps: [

@@ -1,17 +1,8 @@
-import {
-  compound,
-  type Expression,
-  isExpression,
-  relation,
-  sameTree,
-  type Statement,
-  sum,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { compound, type Expression, isExpression, sameTree, type Statement, sum, variable, variablesOf } from '@algebra-photo-solver/notation';
 import { isOfSort } from '@algebra-photo-solver/questions';
 import { raised } from '../../core/convert';
 import { hasImaginary, isEquation } from '../../core/shape';
+import { assignmentsOf } from '../../core/substitute';
 import { balanceOf, curveOf, takeCurves, termsIn } from '../../plane/curve';
 import { formula, isNil, ZERO } from '../../plane/maths';
 import type { Coefficients } from '../../plane/sampled';
@@ -45,7 +36,7 @@ export function quadraticIn(
   if (terms?.degree !== 2 || isNil(terms.at(2))) return null;
   const coefficients = { a: terms.at(2), b: terms.at(1), c: terms.at(0) };
   const tidy = shown(standardOf(coefficients, letter));
-  const listed = Object.entries(coefficients).map(([name, value]) => relation(variable(name), '=', value));
+  const listed = assignmentsOf(coefficients);
   const steps = [
     ...(sameTree(tidy, given) ? [] : [aside(QUADRATICS.rearrange, tidy)]),
     aside(QUADRATICS.coefficients, compound('comma', listed)),

@@ -1,21 +1,9 @@
-import {
-  compound,
-  type Expression,
-  number,
-  point,
-  type Relation,
-  relation,
-  type RelationSign,
-  sameTree,
-  type Statement,
-  variable,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { compound, number, point, type Relation, relation, type RelationSign, sameTree, type Statement, variable, variablesOf } from '@algebra-photo-solver/notation';
 import { isOfSort } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { wordAnswer } from '../../answers/values';
 import { allOf, anyOf, isWord, ofKind, sameCurve } from '../../check/kit';
-import { hasImaginary } from '../../core/shape';
+import { hasImaginary, linksOf } from '../../core/shape';
 import { graphOf } from '../../figure/graph';
 import { balanceOf, termsIn } from '../../plane/curve';
 import { marked } from '../../plane/drawing';
@@ -46,10 +34,7 @@ const SIDES: Readonly<Record<string, readonly [string, string]>> = {
 /** Each with two sides. Null where any part is no plain inequality, or they are joined by "or". */
 function inequalitiesIn(given: Statement): Relation[] | null {
   if (given.kind === 'relation') {
-    const links = given.signs.map((sign, at) =>
-      relation(given.sides[at] as Expression, sign, given.sides[at + 1] as Expression),
-    );
-    return given.signs.every((sign) => '<≤>≥'.includes(sign)) ? links : null;
+    return given.signs.every((sign) => '<≤>≥'.includes(sign)) ? linksOf(given) : null;
   }
   const parts =
     given.kind === 'list'

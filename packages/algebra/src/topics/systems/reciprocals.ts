@@ -10,9 +10,9 @@ import {
   variablesOf,
 } from '@algebra-photo-solver/notation';
 import { scaled } from '../../core/convert';
-import { hasVariable, keyOf, termsOf } from '../../core/shape';
+import { distinct, hasVariable, keyOf, termsOf } from '../../core/shape';
 import { ONE, splitTerm } from '../../core/term';
-import { type Context, distinct } from '../../solving/line';
+import { type Context } from '../../solving/line';
 import { isZero, simplest } from '../../solving/values';
 import { gathered } from '../../steps/fold';
 import { aside, asides, remark } from '../../steps/step';

@@ -5,9 +5,9 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
-import { hasVariable } from '../../core/shape';
+import { hasVariable, involves } from '../../core/shape';
 import { substitute } from '../../core/substitute';
-import { type Context, involves, RelationLine } from '../../solving/line';
+import { type Context, RelationLine } from '../../solving/line';
 import { tidySides } from '../../solving/rules/tidy';
 import { solveEquation } from '../../solving/solver';
 import { aside, remark, type Step } from '../../steps/step';

@@ -13,11 +13,12 @@ import {
 import type { Rounding } from '@algebra-photo-solver/questions';
 import type { Value } from '../../answers/answer';
 import { decimalTree, valueOf } from '../../answers/values';
-import { approximationOf, hasPi } from '../../core/constants';
+import { approximationOf, hasPi, isInverseAngle } from '../../core/constants';
 import { Atoms, fromPolynomial, scaled, toPolynomial, toRatio } from '../../core/convert';
 import { numberTree } from '../../core/numbers';
 import { rounded } from '../../core/rounding';
-import { contains, hasVariable, keyOf, unsigned } from '../../core/shape';
+import { contains, distinct, hasVariable, unsigned } from '../../core/shape';
+import { withReplaced } from '../../core/substitute';
 import { signed } from '../../core/term';
 import { rationalOf } from '../../toolkit';
 
@@ -34,9 +35,6 @@ export function isRatio(node: Expression): node is Ratio {
   return node.kind === 'call' && RATIOS.some((name) => name === node.name);
 }
 
-export function isInverse(node: Expression): boolean {
-  return node.kind === 'call' && ['asin', 'acos', 'atan'].includes(node.name);
-}
 
 export function basicOf(name: RatioName): 'sin' | 'cos' | 'tan' {
   return name === 'sin' || name === 'cos' || name === 'tan' ? name : RECIPROCAL[name];
@@ -52,23 +50,15 @@ export function inverseOf(name: 'sin' | 'cos' | 'tan', value: Expression): Expre
 
 /** The different ratios of an angle with a letter in it. */
 export function ratiosIn(tree: Statement): Ratio[] {
-  const all = nodesOf(tree).filter(isRatio).filter(hasVariable);
-  return all.filter((ratio, at) => all.findIndex((other) => keyOf(other) === keyOf(ratio)) === at);
+  return distinct(nodesOf(tree).filter(isRatio).filter(hasVariable));
 }
 
-/** The tree with each part that `by` has a stand-in for replaced. */
-export function replaced(
-  tree: Expression,
-  by: (node: Expression) => Expression | null | undefined,
-): Expression {
-  return by(tree) ?? mapChildren(tree, (child) => replaced(child, by));
-}
 
 export function replacedIn<Tree extends Statement>(
   tree: Tree,
   by: (node: Expression) => Expression | null | undefined,
 ): Tree {
-  return mapChildren(tree, (child) => replaced(child, by));
+  return mapChildren(tree, (child) => withReplaced(child, by));
 }
 
 export function hasDegrees(tree: Statement): boolean {
@@ -76,7 +66,7 @@ export function hasDegrees(tree: Statement): boolean {
 }
 
 export function bare(tree: Expression): Expression {
-  return replaced(tree, (node) => (node.kind === 'degrees' ? bare(node.operand) : null));
+  return withReplaced(tree, (node) => (node.kind === 'degrees' ? bare(node.operand) : null));
 }
 
 /** Like terms joined, with π and inverse functions left as they are. */
@@ -125,13 +115,13 @@ export class Unit {
   }
 
   shown(angle: Expression): Expression {
-    if (this.radians || contains(angle, isInverse)) return angle;
+    if (this.radians || contains(angle, isInverseAngle)) return angle;
     return signed(angle.kind === 'negate', degrees(unsigned(angle)));
   }
 
   /** An angle from an inverse function is given as a decimal, unless it is in radians and no rounding is asked for. */
   valueOf(angle: Expression, rounding: Rounding | null = null): Value {
-    if (!contains(angle, isInverse)) return { exact: this.shown(angle) };
+    if (!contains(angle, isInverseAngle)) return { exact: this.shown(angle) };
     if (this.radians && !rounding) return valueOf(angle, true);
     const { text } = rounded(angle, rounding ?? { digits: 2, counted: 'places', unit: null }, this.radians);
     return { exact: null, decimal: { tree: this.shown(decimalTree(text)), isRounded: true } };

@@ -17,6 +17,7 @@ import type { Answer, AnswerOf } from '../../answers/answer';
 import { treeOf } from '../../answers/values';
 import { holdsAt, ofKind } from '../../check/kit';
 import { settingOf } from '../../check/numbers/samples';
+import { isInverseAngle } from '../../core/constants';
 import { contains, factorsOf, hasVariable, isEquation } from '../../core/shape';
 import { graphOfSides } from '../../figure/graph';
 import { type Found, isNil, maths, ZERO } from '../../plane/maths';
@@ -26,7 +27,7 @@ import type { Verdict } from '../../types';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { areAllFamilies, areAllWithin } from './allSolutions';
-import { basicOf, isInverse, linearParts, ratiosIn, tidyAngle, type Unit } from './angles';
+import { basicOf, linearParts, ratiosIn, tidyAngle, type Unit } from './angles';
 import { type Angle, distinctAngles, solveBasic } from './basic';
 import { isSameAngle, shownRange, takeRange } from './range';
 import { toBasics } from './reduce';
@@ -114,7 +115,7 @@ function equationExercise(
   let solved: Found<Angle[]> | undefined;
   const solutions = (): Found<Angle[]> => (solved ??= solveWithin(problem, within));
   const isGeneral = (): boolean =>
-    !stated && !rounding && solutions().value.every(({ tree }) => !contains(tree, isInverse));
+    !stated && !rounding && solutions().value.every(({ tree }) => !contains(tree, isInverseAngle));
   return {
     type: 'equation',
     work() {

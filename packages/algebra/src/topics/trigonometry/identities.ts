@@ -9,10 +9,11 @@ import {
 } from '@algebra-photo-solver/notation';
 import { raised } from '../../core/convert';
 import { keyOf } from '../../core/shape';
+import { withReplaced } from '../../core/substitute';
 import { signed } from '../../core/term';
 import { formula, maths, ONE } from '../../plane/maths';
 import { rationalOf } from '../../toolkit';
-import { basicOf, type Ratio, type RatioName, ratiosIn, RECIPROCAL, replaced, tidyAngle } from './angles';
+import { basicOf, type Ratio, type RatioName, ratiosIn, RECIPROCAL, tidyAngle } from './angles';
 
 /** An expression after some identities have been used on it. */
 export interface Rewritten {
@@ -44,7 +45,7 @@ const BY_SINE_AND_COSINE: Readonly<Partial<Record<RatioName, string>>> = {
 
 function swapping(tree: Expression, swaps: readonly (readonly [Expression, Expression])[]): Rewritten {
   return {
-    tree: replaced(tree, (node) => swaps.find(([old]) => keyOf(old) === keyOf(node))?.[1]),
+    tree: withReplaced(tree, (node) => swaps.find(([old]) => keyOf(old) === keyOf(node))?.[1]),
     identities: swaps.map(([old, fresh]) => relation(old, '=', fresh)),
   };
 }
@@ -52,7 +53,7 @@ function swapping(tree: Expression, swaps: readonly (readonly [Expression, Expre
 /** sin(x)^2 as 1 - cos(x)^2, in higher powers too. */
 export function withoutSquare(tree: Expression, ratio: Ratio): Rewritten[] {
   const square = maths(SQUARES[ratio.name], { u: ratio.argument });
-  const rewritten = replaced(tree, (node) => {
+  const rewritten = withReplaced(tree, (node) => {
     const times =
       node.kind === 'power' && keyOf(node.base) === keyOf(ratio) ? rationalOf(node.exponent)?.toNumber() : 0;
     return times && times > 1
@@ -124,7 +125,7 @@ function byPairs(tree: Expression): Rewritten[] {
   const [s, d, p, q] = ['a + b', 'a - b', '(a + b)/2', '(a - b)/2'].map((text) =>
     tidyAngle(maths(text, { a, b })),
   ) as [Expression, Expression, Expression, Expression];
-  const rest = replaced(tree, (node) => (ratiosIn(node)[0] === node ? maths('0') : null));
+  const rest = withReplaced(tree, (node) => (ratiosIn(node)[0] === node ? maths('0') : null));
   return (a === b ? ['sin(a)cos(a) = sin(s)/2'] : PAIRS).flatMap((text) => {
     const identity = formula(text, { a, b, s, d, p, q });
     const [left, right] = identity.sides as [Expression, Expression];

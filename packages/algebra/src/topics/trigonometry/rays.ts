@@ -15,6 +15,7 @@ import { valueAnswer, wordAnswer } from '../../answers/values';
 import { allOf, eachPart, holdsAt, isValue, isWord, ofKind, rightIf, signOf } from '../../check/kit';
 import { Decline } from '../../core/decline';
 import { hasVariable, opposite, unsigned } from '../../core/shape';
+import { assignmentsOf, withReplaced } from '../../core/substitute';
 import { graphOf } from '../../figure/graph';
 import { chain, exact, type Found, isMet, maths, ONE, summary, type Values, ZERO } from '../../plane/maths';
 import type { Pair } from '../../plane/points';
@@ -22,16 +23,7 @@ import { aside, type Step } from '../../steps/step';
 import { NoValue, rationalOf, realSign, simplify, substitute } from '../../toolkit';
 import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
-import {
-  basicOf,
-  inverseOf,
-  isRatio,
-  QUADRANTS,
-  type RatioName,
-  ratiosIn,
-  replaced,
-  replacedIn,
-} from './angles';
+import { basicOf, inverseOf, isRatio, QUADRANTS, type RatioName, ratiosIn, replacedIn } from './angles';
 import { withoutMultiple } from './identities';
 import { type Basic, equationOf } from './reduce';
 import { TRIG } from './rules';
@@ -58,7 +50,7 @@ const THIRD_SIDE: Readonly<Record<string, string>> = { r: 'x^2 + y^2', x: 'r^2 -
 function stated(sides: Values): Statement {
   return compound(
     'comma',
-    Object.entries(sides).map(([name, value]) => relation(variable(name), '=', value)),
+    assignmentsOf(sides),
   );
 }
 
@@ -157,11 +149,11 @@ function drawRay({ sides: { x = ONE, y = ZERO } }: Ray): ReturnType<typeof graph
 export function ratioExercise(ray: Ray, wanted: Expression, letter: string, label: string): Exercise | null {
   const single = inSingleAngles(wanted, letter);
   if (
-    hasVariable(replaced(single.value, (node) => inSides(node) && ONE)) ||
+    hasVariable(withReplaced(single.value, (node) => inSides(node) && ONE)) ||
     variablesOf(wanted).join() !== letter
   )
     return null;
-  const general = replaced(single.value, inSides);
+  const general = withReplaced(single.value, inSides);
   const filled = substitute(general, ray.sides);
   const at = { values: { [letter]: ray.angle } };
   const isRight = (answer: Answer): Verdict =>
@@ -211,7 +203,7 @@ export function claimExercise(ray: Ray, claims: readonly Statement[], letter: st
           .map((ratio) =>
             aside(
               TRIG.readRatio,
-              chain(ratio, replaced(ratio, inSides), substitute(replaced(ratio, inSides), ray.sides)),
+              chain(ratio, withReplaced(ratio, inSides), substitute(withReplaced(ratio, inSides), ray.sides)),
               ratio,
             ),
           ),

@@ -12,8 +12,10 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { Phrase } from '@algebra-photo-solver/questions';
 import { isValue, ofKind } from '../../check/kit';
+import { isInverseAngle } from '../../core/constants';
 import { Decline, unlessDeclined } from '../../core/decline';
 import { hasVariable, isEquation, keyOf } from '../../core/shape';
+import { withReplaced } from '../../core/substitute';
 import { isOne } from '../../core/term';
 import { titled } from '../../plane/features';
 import { isNil, maths } from '../../plane/maths';
@@ -23,7 +25,7 @@ import { aside } from '../../steps/step';
 import { simplified } from '../../toolkit';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
-import { isInverse, isRatio, type Ratio, RATIOS, ratiosIn, replaced, QUADRANTS } from './angles';
+import { isRatio, type Ratio, RATIOS, ratiosIn, QUADRANTS } from './angles';
 import { takeRange } from './range';
 import { claimExercise, isTrueOf, ratioExercise, type Ray, raysWith, rayThrough, settled } from './rays';
 import { solvedForRatio } from './reduce';
@@ -107,10 +109,10 @@ export function readClaim(givens: Givens): Exercise | null {
 
 /** sin(arccos(3/5)), by the sides of a triangle. */
 export function compositionExercise(tree: Expression): Exercise | null {
-  const [inner, another] = nodesOf(tree).filter(isInverse);
+  const [inner, another] = nodesOf(tree).filter(isInverseAngle);
   if (inner?.kind !== 'call' || another || hasVariable(tree) || inner === tree) return null;
   const theta = variable('θ');
-  const wanted = replaced(tree, (node) => (node === inner ? theta : null));
+  const wanted = withReplaced(tree, (node) => (node === inner ? theta : null));
   const basic = { ratio: call(inner.name.slice(1) as Ratio['name'], theta) as Ratio, value: inner.argument };
   const principal = basic.ratio.name === 'cos' ? [0, 1] : [0, 3];
   const ray =
@@ -142,7 +144,7 @@ const SIDES = { sin: [0, 2], cos: [1, 2], tan: [0, 1], csc: [2, 0], sec: [2, 1],
 /** cos(arcsin(x)) without its ratios. */
 export function algebraicExercise(tree: Expression): Exercise | null {
   const inner = isRatio(tree) ? tree.argument : null;
-  if (!isRatio(tree) || inner?.kind !== 'call' || !isInverse(inner) || !hasVariable(inner)) return null;
+  if (!isRatio(tree) || inner?.kind !== 'call' || !isInverseAngle(inner) || !hasVariable(inner)) return null;
   const sides = (TRIANGLES[inner.name] ?? []).map((side) => maths(side, { u: inner.argument }));
   const [top, bottom] = SIDES[tree.name].map((place) => sides[place]) as [Expression, Expression];
   return {

@@ -14,11 +14,12 @@ import { factorize } from '../../core/factorize';
 import { hasDecimal } from '../../core/numbers';
 import { Polynomial } from '../../core/polynomial';
 import { hasVariable, keyOf } from '../../core/shape';
+import { withReplaced } from '../../core/substitute';
 import { formula, type Found, ONE, ZERO } from '../../plane/maths';
 import { difference } from '../../solving/values';
 import { aside, opening, type Step } from '../../steps/step';
 import { asides, solveEquation } from '../../toolkit';
-import { type Ratio, ratiosIn, replaced, replacedIn } from './angles';
+import { type Ratio, ratiosIn, replacedIn } from './angles';
 import { inSinesAndCosines, rewritings, type Rewritten, withoutSquare } from './identities';
 import { TRIG } from './rules';
 
@@ -144,7 +145,7 @@ function byTangent(side: Side, used: number): Found<Basic[]> | null {
   const degree = pair && side.commonDegree([pair.sine, pair.cosine]);
   if (!pair || !degree) return null;
   const u = pair.sine.argument;
-  const divided = replaced(side.tree, (node) =>
+  const divided = withReplaced(side.tree, (node) =>
     keyOf(node) === keyOf(pair.sine) ? call('tan', u) : keyOf(node) === keyOf(pair.cosine) ? ONE : null,
   );
   const equation = relation(new Side(divided).tree, '=', ZERO);

@@ -11,6 +11,7 @@ import type { Answer } from '../../answers/answer';
 import { wordAnswer } from '../../answers/values';
 import { isValue, isWord, ofKind, sameCurve, solves } from '../../check/kit';
 import { isEquation, keyOf } from '../../core/shape';
+import { withReplaced } from '../../core/substitute';
 import { graphOf } from '../../figure/graph';
 import { chip, titled } from '../../plane/features';
 import { chain, exact, formula, isNil, maths, ONE, ZERO } from '../../plane/maths';
@@ -19,17 +20,7 @@ import { aside, type Mention, type StepRule } from '../../steps/step';
 import { realSign, substitute } from '../../toolkit';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
-import {
-  bare,
-  basicOf,
-  hasDegrees,
-  linearParts,
-  type Ratio,
-  ratiosIn,
-  replaced,
-  tidyAngle,
-  Unit,
-} from './angles';
+import { bare, basicOf, hasDegrees, linearParts, type Ratio, ratiosIn, tidyAngle, Unit } from './angles';
 import { TRIG } from './rules';
 
 /** y = A × f(Bx + C) + D */
@@ -69,7 +60,7 @@ export function takeWave(givens: Givens): Wave | null {
 }
 
 function withRatioAs(tree: Expression, ratio: Ratio, value: Expression): Expression {
-  return replaced(tree, (node) => (keyOf(node) === keyOf(ratio) ? value : null));
+  return withReplaced(tree, (node) => (keyOf(node) === keyOf(ratio) ? value : null));
 }
 
 /** For the checks: the height where the ratio is 1 and -1, and the angle where the letter is 0 and 1. */

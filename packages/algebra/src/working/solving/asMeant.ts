@@ -12,19 +12,16 @@ import {
 import { isChain } from '../../check/reading/chain';
 import { bothSigns } from '../../check/signs';
 import { Undecided } from '../../check/undecided';
-import { contains, hasVariable, statementsOf } from '../../core/shape';
+import { hasInfinity, hasVariable, statementsOf } from '../../core/shape';
 
-function isEndless(end: Expression): boolean {
-  return contains(end, (node) => node.kind === 'constant' && node.name === 'infinity');
-}
 
 function fromInterval(tree: Statement, letter: Expression): Statement {
   const ends = asInterval(tree);
   // The whole line is left to the reader of answers.
-  if (!ends || (isEndless(ends.from) && isEndless(ends.to))) throw new Undecided();
+  if (!ends || (hasInfinity(ends.from) && hasInfinity(ends.to))) throw new Undecided();
   const [low, high] = [ends.includesFrom ? '≤' : '<', ends.includesTo ? '≤' : '<'] as const;
-  if (isEndless(ends.from)) return relation(letter, high, ends.to);
-  if (isEndless(ends.to)) return relation(ends.from, low, letter);
+  if (hasInfinity(ends.from)) return relation(letter, high, ends.to);
+  if (hasInfinity(ends.to)) return relation(ends.from, low, letter);
   return { kind: 'relation', sides: [ends.from, letter, ends.to], signs: [low, high] };
 }
 

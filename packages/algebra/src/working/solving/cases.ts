@@ -1,27 +1,15 @@
-import {
-  type Expression,
-  negate,
-  nodesOf,
-  number,
-  type Relation,
-  relation,
-  type Statement,
-  variablesOf,
-} from '@algebra-photo-solver/notation';
+import { negate, nodesOf, number, type Relation, relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { factorBetween } from '../../check/curves';
 import { flatFactors } from '../../check/form';
 import { boundaryOf, type Region, sameRegion } from '../../check/solutions/region';
 import { orNull } from '../../check/undecided';
-import { baseOf, divisorOf, statementsOf } from '../../core/shape';
+import { baseOf, divisorOf, linksOf, statementsOf } from '../../core/shape';
 import { replaced } from '../slips';
 import { isAmong, isEmpty, isInside, regionOf, type Solving } from './state';
 
 const MOST_BARS = 2;
 const ZERO = number(0);
 
-function linksOf({ sides, signs }: Relation): Relation[] {
-  return signs.map((sign, at) => relation(sides[at] as Expression, sign, sides[at + 1] as Expression));
-}
 
 function withoutBars(line: Relation, depth = MOST_BARS): Relation[] {
   const bars = nodesOf(line).find((node) => node.kind === 'call' && node.name === 'abs');
