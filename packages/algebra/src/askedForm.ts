@@ -64,12 +64,7 @@ function withScientificDecimal(value: Value, exact: Scientific, { digits, counte
 /** A value with letters or i in it has no decimal, and is left as it is. */
 function withDecimal(value: Value, rounding: Rounding, radians: boolean): Value {
   const tree = treeOf(value);
-  if (
-    hasVariable(tree) ||
-    hasImaginary(tree) ||
-    hasInfinity(tree)
-  )
-    return value;
+  if (hasVariable(tree) || hasImaginary(tree) || hasInfinity(tree)) return value;
   const scientific =
     rounding.digits > 0 && contains(value.decimal?.tree ?? tree, isPowerOfTen) && readScientific(tree);
   if (scientific) return withScientificDecimal(value, scientific, rounding);

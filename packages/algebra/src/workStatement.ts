@@ -1,4 +1,12 @@
-import { compound, type Expression, nodesOf, type Relation, sameTree, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  nodesOf,
+  type Relation,
+  sameTree,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import type { Worked } from './answers/answer';
 import { wordAnswer } from './answers/values';
 import { isTrigonometric, markedRadians } from './core/constants';

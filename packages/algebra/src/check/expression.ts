@@ -125,7 +125,6 @@ function judgeForm(problem: Expression, result: Expression, task: Task, isRation
   return keyOf(result) === keyOf(problem) || (isRational && !isNumberPower(result)) ? 'wrong' : 'unknown';
 }
 
-
 function resultOf(problem: Expression, { value, remainder }: AnswerOf<'value'>): Expression {
   const quotient = subscriptsAsVariables(treeOf(value));
   if (!remainder || (remainder.kind === 'number' && remainder.digits === '0')) return quotient;

@@ -10,8 +10,6 @@ export class Decline extends Error {
   }
 }
 
-
-
 /** Null where the job has no exact method. A limit is still thrown, since the budget is spent. */
 export function unlessDeclined<Result>(job: () => Result): Result | null {
   try {

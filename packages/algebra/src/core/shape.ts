@@ -1,4 +1,13 @@
-import { childrenOf, type Expression, isExpression, negate, print, type Relation, relation, type Statement } from '@algebra-photo-solver/notation';
+import {
+  childrenOf,
+  type Expression,
+  isExpression,
+  negate,
+  print,
+  type Relation,
+  relation,
+  type Statement,
+} from '@algebra-photo-solver/notation';
 import { spend } from './limits';
 
 export function contains(tree: Statement, test: (node: Expression) => boolean): boolean {

@@ -1,4 +1,12 @@
-import { type Expression, isExpression, mapChildren, relation, type Relation, type Statement, variable } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  isExpression,
+  mapChildren,
+  relation,
+  type Relation,
+  type Statement,
+  variable,
+} from '@algebra-photo-solver/notation';
 import type { Task } from '../task';
 
 type Values = Readonly<Record<string, Expression>>;

@@ -1,4 +1,12 @@
-import { compound, type Expression, isExpression, print, type Statement, variable, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  isExpression,
+  print,
+  type Statement,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { isOfSort, labelOf, mustBeUsed, type Phrase, type Question } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
 import { valueOf } from '../answers/values';

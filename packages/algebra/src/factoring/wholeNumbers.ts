@@ -5,7 +5,7 @@ import { numberValue } from '../core/numbers';
 import { primePowers } from '../core/primes';
 import { unsigned } from '../core/shape';
 import { signed } from '../core/term';
-import { primeProduct } from '../simplifying/details/factors';
+import { factorTreeOf, primeProduct } from '../simplifying/details/factors';
 import { becomes, type ExpressionStep, fact, opening } from '../steps/step';
 import { FACTORING } from './rulebook';
 

@@ -18,7 +18,6 @@ export interface Shape {
   readonly holds?: (x: number, y: number) => boolean;
 }
 
-
 export function shapeOf(written: Relation, across: string, how: Plotting & { readonly up: string }): Shape {
   const [[left, right], [sign]] = [written.sides as [Expression, Expression], written.signs];
   const isUpright = !involves(left, how.up) && !involves(right, how.up);

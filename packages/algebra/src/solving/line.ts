@@ -32,8 +32,6 @@ export function contextFor(problem: Statement, unknown: string, task: Task): Con
   return Object.assign({}, task, { unknown, decimals: hasDecimal(problem), atoms: new Atoms() });
 }
 
-
-
 /** Replaces the outermost parts for which `change` gives something. */
 export function replaceParts<Tree extends Statement>(
   tree: Tree,

@@ -21,7 +21,10 @@ function workParts(exercises: readonly Exercise[]): Worked {
     );
   };
   return {
-    title: titles.length > 2 ? 'Several parts' : titles.join(' and ').replace(/ and [A-Z](?=[a-z])/, (start) => start.toLowerCase()),
+    title:
+      titles.length > 2
+        ? 'Several parts'
+        : titles.join(' and ').replace(/ and [A-Z](?=[a-z])/, (start) => start.toLowerCase()),
     // Parts often start alike, as when each needs the line solved for y.
     steps: steps.filter((_, place) => isNew(printed[place] as PrintedStep, place)),
     answer: {

@@ -6,7 +6,7 @@ const MATHEMATICAL = new RegExp(
 find calc comput determin identif stat(?:e|is) list writ express conver appl(?:y|i) us(?:e|ing)\b prov(?:e|ing) proof
 solv slov solu fact fctor simp smpl exp(?!la|ec) eval subs subt add(?!ict) plus minus times mult divi sum\b prod quot
 remaind differ integ deriv limit graph plot sketch draw estim approx round nearest decim digit frac percent ratio
-irrat real\b imagin complex posit negat absol even\b odd\b prime whole natural number numer denom recip oppos invers
+irrat reals?\b letter imagin complex posit negat absol even\b odd\b prime whole natural number numer denom recip oppos invers
 squar cub(?:e|ic) root radic surd power log(?:s?\b|ar) base\b sine? cos(?:ine)?\b tan(?:gent)?\b trig angle degree radian
 equa(?:l|t) inequ formula method theorem rule law\b propert form\b notation term coeff const variab unknown
 poly quadr linear function domain range interval set\b vertex verti axis symmet slope gradient intercept intersect

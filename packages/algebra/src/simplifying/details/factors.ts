@@ -15,10 +15,16 @@ export function primeProduct(whole: bigint): Expression {
 }
 
 /** Splits off the smallest prime each time. A prime has no rows. */
-export function factorTreeOf(whole: bigint): { kind: 'factorTree'; rows: [Expression, Expression, Expression][] } {
+export function factorTreeOf(whole: bigint): {
+  kind: 'factorTree';
+  rows: [Expression, Expression, Expression][];
+} {
   const primes = [...primePowers(whole)].flatMap(([prime, times]) => new Array<bigint>(times).fill(prime));
   let rest = whole;
-  return { kind: 'factorTree', rows: primes.slice(0, -1).map((prime) => [number(rest), number(prime), number((rest /= prime))]) };
+  return {
+    kind: 'factorTree',
+    rows: primes.slice(0, -1).map((prime) => [number(rest), number(prime), number((rest /= prime))]),
+  };
 }
 
 /** How the least common multiple of some whole numbers is found. */

@@ -11,7 +11,6 @@ import { multiplied } from '../terms';
 import { rationalOf } from '../values';
 import { rewriteParts } from './balance';
 
-
 /** The base of the first logarithm that holds the unknown. */
 export function workingBase(line: RelationLine): Expression | null {
   return line.blocks.flatMap((block) => logarithmOf(block) ?? [])[0]?.base ?? null;

@@ -54,7 +54,6 @@ const GOALS: Readonly<Partial<Record<Term, Goal | null>>> = {
 };
 const TERMS = Object.keys(GOALS) as Term[];
 
-
 function nameOf(tree: Statement): string {
   return print(subscriptsAsVariables(tree));
 }

@@ -54,7 +54,4 @@ const READERS: Readers = {
 const BOOKS = [FUNCTIONS, PROPERTIES, INVERSES, ASYMPTOTES, RELATIONS, MOVES];
 
 /** Functions and relations: their values, their properties and their graphs. */
-export const functions = topicOf(
-  rulesById(BOOKS),
-  READERS,
-);
+export const functions = topicOf(rulesById(BOOKS), READERS);

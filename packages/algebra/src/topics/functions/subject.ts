@@ -69,7 +69,6 @@ export function hasParameters({ formula, letter }: Subject): boolean {
   return variablesOf(formula).some((name) => name !== letter);
 }
 
-
 /** An interval, a set of numbers or an inequality, as a statement about the letter. */
 function limitIn(tree: Statement | undefined, letter: string): Statement | null {
   if (!tree || isExpression(tree) || variablesOf(tree).some((name) => name !== letter)) return null;

@@ -1,4 +1,14 @@
-import { childrenOf, type Expression, type ExpressionOf, isExpression, nodesOf, print, relation, sameTree, variable } from '@algebra-photo-solver/notation';
+import {
+  childrenOf,
+  type Expression,
+  type ExpressionOf,
+  isExpression,
+  nodesOf,
+  print,
+  relation,
+  sameTree,
+  variable,
+} from '@algebra-photo-solver/notation';
 import type { Conditions } from '@algebra-photo-solver/questions';
 import type { Worked } from '../../answers/answer';
 import { treeOf, wordAnswer } from '../../answers/values';

@@ -29,7 +29,6 @@ import { GIVEN_RULES } from './rules';
 
 type Point = Readonly<Record<string, Expression>>;
 
-
 function puttingIn(stated: readonly Statement[], wanted: Expression, filled: Expression): Step {
   return aside(GIVEN_RULES.putIn, filled, { all: stated }, wanted);
 }

@@ -26,7 +26,6 @@ import { INEQUALITIES } from './rulebook';
 import { nextInequality } from './rules';
 import { signChart } from './signChart';
 
-
 function isSameLine(a: Step['shown'], b: Step['shown']): boolean {
   return a === b || ('kind' in a && 'kind' in b && print(a) === print(b));
 }

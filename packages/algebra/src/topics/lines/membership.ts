@@ -1,4 +1,14 @@
-import { compound, type Expression, isExpression, mapChildren, print, type Relation, relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  isExpression,
+  mapChildren,
+  print,
+  type Relation,
+  relation,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { isOfSort } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { eachPart, holdsAt, ofKind, rightIf } from '../../check/kit';

@@ -1,4 +1,12 @@
-import { type Expression, log, power, print, type Relation, relation, type Statement } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  log,
+  power,
+  print,
+  type Relation,
+  relation,
+  type Statement,
+} from '@algebra-photo-solver/notation';
 import type { Answer } from '../../answers/answer';
 import { allOf, anyOf, holdsAt, ofKind, sameValue, signOf } from '../../check/kit';
 import { Decline } from '../../core/decline';
@@ -28,7 +36,6 @@ function factsIn(equation: Statement | undefined, ...readings: readonly Reading[
   if (!left || !right) return [];
   return readings.flatMap((read) => [read(left, right), read(right, left)]).filter((fact) => fact !== null);
 }
-
 
 function insistOnSense(equation: Relation, [base, , result]: PowerFact): void {
   if (

@@ -17,7 +17,6 @@ import type { Givens } from '../givens';
 const MOST_PLACES = 10;
 const FEWEST_FIGURES = 4;
 
-
 /** A decimal where it ends soon enough, and otherwise a fraction with its decimal beside it. */
 export function everydayValue(value: Rational): Value {
   const digits = value.toDecimalText();

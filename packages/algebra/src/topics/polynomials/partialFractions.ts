@@ -1,5 +1,14 @@
 import { Rational } from '@algebra-photo-solver/calculator';
-import { compound, type Expression, fraction, product, relation, sameTree, sum, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  fraction,
+  product,
+  relation,
+  sameTree,
+  sum,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import type { Worked } from '../../answers/answer';
 import { treeOf } from '../../answers/values';
 import { allOf, ofKind, rightIf, sameValue } from '../../check/kit';

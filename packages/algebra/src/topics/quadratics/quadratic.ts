@@ -1,4 +1,13 @@
-import { compound, type Expression, isExpression, sameTree, type Statement, sum, variable, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  type Expression,
+  isExpression,
+  sameTree,
+  type Statement,
+  sum,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { isOfSort } from '@algebra-photo-solver/questions';
 import { raised } from '../../core/convert';
 import { hasImaginary, isEquation } from '../../core/shape';

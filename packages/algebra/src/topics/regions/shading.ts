@@ -1,4 +1,15 @@
-import { compound, number, point, type Relation, relation, type RelationSign, sameTree, type Statement, variable, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  compound,
+  number,
+  point,
+  type Relation,
+  relation,
+  type RelationSign,
+  sameTree,
+  type Statement,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { isOfSort } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { wordAnswer } from '../../answers/values';

@@ -79,7 +79,6 @@ export function noClues(naming: Naming): Clues {
   };
 }
 
-
 function once<Key extends 'kind' | 'step' | 'count' | 'total' | 'recursion' | 'sumFormula'>(
   clues: Clues,
   key: Key,

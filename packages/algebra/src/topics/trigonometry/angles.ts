@@ -35,7 +35,6 @@ export function isRatio(node: Expression): node is Ratio {
   return node.kind === 'call' && RATIOS.some((name) => name === node.name);
 }
 
-
 export function basicOf(name: RatioName): 'sin' | 'cos' | 'tan' {
   return name === 'sin' || name === 'cos' || name === 'tan' ? name : RECIPROCAL[name];
 }
@@ -52,7 +51,6 @@ export function inverseOf(name: 'sin' | 'cos' | 'tan', value: Expression): Expre
 export function ratiosIn(tree: Statement): Ratio[] {
   return distinct(nodesOf(tree).filter(isRatio).filter(hasVariable));
 }
-
 
 export function replacedIn<Tree extends Statement>(
   tree: Tree,

@@ -48,10 +48,7 @@ const SIDES: Readonly<Record<RatioName, readonly [string, string]>> = {
 const THIRD_SIDE: Readonly<Record<string, string>> = { r: 'x^2 + y^2', x: 'r^2 - y^2', y: 'r^2 - x^2' };
 
 function stated(sides: Values): Statement {
-  return compound(
-    'comma',
-    assignmentsOf(sides),
-  );
+  return compound('comma', assignmentsOf(sides));
 }
 
 function withThirdSide(two: Values): Found<Values> {

@@ -14,7 +14,6 @@ import { bothSigns } from '../../check/signs';
 import { Undecided } from '../../check/undecided';
 import { hasInfinity, hasVariable, statementsOf } from '../../core/shape';
 
-
 function fromInterval(tree: Statement, letter: Expression): Statement {
   const ends = asInterval(tree);
   // The whole line is left to the reader of answers.

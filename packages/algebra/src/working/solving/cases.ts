@@ -1,4 +1,12 @@
-import { negate, nodesOf, number, type Relation, relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  negate,
+  nodesOf,
+  number,
+  type Relation,
+  relation,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { factorBetween } from '../../check/curves';
 import { flatFactors } from '../../check/form';
 import { boundaryOf, type Region, sameRegion } from '../../check/solutions/region';
@@ -9,7 +17,6 @@ import { isAmong, isEmpty, isInside, regionOf, type Solving } from './state';
 
 const MOST_BARS = 2;
 const ZERO = number(0);
-
 
 function withoutBars(line: Relation, depth = MOST_BARS): Relation[] {
   const bars = nodesOf(line).find((node) => node.kind === 'call' && node.name === 'abs');
