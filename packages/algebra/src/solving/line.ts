@@ -21,6 +21,8 @@ import { rationalOf, type Style } from './values';
 
 /** What stays the same while one problem is solved. */
 export interface Context extends Style {
+  /** No complex roots are to follow the real ones. */
+  readonly real: boolean;
   readonly unknown: string;
   readonly method: Method | null;
   readonly atoms: Atoms;
