@@ -14,6 +14,8 @@ const PLAIN = /\d+(?:\.(?!\.)\d*)?|\.\d+/y;
 const COMMA_GROUPS = /[1-9]\d{0,2}(?:,\d{3})+(?!\d)(?:\.\d*)?/y;
 /** 1 125/1000 is a mixed number, but 1 000/8 and 1 200 500/4 are not. */
 const SPACE_GROUPS = /[1-9]\d{0,2}(?:(?: \d{3}){2,}| 0\d\d| \d{3}(?![/⁄]\d))(?!\d)(?:\.\d+)?/y;
+/** 0.000 045 */
+const PLACE_GROUPS = /\d+\.(?:\d{3} )+\d{1,3}(?![\d./])/y;
 const ROUND_SPACE_GROUPS = /[1-9]\d{0,2}(?: \d{3})* 0\d\d(?: \d{3})*(?!\d)(?:\.\d+)?/y;
 
 export function execAt(pattern: RegExp, text: string, at: number): readonly (string | undefined)[] {
@@ -48,7 +50,8 @@ export function numeralAt(
   // log(2,128) has two arguments, but nobody means 000 by the end of log(10,000).
   const byComma = next === ',' && (!where.commaSeparates || afterNext === '0');
   const bySpace = next === ' ' && !/[\^_a-z]/.test(text.charAt(at - 1));
-  const groups = byComma ? COMMA_GROUPS : bySpace && (where.algebra ? SPACE_GROUPS : ROUND_SPACE_GROUPS);
+  const inAlgebra = plain.includes('.') ? PLACE_GROUPS : SPACE_GROUPS;
+  const groups = byComma ? COMMA_GROUPS : bySpace && (where.algebra ? inAlgebra : ROUND_SPACE_GROUPS);
   const [written = plain] = groups ? execAt(groups, text, at) : [];
   return { type: 'number', text: written.replace(/[, ]/g, ''), length: written.length };
 }
