@@ -11,6 +11,7 @@ import {
 import type { Answer } from '../../answers/answer';
 import { treeOf, valueAnswer, wordAnswer } from '../../answers/values';
 import { isWord, ofKind, rightIf, sameValues } from '../../check/kit';
+import { refuse } from '../../core/decline';
 import { tooLarge } from '../../core/limits';
 import { numberTree } from '../../core/numbers';
 import { primePowers } from '../../core/primes';
@@ -20,7 +21,6 @@ import { aside, type Step } from '../../steps/step';
 import { rationalOf } from '../../toolkit';
 import type { Exercise } from '../topic';
 import { NUMBERS as RULES } from './rules';
-import { refuse } from './values';
 
 const MOST_DIVISORS = 64;
 
