@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.divider,
   },
-  paired: { flexBasis: '45%', minWidth: 130 },
+  paired: { flexBasis: '45%', minWidth: 115 },
   chosen: { borderColor: colors.green, backgroundColor: colors.greenFill },
   label: { ...type.label, fontSize: 14, color: colors.muted },
   optionText: { flex: 1 },

@@ -41,8 +41,9 @@ test.each([
   ['Which is equal to (x + 3)^2 - 9?', 'Which is equal to (x + 3)^2 - 9?'],
   [
     'Find the discriminant and the nature of the roots of 2x^2 + 4x + 7 = 0 and say why.',
-    'Find the discriminant and the nature of the roots of 2x^2 + 4x + 7 = 0…',
+    'Find the discriminant and the nature of the roots of 2x^2 + 4x + 7 = 0 […]',
   ],
+  ['What is 2 + 3?\nA) 4\nB) 5', 'What is 2 + 3? […]'],
   [Array(40).fill('2x').join(' + '), ''],
 ])('a row cuts %s between words, and never inside its maths', (problem, opening) => {
   expect(openingOf(problem)).toBe(opening);
