@@ -33,8 +33,8 @@ export class ExpressionParser {
   constructor(
     private readonly tokens: TokenStream,
     readonly letters: Letters,
-    /** Reads the condition of one piece of a piecewise function. */
-    private readonly condition: () => Statement = () => this.sum(),
+    /** Reads the condition of one piece of a piecewise function. A default that uses `this` crashes Hermes's compiler. */
+    private readonly condition?: () => Statement,
   ) {
     this.forms = new NamedForms(this, tokens);
   }
@@ -272,7 +272,7 @@ export class ExpressionParser {
       const value = this.sum();
       tokens.take(',');
       if (!tokens.take('if')) throw tokens.unexpected();
-      pieces.push({ value, condition: this.condition() });
+      pieces.push({ value, condition: this.condition?.() ?? this.sum() });
     } while ((tokens.takeAll(',', ';') || tokens.take(';') || tokens.take(',')) && !tokens.sees('}'));
     return { kind: 'piecewise', pieces };
   }
