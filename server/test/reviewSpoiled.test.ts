@@ -133,6 +133,13 @@ it("shows the engine's steps where the model's only repeat the problem", () => {
   expect(review(analysisOf({ steps: stepsOf('2x+3=11') }), null, '').source).toBe('built-in');
 });
 
+it.each([
+  ['So x = 4.', 'ai'],
+  ['So x = 9.', 'built-in'],
+])('holds the values in "%s" against the working', (explanation, source) => {
+  expect(review(analysisOf({ steps: [{ math: '2x = 8', explanation }] }), null, '').source).toBe(source);
+});
+
 it('shows no option where the problem has none', () => {
   const reply = review(analysisOf({ choice: 1 }), null, '');
   expect([reply.source, reply.checked, reply.choice]).toEqual(['ai', 'answer', undefined]);

@@ -15,8 +15,7 @@ export type Goal =
   | 'to-percent'
   | 'to-fraction'
   | 'to-mixed-number'
-  | 'to-scientific'
-  | 'check-work';
+  | 'to-scientific';
 
 /** What to do with one expression or statement. Null fields are left to what a textbook would do. */
 export interface Task extends Conditions {

@@ -55,7 +55,6 @@ function fitToRelations(task: Task, tree: Statement, letters: readonly string[])
     case null:
     case 'to-decimal':
     case 'solve':
-    case 'check-work':
       return task;
     default:
       return 'That instruction is for an expression, but this is an equation or inequality.';

@@ -1,9 +1,10 @@
 import { type Expression, nodesOf, number, print, type Statement } from '@algebra-photo-solver/notation';
 import { balanceOf } from '../../check/curves';
 import { flatFactors } from '../../check/form';
+import { holds, withLetter } from '../../check/numbers/evaluate';
 import { Real } from '../../check/numbers/real';
 import { digitsOf } from '../../check/numbers/rounding';
-import { boundaryOf, type Region, sameRegion } from '../../check/solutions/region';
+import { boundaryOf, probesOf, type Region, sameRegion } from '../../check/solutions/region';
 import { orNull } from '../../check/undecided';
 import { fromPolynomial, toPolynomial } from '../../core/convert';
 import { contains, divisorOf, hasVariable, isEquation } from '../../core/shape';
@@ -68,8 +69,16 @@ function slipsAhead({ last, task, unknown }: Solving): Slip[] {
 }
 
 function commonSlip(state: Solving, line: Statement, region: Region): string | null {
+  const probes = probesOf(region).map(
+    (x) => [withLetter(state.setting, state.unknown, x), region.has(x)] as const,
+  );
+  // Trying a few values first saves solving each slip's line.
   const hasSameSolutions = ({ result }: Slip): boolean =>
-    orNull(() => sameRegion(regionOf(state, result), region)) ?? false;
+    orNull(
+      () =>
+        probes.every(([at, isIn]) => holds(result, at) === isIn) &&
+        sameRegion(regionOf(state, result), region),
+    ) ?? false;
   const hasSameTerms = ({ result }: Slip): boolean => orNull(() => sameTerms(state, result, line)) ?? false;
   const among = (slips: readonly Slip[]): Slip | undefined =>
     slips.filter(hasSameTerms).find(hasSameSolutions) ??
