@@ -10,6 +10,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { AnswerOf, Value } from '../answers/answer';
 import { hasInfinity } from '../core/shape';
+import { numberValue } from '../core/numbers';
 import { signFits } from './numbers/evaluate';
 import type { Real } from './numbers/real';
 import { chainOf, isChain, valuesIn } from './reading/chain';
@@ -59,6 +60,9 @@ function fromRelation(stated: Relation, unknown: string): Claim {
 function fromInterval(tree: Statement, unknown: string): Claim {
   const ends = asInterval(tree);
   if (ends === null) throw new Undecided();
+  const [from, to] = [numberValue(ends.from), numberValue(ends.to)];
+  // (5, 2) holds nothing, so it could ride along with any answer.
+  if (from && to && from.compare(to) >= (ends.includesFrom && ends.includesTo ? 1 : 0)) throw new Refuted();
   const parts = [
     bound(ends.includesFrom ? '≥' : '>', ends.from, unknown),
     bound(ends.includesTo ? '≤' : '<', ends.to, unknown),

@@ -42,7 +42,6 @@ function judgeWord(
   answer: AnswerOf<'word'> & { complex?: Value },
   setting: Setting,
 ): Verdict {
-  if (answer.word === 'prime') return rightIf(isPrime(problem));
   const letters = variablesOf(problem).filter((name) => !(name in setting.letters));
   const values = [0, 1].map((round) => evaluate(problem, sampled(setting, letters, round, -round)));
   if (values.some((value) => typeof value !== 'string')) return 'wrong';
@@ -134,6 +133,8 @@ function resultOf(problem: Expression, { value, remainder }: AnswerOf<'value'>):
 }
 
 export function checkExpression(problem: Expression, task: Task, answer: Answer): Verdict {
+  if (answer.kind === 'word' && answer.word === 'prime')
+    return rightIf((task.goal === 'factor' || (task.goal === null && hasVariable(problem))) && isPrime(problem));
   if (answer.kind === 'word') return judgeWord(problem, answer, settingOf(task));
   if (answer.kind !== 'value') return 'unknown';
   const result = resultOf(problem, answer);

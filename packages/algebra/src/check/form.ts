@@ -3,7 +3,7 @@ import { childrenOf, nodesOf, type Expression, type ExpressionOf } from '@algebr
 import { Atoms, toPolynomial } from '../core/convert';
 import { gcd } from '../core/division';
 import { numberValue, numeralValue } from '../core/numbers';
-import { baseOf, contains, hasVariable, keyOf, termsOf, unsigned } from '../core/shape';
+import { baseOf, contains, hasImaginary, hasVariable, keyOf, termsOf, unsigned } from '../core/shape';
 import { digitsOf } from './numbers/rounding';
 
 const MAX_TRIAL_FACTOR = 1000n;
@@ -95,7 +95,7 @@ function isUnfinished(node: Expression): boolean {
         flatFactors(node).map((factor) => (numberValue(factor) === null ? keyOf(baseOf(factor)) : '')),
       );
     case 'fraction':
-      return canCancel(node);
+      return hasImaginary(node.denominator) || canCancel(node);
     case 'power': {
       const exponent = numeralValue(node.exponent);
       if (exponent === null || !hasVariable(node.base)) return false;

@@ -9,6 +9,7 @@ import { understand } from '../understand';
 import { shownAs } from '../working';
 import { holdsNearly } from '../working/nearness';
 import { begin, type Judged, judgeLine, type Progress } from '../working/progress';
+import { isRemark } from '../working/remarks';
 
 /** A sentence may quote something false to refute it, so that costs the mark and no more. */
 function checkProse(sentence: string, passed: readonly Progress[]): Verdict {
@@ -43,7 +44,7 @@ export function checkStepsOf(
     verdicts.push(judged.mark === 'right' ? checkProse(explanation, passed) : 'unknown');
   }
   const { follower } = progress;
-  const onlyRepeats = steps.every(({ math }) => shownAs(math, drill) === print(drill.tree));
+  const onlyRepeats = steps.every(({ math }) => isRemark(math, drill.tree) || shownAs(math, drill) === print(drill.tree));
   return !mayDropRoots && (onlyRepeats || orNull(() => follower.looseEnd())) ? 'unknown' : allOf(verdicts);
 }
 

@@ -16,7 +16,8 @@ import type { Mark } from '../steps/step';
 import type { Drill } from '../topics/topic';
 import { followExpression } from './expressionFollower';
 import { type Follower, inTurn, type Judgement, kindest, right, slip, UNSURE } from './follower';
-import { isOperation, piecesOf, readingsOf } from './readLine';
+import { piecesOf, readingsOf } from './readLine';
+import { isRemark } from './remarks';
 import { followSolving } from './solving';
 import { followSystem } from './systemFollower';
 
@@ -61,7 +62,7 @@ function judgeWords({ tree, task }: Drill, follower: Follower, text: string): Ju
 }
 
 function judgePiece(drill: Drill, follower: Follower, piece: string, place: number): Judgement {
-  if (!isExpression(drill.tree) && isOperation(piece)) return right(follower);
+  if (isRemark(piece, drill.tree)) return right(follower);
   const lines = readingsOf(piece, variablesOf(drill.tree), place);
   const asMaths = kindest(lines, (line) => orNull(() => follower.judge(line)) ?? UNSURE);
   if (asMaths.mark !== 'unsure') return asMaths;

@@ -27,7 +27,7 @@ const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\s*[✓✔]$|(?:\s{2,}|\s*(?:\.{3,}|…+|-{3,})\s*)\((?:\d|i+)\)$/g, ''],
   [/^(?:the )?discriminant(?: is| ?[:=])|[Δ∆] ?=/i, 'D ='],
   [/[Δ∆]/g, 'D'],
-  [/^([a-z]) ?= ?([^,=]+?) \(?(?:is )?(?:extraneous|rejected)\)?\.?$/i, '$1 ≠ $2'],
+  [/^([a-z]) ?= ?([^,=]+?) \(?(?:is )?(?:extraneous|reject(?:ed)?)\)?\.?$/i, '$1 ≠ $2'],
 ];
 
 /** The parts of a line that has arrows in it, each without its label. */
@@ -36,11 +36,6 @@ export function piecesOf(written: string): string[] {
   return text
     .split(/\s*(?:<=>|=>|->|[⇒⇔→⟹]|(?<=[\w)]),? (?:so|then|therefore|hence|gives) )\s*/)
     .filter(Boolean);
-}
-
-/** "-7 -7" or "÷3 ÷3" under an equation says what is about to be done to both sides. */
-export function isOperation(piece: string): boolean {
-  return /^([-+−×*÷/]) ?(\S+)(?:\s+\1 ?\2){1,2}$/.test(piece);
 }
 
 /** "a=2 b=7" and "x-2=0 x-3=0" are equations side by side, with only a gap between them. */

@@ -135,3 +135,7 @@ describe.each(Object.entries({ ...STATEMENTS, ...SYSTEMS, expression: expression
     });
   },
 );
+
+it.each(['LCD = 7', 'LCD = 24', 'LCD = 0', 'divide by 0'])('gives no tick to "%s"', (remark) => {
+  expect(tryLine(startAttempt('x/3+x/4=7', ''), remark).mark).toBe('unsure');
+});

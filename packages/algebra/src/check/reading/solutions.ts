@@ -20,7 +20,7 @@ import { Refuted, Undecided } from '../undecided';
 import { itemsOf, treeIn, withSubject } from './text';
 import { ALL_NUMBERS, NO_SOLUTION } from './words';
 
-const REJECTED = '(?:is |are )?(?:an )?(?:extraneous|rejected)(?: solutions?| roots?)?';
+const REJECTED = '(?:is |are )?(?:an )?(?:extraneous|reject(?:ed)?)(?: solutions?| roots?)?';
 const RESPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/^[a-z] ?(?:∈ ?|= ?(?=\{)|(?:is|can be) (?=a))/i, ''],
   [/^\{ ?[a-z] ?(?:∈ ?ℝ ?)?[|:] ?(.*)\}$/i, '$1'],

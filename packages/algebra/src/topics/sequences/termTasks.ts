@@ -155,7 +155,8 @@ export const recursiveTask: Task = {
       const clues = noClues(namingIn(equations));
       if (!equations.every((each) => addMaths(clues, each))) return 'unknown';
       const written = clues.terms.length > 0 && recursiveIn(clues);
-      if (!written) return 'wrong';
+      // Books count from the first term or from the zeroth.
+      if (!written || ![0, 1].includes(startOf(written))) return 'wrong';
       const terms = termsOf(written, placesFrom(startOf(written), 7)).value;
       return allOf(terms.map((term, at) => hasValue(truth, truth.term(at + 1), term)));
     }),
