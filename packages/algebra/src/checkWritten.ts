@@ -8,7 +8,7 @@ import { allOf, orNull, verdictOf } from './check/undecided';
 import type { Exercise } from './topics/topic';
 import type { Verdict } from './types';
 
-export interface Judged {
+export interface CheckedAnswer {
   readonly verdict: Verdict;
   /** Null where the text could not be read. */
   readonly answer: Answer | null;
@@ -21,7 +21,7 @@ function checkWhole(exercise: Exercise, answer: Answer): Verdict {
 }
 
 /** The verdict on an answer that someone else wrote: a book, a student, a model, or an option. */
-export function checkWritten(exercise: Exercise, text: string, rounding: Rounding | null): Judged {
+export function checkWritten(exercise: Exercise, text: string, rounding: Rounding | null): CheckedAnswer {
   const { drill, isUnasked } = exercise;
   let answer: Answer | null = null;
   // Apart, so that the work and the check each have their own budget.

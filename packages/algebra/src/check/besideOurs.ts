@@ -43,7 +43,9 @@ function hasFunctionOfNumber({ value }: AnswerOf<'value'>): boolean {
 export function besideOurs(written: Answer, own: Answer, isDrill: boolean): Verdict {
   const unlessSo = (isSo: boolean): Verdict => (isSo ? 'unknown' : 'right');
   if (written.kind === 'parts' && own.kind === 'parts')
-    return allOf(written.parts.map(({ answer }, at) => besideOurs(answer, own.parts[at]?.answer ?? answer, false)));
+    return allOf(
+      written.parts.map(({ answer }, at) => besideOurs(answer, own.parts[at]?.answer ?? answer, false)),
+    );
   if (written.kind === 'value' && own.kind === 'value')
     return allOf([
       isDrill ? 'right' : judgeExclusions(written, own),
@@ -52,7 +54,8 @@ export function besideOurs(written: Answer, own: Answer, isDrill: boolean): Verd
   if (written.kind === 'function' && own.kind === 'function')
     return unlessSo(own.where ? !written.where : !keepsEveryInput(written));
   if (written.kind === 'equation' && own.kind === 'equation') {
-    const isSingle = ({ equations }: AnswerOf<'equation'>): boolean => equations.flatMap(statementsOf).length === 1;
+    const isSingle = ({ equations }: AnswerOf<'equation'>): boolean =>
+      equations.flatMap(statementsOf).length === 1;
     return unlessSo(isSingle(own) && !isSingle(written));
   }
   return unlessSo(written.kind === 'word' && own.kind === 'value');

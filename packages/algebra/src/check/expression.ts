@@ -134,7 +134,9 @@ function resultOf(problem: Expression, { value, remainder }: AnswerOf<'value'>):
 
 export function checkExpression(problem: Expression, task: Task, answer: Answer): Verdict {
   if (answer.kind === 'word' && answer.word === 'prime')
-    return rightIf((task.goal === 'factor' || (task.goal === null && hasVariable(problem))) && isPrime(problem));
+    return rightIf(
+      (task.goal === 'factor' || (task.goal === null && hasVariable(problem))) && isPrime(problem),
+    );
   if (answer.kind === 'word') return judgeWord(problem, answer, settingOf(task));
   if (answer.kind !== 'value') return 'unknown';
   const result = resultOf(problem, answer);

@@ -101,7 +101,7 @@ function isUnfinished(node: Expression): boolean {
       if (exponent === null || !hasVariable(node.base)) return false;
       return (
         exponent.isInteger() &&
-        (exponent.numerator <= 1n || ['product', 'power', 'fraction'].includes(node.base.kind))
+        (exponent.numerator <= 1n || ['product', 'power', 'fraction', 'negate'].includes(node.base.kind))
       );
     }
     case 'root':

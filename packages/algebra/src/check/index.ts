@@ -1,3 +1,2 @@
 export { checkAnswer } from './answer';
 export { sameSolutions, sameValue } from './lines';
-export { readAnswer } from './reading/readAnswer';

@@ -105,7 +105,9 @@ export function hintFor({ progress, own, lines, problem }: Attempt): Hint {
   const step = found ?? aside(WORKING_RULES.conclude, { answer: own.answer });
   const stillToDo = orNull(() => progress.follower.looseEnd())?.advice;
   return {
-    nudge: stillToDo ? `${stillToDo}.` : nudgeFor(progress.follower.remaining().tree, step),
+    nudge: stillToDo
+      ? `Look again at ${problem}. ${stillToDo}.`
+      : nudgeFor(progress.follower.remaining().tree, step),
     rule: step.rule.why,
     step: printStep(step),
   };

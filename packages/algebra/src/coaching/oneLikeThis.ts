@@ -1,9 +1,18 @@
-import { isExpression, number, print, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  isExpression,
+  nodesOf,
+  number,
+  print,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import type { Worked } from '../answers/answer';
 import { printAnswer } from '../answers/printAnswer';
+import { hasLooseEnds, isPlainNumber } from '../check/form';
 import { orNull } from '../check/undecided';
+import { hasVariable } from '../core/shape';
 import { understand } from '../understand';
-import { startAttempt } from './attempt';
+import { type Attempt, startAttempt } from './attempt';
 import { type Dice, diceFrom, passingThrough, stretched, withOtherNumbers } from './variations';
 
 const TRIES = 48;
@@ -43,6 +52,16 @@ function untidiness(fresh: Worked, model: Worked): number {
   );
 }
 
+/** 3/6, √4 or a leading minus sign is either the point of an exercise, or a blemish on it. */
+function quirksIn({ problem, progress }: Attempt): number {
+  const unreduced = nodesOf(progress.drill.tree).filter((node) =>
+    node.kind === 'root'
+      ? hasLooseEnds(node)
+      : node.kind === 'fraction' && !hasVariable(node) && !isPlainNumber(node),
+  );
+  return 2 * unreduced.length + problem.split(/(?:^|\()-/).length - 1;
+}
+
 /** A fresh problem of the same shape with tidy numbers, which the engine has solved and checked. Null if none is found. */
 export function oneLikeThis(problem: string, note: string, seed: number): Problem | null {
   const [read, model] = [understand(problem, note), startAttempt(problem, note)];
@@ -60,7 +79,10 @@ export function oneLikeThis(problem: string, note: string, seed: number): Proble
     const found = { problem: instruction ? `${instruction}\n${text}` : text, note: freshNote };
     const fresh = startAttempt(found.problem, found.note);
     if (fresh?.own.title !== model.own.title || fresh.progress.drill.task.goal !== task.goal) continue;
-    const cost = untidiness(fresh.own, model.own) + Math.max(0, text.length - model.problem.length - 1);
+    const cost =
+      untidiness(fresh.own, model.own) +
+      Math.max(0, text.length - model.problem.length - 1) +
+      Math.abs(quirksIn(fresh) - quirksIn(model));
     if (!best || cost < best.cost) best = { found, cost };
   }
   return best?.found ?? null;

@@ -34,11 +34,14 @@ function changed(tree: Statement, change: (node: Expression) => Expression): Sta
   return isExpression(tree) ? change(tree) : mapChildren(tree, change);
 }
 
-/** A number of about the same size, with its point in the same place. A square or a cube often stays one. */
+/** A number of about the same size, with its point in the same place. A perfect power often stays one. */
 function nearby(digits: string, dice: Dice): string {
   const [whole = '', places = ''] = digits.split('.');
   const value = Number(whole + places);
-  const exponent = [3, 2].find((each) => value > 3 && Math.round(value ** (1 / each)) ** each === value);
+  const exponents = [2, 3, 4, 5].filter(
+    (each) => value > 3 && Math.round(value ** (1 / each)) ** each === value,
+  );
+  const exponent = exponents[dice(0, exponents.length - 1)];
   if (exponent && !places && dice(0, 2) > 0)
     return `${dice(2, Math.round(value ** (1 / exponent)) + 2) ** exponent}`;
   if (!Number.isSafeInteger(value) || value === 0 || (value === 1 && !places)) return digits;

@@ -44,7 +44,9 @@ export function checkStepsOf(
     verdicts.push(judged.mark === 'right' ? checkProse(explanation, passed) : 'unknown');
   }
   const { follower } = progress;
-  const onlyRepeats = steps.every(({ math }) => isRemark(math, drill.tree) || shownAs(math, drill) === print(drill.tree));
+  const onlyRepeats = steps.every(
+    ({ math }) => isRemark(math, drill.tree) || shownAs(math, drill) === print(drill.tree),
+  );
   return !mayDropRoots && (onlyRepeats || orNull(() => follower.looseEnd())) ? 'unknown' : allOf(verdicts);
 }
 

@@ -74,16 +74,17 @@ function scalingSlips(line: Relation): Slip[] {
     ];
   }
   const denominator = Rational.of(coefficients.map((each) => each.denominator).reduce(lcm));
-  return terms.flatMap((term) => [
-    {
-      result: scale(term, denominator.reciprocal()),
-      message: `The term ${print(term)} was not multiplied by ${denominator.toString()}. Every term on both sides must be`,
-    },
-    {
-      result: scale(term, lead),
-      message: `The term ${print(term)} was not divided by ${lead.toString()}. Every term on both sides must be`,
-    },
-  ]);
+  return terms.flatMap((term) => {
+    const missed = (factor: Rational, done: string): Slip => ({
+      result: scale(term, factor),
+      message: `The term ${print(term)} was not ${done}. Every term on both sides must be`,
+    });
+    // It was left as it stood, or only lost its own denominator.
+    const multiplied = [...new Set([1n, splitTerm(term).coefficient.denominator])].map((by) =>
+      missed(Rational.of(by).divide(denominator), `multiplied by ${denominator.toString()}`),
+    );
+    return lead.isInteger() ? [...multiplied, missed(lead, `divided by ${lead.toString()}`)] : multiplied;
+  });
 }
 
 /** Slips with the two sides as wholes. */

@@ -1,9 +1,11 @@
 import { parse } from '@algebra-photo-solver/notation';
 import { describe, expect, it } from 'vitest';
 import { printAnswer } from '../../src/answers/printAnswer';
-import { readAnswer } from '../../src/check';
 import * as kit from '../../src/check/kit';
+import { answerIn } from '../../src/check/reading/readAnswer';
+import { orNull } from '../../src/check/undecided';
 
+const readAnswer = (text, like) => orNull(() => answerIn(text, like));
 const tree = (text) => parse(text).tree;
 const exact = (text) => ({ exact: tree(text) });
 const value = (text, unit?) => ({ kind: 'value', value: exact(text), unit });

@@ -32,6 +32,7 @@ describe('Try it myself', () => {
     ['2(x+3)+x', '', ['2x+6+x', '6+3x']],
     ['x^2-9', '', ['-9+x^2', '(x+3)(x-3)']],
     ['x^4-16', 'factor', ['(x^2-4)(x^2+4)', '(x-2)(x+2)(x^2+4)']],
+    ['((-2)/q)^3', 'simplify', ['(-2/q)^3', '-8/q^3']],
     ['1/2+1/4', '', ['4/8+2/8', '6/8', '3/4']],
     ['3x+2y=6', 'solve for y', ['2y=6-3x', 'y=3-1.5x']],
   ])('%s (%s) ends only at the last of %j', (problem, note, lines) => {
@@ -48,8 +49,13 @@ describe('Try it myself', () => {
     expect(tryLine(attempt, '3x+6=12').mark).toBe('right');
   });
 
-  it('says that a case is still open', () => {
-    expect(tryLine(startAttempt('x^2=9', ''), 'x=3').remark).toContain('another case');
+  it.each([
+    ['x^2=9', '', 'x=3', 'another case'],
+    ['1/2+1/3', '', '10/12', 'finished form'],
+    ['2x^2-18', 'factor', '2(x^2-9)', 'factored further'],
+    ['x/3+1/2=5/6', '', '2x+1=5', '1/2 was not multiplied by 6'],
+  ])('after %s (%s), says of %s: %s', (problem, note, line, words) => {
+    expect(tryLine(startAttempt(problem, note), line).remark).toContain(words);
   });
 
   it("gives its hint from the student's own line", () => {
@@ -74,6 +80,7 @@ describe('Try it myself', () => {
     ['3/4', 'simplify'],
     ['A train goes far.', ''],
     ['(1+', ''],
+    ['x^3=5x+1', ''],
   ])('is not offered for %s', (problem, note) => {
     expect(startAttempt(problem, note)).toBeNull();
   });

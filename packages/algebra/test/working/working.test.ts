@@ -189,3 +189,13 @@ it.each([
     steps: expect.arrayContaining([expect.objectContaining({ mark })]),
   });
 });
+
+it.each([
+  ['x-2<-10 and x>-3 | x<-9 and x>-3', 2],
+  ['x-2<-10 and x>-3 | x>-3 and x<-8 | No solution', 0],
+  ['2/(x+2)+1/(x-2)=4/(x^2-4) | 2(x-2)+x+2=4 | 3x=-6', 3],
+  ['2/(x+2)+1/(x-2)=4/(x^2-4) | 2(x-2)+x+2=4 | 3x=6 | x=2 | No solution', 0],
+  ['log(2,x)+log(2,x-2)=3 | x(x-2)=8 | x=4 | x=-2 | x=4', 0],
+])('judges each step where the solutions alone would hide a slip: %s', (lines, slipLine) => {
+  expect(marked(lines).slipLine).toBe(slipLine);
+});

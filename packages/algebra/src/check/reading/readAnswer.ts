@@ -8,7 +8,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import type { Answer, AnswerOf, Value } from '../../answers/answer';
 import { treeOf, wordAnswer } from '../../answers/values';
-import { orNull, Undecided } from '../undecided';
+import { Undecided } from '../undecided';
 import { expressionIn, readList, readRatio, readValue } from './amounts';
 import { splitParts } from './parts';
 import { readPoints } from './points';
@@ -85,7 +85,11 @@ function isAbbreviation(text: string, letters: readonly string[]): boolean {
   return /^[A-Z][A-Z/.]+$/.test(text) && !NO_SOLUTION.test(text) && !letters.some(isOwn);
 }
 
-/** As `readAnswer`, but it throws `Refuted` for a text that is wrong in itself, and `Undecided` for any other. */
+/**
+ * A book's, a student's or a model's answer, as an answer of the same kind as ours. Any answer may also be a word
+ * ("Undefined"), a word may be met by a value, and roots and a region may stand for each other. Throws `Refuted`
+ * for a text that is wrong in itself, and `Undecided` unless every part of the text is accounted for.
+ */
 export function answerIn(
   written: string,
   like: Answer,
@@ -131,13 +135,4 @@ export function answerIn(
       return { kind: 'parts', parts };
     }
   }
-}
-
-/**
- * A book's, a student's or a model's answer, as an answer of the same kind as ours. Null unless every part of
- * the text is accounted for. Any answer may also be a word ("Undefined"), a word may be met by a value, and
- * roots and a region may stand for each other.
- */
-export function readAnswer(text: string, like: Answer): Answer | null {
-  return orNull(() => answerIn(text, like));
 }

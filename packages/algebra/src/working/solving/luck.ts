@@ -1,11 +1,17 @@
-import { type Expression, type Relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  type Compound,
+  type Expression,
+  type Relation,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { factorBetween, isPolynomial, multipleOf } from '../../check/curves';
 import { Real } from '../../check/numbers/real';
-import { differencesOf, isEquality } from '../../check/solutions/region';
+import { boundaryOf, differencesOf, isEquality, sameRegion } from '../../check/solutions/region';
 import { Symbols } from '../../check/solutions/symbols';
 import type { Terms } from '../../check/solutions/terms';
 import { carelessSlips } from '../slips';
-import { isSolved, type Solving } from './state';
+import { isSolved, regionOf, type Solving } from './state';
 
 type Pair = Relation & { readonly sides: readonly [Expression, Expression] };
 
@@ -25,6 +31,16 @@ function scalesBothSides({ setting }: Solving, before: Pair, line: Pair): boolea
   return Boolean(left && right?.equals(left));
 }
 
+/** In "x < 1 and x > 5", a slip in one part leaves the whole as it was. */
+function changesOnePart(state: Solving, before: Compound, line: Compound): boolean {
+  if (before.joiner !== line.joiner || before.parts.length !== line.parts.length) return false;
+  const rays = before.parts.map((part) => regionOf(state, part));
+  return (
+    rays.every((ray) => boundaryOf(ray).length === 1) &&
+    line.parts.some((part) => !rays.some((ray) => sameRegion(ray, regionOf(state, part))))
+  );
+}
+
 /**
  * Whether a line has the solutions of the one before only by luck. Between polynomials, a fair step multiplies
  * "left minus right" by a number. Where that is one term, as in 2x = 0 or 1 = 0, any slip does the same, so there
@@ -32,6 +48,8 @@ function scalesBothSides({ setting }: Solving, before: Pair, line: Pair): boolea
  */
 export function isLuck(state: Solving, before: Statement, line: Statement): boolean {
   const { unknown, setting } = state;
+  if (before.kind === 'compound' && line.kind === 'compound')
+    return !state.isEquation && changesOnePart(state, before, line);
   if (
     !isPair(before) ||
     !isPair(line) ||

@@ -49,8 +49,11 @@ function gainsFairly(state: Solving, region: Region): boolean {
   const isRadical =
     isPair(before.line) && contains(before.line, (node) => node.kind === 'root' && hasVariable(node));
   const squared = isRadical ? mapChildren(before.line, (side) => power(side, number(2))) : null;
+  // Once the denominators are cleared, no step brings in another of their zeros.
+  const isInReach = (x: Real): boolean =>
+    state.domain.has(x) || !isPolynomial(before.line) || state.wholes.some((whole) => whole.region.has(x));
   const isFair = (x: Real): boolean =>
-    isAmong(candidates, x) ||
+    (isAmong(candidates, x) && isInReach(x)) ||
     (isFinite(before.region) && before.region.has(x)) ||
     (squared !== null && holds(squared, withLetter(setting, unknown, x)));
   return probesOf(region, truth).every((x) => !region.has(x) || truth.has(x) || isFair(x));
