@@ -153,3 +153,15 @@ it("gives a confirmed step the engine's rule, and opens one that skips ahead", (
     { rule: 'working.right', substeps: [{ math: '3x = 6' }, { math: 'x = 2' }] },
   ]);
 });
+
+it('shows our answer to a story, unmarked, where the model gives another with no equations behind it', () => {
+  const problemText = 'A rug is 3 m longer than it is wide, and its perimeter is 18 m. How long is it?';
+  const reply = review(analysisOf({ problemText, steps: stepsOf('width'), finalAnswer: '3 m' }), null, '');
+  expect(reply).toMatchObject({ source: 'built-in', checked: 'no', finalAnswer: expect.stringContaining('6') });
+});
+
+it('refutes an answer to a story whose equations contradict each other', () => {
+  const { lines, ...story } = KINDS.story(7, 2);
+  const equations = ['3g = 12', 'g = 7'];
+  expect(review(analysisOf({ ...story, steps: stepsOf(...lines), equations }), null, '')).toBe('refuted');
+});

@@ -75,7 +75,8 @@ function reviewStory(analysis: Analysis, story: Story, stated: Stated): Review {
   if (isConfirmed && hasOurValues && sameAnswer !== 'wrong' && story.claimed === null)
     return shown(analysis, stated, 'algebra');
   if (hasOurValues || sameAnswer === 'right') return replyFor(own);
-  return isRefuted ? { ...(replyFor(own) as Solved), checked: 'no' } : shown(analysis, stated, 'no');
+  const isRival = answer === 'right' && !isRefuted && usesEveryNumber;
+  return isRival ? shown(analysis, stated, 'no') : { ...(replyFor(own) as Solved), checked: 'no' };
 }
 
 function reviewSolution(given: Analysis, typed: string | null, note: string): Review {

@@ -137,8 +137,10 @@ export function checkStory(
       )
     : null;
   const truths = system && orNull(() => valuesAsked(system, solution));
+  // Equations that contradict each other bear out no number.
+  const isBaseless = truths?.length === 0 && /\d/.test(finalAnswer);
   if (!system || !truths?.length)
-    return { answer: 'unknown', steps: 'unknown', hasOurValues: false, usesEveryNumber: false };
+    return { answer: isBaseless ? 'wrong' : 'unknown', steps: 'unknown', hasOurValues: false, usesEveryNumber: false };
   const [first = []] = truths;
   const isOnly = truths.every((values) => values.every((value, place) => first[place]?.equals(value)));
   const like = asked.map(({ name, unit }) => ({ name, unit, value: { exact: expressionIn('0', []) } }));
