@@ -155,9 +155,13 @@ it("gives a confirmed step the engine's rule, and opens one that skips ahead", (
 });
 
 it('shows our answer to a story, unmarked, where the model gives another with no equations behind it', () => {
-  const problemText = 'A rug is 3 m longer than it is wide, and its perimeter is 18 m. How long is it?';
+  const problemText = 'The length of a rectangle is 3 m more than its width. The perimeter is 18 m. Find the length.';
   const reply = review(analysisOf({ problemText, steps: stepsOf('width'), finalAnswer: '3 m' }), null, '');
-  expect(reply).toMatchObject({ source: 'built-in', checked: 'no', finalAnswer: expect.stringContaining('6') });
+  expect(reply).toMatchObject({
+    source: 'built-in',
+    checked: 'no',
+    finalAnswer: expect.stringContaining('6'),
+  });
 });
 
 it('refutes an answer to a story whose equations contradict each other', () => {

@@ -140,7 +140,12 @@ export function checkStory(
   // Equations that contradict each other bear out no number.
   const isBaseless = truths?.length === 0 && /\d/.test(finalAnswer);
   if (!system || !truths?.length)
-    return { answer: isBaseless ? 'wrong' : 'unknown', steps: 'unknown', hasOurValues: false, usesEveryNumber: false };
+    return {
+      answer: isBaseless ? 'wrong' : 'unknown',
+      steps: 'unknown',
+      hasOurValues: false,
+      usesEveryNumber: false,
+    };
   const [first = []] = truths;
   const isOnly = truths.every((values) => values.every((value, place) => first[place]?.equals(value)));
   const like = asked.map(({ name, unit }) => ({ name, unit, value: { exact: expressionIn('0', []) } }));

@@ -10,7 +10,7 @@ it.each([
   '2x+3=11 | 2x=8 | 4=x | 2(4)+3=11',
   '2x+3=11 | Subtract 3 from both sides | 2x=8 | divide by 2 | x=4',
   'x/3+x/4=7 | LCD = 12 | 4x+3x=84 | x=12',
-  '1/x+1/(x-1)=3/2 | LCD: 2x(x-1) | 2(x-1)+2x=3x(x-1)',
+  '1/x+1/(x-1)=3/2 | LCD: 2x(x-1) | 2(x-1)+2x=3x(x-1) | x=2 or x=1/3',
   '1/4+1/6 | LCM of 4 and 6 is 12 | 3/12+2/12 | 5/12',
   'sqrt(x+2)=x | x+2=x^2 | x=2 or x=-1 (reject)',
   'x^2=9 | x=±3',

@@ -10,7 +10,7 @@ import { fromPolynomial, toPolynomial } from '../../core/convert';
 import { contains, divisorOf, hasVariable, isEquation } from '../../core/shape';
 import { workTask } from '../../workTask';
 import { misreadingsOf, type Slip, slipsFrom } from '../slips';
-import { isPair, sameTerms } from './luck';
+import { isPair, sameTerms, scalesBothSides } from './luck';
 import { hasPlainValues } from './rounded';
 import { isEmpty, lastWhole, regionOf, type Solving } from './state';
 
@@ -79,11 +79,12 @@ function commonSlip(state: Solving, line: Statement, region: Region): string | n
         probes.every(([at, isIn]) => holds(result, at) === isIn) &&
         sameRegion(regionOf(state, result), region),
     ) ?? false;
-  const hasSameTerms = ({ result }: Slip): boolean => orNull(() => sameTerms(state, result, line)) ?? false;
-  const among = (slips: readonly Slip[]): Slip | undefined =>
-    slips.filter(hasSameTerms).find(hasSameSolutions) ??
+  const hasSameTerms = ({ result }: Slip): boolean => orNull(() => sameTerms(state, result, line) || (isPair(result) && isPair(line) && scalesBothSides(state, result, line))) ?? false;
+  const among = (slips: readonly Slip[]): Slip | undefined => {
+    const fitting = slips.filter(hasSameSolutions);
     // Having no solution, or every one, is too common to tell one slip from another.
-    (region.points.length > 0 ? slips.find(hasSameSolutions) : undefined);
+    return fitting.find(hasSameTerms) ?? (region.points.length > 0 ? fitting[0] : undefined);
+  };
   return (among(slipsFrom(state.last.line)) ?? among(slipsAhead(state)))?.message ?? null;
 }
 

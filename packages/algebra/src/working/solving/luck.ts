@@ -24,7 +24,7 @@ export function sameTerms({ setting }: Solving, a: Statement, b: Statement): boo
   return isPair(a) && isPair(b) && Boolean(factorBetween(a, b, setting)?.abs().equals(Real.ONE));
 }
 
-function scalesBothSides({ setting }: Solving, before: Pair, line: Pair): boolean {
+export function scalesBothSides({ setting }: Solving, before: Pair, line: Pair): boolean {
   const [left, right] = [0, 1].map((at) =>
     multipleOf(before.sides[at] as Expression, line.sides[at] as Expression, setting),
   );

@@ -66,6 +66,12 @@ function findsExcluded({ domain, tried, unknown }: Solving, { line, region }: En
   return isSolved(line, unknown) ? roots.every((x) => isAmong(tried, x)) : againstZero(line) !== null;
 }
 
+/** The true root, written first, looked like the whole answer. With the false one after it, it was a case. */
+function reopening(state: Solving, region: Region): Solving | null {
+  const place = state.wholes.map((whole) => isFinite(whole.region) && isInside(region, whole.region)).lastIndexOf(true);
+  return place < 0 ? null : { ...state, wholes: state.wholes.slice(0, place + 1), cases: [lastWhole(state), ...state.cases] };
+}
+
 function inEquation(state: Solving, entry: Entry): Result {
   const { line, region } = entry;
   const { truth, cases, problem } = state;
@@ -83,6 +89,8 @@ function inEquation(state: Solving, entry: Entry): Result {
     if (isLuck(state, lastWhole(state).line, line)) return diagnose(state, line, region);
     const isPart = !isNew && !isEmpty(region);
     if (isPart || probesOf(region).some((x) => region.has(x) && truth.has(x))) return asCase(state, entry);
+    const reopened = isNew && reopening(state, region);
+    if (reopened) return asCase(reopened, entry);
   }
   if (isCase(state, line, region)) return asCase(state, entry);
   if (findsExcluded(state, entry)) return { ...state, tried: [...state.tried, ...boundaryOf(region)] };
