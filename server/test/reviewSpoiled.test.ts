@@ -155,7 +155,8 @@ it("gives a confirmed step the engine's rule, and opens one that skips ahead", (
 });
 
 it('shows our answer to a story, unmarked, where the model gives another with no equations behind it', () => {
-  const problemText = 'The length of a rectangle is 3 m more than its width. The perimeter is 18 m. Find the length.';
+  const problemText =
+    'The length of a rectangle is 3 m more than its width. The perimeter is 18 m. Find the length.';
   const reply = review(analysisOf({ problemText, steps: stepsOf('width'), finalAnswer: '3 m' }), null, '');
   expect(reply).toMatchObject({
     source: 'built-in',

@@ -12,7 +12,7 @@ import { treeOf } from '../answers/values';
 import { hasPi, isInverseAngle } from '../core/constants';
 import { toPolynomial, toRatio } from '../core/convert';
 import { divide } from '../core/division';
-import { contains, hasImaginary, keyOf, termsOf, unsigned } from '../core/shape';
+import { contains, hasImaginary, hasVariable, keyOf, termsOf, unsigned } from '../core/shape';
 import type { Task, Verdict } from '../types';
 import { isExcludedBy } from './exclusions';
 import { isFullyFactored, isPrime } from './factoring';

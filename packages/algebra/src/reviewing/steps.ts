@@ -41,12 +41,11 @@ export function checkStepsOf(
     if (judged.mark === 'slip') return 'wrong';
     progress = judged.progress;
     passed.unshift(progress);
-    verdicts.push(judged.mark === 'right' ? checkProse(explanation, passed) : 'unknown');
+    const isStep = judged.mark === 'right' && !isRemark(math, drill.tree);
+    verdicts.push(isStep ? checkProse(explanation, passed) : 'unknown');
   }
   const { follower } = progress;
-  const onlyRepeats = steps.every(
-    ({ math }) => isRemark(math, drill.tree) || shownAs(math, drill) === print(drill.tree),
-  );
+  const onlyRepeats = steps.every(({ math }) => shownAs(math, drill) === print(drill.tree));
   return !mayDropRoots && (onlyRepeats || orNull(() => follower.looseEnd())) ? 'unknown' : allOf(verdicts);
 }
 

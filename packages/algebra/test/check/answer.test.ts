@@ -94,7 +94,7 @@ describe('equations', () => {
     ['ln(x^2)=2ln(x)', '', 'x > 0', 'x ≠ 0'],
     ['6^x=9*2^x', '', 'x = 2', 'x = 3'],
     ['2x+i=3', 'use complex numbers', 'x = (3 - i)/2', 'x = (3 + i)/2'],
-    ['2^x=x^2', '', '', 'x = 3', 'x = 2 or x = 4'],
+    ['2^x=x^2', '', '', 'x = 3 ¦ x = 2 or x = 4'],
     ['sin(x)=0', '', '', '', 'x = 0'],
     ['x^2+4=0', 'allow complex solutions', 'x = ±2i ¦ x = 2i or x = -2i', 'x = 2i ¦ No solution ¦ x = ±2'],
     ['x^3=1', 'allow complex solutions', 'x = 1 or x = (-1 ± i√3)/2', 'x = 1'],

@@ -79,7 +79,12 @@ function commonSlip(state: Solving, line: Statement, region: Region): string | n
         probes.every(([at, isIn]) => holds(result, at) === isIn) &&
         sameRegion(regionOf(state, result), region),
     ) ?? false;
-  const hasSameTerms = ({ result }: Slip): boolean => orNull(() => sameTerms(state, result, line) || (isPair(result) && isPair(line) && scalesBothSides(state, result, line))) ?? false;
+  const hasSameTerms = ({ result }: Slip): boolean =>
+    orNull(
+      () =>
+        sameTerms(state, result, line) ||
+        (isPair(result) && isPair(line) && scalesBothSides(state, result, line)),
+    ) ?? false;
   const among = (slips: readonly Slip[]): Slip | undefined => {
     const fitting = slips.filter(hasSameSolutions);
     // Having no solution, or every one, is too common to tell one slip from another.

@@ -68,8 +68,12 @@ function findsExcluded({ domain, tried, unknown }: Solving, { line, region }: En
 
 /** The true root, written first, looked like the whole answer. With the false one after it, it was a case. */
 function reopening(state: Solving, region: Region): Solving | null {
-  const place = state.wholes.map((whole) => isFinite(whole.region) && isInside(region, whole.region)).lastIndexOf(true);
-  return place < 0 ? null : { ...state, wholes: state.wholes.slice(0, place + 1), cases: [lastWhole(state), ...state.cases] };
+  const place = state.wholes
+    .map((whole) => isFinite(whole.region) && isInside(region, whole.region))
+    .lastIndexOf(true);
+  return place < 0
+    ? null
+    : { ...state, wholes: state.wholes.slice(0, place + 1), cases: [lastWhole(state), ...state.cases] };
 }
 
 function inEquation(state: Solving, entry: Entry): Result {
