@@ -137,8 +137,12 @@ function irreduciblesOf(polynomial: Polynomial): Polynomial[] {
   const content = other === undefined ? Polynomial.ONE : contentIn(polynomial, name);
   if (content.degree() > 0) return [content, divide(polynomial, content).quotient].flatMap(irreduciblesOf);
   if (polynomial.degree(name) === 1) return [polynomial];
-  if (other !== undefined && polynomial.terms.every(({ powers }) => totalDegree(powers) === polynomial.degree())) return splitHomogeneous(polynomial, other);
-const repeated = gcd(polynomial, polynomial.derivative(name));
+  if (
+    other !== undefined &&
+    polynomial.terms.every(({ powers }) => totalDegree(powers) === polynomial.degree())
+  )
+    return splitHomogeneous(polynomial, other);
+  const repeated = gcd(polynomial, polynomial.derivative(name));
   if (repeated.degree() > 0) return irreduciblesOf(divide(polynomial, repeated).quotient);
   return other === undefined
     ? splitInOneVariable(polynomial, name)

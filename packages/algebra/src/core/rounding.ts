@@ -18,7 +18,8 @@ export function magnitudeOf(value: Rational): number {
 /** Halves go away from zero, as in school, and the last zeros are kept: 1.50. */
 export function toPlaces(value: Rational, places: number): string {
   const units = value.abs().multiply(TEN.power(places)).add(Rational.HALF).floor();
-  const digits = places < 0 && units > 0n ? `${units}${'0'.repeat(-places)}` : `${units}`.padStart(places + 1, '0');
+  const digits =
+    places < 0 && units > 0n ? `${units}${'0'.repeat(-places)}` : `${units}`.padStart(places + 1, '0');
   const text = places <= 0 ? digits : `${digits.slice(0, -places)}.${digits.slice(-places)}`;
   return value.isNegative() && units > 0n ? `-${text}` : text;
 }

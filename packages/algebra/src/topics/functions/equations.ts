@@ -1,4 +1,11 @@
-import { type Expression, functionsOf, isExpression, relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  functionsOf,
+  isExpression,
+  relation,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { isOfSort, type Phrase } from '@algebra-photo-solver/questions';
 import { holdsAt } from '../../check/kit';
 import { contains, hasVariable } from '../../core/shape';
@@ -6,7 +13,15 @@ import { exerciseFor } from '../../exercise';
 import { aside } from '../../steps/step';
 import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
-import { callsOnly, type Definitions, implied, inlined, takeDefinitions, usedBy, withCalls } from './definitions';
+import {
+  callsOnly,
+  type Definitions,
+  implied,
+  inlined,
+  takeDefinitions,
+  usedBy,
+  withCalls,
+} from './definitions';
 import { afterInverses } from './usingInverses';
 import { FUNCTIONS } from './rules';
 
@@ -23,7 +38,9 @@ function takeBounds(givens: Givens, definitions: Definitions): Statement[] {
   const call = implied(definitions);
   return (call ? givens.facts('outputsBeyond') : []).flatMap(({ said, values: [bound] }) => {
     const [strict, loose] = /less/i.test(said) ? (['<', '≤'] as const) : (['>', '≥'] as const);
-    return call && bound && isExpression(bound) ? relation(call, /equal/i.test(said) ? loose : strict, bound) : [];
+    return call && bound && isExpression(bound)
+      ? relation(call, /equal/i.test(said) ? loose : strict, bound)
+      : [];
   });
 }
 
@@ -66,7 +83,12 @@ export function throughFormulas(givens: Givens, asks: readonly Phrase[]): Exerci
       drill: _,
       alternatives: __,
       ...exercise
-    } = exerciseFor({ ...question, facts: question.facts.filter((fact) => !givens.taken.has(fact)), givens: open, asks: plainAsks });
+    } = exerciseFor({
+      ...question,
+      facts: question.facts.filter((fact) => !givens.taken.has(fact)),
+      givens: open,
+      asks: plainAsks,
+    });
     for (const fact of question.facts) givens.taken.add(fact);
     return {
       ...exercise,

@@ -70,7 +70,11 @@ export function setReader(side: 0 | 1): Reader {
     ofEachAsked((subject, givens) => make(subject, givens, side)),
     ofFunction(ofOwners),
     ofPairs((pairs, givens) => {
-      if (takeMentions(givens, 'inverse')) return membersExercise(pairs.map(([x, y]) => [y, x]), side);
+      if (takeMentions(givens, 'inverse'))
+        return membersExercise(
+          pairs.map(([x, y]) => [y, x]),
+          side,
+        );
       return givens.question.asks[0]?.term === 'inverse' ? null : membersExercise(pairs, side);
     }),
   );
