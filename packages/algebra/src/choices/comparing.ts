@@ -33,8 +33,10 @@ function sizeOf(answer: Answer): Expression | null {
 
 /** "Which function has the largest y-intercept?": it is found for each. */
 export const byComparing: Trial = ({ question }) => {
-  const [superlative, property, ...facts] = question.facts.filter(({ term }) => mustBeUsed(term));
-  if (superlative?.term !== 'superlative' || !property || question.givens.length > 0) return null;
+  const [superlative, property = { ...phrase('evaluate'), said: 'value' }, ...facts] = question.facts.filter(
+    ({ term }) => mustBeUsed(term),
+  );
+  if (superlative?.term !== 'superlative' || question.givens.length > 0) return null;
   const found = new Map<Option, Own | null>(
     question.options.map((option) => {
       const givens = option.claims.length === 1 ? (option.claims[0]?.givens ?? []) : [];

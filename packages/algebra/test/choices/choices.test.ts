@@ -85,6 +85,13 @@ const QUESTIONS = [
 
 /** Model-written too, for the trials that need a stem of their own. */
 const WORDED = [
+  ['Which of these numbers is the largest?', '0.7', '2/3', '3/5', '65%'],
+  [
+    'Which point is in Quadrant III and solves the system y = x^2 - 5 and y = x - 3?',
+    '(-1, -4)',
+    '(2, -1)',
+    '(-2, -5)',
+  ],
   [
     'Which statements are true about k(x) = x^3 + 1?\nI. k(0) = 1\nII. k(x)/(x - 1) has a remainder of 2\nIII. k(x)/(x + 1) has a remainder of 2',
     'I and II',

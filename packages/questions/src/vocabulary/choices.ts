@@ -16,7 +16,10 @@ export const CHOICES = {
     '(?:a )?(?:correct|possible|valid) (?:{ordinal} )?step(?: in (?:this|the) process)?|a step in (?:this|the) (?:process|work|solution)',
   ),
   /** "Which has the largest slope?" Its words say which end. */
-  superlative: fact('(?<=(?:has|have|with) the )(?:largest|greatest|highest|smallest|least|lowest)'),
+  superlative: fact(
+    '(?<=(?:has|have|with) the )(?:largest|greatest|highest|smallest|least|lowest)',
+    '(?<=^which [a-z ]*is (?:the )?)(?:largest|greatest|smallest|least)(?= \\.$|$)',
+  ),
   /** An option may then be a rounded form of the answer. */
   approximate: noun('approximate(?:ly|s)?|approximation|closest to'),
   /** Two lines of working are given. */

@@ -32,7 +32,7 @@ export const LINES = {
   /** A point or a number belongs to a graph or an equation. */
   liesOn: noun(
     '(?:is|are) (?:an? |the )?solutions?(?<=given (?:[a-z]+ ){0,3}(?:is|are) (?:an? |the )?solutions?)',
-    'l(?:ies?|ying) on|on(?= (?:the |a |this |its )?(?:straight )?(?:graph|line|curve|circle|parabola))|satisf(?:y|ies|ying)',
+    'l(?:ies?|ying) on|on(?= (?:the |a |this |its )?(?:straight )?(?:graph|line|curve|circle|parabola))|satisf(?:y|ies|ying)|(?<=(?:which|what) [^.]*)solves(?! for)',
   ),
   /** Its value is the point, the number or the x = 3 that fits. */
   isRoot: fact(
