@@ -143,7 +143,6 @@ const takeDivisibility: Taker = (ask, givens) => {
 const takeFamily: Taker = ({ term }, givens) => {
   const fact = isTerm(term, 'unasked', 'howManyOf', 'totalOf') ? givens.fact('family') : null;
   const family = fact && familyIn(fact);
-  // "The number of" is otherwise passed over.
   const isListed = term === 'unasked' && !givens.has('counted');
   return family && (isListed ? membersExercise(family) : tallyExercise(family, term === 'totalOf'));
 };
