@@ -37,11 +37,11 @@ export interface Asked {
 }
 
 const PAIR =
-  '( two|2 ADJ|NOUN* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price|bond|coffee|company|plan|job|way|ingredient|option / the two|2 / between two|2 of / two|2 of the angle|side )';
+  '( two|2 ADJ|NOUN* type|kind|variety|grade|account|investment|fund|loan|solution|alloy|venture|price|bond|coffee|company|plan|job|way|ingredient|option|order|purchase / the two|2 / between two|2 of / two|2 of the angle|side )';
 
 /** Weighty words where they have another sense. */
 const HARMLESS =
-  '( first|second half / NOUN !cubes|!squares / in case _* / trick or / ^ they be either NOUN|ADJ+ or /  more|less traffic / without VERB $ )';
+  '( first|second half / NOUN !cubes|!squares / in case _* / trick or / no tie|draw / ^ they be either NOUN|ADJ+ or /  more|less traffic / without VERB $ )';
 
 /** A story as unknowns, facts about them, and what is asked. An unknown's name is its label: "the width". */
 export class Model {

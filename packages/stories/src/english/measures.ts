@@ -58,7 +58,9 @@ export function withUnits(words: Words): Token[] {
     if (read && (!symbol || read[0].one === token.unit?.one))
       [token.unit, place] = [token.unit ?? read[0], read[1] - 1];
     const per = token.unit && isIn(PER, words[place + 1]) ? unitAt(words, place + 2) : null;
-    if (per) [token.per, place] = [per[0], per[1] - 1];
+    // Not so in "it takes 12 hours a second hose takes 6".
+    if (per && !(per[0].one === 'second' && token.unit?.dimension === 'time'))
+      [token.per, place] = [per[0], per[1] - 1];
     token.end = words[place]?.end ?? 0;
     if (token.unit && !token.value)
       token.word = token.lemma = read?.[0] === unitNamed(token.word) ? token.word : token.unit.many;

@@ -22,6 +22,7 @@ const COMPARATIVES = wordSet('more less fewer greater larger smaller bigger and 
 const BEFORE_PRONOUN = wordSet(
   'the each other that this which no every any either last next same first second third middle',
 );
+const AN_HOUR = /^(takes?|took) an hour (?!and)|^[a-z]+ an hour (before|after|later|earlier|sooner|longer)$/;
 const ANOTHER = wordSet('other another others second');
 
 /** A value, and the place after its last word. */
@@ -88,6 +89,11 @@ function numberAt(words: Words, start: number): Read {
     const read = numberAt(words.slice(start + 1, start + 12), 0);
     return read && [read[0].negate(), start + 1 + read[1]];
   }
+  const around = words
+    .slice(Math.max(0, start - 1), start + 3)
+    .map(({ word }) => word)
+    .join(' ');
+  if (AN_HOUR.test(around) && !unitNamed(words[start - 1]?.word ?? '')) return [Rational.ONE, start + 1];
   const read = fractionAt(words, start) ?? cardinalAt(words, start);
   if (!read?.[0].isInteger() || read[0].isNegative()) return read;
   // "2 1/2" and "two and a half", but not "4 and one third of a number".

@@ -106,6 +106,12 @@ export function tag(tokens: Words): void {
     read.out(nlp.its.pos),
     read.out(nlp.its.lemma as never) as string[],
   ];
+  // "Sue" and "bill" in lower case are known by their ages.
+  const people = new Set(
+    shown
+      .join(' ')
+      .match(/\w+(?= 's age| is 5 (older|younger))|(?<=old as |(older|younger) than )\w+(?= [.,]| was)/g),
+  );
   let next = 0;
   tokens.forEach((token, place) => {
     const [first, word = ''] = [next, shown[place]];
@@ -116,7 +122,11 @@ export function tag(tokens: Words): void {
     if (isInflected) token.lemma = token.word.slice(0, -word.length) + lemmas[first]?.toLowerCase();
   });
   tokens.forEach((token, place) => {
-    if (token.tag === 'ADV' && token.word.endsWith('ly') && token.isName) token.tag = 'NOUN';
+    if (
+      /ADV|ADJ|VERB/.test(token.tag) &&
+      ((token.isName && token.word.endsWith('ly')) || people.has(token.word))
+    )
+      Object.assign(token, { tag: 'NOUN', lemma: token.word, isName: true });
     if (token.tag === 'ADV' && /er$/.test(token.word) && isIn(DETERMINERS, tokens[place - 1]))
       token.tag = 'ADJ';
     if (/NOUN|VERB|ADJ|AUX|INTJ|X/.test(token.tag) || /^[A-C]$/.test(token.word))

@@ -2,6 +2,7 @@ import { after, before, isIn, splitAt, type Token, wordSet, type Words } from '.
 import { tokensOf } from '../english/tokens';
 import { STORY_VERBS } from '../english/vocabulary';
 import { find, has, isAll, matchesAt, without } from './pattern';
+import { sentencesOf } from './sentences';
 
 /** One statement or question. "He has 3 pens and 2 pads" is two, and the second borrows "he has". */
 export interface Clause {
@@ -196,7 +197,7 @@ function clausesOf(sentence: Words): Clause[] {
 
 export function readStory(text: string): Story {
   const words = tokensOf(text);
-  const sentences = splitAt(words, ({ word }) => word === '.');
+  const sentences = sentencesOf(words);
   const clauses = sentences.flatMap(clausesOf);
   const questions = clauses.filter((clause) => clause.isQuestion);
   return {

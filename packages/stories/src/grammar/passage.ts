@@ -19,7 +19,7 @@ export interface Piece {
 /** What is asked for anyway, and talk about the problem. None of these words picks out a number or changes one. */
 const TALK =
   `a|an|the|this|that|these|those|it|they|them|i|me|my|you|your|we|us|someone|somebody|anyone|anybody|all|any|each|both|such
-  what|which|how|of|to|for|with|in|on|up|out|into|by|as|and|be|do|would|will|could|can|should|must|have|please|pls|plz|thanks|thank|really
+  what|which|how|of|to|for|with|in|on|up|out|into|by|as|and|be|do|would|will|could|can|should|must|have|please|pls|plz|thanks|thank|advance|really
   find|determine|calculate|identify|name|list|give|tell|show|explain|solve|check|write|form|use|set|create|define|choose|figure|work|get|help|need|know|understand|stuck
   number|integer|consecutive|value|possible|unknown|pair|answer|solution|equation|system|variable|step|calculation|reasoning|method|substitution|elimination
   problem|question|word|homework|math|maths|algebra|algebraic|algebraically|linear|quadratic|suitable|following`.replace(
@@ -28,7 +28,7 @@ const TALK =
   );
 const OPENER =
   'what|which|how|find|determine|identify|list|tell|show|explain|solve|check|write|use|can|could|please|help|thanks|i';
-const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|please|that|while|whereas / of which / such that|as
+const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|please|that|while|whereas / of|in|for which / such that|as
   / which|that? be such that / that? have the property that / ( in order )? from least|smallest to greatest|largest / can you / help me? / thank you / how do|would|can i|you
   / write|form|use|set|create|define|choose ${TALK}* equation|variable to?
   / ( translate _? _? _? _? and )? solve ( it|this / the equation|problem )? algebraically? to?
@@ -36,7 +36,7 @@ const LINKS = `( ,|.|:|and|if|when|but|then|so|where|also|however|given|suppose|
 const QUESTIONS: readonly Rule<Expression | readonly Expression[]>[] = [
   [
     `( find|determine|calculate|identify|give|name|compute|evaluate|list / solve for / what will|would|could? be )
-    ( all? the? possible? ( value of|for / set|pair of ) )? what? ( <value> / <list> / <worked> / it <sole> ) ( in|of the|this|that sequence|set|series|list )? be?`,
+    ( all? the? possible? ( value of|for / set|pair of ) )? what? ( <value> / <list> / <worked> / it <sole> ) ( in|of the|this|that sequence|set|series|list / among them|these / equal to )? be?`,
   ],
   [
     '( what|which <names> / which be <name> / what will|would|do <value> be|equal / what|who number? am i <one> )',

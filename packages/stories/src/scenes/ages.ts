@@ -29,7 +29,7 @@ const WOMEN = wordSet('mother mom woman daughter sister wife aunt niece grandma 
 const MEN = wordSet('father dad man son brother husband uncle nephew grandpa grandfather boy');
 const NO_PERSON =
   wordSet(`age old year time sum difference product ratio present current total combined more less greater
-  equal same many next last today half double triple find exceed elder corresponding`);
+  equal same many next last today half double triple find result exceed elder corresponding`);
 const GROUP =
   '( they both? / them|both|each / ( the|both|each|all )? ( of the|them? )? NUM? NOUN? / each one|person|boy|girl|child )';
 const SHIFT = `( in|after|within #time ( 's time / from now )? / #time ( ago|earlier|back|later|hence / from now ) / a|last|next year ago? )`;
@@ -248,6 +248,7 @@ export function ageProblem(story: Story): Model | null {
       `( ^ _* ( how old / what age ) be|will / ^ ( ,|then|and )* ( find|determine|calculate / what be ) / be $ )`,
     );
     const shift = find(phrase, SHIFT);
+    need(shift || !has(words, 'was|were|will') || !has(story.words, SHIFT), words);
     const parser = parserFor(
       without(phrase, `( be / ${SHIFT} / ${NOW} / present|current )`),
       shift && shiftOf(shift, model),
@@ -301,6 +302,9 @@ export function ageProblem(story: Story): Model | null {
       need(people.length === 2 || !has(words, 'and'), words);
       model.equate(plus(...ages), only(amountsIn(words)).tree, words);
       model.place(words);
+    } else if (has(clause.sentence, 'the result|sum be #') && has(clause.sentence, '^ if|when')) {
+      if (!clause.words.some((token) => model.isPlaced(token)))
+        state(clause.sentence, parserFor(clause.sentence.slice(1)).statement());
     } else if (words.some(isAmount)) state(words, agesBeside(words) ?? parserFor(words).statement());
     else if (has(words, '( be cousin|brother|sister|sibling|friend / have a )')) model.setAside(words);
   }

@@ -10,7 +10,7 @@ export const LARGE = 'larger|largest|greater|greatest|bigger|biggest|highest|hig
 export const BY_SIZE = `the|a ${SMALL}|${LARGE}`;
 const FIRST_IS_LARGER = `a|an number|integer _* a ${SMALL}`;
 const BY_PLACE = `( one|another|first|second|third|ratio|quotient|y / ${FIRST_IS_LARGER} )`;
-const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|such|possible|page|itself|said|mystery|secret|missing|starting|required|particular|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
+const PLAIN = `the|a|an|this|that|these|those|same|certain|some|total|given|original|unknown|all|both|such|possible|page|different|distinct|itself|said|mystery|secret|missing|starting|required|particular|of|my|her|his|consecutive|even|odd|positive|negative|whole|natural|counting|real|decimal|non-zero|nonzero|,`;
 
 /** Stand for "the other" until the rest of the statement shows which that is. */
 export const OTHERS = [variable('other'), variable('other too')];

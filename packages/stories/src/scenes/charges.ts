@@ -135,9 +135,15 @@ export function chargeProblem(story: Story): Model | null {
       has(after(words, fee), '^ monthly|weekly|daily|annual') &&
       has(words, 'visit|month|week|day|year') &&
       asksCost;
-    need((repeats || !per || (counts.length === 0 && !has(question.words, `!${per}s`))) && !isRecurring, [
-      fee,
-    ]);
+    need(
+      (repeats ||
+        !per ||
+        (counts.length === 0 &&
+          !has(question.words, `!${per}s`) &&
+          !has(without(words, `${per}|${varying}`), 'week|month|year'))) &&
+        !isRecurring,
+      [fee],
+    );
     return repeats ? times(model.take(repeats), model.take(fee)) : model.take(fee);
   };
   const planOf = (rate: Amount, fee: Amount | undefined, isFalling = false): Expression => {
@@ -160,6 +166,7 @@ export function chargeProblem(story: Story): Model | null {
   } else if (rival || (fixed.length === 1 && has(question.words, MEETING))) {
     need(has(question.sentence, MEETING) && !asksCost && !sign, question.words);
     model.accept(', or for', rival ? words : []);
+    need(!rival || feeFor(rival, fixed, story) !== feeFor(rate, fixed, story));
     const other = rival ? planOf(rival, feeFor(rival, fixed, story)) : takeFee(only(fixed));
     state(planOf(rate, rival && feeFor(rate, fixed, story)), other, 'The two come to the same');
   } else if (asksCost || (asksEquation && fixed.length === 1)) {

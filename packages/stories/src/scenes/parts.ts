@@ -30,6 +30,8 @@ function sidesOf({ clause, left, inner, right }: Comparison): Words[] {
     nameIn([...left, ...without(inner, has(right, 'of') ? '$' : '^ acre|cup|page of')]),
     nameIn(right),
   ]);
+  const unnamed = [find(left, '^ ,|and|if? one')?.slice(-1), find(right, '^ the other')?.slice(-1)];
+  if (unnamed.every(Boolean)) return unnamed as Words[];
   const among = (words: Words): Words => mine.filter((token) => words.includes(token));
   const isAct = theirs.every(({ tag }) => tag === 'VERB');
   const nouns = (words: Words): Words => words.filter(({ tag }) => tag !== 'VERB');
@@ -65,6 +67,7 @@ function labelFor(name: Words, total: Amount, story: Story): string {
       ? 'the cost of'
       : 'the amount for'
     : 'the number for';
+  if (has(name, '^ one|other $')) return `${measure} ${has(name, 'one') ? 'one' : 'the other'}`;
   if (last?.tag === 'VERB') return `the number of ${kind?.many ?? 'those'} ${last.word}`;
   if (last && isPlural(last) && !last.isName && !total.unit)
     return `the number of ${textOf(name.slice(0, name.indexOf(last) + 1))}`;
@@ -134,19 +137,35 @@ export function partsProblem(story: Story): Model | null {
   const ratio = story.clauses.find(({ words }) => has(words, `ratio _* ${RATIO}`));
   if ((ratio ? comparisons.length > 0 : comparisons.length === 0) || story.questions.length === 0)
     return null;
-  if (has(story.words, '( old|older|younger|age|perimeter|area|angle|speed )')) return null;
+  if (
+    has(
+      story.words,
+      '( how|as|#time old / older|younger|age|perimeter|area|angle|speed / cut _* one piece|part )',
+    )
+  )
+    return null;
+  // Times taken alone do not add up to the time taken together.
+  if (
+    has(story.words, '#time') &&
+    has(story.words, 'alone|job|task|fill|finish|complete') &&
+    has(story.words, 'take|can')
+  )
+    return null;
   model.accept(`( ratio / ${RATIO} )`, ratio?.words ?? []);
   const sides = ratio ? [sidesInRatio(ratio)] : comparisons.map(sidesOf);
   const names: Words[] = [];
   const places = sides.map((all) => all.map((side) => namedIn(side, names)[0] ?? names.push(side) - 1));
   const idle = findAll(
     story.words,
-    `( ${['', '', 'two|2', 'three|3'][names.length] || '$'} ADJ? NOUN / in|on one|1 NOUN? )`,
+    `( ${['', '', 'two|2', 'three|3'][names.length] || '$'} ADJ? NOUN / in|on one|1 NOUN? / the two|2 )`,
   ).flat();
   const open = model.openAmounts();
   const [total, extra] =
     open.length > 1
-      ? open.filter((amount) => !idle.includes(amount) || (amount.unit && !amount.value.isOne()))
+      ? open.filter(
+          (amount) =>
+            !idle.includes(amount) || (amount.unit && !amount.value.isOne() && amount.word !== 'two'),
+        )
       : open;
   if (!total || extra || total.unit?.dimension === 'percent') return null;
   model.place(open);
@@ -208,7 +227,7 @@ export function partsProblem(story: Story): Model | null {
   const unit = countedIn(story, total);
   for (const { words } of story.questions) {
     const isWhole = isPart && has(words, TOTAL);
-    const named = has(words, 'each|both') ? [] : namedIn(without(words, 'if _*'), names);
+    const named = has(words, 'each|both') ? [] : namedIn(without(words, '( if _* / ADJ one )'), names);
     const counted = beyond(words, 'how many')[0];
     need(
       isWhole || ((named.length > 0 || has(words, 'each|both')) && !has(words, `( ${TOTAL} / left|now )`)),

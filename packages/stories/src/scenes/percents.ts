@@ -37,7 +37,7 @@ function roleOf(amount: Amount, story: Story, part: Part, rivals: readonly Amoun
   const isNamed =
     has(before(clauseOf(story, amount).words, amount), `${name} ( _* be / of ) $`) &&
     !has(left, 'including|rate');
-  if (isNamed || has(left, part === 'commission' ? 'earn $' : 'by $')) return 'part';
+  if (isNamed || has(before(story.words, amount), part === 'commission' ? 'earn $' : 'by $')) return 'part';
   if (has(stretch, BASE) || part === 'commission') return 'base';
   const isAfter =
     has(clauseOf(story, amount).sentence, '( after|including _? _? #percent|discount|tax / pay # _* off )') &&

@@ -69,7 +69,8 @@ export function remainderProblem(story: Story): Model | null {
   const stuff = kindOf(story, left);
   const owner = textOf(clauseOf(story, amounts[0] as Amount).subject);
   const isOwn = (amount: Amount): boolean =>
-    [owner, 'he', 'she', 'there'].includes(textOf(clauseOf(story, amount).subject));
+    [owner, 'he', 'she', 'there'].includes(textOf(clauseOf(story, amount).subject)) &&
+    amountsIn(clauseOf(story, amount).words).length === 1;
   const rest = shares.reduce((held, share) => {
     const { verb, words: said } = clauseOf(story, share);
     const source = after(said, share);

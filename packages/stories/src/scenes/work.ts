@@ -29,7 +29,12 @@ function needOneJob({ words }: Story): void {
         (names.length === first.length || !has(jobs[0] ?? [], 'small|big|large')),
     ),
   );
-  need(!has(words, 'read|drive|walk|run|eat|sing|travel'));
+  need(
+    !has(
+      words,
+      '( read|drive|walk|run|eat|sing|travel|!turns / to fill|paint|mow|do|clean|build|wash|finish|complete two|three|2|3 )',
+    ),
+  );
 }
 
 function aloneLabel(name: Words, story: Story): string {
@@ -90,7 +95,7 @@ export function workProblem(story: Story): Model | null {
   if (
     !has(asking, 'long|time|@time') ||
     !has(words, 'can|could|take|fill') ||
-    has(words, 'age|old|spend|save')
+    has(words, '( age|spend|save / how|as|#time old )')
   )
     return null;
   const model = new Model(story, 'Working together', 'ifPlain');

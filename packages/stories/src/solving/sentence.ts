@@ -124,7 +124,7 @@ function echo(story: Story, amount: string, isCounted: boolean): string | null {
       ? null
       : `${say(rest)} ${/^w(as|ere)$|^are$/.exec(described[1]?.word ?? '')?.[0] ?? 'is'} ${amount}`;
   }
-  if (has(words, '^ what percent|percentage|fraction of') && !has(words, 'do|have'))
+  if (has(words, '^ what percent|percentage|fraction of') && !has(words, '( do|have / that|this $ )'))
     return `${amount} ${say(words.slice(2))}`;
   const moment = find(words, '^ ( in|after how many @time / when ) will');
   if (moment && question.subject.length > 0) {

@@ -106,6 +106,7 @@ function objectionTo(
 }
 
 function byTrial(equations: readonly Relation[], letters: readonly string[]): Solutions {
+  need(letters.length <= 3);
   const rows = Array.from({ length: 10 ** letters.length }, (_, row) =>
     [...`${row}`.padStart(letters.length, '0')].map(Number),
   );

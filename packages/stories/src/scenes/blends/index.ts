@@ -50,7 +50,7 @@ function rowOf(story: Story, amount: Amount, blend: Blend): number | undefined {
   );
   const isSplit =
     has(before(story.words, amount), 'some|part of _? $') ||
-    has(rest, '^ ( #money and #money / ( NOUN|ADJ|of )* ( and|between / to? VERB part|some ) )');
+    has(rest, '^ ( part|some / #money and #money / ( NOUN|ADJ|of )* ( and|between / to? VERB part|some ) )');
   const phrase = nounPhrase(without(rest, '^ of DET?')).filter((token) => !has([token], ITEMS));
   const [row, other] = isSplit
     ? []
@@ -88,7 +88,7 @@ function compare(
   const mine = [...left, ...inner];
   // In "and twice as much at 6%" and "$50 more than that at 8%", the other row is understood.
   const isUnsaid =
-    blend.rows.length === 2 && (right.length === 0 || has(right, '^ that|this ( amount|much )? at|in'));
+    blend.rows.length === 2 && (right.length === 0 || has(right, '^ that|this ( amount|much|sum )? at|in'));
   const sides = isUnsaid ? [[...inner, ...right], left] : [inner, left];
   const row = only(
     sides.map((words) => rowsIn(words, blend)).find(({ length }) => length > 0) ?? [],
@@ -126,7 +126,7 @@ function rowsAsked(question: Clause, blend: Blend, { clauses }: Story): number[]
   need(
     !has(
       question.words,
-      '( much AUX _* cost|spend|earn $ / much _? AUX _ _? earn|make|receive at|from|on|in )',
+      '( much AUX _* cost|spend|earn|worth $ / many leg|wheel|!points AUX|do / much _? AUX _ _? earn|make|receive at|from|on|in )',
     ),
     question.words,
   );

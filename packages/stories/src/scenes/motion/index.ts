@@ -137,7 +137,9 @@ function tableOf(model: Model, journeys: Journeys, labelOf: (column: Column, row
     given.time[early] = plus(given.time[early] ?? misread(), journeys.treeOf(delay));
   }
   need(
-    (delay || (plot !== 'chase' && !has(story.words, '( #time later / earlier / leave|start later )'))) &&
+    (delay ||
+      (plot !== 'chase' &&
+        !has(story.words, '( #time before|after the / #time later / earlier / leave|start later )'))) &&
       !(has(story.words, 'north|south') && has(story.words, 'east|west')),
   );
   const time = pair(
@@ -217,11 +219,12 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
     const named = has(words, 'each|both|and') ? undefined : (byPace ?? journeys.rowNamed(words) ?? byLack);
     need(!has(words, '( total|altogether / in all / round|whole|entire trip / gas|fuel )'), words);
     if (table.flow && column === 'speed' && named === undefined) {
-      const isDrift = has(words, 'current|wind|stream');
+      const isDrift = has(without(words, STILL), '( current|wind|stream / of|be the river|water )');
+      const isOwn = has(words, `( ${STILL} / and )`) || !isDrift;
+      need(has(words, STILL) || isDrift || !has(words, 'average'), words);
       flowLabels(story).forEach(
         (label, part) =>
-          (part === 0 ? has(words, STILL) || !isDrift : isDrift) &&
-          ask(model, table.flow?.[part] as Expression, label, column),
+          (part === 0 ? isOwn : isDrift) && ask(model, table.flow?.[part] as Expression, label, column),
       );
     } else if (column === 'time' && (delay || plot === 'apart')) {
       const [later, earlier] = table.time.toSorted(
@@ -247,7 +250,11 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
       if (plot !== 'chase' && !has(words, 'be|to|from|between')) model.echoes = 'never';
       ask(model, table.distance[0], plot === 'chase' ? 'the distance' : 'the distance each way', column);
     } else {
-      need(named !== undefined || has(words, 'each|both|their|speeds|rates|and|two'), words);
+      need(
+        (named !== undefined || has(words, 'each|both|their|speeds|rates|and|two')) &&
+          !has(words, 'far from|apart'),
+        words,
+      );
       for (const each of named === undefined ? [0, 1] : [named])
         ask(model, table[column][each] as Expression, labelOf(column, each), column);
     }

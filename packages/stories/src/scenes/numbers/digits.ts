@@ -8,9 +8,12 @@ import { IS } from '../../grammar/statements';
 import { need } from '../../misread';
 import { Model } from '../../model';
 import { minus, plus, times, ZERO } from '../../trees';
+import { OTHERS } from '../cast';
 import { INTRODUCTIONS, record } from './pieces';
 
-/** A number of two or three digits, and the number that they make in reverse. */
+const PLACES = ['hundred-thousands', 'ten-thousands', 'thousands', 'hundreds', 'tens', 'units'];
+
+/** A number of several digits, and the number that they make in reverse. */
 export function readDigits(story: Story): Model {
   const { words } = story;
   const model = new Model(story, 'Digit problem');
@@ -18,10 +21,8 @@ export function readDigits(story: Story): Model {
     find(words, '# digit number|positive|counting|integer')?.[0]?.value?.toString() ??
       (has(words, '( hundreds / # digit )') && !has(words, 'two|2 digit') ? 3 : 2),
   );
-  need(size === 2 || size === 3);
-  const digits = ['hundreds', 'tens', 'units']
-    .slice(-size)
-    .map((place) => model.unknown(`the ${place} digit`, 'digit', place[0]));
+  need(Number.isInteger(size) && size >= 2 && size <= PLACES.length);
+  const digits = PLACES.slice(-size).map((place) => model.unknown(`the ${place} digit`, 'digit', place[0]));
   const valueOf = (row: readonly Expression[]): Expression =>
     plus(...row.map((digit, place) => times(number(10 ** (size - 1 - place)), digit)));
   const [original, reversed] = [valueOf(digits), valueOf(digits.toReversed())];
@@ -42,8 +43,11 @@ export function readDigits(story: Story): Model {
         return [reversed];
       const digit = without(name, `( of|in ${NUMBER} $ / ^ ( the !digit / that ) in|at )`);
       if (isAll(digit, '( the|its|these|my|whose )? #? digits')) return digits;
+      if (isAll(digit, 'the other digit?') && size === 2) return OTHERS.slice(0, 1);
+      if (isAll(digit, 'the other two|2 digit?') && size === 3) return OTHERS;
+      if (isAll(digit, 'the|its|my middle digit') && size === 3) return digits.slice(1, 2);
       if (!isAll(digit, "( the|its|my|whose )? original? _ 's? ( digit|place )? ( digit )?")) return null;
-      const places = ['hundreds', 'tens|ten', 'units|unit|ones|one|last'].slice(-size);
+      const places = [...PLACES.slice(0, -2), 'tens|ten', 'units|unit|ones|one|last'].slice(-size);
       const place = places.findIndex((pattern, at) =>
         has(digit, `${pattern}|${ORDINALS[at]} 's? digit|place`),
       );

@@ -151,7 +151,11 @@ function readNumbers(
     );
   } else if (has(words, BY_SIZE)) cast.keepOrder(model);
   need(!has(words, 'negative') || !has(words, 'positive'));
-  const sign = has(words, 'negative') ? '<' : has(words, 'positive|natural|counting') ? '>' : null;
+  const sign = has(words, 'negative')
+    ? '<'
+    : has(without(words, 'positive difference|square'), 'positive|natural|counting')
+      ? '>'
+      : null;
   const signed =
     has(words, `one|a|an|certain positive|negative ${NOUNS}`) && !has(words, 'positive numbers|integers')
       ? members.slice(0, 1)

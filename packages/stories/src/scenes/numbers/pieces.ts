@@ -14,7 +14,7 @@ export const INTRODUCTIONS: Rules = [
     '( there be / be there / consider|take / <who> have / i am / ( <who> / NOUN )? be? think of ) ( <name> / <set> )',
     () => [],
   ],
-  ['^ of|for|given? ( <name> / <set> ) be?', () => []],
+  ['^ of|for|in|given? ( <name> / <set> ) be?', () => []],
 ];
 
 /** Puts each statement among the facts, and each question among what is asked. */

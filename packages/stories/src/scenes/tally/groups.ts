@@ -185,7 +185,7 @@ export function inProportion(wanted: Description, accounts: Accounts): Answer | 
   )
     return null;
   if (told.some(isTime) && told.some(({ kinds }) => WORKERS.has(kinds[0] ?? ''))) {
-    const job = keysOf(mine.clause.sentence);
+    const job = keysOf(mine.clause.words);
     const asked = keysOf(
       without(target.clause.sentence, 'take|need|require|long|work|job|task|finish|complete|rate|@time'),
     );

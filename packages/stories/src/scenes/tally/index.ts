@@ -193,6 +193,13 @@ export function tallyProblem(story: Story): Model | null {
   if (!question || isOfOtherKind || has(question.words, '( when _* next|again|first / of each AUX|VERB )'))
     return null;
   const model = Object.assign(new Model(story, 'Word problem'), { mixesTimes: true });
+  // "8 blue balloons 3 red balloons burst" has lost a stop or a comma.
+  for (const clause of clauses)
+    need(
+      !has(clause.words, 'VERB|AUX|and # ADJ* NOUN+ ( in|at|on the ADJ? NOUN )? # ADJ|NOUN|in|at') ||
+        has(clause.words, '# times'),
+      clause.words,
+    );
   const people = new People(story);
   const comparisons = comparisonsIn(model);
   model.openAmounts();

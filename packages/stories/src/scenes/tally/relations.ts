@@ -112,6 +112,7 @@ export function relate(comparison: Comparison, accounts: Accounts): void {
     !own.isNegated && !has(clause.words, 'each|every|per|least|most') && (isSameRate || !step?.per),
     clause.words,
   );
+  need(!has(right, '^ the other $'), right);
   const isThis = has(without(left, LINK), '( ^ this|that / which ) be $');
   const first = isThis
     ? (previous ?? misread(left))
