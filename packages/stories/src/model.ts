@@ -159,7 +159,11 @@ export class Model {
 
   /** Whether a clause with no number only sets the scene, or tells of an act that the story counts elsewhere. */
   private isIdle({ verb, words, sentence }: Clause): boolean {
-    if (!verb || isIn(IDLE_VERBS, verb) || has(words, '( want|wish|decide|plan to / ^ assuming )'))
+    if (
+      !verb ||
+      isIn(IDLE_VERBS, verb) ||
+      has(words, '( want|wish|decide|plan to / ^ assuming / explanation|algebraic|appreciate )')
+    )
       return true;
     const isCounted = this.story.clauses.some(
       (other) =>

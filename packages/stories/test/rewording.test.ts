@@ -136,3 +136,15 @@ it.each([
   ]);
   expect(spoiled.filter(([problem, answer]) => solve(problem).finalAnswer === answer)).toEqual([]);
 });
+
+it('keeps its values, or is declined, once a full stop is dropped', () => {
+  const stories = fc.sample(fc.constantFrom(...SOLVED.filter(([problem]) => /\w\. [A-Z]/.test(problem))), {
+    seed: 7,
+    numRuns: 80,
+  });
+  const exactValues = (problem) => solve(problem).answer?.values?.map(({ value }) => value.exact);
+  for (const [problem] of stories) {
+    const runOn = problem.replace(/(?<=\w)\. (?=[A-Z])/, ' ');
+    expect([exactValues(problem), undefined], runOn).toContainEqual(exactValues(runOn));
+  }
+});

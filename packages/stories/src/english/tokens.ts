@@ -25,6 +25,14 @@ const REWRITES: readonly (readonly [RegExp, string])[] = [
   [/^i \[m]/, 'am'],
   [/\[shall]/, 'will'],
   [/\[em]/, 'them'],
+  [/\[(wat|wht)]/, 'what'],
+  [/\[whats]/, 'what is'],
+  [/^(what|wat) \[r]/, 'are'],
+  [/^the \[some] of$/, 'sum'],
+  [/\[diff]/, 'difference'],
+  [/\[nos]|\[no] 's$/, 'numbers'],
+  [/^no \['s]|\[_]/, ''],
+  [/^\d+ \[x] (another|the|as|a)$|^\d+ \[[*×]] (a|the)$/, 'times'],
   [/\[successive] (odd|even|integers|numbers|positive|whole|natural)$/, 'consecutive'],
   [/\[#] '?s$/, 'numbers'],
   [/^# \['?s]/, ''],
@@ -92,7 +100,7 @@ function piecesOf(text: string): Token[] {
       Object.assign(last, clockTime(`${previous}:${following}`), { end });
       place++;
     } else if (/^\d.*m$|^noon$/.test(token.word)) tokens.push({ ...token, ...clockTime(token.word) });
-    else if (!/^(sq|rs|no) \. |^(lbs?|ft|oz) \. of$/.test(around)) tokens.push(token);
+    else if (!/^(sq|rs|no|diff) \. |^nos \. (is|are)$|^(lbs?|ft|oz) \. of$/.test(around)) tokens.push(token);
   }
   return tokens;
 }
@@ -143,7 +151,7 @@ export function tokensOf(text: string): Token[] {
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')
     .replace(/[−–—]/g, '-')
-    .replace(/\(s\)/g, '   ')
+    .replace(/\((s|arithmetic mean)\)/g, (aside) => ' '.repeat(aside.length))
     .replace(/\ba pair of(?= (\w+ ){0,3}(integers|numbers))/gi, (pair) => 'two'.padEnd(pair.length));
   const numbered = withNumbers(respelled(piecesOf(plain), plain));
   // An inch on a map is no part of a mile.

@@ -20,7 +20,7 @@ export interface Piece {
 const TALK =
   `a|an|the|this|that|these|those|it|they|them|i|me|my|you|your|we|us|someone|somebody|anyone|anybody|all|any|each|both|such
   what|which|how|of|to|for|with|in|on|up|out|into|by|as|and|be|do|would|will|could|can|should|must|have|please|pls|plz|thanks|thank|advance|really
-  find|determine|calculate|identify|name|list|give|tell|show|explain|solve|check|write|form|use|set|create|define|choose|figure|work|get|help|need|know|understand|stuck
+  find|determine|calculate|identify|name|list|give|tell|show|explain|solve|check|write|form|use|set|create|define|choose|figure|work|get|help|need|know|understand|stuck|confused|start|here|where
   number|integer|consecutive|value|possible|unknown|pair|answer|solution|equation|system|variable|step|calculation|reasoning|method|substitution|elimination
   problem|question|word|homework|math|maths|algebra|algebraic|algebraically|linear|quadratic|suitable|following`.replace(
     /\s+/g,
@@ -39,7 +39,7 @@ const QUESTIONS: readonly Rule<Expression | readonly Expression[]>[] = [
     ( all? the? possible? ( value of|for / set|pair of ) )? what? ( <value> / <list> / <worked> / it <sole> ) ( in|of the|this|that sequence|set|series|list / among them|these / equal to )? be?`,
   ],
   [
-    '( what|which <names> / which be <name> / what will|would|do <value> be|equal / what|who number? am i <one> )',
+    '( what|which <names> / which be <name> ( among them|these )? / what will|would|do <value> be|equal / what|who number? am i <one> )',
   ],
   ['what number be|do <who> ( think of / start with ) <sole>'],
 ];
@@ -66,7 +66,7 @@ export function readPassage(
   );
   const asksForEquation = has(words, 'which|what equation|system');
   const talk: Rule<Expression[]> = [
-    `( ${OPENER} / ^ ${TALK} ) ( ${TALK} / # / do|can not )* ( .|: / $ )`,
+    `( ${OPENER} / ^ ${TALK} ) ( ${TALK} / # / do|can not / no idea|clue / this one )* ( .|: / $ )`,
     (...counts) =>
       !asksForEquation &&
       counts.every((count) => names.all.length > 1 && print(count) === `${names.all.length}`)

@@ -64,7 +64,7 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
   added: [
     ['( ,? ( plus|+ / increased by / added to|by|with ) ) <plain> ,?'],
     ['plus <compared>'],
-    ['( ,? ( minus|less|- / decreased|diminished|reduced by ) ) <plain> ,?', negate],
+    ['( ,? ( minus|less|- / take away / decreased|diminished|reduced by ) ) <plain> ,?', negate],
   ],
   term: [
     ['<factor>'],
@@ -74,6 +74,7 @@ export const PHRASES: Readonly<Record<string, readonly Rule<Expression | readonl
     ['<noun> times <term>', times],
     ['# squared times <term>', (a, b) => times(square(a), b)],
     ['<simple> multiplied by <factor>', times],
+    ['<noun> over #', over],
     ['<simple> ( divided by <factor> )+', (...parts) => parts.reduce(over)],
     [
       'the sum of <list> ,? divided by #',

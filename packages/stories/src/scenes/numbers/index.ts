@@ -107,8 +107,16 @@ function readNumbers(
       (total, ...parts) => [relation(plus(...parts), '=', total)],
     ],
     ['^ ( <value> / <worked> ) ( = what? )? .* $'],
-    ['( <value> / <names> ) be .* $'],
+    ['( <value> / <names> ) be .|:* $'],
+    ['- what be <names>'],
     [BOTH_ANSWERS, () => (count === 1 ? [] : null)],
+    [
+      `( find / what be ) the ${SMALL}|${LARGE} possible? ( ( !values|pair|set of|for )? <names> / !values )`,
+      (...named) =>
+        has(words, '( at least|most / be more|less|greater than )') && [0, count].includes(named.length)
+          ? []
+          : null,
+    ],
     ['( find / what be ) the positive|negative solution|answer|value', () => (count === 1 ? [] : null)],
     ['<value> = .* $'],
     [

@@ -63,6 +63,20 @@ function isSpare(entry: Entry, wanted: Description, accounts: Accounts): boolean
     effectOf(entry) !== 'loss'
   )
     return true;
+  // "$20 a month plus 10 cents a minute" is one price.
+  if (
+    entry.kinds[0] === 'money' &&
+    entry.per &&
+    isMeasure(entry.per) &&
+    used.some(
+      (other) =>
+        other.per &&
+        isOf(other, entry) &&
+        other.clause.sentence === entry.clause.sentence &&
+        String(other.who) === String(entry.who),
+    )
+  )
+    return false;
   // "3 shirts and 2 hats for $12 each" prices both.
   if (
     used.some(
