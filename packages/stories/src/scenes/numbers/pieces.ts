@@ -35,7 +35,10 @@ export function record(model: Model, pieces: readonly Piece[], all: readonly Exp
       else {
         const phrase = quoted(
           model.story,
-          without(words, '^ ( what|which be / find|determine|calculate )'),
+          without(
+            words,
+            '( ^ ( what|which ( will|would|do / will|would? be ) / find|determine|calculate ) / ( be|equal / equal to )? .|:* $ )',
+          ),
         ).toLowerCase();
         const isNamed = tree.kind === 'variable' && !(trees.length === 1 && has(words, `${SMALL}|${LARGE}`));
         asked.set(
