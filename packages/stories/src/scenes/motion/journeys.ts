@@ -30,7 +30,7 @@ const PLOTS = {
     '( opposite direction|end / #length apart / toward|towards each|one / meet / pass each / east|west _* east|west / north|south _* north|south )',
   sameTime: SAME_TIME,
   return:
-    '( return / uphill _* downhill|down / downhill _* uphill / back ADP|ADV|.|NOUN? $ / VERB back / back home|down|to / round trip / and|VERB home at / trip|way|journey|drive home / same route|road / there . / drive _* train )',
+    '( return / uphill _* downhill|down / downhill _* uphill / back ADP|ADV|.|NOUN? $ / VERB back / back home|down|to / round trip / and|VERB home at / the trip|way|journey|drive home take / same route|road / there . / drive _* train )',
 };
 const TOTAL = '( total|entire|altogether|combined|whole / round trip / in all )';
 const PLAIN =
