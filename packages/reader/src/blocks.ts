@@ -1,4 +1,4 @@
-import { isNumeral } from './labels';
+import { isNumeral, isProblemNumber } from './labels';
 import { least } from './lists';
 import { isLevel, isOver, isWithin, isWorking, middleOf, type PlacedRow, sharesColumn } from './placing';
 import { hasMaths, isWorded, plainOf, wordsOf } from './rows';
@@ -51,7 +51,7 @@ function joinedAcross(rows: readonly PlacedRow[]): PlacedRow[] {
 function goesOn(block: Block, row: PlacedRow): boolean {
   const [head, last] = [block[0], block.at(-1) ?? block[0]];
   const gap = (row.region.top - last.region.bottom) / Math.max(row.digitHeight, last.digitHeight);
-  if (isWorking(row)) return gap < GAP_IN_WORKING;
+  if (isWorking(row) || (isProblemNumber(last.label) && last.body === '')) return gap < GAP_IN_WORKING;
   // Neat handwriting can pass for print.
   if (isWorking(last))
     return !isWorded([row]) && (head.isHandwritten || head.label !== null) && gap < GAP_IN_PRINT;

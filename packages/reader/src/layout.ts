@@ -3,7 +3,15 @@ import { isProblemNumber, kindOf, mendedLabel, ordinalOf } from './labels';
 import { groupsOf, least } from './lists';
 import { isLevel, isOver, middleOf, type PlacedRow, sharesColumn } from './placing';
 import { hasMaths, isWorded, wordsIn, wordsOf } from './rows';
-import { figureIn, isCommand, isUnfinishedOrAsks, isWordProblem, speaksOfSeveral } from './wording';
+import {
+  figureIn,
+  givesFacts,
+  isCommand,
+  isUnfinishedOrAsks,
+  isWordProblem,
+  speaksOfSeveral,
+  tidy,
+} from './wording';
 
 /** The rows of one problem in reading order, with its options last, and the words that head its part of the page. */
 export interface Exercise {
@@ -40,14 +48,17 @@ function isHeading(block: Block): boolean {
   if (!isWorded(block)) return !hasOwnMaths;
   if (figureIn(words) && !speaksOfSeveral(words)) return false;
   if (speaksOfSeveral(words)) return !block.some(({ body }) => wordsIn(body) === '' && hasMaths(body));
-  return !hasOwnMaths && !isWordProblem(words) && !isUnfinishedOrAsks(words);
+  return !hasOwnMaths && !isWordProblem(tidy(words)) && !givesFacts(words) && !isUnfinishedOrAsks(words);
 }
 
 function inOrder(blocks: readonly Block[]): Block[] {
   return groupsOf(blocks, ([{ label }]) => kindOf(label)).flatMap((series) => {
     const ordinals = series.map(([{ label }]) => ordinalOf(label));
     const isNumbered = new Set(ordinals).size === series.length && ordinals.every(Number.isFinite);
-    return isNumbered ? series.sort((a, b) => ordinalOf(a[0].label) - ordinalOf(b[0].label)) : series;
+    if (isNumbered) return series.sort(([a], [b]) => ordinalOf(a.label) - ordinalOf(b.label));
+    return series.sort(([a], [b]) =>
+      isLevel(a, b) ? a.region.left - b.region.left : middleOf(a) - middleOf(b),
+    );
   });
 }
 
@@ -66,13 +77,28 @@ function owns(parent: Block, children: readonly Block[]): boolean {
     : children.length >= LEAST_OPTIONS && ordinals.includes(LEAST_OPTIONS);
 }
 
+/** "B. Factor" heads a section, and is no option, where numbered problems come next under each of its series. */
+function headsSection(row: PlacedRow, rows: readonly PlacedRow[]): boolean {
+  if (!/^([A-Z]+|1)\W$/.test(row.label ?? '') || !isCommand(wordsOf([row]))) return false;
+  const nextUnder = (upper: PlacedRow): PlacedRow | undefined =>
+    least(
+      rows.filter((other) => isOver(upper, other) && sharesColumn(upper, other)),
+      middleOf,
+    );
+  // The numeral I looks like the 1 that comes next.
+  if (row.label?.startsWith('1')) return !hasMaths(row.body) && nextUnder(row)?.label === row.label;
+  return rows
+    .filter(({ label }) => kindOf(label) === kindOf(row.label))
+    .every((same) => /\d/.test(nextUnder(same)?.label ?? ''));
+}
+
 /** Groups a page's rows into problems by their labels, columns and spacing. */
 export function exercisesOf(placed: readonly PlacedRow[]): Exercise[] {
   const top = least(placed, middleOf);
   const labels = placed.map(({ label }) => label);
-  const blocks = blocksOf(
-    placed.map((row) => (row === top ? row : { ...row, label: mendedLabel(row.label, labels) })),
-  );
+  const labelOf = (row: PlacedRow): string | null =>
+    headsSection(row, placed) ? null : row === top ? row.label : mendedLabel(row.label, labels);
+  const blocks = blocksOf(placed.map((row) => ({ ...row, label: labelOf(row) })));
   const parents = new Map(blocks.map((block) => [block, parentOf(block, blocks)]));
   const childrenOf = (parent: Block | undefined): Block[] =>
     inOrder(blocks.filter((block) => parents.get(block) === parent));

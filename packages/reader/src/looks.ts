@@ -72,6 +72,7 @@ async function lookAt(
   location: Location,
   { zoom, across, down }: Look,
   secondOpinion: SecondOpinion,
+  isByHand?: boolean,
 ): Promise<{ transcript: Transcript; isHandwritten: boolean }> {
   circumstances.signal?.throwIfAborted();
   const { digitHeight } = location;
@@ -92,11 +93,8 @@ async function lookAt(
   );
   const cut = Math.max(0, Math.floor(spare / CELL));
   const levels = view.levels.subarray(cut * CELL * view.width);
-  const { guesses, isHandwritten } = await transcribe(networks, {
-    ...view,
-    levels,
-    height: view.height - cut * CELL,
-  });
+  const trimmed = { ...view, levels, height: view.height - cut * CELL };
+  const { guesses, isHandwritten } = await transcribe(networks, trimmed, isByHand);
   const inDigits = (cells: number, from: number): number => (from + (cells * CELL) / scale) / digitHeight;
   const transcript = [];
   for (const guess of guesses) {
@@ -131,7 +129,7 @@ export async function glanceAt(
     let verdict = firstVerdict;
     for (const look of others) {
       if (verdict.isSure || verdict.support < (PAST_SAVING[transcripts.length - 1] ?? 0)) break;
-      transcripts.push((await lookAt(sitting, location, look, secondOpinion)).transcript);
+      transcripts.push((await lookAt(sitting, location, look, secondOpinion, isHandwritten)).transcript);
       verdict = verdictOn(transcripts);
     }
     return verdict;

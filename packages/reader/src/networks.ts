@@ -2,15 +2,24 @@ import { readFile } from 'node:fs/promises';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import type { View } from './picture';
 
-export interface Networks {
-  readonly locator: InferenceSession;
-  readonly finder: InferenceSession;
+export interface Recogniser {
   readonly encoder: InferenceSession;
   readonly decoder: InferenceSession;
 }
 
+export interface Networks {
+  readonly locator: InferenceSession;
+  readonly finder: InferenceSession;
+  readonly print: Recogniser;
+  readonly hand: Recogniser;
+}
+
 async function load(name: string): Promise<InferenceSession> {
   return InferenceSession.create(await readFile(new URL(`../model/${name}.onnx`, import.meta.url)));
+}
+
+async function loadRecogniser(name: string): Promise<Recogniser> {
+  return { encoder: await load(`${name}-encoder`), decoder: await load(`${name}-decoder`) };
 }
 
 export async function loadNetworks(): Promise<Networks> {
@@ -19,8 +28,8 @@ export async function loadNetworks(): Promise<Networks> {
   return {
     locator: await load('locator'),
     finder: await load('finder'),
-    encoder: await load('encoder'),
-    decoder: await load('decoder'),
+    print: await loadRecogniser('print'),
+    hand: await loadRecogniser('hand'),
   };
 }
 

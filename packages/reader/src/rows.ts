@@ -16,6 +16,7 @@ const WORDS = /“([^“”]*)”?/;
 const LABELLED = /^№([^»“”]{0,8})»(.*)$/;
 /** Set among the words, a number is still a label when a sentence begins after it, and a numeral when it has its stop. */
 const LABEL_IN_WORDS = /^“(?:([\dI]{1,2}[.)]?|\(?[a-hA-H\d]\)) (?=[A-Z][a-z ])|(I{1,3}\.|IV\.)(?: |(?=”)))/;
+const NAMED_NUMBER = /^“(?:Question|Problem) (\d{1,2})(?:[.:]?(?=”$)|[.:](?: |(?=”)))/;
 /** A sentence that runs on may begin its line with a number or an abbreviation, which is no label. */
 const RUNNING_ON = /^№([\d.,]*\d|[A-Z]+)»“(?=[a-z])/;
 /** The name of a function belongs with what it is applied to. */
@@ -34,6 +35,7 @@ export function rowsOf(markup: string): Row[] {
         .replace(RUNNING_ON, '“$1 ')
         .replace(WORD_AFTER_SIGN, (_, word: string, stop: string) => `“${word}${stop && ','} `)
         .replace(LAST_WORD, '“$&”')
+        .replace(NAMED_NUMBER, '№Q$1»“')
         .replace(LABEL_IN_WORDS, '№$1$2»“')
         .replace(
           NAME_AFTER_WORDS,

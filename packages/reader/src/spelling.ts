@@ -18,6 +18,9 @@ const WIDEST_PITCH = 1.25;
 /** One unsettled word that changes no maths costs little, but a line of them is not read. */
 const LENIENCE = 0.1;
 
+/** A 0 that touches letters may be an o. */
+const WORD = /(?<=“[^”]*)(?:[a-z]{2,}0(?![.,]?\d)[a-z]*|[a-z]+)/gi;
+
 /** Tesseract reads no handwriting. */
 export const NO_OPINION: SecondOpinion = () => Promise.resolve([]);
 
@@ -47,7 +50,7 @@ function skipsALetter(letters: readonly Mark[]): boolean {
 async function settled(letters: readonly Mark[], secondOpinion: SecondOpinion): Promise<Guess> {
   const own = letters.map(({ token }) => token).join('');
   const chance = Math.min(...letters.map((letter) => letter.chance));
-  const isPlain = chance >= PLAIN && !skipsALetter(letters);
+  const isPlain = chance >= PLAIN && !own.includes('0') && !skipsALetter(letters);
   if (isPlain || own.length === 1) return { markup: own, chance: isTelling(own) ? chance : 1 };
   const [start, end] = [letters[0]?.x ?? 0, letters.at(-1)?.x ?? 0];
   const middle = (start + end) / 2;
@@ -65,7 +68,7 @@ async function settled(letters: readonly Mark[], secondOpinion: SecondOpinion): 
 export async function spelled(marks: readonly Mark[], secondOpinion: SecondOpinion): Promise<Guess> {
   const written = marks.map(({ token }) => token).join('');
   let [markup, chance, done] = ['', 1, 0];
-  for (const { 0: word, index } of written.matchAll(/(?<=“[^”]*)[a-z]+/gi)) {
+  for (const { 0: word, index } of written.matchAll(WORD)) {
     const guess = await settled(marks.slice(index, index + word.length), secondOpinion);
     markup += written.slice(done, index) + guess.markup;
     chance *= guess.chance;

@@ -167,12 +167,18 @@ function rejoined(path: Path, junctions: readonly Junction[]): MarkedGuess | nul
   return { marks, chance: (path.chance * met.end.chance) / met.at.chance };
 }
 
-/** Writes down what a view says, then goes back to the likeliest turnings that it passed. */
+/**
+ * Writes down what a view says, then goes back to the likeliest turnings that it passed.
+ * Unless it is known, the recogniser of print says whether the writing is by hand.
+ */
 export async function transcribe(
-  { encoder, decoder }: Networks,
+  networks: Networks,
   view: View,
+  isByHand?: boolean,
 ): Promise<{ guesses: MarkedGuess[]; isHandwritten: boolean }> {
+  const { encoder, decoder } = isByHand ? networks.hand : networks.print;
   const { handwritten, ...memory } = await encoder.run(inputFor(view));
+  if (isByHand === undefined && Number(handwritten?.data[0]) > 0) return transcribe(networks, view, true);
   const stretchAt = stretchesOf(memory, view.width / CELL);
   const turnings = [start(decoder)];
   const junctions: Junction[] = [];
@@ -197,6 +203,6 @@ export async function transcribe(
   }
   return {
     guesses: guesses.sort((a, b) => b.chance - a.chance),
-    isHandwritten: Number(handwritten?.data[0]) > 0,
+    isHandwritten: isByHand ?? false,
   };
 }

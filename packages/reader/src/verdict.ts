@@ -16,7 +16,7 @@ const WORD_IN_MATHS = /^(t↓0↩[^-+=]|if|as|to|of|by|is|in|and|or)|[a-z]{4}/i;
 const STRAY_IN_WORDS = /[↑↓⟨√=<>|{}]|\b[Ol]\b|\b[IlOS]\d|\b[a-z]\d\d|\d[lO]\d|^[Il][^fnst]$|\$(?!\d)/;
 const MONEY = /^[$£€](\d{1,3}(,\d{3})+|\d+)(\.\d+)?$/;
 /** Where words begin, their first mark may be written on both sides of the quote. */
-const STAMMER = /(?:^|[=;])(\d|[b-z])“\1/;
+const STAMMER = /(?:^|[=;»])(\d|[b-z])“\1/;
 /** Nobody writes these: xx is a times sign taken for x, and 1l is 11. */
 const UNWRITTEN = /([a-z$㏒㏑])\1|1l|l1/;
 
@@ -45,7 +45,7 @@ function caseless(maths: string): string {
 
 /** "Simplify fuly" and "Simplify fully" are no rivals, but "Factor" and "Expand" are, as are "for x" and "for y". */
 function tellingPartOf(words: string): string {
-  return words.replace(/[a-z]{2,}|(?<!\d)\.|[.,](?!\d)|[;:?!'"]/gi, (part) =>
+  return words.replace(/(?<!\w)[a-z]{2,}|(?<!\d)\.|[.,](?!\d)|[;:?!'"]/gi, (part) =>
     isTelling(part) ? part.toLowerCase() : '',
   );
 }

@@ -25,11 +25,16 @@ const QUANTITY = new RegExp(`\\d|\\b${NUMBERS}\\b`, 'i');
 const QUESTION = new RegExp(`\\?|\\b(?:${TASKS}|what|which|how)\\b`, 'i');
 const FOR_SEVERAL =
   /\b(each (?!other)|these|exercises|problems|questions|following (?:\w+ )?\w+s\b|the following[.:]?$)/i;
+const TASK_FOR_SEVERAL = new RegExp(`\\b${TASKS} (?:each|the following)\\b[a-z ]*[.:]?$`, 'i');
+/** "In Exercises 5-12," or "For #3 and 4:". */
+const RANGE =
+  /^(?:(?:in|for) )?(?:(?:exercises|problems|questions|numbers|items) #?|#) ?\d+ ?(?:-|to|through|and) ?\d+ ?[,;:.]? ?/i;
 const HEADING =
-  /^((\S{1,3} )?(problem|question|example|exercise|directions?|instructions?)( \d+)?([:.] ?|$)|\(?(\d{1,3}|[a-h])[.)] )/i;
+  /^((part|section) \w{1,3} ?[:.-] ?|(\S{1,3} )?(problem|question|example|exercise|directions?|instructions?)( \d+)?([:.] ?|$)|\(?(\d{1,3}|[a-h])[.)] )/i;
 const FIELD = /^(Name|Date|Class|Period|Score|Teacher|Student|Grade|Section|ID)\b ?([:_.]|$|\d[^a-z]*$)/i;
 const MARGINAL = /^page \d|\b(copyright|all rights|www\.|llc|turn over)\b|\.com\b/i;
-const ROOM_FOR_ANSWER = /^Ans(wer)?\b ?([:_.]|$)|^[([]?([Tt]otal\b.*)?\d+ (marks?|points?|pts)[)\]]?$/;
+const ROOM_FOR_ANSWER =
+  /^[a-z] ?= ?_+$|^Ans(wer)?\b ?([:_.]|$)|^[([]?([Tt]otal\b.*)?\d+ (marks?|points?|pts)[)\]]?$/;
 const IN_A_TITLE = /\b(Worksheet|Chapter|Lesson|Unit|Homework|Quiz|Practice|Review|Algebra)\b/;
 const TITLE_WORD = /^([A-Z\d][\w'.:-]*,?|and|of|with|in|by|the|to|-)$/;
 const LONGEST_TITLE = 7;
@@ -46,7 +51,7 @@ export function isTelling(word: string): boolean {
 }
 
 export function isCommand(words: string): boolean {
-  return COMMAND.test(words);
+  return COMMAND.test(tidy(words));
 }
 
 export function isWordProblem(words: string): boolean {
@@ -55,13 +60,19 @@ export function isWordProblem(words: string): boolean {
 
 /** "Solve each equation" heads problems. "Which is a root of…" and "The zeros of… are" head options. */
 export function speaksOfSeveral(words: string): boolean {
-  const isStory = /[a-z]{2}[.?] [A-Z]/.test(words) && !isCommand(tidy(words)) && !/^(for|in) /i.test(words);
+  if (RANGE.test(words)) return true;
+  const isStory = /[a-z]{2}[.?] [A-Z]/.test(words) && !isCommand(words) && !/^(for|in) /i.test(words);
   return (
     FOR_SEVERAL.test(words) &&
     !/\bwhich\b/i.test(words) &&
     !isStory &&
-    (isCommand(words) || !isWordProblem(words))
+    (isCommand(words) || TASK_FOR_SEVERAL.test(words) || !isWordProblem(words))
   );
+}
+
+/** A sentence with a quantity in it, which questions below may draw on. */
+export function givesFacts(words: string): boolean {
+  return /\d/.test(words) && /[a-z]{2} [a-z]+ .*\.$/.test(words) && !isCommand(words);
 }
 
 export function isUnfinishedOrAsks(words: string): boolean {
@@ -92,7 +103,7 @@ export function isRoomForAnswer(text: string): boolean {
 
 /** Without "Problem 3:", "Directions:" or spare spaces. */
 export function tidy(words: string): string {
-  return words.replace(/\s+/g, ' ').trim().replace(HEADING, '');
+  return words.replace(/\s+/g, ' ').trim().replace(HEADING, '').replace(RANGE, '');
 }
 
 /** The figure that a question points to, as in "the table below" or "Which graph shows…". */

@@ -186,6 +186,45 @@ describe('a question with options', () => {
   });
 });
 
+describe('the parts of a page', () => {
+  const down = (...lines) => lines.map((markup, at) => row(0, 3 * at, markup));
+  const asked = (rows) =>
+    readings(rows).map(({ instruction, problemText }) => `${instruction}: ${problemText}`);
+
+  it.each([
+    ['“Part A: Expand”', '“Part B: Factor”'],
+    ['“Section 1. Expand”', '“Section 2. Factor”'],
+    ['№A.»“Expand.”', '№B.»“Factor.”'],
+    ['№1.»“Expand.”', '№II.»“Factor.”'],
+    ['№I.»“Expand.”', '№II.»“Factor.”'],
+    ['“For problems 1-4: Expand.”', '“Exercises 5 to 8. Factor.”'],
+  ])('takes the instructions from %s and %s', (first, second) => {
+    expect(asked(down(first, '№1.»2(x+1)', second, '№5.»x↑2↩-4'))).toEqual([
+      'Expand: 2(x + 1)',
+      'Factor: x^2 - 4',
+    ]);
+  });
+
+  it('parts questions that are headed by their numbers', () => {
+    const rows = down('“Question 1”', '“Solve”2x=6', '“Question 2”', '“Expand”3(x+1)');
+    expect(asked(rows)).toEqual(['Solve: 2x = 6', 'Expand: 3(x + 1)']);
+  });
+
+  it('gives each problem what its heading defines', () => {
+    const rows = down('“Given”g(x)=5x;“find the following.”', '№1.»g(2)', '№2.»g(7)');
+    expect(asked(rows)).toEqual([2, 7].map((x) => `Given g(x) = 5x, find the following: g(${x})`));
+  });
+
+  it('keeps a story with the questions about it', () => {
+    const rows = down('№4.»“A pen costs $2 at the shop.”', '№a)»“What do 3 cost?”', '№b)»“What do 5 cost?”');
+    expect(texts(rows)).toEqual(['A pen costs $2 at the shop.\na) What do 3 cost?\nb) What do 5 cost?']);
+  });
+
+  it('drops a line left for the answer', () => {
+    expect(texts(down('№1.»2x=6', 'x=_'))).toEqual(['2x = 6']);
+  });
+});
+
 describe('a question with a figure', () => {
   it.each([
     ['graph', [row(0, 0, '№1»“The graph of”f(x)“is shown below. Find its zeros.”')]],

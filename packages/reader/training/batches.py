@@ -3,12 +3,13 @@
 import random
 from bisect import bisect_left
 from collections import defaultdict
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 
 import cv2
 import numpy as np
 import torch
 
+from markup import RECOGNISERS
 from scenes import CELL, OUTSIDE, Sample, locator_sample, recogniser_sample
 from sheets import sheet_sample
 
@@ -22,8 +23,14 @@ BATCH_PIXELS = 90_000
 # A larger picture is drawn less often, in step with what it costs.
 CHEAP_PIXELS = 16_000
 IGNORED = -100
-SMALLEST_DIGITS = {"locator": 3, "finder": 1, "recogniser": 10}
-SAMPLERS = {"locator": locator_sample, "finder": sheet_sample, "recogniser": recogniser_sample}
+SMALLEST_DIGITS = {"locator": 3, "finder": 1, "print": 10, "hand": 10}
+# Each recogniser sees a little of the other's writing, to tell the two apart and to read a line that has both.
+SAMPLERS: dict[str, Callable[[], Sample]] = {
+    "locator": locator_sample,
+    "finder": sheet_sample,
+    "print": lambda: recogniser_sample(handwritten=0.12),
+    "hand": lambda: recogniser_sample(handwritten=0.93),
+}
 
 
 def token_targets(samples: list[Sample], offsets: np.ndarray) -> dict[str, np.ndarray]:
@@ -68,7 +75,7 @@ def collate(network: str, samples: list[Sample], canvas: Canvas) -> Batch:
     if network == "finder":
         arrays["cells"] = np.stack([sample.places for sample in samples])
     else:
-        arrays |= token_targets(samples, offsets) if network == "recogniser" else text_targets(samples, offsets, canvas)
+        arrays |= token_targets(samples, offsets) if network in RECOGNISERS else text_targets(samples, offsets, canvas)
     return {name: torch.from_numpy(array) for name, array in arrays.items()}
 
 
@@ -77,7 +84,7 @@ def batches_for(network: str, seed: int) -> Iterator[Batch]:
     np.random.seed(seed)
     torch.manual_seed(seed)
     cv2.setNumThreads(0)
-    reading = network == "recogniser"
+    reading = network in RECOGNISERS
     # The locator halves its grid of cells once more.
     sides = [side for side in SIDES if reading or side % (2 * CELL) == 0]
     waiting: dict[Canvas, list[Sample]] = defaultdict(list)

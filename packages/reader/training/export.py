@@ -9,9 +9,9 @@ from torch import Tensor, nn
 from finder import Finder
 from layers import HEAD
 from locator import Locator
-from markup import CACHE, MODEL
+from markup import MODEL, RECOGNISERS
 from recogniser import DECODER_LAYERS, HEADS, Recogniser
-from weights import HALF, load_model
+from weights import HALF, latest
 
 LINES = ["core", "above", "below", "size", "handwritten", "lightOnDark"]
 MEMORY = ["keys", "values", "targets", "centres"]
@@ -49,23 +49,21 @@ def export(network: nn.Module, name: str, inputs: dict[str, Tensor], outputs: li
     onnx.save(model, path)
 
 
-@torch.no_grad()
-def main() -> None:
-    locator, finder, recogniser = Locator(), Finder(), Recogniser()
-    networks: dict[str, nn.Module] = {"locator": locator, "finder": finder, "recogniser": recogniser}
-    for name, network in networks.items():
-        if (checkpoint := CACHE / f"{name}.pt").exists():
-            network.load_state_dict(torch.load(checkpoint))
-        else:
-            load_model(network, name)
-    picture = {"grey": torch.rand(1, 1, 64, 160) * 255}
-    export(locator, "locator", picture, ["text", "digitHeight", "tilt", "inverted", "turns"])
-    export(finder, "finder", picture, LINES)
-    export(recogniser.encoder, "encoder", picture, [*MEMORY, "handwritten"])
+def export_recogniser(recogniser: Recogniser, name: str, picture: dict[str, Tensor]) -> None:
+    export(recogniser.encoder, f"{name}-encoder", picture, [*MEMORY, "handwritten"])
     step = {"token": torch.zeros(1, 1, dtype=torch.int32), "place": torch.zeros(1, 1, 2), "step": torch.zeros(1, 1)}
     step |= dict(zip(MEMORY, recogniser.encoder(picture["grey"]), strict=False))
     step["past"] = torch.zeros(DECODER_LAYERS, 2 * HEADS, 5, HEAD)
-    export(recogniser.decoder, "decoder", step, ["chances", "pointed", "focus", "history"])
+    export(recogniser.decoder, f"{name}-decoder", step, ["chances", "pointed", "focus", "history"])
+
+
+@torch.no_grad()
+def main() -> None:
+    picture = {"grey": torch.rand(1, 1, 64, 160) * 255}
+    export(latest(Locator(), "locator"), "locator", picture, ["text", "digitHeight", "tilt", "inverted", "turns"])
+    export(latest(Finder(), "finder"), "finder", picture, LINES)
+    for name in RECOGNISERS:
+        export_recogniser(latest(Recogniser(), name), name, picture)
 
 
 if __name__ == "__main__":

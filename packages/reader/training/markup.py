@@ -5,6 +5,7 @@ from pathlib import Path
 
 MODEL = Path(__file__).resolve().parent.parent / "model"
 CACHE = MODEL.parents[2] / ".cache" / "reader"
+RECOGNISERS = ("print", "hand")
 
 TOKENS: str = json.loads((MODEL / "vocabulary.json").read_text(encoding="utf-8"))["tokens"]
 TOKEN_IDS = {token: index for index, token in enumerate(TOKENS)}

@@ -9,7 +9,7 @@ from chance import chance, weighted
 from glyphs import glyph_of
 from markup import BLANK, SO, words
 from problems import Author, integer, minus, number, problem
-from sentences import foreign_words, option, sentence
+from sentences import foreign_words, option, row_of_options, sentence
 from styles import Hand, Style, Typeface
 from typeset import Box, text, typeset
 
@@ -81,6 +81,8 @@ def exercise(style: Style, longest: int = 70) -> str:
     # What people write out by hand is mostly short and plain.
     while style.handwritten and (len(markup) > 30 or not EVERYDAY.issuperset(markup)) and chance(0.72):
         markup = problem(longest)
+    if style.handwritten and chance(0.35) and len(usual := Author().classwork()) <= min(longest, 34):
+        return usual
     if chance(0.1) and not style.handwritten:
         return markup + choice(".;;")
     if any(sign in markup for sign in "=<>≤≥≠"):
@@ -262,5 +264,5 @@ def doodles(_: Style) -> Box:
 def page(style: Style) -> Box:
     blocks = {system: 6, several: 2, column_sum: 1, long_division: 0.4, column_polynomials: 1, doodles: 1.2}
     lines = {single: 70, foreign_words: 1, lone_label: 0.5}
-    own = {step: 12, worded: 3} if style.handwritten else {step: 1.5, worded: 80, option: 22}
+    own = {step: 12, worded: 3} if style.handwritten else {step: 1.5, worded: 80, option: 22, row_of_options: 10}
     return weighted(blocks | lines | own)(style)

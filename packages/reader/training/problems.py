@@ -224,6 +224,29 @@ class Author:
             sides = [term(), choice((term(), term(), fraction(term(), term())))]
         return relation().join(sides if chance(0.92) else sides[::-1])
 
+    def classwork(self) -> str:
+        """The short equations in one letter, often with small fractions, that pupils copy out most."""
+        letter = self.letters[0]
+
+        def amount() -> str:
+            return weighted({number(): 3, fraction(choice(("1", integer())), str(randint(2, choice((9, 20))))): 1.4})
+
+        def multiple() -> str:
+            return amount() * chance(0.6) + letter + raised(2) * chance(0.1)
+
+        def pair() -> str:
+            return sign().join(sample([integer() * chance(0.4) + letter, integer()], 2))
+
+        def term() -> str:
+            quotient = fraction(choice((pair, integer))(), choice((pair(), integer(), letter)))
+            rarer = {root(pair()): 0.7, BAR_OPEN + pair() + BAR_CLOSE: 0.6, f"{integer()}%{letter}": 0.2}
+            product = amount() + choice("××÷") + amount()
+            usual = {multiple(): 8, amount(): 5, f"{amount()}({pair()})": 2, quotient: 2, product: 1.0}
+            return weighted(usual | rarer)
+
+        left, right = ([term() for _ in range(weighted(counts))] for counts in ({1: 2, 2: 5, 3: 2.0}, {1: 3, 2: 2.0}))
+        return self.joined(left) + relation() + choice((self.joined(right), amount(), choice(("0", amount()))))
+
     def linear_system(self, in_columns: bool = False) -> list[str]:
         letters = choice(LETTER_SETS)[: weighted({2: 7, 3: 3})]
 

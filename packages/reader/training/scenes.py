@@ -156,8 +156,8 @@ def cut_label(tokens: list[str], places: np.ndarray, room: np.ndarray, seen: np.
     return [at for at in every if not (0 < at < tokens.index(LABEL_END) and across[at] < -room[0])]
 
 
-def compose() -> Scene:
-    style = any_style(handwritten=0.47)
+def compose(handwritten: float) -> Scene:
+    style = any_style(handwritten)
     box = page(style)
     own_marks = len(box.marks)
     room = margins(np.array([box.width, box.bottom - box.top]))
@@ -229,9 +229,9 @@ def draw(scene: Scene, points: np.ndarray, frame: np.ndarray, size: np.ndarray, 
     return ink
 
 
-def recogniser_sample() -> Sample:
+def recogniser_sample(handwritten: float) -> Sample:
     """The problem cut out, levelled and scaled, as well as the locator would have."""
-    scene = compose()
+    scene = compose(handwritten)
     upside_down = chance(0.012)
     error = math.radians(gauss(0, 1.3) if chance(0.8) else gauss(0, 4)) * min(1, 11 / max(scene.whole.width, 1))
     # The reader does not turn a picture that is nearly level.
@@ -241,7 +241,7 @@ def recogniser_sample() -> Sample:
     own = points[: scene.starts[scene.own_marks]]
     room = np.random.uniform((0.4, 0.2), (2, 1.2) if chance(0.93) else (4, 2.5), (2, 2))
     low, high = np.maximum(own.min(0) - room[0], frame.min(0)), np.minimum(own.max(0) + room[1], frame.max(0))
-    scale = DIGIT_HEIGHT * math.exp(gauss(0.08, 0.14))
+    scale = DIGIT_HEIGHT * math.exp(gauss(0.14, 0.14))
     scale = min(scale, math.sqrt(RECOGNISER_AREA * uniform(0.75, 1.1) / np.prod(high - low)), 1020 / (high - low)[0])
     ink = draw(scene, (points - low) * scale, (frame - low) * scale, (high - low) * scale, scale)
     bounds = ((np.array([own.min(0), own.max(0)]) - low) * scale).flatten().tolist()
@@ -252,7 +252,7 @@ def recogniser_sample() -> Sample:
 
 def locator_sample() -> Sample:
     """The whole picture, shrunk, and sometimes on its side or upside down."""
-    scene = compose()
+    scene = compose(handwritten=0.47)
     turns = weighted({0: 76, 1: 8, 2: 8, 3: 8})
     turn = rotation(scene.tilt + turns * math.pi / 2)
     points, frame = scene.points @ turn, scene.frame @ turn

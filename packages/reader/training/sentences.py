@@ -25,6 +25,7 @@ from problems import (
 from styles import Hand, Style, Typeface, outline
 from typeset import Box, put, text, typeset
 
+LONE_LETTERS = LETTERS | {"x": 12, "t": 8, "θ": 4, "w": 4, "v": 3, "u": 2, "l": 1}
 NAMES = "ffffffggghhpqrjkmabcdCPAV"
 
 
@@ -95,7 +96,7 @@ def phrase(style: Style, longest: int) -> str:
         lambda: call(author) + choice(("", "", choice("=+-·") + call(author))): 8,
         lambda: letter + relation() + minus(0.3) + "±" * chance(0.08) + choice((number, author.radical))(): 6,
         lambda: "-" + number(): 7,
-        lambda: choice(FORMULA_LETTERS) + "=": 1,
+        lambda: choice(FORMULA_LETTERS) + "=": 2.5,
         lambda: minus() + fraction(integer(), integer()): 3,
         point: 7,
         lambda: ";".join(value() for _ in range(randint(2, 5))) + choice(("", ";...", ";...")): 4,
@@ -103,9 +104,9 @@ def phrase(style: Style, longest: int) -> str:
         lambda: "{" + ";".join(point() for _ in range(randint(2, 3))) + "}": 1,
         lambda: "{" + letter + "|" + letter + choice("<≤>≥≠") + value() + "}": 1,
         lambda: BAR_OPEN + choice((letter, author.linear())) + BAR_CLOSE: 1.5,
-        author.formula: 5,
-        author.exponential: 2,
-        recurrence: 5,
+        author.formula: 10,
+        author.exponential: 6,
+        recurrence: 7,
         lambda: choice(("", call(author) + "=", "A=")) + growth(author): 5,
         lambda: value() + choice("+-±") + imaginary(author): 4,
     }
@@ -118,7 +119,8 @@ def phrase(style: Style, longest: int) -> str:
 
 
 def spelled(word: str, style: Style) -> Box:
-    if len(word.rstrip(",.?:")) == 1 and word[0] in LETTERS and (word[0] != "a" or chance(0.2)):
+    word = word.replace("θ", "t") if style.unsteadiness else word
+    if len(word.rstrip(",.?:")) == 1 and word[0] in LONE_LETTERS and (word[0] != "a" or chance(0.2)):
         box = typeset(word[0], style)
         box.append(text(word[1:], style))
         return box
@@ -152,7 +154,7 @@ def set_in_line(parts: list[list[str] | str], style: Style) -> Box:
 
 def run_of_words(count: int, begins: bool) -> list[str]:
     while True:
-        run = [weighted(LETTERS | {"x": 12, "t": 8}) if chance(0.07) else wording.word() for _ in range(count)]
+        run = [weighted(LONE_LETTERS) if chance(0.1) else wording.word() for _ in range(count)]
         run[-1] = choice(wording.LEADS.split()) if chance(0.35) else run[-1]
         run[0] = choice(wording.OPENERS.split()) if begins and chance(0.6) else run[0]
         if any(map(has_letters, run)) and (run[0].isalpha() or not begins):
@@ -160,7 +162,7 @@ def run_of_words(count: int, begins: bool) -> list[str]:
     for at, word in enumerate(run):
         is_first = run[at - 1][-1] in ".?" if at else begins
         stop = weighted({"": 86, ",": 6, ".": 5, "?": 1.5, ":": 1})
-        run[at] = (word[0].upper() + word[1:] if is_first else word) + stop
+        run[at] = (word[0].upper() + word[1:] if is_first and word.isascii() else word) + stop
     return run
 
 
@@ -219,6 +221,17 @@ def option(style: Style) -> Box:
         box.width += uniform(1.2, 3) * bool(box.marks)
         box.append(text(wording.option_label(), style).as_label())
         box.append(answer(), style.word_gap * uniform(0.8, 2.5))
+    return box
+
+
+def row_of_options(style: Style) -> Box:
+    """All the answers of a multiple choice, where they are short enough to share a line."""
+    box, form = Box(), choice(("({})", "{})", "{}."))
+    within = style.word_gap * uniform(0.8, 1.6)
+    between = within + uniform(0.2, 1.6)
+    for mark in choice(("ABCD", "ABCD", "abcd", "1234", "ABCDE", "abc")):
+        box.append(text(form.format(mark), style).as_label(), between * bool(box.marks))
+        box.append(typeset(weighted({value(): 4, phrase(style, 7): 1}), style), within)
     return box
 
 

@@ -103,6 +103,8 @@ class Typeface(Style):
         self.rule = uniform(0.04, 0.11)
         if chance(0.4):
             self.glyphs["÷", False] = close_set_divide(self.glyph("+"))
+        if chance(0.5):
+            self.glyphs["θ", True] = self.glyph("θ")
         if chance(0.3):
             self.glyphs |= {(sign, False): underlined(self.glyph(plain)) for sign, plain in ("≤<", "≥>")}
         self.tracking = weighted({0.0: 10, uniform(-0.06, 0.1): 6, uniform(0.1, 0.45): 0.7})

@@ -16,12 +16,12 @@ from locator import Locator
 from markup import CACHE
 from muon import Muon
 from recogniser import Recogniser
-from weights import load_model
+from weights import latest
 
-NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "finder": Finder, "recogniser": Recogniser}
+NETWORKS: dict[str, type[nn.Module]] = {"locator": Locator, "finder": Finder, "print": Recogniser, "hand": Recogniser}
 WARM_UP_STEPS = 20
 # Each process learns from as many batches as it can in this time, so that none waits long for a slower one.
-STEP_SECONDS = {"locator": 1.5, "finder": 1.0, "recogniser": 2.5}
+STEP_SECONDS = {"locator": 1.5, "finder": 1.0, "print": 4.0, "hand": 3.0}
 # The weights of a token that is new to the vocabulary have far to go.
 ADAM_BOOST = 4
 REPORT_SECONDS = 60
@@ -95,10 +95,7 @@ def main() -> None:
     torch.set_flush_denormal(True)
     torch.manual_seed(options.seed)
     network, checkpoint = NETWORKS[options.network](), CACHE / f"{options.network}.pt"
-    if options.resume and checkpoint.exists():
-        network.load_state_dict(torch.load(checkpoint))
-    elif options.resume:
-        load_model(network, options.network)
+    network = latest(network, options.network) if options.resume else network
     batches = batches_for(options.network, 100 * options.seed + distributed.get_rank())
     train(network, batches, options.seconds, options.rate, checkpoint)
 

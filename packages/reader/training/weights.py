@@ -5,7 +5,7 @@ import torch
 from onnx import numpy_helper
 from torch import nn
 
-from markup import MODEL
+from markup import CACHE, MODEL
 from recogniser import Recogniser
 
 HALF = ".half"
@@ -19,9 +19,13 @@ def load_part(part: nn.Module, name: str) -> None:
         weights[saved.name.removesuffix(HALF)][: len(values)] = values
 
 
-def load_model(network: nn.Module, name: str) -> None:
-    if isinstance(network, Recogniser):
-        load_part(network.encoder, "encoder")
-        load_part(network.decoder, "decoder")
+def latest[Network: nn.Module](network: Network, name: str) -> Network:
+    """With the weights of the last checkpoint, or else of the model in use."""
+    if (checkpoint := CACHE / f"{name}.pt").exists():
+        network.load_state_dict(torch.load(checkpoint))
+    elif isinstance(network, Recogniser):
+        load_part(network.encoder, f"{name}-encoder")
+        load_part(network.decoder, f"{name}-decoder")
     else:
         load_part(network, name)
+    return network

@@ -67,8 +67,9 @@ def option_label() -> str:
 
 
 def word() -> str:
-    if chance(0.12):
-        amount = number().replace(DECIMAL, ".")
+    if chance(0.16):
+        rarer = {str(randint(1000, 2040)): 1.0, f"{randint(1000, 99999):,}": 1, f"{randint(5, 9999) / 100:.2f}": 1.5}
+        amount = weighted({number().replace(DECIMAL, "."): 12.0} | rarer)
         return weighted({amount: 10, choice("$$$$£€") + amount: 3, f"{amount}%": 2})
     if chance(0.025):
         plain, count = choice(COMMON_WORDS), randint(4, 30)
