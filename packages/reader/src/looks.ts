@@ -14,6 +14,7 @@ const RECOGNISER_AREA = 68_000;
 const SMALLEST_DIGIT_HEIGHT = 8;
 /** In digit heights. With this much writing above or below it, a guess has likely left out a line or a denominator. */
 const ROOM_FOR_A_LINE = 1.75;
+const SMALL_WRITING_RESTRAINT = 1.3;
 const PARTIAL_WEIGHT = 0.5;
 /** With less support than this after each look, further ones all but never make a reading sure. */
 const PAST_SAVING = [0.05, 0.4, 0.55, 0.65];
@@ -115,6 +116,11 @@ async function lookAt(
   return { transcript, isHandwritten };
 }
 
+/** Small handwriting only blurs when it is enlarged further. */
+function gentler(look: Look, { digitHeight }: Location): Look {
+  return digitHeight < DIGIT_HEIGHT ? { ...look, zoom: look.zoom / SMALL_WRITING_RESTRAINT } : look;
+}
+
 export async function glanceAt(
   sitting: Sitting,
   location: Location,
@@ -129,7 +135,17 @@ export async function glanceAt(
     let verdict = firstVerdict;
     for (const look of others) {
       if (verdict.isSure || verdict.support < (PAST_SAVING[transcripts.length - 1] ?? 0)) break;
-      transcripts.push((await lookAt(sitting, location, look, secondOpinion, isHandwritten)).transcript);
+      transcripts.push(
+        (
+          await lookAt(
+            sitting,
+            location,
+            isHandwritten ? gentler(look, location) : look,
+            secondOpinion,
+            isHandwritten,
+          )
+        ).transcript,
+      );
       verdict = verdictOn(transcripts);
     }
     return verdict;

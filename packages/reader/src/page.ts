@@ -43,11 +43,18 @@ function rowsOn({ location, verdict, isHandwritten }: ReadLine, angle: number): 
   const region = regionAround(cornersOf(location.region), angle);
   const width = region.right - region.left;
   if (!isSure && width < SPECK * location.digitHeight) return [];
-  const ways = guesses.map(({ markup, chance }) => ({ rows: rowsOf(markup), chance }));
+  // A line that may or may not be a scribble must not drop out of its problem.
+  const written = isSure ? guesses : guesses.filter(({ markup }) => markup !== '');
+  const ways = (written.length > 0 ? written : guesses).map(({ markup, chance }) => ({
+    rows: rowsOf(markup),
+    chance,
+  }));
   const rows = ways[0]?.rows ?? rowsOf('�');
   const alike = ways.filter((way) => way.rows.length === rows.length);
   return rows.map((row, at) => ({
     ...row,
+    // By hand, a dot before a line is seldom a bullet, and often what is seen of ∴.
+    label: isHandwritten && !/\w/.test(row.label ?? '') ? null : row.label,
     region: {
       ...region,
       left: region.left + (at * width) / rows.length,
@@ -157,7 +164,11 @@ async function glancesAt(sitting: Sitting, page: Page): Promise<ReadLine[]> {
     if (lines.length === TRIAL_LINES && lines.every((line) => legibilityOf(line) < LEGIBLE)) return [];
     lines.push({ location, ...(await glanceAt(sitting, location, 'line')) });
   }
-  return lines.sort((a, b) => lengthOf(a.location) - lengthOf(b.location));
+  // Short lines of print repay a closer look best.
+  return lines.sort(
+    (a, b) =>
+      Number(a.isHandwritten) - Number(b.isHandwritten) || lengthOf(a.location) - lengthOf(b.location),
+  );
 }
 
 /** Reads each line, groups the lines into problems, and gives the one problem or the several. */

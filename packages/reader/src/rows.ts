@@ -28,6 +28,7 @@ const NAMES: Readonly<Record<string, string>> = { sin: 'ⓢ', cos: 'ⓒ', tan: '
 
 export function rowsOf(markup: string): Row[] {
   return markup
+    .replace(/(№[^»]*»)\1/g, '$1')
     .split(/\n|(?=№)/)
     .filter(Boolean)
     .map((written) => {
@@ -35,6 +36,7 @@ export function rowsOf(markup: string): Row[] {
         .replace(RUNNING_ON, '“$1 ')
         .replace(WORD_AFTER_SIGN, (_, word: string, stop: string) => `“${word}${stop && ','} `)
         .replace(LAST_WORD, '“$&”')
+        .replace(/^文(\(\d\))/, '№$1»文')
         .replace(NAMED_NUMBER, '№Q$1»“')
         .replace(LABEL_IN_WORDS, '№$1$2»“')
         .replace(
