@@ -2,7 +2,7 @@ import { isKnownWord } from '../vocabulary';
 
 /** The beginnings of words that ask for something or belong to mathematics, short enough to survive a typo. */
 const MATHEMATICAL = new RegExp(
-  String.raw`\b(?:${`
+  String.raw`\b(?:${String.raw`
 find calc comput determin identif stat(?:e|is) list writ express conver appl(?:y|i) us(?:e|ing)\b prov(?:e|ing) proof
 solv slov solu fact fctor simp smpl exp(?!la|ec) eval subs subt add(?!ict) plus minus times mult divi sum\b prod quot
 remaind differ integ deriv limit graph plot sketch draw estim approx round nearest decim digit frac percent ratio
