@@ -13,7 +13,7 @@ function isLoose(node: Expression): boolean {
 
 export const SUFFIXES = { percent: '%', factorial: '!', degrees: '°' } as const;
 
-export function hasSuffix(node: Expression): node is ExpressionOf<keyof typeof SUFFIXES> {
+function hasSuffix(node: Expression): node is ExpressionOf<keyof typeof SUFFIXES> {
   return node.kind in SUFFIXES;
 }
 

@@ -1,5 +1,5 @@
 export * from './build';
-export { type Fault, MAX_CALCULATION_LENGTH, MAX_NESTING, MAX_STATEMENT_LENGTH } from './fault';
+export { type Fault, MAX_CALCULATION_LENGTH, MAX_NESTING } from './fault';
 export { type Box, layout, type TextRole } from './layout';
 export { recurringValue } from './recurring';
 export { cleanText } from './pasted/clean';
@@ -9,4 +9,3 @@ export { type ProsePart, splitProse } from './prose';
 export { speak } from './speak';
 export type * from './tree';
 export * from './walk';
-export { type Token, tokenize } from './tokens';

@@ -8,7 +8,7 @@ import { rightIf, verdictOf } from './undecided';
 import { keepsValue } from './value';
 
 /** A line as a student means it: x = ±2 and "x = 1, x = 3" each offer a choice. */
-export function withChoices(line: Statement): Statement {
+function withChoices(line: Statement): Statement {
   if (line.kind === 'compound') {
     const isList = line.parts.every(
       (part) => part.kind === 'relation' && part.signs.every((sign) => sign === '='),

@@ -13,7 +13,7 @@ export function countSigns(tree: Statement): number {
 }
 
 /** The tree with every ± read as the same sign. */
-export function withSign<Tree extends Statement>(tree: Tree, isMinus: boolean): Tree {
+function withSign<Tree extends Statement>(tree: Tree, isMinus: boolean): Tree {
   const choose = (node: Expression): Expression => {
     if (node.kind !== 'plusMinus') return mapChildren(node, choose);
     return isMinus ? negate(node.operand) : node.operand;

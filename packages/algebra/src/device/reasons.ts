@@ -9,7 +9,7 @@ export type Reason = Pick<StepRule, 'why' | 'example' | 'sheet'>;
 
 let reasons: ReadonlyMap<string, Reason> | undefined;
 
-export function allRules(): StepRule[] {
+function allRules(): StepRule[] {
   const books: readonly Rulebook[] = [
     ...TOPICS.map(({ rules }) => rules),
     CHOICE_RULES,

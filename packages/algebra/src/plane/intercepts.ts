@@ -52,7 +52,7 @@ function placesOn(curve: Curve, axis: Axis): Found<readonly Expression[]> {
   return { steps: solved.steps, value: solved.roots.map(exact) };
 }
 
-export function interceptsOn(curve: Curve, axis: Axis): Found<readonly Pair[]> {
+function interceptsOn(curve: Curve, axis: Axis): Found<readonly Pair[]> {
   const [along, other] = lettersFor(curve, axis);
   const { steps, value } = placesOn(curve, axis);
   const pairs = value.map((place): Pair => (axis === 0 ? [place, ZERO] : [ZERO, place]));

@@ -41,7 +41,7 @@ export function isMeasure(word: string): boolean {
   return word !== 'in' && word.split('/').every((part) => USUAL.has(part.replace(/[²³]/, '')));
 }
 
-export function sameUnit(a: string, b: string): boolean {
+function sameUnit(a: string, b: string): boolean {
   return wordsOf(a).join(' ') === wordsOf(b).join(' ');
 }
 

@@ -100,7 +100,7 @@ function withSigns(a: Rational, b: Rational, join: typeof times, result: Rationa
 }
 
 /** The smaller steps of 23.4 × 1.7 or (-3)(4). Both numbers are whole or decimals. */
-export function multiplying(a: Rational, b: Rational): Step[] {
+function multiplying(a: Rational, b: Rational): Step[] {
   return a.isZero() || b.isZero() || a.isOne() || b.isOne()
     ? []
     : withSigns(a, b, times, a.multiply(b), multiplyingSizes(a.abs(), b.abs()));

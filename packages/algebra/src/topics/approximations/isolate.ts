@@ -23,7 +23,7 @@ function reachOf(operation: Operation, way: -1 | 1): number {
 }
 
 /** 0 where rounding hides it. */
-export function signAt(operation: Operation, input: number): number {
+function signAt(operation: Operation, input: number): number {
   return signOfSpan(hull(enclose(operation, [input, input]).values));
 }
 

@@ -41,7 +41,7 @@ export function placeOf({ exact, near }: Root): Expression {
 }
 
 /** What is 0 at each solution. A polynomial has each factor only once, so that it changes sign at every root. */
-export function crossingOf({ equation, unknown }: Problem): Expression {
+function crossingOf({ equation, unknown }: Problem): Expression {
   const polynomial = toPolynomial(balanceOf(equation));
   if (!polynomial) return balanceOf(equation);
   return fromPolynomial(divide(polynomial, gcd(polynomial, polynomial.derivative(unknown))).quotient);

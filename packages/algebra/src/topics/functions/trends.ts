@@ -48,7 +48,7 @@ export const coursesOf = remembered((subject: Subject): Course[] => {
 });
 
 /** Open intervals. Two that meet where the graph is only level for an instant, as x³ is at 0, are one. */
-export function whereItGoes(courses: readonly Course[], way: number): Region {
+function whereItGoes(courses: readonly Course[], way: number): Region {
   const stretches = courses.flatMap(({ branches, joints }) => {
     const going = branches.filter((branch) => directionOf(branch) === way);
     const isPassed = (joint: Expression): boolean =>

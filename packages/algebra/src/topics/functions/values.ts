@@ -80,7 +80,7 @@ function innerValue(call: Call, filled: Expression, definitions: Definitions, ta
 }
 
 /** Replaces the calls from the inside out. The value is null where an input is in no piece. */
-export function withoutCalls(
+function withoutCalls(
   wanted: Expression,
   definitions: Definitions,
   task: Task,
@@ -117,7 +117,7 @@ export function withoutCalls(
   return { steps, value: line };
 }
 
-export function taskOf(conditions: Conditions): Task {
+function taskOf(conditions: Conditions): Task {
   return { ...NO_TASK, ...conditions, goal: 'simplify' };
 }
 

@@ -89,7 +89,7 @@ function asStatement(given: Statement, isForPoints: boolean): Statement {
 }
 
 /** What is said, or asked, to be a solution of what. `unknowns` are letters still to be found. */
-export function readMembership(givens: Givens, unknowns: readonly string[] = []): Membership | null {
+function readMembership(givens: Givens, unknowns: readonly string[] = []): Membership | null {
   const stated = takeFacts(
     givens,
     ['isRoot', 'through', 'solutions', 'zeros'],

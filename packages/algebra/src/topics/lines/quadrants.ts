@@ -12,7 +12,7 @@ import type { Givens } from '../givens';
 import type { Exercise } from '../topic';
 import { LINES } from './rules';
 
-export const NUMERALS = ['I', 'II', 'III', 'IV'] as const;
+const NUMERALS = ['I', 'II', 'III', 'IV'] as const;
 
 export type Quadrant = (typeof NUMERALS)[number];
 

@@ -16,7 +16,7 @@ import { LINES } from './rules';
 export type Ends = readonly [Pair, Pair];
 
 /** The point that is this fraction of the way from the first end to the second. */
-export function partWay([first, second]: Ends, share: Expression): Pair {
+function partWay([first, second]: Ends, share: Expression): Pair {
   const values = { ...numbered(first, second), t: share };
   return [maths('x_1 + t(x_2 - x_1)', values), maths('y_1 + t(y_2 - y_1)', values)];
 }

@@ -9,11 +9,11 @@ import type { Direction, Slope } from './direction';
 import { drawLine } from './equation';
 import type { StraightLine } from './straightLine';
 
-export function slopeAnswer(slope: Slope): Answer {
+function slopeAnswer(slope: Slope): Answer {
   return slope ? valueAnswer(slope) : wordAnswer('undefined');
 }
 
-export function isSlopeOf(answer: Answer, { run, rise }: Direction, { conditions }: Givens): Verdict {
+function isSlopeOf(answer: Answer, { run, rise }: Direction, { conditions }: Givens): Verdict {
   if (signOf(run) === 0) return isWord(answer, 'undefined');
   return ofKind(answer, 'value', ({ value }) => isValue(value, fraction(rise, run), conditions));
 }

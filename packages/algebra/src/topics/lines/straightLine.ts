@@ -55,7 +55,7 @@ export function lineOf(curve: Curve): StraightLine {
   return { direction: along(curve), curve, points: [], others: [] };
 }
 
-export function lineThrough(first: Pair, second: Pair): StraightLine {
+function lineThrough(first: Pair, second: Pair): StraightLine {
   return { direction: between(first, second), anchor: anchorAt(first), points: [first, second], others: [] };
 }
 

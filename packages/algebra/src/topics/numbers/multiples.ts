@@ -88,7 +88,7 @@ function factoringStep(tree: Expression, polynomial: Polynomial, powers: readonl
   return opening(said, hasSum(tree) ? asides(factor(tree).steps) : []);
 }
 
-export function factorizationOf(powers: readonly Power[]): Factorization {
+function factorizationOf(powers: readonly Power[]): Factorization {
   const content = powers.reduce(
     (total, { base, power }) => total.multiply(base.constantValue()?.power(power) ?? Rational.ONE),
     Rational.ONE,

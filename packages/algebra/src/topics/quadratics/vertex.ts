@@ -90,7 +90,7 @@ export function trueLead({ written, letter }: Parabola): Expression {
   return sampledQuadratic(written, letter).a;
 }
 
-export function trueWay(parabola: Parabola): Way {
+function trueWay(parabola: Parabola): Way {
   return wayFor(parabola, signOf(trueLead(parabola)));
 }
 

@@ -49,7 +49,7 @@ const ALTERNATIVES: readonly Alternative[] = [
 ];
 
 /** Only those that the checker finds to fit every clue. */
-export function casesFor(clues: Clues): [Case, ...Case[]] {
+function casesFor(clues: Clues): [Case, ...Case[]] {
   const all = sequencesFor(clues);
   const [first, ...others] = all.flatMap((sequence): Case[] => {
     const counts =
@@ -64,7 +64,7 @@ export function casesFor(clues: Clues): [Case, ...Case[]] {
   return [first ?? refuse('No sequence fits all that is given. Check how it was read.'), ...others];
 }
 
-export function titleOf({ law }: Sequence, isSeries = false): string {
+function titleOf({ law }: Sequence, isSeries = false): string {
   const noun = isSeries ? 'series' : 'sequence';
   const kind = isProgression(law) || law.kind === 'recursive' ? `${law.kind} ${noun}` : noun;
   return kind.charAt(0).toUpperCase() + kind.slice(1);

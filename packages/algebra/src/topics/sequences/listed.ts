@@ -20,7 +20,7 @@ export function stepBetween(kind: Kind, before: Expression, after: Expression): 
 }
 
 /** The differences or ratios of neighbouring terms. */
-export function gapsOf(kind: Kind, terms: readonly Expression[]): Expression[] {
+function gapsOf(kind: Kind, terms: readonly Expression[]): Expression[] {
   return terms.slice(1).map((term, place) => exact(stepBetween(kind, terms[place] as Expression, term)));
 }
 

@@ -89,7 +89,7 @@ export function areInProgression(kind: Kind, terms: readonly Expression[], given
 }
 
 /** Whether the second term follows from the first by this difference or ratio. */
-export function hasStep(kind: Kind, truth: Truth, step: Expression): Verdict {
+function hasStep(kind: Kind, truth: Truth, step: Expression): Verdict {
   return hasValue(truth, truth.term(2), (kind === 'arithmetic' ? sum : product)([truth.term(1), step]));
 }
 
