@@ -1,2 +1,2 @@
 export { checkAnswer } from './answer';
-export { sameSolutions, sameValue } from './lines';
+export { sameSolutions } from './lines';

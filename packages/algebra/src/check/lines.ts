@@ -1,11 +1,10 @@
-import { variablesOf, type Expression, type Statement } from '@algebra-photo-solver/notation';
+import { variablesOf, type Statement } from '@algebra-photo-solver/notation';
 import type { Task, Verdict } from '../types';
 import { bothSigns } from './signs';
 import { holds } from './numbers/evaluate';
 import { sampled, settingOf } from './numbers/samples';
 import { sameRegion, solutionsOf } from './solutions/region';
 import { rightIf, verdictOf } from './undecided';
-import { keepsValue } from './value';
 
 /** A line as a student means it: x = ±2 and "x = 1, x = 3" each offer a choice. */
 function withChoices(line: Statement): Statement {
@@ -40,7 +39,3 @@ export function sameSolutions(a: Statement, b: Statement, task: Task): Verdict {
   });
 }
 
-/** Whether `b` has the value of `a` wherever `a` has one. */
-export function sameValue(a: Expression, b: Expression, task: Task): Verdict {
-  return verdictOf(() => keepsValue(a, b, settingOf(task), task.positiveVariables));
-}

@@ -1,7 +1,8 @@
 import { parse } from '@algebra-photo-solver/notation';
 import { describe, expect, it } from 'vitest';
 import { checkSteps } from '../../src';
-import { sameSolutions, sameValue } from '../../src/check';
+import { sameSolutions } from '../../src/check';
+import { sameValue } from '../../src/check/kit';
 import { NO_TASK } from '../../src/task';
 
 const tree = (text) => parse(text).tree;

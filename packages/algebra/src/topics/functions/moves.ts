@@ -14,7 +14,7 @@ import { compare, realSign, substitute } from '../../toolkit';
 import type { Verdict } from '../../types';
 
 /** What is done to one coordinate of every point: `by` is added, or it is multiplied by `by`. -1 reflects. */
-export interface Move {
+export interface GraphMove {
   readonly kind: 'shift' | 'scale';
   readonly isVertical: boolean;
   readonly by: Expression;
@@ -35,19 +35,19 @@ function amountIn(text: string): Expression {
   return bottom === undefined ? number(top) : fraction(number(top), number(bottom));
 }
 
-function shift(amount: string, way: string): Move {
+function shift(amount: string, way: string): GraphMove {
   const size = amountIn(amount);
   return { kind: 'shift', isVertical: /up|down/.test(way), by: /left|down/.test(way) ? negate(size) : size };
 }
 
 /** Books compress both "by 3" and "by 1/3", and mean the same. */
-function scale(along: string, verb: string, amount: string): Move {
+function scale(along: string, verb: string, amount: string): GraphMove {
   const size = amountIn(amount);
   const isFlipped = /compress|shr/.test(verb) && compare(size, ONE) > 0;
   return { kind: 'scale', isVertical: along === 'vertical', by: isFlipped ? fraction(ONE, size) : size };
 }
 
-const WORDINGS: readonly (readonly [RegExp, (...words: string[]) => Move])[] = [
+const WORDINGS: readonly (readonly [RegExp, (...words: string[]) => GraphMove])[] = [
   [new RegExp(`^${AMOUNT} (?:units? )?${WAY}`), (amount, way) => shift(amount, way)],
   [new RegExp(`^${WAY} (?:by )?${AMOUNT}(?: units?)?`), (way, amount) => shift(amount, way)],
   [new RegExp(`^${ALONG} ${SCALED} ${FACTOR}`), scale],
@@ -59,11 +59,11 @@ const WORDINGS: readonly (readonly [RegExp, (...words: string[]) => Move])[] = [
 ];
 
 /** The moves that a text names, in order. Null if it says anything else. */
-export function movesIn(written: string): Move[] | null {
+export function movesIn(written: string): GraphMove[] | null {
   const text = written
     .toLowerCase()
     .replace(/[a-z]+/g, (word) => (COUNTS.includes(word) ? String(COUNTS.indexOf(word) + 1) : word));
-  const moves: Move[] = [];
+  const moves: GraphMove[] = [];
   let skipped = '';
   for (let at = 0; at < text.length;) {
     const rest = text.slice(at);
@@ -77,7 +77,7 @@ export function movesIn(written: string): Move[] | null {
   return isSaid && moves.length > 0 && moves.every(({ by }) => realSign(by)) ? moves : null;
 }
 
-export function inWords({ kind, isVertical, by }: Move): string {
+export function inWords({ kind, isVertical, by }: GraphMove): string {
   const isNegative = realSign(by) === -1;
   const size = exact(isNegative ? negate(by) : by);
   if (kind === 'shift') {
@@ -90,7 +90,7 @@ export function inWords({ kind, isVertical, by }: Move): string {
 }
 
 /** Whether moving each point of one graph gives the other. No formula is rewritten: only the points move. */
-export function carries(moves: readonly Move[], from: Expression, to: Expression, letter: string): Verdict {
+export function carries(moves: readonly GraphMove[], from: Expression, to: Expression, letter: string): Verdict {
   const moved = (start: Expression, isVertical: boolean): Expression =>
     moves
       .filter((move) => move.isVertical === isVertical)

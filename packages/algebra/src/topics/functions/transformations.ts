@@ -26,7 +26,7 @@ import type { Exercise } from '../topic';
 import { drawPair } from './drawing';
 import { layered, withLetterOnce } from './layers';
 import { MOVES } from './moveRules';
-import { carries, inWords, type Move, movesIn } from './moves';
+import { carries, inWords, type GraphMove, movesIn } from './moves';
 import { nameOf, type Subject } from './subject';
 
 /** a·P(bx + c) + k, where `parent` is P(x). */
@@ -84,8 +84,8 @@ function placedByShape(written: Expression, letter: string): Placed | null {
 }
 
 /** Sideways first, and in each direction the scaling before the shift. */
-function movesFor({ a, b, c, k }: Omit<Placed, 'parent'>): Move[] {
-  const along = (isVertical: boolean, factor: Expression, distance: Expression): Move[] => {
+function movesFor({ a, b, c, k }: Omit<Placed, 'parent'>): GraphMove[] {
+  const along = (isVertical: boolean, factor: Expression, distance: Expression): GraphMove[] => {
     const isReflected = realSign(factor) === -1;
     const size = exact(isReflected ? negate(factor) : factor);
     return [
@@ -102,7 +102,7 @@ function tidied(tree: Expression): Expression {
   return (toPolynomial(tree)?.degree() ?? 2) < 2 ? exact(tree) : mapChildren(tree, tidied);
 }
 
-function moved(formula: Expression, letter: string, { kind, isVertical, by }: Move): Expression {
+function moved(formula: Expression, letter: string, { kind, isVertical, by }: GraphMove): Expression {
   if (!isVertical) {
     const input = maths(kind === 'shift' ? 'x - h' : 'x/h', { x: variable(letter), h: by });
     return tidied(substitute(formula, { [letter]: input }));
@@ -122,7 +122,7 @@ function moved(formula: Expression, letter: string, { kind, isVertical, by }: Mo
 function stepsThrough(
   start: Expression,
   letter: string,
-  moves: readonly Move[],
+  moves: readonly GraphMove[],
 ): { steps: Step[]; result: Expression } {
   let result = start;
   const steps = moves.map((move) => {
@@ -146,7 +146,7 @@ function concrete(tree: Expression, from: Subject | null): Expression {
 }
 
 /** "Shift f three units left": the new formula. `formula` may be only f(x). */
-export function movedExercise(subject: Subject, moves: readonly Move[]): Exercise {
+export function movedExercise(subject: Subject, moves: readonly GraphMove[]): Exercise {
   const { formula, letter } = subject;
   const named =
     subject.named.kind === 'variable'
