@@ -18,7 +18,19 @@ export { compare, rationalOf, realSign, toNumber } from './solving/values';
 export { isTrueAt } from './solving/truth';
 
 // Sets of real numbers.
-export { EVERYWHERE, intersection, intervalsOf, isEmpty, isSameRegion, isWithin, NOWHERE, onlyAt, ordered, union, without } from './solving/region';
+export {
+  EVERYWHERE,
+  intersection,
+  intervalsOf,
+  isEmpty,
+  isSameRegion,
+  isWithin,
+  NOWHERE,
+  onlyAt,
+  ordered,
+  union,
+  without,
+} from './solving/region';
 
 // What can be asked of a problem.
 export { methodsFor } from './methods';

@@ -38,4 +38,3 @@ export function sameSolutions(a: Statement, b: Statement, task: Task): Verdict {
     );
   });
 }
-

@@ -57,6 +57,7 @@ describe('notation that only looks like algebra', () => {
     ['sqrt(-9)', 'real numbers only', 'Not a real number'],
     ['In(1)+2', '', '2'],
     ['20 divided by 4+ 6 divided by 2', '', '8'],
+    ['2x=4', 'i dont even get this stuff', 'x = 2'],
     ['2i+3=7', '', 'i = 2'],
     ['3 x -4 = 5', '', 'x = 3'],
     ['Find the missing number: 7 + ? = 12', '', 'x = 5'],

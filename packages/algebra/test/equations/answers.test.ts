@@ -129,10 +129,7 @@ it('puts the decimal beside an irrational root only', () => {
 });
 
 it.each([
-  ['x^3-2x-5=0', 'unsupported'],
-  ['2^x=x+3', 'unsupported'],
   ['x^x=4', 'unsupported'],
-  ['sin(x)=x/2', 'unsupported'],
   ['x/0=1', 'unsupported'],
   ['(x+1)^9999=1', 'limit'],
   ['9^9^9x=1', 'limit'],
@@ -173,4 +170,12 @@ describe('choices', () => {
     ['2x+3y=6', ['y', 'x']],
     ['y=2x+1', ['x']],
   ])('%s is solved for %j', (problem, letters) => expect(unknownsFor(tree(problem))).toEqual(letters));
+});
+
+it.each([
+  ['x^3-2x-5=0', 'x ≈ 2.0946'],
+  ['2^x=x+3', 'x ≈ -2.8625 or x ≈ 2.4449'],
+  ['sin(x)=x/2', 'x ≈ -1.8955 or x = 0 or x ≈ 1.8955'],
+])('approximates %s, which has no exact method', (problem, finalAnswer) => {
+  expect(solve(problem, '')).toMatchObject({ finalAnswer });
 });

@@ -21,7 +21,8 @@ synth conjug extran restrict valu answer result step line point sign\b check ver
   'i',
 );
 const SYMBOLS = /[\d=+*/^<>≤≥≠√π%$|×÷²³]|(?:^|[^a-z'’])[b-hj-qstv-z](?![a-z'’])/i;
-const EVERYDAY = /\b(?:this|that|last|next|hard|first|no) (?:one|night|week|time|period|day)\b/gi;
+const EVERYDAY =
+  /\b(?:this|that|last|next|hard|first|no) (?:one|night|week|time|period|day)\b|(?<=n['’]?t |not |never )even\b|\b(?:so|is|i) mean\b/gi;
 /** "Where does it cross?" and "flip it" ask something of the problem in everyday words. */
 const ASKS =
   /^\W*(?:(?:where|when|what|how(?! do| to| come)|is it|does it|are they)\b|\w+ (?:it|them)\b|in words)/i;

@@ -90,7 +90,12 @@ export function inWords({ kind, isVertical, by }: GraphMove): string {
 }
 
 /** Whether moving each point of one graph gives the other. No formula is rewritten: only the points move. */
-export function carries(moves: readonly GraphMove[], from: Expression, to: Expression, letter: string): Verdict {
+export function carries(
+  moves: readonly GraphMove[],
+  from: Expression,
+  to: Expression,
+  letter: string,
+): Verdict {
   const moved = (start: Expression, isVertical: boolean): Expression =>
     moves
       .filter((move) => move.isVertical === isVertical)

@@ -80,11 +80,7 @@ function innerValue(call: Call, filled: Expression, definitions: Definitions, ta
 }
 
 /** Replaces the calls from the inside out. The value is null where an input is in no piece. */
-function withoutCalls(
-  wanted: Expression,
-  definitions: Definitions,
-  task: Task,
-): Found<Expression | null> {
+function withoutCalls(wanted: Expression, definitions: Definitions, task: Task): Found<Expression | null> {
   const steps: Step[] = [];
   let line = wanted;
   const write = ({ rule, about }: Remark): void => {
