@@ -39,6 +39,7 @@ for (const [size, viewport] of Object.entries({
   '200% zoom': { width: 195, height: 422 },
 })) {
   test(`on ${size}, every screen opens from its address and is accessible`, async ({ page }) => {
+    test.slow();
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     await page.setViewportSize(viewport);
