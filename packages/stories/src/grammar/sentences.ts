@@ -29,7 +29,11 @@ function startsSentence(earlier: Words, rest: Words, hasStops: boolean): boolean
     ? has(statement, '#') && has(next, '^ ( away|up|in / DET NOUN ADP )? #')
     : has(next, '#');
   // "The time it takes" goes on with the sentence.
-  return isWhole && statement.some(isFiniteVerb) && !has(statement, '( how / time|number|amount|money $ )');
+  return (
+    isWhole &&
+    statement.some(isFiniteVerb) &&
+    !has(statement, `( how / ( time|number|amount|money / and ( ${TIME} / in|on|the NOUN ) ) $ )`)
+  );
 }
 
 /** Cut at each full stop, and wherever one is plainly missing. */

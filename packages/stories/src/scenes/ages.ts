@@ -270,7 +270,7 @@ export function ageProblem(story: Story): Model | null {
     const told = without(clause.words, '^ ( ,|and|if|but|then|when|together )+');
     // "He was four times as old" leaves out "as Jerry".
     const [last] =
-      (people.length === 2 && !clause.isQuestion && find(told, '( as old / older|younger ) $')) || [];
+      (people.length === 2 && !clause.isQuestion && find(told, '( as old / # older|younger ) $')) || [];
     const as = last && (last.word === 'as' ? last : { ...last, word: 'than', lemma: 'than' });
     const other = people.findLast((name) => matching([name], clause.subject).length === 0) ?? [];
     const words = as

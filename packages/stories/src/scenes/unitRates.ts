@@ -27,7 +27,7 @@ export function unitRateProblem(story: Story): Model | null {
   const model = new Model(story, 'Unit rate', 'never');
   const label = isPrice ? 'the unit price' : 'the unit rate';
   const each = countedIn(story, bottom)?.one;
-  model.place(words);
+  model.placeSentences('unit');
   return model.answer(
     { label, unit: countedIn(story, top), per: bottom.unit },
     over(top.tree, bottom.tree),
