@@ -116,7 +116,8 @@ export function dataProblem(story: Story): Model | null {
       ...results.map((result) => ({ tree: treeOf(result), label: `the ${statistic}`, unit, per })),
     );
   }
-  model.place(words.filter((token) => !token.value));
-  model.setAside(words);
+  const told = sentences.filter((sentence) => has(sentence, `#|${NAMED}|round|answer`)).flat();
+  model.place(told.filter((token) => !token.value));
+  model.setAside([...told, ...story.asking]);
   return model;
 }

@@ -1,8 +1,9 @@
 import { Rational, gcd, lcm } from '@algebra-photo-solver/calculator';
 import { listed, numberTree } from '@algebra-photo-solver/algebra/toolkit';
 import { placeOf } from '../english/numberWords';
-import { type Amount, amountsIn, before, type Token } from '../english/token';
+import { type Amount, amountsIn, before, type Token, type Words } from '../english/token';
 import type { Story } from '../grammar/clauses';
+import { contentOf, namedIn } from '../grammar/nouns';
 import { findAll, has } from '../grammar/pattern';
 import { need } from '../misread';
 import { Model } from '../model';
@@ -65,7 +66,10 @@ export function multipleProblem(story: Story): Model | null {
     ? `It must divide ${numbers} with nothing left over`
     : `It must be a multiple of ${numbers}`;
   // These stories say in many ways that nothing is left over; the numbers are what must all have a place.
-  model.setAside(words.filter((token) => !amounts.includes(token as never)));
+  const isOnTopic = (sentence: Words): boolean =>
+    has(sentence, `( #|both|together|left|each|every|want / ${ALIKE} )`) ||
+    namedIn(sentence, [contentOf(asking)]).length > 0;
+  model.setAside(story.sentences.filter(isOnTopic).flat());
   return model.answer(
     { label, unit: amounts[0]?.unit },
     numberTree(Rational.of(value)),

@@ -78,6 +78,7 @@ function sharersOf(wanted: Description, named: Thing | undefined, accounts: Acco
   need(
     sharers.length > 0 &&
       !isWithSelf &&
+      !sharers.some(({ mark }) => mark === 'part' && sharers.length > 1) &&
       !sharers.some(({ clause }) => clause.isQuestion && sharers.length > 1),
     wanted.words,
   );
