@@ -5,6 +5,12 @@ import { unitOfMeasure } from '../units';
 /** Words that ask, that could rule an answer out, or that tell of a mistake. */
 export const NARROWS =
   /\b(?:not?|never|only|unless|except|than|least(?! common)|most|half|twice|double|positive|negative|integers?|whole|quadrant|between|greater|less|must|assum\w+|restrict\w+|which|what|(?<!used to )find|how|incorrect\w*|wrong\w*|error|mistake)\b|n't|\?/i;
+/** Maths said in words, which is a given like any other. */
+const RELATES =
+  /\b(?:(?<!\b(?:the|at|all|of) )times|thrice|tripled?|doubled|halved|thirds?|quarters?|plus|minus|sum|difference|exceeds?|consecutive|even|odd|prime|another|reciprocal|opposite)\b/i;
+/** In a sentence with no formula, these speak of the maths beside it, or give a number that it may need. */
+const BEARS_ON_MATHS =
+  /\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|then|numbers?(?! of)|values?|answers?|results?|(?:reflect|shift|translat|rotat|squar|remov|add|subtract|multipl|divid|round|swap|revers)\w*)\b/i;
 /** The scene itself decides these: a time cannot be negative, nor a count a fraction. */
 const DEPENDS_ON_SCENE =
   /\b(?:domain|range|appropriate|reasonable|realistic|viable|represents? in|meaning)\b/i;
@@ -54,9 +60,12 @@ function mathsIn(sentence: string): string[] | null {
   if (isAllKnown(sentence)) return [sentence];
   const task = sentence.replace(TASK_SET, '');
   if (task !== sentence && !NARROWS.test(sentence.slice(0, -task.length))) return [task];
-  if (NARROWS.test(sentence)) return null;
+  if (NARROWS.test(sentence) || RELATES.test(sentence)) return null;
   const maths = piecesOf(sentence).flatMap(({ kind, text }) => (kind === 'maths' ? text : []));
   const formulas = formulasIn(sentence);
+  // A formula after a full stop has no capital, so it is still joined to the words before it.
+  const prose = sentence.split('. ').filter((part) => formulasIn(part).length === 0);
+  if (prose.some((part) => BEARS_ON_MATHS.test(part))) return null;
   const isOnlyLetters = maths.every(
     (text) => formulas.includes(text) || /^[a-zθ](?:\([a-z]\))?$/i.test(text),
   );

@@ -14,6 +14,9 @@ import {
 import { type Entry, fact, filler, property, task, type Vocabulary } from './entry';
 
 const AS = '(?:as|to|into|in) (?:an? |its )?';
+/** "The sum of" names an operation, and "the sum is 84" tells its result: neither sets the task. */
+const ASKED = '(?! of| (?:is|was|equals) {number})';
+
 /** It may be another operation's result: "the sum of x and the square of y". */
 const ONE = '(?:the )?(?:{expression}|{spelled}(?= and| is| equals| \\.| ,|$))';
 /** "3 less than 5" may as well compare them. */
@@ -71,10 +74,10 @@ export const DRILLS = {
     `${AS}(?:single|one) (?:fraction|power|radical|root|surd)|${AS}surds?|surd form`,
   ),
   /** These need an expression: "add the solutions" is not "solve". */
-  combine: task('add|subtract|add or subtract|sums?(?! of)|differences?(?! of| between)'),
+  combine: task(`add|subtract|add or subtract|sums?${ASKED}|differences?(?! between)${ASKED}`),
   expand: task(
     'expand(?:ed)?(?: the brackets)?|multiply(?: out)?|distribute|foil|distributive (?:property|law)',
-    'remove (?:the )?(?:brackets|parentheses)|products?(?! of)|(?<=the )square(?= \\.|$)|square(?= (?:each|the) (?:binomial|expression))',
+    `remove (?:the )?(?:brackets|parentheses)|products?${ASKED}|(?<=the )square(?= \\.|$)|square(?= (?:each|the) (?:binomial|expression))`,
   ),
   factor: task(
     'factor(?:ing|ed|i[sz]ed?|i[sz]ation)?(?: out)?(?: form)?(?: the (?:gcf|(?:greatest )?common factor))?(?: by grouping)?',
@@ -84,7 +87,7 @@ export const DRILLS = {
   rationalize: task(
     'rationali[sz](?:e|ing)(?: (?:the |each |all )?denominators?)?|with a rational denominator',
   ),
-  divide: task('divide|quotients?(?: and (?:the )?remainder)?(?! of)'),
+  divide: task(`divide|quotients?(?: and (?:the )?remainder)?${ASKED}`),
   toMixedNumber: task(`(?:${AS})?mixed (?:number|fraction)(?! to | as | into )`),
   toDecimal: task(
     `${AS}decimals?|decimal (?:form|answers?)|(?:use|with) decimals|decimals?(?= \\.|$)`,
