@@ -68,7 +68,8 @@ function isDividedOut(divisor: Expression, result: Expression): boolean {
 }
 
 function isInAskedForm(result: Expression, value: Value, task: Task): boolean {
-  const { kind } = unsigned(result);
+  const size = unsigned(result);
+  const { kind } = size.kind === 'degrees' ? size.operand : size;
   const isWhole = kind === 'number' && !digitsOf(result)?.places;
   switch (task.goal) {
     case 'to-decimal':

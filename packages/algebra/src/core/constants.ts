@@ -31,6 +31,13 @@ export function hasPi(tree: Expression): boolean {
   return contains(tree, (node) => node.kind === 'constant' && node.name === 'pi');
 }
 
+/** An inverse answers in the problem's own unit: acos(cos(4π/3)) is 2π/3, not 120°. */
+export function isInverseAmongRadians(tree: Expression): boolean {
+  const isInDegrees = (node: Expression): boolean =>
+    node.kind === 'degrees' || (isTrigonometric(node) && !hasPi(node) && !contains(node, isInverseAngle));
+  return contains(tree, isInverseAngle) && hasPi(tree) && !contains(tree, isInDegrees);
+}
+
 /** The tree with each angle marked as being in radians, which then holds wherever its parts are worked out. */
 export function markedRadians<Tree extends Statement>(tree: Tree): Tree {
   const node = mapChildren(tree, markedRadians);

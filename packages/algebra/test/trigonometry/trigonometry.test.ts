@@ -35,6 +35,11 @@ describe('angles and values', () =>
     ['Find the exact value of sin(7π/6)', '-1/2', '1/2'],
     ['tan(15°)', '2 - √3 ≈ 0.2679491924', '2 + √3'],
     ['tan(arcsin(-5/13))', '-5/12', '5/12'],
+    ['arccos(cos(4π/3))', '2π/3 ≈ 2.094395102', '4π/3'],
+    ['arctan(1) + π', '5π/4 ≈ 3.926990817', '45 + π'],
+    ['Find arccos(cos(4π/3)) in degrees', '120°', '240°'],
+    ['arccos(cos(4π/3)) to the nearest degree', '120°', '2'],
+    ['arcsin(sin(150))', '30°', '150°'],
   ]));
 
 describe('ratios', () =>

@@ -19,6 +19,7 @@ import {
   type Phrase,
   type Term,
 } from '@algebra-photo-solver/questions';
+import { isInverseAmongRadians } from '../../core/constants';
 import { refuse } from '../../core/decline';
 import { hasMixedIndexes, hasRootOfNegative } from '../../core/roots';
 import { contains, hasImaginary, hasVariable, isEquation } from '../../core/shape';
@@ -200,11 +201,13 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
     (isAbout(givens, 'standardForm') && hasRootOfNegative(tree));
   const forms = complex ? givens.facts('inForm', 'standardForm') : [];
   if (forms.some(({ values: [form] }) => form && !/^a \+ (?:bi|ib)$/.test(print(form)))) return null;
+  const wantsDegrees = isAbout(givens, 'inDegrees') || conditions.rounding?.unit === 'degree';
   const task: Task = {
     goal,
     unknown: isSystem ? null : (named[0] ?? null),
     values: Object.fromEntries(values),
     ...conditions,
+    radians: conditions.radians || (isExpression(tree) && isInverseAmongRadians(tree) && !wantsDegrees),
     complex: givens.has('allOfThem') || complex,
     real: givens.has('realOnly') || conditions.real,
     ...(asks.some(({ said }) => /combine|single|one/i.test(said)) && toJoinRoots(tree)),
