@@ -10,6 +10,8 @@ describe('a sentence that bears on the maths', () =>
     'Tom then squares the result. x + 2 = 5. What is the result?',
     'Ann removes the largest value. The numbers are 2, 4, 9. Find the mean.',
     'The line is reflected in the mirror. y = 2x + 1. Find the slope.',
+    'The graph is moved upward. y = 2x + 1. Find the y-intercept.',
+    'There are n sweets in a bag. n^2 - n - 90 = 0. Find n.',
     'Jo buys four pens. The cost is C = 3n, where n is the number of pens. Find C.',
   ]));
 

@@ -10,7 +10,7 @@ const RELATES =
   /\b(?:(?<!\b(?:the|at|all|of) )times|thrice|tripled?|doubled|halved|thirds?|quarters?|plus|minus|sum|difference|exceeds?|consecutive|even|odd|prime|another|reciprocal|opposite)\b/i;
 /** In a sentence with no formula, these speak of the maths beside it, or give a number that it may need. */
 const BEARS_ON_MATHS =
-  /\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|then|numbers?(?! of)|values?|answers?|results?|(?:reflect|shift|translat|rotat|squar|remov|add|subtract|multipl|divid|round|swap|revers)\w*)\b/i;
+  /\b(?:two|three|four|five|six|seven|eight|nine|ten|twelve|twenty|then|numbers?(?! of)|values?|answers?|results?|(?:reflect|shift|translat|rotat|squar|remov|add|subtract|multipl|divid|round|swap|revers|ignor|chang|discount)\w*)\b/i;
 /** The scene itself decides these: a time cannot be negative, nor a count a fraction. */
 const DEPENDS_ON_SCENE =
   /\b(?:domain|range|appropriate|reasonable|realistic|viable|represents? in|meaning)\b/i;
@@ -64,8 +64,11 @@ function mathsIn(sentence: string): string[] | null {
   const maths = piecesOf(sentence).flatMap(({ kind, text }) => (kind === 'maths' ? text : []));
   const formulas = formulasIn(sentence);
   // A formula after a full stop has no capital, so it is still joined to the words before it.
-  const prose = sentence.split('. ').filter((part) => formulasIn(part).length === 0);
+  const parts = sentence.split('. ');
+  const prose = parts.filter((part) => formulasIn(part).length === 0);
   if (prose.some((part) => BEARS_ON_MATHS.test(part))) return null;
+  // Nothing ties such a formula to those words, so they may change it, or limit its letter.
+  if (prose.length > 0 && parts.some((part) => !prose.includes(part) && isAllKnown(part))) return null;
   const isOnlyLetters = maths.every(
     (text) => formulas.includes(text) || /^[a-zθ](?:\([a-z]\))?$/i.test(text),
   );
