@@ -7,7 +7,7 @@ import { mean } from './lists';
 import { lengthOf, type Location } from './locate';
 import { type Glance, glanceAt, type Sitting } from './looks';
 import { cornersOf, type Picture, regionAround, widened } from './picture';
-import type { PlacedRow } from './placing';
+import { mayGoOnFrom, type PlacedRow } from './placing';
 import type { Box, Circumstances, FoundProblem, Reading } from './reading';
 import { hasMaths, rowsOf } from './rows';
 
@@ -122,10 +122,22 @@ function problemsAmong(rows: readonly PlacedRow[], circumstances: Circumstances)
   return set.length > 0 ? set : found;
 }
 
-function readingOfPage(found: readonly Found[], { picture, circumstances }: Sitting): Reading {
+function readingOfOnly(
+  exercise: Exercise,
+  rows: readonly PlacedRow[],
+  circumstances: Circumstances,
+): Reading {
+  const reading = readExercise(exercise, true, circumstances);
+  if (reading.status !== 'read' || !rows.some((row) => mayGoOnFrom(exercise.rows[0], row))) return reading;
+  const { problemText, instruction } = reading;
+  return { status: 'doubtful', drafts: [problemText], instruction, working: null, doubt: null };
+}
+
+function readingOfPage(rows: readonly PlacedRow[], { picture, circumstances }: Sitting): Reading {
+  const found = problemsAmong(rows, circumstances);
   const [first] = found;
   if (!first) return { status: 'nothing' };
-  if (found.length === 1) return readExercise(first.exercise, true, circumstances);
+  if (found.length === 1) return readingOfOnly(first.exercise, rows, circumstances);
   const problems = found.map(({ exercise, reading }): FoundProblem => ({
     box: boxAround(exercise.rows, picture),
     label: exercise.rows[0].label ?? '',
@@ -174,18 +186,14 @@ async function glancesAt(sitting: Sitting, page: Page): Promise<ReadLine[]> {
 /** Reads each line, groups the lines into problems, and gives the one problem or the several. */
 export async function readPage(sitting: Sitting, page: Page): Promise<Attempt> {
   const lines = await glancesAt(sitting, page);
-  const problemsSoFar = (): Found[] =>
-    problemsAmong(
-      lines.flatMap((line) => rowsOn(line, page.angle)),
-      sitting.circumstances,
-    );
+  const rowsSoFar = (): PlacedRow[] => lines.flatMap((line) => rowsOn(line, page.angle));
 
-  const atFirst = problemsSoFar();
+  const atFirst = problemsAmong(rowsSoFar(), sitting.circumstances);
   let patience = atFirst.length > 0 ? PATIENCE.problems : PATIENCE.none;
   for (const [at, line] of lines.entries()) {
     if (line.verdict.isSure || patience < 0 || !deservesCloserLook(line, atFirst)) continue;
     lines[at] = { ...line, verdict: await line.settled() };
     if (!lines[at].verdict.isSure) patience -= lengthOf(line.location);
   }
-  return { reading: readingOfPage(problemsSoFar(), sitting), support: mean(lines, legibilityOf) || 0 };
+  return { reading: readingOfPage(rowsSoFar(), sitting), support: mean(lines, legibilityOf) || 0 };
 }

@@ -13,6 +13,9 @@ export interface PlacedRow extends Row {
   readonly guesses: readonly Guess[];
 }
 
+/** In digit heights. */
+const SHORTEST_PROBLEM = 4;
+
 /** Whether it is by hand, or goes on from a line before it. */
 export function isWorking({ isHandwritten, label, body }: PlacedRow): boolean {
   return isHandwritten || (label === null && /^文?[=⇒]/.test(body));
@@ -34,6 +37,12 @@ export function isLevel(a: PlacedRow, b: PlacedRow): boolean {
 
 export function isOver(upper: PlacedRow, lower: PlacedRow): boolean {
   return middleOf(upper) < middleOf(lower) && !isLevel(upper, lower);
+}
+
+/** Under writing that could not be read, a line by hand may be a step of the working, and not the problem. */
+export function mayGoOnFrom(head: PlacedRow, other: PlacedRow): boolean {
+  const isLong = other.region.right - other.region.left > SHORTEST_PROBLEM * other.digitHeight;
+  return head.isHandwritten && !other.isSure && isLong && !isOver(head, other);
 }
 
 export function sharesColumn({ region: a, digitHeight }: PlacedRow, { region: b }: PlacedRow): boolean {

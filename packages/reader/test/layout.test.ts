@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readExercise } from '../src/exercises';
 import { exercisesOf } from '../src/layout';
+import { mayGoOnFrom } from '../src/placing';
 import { rowsOf } from '../src/rows';
 import { isFurniture } from '../src/wording';
 
@@ -218,6 +219,11 @@ describe('the parts of a page', () => {
   it('keeps a story with the questions about it', () => {
     const rows = down('№4.»“A pen costs $2 at the shop.”', '№a)»“What do 3 cost?”', '№b)»“What do 5 cost?”');
     expect(texts(rows)).toEqual(['A pen costs $2 at the shop.\na) What do 3 cost?\nb) What do 5 cost?']);
+  });
+
+  it('suspects that handwriting goes on from an unread line above it, but not from one below', () => {
+    const unread = (y) => byHand(0, y, '3x+�=�-12', { isSure: false });
+    expect([0, 20].map((y) => mayGoOnFrom(byHand(0, 10, '2x=6'), unread(y)))).toEqual([true, false]);
   });
 
   it('drops a line left for the answer', () => {
