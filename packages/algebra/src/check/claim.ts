@@ -14,7 +14,7 @@ import { numberValue } from '../core/numbers';
 import { signFits } from './numbers/evaluate';
 import type { Real } from './numbers/real';
 import { chainOf, isChain, valuesIn } from './reading/chain';
-import { probesOf, type Region, sortedDistinct } from './solutions/region';
+import { probesOf, type NumberSet, sortedDistinct } from './solutions/region';
 import { Refuted, Undecided } from './undecided';
 
 /** What an answer says of the unknown. `either` is a comma: both at once if that is possible, else a list. */
@@ -122,7 +122,7 @@ export function claimOfRegion({ points, at, between }: AnswerOf<'region'>['regio
 }
 
 /** The numbers that a claim takes in, given the value of each end. An end with no value bounds nothing. */
-export function regionOf(claim: Claim, valueOf: (end: Value) => Real | null): Region {
+export function regionOf(claim: Claim, valueOf: (end: Value) => Real | null): NumberSet {
   if (claim.kind === 'bound') {
     const end = valueOf(claim.end);
     if (end === null) return { points: [], has: () => claim.sign === '≠' };
@@ -130,7 +130,7 @@ export function regionOf(claim: Claim, valueOf: (end: Value) => Real | null): Re
   }
   const parts = claim.parts.map((part) => regionOf(part, valueOf));
   const points = sortedDistinct(parts.flatMap((part) => part.points));
-  const common: Region = { points, has: (x) => parts.every((part) => part.has(x)) };
+  const common: NumberSet = { points, has: (x) => parts.every((part) => part.has(x)) };
   if (claim.kind === 'every' || (claim.kind === 'either' && probesOf(common).some(common.has))) return common;
   return { points, has: (x) => parts.some((part) => part.has(x)) };
 }

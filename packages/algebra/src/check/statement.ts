@@ -20,7 +20,7 @@ import {
   isEquality,
   isFinite,
   probesOf,
-  type Region,
+  type NumberSet,
   sameRegion,
   samplesBetween,
   solutionsOf,
@@ -35,7 +35,7 @@ function endsOf(claim: Claim): Value[] {
   return [...new Set(boundsOf(claim).map(({ end }) => end))];
 }
 
-function positivePart({ points, has }: Region): Region {
+function positivePart({ points, has }: NumberSet): NumberSet {
   return { points: sortedDistinct([Real.ZERO, ...points]), has: (x) => x.sign() > 0 && has(x) };
 }
 
@@ -44,7 +44,7 @@ function regionsFor(
   unknown: string,
   claim: Claim,
   setting: Setting,
-): { truth: Region; valueOf: (end: Value) => Real | null } {
+): { truth: NumberSet; valueOf: (end: Value) => Real | null } {
   const values = new Map(endsOf(claim).map((end) => [end, realValue(treeOf(end), setting)]));
   const likely = [...values.values()].filter((value) => value !== null);
   return { truth: solutionsOf(problem, unknown, setting, likely), valueOf: (end) => values.get(end) ?? null };
@@ -67,7 +67,7 @@ export function checkClaim(
   if (ends.some((end) => variablesOf(treeOf(end)).length > 0)) return 'wrong';
   const { truth, valueOf } = regionsFor(problem, unknown, claim, setting);
   if (ends.map(valueOf).includes(null)) return 'wrong';
-  const fits = (claimed: Region): boolean =>
+  const fits = (claimed: NumberSet): boolean =>
     sameRegion(truth, claimed) || (onlyPositive && sameRegion(positivePart(truth), claimed));
   const fitsEnd = (end: Value, value: Real | null): Verdict =>
     fitsValue(end, new Complex(value ?? Real.ZERO), setting);

@@ -1,12 +1,20 @@
-import { type Expression, isExpression, number, print, relation, type Statement, variablesOf } from '@algebra-photo-solver/notation';
-import { type Option, type Question } from '@algebra-photo-solver/questions';
+import {
+  type Expression,
+  isExpression,
+  number,
+  print,
+  relation,
+  type Statement,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
+import { isSolvedForm, type Option, type Question } from '@algebra-photo-solver/questions';
 import type { Answer } from '../answers/answer';
 import { sameSolutions } from '../check';
 import { sameCurve, sameValue } from '../check/kit';
 import { checkWritten } from '../checkWritten';
 import { approximationOf } from '../core/constants';
 import { withinBudget } from '../core/limits';
-import { hasVariable, isEquation, isSolvedForm, statementsOf } from '../core/shape';
+import { hasVariable, isEquation, statementsOf } from '../core/shape';
 import { assignmentsOf, substitute } from '../core/substitute';
 import { aside, type Step } from '../steps/step';
 import { NO_TASK } from '../task';

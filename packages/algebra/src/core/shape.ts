@@ -40,14 +40,6 @@ export function isEquation(statement: Statement): statement is Relation {
   return statement.kind === 'relation' && statement.signs.length === 1 && statement.signs[0] === '=';
 }
 
-/** "x = 4" or "x < 3", alone or in a list: nobody sets that as a problem. */
-export function isSolvedForm(statement: Statement): boolean {
-  if (statement.kind === 'compound') return statement.parts.every(isSolvedForm);
-  if (statement.kind !== 'relation') return false;
-  const lettered = statement.sides.filter((side) => hasVariable(side));
-  return lettered.length === 1 && lettered[0]?.kind === 'variable';
-}
-
 export function isSystem(tree: Statement): boolean {
   return tree.kind === 'compound' && tree.joiner === 'lines';
 }

@@ -1,7 +1,8 @@
 import { print, type Relation, splitProse } from '@algebra-photo-solver/notation';
+import { isSolvedForm } from '@algebra-photo-solver/questions';
 import { PLAIN } from '../check/numbers/samples';
 import { allOf, orNull } from '../check/undecided';
-import { hasVariable, isSolvedForm } from '../core/shape';
+import { hasVariable } from '../core/shape';
 import type { PrintedStep } from '../steps/printStep';
 import type { Drill } from '../topics/topic';
 import type { Verdict } from '../types';

@@ -6,6 +6,7 @@ import {
   variable,
   variablesOf,
 } from '@algebra-photo-solver/notation';
+import { isSolvedForm } from '@algebra-photo-solver/questions';
 import type { Value } from '../answers/answer';
 import { treeOf } from '../answers/values';
 import { unknownsOf } from '../check/answer';
@@ -20,7 +21,7 @@ import { pointsIn } from '../check/reading/points';
 import { itemsOf } from '../check/reading/text';
 import { isEquality, solutionsOf } from '../check/solutions/region';
 import { atPoint, followsLinearly, solveSystem } from '../check/solutions/system';
-import { contains, hasVariable, isEquation, isSolvedForm } from '../core/shape';
+import { contains, hasVariable, isEquation } from '../core/shape';
 import type { Task } from '../task';
 import type { Drill } from '../topics/topic';
 import { BAD_ARITHMETIC, type Follower, inTurn, type Judgement, right, slip, UNSURE } from './follower';

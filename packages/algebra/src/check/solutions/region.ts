@@ -8,7 +8,7 @@ import type { Terms } from './terms';
 import { ZeroFinder } from './zeros';
 
 /** A set of real numbers. Between two neighbouring points it holds either every number or none. */
-export interface Region {
+export interface NumberSet {
   readonly points: readonly Real[];
   readonly has: (x: Real) => boolean;
 }
@@ -62,7 +62,7 @@ export function solutionsOf(
   unknown: string,
   setting: Setting,
   likely: readonly Real[] = [],
-): Region {
+): NumberSet {
   const inReals = { ...setting, complex: false };
   const symbols = new Symbols([unknown], inReals);
   const points = zerosOfAll(symbols, differencesOf(statement, symbols), likely);
@@ -85,22 +85,22 @@ export function samplesBetween(points: readonly Real[]): Real[] {
 }
 
 /** Numbers that stand for the whole line, as far as these regions can tell. */
-export function probesOf(...regions: readonly Region[]): Real[] {
+export function probesOf(...regions: readonly NumberSet[]): Real[] {
   const points = sortedDistinct(regions.flatMap((region) => region.points));
   return [...points, ...samplesBetween(points)];
 }
 
-export function sameRegion(a: Region, b: Region): boolean {
+export function sameRegion(a: NumberSet, b: NumberSet): boolean {
   return probesOf(a, b).every((x) => a.has(x) === b.has(x));
 }
 
 /** Whether the region is only separate numbers, with no stretch of the line. */
-export function isFinite(region: Region): boolean {
+export function isFinite(region: NumberSet): boolean {
   return !samplesBetween(region.points).some(region.has);
 }
 
 /** The points where the region starts, stops or has a hole. */
-export function boundaryOf(region: Region): Real[] {
+export function boundaryOf(region: NumberSet): Real[] {
   const stretches = samplesBetween(region.points).map(region.has);
   return region.points.filter((point, index) => {
     const isIn = region.has(point);

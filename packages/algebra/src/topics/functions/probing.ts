@@ -16,7 +16,7 @@ import { Real } from '../../check/numbers/real';
 import { PLAIN } from '../../check/numbers/samples';
 import {
   probesOf,
-  type Region,
+  type NumberSet,
   samplesBetween,
   solutionsOf,
   sortedDistinct,
@@ -50,11 +50,11 @@ export function reaching(subject: Subject, output?: Expression): Statement {
   );
 }
 
-export function trueDomain(subject: Subject): Region {
+export function trueDomain(subject: Subject): NumberSet {
   return solutionsOf(reaching(subject), subject.letter, SETTING);
 }
 
-export function inputsFor(subject: Subject, output: Real): Region {
+export function inputsFor(subject: Subject, output: Real): NumberSet {
   return solutionsOf(
     reaching(subject, variable(OUTPUT)),
     subject.letter,
@@ -80,7 +80,7 @@ export function around(points: readonly Real[]): Real[] {
 }
 
 /** Whether a set has more than one number in it. */
-export function hasSeveral(region: Region): boolean {
+export function hasSeveral(region: NumberSet): boolean {
   return probesOf(region).filter(region.has).length > 1 || samplesBetween(region.points).some(region.has);
 }
 
@@ -128,7 +128,7 @@ export function settlesOn(found: Approach, value: Real): boolean {
 }
 
 /** Null where the answer is not a set of real numbers. */
-export function claimedBy(answer: Answer): Region | null {
+export function claimedBy(answer: Answer): NumberSet | null {
   const values = answer.kind === 'roots' ? answer.roots : answer.kind === 'list' ? answer.items : null;
   const claim = answer.kind === 'region' ? claimOfRegion(answer.region) : values && oneOf(values);
   return claim && regionOf(claim, (end) => realValue(treeOf(end), SETTING));

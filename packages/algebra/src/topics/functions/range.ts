@@ -12,7 +12,7 @@ import {
 import type { Region } from '../../answers/answer';
 import { rightIf } from '../../check/kit';
 import { Real } from '../../check/numbers/real';
-import { probesOf, type Region as TrueRegion } from '../../check/solutions/region';
+import { probesOf, type NumberSet } from '../../check/solutions/region';
 import { orNull, verdictOf } from '../../check/undecided';
 import { fromPolynomial, toPolynomial, toRatio } from '../../core/convert';
 import { unlessDeclined } from '../../core/decline';
@@ -147,7 +147,7 @@ function likelyLimit(subject: Subject, place: Real | null, way: -1 | 1): Real[] 
 }
 
 /** A number is in the range just where f(x) = it has a solution. Our own ends only add places to look. */
-export function isRange(subject: Subject, claimed: TrueRegion): boolean {
+export function isRange(subject: Subject, claimed: NumberSet): boolean {
   const edges = trueDomain(subject).points;
   const limits = [null, ...edges].flatMap((place) => [
     ...likelyLimit(subject, place, -1),

@@ -29,7 +29,7 @@ export interface Case extends Sequence {
 }
 
 /** Something to find about a sequence, once that is known. */
-export interface Task {
+export interface SequenceTask {
   /** The same for two tasks that find the same thing. */
   readonly key: string;
   readonly label?: string;
@@ -77,7 +77,7 @@ export function counted(sequence: Case): { sequence: Sequence; count: number } {
   return { sequence: { ...sequence, steps: [...sequence.steps, ...sequence.counts.steps] }, count };
 }
 
-function workCases(cases: readonly [Case, ...Case[]], task: Task): Worked {
+function workCases(cases: readonly [Case, ...Case[]], task: SequenceTask): Worked {
   const title = titleOf(cases[0], task.isOfSeries);
   const found = cases.map((each) => task.work(each));
   const [first] = found as [Found<Answer>];
@@ -113,7 +113,7 @@ function pointsOf(sequence: Sequence): Figure | null {
   );
 }
 
-export function sequenceExercise(clues: Clues, task: Task, conditions: Conditions): Exercise {
+export function sequenceExercise(clues: Clues, task: SequenceTask, conditions: Conditions): Exercise {
   let known: [Case, ...Case[]] | undefined;
   const cases = (): [Case, ...Case[]] => (known ??= casesFor(clues));
   const checks = (): ((answer: Answer) => Verdict)[] =>

@@ -14,7 +14,7 @@ import { together } from '../together';
 import type { Exercise, Topic } from '../topic';
 import { kindExercise, missingLetterExercise, whetherExercise } from './claims';
 import { type Clues, countAndValues, noClues, takeClues } from './clues';
-import { sequenceExercise, type Task } from './exercise';
+import { sequenceExercise, type SequenceTask } from './exercise';
 import { integerOf, referenceOf, SUM_NAME, termName, USUAL_NAMING } from './naming';
 import { SEQUENCES } from './rules';
 import { isSigma, sigmaExercise, sigmaNotationTask } from './sigma';
@@ -48,11 +48,11 @@ function isEndless({ isInfinite, continues, ending, count }: Clues): boolean {
   return isInfinite || (continues && ending.length === 0 && count === null);
 }
 
-function wholeSum(clues: Clues): Task {
+function wholeSum(clues: Clues): SequenceTask {
   return isEndless(clues) ? infiniteSumTask() : sumTask(clues, null);
 }
 
-function termAt(place: Statement | undefined, clues: Clues, isOrdinal: boolean): Task | null {
+function termAt(place: Statement | undefined, clues: Clues, isOrdinal: boolean): SequenceTask | null {
   const at = integerOf(place) ?? (place && print(place) === clues.naming.index ? clues.count : NaN);
   if (at === null) return generalTermTask;
   if (Number.isNaN(at)) return null;
@@ -62,7 +62,7 @@ function termAt(place: Statement | undefined, clues: Clues, isOrdinal: boolean):
   });
 }
 
-function sumUpTo(count: Statement | undefined, clues: Clues): Task | null {
+function sumUpTo(count: Statement | undefined, clues: Clues): SequenceTask | null {
   if (integerOf(count) !== null) return sumTask(clues, integerOf(count));
   if (count && print(count) === '∞') return infiniteSumTask();
   if (!count || print(count) !== clues.naming.index) return null;
@@ -70,7 +70,7 @@ function sumUpTo(count: Statement | undefined, clues: Clues): Task | null {
 }
 
 /** a_5, S_10, d or n. */
-function taskNamed(tree: Statement | undefined, clues: Clues): Task | null {
+function taskNamed(tree: Statement | undefined, clues: Clues): SequenceTask | null {
   const reference = referenceOf(tree);
   if (reference?.name === SUM_NAME) return sumUpTo(reference.place, clues);
   if (reference) return reference.name === clues.naming.name ? termAt(reference.place, clues, false) : null;
@@ -81,7 +81,7 @@ function taskNamed(tree: Statement | undefined, clues: Clues): Task | null {
 }
 
 /** Under a heading, "S_11 for the series …" says exactly what is wanted. */
-function namedIn({ question }: Givens, clues: Clues): Task | null {
+function namedIn({ question }: Givens, clues: Clues): SequenceTask | null {
   const named = [
     ...question.givens,
     ...question.asks.flatMap(({ term, values }) => (term === 'value' ? values : [])),
@@ -99,7 +99,7 @@ function takeSought(givens: Givens): Expression | null {
   return sought && isExpression(sought) ? sought : null;
 }
 
-function taskFor(ask: Phrase, clues: Clues, givens: Givens): Task | null {
+function taskFor(ask: Phrase, clues: Clues, givens: Givens): SequenceTask | null {
   const [first, second] = countAndValues(ask);
   const count = integerOf(first);
   switch (ask.term) {
@@ -175,8 +175,8 @@ function taskFor(ask: Phrase, clues: Clues, givens: Givens): Task | null {
 }
 
 /** A heading and its exercise often ask for one thing in two ways: "the first term, a_1". */
-function takeRepeats(task: Task, clues: Clues, givens: Givens): void {
-  const isSame = (other: Task | null): boolean => other?.key === task.key;
+function takeRepeats(task: SequenceTask, clues: Clues, givens: Givens): void {
+  const isSame = (other: SequenceTask | null): boolean => other?.key === task.key;
   givens.takeWhere((given) => isSame(taskNamed(given, clues)));
   for (const other of givens.question.asks) {
     const isVague = ADDING.includes(other.term)

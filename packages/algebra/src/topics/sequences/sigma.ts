@@ -26,7 +26,7 @@ import { aside } from '../../steps/step';
 import { substitute } from '../../toolkit';
 import type { Verdict } from '../../types';
 import type { Exercise } from '../topic';
-import { counted, type Task } from './exercise';
+import { counted, type SequenceTask } from './exercise';
 import { progressionOf } from './identify';
 import { integerOf, placesFrom, termName, USUAL_NAMING } from './naming';
 import { SEQUENCES as RULES } from './rules';
@@ -174,7 +174,7 @@ export function sigmaExercise(tree: Expression, conditions: Conditions): Exercis
 }
 
 /** A series written with Σ. Any letter and any start will do, so long as the terms are the same. */
-export function sigmaNotationTask(goesOn: boolean): Task {
+export function sigmaNotationTask(goesOn: boolean): SequenceTask {
   return {
     key: 'sigma',
     isOfSeries: true,

@@ -19,7 +19,7 @@ import { aside } from '../../steps/step';
 import { compare } from '../../toolkit';
 import type { Verdict } from '../../types';
 import { type Clues } from './clues';
-import { counted, type Task } from './exercise';
+import { counted, type SequenceTask } from './exercise';
 import { asProgression } from './identify';
 import { type Naming, placesFrom, sumName, termName } from './naming';
 import { SEQUENCES as RULES } from './rules';
@@ -133,7 +133,7 @@ function sumOf(
 }
 
 /** The sum of the first `count` terms, or of all of them. */
-export function sumTask(clues: Clues, count: number | null): Task {
+export function sumTask(clues: Clues, count: number | null): SequenceTask {
   return {
     key: `sum ${count}`,
     label: count === null ? 'Sum' : print(sumName(number(count))),
@@ -148,7 +148,7 @@ export function sumTask(clues: Clues, count: number | null): Task {
   };
 }
 
-export const sumFormulaTask: Task = {
+export const sumFormulaTask: SequenceTask = {
   key: 'sum formula',
   label: 'Sum',
   isOfSeries: true,
@@ -174,7 +174,7 @@ export const sumFormulaTask: Task = {
 };
 
 /** The sum to infinity, or only whether there is one. */
-export function infiniteSumTask(isYesOrNo = false): Task {
+export function infiniteSumTask(isYesOrNo = false): SequenceTask {
   return {
     key: 'infinite sum',
     label: isYesOrNo ? 'Converges' : 'Sum to infinity',

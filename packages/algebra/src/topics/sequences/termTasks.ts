@@ -8,7 +8,7 @@ import { aside, type Step } from '../../steps/step';
 import { compare, solveInequality, toNumber } from '../../toolkit';
 import type { Verdict } from '../../types';
 import { addMaths, type Kind, namingIn, noClues } from './clues';
-import { type Case, counted, type Task } from './exercise';
+import { type Case, counted, type SequenceTask } from './exercise';
 import { asClosed, asProgression, recursiveIn } from './identify';
 import { placesFrom, termName } from './naming';
 import { placesOf, truePlaces } from './places';
@@ -31,7 +31,11 @@ export function isTruly(answer: Answer, tree: Expression, truth: Pick<Truth, 'gi
 /** Which terms are wanted, and the sequence with any steps that say why. */
 export type Choice = (sequence: Case) => { sequence: Sequence; places: readonly number[] };
 
-export function termsTask(label: string, choice: Choice, { key = label, isStepped = false } = {}): Task {
+export function termsTask(
+  label: string,
+  choice: Choice,
+  { key = label, isStepped = false } = {},
+): SequenceTask {
   return {
     key,
     label,
@@ -96,7 +100,7 @@ export const inTheMiddle: Choice = (found) => {
   return { sequence: { ...sequence, steps: [...sequence.steps, why] }, places };
 };
 
-export const generalTermTask: Task = {
+export const generalTermTask: SequenceTask = {
   key: 'general',
   label: 'General term',
   work(found) {
@@ -128,7 +132,7 @@ function progression(sequence: Sequence, kind?: Kind): Sequence<Progression> {
   return refuse(`This is not ${kind ? FORMULAS[kind].called : 'an arithmetic or geometric'} sequence.`);
 }
 
-export const recursiveTask: Task = {
+export const recursiveTask: SequenceTask = {
   key: 'recursive',
   label: 'Recursive formula',
   work(found) {
@@ -162,7 +166,7 @@ export const recursiveTask: Task = {
     }),
 };
 
-export function stepTask(kind: Kind): Task {
+export function stepTask(kind: Kind): SequenceTask {
   const letter = variable(FORMULAS[kind].letter);
   return {
     key: kind,
@@ -188,7 +192,7 @@ function areNumbers(answer: Answer, truths: readonly number[]): Verdict {
 }
 
 /** The counts were put back into the clues when the sequence was found. */
-export const countTask: Task = {
+export const countTask: SequenceTask = {
   key: 'count',
   label: 'Number of terms',
   work({ steps, counts }) {
@@ -213,7 +217,7 @@ function within(
 }
 
 /** Which term a value is, or only whether it is one. */
-export function placeTask(sought: Expression, isYesOrNo: boolean, isFinite: boolean): Task {
+export function placeTask(sought: Expression, isYesOrNo: boolean, isFinite: boolean): SequenceTask {
   return {
     key: 'place',
     label: isYesOrNo ? 'A term' : 'Term number',
@@ -273,7 +277,7 @@ function firstPlacePast(
 }
 
 /** The first term above or below a bound, with its place. */
-export function firstPastTask(sign: '<' | '>', bound: Expression): Task {
+export function firstPastTask(sign: '<' | '>', bound: Expression): SequenceTask {
   const placeIn = (sequence: Sequence): Found<number> => firstPlacePast(progression(sequence), sign, bound);
   return {
     key: 'past',

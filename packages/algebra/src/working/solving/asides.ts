@@ -5,7 +5,7 @@ import { Complex } from '../../check/numbers/complex';
 import { evaluate, holds, realValue, withLetter } from '../../check/numbers/evaluate';
 import { Real } from '../../check/numbers/real';
 import { digitsOf } from '../../check/numbers/rounding';
-import { boundaryOf, type Region, relationsOf } from '../../check/solutions/region';
+import { boundaryOf, type NumberSet, relationsOf } from '../../check/solutions/region';
 import { Undecided } from '../../check/undecided';
 import { contains, hasImaginary, hasVariable } from '../../core/shape';
 import { BAD_ARITHMETIC } from '../follower';
@@ -34,7 +34,7 @@ function valueChecked(state: Solving, line: Statement): Real | undefined {
   );
 }
 
-function without(x: Real): Region {
+function without(x: Real): NumberSet {
   return { points: [x], has: (other) => !other.equals(x) };
 }
 
@@ -60,7 +60,7 @@ export function judgeNumbers(state: Solving, line: Statement, isAside: boolean):
 }
 
 /** A condition noted beside the working of an equation: x ≠ 2, x ≥ 0. */
-export function judgeNote(state: Solving, line: Statement, region: Region): Result {
+export function judgeNote(state: Solving, line: Statement, region: NumberSet): Result {
   const { problem, truth, candidates } = state;
   const hasBars = contains(problem, (node) => node.kind === 'call' && node.name === 'abs');
   if (!isInside(truth, region))

@@ -9,7 +9,7 @@ import {
 } from '@algebra-photo-solver/notation';
 import { factorBetween } from '../../check/curves';
 import { flatFactors } from '../../check/form';
-import { boundaryOf, type Region, sameRegion } from '../../check/solutions/region';
+import { boundaryOf, type NumberSet, sameRegion } from '../../check/solutions/region';
 import { orNull } from '../../check/undecided';
 import { baseOf, divisorOf, linksOf, statementsOf } from '../../core/shape';
 import { replaced } from '../slips';
@@ -48,7 +48,7 @@ function casesOf(line: Statement, unknown: string): Relation[] {
 }
 
 /** Whether the line is one of the cases of a line above, or goes on from one. */
-export function isCase(state: Solving, line: Statement, region: Region): boolean {
+export function isCase(state: Solving, line: Statement, region: NumberSet): boolean {
   const { wholes, cases, unknown, setting } = state;
   const earlier = [
     ...cases.map((entry) => entry.line),
@@ -65,7 +65,7 @@ export function isCase(state: Solving, line: Statement, region: Region): boolean
 }
 
 /** One side of an inequality's answer, such as x < 4 on the way to -2 < x < 4. */
-export function isOneSide({ truth }: Solving, region: Region): boolean {
+export function isOneSide({ truth }: Solving, region: NumberSet): boolean {
   const [own, all] = [boundaryOf(region), boundaryOf(truth)];
   const agrees = own.every((end) => isAmong(all, end) && region.has(end) === truth.has(end));
   return (

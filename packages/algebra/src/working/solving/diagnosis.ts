@@ -4,7 +4,7 @@ import { flatFactors } from '../../check/form';
 import { holds, withLetter } from '../../check/numbers/evaluate';
 import { Real } from '../../check/numbers/real';
 import { digitsOf } from '../../check/numbers/rounding';
-import { boundaryOf, probesOf, type Region, sameRegion } from '../../check/solutions/region';
+import { boundaryOf, probesOf, type NumberSet, sameRegion } from '../../check/solutions/region';
 import { orNull } from '../../check/undecided';
 import { fromPolynomial, toPolynomial } from '../../core/convert';
 import { contains, divisorOf, hasVariable, isEquation } from '../../core/shape';
@@ -34,7 +34,7 @@ function wrongFactors({ last }: Solving, line: Statement): string | null {
   return `The factors are wrong: ${print(factored)} multiplies out to ${print(fromPolynomial(polynomial))}, not ${print(earlier)}`;
 }
 
-function signsOfFactors(state: Solving, _: Statement, region: Region): string | null {
+function signsOfFactors(state: Solving, _: Statement, region: NumberSet): string | null {
   const whole = lastWhole(state);
   const values = isFactored(againstZero(whole.line)) ? boundaryOf(region) : [];
   if (values.length === 0 || !values.every((x) => whole.region.has(x) || whole.region.has(x.negate())))
@@ -51,7 +51,7 @@ function wrongFormula({ last, unknown }: Solving, line: Statement): string | nul
     : null;
 }
 
-function wrongRounding({ truth }: Solving, line: Statement, region: Region): string | null {
+function wrongRounding({ truth }: Solving, line: Statement, region: NumberSet): string | null {
   const places = Math.max(0, ...nodesOf(line).map((node) => digitsOf(node)?.places ?? 0));
   const isClose = (x: Real): boolean =>
     boundaryOf(truth).some(
@@ -68,7 +68,7 @@ function slipsAhead({ last, task, unknown }: Solving): Slip[] {
   return steps.slice(0, STEPS_AHEAD).flatMap(({ shown }) => ('answer' in shown ? [] : misreadingsOf(shown)));
 }
 
-function commonSlip(state: Solving, line: Statement, region: Region): string | null {
+function commonSlip(state: Solving, line: Statement, region: NumberSet): string | null {
   const probes = probesOf(region).map(
     (x) => [withLetter(state.setting, state.unknown, x), region.has(x)] as const,
   );
@@ -93,7 +93,7 @@ function commonSlip(state: Solving, line: Statement, region: Region): string | n
   return (among(slipsFrom(state.last.line)) ?? among(slipsAhead(state)))?.message ?? null;
 }
 
-function mismatch({ last }: Solving, _: Statement, region: Region): string {
+function mismatch({ last }: Solving, _: Statement, region: NumberSet): string {
   if (sameRegion(last.region, region))
     return 'It has the same solutions only by luck: no step leads to it from the line before. Check the arithmetic';
   if (boundaryOf(region).length === 0 && boundaryOf(last.region).length > 0)
@@ -102,7 +102,7 @@ function mismatch({ last }: Solving, _: Statement, region: Region): string {
 }
 
 /** Names the slip where it is a common one. It never gives the answer away, since the line may be tried again. */
-export function diagnose(state: Solving, line: Statement, region: Region): string {
+export function diagnose(state: Solving, line: Statement, region: NumberSet): string {
   for (const explain of [wrongFactors, signsOfFactors, wrongFormula, commonSlip, wrongRounding]) {
     const message = orNull(() => explain(state, line, region));
     if (message !== null) return message;
@@ -111,7 +111,7 @@ export function diagnose(state: Solving, line: Statement, region: Region): strin
 }
 
 /** Why the working ends without some of the solutions. */
-export function causeOfLoss(state: Solving, kept: Region): string {
+export function causeOfLoss(state: Solving, kept: NumberSet): string {
   const before = lastWhole(state).line;
   const [left, right] = before.kind === 'relation' ? before.sides : [];
   const lost = state.isEquation ? 'A solution was lost' : 'This is only part of the answer';

@@ -17,7 +17,7 @@ import {
   edgesOf,
   isEquality,
   probesOf,
-  type Region,
+  type NumberSet,
   relationsOf,
   sameRegion,
   solutionsOf,
@@ -112,7 +112,7 @@ function solvedLeaves(state: Solving): readonly Entry[] | null {
 }
 
 /** What solved lines say together: both at once if that is possible, and otherwise either. */
-function regionSaid({ notes, isEquation }: Solving, leaves: readonly Entry[]): Region {
+function regionSaid({ notes, isEquation }: Solving, leaves: readonly Entry[]): NumberSet {
   const regions = leaves.map(({ region }) => region);
   const common = joined(regions, 'every');
   return joined([isEquation || isEmpty(common) ? joined(regions, 'some') : common, ...notes], 'every');

@@ -1,7 +1,7 @@
 import type { Statement } from '@algebra-photo-solver/notation';
 import type { Real } from '../../check/numbers/real';
 import { digitsOf } from '../../check/numbers/rounding';
-import { boundaryOf, type Region, relationsOf, samplesBetween } from '../../check/solutions/region';
+import { boundaryOf, type NumberSet, relationsOf, samplesBetween } from '../../check/solutions/region';
 import { isWithin, mayRoundTo, roundableIn, spreadsOf } from '../nearness';
 import { isAmong, regionOf, type Solving } from './state';
 
@@ -15,9 +15,9 @@ export function hasPlainValues(line: Statement): boolean {
 export function unrounded(
   state: Solving,
   line: Statement,
-  region: Region,
+  region: NumberSet,
   isDeclared: boolean,
-): (Pick<Solving, 'standIns'> & { readonly region: Region }) | null {
+): (Pick<Solving, 'standIns'> & { readonly region: NumberSet }) | null {
   const { problem, candidates, task } = state;
   const roundable = roundableIn(line, problem, hasPlainValues(line), isDeclared || task.rounding !== null);
   if (roundable.numerals.length === 0 && state.standIns.length === 0) return null;

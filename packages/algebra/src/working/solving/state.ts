@@ -1,14 +1,14 @@
 import { type Expression, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import type { Setting } from '../../check/numbers/evaluate';
 import type { Real } from '../../check/numbers/real';
-import { probesOf, type Region, solutionsOf, sortedDistinct } from '../../check/solutions/region';
+import { probesOf, type NumberSet, solutionsOf, sortedDistinct } from '../../check/solutions/region';
 import { statementsOf } from '../../core/shape';
 import type { Task } from '../../task';
 
 /** A line that was accepted, with the solutions that it stands for. */
 export interface Entry {
   readonly line: Statement;
-  readonly region: Region;
+  readonly region: NumberSet;
   readonly place: number;
   readonly isRounded: boolean;
 }
@@ -21,9 +21,9 @@ export interface Solving {
   readonly setting: Setting;
   readonly isEquation: boolean;
   readonly isFormula: boolean;
-  readonly truth: Region;
+  readonly truth: NumberSet;
   /** Where both sides of the problem have a value. */
-  readonly domain: Region;
+  readonly domain: NumberSet;
   /** The solutions, the false roots that fair steps lead to, and the ends of the domain. */
   readonly candidates: readonly Real[];
   /** The lines that hold every solution, from the problem on. */
@@ -33,7 +33,7 @@ export interface Solving {
   /** The latest line of either kind, or of the equation that finds an inequality's boundary. */
   readonly last: Entry;
   /** Values ruled out on the side, by a domain line or a failed check. */
-  readonly notes: readonly Region[];
+  readonly notes: readonly NumberSet[];
   /** Values being tried in an inequality, or found on the side to make a denominator 0. */
   readonly tried: readonly Real[];
   /** What a rounded line gave, and the exact number that it stands for. */
@@ -44,7 +44,7 @@ export interface Solving {
   readonly complex: readonly Statement[];
 }
 
-export function regionOf({ unknown, setting, truth }: Solving, line: Statement): Region {
+export function regionOf({ unknown, setting, truth }: Solving, line: Statement): NumberSet {
   return solutionsOf(line, unknown, setting, truth.points);
 }
 
@@ -52,15 +52,15 @@ export function lastWhole({ wholes }: Solving): Entry {
   return wholes[wholes.length - 1] as Entry;
 }
 
-export function isInside(part: Region, whole: Region): boolean {
+export function isInside(part: NumberSet, whole: NumberSet): boolean {
   return probesOf(part, whole).every((x) => !part.has(x) || whole.has(x));
 }
 
-export function isEmpty(region: Region): boolean {
+export function isEmpty(region: NumberSet): boolean {
   return !probesOf(region).some(region.has);
 }
 
-export function joined(regions: readonly Region[], how: 'some' | 'every'): Region {
+export function joined(regions: readonly NumberSet[], how: 'some' | 'every'): NumberSet {
   const points = sortedDistinct(regions.flatMap((region) => region.points));
   return { points, has: (x) => regions[how]((region) => region.has(x)) };
 }
@@ -79,7 +79,7 @@ export function isSolved(line: Statement, unknown: string): boolean {
 }
 
 /** Where each sign of a line is checked, a region is asked about the same few numbers many times. */
-export function remembering({ points, has }: Region): Region {
+export function remembering({ points, has }: NumberSet): NumberSet {
   const known = new Map<string, boolean>();
   return {
     points,

@@ -9,7 +9,7 @@ import {
   isEquality,
   isFinite,
   probesOf,
-  type Region,
+  type NumberSet,
   relationsOf,
   sameRegion,
   samplesBetween,
@@ -43,7 +43,7 @@ function asCase(state: Solving, entry: Entry): Solving {
 }
 
 /** Squaring, or clearing a denominator, may add values, but only those that such steps lead to. */
-function gainsFairly(state: Solving, region: Region): boolean {
+function gainsFairly(state: Solving, region: NumberSet): boolean {
   const { truth, candidates, setting, unknown } = state;
   const before = lastWhole(state);
   const isRadical =
@@ -67,7 +67,7 @@ function findsExcluded({ domain, tried, unknown }: Solving, { line, region }: En
 }
 
 /** The true root, written first, looked like the whole answer. With the false one after it, it was a case. */
-function reopening(state: Solving, region: Region): Solving | null {
+function reopening(state: Solving, region: NumberSet): Solving | null {
   const place = state.wholes
     .map((whole) => isFinite(whole.region) && isInside(region, whole.region))
     .lastIndexOf(true);
