@@ -1,9 +1,9 @@
 import type { Expression } from '@algebra-photo-solver/notation';
-import { after, type Amount, before, isAmount, type Words } from '../english/token';
+import { after, type Amount, amountsIn, before, isAmount, type Words } from '../english/token';
 import { unit } from '../english/units';
 import { type Clause, clauseOf, type Story } from '../grammar/clauses';
 import { askedPhrase, countedIn, stretchOf } from '../grammar/nouns';
-import { has, keyFor, without } from '../grammar/pattern';
+import { find, has, keyFor, without } from '../grammar/pattern';
 import { misread, need, only } from '../misread';
 import { Model } from '../model';
 import { minus, ONE, plus, times } from '../trees';
@@ -90,14 +90,16 @@ function changesInTurn(model: Model): Model {
 /** Tax, tips, commission, discounts and other changes: part = rate × base, and result = base ± part. */
 export function percentProblem(story: Story): Model | null {
   const { words, questions, clauses } = story;
-  const part = keyFor(words, PARTS);
+  const [from, to] = amountsIn(find(words, 'change from # to #') ?? []);
+  const part =
+    from && to ? (to.value.compare(from.value) < 0 ? 'decrease' : 'increase') : keyFor(words, PARTS);
   if (
     !part ||
     !has(words, '#percent|percent|percentage|rate') ||
     has(words, '( ^ what be # / be #percent of / what percent|percentage of the )')
   )
     return null;
-  const model = new Model(story, 'Percent problem');
+  const model = new Model(story, 'Percent problem', from ? 'never' : 'always');
   const [rate, otherRate] = model.openAmounts('percent');
   if (otherRate) return changesInTurn(model);
   const amounts = model.openAmounts().filter((amount) => amount !== rate);

@@ -1,4 +1,10 @@
-import { type Expression, relation, variable, variablesOf } from '@algebra-photo-solver/notation';
+import {
+  type Expression,
+  type Relation,
+  relation,
+  variable,
+  variablesOf,
+} from '@algebra-photo-solver/notation';
 import { ORDINALS } from '../../english/numberWords';
 import { after, amountsIn, isPlural, type Words } from '../../english/token';
 import { unit } from '../../english/units';
@@ -6,10 +12,11 @@ import { type Story } from '../../grammar/clauses';
 import type { Names } from '../../grammar/parser';
 import { readPassage } from '../../grammar/passage';
 import { find, findAll, has, isAll, without } from '../../grammar/pattern';
+import { LESS, MORE, type Rule } from '../../grammar/phrases';
 import { IS } from '../../grammar/statements';
 import { need } from '../../misread';
 import { Model, type Range } from '../../model';
-import { plus, times, whole, ZERO } from '../../trees';
+import { minus, plus, times, whole, ZERO } from '../../trees';
 import { BY_SIZE, Cast, labelsFor, LARGE, sizeOrders, SMALL } from '../cast';
 import { readDigits } from './digits';
 import { readFraction } from './fractions';
@@ -110,6 +117,10 @@ function readNumbers(
     ['( <value> / <names> ) be .|:* $'],
     ['- what be <names>'],
     [BOTH_ANSWERS, () => (count === 1 ? [] : null)],
+    ...Object.entries({ [MORE]: plus, [LESS]: minus }).map(([comparing, move]): Rule<Relation[]> => [
+      `# be what percent|percentage ${comparing} than #`,
+      (result, base) => [relation(result, '=', move(base, times(members[0] as Expression, base)))],
+    ]),
     [
       `( find / what be ) the ${SMALL}|${LARGE} possible? ( ( !values|pair|set of|for )? <names> / !values )`,
       (...named) =>

@@ -198,6 +198,10 @@ export function tallyProblem(story: Story): Model | null {
   const isOfOtherKind =
     has(
       words,
+      '( =|<|>|^2 / # x|y / multiples|factors|divisors of # / between # and # / what do _+ do .? $ )',
+    ) ||
+    has(
+      words,
       '( how old / perimeter|wide|width / and his|her # / head start / this|that|which be #percent of / #time _* #time _* take _* together / #length _* again|back _* #length )',
     ) ||
     amountsIn(words, 'length').filter(({ per }) => per?.dimension === 'time').length > 1 ||
