@@ -6,7 +6,7 @@ import { withinBudget } from './core/limits';
 import { DERIVATIONS } from './derived';
 import type { Own } from './derived/derivation';
 import { folded, withRounding } from './toolkit';
-import { TOPICS } from './topics';
+import { topicsFor } from './topics';
 import { Givens, leftOver } from './topics/givens';
 import { together } from './topics/together';
 import type { Exercise } from './topics/topic';
@@ -27,7 +27,7 @@ interface Taken {
 function takersOf(ask: Phrase, question: Question): Taken[] {
   const takers: Taken[] = [];
   let objection: Decline | undefined;
-  for (const topic of TOPICS) {
+  for (const topic of topicsFor(question)) {
     const givens = new Givens(question);
     try {
       const exercise = withinBudget(() => topic.take(ask, givens));
@@ -38,6 +38,7 @@ function takersOf(ask: Phrase, question: Question): Taken[] {
     }
   }
   if (takers.length === 0 && objection) throw objection;
+  if (takers.length < 2) return takers;
   const fewest = Math.min(...takers.map(({ taken }) => leftOver(question, taken).length));
   return takers.filter(({ taken }) => leftOver(question, taken).length === fewest);
 }

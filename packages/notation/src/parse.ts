@@ -132,8 +132,12 @@ export function readingsOf(text: string, options: ParseOptions = {}): readonly s
   return !parsed.ok && parsed.fault.code === 'ambiguous' ? parsed.fault.readings : [];
 }
 
+/** A usual name, a letter before a bracket, or a sign beyond ASCII, which may stand for either. */
+const MAY_NAME_FUNCTION = /[fgh]|[A-Za-z] *\(|[^ -~]/;
+
 /** The letters that `parse` would take as functions, to carry them from one text to the next. */
 export function functionsIn(text: string): string[] {
   const bare = unwrapped(text);
-  return plainCharacters(bare).includes('(') ? functionsAmong(tokenize(bare, true)) : [];
+  const plain = plainCharacters(bare);
+  return plain.includes('(') && MAY_NAME_FUNCTION.test(plain) ? functionsAmong(tokenize(bare, true)) : [];
 }

@@ -73,6 +73,8 @@ function printProduct(product: ExpressionOf<'product'>): string {
     bracketed(factor, bracketsAsFactor(product, at, 'text')),
   );
   if (product.explicit) return factors.join(' × ');
+  // A number before one factor, as in 3x^2, can be read in one way only.
+  if (factors.length === 2 && product.factors[0]?.kind === 'number') return `${factors[0]}${factors[1]}`;
   const closed = factors.map((text, at) => {
     const [factor, next] = [product.factors[at], product.factors[at + 1]];
     const own = passesForArgument(factors[at - 1] ?? '', text) ? squared(text) : text;

@@ -69,7 +69,7 @@ class Scanner {
   scan(): Token[] {
     while (this.at < this.text.length) {
       if (this.text[this.at] === ' ') this.at++;
-      else if (!(this.number() || this.letters() || this.raised() || this.lowered())) this.symbol();
+      else if (!(this.number() || this.letters() || this.shifted())) this.symbol();
     }
     return this.tokens;
   }
@@ -145,6 +145,11 @@ class Scanner {
 
   private name(name: string, length: number): true {
     return this.push(this.algebra || CALCULATOR_NAMES.has(name) ? 'name' : 'stray', name, length);
+  }
+
+  private shifted(): boolean {
+    const isAscii = this.text.charAt(this.at) <= '~';
+    return !isAscii && (this.raised() || this.lowered());
   }
 
   private raised(): boolean {

@@ -1,16 +1,21 @@
 import type { Expression, ExpressionOf, Statement } from './tree';
 
-const STATEMENT_KINDS: ReadonlySet<Statement['kind']> = new Set([
-  'relation',
-  'point',
-  'interval',
-  'list',
-  'ratio',
-  'compound',
-]);
-
 export function isExpression(tree: Statement): tree is Expression {
-  return !STATEMENT_KINDS.has(tree.kind);
+  switch (tree.kind) {
+    case 'relation':
+    case 'point':
+    case 'interval':
+    case 'list':
+    case 'ratio':
+    case 'compound':
+      return false;
+    default:
+      return true;
+  }
+}
+
+function hasSubscript(tree: Statement): boolean {
+  return tree.kind === 'subscript' || childrenOf(tree).some(hasSubscript);
 }
 
 function expressionsIn(tree: Statement): readonly Expression[] {
@@ -159,7 +164,7 @@ export function nodesOf(tree: Statement): Expression[] {
   const nodes: Expression[] = [];
   const visit = (node: Statement): void => {
     if (isExpression(node)) nodes.push(node);
-    childrenOf(node).forEach(visit);
+    for (const child of childrenOf(node)) visit(child);
   };
   visit(tree);
   return nodes;
@@ -179,14 +184,17 @@ export function variablesOf(tree: Statement): string[] {
 
 /** The letters that a tree uses as functions, sorted, each once. */
 export function functionsOf(tree: Statement): string[] {
-  const names = nodesOf(tree).flatMap((node) =>
-    node.kind === 'apply' ? node.name : node.kind === 'combination' ? node.names : [],
-  );
-  return [...new Set(names)].sort();
+  const names: string[] = [];
+  for (const node of nodesOf(tree)) {
+    if (node.kind === 'apply') names.push(node.name);
+    else if (node.kind === 'combination') names.push(...node.names);
+  }
+  return names.length < 2 ? names : [...new Set(names)].sort();
 }
 
 /** Makes x_1 and v_f variables of those names, for where a subscript only tells two unknowns apart. */
 export function subscriptsAsVariables<Tree extends Statement>(tree: Tree): Tree {
+  if (!hasSubscript(tree)) return tree;
   if (tree.kind !== 'subscript') return mapChildren(tree, subscriptsAsVariables);
   const { name, index, span } = tree as ExpressionOf<'subscript'>;
   const label = index.kind === 'number' ? index.digits : index.kind === 'variable' ? index.name : null;

@@ -105,7 +105,7 @@ function readRatio(tree: Expression, atoms: Atoms | undefined): Ratio | null {
       const terms = tree.terms.map(read);
       if (terms.some((term) => term?.denominator !== Polynomial.ONE))
         return terms.reduce((a, b) => a && b && add(a, b));
-      return whole(Polynomial.of(terms.flatMap((term) => term?.numerator.terms ?? [])));
+      return whole(Polynomial.sum(terms.map((term) => term?.numerator ?? Polynomial.ZERO)));
     }
     case 'product':
       return fold(tree.factors, multiply);

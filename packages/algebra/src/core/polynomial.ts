@@ -50,6 +50,12 @@ export class Polynomial {
     return new Polynomial(kept);
   }
 
+  static sum(parts: readonly Polynomial[]): Polynomial {
+    const terms: Monomial[] = [];
+    for (const part of parts) for (const term of part.terms) terms.push(term);
+    return Polynomial.of(terms);
+  }
+
   static constant(value: Rational): Polynomial {
     return value.isZero() ? Polynomial.ZERO : new Polynomial([{ coefficient: value, powers: {} }]);
   }

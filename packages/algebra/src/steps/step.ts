@@ -130,7 +130,7 @@ export function remark(rule: StepRule, ...about: Mention[]): Remark {
 
 /** The step, opening into these. */
 export function opening<Outer extends Step>(outer: Outer, substeps: readonly Step[]): Outer {
-  return substeps.length > 0 ? { ...outer, substeps } : outer;
+  return substeps.length > 0 ? Object.assign({}, outer, { substeps }) : outer;
 }
 
 /** The same steps as side work, whose lines are not the problem's. */

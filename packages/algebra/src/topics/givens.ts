@@ -120,6 +120,7 @@ export class Givens {
 
 /** What no topic took, as it was written. One heading often defines more functions than an exercise needs. */
 export function leftOver({ givens, facts }: Question, taken: ReadonlySet<Statement | Phrase>): string[] {
+  if (facts.length === 0 && givens.every((given) => taken.has(given))) return [];
   const usesFunctions = givens.some((given) => taken.has(given) && isOfSort(given, 'definition'));
   // A function that is named twice is in an equation, or another is built from it.
   const named = givens.filter((given) => isOfSort(given, 'definition')).flatMap(functionsOf);

@@ -109,9 +109,9 @@ const IN_ALGEBRA: readonly Pattern[] = [
 
 /** The doubts that show before a text is parsed. */
 export function doubtsInText(text: string, algebra: boolean): Doubt[] {
-  return (algebra ? IN_ALGEBRA : [GROUPED_DIGITS, PERCENT_BELOW]).flatMap(
-    ({ cause, pattern, spell, only }) => {
-      if (text.search(pattern) < 0 || only?.(text) === false) return [];
+  return (algebra ? IN_ALGEBRA : [GROUPED_DIGITS, PERCENT_BELOW])
+    .filter(({ pattern, only }) => text.search(pattern) >= 0 && only?.(text) !== false)
+    .flatMap(({ cause, pattern, spell }) => {
       return [...text.matchAll(pattern)].flatMap((match) => {
         const [whole, before = '', ...groups] = match;
         const spellings = spell(...groups);
@@ -119,6 +119,5 @@ export function doubtsInText(text: string, algebra: boolean): Doubt[] {
           ? { cause, spellings, start: match.index + before.length, end: match.index + whole.length }
           : [];
       });
-    },
-  );
+    });
 }

@@ -37,8 +37,9 @@ export function isConditioned([equation, ...conditions]: readonly Statement[]): 
 
 /** Equations, or inequalities in two letters, that share their unknowns. Equations are no more in number than them. */
 export function formASystem(lines: readonly Statement[]): boolean {
+  if (lines.length < 2) return false;
   const count = unknownsOf(lines).length;
-  if (lines.length < 2 || count < 2) return false;
+  if (count < 2) return false;
   if (lines.every((line) => isOfSort(line, 'inequality'))) return count === 2;
   if (!lines.every(isEquation) || count < lines.length) return false;
   return lines.every((line, index) => {

@@ -34,6 +34,7 @@ const CLAUSE =
 function isSmallTalk(clause: string): boolean {
   const words = clause.match(/[a-z'’]+/gi) ?? [];
   return (
+    words.length > 1 &&
     words.some(isKnownWord) &&
     !words.every(isKnownWord) &&
     !ASKS.test(clause) &&

@@ -20,6 +20,7 @@ function keyOf({ term, values }: Phrase): string {
 
 /** Each thing once. A heading often asks in general for what the exercise under it then names. */
 function distinctAsks(asks: readonly Phrase[]): Phrase[] {
+  if (asks.length < 2 && asks[0]?.term !== 'forLetter') return [...asks];
   const isSolved = asks.some(({ term }) => isTerm(term, 'solve', 'solutions'));
   const named = asks
     .map((ask): Phrase =>
@@ -50,6 +51,7 @@ function distinctAsks(asks: readonly Phrase[]): Phrase[] {
 
 /** Null where two of them disagree. */
 function agreed(conditions: readonly Partial<Conditions>[]): Partial<Conditions> | null {
+  if (conditions.length === 0) return {};
   const methods = new Set(conditions.flatMap(({ method }) => method ?? []));
   const roundings = new Set(
     conditions.flatMap(({ rounding }) => (rounding ? rounding.digits + rounding.counted : [])),

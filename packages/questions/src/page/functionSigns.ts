@@ -21,8 +21,12 @@ const INVERSE_FORM = new RegExp(
 );
 const BARE_INVERSE = new RegExp(String.raw`\b([fgh])${MINUS_ONE}(?![\d)]| ?[(:])`, 'g');
 
+/** Each of the spellings above has one of these. */
+const MAY_HAVE_SIGNS = /[fgh:∈]|unit|\(s\)/i;
+
 /** "fog(2)", "f∘g" and "f: x ↦ 2x" in the notation's own spelling. */
 export function withFunctionSigns(text: string, all: string): string {
+  if (!MAY_HAVE_SIGNS.test(text)) return text;
   const isDefined = (name: string): boolean =>
     new RegExp(String.raw`\b${name} ?(?:\([a-z]\) ?=|:)`).test(all);
   return text

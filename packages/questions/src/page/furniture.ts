@@ -14,12 +14,16 @@ const FURNITURE: readonly RegExp[] = [
 /** A system's equations are often numbered at the right: "(1)", then "(2)". */
 function withoutEquationNumbers(text: string): string {
   const label = /(?: ?(?:\.{2,}|…+|-{2,}) ?| )[([](\d|i{1,3})[)\]](?= ?(?:;|$))/gm;
+  if (text.search(label) < 0) return text;
   const labels = [...text.matchAll(label)].map(([, name]) => name).join();
   return /^(?:1,2(?:,3)?|i,ii(?:,iii)?)$/.test(labels) ? text.replace(label, '') : text;
 }
 
 export function withoutFurniture(text: string): string {
-  return withoutEquationNumbers(FURNITURE.reduce((rest, pattern) => rest.replace(pattern, ''), text))
+  const bare = /[a-z]{2}|[q#✓✔]/i.test(text)
+    ? FURNITURE.reduce((rest, pattern) => rest.replace(pattern, ''), text)
+    : text;
+  return withoutEquationNumbers(bare)
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean)

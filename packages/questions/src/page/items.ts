@@ -27,6 +27,7 @@ function styleOf(label: string): string {
 
 /** Labels in one line count only as a whole run, in any order, since options are often set in two columns. */
 function withRunOnLines(text: string): string {
+  if (text.search(INLINE) < 0) return text;
   const found = [...text.matchAll(INLINE)];
   for (const style of new Set(found.map(([label]) => styleOf(label)))) {
     const alike = found.filter(([label]) => styleOf(label) === style);
@@ -44,6 +45,7 @@ export function itemsIn(text: string): Itemised | null {
     .split('\n')
     .map((line) => line.trim())
     .filter(Boolean);
+  if (lines.length < 2) return null;
   const styles = lines.map((line) => styleOf(labelOn(line)));
   const repeated = styles.filter((style, place) => style !== '' && styles.indexOf(style) < place);
   // Statements I, II and III belong to the stem of the options under them.

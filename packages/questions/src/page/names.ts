@@ -13,8 +13,8 @@ const DECLARED_TOGETHER = new RegExp(
 /** Points that are declared first stand where they are next spoken of. Nothing changes unless they all do. */
 export function withPointsWhereUsed(written: string): string {
   const text = written.replace(DECLARED_TOGETHER, '$1 is $3. $2 is $4.');
+  if (text.search(DECLARED) < 0) return written;
   const waiting = new Map([...text.matchAll(DECLARED)].map(([, name = '', point = '']) => [name, point]));
-  if (waiting.size === 0) return written;
   const placed = text
     .replace(DECLARED, '')
     .replace(

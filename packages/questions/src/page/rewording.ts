@@ -51,15 +51,15 @@ const PARAPHRASES: readonly (readonly [RegExp, string])[] = [
   [/\bdoes not have (?:any |a )?(?=(?:real )?(?:root|solution))/, 'has no '],
 ];
 
+const EXCLUSIONS = new RegExp(String.raw`\b([a-z]) ?≠ ?(${NUMBER}(?:, ?${NUMBER})+)(?=\.?$|[.)] )`, 'gm');
+
 /** "x ≠ -4, 7" excludes both. */
 function withEachExclusion(text: string): string {
-  return text.replace(
-    new RegExp(String.raw`\b([a-z]) ?≠ ?(${NUMBER}(?:, ?${NUMBER})+)(?=\.?$|[.)] )`, 'gm'),
-    (_, letter: string, values: string) =>
-      values
-        .split(',')
-        .map((value) => `${letter} ≠ ${value.trim()}`)
-        .join(', '),
+  return text.replace(EXCLUSIONS, (_, letter: string, values: string) =>
+    values
+      .split(',')
+      .map((value) => `${letter} ≠ ${value.trim()}`)
+      .join(', '),
   );
 }
 
@@ -79,22 +79,25 @@ function withEndsInWords(text: string): string {
   );
 }
 
+const BOUND = new RegExp(
+  String.raw`\b(domain|range) (?:is |of )?(?:all real numbers )?(greater|less) than( or equal to)? (${NUMBER}|${CARDINALS.join('|')})\b`,
+  'g',
+);
+
 /** "a range greater than or equal to five" */
 function withBoundsAsIntervals(text: string): string {
-  return text.replace(
-    new RegExp(
-      String.raw`\b(domain|range) (?:is |of )?(?:all real numbers )?(greater|less) than( or equal to)? (${NUMBER}|${CARDINALS.join('|')})\b`,
-      'g',
-    ),
-    (_, set: string, way: string, isClosed: string | undefined, written: string) => {
-      const bound = CARDINALS.includes(written) ? CARDINALS.indexOf(written) : written;
-      return `${set} is ${way === 'less' ? `(-∞, ${bound}${isClosed ? ']' : ')'}` : `${isClosed ? '[' : '('}${bound}, ∞)`}`;
-    },
-  );
+  return text.replace(BOUND, (_, set: string, way: string, isClosed: string | undefined, written: string) => {
+    const bound = CARDINALS.includes(written) ? CARDINALS.indexOf(written) : written;
+    return `${set} is ${way === 'less' ? `(-∞, ${bound}${isClosed ? ']' : ')'}` : `${isClosed ? '[' : '('}${bound}, ∞)`}`;
+  });
 }
+
+/** Each rewording needs a word or one of these signs. */
+const MAY_BE_REWORDED = /[a-z]{2}|['‘"“≡≠∞]/i;
 
 /** The same question in the words that the grammar knows best. The student still sees their own. */
 export function reworded(stem: string): string {
+  if (!MAY_BE_REWORDED.test(stem)) return stem;
   const plain = PARAPHRASES.reduce(
     (text, [words, others]) => text.replace(words, others),
     withBoundsAsIntervals(withEndsInWords(stem)),

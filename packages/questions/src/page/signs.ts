@@ -6,6 +6,7 @@ const SUM_WITH_BLANK = /(?<![a-z\d)^])[\d□☐▢_?(][-\d□☐▢_?(). +−×*
 
 /** "7 + □ = 12" as 7 + x = 12. Two blanks may be two numbers, and the blank of "3□" may be a digit. */
 function withUnknownForBlank(text: string): string {
+  if (!/[□☐▢_?]/.test(text)) return text;
   if (/build up/i.test(text)) return text.replace(/\?(?= ?\/)/, 'N');
   if (/(?<![a-z])[b-z](?![a-z])/.test(text)) return text;
   return text.replace(SUM_WITH_BLANK, (sum) => {
@@ -17,6 +18,7 @@ function withUnknownForBlank(text: string): string {
 
 /** Much of the world divides with a colon, where nothing speaks of a ratio. 2:3:4 is always one. */
 function withDivisionSigns(text: string, words: string): string {
+  if (!text.includes(':')) return text;
   const isArithmetic = /^[^a-z<>≤≥=]*=?\W*$/i.test(text) && !/^[\d.]+(?: ?: ?[\d.]+){2,}$|:0\d/.test(text);
   return isArithmetic && !/ratio|simpl|lowest/i.test(words)
     ? text.replace(/(?<=[\d)])(?::(?=\S)| : )/g, ' ÷ ')
@@ -25,12 +27,14 @@ function withDivisionSigns(text: string, words: string): string {
 
 /** "20% of x = 15". After ÷, "of" would bind first, and a whole sentence is left to the stories. */
 function withTimesForOf(text: string): string {
+  if (!text.includes(' of ')) return text;
   const multiplied = text.replace(/(?<=\d%|\d\/\d+) of (?=[\d(]|[b-z]\b)/g, ' × ');
   return /[-+=]/.test(text) && !/[a-z]{2}|[÷:$]/i.test(multiplied) ? multiplied : text;
 }
 
 /** A heading names its points, as in "the vertex (h, k)", and the exercise gives them: (h, k) = (2, 0). */
 function withPointsInPlace(text: string): string {
+  if (!text.includes(',')) return text;
   const mentions = [...text.matchAll(/ ([a-z]+) (\([a-z], ?[a-z]\))(?! ?=)/g)];
   return mentions.reduce((rest, [mention, noun = '', name = '']) => {
     const given = [`${name} =`, `${name}=`].find((each) => rest.includes(each));
@@ -85,6 +89,7 @@ function withAngleSigns(text: string): string {
 
 /** Among numbers and other signs, "divided by" keeps its precedence. Between polynomials it takes each whole. */
 function withSignForDividedBy(text: string): string {
+  if (!/divided by/i.test(text)) return text;
   const isMixed =
     /^(?:[a-z' ]+:? )?(?:[-−+×*/^().\d ]|divided by)+[=?]*$/i.test(text) && /[\d)] ?[-−+]/.test(text);
   return isMixed && !/ of | when /i.test(text) ? text.replace(/divided by/gi, '÷') : text;

@@ -22,6 +22,7 @@ function depthAfter(depth: number, character: string): number {
 
 /** Whether the character is punctuation here, unlike the point of 1.5, the ! of 5! and the colon of 3:4. */
 function isStop(gap: string, at: number): boolean {
+  if (!'\n;.:?!'.includes(gap.charAt(at))) return false;
   const [before, after] = [gap.slice(0, at), gap.slice(at + 1)];
   switch (gap[at]) {
     case '\n':
@@ -46,9 +47,7 @@ function cutsIn(text: string, cuts: (at: number) => boolean): number[] {
   const places: number[] = [];
   for (let at = 0, depth = 0; at < text.length; at++) {
     const character = text.charAt(at);
-    const isInCases = /\{[^}]*\b(?:if|for|when)\b/.test(
-      depth > 0 && character === '\n' ? text.slice(0, at) : '',
-    );
+    const isInCases = depth > 0 && character === '\n' && /\{[^}]*\b(?:if|for|when)\b/.test(text.slice(0, at));
     depth = character === '\n' && !isInCases ? 0 : depthAfter(depth, character);
     if (depth === 0 && cuts(at)) places.push(at);
   }
@@ -93,6 +92,7 @@ function split(
   kind: 'stop' | 'comma',
   inner: (part: string, start: number) => Piece[],
 ): Piece[] {
+  if (places.length === 0) return inner(text, from);
   return [...places, text.length].flatMap((end, place) => {
     const start = place === 0 ? 0 : (places[place - 1] ?? 0) + 1;
     const mark: Piece[] =
@@ -103,6 +103,7 @@ function split(
 
 /** Plain values keep their commas, and so are one list. Relations and points stand apart. */
 function clausePieces(clause: string, from: number, endsAside: boolean): Piece[] {
+  if (!clause.includes(',')) return mathsPiece(clause, from, endsAside);
   const isList =
     /(?:\.\.|…)/.test(clause) ||
     !(RELATION.test(clause) || /\([^()]*,[^()]*\) ?,/.test(clause.replace(/[a-z]\(/g, '[')));
@@ -121,6 +122,7 @@ function clausePieces(clause: string, from: number, endsAside: boolean): Piece[]
 /** A text as its words, its pieces of maths and the punctuation between them. */
 export function piecesOf(text: string): Piece[] {
   const gap = (from: number, to: number): Piece[] => {
+    if (from === to) return [];
     // "slope = -4"
     const [is] = (from > 0 && /^ ?=(?= ?[-−(√.]?[\d(√]| ?$)/.exec(text.slice(from, to))) || [];
     if (is && (to < text.length || from + is.length < to))

@@ -129,7 +129,8 @@ function parsable(text: string, all: string): string {
 }
 
 /** "x < 1 or x > 3" is one statement, where "x = 1 and y = 3" is two. */
-function withJoinedCases(tokens: readonly Token[]): Token[] {
+function withJoinedCases(tokens: Token[]): Token[] {
+  if (tokens.length < 3) return tokens;
   const joined: Token[] = [];
   for (const token of tokens) {
     const [first, word] = joined.slice(-2);

@@ -67,12 +67,10 @@ function isWord(letters: string, before: string, after: string, variables: strin
 }
 
 function isHyphenated(letters: string): boolean {
+  if (!letters.includes('-')) return false;
   const parts = letters.split('-');
   if (/^one-(?:to-)?one$/i.test(letters)) return true;
-  return (
-    parts.length > 1 &&
-    parts.some((part) => isEnglishLike(part) && !MATHS_NAME.test(part) && !/root$/.test(part))
-  );
+  return parts.some((part) => isEnglishLike(part) && !MATHS_NAME.test(part) && !/root$/.test(part));
 }
 
 function isInBraces(before: string): boolean {
@@ -80,9 +78,12 @@ function isInBraces(before: string): boolean {
 }
 
 const CONTEXT = 24;
+/** Even a lone "a" is a word only before a longer one. */
+const MAY_HAVE_WORDS = /[a-z]['’.]?[a-z]/i;
 
 /** The English words of a text. What lies between them is maths and punctuation. */
 export function wordsIn(text: string): Word[] {
+  if (!MAY_HAVE_WORDS.test(text)) return [];
   const variables = text.replace(/(?<![\d^*/+=(-])\b[a-z]{2,}\b(?![\d^*/+=)-])/gi, '');
   const at = (letters: string, start: number): Word[] => {
     const end = start + letters.length;
@@ -91,10 +92,17 @@ export function wordsIn(text: string): Word[] {
       /^(?:if|for|when|otherwise|and|or)$/.test(letters) && isInBraces(text.slice(0, start));
     return !isCondition && isWord(letters, before, after, variables) ? [{ text: letters, start, end }] : [];
   };
-  return [...text.matchAll(CANDIDATE)].flatMap(({ 0: found, index }) => {
-    if (isHyphenated(found)) return [{ text: found, start: index, end: index + found.length }];
-    return found.includes('-')
-      ? [...found.matchAll(/[^-]+/g)].flatMap((part) => at(part[0], index + part.index))
-      : at(found, index);
-  });
+  const words: Word[] = [];
+  CANDIDATE.lastIndex = 0;
+  for (let match; (match = CANDIDATE.exec(text));) {
+    const found = match[0];
+    let start = match.index;
+    if (isHyphenated(found)) words.push({ text: found, start, end: start + found.length });
+    else
+      for (const part of found.split('-')) {
+        words.push(...at(part, start));
+        start += part.length + 1;
+      }
+  }
+  return words;
 }

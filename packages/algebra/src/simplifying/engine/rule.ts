@@ -39,5 +39,5 @@ export function move(rule: RuleName, result: Expression, ...about: Mention[]): M
 }
 
 export function detailed(outer: Move, details: () => readonly Step[]): Move {
-  return { ...outer, details };
+  return Object.assign({}, outer, { details });
 }

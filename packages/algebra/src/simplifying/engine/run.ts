@@ -62,8 +62,11 @@ function firstMatches(
 
 function rulesFor({ rules }: Stage, kinds: ReadonlySet<unknown>): Simplifier[] {
   const fitting: Simplifier[] = [];
-  for (const entry of rules)
-    if (entry.length === 1 || entry.some((kind) => kinds.has(kind))) fitting.push(entry[0]);
+  for (const entry of rules) {
+    let fits = entry.length === 1;
+    for (let at = 1; !fits && at < entry.length; at++) fits = kinds.has(entry[at]);
+    if (fits) fitting.push(entry[0]);
+  }
   return fitting;
 }
 

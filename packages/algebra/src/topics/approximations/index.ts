@@ -1,4 +1,4 @@
-import { childrenOf, type Statement, variablesOf } from '@algebra-photo-solver/notation';
+import { childrenOf, isExpression, type Statement, variablesOf } from '@algebra-photo-solver/notation';
 import { isTerm } from '@algebra-photo-solver/questions';
 import type { Answer } from '../../answers/answer';
 import { allOf, solves } from '../../check/kit';
@@ -50,6 +50,12 @@ export const approximations: Topic = {
   take(ask, givens) {
     const ends = takeEnds(givens);
     if (ends && isTerm(ask.term, 'prove', 'whether')) return signChangeExercise(ends, givens);
+    const { givens: maths, asks, facts } = givens.question;
+    const hasNoEquation =
+      facts.length === 0 &&
+      maths.every(isExpression) &&
+      asks.every(({ term, values }) => term !== 'zeros' && values.length === 0);
+    if (hasNoEquation) return null;
     const read = readDrill(ask, givens);
     const drill = read && ends ? within(read, ends) : read;
     const problem = drill && problemOf(drill);

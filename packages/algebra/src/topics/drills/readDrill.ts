@@ -206,7 +206,9 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
     goal,
     unknown: isSystem ? null : (named[0] ?? null),
     values: Object.fromEntries(values),
-    ...conditions,
+    method: conditions.method,
+    rounding: conditions.rounding,
+    positiveVariables: conditions.positiveVariables,
     radians: conditions.radians || (isExpression(tree) && isInverseAmongRadians(tree) && !wantsDegrees),
     complex: givens.has('allOfThem') || complex,
     real: givens.has('realOnly') || conditions.real,
@@ -214,6 +216,7 @@ export function readDrill(ask: Phrase, givens: Givens): Drill | null {
   };
   const problem = has('zeros') && isExpression(tree) ? relation(tree, '=', number(0)) : tree;
   const limits = [...subject.limits, ...givens.signs()];
+  if (limits.length === 0 && values.length === 0) return { tree: problem, task: fitTask(task, problem) };
   const drill = withLimits(
     { tree: problem, task: { ...task, values: fitTask(task, problem).values } },
     limits,

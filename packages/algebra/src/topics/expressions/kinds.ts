@@ -2,6 +2,7 @@ import { childrenOf, type Expression } from '@algebra-photo-solver/notation';
 import { isTrigonometric } from '../../core/constants';
 import { isLogarithm } from '../../core/logarithm';
 import { hasDecimal, numberValue, numeralValue } from '../../core/numbers';
+import { remembered } from '../../core/remembered';
 import { baseOf, contains, hasSum, hasVariable, unsigned } from '../../core/shape';
 import { exponentValue, isImaginaryUnit, partsOf } from '../../core/term';
 import type { ProblemType } from '../../types';
@@ -86,6 +87,6 @@ const KINDS: readonly Kind[] = [
   },
 ];
 
-export function kindOf(expression: Expression): Omit<Kind, 'fits'> {
-  return KINDS.find(({ fits }) => fits(expression)) ?? GENERAL;
-}
+export const kindOf = remembered(
+  (expression: Expression): Omit<Kind, 'fits'> => KINDS.find(({ fits }) => fits(expression)) ?? GENERAL,
+);

@@ -67,7 +67,7 @@ const simplify: Work = (sheet, task) => {
   const isOfRoots = [...above, ...below].every(({ kind }) => kind === 'root');
   if (task.positiveVariables && hasVariable(problem) && hasMixedIndexes(problem))
     sheet.note(aside(EXPRESSIONS.positiveLetters, problem));
-  sheet.simplify({ ...task, joinsRoots: isOfRoots });
+  sheet.simplify({ joinsRoots: isOfRoots, ...task });
   if (
     isOfRoots &&
     !contains(problem, (node) => exponentValue(node)?.isInteger() === false) &&

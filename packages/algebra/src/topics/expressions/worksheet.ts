@@ -50,7 +50,7 @@ export class Worksheet {
     } finally {
       this.add(lines);
     }
-    if (lines.length > 0 || print(result) === print(this.latest)) return;
+    if (lines.length > 0 || result === this.latest || print(result) === print(this.latest)) return;
     this.add([{ ...(this.steps.pop() ?? step(SIMPLIFY.rearrange, result)), shown: result }]);
   }
 }

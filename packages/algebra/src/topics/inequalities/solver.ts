@@ -1,4 +1,4 @@
-import { compound, print, relation, type Statement } from '@algebra-photo-solver/notation';
+import { compound, print, type Statement } from '@algebra-photo-solver/notation';
 import { Decline } from '../../core/decline';
 import { MAX_STEPS, tooLarge } from '../../core/limits';
 import { linksOf } from '../../core/shape';
