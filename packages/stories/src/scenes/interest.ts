@@ -64,7 +64,10 @@ export function interestProblem(story: Story): Model | null {
   }
   const multiple = keyFor(words, { 2: 'double', 3: 'triple' });
   if (multiple && given.principal) given.amount = times(whole(Number(multiple)), given.principal);
-  need(!given[asked] && !has(questions[0]?.words ?? [], 'interest _* per|each year'));
+  need(
+    !given[asked] &&
+      !has(questions[0]?.words ?? [], '( interest _* per|each year / first|second|third|last year|month )'),
+  );
   const cell = (role: Role): Expression =>
     given[role] ??
     model.unknown(`the ${role === 'amount' ? 'final amount' : role}`, 'positive', LETTERS[role]);

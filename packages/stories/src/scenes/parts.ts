@@ -140,7 +140,7 @@ export function partsProblem(story: Story): Model | null {
   if (
     has(
       story.words,
-      '( how|as|#time old / older|younger|age|perimeter|area|angle|speed / cut _* one piece|part )',
+      '( how|as|#time old / older|younger|age|perimeter|area|angle|speed / length _* width / width _* length / cut _* one piece|part )',
     )
   )
     return null;
@@ -220,6 +220,16 @@ export function partsProblem(story: Story): Model | null {
   for (const relation of ratio ? (inRatio(...parts, ...terms) ?? misread(ratio.words)) : [])
     model.facts.push({ relation, source: ratio?.words ?? [] });
   const tellers = ratio ? [ratio.sentence] : comparisons.map(({ clause }) => clause.words);
+  // "10 more stamps than Bo" says nothing of their cards.
+  const stuff = kindOf(story, total);
+  for (const { inner, right, clause } of total.unit || !stuff ? [] : comparisons) {
+    const things = right.some(({ isName }) => isName) ? inner.filter(isPlural) : [];
+    need(
+      things.length === 0 ||
+        things.some(({ lemma }) => has(told.words, lemma) || KINDS.get(stuff)?.has(lemma)),
+      clause.words,
+    );
+  }
   if (!isPart) needWhole(total, names, tellers, story);
   model.equate(isPart ? partAt(owner) : plus(...parts), total.tree, told.words);
 

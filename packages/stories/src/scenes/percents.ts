@@ -38,6 +38,13 @@ function roleOf(amount: Amount, story: Story, part: Part, rivals: readonly Amoun
     has(before(clauseOf(story, amount).words, amount), `${name} ( _* be / of ) $`) &&
     !has(left, 'including|rate');
   if (isNamed || has(before(story.words, amount), part === 'commission' ? 'earn $' : 'by $')) return 'part';
+  const isSold = has(left, 'sell _* for|at $') && has(story.words, 'profit|loss|gain');
+  if (
+    rivals.length === 1 &&
+    (isSold ||
+      has(clauseOf(story, amount).sentence, `( ${PARTS[part]} be? !included / inclusive / !includes )`))
+  )
+    return 'result';
   if (has(stretch, BASE) || part === 'commission') return 'base';
   const isAfter =
     has(clauseOf(story, amount).sentence, '( after|including _? _? #percent|discount|tax / pay # _* off )') &&

@@ -32,7 +32,7 @@ function needOneJob({ words }: Story): void {
   need(
     !has(
       words,
-      '( read|drive|walk|run|eat|sing|travel|!turns / to fill|paint|mow|do|clean|build|wash|finish|complete two|three|2|3 )',
+      '( read|drive|walk|run|eat|sing|travel|!turns / to fill|paint|mow|do|clean|build|wash|finish|complete two|three|2|3|both )',
     ),
   );
 }

@@ -113,6 +113,9 @@ function fixedRow(name: Token, value: Rational, label = name.lemma): Row {
 function percentBlend(model: Model, percents: readonly Amount[]): Blend | null {
   const { story } = model;
   const isMoney = has(story.words, 'invest|investment|interest|loan|account|fund|borrow|deposit');
+  // 60% water is not 60% acid.
+  if (has(story.words, '#percent water') && findAll(story.words, '#percent water').length < percents.length)
+    return null;
   const rates = distinct(percents);
   const [water] = find(without(story.words, 'salt|sea water'), 'water') ?? [];
   const added = find(

@@ -240,7 +240,11 @@ export function figureProblem(story: Story): Model | null {
     story.questions.length === story.clauses.length ||
     story.clauses.some((clause) => !clause.isQuestion && has(clause.words, thing));
   need(
-    (things.size <= 1 || has(words, 'shape of')) && !has(words, 'rectangles|triangles|circles|against|along'),
+    (things.size <= 1 || has(words, 'shape of')) &&
+      !has(
+        words,
+        'rectangles|triangles|circles|against|along|semicircle|semicircular|semi-circle|sector|sphere|cylinder|cone',
+      ),
   );
   need([...things].every((thing) => isTold(thing) || !has(words, 'rectangular|triangular|circular')));
 

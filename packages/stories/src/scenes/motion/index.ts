@@ -55,7 +55,7 @@ function oneJourney(model: Model, journeys: Journeys): void {
   need(
     !has(
       words,
-      '( each way / round trip / return|back|again|home|faster|slower|opposite|more / #time a|per|each )',
+      '( each way / round trip / return|back|again|home|faster|slower|opposite|more|halfway / #time a|per|each )',
     ) && !clauses.some(isAside),
   );
   const cell = (column: Column): Expression =>

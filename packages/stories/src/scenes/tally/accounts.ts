@@ -35,6 +35,8 @@ export class Accounts {
   readonly used = new Set<Entry>();
   /** The rate and the count that each product is made of. */
   readonly factors = new Map<Entry, readonly Entry[]>();
+  /** Each set of entries that were added together. */
+  readonly sums: (readonly Entry[])[] = [];
 
   constructor(
     readonly model: Model,
@@ -58,6 +60,7 @@ export class Accounts {
   }
 
   sumOf(entries: readonly Entry[]): Expression {
+    if (entries.length > 1) this.sums.push(entries);
     return plus(...entries.map((entry) => this.treeOf(entry)));
   }
 
@@ -92,7 +95,9 @@ export class Accounts {
           rates.length === 1 &&
           !per.traits.some((trait) => /big|small|larg/.test(trait)));
       // In "sells 5 for $2 each" the rate is for those 5 alone.
-      const beside = told.filter(({ clause }) => clause === rate.clause && rate.kinds[0] === 'money');
+      const beside = told.filter(
+        ({ clause }) => clause === rate.clause && (rate.kinds[0] === 'money' || rates.length > 1),
+      );
       return ([asked, beside].find(({ length }) => length > 0) ?? told)
         .filter(fits)
         .map((count) => this.product(rate, count));

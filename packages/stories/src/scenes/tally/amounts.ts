@@ -52,7 +52,13 @@ function ledgerFor(wanted: Description, pool: readonly Entry[], accounts: Accoun
   const own = isState(wanted) && wanted.who.length > 0 && !wanted.who.includes(EVERYONE) ? wanted : undefined;
   const { who } =
     own ?? (isShared ? wanted : (theirs ?? pool.find(isState) ?? pool[0] ?? misread(wanted.words)));
-  return ledgerOf(who, pool, !isState(wanted) || has(wanted.words, 'left|remain|still|remaining'), accounts);
+  return ledgerOf(
+    who,
+    pool,
+    !isState(wanted) ||
+      (has(wanted.words, 'left|remain|still|remaining') && !has(wanted.words, 'still have|own .? $')),
+    accounts,
+  );
 }
 
 function state({ checks }: Ledger, { model }: Accounts): void {
@@ -256,6 +262,13 @@ function isRetold(wanted: Description, pool: readonly Entry[], accounts: Account
     accounts.counts.some((entry) => isSameAct(entry, wanted));
   return (
     !isOpposed &&
+    !(effectOf(wanted) === 'loss' && pool.some((entry) => effectOf(entry) === 'gain')) &&
+    !(
+      isState(first) &&
+      !effectOf(wanted) &&
+      pool.some(isUntold) &&
+      !accounts.isMentioned(keyFrom(wanted.verb))
+    ) &&
     !isOtherGait &&
     !isOtherAct &&
     (pool.every(isOwn) || isProduct || (!pool.some(isOwn) && has(wanted.words, TOTAL)))

@@ -117,7 +117,10 @@ export function verbOf({ verb, lead, subject }: Pick<Clause, 'verb' | 'lead' | '
   if (!verb || has(lead, 'be ADV* left|remaining')) return 'be';
   const rest = after(lead, verb);
   if (verb.lemma === 'go' && has(rest, 'with #money')) return 'have';
-  const particle = find(without(rest, 'out of #'), PARTICLE)?.at(-1)?.word ?? '';
+  if (has(lead, 'be ADV? !given|!paid|!sent|!lent|!awarded|!handed another? #|some')) return 'receive';
+  const particle =
+    find(without(rest, verb.lemma === 'get' ? '( out of # / ^ # _* on )' : 'out of #'), PARTICLE)?.at(-1)
+      ?.word ?? '';
   const isKnown = (word: string): boolean => Object.values(VERBS).some((verbs) => verbs.has(word));
   if (isKnown(`${verb.lemma}_${particle}`)) return `${verb.lemma}_${particle}`;
   if (verb.lemma === 'take' && has(rest, 'from|out')) return 'take_out';

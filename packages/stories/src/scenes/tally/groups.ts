@@ -2,6 +2,7 @@ import { Rational } from '@algebra-photo-solver/calculator';
 import { numberTree, rationalOf } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { wordSet } from '../../english/token';
+import { VERBS } from '../../english/vocabulary';
 import { keyFrom, keysOf } from '../../grammar/nouns';
 import { has, without } from '../../grammar/pattern';
 import { misread, need, only } from '../../misread';
@@ -12,6 +13,7 @@ import { totalOf } from './amounts';
 import { type Description, effectOf, isMeasure, isOf, isSameAct, type Thing, TOTAL } from './description';
 import type { Entry } from './entries';
 import { ledgerOf } from './ledger';
+import { involves, isGroup } from './people';
 
 export type Answer = Pick<Asked, 'tree' | 'whole'> & { readonly reason: string };
 
@@ -35,6 +37,17 @@ function supplyOf(thing: Thing, wanted: Description, accounts: Accounts): Expres
   need(
     (asked.length === 0 || asked.length === told.length) &&
       !accounts.entries.some(({ mark, tree }) => mark === 'rest' && !tree),
+    wanted.words,
+  );
+  // What Max shares out is not Ann's too, and what he only wants is not there to share.
+  const owners = pool.filter((entry) => effectOf(entry) === 'state').map(({ who }) => who);
+  const isOneOwner = ({ who }: Description): boolean =>
+    !isGroup(who) &&
+    owners.some((owner) => involves(owner, who)) &&
+    owners.some((owner) => owner.length > 0 && !involves(owner, who));
+  need(
+    ![wanted, ...accounts.entries.filter((entry) => !pool.includes(entry))].some(isOneOwner) &&
+      pool.every(({ verb }) => VERBS.intend.has(verb) === VERBS.intend.has(first.verb)),
     wanted.words,
   );
   // What was paid in all, less the one other thing that was paid for.
@@ -64,6 +77,24 @@ function supplyOf(thing: Thing, wanted: Description, accounts: Accounts): Expres
     pool.every(({ when }) => when !== 'end'),
     wanted.words,
   );
+  // After "Al had 50 and gave out 20", either the 20 or the other 30 may be what is shared.
+  need(
+    pool.every(
+      (entry) =>
+        entry === first ||
+        (entry.mark !== 'part' &&
+          (effectOf(entry) === 'gain' ||
+            effectOf(entry) === 'state' ||
+            entry.mark === 'more' ||
+            involves(entry.partner, first.who))),
+    ) ||
+      has(
+        accounts.model.story.words,
+        'rest|remain|remaining|remainder|left|leftover|still|now|other|others|then',
+      ) ||
+      has(wanted.words, 'can|could'),
+    wanted.words,
+  );
   return ledgerOf(first.who, pool, true, accounts).end;
 }
 
@@ -78,7 +109,10 @@ function sharersOf(wanted: Description, named: Thing | undefined, accounts: Acco
   need(
     sharers.length > 0 &&
       !isWithSelf &&
-      !sharers.some(({ mark }) => mark === 'part' && sharers.length > 1) &&
+      !sharers.some(
+        (entry) =>
+          (entry.mark === 'part' || entry.isNegated || effectOf(entry) === 'loss') && sharers.length > 1,
+      ) &&
       !sharers.some(({ clause }) => clause.isQuestion && sharers.length > 1),
     wanted.words,
   );
@@ -208,6 +242,10 @@ export function inProportion(wanted: Description, accounts: Accounts): Answer | 
       !has(accounts.model.story.words, 'man|worker|people|pipe|machines|pump|dry|boil|bake'),
     wanted.words,
   );
+  // Food lasts less long for more dogs, and more singers sing no slower.
+  const isAgent =
+    base.kinds.some((kind) => /^(person|animal)$/.test(kind)) && has(base.clause.words, 'last|enough');
+  need(!isTime(mine) || !(isAgent || has(base.clause.words, `# ${base.kinds[0]} to VERB`)), base.words);
   need((target.clause.isQuestion || has(target.clause.words, '^ if')) && !target.mark, wanted.words);
   need(
     !has(wanted.words, `( ${TOTAL} / left|more )`) &&

@@ -13,6 +13,7 @@ import { Accounts } from './accounts';
 
 import { answerTo, difference } from './answers';
 import { type Description, effectOf, isMeasure, isOf, isSameAct } from './description';
+import { needNoDoubt } from './doubts';
 import { entriesIn, type Entry, knownRates, markGeneralRates } from './entries';
 import { SHARING } from './groups';
 import { involves, People } from './people';
@@ -205,6 +206,7 @@ export function tallyProblem(story: Story): Model | null {
       '( how old / perimeter|wide|width / and his|her # / head start / this|that|which be #percent of / #time _* #time _* take _* together / #length _* again|back _* #length )',
     ) ||
     amountsIn(words, 'length').filter(({ per }) => per?.dimension === 'time').length > 1 ||
+    (has(words, '( halfway / round trip / each way )') && has(words, '#length|#time')) ||
     (has(words, 'charge') &&
       amountsIn(words, 'money').some(({ per }) => per) &&
       amountsIn(words, 'money').length > 1);
@@ -266,6 +268,7 @@ export function tallyProblem(story: Story): Model | null {
   takeShares(accounts);
 
   asks.forEach((each, place) => ask(questions[place] as Clause, each, accounts));
+  for (const each of asks) needNoDoubt(each, accounts);
 
   const stated = new Set(
     [...model.facts.map((fact) => fact.relation), ...model.asked.map(({ tree }) => tree)].flatMap(nodesOf),

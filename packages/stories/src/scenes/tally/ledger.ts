@@ -1,4 +1,5 @@
 import { type Expression, negate } from '@algebra-photo-solver/notation';
+import { before } from '../../english/token';
 import { keyFrom, keyOf } from '../../grammar/nouns';
 import { find, has } from '../../grammar/pattern';
 import { misread, need } from '../../misread';
@@ -38,12 +39,19 @@ function effectFromOutside(
     return /^(give|lend|pay|send|bring|buy)/.test(entry.verb) ? 'gain' : misread(entry.words);
   const hasOwnStock = pool.some((other) => involves(other.who, entry.who) && effectOf(other) === 'state');
   if (hasOwnStock && holder.length > 0 && entry.partner.length === 0) return null;
-  need(isSamePlace(entry, first), entry.words);
+  need(isSamePlace(entry, first) && !(entry !== first && isSameAct(entry, first)), entry.words);
   if (
     entry.verb === 'add' ||
     (holder.length === 0 && /^(put|place|plant)/.test(entry.verb) && entry.tags.length > 0)
   )
     return 'gain';
+  // What Ann sells, or eats "of her apples", may be her own.
+  need(
+    holder.length === 0 ||
+      !entry.clause.subject.some(({ isName }) => isName) ||
+      !has(entry.words, '( sell / # of his|her )'),
+    entry.words,
+  );
   return TAKING.test(entry.verb) && (entry.mark === 'part' || asksLeft || entry.verb === 'take_out')
     ? 'loss'
     : misread(entry.words);
@@ -57,8 +65,20 @@ function effectOn(
 ): Line['effect'] | null {
   const [first = entry] = pool;
   const isIntended =
-    has(entry.clause.words, '( want|wish|plan|hope|need|can|could|will )') && effectOf(entry) !== 'state';
+    has(
+      entry.clause.words,
+      '( want|wish|plan|hope|need|can|could|will / try|refuse|forget|fail|promise|offer to )',
+    ) && effectOf(entry) !== 'state';
   need(!entry.isNegated && (entry === first || !isIntended), entry.words);
+  // "Grew to 20" is no change of 20, and a swap or a refund goes both ways.
+  need(
+    entry === first ||
+      !has(
+        before(entry.clause.words, entry.tokens[0]),
+        '( VERB it|them? down|up? to / trade|swap|exchange|return _* for ) $',
+      ),
+    entry.words,
+  );
   if (entry.who.length > 0 && !involves(entry.who, holder))
     return effectFromOutside(holder, entry, pool, asksLeft);
   // "15 were given to the library"
@@ -68,6 +88,9 @@ function effectOn(
     has(entry.words, 'give|send|donate|lend|sell to')
   )
     return 'gain';
+  // Things "were donated" to a place or by it, and what Kim takes out of a box is the box's loss and her gain.
+  need(entry.verb !== 'donate' || entry.who.length + entry.partner.length > 0 || asksLeft, entry.words);
+  need(entry.verb !== 'take_out' || holder.length === 0 || first.who.length > 0 || asksLeft, entry.words);
   const own = effectOf(entry);
   if (entry === first || own === 'state') return own ?? 'state';
   // Of 38 tests to grade, those that are graded are off the pile.
@@ -84,7 +107,12 @@ function effectOn(
   need(own !== 'gain' || !(entry.mark === 'part' || has(entry.words, 'buy # for')), entry.words);
   if (own && !(asksLeft && /^(pick|save)/.test(entry.verb) && entry.mark !== 'more')) return own;
   if (entry.mark === 'more' && (isSameAct(entry, first) || !asksLeft)) return 'gain';
-  return asksLeft && !isSameAct(entry, first) && !/^(save|see|count)/.test(entry.verb)
+  // "Left" tells that an unknown act took some away, unless another act accounts for the word.
+  const isExplained =
+    pool.some((other) => effectOf(other) === 'loss') &&
+    entry.mark !== 'part' &&
+    !/^(put|place|take|leave|share|feed|cut)/.test(entry.verb);
+  return asksLeft && !isExplained && !isSameAct(entry, first) && !/^(save|see|count|borrow)/.test(entry.verb)
     ? 'loss'
     : misread(entry.words);
 }
@@ -115,6 +143,19 @@ export function ledgerOf(holder: Who, pool: readonly Entry[], asksLeft: boolean,
     !has(entry.words, 'already|also') &&
     (entry.when === 'end' || lines.slice(0, place).some((line) => line.effect !== 'state'));
   const [opening = misread(pool[0]?.words)] = lines;
+  // "Has 30 after he bought 12" tells the end first.
+  need(
+    opening.effect !== 'state' ||
+      !lines.some(
+        ({ entry: { clause } }) =>
+          clause !== opening.entry.clause &&
+          clause.sentence === opening.entry.clause.sentence &&
+          has(clause.words, '^ after'),
+      ),
+    opening.entry.words,
+  );
+  const added = lines.filter((line, place) => line.effect !== 'loss' && !isRecount(line, place));
+  if (added.length > 1) accounts.sums.push(added.map(({ entry }) => entry));
   const isOpen =
     opening.effect === 'loss' ||
     isRecount(opening, 0) ||

@@ -37,6 +37,7 @@ export function contrasted(base: Description, phrase: Words, accounts: Accounts)
     subject.some(({ isName }) => isName);
   const isThing = !isPerson && base.kinds[0] !== 'money' && (isKind || isTrait || subject.some(isPlural));
   const rest = words.filter((token) => !subject.includes(token) && token !== verb);
+  need(!has(rest, '^ and DET|PRON? NOUN'), phrase);
   const clause = { words, lead: words, sentence: words, isQuestion: false, verb, subject: [] };
   const { tags, traits, partner } = describe(clause, rest, [], undefined, people);
   const isElsewhere = (contentOf(rest).length > 0 && subject.length === 0) || verb !== undefined;
