@@ -37,6 +37,13 @@ export function bracketsAsTerm(term: Expression, position: number): boolean {
   return position === 0 ? term.kind === 'sum' : isLoose(term);
 }
 
+/** -x + 4 at x = 0 is written -(0) + 4. A lone -0 is left, since it is typed on the way to -0.5. */
+export function opensWithMinusZero(term: Expression, position: number): term is ExpressionOf<'negate'> {
+  return (
+    position === 0 && term.kind === 'negate' && term.operand.kind === 'number' && term.operand.digits === '0'
+  );
+}
+
 export function bracketsAfterSign(operand: Expression): boolean {
   return isLoose(operand);
 }

@@ -8,6 +8,7 @@ import {
   bracketsAfterSigma,
   bracketsBeforeSuffix,
   bringsOwnSign,
+  opensWithMinusZero,
   SUFFIXES,
 } from './grouping';
 import { CONSTANT_SIGNS } from './print';
@@ -145,15 +146,17 @@ class Setter {
     return this.marked(node, bracketed ? [brackets(content)] : content);
   }
 
-  private signed(node: ExpressionOf<'negate' | 'plusMinus'>, role: TextRole): Box[] {
-    return [
-      text(node.kind === 'negate' ? '−' : '±', role),
-      ...this.row(node.operand, bracketsAfterSign(node.operand)),
-    ];
+  private signed(
+    node: ExpressionOf<'negate' | 'plusMinus'>,
+    role: TextRole,
+    bracketed = bracketsAfterSign(node.operand),
+  ): Box[] {
+    return [text(node.kind === 'negate' ? '−' : '±', role), ...this.row(node.operand, bracketed)];
   }
 
   private term(term: Expression, position: number): Box[] {
     if (position > 0 && bringsOwnSign(term)) return this.marked(term, this.signed(term, 'operator'));
+    if (opensWithMinusZero(term, position)) return this.marked(term, this.signed(term, 'upright', true));
     const row = this.row(term, bracketsAsTerm(term, position));
     return position > 0 ? [text('+', 'operator'), ...row] : row;
   }

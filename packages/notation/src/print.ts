@@ -8,6 +8,7 @@ import {
   bracketsAfterSigma,
   bracketsBeforeSuffix,
   bringsOwnSign,
+  opensWithMinusZero,
   isExponential,
   SUFFIXES,
 } from './grouping';
@@ -58,6 +59,7 @@ function printTerm(term: Expression, position: number): string {
   if (position > 0 && bringsOwnSign(term)) {
     return ` ${term.kind === 'negate' ? '-' : '±'} ${bracketed(term.operand, bracketsAfterSign(term.operand))}`;
   }
+  if (opensWithMinusZero(term, position)) return '-(0)';
   return (position > 0 ? ' + ' : '') + bracketed(term, bracketsAsTerm(term, position));
 }
 

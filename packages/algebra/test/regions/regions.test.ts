@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { solve } from '../../src/solve';
 import { understand } from '../../src/understand';
 import { table } from '../table';
 
@@ -30,4 +31,8 @@ it('shades where both inequalities hold, and dashes the strict edge', () => {
 it('draws integers as dots', () => {
   const { stretches, ends } = figureOf('List the integers that satisfy -1 < n ≤ 2');
   expect([stretches, ends.map(({ at }) => at)]).toEqual([[], [0, 1, 2]]);
+});
+
+it('brackets a zero put in after a minus sign', () => {
+  expect(solve('y <= -x + 4', '').steps.map(({ math }) => math)).toContain('0 ≤ -(0) + 4');
 });
