@@ -4,7 +4,7 @@ import { wordSet } from './token';
 /** Verbs by what they do to the amount that their subject has. A particle follows an underscore. */
 export const VERBS = {
   have: wordSet(
-    'have own hold contain be keep remain stay live sit stand exist stock carry know start end_up call_for consist weigh measure',
+    'have own hold contain be keep remain stay live sit stand exist stock carry know start end_up call_for consist make_up weigh measure',
   ),
   gain: wordSet(`get buy find pick pick_up receive collect win earn make bake catch gather grow harvest purchase
     add put_in take_in get_in gain save save_up score bring build cook prepare produce blow_up order learn plant

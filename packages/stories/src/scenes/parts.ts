@@ -189,9 +189,14 @@ export function partsProblem(story: Story): Model | null {
   );
 
   const told = clauseOf(story, total);
-  const [owner, partner] = namedIn(told === ratio ? [] : without(told.words, 'between|among _*'), names);
-  const isPart = owner !== undefined && partner === undefined && !has(told.words, 'and');
-  if (isPart && !ratio) return null;
+  // "Bought it for $80" is the price of one thing, which its sentence may name.
+  const isOfOne = has(told.words, 'VERB it|one for');
+  const naming = isOfOne ? told.sentence : without(told.words, 'between|among _*');
+  const [owner, partner] = namedIn(told === ratio ? [] : naming, names);
+  const isPart = owner !== undefined && partner === undefined && (isOfOne || !has(told.words, 'and'));
+  need(isPart || !isOfOne, told.words);
+  const isPriced = isOfOne && comparisons.every(({ clause }) => has(clause.words, 'cost|price'));
+  if (isPart && !ratio && !(isPriced && has(told.words, 'buy'))) return null;
   const siteOf = (part: Words): string => textOf(find(part, 'in|at DET NOUN')?.slice(-1) ?? []);
   need(
     !ratio || !siteOf(told.words) || [siteOf(told.words), '', 'ratio'].includes(siteOf(ratio.words)),
