@@ -78,7 +78,12 @@ export function chargeProblem(story: Story): Model | null {
   const { words, questions, clauses } = story;
   const asksEquation = has(words, 'write|give|find a|an ADJ? equation|expression|function|formula');
   const question = questions[0] ?? (asksEquation ? clauses.at(-1) : undefined);
-  if (!question || !has(words, `( ${FEE}|${FALLING}|${RISING}|left / ${MEETING} )`)) return null;
+  if (
+    !question ||
+    has(words, 'for|over a|the weekend') ||
+    !has(words, `( ${FEE}|${FALLING}|${RISING}|left / ${MEETING} )`)
+  )
+    return null;
   const model = Object.assign(new Model(story, 'Fixed and variable amounts'), { mixesTimes: true });
   model.accept('( one time / one-time / no NOUN|ADJ|VERB? fee / the? two|2 NOUN charge|cost|be|have )');
   const open = model.openAmounts();

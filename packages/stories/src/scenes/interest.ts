@@ -20,8 +20,10 @@ function roleOf(amount: Amount, stretch: Words): Role {
     has(left, '( interest ( earn|pay )? be|of / earn ) $')
   )
     return 'interest';
-  return has(left, '( amount|grow to / save|reach|worth|have|accumulate|become / balance of ) $') &&
-    !has(right, '^ to invest|in|into')
+  return has(
+    left,
+    '( amount|grow to / save|reach|worth|have|accumulate|become|repay|repaid / pay back / balance of ) $',
+  ) && !has(right, '^ to invest|in|into')
     ? 'amount'
     : 'principal';
 }

@@ -119,13 +119,31 @@ function needWhole(total: Amount, names: readonly Words[], tellers: readonly Wor
         !has(words, 'cost') &&
         words.some((token) => token.lemma === name.lemma && isPlural(token)),
     );
+  // What they spent is no total of what they earned, nor are red, blue and green beads all red or blue.
+  need(
+    !(
+      isAll &&
+      has(words, 'spend|sell|lose|eat') &&
+      has(told, 'earn|save|bake|win|find') &&
+      !has(told, 'spend|sell|lose|eat')
+    ),
+    words,
+  );
+  need(
+    !isAll ||
+      !has(
+        words,
+        names.length === 2 ? '( # ADJ|NOUN , ADJ|NOUN ,? and / and some|several )' : 'and some|several',
+      ),
+    words,
+  );
   const isAttribute = has(words, '^ _? the NOUN+ ( of _+ )? be #') && !isAll && !has(words, TOTAL);
   need(
     strangers.length === 0 &&
       !isAttribute &&
       isPlainlyAll &&
       !(isBulk && total.unit) &&
-      !has(words, 'left|remain|each'),
+      !has(words, '( left|remain|each / VERB it for|at # )'),
     words,
   );
 }

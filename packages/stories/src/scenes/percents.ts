@@ -24,7 +24,7 @@ type Part = keyof typeof PARTS;
 type Role = 'base' | 'part' | 'result' | 'rate';
 
 const RESULT =
-  '( sale|new|final|total|list|selling|discounted price|cost|bill|amount|population|value|salary / now / on sale for / total be|of / this year )';
+  '( sale|new|final|total|list|selling|discounted price|cost|bill|amount|population|value|salary / now / on sale for / total be|of / this year / # in all )';
 const BASE = '( original|originally|regular|regularly|wholesale|before|first|old / last year )';
 
 function roleOf(amount: Amount, story: Story, part: Part, rivals: readonly Amount[]): Role | undefined {
@@ -33,15 +33,19 @@ function roleOf(amount: Amount, story: Story, part: Part, rivals: readonly Amoun
   const name = part === 'discount' ? 'discount' : PARTS[part];
   if (has(right, `^ in|of? sales? ${name}`)) return 'part';
   if (has(left, '( from about? / on|of a|an|the / sales of ) $')) return 'base';
+  if (part === 'discount' && has(left, 'save $')) return 'part';
   if (has(left, 'to about? $')) return 'result';
   const isNamed =
     has(before(clauseOf(story, amount).words, amount), `${name} ( _* be / of ) $`) &&
     !has(left, 'including|rate');
   if (isNamed || has(before(story.words, amount), part === 'commission' ? 'earn $' : 'by $')) return 'part';
-  const isSold = has(left, 'sell _* for|at $') && has(story.words, 'profit|loss|gain');
+  const isSold =
+    (has(before(clauseOf(story, amount).words, amount), 'sell ( DET|PRON|ADJ|NOUN )* for|at $') &&
+      has(story.words, 'profit|loss|gain')) ||
+    (part === 'discount' && has(left, '!paid $'));
   if (
-    rivals.length === 1 &&
-    (isSold ||
+    isSold ||
+    (rivals.length === 1 &&
       has(clauseOf(story, amount).sentence, `( ${PARTS[part]} be? !included / inclusive / !includes )`))
   )
     return 'result';
@@ -130,7 +134,7 @@ export function percentProblem(story: Story): Model | null {
     changed.every((noun) => clauseOf(story, first).words.some(({ lemma }) => lemma === noun.lemma)),
     changed,
   );
-  need(!questions.some(({ subject }) => has(subject, 'owner|seller|buyer')));
+  need(!questions.some(({ subject }) => has(subject, 'owner|seller|buyer')) && !has(story.asking, 'both'));
 
   const asked = questions.flatMap((question) => rolesAsked(question, part));
   const roles = amounts.map((amount) => roleOf(amount, story, part, amounts));

@@ -243,9 +243,10 @@ export function figureProblem(story: Story): Model | null {
     (things.size <= 1 || has(words, 'shape of')) &&
       !has(
         words,
-        'rectangles|triangles|circles|against|along|semicircle|semicircular|semi-circle|sector|sphere|cylinder|cone',
+        'rectangles|triangles|circles|against|along|semicircle|semicircular|semi-circle|sector|!walls|surface|sphere|cylinder|cone',
       ),
   );
+  need(!has(words, 'circle') || !has(words, 'a|the square|rectangle|triangle'));
   need([...things].every((thing) => isTold(thing) || !has(words, 'rectangular|triangular|circular')));
 
   const model = new Model(story, shape.title, 'ifPlain');

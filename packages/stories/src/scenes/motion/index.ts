@@ -1,5 +1,6 @@
+import { rationalOf } from '@algebra-photo-solver/algebra/toolkit';
 import { call, type Expression } from '@algebra-photo-solver/notation';
-import { after, amountsIn, isAmount } from '../../english/token';
+import { after, amountsIn, isAmount, type Words } from '../../english/token';
 import { unit } from '../../english/units';
 import { type Clause, clauseOf, type Story } from '../../grammar/clauses';
 import { type Comparison, comparisonsIn } from '../../grammar/comparisons';
@@ -208,12 +209,9 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
   }
   for (const question of story.questions) {
     const [column, { words }] = [columnAsked(question), question];
-    const byPace =
-      comparison && has(words, 'faster') !== has(words, 'slower')
-        ? has(words, 'faster')
-          ? fasterRow
-          : 1 - fasterRow
-        : undefined;
+    const isPaced = has(words, 'faster') !== has(words, 'slower');
+    const faster = isPaced && !comparison ? fasterGiven(journeys, words) : fasterRow;
+    const byPace = isPaced ? (has(words, 'faster') ? faster : 1 - faster) : undefined;
     const [untold, alsoUntold] = [0, 1].filter((each) => !journeys.given.speed[each]);
     const byLack = column === 'speed' && !table.flow && alsoUntold === undefined ? untold : undefined;
     const named = has(words, 'each|both|and') ? undefined : (byPace ?? journeys.rowNamed(words) ?? byLack);
@@ -269,6 +267,11 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
   model.accept(
     '( each|rest|remainder|faster|slower|every / increase|decrease|reduce its|his|her|the? speed? to )',
   );
+}
+
+function fasterGiven({ given }: Journeys, asking: Words): number {
+  const [first, second] = [0, 1].map((row) => rationalOf(given.speed[row] ?? misread(asking)));
+  return first && second ? Number(first.compare(second) < 0) : misread(asking);
 }
 
 /** All the distance over all the time. There and back, any distance gives the same answer, so 1 will do. */

@@ -1,7 +1,7 @@
 import { hasVariable } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { ORDINALS } from '../../english/numberWords';
-import { VERBS } from '../../english/vocabulary';
+import { STORY_VERBS, VERBS } from '../../english/vocabulary';
 import { areOpposite, keyFrom } from '../../grammar/nouns';
 import { has } from '../../grammar/pattern';
 import { misread, need } from '../../misread';
@@ -197,7 +197,8 @@ export function totalOf(entries: readonly Entry[], wanted: Description, accounts
         (wanted.who.length === 1 && kept.every(({ who }) => involves(who, wanted.who)))),
     wanted.words,
   );
-  const isMeant = ({ clause }: Entry): boolean => has(clause.lead, 'want|may|must|might|hope|wish');
+  const isMeant = ({ clause }: Entry): boolean =>
+    has(clause.lead, '( want|may|must|might|hope|wish / need|have|plan to )');
   const isComparing = (entry: Entry): boolean =>
     entry.mark === 'more' &&
     has(entry.words, 'more $') &&
@@ -231,7 +232,8 @@ function isRetold(wanted: Description, pool: readonly Entry[], accounts: Account
     !pool.every(
       (entry) =>
         isPlain(entry) &&
-        (isSameAct(entry, first) || (isAdding(entry) && isAdding(first) && !isState(first))),
+        (isSameAct(entry, first) ||
+          (isAdding(entry) && isAdding(first) && !isState(first) && !/^(stay|miss|fail)$/.test(entry.verb))),
     )
   )
     return false;
@@ -244,6 +246,10 @@ function isRetold(wanted: Description, pool: readonly Entry[], accounts: Account
     wanted.who.length > 0
   )
     return false;
+  // Pies that were baked need not have been decorated.
+  const isStrange =
+    !effectOf(wanted) && !STORY_VERBS.has(wanted.verb) && !accounts.isMentioned(keyFrom(wanted.verb));
+  if (isStrange && !isProduct && !has(wanted.words, TOTAL)) return false;
   const effects = [effectOf(first), effectOf(wanted)];
   const isOpposed =
     effects.includes('loss') &&

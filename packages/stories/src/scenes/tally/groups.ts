@@ -1,10 +1,10 @@
 import { Rational } from '@algebra-photo-solver/calculator';
 import { numberTree, rationalOf } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
-import { wordSet } from '../../english/token';
+import { before, wordSet } from '../../english/token';
 import { VERBS } from '../../english/vocabulary';
 import { keyFrom, keysOf } from '../../grammar/nouns';
-import { has, without } from '../../grammar/pattern';
+import { find, has, without } from '../../grammar/pattern';
 import { misread, need, only } from '../../misread';
 import type { Asked } from '../../model';
 import { minus, ONE, over, times } from '../../trees';
@@ -40,7 +40,9 @@ function supplyOf(thing: Thing, wanted: Description, accounts: Accounts): Expres
     wanted.words,
   );
   // What Max shares out is not Ann's too, and what he only wants is not there to share.
-  const owners = pool.filter((entry) => effectOf(entry) === 'state').map(({ who }) => who);
+  const owners = pool
+    .filter((entry) => effectOf(entry) === 'state' || isSameAct(entry, first))
+    .map(({ who }) => who);
   const isOneOwner = ({ who }: Description): boolean =>
     !isGroup(who) &&
     owners.some((owner) => involves(owner, who)) &&
@@ -114,6 +116,17 @@ function sharersOf(wanted: Description, named: Thing | undefined, accounts: Acco
           (entry.mark === 'part' || entry.isNegated || effectOf(entry) === 'loss') && sharers.length > 1,
       ) &&
       !sharers.some(({ clause }) => clause.isQuestion && sharers.length > 1),
+    wanted.words,
+  );
+  // "48 pens in 6 boxes" are in no other boxes.
+  const isFilled = (entry: Entry): boolean =>
+    has(before(entry.clause.words, entry.tokens[0]), '# _* in|into|on|among $');
+  need(
+    !sharers.some(
+      (a) =>
+        isFilled(a) &&
+        sharers.some((b) => a !== b && isOf(a, b) && (isFilled(b) || a.clause.lead !== b.clause.lead)),
+    ),
     wanted.words,
   );
   return accounts.sumOf(sharers);
@@ -191,7 +204,12 @@ export function leftOver(wanted: Description, accounts: Accounts, isShort: boole
 }
 
 export function howManyGroups(wanted: Description, rate: Entry, accounts: Accounts): Answer {
-  const supply = supplyOf(rate, { ...wanted, traits: [...wanted.traits, ...rate.traits] }, accounts);
+  const singledOut = keysOf(find(rate.words, 'the|his|her ADJ NOUN')?.slice(1, 2) ?? []);
+  const supply = supplyOf(
+    rate,
+    { ...wanted, traits: [...wanted.traits, ...rate.traits, ...singledOut] },
+    accounts,
+  );
   const [isUp, isDown] = ['( need|require|take / have to )', 'can|could|full|able|fill|complete'].map((cue) =>
     has(wanted.words, cue),
   );

@@ -40,6 +40,7 @@ function isSpare(entry: Entry, wanted: Description, accounts: Accounts): boolean
   if (
     entry.clause.isQuestion ||
     entry.isNegated ||
+    (isOf(entry, wanted) && has(entry.words, 'absent')) ||
     (entry.mark === 'total' && used.length > 1 && isOf(entry, wanted))
   )
     return false;
@@ -207,7 +208,7 @@ export function tallyProblem(story: Story): Model | null {
     ) ||
     amountsIn(words, 'length').filter(({ per }) => per?.dimension === 'time').length > 1 ||
     (has(words, '( halfway / round trip / each way )') && has(words, '#length|#time')) ||
-    (has(words, 'charge') &&
+    (has(words, 'charge|mix|mixed|mixture|blend') &&
       amountsIn(words, 'money').some(({ per }) => per) &&
       amountsIn(words, 'money').length > 1);
   if (!question || isOfOtherKind || has(question.words, '( when _* next|again|first / of each AUX|VERB )'))

@@ -20,7 +20,7 @@ const TAKING = /^(take|eat|drink|borrow|use|remove|cut|break|sell|throw|pick|rea
 /** "Took 3 out of the box" says nothing of the drawer. */
 function isSamePlace(entry: Entry, first: Entry): boolean {
   const isPlaced =
-    has(entry.words, '( from|into|in / out of ) the|his|her|a NOUN $') && entry.mark !== 'more';
+    has(entry.words, '( from|into|in / out of / add _* to ) the|his|her|a NOUN $') && entry.mark !== 'more';
   return !isPlaced || entry.tags.some((tag) => first.tags.includes(tag));
 }
 
@@ -48,7 +48,7 @@ function effectFromOutside(
   // What Ann sells, or eats "of her apples", may be her own.
   need(
     holder.length === 0 ||
-      !entry.clause.subject.some(({ isName }) => isName) ||
+      !has(entry.clause.subject, '^ NOUN $') ||
       !has(entry.words, '( sell / # of his|her )'),
     entry.words,
   );
@@ -105,6 +105,10 @@ function effectOn(
   );
   // "Picks 5 of them", "saves $3" and "buys 5 for Bo" add nothing for certain.
   need(own !== 'gain' || !(entry.mark === 'part' || has(entry.words, 'buy # for')), entry.words);
+  // What is picked from his garden, or put in another place, may leave the stock that was told of.
+  const isSited = has(first.words, 'in|on DET|PRON NOUN') && effectOf(first) === 'state';
+  need(!isSited || asksLeft || entry.mark === 'more' || !/^(pick|harvest)$/.test(entry.verb), entry.words);
+  need(!isSited || !/^(put_in|add)$/.test(entry.verb) || isSamePlace(entry, first), entry.words);
   if (own && !(asksLeft && /^(pick|save)/.test(entry.verb) && entry.mark !== 'more')) return own;
   if (entry.mark === 'more' && (isSameAct(entry, first) || !asksLeft)) return 'gain';
   // "Left" tells that an unknown act took some away, unless another act accounts for the word.
@@ -112,7 +116,10 @@ function effectOn(
     pool.some((other) => effectOf(other) === 'loss') &&
     entry.mark !== 'part' &&
     !/^(put|place|take|leave|share|feed|cut)/.test(entry.verb);
-  return asksLeft && !isExplained && !isSameAct(entry, first) && !/^(save|see|count|borrow)/.test(entry.verb)
+  return asksLeft &&
+    !isExplained &&
+    !isSameAct(entry, first) &&
+    !/^(save|see|count|borrow|deposit)/.test(entry.verb)
     ? 'loss'
     : misread(entry.words);
 }

@@ -9,7 +9,16 @@ import { find, has, isAll, without } from '../../grammar/pattern';
 import { misread, need, only } from '../../misread';
 import { times } from '../../trees';
 import type { Accounts } from './accounts';
-import { describe, type Description, isMeasure, isOf, isSameAct, thingIn, verbOf } from './description';
+import {
+  describe,
+  type Description,
+  effectOf,
+  isMeasure,
+  isOf,
+  isSameAct,
+  thingIn,
+  verbOf,
+} from './description';
 import type { Entry } from './entries';
 import { ATTRIBUTE, involves, isGroup } from './people';
 
@@ -123,6 +132,17 @@ export function relate(comparison: Comparison, accounts: Accounts): void {
     ? (previous ?? misread(left))
     : entryFor(contrasted(first, right, accounts), clause, accounts);
   need(first !== second && amountsIn(right).length === 0, clause.words);
+  // What Jo had before she lost 3 is not what Al is then compared with.
+  for (const side of [first, second].filter((entry) => effectOf(entry) === 'state')) {
+    const told = side.tokens[0]?.start ?? start;
+    const isBetween = ({ tokens: [token] }: Entry): boolean =>
+      token !== undefined && (token.start - told) * (token.start - start) < 0;
+    const isChange = (entry: Entry): boolean =>
+      isOf(entry, side) &&
+      effectOf(entry) !== 'state' &&
+      involves([...entry.who, ...entry.partner], side.who);
+    need(!accounts.counts.some((entry) => isChange(entry) && isBetween(entry)), clause.words);
+  }
   accounts.model.equate(accounts.treeOf(first), comparison.of(accounts.treeOf(second)), clause.words);
 }
 
