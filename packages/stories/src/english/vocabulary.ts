@@ -11,7 +11,7 @@ export const VERBS = {
     acquire inherit adopt raise draw create upload download`),
   loss: wordSet(`lose give give_away give_out eat use use_up spend sell drink throw_away throw_out break delete remove
     donate pay drop lend return take_out take_away cut_off burn waste spill pour_out pop hand_out send discard
-    consume erase sell_off get_rid trade`),
+    consume erase sell_off get_rid trade throw_back release`),
   /** Said of the things themselves: "4 fly away". */
   arrive: wordSet(
     'come join arrive get_on get_in land enter come_in join_in show_up fly_up fly_in board move_in hatch turn_in add put place return',

@@ -211,6 +211,7 @@ function twoJourneys(model: Model, journeys: Journeys, comparison: Comparison | 
     const [column, { words }] = [columnAsked(question), question];
     const isPaced = has(words, 'faster') !== has(words, 'slower');
     const faster = isPaced && !comparison ? fasterGiven(journeys, words) : fasterRow;
+    if (isPaced && !comparison) model.echoes = 'never';
     const byPace = isPaced ? (has(words, 'faster') ? faster : 1 - faster) : undefined;
     const [untold, alsoUntold] = [0, 1].filter((each) => !journeys.given.speed[each]);
     const byLack = column === 'speed' && !table.flow && alsoUntold === undefined ? untold : undefined;

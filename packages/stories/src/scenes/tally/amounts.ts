@@ -1,7 +1,7 @@
 import { hasVariable } from '@algebra-photo-solver/algebra/toolkit';
 import type { Expression } from '@algebra-photo-solver/notation';
 import { ORDINALS } from '../../english/numberWords';
-import { STORY_VERBS, VERBS } from '../../english/vocabulary';
+import { EMPTY_WORDS, STORY_VERBS, VERBS } from '../../english/vocabulary';
 import { areOpposite, keyFrom } from '../../grammar/nouns';
 import { has } from '../../grammar/pattern';
 import { misread, need } from '../../misread';
@@ -248,7 +248,10 @@ function isRetold(wanted: Description, pool: readonly Entry[], accounts: Account
     return false;
   // Pies that were baked need not have been decorated.
   const isStrange =
-    !effectOf(wanted) && !STORY_VERBS.has(wanted.verb) && !accounts.isMentioned(keyFrom(wanted.verb));
+    !effectOf(wanted) &&
+    !STORY_VERBS.has(wanted.verb) &&
+    !EMPTY_WORDS.has(wanted.verb) &&
+    !accounts.isMentioned(keyFrom(wanted.verb));
   if (isStrange && !isProduct && !has(wanted.words, TOTAL)) return false;
   const effects = [effectOf(first), effectOf(wanted)];
   const isOpposed =

@@ -44,7 +44,7 @@ const TIMES = new Set([
   ...wordSet('morning afternoon evening night yesterday today'),
 ]);
 const SHARES = wordSet('cup piece kind type species portion sheet item');
-const PARTICLE = '^ ( # NOUN? / them|it|some )? ( of them )? away|up|out|off|in|on|down|home|rid|for';
+const PARTICLE = '^ ( # NOUN? / them|it|some )? ( of them )? away|up|out|off|in|on|down|home|rid|for|back';
 export const WHEN = {
   start:
     '( initially|originally|earlier|original / at first / at|in the start|beginning / start|begin out? with / before ( $ / PRON|VERB ) )',

@@ -195,7 +195,7 @@ const overlapping: Doubt = (_, { sums }) => {
       (part) =>
         has(
           part.words,
-          `( VERB both $ / ahead of / behind him|her|me / by ( ${DAY}|noon|halftime / the end ) )`,
+          `( VERB both $ / but only # / ahead of / behind him|her|me / by ( ${DAY}|noon|halftime / the end ) )`,
         ) || terms.some((whole) => whole !== part && isWithin(part, whole)),
     ),
   )[0]?.words;
@@ -217,7 +217,10 @@ const untoldFate: Doubt = ({ words }, accounts, used) => {
     !has(fate, `( ${TOTAL} / left|remaining|available|present|need|require )`) &&
     !fate.some((token) => accounts.isMentioned(keyOf(token)));
   return isUntold &&
-    used.every((entry) => accounts.sums.flat().includes(entry) && effectOf(entry) === 'state')
+    used.every(
+      (entry) =>
+        entry.tokens.length === 0 || (accounts.sums.flat().includes(entry) && effectOf(entry) === 'state'),
+    )
     ? fate
     : undefined;
 };
@@ -269,19 +272,29 @@ const unpriced: Doubt = (wanted, { counts, factors }, used) => {
     !used.includes(entry) &&
     !isMeasure(entry) &&
     counted.some(({ clause }) => clause.lead === entry.clause.lead);
-  return isOfAll && !isNamed ? counts.find(isLeftOut)?.words : undefined;
+  return isOfAll && !isNamed
+    ? (counts.find(isLeftOut) ?? counted.find(({ clause }) => has(clause.words, 'and a|an ADJ* NOUN+ $')))
+        ?.words
+    : undefined;
 };
 
+/** Girls "in the band" add nothing to the class, nor hours "the night before" to last night's. */
+const toldOfElsewhere: Doubt = ({ tags, words }, { sums }) =>
+  sums.flatMap((terms) => {
+    const isPlaceAsked = terms.some(({ who }) => involves(who, tags));
+    return terms.filter(
+      (entry) =>
+        (isPlaceAsked &&
+          entry.who.length === 0 &&
+          has(entry.words, 'be in|on|at the NOUN') &&
+          !entry.tags.some((tag) => tags.includes(tag))) ||
+        (has(entry.words, 'the NOUN before|after $') &&
+          has(words, 'last|this|yesterday') &&
+          !has(words, 'and')),
+    );
+  })[0]?.words;
+
 const DOUBTS = [
-  rivalAdded,
-  passedWithin,
-  piecesForWholes,
-  unpriced,
-  untoldFate,
-  otherPeriod,
-  priceForMoney,
-  overlapping,
-  halfMatched,
   askedOfAnother,
   unnamedTurn,
   opposedPlace,
@@ -292,6 +305,16 @@ const DOUBTS = [
   countedTwice,
   lostOfEither,
   crossedRates,
+  otherPeriod,
+  priceForMoney,
+  overlapping,
+  halfMatched,
+  untoldFate,
+  rivalAdded,
+  passedWithin,
+  piecesForWholes,
+  unpriced,
+  toldOfElsewhere,
 ];
 
 export function needNoDoubt(wanted: Description, accounts: Accounts): void {

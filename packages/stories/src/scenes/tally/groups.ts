@@ -94,7 +94,7 @@ function supplyOf(thing: Thing, wanted: Description, accounts: Accounts): Expres
         accounts.model.story.words,
         'rest|remain|remaining|remainder|left|leftover|still|now|other|others|then',
       ) ||
-      has(wanted.words, 'can|could'),
+      has(wanted.words, 'can|could|finish'),
     wanted.words,
   );
   return ledgerOf(first.who, pool, true, accounts).end;

@@ -40,7 +40,8 @@ function isSpare(entry: Entry, wanted: Description, accounts: Accounts): boolean
   if (
     entry.clause.isQuestion ||
     entry.isNegated ||
-    (isOf(entry, wanted) && has(entry.words, 'absent')) ||
+    (isOf(entry, wanted) &&
+      (has(entry.words, 'absent') || has(wanted.words, '( need|have to / must|should _? ) buy'))) ||
     (entry.mark === 'total' && used.length > 1 && isOf(entry, wanted))
   )
     return false;

@@ -161,6 +161,21 @@ export function ledgerOf(holder: Who, pool: readonly Entry[], asksLeft: boolean,
       ),
     opening.entry.words,
   );
+  // "A $20 shirt for $15" and "dropped 5 and 2 of them broke" tell of one loss.
+  const losses = lines.flatMap(({ entry, effect }) =>
+    effect === 'loss' && !accounts.factors.has(entry) ? entry : [],
+  );
+  for (const [place, { clause, mark, who, words }] of losses.entries()) {
+    const previous = losses[place - 1];
+    need(previous?.clause !== clause || has(clause.words, 'and|,'), words);
+    need(
+      mark !== 'part' ||
+        who.length > 0 ||
+        !previous?.who.length ||
+        previous.clause.sentence !== clause.sentence,
+      words,
+    );
+  }
   const added = lines.filter((line, place) => line.effect !== 'loss' && !isRecount(line, place));
   if (added.length > 1) accounts.sums.push(added.map(({ entry }) => entry));
   const isOpen =
