@@ -1,7 +1,7 @@
 import { isExpression, type Statement } from '@algebra-photo-solver/notation';
 import { checkAnswer } from '../../check';
 import type { ProblemType } from '../../types';
-import { BASE_RULES, workTask } from "../../toolkit";
+import { BASE_RULES, workTask } from '../../toolkit';
 import { kindOf } from '../expressions/kinds';
 import type { Drill, Exercise, Topic } from '../topic';
 import { drillAlternatives } from './alternatives';
