@@ -1,25 +1,9 @@
 import type { Expression, Statement } from '@algebra-photo-solver/notation';
 import type { Conditions } from '../question';
+import type { Sort } from '../words/sorts';
 
 /** The slots that a pattern may hold. `slots.ts` says which maths fills each. */
-export type Slot =
-  | 'number'
-  | 'count'
-  | 'spelled'
-  | 'ordinal'
-  | 'letter'
-  | 'call'
-  | 'expression'
-  | 'assignment'
-  | 'definition'
-  | 'equation'
-  | 'inequality'
-  | 'point'
-  | 'interval'
-  | 'list'
-  | 'ratio'
-  | 'function'
-  | 'maths';
+export type Slot = Exclude<Sort, 'other'> | 'count' | 'spelled' | 'ordinal' | 'function' | 'maths';
 
 export type Entry = {
   /**
